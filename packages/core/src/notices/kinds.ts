@@ -1,0 +1,35 @@
+import { z } from 'zod';
+
+export const NoticeKind = z.enum([
+  'meeting_added',
+  'meeting_moved',
+  'meeting_cancelled',
+  'meeting_declined',
+  'task_assigned',
+  'board_handed_over',
+  'activity_created',
+  'activity_changed',
+  'activity_cancelled',
+  'seat_given',
+  'seat_taken_away',
+  'announcement',
+  'confirmation_reminder',
+  'comment',
+  'topic_post',
+  'reply',
+  'mention',
+  'member_joined',
+]);
+export type NoticeKind = z.infer<typeof NoticeKind>;
+
+/** What a notice opens. */
+export const SubjectKind = z.enum([
+  'scheduleItem',
+  'board',
+  'task',
+  'activity',
+  'article',
+  'topic',
+  'member',
+]);
+export type SubjectKind = z.infer<typeof SubjectKind>;

@@ -1,0 +1,4 @@
+export * from './departments';
+export * from './members';
+export * from './membership';
+export * from './roles';

@@ -1,0 +1,75 @@
+import { z } from 'zod';
+
+import { Id, Instant, text, TimeZone, type Endpoint } from '../common';
+import { Member } from './members';
+import { NAME_LIMIT, Permission } from './roles';
+
+export const INVITE_CODE_LENGTH = 8;
+
+/** People type a code in any case, and with spaces or dashes. */
+export function tidyInviteCode(typed: string): string {
+  return typed.replace(/[\s\u2010-\u2015-]/g, '').toUpperCase();
+}
+
+export const Organization = z.object({ id: Id, name: z.string(), createdAt: Instant });
+export type Organization = z.infer<typeof Organization>;
+
+export const Me = z.object({
+  account: z.object({ id: Id, email: z.string() }),
+  member: Member.nullable(),
+  organization: Organization.nullable(),
+  permissions: z.array(Permission),
+});
+export type Me = z.infer<typeof Me>;
+
+const Newcomer = z.object({ displayName: text(1, NAME_LIMIT), timeZone: TimeZone.default('UTC') });
+export type Newcomer = z.infer<typeof Newcomer>;
+
+export const NewOrganization = Newcomer.extend({ id: Id.optional(), name: text(2, NAME_LIMIT) });
+export type NewOrganization = z.infer<typeof NewOrganization>;
+
+export const JoinRequest = Newcomer.extend({
+  inviteCode: z
+    .string('Enter the invite code.')
+    .overwrite(tidyInviteCode)
+    .regex(
+      new RegExp(`^[A-Z0-9]{${INVITE_CODE_LENGTH}}$`),
+      `Enter the ${INVITE_CODE_LENGTH} letters and digits of the code.`,
+    ),
+});
+export type JoinRequest = z.infer<typeof JoinRequest>;
+
+export const Invite = z.object({ inviteCode: z.string(), expiresAt: Instant });
+export type Invite = z.infer<typeof Invite>;
+
+export const membershipApi = {
+  me: {
+    method: 'get',
+    path: '/me',
+    access: 'account',
+    summary: 'Get my account, member, organization and permissions',
+    reply: Me,
+  },
+  found: {
+    method: 'post',
+    path: '/organization',
+    access: 'account',
+    summary: 'Create an organization and become its administrator',
+    body: NewOrganization,
+    reply: Organization,
+  },
+  join: {
+    method: 'post',
+    path: '/organization/join',
+    access: 'account',
+    summary: 'Join an organization with its invite code',
+    body: JoinRequest,
+    reply: Organization,
+  },
+  createInvite: {
+    method: 'post',
+    path: '/organization/invite-code',
+    summary: 'Create an invite code, replacing the last',
+    reply: Invite,
+  },
+} as const satisfies Record<string, Endpoint>;

@@ -1,0 +1,17 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  test: {
+    testTimeout: 60_000,
+    hookTimeout: 120_000,
+    expect: { poll: { timeout: 10_000, interval: 10 } },
+    projects: [
+      { extends: true, test: { name: 'rules', include: ['packages/core/src/**/*.test.ts'] } },
+      // Files share a worker, so that each compiles PGlite once. They share no database.
+      {
+        extends: true,
+        test: { name: 'api', include: ['apps/server/src/**/*.test.ts'], isolate: false },
+      },
+    ],
+  },
+});
