@@ -1,0 +1,30 @@
+import type { PgDatabase, PgQueryResultHKT } from 'drizzle-orm/pg-core';
+
+interface RowsResult extends PgQueryResultHKT {
+  type: Record<'rows', this['row'][]>;
+}
+
+/** One connection. It is the same object each time it is lent, so statements stay prepared on it. */
+export type Db = Omit<PgDatabase<RowsResult>, 'transaction'>;
+
+export interface Listener {
+  onMessage: (payload: string) => void;
+  /** The connection is gone, and messages may have been missed. Listen again to resume. */
+  onDrop: () => void;
+}
+
+/**
+ * Lends connections. Operations are handed a `Db` and never this, so none can ask for a second
+ * connection while it holds one, which would hang the embedded database.
+ */
+export interface Database {
+  /** Lends a connection outside any transaction: each statement commits by itself. */
+  connection<T>(work: (db: Db) => Promise<T>): Promise<T>;
+  /** Commits when `work` returns, and rolls back when it throws. */
+  transaction<T>(work: (db: Db) => Promise<T>): Promise<T>;
+  listen(channel: string, listener: Listener): Promise<void>;
+  close(): Promise<void>;
+}
+
+/** The database can't be reached for now. Requests answer 503. */
+export class DatabaseUnavailable extends Error {}

@@ -1,0 +1,42 @@
+import type { Session } from '@office/core/auth';
+import { DAY, MINUTE, shiftInstant, type Instant } from '@office/core/common';
+import { eq, type SQL } from 'drizzle-orm';
+
+import type { Db } from '../../db/database';
+import type { Context } from '../../http/context';
+import { digest, randomToken } from '../../secrets';
+import { closeStreams } from '../live';
+import { sessions } from './tables';
+
+const SESSION_MS = 30 * DAY;
+
+export async function startSession({ db, now }: Context, accountId: string): Promise<Session> {
+  const token = randomToken();
+  const expiresAt = shiftInstant(now, SESSION_MS);
+  await db.insert(sessions).values({ id: digest(token), accountId, expiresAt });
+  return { token, expiresAt };
+}
+
+/** Counts a session's life from this use. To the minute, so that reads seldom write. */
+export async function extendSession(
+  { db, now }: Context,
+  id: string,
+  storedExpiry: Instant,
+): Promise<void> {
+  const expiresAt = shiftInstant(now, SESSION_MS);
+  if (expiresAt < shiftInstant(storedExpiry, MINUTE)) return;
+  await db.update(sessions).set({ expiresAt }).where(eq(sessions.id, id));
+}
+
+async function endWhere(db: Db, condition: SQL): Promise<void> {
+  const ended = await db.delete(sessions).where(condition).returning({ id: sessions.id });
+  await closeStreams(db, { sessionIds: ended.map(({ id }) => id) });
+}
+
+export function endSession(db: Db, id: string): Promise<void> {
+  return endWhere(db, eq(sessions.id, id));
+}
+
+export function endSessions(db: Db, accountId: string): Promise<void> {
+  return endWhere(db, eq(sessions.accountId, accountId));
+}

@@ -1,0 +1,74 @@
+import type { Change } from '@office/core/live';
+
+import { DatabaseUnavailable } from '../../db/database';
+import type { Services } from '../../services';
+import { CHANNEL, type Message } from './audience';
+
+const RELISTEN_MS = 1000;
+
+export interface Subscriber {
+  addresses: string[];
+  send(change: Change): void;
+  close(): void;
+}
+
+export interface Hub {
+  /** Returns the function that unsubscribes. */
+  subscribe(subscriber: Subscriber): () => void;
+  stop: () => void;
+}
+
+/** Hands the database's notifications to this process's streams, matching them in memory. */
+export async function startHub({ database, log }: Services): Promise<Hub> {
+  const byAddress = new Map<string, Set<Subscriber>>();
+  let state: 'listening' | 'deaf' | 'stopped' = 'deaf';
+
+  const reachedBy = (addresses: string[]): Set<Subscriber> =>
+    new Set(addresses.flatMap((address) => [...(byAddress.get(address) ?? [])]));
+
+  function closeAll(): void {
+    for (const subscriber of reachedBy([...byAddress.keys()])) subscriber.close();
+  }
+
+  function onMessage(payload: string): void {
+    const { to, change } = JSON.parse(payload) as Message;
+    for (const subscriber of reachedBy(to)) {
+      if (change) subscriber.send(change);
+      else subscriber.close();
+    }
+  }
+
+  function onDrop(): void {
+    if (state === 'stopped') return;
+    if (state === 'listening') log.warn('live updates lost the database');
+    state = 'deaf';
+    closeAll();
+    setTimeout(() => void listen().catch(onDrop), RELISTEN_MS).unref();
+  }
+
+  async function listen(): Promise<void> {
+    if (state !== 'deaf') return;
+    await database.listen(CHANNEL, { onMessage, onDrop });
+    if (state === 'deaf') state = 'listening';
+  }
+
+  await listen();
+  return {
+    subscribe(subscriber) {
+      if (state !== 'listening') throw new DatabaseUnavailable();
+      for (const address of subscriber.addresses) {
+        byAddress.set(address, (byAddress.get(address) ?? new Set<Subscriber>()).add(subscriber));
+      }
+      return () => {
+        for (const address of subscriber.addresses) {
+          const subscribers = byAddress.get(address);
+          if (subscribers?.delete(subscriber) && subscribers.size === 0) byAddress.delete(address);
+        }
+      };
+    },
+    stop() {
+      state = 'stopped';
+      closeAll();
+    },
+  };
+}

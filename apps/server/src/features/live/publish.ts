@@ -1,0 +1,35 @@
+import type { Change } from '@office/core/live';
+import { sql } from 'drizzle-orm';
+
+import type { Db } from '../../db/database';
+import { prepared, type Slots } from '../../db/prepared';
+import { addressesOf, CHANNEL, type Audience, type Message } from './audience';
+
+// Keeps a message under NOTIFY's 8,000 bytes.
+const ADDRESSES_PER_MESSAGE = 150;
+
+const notifyEach = prepared((db, { payloads }: Slots<{ payloads: string[] }>) =>
+  db
+    .select({ sent: sql`pg_notify(${CHANNEL}, payload)` })
+    .from(sql`unnest(${payloads}::text[]) as payload`),
+);
+
+async function send(db: Db, audience: Audience, change?: Change): Promise<void> {
+  const addresses = addressesOf(audience);
+  const payloads: string[] = [];
+  while (addresses.length > 0) {
+    const message: Message = { to: addresses.splice(0, ADDRESSES_PER_MESSAGE), change };
+    payloads.push(JSON.stringify(message));
+  }
+  await notifyEach(db, { payloads });
+}
+
+/** Tells of a change once the transaction commits. Name who saw the thing before it, and after. */
+export function publish(db: Db, audience: Audience, change: Change): Promise<void> {
+  return send(db, audience, change);
+}
+
+/** For people whose access changed: their apps reconnect as who they now are, and refetch. */
+export function closeStreams(db: Db, audience: Audience): Promise<void> {
+  return send(db, audience);
+}

@@ -1,0 +1,41 @@
+import { isDeepStrictEqual } from 'node:util';
+
+import { liveApi } from '@office/core/live';
+
+import type { Identify } from '../../http/context';
+import { conflict } from '../../http/refusal';
+import { route, type Route } from '../../http/route';
+import type { Hub } from './hub';
+import { openStream } from './stream';
+
+const STREAM_HEADERS = {
+  'content-type': liveApi.stream.replyType,
+  'cache-control': 'no-store, no-transform',
+  'x-accel-buffering': 'no',
+};
+
+export function liveRoutes(hub: Hub, identify: Identify): Route[] {
+  return [
+    route(liveApi.stream, async (context) => {
+      const { caller, sessionId } = context;
+      const stream = openStream(hub, {
+        orgId: caller.orgId,
+        departmentIds: caller.departmentId ? [caller.departmentId] : [],
+        roleIds: [caller.roleId],
+        memberIds: [caller.memberId],
+        sessionIds: [sessionId],
+      });
+      try {
+        // Access that changed just before the stream subscribed would never close it.
+        const latest = await identify(context, sessionId);
+        if (!isDeepStrictEqual(latest?.caller, caller)) {
+          throw conflict('access_changed', 'Your access has just changed. Connect again.');
+        }
+      } catch (error) {
+        await stream.cancel();
+        throw error;
+      }
+      return new Response(stream, { headers: STREAM_HEADERS });
+    }),
+  ];
+}

@@ -1,0 +1,39 @@
+import { HEARTBEAT_MS } from '@office/core/live';
+
+import { addressesOf, type Audience } from './audience';
+import type { Hub } from './hub';
+
+// A reader this far behind is cut off, and catches up by refetching.
+const BACKLOG_LIMIT = 1000;
+
+/** A stream of server-sent events for whoever is all of `identity`. */
+export function openStream(hub: Hub, identity: Audience): ReadableStream<Uint8Array> {
+  let release: () => void;
+  return new ReadableStream<Uint8Array>(
+    {
+      start(controller) {
+        const close = (): void => {
+          release();
+          controller.close();
+        };
+        const write = (line: string): void => {
+          if (controller.desiredSize === 0) close();
+          else controller.enqueue(Buffer.from(`${line}\n\n`));
+        };
+        const unsubscribe = hub.subscribe({
+          addresses: addressesOf(identity),
+          send: (change) => write(`data: ${JSON.stringify(change)}`),
+          close,
+        });
+        const heartbeat = setInterval(() => write(':'), HEARTBEAT_MS);
+        release = () => {
+          unsubscribe();
+          clearInterval(heartbeat);
+        };
+        write(':');
+      },
+      cancel: () => release(),
+    },
+    { highWaterMark: BACKLOG_LIMIT },
+  );
+}

@@ -1,0 +1,2 @@
+export { notify, type SubjectTitle } from './notify';
+export { notices } from './tables';

@@ -1,0 +1,6 @@
+export { assertDepartments } from './departments';
+export { identify } from './identify';
+export { assertActiveMembers, personOf } from './people';
+export { activeColleague, holds, requirePermission } from './policy';
+export { organizationRoutes } from './routes';
+export { departments, members } from './tables';

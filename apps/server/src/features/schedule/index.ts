@@ -1,0 +1,2 @@
+export { scheduleItemTitle } from './policy';
+export { scheduleRoutes } from './routes';

@@ -1,0 +1,55 @@
+import type { Instant } from '@office/core/common';
+import type { Permission } from '@office/core/organization';
+
+import type { Db } from '../db/database';
+import type { Mail, Mailer } from '../mail/mailer';
+import type { ApiConfig } from '../services';
+
+/** What decides which things a member sees. */
+export interface Viewer {
+  memberId: string;
+  orgId: string;
+  departmentId: string | null;
+}
+
+export interface Caller extends Viewer {
+  roleId: string;
+  timeZone: string;
+  /** Their role's and their department's, read anew for each request. */
+  permissions: Permission[];
+}
+
+export interface Identity {
+  account: { id: string; email: string };
+  sessionId: string;
+  /** Null until the account is an active member of an organization. */
+  caller: Caller | null;
+}
+
+/** `db` is inside a transaction for every method but GET. */
+export interface Context {
+  db: Db;
+  now: Instant;
+}
+
+export interface MemberContext extends Context {
+  caller: Caller;
+}
+
+export interface RequestContext extends Context {
+  config: ApiConfig;
+  mailDelivery: Mailer['delivery'];
+  /** Sent once the transaction has committed, before the reply. */
+  outbox: Mail[];
+}
+
+export interface AccountContext extends RequestContext, Identity {}
+
+/** Exclusive to change members, roles or departments; shared for any other write. */
+export type OrganizationLock = 'shared' | 'exclusive';
+
+export type Identify = (
+  context: Context,
+  sessionId: string,
+  lock?: OrganizationLock,
+) => Promise<Identity | null>;

@@ -1,0 +1,71 @@
+import type { Env, Handler, HonoRequest } from 'hono';
+import { RateLimiterMemory } from 'rate-limiter-flexible';
+
+import type { Db } from '../db/database';
+import type { Mail } from '../mail/mailer';
+import { digest } from '../secrets';
+import type { Services } from '../services';
+import type { Context, Identify, Identity } from './context';
+import { checkInput } from './input';
+import { Refusal, tooMany, unauthenticated } from './refusal';
+import type { Route } from './route';
+
+/** Gives every route the same life: identify, check the input, run in a transaction, reply. */
+export function createDispatcher(
+  services: Services,
+  identify: Identify,
+): (route: Route) => Handler<Env, '/'> {
+  const { config, database, mailer, clock, log } = services;
+  const requests = new RateLimiterMemory({ points: config.rateLimitPerMinute, duration: 60 });
+
+  async function admit(
+    context: Context,
+    { endpoint, lock }: Route,
+    request: HonoRequest,
+  ): Promise<Identity> {
+    const token = /^Bearer +(\S+)$/i.exec(request.header('authorization') ?? '')?.[1];
+    const identity =
+      token &&
+      (await identify(context, digest(token), endpoint.method === 'get' ? undefined : lock));
+    if (!identity) throw unauthenticated();
+    await requests.consume(identity.account.id).catch(() => {
+      throw tooMany('Too many requests. Try again in a minute.');
+    });
+    if (endpoint.access !== 'account' && !identity.caller) {
+      throw new Refusal(403, 'no_organization', 'Create or join an organization first.');
+    }
+    return identity;
+  }
+
+  async function send(mail: Mail): Promise<void> {
+    await mailer.send(mail).catch((error: NodeJS.ErrnoException) => {
+      log.error({ code: error.code }, 'mail could not be sent');
+      throw new Refusal(
+        503,
+        'mail_failed',
+        'The e-mail could not be sent. Check the address, or tell whoever runs this server.',
+      );
+    });
+  }
+
+  return (route) => async (http) => {
+    const { endpoint } = route;
+    // Read before a connection is taken, so that a slow sender holds up nobody else.
+    const body = endpoint.body ? await http.req.text() : '';
+    const outbox: Mail[] = [];
+
+    const work = async (db: Db): Promise<unknown> => {
+      const context = { db, now: clock(), config, mailDelivery: mailer.delivery, outbox };
+      const identity = endpoint.access === 'public' ? null : await admit(context, route, http.req);
+      return route.handle({ ...context, ...identity }, checkInput(endpoint, http.req, body));
+    };
+    const outcome = await (endpoint.method === 'get'
+      ? database.connection(work)
+      : database.transaction(work));
+
+    if (outcome instanceof Refusal) throw outcome;
+    for (const mail of outbox) await send(mail);
+    if (outcome instanceof Response) return outcome;
+    return endpoint.reply ? http.json(outcome) : http.body(null, 204);
+  };
+}

@@ -1,0 +1,57 @@
+import { isEmpty, type Failure, type FieldErrors } from '@office/core/common';
+
+/** An answer other than success. Thrown, it rolls the request's transaction back. */
+export class Refusal extends Error {
+  constructor(
+    readonly status: 400 | 401 | 403 | 404 | 409 | 413 | 429 | 503,
+    readonly code: string,
+    message: string,
+    readonly fields?: FieldErrors,
+  ) {
+    super(message);
+  }
+
+  toJSON(): Failure {
+    return { error: { code: this.code, message: this.message, fields: this.fields } };
+  }
+}
+
+export function invalid(fields: FieldErrors): Refusal {
+  return new Refusal(
+    400,
+    'invalid',
+    Object.values(fields)[0] ?? 'This input is not valid.',
+    fields,
+  );
+}
+
+export function unauthenticated(): Refusal {
+  return new Refusal(401, 'unauthenticated', 'Sign in to continue.');
+}
+
+export function forbidden(message = 'You don’t have permission to do this.'): Refusal {
+  return new Refusal(403, 'forbidden', message);
+}
+
+export function notFound(): Refusal {
+  return new Refusal(404, 'not_found', 'This doesn’t exist, or is no longer available to you.');
+}
+
+/** What the thing's present state forbids. */
+export function conflict(code: string, message: string, fields?: FieldErrors): Refusal {
+  return new Refusal(409, code, message, fields);
+}
+
+export function tooMany(message: string): Refusal {
+  return new Refusal(429, 'too_many', message);
+}
+
+/** The row that a lookup found; 404 when there is none. */
+export function found<Row>([row]: Row[]): Row {
+  if (row === undefined) throw notFound();
+  return row;
+}
+
+export function assertValid(errors: FieldErrors): void {
+  if (!isEmpty(errors)) throw invalid(errors);
+}

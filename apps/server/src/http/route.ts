@@ -1,0 +1,34 @@
+import type { Endpoint, InputOf, ReplyOf } from '@office/core/common';
+
+import type { AccountContext, MemberContext, OrganizationLock, RequestContext } from './context';
+import type { Refusal } from './refusal';
+
+type ContextOf<E extends Endpoint> = E extends { access: 'public' }
+  ? RequestContext
+  : E extends { access: 'account' }
+    ? AccountContext
+    : AccountContext & MemberContext;
+
+/**
+ * A `Response` is sent as it is. A `Refusal` that is returned, not thrown, lets the transaction
+ * commit, which is how a wrong guess stays counted.
+ */
+type Outcome<E extends Endpoint> = ReplyOf<E> | Response | Refusal;
+
+export interface Route {
+  endpoint: Endpoint;
+  lock: OrganizationLock;
+  handle(context: RequestContext, input: unknown): Promise<unknown>;
+}
+
+export function route<E extends Endpoint>(
+  endpoint: E,
+  handle: (context: ContextOf<E>, input: InputOf<E>) => Promise<Outcome<E>>,
+): Route {
+  return { endpoint, handle, lock: 'shared' };
+}
+
+/** For routes that change members, roles or departments: no other write runs beside them. */
+export function exclusively(routes: Route[]): Route[] {
+  return routes.map((shared) => ({ ...shared, lock: 'exclusive' }));
+}

@@ -1,0 +1,25 @@
+import type { Instant } from '@office/core/common';
+import type { Logger } from 'pino';
+
+import type { Database } from './db/database';
+import type { Mailer } from './mail/mailer';
+
+/** The operator's settings that the API obeys. */
+export interface ApiConfig {
+  /** An origin, with no trailing slash. */
+  publicUrl: string;
+  /** Lower-case domains, or `*` for any. */
+  allowedEmailDomains: string[];
+  /** The origins, besides `publicUrl`, that phone apps present with a passkey. */
+  passkeyAppOrigins: string[];
+  rateLimitPerMinute: number;
+}
+
+/** All that the server takes from outside, so that tests can hand it their own. */
+export interface Services {
+  config: ApiConfig;
+  database: Database;
+  mailer: Mailer;
+  clock: () => Instant;
+  log: Logger;
+}

@@ -1,0 +1,35 @@
+import { pino } from 'pino';
+
+import { createApp } from '../app';
+import { openTestDatabase } from './database';
+
+/** The real app on a throw-away database, with a mailbox that tests can read. */
+export async function startTestApp({ clock = () => new Date().toISOString(), config = {} } = {}) {
+  const mails = [];
+  const services = {
+    config: {
+      publicUrl: 'http://localhost:3000',
+      allowedEmailDomains: ['*'],
+      passkeyAppOrigins: [],
+      rateLimitPerMinute: 1_000_000,
+      ...config,
+    },
+    database: await openTestDatabase(),
+    mailer: { delivery: 'mail', send: async (mail) => void mails.push(mail) },
+    clock,
+    log: pino({ level: 'error' }),
+  };
+  const app = await createApp(services);
+
+  return {
+    services,
+    mails,
+    http: app.http,
+    send: (path, init) => app.http.request(path, init),
+    codeFor: (email) => /: (\d{6})/.exec(mails.findLast(({ to }) => to === email).text)[1],
+    async stop() {
+      app.stop();
+      await services.database.close();
+    },
+  };
+}

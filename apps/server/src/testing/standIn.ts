@@ -1,0 +1,37 @@
+import { once } from 'node:events';
+
+import { serve } from '@hono/node-server';
+import { Hono } from 'hono';
+
+import { conflict, forbidden, unauthenticated } from '../http/refusal';
+import { startTestApp } from './app';
+
+// The screen tests' server: the real app, behind a switch that makes one session's requests fail.
+const REFUSALS = {
+  401: unauthenticated(),
+  403: forbidden(),
+  409: conflict('conflict', 'Someone else changed this while you were editing.'),
+};
+
+const app = await startTestApp();
+const faults = new Map();
+
+const standIn = new Hono()
+  .get('/stand-in/code', (http) => http.json({ code: app.codeFor(http.req.query('email')) }))
+  .put('/stand-in/fault', async (http) => {
+    const { token, fault } = await http.req.json();
+    faults.set(`Bearer ${token}`, fault);
+    return http.body(null, 204);
+  })
+  .all('/api/*', async (http) => {
+    const fault = faults.get(http.req.header('authorization'));
+    if (!fault) return app.http.fetch(http.req.raw, http.env);
+    if (fault !== 'timeout') return http.json(REFUSALS[fault].toJSON(), fault);
+    await once(http.req.raw.signal, 'abort');
+    return http.body(null, 504);
+  });
+
+serve({ fetch: standIn.fetch, hostname: '127.0.0.1', port: 0 }, ({ port }) =>
+  process.send(`http://127.0.0.1:${port}`),
+);
+process.on('disconnect', () => app.stop().finally(() => process.exit()));
