@@ -1,0 +1,27 @@
+function project(platform) {
+  return {
+    preset: `jest-expo/${platform}`,
+    displayName: platform,
+    testMatch: ['<rootDir>/src/**/*.test.{ts,tsx}'],
+    resolver: 'react-native-worklets/jest/resolver.js',
+    setupFiles: [
+      'react-native-gesture-handler/jestSetup',
+      '<rootDir>/src/testing/nativeModules.ts',
+    ],
+    moduleNameMapper: {
+      '^@/(.*)$': '<rootDir>/src/$1',
+      // There is no XMLHttpRequest here, so axios reaches the stand-in through Node.
+      '^axios$': require.resolve('axios'),
+    },
+    transformIgnorePatterns: [
+      '/node_modules/(?!(@?react-native|@?expo|@react-navigation|standard-navigation|@shopify|@formatjs|fractional-indexing))',
+      '/node_modules/(react-native-reanimated/plugin|@react-native/babel-preset)/',
+    ],
+  };
+}
+
+module.exports = {
+  projects: [project('ios'), project('android')],
+  globalSetup: '<rootDir>/src/testing/startStandIn.js',
+  testTimeout: 120_000,
+};

@@ -1,0 +1,39 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+    />
+    <meta name="color-scheme" content="dark" />
+    <meta name="theme-color" content="#232323" />
+    <title>%WEB_TITLE%</title>
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      body {
+        overflow: hidden;
+        background: #191919;
+      }
+      #root {
+        display: flex;
+      }
+      * {
+        scrollbar-width: thin;
+        scrollbar-color: #555555 transparent;
+      }
+      :focus-visible {
+        outline: 2px solid #a9d6c6;
+        outline-offset: 1px;
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>Company Office needs JavaScript.</noscript>
+    <div id="root"></div>
+  </body>
+</html>

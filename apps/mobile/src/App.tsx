@@ -1,0 +1,35 @@
+import '@/i18n';
+
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useFonts } from 'expo-font';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { queryClient } from '@/api/queryClient';
+import { restoreSession, useSession } from '@/api/session';
+import { TopLayer } from '@/components/common';
+import { Navigation } from '@/navigation/Navigation';
+import { colors, fontFiles } from '@/theme';
+
+export function App(): ReactElement {
+  const [fontsLoaded, fontFailure] = useFonts(fontFiles);
+  const restored = useSession((session) => session.restored);
+  useEffect(() => void restoreSession(), []);
+
+  return (
+    <GestureHandlerRootView style={styles.app}>
+      <QueryClientProvider client={queryClient}>
+        <SafeAreaProvider>
+          <StatusBar style="light" />
+          {restored && (fontsLoaded || fontFailure) ? <Navigation /> : null}
+          <TopLayer />
+        </SafeAreaProvider>
+      </QueryClientProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({ app: { flex: 1, backgroundColor: colors.page } });

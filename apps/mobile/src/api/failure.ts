@@ -1,0 +1,24 @@
+import { Failure, type FieldErrors } from '@office/core/common';
+import type { AxiosError } from 'axios';
+
+import { i18n, translateMessage } from '@/i18n';
+
+/** Why a request failed, with a message that is fit to show. */
+export class RequestFailure extends Error {
+  readonly status: number;
+  /** The server's code, or `unreachable` when no answer came from it. */
+  readonly code: string;
+  readonly fields: FieldErrors;
+
+  constructor({ response }: AxiosError) {
+    const refusal = Failure.safeParse(response?.data).data?.error;
+    super(refusal ? translateMessage(refusal.message) : i18n.t('offline.failure'));
+    this.status = response?.status ?? 0;
+    this.code = refusal?.code ?? 'unreachable';
+    this.fields = refusal?.fields ?? {};
+  }
+}
+
+export function failedWith(error: unknown, ...codes: string[]): boolean {
+  return error instanceof RequestFailure && codes.includes(error.code);
+}

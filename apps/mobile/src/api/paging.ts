@@ -1,0 +1,21 @@
+import type { Page } from '@office/core/common';
+import type {
+  InfiniteData,
+  InfiniteQueryPageParamsOptions,
+  UseInfiniteQueryResult,
+} from '@tanstack/react-query';
+
+export type PagedQuery<Item> = UseInfiniteQueryResult<InfiniteData<Page<Item>>>;
+
+/** Spread into `useInfiniteQuery`, whose `pageParam` is then the cursor. */
+export function byCursor<Item>(): InfiniteQueryPageParamsOptions<Page<Item>, string | undefined> {
+  return { initialPageParam: undefined, getNextPageParam: (page) => page.nextCursor };
+}
+
+/** A row that moved between two pages' loads is kept once. */
+export function itemsOf<Item extends { id: string }>(
+  data: InfiniteData<Page<Item>> | undefined,
+): Item[] {
+  const items = data?.pages.flatMap((page) => page.items) ?? [];
+  return [...new Map(items.map((item) => [item.id, item])).values()];
+}

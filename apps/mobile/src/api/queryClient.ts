@@ -1,0 +1,37 @@
+import { DAY, MINUTE } from '@office/core/common';
+import { MutationCache, QueryClient, type UseMutationResult } from '@tanstack/react-query';
+
+import { showFailure } from '@/components/common/toasts';
+
+import { failedWith } from './failure';
+import { useSession } from './session';
+import { isAffected, type ChangePattern } from './watches';
+
+export type Mutation<Input = void, Reply = void> = UseMutationResult<Reply, Error, Input>;
+
+export const queryClient: QueryClient = new QueryClient({
+  defaultOptions: {
+    queries: {
+      staleTime: MINUTE,
+      gcTime: DAY,
+      retry: (failures, error) => failures < 2 && failedWith(error, 'unreachable', 'unavailable'),
+    },
+    // A save fails in plain sight; it is never queued to happen later.
+    mutations: { networkMode: 'always', gcTime: 0 },
+  },
+  mutationCache: new MutationCache({
+    onError: (error) => showFailure(error.message),
+    // After a refusal too, which often means that what is on screen is out of date.
+    onSettled: (_data, _error, _variables, _context, { meta }) => void refresh(meta?.changes ?? []),
+  }),
+});
+
+export function refresh(changes: ChangePattern[]): Promise<void> {
+  return queryClient.invalidateQueries({
+    predicate: ({ meta }) => isAffected(meta?.watches ?? [], changes),
+  });
+}
+
+useSession.subscribe(({ token }, before) => {
+  if (before.token && token !== before.token) queryClient.clear();
+});

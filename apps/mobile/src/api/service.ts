@@ -1,0 +1,36 @@
+import { fillPath, type Endpoint, type ReplyOf, type RequestOf } from '@office/core/common';
+
+import { http } from './http';
+
+type Call<E extends Endpoint> =
+  unknown extends RequestOf<E>
+    ? () => Promise<ReplyOf<E>>
+    : (request: RequestOf<E>) => Promise<ReplyOf<E>>;
+
+export type Service<Api extends Record<string, Endpoint>> = {
+  [Name in keyof Api]: Call<Api[Name]>;
+};
+
+interface AnyRequest {
+  params?: Record<string, string>;
+  query?: object;
+  body?: unknown;
+}
+
+async function call(
+  { method, path }: Endpoint,
+  { params, query, body }: AnyRequest = {},
+): Promise<unknown> {
+  const url = fillPath(path, (name) => encodeURIComponent(params?.[name] ?? ''));
+  const response = await http.request<unknown>({ method, url, params: query, data: body });
+  return response.data;
+}
+
+/** One typed function for each endpoint of a contract. */
+export function serviceFor<Api extends Record<string, Endpoint>>(api: Api): Service<Api> {
+  const calls = Object.entries(api).map(([name, endpoint]) => [
+    name,
+    (request?: AnyRequest) => call(endpoint, request),
+  ]);
+  return Object.fromEntries(calls) as Service<Api>;
+}

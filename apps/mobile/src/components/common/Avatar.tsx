@@ -1,0 +1,73 @@
+import type { Person } from '@office/core/organization';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { i18n } from '@/i18n';
+import { colors, radius } from '@/theme';
+
+import { Icon } from './Icon';
+import { Row } from './Stack';
+import { Text } from './Text';
+
+const SHOWN_IN_A_ROW = 3;
+
+export function nameOf(person: Person): string {
+  return person.status === 'removed' ? i18n.t('formerMember') : person.displayName;
+}
+
+function initialsOf(name: string): string {
+  const [first = '', ...others] = name.split(/\s+/).map(([letter = '']) => letter);
+  return `${first}${others.at(-1) ?? ''}`.toUpperCase();
+}
+
+/** Decoration: the name stands beside it, or in the label of whatever holds it. */
+export function Avatar({ person, size = 32 }: { person: Person; size?: number }): ReactElement {
+  return (
+    <View aria-hidden style={[styles.circle, { width: size, height: size }]}>
+      {person.status === 'removed' ? (
+        <Icon name="person" color="body" size={size / 2} />
+      ) : (
+        <Text
+          variant="strong"
+          allowFontScaling={false}
+          style={{ fontSize: size * 0.38, lineHeight: size }}
+        >
+          {initialsOf(person.displayName)}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+export function AvatarRow({
+  people,
+  total = people.length,
+}: {
+  people: Person[];
+  total?: number;
+}): ReactElement | null {
+  const shown = people.slice(0, SHOWN_IN_A_ROW);
+  if (shown.length === 0) return null;
+  return (
+    <Row gap="tiny" role="img" aria-label={shown.map(nameOf).join(', ')}>
+      {shown.map((person) => (
+        <Avatar key={person.id} person={person} size={28} />
+      ))}
+      {total > shown.length && (
+        <Text variant="metaStrong" color="muted">
+          +{total - shown.length}
+        </Text>
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  circle: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: radius.round,
+    backgroundColor: colors.secondary,
+  },
+});

@@ -1,0 +1,44 @@
+import { openURL } from 'expo-linking';
+import { tokenize } from 'linkifyjs';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Text, type TextProps } from './Text';
+
+export function isSafeLink(url: string): boolean {
+  return /^(https?|mailto|tel):/i.test(url);
+}
+
+/** Plain text in which addresses open. */
+export function LinkedText({ children, ...rest }: TextProps & { children: string }): ReactElement {
+  return (
+    <Text selectable {...rest}>
+      {tokenize(children).map((token, index) => {
+        const url = token.toHref('https');
+        return token.isLink && isSafeLink(url) ? (
+          <Text
+            key={index}
+            role="link"
+            variant={rest.variant}
+            color="link"
+            style={styles.link}
+            {...linkProps(url)}
+          >
+            {token.toString()}
+          </Text>
+        ) : (
+          token.toString()
+        );
+      })}
+    </Text>
+  );
+}
+
+/** Makes a text open `url`. On the web it is a real link, to a new tab, so the app stays open. */
+export function linkProps(url: string): object {
+  return process.env.EXPO_OS === 'web'
+    ? { href: url, hrefAttrs: { target: '_blank', rel: 'noopener noreferrer' } }
+    : { onPress: () => void openURL(url) };
+}
+
+const styles = StyleSheet.create({ link: { textDecorationLine: 'underline' } });

@@ -1,0 +1,57 @@
+import type { KeyboardEvent, ReactElement, ReactNode } from 'react';
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+
+import { useOnline } from '@/api/connection';
+
+export interface ActionProps {
+  onPress: () => unknown;
+  disabled?: boolean;
+  /** It changes something on the server, so it is disabled while offline. */
+  writes?: boolean;
+}
+
+interface TappableProps
+  extends ActionProps, Omit<PressableProps, keyof ActionProps | 'style' | 'children'> {
+  style?: StyleProp<ViewStyle>;
+  children?: ReactNode;
+}
+
+/** The base of every control. Never nest one in another: a screen reader would miss the inner. */
+export function Tappable({
+  onPress,
+  disabled,
+  writes,
+  role = 'button',
+  style,
+  ...rest
+}: TappableProps): ReactElement {
+  const online = useOnline();
+  const isOff = Boolean(disabled) || (Boolean(writes) && !online);
+  // A browser presses only real buttons with the space bar.
+  const keyboard = role !== 'button' && {
+    onKeyDown(event: KeyboardEvent): void {
+      if (event.key !== ' ' || isOff) return;
+      event.preventDefault();
+      onPress();
+    },
+  };
+
+  return (
+    <Pressable
+      role={role}
+      disabled={isOff}
+      onPress={() => void onPress()}
+      style={({ pressed }) => [style, pressed && styles.pressed, isOff && styles.off]}
+      {...keyboard}
+      {...rest}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ pressed: { opacity: 0.7 }, off: { opacity: 0.5 } });

@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+
+import { colors, typography, type ColorName, type TextVariant } from '@/theme';
+
+export interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  centered?: boolean;
+}
+
+const QUIET_VARIANTS: Partial<Record<TextVariant, ColorName>> = {
+  body: 'body',
+  meta: 'muted',
+  overline: 'muted',
+};
+
+export function Text({
+  variant = 'body',
+  color = QUIET_VARIANTS[variant] ?? 'text',
+  centered,
+  style,
+  ...rest
+}: TextProps): ReactElement {
+  return (
+    <NativeText
+      style={[typography[variant], { color: colors[color] }, centered && styles.centered, style]}
+      {...rest}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ centered: { textAlign: 'center' } });

@@ -1,0 +1,53 @@
+import type { ReactElement, ReactNode } from 'react';
+import type { FieldValues, Path } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+
+import { Stack, Text } from '@/components/common';
+import { translateMessage } from '@/i18n';
+import { colors, radius, size, space } from '@/theme';
+
+import type { CheckedForm } from './useCheckedForm';
+
+/** What every field that is bound to a form takes. */
+export interface BoundFieldProps<Values extends FieldValues> {
+  form: CheckedForm<Values>;
+  name: Path<Values>;
+  label: string;
+  hint?: string;
+}
+
+interface FieldProps {
+  label: string;
+  hint?: string;
+  error?: string;
+  children: ReactNode;
+}
+
+/** A label above a control, and its error or its hint beneath. */
+export function Field({ label, hint, error, children }: FieldProps): ReactElement {
+  return (
+    <Stack gap="tiny">
+      <Text variant="label">{label}</Text>
+      {children}
+      {error ? (
+        <Text role="alert" color="overdueText">
+          {translateMessage(error)}
+        </Text>
+      ) : null}
+      {hint && !error ? <Text color="muted">{hint}</Text> : null}
+    </Stack>
+  );
+}
+
+export const fieldStyles = StyleSheet.create({
+  box: {
+    minHeight: size.field,
+    paddingHorizontal: 12,
+    borderWidth: 1,
+    borderColor: colors.inputBorder,
+    borderRadius: radius.field,
+    backgroundColor: colors.input,
+  },
+  button: { flexDirection: 'row', alignItems: 'center', gap: space.small },
+  invalid: { borderColor: colors.overdue, boxShadow: `0 0 0 1px ${colors.overdue}` },
+});

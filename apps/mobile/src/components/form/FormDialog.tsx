@@ -1,0 +1,43 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useFormState, type FieldValues } from 'react-hook-form';
+
+import { Dialog, type ButtonProps } from '@/components/common';
+
+import { confirmedDiscard } from './discard';
+import { SubmitButton } from './SubmitButton';
+import type { CheckedForm } from './useCheckedForm';
+
+interface FormDialogProps<Values extends FieldValues> {
+  form: CheckedForm<Values>;
+  title: string;
+  submitLabel?: string;
+  submitKind?: ButtonProps['kind'];
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** A short form. It asks before dropping what was typed. */
+export function FormDialog<Values extends FieldValues>({
+  form,
+  title,
+  submitLabel,
+  submitKind,
+  onClose,
+  children,
+}: FormDialogProps<Values>): ReactElement {
+  const { isDirty } = useFormState({ control: form.control });
+
+  async function close(): Promise<void> {
+    if (!isDirty || (await confirmedDiscard())) onClose();
+  }
+
+  return (
+    <Dialog
+      title={title}
+      onClose={() => void close()}
+      footer={<SubmitButton form={form} label={submitLabel} kind={submitKind} />}
+    >
+      {children}
+    </Dialog>
+  );
+}

@@ -1,0 +1,35 @@
+import type { ReactElement, ReactNode } from 'react';
+import type { FieldValues } from 'react-hook-form';
+
+import { Footer, Scroll, StackScreen } from '@/components/screen';
+
+import { useDiscardGuard } from './discard';
+import { SubmitButton } from './SubmitButton';
+import type { CheckedForm } from './useCheckedForm';
+
+interface FormScreenProps<Values extends FieldValues> {
+  form: CheckedForm<Values>;
+  title: string;
+  submitLabel?: string;
+  actions?: ReactNode;
+  children: ReactNode;
+}
+
+/** A long editor: Save stays above the keyboard, and leaving asks before dropping changes. */
+export function FormScreen<Values extends FieldValues>({
+  form,
+  title,
+  submitLabel,
+  actions,
+  children,
+}: FormScreenProps<Values>): ReactElement {
+  useDiscardGuard(form);
+  return (
+    <StackScreen title={title} actions={actions}>
+      <Scroll>{children}</Scroll>
+      <Footer>
+        <SubmitButton form={form} label={submitLabel} />
+      </Footer>
+    </StackScreen>
+  );
+}

@@ -1,0 +1,40 @@
+import type { CSSProperties, ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { colors, fonts, radius, size } from '@/theme';
+
+import { fieldStyles } from './Field';
+import type { MomentBoxProps } from './MomentBox.types';
+
+const INPUT: CSSProperties = {
+  boxSizing: 'border-box',
+  width: '100%',
+  minHeight: size.field - 2,
+  padding: '0 10px 0 12px',
+  border: 0,
+  borderRadius: radius.field,
+  background: 'none',
+  color: colors.inputText,
+  colorScheme: 'light',
+  fontFamily: fonts.regular,
+  fontSize: 16,
+};
+
+export function MomentBox({ mode, label, value, onChange, invalid }: MomentBoxProps): ReactElement {
+  return (
+    <View style={[fieldStyles.box, styles.box, invalid && fieldStyles.invalid]}>
+      <input
+        type={mode}
+        aria-label={label}
+        aria-invalid={invalid}
+        // Without a maximum, the year takes six digits.
+        max={mode === 'date' ? '2999-12-31' : undefined}
+        value={value}
+        onChange={(event) => onChange(event.target.value)}
+        style={INPUT}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ box: { paddingHorizontal: 0 } });

@@ -1,0 +1,57 @@
+import { lengthOf } from '@office/core/common';
+import type { ReactElement, Ref } from 'react';
+import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+
+import { Text } from '@/components/common';
+import { colors, space, typography } from '@/theme';
+
+import { fieldStyles } from './Field';
+
+export interface TextBoxProps extends TextInputProps {
+  ref?: Ref<TextInput>;
+  label: string;
+  /** Shows a count against it. Longer text is refused by the schema, never cut. */
+  limit?: number;
+  invalid?: boolean;
+}
+
+export function TextBox({ label, limit, invalid, style, ...input }: TextBoxProps): ReactElement {
+  const length = lengthOf(input.value ?? '');
+  return (
+    <View style={styles.frame}>
+      <TextInput
+        aria-label={label}
+        aria-invalid={invalid}
+        placeholderTextColor={colors.inputHint}
+        style={[
+          typography.label,
+          fieldStyles.box,
+          styles.input,
+          input.multiline ? styles.multiline : limit !== undefined && styles.counted,
+          invalid && fieldStyles.invalid,
+          style,
+        ]}
+        {...input}
+      />
+      {limit !== undefined && (
+        <Text
+          aria-hidden
+          variant="meta"
+          color={length > limit ? 'destructive' : 'inputHint'}
+          style={[styles.count, input.multiline && styles.countBelow]}
+        >
+          {length} / {limit}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { justifyContent: 'center' },
+  input: { color: colors.inputText },
+  counted: { paddingRight: 72 },
+  multiline: { minHeight: 110, paddingTop: 10, paddingBottom: space.large, verticalAlign: 'top' },
+  count: { position: 'absolute', right: 12, backgroundColor: colors.input, pointerEvents: 'none' },
+  countBelow: { bottom: space.tiny },
+});

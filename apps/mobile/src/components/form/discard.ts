@@ -1,0 +1,28 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useFormState, type FieldValues } from 'react-hook-form';
+
+import { confirmed } from '@/components/common';
+import { i18n } from '@/i18n';
+
+import type { CheckedForm } from './useCheckedForm';
+
+export function confirmedDiscard(): Promise<boolean> {
+  return confirmed({
+    title: i18n.t('discard.title'),
+    message: i18n.t('discard.message'),
+    action: i18n.t('discard.action'),
+    cancelLabel: i18n.t('discard.keep'),
+    destructive: true,
+  });
+}
+
+/** Asks before a screen with unsaved changes is left. Leaving as a save ends needs no question. */
+export function useDiscardGuard<Values extends FieldValues>({
+  control,
+}: CheckedForm<Values>): void {
+  const navigation = useNavigation();
+  const { isDirty, isSubmitting } = useFormState({ control });
+  usePreventRemove(isDirty && !isSubmitting, ({ data }) => {
+    void confirmedDiscard().then((discard) => discard && navigation.dispatch(data.action));
+  });
+}

@@ -1,0 +1,77 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { IconButton, Row, Text } from '@/components/common';
+import { useGoBack } from '@/navigation/useGoBack';
+import { layout, size, space } from '@/theme';
+
+interface ScreenProps {
+  /** Icon buttons, at the end of the title's row. */
+  actions?: ReactNode;
+  /** For content that fills a wide window, so that the title lines up with it. */
+  fullWidth?: boolean;
+  children: ReactNode;
+}
+
+/** The first screen of a tab. */
+export function TabScreen({
+  title,
+  actions,
+  fullWidth,
+  children,
+}: ScreenProps & { title: string }): ReactElement {
+  return (
+    <View style={layout.fill}>
+      <Row gap="tiny" style={[styles.top, layout.gutter, !fullWidth && layout.readable]}>
+        <Text variant="screenTitle" role="heading" style={layout.fill}>
+          {title}
+        </Text>
+        {actions}
+      </Row>
+      {children}
+    </View>
+  );
+}
+
+/** A screen with a way back. A detail has no `title` here: its one heading is a `DetailTitle`. */
+export function StackScreen({
+  title,
+  actions,
+  fullWidth,
+  children,
+}: ScreenProps & { title?: string }): ReactElement {
+  const { t } = useTranslation();
+  const goBack = useGoBack();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <View style={[layout.fill, { marginBottom: bottom }]}>
+      <Row gap="tiny" style={[styles.top, styles.stackTop, !fullWidth && layout.readable]}>
+        <IconButton icon="arrow-back" label={t('back')} onPress={goBack} />
+        <View style={layout.fill}>
+          {title ? (
+            <Text variant="dialogTitle" role="heading">
+              {title}
+            </Text>
+          ) : null}
+        </View>
+        {actions}
+      </Row>
+      {children}
+    </View>
+  );
+}
+
+export function DetailTitle({ children }: { children: string }): ReactElement {
+  return (
+    <Text variant="detailTitle" color="accentText" role="heading" selectable>
+      {children}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  top: { minHeight: size.touch + 20, paddingVertical: 10 },
+  stackTop: { paddingHorizontal: space.tiny },
+});

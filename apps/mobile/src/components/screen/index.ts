@@ -1,0 +1,4 @@
+export * from './EntryScreen';
+export * from './LoadedScreen';
+export * from './Screen';
+export * from './Scroll';

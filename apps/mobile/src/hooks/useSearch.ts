@@ -1,0 +1,20 @@
+import { useEffect, useState } from 'react';
+
+const PAUSE_MS = 200;
+
+export interface Search {
+  typed: string;
+  setTyped: (typed: string) => void;
+  /** What to ask the server for: the text as it stood at the last pause in typing. */
+  query: string;
+}
+
+export function useSearch(): Search {
+  const [typed, setTyped] = useState('');
+  const [query, setQuery] = useState('');
+  useEffect(() => {
+    const timer = setTimeout(() => setQuery(typed.trim()), PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [typed]);
+  return { typed, setTyped, query };
+}

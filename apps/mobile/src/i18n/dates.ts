@@ -1,0 +1,54 @@
+import { MINUTE, wallClockAt, type Instant, type PlainDate } from '@office/core/common';
+import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
+import { isSameDay } from 'date-fns/isSameDay';
+import { isThisYear } from 'date-fns/isThisYear';
+import { parseISO } from 'date-fns/parseISO';
+import { getCalendars, getLocales } from 'expo-localization';
+
+import { i18n } from '.';
+
+/** An instant is shown in the device's zone; a plain date is the same everywhere. */
+type Moment = string;
+
+const [{ languageTag }] = getLocales();
+const [{ uses24hourClock, firstWeekday, timeZone }] = getCalendars();
+
+export const deviceZone: string = timeZone ?? 'UTC';
+
+/** From 0 for Sunday to 6 for Saturday. */
+export const firstDayOfWeek: number = firstWeekday ? firstWeekday - 1 : 1;
+
+/** Formats in the device's locale. Call it once for a format: Intl's formatters are slow to make. */
+export function formatter(options: Intl.DateTimeFormatOptions): (moment: Moment) => string {
+  const hourCycle = uses24hourClock === null ? undefined : uses24hourClock ? 'h23' : 'h12';
+  const intl = new Intl.DateTimeFormat(languageTag, { hourCycle, ...options });
+  return (moment) => intl.format(parseISO(moment));
+}
+
+function withYearIfOther(options: Intl.DateTimeFormatOptions): (moment: Moment) => string {
+  const short = formatter(options);
+  const long = formatter({ ...options, year: 'numeric' });
+  return (moment) => (isThisYear(parseISO(moment)) ? short : long)(moment);
+}
+
+export const formatTime = formatter({ hour: 'numeric', minute: '2-digit' });
+export const formatDate = withYearIfOther({ day: 'numeric', month: 'short' });
+export const formatDay = withYearIfOther({ weekday: 'short', day: 'numeric', month: 'short' });
+
+export function formatDayAndTime(instant: Instant): string {
+  return `${formatDay(instant)}, ${formatTime(instant)}`;
+}
+
+export function formatSpan(startAt: Instant, endAt: Instant): string {
+  return `${formatDayAndTime(startAt)} – ${(isSameDay(startAt, endAt) ? formatTime : formatDayAndTime)(endAt)}`;
+}
+
+export function formatAgo(instant: Instant, now: Instant): string {
+  return Date.parse(now) - Date.parse(instant) < MINUTE
+    ? i18n.t('justNow')
+    : formatDistanceStrict(instant, now, { addSuffix: true, roundingMethod: 'floor' });
+}
+
+export function localDateOf(instant: Instant): PlainDate {
+  return wallClockAt(instant, deviceZone).date;
+}

@@ -1,0 +1,70 @@
+import {
+  CommonActions,
+  getFocusedRouteNameFromRoute,
+  StackActions,
+  type NavigationAction,
+  type Route,
+} from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+
+import { MembershipProvider, useMembershipIfAny } from '@/features/organization';
+import { colors, layout, useIsWide } from '@/theme';
+
+import { OfflineBar } from './OfflineBar';
+import type { FeatureRoutes } from './routes';
+import { featureScreens } from './screens';
+import type { TabName } from './screenTable';
+import { TabBar } from './TabBar';
+import { TopBar } from './TopBar';
+import { CurrentTab } from './useGoBack';
+
+interface FrameProps {
+  route: Route<string> | undefined;
+  dispatch: (action: NavigationAction) => void;
+  children: ReactNode;
+}
+
+function tabOf(route: Route<string> | undefined): TabName {
+  if (!route) return 'Schedule';
+  if (route.name in featureScreens) return featureScreens[route.name as keyof FeatureRoutes].tab;
+  return (getFocusedRouteNameFromRoute(route) ?? 'Schedule') as TabName;
+}
+
+/** What stays around every screen: the header, the offline bar and, when wide, the side rail. */
+export function Frame({ route, dispatch, children }: FrameProps): ReactElement {
+  const membership = useMembershipIfAny();
+  const isWide = useIsWide();
+  const tab = tabOf(route);
+
+  return (
+    <MembershipProvider membership={membership}>
+      <KeyboardAvoidingView behavior="padding" style={layout.fill}>
+        <SafeAreaView edges={['top', 'left', 'right']} style={styles.frame}>
+          {membership && (
+            <TopBar open={(name, params) => dispatch(CommonActions.navigate(name, params))} />
+          )}
+          <OfflineBar />
+          <View style={styles.body}>
+            {membership && isWide && (
+              <TabBar
+                rail
+                current={tab}
+                onChoose={(screen) => dispatch(StackActions.popTo('Tabs', { screen }))}
+              />
+            )}
+            <View role="main" style={layout.fill}>
+              <CurrentTab value={tab}>{children}</CurrentTab>
+            </View>
+          </View>
+        </SafeAreaView>
+      </KeyboardAvoidingView>
+    </MembershipProvider>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { flex: 1, backgroundColor: colors.bar },
+  body: { flex: 1, flexDirection: 'row' },
+});

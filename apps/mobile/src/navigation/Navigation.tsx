@@ -1,0 +1,82 @@
+import { DarkTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ComponentType, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useSession } from '@/api/session';
+import { NotLoaded } from '@/components/common';
+import { SignInScreen } from '@/features/auth/screens';
+import { useMe } from '@/features/organization';
+import { JoinScreen } from '@/features/organization/screens';
+import { colors } from '@/theme';
+
+import { Frame } from './Frame';
+import { linking } from './linking';
+import type { FeatureRoutes, Routes } from './routes';
+import { featureScreens } from './screens';
+import { Tabs } from './Tabs';
+
+const Root = createNativeStackNavigator<Routes>();
+
+const theme: Theme = {
+  ...DarkTheme,
+  colors: {
+    ...DarkTheme.colors,
+    primary: colors.accent,
+    background: colors.page,
+    card: colors.bar,
+  },
+};
+
+function OpeningScreen(): ReactElement {
+  return <NotLoaded query={useMe()} />;
+}
+
+const workspace = (
+  <>
+    <Root.Screen name="Tabs" component={Tabs} />
+    {Object.entries(featureScreens).map(([name, { component }]) => (
+      <Root.Screen
+        key={name}
+        name={name as keyof FeatureRoutes}
+        component={component as ComponentType}
+      />
+    ))}
+  </>
+);
+
+/** The session picks the screens. A link opened too early is followed once they include it. */
+function useScreens(): ReactElement {
+  const signedIn = useSession(({ token }) => token !== null);
+  const { data: me } = useMe();
+  if (!signedIn) return <Root.Screen name="SignIn" component={SignInScreen} />;
+  if (!me) return <Root.Screen name="Opening" component={OpeningScreen} />;
+  return me.member ? workspace : <Root.Screen name="Join" component={JoinScreen} />;
+}
+
+export function Navigation(): ReactElement {
+  const { t } = useTranslation();
+  const screens = useScreens();
+  return (
+    <NavigationContainer
+      theme={theme}
+      linking={linking}
+      documentTitle={{ formatter: () => t('appName') }}
+    >
+      <Root.Navigator
+        UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
+        screenOptions={{ headerShown: false }}
+        layout={({ state, navigation, children }) => (
+          <Frame
+            route={state.routes[state.index]}
+            dispatch={(action) => navigation.dispatch(action)}
+          >
+            {children}
+          </Frame>
+        )}
+      >
+        {screens}
+      </Root.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Avatar, Mark, Row, Tappable, Text } from '@/components/common';
+import { useMembership } from '@/features/organization';
+import { layout, radius, size, space } from '@/theme';
+
+export function TopBar({ open }: { open: (name: string, params?: object) => void }): ReactElement {
+  const { t } = useTranslation();
+  const { organization, member } = useMembership();
+  return (
+    <Row role="banner" style={styles.bar}>
+      <Mark size={32} />
+      <Text variant="cardTitle" numberOfLines={2} style={layout.fill}>
+        {organization.name}
+      </Text>
+      <Tappable
+        aria-label={t('myProfile')}
+        onPress={() => open('Member', { id: member.id })}
+        style={styles.profile}
+      >
+        <Avatar person={member} />
+      </Tappable>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { minHeight: size.header, paddingLeft: space.medium, paddingRight: space.small },
+  profile: {
+    width: size.touch,
+    height: size.touch,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.round,
+  },
+});

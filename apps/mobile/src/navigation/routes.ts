@@ -1,0 +1,34 @@
+import type { NavigatorScreenParams, RouteProp } from '@react-navigation/native';
+
+import type { ActivityRoutes } from '@/features/activities/screens';
+import type { ArticleRoutes } from '@/features/articles/screens';
+import type { BoardRoutes } from '@/features/boards/screens';
+import type { InboxRoutes } from '@/features/inbox/screens';
+import type { OrganizationRoutes } from '@/features/organization/screens';
+import type { ScheduleRoutes } from '@/features/schedule/screens';
+import type { SettingsRoutes } from '@/features/settings/screens';
+import type { TopicRoutes } from '@/features/topics/screens';
+
+import type { TabName } from './screenTable';
+
+export type FeatureRoutes = ScheduleRoutes &
+  BoardRoutes &
+  ActivityRoutes &
+  ArticleRoutes &
+  TopicRoutes &
+  OrganizationRoutes &
+  InboxRoutes &
+  SettingsRoutes;
+
+export type TabRoutes = Record<TabName, undefined>;
+
+export type Routes = FeatureRoutes & {
+  SignIn: undefined;
+  Opening: undefined;
+  Join: { code?: string } | undefined;
+  Tabs: NavigatorScreenParams<TabRoutes>;
+};
+
+export interface ScreenProps<Name extends keyof Routes> {
+  route: Pick<RouteProp<Routes, Name>, 'params'>;
+}

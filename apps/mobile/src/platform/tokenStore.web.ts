@@ -1,0 +1,11 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import type { TokenStore } from './tokenStore.types';
+
+const KEY = 'session-token';
+
+export const tokenStore: TokenStore = {
+  read: () => AsyncStorage.getItem(KEY),
+  write: (token) => AsyncStorage.setItem(KEY, token),
+  clear: () => AsyncStorage.removeItem(KEY),
+};

@@ -1,0 +1,66 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { cleanup, configure, fireEvent, render, screen } from '@testing-library/react-native';
+import axios from 'axios';
+import { Linking } from 'react-native';
+
+import { queryClient } from '@/api/queryClient';
+import { endSession, useSession } from '@/api/session';
+import { App } from '@/App';
+import { hideToast } from '@/components/common';
+import { tokenStore } from '@/platform/tokenStore';
+
+import { foundCompany as foundCompanyOn } from '../../../server/src/testing/company';
+
+const url = process.env.STAND_IN_URL;
+
+/** The real server on an in-memory database, behind a switch. */
+export const standIn = {
+  url,
+  async send(path, { method, headers, body }) {
+    const reply = await axios({
+      url: url + path,
+      method,
+      headers,
+      data: body,
+      responseType: 'text',
+      validateStatus: null,
+    });
+    return { status: reply.status, text: async () => reply.data };
+  },
+  codeFor: async (email) =>
+    (await axios.get(`${url}/stand-in/code`, { params: { email } })).data.code,
+  /** Answers a person's requests with 401, 403, 409 or 'timeout', until switched to null. */
+  switchTo: (person, fault) => axios.put(`${url}/stand-in/fault`, { token: person.token, fault }),
+};
+
+export const foundCompany = (name?) => foundCompanyOn(standIn, name);
+
+/** Starts the whole app at a link, signed in as `person` unless that is null. */
+export async function openApp(person, path = '') {
+  if (person) await tokenStore.write(person.token);
+  useSession.setState({ restored: false, server: url });
+  jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(`officecollab://${path}`);
+  render(<App />);
+  await (person?.id ? screen.findByLabelText('My profile') : screen.findAllByRole('heading'));
+}
+
+export async function press(name, role = 'button') {
+  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
+}
+
+export async function fill(label, text) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+configure({ asyncUtilTimeout: 20_000 });
+
+// Replies come from a real server in their own time, so updates can't all happen inside `act`.
+beforeEach(() => void (globalThis.IS_REACT_ACT_ENVIRONMENT = false));
+
+afterEach(async () => {
+  cleanup();
+  await endSession();
+  queryClient.clear();
+  hideToast();
+  await AsyncStorage.clear();
+});

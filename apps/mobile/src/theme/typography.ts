@@ -1,0 +1,42 @@
+import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
+import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
+import { Inter_800ExtraBold } from '@expo-google-fonts/inter/800ExtraBold';
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { Platform, StyleSheet } from 'react-native';
+
+export const fontFiles = { Inter_400Regular, Inter_700Bold, Inter_800ExtraBold, ...Ionicons.font };
+
+// A browser would otherwise set the scripts that Inter lacks in a serif.
+function family(name: string): string {
+  return Platform.OS === 'web' ? `${name}, system-ui, sans-serif` : name;
+}
+
+export const fonts = {
+  regular: family('Inter_400Regular'),
+  bold: family('Inter_700Bold'),
+  extraBold: family('Inter_800ExtraBold'),
+  mono: Platform.select({ ios: 'Menlo', default: 'monospace' }),
+};
+
+export const typography = StyleSheet.create({
+  figure: { fontFamily: fonts.extraBold, fontSize: 36, lineHeight: 44 },
+  screenTitle: { fontFamily: fonts.extraBold, fontSize: 25, lineHeight: 32 },
+  detailTitle: { fontFamily: fonts.bold, fontSize: 24, lineHeight: 31 },
+  dialogTitle: { fontFamily: fonts.bold, fontSize: 22, lineHeight: 28 },
+  cardTitle: { fontFamily: fonts.bold, fontSize: 18, lineHeight: 24 },
+  strong: { fontFamily: fonts.bold, fontSize: 16, lineHeight: 22 },
+  label: { fontFamily: fonts.regular, fontSize: 16, lineHeight: 22 },
+  bodyStrong: { fontFamily: fonts.bold, fontSize: 14, lineHeight: 20 },
+  body: { fontFamily: fonts.regular, fontSize: 14, lineHeight: 20 },
+  metaStrong: { fontFamily: fonts.bold, fontSize: 12, lineHeight: 16 },
+  meta: { fontFamily: fonts.regular, fontSize: 12, lineHeight: 16 },
+  overline: {
+    fontFamily: fonts.bold,
+    fontSize: 12,
+    lineHeight: 16,
+    letterSpacing: 0.4,
+    textTransform: 'uppercase',
+  },
+});
+
+export type TextVariant = keyof typeof typography;

@@ -1,0 +1,24 @@
+import { AxeBuilder } from '@axe-core/playwright';
+import { expect } from '@playwright/test';
+
+// Screens further down the stack stay in the page, hidden, so these look only at what shows.
+export const button = (page, name) => page.getByRole('button', { name, exact: true });
+export const tab = (page, name) => page.getByRole('tab', { name, exact: true });
+export const field = (page, label) =>
+  page.getByLabel(label, { exact: true }).filter({ visible: true });
+export const text = (page, words) =>
+  page.getByText(words, { exact: true }).filter({ visible: true });
+
+/** Opens a select field and picks one of its options. */
+export async function choose(page, label, option) {
+  await page.getByRole('button', { name: `${label}:` }).click();
+  await page.getByRole('radio', { name: option }).click();
+}
+
+export async function expectAccessible(page) {
+  const { violations } = await new AxeBuilder({ page }).analyze();
+  const serious = violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
+  expect(serious).toEqual([]);
+}
