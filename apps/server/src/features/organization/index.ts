@@ -1,5 +1,6 @@
 export { assertDepartments } from './departments';
 export { identify } from './identify';
+export type { Leaving } from './leaving';
 export { assertActiveMembers, personOf } from './people';
 export { activeColleague, holds, requirePermission } from './policy';
 export { organizationRoutes } from './routes';
