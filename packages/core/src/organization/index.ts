@@ -1,4 +1,5 @@
 export * from './departments';
+export * from './log';
 export * from './members';
 export * from './membership';
 export * from './roles';

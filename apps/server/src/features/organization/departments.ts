@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Page } from '@office/core/common';
+import { fold, type Page } from '@office/core/common';
 import type { Department, NewDepartment } from '@office/core/organization';
 import { and, eq } from 'drizzle-orm';
 
@@ -58,7 +58,13 @@ export async function createDepartment(
   const isOurs = eq(departments.orgId, orgId);
   const [created] = await db
     .insert(departments)
-    .values({ ...fields, id, orgId, sortOrder: countOf(departments, isOurs) })
+    .values({
+      ...fields,
+      id,
+      orgId,
+      searchText: fold(fields.name),
+      sortOrder: countOf(departments, isOurs),
+    })
     .onConflictDoNothing()
     .returning({ id: departments.id });
   if (created) await publish(db, { orgId }, { kind: 'department', id });

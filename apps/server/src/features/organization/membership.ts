@@ -78,6 +78,7 @@ async function enrol(
       userId: account.id,
       displayName,
       sortName: fold(displayName),
+      searchText: fold(displayName),
       timeZone,
       joinedAt: now,
     })

@@ -1,4 +1,9 @@
-import type { MemberStatus, Permission, WorkingHours } from '@office/core/organization';
+import type {
+  LoggedChange,
+  MemberStatus,
+  Permission,
+  WorkingHours,
+} from '@office/core/organization';
 import { sql } from 'drizzle-orm';
 import {
   boolean,
@@ -32,6 +37,10 @@ export const roles = pgTable(
       .references(() => organizations.id, { onDelete: 'cascade' }),
     name: text().notNull(),
     permissions: text().array().$type<Permission[]>().notNull(),
+    /** Whoever joins is given it. */
+    forJoiners: boolean().notNull().default(false),
+    /** Tells a retried create from somebody else's id. */
+    creatorId: uuid(),
   },
   (table) => [index('roles_organization').on(table.orgId)],
 );
@@ -45,10 +54,18 @@ export const departments = pgTable(
       .references(() => organizations.id, { onDelete: 'cascade' }),
     parentId: uuid().references((): AnyPgColumn => departments.id),
     name: text().notNull(),
+    /** Its place among the departments with the same parent. */
     sortOrder: integer().notNull(),
     permissions: text().array().$type<Permission[]>().notNull().default([]),
+    /** The folded name. */
+    searchText: text().notNull(),
+    /** Tells a retried create from somebody else's id. */
+    creatorId: uuid(),
   },
-  (table) => [index('departments_organization').on(table.orgId, table.parentId)],
+  (table) => [
+    index('departments_organization').on(table.orgId),
+    index('departments_parent').on(table.parentId),
+  ],
 );
 
 /** A row outlives its member's removal and account, so that their content keeps an author. */
@@ -62,7 +79,7 @@ export const members = pgTable(
     userId: uuid().references(() => accounts.id, { onDelete: 'set null' }),
     displayName: text().notNull(),
     title: text().notNull().default(''),
-    departmentId: uuid().references(() => departments.id),
+    departmentId: uuid().references(() => departments.id, { onDelete: 'set null' }),
     roleId: uuid()
       .notNull()
       .references(() => roles.id),
@@ -77,14 +94,40 @@ export const members = pgTable(
     status: text().$type<MemberStatus>().notNull().default('active'),
     /** The folded name. */
     sortName: sortableText().notNull(),
+    /** The folded name and title. */
+    searchText: text().notNull(),
     joinedAt: instant().notNull(),
+    removedAt: instant(),
   },
   (table) => [
     uniqueIndex('members_one_organization')
       .on(table.userId)
       .where(sql`status = 'active'`),
-    index('members_by_name').on(table.orgId, table.sortName, table.id),
-    index('members_department').on(table.departmentId, table.sortName, table.id),
-    index('members_role').on(table.roleId),
+    index('members_account').on(table.userId),
+    index('members_by_name').on(table.orgId, table.status, table.sortName, table.id),
+    index('members_by_department')
+      .on(table.orgId, table.departmentId, table.sortName, table.id)
+      .where(sql`status = 'active'`),
+    index('members_search').using('gin', table.searchText.op('gin_trgm_ops')),
+    index('members_department').on(table.departmentId),
+    index('members_role').on(table.roleId, table.status),
   ],
+);
+
+export const logEntries = pgTable(
+  'organization_log',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    orgId: uuid()
+      .notNull()
+      .references(() => organizations.id, { onDelete: 'cascade' }),
+    /** Counts up within the organization, since one request can write several at one instant. */
+    number: integer().notNull(),
+    actorId: uuid().notNull(),
+    /** The member whom the change is about. */
+    memberId: uuid(),
+    change: jsonb().$type<LoggedChange>().notNull(),
+    at: instant().notNull(),
+  },
+  (table) => [uniqueIndex('organization_log_order').on(table.orgId, table.number)],
 );
