@@ -59,7 +59,19 @@ CREATE TABLE "departments" (
 	"parent_id" uuid,
 	"name" text NOT NULL,
 	"sort_order" integer NOT NULL,
-	"permissions" text[] DEFAULT '{}' NOT NULL
+	"permissions" text[] DEFAULT '{}' NOT NULL,
+	"search_text" text NOT NULL,
+	"creator_id" uuid
+);
+--> statement-breakpoint
+CREATE TABLE "organization_log" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"org_id" uuid NOT NULL,
+	"number" integer NOT NULL,
+	"actor_id" uuid NOT NULL,
+	"member_id" uuid,
+	"change" jsonb NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "members" (
@@ -77,7 +89,9 @@ CREATE TABLE "members" (
 	"push_opt_in" boolean DEFAULT true NOT NULL,
 	"status" text DEFAULT 'active' NOT NULL,
 	"sort_name" text COLLATE "C" NOT NULL,
-	"joined_at" timestamp (3) with time zone NOT NULL
+	"search_text" text NOT NULL,
+	"joined_at" timestamp (3) with time zone NOT NULL,
+	"removed_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
 CREATE TABLE "organizations" (
@@ -93,7 +107,9 @@ CREATE TABLE "roles" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"org_id" uuid NOT NULL,
 	"name" text NOT NULL,
-	"permissions" text[] NOT NULL
+	"permissions" text[] NOT NULL,
+	"for_joiners" boolean DEFAULT false NOT NULL,
+	"creator_id" uuid
 );
 --> statement-breakpoint
 CREATE TABLE "schedule_items" (
@@ -133,9 +149,10 @@ ALTER TABLE "sessions" ADD CONSTRAINT "sessions_account_id_accounts_id_fk" FOREI
 ALTER TABLE "notices" ADD CONSTRAINT "notices_recipient_id_members_id_fk" FOREIGN KEY ("recipient_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "departments" ADD CONSTRAINT "departments_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "departments" ADD CONSTRAINT "departments_parent_id_departments_id_fk" FOREIGN KEY ("parent_id") REFERENCES "public"."departments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "organization_log" ADD CONSTRAINT "organization_log_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "members" ADD CONSTRAINT "members_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "members" ADD CONSTRAINT "members_user_id_accounts_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."accounts"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "members" ADD CONSTRAINT "members_department_id_departments_id_fk" FOREIGN KEY ("department_id") REFERENCES "public"."departments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "members" ADD CONSTRAINT "members_department_id_departments_id_fk" FOREIGN KEY ("department_id") REFERENCES "public"."departments"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "members" ADD CONSTRAINT "members_role_id_roles_id_fk" FOREIGN KEY ("role_id") REFERENCES "public"."roles"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "roles" ADD CONSTRAINT "roles_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "schedule_items" ADD CONSTRAINT "schedule_items_owner_id_members_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -145,11 +162,16 @@ CREATE INDEX "attempts_key" ON "attempts" USING btree ("key","expires_at");--> s
 CREATE INDEX "passkeys_account" ON "passkeys" USING btree ("account_id");--> statement-breakpoint
 CREATE INDEX "sessions_account" ON "sessions" USING btree ("account_id");--> statement-breakpoint
 CREATE INDEX "notices_inbox" ON "notices" USING btree ("recipient_id","created_at","id");--> statement-breakpoint
-CREATE INDEX "departments_organization" ON "departments" USING btree ("org_id","parent_id");--> statement-breakpoint
+CREATE INDEX "departments_organization" ON "departments" USING btree ("org_id");--> statement-breakpoint
+CREATE INDEX "departments_parent" ON "departments" USING btree ("parent_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "organization_log_order" ON "organization_log" USING btree ("org_id","number");--> statement-breakpoint
 CREATE UNIQUE INDEX "members_one_organization" ON "members" USING btree ("user_id") WHERE status = 'active';--> statement-breakpoint
-CREATE INDEX "members_by_name" ON "members" USING btree ("org_id","sort_name","id");--> statement-breakpoint
-CREATE INDEX "members_department" ON "members" USING btree ("department_id","sort_name","id");--> statement-breakpoint
-CREATE INDEX "members_role" ON "members" USING btree ("role_id");--> statement-breakpoint
+CREATE INDEX "members_account" ON "members" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "members_by_name" ON "members" USING btree ("org_id","status","sort_name","id");--> statement-breakpoint
+CREATE INDEX "members_by_department" ON "members" USING btree ("org_id","department_id","sort_name","id") WHERE status = 'active';--> statement-breakpoint
+CREATE INDEX "members_search" ON "members" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "members_department" ON "members" USING btree ("department_id");--> statement-breakpoint
+CREATE INDEX "members_role" ON "members" USING btree ("role_id","status");--> statement-breakpoint
 CREATE INDEX "roles_organization" ON "roles" USING btree ("org_id");--> statement-breakpoint
 CREATE INDEX "schedule_items_range" ON "schedule_items" USING btree ("owner_id","ends_by","start_at");--> statement-breakpoint
 CREATE INDEX "schedule_items_activity" ON "schedule_items" USING btree ("source_activity_id","owner_id") WHERE source_activity_id is not null;--> statement-breakpoint
