@@ -1,1 +1,2 @@
+export { activityTitle } from './policy';
 export { activityRoutes } from './routes';

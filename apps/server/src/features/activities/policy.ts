@@ -1,0 +1,57 @@
+import { statusAt, type Activity, type ActivityDetail } from '@office/core/activities';
+import type { Instant } from '@office/core/common';
+import { eq, sql, type SQL } from 'drizzle-orm';
+
+import type { Bound } from '../../db/prepared';
+import { subquery } from '../../db/sql';
+import type { Caller, Viewer } from '../../http/context';
+import { conflict, forbidden } from '../../http/refusal';
+import type { SubjectTitle } from '../notices';
+import { holds } from '../organization';
+import { activities } from './tables';
+
+export function visibleActivity({ orgId }: Bound<Viewer>): SQL {
+  return eq(activities.orgId, orgId);
+}
+
+export const activityTitle: SubjectTitle = (viewer, id) =>
+  subquery(
+    sql`select ${activities.title} from ${activities} where ${activities.id} = ${id} and ${visibleActivity(viewer)}`,
+  );
+
+/** Organizers create activities, and read the participants and feedback of all of them. */
+export function isOrganizer(caller: Caller): boolean {
+  return holds(caller, 'organize_activity');
+}
+
+function isInCharge({ organizerId }: Activity, caller: Caller): boolean {
+  return organizerId === caller.memberId || holds(caller, 'manage_org');
+}
+
+export function abilitiesOn(activity: Activity, caller: Caller): ActivityDetail['can'] {
+  return {
+    edit: isInCharge(activity, caller) && activity.status !== 'cancelled',
+    review: isOrganizer(caller),
+    copy: isOrganizer(caller),
+  };
+}
+
+export function assertInCharge(activity: Activity, caller: Caller): void {
+  if (!isInCharge(activity, caller)) {
+    throw forbidden('Only its organizer or an administrator can change this activity.');
+  }
+}
+
+export function assertReviewable({ can }: ActivityDetail): void {
+  if (!can.review) throw forbidden('Only organizers can read participants and feedback.');
+}
+
+export function assertNotCancelled({ status }: Activity): void {
+  if (status === 'cancelled') throw conflict('cancelled', 'This activity was cancelled.');
+}
+
+export function assertNotEnded(activity: Activity, now: Instant): void {
+  if (statusAt(activity, now) === 'ended') {
+    throw conflict('ended', 'This activity has ended. Copy it to hold it again.');
+  }
+}

@@ -1,0 +1,101 @@
+import type { ActivityStatus, Standing } from '@office/core/activities';
+import { sql } from 'drizzle-orm';
+import {
+  check,
+  index,
+  integer,
+  pgTable,
+  primaryKey,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
+
+import { instant } from '../../db/columns';
+import { members, organizations } from '../organization/tables';
+
+export const activities = pgTable(
+  'activities',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    orgId: uuid()
+      .notNull()
+      .references(() => organizations.id, { onDelete: 'cascade' }),
+    organizerId: uuid()
+      .notNull()
+      .references(() => members.id, { onDelete: 'cascade' }),
+    title: text().notNull(),
+    description: text().notNull(),
+    place: text().notNull(),
+    startAt: instant().notNull(),
+    endAt: instant().notNull(),
+    timeZone: text().notNull(),
+    signupDeadline: instant().notNull(),
+    capacity: integer(),
+    status: text().$type<Exclude<ActivityStatus, 'ended'>>().notNull().default('open'),
+    cancelReason: text(),
+    // Three tallies, kept under the row's lock so that a list counts nothing.
+    signupCount: integer().notNull().default(0),
+    feedbackCount: integer().notNull().default(0),
+    scoreTotal: integer().notNull().default(0),
+    /** The folded title, place and description. */
+    searchText: text().notNull(),
+    version: integer().notNull().default(1),
+  },
+  (table) => [
+    index('activities_by_end').on(table.orgId, table.endAt, table.id),
+    index('activities_organizer').on(table.organizerId),
+    index('activities_search').using('gin', table.searchText.op('gin_trgm_ops')),
+    check('activities_within_capacity', sql`signup_count <= capacity`),
+  ],
+);
+
+export const activityTemplates = pgTable(
+  'activity_templates',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    activityId: uuid()
+      .notNull()
+      .references(() => activities.id, { onDelete: 'cascade' }),
+    title: text().notNull(),
+    daysBefore: integer().notNull(),
+    position: integer().notNull(),
+  },
+  (table) => [index('activity_templates_activity').on(table.activityId)],
+);
+
+const participation = {
+  activityId: uuid()
+    .notNull()
+    .references(() => activities.id, { onDelete: 'cascade' }),
+  memberId: uuid()
+    .notNull()
+    .references(() => members.id, { onDelete: 'cascade' }),
+  createdAt: instant().notNull(),
+};
+
+export const signups = pgTable(
+  'signups',
+  {
+    ...participation,
+    standing: text().$type<Standing | 'cancelled'>().notNull(),
+    /** The order of the line. The clock can't give it: two people may sign up in one millisecond. */
+    turn: integer().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.memberId, table.activityId] }),
+    uniqueIndex('signups_in_turn').on(table.activityId, table.turn),
+    index('signups_waiting')
+      .on(table.activityId, table.turn)
+      .where(sql`standing = 'waiting'`),
+  ],
+);
+
+export const feedback = pgTable(
+  'feedback',
+  { ...participation, score: integer().notNull(), comment: text() },
+  (table) => [
+    primaryKey({ columns: [table.memberId, table.activityId] }),
+    index('feedback_activity').on(table.activityId),
+  ],
+);

@@ -1,0 +1,5 @@
+export * from './activity';
+export * from './contracts';
+export * from './feedback';
+export * from './state';
+export * from './timing';

@@ -1,0 +1,51 @@
+import { z } from 'zod';
+
+import type { Instant } from '../common';
+
+export const ActivityStatus = z.enum(['open', 'closed', 'ended', 'cancelled']);
+export type ActivityStatus = z.infer<typeof ActivityStatus>;
+
+/** Where a member who signed up stands. */
+export const Standing = z.enum(['seated', 'waiting'], 'Choose seated or waiting.');
+export type Standing = z.infer<typeof Standing>;
+
+/** What decides an activity's state. */
+export interface ActivityFacts {
+  status: ActivityStatus;
+  startAt: Instant;
+  endAt: Instant;
+  signupDeadline: Instant;
+  capacity: number | null;
+  signupCount: number;
+}
+
+/** `ended` is never stored: it follows from the clock. */
+export function statusAt({ status, endAt }: ActivityFacts, now: Instant): ActivityStatus {
+  return status !== 'cancelled' && now >= endAt ? 'ended' : status;
+}
+
+export function hasStarted({ startAt }: ActivityFacts, now: Instant): boolean {
+  return now >= startAt;
+}
+
+/** Whether it has ended or was cancelled. */
+export function isOver(activity: ActivityFacts, now: Instant): boolean {
+  const status = statusAt(activity, now);
+  return status === 'ended' || status === 'cancelled';
+}
+
+/** Null when there is no limit. */
+export function seatsLeft({ capacity, signupCount }: ActivityFacts): number | null {
+  return capacity === null ? null : capacity - signupCount;
+}
+
+/** Whether someone without a seat can take one. "Closed" wins over "full". */
+export function signupState(activity: ActivityFacts, now: Instant): 'open' | 'full' | 'closed' {
+  if (activity.status !== 'open' || now >= activity.signupDeadline) return 'closed';
+  return seatsLeft(activity) === 0 ? 'full' : 'open';
+}
+
+/** The next moment at which the clock alone changes the activity's state. */
+export function nextTurningPoint(activity: ActivityFacts, now: Instant): Instant | undefined {
+  return [activity.signupDeadline, activity.startAt, activity.endAt].find((at) => at > now);
+}
