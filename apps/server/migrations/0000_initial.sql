@@ -1,3 +1,51 @@
+CREATE TABLE "activities" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"org_id" uuid NOT NULL,
+	"organizer_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"description" text NOT NULL,
+	"place" text NOT NULL,
+	"start_at" timestamp (3) with time zone NOT NULL,
+	"end_at" timestamp (3) with time zone NOT NULL,
+	"time_zone" text NOT NULL,
+	"signup_deadline" timestamp (3) with time zone NOT NULL,
+	"capacity" integer,
+	"status" text DEFAULT 'open' NOT NULL,
+	"cancel_reason" text,
+	"signup_count" integer DEFAULT 0 NOT NULL,
+	"feedback_count" integer DEFAULT 0 NOT NULL,
+	"score_total" integer DEFAULT 0 NOT NULL,
+	"search_text" text NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	CONSTRAINT "activities_within_capacity" CHECK (signup_count <= capacity)
+);
+--> statement-breakpoint
+CREATE TABLE "activity_templates" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"activity_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"days_before" integer NOT NULL,
+	"position" integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "feedback" (
+	"activity_id" uuid NOT NULL,
+	"member_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"score" integer NOT NULL,
+	"comment" text,
+	CONSTRAINT "feedback_member_id_activity_id_pk" PRIMARY KEY("member_id","activity_id")
+);
+--> statement-breakpoint
+CREATE TABLE "signups" (
+	"activity_id" uuid NOT NULL,
+	"member_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"standing" text NOT NULL,
+	"turn" integer NOT NULL,
+	CONSTRAINT "signups_member_id_activity_id_pk" PRIMARY KEY("member_id","activity_id")
+);
+--> statement-breakpoint
 CREATE TABLE "accounts" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"email" text NOT NULL,
@@ -144,6 +192,13 @@ CREATE TABLE "schedule_participants" (
 	CONSTRAINT "schedule_participants_item_id_member_id_pk" PRIMARY KEY("item_id","member_id")
 );
 --> statement-breakpoint
+ALTER TABLE "activities" ADD CONSTRAINT "activities_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "activities" ADD CONSTRAINT "activities_organizer_id_members_id_fk" FOREIGN KEY ("organizer_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "activity_templates" ADD CONSTRAINT "activity_templates_activity_id_activities_id_fk" FOREIGN KEY ("activity_id") REFERENCES "public"."activities"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "feedback" ADD CONSTRAINT "feedback_activity_id_activities_id_fk" FOREIGN KEY ("activity_id") REFERENCES "public"."activities"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "feedback" ADD CONSTRAINT "feedback_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "signups" ADD CONSTRAINT "signups_activity_id_activities_id_fk" FOREIGN KEY ("activity_id") REFERENCES "public"."activities"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "signups" ADD CONSTRAINT "signups_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "passkeys" ADD CONSTRAINT "passkeys_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notices" ADD CONSTRAINT "notices_recipient_id_members_id_fk" FOREIGN KEY ("recipient_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -158,6 +213,13 @@ ALTER TABLE "roles" ADD CONSTRAINT "roles_org_id_organizations_id_fk" FOREIGN KE
 ALTER TABLE "schedule_items" ADD CONSTRAINT "schedule_items_owner_id_members_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "schedule_participants" ADD CONSTRAINT "schedule_participants_item_id_schedule_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."schedule_items"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "schedule_participants" ADD CONSTRAINT "schedule_participants_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "activities_by_end" ON "activities" USING btree ("org_id","end_at","id");--> statement-breakpoint
+CREATE INDEX "activities_organizer" ON "activities" USING btree ("organizer_id");--> statement-breakpoint
+CREATE INDEX "activities_search" ON "activities" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "activity_templates_activity" ON "activity_templates" USING btree ("activity_id");--> statement-breakpoint
+CREATE INDEX "feedback_activity" ON "feedback" USING btree ("activity_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "signups_in_turn" ON "signups" USING btree ("activity_id","turn");--> statement-breakpoint
+CREATE INDEX "signups_waiting" ON "signups" USING btree ("activity_id","turn") WHERE standing = 'waiting';--> statement-breakpoint
 CREATE INDEX "attempts_key" ON "attempts" USING btree ("key","expires_at");--> statement-breakpoint
 CREATE INDEX "passkeys_account" ON "passkeys" USING btree ("account_id");--> statement-breakpoint
 CREATE INDEX "sessions_account" ON "sessions" USING btree ("account_id");--> statement-breakpoint
