@@ -1,4 +1,4 @@
 export type { Audience } from './audience';
 export { startHub } from './hub';
-export { closeStreams, publish } from './publish';
+export { closeStreams, publish, publishEach } from './publish';
 export { liveRoutes } from './routes';

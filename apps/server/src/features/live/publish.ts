@@ -14,22 +14,31 @@ const notifyEach = prepared((db, { payloads }: Slots<{ payloads: string[] }>) =>
     .from(sql`unnest(${payloads}::text[]) as payload`),
 );
 
-async function send(db: Db, audience: Audience, change?: Change): Promise<void> {
+function payloadsFor(audience: Audience, change?: Change): string[] {
   const addresses = addressesOf(audience);
   const payloads: string[] = [];
   while (addresses.length > 0) {
     const message: Message = { to: addresses.splice(0, ADDRESSES_PER_MESSAGE), change };
     payloads.push(JSON.stringify(message));
   }
-  await notifyEach(db, { payloads });
+  return payloads;
 }
 
 /** Tells of a change once the transaction commits. Name who saw the thing before it, and after. */
 export function publish(db: Db, audience: Audience, change: Change): Promise<void> {
-  return send(db, audience, change);
+  return publishEach(db, [{ audience, change }]);
+}
+
+/** Tells of many changes, each to its own audience, in one statement. */
+export async function publishEach(
+  db: Db,
+  news: { audience: Audience; change: Change }[],
+): Promise<void> {
+  const payloads = news.flatMap(({ audience, change }) => payloadsFor(audience, change));
+  await notifyEach(db, { payloads });
 }
 
 /** For people whose access changed: their apps reconnect as who they now are, and refetch. */
-export function closeStreams(db: Db, audience: Audience): Promise<void> {
-  return send(db, audience);
+export async function closeStreams(db: Db, audience: Audience): Promise<void> {
+  await notifyEach(db, { payloads: payloadsFor(audience) });
 }
