@@ -1,4 +1,5 @@
 export { assertDepartments } from './departments';
+export { holdersOf } from './holders';
 export { identify } from './identify';
 export type { Leaving } from './leaving';
 export { assertActiveMembers, personOf } from './people';
