@@ -1,1 +1,2 @@
+export { boardTitle, taskTitle } from './policy';
 export { boardRoutes } from './routes';

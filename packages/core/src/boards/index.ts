@@ -1,0 +1,6 @@
+export * from './board';
+export * from './cards';
+export * from './contracts';
+export * from './due';
+export * from './progress';
+export * from './task';

@@ -1,0 +1,33 @@
+import type { Instant } from '../common';
+
+/** All that a board's counts need to know of a task. */
+export interface Standing {
+  doneAt: Instant | null;
+  archivedAt: Instant | null;
+}
+
+export interface Tally {
+  cardCount: number;
+  archivedCount: number;
+  taskCount: number;
+  doneCount: number;
+}
+
+/** An archived task counts toward progress if it was done, and not at all otherwise. */
+export function tallyOf(tasks: Standing[]): Tally {
+  const cardCount = tasks.filter(({ archivedAt }) => !archivedAt).length;
+  return {
+    cardCount,
+    archivedCount: tasks.length - cardCount,
+    taskCount: tasks.filter(({ doneAt, archivedAt }) => doneAt !== null || !archivedAt).length,
+    doneCount: tasks.filter(({ doneAt }) => doneAt).length,
+  };
+}
+
+/** Rounds down, so that 100 means that nothing is left. */
+export function percentDone({
+  doneCount,
+  taskCount,
+}: Pick<Tally, 'doneCount' | 'taskCount'>): number {
+  return taskCount === 0 ? 0 : Math.floor((100 * doneCount) / taskCount);
+}
