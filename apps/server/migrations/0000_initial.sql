@@ -89,6 +89,79 @@ CREATE TABLE "sessions" (
 	"expires_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "board_columns" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"board_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"position" integer NOT NULL,
+	"is_done" boolean DEFAULT false NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "board_members" (
+	"board_id" uuid NOT NULL,
+	"member_id" uuid NOT NULL,
+	CONSTRAINT "board_members_board_id_member_id_pk" PRIMARY KEY("board_id","member_id")
+);
+--> statement-breakpoint
+CREATE TABLE "board_shares" (
+	"board_id" uuid NOT NULL,
+	"department_id" uuid NOT NULL,
+	CONSTRAINT "board_shares_board_id_department_id_pk" PRIMARY KEY("board_id","department_id")
+);
+--> statement-breakpoint
+CREATE TABLE "boards" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"org_id" uuid NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"sort_name" text COLLATE "C" NOT NULL,
+	"kind" text NOT NULL,
+	"card_count" integer DEFAULT 0 NOT NULL,
+	"archived_count" integer DEFAULT 0 NOT NULL,
+	"task_count" integer DEFAULT 0 NOT NULL,
+	"done_count" integer DEFAULT 0 NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"archived_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "task_events" (
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"task_id" uuid NOT NULL,
+	"number" integer NOT NULL,
+	"actor_id" uuid NOT NULL,
+	"change" text NOT NULL,
+	"from_value" text,
+	"to_value" text,
+	"at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "task_events_task_id_number_pk" PRIMARY KEY("task_id","number")
+);
+--> statement-breakpoint
+CREATE TABLE "task_steps" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"task_id" uuid NOT NULL,
+	"text" text NOT NULL,
+	"done" boolean DEFAULT false NOT NULL,
+	"position" integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "tasks" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"board_id" uuid NOT NULL,
+	"column_id" uuid NOT NULL,
+	"sort_key" text COLLATE "C" NOT NULL,
+	"title" text NOT NULL,
+	"search_text" text NOT NULL,
+	"description" text,
+	"assignee_id" uuid,
+	"due_date" date,
+	"own_progress" integer DEFAULT 0 NOT NULL,
+	"done_at" timestamp (3) with time zone,
+	"archived_at" timestamp (3) with time zone,
+	"creator_id" uuid NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "notices" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"recipient_id" uuid NOT NULL,
@@ -201,6 +274,18 @@ ALTER TABLE "signups" ADD CONSTRAINT "signups_activity_id_activities_id_fk" FORE
 ALTER TABLE "signups" ADD CONSTRAINT "signups_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "passkeys" ADD CONSTRAINT "passkeys_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "board_columns" ADD CONSTRAINT "board_columns_board_id_boards_id_fk" FOREIGN KEY ("board_id") REFERENCES "public"."boards"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "board_members" ADD CONSTRAINT "board_members_board_id_boards_id_fk" FOREIGN KEY ("board_id") REFERENCES "public"."boards"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "board_members" ADD CONSTRAINT "board_members_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "board_shares" ADD CONSTRAINT "board_shares_board_id_boards_id_fk" FOREIGN KEY ("board_id") REFERENCES "public"."boards"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "board_shares" ADD CONSTRAINT "board_shares_department_id_departments_id_fk" FOREIGN KEY ("department_id") REFERENCES "public"."departments"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "boards" ADD CONSTRAINT "boards_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "boards" ADD CONSTRAINT "boards_owner_id_members_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "task_events" ADD CONSTRAINT "task_events_task_id_tasks_id_fk" FOREIGN KEY ("task_id") REFERENCES "public"."tasks"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "task_steps" ADD CONSTRAINT "task_steps_task_id_tasks_id_fk" FOREIGN KEY ("task_id") REFERENCES "public"."tasks"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tasks" ADD CONSTRAINT "tasks_board_id_boards_id_fk" FOREIGN KEY ("board_id") REFERENCES "public"."boards"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tasks" ADD CONSTRAINT "tasks_column_id_board_columns_id_fk" FOREIGN KEY ("column_id") REFERENCES "public"."board_columns"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tasks" ADD CONSTRAINT "tasks_assignee_id_members_id_fk" FOREIGN KEY ("assignee_id") REFERENCES "public"."members"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notices" ADD CONSTRAINT "notices_recipient_id_members_id_fk" FOREIGN KEY ("recipient_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "departments" ADD CONSTRAINT "departments_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "departments" ADD CONSTRAINT "departments_parent_id_departments_id_fk" FOREIGN KEY ("parent_id") REFERENCES "public"."departments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -223,6 +308,16 @@ CREATE INDEX "signups_waiting" ON "signups" USING btree ("activity_id","turn") W
 CREATE INDEX "attempts_key" ON "attempts" USING btree ("key","expires_at");--> statement-breakpoint
 CREATE INDEX "passkeys_account" ON "passkeys" USING btree ("account_id");--> statement-breakpoint
 CREATE INDEX "sessions_account" ON "sessions" USING btree ("account_id");--> statement-breakpoint
+CREATE INDEX "board_columns_board" ON "board_columns" USING btree ("board_id","position");--> statement-breakpoint
+CREATE INDEX "board_members_member" ON "board_members" USING btree ("member_id","board_id");--> statement-breakpoint
+CREATE INDEX "board_shares_department" ON "board_shares" USING btree ("department_id","board_id");--> statement-breakpoint
+CREATE INDEX "boards_organization" ON "boards" USING btree ("org_id");--> statement-breakpoint
+CREATE INDEX "boards_owner" ON "boards" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "task_steps_task" ON "task_steps" USING btree ("task_id","position");--> statement-breakpoint
+CREATE INDEX "tasks_order" ON "tasks" USING btree ("column_id","sort_key") WHERE archived_at is null;--> statement-breakpoint
+CREATE INDEX "tasks_column" ON "tasks" USING btree ("column_id");--> statement-breakpoint
+CREATE INDEX "tasks_board" ON "tasks" USING btree ("board_id","archived_at","id");--> statement-breakpoint
+CREATE INDEX "tasks_assignee" ON "tasks" USING btree ("assignee_id","archived_at","due_date") WHERE assignee_id is not null;--> statement-breakpoint
 CREATE INDEX "notices_inbox" ON "notices" USING btree ("recipient_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "departments_organization" ON "departments" USING btree ("org_id");--> statement-breakpoint
 CREATE INDEX "departments_parent" ON "departments" USING btree ("parent_id");--> statement-breakpoint
