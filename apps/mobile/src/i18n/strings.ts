@@ -24,6 +24,7 @@ export const strings = {
   loading: 'Loading',
   formerMember: 'Former member',
   justNow: 'just now',
+  unreadablePicture: 'This picture can’t be used. Choose a JPEG or a PNG.',
   percent: '{{percent}}%',
   offline: {
     bar: 'Offline',

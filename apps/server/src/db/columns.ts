@@ -9,3 +9,5 @@ export const instant = customType<{ data: Instant; driverData: string }>({
 
 /** Text that sorts by code point, whatever the database's own collation. */
 export const sortableText = customType<{ data: string }>({ dataType: () => 'text COLLATE "C"' });
+
+export const bytes = customType<{ data: Uint8Array<ArrayBuffer> }>({ dataType: () => 'bytea' });

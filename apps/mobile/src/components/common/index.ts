@@ -17,6 +17,7 @@ export * from './Mark';
 export * from './NothingHere';
 export * from './OptionSheet';
 export * from './PagedList';
+export * from './Picture';
 export * from './Pill';
 export * from './ProgressBar';
 export * from './questions';

@@ -1,1 +1,3 @@
+export { articlesLeaving } from './leaving';
+export { articleTitle } from './policy';
 export { articleRoutes } from './routes';

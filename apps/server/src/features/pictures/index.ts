@@ -1,0 +1,2 @@
+export { erasePictures, picturesOf, servePicture, storePicture } from './pictures';
+export { pictures } from './tables';

@@ -1,0 +1,24 @@
+import type { SubjectKind } from '@office/core/notices';
+import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+
+import { bytes, instant } from '../../db/columns';
+import { organizations } from '../organization/tables';
+
+export const pictures = pgTable(
+  'pictures',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    orgId: uuid()
+      .notNull()
+      .references(() => organizations.id, { onDelete: 'cascade' }),
+    subjectKind: text().$type<SubjectKind>().notNull(),
+    subjectId: uuid().notNull(),
+    mediaType: text().notNull(),
+    content: bytes().notNull(),
+    createdAt: instant().notNull(),
+  },
+  (table) => [
+    index('pictures_organization').on(table.orgId),
+    index('pictures_subject').on(table.subjectId),
+  ],
+);

@@ -1,0 +1,70 @@
+import { z } from 'zod';
+
+import { fold, Id, PageQuery, pageOf, SearchText, text, type Endpoint } from '../common';
+
+export const TAG_NAME_LIMIT = 40;
+export const TAG_LIMIT = 20;
+/** Counting a tag's articles stops here, so that it costs the same in any company. */
+export const TAG_COUNT_CAP = 100;
+
+function singleSpaced(name: string): string {
+  return name.trim().replace(/\s+/g, ' ');
+}
+
+/** Names with the same key are one tag. */
+export function tagKey(name: string): string {
+  return singleSpaced(fold(name));
+}
+
+export const TagName = text(1, TAG_NAME_LIMIT).overwrite(singleSpaced);
+
+/** Keeps the first spelling of each tag. */
+export function distinctTags(names: string[]): string[] {
+  const byKey = new Map<string, string>();
+  for (const name of names) if (!byKey.has(tagKey(name))) byKey.set(tagKey(name), name);
+  return [...byKey.values()];
+}
+
+export const TagNames = z
+  .array(TagName, 'List the tags by name.')
+  .max(TAG_LIMIT, `Use at most ${TAG_LIMIT} tags.`)
+  .transform(distinctTags);
+
+export const Tag = z.object({
+  id: Id,
+  name: z.string(),
+  /** Of the articles that the caller sees, up to `TAG_COUNT_CAP`. */
+  articleCount: z.int(),
+});
+export type Tag = z.infer<typeof Tag>;
+
+export const TagQuery = PageQuery.extend({ q: SearchText.optional() });
+export type TagQuery = z.infer<typeof TagQuery>;
+
+export const TagEdit = z.object({ name: TagName });
+export type TagEdit = z.infer<typeof TagEdit>;
+
+export const tagsApi = {
+  list: {
+    method: 'get',
+    path: '/tags',
+    summary: 'Find the tags of the articles that I see',
+    query: TagQuery,
+    reply: pageOf(Tag),
+  },
+  rename: {
+    method: 'patch',
+    path: '/tags/:id',
+    summary: 'Rename a tag',
+    body: TagEdit,
+    reply: Tag,
+  },
+  merge: {
+    method: 'post',
+    path: '/tags/:id/merge',
+    summary: 'Replace a tag with another on every article',
+    body: z.object({ intoId: Id }),
+    reply: Tag,
+  },
+  remove: { method: 'delete', path: '/tags/:id', summary: 'Take a tag off every article' },
+} as const satisfies Record<string, Endpoint>;
