@@ -46,6 +46,53 @@ CREATE TABLE "signups" (
 	CONSTRAINT "signups_member_id_activity_id_pk" PRIMARY KEY("member_id","activity_id")
 );
 --> statement-breakpoint
+CREATE TABLE "article_reads" (
+	"article_id" uuid NOT NULL,
+	"member_id" uuid NOT NULL,
+	"confirmed_at" timestamp (3) with time zone,
+	CONSTRAINT "article_reads_article_id_member_id_pk" PRIMARY KEY("article_id","member_id")
+);
+--> statement-breakpoint
+CREATE TABLE "article_tags" (
+	"article_id" uuid NOT NULL,
+	"tag_id" uuid NOT NULL,
+	CONSTRAINT "article_tags_article_id_tag_id_pk" PRIMARY KEY("article_id","tag_id")
+);
+--> statement-breakpoint
+CREATE TABLE "article_texts" (
+	"article_id" uuid PRIMARY KEY NOT NULL,
+	"body" text NOT NULL,
+	"plain_text" text NOT NULL,
+	"search_text" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "articles" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"org_id" uuid NOT NULL,
+	"author_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"type" text NOT NULL,
+	"status" text NOT NULL,
+	"pinned" boolean DEFAULT false NOT NULL,
+	"department_ids" uuid[] DEFAULT '{}' NOT NULL,
+	"must_read" boolean DEFAULT false NOT NULL,
+	"published_at" timestamp (3) with time zone,
+	"updated_at" timestamp (3) with time zone,
+	"reminded_at" timestamp (3) with time zone,
+	"pin_rank" integer NOT NULL,
+	"excerpt" text NOT NULL,
+	"search_title" text NOT NULL,
+	"signature" "bytea" NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "tags" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"org_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"key" text COLLATE "C" NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "accounts" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"email" text NOT NULL,
@@ -233,6 +280,16 @@ CREATE TABLE "roles" (
 	"creator_id" uuid
 );
 --> statement-breakpoint
+CREATE TABLE "pictures" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"org_id" uuid NOT NULL,
+	"subject_kind" text NOT NULL,
+	"subject_id" uuid NOT NULL,
+	"media_type" text NOT NULL,
+	"content" "bytea" NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "schedule_items" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"owner_id" uuid NOT NULL,
@@ -272,6 +329,14 @@ ALTER TABLE "feedback" ADD CONSTRAINT "feedback_activity_id_activities_id_fk" FO
 ALTER TABLE "feedback" ADD CONSTRAINT "feedback_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "signups" ADD CONSTRAINT "signups_activity_id_activities_id_fk" FOREIGN KEY ("activity_id") REFERENCES "public"."activities"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "signups" ADD CONSTRAINT "signups_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "article_reads" ADD CONSTRAINT "article_reads_article_id_articles_id_fk" FOREIGN KEY ("article_id") REFERENCES "public"."articles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "article_reads" ADD CONSTRAINT "article_reads_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "article_tags" ADD CONSTRAINT "article_tags_article_id_articles_id_fk" FOREIGN KEY ("article_id") REFERENCES "public"."articles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "article_tags" ADD CONSTRAINT "article_tags_tag_id_tags_id_fk" FOREIGN KEY ("tag_id") REFERENCES "public"."tags"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "article_texts" ADD CONSTRAINT "article_texts_article_id_articles_id_fk" FOREIGN KEY ("article_id") REFERENCES "public"."articles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "articles" ADD CONSTRAINT "articles_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "articles" ADD CONSTRAINT "articles_author_id_members_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tags" ADD CONSTRAINT "tags_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "passkeys" ADD CONSTRAINT "passkeys_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "board_columns" ADD CONSTRAINT "board_columns_board_id_boards_id_fk" FOREIGN KEY ("board_id") REFERENCES "public"."boards"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -295,6 +360,7 @@ ALTER TABLE "members" ADD CONSTRAINT "members_user_id_accounts_id_fk" FOREIGN KE
 ALTER TABLE "members" ADD CONSTRAINT "members_department_id_departments_id_fk" FOREIGN KEY ("department_id") REFERENCES "public"."departments"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "members" ADD CONSTRAINT "members_role_id_roles_id_fk" FOREIGN KEY ("role_id") REFERENCES "public"."roles"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "roles" ADD CONSTRAINT "roles_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pictures" ADD CONSTRAINT "pictures_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "schedule_items" ADD CONSTRAINT "schedule_items_owner_id_members_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "schedule_participants" ADD CONSTRAINT "schedule_participants_item_id_schedule_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."schedule_items"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "schedule_participants" ADD CONSTRAINT "schedule_participants_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -305,6 +371,12 @@ CREATE INDEX "activity_templates_activity" ON "activity_templates" USING btree (
 CREATE INDEX "feedback_activity" ON "feedback" USING btree ("activity_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "signups_in_turn" ON "signups" USING btree ("activity_id","turn");--> statement-breakpoint
 CREATE INDEX "signups_waiting" ON "signups" USING btree ("activity_id","turn") WHERE standing = 'waiting';--> statement-breakpoint
+CREATE INDEX "article_reads_member" ON "article_reads" USING btree ("member_id","article_id");--> statement-breakpoint
+CREATE INDEX "article_tags_tag" ON "article_tags" USING btree ("tag_id","article_id");--> statement-breakpoint
+CREATE INDEX "articles_feed" ON "articles" USING btree ("org_id","status","pin_rank","published_at","id");--> statement-breakpoint
+CREATE INDEX "articles_author" ON "articles" USING btree ("author_id","status");--> statement-breakpoint
+CREATE INDEX "articles_must_read" ON "articles" USING btree ("org_id") WHERE must_read;--> statement-breakpoint
+CREATE UNIQUE INDEX "tags_by_key" ON "tags" USING btree ("org_id","key");--> statement-breakpoint
 CREATE INDEX "attempts_key" ON "attempts" USING btree ("key","expires_at");--> statement-breakpoint
 CREATE INDEX "passkeys_account" ON "passkeys" USING btree ("account_id");--> statement-breakpoint
 CREATE INDEX "sessions_account" ON "sessions" USING btree ("account_id");--> statement-breakpoint
@@ -330,6 +402,8 @@ CREATE INDEX "members_search" ON "members" USING gin ("search_text" gin_trgm_ops
 CREATE INDEX "members_department" ON "members" USING btree ("department_id");--> statement-breakpoint
 CREATE INDEX "members_role" ON "members" USING btree ("role_id","status");--> statement-breakpoint
 CREATE INDEX "roles_organization" ON "roles" USING btree ("org_id");--> statement-breakpoint
+CREATE INDEX "pictures_organization" ON "pictures" USING btree ("org_id");--> statement-breakpoint
+CREATE INDEX "pictures_subject" ON "pictures" USING btree ("subject_id");--> statement-breakpoint
 CREATE INDEX "schedule_items_range" ON "schedule_items" USING btree ("owner_id","ends_by","start_at");--> statement-breakpoint
 CREATE INDEX "schedule_items_activity" ON "schedule_items" USING btree ("source_activity_id","owner_id") WHERE source_activity_id is not null;--> statement-breakpoint
 CREATE INDEX "schedule_participants_member" ON "schedule_participants" USING btree ("member_id","item_id");
