@@ -300,25 +300,34 @@ CREATE TABLE "schedule_items" (
 	"end_at" timestamp (3) with time zone NOT NULL,
 	"time_zone" text NOT NULL,
 	"all_day" boolean DEFAULT false NOT NULL,
+	"away" boolean DEFAULT false NOT NULL,
 	"reminder_minutes" integer,
 	"repeat_rule" text DEFAULT 'none' NOT NULL,
 	"repeat_until" date,
 	"series_exceptions" date[] DEFAULT '{}' NOT NULL,
 	"wall_time" text NOT NULL,
 	"month_day" integer NOT NULL,
+	"series_id" uuid,
+	"series_date" date,
 	"ends_by" timestamp (3) with time zone NOT NULL,
 	"search_text" text NOT NULL,
 	"source_activity_id" uuid,
 	"source_template_id" uuid,
 	"done" boolean DEFAULT false NOT NULL,
 	"cancelled_at" timestamp (3) with time zone,
-	"version" integer DEFAULT 1 NOT NULL
+	"version" integer DEFAULT 1 NOT NULL,
+	CONSTRAINT "schedule_items_reach" UNIQUE("id","start_at","ends_by")
 );
 --> statement-breakpoint
 CREATE TABLE "schedule_participants" (
 	"item_id" uuid NOT NULL,
 	"member_id" uuid NOT NULL,
+	"start_at" timestamp (3) with time zone NOT NULL,
+	"ends_by" timestamp (3) with time zone NOT NULL,
 	"answer" text,
+	"skipped_dates" date[] DEFAULT '{}' NOT NULL,
+	"has_own_reminder" boolean DEFAULT false NOT NULL,
+	"reminder_minutes" integer,
 	CONSTRAINT "schedule_participants_item_id_member_id_pk" PRIMARY KEY("item_id","member_id")
 );
 --> statement-breakpoint
@@ -362,8 +371,9 @@ ALTER TABLE "members" ADD CONSTRAINT "members_role_id_roles_id_fk" FOREIGN KEY (
 ALTER TABLE "roles" ADD CONSTRAINT "roles_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pictures" ADD CONSTRAINT "pictures_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "schedule_items" ADD CONSTRAINT "schedule_items_owner_id_members_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "schedule_participants" ADD CONSTRAINT "schedule_participants_item_id_schedule_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."schedule_items"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "schedule_items" ADD CONSTRAINT "schedule_items_series_id_schedule_items_id_fk" FOREIGN KEY ("series_id") REFERENCES "public"."schedule_items"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "schedule_participants" ADD CONSTRAINT "schedule_participants_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "schedule_participants" ADD CONSTRAINT "schedule_participants_item" FOREIGN KEY ("item_id","start_at","ends_by") REFERENCES "public"."schedule_items"("id","start_at","ends_by") ON DELETE cascade ON UPDATE cascade;--> statement-breakpoint
 CREATE INDEX "activities_by_end" ON "activities" USING btree ("org_id","end_at","id");--> statement-breakpoint
 CREATE INDEX "activities_organizer" ON "activities" USING btree ("organizer_id");--> statement-breakpoint
 CREATE INDEX "activities_search" ON "activities" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
@@ -406,4 +416,6 @@ CREATE INDEX "pictures_organization" ON "pictures" USING btree ("org_id");--> st
 CREATE INDEX "pictures_subject" ON "pictures" USING btree ("subject_id");--> statement-breakpoint
 CREATE INDEX "schedule_items_range" ON "schedule_items" USING btree ("owner_id","ends_by","start_at");--> statement-breakpoint
 CREATE INDEX "schedule_items_activity" ON "schedule_items" USING btree ("source_activity_id","owner_id") WHERE source_activity_id is not null;--> statement-breakpoint
-CREATE INDEX "schedule_participants_member" ON "schedule_participants" USING btree ("member_id","item_id");
+CREATE INDEX "schedule_items_series" ON "schedule_items" USING btree ("series_id") WHERE series_id is not null;--> statement-breakpoint
+CREATE INDEX "schedule_items_cancelled" ON "schedule_items" USING btree ("owner_id","cancelled_at") WHERE cancelled_at is not null;--> statement-breakpoint
+CREATE INDEX "schedule_participants_range" ON "schedule_participants" USING btree ("member_id","ends_by","start_at");
