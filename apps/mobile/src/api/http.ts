@@ -1,23 +1,39 @@
+import { onlineManager } from '@tanstack/react-query';
 import { create, isAxiosError, isCancel } from 'axios';
 
 import { RequestFailure } from './failure';
-import { endSession, useSession } from './session';
+import { expireSession, useSession } from './session';
 
 const TIMEOUT_MS = 10_000;
 
 export const http = create({ timeout: TIMEOUT_MS, paramsSerializer: { indexes: null } });
 
-http.interceptors.request.use((request) => {
-  const { server, token } = useSession.getState();
-  request.baseURL ??= `${server}/api`;
-  if (token) request.headers.setAuthorization(`Bearer ${token}`);
-  return request;
-});
+http.interceptors.request.use(
+  (request) => {
+    const { server, token } = useSession.getState();
+    request.baseURL ??= `${server}/api`;
+    if (token) request.headers.setAuthorization(`Bearer ${token}`);
+    return request;
+  },
+  null,
+  // A request belongs to the session that made it, even if that ends in the same moment.
+  { synchronous: true },
+);
 
-http.interceptors.response.use(undefined, async (error: unknown) => {
-  if (!isAxiosError(error) || isCancel(error as unknown)) throw error;
-  // A late answer to an earlier session must not end the present one.
-  const isCurrent = error.config?.headers.Authorization === `Bearer ${useSession.getState().token}`;
-  if (error.response?.status === 401 && isCurrent) await endSession();
-  throw new RequestFailure(error);
-});
+http.interceptors.response.use(
+  (response) => {
+    onlineManager.setOnline(true);
+    return response;
+  },
+  async (error: unknown) => {
+    if (!isAxiosError(error) || isCancel(error as unknown)) throw error;
+    const failure = new RequestFailure(error);
+    // What becomes of an earlier session's request says nothing about the present one.
+    const { token } = useSession.getState();
+    if (error.config?.headers.Authorization === (token ? `Bearer ${token}` : undefined)) {
+      onlineManager.setOnline(failure.code !== 'unreachable');
+      if (failure.status === 401) await expireSession();
+    }
+    throw failure;
+  },
+);

@@ -1,5 +1,10 @@
 import { DAY, MINUTE } from '@office/core/common';
-import { MutationCache, QueryClient, type UseMutationResult } from '@tanstack/react-query';
+import {
+  MutationCache,
+  QueryClient,
+  type Query,
+  type UseMutationResult,
+} from '@tanstack/react-query';
 
 import { showFailure } from '@/components/common/toasts';
 
@@ -26,10 +31,25 @@ export const queryClient: QueryClient = new QueryClient({
   }),
 });
 
-export function refresh(changes: ChangePattern[]): Promise<void> {
-  return queryClient.invalidateQueries({
-    predicate: ({ meta }) => isAffected(meta?.watches ?? [], changes),
-  });
+function invalidate(queries: Query[]): Promise<void> {
+  const chosen = new Set(queries);
+  return queryClient.invalidateQueries({ predicate: (query) => chosen.has(query) });
+}
+
+export async function refresh(changes: ChangePattern[]): Promise<void> {
+  const affected = queryClient
+    .getQueryCache()
+    .findAll({ predicate: ({ meta }) => isAffected(meta?.watches ?? [], changes) });
+  // Invalidating does not restart a first load, whose answer may be from before the change.
+  const loading = affected.filter(
+    ({ state }) => state.data === undefined && state.fetchStatus === 'fetching',
+  );
+  await invalidate(affected);
+  await invalidate(loading);
+}
+
+export function refreshEverything(): Promise<void> {
+  return refresh(['organization']);
 }
 
 useSession.subscribe(({ token }, before) => {

@@ -3,6 +3,8 @@ import { create } from 'zustand';
 
 import { tokenStore } from '@/platform/tokenStore';
 
+import { eraseUnsent, restoreUnsent } from './unsent';
+
 interface SessionState {
   restored: boolean;
   /** The server's origin. */
@@ -19,7 +21,8 @@ export const useSession = create<SessionState>(() => ({
 }));
 
 export async function restoreSession(): Promise<void> {
-  useSession.setState({ restored: true, token: await tokenStore.read() });
+  const [token] = await Promise.all([tokenStore.read(), restoreUnsent()]);
+  useSession.setState({ restored: true, token });
 }
 
 export async function beginSession(token: string): Promise<void> {
@@ -27,7 +30,13 @@ export async function beginSession(token: string): Promise<void> {
   useSession.setState({ token });
 }
 
-export async function endSession(): Promise<void> {
+/** The server has ended the session. Unsent text stays, for when its author signs in again. */
+export async function expireSession(): Promise<void> {
   useSession.setState({ token: null });
   await tokenStore.clear();
+}
+
+/** The member has chosen to leave, so nothing of the account stays on the device. */
+export async function endSession(): Promise<void> {
+  await Promise.all([eraseUnsent(), expireSession()]);
 }

@@ -9,6 +9,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
+import { useLiveUpdates } from '@/api/live';
 import { MembershipProvider, useMembershipIfAny } from '@/features/organization';
 import { colors, layout, useIsWide } from '@/theme';
 
@@ -32,6 +33,12 @@ function tabOf(route: Route<string> | undefined): TabName {
   return (getFocusedRouteNameFromRoute(route) ?? 'Schedule') as TabName;
 }
 
+/** Mounted for as long as a member is signed in. */
+function Syncing(): null {
+  useLiveUpdates();
+  return null;
+}
+
 /** What stays around every screen: the header, the offline bar and, when wide, the side rail. */
 export function Frame({ route, dispatch, children }: FrameProps): ReactElement {
   const membership = useMembershipIfAny();
@@ -40,6 +47,7 @@ export function Frame({ route, dispatch, children }: FrameProps): ReactElement {
 
   return (
     <MembershipProvider membership={membership}>
+      {membership && <Syncing />}
       <KeyboardAvoidingView behavior="padding" style={layout.fill}>
         <SafeAreaView edges={['top', 'left', 'right']} style={styles.frame}>
           {membership && (

@@ -3,11 +3,13 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useRecovery } from '@/api/recovery';
 import { useSession } from '@/api/session';
 import { NotLoaded } from '@/components/common';
 import { SignInScreen } from '@/features/auth/screens';
 import { useMe } from '@/features/organization';
 import { JoinScreen } from '@/features/organization/screens';
+import { UnsentAuthor } from '@/hooks/useUnsentText';
 import { colors } from '@/theme';
 
 import { Frame } from './Frame';
@@ -57,6 +59,9 @@ function useScreens(): ReactElement {
 export function Navigation(): ReactElement {
   const { t } = useTranslation();
   const screens = useScreens();
+  const { data: me } = useMe();
+  useRecovery();
+
   return (
     <NavigationContainer
       theme={theme}
@@ -71,7 +76,7 @@ export function Navigation(): ReactElement {
             route={state.routes[state.index]}
             dispatch={(action) => navigation.dispatch(action)}
           >
-            {children}
+            <UnsentAuthor value={me?.account.id}>{children}</UnsentAuthor>
           </Frame>
         )}
       >

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { onlineManager } from '@tanstack/react-query';
 import { cleanup, configure, fireEvent, render, screen } from '@testing-library/react-native';
 import axios from 'axios';
 import { Linking } from 'react-native';
@@ -61,6 +62,7 @@ afterEach(async () => {
   cleanup();
   await endSession();
   queryClient.clear();
+  onlineManager.setOnline(true);
   hideToast();
   await AsyncStorage.clear();
 });

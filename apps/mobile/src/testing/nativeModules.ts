@@ -11,6 +11,21 @@ jest.mock(
 jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
 jest.mock('expo-linking', () => ({ createURL: () => 'officecollab://', openURL: jest.fn() }));
 
+// Streams through Node, so that screens get the stand-in's live updates.
+jest.mock('expo/fetch', () => ({
+  fetch: (url, options) =>
+    new Promise((resolve, reject) => {
+      const answer = (reply) =>
+        resolve({
+          ok: reply.statusCode === 200,
+          body: require('node:stream').Readable.toWeb(reply),
+        });
+      require('node:http')
+        .get(url, { ...options, agent: false }, answer)
+        .on('error', reject);
+    }),
+}));
+
 jest.mock('expo-localization', () => ({
   getLocales: () => [{ languageTag: 'en-GB' }],
   getCalendars: () => [
