@@ -1,2 +1,3 @@
-export { notify, type SubjectTitle } from './notify';
-export { notices } from './tables';
+export { MAIL_DELAY_MS, notify, type Recipients, type SubjectTitle } from './notify';
+export { eraseNotices, markEntryNoticesRead, markNoticesRead, withdrawNotices } from './settling';
+export { noticePreferences, notices } from './tables';

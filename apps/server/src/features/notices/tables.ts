@@ -1,5 +1,15 @@
 import type { NoticeKind, SubjectKind } from '@office/core/notices';
-import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { sql } from 'drizzle-orm';
+import {
+  boolean,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
 
 import { instant } from '../../db/columns';
 import { members } from '../organization/tables';
@@ -16,9 +26,34 @@ export const notices = pgTable(
     kind: text().$type<NoticeKind>().notNull(),
     subjectKind: text().$type<SubjectKind>().notNull(),
     subjectId: uuid().notNull(),
-    entryId: uuid(),
+    entryNumber: integer(),
     createdAt: instant().notNull(),
     readAt: instant(),
+    /** When it is next due to go out by e-mail. Null once it is read or sent. */
+    mailAt: instant(),
   },
-  (table) => [index('notices_inbox').on(table.recipientId, table.createdAt, table.id)],
+  (table) => [
+    index('notices_inbox').on(table.recipientId, table.createdAt, table.id),
+    index('notices_unread')
+      .on(table.recipientId, table.createdAt, table.id)
+      .where(sql`read_at is null`),
+    index('notices_to_mail')
+      .on(table.mailAt)
+      .where(sql`mail_at is not null`),
+    index('notices_age').on(table.createdAt),
+    uniqueIndex('notices_one_per_entry')
+      .on(table.subjectId, table.entryNumber, table.subjectKind, table.recipientId)
+      .where(sql`entry_number is not null`),
+  ],
 );
+
+/** What a member wants to be told. One who has changed no switch has no row. */
+export const noticePreferences = pgTable('notice_preferences', {
+  memberId: uuid()
+    .primaryKey()
+    .references(() => members.id, { onDelete: 'cascade' }),
+  /** A kind that is left out is on. */
+  kinds: jsonb().$type<Partial<Record<NoticeKind, boolean>>>().notNull().default({}),
+  noticeEmails: boolean().notNull().default(true),
+  reminders: boolean().notNull().default(true),
+});

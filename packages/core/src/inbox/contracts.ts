@@ -1,0 +1,52 @@
+import { z } from 'zod';
+
+import { Id, Instant, pageOf, PageQuery, QueryFlag, type Endpoint } from '../common';
+import { NoticeKind, SubjectKind } from '../notices';
+import { Person } from '../organization';
+
+/** Unread notices are counted up to here. */
+export const UNREAD_COUNT_LIMIT = 100;
+
+export const Notice = z.object({
+  id: Id,
+  kind: NoticeKind,
+  subjectKind: SubjectKind,
+  subjectId: Id,
+  /** The subject's title as it is now. */
+  title: z.string(),
+  /** The number of the comment or post that it is about. */
+  entryNumber: z.int().nullable(),
+  actorId: Id,
+  actor: Person,
+  createdAt: Instant,
+  readAt: Instant.nullable(),
+});
+export type Notice = z.infer<typeof Notice>;
+
+export const InboxQuery = PageQuery.extend({ unread: QueryFlag.optional() });
+export type InboxQuery = z.infer<typeof InboxQuery>;
+
+export const Unread = z.object({
+  count: z.int(),
+  /** What the counted notices are about. A change to one of these can make its notices vanish. */
+  subjects: z.array(z.object({ kind: SubjectKind, id: Id })),
+});
+export type Unread = z.infer<typeof Unread>;
+
+export const inboxApi = {
+  list: {
+    method: 'get',
+    path: '/inbox',
+    summary: 'List my notices, newest first',
+    query: InboxQuery,
+    reply: pageOf(Notice),
+  },
+  unread: {
+    method: 'get',
+    path: '/inbox/unread',
+    summary: 'Count my unread notices',
+    reply: Unread,
+  },
+  markAllRead: { method: 'put', path: '/inbox/read', summary: 'Mark all my notices as read' },
+  markRead: { method: 'put', path: '/inbox/:id/read', summary: 'Mark one of my notices as read' },
+} as const satisfies Record<string, Endpoint>;

@@ -1,0 +1,40 @@
+import type { NoticeKind, SubjectKind } from '../notices';
+import type { Notice } from './contracts';
+
+/** What happened, said above the subject's title. The app's strings and the e-mail share these. */
+export const NOTICE_HEADLINES = {
+  meeting_added: '{{actor}} added you to a meeting',
+  meeting_moved: '{{actor}} moved a meeting',
+  meeting_cancelled: '{{actor}} cancelled a meeting',
+  meeting_declined: '{{actor}} declined your meeting',
+  task_assigned: '{{actor}} assigned you a task',
+  board_handed_over: '{{actor}} handed a board over to you',
+  activity_created: '{{actor}} is organizing a new activity',
+  activity_changed: '{{actor}} changed an activity',
+  activity_cancelled: '{{actor}} cancelled an activity',
+  seat_given: 'You have a seat in an activity',
+  seat_taken_away: '{{actor}} took you off an activity',
+  announcement: '{{actor}} published an announcement',
+  confirmation_reminder: '{{actor}} asks you to confirm an announcement',
+  comment: '{{actor}} wrote a comment',
+  topic_post: '{{actor}} posted in a topic',
+  reply: '{{actor}} replied to you',
+  mention: '{{actor}} mentioned you',
+  member_joined: 'A new member joined',
+} as const satisfies Record<NoticeKind, string>;
+
+const FOLDERS: Record<SubjectKind, string> = {
+  scheduleItem: 'schedule',
+  board: 'boards',
+  task: 'tasks',
+  activity: 'activities',
+  article: 'articles',
+  topic: 'topics',
+  member: 'members',
+};
+
+/** The path of the screen that a notice opens. A cancelled meeting has none, so it opens the schedule. */
+export function noticePath({ kind, subjectKind, subjectId, entryNumber }: Notice): string {
+  if (kind === 'meeting_cancelled') return '/';
+  return `/${FOLDERS[subjectKind]}/${subjectId}${entryNumber ? `?entry=${entryNumber}` : ''}`;
+}
