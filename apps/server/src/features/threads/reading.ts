@@ -1,0 +1,135 @@
+import { fold, Id, text, type Page } from '@office/core/common';
+import type { Person } from '@office/core/organization';
+import {
+  EntryNumber,
+  type Entry,
+  type EntryPage,
+  type EntryQuery,
+  type Mentionable,
+  type MentionableQuery,
+  type Quote,
+} from '@office/core/threads';
+import { and, eq, gte, max, not, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
+import { z } from 'zod';
+
+import { countOf, holdsEveryWord, jsonList, jsonObject, onlyRow, subquery } from '../../db/sql';
+import type { Context, MemberContext } from '../../http/context';
+import { keyset, toPage } from '../../http/paging';
+import { found } from '../../http/refusal';
+import { members, personOf } from '../organization';
+import type { Thread } from './host';
+import { abilitiesOn, seesThread } from './policy';
+import type { EntriesTable } from './tables';
+
+const byName = keyset('asc', [members.sortName, members.id], z.tuple([text(0, 2000), Id]));
+const NumberKey = z.tuple([EntryNumber]);
+
+/** How many entries of a subject are not removed. */
+export function entryCountOf(entries: EntriesTable, subjectId: SQLWrapper): SQL<number> {
+  return countOf(entries, and(eq(entries.subjectId, subjectId), not(entries.deleted)));
+}
+
+function peopleOf(memberIds: SQLWrapper): SQL<Person[]> {
+  const id = sql`mentioned_id`;
+  return subquery(sql`select ${jsonList(personOf(id), id)} from unnest(${memberIds}) as ${id}`);
+}
+
+/** An entry as it reads now, so that no copy of a deleted text is ever kept. */
+export function quoteOf(entries: EntriesTable, entryId: SQLWrapper): SQL<Quote | null> {
+  const quoted = alias(entries, 'quoted');
+  const quote = jsonObject<Quote>({
+    id: quoted.id,
+    number: quoted.number,
+    author: personOf(quoted.authorId),
+    text: quoted.text,
+    mentions: peopleOf(quoted.mentionIds),
+    deleted: quoted.deleted,
+  });
+  return subquery(
+    sql`select ${quote} from ${entries} as ${quoted} where ${quoted.id} = ${entryId}`,
+  );
+}
+
+async function selectEntries(
+  { db, caller }: MemberContext,
+  thread: Thread,
+  which: SQL | undefined,
+  limit: number,
+): Promise<Entry[]> {
+  const { entries, kind, subjectId } = thread;
+  const rows = await db
+    .select({
+      id: entries.id,
+      number: entries.number,
+      authorId: entries.authorId,
+      author: personOf(entries.authorId),
+      text: entries.text,
+      mentions: peopleOf(entries.mentionIds),
+      quotedId: entries.quotedId,
+      quote: quoteOf(entries, entries.quotedId),
+      createdAt: entries.createdAt,
+      editedAt: entries.editedAt,
+      deleted: entries.deleted,
+    })
+    .from(entries)
+    .where(and(eq(entries.subjectId, subjectId), which))
+    .orderBy(entries.number)
+    .limit(limit);
+  return rows.map((row) => ({
+    ...row,
+    [`${kind.subjectKind}Id`]: subjectId,
+    can: abilitiesOn(row, thread, caller),
+  }));
+}
+
+export function getEntry(context: MemberContext, thread: Thread, id: string): Promise<Entry> {
+  return selectEntries(context, thread, eq(thread.entries.id, id), 1).then(found);
+}
+
+export async function lastNumberIn(
+  { db }: Context,
+  { entries, subjectId }: Thread,
+): Promise<number> {
+  const { last } = await db
+    .select({ last: max(entries.number) })
+    .from(entries)
+    .where(eq(entries.subjectId, subjectId))
+    .then(onlyRow);
+  return last ?? 0;
+}
+
+export async function listEntries(
+  context: MemberContext,
+  thread: Thread,
+  { from, cursor, limit }: EntryQuery,
+): Promise<EntryPage> {
+  const { number } = thread.entries;
+  const start = and(gte(number, from), keyset('asc', [number], NumberKey).after(cursor));
+  const [rows, lastNumber] = await Promise.all([
+    selectEntries(context, thread, start, limit + 1),
+    lastNumberIn(context, thread),
+  ]);
+  return {
+    ...toPage(rows, limit, (entry) => [entry.number]),
+    lastNumber,
+    closed: thread.closed?.message ?? null,
+  };
+}
+
+export async function listMentionable(
+  { db, caller }: MemberContext,
+  thread: Thread,
+  { q, cursor, limit }: MentionableQuery,
+): Promise<Page<Mentionable>> {
+  const { id, displayName, photoId, status, title } = members;
+  const rows = await db
+    .select({ id, displayName, photoId, status, title })
+    .from(members)
+    .where(
+      and(seesThread(thread, caller), holdsEveryWord(members.sortName, q), byName.after(cursor)),
+    )
+    .orderBy(...byName.order)
+    .limit(limit + 1);
+  return toPage(rows, limit, (member) => [fold(member.displayName), member.id]);
+}

@@ -1,0 +1,21 @@
+import { threadApi } from '@office/core/threads';
+
+import { route, type Route } from '../../http/route';
+import { openThread, type ThreadHost } from './host';
+import { listEntries, listMentionable } from './reading';
+import { addEntry, editEntry, removeEntry } from './writing';
+
+export function threadRoutes(host: ThreadHost): Route[] {
+  const api = threadApi(host.kind);
+  return [
+    route(api.list, async (context, { params, query }) =>
+      listEntries(context, await openThread(context, host, params.id), query),
+    ),
+    route(api.mentionable, async (context, { params, query }) =>
+      listMentionable(context, await openThread(context, host, params.id), query),
+    ),
+    route(api.add, (context, { params, body }) => addEntry(context, host, params.id, body)),
+    route(api.edit, (context, { params, body }) => editEntry(context, host, params.id, body)),
+    route(api.remove, (context, { params }) => removeEntry(context, host, params.id)),
+  ];
+}

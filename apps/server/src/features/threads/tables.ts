@@ -1,0 +1,66 @@
+import type { BuildColumns, BuildExtraConfigColumns } from 'drizzle-orm';
+import {
+  boolean,
+  foreignKey,
+  index,
+  integer,
+  pgTable,
+  text,
+  uniqueIndex,
+  uuid,
+  type IndexBuilder,
+  type PgColumn,
+  type PgTable,
+  type PgTableWithColumns,
+} from 'drizzle-orm/pg-core';
+
+import { instant } from '../../db/columns';
+import { members } from '../organization/tables';
+
+const columns = {
+  id: uuid().primaryKey().defaultRandom(),
+  subjectId: uuid().notNull(),
+  /** From 1 in each thread, without gaps. */
+  number: integer().notNull(),
+  authorId: uuid()
+    .notNull()
+    .references(() => members.id, { onDelete: 'cascade' }),
+  text: text().notNull(),
+  mentionIds: uuid().array().notNull().default([]),
+  /** The folded text, without its mentions. */
+  searchText: text().notNull(),
+  /** An earlier entry of the same thread. It needs no foreign key: their rows only go together. */
+  quotedId: uuid(),
+  createdAt: instant().notNull(),
+  editedAt: instant(),
+  deleted: boolean().notNull().default(false),
+};
+
+export type SubjectsTable = PgTable & { id: PgColumn };
+
+export type EntriesTable = PgTableWithColumns<{
+  name: string;
+  schema: undefined;
+  columns: BuildColumns<string, typeof columns, 'pg'>;
+  dialect: 'pg';
+}>;
+
+/** Each host keeps its entries in a table of this shape, so that they go when their subject does. */
+export function entriesTable(
+  name: string,
+  subjects: SubjectsTable,
+  moreIndexes: (
+    table: BuildExtraConfigColumns<string, typeof columns, 'pg'>,
+  ) => IndexBuilder[] = () => [],
+): EntriesTable {
+  return pgTable(name, columns, (table) => [
+    foreignKey({
+      name: `${name}_subject`,
+      columns: [table.subjectId],
+      foreignColumns: [subjects.id],
+    }).onDelete('cascade'),
+    uniqueIndex(`${name}_in_order`).on(table.subjectId, table.number),
+    index(`${name}_author`).on(table.authorId),
+    ...moreIndexes(table),
+  ]);
+}

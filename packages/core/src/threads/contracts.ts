@@ -1,0 +1,146 @@
+import { z } from 'zod';
+
+import { Id, Instant, pageOf, PageQuery, SearchText, text, type Endpoint } from '../common';
+import { Person } from '../organization';
+import { entryLength, mentionsIn } from './mentions';
+
+const MENTION_LIMIT = 50;
+const MOST_ENTRIES = 2_000_000_000;
+
+/** How one feature mounts the thread. */
+export interface ThreadKind {
+  subjectKind: 'article' | 'task' | 'topic';
+  entryKind: 'comment' | 'post';
+  listPath: `/${string}/:id/${string}`;
+  entryPath: `/${string}/:id`;
+  /** The most characters in an entry. */
+  limit: number;
+}
+
+/** An entry's place in its thread: from 1 and without gaps, since a removed entry keeps its own. */
+export const EntryNumber = z.coerce
+  .number<number>('Enter the number of an entry.')
+  .int()
+  .min(1)
+  .max(MOST_ENTRIES);
+
+/** What an entry says and who said it, as a quote or a preview shows it. */
+export const Quote = z.object({
+  id: Id,
+  number: z.int(),
+  author: Person,
+  /** Blank once deleted. `<@id>` stands for one of `mentions`. */
+  text: z.string(),
+  mentions: z.array(Person),
+  deleted: z.boolean(),
+});
+export type Quote = z.infer<typeof Quote>;
+
+/** A comment or a post. It has one of `articleId`, `taskId` and `topicId`. */
+export const Entry = Quote.extend({
+  articleId: Id.optional(),
+  taskId: Id.optional(),
+  topicId: Id.optional(),
+  authorId: Id,
+  quotedId: Id.nullable(),
+  quote: Quote.nullable(),
+  createdAt: Instant,
+  editedAt: Instant.nullable(),
+  can: z.object({ edit: z.boolean(), delete: z.boolean() }),
+});
+export type Entry = z.infer<typeof Entry>;
+
+export const EntryPage = pageOf(Entry).extend({
+  /** The number of the thread's latest entry, or 0. */
+  lastNumber: z.int(),
+  /** Why the thread takes no entries, or null while it does. */
+  closed: z.string().nullable(),
+});
+export type EntryPage = z.infer<typeof EntryPage>;
+
+export const EntryQuery = PageQuery.extend({ from: EntryNumber.default(1) });
+export type EntryQuery = z.infer<typeof EntryQuery>;
+
+export const Mentionable = Person.extend({ title: z.string() });
+export type Mentionable = z.infer<typeof Mentionable>;
+
+export const MentionableQuery = PageQuery.extend({ q: SearchText.optional() });
+export type MentionableQuery = z.infer<typeof MentionableQuery>;
+
+export function entryText(limit: number): z.ZodString {
+  return text(1, Infinity)
+    .refine((value) => entryLength(value) <= limit, `Use at most ${limit} characters.`)
+    .refine(
+      (value) => mentionsIn(value).length <= MENTION_LIMIT,
+      `Mention at most ${MENTION_LIMIT} people.`,
+    )
+    .meta({
+      minLength: 1,
+      maxLength: limit,
+      description: '`<@id>` mentions a member, and counts as one character.',
+    });
+}
+
+const EntryFields = z.object({ text: z.string(), quotedId: Id.nullish() });
+const NewEntry = EntryFields.extend({ id: Id.optional() });
+export type NewEntry = z.infer<typeof NewEntry>;
+export type EntryEdit = z.infer<typeof EntryFields>;
+
+type OnThread = Omit<Endpoint, 'path'> & { path: ThreadKind['listPath'] };
+type OnEntry = Omit<Endpoint, 'path'> & { path: ThreadKind['entryPath'] };
+
+export type ThreadApi = {
+  list: OnThread & { query: typeof EntryQuery; reply: typeof EntryPage };
+  add: OnThread & { body: typeof NewEntry; reply: typeof Entry };
+  mentionable: OnThread & {
+    query: typeof MentionableQuery;
+    reply: ReturnType<typeof pageOf<typeof Mentionable>>;
+  };
+  edit: OnEntry & { body: typeof EntryFields; reply: typeof Entry };
+  remove: OnEntry;
+};
+
+export function threadApi({
+  subjectKind,
+  entryKind,
+  listPath,
+  entryPath,
+  limit,
+}: ThreadKind): ThreadApi {
+  const limited = { text: entryText(limit) };
+  return {
+    list: {
+      method: 'get',
+      path: listPath,
+      summary: `List the ${subjectKind}’s ${entryKind}s in order, from any number`,
+      query: EntryQuery,
+      reply: EntryPage,
+    },
+    add: {
+      method: 'post',
+      path: listPath,
+      summary: `Add a ${entryKind} to the ${subjectKind}`,
+      body: NewEntry.extend(limited),
+      reply: Entry,
+    },
+    mentionable: {
+      method: 'get',
+      path: `${listPath}/mentionable`,
+      summary: `Find the members who see the ${subjectKind}, to mention them`,
+      query: MentionableQuery,
+      reply: pageOf(Mentionable),
+    },
+    edit: {
+      method: 'patch',
+      path: entryPath,
+      summary: `Edit my ${entryKind}`,
+      body: EntryFields.extend(limited),
+      reply: Entry,
+    },
+    remove: {
+      method: 'delete',
+      path: entryPath,
+      summary: `Erase a ${entryKind}, as its author or a moderator`,
+    },
+  };
+}
