@@ -10,6 +10,7 @@ export const ChangeKind = z.enum([
   'article',
   'tag',
   'topic',
+  'topicReading',
   'comment',
   'post',
   'organization',

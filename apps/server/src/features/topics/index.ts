@@ -1,1 +1,3 @@
+export { topicTitle } from './policy';
+export { topicsLeaving } from './readers';
 export { topicRoutes } from './routes';

@@ -1,3 +1,23 @@
-import type { Route } from '../../http/route';
+import { topicsApi } from '@office/core/topics';
 
-export const topicRoutes: Route[] = [];
+import { route, type Route } from '../../http/route';
+import { threadRoutes } from '../threads';
+import { attend, markRead } from './readers';
+import { getTopic, listTopics } from './reading';
+import { topicHost } from './thread';
+import { deleteTopic, editTopic, startTopic } from './writing';
+
+export const topicRoutes: Route[] = [
+  route(topicsApi.list, (context, { query }) => listTopics(context, query)),
+  route(topicsApi.create, (context, { body }) => startTopic(context, body)),
+  route(topicsApi.get, (context, { params }) => getTopic(context, params.id)),
+  route(topicsApi.edit, (context, { params, body }) => editTopic(context, params.id, body)),
+  route(topicsApi.remove, (context, { params }) => deleteTopic(context, params.id)),
+  route(topicsApi.attend, (context, { params, body }) =>
+    attend(context, params.id, body.attention),
+  ),
+  route(topicsApi.markRead, (context, { params, body }) =>
+    markRead(context, params.id, body.number),
+  ),
+  ...threadRoutes(topicHost),
+];

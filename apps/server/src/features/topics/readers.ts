@@ -1,0 +1,82 @@
+import type { Attention, Topic } from '@office/core/topics';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
+
+import type { MemberContext } from '../../http/context';
+import { publish } from '../live';
+import { markEntryNoticesRead } from '../notices';
+import type { Leaving } from '../organization';
+import { lockTopic } from './reading';
+import { topicReaders as readers } from './tables';
+
+const target = [readers.memberId, readers.topicId];
+
+/** A select of the members who give a topic this much attention. */
+export function readersWith(attention: Attention, topicId: string): SQL {
+  return sql`(select ${readers.memberId} from ${readers}
+    where ${and(eq(readers.topicId, topicId), eq(readers.attention, attention))})`;
+}
+
+function publishReading({ db, caller }: MemberContext, id: string): Promise<void> {
+  return publish(db, { memberIds: [caller.memberId] }, { kind: 'topicReading', id });
+}
+
+/** The mark only moves on, so that a device that lags can't undo what another has read. */
+async function moveReadMark(
+  context: MemberContext,
+  topicId: string,
+  readNumber: number,
+): Promise<void> {
+  await context.db
+    .insert(readers)
+    .values({ topicId, memberId: context.caller.memberId, readNumber })
+    .onConflictDoUpdate({
+      target,
+      set: { readNumber: sql`greatest(${readers.readNumber}, ${readNumber})` },
+    });
+  await markEntryNoticesRead(context, { subjectKind: 'topic', subjectId: topicId }, readNumber);
+  await publishReading(context, topicId);
+}
+
+export async function markRead(context: MemberContext, id: string, number: number): Promise<void> {
+  const { lastNumber } = await lockTopic(context, id, 'key share');
+  await moveReadMark(context, id, Math.min(number, lastNumber));
+}
+
+async function storeAttention(
+  { db, caller }: MemberContext,
+  topicId: string,
+  attention: Attention,
+): Promise<void> {
+  await db
+    .insert(readers)
+    .values({ topicId, memberId: caller.memberId, attention })
+    .onConflictDoUpdate({ target, set: { attention } });
+}
+
+export async function attend(
+  context: MemberContext,
+  id: string,
+  attention: Attention,
+): Promise<Topic> {
+  const topic = await lockTopic(context, id, 'key share');
+  await storeAttention(context, id, attention);
+  await publishReading(context, id);
+  return { ...topic, attention };
+}
+
+/** Whoever posts has caught up, and follows the topic from then on unless they muted it. */
+export async function joinIn(
+  context: MemberContext,
+  { id, attention }: Topic,
+  postNumber: number,
+): Promise<void> {
+  if (attention === 'normal') await storeAttention(context, id, 'following');
+  await moveReadMark(context, id, postNumber);
+}
+
+/** Topics and posts stay, under "Former member". What a member read and followed was theirs alone. */
+export const topicsLeaving: Leaving = {
+  async erase({ db }, memberId) {
+    await db.delete(readers).where(eq(readers.memberId, memberId));
+  },
+};

@@ -1,0 +1,62 @@
+import type { Attention } from '@office/core/topics';
+import { sql } from 'drizzle-orm';
+import { boolean, index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+
+import { instant } from '../../db/columns';
+import { members, organizations } from '../organization/tables';
+import { entriesTable } from '../threads/tables';
+
+export const topics = pgTable(
+  'topics',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    orgId: uuid()
+      .notNull()
+      .references(() => organizations.id, { onDelete: 'cascade' }),
+    authorId: uuid()
+      .notNull()
+      .references(() => members.id, { onDelete: 'cascade' }),
+    title: text().notNull(),
+    /** The folded title. */
+    searchText: text().notNull(),
+    /** The posts that are not removed. */
+    postCount: integer().notNull().default(0),
+    /** The number of the latest post, removed or not. */
+    lastNumber: integer().notNull().default(0),
+    /** Of the latest post that is not removed; with none, when the topic was started. */
+    lastPostAt: instant().notNull(),
+    pinned: boolean().notNull().default(false),
+    locked: boolean().notNull().default(false),
+    createdAt: instant().notNull(),
+  },
+  (table) => [
+    index('topics_in_order').on(table.orgId, table.pinned, table.lastPostAt, table.id),
+    index('topics_author').on(table.authorId),
+  ],
+);
+
+export const topicPosts = entriesTable('topic_posts', topics, (table) => [
+  index('topic_posts_search').using('gin', table.searchText.op('gin_trgm_ops')),
+  index('topic_posts_removed')
+    .on(table.subjectId, table.number)
+    .where(sql`deleted`),
+]);
+
+/** A member who has neither opened a topic nor chosen how to follow it has no row. */
+export const topicReaders = pgTable(
+  'topic_readers',
+  {
+    topicId: uuid()
+      .notNull()
+      .references(() => topics.id, { onDelete: 'cascade' }),
+    memberId: uuid()
+      .notNull()
+      .references(() => members.id, { onDelete: 'cascade' }),
+    readNumber: integer().notNull().default(0),
+    attention: text().$type<Attention>().notNull().default('normal'),
+  },
+  (table) => [
+    primaryKey({ columns: [table.memberId, table.topicId] }),
+    index('topic_readers_attention').on(table.topicId, table.attention),
+  ],
+);

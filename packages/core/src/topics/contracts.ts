@@ -1,0 +1,124 @@
+import { z } from 'zod';
+
+import {
+  Id,
+  Instant,
+  pageOf,
+  PageQuery,
+  SearchText,
+  text,
+  TITLE_LIMIT,
+  type Endpoint,
+} from '../common';
+import { Person } from '../organization';
+import { EntryNumber, entryText, Quote, type ThreadKind } from '../threads';
+
+export const topicThread: ThreadKind = {
+  subjectKind: 'topic',
+  entryKind: 'post',
+  listPath: '/topics/:id/posts',
+  entryPath: '/posts/:id',
+  limit: 2000,
+};
+
+/** What I am told of: every post, only replies and mentions, or only mentions. */
+export const Attention = z.enum(
+  ['following', 'normal', 'muted'],
+  'Choose following, normal or muted.',
+);
+export type Attention = z.infer<typeof Attention>;
+
+const TopicSummary = z.object({
+  id: Id,
+  orgId: Id,
+  authorId: Id,
+  title: z.string(),
+  /** The posts that are not removed. */
+  postCount: z.int(),
+  lastPostAt: Instant,
+  createdAt: Instant,
+  pinned: z.boolean(),
+  locked: z.boolean(),
+  attention: Attention,
+  unreadCount: z.int(),
+});
+
+export const ListedTopic = TopicSummary.extend({
+  /** The latest post that is not removed. */
+  lastPost: Quote.nullable(),
+  /** In a search, the post that matches best. */
+  matchingPost: Quote.nullable(),
+});
+export type ListedTopic = z.infer<typeof ListedTopic>;
+
+export const Topic = TopicSummary.extend({
+  author: Person,
+  lastNumber: z.int(),
+  /** I have read the posts up to this number. */
+  readNumber: z.int(),
+  firstUnreadNumber: z.int().nullable(),
+  can: z.object({ rename: z.boolean(), moderate: z.boolean() }),
+});
+export type Topic = z.infer<typeof Topic>;
+
+export const TopicView = z.enum(['all', 'unread', 'following'], 'Choose all, unread or following.');
+export type TopicView = z.infer<typeof TopicView>;
+
+export const TopicQuery = PageQuery.extend({
+  q: SearchText.optional(),
+  view: TopicView.default('all'),
+});
+export type TopicQuery = z.infer<typeof TopicQuery>;
+
+const Title = text(1, TITLE_LIMIT);
+
+export const NewTopic = z.object({
+  id: Id.optional(),
+  title: Title,
+  text: entryText(topicThread.limit),
+});
+export type NewTopic = z.infer<typeof NewTopic>;
+
+export const TopicEdit = z
+  .object({ title: Title, pinned: z.boolean(), locked: z.boolean() })
+  .partial();
+export type TopicEdit = z.infer<typeof TopicEdit>;
+
+export const topicsApi = {
+  list: {
+    method: 'get',
+    path: '/topics',
+    summary: 'List or search topics: pinned ones first, then by latest post',
+    query: TopicQuery,
+    reply: pageOf(ListedTopic),
+  },
+  create: {
+    method: 'post',
+    path: '/topics',
+    summary: 'Start a topic. Its first post gets the same id',
+    body: NewTopic,
+    reply: Topic,
+  },
+  get: { method: 'get', path: '/topics/:id', summary: 'Get a topic', reply: Topic },
+  edit: {
+    method: 'patch',
+    path: '/topics/:id',
+    summary: 'Rename, pin or lock a topic',
+    body: TopicEdit,
+    reply: Topic,
+  },
+  remove: { method: 'delete', path: '/topics/:id', summary: 'Delete a topic and its posts' },
+  attend: {
+    method: 'put',
+    path: '/topics/:id/attention',
+    summary: 'Follow or mute a topic',
+    body: z.object({ attention: Attention }),
+    reply: Topic,
+  },
+  markRead: {
+    method: 'put',
+    path: '/topics/:id/read',
+    summary: 'Mark a topic’s posts as read, up to a number',
+    body: z.object({ number: EntryNumber }),
+  },
+} as const satisfies Record<string, Endpoint>;
