@@ -209,6 +209,13 @@ CREATE TABLE "tasks" (
 	"version" integer DEFAULT 1 NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "notice_preferences" (
+	"member_id" uuid PRIMARY KEY NOT NULL,
+	"kinds" jsonb DEFAULT '{}'::jsonb NOT NULL,
+	"notice_emails" boolean DEFAULT true NOT NULL,
+	"reminders" boolean DEFAULT true NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "notices" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"recipient_id" uuid NOT NULL,
@@ -216,9 +223,10 @@ CREATE TABLE "notices" (
 	"kind" text NOT NULL,
 	"subject_kind" text NOT NULL,
 	"subject_id" uuid NOT NULL,
-	"entry_id" uuid,
+	"entry_number" integer,
 	"created_at" timestamp (3) with time zone NOT NULL,
-	"read_at" timestamp (3) with time zone
+	"read_at" timestamp (3) with time zone,
+	"mail_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
 CREATE TABLE "departments" (
@@ -331,6 +339,42 @@ CREATE TABLE "schedule_participants" (
 	CONSTRAINT "schedule_participants_item_id_member_id_pk" PRIMARY KEY("item_id","member_id")
 );
 --> statement-breakpoint
+CREATE TABLE "topic_posts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"subject_id" uuid NOT NULL,
+	"number" integer NOT NULL,
+	"author_id" uuid NOT NULL,
+	"text" text NOT NULL,
+	"mention_ids" uuid[] DEFAULT '{}' NOT NULL,
+	"search_text" text NOT NULL,
+	"quoted_id" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"edited_at" timestamp (3) with time zone,
+	"deleted" boolean DEFAULT false NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "topic_readers" (
+	"topic_id" uuid NOT NULL,
+	"member_id" uuid NOT NULL,
+	"read_number" integer DEFAULT 0 NOT NULL,
+	"attention" text DEFAULT 'normal' NOT NULL,
+	CONSTRAINT "topic_readers_member_id_topic_id_pk" PRIMARY KEY("member_id","topic_id")
+);
+--> statement-breakpoint
+CREATE TABLE "topics" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"org_id" uuid NOT NULL,
+	"author_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"search_text" text NOT NULL,
+	"post_count" integer DEFAULT 0 NOT NULL,
+	"last_number" integer DEFAULT 0 NOT NULL,
+	"last_post_at" timestamp (3) with time zone NOT NULL,
+	"pinned" boolean DEFAULT false NOT NULL,
+	"locked" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 ALTER TABLE "activities" ADD CONSTRAINT "activities_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "activities" ADD CONSTRAINT "activities_organizer_id_members_id_fk" FOREIGN KEY ("organizer_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "activity_templates" ADD CONSTRAINT "activity_templates_activity_id_activities_id_fk" FOREIGN KEY ("activity_id") REFERENCES "public"."activities"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -360,6 +404,7 @@ ALTER TABLE "task_steps" ADD CONSTRAINT "task_steps_task_id_tasks_id_fk" FOREIGN
 ALTER TABLE "tasks" ADD CONSTRAINT "tasks_board_id_boards_id_fk" FOREIGN KEY ("board_id") REFERENCES "public"."boards"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tasks" ADD CONSTRAINT "tasks_column_id_board_columns_id_fk" FOREIGN KEY ("column_id") REFERENCES "public"."board_columns"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tasks" ADD CONSTRAINT "tasks_assignee_id_members_id_fk" FOREIGN KEY ("assignee_id") REFERENCES "public"."members"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notice_preferences" ADD CONSTRAINT "notice_preferences_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notices" ADD CONSTRAINT "notices_recipient_id_members_id_fk" FOREIGN KEY ("recipient_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "departments" ADD CONSTRAINT "departments_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "departments" ADD CONSTRAINT "departments_parent_id_departments_id_fk" FOREIGN KEY ("parent_id") REFERENCES "public"."departments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -374,6 +419,12 @@ ALTER TABLE "schedule_items" ADD CONSTRAINT "schedule_items_owner_id_members_id_
 ALTER TABLE "schedule_items" ADD CONSTRAINT "schedule_items_series_id_schedule_items_id_fk" FOREIGN KEY ("series_id") REFERENCES "public"."schedule_items"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "schedule_participants" ADD CONSTRAINT "schedule_participants_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "schedule_participants" ADD CONSTRAINT "schedule_participants_item" FOREIGN KEY ("item_id","start_at","ends_by") REFERENCES "public"."schedule_items"("id","start_at","ends_by") ON DELETE cascade ON UPDATE cascade;--> statement-breakpoint
+ALTER TABLE "topic_posts" ADD CONSTRAINT "topic_posts_author_id_members_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "topic_posts" ADD CONSTRAINT "topic_posts_subject" FOREIGN KEY ("subject_id") REFERENCES "public"."topics"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "topic_readers" ADD CONSTRAINT "topic_readers_topic_id_topics_id_fk" FOREIGN KEY ("topic_id") REFERENCES "public"."topics"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "topic_readers" ADD CONSTRAINT "topic_readers_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "topics" ADD CONSTRAINT "topics_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "topics" ADD CONSTRAINT "topics_author_id_members_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "activities_by_end" ON "activities" USING btree ("org_id","end_at","id");--> statement-breakpoint
 CREATE INDEX "activities_organizer" ON "activities" USING btree ("organizer_id");--> statement-breakpoint
 CREATE INDEX "activities_search" ON "activities" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
@@ -401,6 +452,10 @@ CREATE INDEX "tasks_column" ON "tasks" USING btree ("column_id");--> statement-b
 CREATE INDEX "tasks_board" ON "tasks" USING btree ("board_id","archived_at","id");--> statement-breakpoint
 CREATE INDEX "tasks_assignee" ON "tasks" USING btree ("assignee_id","archived_at","due_date") WHERE assignee_id is not null;--> statement-breakpoint
 CREATE INDEX "notices_inbox" ON "notices" USING btree ("recipient_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "notices_unread" ON "notices" USING btree ("recipient_id","created_at","id") WHERE read_at is null;--> statement-breakpoint
+CREATE INDEX "notices_to_mail" ON "notices" USING btree ("mail_at") WHERE mail_at is not null;--> statement-breakpoint
+CREATE INDEX "notices_age" ON "notices" USING btree ("created_at");--> statement-breakpoint
+CREATE UNIQUE INDEX "notices_one_per_entry" ON "notices" USING btree ("subject_id","entry_number","subject_kind","recipient_id") WHERE entry_number is not null;--> statement-breakpoint
 CREATE INDEX "departments_organization" ON "departments" USING btree ("org_id");--> statement-breakpoint
 CREATE INDEX "departments_parent" ON "departments" USING btree ("parent_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "organization_log_order" ON "organization_log" USING btree ("org_id","number");--> statement-breakpoint
@@ -418,4 +473,11 @@ CREATE INDEX "schedule_items_range" ON "schedule_items" USING btree ("owner_id",
 CREATE INDEX "schedule_items_activity" ON "schedule_items" USING btree ("source_activity_id","owner_id") WHERE source_activity_id is not null;--> statement-breakpoint
 CREATE INDEX "schedule_items_series" ON "schedule_items" USING btree ("series_id") WHERE series_id is not null;--> statement-breakpoint
 CREATE INDEX "schedule_items_cancelled" ON "schedule_items" USING btree ("owner_id","cancelled_at") WHERE cancelled_at is not null;--> statement-breakpoint
-CREATE INDEX "schedule_participants_range" ON "schedule_participants" USING btree ("member_id","ends_by","start_at");
+CREATE INDEX "schedule_participants_range" ON "schedule_participants" USING btree ("member_id","ends_by","start_at");--> statement-breakpoint
+CREATE UNIQUE INDEX "topic_posts_in_order" ON "topic_posts" USING btree ("subject_id","number");--> statement-breakpoint
+CREATE INDEX "topic_posts_author" ON "topic_posts" USING btree ("author_id");--> statement-breakpoint
+CREATE INDEX "topic_posts_search" ON "topic_posts" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "topic_posts_removed" ON "topic_posts" USING btree ("subject_id","number") WHERE deleted;--> statement-breakpoint
+CREATE INDEX "topic_readers_attention" ON "topic_readers" USING btree ("topic_id","attention");--> statement-breakpoint
+CREATE INDEX "topics_in_order" ON "topics" USING btree ("org_id","pinned","last_post_at","id");--> statement-breakpoint
+CREATE INDEX "topics_author" ON "topics" USING btree ("author_id");
