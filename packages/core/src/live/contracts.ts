@@ -17,6 +17,7 @@ export const ChangeKind = z.enum([
   'department',
   'role',
   'member',
+  'invite',
   'notice',
   'settings',
 ]);

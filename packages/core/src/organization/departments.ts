@@ -1,9 +1,7 @@
 import { z } from 'zod';
 
-import { Id, pageOf, text, type Endpoint } from '../common';
+import { Id, pageOf, text, wholeNumber, type Endpoint } from '../common';
 import { NAME_LIMIT, Permission, Permissions } from './roles';
-
-export const DEPARTMENT_DEPTH_LIMIT = 20;
 
 export const Department = z.object({
   id: Id,
@@ -15,6 +13,12 @@ export const Department = z.object({
   memberCount: z.int(),
 });
 export type Department = z.infer<typeof Department>;
+
+export const DepartmentList = pageOf(Department).extend({
+  /** The active members who are in no department. */
+  unplacedCount: z.int(),
+});
+export type DepartmentList = z.infer<typeof DepartmentList>;
 
 const DepartmentFields = z.object({
   name: text(1, NAME_LIMIT),
@@ -28,12 +32,18 @@ const DepartmentFields = z.object({
 export const NewDepartment = DepartmentFields.extend({ id: Id.optional() });
 export type NewDepartment = z.infer<typeof NewDepartment>;
 
+export const DepartmentEdit = DepartmentFields.extend({
+  /** The place to take among its siblings, from 0. */
+  sortOrder: wholeNumber(0, 1_000_000),
+}).partial();
+export type DepartmentEdit = z.infer<typeof DepartmentEdit>;
+
 export const departmentsApi = {
   list: {
     method: 'get',
     path: '/departments',
     summary: 'List the departments',
-    reply: pageOf(Department),
+    reply: DepartmentList,
   },
   create: {
     method: 'post',
@@ -42,4 +52,12 @@ export const departmentsApi = {
     body: NewDepartment,
     reply: Department,
   },
+  edit: {
+    method: 'patch',
+    path: '/departments/:id',
+    summary: 'Rename, move or reorder a department, or change its permissions',
+    body: DepartmentEdit,
+    reply: Department,
+  },
+  remove: { method: 'delete', path: '/departments/:id', summary: 'Delete an empty department' },
 } as const satisfies Record<string, Endpoint>;

@@ -3,3 +3,4 @@ export * from './log';
 export * from './members';
 export * from './membership';
 export * from './roles';
+export * from './tree';

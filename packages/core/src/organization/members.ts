@@ -1,14 +1,26 @@
 import { z } from 'zod';
 
 import {
+  clearableText,
   ClockTime,
   Id,
+  idList,
+  Instant,
   PageQuery,
   pageOf,
+  QueryFlag,
   SearchText,
+  text,
+  TimeZone,
+  TITLE_LIMIT,
   wholeNumber,
   type Endpoint,
 } from '../common';
+import { NAME_LIMIT, Permission } from './roles';
+
+export const ASSIGNMENT_LIMIT = 500;
+const PHONE_LIMIT = 40;
+const PHONE = /^(?=.*\d)[\d\s+()./#*,x-]+$/i;
 
 export const MemberStatus = z.enum(['active', 'removed']);
 export type MemberStatus = z.infer<typeof MemberStatus>;
@@ -23,32 +35,85 @@ export const Person = z.object({
 export type Person = z.infer<typeof Person>;
 
 /** In the member's own zone. Days run from 0 for Sunday to 6 for Saturday. */
-export const WorkingHours = z.object({
-  days: z.array(wholeNumber(0, 6)).max(7),
-  start: ClockTime,
-  end: ClockTime,
-});
+export const WorkingHours = z
+  .object({
+    days: z
+      .array(wholeNumber(0, 6))
+      .max(7)
+      .overwrite((days) => [...new Set(days)].sort()),
+    start: ClockTime,
+    end: ClockTime,
+  })
+  .refine(({ start, end }) => end > start, {
+    path: ['end'],
+    error: 'The end must be after the start.',
+  });
 export type WorkingHours = z.infer<typeof WorkingHours>;
 
 export const Member = Person.extend({
   orgId: Id,
   title: z.string(),
   departmentId: Id.nullable(),
+  departmentName: z.string().nullable(),
   roleId: Id,
+  roleName: z.string(),
   workPhone: z.string().nullable(),
   timeZone: z.string(),
   workingHours: WorkingHours,
+  /** The address that they sign in with. Only administrators are sent it. */
+  email: z.string().optional(),
 });
 export type Member = z.infer<typeof Member>;
 
-export const MemberQuery = PageQuery.extend({
-  q: SearchText.optional(),
-  departmentId: z.union([Id, z.literal('none')]).optional(),
+export const MemberDetail = Member.extend({
+  /** Where their permissions come from. Only they and administrators are sent it. */
+  grants: z.object({ role: z.array(Permission), department: z.array(Permission) }).optional(),
+  can: z.object({ editProfile: z.boolean(), manage: z.boolean() }),
+});
+export type MemberDetail = z.infer<typeof MemberDetail>;
+
+export const FormerMember = z.object({
+  id: Id,
+  displayName: z.string(),
+  email: z.string(),
+  removedAt: Instant.nullable(),
+});
+export type FormerMember = z.infer<typeof FormerMember>;
+
+export const MemberSearch = PageQuery.extend({ q: SearchText.optional() });
+export type MemberSearch = z.infer<typeof MemberSearch>;
+
+export const MemberQuery = MemberSearch.extend({
+  departmentId: z.union([Id, z.literal('none')], 'Give a department’s id, or none.').optional(),
+  /** Takes in the department's sub-departments. */
+  nested: QueryFlag.optional(),
 });
 export type MemberQuery = z.infer<typeof MemberQuery>;
 
 export const MemberEdit = z.object({ roleId: Id, departmentId: Id.nullable() }).partial();
 export type MemberEdit = z.infer<typeof MemberEdit>;
+
+export const Assignment = MemberEdit.extend({
+  memberIds: idList(ASSIGNMENT_LIMIT).refine(
+    (ids) => ids.length > 0,
+    'Choose at least one person.',
+  ),
+});
+export type Assignment = z.infer<typeof Assignment>;
+
+export const ProfileEdit = z
+  .object({
+    displayName: text(1, NAME_LIMIT),
+    title: clearableText(TITLE_LIMIT).transform((title) => title ?? ''),
+    workPhone: clearableText(PHONE_LIMIT).refine(
+      (phone) => phone === null || PHONE.test(phone),
+      'Enter a number such as +49 30 901820.',
+    ),
+    timeZone: TimeZone,
+    workingHours: WorkingHours,
+  })
+  .partial();
+export type ProfileEdit = z.infer<typeof ProfileEdit>;
 
 export const membersApi = {
   list: {
@@ -58,12 +123,43 @@ export const membersApi = {
     query: MemberQuery,
     reply: pageOf(Member),
   },
-  get: { method: 'get', path: '/members/:id', summary: 'Get an active member', reply: Member },
+  assign: {
+    method: 'patch',
+    path: '/members',
+    summary: 'Give many members a role or a department',
+    body: Assignment,
+  },
+  get: {
+    method: 'get',
+    path: '/members/:id',
+    summary: 'Get an active member',
+    reply: MemberDetail,
+  },
   edit: {
     method: 'patch',
     path: '/members/:id',
     summary: 'Give a member a role or a department',
     body: MemberEdit,
-    reply: Member,
+    reply: MemberDetail,
+  },
+  editProfile: {
+    method: 'patch',
+    path: '/me',
+    summary: 'Edit my profile',
+    body: ProfileEdit,
+    reply: MemberDetail,
+  },
+  listFormer: {
+    method: 'get',
+    path: '/former-members',
+    summary: 'List the removed members who still have an account',
+    query: MemberSearch,
+    reply: pageOf(FormerMember),
+  },
+  reinstate: {
+    method: 'post',
+    path: '/members/:id/reinstate',
+    summary: 'Let a removed member back in, with the role for joiners',
+    reply: MemberDetail,
   },
 } as const satisfies Record<string, Endpoint>;

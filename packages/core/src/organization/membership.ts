@@ -25,7 +25,10 @@ export type Me = z.infer<typeof Me>;
 const Newcomer = z.object({ displayName: text(1, NAME_LIMIT), timeZone: TimeZone.default('UTC') });
 export type Newcomer = z.infer<typeof Newcomer>;
 
-export const NewOrganization = Newcomer.extend({ id: Id.optional(), name: text(2, NAME_LIMIT) });
+export const OrganizationEdit = z.object({ name: text(2, NAME_LIMIT) });
+export type OrganizationEdit = z.infer<typeof OrganizationEdit>;
+
+export const NewOrganization = Newcomer.extend({ id: Id.optional(), ...OrganizationEdit.shape });
 export type NewOrganization = z.infer<typeof NewOrganization>;
 
 export const JoinRequest = Newcomer.extend({
@@ -39,7 +42,12 @@ export const JoinRequest = Newcomer.extend({
 });
 export type JoinRequest = z.infer<typeof JoinRequest>;
 
-export const Invite = z.object({ inviteCode: z.string(), expiresAt: Instant });
+export const Invite = z.object({
+  inviteCode: z.string(),
+  expiresAt: Instant,
+  /** Carries the code through sign-in. */
+  link: z.string(),
+});
 export type Invite = z.infer<typeof Invite>;
 
 export const membershipApi = {
@@ -66,10 +74,31 @@ export const membershipApi = {
     body: JoinRequest,
     reply: Organization,
   },
-  createInvite: {
+  rename: {
+    method: 'patch',
+    path: '/organization',
+    summary: 'Rename the organization',
+    body: OrganizationEdit,
+    reply: Organization,
+  },
+} as const satisfies Record<string, Endpoint>;
+
+export const inviteApi = {
+  get: {
+    method: 'get',
+    path: '/organization/invite-code',
+    summary: 'Get the invite code, unless it is switched off or has expired',
+    reply: z.object({ invite: Invite.nullable() }),
+  },
+  create: {
     method: 'post',
     path: '/organization/invite-code',
     summary: 'Create an invite code, replacing the last',
     reply: Invite,
+  },
+  end: {
+    method: 'delete',
+    path: '/organization/invite-code',
+    summary: 'Switch the invite code off',
   },
 } as const satisfies Record<string, Endpoint>;

@@ -19,6 +19,8 @@ export const Role = z.object({
   id: Id,
   name: z.string(),
   permissions: z.array(Permission),
+  /** Whoever joins is given it. */
+  forJoiners: z.boolean(),
   memberCount: z.int(),
 });
 export type Role = z.infer<typeof Role>;
@@ -44,7 +46,7 @@ export const rolesApi = {
   remove: {
     method: 'delete',
     path: '/roles/:id',
-    summary: 'Delete a role, giving its members another',
+    summary: 'Delete a role, giving its members another: by default the one for joiners',
     query: z.object({ replacementId: Id.optional() }),
   },
 } as const satisfies Record<string, Endpoint>;

@@ -1,3 +1,16 @@
-import type { Route } from '../../http/route';
+import { offboardingApi } from '@office/core/offboarding';
 
-export const offboardingRoutes: Route[] = [];
+import { exclusively, route, type Route } from '../../http/route';
+import { deleteAccount, previewDeletion } from './deletion';
+import { previewRemoval, removeMember } from './removal';
+
+export const offboardingRoutes: Route[] = [
+  route(offboardingApi.handover, (context, { params }) => previewRemoval(context, params.id)),
+  route(offboardingApi.departure, previewDeletion),
+  ...exclusively([
+    route(offboardingApi.removeMember, (context, { params, query }) =>
+      removeMember(context, params.id, query.successorId),
+    ),
+    route(offboardingApi.deleteAccount, deleteAccount),
+  ]),
+];

@@ -1,26 +1,54 @@
 import { randomUUID } from 'node:crypto';
 
-import { fold, type Page } from '@office/core/common';
-import type { Department, NewDepartment } from '@office/core/organization';
-import { and, eq } from 'drizzle-orm';
+import { changedFields, fold, isEmpty } from '@office/core/common';
+import {
+  DEPARTMENT_DEPTH_LIMIT,
+  departmentTree,
+  nestingFault,
+  type Department,
+  type DepartmentEdit,
+  type DepartmentList,
+  type NewDepartment,
+} from '@office/core/organization';
+import { and, count, eq, sql } from 'drizzle-orm';
 
-import { countOf, isAnyOf, onlyRow } from '../../db/sql';
-import type { MemberContext } from '../../http/context';
+import type { Db } from '../../db/database';
+import { prepared, type Slots } from '../../db/prepared';
+import { idArray, isAnyOf } from '../../db/sql';
+import type { MemberContext, Viewer } from '../../http/context';
 import { wholePage } from '../../http/paging';
-import { invalid } from '../../http/refusal';
+import { conflict, found, invalid } from '../../http/refusal';
 import { assertRetry } from '../../http/writes';
-import { publish } from '../live';
-import { isActive, requirePermission } from './policy';
+import { closeStreams, publish } from '../live';
+import { deedsOfEdit, record } from './log';
+import { activeColleague, requirePermission } from './policy';
 import { departments, members } from './tables';
 
-const departmentFields = {
-  id: departments.id,
-  parentId: departments.parentId,
-  name: departments.name,
-  sortOrder: departments.sortOrder,
-  permissions: departments.permissions,
-  memberCount: countOf(members, and(eq(members.departmentId, departments.id), isActive)),
-};
+const NOT_OURS = 'Choose from the departments of your organization.';
+const UNDER_ITSELF =
+  'A department can’t sit under itself or one of its own sub-departments. Choose another place.';
+
+const selectDepartments = prepared((db, { orgId }: Slots<Viewer>) =>
+  db
+    .select({
+      id: departments.id,
+      parentId: departments.parentId,
+      name: departments.name,
+      sortOrder: departments.sortOrder,
+      permissions: departments.permissions,
+    })
+    .from(departments)
+    .where(eq(departments.orgId, orgId))
+    .orderBy(departments.sortOrder, departments.id),
+);
+
+const selectMemberCounts = prepared((db, viewer: Slots<Viewer>) =>
+  db
+    .select({ id: members.departmentId, total: count() })
+    .from(members)
+    .where(activeColleague(viewer))
+    .groupBy(members.departmentId),
+);
 
 /** Refuses, at `field`, any id that is not a department of the caller's organization. */
 export async function assertDepartments(
@@ -33,41 +61,147 @@ export async function assertDepartments(
     departments,
     and(isAnyOf(departments.id, ids), eq(departments.orgId, caller.orgId)),
   );
-  if (known < new Set(ids).size)
-    throw invalid({ [field]: 'Choose from the departments of your organization.' });
+  if (known < new Set(ids).size) throw invalid({ [field]: NOT_OURS });
 }
 
-export function listDepartments({ db, caller }: MemberContext): Promise<Page<Department>> {
-  return db
-    .select(departmentFields)
-    .from(departments)
-    .where(eq(departments.orgId, caller.orgId))
-    .orderBy(departments.sortOrder)
-    .then(wholePage);
+export async function listDepartments({ db, caller }: MemberContext): Promise<DepartmentList> {
+  const [rows, counts] = await Promise.all([
+    selectDepartments(db, caller),
+    selectMemberCounts(db, caller),
+  ]);
+  const totals = new Map(counts.map(({ id, total }) => [id, total]));
+  return {
+    ...wholePage(rows.map((row) => ({ ...row, memberCount: totals.get(row.id) ?? 0 }))),
+    unplacedCount: totals.get(null) ?? 0,
+  };
+}
+
+function pick({ items }: DepartmentList, id: string): Department {
+  return found(items.filter((department) => department.id === id));
+}
+
+/** The department that `id` is to sit under, if it may. Null at the top level. */
+function checkedParent(
+  { items }: DepartmentList,
+  id: string,
+  parentId: string | null,
+): Department | null {
+  if (parentId === null) return null;
+  const tree = departmentTree(items);
+  const parent = tree.find((branch) => branch.id === parentId);
+  if (!parent) throw invalid({ parentId: NOT_OURS });
+
+  const fault = nestingFault(tree, id, parent);
+  if (fault === 'under_itself') throw conflict(fault, UNDER_ITSELF, { parentId: UNDER_ITSELF });
+  if (fault === 'too_deep') {
+    throw invalid({
+      parentId: `Departments can be at most ${DEPARTMENT_DEPTH_LIMIT} deep. Choose a higher place.`,
+    });
+  }
+  return parent;
+}
+
+/** Numbers a parent's departments anew, with this one at its `sortOrder`, or else last. */
+async function arrange(
+  db: Db,
+  { items }: DepartmentList,
+  { id, parentId }: Pick<Department, 'id' | 'parentId'>,
+  sortOrder = Infinity,
+): Promise<void> {
+  const order = items
+    .filter((other) => other.parentId === parentId && other.id !== id)
+    .map((sibling) => sibling.id);
+  order.splice(sortOrder, 0, id);
+  await db
+    .update(departments)
+    .set({ sortOrder: sql`array_position(${idArray(order)}, ${departments.id}) - 1` })
+    .where(isAnyOf(departments.id, order));
 }
 
 export async function createDepartment(
   context: MemberContext,
-  { id = randomUUID(), ...fields }: NewDepartment,
+  { id = randomUUID(), name, parentId = null, permissions }: NewDepartment,
 ): Promise<Department> {
   const { db, caller } = context;
-  const { orgId } = caller;
+  const { orgId, memberId: creatorId } = caller;
   requirePermission(caller, 'manage_org');
-  if (fields.parentId) await assertDepartments(context, [fields.parentId], 'parentId');
+  const existing = await listDepartments(context);
+  checkedParent(existing, id, parentId);
 
-  const isOurs = eq(departments.orgId, orgId);
   const [created] = await db
     .insert(departments)
     .values({
-      ...fields,
       id,
       orgId,
-      searchText: fold(fields.name),
-      sortOrder: countOf(departments, isOurs),
+      name,
+      parentId,
+      permissions,
+      creatorId,
+      searchText: fold(name),
+      sortOrder: 0,
     })
     .onConflictDoNothing()
-    .returning({ id: departments.id });
-  if (created) await publish(db, { orgId }, { kind: 'department', id });
-  else await assertRetry(db, departments, id, isOurs);
-  return db.select(departmentFields).from(departments).where(eq(departments.id, id)).then(onlyRow);
+    .returning();
+  if (created) {
+    await arrange(db, existing, created);
+    const granted = deedsOfEdit('department', { name, permissions: [] }, created);
+    await record(context, { kind: 'department_created', name }, ...granted);
+    await publish(db, { orgId }, { kind: 'department', id });
+  } else {
+    await assertRetry(db, departments, id, eq(departments.creatorId, creatorId));
+  }
+  return pick(await listDepartments(context), id);
+}
+
+export async function editDepartment(
+  context: MemberContext,
+  id: string,
+  edit: DepartmentEdit,
+): Promise<Department> {
+  const { db, caller } = context;
+  const existing = await listDepartments(context);
+  const stored = pick(existing, id);
+  requirePermission(caller, 'manage_org');
+  const changes = changedFields(stored, edit);
+  if (isEmpty(changes)) return stored;
+
+  const department = { ...stored, ...changes };
+  const deeds = deedsOfEdit('department', stored, department);
+  if ('parentId' in changes) {
+    const parent = checkedParent(existing, id, department.parentId);
+    deeds.push({ kind: 'department_moved', name: department.name, to: parent?.name ?? null });
+  }
+  await db
+    .update(departments)
+    .set({ ...changes, searchText: fold(department.name) })
+    .where(eq(departments.id, id));
+  if ('parentId' in changes || 'sortOrder' in changes) {
+    await arrange(db, existing, department, edit.sortOrder);
+  }
+  await record(context, ...deeds);
+  await publish(db, { orgId: caller.orgId }, { kind: 'department', id });
+  if (changes.permissions) await closeStreams(db, { departmentIds: [id] });
+  return pick(await listDepartments(context), id);
+}
+
+export async function deleteDepartment(context: MemberContext, id: string): Promise<void> {
+  const { db, caller } = context;
+  const existing = await listDepartments(context);
+  const { name, memberCount } = pick(existing, id);
+  requirePermission(caller, 'manage_org');
+  if (memberCount > 0) {
+    throw conflict(
+      'has_members',
+      'This department still has members. Move them to another one first.',
+    );
+  }
+  if (existing.items.some(({ parentId }) => parentId === id)) {
+    throw conflict(
+      'has_sub_departments',
+      'This department still has sub-departments. Move or delete them first.',
+    );
+  }
+  await db.delete(departments).where(eq(departments.id, id));
+  await record(context, { kind: 'department_deleted', name });
+  await publish(db, { orgId: caller.orgId }, { kind: 'department', id });
 }

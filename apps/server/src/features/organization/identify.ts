@@ -9,6 +9,14 @@ import { organizationLock } from './lock';
 import { isActive } from './policy';
 import { departments, members, roles } from './tables';
 
+export const callerFields = {
+  memberId: members.id,
+  orgId: members.orgId,
+  departmentId: members.departmentId,
+  roleId: members.roleId,
+  timeZone: members.timeZone,
+};
+
 const sessionsMember = and(eq(members.userId, sessions.accountId), isActive);
 
 function lockBySession(
@@ -29,13 +37,7 @@ const selectSession = prepared((db, { id, now }: Slots<{ id: string; now: Instan
     .select({
       expiresAt: sessions.expiresAt,
       account: { id: accounts.id, email: accounts.email },
-      member: {
-        memberId: members.id,
-        orgId: members.orgId,
-        departmentId: members.departmentId,
-        roleId: members.roleId,
-        timeZone: members.timeZone,
-      },
+      member: callerFields,
       fromRole: roles.permissions,
       fromDepartment: departments.permissions,
     })

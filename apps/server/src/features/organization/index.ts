@@ -1,8 +1,16 @@
+export { longestStandingAdministrator, requireAdministrator } from './administrators';
 export { assertDepartments } from './departments';
 export { holdersOf } from './holders';
 export { identify } from './identify';
-export type { Leaving } from './leaving';
+export {
+  deleteOrganization,
+  endMembership,
+  eraseProfile,
+  lockMemberships,
+  type Leaving,
+} from './leaving';
+export { getMember, listMembers } from './members';
 export { assertActiveMembers, personOf } from './people';
-export { activeColleague, holds, requirePermission } from './policy';
+export { activeColleague, holds, memberTitle, requirePermission } from './policy';
 export { organizationRoutes } from './routes';
 export { departments, members } from './tables';

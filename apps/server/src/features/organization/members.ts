@@ -1,89 +1,134 @@
-import { changedFields, fold, Id, isEmpty, text, type Page } from '@office/core/common';
-import type { Member, MemberEdit, MemberQuery } from '@office/core/organization';
-import { and, eq, isNull, type SQL } from 'drizzle-orm';
+import { fold, Id, searchWords, text, type Page } from '@office/core/common';
+import type { Member, MemberDetail, MemberQuery } from '@office/core/organization';
+import { and, eq, isNull, or, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 
-import { holdsEveryWord } from '../../db/sql';
-import type { MemberContext } from '../../http/context';
+import { prepared, type Slots } from '../../db/prepared';
+import { holdsEveryWord, subquery } from '../../db/sql';
+import type { Caller, MemberContext, Viewer } from '../../http/context';
 import { keyset, toPage } from '../../http/paging';
-import { found, invalid } from '../../http/refusal';
-import { closeStreams, publish } from '../live';
-import { assertDepartments } from './departments';
-import { activeColleague, requirePermission } from './policy';
-import { assertAdministratorRemains } from './roles';
-import { members, roles } from './tables';
+import { found } from '../../http/refusal';
+import { accounts } from '../auth';
+import { abilitiesOn, activeColleague, holds } from './policy';
+import { departments, members, roles } from './tables';
+
+export const placementFields = {
+  id: members.id,
+  departmentId: members.departmentId,
+  departmentName: subquery<string | null>(
+    sql`select ${departments.name} from ${departments} where ${departments.id} = ${members.departmentId}`,
+  ),
+  roleId: members.roleId,
+  roleName: subquery<string>(
+    sql`select ${roles.name} from ${roles} where ${roles.id} = ${members.roleId}`,
+  ),
+};
 
 const memberFields = {
-  id: members.id,
+  ...placementFields,
   orgId: members.orgId,
   displayName: members.displayName,
   photoId: members.photoId,
   status: members.status,
   title: members.title,
-  departmentId: members.departmentId,
-  roleId: members.roleId,
   workPhone: members.workPhone,
   timeZone: members.timeZone,
   workingHours: members.workingHours,
+  email: subquery<string>(
+    sql`select ${accounts.email} from ${accounts} where ${accounts.id} = ${members.userId}`,
+  ),
 };
 
-const byName = keyset('asc', [members.sortName, members.id], z.tuple([text(0, 2000), Id]));
+export const byName = keyset('asc', [members.sortName, members.id], z.tuple([text(0, 2000), Id]));
 
-function inDepartment(id: MemberQuery['departmentId']): SQL | undefined {
-  if (!id) return undefined;
-  return id === 'none' ? isNull(members.departmentId) : eq(members.departmentId, id);
+const selectMember = prepared((db, slots: Slots<Viewer & { id: string }>) =>
+  db
+    .select({
+      ...memberFields,
+      fromRole: roles.permissions,
+      fromDepartment: departments.permissions,
+    })
+    .from(members)
+    .innerJoin(roles, eq(roles.id, members.roleId))
+    .leftJoin(departments, eq(departments.id, members.departmentId))
+    .where(and(eq(members.id, slots.id), activeColleague(slots))),
+);
+
+/** The columns that follow from a member's name and title. */
+export function foldedNames(
+  displayName: string,
+  title = '',
+): { sortName: string; searchText: string } {
+  return { sortName: fold(displayName).trim(), searchText: fold(`${displayName}\n${title}`) };
 }
 
+export function nameKey({ displayName, id }: Pick<Member, 'displayName' | 'id'>): string[] {
+  return [foldedNames(displayName).sortName, id];
+}
+
+function shownTo(caller: Caller, { email, ...member }: Member): Member {
+  return holds(caller, 'manage_org') ? { ...member, email } : member;
+}
+
+function inDepartment({ departmentId: id, nested }: MemberQuery): SQL | undefined {
+  if (!id) return undefined;
+  if (id === 'none') return isNull(members.departmentId);
+  if (!nested) return eq(members.departmentId, id);
+  return sql`${members.departmentId} = any(array(
+    with recursive subtree (id) as (
+      select ${id}::uuid
+      union all
+      select ${departments.id} from ${departments} join subtree on ${departments.parentId} = subtree.id)
+    select id from subtree))`;
+}
+
+/** Each word may be in the member's name, their title or their department's name. */
+function matches({ orgId }: Viewer, query = ''): SQL | undefined {
+  const holdsWord = (word: string): SQL | undefined =>
+    or(
+      holdsEveryWord(members.searchText, word),
+      sql`${members.departmentId} = any(array(
+        select ${departments.id} from ${departments}
+        where ${departments.orgId} = ${orgId} and ${holdsEveryWord(departments.searchText, word)}))`,
+    );
+  return and(...searchWords(query).map(holdsWord));
+}
+
+/** Every list and picker of colleagues. `among` narrows it with a condition on `members`. */
 export async function listMembers(
   { db, caller }: MemberContext,
-  { q, departmentId, cursor, limit }: MemberQuery,
+  query: MemberQuery,
+  among?: SQL,
 ): Promise<Page<Member>> {
+  const { q, cursor, limit } = query;
   const rows = await db
     .select(memberFields)
     .from(members)
     .where(
       and(
         activeColleague(caller),
-        inDepartment(departmentId),
-        holdsEveryWord(members.sortName, q),
+        among,
+        inDepartment(query),
+        matches(caller, q),
         byName.after(cursor),
       ),
     )
     .orderBy(...byName.order)
     .limit(limit + 1);
-  return toPage(rows, limit, ({ displayName, id }) => [fold(displayName), id]);
+  return toPage(
+    rows.map((member) => shownTo(caller, member)),
+    limit,
+    nameKey,
+  );
 }
 
-export function getMember({ db, caller }: MemberContext, id: string): Promise<Member> {
-  return db
-    .select(memberFields)
-    .from(members)
-    .where(and(eq(members.id, id), activeColleague(caller)))
-    .then(found);
-}
-
-export async function editMember(
-  context: MemberContext,
-  id: string,
-  edit: MemberEdit,
-): Promise<Member> {
-  const { db, caller } = context;
-  const member = await getMember(context, id);
-  requirePermission(caller, 'manage_org');
-  const changes = changedFields(member, edit);
-  if (isEmpty(changes)) return member;
-
-  const { roleId, departmentId } = changes;
-  if (departmentId) await assertDepartments(context, [departmentId], 'departmentId');
-  if (
-    roleId &&
-    !(await db.$count(roles, and(eq(roles.id, roleId), eq(roles.orgId, caller.orgId))))
-  ) {
-    throw invalid({ roleId: 'Choose from the roles of your organization.' });
-  }
-  await db.update(members).set(changes).where(eq(members.id, id));
-  await assertAdministratorRemains(context);
-  await publish(db, { orgId: caller.orgId }, { kind: 'member', id });
-  await closeStreams(db, { memberIds: [id] });
-  return { ...member, ...changes };
+export async function getMember({ db, caller }: MemberContext, id: string): Promise<MemberDetail> {
+  const { fromRole, fromDepartment, ...member } = found(await selectMember(db, { ...caller, id }));
+  const can = abilitiesOn(id, caller);
+  const grants = { role: fromRole, department: fromDepartment ?? [] };
+  return {
+    ...shownTo(caller, member),
+    grants: can.manage || can.editProfile ? grants : undefined,
+    can,
+  };
 }

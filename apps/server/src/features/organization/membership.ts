@@ -1,30 +1,29 @@
-import { DAY, fold, HOUR, shiftInstant } from '@office/core/common';
-import {
-  INVITE_CODE_LENGTH,
-  type Invite,
-  type JoinRequest,
-  type Me,
-  type Newcomer,
-  type NewOrganization,
-  type Organization,
+import { HOUR } from '@office/core/common';
+import type {
+  JoinRequest,
+  Me,
+  Newcomer,
+  NewOrganization,
+  Organization,
+  OrganizationEdit,
 } from '@office/core/organization';
 import { and, eq, gt } from 'drizzle-orm';
 
+import { prepared, type Slots } from '../../db/prepared';
 import { onlyRow } from '../../db/sql';
 import type { AccountContext, MemberContext } from '../../http/context';
-import { conflict, invalid, type Refusal } from '../../http/refusal';
-import { randomCode } from '../../secrets';
-import { accounts, assertUnderLimit, countAttempt, type AttemptLimit } from '../auth';
+import { conflict, invalid, unauthenticated, type Refusal } from '../../http/refusal';
+import { assertUnderLimit, countAttempt, type AttemptLimit } from '../auth';
 import { publish } from '../live';
-import { organizationLock } from './lock';
-import { getMember } from './members';
-import { isActive, requirePermission } from './policy';
+import { notify } from '../notices';
+import { callerFields } from './identify';
+import { lockAccount, organizationLock } from './lock';
+import { record } from './log';
+import { foldedNames, getMember } from './members';
+import { activeAdministrator, isActive, requirePermission } from './policy';
 import { createStartingRoles, roleForJoiners } from './roles';
 import { members, organizations } from './tables';
 
-// No 0, O, 1, I or L: people copy these codes by eye.
-const INVITE_ALPHABET = 'ABCDEFGHJKMNPQRSTUVWXYZ23456789';
-const INVITE_MS = 14 * DAY;
 const WRONG_INVITES: AttemptLimit = {
   name: 'wrong invites',
   most: 10,
@@ -38,23 +37,19 @@ const organizationFields = {
   createdAt: organizations.createdAt,
 };
 
-async function currentOrganization({ db, account }: AccountContext): Promise<Organization | null> {
-  const [organization] = await db
+const selectOrganizationOf = prepared((db, account: Slots<{ id: string }>) =>
+  db
     .select(organizationFields)
     .from(members)
     .innerJoin(organizations, eq(organizations.id, members.orgId))
-    .where(and(eq(members.userId, account.id), isActive));
-  return organization ?? null;
-}
+    .where(and(eq(members.userId, account.id), isActive)),
+);
 
-/** Locks the account, so that of two tries at once the second sees what the first did. */
-async function lockMembership(context: AccountContext): Promise<Organization | null> {
-  await context.db
-    .select()
-    .from(accounts)
-    .where(eq(accounts.id, context.account.id))
-    .for('no key update');
-  return currentOrganization(context);
+/** The organization that the account belongs to, which then holds until the transaction ends. */
+async function lockMembership({ db, account }: AccountContext): Promise<Organization | undefined> {
+  if (!(await lockAccount(db, account.id))) throw unauthenticated();
+  const [current] = await selectOrganizationOf(db, account);
+  return current;
 }
 
 /** A member who asks for their own organization again is retrying, and is given it. */
@@ -64,37 +59,39 @@ function answerRetry(current: Organization, wantedId: string | undefined): Organ
   return current;
 }
 
+/** Gives the context in which the rest of the request acts as the new member. */
 async function enrol(
   { db, now, account }: AccountContext,
   orgId: string,
   roleId: string,
   { displayName, timeZone }: Newcomer,
-): Promise<void> {
-  const { id } = await db
+): Promise<MemberContext> {
+  const member = await db
     .insert(members)
     .values({
       orgId,
       roleId,
       userId: account.id,
       displayName,
-      sortName: fold(displayName),
-      searchText: fold(displayName),
+      ...foldedNames(displayName),
       timeZone,
       joinedAt: now,
     })
-    .returning({ id: members.id })
+    .returning(callerFields)
     .then(onlyRow);
-  await publish(db, { orgId }, { kind: 'member', id });
+  return { db, now, caller: { ...member, permissions: [] } };
 }
 
 export async function getMe(context: AccountContext): Promise<Me> {
-  const { account, caller } = context;
-  return {
-    account,
-    member: caller && (await getMember({ ...context, caller }, caller.memberId)),
-    organization: caller && (await currentOrganization(context)),
-    permissions: caller?.permissions ?? [],
-  };
+  const { db, account, caller } = context;
+  if (!caller) return { account, member: null, organization: null, permissions: [] };
+  const [member, [organization]] = await Promise.all([
+    getMember({ ...context, caller }, caller.memberId),
+    selectOrganizationOf(db, account),
+  ]);
+  // Removed since the request began, which has ended the session too.
+  if (!organization) throw unauthenticated();
+  return { account, member, organization, permissions: caller.permissions };
 }
 
 export async function foundOrganization(
@@ -111,22 +108,39 @@ export async function foundOrganization(
     .onConflictDoNothing()
     .returning(organizationFields);
   if (!organization) throw conflict('id_taken', 'This id belongs to something else.');
-  await enrol(context, organization.id, await createStartingRoles(db, organization.id), input);
+  const { id, name } = organization;
+  const asFounder = await enrol(context, id, await createStartingRoles(db, id), input);
+  await record(asFounder, { kind: 'organization_created', name });
   return organization;
 }
 
-export async function joinOrganization(
-  context: AccountContext,
-  input: JoinRequest,
-): Promise<Organization | Refusal> {
-  const { db, now, account } = context;
-  await assertUnderLimit(context, WRONG_INVITES, account.id);
-  const current = await lockMembership(context);
+export async function renameOrganization(
+  context: AccountContext & MemberContext,
+  { name }: OrganizationEdit,
+): Promise<Organization> {
+  const { db, account, caller } = context;
+  const { orgId } = caller;
+  requirePermission(caller, 'manage_org');
+  const stored = onlyRow(await selectOrganizationOf(db, account));
+  if (name === stored.name) return stored;
+
+  await db.update(organizations).set({ name }).where(eq(organizations.id, orgId));
+  await record(context, { kind: 'organization_renamed', from: stored.name, to: name });
+  await publish(db, { orgId }, { kind: 'organization', id: orgId });
+  return { ...stored, name };
+}
+
+/** Locked before the code is read for good, since a removal may be replacing it. */
+async function lockInviting(
+  { db, now, account }: AccountContext,
+  code: string,
+): Promise<Organization | undefined> {
   const isInviting = and(
-    eq(organizations.inviteCode, input.inviteCode),
+    eq(organizations.inviteCode, code),
     gt(organizations.inviteExpiresAt, now),
   );
-  // Locked before the code is read for good: a removal may be replacing it.
+  const [current] = await selectOrganizationOf(db, account);
+  // A member joins nothing, and already holds a lock with which this one could deadlock.
   if (!current) {
     await db
       .select({ held: organizationLock('exclusive', organizations.id) })
@@ -134,36 +148,49 @@ export async function joinOrganization(
       .where(isInviting);
   }
   const [organization] = await db.select(organizationFields).from(organizations).where(isInviting);
+  return organization;
+}
+
+async function announceJoiner(context: MemberContext): Promise<void> {
+  const { db, caller } = context;
+  const { orgId, memberId } = caller;
+  const administrators = db
+    .select({ id: members.id })
+    .from(members)
+    .where(activeAdministrator(caller));
+  await record(context, { kind: 'member_joined', memberId });
+  await notify(context, administrators, {
+    kind: 'member_joined',
+    subjectKind: 'member',
+    subjectId: memberId,
+  });
+  await publish(db, { orgId }, { kind: 'member', id: memberId });
+}
+
+export async function joinOrganization(
+  context: AccountContext,
+  input: JoinRequest,
+): Promise<Organization | Refusal> {
+  const { db, account } = context;
+  await assertUnderLimit(context, WRONG_INVITES, account.id);
+  const organization = await lockInviting(context, input.inviteCode);
   if (!organization) {
     await countAttempt(context, WRONG_INVITES, account.id);
     return invalid({
       inviteCode: 'This code is wrong or has expired. Ask an administrator for a new one.',
     });
   }
+  const current = await lockMembership(context);
   if (current) return answerRetry(current, organization.id);
 
-  if (
-    await db.$count(
-      members,
-      and(eq(members.userId, account.id), eq(members.orgId, organization.id)),
-    )
-  ) {
+  const wasHere = and(eq(members.userId, account.id), eq(members.orgId, organization.id));
+  if ((await db.$count(members, wasHere)) > 0) {
     throw conflict(
       'removed',
       'You were removed from this organization. Ask an administrator to reinstate you.',
     );
   }
-  await enrol(context, organization.id, await roleForJoiners(db, organization.id), input);
+  const role = await roleForJoiners(db, organization.id);
+  await announceJoiner(await enrol(context, organization.id, role.id, input));
   return organization;
-}
-
-export async function createInvite({ db, now, caller }: MemberContext): Promise<Invite> {
-  requirePermission(caller, 'manage_org');
-  const inviteCode = randomCode(INVITE_ALPHABET, INVITE_CODE_LENGTH);
-  const expiresAt = shiftInstant(now, INVITE_MS);
-  await db
-    .update(organizations)
-    .set({ inviteCode, inviteExpiresAt: expiresAt })
-    .where(eq(organizations.id, caller.orgId));
-  return { inviteCode, expiresAt };
 }

@@ -1,23 +1,31 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Page } from '@office/core/common';
-import { Permission, type NewRole, type Role } from '@office/core/organization';
-import { and, arrayContains, eq } from 'drizzle-orm';
+import { changedFields, fold, isEmpty, type Page } from '@office/core/common';
+import { Permission, type NewRole, type Role, type RoleEdit } from '@office/core/organization';
+import { and, eq, ne } from 'drizzle-orm';
 
 import type { Db } from '../../db/database';
-import { countOf, onlyRow } from '../../db/sql';
+import { countOf } from '../../db/sql';
 import type { MemberContext } from '../../http/context';
 import { wholePage } from '../../http/paging';
-import { conflict } from '../../http/refusal';
-import { activeColleague, isActive } from './policy';
+import { conflict, found, invalid } from '../../http/refusal';
+import { assertRetry } from '../../http/writes';
+import { closeStreams, publish } from '../live';
+import { requireAdministrator } from './administrators';
+import { deedsOfEdit, record } from './log';
+import { isActive, requirePermission } from './policy';
 import { members, roles } from './tables';
 
-const JOINER_ROLE: NewRole = { name: 'Member', permissions: [] };
+type RoleName = Pick<Role, 'id' | 'name'>;
+
+const JOINER_ROLE = { name: 'Member', permissions: [], forJoiners: true };
+const NAME_TAKEN = 'Another role has this name. Choose a different one.';
 
 const roleFields = {
   id: roles.id,
   name: roles.name,
   permissions: roles.permissions,
+  forJoiners: roles.forJoiners,
   memberCount: countOf(members, and(eq(members.roleId, roles.id), isActive)),
 };
 
@@ -35,28 +43,44 @@ export async function createStartingRoles(db: Db, orgId: string): Promise<string
   return id;
 }
 
-export async function roleForJoiners(db: Db, orgId: string): Promise<string> {
-  const role = await db
-    .select({ id: roles.id })
-    .from(roles)
-    .where(and(eq(roles.orgId, orgId), eq(roles.name, JOINER_ROLE.name)))
-    .then(onlyRow);
-  return role.id;
+/** When the organization no longer has one, joiners get a new role that allows nothing. */
+export async function roleForJoiners(db: Db, orgId: string): Promise<RoleName> {
+  const existing = await db.select().from(roles).where(eq(roles.orgId, orgId));
+  const marked = existing.find(({ forJoiners }) => forJoiners);
+  if (marked) return marked;
+
+  const taken = new Set(existing.map(({ name }) => fold(name)));
+  let { name } = JOINER_ROLE;
+  for (let number = 2; taken.has(fold(name)); number += 1) name = `${JOINER_ROLE.name} ${number}`;
+  const role = { ...JOINER_ROLE, id: randomUUID(), orgId, name };
+  await db.insert(roles).values(role);
+  return role;
 }
 
-/** Called after a change and under the exclusive lock, so that the refusal undoes the change. */
-export async function assertAdministratorRemains({ db, caller }: MemberContext): Promise<void> {
-  const [administrator] = await db
-    .select({ id: members.id })
-    .from(members)
-    .innerJoin(roles, eq(roles.id, members.roleId))
-    .where(and(activeColleague(caller), arrayContains(roles.permissions, ['manage_org'])))
-    .limit(1);
-  if (!administrator) {
-    throw conflict(
-      'last_administrator',
-      'This would leave nobody to manage the organization. Make someone else an administrator first.',
-    );
+function selectRole({ db, caller }: MemberContext, id: string): Promise<Role[]> {
+  return db
+    .select(roleFields)
+    .from(roles)
+    .where(and(eq(roles.id, id), eq(roles.orgId, caller.orgId)));
+}
+
+/** The role that `field` of a request names. */
+export async function chosenRole(context: MemberContext, id: string, field: string): Promise<Role> {
+  const [role] = await selectRole(context, id);
+  if (!role) throw invalid({ [field]: 'Choose from the roles of your organization.' });
+  return role;
+}
+
+async function assertNameFree(
+  { db, caller }: MemberContext,
+  { id, name }: RoleName,
+): Promise<void> {
+  const others = await db
+    .select({ name: roles.name })
+    .from(roles)
+    .where(and(eq(roles.orgId, caller.orgId), ne(roles.id, id)));
+  if (others.some((other) => fold(other.name) === fold(name))) {
+    throw conflict('name_taken', NAME_TAKEN, { name: NAME_TAKEN });
   }
 }
 
@@ -67,4 +91,91 @@ export function listRoles({ db, caller }: MemberContext): Promise<Page<Role>> {
     .where(eq(roles.orgId, caller.orgId))
     .orderBy(roles.name)
     .then(wholePage);
+}
+
+export async function createRole(
+  context: MemberContext,
+  { id = randomUUID(), name, permissions }: NewRole,
+): Promise<Role> {
+  const { db, caller } = context;
+  const { orgId, memberId: creatorId } = caller;
+  requirePermission(caller, 'manage_org');
+
+  const [created] = await db
+    .insert(roles)
+    .values({ id, orgId, name, permissions, creatorId })
+    .onConflictDoNothing()
+    .returning();
+  if (created) {
+    await assertNameFree(context, created);
+    const granted = deedsOfEdit('role', { name, permissions: [] }, created);
+    await record(context, { kind: 'role_created', name }, ...granted);
+    await publish(db, { orgId }, { kind: 'role', id });
+  } else {
+    await assertRetry(db, roles, id, eq(roles.creatorId, creatorId));
+  }
+  return found(await selectRole(context, id));
+}
+
+export async function editRole(context: MemberContext, id: string, edit: RoleEdit): Promise<Role> {
+  const { db, caller } = context;
+  const stored = found(await selectRole(context, id));
+  requirePermission(caller, 'manage_org');
+  const changes = changedFields(stored, edit);
+  if (isEmpty(changes)) return stored;
+
+  const role = { ...stored, ...changes };
+  // An invite code alone must never make an administrator.
+  const forJoiners = role.forJoiners && !role.permissions.includes('manage_org');
+  if (changes.name) await assertNameFree(context, role);
+  await db
+    .update(roles)
+    .set({ ...changes, forJoiners })
+    .where(eq(roles.id, id));
+  await requireAdministrator(context);
+  await record(context, ...deedsOfEdit('role', stored, role));
+  await publish(db, { orgId: caller.orgId }, { kind: 'role', id });
+  if (changes.permissions) await closeStreams(db, { roleIds: [id] });
+  return { ...role, forJoiners };
+}
+
+/** Where a deleted role's members go. Null when it has none. */
+async function replacementFor(
+  context: MemberContext,
+  role: Role,
+  chosenId: string | undefined,
+): Promise<RoleName | null> {
+  const chosen = chosenId ? await chosenRole(context, chosenId, 'replacementId') : undefined;
+  if (role.memberCount === 0) return null;
+  const replacement = chosen ?? (await roleForJoiners(context.db, context.caller.orgId));
+  if (replacement.id === role.id) {
+    throw conflict('role_in_use', 'This role still has members. Choose another role for them.');
+  }
+  return replacement;
+}
+
+export async function deleteRole(
+  context: MemberContext,
+  id: string,
+  replacementId?: string,
+): Promise<void> {
+  const { db, caller } = context;
+  const role = found(await selectRole(context, id));
+  requirePermission(caller, 'manage_org');
+  const replacement = await replacementFor(context, role, replacementId);
+
+  // Without a replacement only removed members are left, and reinstating gives those a new role.
+  await db
+    .update(members)
+    .set({ roleId: replacement?.id ?? caller.roleId })
+    .where(eq(members.roleId, id));
+  await db.delete(roles).where(eq(roles.id, id));
+  await requireAdministrator(context);
+  await record(context, {
+    kind: replacement ? 'role_replaced' : 'role_deleted',
+    name: role.name,
+    to: replacement?.name,
+  });
+  await publish(db, { orgId: caller.orgId }, { kind: 'role', id });
+  await closeStreams(db, { roleIds: [id] });
 }

@@ -1,22 +1,51 @@
-import { departmentsApi, membersApi, membershipApi, rolesApi } from '@office/core/organization';
+import {
+  departmentsApi,
+  inviteApi,
+  logApi,
+  membersApi,
+  membershipApi,
+  rolesApi,
+} from '@office/core/organization';
 
 import { exclusively, route, type Route } from '../../http/route';
-import { createDepartment, listDepartments } from './departments';
-import { editMember, getMember, listMembers } from './members';
-import { createInvite, foundOrganization, getMe, joinOrganization } from './membership';
-import { listRoles } from './roles';
+import { createDepartment, deleteDepartment, editDepartment, listDepartments } from './departments';
+import { listFormerMembers, reinstateMember } from './former';
+import { createInvite, endInvite, getInvite } from './invites';
+import { listLog } from './log';
+import { getMember, listMembers } from './members';
+import { foundOrganization, getMe, joinOrganization, renameOrganization } from './membership';
+import { assignMembers, editMember } from './placement';
+import { editProfile } from './profile';
+import { createRole, deleteRole, editRole, listRoles } from './roles';
 
 export const organizationRoutes: Route[] = [
   route(membershipApi.me, getMe),
   route(membershipApi.found, (context, { body }) => foundOrganization(context, body)),
   route(membershipApi.join, (context, { body }) => joinOrganization(context, body)),
-  route(membershipApi.createInvite, createInvite),
+  route(inviteApi.get, getInvite),
+  route(logApi.list, (context, { query }) => listLog(context, query)),
   route(rolesApi.list, listRoles),
   route(departmentsApi.list, listDepartments),
   route(membersApi.list, (context, { query }) => listMembers(context, query)),
   route(membersApi.get, (context, { params }) => getMember(context, params.id)),
+  route(membersApi.listFormer, (context, { query }) => listFormerMembers(context, query)),
+  route(membersApi.editProfile, (context, { body }) => editProfile(context, body)),
   ...exclusively([
+    route(membershipApi.rename, (context, { body }) => renameOrganization(context, body)),
+    route(inviteApi.create, createInvite),
+    route(inviteApi.end, endInvite),
+    route(rolesApi.create, (context, { body }) => createRole(context, body)),
+    route(rolesApi.edit, (context, { params, body }) => editRole(context, params.id, body)),
+    route(rolesApi.remove, (context, { params, query }) =>
+      deleteRole(context, params.id, query.replacementId),
+    ),
     route(departmentsApi.create, (context, { body }) => createDepartment(context, body)),
+    route(departmentsApi.edit, (context, { params, body }) =>
+      editDepartment(context, params.id, body),
+    ),
+    route(departmentsApi.remove, (context, { params }) => deleteDepartment(context, params.id)),
+    route(membersApi.assign, (context, { body }) => assignMembers(context, body)),
     route(membersApi.edit, (context, { params, body }) => editMember(context, params.id, body)),
+    route(membersApi.reinstate, (context, { params }) => reinstateMember(context, params.id)),
   ]),
 ];

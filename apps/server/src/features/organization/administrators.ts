@@ -1,0 +1,31 @@
+import type { Person } from '@office/core/organization';
+import { and, ne } from 'drizzle-orm';
+
+import type { MemberContext } from '../../http/context';
+import { conflict } from '../../http/refusal';
+import { personOf } from './people';
+import { activeAdministrator } from './policy';
+import { members } from './tables';
+
+export async function longestStandingAdministrator(
+  { db, caller }: MemberContext,
+  exceptId?: string,
+): Promise<Person | undefined> {
+  const [first] = await db
+    .select({ person: personOf(members.id) })
+    .from(members)
+    .where(and(activeAdministrator(caller), exceptId ? ne(members.id, exceptId) : undefined))
+    .orderBy(members.joinedAt, members.id)
+    .limit(1);
+  return first?.person;
+}
+
+/** Called after a change and under the exclusive lock, so that the refusal undoes the change. */
+export async function requireAdministrator(context: MemberContext): Promise<Person> {
+  const administrator = await longestStandingAdministrator(context);
+  if (administrator) return administrator;
+  throw conflict(
+    'last_administrator',
+    'This would leave nobody to manage the organization. Make someone else an administrator first.',
+  );
+}

@@ -1,0 +1,72 @@
+import type { Assignment, Member, MemberDetail, MemberEdit } from '@office/core/organization';
+
+import { isAnyOf } from '../../db/sql';
+import type { MemberContext } from '../../http/context';
+import { closeStreams, publish } from '../live';
+import { requireAdministrator } from './administrators';
+import { assertDepartments } from './departments';
+import { record, type Deed } from './log';
+import { getMember, placementFields } from './members';
+import { assertActiveMembers } from './people';
+import { requirePermission } from './policy';
+import { chosenRole } from './roles';
+import { members } from './tables';
+
+type Placement = Pick<Member, keyof typeof placementFields>;
+type Move = Deed & { memberId: string };
+
+function movesBetween(before: Placement, after: Placement = before): Move[] {
+  const { id: memberId } = before;
+  const moves: Move[] = [];
+  if (before.roleId !== after.roleId) {
+    moves.push({ kind: 'role_assigned', memberId, from: before.roleName, to: after.roleName });
+  }
+  if (before.departmentId !== after.departmentId) {
+    moves.push({
+      kind: 'department_assigned',
+      memberId,
+      from: before.departmentName,
+      to: after.departmentName,
+    });
+  }
+  return moves;
+}
+
+export async function assignMembers(
+  context: MemberContext,
+  { memberIds, roleId, departmentId }: Assignment,
+): Promise<void> {
+  const { db, caller } = context;
+  requirePermission(caller, 'manage_org');
+  await assertActiveMembers(context, memberIds, 'memberIds');
+  if (roleId) await chosenRole(context, roleId, 'roleId');
+  if (departmentId) await assertDepartments(context, [departmentId], 'departmentId');
+  if (roleId === undefined && departmentId === undefined) return;
+
+  const isChosen = isAnyOf(members.id, memberIds);
+  const before = await db.select(placementFields).from(members).where(isChosen);
+  const updated = await db
+    .update(members)
+    .set({ roleId, departmentId })
+    .where(isChosen)
+    .returning(placementFields);
+  const after = new Map(updated.map((placement) => [placement.id, placement]));
+  const moves = before.flatMap((placement) => movesBetween(placement, after.get(placement.id)));
+  if (!moves[0]) return;
+
+  await requireAdministrator(context);
+  await record(context, ...moves);
+  // One event stands for them all: whatever shows members refreshes on a change to any.
+  await publish(db, { orgId: caller.orgId }, { kind: 'member', id: moves[0].memberId });
+  await closeStreams(db, { memberIds: moves.map(({ memberId }) => memberId) });
+}
+
+export async function editMember(
+  context: MemberContext,
+  id: string,
+  edit: MemberEdit,
+): Promise<MemberDetail> {
+  const member = await getMember(context, id);
+  await assignMembers(context, { ...edit, memberIds: [member.id] });
+  return getMember(context, id);
+}
