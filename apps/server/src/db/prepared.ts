@@ -8,7 +8,7 @@ export type Slots<Values> = { [Name in keyof Values]-?: Placeholder<string, Valu
 /** Values or their slots, for a condition that serves prepared and one-off statements alike. */
 export type Bound<Values> = { [Name in keyof Values]: Values[Name] | Placeholder };
 
-interface Statement<Result> {
+export interface Statement<Result> {
   execute(values: Record<string, unknown>): Promise<Result>;
 }
 

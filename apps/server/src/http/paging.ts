@@ -17,7 +17,7 @@ export function writeCursor(key: unknown): string {
   return Buffer.from(JSON.stringify(key)).toString('base64url');
 }
 
-interface Keyset {
+export interface Keyset {
   order: SQL[];
   after(cursor: string | undefined): SQL | undefined;
 }
