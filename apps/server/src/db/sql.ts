@@ -34,6 +34,18 @@ export function jsonList<T>(item: SQL<T>, order: SQLWrapper): SQL<T[]> {
   return sql<T[]>`coalesce(json_agg(${item} order by ${order}), '[]')`;
 }
 
+/**
+ * The rows of a query as a JSON array, built faster than a `jsonList` of `jsonObject`s.
+ * `source` is the query from its `from` on.
+ */
+export function jsonRows<T>(fields: { [Name in keyof T]: SQLWrapper }, source: SQL): SQL<T[]> {
+  const columns = Object.entries<SQLWrapper>(fields).map(
+    ([name, value]) => sql`${value} as ${sql.identifier(name)}`,
+  );
+  return subquery(sql`select coalesce(json_agg(listed), '[]')
+    from (select ${sql.join(columns, sql`, `)} ${source}) as listed`);
+}
+
 /** An instant in the API's form, for JSON that is built in SQL. */
 export function instantText(column: SQLWrapper): SQL<Instant> {
   return sql<Instant>`to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;

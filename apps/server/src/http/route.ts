@@ -32,3 +32,8 @@ export function route<E extends Endpoint>(
 export function exclusively(routes: Route[]): Route[] {
   return routes.map((shared) => ({ ...shared, lock: 'exclusive' }));
 }
+
+/** Sends JSON that the database built, without parsing it. */
+export function jsonReply(json: string): Response {
+  return new Response(json, { headers: { 'content-type': 'application/json' } });
+}

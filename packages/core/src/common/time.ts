@@ -39,8 +39,29 @@ export interface WallClock {
   time: string;
 }
 
-function offsetAt(epoch: number, timeZone: string): number {
+function lookUpOffset(epoch: number, timeZone: string): number {
   return Math.round(tzOffset(timeZone, new Date(epoch)) * MINUTE);
+}
+
+const REMEMBERED_OFFSETS = 20_000;
+const offsetsByDay = new Map<string, number>();
+
+function offsetAsDayBegins(day: number, timeZone: string): number {
+  const key = `${day} ${timeZone}`;
+  let offset = offsetsByDay.get(key);
+  if (offset === undefined) {
+    if (offsetsByDay.size === REMEMBERED_OFFSETS) offsetsByDay.clear();
+    offset = lookUpOffset(day * DAY, timeZone);
+    offsetsByDay.set(key, offset);
+  }
+  return offset;
+}
+
+/** A month of a calendar needs thousands of these, so Intl is asked once a day, unless clocks change. */
+function offsetAt(epoch: number, timeZone: string): number {
+  const day = Math.floor(epoch / DAY);
+  const offset = offsetAsDayBegins(day, timeZone);
+  return offset === offsetAsDayBegins(day + 1, timeZone) ? offset : lookUpOffset(epoch, timeZone);
 }
 
 export function wallClockAt(instant: Instant, timeZone: string): WallClock {
