@@ -23,3 +23,6 @@ export interface Services {
   clock: () => Instant;
   log: Logger;
 }
+
+/** Runs about once a minute on every server, so it must be safe to run twice at once. */
+export type Job = (services: Services) => Promise<void>;

@@ -17,7 +17,7 @@ const INTERNAL: Failure = {
 };
 
 /** A database error's message holds the query's parameters, which are users' text. */
-function loggable(error: Error): object {
+export function loggable(error: Error): object {
   if (!(error instanceof DrizzleQueryError)) return { stack: error.stack };
   const { code, constraint } = error.cause as { code?: string; constraint?: string };
   return { code, constraint };

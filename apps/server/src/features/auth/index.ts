@@ -1,4 +1,5 @@
 export { assertUnderLimit, countAttempt, type AttemptLimit } from './attempts';
+export { clearExpired } from './expiry';
 export { authRoutes } from './routes';
 export { endSessions, extendSession, startSession } from './sessions';
 export { accounts, sessions } from './tables';

@@ -1,6 +1,6 @@
 import type { Session } from '@office/core/auth';
 import { DAY, MINUTE, shiftInstant, type Instant } from '@office/core/common';
-import { eq, type SQL } from 'drizzle-orm';
+import { eq, lte, type SQL } from 'drizzle-orm';
 
 import type { Db } from '../../db/database';
 import type { Context } from '../../http/context';
@@ -39,4 +39,8 @@ export function endSession(db: Db, id: string): Promise<void> {
 
 export function endSessions(db: Db, accountId: string): Promise<void> {
   return endWhere(db, eq(sessions.accountId, accountId));
+}
+
+export function endExpiredSessions({ db, now }: Context): Promise<void> {
+  return endWhere(db, lte(sessions.expiresAt, now));
 }

@@ -1,0 +1,14 @@
+import { lte } from 'drizzle-orm';
+
+import type { Job } from '../../services';
+import { endExpiredSessions } from './sessions';
+import { attempts, emailCodes, passkeyChallenges } from './tables';
+
+export const clearExpired: Job = ({ database, clock }) =>
+  database.connection(async (db) => {
+    const now = clock();
+    for (const table of [emailCodes, attempts, passkeyChallenges]) {
+      await db.delete(table).where(lte(table.expiresAt, now));
+    }
+    await endExpiredSessions({ db, now });
+  });
