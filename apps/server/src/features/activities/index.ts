@@ -1,2 +1,3 @@
+export { activitiesLeaving } from './leaving';
 export { activityTitle } from './policy';
 export { activityRoutes } from './routes';

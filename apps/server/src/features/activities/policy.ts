@@ -10,7 +10,7 @@ import type { SubjectTitle } from '../notices';
 import { holds } from '../organization';
 import { activities } from './tables';
 
-export function visibleActivity({ orgId }: Bound<Viewer>): SQL {
+export function visibleActivity({ orgId }: Bound<Pick<Viewer, 'orgId'>>): SQL {
   return eq(activities.orgId, orgId);
 }
 
@@ -53,5 +53,13 @@ export function assertNotCancelled({ status }: Activity): void {
 export function assertNotEnded(activity: Activity, now: Instant): void {
   if (statusAt(activity, now) === 'ended') {
     throw conflict('ended', 'This activity has ended. Copy it to hold it again.');
+  }
+}
+
+export function assertRateable(activity: Activity): void {
+  assertNotCancelled(activity);
+  if (activity.standing !== 'seated') throw forbidden('Only its participants can give feedback.');
+  if (activity.status !== 'ended') {
+    throw conflict('not_ended', 'You can give feedback once the activity has ended.');
   }
 }

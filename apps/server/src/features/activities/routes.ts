@@ -1,3 +1,30 @@
-import type { Route } from '../../http/route';
+import { activitiesApi } from '@office/core/activities';
 
-export const activityRoutes: Route[] = [];
+import { route, type Route } from '../../http/route';
+import { createActivity } from './creating';
+import { editActivity } from './editing';
+import { giveFeedback, readFeedback } from './feedback';
+import { listActivities } from './listing';
+import { listParticipants, removeParticipant } from './participants';
+import { getActivity } from './reading';
+import { cancelSignup, signUp } from './signups';
+
+export const activityRoutes: Route[] = [
+  route(activitiesApi.list, (context, { query }) => listActivities(context, query)),
+  route(activitiesApi.create, (context, { body }) => createActivity(context, body)),
+  route(activitiesApi.get, (context, { params }) => getActivity(context, params.id)),
+  route(activitiesApi.edit, (context, { params, body }) => editActivity(context, params.id, body)),
+  route(activitiesApi.signUp, (context, { params }) => signUp(context, params.id, 'refuse')),
+  route(activitiesApi.joinWaitingList, (context, { params }) => signUp(context, params.id, 'wait')),
+  route(activitiesApi.cancelSignup, (context, { params }) => cancelSignup(context, params.id)),
+  route(activitiesApi.participants, (context, { params, query }) =>
+    listParticipants(context, params.id, query),
+  ),
+  route(activitiesApi.removeParticipant, (context, { params }) =>
+    removeParticipant(context, params.id, params.memberId),
+  ),
+  route(activitiesApi.giveFeedback, (context, { params, body }) =>
+    giveFeedback(context, params.id, body),
+  ),
+  route(activitiesApi.feedback, (context, { params }) => readFeedback(context, params.id)),
+];

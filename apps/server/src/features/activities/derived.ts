@@ -1,0 +1,36 @@
+import { taskSpan, type ActivityDetail } from '@office/core/activities';
+import { fold } from '@office/core/common';
+
+import type { PlannedItem } from '../schedule';
+
+type Wording = Pick<ActivityDetail, 'title' | 'place' | 'description'>;
+type Source = Wording & Pick<ActivityDetail, 'startAt' | 'endAt' | 'timeZone' | 'templates'>;
+
+export function searchTextOf({ title, place, description }: Wording): string {
+  return fold(`${title}\n${place}\n${description}`);
+}
+
+/** What a seat puts into its holder's schedule. */
+export function planOf(activity: Source): PlannedItem[] {
+  const { title, description, place, startAt, endAt, timeZone } = activity;
+  const event: PlannedItem = {
+    sourceTemplateId: null,
+    title,
+    description: description || null,
+    location: place || null,
+    startAt,
+    endAt,
+    timeZone,
+    reminderMinutes: 60,
+  };
+  const tasks = activity.templates.map<PlannedItem>((template) => ({
+    sourceTemplateId: template.id,
+    title: template.title,
+    description: title,
+    location: null,
+    ...taskSpan(activity, template.daysBefore),
+    timeZone,
+    reminderMinutes: 1440,
+  }));
+  return [event, ...tasks];
+}

@@ -1,0 +1,111 @@
+import {
+  ratingOf,
+  statusAt,
+  type Activity,
+  type ActivityDetail,
+  type Feedback,
+  type Standing,
+  type Template,
+} from '@office/core/activities';
+import { and, eq, sql } from 'drizzle-orm';
+
+import { prepared, type Slots } from '../../db/prepared';
+import { countOf, jsonList, jsonObject, subquery } from '../../db/sql';
+import type { MemberContext, Viewer } from '../../http/context';
+import { found } from '../../http/refusal';
+import { personOf } from '../organization';
+import { activityTasksOf } from '../schedule';
+import { isSignedUp, isWaiting, waitingPlace } from './line';
+import { abilitiesOn, isOrganizer, visibleActivity } from './policy';
+import { activities, activityTemplates as templates, feedback, signups } from './tables';
+
+const EXCERPT_LENGTH = 240;
+
+export const me = sql.placeholder('memberId');
+const fromMySignup = sql`from ${signups}
+  where ${signups.memberId} = ${me} and ${signups.activityId} = ${activities.id} and ${isSignedUp}`;
+const response = jsonObject<Feedback>({ score: feedback.score, comment: feedback.comment });
+const template = jsonObject<Template>({
+  id: templates.id,
+  title: templates.title,
+  daysBefore: templates.daysBefore,
+});
+
+/** A statement that selects these is run with the caller's `memberId`. */
+export const activityFields = {
+  id: activities.id,
+  orgId: activities.orgId,
+  organizerId: activities.organizerId,
+  organizer: personOf(activities.organizerId),
+  title: activities.title,
+  excerpt: sql<string>`left(${activities.description}, ${EXCERPT_LENGTH})`,
+  place: activities.place,
+  startAt: activities.startAt,
+  endAt: activities.endAt,
+  timeZone: activities.timeZone,
+  signupDeadline: activities.signupDeadline,
+  capacity: activities.capacity,
+  signupCount: activities.signupCount,
+  status: activities.status,
+  standing: subquery<Standing | null>(sql`select ${signups.standing} ${fromMySignup}`),
+  waitingPlace: subquery<number | null>(sql`select ${waitingPlace} ${fromMySignup}`),
+  myFeedback: subquery<Feedback | null>(sql`select ${response} from ${feedback}
+    where ${feedback.memberId} = ${me} and ${feedback.activityId} = ${activities.id}`),
+  feedbackCount: activities.feedbackCount,
+  scoreTotal: activities.scoreTotal,
+  version: activities.version,
+};
+
+export type ActivityRow = Omit<Activity, 'rating'> & { feedbackCount: number; scoreTotal: number };
+
+/** The tallies stop here: with few responses, their total would give scores away. */
+export function present(
+  { caller, now }: MemberContext,
+  { feedbackCount, scoreTotal, ...activity }: ActivityRow,
+): Activity {
+  return {
+    ...activity,
+    status: statusAt(activity, now),
+    rating: isOrganizer(caller) ? ratingOf(feedbackCount, scoreTotal) : null,
+  };
+}
+
+const selectActivity = prepared((db, slots: Slots<Viewer & { id: string }>) =>
+  db
+    .select({
+      row: activityFields,
+      description: activities.description,
+      cancelReason: activities.cancelReason,
+      templates: subquery<Template[]>(sql`select ${jsonList(template, templates.position)}
+        from ${templates} where ${templates.activityId} = ${activities.id}`),
+      myTasks: activityTasksOf(activities.id, me),
+      waitingCount: countOf(signups, and(eq(signups.activityId, activities.id), isWaiting)),
+    })
+    .from(activities)
+    .where(and(eq(activities.id, slots.id), visibleActivity(slots))),
+);
+
+const lockRow = prepared((db, slots: Slots<Viewer & { id: string }>) =>
+  db
+    .select({ id: activities.id })
+    .from(activities)
+    .where(and(eq(activities.id, slots.id), visibleActivity(slots)))
+    .for('no key update'),
+);
+
+export async function getActivity(context: MemberContext, id: string): Promise<ActivityDetail> {
+  const { db, caller } = context;
+  const { row, ...details } = found(await selectActivity(db, { ...caller, id }));
+  const activity = present(context, row);
+  return { ...activity, ...details, can: abilitiesOn(activity, caller) };
+}
+
+/** Read after the lock is held, so that its seats and its line are as current as its row. */
+export async function lockActivity(context: MemberContext, id: string): Promise<ActivityDetail> {
+  const { db, caller } = context;
+  const [, activity] = await Promise.all([
+    lockRow(db, { ...caller, id }),
+    getActivity(context, id),
+  ]);
+  return activity;
+}

@@ -1,0 +1,41 @@
+import { hasStarted, signupState, type ActivityDetail } from '@office/core/activities';
+
+import type { MemberContext } from '../../http/context';
+import { conflict } from '../../http/refusal';
+import { publishActivity } from './news';
+import { getActivity, lockActivity } from './reading';
+import { fillSeats, joinLine, withdraw } from './seats';
+
+/** Everyone joins the line. Nobody is in it while a seat is free, so they are then seated at once. */
+export async function signUp(
+  context: MemberContext,
+  id: string,
+  ifFull: 'refuse' | 'wait',
+): Promise<ActivityDetail> {
+  const { db, now, caller } = context;
+  const activity = await lockActivity(context, id);
+  const { standing } = activity;
+  if (standing === 'waiting' && ifFull === 'wait') return activity;
+  if (standing === 'seated' && activity.status !== 'cancelled') return activity;
+
+  const state = signupState(activity, now);
+  if (state === 'closed') throw conflict('closed', 'Sign-up for this activity is closed.');
+  if (state === 'full' && ifFull === 'refuse') {
+    throw conflict('full', 'This activity is full. You can join its waiting list.');
+  }
+  await joinLine(db, { activityId: id, memberId: caller.memberId, now });
+  await fillSeats(context, activity);
+  await publishActivity(context, id);
+  return getActivity(context, id);
+}
+
+export async function cancelSignup(context: MemberContext, id: string): Promise<ActivityDetail> {
+  const activity = await lockActivity(context, id);
+  if (activity.standing === null) return activity;
+  if (activity.standing === 'seated' && hasStarted(activity, context.now)) {
+    throw conflict('closed', 'This activity has started, so your sign-up can’t be cancelled.');
+  }
+  await withdraw(context, activity, [context.caller.memberId]);
+  await publishActivity(context, id);
+  return getActivity(context, id);
+}
