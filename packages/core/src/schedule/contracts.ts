@@ -1,7 +1,18 @@
 import { z } from 'zod';
 
-import { pageOf, PlainDate, TimeRange, type Endpoint } from '../common';
-import { NewScheduleItem, ScheduleItem, ScheduleItemDetail, ScheduleItemEdit } from './item';
+import { pageOf, PageQuery, SearchText, TimeRange, type Endpoint } from '../common';
+import { Availability, AvailabilityQuery, ProposedTime, TimeCheck } from './availability';
+import {
+  NewScheduleItem,
+  ParticipationEdit,
+  ScheduleItem,
+  ScheduleItemDetail,
+  ScheduleItemEdit,
+  SeriesPart,
+} from './item';
+
+export const ItemSearch = PageQuery.extend({ q: SearchText.optional() });
+export type ItemSearch = z.infer<typeof ItemSearch>;
 
 export const scheduleApi = {
   list: {
@@ -10,6 +21,19 @@ export const scheduleApi = {
     summary: 'List my items that can fall in a range, with series not expanded',
     query: TimeRange,
     reply: pageOf(ScheduleItem),
+  },
+  search: {
+    method: 'get',
+    path: '/schedule/search',
+    summary: 'Find my items by title, location or participant, coming ones first',
+    query: ItemSearch,
+    reply: pageOf(ScheduleItem),
+  },
+  locations: {
+    method: 'get',
+    path: '/schedule/locations',
+    summary: 'List the 100 places that my schedule names most',
+    reply: pageOf(z.string()),
   },
   create: {
     method: 'post',
@@ -22,14 +46,46 @@ export const scheduleApi = {
   edit: {
     method: 'patch',
     path: '/schedule/:id',
-    summary: 'Edit my item',
+    summary: 'Edit my item, or part of a series, which then becomes an item of its own',
+    query: SeriesPart,
     body: ScheduleItemEdit,
     reply: ScheduleItemDetail,
   },
   remove: {
     method: 'delete',
     path: '/schedule/:id',
-    summary: 'Delete my item, or one occurrence of it',
-    query: z.object({ occurrence: PlainDate.optional() }),
+    summary: 'Delete my item, or part of a series',
+    query: SeriesPart,
+  },
+  revert: {
+    method: 'post',
+    path: '/schedule/:id/revert',
+    summary: 'Drop the changes to an occurrence that was edited alone, and get its series',
+    reply: ScheduleItemDetail,
+  },
+  participate: {
+    method: 'patch',
+    path: '/schedule/:id/participation',
+    summary: 'As a participant: answer, skip an occurrence or set my own reminder',
+    body: ParticipationEdit,
+    reply: ScheduleItemDetail,
+  },
+} as const satisfies Record<string, Endpoint>;
+
+export const availabilityApi = {
+  list: {
+    method: 'get',
+    path: '/availability',
+    summary: 'Get the times at which colleagues are busy, and nothing else of their items',
+    query: AvailabilityQuery,
+    reply: pageOf(Availability),
+  },
+  // It changes nothing, but 500 ids don't fit in a URL.
+  check: {
+    method: 'post',
+    path: '/availability/check',
+    summary: 'See who is busy at a time, and the next times that suit everyone',
+    body: ProposedTime,
+    reply: TimeCheck,
   },
 } as const satisfies Record<string, Endpoint>;

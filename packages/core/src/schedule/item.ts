@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import {
   clearableText,
+  DAY,
   DESCRIPTION_LIMIT,
   Id,
   idList,
@@ -16,9 +17,12 @@ import {
 } from '../common';
 import { Person } from '../organization';
 import { firstDateOf, RepeatRule } from './repeats';
+import { Extent } from './series';
+import { durationOf } from './spans';
 
 export const LOCATION_LIMIT = 300;
 export const PARTICIPANT_LIMIT = 500;
+const REPEATING_LIMIT_DAYS = 31;
 export const REMINDER_OFFSETS = [0, 5, 15, 30, 60, 1440] as const;
 
 export const ReminderMinutes = z.literal(
@@ -30,19 +34,25 @@ export type ReminderMinutes = z.infer<typeof ReminderMinutes>;
 export const Answer = z.enum(['yes', 'maybe', 'no'], 'Answer yes, maybe or no.');
 export type Answer = z.infer<typeof Answer>;
 
-export const Participant = z.object({ member: Person, answer: Answer.nullable() });
+export const Participant = z.object({
+  member: Person,
+  answer: Answer.nullable(),
+  skippedDates: z.array(PlainDate),
+});
 export type Participant = z.infer<typeof Participant>;
 
+/** An item as one member sees it: the reminder, the answer and the skipped dates are their own. */
 export const ScheduleItem = z.object({
   id: Id,
   ownerId: Id,
   title: z.string(),
-  description: z.string().nullable(),
   location: z.string().nullable(),
   startAt: Instant,
   endAt: Instant,
   timeZone: z.string(),
   allDay: z.boolean(),
+  /** Makes an all-day item busy time. */
+  away: z.boolean(),
   reminderMinutes: ReminderMinutes.nullable(),
   repeatRule: RepeatRule,
   repeatUntil: PlainDate.nullable(),
@@ -50,19 +60,25 @@ export const ScheduleItem = z.object({
   wallTime: z.string(),
   monthDay: z.int(),
   participantIds: z.array(Id),
+  answer: Answer.nullable(),
+  skippedDates: z.array(PlainDate),
   /** Set on the items that a sign-up made. */
   sourceActivityId: Id.nullable(),
   /** Set on those of them that are tasks. */
   sourceTemplateId: Id.nullable(),
   done: z.boolean(),
   version: Version,
+  can: z.object({ edit: z.boolean(), answer: z.boolean(), tick: z.boolean() }),
 });
 export type ScheduleItem = z.infer<typeof ScheduleItem>;
 
 export const ScheduleItemDetail = ScheduleItem.extend({
+  description: z.string().nullable(),
+  /** Of an occurrence that was edited alone: its series, and the date that it stands in for. */
+  seriesId: Id.nullable(),
+  seriesDate: PlainDate.nullable(),
   owner: Person,
   participants: z.array(Participant),
-  can: z.object({ edit: z.boolean() }),
 });
 export type ScheduleItemDetail = z.infer<typeof ScheduleItemDetail>;
 
@@ -72,6 +88,7 @@ const ItemFields = z.object({
   endAt: Instant,
   timeZone: TimeZone.optional(),
   allDay: z.boolean().optional(),
+  away: z.boolean().optional(),
   description: clearableText(DESCRIPTION_LIMIT).optional(),
   location: clearableText(LOCATION_LIMIT).optional(),
   participantIds: idList(PARTICIPANT_LIMIT).optional(),
@@ -94,6 +111,9 @@ export function timingErrors(timing: Timing): FieldErrors {
     }
   }
   if (endAt <= startAt) errors.endAt = 'The end must be after the start.';
+  if (repeatRule !== 'none' && durationOf(timing) > REPEATING_LIMIT_DAYS * DAY) {
+    errors.endAt = `An item that repeats can last at most ${REPEATING_LIMIT_DAYS} days.`;
+  }
   if (
     repeatRule !== 'none' &&
     repeatUntil &&
@@ -110,5 +130,36 @@ export const NewScheduleItem = ItemFields.extend({ id: Id.optional() }).superRef
 );
 export type NewScheduleItem = z.infer<typeof NewScheduleItem>;
 
-export const ScheduleItemEdit = ItemFields.extend({ version: Version }).partial();
+export const ScheduleItemEdit = ItemFields.extend({
+  done: z.boolean(),
+  version: Version,
+  /** For the item that an edit of part of a series makes, so that a retry makes no second one. */
+  partId: Id,
+}).partial();
 export type ScheduleItemEdit = z.infer<typeof ScheduleItemEdit>;
+
+/** Without an occurrence, the whole series. With one, that one alone unless `extent` says more. */
+export const SeriesPart = z
+  .object({ occurrence: PlainDate.optional(), extent: Extent.optional() })
+  .refine(({ occurrence, extent }) => occurrence !== undefined || extent === undefined, {
+    path: ['occurrence'],
+    error: 'Name the occurrence to start from.',
+  });
+export type SeriesPart = z.infer<typeof SeriesPart>;
+
+export const ParticipationEdit = z
+  .object({
+    answer: Answer,
+    reminderMinutes: ReminderMinutes.nullable(),
+    occurrence: z.object({ date: PlainDate, skipped: z.boolean() }),
+  })
+  .partial();
+export type ParticipationEdit = z.infer<typeof ParticipationEdit>;
+
+/** Whether the member goes to the occurrence of a date: they neither declined nor skip it. */
+export function attends(
+  { answer, skippedDates }: Pick<ScheduleItem, 'answer' | 'skippedDates'>,
+  date: PlainDate,
+): boolean {
+  return answer !== 'no' && !skippedDates.includes(date);
+}

@@ -1,29 +1,46 @@
-import { DAY, fold, shiftInstant, type Instant } from '@office/core/common';
-import { anchorOf, type Anchor, type ScheduleItem } from '@office/core/schedule';
+import { fold, type Instant } from '@office/core/common';
+import {
+  anchorOf,
+  tallyUntil,
+  type Anchor,
+  type ScheduleItem,
+  type Series,
+} from '@office/core/schedule';
 
 const NEVER: Instant = '9999-01-01T00:00:00.000Z';
 
-type Source = Pick<
-  ScheduleItem,
-  'title' | 'location' | 'startAt' | 'endAt' | 'timeZone' | 'allDay' | 'repeatRule' | 'repeatUntil'
->;
+type Source = Partial<Series> &
+  Pick<
+    ScheduleItem,
+    | 'title'
+    | 'location'
+    | 'startAt'
+    | 'endAt'
+    | 'timeZone'
+    | 'allDay'
+    | 'repeatRule'
+    | 'repeatUntil'
+  >;
 
 export interface DerivedColumns extends Anchor {
   endsBy: Instant;
   searchText: string;
 }
 
-function endsBy({ startAt, endAt, repeatRule, repeatUntil }: Source): Instant {
-  if (repeatRule === 'none') return endAt;
-  if (!repeatUntil) return NEVER;
-  return shiftInstant(repeatUntil, DAY + Date.parse(endAt) - Date.parse(startAt));
+/** A series with every occurrence hidden ends as it starts. */
+function endsBy(series: Series): Instant {
+  if (series.repeatRule === 'none') return series.endAt;
+  if (!series.repeatUntil) return NEVER;
+  return tallyUntil(series, series.repeatUntil).last?.endAt ?? series.startAt;
 }
 
-/** The columns that follow from what a member entered. */
+/** The columns that follow from what a member entered. An item that has an anchor keeps it. */
 export function derivedColumns(item: Source): DerivedColumns {
+  const series = { seriesExceptions: [], ...anchorOf(item), ...item };
   return {
-    ...anchorOf(item),
-    endsBy: endsBy(item),
+    wallTime: series.wallTime,
+    monthDay: series.monthDay,
+    endsBy: endsBy(series),
     searchText: fold(`${item.title}\n${item.location ?? ''}`),
   };
 }

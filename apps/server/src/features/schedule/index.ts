@@ -4,5 +4,6 @@ export {
   reconcileActivityItems,
   type PlannedItem,
 } from './activityItems';
+export { scheduleLeaving } from './leaving';
 export { scheduleItemTitle } from './policy';
 export { scheduleRoutes } from './routes';

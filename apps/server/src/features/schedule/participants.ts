@@ -1,35 +1,49 @@
-import type { NoticeKind } from '@office/core/notices';
-import { and, eq } from 'drizzle-orm';
+import type { PlainDate } from '@office/core/common';
+import {
+  occurrenceOn,
+  type Occurrence,
+  type ParticipationEdit,
+  type ScheduleItemDetail,
+} from '@office/core/schedule';
+import { and, eq, sql } from 'drizzle-orm';
 
-import { isAnyOf } from '../../db/sql';
+import { idArray, isAnyOf } from '../../db/sql';
 import type { MemberContext } from '../../http/context';
-import { notify } from '../notices';
+import { invalid } from '../../http/refusal';
 import { assertActiveMembers } from '../organization';
-import { scheduleParticipants as participants } from './tables';
+import { publishItems, tell } from './news';
+import { assertParticipant } from './policy';
+import { getItem, lockItem } from './reading';
+import { scheduleItems as items, scheduleParticipants as participants } from './tables';
 
-export function tell(
-  context: MemberContext,
-  memberIds: string[],
-  kind: NoticeKind,
-  itemId: string,
-): Promise<void> {
-  return notify(context, memberIds, { kind, subjectKind: 'scheduleItem', subjectId: itemId });
+export function requireOccurrence(item: ScheduleItemDetail, date: PlainDate): Occurrence {
+  const occurrence = occurrenceOn(item, date);
+  if (!occurrence) throw invalid({ occurrence: 'This item does not occur on that date.' });
+  return occurrence;
 }
 
-/** Those who stay keep their answers. The owner is never a participant of their own item. */
+/** The owner is never a participant of their own item. */
+export function withoutCaller({ caller }: MemberContext, memberIds: string[]): string[] {
+  return memberIds.filter((id) => id !== caller.memberId);
+}
+
+/** Those who stay keep their answers. */
 export async function replaceParticipants(
   context: MemberContext,
   itemId: string,
   before: string[],
   after: string[],
 ): Promise<void> {
-  const { db, caller } = context;
-  const added = after.filter((id) => id !== caller.memberId && !before.includes(id));
+  const { db } = context;
+  const added = after.filter((id) => !before.includes(id));
   const dropped = before.filter((id) => !after.includes(id));
 
   if (added.length > 0) {
     await assertActiveMembers(context, added, 'participantIds');
-    await db.insert(participants).values(added.map((memberId) => ({ itemId, memberId })));
+    await db.execute(sql`
+      insert into ${participants} (item_id, member_id, start_at, ends_by)
+      select ${items.id}, unnest(${idArray(added)}), ${items.startAt}, ${items.endsBy}
+      from ${items} where ${items.id} = ${itemId}`);
     await tell(context, added, 'meeting_added', itemId);
   }
   if (dropped.length > 0) {
@@ -37,4 +51,33 @@ export async function replaceParticipants(
       .delete(participants)
       .where(and(eq(participants.itemId, itemId), isAnyOf(participants.memberId, dropped)));
   }
+}
+
+function skippedAfter(item: ScheduleItemDetail, { occurrence }: ParticipationEdit): PlainDate[] {
+  const others = item.skippedDates.filter((date) => date !== occurrence?.date);
+  if (!occurrence?.skipped) return others;
+  return [...others, requireOccurrence(item, occurrence.date).date].sort();
+}
+
+export async function participate(
+  context: MemberContext,
+  id: string,
+  edit: ParticipationEdit,
+): Promise<ScheduleItemDetail> {
+  const { db, caller } = context;
+  const { answer, reminderMinutes } = edit;
+  const item = await lockItem(context, id);
+  assertParticipant(item);
+
+  const skippedDates = skippedAfter(item, edit);
+  const reminder = reminderMinutes === undefined ? {} : { reminderMinutes, hasOwnReminder: true };
+  await db
+    .update(participants)
+    .set({ answer, skippedDates, ...reminder })
+    .where(and(eq(participants.itemId, id), eq(participants.memberId, caller.memberId)));
+
+  const declines = answer === 'no' || skippedDates.length > item.skippedDates.length;
+  if (declines && item.answer !== 'no') await tell(context, [item.ownerId], 'meeting_declined', id);
+  await publishItems(db, [item]);
+  return getItem(context, id);
 }

@@ -1,85 +1,110 @@
-import type { Page, TimeRange } from '@office/core/common';
+import type { TimeRange } from '@office/core/common';
 import type { Participant, ScheduleItem, ScheduleItemDetail } from '@office/core/schedule';
-import { and, eq, gt, lt, sql } from 'drizzle-orm';
+import { and, eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 
-import { prepared, type Slots } from '../../db/prepared';
-import { jsonList, jsonObject, subquery } from '../../db/sql';
+import { prepared, type Bound, type Slots } from '../../db/prepared';
+import { instantText, jsonList, jsonObject, jsonRows, onlyRow, subquery } from '../../db/sql';
 import type { MemberContext, Viewer } from '../../http/context';
-import { wholePage } from '../../http/paging';
 import { found } from '../../http/refusal';
+import { jsonReply } from '../../http/route';
 import { personOf } from '../organization';
-import { abilitiesOn, visibleItem } from './policy';
+import { abilitiesOf, reaches, visibleItem } from './policy';
 import { scheduleItems as items, scheduleParticipants as participants } from './tables';
 
-const ofThisItem = sql`from ${participants} where ${participants.itemId} = ${items.id}`;
+export const ofThisItem = sql`from ${participants} where ${participants.itemId} = ${items.id}`;
+
+export const participantIds = subquery<string[]>(
+  sql`to_json(array(select ${participants.memberId} ${ofThisItem} order by 1))`,
+);
+
 const participant = jsonObject<Participant>({
   member: personOf(participants.memberId),
   answer: participants.answer,
+  skippedDates: participants.skippedDates,
 });
 
-const itemFields = {
-  id: items.id,
-  ownerId: items.ownerId,
-  title: items.title,
-  description: items.description,
-  location: items.location,
-  startAt: items.startAt,
-  endAt: items.endAt,
-  timeZone: items.timeZone,
-  allDay: items.allDay,
-  reminderMinutes: items.reminderMinutes,
-  repeatRule: items.repeatRule,
-  repeatUntil: items.repeatUntil,
-  seriesExceptions: items.seriesExceptions,
-  wallTime: items.wallTime,
-  monthDay: items.monthDay,
-  participantIds: subquery<string[]>(
-    sql`select ${jsonList(sql`${participants.memberId}`, participants.memberId)} ${ofThisItem}`,
-  ),
-  sourceActivityId: items.sourceActivityId,
-  sourceTemplateId: items.sourceTemplateId,
-  done: items.done,
-  version: items.version,
-};
+export function itemFields(viewer: Bound<Viewer>): Record<keyof ScheduleItem, SQLWrapper> {
+  const own = (asOwner: SQLWrapper, asParticipant: SQLWrapper): SQL =>
+    sql`case when ${items.ownerId} = ${viewer.memberId} then ${asOwner} else
+      (select ${asParticipant} ${ofThisItem} and ${participants.memberId} = ${viewer.memberId}) end`;
+
+  return {
+    id: items.id,
+    ownerId: items.ownerId,
+    title: items.title,
+    location: items.location,
+    startAt: instantText(items.startAt),
+    endAt: instantText(items.endAt),
+    timeZone: items.timeZone,
+    allDay: items.allDay,
+    away: items.away,
+    reminderMinutes: own(
+      items.reminderMinutes,
+      sql`case when ${participants.hasOwnReminder}
+        then ${participants.reminderMinutes} else ${items.reminderMinutes} end`,
+    ),
+    repeatRule: items.repeatRule,
+    repeatUntil: items.repeatUntil,
+    seriesExceptions: items.seriesExceptions,
+    wallTime: items.wallTime,
+    monthDay: items.monthDay,
+    participantIds,
+    answer: own(sql`null`, participants.answer),
+    skippedDates: own(sql`'{}'`, participants.skippedDates),
+    sourceActivityId: items.sourceActivityId,
+    sourceTemplateId: items.sourceTemplateId,
+    done: items.done,
+    version: items.version,
+    can: abilitiesOf(viewer),
+  };
+}
 
 const selectRange = prepared((db, slots: Slots<Viewer & TimeRange>) =>
-  db
-    .select(itemFields)
-    .from(items)
-    .where(and(visibleItem(slots), gt(items.endsBy, slots.from), lt(items.startAt, slots.to)))
-    .orderBy(items.startAt, items.id),
+  db.select({ list: sql<string>`list::text` }).from(
+    sql`${jsonRows<ScheduleItem>(
+      itemFields(slots),
+      sql`from ${items}
+        where ${visibleItem(slots, reaches(participants, slots))} and ${reaches(items, slots)}
+        order by ${items.startAt}, ${items.id}`,
+    )} as found (list)`,
+  ),
 );
 
 const selectItem = prepared((db, slots: Slots<Viewer & { id: string }>) =>
   db
     .select({
-      ...itemFields,
-      owner: personOf(items.ownerId),
-      participants: subquery<Participant[]>(
-        sql`select ${jsonList(participant, participants.memberId)} ${ofThisItem}`,
-      ),
+      item: jsonObject<ScheduleItemDetail>({
+        ...itemFields(slots),
+        description: items.description,
+        seriesId: items.seriesId,
+        seriesDate: items.seriesDate,
+        owner: personOf(items.ownerId),
+        participants: subquery(
+          sql`select ${jsonList(participant, participants.memberId)} ${ofThisItem}`,
+        ),
+      }),
     })
     .from(items)
-    .where(and(eq(items.id, slots.id), visibleItem(slots))),
+    .where(and(eq(items.id, slots.id), visibleItem(slots, eq(participants.itemId, slots.id)))),
 );
 
 const lockRow = prepared((db, { id }: Slots<{ id: string }>) =>
-  db.select({ id: items.id }).from(items).where(eq(items.id, id)).for('no key update'),
+  db.select({ id: items.id }).from(items).where(eq(items.id, id)).for('update'),
 );
 
-export function listItems(
+export async function listItems(
   { db, caller }: MemberContext,
   range: TimeRange,
-): Promise<Page<ScheduleItem>> {
-  return selectRange(db, { ...caller, ...range }).then(wholePage);
+): Promise<Response> {
+  const { list } = onlyRow(await selectRange(db, { ...caller, ...range }));
+  return jsonReply(`{"items":${list},"nextCursor":null}`);
 }
 
 export async function getItem(
   { db, caller }: MemberContext,
   id: string,
 ): Promise<ScheduleItemDetail> {
-  const item = found(await selectItem(db, { ...caller, id }));
-  return { ...item, can: abilitiesOn(item, caller) };
+  return found(await selectItem(db, { ...caller, id })).item;
 }
 
 /** Read after the lock is held, so that its participants are as current as its row. */

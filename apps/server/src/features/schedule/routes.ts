@@ -1,15 +1,28 @@
-import { scheduleApi } from '@office/core/schedule';
+import { availabilityApi, scheduleApi } from '@office/core/schedule';
 
 import { route, type Route } from '../../http/route';
+import { checkTime, listAvailability } from './availability';
+import { createItem } from './creating';
+import { deleteItem, revertOccurrence } from './deleting';
+import { editItem } from './editing';
+import { participate } from './participants';
 import { getItem, listItems } from './reading';
-import { createItem, deleteItem, editItem } from './writing';
+import { listLocations, searchItems } from './searching';
 
 export const scheduleRoutes: Route[] = [
   route(scheduleApi.list, (context, { query }) => listItems(context, query)),
+  route(scheduleApi.search, (context, { query }) => searchItems(context, query)),
+  route(scheduleApi.locations, listLocations),
   route(scheduleApi.create, (context, { body }) => createItem(context, body)),
   route(scheduleApi.get, (context, { params }) => getItem(context, params.id)),
-  route(scheduleApi.edit, (context, { params, body }) => editItem(context, params.id, body)),
-  route(scheduleApi.remove, (context, { params, query }) =>
-    deleteItem(context, params.id, query.occurrence),
+  route(scheduleApi.edit, (context, { params, body, query }) =>
+    editItem(context, params.id, body, query),
   ),
+  route(scheduleApi.remove, (context, { params, query }) => deleteItem(context, params.id, query)),
+  route(scheduleApi.revert, (context, { params }) => revertOccurrence(context, params.id)),
+  route(scheduleApi.participate, (context, { params, body }) =>
+    participate(context, params.id, body),
+  ),
+  route(availabilityApi.list, (context, { query }) => listAvailability(context, query)),
+  route(availabilityApi.check, (context, { body }) => checkTime(context, body)),
 ];

@@ -19,7 +19,8 @@ import { deviceZone, formatDay, formatSpan, localDateOf } from '@/i18n/dates';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { layout } from '@/theme';
 
-import { useItemsIn } from '../hooks/items';
+import { useQuery } from '@tanstack/react-query';
+import { itemsIn } from '../hooks/items';
 
 export function ScheduleScreen(): ReactElement {
   const { t } = useTranslation('schedule');
@@ -49,7 +50,7 @@ export function ScheduleScreen(): ReactElement {
             onPress={() => setDate(shiftDate(date, 1))}
           />
         </Row>
-        <Loaded query={useItemsIn(range)}>
+        <Loaded query={useQuery(itemsIn(range))}>
           {(items) => {
             const entries = items.flatMap((item) =>
               occurrencesIn(item, range, now).map((occurrence) => ({ ...item, ...occurrence })),

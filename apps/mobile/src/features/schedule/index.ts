@@ -1,0 +1,2 @@
+export { useClashes } from './hooks/clashes';
+export { itemsIn, useTickItem } from './hooks/items';

@@ -1,0 +1,77 @@
+import type { PlainDate } from '@office/core/common';
+import { attends, movedDate, occurrenceOn, type ScheduleItemDetail } from '@office/core/schedule';
+import { and, eq, gte, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+
+import type { Db } from '../../db/database';
+import { publishItems } from './news';
+import { rowOf, storeRevision } from './rows';
+import { scheduleItems as items, scheduleParticipants as participants } from './tables';
+
+type Participation = typeof participants.$inferSelect;
+
+/** The occurrences of a series that were edited alone: all, or those from a date on. */
+export function editedAlone(seriesId: string, from?: PlainDate): SQL | undefined {
+  return and(eq(items.seriesId, seriesId), from ? gte(items.seriesDate, from) : undefined);
+}
+
+function shareIn(part: ScheduleItemDetail, date: PlainDate, whole: Participation): Participation {
+  return part.repeatRule === 'none'
+    ? { ...whole, answer: attends(whole, date) ? whole.answer : 'no', skippedDates: [] }
+    : { ...whole, skippedDates: whole.skippedDates.filter((skipped) => skipped >= date) };
+}
+
+/** Stores the two halves of a series cut at a date. Nobody's calendar changes by it. */
+export async function splitOff(
+  db: Db,
+  part: ScheduleItemDetail,
+  rest: ScheduleItemDetail,
+  date: PlainDate,
+): Promise<void> {
+  const isOne = part.repeatRule === 'none';
+  const row = { ...rowOf(part), ...(isOne && { seriesId: rest.id, seriesDate: date }), version: 1 };
+  const ofPart = { itemId: part.id, startAt: row.startAt, endsBy: row.endsBy };
+
+  await storeRevision(db, rest);
+  await db.insert(items).values(row);
+  if (!isOne) await db.update(items).set({ seriesId: part.id }).where(editedAlone(rest.id, date));
+
+  const invited = await db.select().from(participants).where(eq(participants.itemId, rest.id));
+  if (invited.length > 0) {
+    await db
+      .insert(participants)
+      .values(invited.map((whole) => ({ ...shareIn(part, date, whole), ...ofPart })));
+  }
+  await publishItems(db, [rest]);
+}
+
+/** Moves what other rows say of a series' dates along with it: skips, and occurrences edited alone. */
+export async function followMove(
+  db: Db,
+  before: ScheduleItemDetail,
+  after: ScheduleItemDetail,
+): Promise<void> {
+  /** Where one of `dates` went, or null if it has no place any more. */
+  function moved(date: SQLWrapper, dates: PlainDate[], fits: (to: PlainDate) => boolean): SQL {
+    const moves = [...new Set(dates)]
+      .map((from) => [from, movedDate(before, after, from)] as const)
+      .filter(([, to]) => fits(to));
+    return sql`(${JSON.stringify(Object.fromEntries(moves))}::text::jsonb ->> ${date}::text)::date`;
+  }
+
+  const skipped = moved(
+    sql`skipped`,
+    before.participants.flatMap(({ skippedDates }) => skippedDates),
+    (date) => after.repeatRule !== 'none' && occurrenceOn(after, date) !== undefined,
+  );
+  const seriesDate = moved(items.seriesDate, before.seriesExceptions, (date) =>
+    after.seriesExceptions.includes(date),
+  );
+  await db
+    .update(participants)
+    .set({
+      skippedDates: sql`array_remove(
+        array(select ${skipped} from unnest(${participants.skippedDates}) as skipped), null)`,
+    })
+    .where(eq(participants.itemId, before.id));
+  await db.update(items).set({ seriesDate }).where(editedAlone(before.id));
+}
