@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-const PAGE_LIMIT = 100;
+export const PAGE_LIMIT = 100;
 const DEFAULT_PAGE_SIZE = 30;
 
 export const PageQuery = z.object({
