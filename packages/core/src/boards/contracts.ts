@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { Id, pageOf, PageQuery, type Endpoint } from '../common';
 import { Member, MemberQuery } from '../organization';
+import type { ThreadKind } from '../threads';
 import {
   Board,
   BoardColumn,
@@ -138,6 +139,14 @@ export const tasksApi = {
     reply: pageOf(TaskEvent),
   },
 } as const satisfies Record<string, Endpoint>;
+
+export const taskThread: ThreadKind = {
+  subjectKind: 'task',
+  entryKind: 'comment',
+  listPath: '/tasks/:id/comments',
+  entryPath: '/task-comments/:id',
+  limit: 1000,
+};
 
 export const archiveApi = {
   list: {

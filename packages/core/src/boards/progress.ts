@@ -1,10 +1,7 @@
-import type { Instant } from '../common';
+import type { Task } from './task';
 
 /** All that a board's counts need to know of a task. */
-export interface Standing {
-  doneAt: Instant | null;
-  archivedAt: Instant | null;
-}
+export type Standing = Pick<Task, 'doneAt' | 'archivedAt'>;
 
 export interface Tally {
   cardCount: number;
@@ -30,4 +27,8 @@ export function percentDone({
   taskCount,
 }: Pick<Tally, 'doneCount' | 'taskCount'>): number {
   return taskCount === 0 ? 0 : Math.floor((100 * doneCount) / taskCount);
+}
+
+export function progressOf({ doneAt, ownProgress }: Pick<Task, 'doneAt' | 'ownProgress'>): number {
+  return doneAt ? 100 : ownProgress;
 }

@@ -34,7 +34,10 @@ export type StepEdit = z.infer<typeof StepEdit>;
 
 export const Task = BoardCard.extend({
   boardId: Id,
+  creatorId: Id,
   description: z.string().nullable(),
+  /** The progress that it has outside a done column. */
+  ownProgress: z.int(),
   /** When it entered a done column; null while it is in any other. */
   doneAt: Instant.nullable(),
   archivedAt: Instant.nullable(),
@@ -82,7 +85,12 @@ export const TaskEdit = TaskFields.extend({
   /** In a move: the card that it lands above. It lands last without one. */
   beforeTaskId: Id.nullable(),
   version: Version,
-}).partial();
+})
+  .partial()
+  .refine(({ columnId, beforeTaskId }) => columnId !== undefined || !beforeTaskId, {
+    path: ['columnId'],
+    error: 'Name the column to move the task to.',
+  });
 export type TaskEdit = z.infer<typeof TaskEdit>;
 
 export const TaskChange = z.enum([
@@ -94,6 +102,8 @@ export const TaskChange = z.enum([
   'progress',
   'column',
   'position',
+  'columnMarkedDone',
+  'columnMarkedOpen',
   'archived',
   'restored',
   'stepAdded',

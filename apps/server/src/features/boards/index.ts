@@ -1,2 +1,3 @@
+export { boardsLeaving } from './leaving';
 export { boardTitle, taskTitle } from './policy';
 export { boardRoutes } from './routes';

@@ -4,7 +4,7 @@ import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { Bound } from '../../db/prepared';
 import { subquery } from '../../db/sql';
 import type { Caller, Viewer } from '../../http/context';
-import { conflict, forbidden } from '../../http/refusal';
+import { conflict, forbidden, type Refusal } from '../../http/refusal';
 import type { SubjectTitle } from '../notices';
 import { members, requirePermission } from '../organization';
 import { boardMembers, boards, boardShares, tasks } from './tables';
@@ -62,9 +62,21 @@ export function assertOwner(board: Governed, caller: Caller): void {
     throw forbidden('Only the board’s owner can do this.');
 }
 
-export function assertInUse(board: Governed): void {
+/** Why a board, or a task on it, takes no changes for now. */
+export function archiveRefusal(
+  board: Governed,
+  task?: Pick<Task, 'archivedAt'>,
+): Refusal | undefined {
   if (board.archivedAt)
-    throw conflict('board_archived', 'This board is archived. Restore it first.');
+    return conflict('board_archived', 'This board is archived. Restore it first.');
+  if (task?.archivedAt)
+    return conflict('task_archived', 'This task is archived. Restore it first.');
+  return undefined;
+}
+
+export function assertInUse(board: Governed, task?: Task): void {
+  const refusal = archiveRefusal(board, task);
+  if (refusal) throw refusal;
 }
 
 export function assertManageable(board: Governed, caller: Caller): void {
@@ -73,6 +85,5 @@ export function assertManageable(board: Governed, caller: Caller): void {
 }
 
 export function assertEditable(task: Task): void {
-  assertInUse(task.board);
-  if (task.archivedAt) throw conflict('task_archived', 'This task is archived. Restore it first.');
+  assertInUse(task.board, task);
 }

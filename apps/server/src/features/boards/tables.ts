@@ -13,6 +13,7 @@ import {
 
 import { instant, sortableText } from '../../db/columns';
 import { departments, members, organizations } from '../organization/tables';
+import { entriesTable } from '../threads/tables';
 
 export const boards = pgTable(
   'boards',
@@ -119,7 +120,7 @@ export const tasks = pgTable(
   },
   (table) => [
     index('tasks_order')
-      .on(table.columnId, table.sortKey)
+      .on(table.columnId, table.sortKey, table.id)
       .where(sql`archived_at is null`),
     index('tasks_column').on(table.columnId),
     index('tasks_board').on(table.boardId, table.archivedAt, table.id),
@@ -142,6 +143,8 @@ export const taskSteps = pgTable(
   },
   (table) => [index('task_steps_task').on(table.taskId, table.position)],
 );
+
+export const taskComments = entriesTable('task_comments', tasks);
 
 /** Values and no sentence, so that the app can translate a change and say "Former member". */
 export const taskEvents = pgTable(

@@ -1,0 +1,76 @@
+import type { Task } from '@office/core/boards';
+import { eq, type SQL } from 'drizzle-orm';
+
+import type { MemberContext } from '../../http/context';
+import { conflict } from '../../http/refusal';
+import { publishBoard, publishTask } from './announce';
+import { lockColumn, type ColumnPath } from './columns';
+import { record } from './history';
+import { chosenColumn } from './outline';
+import { doneAtIn, findGap, keyIn } from './placing';
+import { assertInUse } from './policy';
+import { tasks } from './tables';
+import { retally } from './tally';
+import { cardsIn, getTask, lockTask } from './taskReading';
+
+async function archiveCards(context: MemberContext, boardId: string, which: SQL): Promise<number> {
+  const { db, now } = context;
+  const archived = await db
+    .update(tasks)
+    .set({ archivedAt: now, updatedAt: now })
+    .where(which)
+    .returning({ id: tasks.id, doneAt: tasks.doneAt, archivedAt: tasks.archivedAt });
+  await record(
+    context,
+    archived.map(({ id }) => ({ taskId: id, change: 'archived' })),
+  );
+  await retally(
+    context,
+    boardId,
+    archived.map((task) => ({ ...task, archivedAt: null })),
+    archived,
+  );
+  return archived.length;
+}
+
+export async function archiveTask(context: MemberContext, id: string): Promise<Task> {
+  const task = await lockTask(context, id);
+  assertInUse(task.board);
+  if (task.archivedAt) return task;
+  await archiveCards(context, task.boardId, eq(tasks.id, id));
+  await publishTask(context, task);
+  return getTask(context, id);
+}
+
+export async function archiveDone(
+  context: MemberContext,
+  path: ColumnPath,
+): Promise<{ count: number }> {
+  const { board, column } = await lockColumn(context, path);
+  assertInUse(board);
+  if (!column.isDone)
+    throw conflict('not_done', 'Only a column that counts as done can be archived whole.');
+  const count = await archiveCards(context, board.id, cardsIn(column.id));
+  await publishBoard(context, board);
+  return { count };
+}
+
+export async function restoreTask(context: MemberContext, id: string): Promise<Task> {
+  const { db, now } = context;
+  const task = await lockTask(context, id);
+  const { board, columnId } = task;
+  assertInUse(board);
+  if (!task.archivedAt) return task;
+
+  const restored = {
+    archivedAt: null,
+    doneAt: doneAtIn(chosenColumn(board.columns, columnId, 'columnId'), task.doneAt, now),
+    sortKey: keyIn(await findGap(context, { id, columnId, beforeTaskId: null })),
+    updatedAt: now,
+  };
+  await db.update(tasks).set(restored).where(eq(tasks.id, id));
+  await record(context, [{ taskId: id, change: 'restored' }]);
+  await retally(context, board.id, [task], [restored]);
+  await publishTask(context, task);
+  return getTask(context, id);
+}

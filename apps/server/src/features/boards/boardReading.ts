@@ -1,0 +1,112 @@
+import { percentDone, type Assignee, type Board, type BoardQuery } from '@office/core/boards';
+import { fold, Id, text, type Page } from '@office/core/common';
+import type { Person } from '@office/core/organization';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
+import { z } from 'zod';
+
+import { prepared, type Bound, type Slots } from '../../db/prepared';
+import { holdsEveryWord, jsonList, subquery } from '../../db/sql';
+import type { Caller, MemberContext, Viewer } from '../../http/context';
+import { keyset, toPage } from '../../http/paging';
+import { found } from '../../http/refusal';
+import { personOf } from '../organization';
+import { assigneeOf } from './access';
+import { identityFields, outlineFields } from './outline';
+import { abilitiesOnBoard, visibleBoard } from './policy';
+import { boardColumns, boardMembers, boards, tasks } from './tables';
+import { cardsIn, shownProgress } from './taskReading';
+
+type Listing = Viewer & Pick<BoardQuery, 'archived'>;
+type Worked = Pick<Board, 'progress' | 'can'>;
+
+const boardFields = {
+  ...identityFields,
+  orgId: boards.orgId,
+  owner: personOf(boards.ownerId),
+  createdAt: boards.createdAt,
+  taskCount: boards.taskCount,
+  doneCount: boards.doneCount,
+  archivedCount: boards.archivedCount,
+};
+
+function present<Row extends Omit<Board, keyof Worked>>(row: Row, caller: Caller): Row & Worked {
+  return { ...row, progress: percentDone(row), can: abilitiesOnBoard(row, caller) };
+}
+
+const byName = keyset('asc', [boards.sortName, boards.id], z.tuple([text(0, 2000), Id]));
+
+function listed(listing: Bound<Listing>): SQL {
+  return sql`${visibleBoard(listing)} and (${boards.archivedAt} is not null) = ${listing.archived}`;
+}
+
+const selectFirstPage = prepared((db, slots: Slots<Listing & { rowLimit: number }>) =>
+  db
+    .select(boardFields)
+    .from(boards)
+    .where(listed(slots))
+    .orderBy(...byName.order)
+    .limit(slots.rowLimit),
+);
+
+export async function listBoards(
+  { db, caller }: MemberContext,
+  { q, kind, archived, cursor, limit }: BoardQuery,
+): Promise<Page<Board>> {
+  const listing = { ...caller, archived, rowLimit: limit + 1 };
+  const narrowed = and(
+    holdsEveryWord(boards.sortName, q),
+    kind && eq(boards.kind, kind),
+    byName.after(cursor),
+  );
+  const rows = await (narrowed
+    ? db
+        .select(boardFields)
+        .from(boards)
+        .where(and(listed(listing), narrowed))
+        .orderBy(...byName.order)
+        .limit(listing.rowLimit)
+    : selectFirstPage(db, listing));
+  return toPage(
+    rows.map((row) => present(row, caller)),
+    limit,
+    ({ name, id }) => [fold(name), id],
+  );
+}
+
+// Rows become JSON in half the time that `json_build_object` takes, and pass through as text.
+const cardsAsJson = subquery<string>(sql`
+  select coalesce(json_agg(card order by ${boardColumns.position}, card.position), '[]')::text
+  from ${boardColumns}, lateral (
+    select ${tasks.id}, ${tasks.columnId} as "columnId", ${tasks.title},
+      ${tasks.assigneeId} as "assigneeId", ${tasks.dueDate} as "dueDate", ${shownProgress} as progress,
+      row_number() over (order by ${tasks.sortKey} rows unbounded preceding) - 1 as position
+    from ${tasks} where ${cardsIn(boardColumns.id)}) as card
+  where ${boardColumns.boardId} = ${boards.id}`);
+
+const selectBoard = prepared((db, slots: Slots<Viewer & { id: string }>) =>
+  db
+    .select({
+      ...boardFields,
+      ...outlineFields,
+      namedMembers: subquery<Person[]>(sql`
+        select ${jsonList(personOf(boardMembers.memberId), boardMembers.memberId)}
+        from ${boardMembers} where ${boardMembers.boardId} = ${boards.id}`),
+      assignees: subquery<Assignee[]>(sql`
+        select ${jsonList(assigneeOf(sql`assignee.id`), sql`assignee.id`)} from (
+          select distinct ${tasks.assigneeId} as id from ${tasks}
+          where ${tasks.boardId} = ${boards.id} and ${tasks.archivedAt} is null) as assignee
+        where assignee.id is not null`),
+      cards: cardsAsJson,
+    })
+    .from(boards)
+    .where(and(eq(boards.id, slots.id), visibleBoard(slots))),
+);
+
+/** A `BoardDetail`, in one statement. */
+export async function getBoard({ db, caller }: MemberContext, id: string): Promise<Response> {
+  const { cards, ...board } = found(await selectBoard(db, { ...caller, id }));
+  const head = JSON.stringify(present(board, caller)).slice(0, -1);
+  return new Response(`${head},"tasks":${cards}}`, {
+    headers: { 'content-type': 'application/json' },
+  });
+}

@@ -1,0 +1,105 @@
+import { randomUUID } from 'node:crypto';
+
+import {
+  CHECKLIST_LIMIT,
+  type NewStep,
+  type Step,
+  type StepEdit,
+  type Task,
+} from '@office/core/boards';
+import { changedFields, isEmpty } from '@office/core/common';
+import { eq, sql } from 'drizzle-orm';
+
+import type { MemberContext } from '../../http/context';
+import { conflict, found } from '../../http/refusal';
+import { assertRetry } from '../../http/writes';
+import { publishTask } from './announce';
+import { record, type HistoryEntry } from './history';
+import { assertEditable } from './policy';
+import { tasks, taskSteps as steps } from './tables';
+import { lockTask } from './taskReading';
+
+type StepChange = Omit<HistoryEntry, 'taskId'>;
+
+interface StepPath {
+  /** The task's. */
+  id: string;
+  stepId: string;
+}
+
+function stepOf({ checklist }: Task, stepId: string): Step {
+  return found(checklist.filter(({ id }) => id === stepId));
+}
+
+async function lockEditable(context: MemberContext, id: string): Promise<Task> {
+  const task = await lockTask(context, id);
+  assertEditable(task);
+  return task;
+}
+
+/** A checklist never raises the task's version, so a tick spoils nobody's open edit. */
+async function noteChanges(
+  context: MemberContext,
+  task: Task,
+  changes: StepChange[],
+): Promise<void> {
+  await context.db.update(tasks).set({ updatedAt: context.now }).where(eq(tasks.id, task.id));
+  await record(
+    context,
+    changes.map((change) => ({ ...change, taskId: task.id })),
+  );
+  await publishTask(context, task);
+}
+
+export async function addStep(
+  context: MemberContext,
+  taskId: string,
+  { id = randomUUID(), text }: NewStep,
+): Promise<Step> {
+  const { db } = context;
+  const task = await lockEditable(context, taskId);
+  const ofThisTask = eq(steps.taskId, taskId);
+  const position = sql`(select coalesce(max(${steps.position}), 0) + 1 from ${steps} where ${ofThisTask})`;
+
+  const [created] = await db
+    .insert(steps)
+    .values({ id, taskId, text, position })
+    .onConflictDoNothing()
+    .returning({ id: steps.id });
+  if (!created) {
+    await assertRetry(db, steps, id, ofThisTask);
+    return stepOf(task, id);
+  }
+  if (task.checklist.length >= CHECKLIST_LIMIT) {
+    throw conflict('too_many_steps', `A checklist has at most ${CHECKLIST_LIMIT} steps.`);
+  }
+  await noteChanges(context, task, [{ change: 'stepAdded', to: text }]);
+  return { id, text, done: false };
+}
+
+export async function editStep(
+  context: MemberContext,
+  { id, stepId }: StepPath,
+  edit: StepEdit,
+): Promise<Step> {
+  const task = await lockEditable(context, id);
+  const stored = stepOf(task, stepId);
+  const changes = changedFields(stored, edit);
+  if (isEmpty(changes)) return stored;
+
+  const step = { ...stored, ...changes };
+  const noted: StepChange[] = [];
+  if ('text' in changes) noted.push({ change: 'stepRenamed', from: stored.text, to: step.text });
+  if ('done' in changes)
+    noted.push({ change: step.done ? 'stepTicked' : 'stepUnticked', to: step.text });
+  await context.db.update(steps).set(changes).where(eq(steps.id, stepId));
+  await noteChanges(context, task, noted);
+  return step;
+}
+
+export async function removeStep(context: MemberContext, { id, stepId }: StepPath): Promise<void> {
+  const task = await lockEditable(context, id);
+  const { text } = stepOf(task, stepId);
+  await context.db.delete(steps).where(eq(steps.id, stepId));
+  await noteChanges(context, task, [{ change: 'stepRemoved', from: text }]);
+}

@@ -1,0 +1,77 @@
+import type { BoardColumn, BoardOutline } from '@office/core/boards';
+import { and, eq, sql } from 'drizzle-orm';
+
+import { prepared, type Slots } from '../../db/prepared';
+import { jsonList, jsonObject, subquery } from '../../db/sql';
+import type { MemberContext, Viewer } from '../../http/context';
+import { found, invalid } from '../../http/refusal';
+import { visibleBoard } from './policy';
+import { boardColumns, boardMembers, boards, boardShares } from './tables';
+
+export const identityFields = {
+  id: boards.id,
+  ownerId: boards.ownerId,
+  name: boards.name,
+  kind: boards.kind,
+  archivedAt: boards.archivedAt,
+};
+
+export const columnFields = {
+  id: boardColumns.id,
+  boardId: boardColumns.boardId,
+  name: boardColumns.name,
+  position: boardColumns.position,
+  isDone: boardColumns.isDone,
+};
+
+export const shareFields = {
+  departmentIds: subquery<string[]>(
+    sql`select ${jsonList(sql`${boardShares.departmentId}`, boardShares.departmentId)}
+      from ${boardShares} where ${boardShares.boardId} = ${boards.id}`,
+  ),
+  memberIds: subquery<string[]>(
+    sql`select ${jsonList(sql`${boardMembers.memberId}`, boardMembers.memberId)}
+      from ${boardMembers} where ${boardMembers.boardId} = ${boards.id}`,
+  ),
+};
+
+export const outlineFields = {
+  ...identityFields,
+  ...shareFields,
+  columns: subquery<BoardColumn[]>(
+    sql`select ${jsonList(jsonObject<BoardColumn>(columnFields), boardColumns.position)}
+      from ${boardColumns} where ${boardColumns.boardId} = ${boards.id}`,
+  ),
+};
+
+const selectOutline = prepared((db, slots: Slots<Viewer & { id: string }>) =>
+  db
+    .select(outlineFields)
+    .from(boards)
+    .where(and(eq(boards.id, slots.id), visibleBoard(slots))),
+);
+
+const lockRow = prepared((db, { id }: Slots<{ id: string }>) =>
+  db.select({ id: boards.id }).from(boards).where(eq(boards.id, id)).for('no key update'),
+);
+
+export function getOutline({ db, caller }: MemberContext, id: string): Promise<BoardOutline> {
+  return selectOutline(db, { ...caller, id }).then(found);
+}
+
+/** One lock covers a board, its columns and its tasks. What is read after it is current. */
+export async function lockBoard(context: MemberContext, id: string): Promise<BoardOutline> {
+  const [, board] = await Promise.all([lockRow(context.db, { id }), getOutline(context, id)]);
+  return board;
+}
+
+/** The column that a request names at `field`. */
+export function chosenColumn(
+  columns: BoardColumn[],
+  id: string | undefined,
+  field: string,
+): BoardColumn {
+  const column = columns.find((candidate) => candidate.id === id);
+  if (!column) throw invalid({ [field]: 'Choose a column of this board.' });
+  return column;
+}

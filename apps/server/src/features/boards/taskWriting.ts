@@ -1,0 +1,190 @@
+import { randomUUID } from 'node:crypto';
+
+import {
+  progressOf,
+  type Assignee,
+  type BoardOutline,
+  type NewTask,
+  type Task,
+  type TaskEdit,
+} from '@office/core/boards';
+import { fold, isEmpty } from '@office/core/common';
+import { and, eq } from 'drizzle-orm';
+
+import { prepared, type Slots } from '../../db/prepared';
+import type { Context, MemberContext } from '../../http/context';
+import { conflict } from '../../http/refusal';
+import { assertRetry, freshChanges } from '../../http/writes';
+import { notify } from '../notices';
+import { chosenMember } from './access';
+import { publishTask } from './announce';
+import { record } from './history';
+import { moveTask } from './moving';
+import { chosenColumn, lockBoard } from './outline';
+import { doneAtIn, findGap, keyIn } from './placing';
+import { abilitiesOnTask, assertEditable, assertInUse, assertManageable } from './policy';
+import { tasks } from './tables';
+import { retally } from './tally';
+import { getTask, lockTask } from './taskReading';
+
+type Revision = Omit<TaskEdit, 'columnId' | 'beforeTaskId'>;
+
+const REVISABLE = ['title', 'description', 'assigneeId', 'dueDate', 'progress'] as const;
+const UNSET = { description: null, assigneeId: null, dueDate: null, archivedAt: null, version: 1 };
+
+const insertTask = prepared((db, slots: Slots<typeof tasks.$inferInsert>) =>
+  db
+    .insert(tasks)
+    .values({
+      id: slots.id,
+      boardId: slots.boardId,
+      columnId: slots.columnId,
+      sortKey: slots.sortKey,
+      title: slots.title,
+      searchText: slots.searchText,
+      description: slots.description,
+      assigneeId: slots.assigneeId,
+      dueDate: slots.dueDate,
+      ownProgress: slots.ownProgress,
+      doneAt: slots.doneAt,
+      creatorId: slots.creatorId,
+      updatedAt: slots.updatedAt,
+    })
+    .onConflictDoNothing()
+    .returning({ id: tasks.id }),
+);
+
+async function chosenAssignee(
+  context: Context,
+  board: BoardOutline,
+  id: string | null | undefined,
+): Promise<Assignee | null> {
+  if (!id) return null;
+  return { member: await chosenMember(context, board, id, 'assigneeId'), hasAccess: true };
+}
+
+async function tellAssignee(context: MemberContext, { id, assigneeId }: Task): Promise<void> {
+  if (!assigneeId) return;
+  await notify(context, [assigneeId], {
+    kind: 'task_assigned',
+    subjectKind: 'task',
+    subjectId: id,
+  });
+}
+
+/** The task as it will be once stored, so that the reply needs no further read. */
+async function draftTask(
+  context: MemberContext,
+  board: BoardOutline,
+  { id = randomUUID(), progress: ownProgress = 0, ...fields }: NewTask,
+): Promise<{ task: Task; sortKey: string }> {
+  const { now, caller } = context;
+  const column = chosenColumn(board.columns, fields.columnId ?? board.columns[0]?.id, 'columnId');
+  const [gap, assignee] = await Promise.all([
+    findGap(context, { id, columnId: column.id, beforeTaskId: null }),
+    chosenAssignee(context, board, fields.assigneeId),
+  ]);
+  const doneAt = doneAtIn(column, null, now);
+  const task = {
+    ...UNSET,
+    ...fields,
+    id,
+    board,
+    boardId: board.id,
+    creatorId: caller.memberId,
+    columnId: column.id,
+    position: gap.position,
+    assignee,
+    ownProgress,
+    progress: progressOf({ ownProgress, doneAt }),
+    doneAt,
+    checklist: [],
+    updatedAt: now,
+  };
+  return { task: { ...task, can: abilitiesOnTask(task, caller) }, sortKey: keyIn(gap) };
+}
+
+export async function createTask(
+  context: MemberContext,
+  boardId: string,
+  fields: NewTask,
+): Promise<Task> {
+  const { db, caller } = context;
+  const board = await lockBoard(context, boardId);
+  assertInUse(board);
+  const { task, sortKey } = await draftTask(context, board, fields);
+
+  const [created] = await insertTask(db, { ...task, sortKey, searchText: fold(task.title) });
+  if (!created) {
+    await assertRetry(
+      db,
+      tasks,
+      task.id,
+      and(eq(tasks.creatorId, caller.memberId), eq(tasks.boardId, boardId)),
+    );
+    return getTask(context, task.id);
+  }
+  await Promise.all([
+    record(context, [{ taskId: task.id, change: 'created', to: task.title }]),
+    retally(context, boardId, [], [task]),
+    publishTask(context, task),
+  ]);
+  await tellAssignee(context, task);
+  return task;
+}
+
+async function reviseTask(context: MemberContext, stored: Task, revision: Revision): Promise<Task> {
+  const { id } = stored;
+  assertEditable(stored);
+  const changes = freshChanges(stored, revision);
+  if (isEmpty(changes)) return stored;
+
+  const { progress: ownProgress, ...fields } = changes;
+  if (ownProgress !== undefined && stored.doneAt) {
+    const message = 'A task in a done column is at 100%. Move it to change its progress.';
+    throw conflict('task_done', message, { progress: message });
+  }
+  await chosenAssignee(context, stored.board, changes.assigneeId);
+  const revised = { ...stored, ...changes };
+  await context.db
+    .update(tasks)
+    .set({
+      ...fields,
+      ownProgress,
+      searchText: fold(revised.title),
+      updatedAt: context.now,
+      version: stored.version + 1,
+    })
+    .where(eq(tasks.id, id));
+  await record(
+    context,
+    REVISABLE.filter((field) => field in changes).map((change) => ({
+      taskId: id,
+      change,
+      from: stored[change],
+      to: revised[change],
+    })),
+  );
+  if (changes.assigneeId) await tellAssignee(context, revised);
+  await publishTask(context, stored);
+  return getTask(context, id);
+}
+
+export async function editTask(
+  context: MemberContext,
+  id: string,
+  { columnId, beforeTaskId = null, ...revision }: TaskEdit,
+): Promise<Task> {
+  const task = await (columnId
+    ? moveTask(context, { id, columnId, beforeTaskId })
+    : lockTask(context, id));
+  return reviseTask(context, task, revision);
+}
+
+export async function deleteTask(context: MemberContext, id: string): Promise<void> {
+  const task = await lockTask(context, id);
+  assertManageable(task.board, context.caller);
+  await context.db.delete(tasks).where(eq(tasks.id, id));
+  await retally(context, task.boardId, [task], []);
+  await publishTask(context, task);
+}
