@@ -171,6 +171,20 @@ CREATE TABLE "boards" (
 	"archived_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "task_comments" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"subject_id" uuid NOT NULL,
+	"number" integer NOT NULL,
+	"author_id" uuid NOT NULL,
+	"text" text NOT NULL,
+	"mention_ids" uuid[] DEFAULT '{}' NOT NULL,
+	"search_text" text NOT NULL,
+	"quoted_id" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"edited_at" timestamp (3) with time zone,
+	"deleted" boolean DEFAULT false NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "task_events" (
 	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
 	"task_id" uuid NOT NULL,
@@ -399,6 +413,8 @@ ALTER TABLE "board_shares" ADD CONSTRAINT "board_shares_board_id_boards_id_fk" F
 ALTER TABLE "board_shares" ADD CONSTRAINT "board_shares_department_id_departments_id_fk" FOREIGN KEY ("department_id") REFERENCES "public"."departments"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "boards" ADD CONSTRAINT "boards_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "boards" ADD CONSTRAINT "boards_owner_id_members_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "task_comments" ADD CONSTRAINT "task_comments_author_id_members_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "task_comments" ADD CONSTRAINT "task_comments_subject" FOREIGN KEY ("subject_id") REFERENCES "public"."tasks"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "task_events" ADD CONSTRAINT "task_events_task_id_tasks_id_fk" FOREIGN KEY ("task_id") REFERENCES "public"."tasks"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "task_steps" ADD CONSTRAINT "task_steps_task_id_tasks_id_fk" FOREIGN KEY ("task_id") REFERENCES "public"."tasks"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tasks" ADD CONSTRAINT "tasks_board_id_boards_id_fk" FOREIGN KEY ("board_id") REFERENCES "public"."boards"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -446,8 +462,10 @@ CREATE INDEX "board_members_member" ON "board_members" USING btree ("member_id",
 CREATE INDEX "board_shares_department" ON "board_shares" USING btree ("department_id","board_id");--> statement-breakpoint
 CREATE INDEX "boards_organization" ON "boards" USING btree ("org_id");--> statement-breakpoint
 CREATE INDEX "boards_owner" ON "boards" USING btree ("owner_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "task_comments_in_order" ON "task_comments" USING btree ("subject_id","number");--> statement-breakpoint
+CREATE INDEX "task_comments_author" ON "task_comments" USING btree ("author_id");--> statement-breakpoint
 CREATE INDEX "task_steps_task" ON "task_steps" USING btree ("task_id","position");--> statement-breakpoint
-CREATE INDEX "tasks_order" ON "tasks" USING btree ("column_id","sort_key") WHERE archived_at is null;--> statement-breakpoint
+CREATE INDEX "tasks_order" ON "tasks" USING btree ("column_id","sort_key","id") WHERE archived_at is null;--> statement-breakpoint
 CREATE INDEX "tasks_column" ON "tasks" USING btree ("column_id");--> statement-breakpoint
 CREATE INDEX "tasks_board" ON "tasks" USING btree ("board_id","archived_at","id");--> statement-breakpoint
 CREATE INDEX "tasks_assignee" ON "tasks" USING btree ("assignee_id","archived_at","due_date") WHERE assignee_id is not null;--> statement-breakpoint
