@@ -1,0 +1,25 @@
+import { expect, it } from 'vitest';
+
+import { matchesSearch } from './search';
+
+it.each([
+  ['Übergabe', 'ubergabe'],
+  ['Hauptstraße', 'STRASSE'],
+  ['Łódź office', 'office lodz'],
+  ['下周年会安排', '年会'],
+  ['Ｒｏｏｍ ４', 'room 4'],
+  ['Ada’s desk', "ada's"],
+  ['100% done', '0%'],
+  ['Anything', '  '],
+])('finds “%s” by “%s”', (value, query) => {
+  expect(matchesSearch(value, query)).toBe(true);
+});
+
+it.each([
+  ['Budget review', 'budget plan'],
+  ['Budget', 'b_dget'],
+  ['Budget', '%'],
+  ['バス', 'パス'],
+])('does not find “%s” by “%s”', (value, query) => {
+  expect(matchesSearch(value, query)).toBe(false);
+});

@@ -1,0 +1,112 @@
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+
+import { HOUR, shiftInstant } from '../common';
+import { anySeries, itemAt, SEEDED } from '../testing/schedule';
+import { occurrenceOn, occurrencesIn } from './repeats';
+import { editSeries, nearestOccurrence, splitSeries, tallyUntil, untilAfter } from './series';
+import { byStart, spanFrom } from './spans';
+
+const NOW = '2026-12-01T00:00:00.000Z';
+const expand = (series) =>
+  occurrencesIn(series, { from: NOW, to: '2035-01-01T00:00:00.000Z' }, NOW);
+const datesOf = (series) => expand(series).map(({ date }) => date);
+const timesOf = (...all) =>
+  all
+    .flatMap(expand)
+    .sort(byStart)
+    .map(({ startAt, endAt }) => [startAt, endAt]);
+const from = (series, date) => splitSeries(series, occurrenceOn(series, date), 'following').part;
+const anHourFrom = (startAt) => spanFrom(shiftInstant(startAt, 0), HOUR);
+
+describe('splitting a series', () => {
+  it('neither loses nor doubles an occurrence, wherever it is cut', () => {
+    fc.assert(
+      fc.property(anySeries, fc.constantFrom('one', 'following'), (series, extent) => {
+        const whole = timesOf(series);
+        for (const occurrence of expand(series)) {
+          const { part, rest } = splitSeries(series, occurrence, extent);
+          expect(timesOf(rest, editSeries(part, { title: 'Renamed' }))).toEqual(whole);
+        }
+      }),
+      SEEDED,
+    );
+  });
+
+  it.each([
+    ['its title', { title: 'Renamed' }],
+    ['its time', anHourFrom('2027-02-28T15:00Z')],
+  ])('keeps the 31st when 28 February and following change %s', (_what, changes) => {
+    const series = itemAt('2027-01-31T09:00Z', {
+      repeatRule: 'monthly',
+      repeatUntil: '2027-05-01',
+    });
+    expect(datesOf(editSeries(from(series, '2027-02-28'), changes))).toEqual([
+      '2027-02-28',
+      '2027-03-31',
+      '2027-04-30',
+    ]);
+  });
+
+  it('repeats from the day of the cut when the rule becomes monthly', () => {
+    const series = itemAt('2027-03-01T09:00Z', { repeatRule: 'weekly', repeatUntil: '2027-05-01' });
+    const edited = editSeries(from(series, '2027-03-15'), { repeatRule: 'monthly' });
+    expect(datesOf(edited)).toEqual(['2027-03-15', '2027-04-15']);
+  });
+});
+
+describe('moving a series', () => {
+  it.each([
+    ['weekly', '2027-03-08', '2027-03-01T17:00Z', '2027-03-08'],
+    ['weekly', '2027-03-08', '2027-03-03T09:00Z', '2027-03-10'],
+    ['daily', '2027-03-05', '2027-02-28T09:00Z', '2027-03-04'],
+    ['monthly', '2027-04-01', '2027-03-31T09:00Z', '2027-04-30'],
+  ])('keeps a %s one’s hidden %s hidden after a move to %s', (repeatRule, hidden, start, moved) => {
+    const series = itemAt('2027-03-01T09:00Z', { repeatRule, seriesExceptions: [hidden] });
+    expect(editSeries(series, anHourFrom(start)).seriesExceptions).toEqual([moved]);
+  });
+
+  it('forgets the exceptions that a new rule never reaches', () => {
+    const seriesExceptions = ['2027-03-03', '2027-03-08'];
+    const series = itemAt('2027-03-01T09:00Z', { repeatRule: 'daily', seriesExceptions });
+    expect(editSeries(series, { repeatRule: 'weekly' }).seriesExceptions).toEqual(['2027-03-08']);
+  });
+});
+
+describe('counting', () => {
+  it('agrees with the expansion', () => {
+    fc.assert(
+      fc.property(anySeries, (series) => {
+        const all = expand(series);
+        expect(tallyUntil(series, series.repeatUntil)).toEqual({
+          count: all.length,
+          last: all.at(-1),
+        });
+      }),
+      SEEDED,
+    );
+  });
+
+  it('finds the until-date for a number of times', () => {
+    fc.assert(
+      fc.property(anySeries, fc.integer({ min: 1, max: 30 }), (series, times) => {
+        expect(expand({ ...series, repeatUntil: untilAfter(series, times) })).toHaveLength(times);
+      }),
+      SEEDED,
+    );
+  });
+});
+
+it.each([
+  ['2027-01-01T00:00:00.000Z', '2027-03-01'],
+  ['2027-03-01T09:30:00.000Z', '2027-03-01'],
+  ['2027-03-01T10:00:00.000Z', '2027-03-15'],
+  ['2028-01-01T00:00:00.000Z', '2027-03-22'],
+])('at %s, stands for a series by its occurrence of %s', (now, date) => {
+  const series = itemAt('2027-03-01T09:00Z', {
+    repeatRule: 'weekly',
+    repeatUntil: '2027-03-29',
+    seriesExceptions: ['2027-03-08'],
+  });
+  expect(nearestOccurrence(series, now).date).toBe(date);
+});
