@@ -26,6 +26,8 @@ export const strings = {
   justNow: 'just now',
   unreadablePicture: 'This picture can’t be used. Choose a JPEG or a PNG.',
   percent: '{{percent}}%',
+  stars_one: '{{count}} star',
+  stars_other: '{{count}} stars',
   offline: {
     bar: 'Offline',
     title: 'Not available offline',

@@ -8,6 +8,7 @@ export * from './MomentBox';
 export * from './MomentField';
 export * from './PickerBox';
 export * from './SelectField';
+export * from './Stars';
 export * from './SubmitButton';
 export * from './SwitchField';
 export * from './TextBox';
