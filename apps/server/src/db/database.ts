@@ -1,3 +1,4 @@
+import { DrizzleQueryError } from 'drizzle-orm';
 import type { PgDatabase, PgQueryResultHKT } from 'drizzle-orm/pg-core';
 
 interface RowsResult extends PgQueryResultHKT {
@@ -19,12 +20,25 @@ export interface Listener {
  */
 export interface Database {
   /** Lends a connection outside any transaction: each statement commits by itself. */
-  connection<T>(work: (db: Db) => Promise<T>): Promise<T>;
+  connection: <T>(work: (db: Db) => Promise<T>) => Promise<T>;
   /** Commits when `work` returns, and rolls back when it throws. */
-  transaction<T>(work: (db: Db) => Promise<T>): Promise<T>;
+  transaction: <T>(work: (db: Db) => Promise<T>) => Promise<T>;
   listen(channel: string, listener: Listener): Promise<void>;
+  /** Copies the data aside, where the product holds the files. Call it while holding a connection. */
+  keepCopy?(name: string): Promise<void>;
   close(): Promise<void>;
 }
 
 /** The database can't be reached for now. Requests answer 503. */
 export class DatabaseUnavailable extends Error {}
+
+interface DriverError extends Error {
+  code?: string;
+  constraint?: string;
+  severity?: string;
+}
+
+/** Takes off Drizzle's wrapper, whose message holds the query's parameters. */
+export function driverError(error: unknown): DriverError {
+  return (error instanceof DrizzleQueryError ? error.cause : error) as DriverError;
+}

@@ -1,48 +1,76 @@
 import { drizzle } from 'drizzle-orm/node-postgres';
 import pg from 'pg';
 
-import { DatabaseUnavailable, type Database, type Db } from './database';
-import { inTransaction } from './transaction';
+import { connectionOver, type Connection } from './connection';
+import { DatabaseUnavailable, driverError, type Database } from './database';
+
+const CONNECT_MS = 5000;
+const PROBE_MS = 2500;
+// Connection exceptions, and a server that is shutting down or starting up.
+const LOST_CODES = /^(08|57P)/;
+
+const ignore = (): undefined => undefined;
 
 export function openPostgres(connectionString: string): Database {
   const settings = {
     connectionString,
-    connectionTimeoutMillis: 10_000,
+    connectionTimeoutMillis: CONNECT_MS,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
     // Statements started together, with Promise.all, share one round trip and keep their order.
     pipeline: true,
-    options: '-c timezone=UTC -c jit=off',
+    options: '-c timezone=UTC -c datestyle=ISO -c jit=off',
   };
   const pool = new pg.Pool({ ...settings, idleTimeoutMillis: 0 });
-  const handles = new WeakMap<pg.PoolClient, Db>();
+  const connections = new WeakMap<pg.PoolClient, Connection>();
+  const broken = new WeakSet<pg.PoolClient>();
   const listeners = new Set<pg.Client>();
-  // The pool drops a broken connection by itself; unheard, the event would end the process.
-  pool.on('error', () => undefined);
-  pool.on('connect', (client) => client.on('error', () => undefined));
+  // The pool drops a broken connection by itself; unheard, these events would end the process.
+  pool.on('error', ignore);
+  pool.on('connect', (client) => client.on('error', () => broken.add(client)));
 
-  async function lend<T>(work: (db: Db, client: pg.PoolClient) => Promise<T>): Promise<T> {
-    const client = await pool.connect().catch((cause: Error) => {
-      throw new DatabaseUnavailable(cause.message, { cause });
-    });
-    const db = handles.get(client) ?? drizzle({ client, casing: 'snake_case' });
-    handles.set(client, db);
+  /** Tells slow work from a database that has gone silent. Even a refusal is an answer. */
+  async function hangUpIfSilent(client: pg.PoolClient): Promise<void> {
+    const probe = new pg.Client({ connectionString, connectionTimeoutMillis: PROBE_MS });
     try {
-      return await work(db, client);
+      await probe.on('error', ignore).connect();
+      await probe.end();
+    } catch (error) {
+      if (!(error instanceof pg.DatabaseError)) client.connection.stream.destroy();
+    }
+  }
+
+  function connectionOf(client: pg.PoolClient): Connection {
+    const connection =
+      connections.get(client) ??
+      connectionOver(
+        (config) => drizzle(client, config),
+        (statement) => client.query(statement),
+      );
+    connections.set(client, connection);
+    return connection;
+  }
+
+  async function lend<T>(work: (connection: Connection) => Promise<T>): Promise<T> {
+    const client = await pool.connect().catch(throwUnavailable);
+    const watchdog = setInterval(() => void hangUpIfSilent(client), PROBE_MS);
+    try {
+      return await work(connectionOf(client));
+    } catch (error) {
+      if (LOST_CODES.test(driverError(error).code ?? '')) broken.add(client);
+      if (broken.has(client)) throwUnavailable(error);
+      throw error;
     } finally {
-      client.release();
+      clearInterval(watchdog);
+      client.release(broken.has(client));
     }
   }
 
   return {
-    connection: (work) => lend((db) => work(db)),
-    transaction: (work) =>
-      lend((db, client) =>
-        inTransaction(
-          (statement) => client.query(statement),
-          () => work(db),
-        ),
-      ),
+    connection: (work) => lend(({ db }) => work(db)),
+    transaction: (work) => lend(({ transaction }) => transaction(work)),
     async listen(channel, { onMessage, onDrop }) {
-      const client = new pg.Client({ ...settings, keepAlive: true });
+      const client = new pg.Client(settings);
       client.on('error', () => void client.end());
       client.on('notification', ({ payload = '' }) => onMessage(payload));
       await client.connect();
@@ -57,4 +85,11 @@ export function openPostgres(connectionString: string): Database {
       await Promise.all([pool, ...listeners].map((open) => open.end()));
     },
   };
+}
+
+function throwUnavailable(error: unknown): never {
+  const { message, code } = driverError(error);
+  throw new DatabaseUnavailable(
+    `The database of DATABASE_URL can’t be reached: ${message || code}`,
+  );
 }

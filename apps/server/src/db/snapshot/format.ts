@@ -1,0 +1,73 @@
+import type { Readable } from 'node:stream';
+
+import { z } from 'zod';
+
+import { AppliedMigration } from '../migrate';
+
+// A snapshot is JSON lines: a header, batches of rows, and the row counts. Every value is in
+// PostgreSQL's text form, which both databases read back exactly, whatever its type.
+
+export const FORMAT = 'office-collab/1';
+
+const Header = z.object({ migration: AppliedMigration, format: z.literal(FORMAT) });
+const Batch = z.object({
+  table: z.string(),
+  columns: z.array(z.string()),
+  rows: z.array(z.array(z.string().nullable())),
+});
+export type Batch = z.infer<typeof Batch>;
+const Footer = z.object({ counts: z.record(z.string(), z.int()) });
+
+const Entry = z.union([Batch, Header, Footer]);
+export type Entry = z.infer<typeof Entry>;
+export type Snapshot = AsyncIterable<Entry>;
+
+function damaged(): Error {
+  return new Error('The backup is cut off or damaged, or is not an office-collab backup.');
+}
+
+export async function* toLines(snapshot: Snapshot): AsyncGenerator<string> {
+  for await (const entry of snapshot) yield `${JSON.stringify(entry)}\n`;
+}
+
+// Not `readline`, which buffers a thousand lines ahead: one line can hold megabytes.
+async function* linesOf(source: Readable): AsyncGenerator<string> {
+  let unfinished = '';
+  for await (const chunk of source.setEncoding('utf8') as AsyncIterable<string>) {
+    const [first = '', ...others] = chunk.split('\n');
+    const lines = [unfinished + first, ...others];
+    unfinished = lines.pop() ?? '';
+    yield* lines;
+  }
+  if (unfinished) yield unfinished;
+}
+
+async function* entriesOf(source: Readable): Snapshot {
+  try {
+    for await (const line of linesOf(source)) yield Entry.parse(JSON.parse(line));
+  } catch {
+    throw damaged();
+  }
+}
+
+/** Reads a snapshot, and throws by its end unless it is whole. */
+export async function* fromLines(source: Readable): Snapshot {
+  const unmatched = new Map<string, number>();
+  const count = (table: string, rows: number): unknown =>
+    unmatched.set(table, (unmatched.get(table) ?? 0) + rows);
+  let previous: Entry | undefined;
+
+  for await (const entry of entriesOf(source)) {
+    const isInPlace = previous
+      ? !('counts' in previous || 'migration' in entry)
+      : 'migration' in entry;
+    if (!isInPlace) throw damaged();
+    if ('rows' in entry) count(entry.table, entry.rows.length);
+    previous = entry;
+    yield entry;
+  }
+
+  if (!previous || !('counts' in previous)) throw damaged();
+  for (const [table, rows] of Object.entries(previous.counts)) count(table, -rows);
+  if ([...unmatched.values()].some((rows) => rows !== 0)) throw damaged();
+}

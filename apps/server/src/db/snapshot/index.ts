@@ -1,0 +1,3 @@
+export { fromLines, toLines, type Snapshot } from './format';
+export { loadSnapshot, planLoad } from './load';
+export { takeSnapshot } from './take';

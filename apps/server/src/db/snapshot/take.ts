@@ -1,0 +1,54 @@
+import { sql } from 'drizzle-orm';
+
+import type { Database, Db } from '../database';
+import { lastMigration } from '../migrate';
+import { listTables, type Table } from './catalogue';
+import { FORMAT, type Batch, type Snapshot } from './format';
+
+const BATCH_ROWS = 200;
+const BATCH_PICTURES = 5;
+
+async function* batchesOf(db: Db, { name, types }: Table): AsyncGenerator<Batch> {
+  const columns = Object.keys(types);
+  const texts = columns.map((column) => sql`${sql.identifier(column)}::text`);
+  const size = Object.values(types).includes('bytea') ? BATCH_PICTURES : BATCH_ROWS;
+  await db.execute(sql`
+    declare snapshot no scroll cursor for
+    select to_json(array[${sql.join(texts, sql`, `)}]) as row from ${sql.identifier(name)}`);
+  for (;;) {
+    const { rows } = await db.execute<{ row: Batch['rows'][number] }>(
+      sql.raw(`fetch ${size} from snapshot`),
+    );
+    if (rows.length === 0) break;
+    yield { table: name, columns, rows: rows.map(({ row }) => row) };
+  }
+  await db.execute(sql`close snapshot`);
+}
+
+async function* entriesOf(db: Db): Snapshot {
+  const migration = await lastMigration(db);
+  if (!migration) throw new Error('This database holds no office-collab data.');
+  yield { migration, format: FORMAT };
+
+  const counts: Record<string, number> = {};
+  for (const table of await listTables(db)) {
+    let count = 0;
+    for await (const batch of batchesOf(db, table)) {
+      count += batch.rows.length;
+      yield batch;
+    }
+    counts[table.name] = count;
+  }
+  yield { counts };
+}
+
+/** Hands `read` the whole database as it stands at one instant. */
+export function takeSnapshot<T>(
+  database: Database,
+  read: (snapshot: Snapshot) => Promise<T>,
+): Promise<T> {
+  return database.transaction(async (db) => {
+    await db.execute(sql`set transaction isolation level repeatable read, read only`);
+    return read(entriesOf(db));
+  });
+}
