@@ -1,15 +1,14 @@
 import { Hono } from 'hono';
-import { bodyLimit } from 'hono/body-limit';
 
 import { liveRoutes, startHub } from './features/live';
 import { identify } from './features/organization';
 import { createDispatcher } from './http/dispatch';
 import { answerFailure } from './http/failures';
-import { notFound, Refusal } from './http/refusal';
+import { forbidCaching, limitBody } from './http/guards';
+import { logRequests } from './http/logging';
+import { notFound } from './http/refusal';
 import { featureRoutes } from './routes';
 import type { Services } from './services';
-
-const BODY_LIMIT_BYTES = 1024 * 1024;
 
 export interface App {
   /** Answers everything under `/api`. */
@@ -22,16 +21,9 @@ export async function createApp(services: Services): Promise<App> {
   const hub = await startHub(services);
   const routes = [...featureRoutes, ...liveRoutes(hub, identify)];
   const dispatch = createDispatcher(services, identify);
-  const api = new Hono().basePath('/api').onError(answerFailure(services.log));
+  const api = new Hono().basePath('/api').onError(answerFailure);
 
-  api.use(
-    bodyLimit({
-      maxSize: BODY_LIMIT_BYTES,
-      onError: () => {
-        throw new Refusal(413, 'too_large', 'A request body may hold at most 1 MB.');
-      },
-    }),
-  );
+  api.use(logRequests(services.log), forbidCaching, limitBody);
   for (const route of routes) api.on(route.endpoint.method, route.endpoint.path, dispatch(route));
 
   let document: object | undefined;

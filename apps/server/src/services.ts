@@ -13,6 +13,8 @@ export interface ApiConfig {
   /** The origins, besides `publicUrl`, that phone apps present with a passkey. */
   passkeyAppOrigins: string[];
   rateLimitPerMinute: number;
+  /** The addresses and ranges whose `X-Forwarded-For` is believed. */
+  trustedProxies: string[];
 }
 
 /** All that the server takes from outside, so that tests can hand it their own. */

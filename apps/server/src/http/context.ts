@@ -38,6 +38,8 @@ export interface MemberContext extends Context {
 
 export interface RequestContext extends Context {
   config: ApiConfig;
+  /** Where the request comes from: an IPv4 address, or an IPv6 network. */
+  network: string;
   mailDelivery: Mailer['delivery'];
   /** Sent once the transaction has committed, before the reply. */
   outbox: Mail[];

@@ -7,8 +7,13 @@ import { digest } from '../secrets';
 import type { Services } from '../services';
 import type { Context, Identify, Identity } from './context';
 import { checkInput } from './input';
-import { Refusal, tooMany, unauthenticated } from './refusal';
+import { networkReader } from './network';
+import { invalid, Refusal, tooMany, unauthenticated } from './refusal';
 import type { Route } from './route';
+
+function refuseCutOff(): never {
+  throw invalid({ body: 'The request body was cut off.' });
+}
 
 /** Gives every route the same life: identify, check the input, run in a transaction, reply. */
 export function createDispatcher(
@@ -17,6 +22,7 @@ export function createDispatcher(
 ): (route: Route) => Handler<Env, '/'> {
   const { config, database, mailer, clock, log } = services;
   const requests = new RateLimiterMemory({ points: config.rateLimitPerMinute, duration: 60 });
+  const networkOf = networkReader(config.trustedProxies);
 
   async function admit(
     context: Context,
@@ -51,11 +57,12 @@ export function createDispatcher(
   return (route) => async (http) => {
     const { endpoint } = route;
     // Read before a connection is taken, so that a slow sender holds up nobody else.
-    const body = endpoint.body ? await http.req.text() : '';
+    const body = endpoint.body ? await http.req.text().catch(refuseCutOff) : '';
     const outbox: Mail[] = [];
+    const network = networkOf(http);
 
     const work = async (db: Db): Promise<unknown> => {
-      const context = { db, now: clock(), config, mailDelivery: mailer.delivery, outbox };
+      const context = { db, now: clock(), config, network, mailDelivery: mailer.delivery, outbox };
       const identity = endpoint.access === 'public' ? null : await admit(context, route, http.req);
       return route.handle({ ...context, ...identity }, checkInput(endpoint, http.req, body));
     };

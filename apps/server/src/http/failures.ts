@@ -1,9 +1,7 @@
 import type { Failure } from '@office/core/common';
-import { DrizzleQueryError } from 'drizzle-orm';
 import type { ErrorHandler } from 'hono';
-import type { Logger } from 'pino';
 
-import { DatabaseUnavailable } from '../db/database';
+import { DatabaseUnavailable, driverError } from '../db/database';
 import { Refusal } from './refusal';
 
 const UNAVAILABLE: Failure = {
@@ -16,18 +14,17 @@ const INTERNAL: Failure = {
   error: { code: 'internal', message: 'Something went wrong on the server. Try again.' },
 };
 
-/** A database error's message holds the query's parameters, which are users' text. */
+/** What of an error may be logged. Its message may not, since it can quote what people typed. */
 export function loggable(error: Error): object {
-  if (!(error instanceof DrizzleQueryError)) return { stack: error.stack };
-  const { code, constraint } = error.cause as { code?: string; constraint?: string };
-  return { code, constraint };
+  if (error instanceof Refusal) return { code: error.code };
+  if (error instanceof DatabaseUnavailable) return { reason: error.message };
+  const { name, code, constraint } = driverError(error);
+  const frames = error.stack?.split('\n').slice(error.message.split('\n').length);
+  return { name, code, constraint, frames: frames?.map((frame) => frame.trim()) };
 }
 
-export function answerFailure(log: Logger): ErrorHandler {
-  return (error, http) => {
-    if (error instanceof Refusal) return http.json(error.toJSON(), error.status);
-    if (error instanceof DatabaseUnavailable) return http.json(UNAVAILABLE, 503);
-    log.error(loggable(error), 'request failed');
-    return http.json(INTERNAL, 500);
-  };
-}
+export const answerFailure: ErrorHandler = (error, http) => {
+  if (error instanceof Refusal) return http.json(error.toJSON(), error.status);
+  if (error instanceof DatabaseUnavailable) return http.json(UNAVAILABLE, 503);
+  return http.json(INTERNAL, 500);
+};

@@ -1,7 +1,26 @@
 import { serveStatic } from '@hono/node-server/serve-static';
-import { Hono } from 'hono';
+import { Hono, type Context } from 'hono';
+import { except } from 'hono/combine';
 
-/** Serves the web build. Every screen has a URL, so any path that is no file gets the app. */
+/** Expo names the files in these folders after their content. */
+const HASHED = /^\/(_expo\/static|assets)\//;
+
+function setCaching(_file: string, http: Context): void {
+  const isHashed = HASHED.test(http.req.path);
+  http.header('cache-control', isHashed ? 'public, max-age=31536000, immutable' : 'no-cache');
+  http.header('vary', 'Accept-Encoding');
+}
+
+function namesFile({ req: { path } }: Context): boolean {
+  return HASHED.test(path) || path.includes('.');
+}
+
+/** Serves the web build. Every screen has a URL, so a path that names no file gets the app. */
 export function serveWeb(root: string): Hono {
-  return new Hono().get('*', serveStatic({ root }), serveStatic({ root, path: 'index.html' }));
+  const files = { root, precompressed: true, onFound: setCaching };
+  return new Hono().get(
+    '*',
+    serveStatic(files),
+    except(namesFile, serveStatic({ ...files, path: 'index.html' })),
+  );
 }

@@ -12,6 +12,7 @@ export async function startTestApp({ clock = () => new Date().toISOString(), con
       allowedEmailDomains: ['*'],
       passkeyAppOrigins: [],
       rateLimitPerMinute: 1_000_000,
+      trustedProxies: [],
       ...config,
     },
     database: await openTestDatabase(),

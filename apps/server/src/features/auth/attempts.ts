@@ -38,3 +38,13 @@ export async function countAttempt(
     .insert(attempts)
     .values({ key: keyOf(limit, subject), expiresAt: shiftInstant(now, limit.windowMs) });
 }
+
+/** For a limit that every try counts against, whatever comes of it. */
+export async function spendAttempt(
+  context: Context,
+  limit: AttemptLimit,
+  subject: string,
+): Promise<void> {
+  await assertUnderLimit(context, limit, subject);
+  await countAttempt(context, limit, subject);
+}

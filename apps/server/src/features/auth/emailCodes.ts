@@ -4,14 +4,15 @@ import {
   type EmailCodeProof,
   type Session,
 } from '@office/core/auth';
-import { DAY, HOUR, MINUTE, shiftInstant } from '@office/core/common';
+import { MINUTE, shiftInstant } from '@office/core/common';
 import { and, eq, gt, lt } from 'drizzle-orm';
 
 import { onlyRow } from '../../db/sql';
-import type { Context, RequestContext } from '../../http/context';
+import type { RequestContext } from '../../http/context';
 import { invalid, type Refusal } from '../../http/refusal';
 import { digest, randomCode } from '../../secrets';
-import { assertUnderLimit, countAttempt, type AttemptLimit } from './attempts';
+import { assertUnderLimit, countAttempt, spendAttempt } from './attempts';
+import { CODES, NETWORK_CODES, NETWORK_WRONG_TRIES, WRONG_TRIES } from './limits';
 import { assertAllowedAddress } from './policy';
 import { startSession } from './sessions';
 import { accounts, emailCodes } from './tables';
@@ -20,25 +21,10 @@ const CODE_MINUTES = 10;
 const TRIES_PER_CODE = 5;
 const WRONG_CODE = { code: 'This code is wrong or has expired. Check it, or ask for a new one.' };
 
-const CODES: AttemptLimit = {
-  name: 'codes',
-  most: 10,
-  windowMs: HOUR,
-  message:
-    'This address has asked for 10 codes in the last hour. Try again later, or use a passkey.',
-};
-const WRONG_TRIES: AttemptLimit = {
-  name: 'wrong codes',
-  most: 20,
-  windowMs: DAY,
-  message:
-    'Too many wrong codes were tried for this address. Try again tomorrow, or use a passkey.',
-};
-
 export async function requestCode(context: RequestContext, email: string): Promise<CodeDelivery> {
   assertAllowedAddress(context.config, email);
-  await assertUnderLimit(context, CODES, email);
-  await countAttempt(context, CODES, email);
+  await spendAttempt(context, NETWORK_CODES, context.network);
+  await spendAttempt(context, CODES, email);
 
   const code = randomCode('0123456789', EMAIL_CODE_LENGTH);
   const fresh = {
@@ -63,10 +49,11 @@ export async function requestCode(context: RequestContext, email: string): Promi
 }
 
 export async function verifyCode(
-  context: Context,
+  context: RequestContext,
   { email, code }: EmailCodeProof,
 ): Promise<Session | Refusal> {
-  const { db, now } = context;
+  const { db, now, network } = context;
+  await assertUnderLimit(context, NETWORK_WRONG_TRIES, network);
   await assertUnderLimit(context, WRONG_TRIES, email);
 
   const ofAddress = eq(emailCodes.emailHash, digest(email));
@@ -81,6 +68,7 @@ export async function verifyCode(
       .update(emailCodes)
       .set({ wrongTries: pending.wrongTries + 1 })
       .where(ofAddress);
+    await countAttempt(context, NETWORK_WRONG_TRIES, network);
     await countAttempt(context, WRONG_TRIES, email);
     return invalid(WRONG_CODE);
   }

@@ -13,6 +13,8 @@ import type { AccountContext, Context, RequestContext } from '../../http/context
 import { wholePage } from '../../http/paging';
 import { conflict, found, invalid } from '../../http/refusal';
 import { digest } from '../../secrets';
+import { spendAttempt } from './attempts';
+import { NETWORK_CHALLENGES } from './limits';
 import { startSession } from './sessions';
 import { passkeyChallenges, passkeys } from './tables';
 
@@ -66,6 +68,7 @@ function expectations(context: RequestContext, purpose: string): Expectations {
 }
 
 export async function challengeForSignIn(context: RequestContext): Promise<PasskeyOptions> {
+  await spendAttempt(context, NETWORK_CHALLENGES, context.network);
   const { generateAuthenticationOptions } = await loadWebAuthn();
   const options = await generateAuthenticationOptions({
     rpID: relyingParty(context),

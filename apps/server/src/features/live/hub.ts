@@ -2,7 +2,7 @@ import type { Change } from '@office/core/live';
 
 import { DatabaseUnavailable } from '../../db/database';
 import type { Services } from '../../services';
-import { CHANNEL, type Message } from './audience';
+import { addressesOf, CHANNEL, type Audience, type Message } from './audience';
 
 const RELISTEN_MS = 1000;
 
@@ -15,6 +15,8 @@ export interface Subscriber {
 export interface Hub {
   /** Returns the function that unsubscribes. */
   subscribe(subscriber: Subscriber): () => void;
+  /** How many of this process's streams an audience holds. */
+  countOf(audience: Audience): number;
   stop: () => void;
 }
 
@@ -55,7 +57,7 @@ export async function startHub({ database, log }: Services): Promise<Hub> {
   await listen();
   return {
     subscribe(subscriber) {
-      if (state !== 'listening') throw new DatabaseUnavailable();
+      if (state !== 'listening') throw new DatabaseUnavailable('Live updates are not listening');
       for (const address of subscriber.addresses) {
         byAddress.set(address, (byAddress.get(address) ?? new Set<Subscriber>()).add(subscriber));
       }
@@ -66,6 +68,7 @@ export async function startHub({ database, log }: Services): Promise<Hub> {
         }
       };
     },
+    countOf: (audience) => reachedBy(addressesOf(audience)).size,
     stop() {
       state = 'stopped';
       closeAll();

@@ -3,11 +3,12 @@ import { isDeepStrictEqual } from 'node:util';
 import { liveApi } from '@office/core/live';
 
 import type { Identify } from '../../http/context';
-import { conflict } from '../../http/refusal';
+import { conflict, tooMany } from '../../http/refusal';
 import { route, type Route } from '../../http/route';
 import type { Hub } from './hub';
 import { openStream } from './stream';
 
+const STREAMS_PER_ACCOUNT = 20;
 const STREAM_HEADERS = {
   'content-type': liveApi.stream.replyType,
   'cache-control': 'no-store, no-transform',
@@ -18,6 +19,9 @@ export function liveRoutes(hub: Hub, identify: Identify): Route[] {
   return [
     route(liveApi.stream, async (context) => {
       const { caller, sessionId } = context;
+      if (hub.countOf({ memberIds: [caller.memberId] }) >= STREAMS_PER_ACCOUNT) {
+        throw tooMany(`An account may hold ${STREAMS_PER_ACCOUNT} live streams. Close a window.`);
+      }
       const stream = openStream(hub, {
         orgId: caller.orgId,
         departmentIds: caller.departmentId ? [caller.departmentId] : [],

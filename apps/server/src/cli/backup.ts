@@ -1,0 +1,45 @@
+import { createWriteStream, lstatSync } from 'node:fs';
+import { resolve } from 'node:path';
+import { pipeline } from 'node:stream/promises';
+import { constants, createGzip } from 'node:zlib';
+
+import { FolderInUse, holdsDatabase } from '../db/embedded/folder';
+import { openDatabase, type DatabaseLocation } from '../db/open';
+import { takeSnapshot, toLines, type Snapshot } from '../db/snapshot';
+import { makeAtomically } from '../files';
+import { askForSnapshot } from './backupSocket';
+import { withProgress } from './progress';
+import { describeLocation } from './settings';
+
+function save(path: string, snapshot: Snapshot): Promise<void> {
+  return makeAtomically(path, (draft) =>
+    pipeline(
+      toLines(withProgress('Saving', snapshot)),
+      // An embedded server waits on this, so speed counts for more than size.
+      createGzip({ level: constants.Z_BEST_SPEED }),
+      createWriteStream(draft, { flags: 'wx', mode: 0o600 }),
+    ),
+  );
+}
+
+export async function backUp(location: DatabaseLocation, file: string): Promise<void> {
+  console.log(describeLocation(location));
+  const path = resolve(file);
+  if (lstatSync(path, { throwIfNoEntry: false })?.isFile() === false) {
+    throw new Error(`${path} is not a plain file.`);
+  }
+  if (!location.databaseUrl && !holdsDatabase(location.dataDir)) {
+    throw new Error(`${location.dataDir} holds no database. Set DATA_DIR or DATABASE_URL.`);
+  }
+
+  try {
+    const database = await openDatabase(location);
+    await takeSnapshot(database, (snapshot) => save(path, snapshot)).finally(() =>
+      database.close(),
+    );
+  } catch (error) {
+    if (!(error instanceof FolderInUse)) throw error;
+    await save(path, await askForSnapshot(location.dataDir));
+  }
+  console.log(`Backed up to ${path}`);
+}

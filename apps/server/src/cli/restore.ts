@@ -1,0 +1,24 @@
+import { open } from 'node:fs/promises';
+import { pipeline } from 'node:stream';
+import { createGunzip } from 'node:zlib';
+
+import { openDatabase, type DatabaseLocation } from '../db/open';
+import { fromLines, loadSnapshot, planLoad, type Snapshot } from '../db/snapshot';
+import { withProgress } from './progress';
+import { describeLocation } from './settings';
+
+async function* read(file: string): Snapshot {
+  const source = (await open(file)).createReadStream();
+  // An error reaches the reader through the last stream.
+  yield* fromLines(pipeline(source, createGunzip(), () => undefined));
+}
+
+export async function restore(location: DatabaseLocation, file: string): Promise<void> {
+  console.log(describeLocation(location));
+  const plan = await planLoad(withProgress('Checking', read(file)));
+  const database = await openDatabase(location);
+  await loadSnapshot(database, plan, withProgress('Loading', read(file))).finally(() =>
+    database.close(),
+  );
+  console.log(`Restored from ${file}`);
+}

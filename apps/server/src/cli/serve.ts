@@ -1,0 +1,58 @@
+import { pino } from 'pino';
+
+import { createApp } from '../app';
+import { migrate } from '../db/migrate';
+import { openDatabase } from '../db/open';
+import { listen } from '../http/listen';
+import { createSite } from '../http/site';
+import { startJobs } from '../jobs';
+import { consoleMailer } from '../mail/console';
+import { WEB_FOLDER } from '../paths';
+import type { Services } from '../services';
+import { offerSnapshots } from './backupSocket';
+import { describeLocation, type Settings } from './settings';
+
+async function openServices(settings: Settings): Promise<Services> {
+  const { api, smtp, logLevel } = settings;
+  return {
+    config: api,
+    mailer: smtp ? (await import('../mail/smtp')).smtpMailer(smtp) : consoleMailer,
+    database: await openDatabase(settings),
+    clock: () => new Date().toISOString(),
+    log: pino({
+      level: logLevel,
+      base: undefined,
+      timestamp: pino.stdTimeFunctions.isoTime,
+      formatters: { level: (level) => ({ level }) },
+    }),
+  };
+}
+
+// The handlers stay: npm passes on a signal that the terminal has already sent.
+function stopSignal(): Promise<unknown> {
+  return new Promise((resolve) => process.on('SIGTERM', resolve).on('SIGINT', resolve));
+}
+
+/** Serves until SIGTERM or SIGINT, then finishes the work in flight. */
+export async function serve(settings: Settings): Promise<void> {
+  console.log(describeLocation(settings));
+  const services = await openServices(settings);
+  const { database } = services;
+  await migrate(database);
+
+  const app = await createApp(services);
+  const stopSnapshots = settings.databaseUrl
+    ? undefined
+    : await offerSnapshots(services, settings.dataDir);
+  const stopHttp = await listen(createSite(app.http, WEB_FOLDER, settings.phoneApps), settings);
+  const stopJobs = startJobs(services);
+  const stopped = stopSignal();
+
+  if (!settings.smtp) console.log('SMTP_URL is not set, so sign-in codes are printed here.');
+  console.log(`Ready at ${settings.api.publicUrl}`);
+
+  await stopped;
+  app.stop();
+  await Promise.all([stopHttp(), stopJobs(), stopSnapshots?.()]);
+  await database.close();
+}
