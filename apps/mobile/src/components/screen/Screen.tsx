@@ -35,13 +35,20 @@ export function TabScreen({
   );
 }
 
+interface StackScreenProps extends ScreenProps {
+  title?: string;
+  /** Stands in for a detail's heading while that is scrolled out of view. */
+  caption?: string;
+}
+
 /** A screen with a way back. A detail has no `title` here: its one heading is a `DetailTitle`. */
 export function StackScreen({
   title,
+  caption,
   actions,
   fullWidth,
   children,
-}: ScreenProps & { title?: string }): ReactElement {
+}: StackScreenProps): ReactElement {
   const { t } = useTranslation();
   const goBack = useGoBack();
   const { bottom } = useSafeAreaInsets();
@@ -53,6 +60,11 @@ export function StackScreen({
           {title ? (
             <Text variant="dialogTitle" role="heading">
               {title}
+            </Text>
+          ) : null}
+          {caption ? (
+            <Text variant="bodyStrong" numberOfLines={2}>
+              {caption}
             </Text>
           ) : null}
         </View>
