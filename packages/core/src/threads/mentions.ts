@@ -35,36 +35,37 @@ export function entryLength(text: string): number {
   return lengthOf(replaceMentions(text, () => '@'));
 }
 
-/** A text as it stands in the box, and whom each `@name` in it stands for. */
-export interface TypedText {
-  typed: string;
-  picked: { id: string; label: string }[];
+/** How a mention reads while its text is being written: `@` and a name. */
+export interface MentionLabel {
+  id: string;
+  label: string;
 }
 
-/** Gives namesakes labels of their own. */
-function pick(picked: TypedText['picked'], id: string, name: string): TypedText['picked'] {
-  if (picked.some((mention) => mention.id === id)) return picked;
-  const taken = new Set(picked.map(({ label }) => label));
+/** A text being written, in its stored form, and a label for each member mentioned so far. */
+export interface Writing {
+  text: string;
+  labels: MentionLabel[];
+}
+
+/** Namesakes get labels of their own. */
+export function withLabel(labels: MentionLabel[], id: string, name: string): MentionLabel[] {
+  if (labels.some((known) => known.id === id)) return labels;
+  const taken = new Set(labels.map(({ label }) => label));
   let label = `@${name}`;
   for (let count = 2; taken.has(label); count += 1) label = `@${name} (${count})`;
-  return [...picked, { id, label }];
+  return [...labels, { id, label }];
 }
 
-function labelOf(picked: TypedText['picked'], memberId: string): string {
-  return picked.find(({ id }) => id === memberId)?.label ?? '';
-}
-
-export function toTyped(text: string, nameOf: (memberId: string) => string): TypedText {
-  const picked = mentionsIn(text).reduce<TypedText['picked']>(
-    (all, id) => pick(all, id, nameOf(id)),
-    [],
+export function toTyped({ text, labels }: Writing): string {
+  return replaceMentions(
+    text,
+    (memberId) => labels.find(({ id }) => id === memberId)?.label ?? mentionOf(memberId),
   );
-  return { typed: replaceMentions(text, (id) => labelOf(picked, id)), picked };
 }
 
-export function toStored({ typed, picked }: TypedText): string {
-  if (picked.length === 0) return typed;
-  const mentions = new Map(picked.map(({ id, label }) => [label, mentionOf(id)]));
+export function toStored(typed: string, labels: MentionLabel[]): string {
+  if (labels.length === 0) return typed;
+  const mentions = new Map(labels.map(({ id, label }) => [label, mentionOf(id)]));
   const anyLabel = [...mentions.keys()]
     .sort((one, other) => other.length - one.length)
     .map((label) => label.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&'))
@@ -76,20 +77,22 @@ export function toStored({ typed, picked }: TypedText): string {
 }
 
 /** What follows an `@` just before the caret, up to two words. Null once it names somebody. */
-export function nameAtCaret({ typed, picked }: TypedText, caret: number): string | null {
-  const before = toStored({ typed: typed.slice(0, caret), picked });
+export function nameAtCaret(writing: Writing, caret: number): string | null {
+  const before = toStored(toTyped(writing).slice(0, caret), writing.labels);
   const name = NAME_BEING_TYPED.exec(replaceMentions(before, () => '\n'))?.[1];
   return name === undefined || name.length > LONGEST_NAME_SEARCH ? null : name;
 }
 
 /** Puts a member in place of the name being typed, and says where the caret goes. */
 export function completeMention(
-  text: TypedText,
+  writing: Writing,
   caret: number,
-  member: { id: string; displayName: string },
-): TypedText & { caret: number } {
-  const picked = pick(text.picked, member.id, member.displayName);
-  const start = text.typed.lastIndexOf('@', caret - 1);
-  const head = `${text.typed.slice(0, start)}${labelOf(picked, member.id)} `;
-  return { typed: head + text.typed.slice(caret).replace(/^ /, ''), picked, caret: head.length };
+  { id, displayName }: { id: string; displayName: string },
+): { writing: Writing; caret: number } {
+  const typed = toTyped(writing);
+  const labels = withLabel(writing.labels, id, displayName);
+  const label = toTyped({ text: mentionOf(id), labels });
+  const head = `${typed.slice(0, typed.lastIndexOf('@', caret - 1))}${label} `;
+  const tail = typed.slice(caret).replace(/^ /, '');
+  return { writing: { text: toStored(head + tail, labels), labels }, caret: head.length };
 }

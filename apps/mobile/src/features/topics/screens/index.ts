@@ -1,5 +1,17 @@
 import type { ScreenTable } from '@/navigation/screenTable';
 
-export type TopicRoutes = Record<never, never>;
+import { NewTopicScreen } from './NewTopicScreen';
+import { TopicScreen } from './TopicScreen';
+import { TopicsScreen } from './TopicsScreen';
 
-export const topicScreens: ScreenTable<TopicRoutes> = {};
+export type TopicRoutes = {
+  Topics: undefined;
+  NewTopic: undefined;
+  Topic: { id: string; entry?: string };
+};
+
+export const topicScreens: ScreenTable<TopicRoutes> = {
+  Topics: { path: 'topics', tab: 'More', component: TopicsScreen },
+  NewTopic: { path: 'topics/new', tab: 'More', component: NewTopicScreen },
+  Topic: { path: 'topics/:id', tab: 'More', component: TopicScreen },
+};

@@ -1,0 +1,120 @@
+import type { Entry } from '@office/core/threads';
+import { useImperativeHandle, useRef, useState, type ReactElement, type Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, StyleSheet, View, type TextInput } from 'react-native';
+
+import { Banner, IconButton, nameOf, Row, Text } from '@/components/common';
+import { Footer } from '@/components/screen';
+import { translateMessage } from '@/i18n';
+import { layout, size } from '@/theme';
+
+import { useDraft } from '../hooks/draft';
+import type { ThreadRef } from '../hooks/entries';
+import type { Jump } from '../hooks/place';
+import { plainTextOf } from './EntryText';
+import { QuoteBlock } from './QuoteBlock';
+import { WritingBox } from './WritingBox';
+
+const BORDERS = 2;
+
+export interface ComposerHandle {
+  replyTo(entry: Entry): void;
+}
+
+interface ComposerProps {
+  ref: Ref<ComposerHandle>;
+  thread: ThreadRef;
+  entries: Entry[];
+  /** Why the thread takes no entries. What is already typed stays in view. */
+  closed: string | null;
+  jumpTo: (jump: Jump) => void;
+}
+
+export function Composer({ ref, thread, entries, closed, jumpTo }: ComposerProps): ReactElement {
+  const { t } = useTranslation('threads');
+  const { entryKind, limit } = thread.kind;
+  const inputRef = useRef<TextInput>(null);
+  const [textHeight, setTextHeight] = useState(0);
+  const { draft, error, sending, change, send } = useDraft(thread, entries, ({ number }) =>
+    jumpTo({ number }),
+  );
+  const { quoted } = draft;
+  const quote = entries.find(({ id }) => id === quoted?.id);
+  // A phone's input grows with its text by itself.
+  const grown = Platform.OS === 'web' && draft.text !== '' && { height: textHeight + BORDERS };
+
+  useImperativeHandle(ref, () => ({
+    replyTo({ id, number }) {
+      change({ quoted: { id, number } });
+      inputRef.current?.focus();
+    },
+  }));
+
+  return (
+    <Footer>
+      {closed && (
+        <Banner tone="neutral" icon="lock-closed-outline" message={translateMessage(closed)} />
+      )}
+      {quoted && !closed && (
+        <Row gap="tiny">
+          <View style={layout.fill}>
+            <QuoteBlock
+              heading={t('replyingTo', {
+                name: quote
+                  ? nameOf(quote.author)
+                  : t(`${entryKind}.numbered`, { number: quoted.number }),
+              })}
+              text={quote && plainTextOf(quote)}
+              onPress={() => jumpTo({ number: quoted.number, marked: true })}
+            />
+          </View>
+          <IconButton
+            icon="close"
+            color="muted"
+            label={t('cancelReply')}
+            onPress={() => change({ quoted: undefined })}
+          />
+        </Row>
+      )}
+      {(!closed || draft.text !== '') && (
+        <WritingBox
+          thread={thread}
+          limit={limit}
+          inputRef={inputRef}
+          box={{
+            label: t(`${entryKind}.box`),
+            placeholder: t(`${entryKind}.box`),
+            invalid: error !== undefined,
+            style: [styles.box, grown],
+            onContentSizeChange: ({ nativeEvent }) => setTextHeight(nativeEvent.contentSize.height),
+          }}
+          value={draft}
+          onChange={change}
+          onSubmit={send}
+        >
+          <IconButton
+            icon="send"
+            label={t('send')}
+            writes
+            disabled={sending || closed !== null}
+            onPress={send}
+          />
+        </WritingBox>
+      )}
+      {error ? (
+        <Text role="alert" color="overdueText">
+          {translateMessage(error)}
+        </Text>
+      ) : null}
+    </Footer>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: {
+    height: Platform.select({ web: size.field }),
+    minHeight: size.field,
+    maxHeight: 3 * size.field,
+    paddingBottom: 10,
+  },
+});

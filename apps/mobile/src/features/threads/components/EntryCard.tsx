@@ -1,0 +1,97 @@
+import type { Entry, Quote, ThreadKind } from '@office/core/threads';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { ActionMenu, Avatar, Card, Fact, IconButton, nameOf, Row, Text } from '@/components/common';
+import { formatDayAndTime } from '@/i18n/dates';
+import { colors, layout, radius, size, space } from '@/theme';
+
+import { EntryText, plainTextOf } from './EntryText';
+import { QuoteBlock } from './QuoteBlock';
+
+export interface EntryActions {
+  /** Left out while the thread is closed. */
+  reply?: (entry: Entry) => void;
+  edit: (entry: Entry) => void;
+  remove: (entry: Entry) => unknown;
+  show: (quote: Quote) => void;
+}
+
+interface EntryCardProps {
+  entry: Entry;
+  entryKind: ThreadKind['entryKind'];
+  marked: boolean;
+  actions: EntryActions;
+}
+
+export function EntryCard({ entry, entryKind, marked, actions }: EntryCardProps): ReactElement {
+  const { t } = useTranslation('threads');
+  const { author, quote, can } = entry;
+  const { reply, edit, remove, show } = actions;
+  if (entry.deleted) {
+    return (
+      <View style={[styles.removed, marked && styles.marked]}>
+        <Fact icon="trash-outline" text={t(`${entryKind}.removed`)} />
+      </View>
+    );
+  }
+
+  const name = nameOf(author);
+  const when = formatDayAndTime(entry.createdAt);
+  return (
+    <Card style={[styles.card, marked && styles.marked]}>
+      <Row>
+        <Avatar person={author} size={36} />
+        <View style={layout.fill}>
+          <Text variant="bodyStrong">{name}</Text>
+          <Text variant="meta">{entry.editedAt ? t('edited', { when }) : when}</Text>
+        </View>
+        <View style={styles.actions}>
+          {reply && (
+            <IconButton
+              icon="arrow-undo-outline"
+              label={t('replyTo', { name })}
+              onPress={() => reply(entry)}
+            />
+          )}
+          <ActionMenu
+            // The list reuses cards, and an open menu must not pass to another entry.
+            key={entry.id}
+            label={t(`${entryKind}.by`, { name })}
+            actions={[
+              can.edit && {
+                icon: 'pencil',
+                label: t('edit'),
+                writes: true,
+                onPress: () => edit(entry),
+              },
+              can.delete && {
+                icon: 'trash-outline',
+                label: t('delete'),
+                destructive: true,
+                writes: true,
+                onPress: () => remove(entry),
+              },
+            ]}
+          />
+        </View>
+      </Row>
+      {quote && (
+        <QuoteBlock
+          heading={quote.deleted ? t(`${entryKind}.removed`) : nameOf(quote.author)}
+          text={plainTextOf(quote)}
+          onPress={() => show(quote)}
+        />
+      )}
+      <EntryText text={entry.text} mentions={entry.mentions} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingTop: space.small },
+  marked: { boxShadow: `inset 0 0 0 2px ${colors.accent}` },
+  actions: { flexDirection: 'row', minHeight: size.touch, marginRight: -space.small },
+  removed: { padding: space.medium, borderRadius: radius.card, backgroundColor: colors.bar },
+});

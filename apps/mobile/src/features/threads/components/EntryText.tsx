@@ -1,0 +1,46 @@
+import type { Person } from '@office/core/organization';
+import { partsOf, replaceMentions, type Quote } from '@office/core/threads';
+import { useLinkProps } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { LinkedText, nameOf, Text } from '@/components/common';
+import type { Routes } from '@/navigation/routes';
+
+type Said = Pick<Quote, 'text' | 'mentions'>;
+
+function mentionLabel(person: Person | undefined): string {
+  return `@${person ? nameOf(person) : ''}`;
+}
+
+/** On one line and with names for its mentions, for a quote or a preview. */
+export function plainTextOf({ text, mentions }: Said): string {
+  const named = replaceMentions(text, (memberId) =>
+    mentionLabel(mentions.find(({ id }) => id === memberId)),
+  );
+  return named.replace(/\s+/g, ' ');
+}
+
+function MentionLink({ person }: { person: Person }): ReactElement {
+  const link = useLinkProps<Routes>({ screen: 'Member', params: { id: person.id } });
+  return (
+    <Text {...link} variant="bodyStrong" color="accentText">
+      {mentionLabel(person)}
+    </Text>
+  );
+}
+
+export function EntryText({ text, mentions }: Said): ReactElement {
+  return (
+    <Text selectable>
+      {partsOf(text).map((part, index) => {
+        if ('words' in part) return <LinkedText key={index}>{part.words}</LinkedText>;
+        const person = mentions.find(({ id }) => id === part.memberId);
+        return person?.status === 'active' ? (
+          <MentionLink key={index} person={person} />
+        ) : (
+          mentionLabel(person)
+        );
+      })}
+    </Text>
+  );
+}

@@ -1,0 +1,95 @@
+import { EntryNumber, type Entry } from '@office/core/threads';
+import { useEffect, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { confirmed, Spinner } from '@/components/common';
+import { layout } from '@/theme';
+
+import { useDeleteEntry, type ThreadRef } from '../hooks/entries';
+import { usePlace, type Stretch } from '../hooks/place';
+import { Composer, type ComposerHandle } from './Composer';
+import { EditEntryDialog } from './EditEntryDialog';
+import type { EntryActions } from './EntryCard';
+import { EntryList } from './EntryList';
+import { JumpButtons } from './JumpButtons';
+
+interface ThreadProps extends ThreadRef {
+  /** The subject's detail, which scrolls with the entries. */
+  header: ReactNode;
+  /** The number of an entry to open at and outline, as a link gives it. */
+  openAt?: string;
+  /** The entry to open at without such a link. */
+  resumeAt?: number;
+  /** A line marks the entries from this one as unread. */
+  unreadFrom?: number | null;
+  onView?: (inView: Stretch | undefined) => void;
+}
+
+function OneThread({
+  kind,
+  subjectId,
+  header,
+  openAt,
+  resumeAt,
+  unreadFrom,
+  onView,
+}: ThreadProps): ReactElement {
+  const { t } = useTranslation('threads');
+  const { entryKind } = kind;
+  const thread = useMemo(() => ({ kind, subjectId }), [kind, subjectId]);
+  const linked = EntryNumber.safeParse(openAt).data;
+  const place = usePlace(thread, { number: linked ?? resumeAt, marked: linked !== undefined });
+  const { query, entries, inView, jumpTo } = place;
+  const closed = query.data?.pages[0]?.closed ?? null;
+  const composer = useRef<ComposerHandle>(null);
+  const [editing, setEditing] = useState<Entry>();
+  const deleteEntry = useDeleteEntry(thread);
+  useEffect(() => onView?.(inView), [onView, inView]);
+
+  const actions: EntryActions = {
+    reply: closed ? undefined : (entry) => composer.current?.replyTo(entry),
+    edit: setEditing,
+    show: ({ number }) => jumpTo({ number, marked: true }),
+    async remove({ id }) {
+      const question = { title: t(`${entryKind}.deleting`), message: t('deletingHint') };
+      if (await confirmed({ ...question, action: t('delete'), destructive: true }))
+        deleteEntry.mutate(id);
+    },
+  };
+
+  return (
+    <>
+      <View style={layout.fill}>
+        {place.isOpening ? (
+          <Spinner />
+        ) : (
+          <EntryList
+            key={place.generation}
+            place={place}
+            entryKind={entryKind}
+            header={header}
+            unreadFrom={unreadFrom}
+            actions={actions}
+          />
+        )}
+        {entries && <JumpButtons place={place} entryKind={entryKind} />}
+      </View>
+      <Composer
+        ref={composer}
+        thread={thread}
+        entries={entries ?? []}
+        closed={closed}
+        jumpTo={jumpTo}
+      />
+      {editing && (
+        <EditEntryDialog thread={thread} entry={editing} onClose={() => setEditing(undefined)} />
+      )}
+    </>
+  );
+}
+
+/** The comments or posts of one subject under its detail, and the box beneath. It fills its screen. */
+export function Thread(props: ThreadProps): ReactElement {
+  return <OneThread key={props.subjectId} {...props} />;
+}

@@ -1,0 +1,49 @@
+import type { Writing } from '@office/core/threads';
+import { useRef, type ReactElement } from 'react';
+import { useController, type Path } from 'react-hook-form';
+import { StyleSheet, type TextInput } from 'react-native';
+
+import { Field, type BoundFieldProps } from '@/components/form';
+
+import type { ThreadRef } from '../hooks/entries';
+import { WritingBox } from './WritingBox';
+
+interface WritingFieldProps<Values extends Writing> extends Omit<BoundFieldProps<Values>, 'name'> {
+  thread?: ThreadRef;
+  limit: number;
+  autoFocus?: boolean;
+}
+
+/** The box as a field of a form that has a `text` and its `labels`. */
+export function WritingField<Values extends Writing>({
+  form,
+  label,
+  hint,
+  thread,
+  limit,
+  autoFocus,
+}: WritingFieldProps<Values>): ReactElement {
+  const inputRef = useRef<TextInput>(null);
+  const { control } = form;
+  const { field: text, fieldState } = useController({ control, name: 'text' as Path<Values> });
+  const { field: labels } = useController({ control, name: 'labels' as Path<Values> });
+
+  return (
+    <Field label={label} hint={hint} error={fieldState.error?.message}>
+      <WritingBox
+        thread={thread}
+        limit={limit}
+        inputRef={inputRef}
+        box={{ label, autoFocus, invalid: fieldState.invalid, style: styles.box }}
+        value={{ text: text.value, labels: labels.value } as Writing}
+        onChange={(writing) => {
+          labels.onChange(writing.labels);
+          text.onChange(writing.text);
+        }}
+        onSubmit={form.submit}
+      />
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({ box: { minHeight: 160 } });

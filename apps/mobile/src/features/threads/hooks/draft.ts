@@ -1,0 +1,86 @@
+import { entryText, type Entry, type Writing } from '@office/core/threads';
+import { randomUUID } from 'expo-crypto';
+import { useEffect, useState } from 'react';
+
+import { RequestFailure } from '@/api/failure';
+import { useUnsentText } from '@/hooks/useUnsentText';
+
+import { useAddEntry, type ThreadRef } from './entries';
+
+/** It names the entry that it replies to, and holds none of that entry's text. */
+interface Draft extends Writing {
+  quoted?: Pick<Entry, 'id' | 'number'>;
+  /** The last try at sending. Every later try uses its id, so the entry is stored once. */
+  tried?: { id: string; text: string };
+}
+
+interface DraftState {
+  draft: Draft;
+  error: string | undefined;
+  sending: boolean;
+  change: (changes: Partial<Draft>) => void;
+  send: () => void;
+}
+
+function fromKept(kept: string): Draft {
+  return kept ? (JSON.parse(kept) as Draft) : { text: '', labels: [] };
+}
+
+/** An emptied box begins another entry. */
+function toKept({ text, quoted, ...rest }: Draft): string {
+  if (text) return JSON.stringify({ text, quoted, ...rest });
+  return quoted ? JSON.stringify({ text, quoted, labels: [] }) : '';
+}
+
+/** What was typed while the entry was on its way stays in the box. */
+function leftOver({ text, labels, tried }: Draft): Draft {
+  return {
+    text: tried && text.startsWith(tried.text) ? text.slice(tried.text.length) : text,
+    labels,
+  };
+}
+
+/** The entry being written in a thread's box. It stays until it is known to be stored. */
+export function useDraft(
+  thread: ThreadRef,
+  entries: Entry[],
+  onSent: (entry: Entry) => void,
+): DraftState {
+  const [kept, keep] = useUnsentText(`entry:${thread.kind.subjectKind}:${thread.subjectId}`);
+  const [error, setError] = useState<string>();
+  const add = useAddEntry(thread);
+  const draft = fromKept(kept);
+  const { text, quoted, tried } = draft;
+
+  // The thread may show the entry although the answer to its request was lost.
+  const isStored =
+    tried !== undefined &&
+    (add.data?.id === tried.id ||
+      entries.some((entry) => entry.id === tried.id && entry.text === text.trim()));
+  useEffect(() => {
+    if (isStored) keep(toKept(leftOver(fromKept(kept))));
+  }, [isStored, kept, keep]);
+
+  function change(changes: Partial<Draft>): void {
+    setError(undefined);
+    keep(toKept({ ...draft, ...changes }));
+  }
+
+  function send(): void {
+    if (add.isPending) return;
+    const checked = entryText(thread.kind.limit).safeParse(text);
+    if (!checked.success) return setError(checked.error.issues[0]?.message);
+    const id = tried?.id ?? randomUUID();
+    change({ tried: { id, text } });
+    add.mutate(
+      { id, text: checked.data, quotedId: quoted?.id ?? null },
+      {
+        onSuccess: onSent,
+        onError: (failure) =>
+          setError(failure instanceof RequestFailure ? failure.fields.text : undefined),
+      },
+    );
+  }
+
+  return { draft, error, sending: add.isPending, change, send };
+}

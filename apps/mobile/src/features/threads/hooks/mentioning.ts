@@ -1,0 +1,99 @@
+import {
+  completeMention,
+  nameAtCaret,
+  toStored,
+  toTyped,
+  type Mentionable,
+  type Writing,
+} from '@office/core/threads';
+import { useState, type RefObject } from 'react';
+import {
+  Platform,
+  type TextInput,
+  type TextInputKeyPressEvent,
+  type TextInputProps,
+} from 'react-native';
+
+import type { ThreadRef } from './entries';
+import { useSuggestions } from './suggestions';
+
+export interface MentioningOptions {
+  /** Left out for the first post of a topic, which has no thread yet. */
+  thread?: ThreadRef;
+  inputRef: RefObject<TextInput | null>;
+  value: Writing;
+  onChange: (value: Writing) => void;
+  /** Called on Ctrl+Enter or ⌘Enter. */
+  onSubmit: () => unknown;
+}
+
+interface Mentioning {
+  inputProps: TextInputProps;
+  people: Mentionable[];
+  current: Mentionable | undefined;
+  choose: (person: Mentionable) => void;
+}
+
+/** Makes a text input show mentions as names, and suggest colleagues after an `@`. */
+export function useMentioning({
+  thread,
+  inputRef,
+  value,
+  onChange,
+  onSubmit,
+}: MentioningOptions): Mentioning {
+  const typed = toTyped(value);
+  // Counted from the end, where typing leaves it as it is.
+  const [afterCaret, setAfterCaret] = useState(0);
+  const [movedCaret, setMovedCaret] = useState<number>();
+  const [steps, setSteps] = useState(0);
+  const caret = Math.max(0, typed.length - afterCaret);
+  const people = useSuggestions(thread, nameAtCaret(value, caret));
+  const current = people.at(steps % people.length);
+
+  function choose(person: Mentionable): void {
+    const completed = completeMention(value, caret, person);
+    onChange(completed.writing);
+    setMovedCaret(completed.caret);
+    inputRef.current?.focus();
+  }
+
+  function actionFor({
+    key,
+    ctrlKey,
+    metaKey,
+    isComposing,
+  }: KeyboardEvent): (() => unknown) | undefined {
+    if (key === 'Enter' && (ctrlKey || metaKey)) return onSubmit;
+    if (!current || isComposing) return undefined;
+    return {
+      Enter: () => choose(current),
+      ArrowDown: () => setSteps(steps + 1),
+      ArrowUp: () => setSteps(steps - 1),
+    }[key];
+  }
+
+  function onKeyPress(event: TextInputKeyPressEvent): void {
+    const action = actionFor(event.nativeEvent as unknown as KeyboardEvent);
+    if (!action) return;
+    event.preventDefault();
+    action();
+  }
+
+  const inputProps: TextInputProps = {
+    value: typed,
+    selection: movedCaret === undefined ? undefined : { start: movedCaret, end: movedCaret },
+    onChangeText(next) {
+      onChange({ text: toStored(next, value.labels), labels: value.labels });
+      setMovedCaret(undefined);
+      setSteps(0);
+    },
+    onSelectionChange({ nativeEvent: { selection } }) {
+      setAfterCaret(Math.max(0, typed.length - selection.end));
+      setMovedCaret(undefined);
+    },
+    // A phone's keyboard has no such keys, and its Enter can't be held back.
+    onKeyPress: Platform.OS === 'web' ? onKeyPress : undefined,
+  };
+  return { inputProps, people, current, choose };
+}

@@ -1,0 +1,34 @@
+import { matchesSearch } from '@office/core/common';
+import type { Mentionable } from '@office/core/threads';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+
+import { useMembership } from '@/features/organization';
+
+import { colleaguesService, threadService } from '../services/threads';
+import type { ThreadRef } from './entries';
+
+const SHOWN = 4;
+
+async function findMentionable(thread: ThreadRef | undefined, q: string): Promise<Mentionable[]> {
+  const { items } = await (thread
+    ? threadService(thread.kind).mentionable({ params: { id: thread.subjectId }, query: { q } })
+    : colleaguesService.list({ query: { q } }));
+  return items;
+}
+
+/** Whom a name being typed may mean: of those who see the thread or, with none yet, of everyone. */
+export function useSuggestions(thread: ThreadRef | undefined, name: string | null): Mentionable[] {
+  const { member: me } = useMembership();
+  const { data = [] } = useQuery({
+    queryKey: ['mentionable', thread?.subjectId, name],
+    queryFn: () => findMentionable(thread, name ?? ''),
+    enabled: name !== null,
+    placeholderData: keepPreviousData,
+    meta: { watches: ['member', 'board'] },
+  });
+  if (name === null) return [];
+  // The answer to an earlier keystroke shows meanwhile, so it is narrowed here as well.
+  return data
+    .filter(({ id, displayName }) => id !== me.id && matchesSearch(displayName, name))
+    .slice(0, SHOWN);
+}

@@ -1,0 +1,47 @@
+import type { Instant } from '@office/core/common';
+import type { ListedTopic } from '@office/core/topics';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AvatarRow, Card, Fact, nameOf, Row, Text } from '@/components/common';
+import { plainTextOf } from '@/features/threads';
+import { formatAgo } from '@/i18n/dates';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+
+import { TopicPills } from './TopicPills';
+
+export function TopicCard({ topic, now }: { topic: ListedTopic; now: Instant }): ReactElement {
+  const { t } = useTranslation('topics');
+  const navigation = useAppNavigation();
+  const { id, lastPost, matchingPost } = topic;
+  const shown = matchingPost ?? lastPost;
+
+  return (
+    <Card
+      onPress={() =>
+        navigation.navigate(
+          'Topic',
+          matchingPost ? { id, entry: String(matchingPost.number) } : { id },
+        )
+      }
+    >
+      <Text variant="cardTitle" color="accentText">
+        {topic.title}
+      </Text>
+      <TopicPills topic={topic} unreadCount={topic.unreadCount} />
+      {shown && (
+        <Text numberOfLines={2}>
+          <Text variant="bodyStrong">{t('said', { name: nameOf(shown.author) })}</Text>
+          {plainTextOf(shown)}
+        </Text>
+      )}
+      <Row>
+        <Row fill wrap gap="medium">
+          <Fact icon="chatbubbles-outline" text={t('posts', { count: topic.postCount })} />
+          <Fact icon="time-outline" text={formatAgo(topic.lastPostAt, now)} />
+        </Row>
+        {lastPost && <AvatarRow people={[lastPost.author]} />}
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,74 @@
+import { topicThread, type Topic } from '@office/core/topics';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Fact, nameOf, Row } from '@/components/common';
+import { DetailTitle, LoadedScreen, StackScreen } from '@/components/screen';
+import { Thread, type Stretch } from '@/features/threads';
+import { formatDate } from '@/i18n/dates';
+import type { ScreenProps } from '@/navigation/routes';
+
+import { TopicActions } from '../components/TopicActions';
+import { TopicPills } from '../components/TopicPills';
+import { useReadMark } from '../hooks/readMark';
+import { useTopic } from '../hooks/topics';
+
+interface DiscussionProps {
+  topic: Topic;
+  /** What is shown came from the cache, and the server's answer is on its way. */
+  provisional: boolean;
+  openAt?: string;
+}
+
+function Discussion({ topic, provisional, openAt }: DiscussionProps): ReactElement {
+  const { t } = useTranslation('topics');
+  const [inView, setInView] = useState<Stretch>();
+  // What was unread on arrival decides where the topic opens, and stays marked while it is read.
+  const [arrival, setArrival] = useState({ topic, provisional });
+  if (arrival.provisional && !provisional) setArrival({ topic, provisional });
+  const { firstUnreadNumber, lastNumber, readNumber } = arrival.topic;
+  useReadMark(topic, provisional ? undefined : inView?.last);
+
+  return (
+    <StackScreen
+      caption={inView && inView.first > 1 ? topic.title : undefined}
+      actions={<TopicActions topic={topic} />}
+    >
+      <Thread
+        kind={topicThread}
+        subjectId={topic.id}
+        openAt={openAt}
+        resumeAt={firstUnreadNumber ?? lastNumber}
+        unreadFrom={readNumber > 0 ? firstUnreadNumber : null}
+        onView={setInView}
+        header={
+          <>
+            <DetailTitle>{topic.title}</DetailTitle>
+            <Row wrap>
+              <Fact
+                icon="person-outline"
+                text={t('startedBy', {
+                  name: nameOf(topic.author),
+                  date: formatDate(topic.createdAt),
+                })}
+              />
+              <Fact icon="chatbubbles-outline" text={t('posts', { count: topic.postCount })} />
+            </Row>
+            <TopicPills topic={topic} />
+          </>
+        }
+      />
+    </StackScreen>
+  );
+}
+
+export function TopicScreen({ route }: ScreenProps<'Topic'>): ReactElement {
+  const { id, entry } = route.params;
+  const query = useTopic(id);
+  const provisional = query.isFetching && !query.isFetchedAfterMount;
+  return (
+    <LoadedScreen query={query}>
+      {(topic) => <Discussion key={id} topic={topic} provisional={provisional} openAt={entry} />}
+    </LoadedScreen>
+  );
+}
