@@ -1,12 +1,14 @@
 import { MINUTE } from '@office/core/common';
 
 import { clearExpired } from './features/auth';
+import { clearCancelledMeetings } from './features/schedule';
 import { loggable } from './http/failures';
 import { repeat } from './repeat';
 import type { Job, Services } from './services';
 
 const JOBS: Record<string, Job> = {
   clearExpired,
+  clearCancelledMeetings,
 };
 
 /** Runs the jobs in turn, now and each minute. Returns the function that stops them. */

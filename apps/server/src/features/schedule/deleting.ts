@@ -6,14 +6,16 @@ import {
   type ScheduleItemDetail,
   type SeriesPart,
 } from '@office/core/schedule';
-import { and, eq, isNotNull, isNull, lt, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, isNull, lt, or, type SQL } from 'drizzle-orm';
 
+import { isAnyOf } from '../../db/sql';
 import type { MemberContext } from '../../http/context';
 import { conflict, type Refusal } from '../../http/refusal';
+import type { Job } from '../../services';
 import { publishItems, tell } from './news';
 import { requireOccurrence } from './participants';
 import { assertEditable } from './policy';
-import { getItem, lockItem, ofThisItem, participantIds } from './reading';
+import { getItem, lockItem, participantIds } from './reading';
 import { storeRevision } from './rows';
 import { editedAlone } from './series';
 import { scheduleItems as items } from './tables';
@@ -22,30 +24,22 @@ const CANCELLED_KEPT_FOR = 90 * DAY;
 
 /**
  * Deletes some of the caller's items, and tells their participants unless they are `informed`
- * otherwise. A meeting leaves its title behind for that notice, until a later deletion sweeps it.
+ * otherwise. A meeting leaves its title behind for that notice.
  */
 async function discard(
   context: MemberContext,
   which: SQL | undefined,
   informed: string[],
 ): Promise<void> {
-  const { db, now, caller } = context;
+  const { db, now } = context;
   const cancelled = await db
     .update(items)
     .set({ cancelledAt: now, description: null, location: null, searchText: '', seriesId: null })
     .where(and(which, isNull(items.cancelledAt)))
     .returning({ id: items.id, ownerId: items.ownerId, participantIds });
 
-  const isOld = lt(items.cancelledAt, shiftInstant(now, -CANCELLED_KEPT_FOR));
-  await db
-    .delete(items)
-    .where(
-      and(
-        eq(items.ownerId, caller.memberId),
-        isNotNull(items.cancelledAt),
-        or(isOld, sql`not exists (select ${ofThisItem})`),
-      ),
-    );
+  const unshared = cancelled.filter((item) => item.participantIds.length === 0).map(({ id }) => id);
+  await db.delete(items).where(isAnyOf(items.id, unshared));
 
   for (const meeting of cancelled) {
     const unaware = meeting.participantIds.filter((memberId) => !informed.includes(memberId));
@@ -115,3 +109,8 @@ export async function revertOccurrence(
   await publishItems(db, [series]);
   return getItem(context, series.id);
 }
+
+export const clearCancelledMeetings: Job = async ({ database, clock }) => {
+  const isOld = lt(items.cancelledAt, shiftInstant(clock(), -CANCELLED_KEPT_FOR));
+  await database.connection((db) => db.delete(items).where(isOld));
+};

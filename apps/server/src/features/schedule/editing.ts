@@ -16,6 +16,7 @@ import { eq } from 'drizzle-orm';
 import type { MemberContext } from '../../http/context';
 import { assertValid } from '../../http/refusal';
 import { assertRetry, freshChanges } from '../../http/writes';
+import { publishPreparation } from './activityItems';
 import { publishItems, tell } from './news';
 import { replaceParticipants, requireOccurrence, withoutCaller } from './participants';
 import { assertEditable, assertOwn, assertTickable } from './policy';
@@ -82,6 +83,9 @@ async function applyChanges(
 
   const participantIds = [...stored.participantIds, ...(content.participantIds ?? [])];
   await publishItems(db, [{ ...stored, participantIds }]);
+  if ('done' in personal && stored.sourceActivityId) {
+    await publishPreparation(context, stored.sourceActivityId);
+  }
   return getItem(context, stored.id);
 }
 

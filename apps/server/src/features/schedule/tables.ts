@@ -62,7 +62,7 @@ export const scheduleItems = pgTable(
       .on(table.seriesId)
       .where(sql`series_id is not null`),
     index('schedule_items_cancelled')
-      .on(table.ownerId, table.cancelledAt)
+      .on(table.cancelledAt)
       .where(sql`cancelled_at is not null`),
   ],
 );
