@@ -10,7 +10,7 @@ export const Standing = z.enum(['seated', 'waiting'], 'Choose seated or waiting.
 export type Standing = z.infer<typeof Standing>;
 
 /** What decides an activity's state. */
-export interface ActivityFacts {
+interface ActivityFacts {
   status: ActivityStatus;
   startAt: Instant;
   endAt: Instant;
@@ -28,6 +28,10 @@ export function hasStarted({ startAt }: ActivityFacts, now: Instant): boolean {
   return now >= startAt;
 }
 
+export function isComing(activity: ActivityFacts, now: Instant): boolean {
+  return activity.status !== 'cancelled' && !hasStarted(activity, now);
+}
+
 /** Whether it has ended or was cancelled. */
 export function isOver(activity: ActivityFacts, now: Instant): boolean {
   const status = statusAt(activity, now);
@@ -43,9 +47,4 @@ export function seatsLeft({ capacity, signupCount }: ActivityFacts): number | nu
 export function signupState(activity: ActivityFacts, now: Instant): 'open' | 'full' | 'closed' {
   if (activity.status !== 'open' || now >= activity.signupDeadline) return 'closed';
   return seatsLeft(activity) === 0 ? 'full' : 'open';
-}
-
-/** The next moment at which the clock alone changes the activity's state. */
-export function nextTurningPoint(activity: ActivityFacts, now: Instant): Instant | undefined {
-  return [activity.signupDeadline, activity.startAt, activity.endAt].find((at) => at > now);
 }

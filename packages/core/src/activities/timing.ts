@@ -1,4 +1,5 @@
 import {
+  DAY,
   instantAt,
   MINUTE,
   shiftDate,
@@ -7,6 +8,7 @@ import {
   type FieldErrors,
   type Instant,
 } from '../common';
+import type { Span } from '../schedule';
 
 const TASK_MS = 30 * MINUTE;
 
@@ -27,12 +29,35 @@ export function activityTimingErrors(timing: ActivityTiming): FieldErrors {
   return errors;
 }
 
-/** A template's task keeps the activity's wall time, whatever clock change lies between them. */
+/** Keeps the wall time, whatever clock change lies between. */
+function shiftDays(instant: Instant, days: number, timeZone: string): Instant {
+  const { date, time } = wallClockAt(instant, timeZone);
+  return instantAt({ date: shiftDate(date, days), time }, timeZone);
+}
+
 export function taskSpan(
   activity: { startAt: Instant; timeZone: string },
   daysBefore: number,
-): { startAt: Instant; endAt: Instant } {
-  const { date, time } = wallClockAt(activity.startAt, activity.timeZone);
-  const startAt = instantAt({ date: shiftDate(date, -daysBefore), time }, activity.timeZone);
+): Span {
+  const startAt = shiftDays(activity.startAt, -daysBefore, activity.timeZone);
   return { startAt, endAt: shiftInstant(startAt, TASK_MS) };
+}
+
+/** Where a copy starts out: whole weeks on, to the first time that it could be signed up for. */
+export function timingOfCopy(
+  {
+    startAt,
+    endAt,
+    signupDeadline,
+    timeZone,
+  }: Span & { signupDeadline: Instant; timeZone: string },
+  now: Instant,
+): Span & { signupDeadline: Instant } {
+  const daysPast = Math.max(0, Date.parse(now) - Date.parse(signupDeadline)) / DAY;
+  const days = 7 * Math.ceil((daysPast + 1) / 7);
+  return {
+    startAt: shiftDays(startAt, days, timeZone),
+    endAt: shiftDays(endAt, days, timeZone),
+    signupDeadline: shiftDays(signupDeadline, days, timeZone),
+  };
 }

@@ -1,9 +1,56 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { itemsOf } from '@/api/paging';
+import { FloatingAdd, PagedList, SearchBox, Segments } from '@/components/common';
 import { TabScreen } from '@/components/screen';
+import { useMembership } from '@/features/organization';
+import { useSearch } from '@/hooks/useSearch';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+
+import { ActivityCard } from '../components/ActivityCard';
+import { AverageScores } from '../components/AverageScores';
+import { FeedbackPrompts } from '../components/FeedbackPrompts';
+import { useActivities } from '../hooks/activities';
+
+const VIEWS = ['upcoming', 'mine', 'past'] as const;
 
 export function ActivitiesScreen(): ReactElement {
-  const { t } = useTranslation();
-  return <TabScreen title={t('tabs.Activities')}>{null}</TabScreen>;
+  const { t } = useTranslation('activities');
+  const navigation = useAppNavigation();
+  const isOrganizer = useMembership().permissions.includes('organize_activity');
+  const [view, setView] = useState<(typeof VIEWS)[number]>('upcoming');
+  const search = useSearch();
+  const activities = useActivities(view, search.query);
+  const emptyView = view === 'upcoming' && isOrganizer ? 'organizer' : view;
+  const empty = search.query ? 'search' : emptyView;
+
+  return (
+    <TabScreen title={t('title')}>
+      <PagedList
+        query={activities}
+        header={
+          <>
+            <SearchBox label={t('search')} search={search} />
+            <Segments
+              options={VIEWS.map((value) => ({ value, label: t(`views.${value}`) }))}
+              value={view}
+              onChange={setView}
+            />
+            {!search.query && <FeedbackPrompts />}
+            {view === 'past' && <AverageScores activities={itemsOf(activities.data)} />}
+          </>
+        }
+        empty={{
+          icon: 'ticket-outline',
+          title: t(`empty.${empty}.title`),
+          hint: t(`empty.${empty}.hint`),
+        }}
+        renderItem={(activity) => <ActivityCard activity={activity} />}
+      />
+      {isOrganizer && (
+        <FloatingAdd label={t('create')} onPress={() => navigation.navigate('NewActivity')} />
+      )}
+    </TabScreen>
+  );
 }

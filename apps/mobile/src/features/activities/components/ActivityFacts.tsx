@@ -1,0 +1,32 @@
+import { isComing, type ActivityDetail } from '@office/core/activities';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { FactTile, FactTiles } from '@/components/common';
+import { formatDayAndTime, formatSpan } from '@/i18n/dates';
+
+import type { Timed } from '../hooks/clock';
+import { describeSeatsLeft } from '../wording';
+
+export function ActivityFacts({ activity, now }: Timed<ActivityDetail>): ReactElement {
+  const { t } = useTranslation('activities');
+  const { startAt, endAt, place, capacity, signupCount, waitingCount } = activity;
+  const coming = isComing(activity, now);
+  const outlook =
+    waitingCount > 0 ? t('seats.waiting', { waitingCount }) : describeSeatsLeft(activity);
+
+  return (
+    <FactTiles>
+      <FactTile label={t('facts.when')} value={formatSpan(startAt, endAt)} />
+      {place ? <FactTile label={t('fields.place')} value={place} /> : null}
+      <FactTile
+        label={t('facts.seats')}
+        value={t(capacity ? 'seats.takenOf' : 'seats.taken', { signupCount, capacity })}
+        detail={coming ? outlook : undefined}
+      />
+      {coming && (
+        <FactTile label={t('fields.deadline')} value={formatDayAndTime(activity.signupDeadline)} />
+      )}
+    </FactTiles>
+  );
+}

@@ -1,0 +1,33 @@
+import type { Activity } from '@office/core/activities';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { BarChart } from '@/components/charts';
+import { Card, Text } from '@/components/common';
+import { formatDate } from '@/i18n/dates';
+
+import { inOneLine } from '../wording';
+
+const MOST_COMPARED = 6;
+
+/** The averages of the first activities in a list, side by side. */
+export function AverageScores({ activities }: { activities: Activity[] }): ReactElement | null {
+  const { t } = useTranslation('activities');
+  const bars = activities
+    .flatMap(({ title, startAt, rating }) =>
+      rating?.average
+        ? { label: inOneLine(formatDate(startAt), title), value: rating.average }
+        : [],
+    )
+    .slice(0, MOST_COMPARED);
+  if (bars.length < 2) return null;
+
+  return (
+    <Card>
+      <Text variant="cardTitle" role="heading" aria-level={2}>
+        {t('report.comparison')}
+      </Text>
+      <BarChart horizontal label={t('report.comparison')} bars={bars} />
+    </Card>
+  );
+}

@@ -1,0 +1,36 @@
+import { statusAt, type ActivityDetail } from '@office/core/activities';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ListRow, Section } from '@/components/common';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+
+import type { Timed } from '../hooks/clock';
+import { describeRating, inOneLine } from '../wording';
+
+export function OrganizerLinks({ activity, now }: Timed<ActivityDetail>): ReactElement {
+  const { t } = useTranslation('activities');
+  const navigation = useAppNavigation();
+  const { id, signupCount, waitingCount, rating } = activity;
+  return (
+    <Section title={t('organizing.title')}>
+      <ListRow
+        lead="people-outline"
+        title={t('participants.title')}
+        detail={inOneLine(
+          t('seats.taken', { signupCount }),
+          waitingCount > 0 && t('seats.waiting', { waitingCount }),
+        )}
+        onPress={() => navigation.navigate('ActivityParticipants', { id })}
+      />
+      {rating && statusAt(activity, now) === 'ended' && (
+        <ListRow
+          lead="stats-chart-outline"
+          title={t('report.title')}
+          detail={describeRating(rating, signupCount)}
+          onPress={() => navigation.navigate('ActivityFeedback', { id })}
+        />
+      )}
+    </Section>
+  );
+}

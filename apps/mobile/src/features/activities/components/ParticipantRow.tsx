@@ -1,0 +1,53 @@
+import { isOver, type ActivityDetail, type Signup } from '@office/core/activities';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { confirmed, IconButton, nameOf, PersonRow } from '@/components/common';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+
+import type { Timed } from '../hooks/clock';
+import { useRemoveParticipant } from '../hooks/participants';
+import { inOneLine } from '../wording';
+
+export function ParticipantRow({
+  activity,
+  now,
+  signup,
+}: Timed<ActivityDetail> & { signup: Signup }): ReactElement {
+  const { t } = useTranslation('activities');
+  const navigation = useAppNavigation();
+  const removeParticipant = useRemoveParticipant(activity.id);
+  const { id, member, departmentName, waitingPlace: place, tasksDone: done } = signup;
+  const total = activity.templates.length;
+  const name = nameOf(member);
+  const progress = place
+    ? t('standing.waiting', { place })
+    : total > 0 && t('participants.tasksDone', { done, count: total });
+
+  async function remove(): Promise<void> {
+    const sure = await confirmed({
+      title: t('participants.removing.title', { name }),
+      message: t('participants.removing.message'),
+      action: t('participants.removing.action'),
+      destructive: true,
+    });
+    if (sure) removeParticipant.mutate(id);
+  }
+
+  return (
+    <PersonRow
+      person={member}
+      detail={inOneLine(departmentName, progress)}
+      onPress={member.status === 'active' ? () => navigation.navigate('Member', { id }) : undefined}
+    >
+      {activity.can.edit && !isOver(activity, now) && (
+        <IconButton
+          writes
+          icon="person-remove-outline"
+          label={t('participants.remove', { name })}
+          onPress={remove}
+        />
+      )}
+    </PersonRow>
+  );
+}

@@ -1,0 +1,5 @@
+import { activitiesApi } from '@office/core/activities';
+
+import { serviceFor } from '@/api/service';
+
+export const activitiesService = serviceFor(activitiesApi);
