@@ -3,16 +3,15 @@ import {
   instantAt,
   MINUTE,
   shiftDate,
-  shiftInstant,
   wallClockAt,
   type FieldErrors,
   type Instant,
 } from '../common';
-import type { Span } from '../schedule';
+import { spanFrom, type Span } from '../schedule';
 
 const TASK_MS = 30 * MINUTE;
 
-export interface ActivityTiming {
+interface ActivityTiming {
   startAt: Instant;
   endAt: Instant;
   /** Without one, sign-up closes at the start. */
@@ -39,8 +38,7 @@ export function taskSpan(
   activity: { startAt: Instant; timeZone: string },
   daysBefore: number,
 ): Span {
-  const startAt = shiftDays(activity.startAt, -daysBefore, activity.timeZone);
-  return { startAt, endAt: shiftInstant(startAt, TASK_MS) };
+  return spanFrom(shiftDays(activity.startAt, -daysBefore, activity.timeZone), TASK_MS);
 }
 
 /** Where a copy starts out: whole weeks on, to the first time that it could be signed up for. */

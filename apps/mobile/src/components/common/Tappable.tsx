@@ -1,10 +1,9 @@
-import type { KeyboardEvent, ReactElement, ReactNode, Ref } from 'react';
+import type { ComponentProps, KeyboardEvent, ReactElement, ReactNode } from 'react';
 import {
   Pressable,
   StyleSheet,
   type PressableProps,
   type StyleProp,
-  type View,
   type ViewStyle,
 } from 'react-native';
 
@@ -19,7 +18,7 @@ export interface ActionProps {
 
 interface TappableProps
   extends ActionProps, Omit<PressableProps, keyof ActionProps | 'style' | 'children'> {
-  ref?: Ref<View>;
+  ref?: ComponentProps<typeof Pressable>['ref'];
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }

@@ -21,7 +21,11 @@ export function ActivityFacts({ activity, now }: Timed<ActivityDetail>): ReactEl
       {place ? <FactTile label={t('fields.place')} value={place} /> : null}
       <FactTile
         label={t('facts.seats')}
-        value={t(capacity ? 'seats.takenOf' : 'seats.taken', { signupCount, capacity })}
+        value={
+          capacity
+            ? t('seats.takenOf', { signupCount, capacity })
+            : t('seats.taken', { signupCount })
+        }
         detail={coming ? outlook : undefined}
       />
       {coming && (

@@ -27,7 +27,7 @@ function StandingPill({ activity, now }: Timed<Activity>): ReactElement | null {
   const { standing, waitingPlace: place, myFeedback } = activity;
   const status = statusAt(activity, now);
   if (standing === null || status === 'cancelled') return null;
-  if (standing === 'waiting') {
+  if (place !== null) {
     if (hasStarted(activity, now)) return null;
     return (
       <Pill tone="inProgress" icon="hourglass-outline" label={t('standing.waiting', { place })} />

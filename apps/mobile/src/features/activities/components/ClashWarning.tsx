@@ -1,4 +1,5 @@
 import type { Activity } from '@office/core/activities';
+import { rangeOf } from '@office/core/schedule';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,7 +8,7 @@ import { useClashes } from '@/features/schedule';
 
 export function ClashWarning({ activity }: { activity: Activity }): ReactElement | null {
   const { t } = useTranslation('activities');
-  const [first, ...others] = useClashes({ from: activity.startAt, to: activity.endAt }).filter(
+  const [first, ...others] = useClashes(rangeOf(activity)).filter(
     ({ sourceActivityId }) => sourceActivityId !== activity.id,
   );
   if (!first) return null;
