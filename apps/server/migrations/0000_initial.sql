@@ -490,7 +490,7 @@ CREATE INDEX "pictures_subject" ON "pictures" USING btree ("subject_id");--> sta
 CREATE INDEX "schedule_items_range" ON "schedule_items" USING btree ("owner_id","ends_by","start_at");--> statement-breakpoint
 CREATE INDEX "schedule_items_activity" ON "schedule_items" USING btree ("source_activity_id","owner_id") WHERE source_activity_id is not null;--> statement-breakpoint
 CREATE INDEX "schedule_items_series" ON "schedule_items" USING btree ("series_id") WHERE series_id is not null;--> statement-breakpoint
-CREATE INDEX "schedule_items_cancelled" ON "schedule_items" USING btree ("owner_id","cancelled_at") WHERE cancelled_at is not null;--> statement-breakpoint
+CREATE INDEX "schedule_items_cancelled" ON "schedule_items" USING btree ("cancelled_at") WHERE cancelled_at is not null;--> statement-breakpoint
 CREATE INDEX "schedule_participants_range" ON "schedule_participants" USING btree ("member_id","ends_by","start_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "topic_posts_in_order" ON "topic_posts" USING btree ("subject_id","number");--> statement-breakpoint
 CREATE INDEX "topic_posts_author" ON "topic_posts" USING btree ("author_id");--> statement-breakpoint
