@@ -1,3 +1,4 @@
+import { dequal } from 'dequal/lite';
 import { z } from 'zod';
 
 import { fold, Id, PageQuery, pageOf, SearchText, text, type Endpoint } from '../common';
@@ -23,6 +24,10 @@ export function distinctTags(names: string[]): string[] {
   const byKey = new Map<string, string>();
   for (const name of names) if (!byKey.has(tagKey(name))) byKey.set(tagKey(name), name);
   return [...byKey.values()];
+}
+
+export function sameTags(some: string[], others: string[]): boolean {
+  return dequal(some.map(tagKey).sort(), others.map(tagKey).sort());
 }
 
 export const TagNames = z

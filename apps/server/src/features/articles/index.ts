@@ -1,3 +1,4 @@
+export { articleTextColumns, pinRankOf } from './derived';
 export { articlesLeaving } from './leaving';
 export { articleTitle } from './policy';
 export { articleRoutes } from './routes';

@@ -4,9 +4,10 @@ import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { Bound } from '../../db/prepared';
 import { subquery } from '../../db/sql';
 import type { Caller, Viewer } from '../../http/context';
+import type { Audience } from '../live';
 import type { SubjectTitle } from '../notices';
 import { holds } from '../organization';
-import { articles } from './tables';
+import { articleReads as reads, articles } from './tables';
 
 /** One member, or the columns of each member in turn. */
 type Reader = Record<'memberId' | 'departmentId', SQLWrapper | string | null>;
@@ -17,6 +18,15 @@ export const isDraft = sql`${articles.status} = 'draft'`;
 
 export function visibleArticle({ orgId, memberId }: Bound<Viewer>): SQL {
   return sql`(${articles.orgId} = ${orgId} and (${isPublished} or ${articles.authorId} = ${memberId}))`;
+}
+
+/** Those for whom `visibleArticle` holds. */
+export function audienceOf({
+  status,
+  orgId,
+  authorId,
+}: Pick<Article, 'status' | 'orgId' | 'authorId'>): Audience {
+  return status === 'published' ? { orgId } : { memberIds: [authorId] };
 }
 
 export const articleTitle: SubjectTitle = (viewer, id) =>
@@ -34,6 +44,15 @@ export const asksForConfirmation = sql<boolean>`(${articles.mustRead} and ${arti
 export function isAskedToConfirm({ memberId, departmentId }: Reader): SQL {
   return sql`(${asksForConfirmation} and ${articles.authorId} <> ${memberId}
     and ${reaches(articles.departmentIds, departmentId)})`;
+}
+
+export function confirmedAt({ memberId }: Reader): SQL {
+  return subquery(sql`select ${reads.confirmedAt} from ${reads}
+    where ${reads.articleId} = ${articles.id} and ${reads.memberId} = ${memberId}`);
+}
+
+export function awaitsConfirmation(reader: Reader): SQL<boolean> {
+  return sql<boolean>`(${isAskedToConfirm(reader)} and ${confirmedAt(reader)} is null)`;
 }
 
 export function abilitiesOn(

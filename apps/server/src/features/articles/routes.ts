@@ -1,3 +1,37 @@
-import type { Route } from '../../http/route';
+import { articlesApi, tagsApi } from '@office/core/articles';
 
-export const articleRoutes: Route[] = [];
+import { route, type Route } from '../../http/route';
+import { threadRoutes } from '../threads';
+import { commentHost } from './comments';
+import { confirm, getConfirmations, listReaders, markRead, remind } from './confirmations';
+import { listArticles } from './listing';
+import { addArticlePicture, getArticlePicture } from './pictures';
+import { getArticle } from './reading';
+import { deleteTag, listTags, mergeTag, renameTag } from './tags';
+import { createArticle, deleteArticle, editArticle } from './writing';
+
+export const articleRoutes: Route[] = [
+  route(articlesApi.list, (context, { query }) => listArticles(context, query)),
+  route(articlesApi.create, (context, { body }) => createArticle(context, body)),
+  route(articlesApi.get, (context, { params }) => getArticle(context, params.id)),
+  route(articlesApi.edit, (context, { params, body }) => editArticle(context, params.id, body)),
+  route(articlesApi.remove, (context, { params }) => deleteArticle(context, params.id)),
+  route(articlesApi.addPicture, (context, { params, body }) =>
+    addArticlePicture(context, params.id, body),
+  ),
+  route(articlesApi.picture, (context, { params }) =>
+    getArticlePicture(context, params.id, params.pictureId),
+  ),
+  route(articlesApi.markRead, (context, { params }) => markRead(context, params.id)),
+  route(articlesApi.confirm, (context, { params }) => confirm(context, params.id)),
+  route(articlesApi.confirmations, (context, { params }) => getConfirmations(context, params.id)),
+  route(articlesApi.readers, (context, { params, query }) =>
+    listReaders(context, params.id, query),
+  ),
+  route(articlesApi.remind, (context, { params }) => remind(context, params.id)),
+  route(tagsApi.list, (context, { query }) => listTags(context, query)),
+  route(tagsApi.rename, (context, { params, body }) => renameTag(context, params.id, body.name)),
+  route(tagsApi.merge, (context, { params, body }) => mergeTag(context, params.id, body.intoId)),
+  route(tagsApi.remove, (context, { params }) => deleteTag(context, params.id)),
+  ...threadRoutes(commentHost),
+];

@@ -13,6 +13,7 @@ import {
 
 import { bytes, instant, sortableText } from '../../db/columns';
 import { members, organizations } from '../organization/tables';
+import { entriesTable } from '../threads/tables';
 
 /** What lists and searches run over. The long texts stand apart, so that these rows stay small. */
 export const articles = pgTable(
@@ -119,3 +120,5 @@ export const articleReads = pgTable(
     index('article_reads_member').on(table.memberId, table.articleId),
   ],
 );
+
+export const articleComments = entriesTable('article_comments', articles);

@@ -1,0 +1,123 @@
+import type { Article, Confirmations, ReaderQuery } from '@office/core/articles';
+import { HOUR, shiftInstant, type Page } from '@office/core/common';
+import type { Member } from '@office/core/organization';
+import { and, count, eq, isNotNull, isNull, sql, type SQL } from 'drizzle-orm';
+
+import type { MemberContext } from '../../http/context';
+import { conflict } from '../../http/refusal';
+import { publish } from '../live';
+import { markNoticesRead, notices, notify } from '../notices';
+import {
+  activeColleague,
+  departments,
+  holdersOf,
+  listMembers,
+  members,
+  requirePermission,
+} from '../organization';
+import { confirmedAt, isAskedToConfirm } from './policy';
+import { getArticle, lockAsEditor, standingOf } from './reading';
+import { articleReads as reads, articles } from './tables';
+
+const eachMember = { memberId: members.id, departmentId: members.departmentId };
+
+/** Holds off the article's deletion, without making its readers wait for one another. */
+async function keepArticle({ db }: MemberContext, id: string): Promise<void> {
+  await db.select({ id: articles.id }).from(articles).where(eq(articles.id, id)).for('key share');
+}
+
+/** Notices of its comments stay unread: those may be far down the page. */
+function settleNotices(context: MemberContext, id: string): Promise<void> {
+  const about = and(eq(notices.subjectKind, 'article'), eq(notices.subjectId, id));
+  return markNoticesRead(context, and(about, isNull(notices.entryNumber)));
+}
+
+export async function markRead(context: MemberContext, id: string): Promise<void> {
+  const { db, caller } = context;
+  await keepArticle(context, id);
+  await standingOf(context, id);
+  await db.insert(reads).values({ articleId: id, memberId: caller.memberId }).onConflictDoNothing();
+  await settleNotices(context, id);
+  await publish(db, { memberIds: [caller.memberId] }, { kind: 'article', id });
+}
+
+export async function confirm(context: MemberContext, id: string): Promise<Article> {
+  const { db, now, caller } = context;
+  await keepArticle(context, id);
+  const article = await getArticle(context, id);
+  if (article.confirmedAt) return article;
+  if (!article.awaitsConfirmation) {
+    throw conflict('not_asked', 'You are not asked to confirm this article.');
+  }
+  await db
+    .insert(reads)
+    .values({ articleId: id, memberId: caller.memberId, confirmedAt: now })
+    .onConflictDoUpdate({ target: [reads.articleId, reads.memberId], set: { confirmedAt: now } });
+  await settleNotices(context, id);
+  const editors = await holdersOf(context, 'publish_article');
+  await publish(db, { ...editors, memberIds: [caller.memberId] }, { kind: 'article', id });
+  return { ...article, read: true, awaitsConfirmation: false, confirmedAt: now };
+}
+
+export async function getConfirmations(context: MemberContext, id: string): Promise<Confirmations> {
+  const { db, caller } = context;
+  const { remindedAt } = await standingOf(context, id);
+  requirePermission(caller, 'publish_article');
+  const tallies = await db
+    .select({
+      id: departments.id,
+      name: departments.name,
+      asked: count(),
+      confirmed: count(reads.confirmedAt),
+    })
+    .from(members)
+    .innerJoin(articles, and(eq(articles.id, id), isAskedToConfirm(eachMember)))
+    .leftJoin(reads, and(eq(reads.articleId, id), eq(reads.memberId, members.id)))
+    .leftJoin(departments, eq(departments.id, members.departmentId))
+    .where(activeColleague(caller))
+    .groupBy(departments.id)
+    .orderBy(departments.name, departments.id);
+  const total = (field: 'asked' | 'confirmed'): number =>
+    tallies.reduce((sum, tally) => sum + tally[field], 0);
+  return { asked: total('asked'), confirmed: total('confirmed'), remindedAt, departments: tallies };
+}
+
+/** The members who are asked to confirm an article and have done so, or have not. */
+function askedMembers(id: string, confirmed: boolean): SQL {
+  const answer = (confirmed ? isNotNull : isNull)(confirmedAt(eachMember));
+  return sql`exists (select from ${articles}
+    where ${articles.id} = ${id} and ${isAskedToConfirm(eachMember)} and ${answer})`;
+}
+
+export async function listReaders(
+  context: MemberContext,
+  id: string,
+  { confirmed, ...query }: ReaderQuery,
+): Promise<Page<Member>> {
+  await standingOf(context, id);
+  requirePermission(context.caller, 'publish_article');
+  return listMembers(context, query, askedMembers(id, confirmed));
+}
+
+export async function remind(context: MemberContext, id: string): Promise<Confirmations> {
+  const { db, now, caller } = context;
+  await lockAsEditor(context, id);
+  const confirmations = await getConfirmations(context, id);
+  const { asked, confirmed, remindedAt } = confirmations;
+  if (confirmed === asked) throw conflict('nobody_to_remind', 'There is nobody left to remind.');
+  if (remindedAt && now < shiftInstant(remindedAt, HOUR)) {
+    throw conflict('just_reminded', 'They were reminded less than an hour ago.');
+  }
+  const rest = db
+    .select({ id: members.id })
+    .from(members)
+    .where(and(activeColleague(caller), askedMembers(id, false)));
+  await notify(context, rest, {
+    kind: 'confirmation_reminder',
+    subjectKind: 'article',
+    subjectId: id,
+  });
+  await db.update(articles).set({ remindedAt: now }).where(eq(articles.id, id));
+  await publish(db, await holdersOf(context, 'publish_article'), { kind: 'article', id });
+  return { ...confirmations, remindedAt: now };
+}

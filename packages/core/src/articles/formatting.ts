@@ -1,0 +1,121 @@
+import { Id } from '../common';
+
+/** A text being written, and what is selected in it. */
+export interface Selected {
+  text: string;
+  start: number;
+  end: number;
+}
+
+const LINE_STYLES = {
+  heading: { marker: () => '## ', pattern: /^#{1,6} / },
+  bullets: { marker: () => '- ', pattern: /^[-*+] / },
+  numbers: { marker: (count: number) => `${count}. `, pattern: /^\d+[.)] / },
+  quote: { marker: () => '> ', pattern: /^> / },
+};
+export type LineStyle = keyof typeof LINE_STYLES;
+
+const PICTURE_SCHEME = 'picture:';
+
+/** Puts `before`, `inner` and `after` in place of the selection, and selects `inner`. */
+function replace(
+  { text, start, end }: Selected,
+  before: string,
+  inner: string,
+  after = '',
+): Selected {
+  return {
+    text: text.slice(0, start) + before + inner + after + text.slice(end),
+    start: start + before.length,
+    end: start + before.length + inner.length,
+  };
+}
+
+/** Markdown ignores a mark that touches a space, and a double click often selects one. */
+function withoutEdgeSpaces({ text, start, end }: Selected): Selected {
+  const selected = text.slice(start, end);
+  const from = end - selected.trimStart().length;
+  return { text, start: from, end: from + selected.trim().length };
+}
+
+export function selectedText({ text, start, end }: Selected): string {
+  return text.slice(start, end).trim();
+}
+
+/** Puts a mark such as `**` around the selection, or around `sample`; or takes it off again. */
+export function toggleMark(selection: Selected, mark: string, sample: string): Selected {
+  const { text, start, end } = withoutEdgeSpaces(selection);
+  const inner = text.slice(start, end);
+  let run = 0;
+  while (text[start - run - 1] === mark[0] && text[end + run] === mark[0]) run += 1;
+  // One star is italic, two are bold and three are both.
+  const isMarked = mark.length === 1 ? run % 2 === 1 : run >= mark.length;
+  return isMarked
+    ? replace({ text, start: start - mark.length, end: end + mark.length }, '', inner)
+    : replace({ text, start, end }, mark, inner || sample, mark);
+}
+
+function withoutLineStyle(line: string): string {
+  const style = Object.values(LINE_STYLES).find(({ pattern }) => pattern.test(line));
+  return style ? line.replace(style.pattern, '') : line;
+}
+
+/** Gives the selected lines a style in place of the one they have; or takes it off again. */
+export function toggleLineStyle({ text, start, end }: Selected, style: LineStyle): Selected {
+  const { marker, pattern } = LINE_STYLES[style];
+  const from = text.slice(0, start).lastIndexOf('\n') + 1;
+  const to = `${text}\n`.indexOf('\n', Math.max(start, end - 1));
+  const lines = text.slice(from, to).split('\n');
+  const isGap = (line: string): boolean => lines.length > 1 && line.trim() === '';
+  const isStyled = lines.every((line) => isGap(line) || pattern.test(line));
+
+  let count = 0;
+  const restyled = lines
+    .map((line) =>
+      isGap(line) ? line : (isStyled ? '' : marker((count += 1))) + withoutLineStyle(line),
+    )
+    .join('\n');
+  const whole = { text, start: from, end: to };
+  return lines.length > 1 ? replace(whole, '', restyled) : replace(whole, restyled, '');
+}
+
+/** Puts a block in place of the selection, between blank lines, and the caret after it. */
+export function replaceWithBlock({ text, start, end }: Selected, block: string): Selected {
+  const above = text.slice(0, start).trimEnd();
+  const below = text.slice(end).trimStart();
+  const gap = { text, start: above.length, end: text.length - below.length };
+  return replace(gap, `${above && '\n\n'}${block}\n\n`, '');
+}
+
+/** Adds a block below the line where the selection ends. */
+export function addBlock({ text, end }: Selected, block: string): Selected {
+  const lineEnd = `${text}\n`.indexOf('\n', Math.min(end, text.length));
+  return replaceWithBlock({ text, start: lineEnd, end: lineEnd }, block);
+}
+
+/** Several lines become a block of code; less stays within its line. */
+export function toggleCode(selection: Selected, sample: string): Selected {
+  const code = selectedText(selection);
+  return code.includes('\n')
+    ? replaceWithBlock(selection, ['```', code, '```'].join('\n'))
+    : toggleMark(selection, '`', sample);
+}
+
+function linkTo(address: string, label: string): string {
+  const shown = label.replace(/[[\]\\]/g, '\\$&').replace(/\s+/g, ' ');
+  return `[${shown}](${address.replace(/[()]/g, '\\$&').replace(/\s/g, '%20')})`;
+}
+
+export function replaceWithLink(selection: Selected, address: string, label: string): Selected {
+  return replace(withoutEdgeSpaces(selection), linkTo(address, label || address), '');
+}
+
+export function addPicture(selection: Selected, pictureId: string, label: string): Selected {
+  return addBlock(selection, `!${linkTo(PICTURE_SCHEME + pictureId, label)}`);
+}
+
+/** The id in the address of one of an article's own pictures. */
+export function pictureIdIn(address: string): string | undefined {
+  if (!address.startsWith(PICTURE_SCHEME)) return undefined;
+  return Id.safeParse(address.slice(PICTURE_SCHEME.length)).data;
+}
