@@ -46,6 +46,20 @@ CREATE TABLE "signups" (
 	CONSTRAINT "signups_member_id_activity_id_pk" PRIMARY KEY("member_id","activity_id")
 );
 --> statement-breakpoint
+CREATE TABLE "article_comments" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"subject_id" uuid NOT NULL,
+	"number" integer NOT NULL,
+	"author_id" uuid NOT NULL,
+	"text" text NOT NULL,
+	"mention_ids" uuid[] DEFAULT '{}' NOT NULL,
+	"search_text" text NOT NULL,
+	"quoted_id" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"edited_at" timestamp (3) with time zone,
+	"deleted" boolean DEFAULT false NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "article_reads" (
 	"article_id" uuid NOT NULL,
 	"member_id" uuid NOT NULL,
@@ -396,6 +410,8 @@ ALTER TABLE "feedback" ADD CONSTRAINT "feedback_activity_id_activities_id_fk" FO
 ALTER TABLE "feedback" ADD CONSTRAINT "feedback_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "signups" ADD CONSTRAINT "signups_activity_id_activities_id_fk" FOREIGN KEY ("activity_id") REFERENCES "public"."activities"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "signups" ADD CONSTRAINT "signups_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "article_comments" ADD CONSTRAINT "article_comments_author_id_members_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "article_comments" ADD CONSTRAINT "article_comments_subject" FOREIGN KEY ("subject_id") REFERENCES "public"."articles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "article_reads" ADD CONSTRAINT "article_reads_article_id_articles_id_fk" FOREIGN KEY ("article_id") REFERENCES "public"."articles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "article_reads" ADD CONSTRAINT "article_reads_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "article_tags" ADD CONSTRAINT "article_tags_article_id_articles_id_fk" FOREIGN KEY ("article_id") REFERENCES "public"."articles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -448,6 +464,8 @@ CREATE INDEX "activity_templates_activity" ON "activity_templates" USING btree (
 CREATE INDEX "feedback_activity" ON "feedback" USING btree ("activity_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "signups_in_turn" ON "signups" USING btree ("activity_id","turn");--> statement-breakpoint
 CREATE INDEX "signups_waiting" ON "signups" USING btree ("activity_id","turn") WHERE standing = 'waiting';--> statement-breakpoint
+CREATE UNIQUE INDEX "article_comments_in_order" ON "article_comments" USING btree ("subject_id","number");--> statement-breakpoint
+CREATE INDEX "article_comments_author" ON "article_comments" USING btree ("author_id");--> statement-breakpoint
 CREATE INDEX "article_reads_member" ON "article_reads" USING btree ("member_id","article_id");--> statement-breakpoint
 CREATE INDEX "article_tags_tag" ON "article_tags" USING btree ("tag_id","article_id");--> statement-breakpoint
 CREATE INDEX "articles_feed" ON "articles" USING btree ("org_id","status","pin_rank","published_at","id");--> statement-breakpoint
