@@ -7,6 +7,7 @@ import { useRecovery } from '@/api/recovery';
 import { useSession } from '@/api/session';
 import { NotLoaded } from '@/components/common';
 import { SignInScreen } from '@/features/auth/screens';
+import { DeleteAccountRow } from '@/features/offboarding';
 import { useMe } from '@/features/organization';
 import { JoinScreen } from '@/features/organization/screens';
 import { UnsentAuthor } from '@/hooks/useUnsentText';
@@ -14,7 +15,7 @@ import { colors } from '@/theme';
 
 import { Frame } from './Frame';
 import { linking } from './linking';
-import type { FeatureRoutes, Routes } from './routes';
+import type { FeatureRoutes, Routes, ScreenProps } from './routes';
 import { featureScreens } from './screens';
 import { Tabs } from './Tabs';
 
@@ -32,6 +33,10 @@ const theme: Theme = {
 
 function OpeningScreen(): ReactElement {
   return <NotLoaded query={useMe()} />;
+}
+
+function NoOrganizationScreen({ route }: ScreenProps<'Join'>): ReactElement {
+  return <JoinScreen route={route} footer={<DeleteAccountRow asLink />} />;
 }
 
 const workspace = (
@@ -53,7 +58,7 @@ function useScreens(): ReactElement {
   const { data: me } = useMe();
   if (!signedIn) return <Root.Screen name="SignIn" component={SignInScreen} />;
   if (!me) return <Root.Screen name="Opening" component={OpeningScreen} />;
-  return me.member ? workspace : <Root.Screen name="Join" component={JoinScreen} />;
+  return me.member ? workspace : <Root.Screen name="Join" component={NoOrganizationScreen} />;
 }
 
 export function Navigation(): ReactElement {

@@ -4,6 +4,7 @@ import type { ActivityRoutes } from '@/features/activities/screens';
 import type { ArticleRoutes } from '@/features/articles/screens';
 import type { BoardRoutes } from '@/features/boards/screens';
 import type { InboxRoutes } from '@/features/inbox/screens';
+import type { OffboardingRoutes } from '@/features/offboarding/screens';
 import type { OrganizationRoutes } from '@/features/organization/screens';
 import type { ScheduleRoutes } from '@/features/schedule/screens';
 import type { SettingsRoutes } from '@/features/settings/screens';
@@ -17,6 +18,7 @@ export type FeatureRoutes = ScheduleRoutes &
   ArticleRoutes &
   TopicRoutes &
   OrganizationRoutes &
+  OffboardingRoutes &
   InboxRoutes &
   SettingsRoutes;
 

@@ -2,6 +2,7 @@ import { ActivitiesScreen, activityScreens } from '@/features/activities/screens
 import { articleScreens, ArticlesScreen } from '@/features/articles/screens';
 import { boardScreens, BoardsScreen } from '@/features/boards/screens';
 import { inboxScreens } from '@/features/inbox/screens';
+import { offboardingScreens } from '@/features/offboarding/screens';
 import { organizationScreens } from '@/features/organization/screens';
 import { ScheduleScreen, scheduleScreens } from '@/features/schedule/screens';
 import { MoreScreen, settingsScreens } from '@/features/settings/screens';
@@ -25,6 +26,7 @@ export const featureScreens: ScreenTable<FeatureRoutes> = {
   ...articleScreens,
   ...topicScreens,
   ...organizationScreens,
+  ...offboardingScreens,
   ...inboxScreens,
   ...settingsScreens,
 };

@@ -6,9 +6,11 @@ import {
   Id,
   idList,
   Instant,
+  PAGE_LIMIT,
   PageQuery,
   pageOf,
   QueryFlag,
+  repeatable,
   SearchText,
   text,
   TimeZone,
@@ -16,11 +18,11 @@ import {
   wholeNumber,
   type Endpoint,
 } from '../common';
+import { pictureReply, PictureUpload } from '../pictures';
+import { WorkPhone } from './phone';
 import { NAME_LIMIT, Permission } from './roles';
 
 export const ASSIGNMENT_LIMIT = 500;
-const PHONE_LIMIT = 40;
-const PHONE = /^(?=.*\d)[\d\s+()./#*,x-]+$/i;
 
 export const MemberStatus = z.enum(['active', 'removed']);
 export type MemberStatus = z.infer<typeof MemberStatus>;
@@ -84,6 +86,7 @@ export const MemberSearch = PageQuery.extend({ q: SearchText.optional() });
 export type MemberSearch = z.infer<typeof MemberSearch>;
 
 export const MemberQuery = MemberSearch.extend({
+  id: repeatable(Id, PAGE_LIMIT).optional(),
   departmentId: z.union([Id, z.literal('none')], 'Give a department’s id, or none.').optional(),
   /** Takes in the department's sub-departments. */
   nested: QueryFlag.optional(),
@@ -105,10 +108,7 @@ export const ProfileEdit = z
   .object({
     displayName: text(1, NAME_LIMIT),
     title: clearableText(TITLE_LIMIT).transform((title) => title ?? ''),
-    workPhone: clearableText(PHONE_LIMIT).refine(
-      (phone) => phone === null || PHONE.test(phone),
-      'Enter a number such as +49 30 901820.',
-    ),
+    workPhone: WorkPhone,
     timeZone: TimeZone,
     workingHours: WorkingHours,
   })
@@ -148,6 +148,25 @@ export const membersApi = {
     summary: 'Edit my profile',
     body: ProfileEdit,
     reply: MemberDetail,
+  },
+  setPhoto: {
+    method: 'put',
+    path: '/me/photo',
+    summary: 'Set my photo',
+    body: PictureUpload,
+    reply: MemberDetail,
+  },
+  removePhoto: {
+    method: 'delete',
+    path: '/me/photo',
+    summary: 'Remove my photo',
+    reply: MemberDetail,
+  },
+  photo: {
+    method: 'get',
+    path: '/members/:id/photos/:photoId',
+    summary: 'Get an active colleague’s photo',
+    ...pictureReply,
   },
   listFormer: {
     method: 'get',

@@ -1,4 +1,5 @@
-import type { Person } from '@office/core/organization';
+import { fillPath } from '@office/core/common';
+import { membersApi, type Person } from '@office/core/organization';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -6,6 +7,7 @@ import { i18n } from '@/i18n';
 import { colors, radius } from '@/theme';
 
 import { Icon } from './Icon';
+import { Picture } from './Picture';
 import { Row } from './Stack';
 import { Text } from './Text';
 
@@ -18,6 +20,10 @@ export function nameOf(person: Person): string {
 function initialsOf(name: string): string {
   const [first = '', ...others] = name.split(/\s+/).map(([letter = '']) => letter);
   return `${first}${others.at(-1) ?? ''}`.toUpperCase();
+}
+
+function photoPath(id: string, photoId: string): string {
+  return fillPath(membersApi.photo.path, (name) => (name === 'id' ? id : photoId));
 }
 
 /** Decoration: the name stands beside it, or in the label of whatever holds it. */
@@ -35,6 +41,9 @@ export function Avatar({ person, size = 32 }: { person: Person; size?: number })
           {initialsOf(person.displayName)}
         </Text>
       )}
+      {person.photoId ? (
+        <Picture path={photoPath(person.id, person.photoId)} style={StyleSheet.absoluteFill} />
+      ) : null}
     </View>
   );
 }

@@ -1,6 +1,10 @@
+export { AdministrationRows } from './components/AdministrationRows';
+export { DepartmentsField } from './components/DepartmentsField';
+export { FirstSteps } from './components/FirstSteps';
 export { MembersField } from './components/MembersField';
-export { MemberSheet } from './components/MemberSheet';
+export { ColleagueSheet, MemberSheet } from './components/MemberSheet';
 export { MembershipProvider, useMembership } from './components/MembershipProvider';
+export { UnplacedBanner } from './components/UnplacedBanner';
 export { useDepartments } from './hooks/departments';
-export { useMembers } from './hooks/members';
+export { useMember, useMembers } from './hooks/members';
 export { useMe, useMembershipIfAny } from './hooks/membership';

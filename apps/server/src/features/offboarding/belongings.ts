@@ -1,15 +1,28 @@
 import type { Handover } from '@office/core/offboarding';
 
 import type { MemberContext } from '../../http/context';
+import { activitiesLeaving } from '../activities';
+import { articlesLeaving } from '../articles';
+import { boardsLeaving } from '../boards';
+import { eraseNotices } from '../notices';
 import type { Leaving } from '../organization';
+import { scheduleLeaving } from '../schedule';
+import { topicsLeaving } from '../topics';
 
-const PARTS: Record<string, Leaving> = {};
+const PARTS: Leaving[] = [
+  activitiesLeaving,
+  scheduleLeaving,
+  boardsLeaving,
+  articlesLeaving,
+  topicsLeaving,
+  { erase: eraseNotices },
+];
 
 export async function countHandover(context: MemberContext, memberId: string): Promise<Handover> {
   const [meetings = 0, boards = 0, activities = 0] = await Promise.all([
-    PARTS.meetings?.count?.(context, memberId),
-    PARTS.boards?.count?.(context, memberId),
-    PARTS.activities?.count?.(context, memberId),
+    scheduleLeaving.count?.(context, memberId),
+    boardsLeaving.count?.(context, memberId),
+    activitiesLeaving.count?.(context, memberId),
   ]);
   return { meetings, boards, activities };
 }
@@ -19,9 +32,9 @@ export async function handOver(
   memberId: string,
   successorId: string,
 ): Promise<void> {
-  for (const part of Object.values(PARTS)) await part.handOver?.(context, memberId, successorId);
+  for (const part of PARTS) await part.handOver?.(context, memberId, successorId);
 }
 
 export async function eraseBelongings(context: MemberContext): Promise<void> {
-  for (const part of Object.values(PARTS)) await part.erase?.(context, context.caller.memberId);
+  for (const part of PARTS) await part.erase?.(context, context.caller.memberId);
 }

@@ -3,7 +3,6 @@ import { and, eq, ne } from 'drizzle-orm';
 
 import type { AccountContext, MemberContext } from '../../http/context';
 import { accounts, endSessions } from '../auth';
-import { notices } from '../notices';
 import {
   activeColleague,
   deleteOrganization,
@@ -27,7 +26,6 @@ async function isOnlyMember({ db, caller }: MemberContext): Promise<boolean> {
 async function eraseMember(context: MemberContext): Promise<void> {
   await eraseBelongings(context);
   await eraseProfile(context);
-  await context.db.delete(notices).where(eq(notices.recipientId, context.caller.memberId));
 }
 
 async function leave(context: MemberContext): Promise<void> {

@@ -5,6 +5,7 @@ import type { AccountContext, Caller, MemberContext } from '../../http/context';
 import { conflict } from '../../http/refusal';
 import { endSessions } from '../auth';
 import { publish } from '../live';
+import { erasePictures } from '../pictures';
 import { callerFields } from './identify';
 import { replaceLiveInvite } from './invites';
 import { lockAccount, organizationLock } from './lock';
@@ -69,11 +70,13 @@ export async function eraseProfile({ db, caller }: MemberContext): Promise<void>
       title: '',
       ...foldedNames(''),
       workPhone: null,
+      photoId: null,
       departmentId: null,
       timeZone: 'UTC',
       workingHours: sql`default`,
     })
     .where(eq(members.id, caller.memberId));
+  await erasePictures(db, 'member', [caller.memberId]);
 }
 
 export async function deleteOrganization({ db, caller }: MemberContext): Promise<void> {

@@ -4,7 +4,7 @@ import { and, eq, isNull, or, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 
 import { prepared, type Slots } from '../../db/prepared';
-import { holdsEveryWord, subquery } from '../../db/sql';
+import { holdsEveryWord, isAnyOf, subquery } from '../../db/sql';
 import type { Caller, MemberContext, Viewer } from '../../http/context';
 import { keyset, toPage } from '../../http/paging';
 import { found } from '../../http/refusal';
@@ -100,7 +100,7 @@ export async function listMembers(
   query: MemberQuery,
   among?: SQL,
 ): Promise<Page<Member>> {
-  const { q, cursor, limit } = query;
+  const { id: ids, q, cursor, limit } = query;
   const rows = await db
     .select(memberFields)
     .from(members)
@@ -108,6 +108,7 @@ export async function listMembers(
       and(
         activeColleague(caller),
         among,
+        ids && isAnyOf(members.id, ids),
         inDepartment(query),
         matches(caller, q),
         byName.after(cursor),

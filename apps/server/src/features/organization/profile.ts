@@ -1,9 +1,11 @@
 import { changedFields, isEmpty } from '@office/core/common';
 import type { MemberDetail, ProfileEdit } from '@office/core/organization';
-import { eq } from 'drizzle-orm';
+import type { PictureUpload } from '@office/core/pictures';
+import { eq, ne } from 'drizzle-orm';
 
 import type { MemberContext } from '../../http/context';
 import { publish } from '../live';
+import { erasePictures, pictures, servePicture, storePicture } from '../pictures';
 import { foldedNames, getMember } from './members';
 import { members } from './tables';
 
@@ -34,4 +36,28 @@ export async function editProfile(
     .where(eq(members.id, id));
   await publish(db, { orgId }, { kind: 'member', id });
   return member;
+}
+
+/** Replaces the caller's photo, or with null removes it. The one before is erased. */
+export async function setPhoto(
+  context: MemberContext,
+  upload: PictureUpload | null,
+): Promise<MemberDetail> {
+  const { db } = context;
+  const member = await lockProfile(context);
+  const { id, orgId } = member;
+  const photoId = upload && (await storePicture(context, { kind: 'member', id }, upload)).id;
+  await erasePictures(db, 'member', [id], photoId ? ne(pictures.id, photoId) : undefined);
+  await db.update(members).set({ photoId }).where(eq(members.id, id));
+  await publish(db, { orgId }, { kind: 'member', id });
+  return { ...member, photoId };
+}
+
+export async function servePhoto(
+  context: MemberContext,
+  memberId: string,
+  photoId: string,
+): Promise<Response> {
+  const { id } = await getMember(context, memberId);
+  return servePicture(context.db, { kind: 'member', id }, photoId);
 }

@@ -15,7 +15,7 @@ import { listLog } from './log';
 import { getMember, listMembers } from './members';
 import { foundOrganization, getMe, joinOrganization, renameOrganization } from './membership';
 import { assignMembers, editMember } from './placement';
-import { editProfile } from './profile';
+import { editProfile, servePhoto, setPhoto } from './profile';
 import { createRole, deleteRole, editRole, listRoles } from './roles';
 
 export const organizationRoutes: Route[] = [
@@ -30,6 +30,9 @@ export const organizationRoutes: Route[] = [
   route(membersApi.get, (context, { params }) => getMember(context, params.id)),
   route(membersApi.listFormer, (context, { query }) => listFormerMembers(context, query)),
   route(membersApi.editProfile, (context, { body }) => editProfile(context, body)),
+  route(membersApi.setPhoto, (context, { body }) => setPhoto(context, body)),
+  route(membersApi.removePhoto, (context) => setPhoto(context, null)),
+  route(membersApi.photo, (context, { params }) => servePhoto(context, params.id, params.photoId)),
   ...exclusively([
     route(membershipApi.rename, (context, { body }) => renameOrganization(context, body)),
     route(inviteApi.create, createInvite),

@@ -4,7 +4,10 @@ import { useTranslation } from 'react-i18next';
 
 import type { PagedQuery } from '@/api/paging';
 import { Avatar, Button, Choice, PagedList, SearchBox, Sheet } from '@/components/common';
-import type { Search } from '@/hooks/useSearch';
+import { useSearch, type Search } from '@/hooks/useSearch';
+
+import { useMembers } from '../hooks/members';
+import { placeOf } from '../wording';
 
 interface MemberSheetProps {
   title: string;
@@ -53,7 +56,7 @@ export function MemberSheet({
             role={multiple ? 'checkbox' : 'radio'}
             lead={<Avatar person={member} size={40} />}
             label={member.displayName}
-            detail={member.title}
+            detail={placeOf(member)}
             checked={chosenIds.includes(member.id)}
             onChange={() => {
               if (!multiple) onClose();
@@ -64,4 +67,14 @@ export function MemberSheet({
       />
     </Sheet>
   );
+}
+
+/** Offers every colleague but those in `without`. */
+export function ColleagueSheet({
+  without,
+  ...sheet
+}: Omit<MemberSheetProps, 'search' | 'members'> & { without?: string[] }): ReactElement {
+  const search = useSearch();
+  const members = useMembers({ q: search.query }, without);
+  return <MemberSheet {...sheet} search={search} members={members} />;
 }

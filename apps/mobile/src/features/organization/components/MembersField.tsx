@@ -1,18 +1,66 @@
-import type { Person } from '@office/core/organization';
+import { ASSIGNMENT_LIMIT, type Branch, type Person } from '@office/core/organization';
 import { useState, type ReactElement } from 'react';
-import { useController, type FieldValues } from 'react-hook-form';
+import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Chip, nameOf, Row } from '@/components/common';
+import { Button, nameOf, Row, showFailure, Text } from '@/components/common';
 import { Field, PickerBox, type BoundFieldProps } from '@/components/form';
-import { useSearch } from '@/hooks/useSearch';
+import { layout } from '@/theme';
 
-import { useMembers } from '../hooks/members';
-import { MemberSheet } from './MemberSheet';
+import { useStructure } from '../hooks/departments';
+import { useMembersById, useWholeDepartment } from '../hooks/members';
+import { ChosenChips } from './ChosenChips';
+import { DepartmentSheet } from './DepartmentSheet';
+import { ColleagueSheet } from './MemberSheet';
+import { useIdSet } from './useIdSet';
+
+interface WholeDepartmentProps {
+  limit: number;
+  onAdd: (people: Person[]) => void;
+}
+
+function WholeDepartment({ limit, onAdd }: WholeDepartmentProps): ReactElement {
+  const { t } = useTranslation('organization');
+  const [open, setOpen] = useState(false);
+  const unplacedCount = useStructure().data?.unplacedCount ?? 0;
+  const everyone = useWholeDepartment(onAdd);
+
+  function add(branch: Branch | null): void {
+    if ((branch?.headCount ?? unplacedCount) > limit)
+      return showFailure(t('picker.tooMany', { limit }));
+    everyone.mutate(branch?.id ?? 'none');
+  }
+
+  return (
+    <>
+      <Button
+        compact
+        kind="quiet"
+        icon="git-network-outline"
+        label={t('picker.wholeDepartment')}
+        busy={everyone.isPending}
+        onPress={() => setOpen(true)}
+      />
+      {open && (
+        <DepartmentSheet
+          title={t('picker.wholeDepartment')}
+          noneLabel={unplacedCount > 0 ? t('picker.everyoneUnplaced') : undefined}
+          chosenIds={[]}
+          onChoose={add}
+          onClose={() => setOpen(false)}
+        />
+      )}
+    </>
+  );
+}
 
 interface MembersFieldProps<Values extends FieldValues> extends BoundFieldProps<Values> {
-  /** The people whom the form starts with. */
-  known: Person[];
+  /** The people whom the form starts with. Any others that it holds are looked up. */
+  known?: Person[];
+  /** The ids of those who are not on offer, such as the owner. */
+  without?: string[];
+  /** A larger department can't be added whole. */
+  limit?: number;
 }
 
 /** Picks any number of colleagues. The form holds their ids. */
@@ -21,54 +69,62 @@ export function MembersField<Values extends FieldValues>({
   name,
   label,
   hint,
-  known,
+  known = [],
+  without = [],
+  limit = ASSIGNMENT_LIMIT,
 }: MembersFieldProps<Values>): ReactElement {
   const { t } = useTranslation('organization');
-  const { field, fieldState } = useController({ control: form.control, name });
-  const [people, setPeople] = useState(known);
+  const { ids, error, add, remove } = useIdSet({ form, name });
+  const [picked, setPicked] = useState<Person[]>([]);
   const [open, setOpen] = useState(false);
-  const search = useSearch();
-  const members = useMembers({ q: search.query });
-  const ids: string[] = field.value;
+  const names = new Map([...known, ...picked].map((person) => [person.id, nameOf(person)]));
+  const lookedUp = useMembersById(ids.filter((id) => !names.has(id)));
 
-  function toggle(person: Person): void {
-    const others = people.filter(({ id }) => id !== person.id);
-    const chosen = ids.includes(person.id) ? others : [...others, person];
-    setPeople(chosen);
-    field.onChange(chosen.map(({ id }) => id).sort());
+  function nameFor(id: string): string {
+    return (
+      names.get(id) ??
+      lookedUp.find((member) => member.id === id)?.displayName ??
+      t('picker.unnamed')
+    );
+  }
+
+  function pick(people: Person[]): void {
+    setPicked((earlier) => [...earlier, ...people]);
+    add(people.map(({ id }) => id).filter((id) => !without.includes(id)));
   }
 
   return (
-    <Field label={label} hint={hint} error={fieldState.error?.message}>
+    <Field label={label} hint={hint} error={error}>
       <PickerBox
         label={label}
         value={undefined}
-        placeholder={t('addPeople')}
+        placeholder={t('picker.addPeople')}
         icon="person-add-outline"
-        invalid={fieldState.invalid}
+        invalid={Boolean(error)}
         onPress={() => setOpen(true)}
       />
-      <Row wrap gap="tiny">
-        {people.map((person) => (
-          <Chip
-            key={person.id}
-            label={nameOf(person)}
-            icon="close"
-            aria-label={t('removePerson', { name: nameOf(person) })}
-            onPress={() => toggle(person)}
-          />
-        ))}
-      </Row>
+      <ChosenChips
+        chosen={ids
+          .map((id) => ({ id, name: nameFor(id) }))
+          .sort((a, b) => a.name.localeCompare(b.name))}
+        onRemove={remove}
+      />
       {open && (
-        <MemberSheet
+        <ColleagueSheet
           multiple
           title={label}
-          search={search}
-          members={members}
+          without={without}
           chosenIds={ids}
-          onChoose={toggle}
+          onChoose={(member) => (ids.includes(member.id) ? remove([member.id]) : pick([member]))}
           onClose={() => setOpen(false)}
-        />
+        >
+          <Row wrap>
+            <Text role="status" color="muted" style={layout.fill}>
+              {t('picker.chosen', { count: ids.length })}
+            </Text>
+            <WholeDepartment limit={limit} onAdd={pick} />
+          </Row>
+        </ColleagueSheet>
       )}
     </Field>
   );

@@ -23,3 +23,7 @@ export function useMembership(): Membership {
   if (!membership) throw new Error('useMembership is for screens inside the workspace');
   return membership;
 }
+
+export function useIsAdministrator(): boolean {
+  return useMembership().permissions.includes('manage_org');
+}

@@ -4,10 +4,11 @@ import type {
   Member,
   NewOrganization,
   Organization,
+  OrganizationEdit,
 } from '@office/core/organization';
 import { useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import type { Mutation } from '@/api/queryClient';
+import { queryClient, type Mutation } from '@/api/queryClient';
 import { useSession } from '@/api/session';
 
 import { membershipService } from '../services/organization';
@@ -17,12 +18,15 @@ export interface Membership extends Me {
   organization: Organization;
 }
 
+const meKey = ['me'];
+
 export function useMe(): UseQueryResult<Me> {
+  const id = queryClient.getQueryData<Me>(meKey)?.member?.id;
   return useQuery({
-    queryKey: ['me'],
+    queryKey: meKey,
     queryFn: () => membershipService.me(),
     enabled: useSession(({ token }) => token !== null),
-    meta: { watches: ['member', 'role', 'department'] },
+    meta: { watches: [{ kind: 'member', id }, 'role', 'department'] },
   });
 }
 
@@ -41,6 +45,13 @@ export function useFoundOrganization(): Mutation<NewOrganization, Organization> 
 export function useJoinOrganization(): Mutation<JoinRequest, Organization> {
   return useMutation({
     mutationFn: (body) => membershipService.join({ body }),
+    meta: { changes: ['organization'] },
+  });
+}
+
+export function useRenameOrganization(): Mutation<OrganizationEdit, Organization> {
+  return useMutation({
+    mutationFn: (body) => membershipService.rename({ body }),
     meta: { changes: ['organization'] },
   });
 }

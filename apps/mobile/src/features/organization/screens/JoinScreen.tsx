@@ -1,18 +1,24 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
-import { Button, Segments } from '@/components/common';
+import { Button, Row, Segments, Text } from '@/components/common';
 import { EntryScreen } from '@/components/screen';
 import { useSignOut } from '@/features/auth';
 import type { ScreenProps } from '@/navigation/routes';
 
 import { FoundingForm, InviteForm } from '../components/JoinForms';
+import { useMe } from '../hooks/membership';
 
 const WAYS = ['join', 'create'] as const;
 
-export function JoinScreen({ route }: ScreenProps<'Join'>): ReactElement {
+export function JoinScreen({
+  route,
+  footer,
+}: ScreenProps<'Join'> & { footer: ReactElement }): ReactElement {
   const { t } = useTranslation('organization');
   const [way, setWay] = useState<(typeof WAYS)[number]>('join');
+  const email = useMe().data?.account.email ?? '';
   const signOut = useSignOut();
   return (
     <EntryScreen title={t('join.title')} lead={t('join.lead')}>
@@ -22,7 +28,15 @@ export function JoinScreen({ route }: ScreenProps<'Join'>): ReactElement {
         onChange={setWay}
       />
       {way === 'join' ? <InviteForm code={route.params?.code} /> : <FoundingForm />}
-      <Button kind="link" label={t('join.signOut')} onPress={() => signOut.mutate()} />
+      <Text color="muted" centered>
+        {t('join.signedInAs', { email })}
+      </Text>
+      <Row wrap style={styles.account}>
+        <Button kind="link" label={t('join.signOut')} onPress={() => signOut.mutate()} />
+        {footer}
+      </Row>
     </EntryScreen>
   );
 }
+
+const styles = StyleSheet.create({ account: { justifyContent: 'center' } });

@@ -1,7 +1,17 @@
-import { departmentsApi, membersApi, membershipApi } from '@office/core/organization';
+import {
+  departmentsApi,
+  inviteApi,
+  logApi,
+  membersApi,
+  membershipApi,
+  rolesApi,
+} from '@office/core/organization';
 
 import { serviceFor } from '@/api/service';
 
 export const membershipService = serviceFor(membershipApi);
+export const inviteService = serviceFor(inviteApi);
 export const membersService = serviceFor(membersApi);
 export const departmentsService = serviceFor(departmentsApi);
+export const rolesService = serviceFor(rolesApi);
+export const logService = serviceFor(logApi);

@@ -1,0 +1,101 @@
+import type { Person } from '@office/core/organization';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Banner, Button, Card, Loaded, Section, showSuccess, Text } from '@/components/common';
+import { Field, PickerBox } from '@/components/form';
+import { DetailTitle, Footer, LoadedScreen, Scroll, StackScreen } from '@/components/screen';
+import { ColleagueSheet, useMember, useMembership } from '@/features/organization';
+import type { ScreenProps } from '@/navigation/routes';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+
+import { Consequence, HandoverCounts, hasAnything } from '../components/Consequences';
+import { useHandover, useRemoveMember } from '../hooks/leaving';
+
+interface SuccessorFieldProps {
+  leaverId: string;
+  successor: Person;
+  onChoose: (successor: Person) => void;
+}
+
+function SuccessorField({ leaverId, successor, onChoose }: SuccessorFieldProps): ReactElement {
+  const { t } = useTranslation('offboarding');
+  const [open, setOpen] = useState(false);
+  const label = t('removal.successor');
+  return (
+    <Field label={label} hint={t('handover.rule', { name: successor.displayName })}>
+      <PickerBox label={label} value={successor.displayName} onPress={() => setOpen(true)} />
+      {open && (
+        <ColleagueSheet
+          title={label}
+          without={[leaverId]}
+          chosenIds={[successor.id]}
+          onChoose={onChoose}
+          onClose={() => setOpen(false)}
+        />
+      )}
+    </Field>
+  );
+}
+
+export function RemoveMemberScreen({ route }: ScreenProps<'RemoveMember'>): ReactElement {
+  const { id } = route.params;
+  const { t } = useTranslation('offboarding');
+  const navigation = useAppNavigation();
+  const [successor, setSuccessor] = useState<Person>(useMembership().member);
+  const handover = useHandover(id);
+  const removeMember = useRemoveMember(id);
+
+  function remove(name: string): void {
+    removeMember.mutate(successor.id, {
+      onSuccess() {
+        showSuccess(t('removal.done', { name }));
+        navigation.popTo('Organization');
+      },
+    });
+  }
+
+  return (
+    <LoadedScreen query={useMember(id)}>
+      {({ displayName: name }) => (
+        <StackScreen>
+          <Scroll>
+            <DetailTitle>{t('removal.title', { name })}</DetailTitle>
+            <Card>
+              <Consequence icon="log-out-outline" text={t('removal.access')} />
+              <Consequence icon="chatbubbles-outline" text={t('removal.content')} />
+              <Consequence icon="arrow-undo-outline" text={t('removal.undo')} />
+            </Card>
+            <Banner icon="key-outline" message={t('removal.invite')} />
+            <Section title={t('handover.title')}>
+              <Loaded query={handover}>
+                {(counts) =>
+                  hasAnything(counts) ? (
+                    <>
+                      <Card>
+                        <HandoverCounts handover={counts} />
+                      </Card>
+                      <SuccessorField leaverId={id} successor={successor} onChoose={setSuccessor} />
+                    </>
+                  ) : (
+                    <Text color="muted">{t('handover.nothing')}</Text>
+                  )
+                }
+              </Loaded>
+            </Section>
+          </Scroll>
+          <Footer>
+            <Button
+              writes
+              kind="destructive"
+              label={t('removal.action')}
+              disabled={!handover.isSuccess}
+              busy={removeMember.isPending}
+              onPress={() => remove(name)}
+            />
+          </Footer>
+        </StackScreen>
+      )}
+    </LoadedScreen>
+  );
+}

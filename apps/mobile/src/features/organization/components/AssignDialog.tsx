@@ -1,0 +1,46 @@
+import { Assignment, type MemberEdit } from '@office/core/organization';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { showSuccess } from '@/components/common';
+import { FormDialog, useCheckedForm } from '@/components/form';
+
+import { useAssignMembers } from '../hooks/members';
+import { MembersField } from './MembersField';
+
+interface AssignDialogProps {
+  /** The role or the department to give, and its name. */
+  to: MemberEdit;
+  name: string;
+  onClose: () => void;
+}
+
+export function AssignDialog({ to, name, onClose }: AssignDialogProps): ReactElement {
+  const { t } = useTranslation('organization');
+  const what = to.roleId ? 'role' : 'department';
+  const form = useCheckedForm<Assignment, void>({
+    schema: Assignment,
+    initial: { ...to, memberIds: [] },
+    send: useAssignMembers().mutateAsync,
+    onDone() {
+      onClose();
+      showSuccess(t('assign.done', { name }));
+    },
+  });
+
+  return (
+    <FormDialog
+      form={form}
+      title={t('assign.title', { name })}
+      submitLabel={t('assign.action')}
+      onClose={onClose}
+    >
+      <MembersField
+        form={form}
+        name="memberIds"
+        label={t('assign.people')}
+        hint={t(`assign.${what}Hint`)}
+      />
+    </FormDialog>
+  );
+}

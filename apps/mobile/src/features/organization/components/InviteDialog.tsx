@@ -1,0 +1,97 @@
+import { INVITE_CODE_LENGTH, type Invite } from '@office/core/organization';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Button, confirmed, Dialog, Loaded, Row, Stack, Text } from '@/components/common';
+import { formatDayAndTime } from '@/i18n/dates';
+import { colors, radius, space } from '@/theme';
+
+import { useCreateInvite, useEndInvite, useInvite } from '../hooks/invite';
+import { copy } from './copy';
+
+const HALF = INVITE_CODE_LENGTH / 2;
+
+function LiveInvite({ inviteCode, expiresAt, link }: Invite): ReactElement {
+  const { t } = useTranslation('organization');
+  const changes = { replace: useCreateInvite(), end: useEndInvite() };
+
+  async function change(how: keyof typeof changes): Promise<void> {
+    const question = {
+      title: t(`invite.${how}.title`),
+      message: t('invite.stopsWorking'),
+      action: t(`invite.${how}.action`),
+    };
+    if (await confirmed({ ...question, destructive: true })) changes[how].mutate();
+  }
+
+  return (
+    <>
+      <Stack gap="tiny" style={styles.code}>
+        <Text variant="screenTitle" color="accentText" centered selectable style={styles.letters}>
+          {`${inviteCode.slice(0, HALF)}-${inviteCode.slice(HALF)}`}
+        </Text>
+        <Text color="muted" centered>
+          {t('invite.expires', { when: formatDayAndTime(expiresAt) })}
+        </Text>
+      </Stack>
+      <Stack gap="small">
+        <Button icon="link-outline" label={t('invite.copyLink')} onPress={() => copy(link)} />
+        <Button
+          kind="secondary"
+          icon="copy-outline"
+          label={t('invite.copyCode')}
+          onPress={() => copy(inviteCode)}
+        />
+      </Stack>
+      <Row wrap style={styles.changes}>
+        {(['replace', 'end'] as const).map((how) => (
+          <Button
+            key={how}
+            compact
+            writes
+            kind="quiet"
+            label={t(`invite.${how}.open`)}
+            busy={changes[how].isPending}
+            onPress={() => change(how)}
+          />
+        ))}
+      </Row>
+    </>
+  );
+}
+
+export function InviteDialog({ onClose }: { onClose: () => void }): ReactElement {
+  const { t } = useTranslation('organization');
+  const createInvite = useCreateInvite();
+  return (
+    <Dialog title={t('invite.title')} onClose={onClose}>
+      <Loaded query={useInvite()}>
+        {(invite) => (
+          <>
+            <Text variant="label" color="body">
+              {t(invite ? 'invite.on' : 'invite.off')}
+            </Text>
+            {invite ? (
+              <LiveInvite {...invite} />
+            ) : (
+              <Button
+                writes
+                icon="key-outline"
+                label={t('invite.create')}
+                busy={createInvite.isPending}
+                onPress={() => createInvite.mutate()}
+              />
+            )}
+          </>
+        )}
+      </Loaded>
+    </Dialog>
+  );
+}
+
+const styles = StyleSheet.create({
+  code: { padding: space.medium, borderRadius: radius.row, backgroundColor: colors.page },
+  letters: { letterSpacing: 3 },
+  changes: { justifyContent: 'space-between' },
+});

@@ -1,0 +1,71 @@
+import type { MemberDetail, Role } from '@office/core/organization';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, FactTile, FactTiles } from '@/components/common';
+
+import { useDepartments } from '../hooks/departments';
+import { useEditMember } from '../hooks/members';
+import { pathName } from '../wording';
+import { DepartmentSheet } from './DepartmentSheet';
+import { confirmedSteppingDown, RoleChoiceDialog } from './RoleDialogs';
+
+/** A member's department and role, which an administrator changes in place. */
+export function Placement({ member }: { member: MemberDetail }): ReactElement {
+  const { t } = useTranslation(['organization', 'common']);
+  const [choosing, setChoosing] = useState<'department' | 'role' | null>(null);
+  const tree = useDepartments().data ?? [];
+  const editMember = useEditMember(member.id);
+  const { departmentId, departmentName, can } = member;
+  const close = (): void => setChoosing(null);
+
+  async function giveRole({ id, permissions }: Role): Promise<void> {
+    const stepsDown = can.editProfile && !permissions.includes('manage_org');
+    if (stepsDown && !(await confirmedSteppingDown())) return;
+    editMember.mutate({ roleId: id }, { onSuccess: close });
+  }
+
+  return (
+    <>
+      {can.manage && !departmentId && tree.length > 0 && (
+        <Button
+          kind="secondary"
+          icon="git-network-outline"
+          label={t('profile.place')}
+          onPress={() => setChoosing('department')}
+        />
+      )}
+      <FactTiles>
+        <FactTile
+          label={t('profile.department')}
+          value={pathName(tree, departmentId) || (departmentName ?? t('noDepartment'))}
+          onEdit={can.manage ? () => setChoosing('department') : undefined}
+        />
+        <FactTile
+          label={t('profile.role')}
+          value={member.roleName}
+          onEdit={can.manage ? () => setChoosing('role') : undefined}
+        />
+      </FactTiles>
+      {choosing === 'department' && (
+        <DepartmentSheet
+          writes
+          title={t('profile.department')}
+          noneLabel={t('noDepartment')}
+          chosenIds={[departmentId]}
+          onChoose={(branch) => editMember.mutate({ departmentId: branch?.id ?? null })}
+          onClose={close}
+        />
+      )}
+      {choosing === 'role' && (
+        <RoleChoiceDialog
+          title={t('profile.roleOf', { name: member.displayName })}
+          initialId={member.roleId}
+          action={{ label: t('common:save'), busy: editMember.isPending }}
+          onConfirm={giveRole}
+          onClose={close}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,97 @@
+import type { Permission, Role } from '@office/core/organization';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ActionMenu, Card, confirmed, Fact, Pill, Row, Stack, Text } from '@/components/common';
+
+import { useDeleteRole, useEditRole } from '../hooks/roles';
+import { AssignDialog } from './AssignDialog';
+import { useMembership } from './MembershipProvider';
+import { PermissionSwitches } from './PermissionSwitches';
+import { confirmedSteppingDown, RoleChoiceDialog, RoleDialog } from './RoleDialogs';
+
+function RoleMenu({ role }: { role: Role }): ReactElement {
+  const { t } = useTranslation('organization');
+  const [dialog, setDialog] = useState<'assign' | 'rename' | 'delete' | null>(null);
+  const deleteRole = useDeleteRole();
+  const { id, name, memberCount } = role;
+  const close = (): void => setDialog(null);
+
+  async function remove(): Promise<void> {
+    if (memberCount > 0) return setDialog('delete');
+    const question = {
+      title: t('deleting', { name }),
+      action: t('roles.delete'),
+      destructive: true,
+    };
+    if (await confirmed(question)) deleteRole.mutate({ id });
+  }
+
+  return (
+    <>
+      <ActionMenu
+        label={t('actionsFor', { name })}
+        actions={[
+          { icon: 'people-outline', label: t('assign.open'), onPress: () => setDialog('assign') },
+          { icon: 'pencil-outline', label: t('roles.rename'), onPress: () => setDialog('rename') },
+          {
+            icon: 'trash-outline',
+            label: t('roles.delete'),
+            destructive: true,
+            writes: true,
+            onPress: remove,
+          },
+        ]}
+      />
+      {dialog === 'assign' && <AssignDialog to={{ roleId: id }} name={name} onClose={close} />}
+      {dialog === 'rename' && <RoleDialog stored={role} onClose={close} />}
+      {dialog === 'delete' && (
+        <RoleChoiceDialog
+          title={t('deleting', { name })}
+          message={t('roles.replacement', { count: memberCount })}
+          withoutId={id}
+          action={{ label: t('roles.delete'), kind: 'destructive', busy: deleteRole.isPending }}
+          onConfirm={(replacement) =>
+            deleteRole.mutate({ id, replacementId: replacement.id }, { onSuccess: close })
+          }
+          onClose={close}
+        />
+      )}
+    </>
+  );
+}
+
+export function RoleCard({ role }: { role: Role }): ReactElement {
+  const { t } = useTranslation('organization');
+  const isMine = useMembership().member.roleId === role.id;
+  const editRole = useEditRole();
+  const unsaved = editRole.isPending ? editRole.variables.permissions : undefined;
+
+  async function save(permissions: Permission[]): Promise<void> {
+    if (isMine && !permissions.includes('manage_org') && !(await confirmedSteppingDown())) return;
+    editRole.mutate({ id: role.id, permissions });
+  }
+
+  return (
+    <Card>
+      <Row>
+        <Stack gap="tiny" fill>
+          <Text variant="cardTitle" color="accentText" role="heading" aria-level={2}>
+            {role.name}
+          </Text>
+          <Row wrap>
+            <Fact icon="people-outline" text={t('people', { count: role.memberCount })} />
+            {role.forJoiners && <Pill tone="info" label={t('roles.forJoiners')} />}
+          </Row>
+        </Stack>
+        <RoleMenu role={role} />
+      </Row>
+      <PermissionSwitches
+        writes
+        label={role.name}
+        value={unsaved ?? role.permissions}
+        onChange={(permissions) => void save(permissions)}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,132 @@
+import { FlashList } from '@shopify/flash-list';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { itemsOf } from '@/api/paging';
+import { Button, Icon, Loaded, Stack, Tappable, Text } from '@/components/common';
+import { colors, layout, radius, size, space } from '@/theme';
+
+import type { Structure } from '../hooks/departments';
+import { useMembers } from '../hooks/members';
+import { Indent } from './Indent';
+import { MemberRow } from './MemberRow';
+import { useMembership } from './MembershipProvider';
+import { treeRows, type Group } from './treeRows';
+
+const UNPLACED = 'none';
+// My own department is scrolled to only when it is further down than this.
+const ROWS_IN_VIEW = 6;
+
+interface GroupHeadingProps {
+  group: Group;
+  open: boolean;
+  onToggle: () => void;
+}
+
+function GroupHeading({ group, open, onToggle }: GroupHeadingProps): ReactElement {
+  const { t } = useTranslation('organization');
+  const people = t('people', { count: group.headCount });
+  return (
+    <Tappable
+      aria-label={`${group.name}, ${people}`}
+      aria-expanded={open}
+      onPress={onToggle}
+      style={styles.heading}
+    >
+      <Icon name={open ? 'chevron-down' : 'chevron-forward'} color="accent" size={18} />
+      <Text variant="strong" color={open ? 'accentText' : 'text'} style={layout.fill}>
+        {group.name}
+      </Text>
+      <Text variant="meta">{people}</Text>
+    </Tappable>
+  );
+}
+
+function GroupMembers({ id }: { id: string }): ReactElement {
+  const { t } = useTranslation('organization');
+  const { member: me } = useMembership();
+  const others = useMembers({ departmentId: id }, [me.id]);
+  const first = (me.departmentId ?? UNPLACED) === id ? [me] : [];
+
+  return (
+    <Stack gap="small">
+      <Loaded query={others}>
+        {(pages) =>
+          [...first, ...itemsOf(pages)].map((member) => (
+            <MemberRow key={member.id} member={member} detail={member.title || member.roleName} />
+          ))
+        }
+      </Loaded>
+      {others.hasNextPage && (
+        <Button
+          kind="quiet"
+          label={t('showMore')}
+          busy={others.isFetchingNextPage}
+          onPress={() => others.fetchNextPage()}
+        />
+      )}
+    </Stack>
+  );
+}
+
+/** The collapsible department tree. It opens at the member's own place. */
+export function Tree({ tree, unplacedCount }: Structure): ReactElement {
+  const { t } = useTranslation('organization');
+  const ownId = useMembership().member.departmentId ?? UNPLACED;
+  const unplaced = {
+    id: UNPLACED,
+    name: t('noDepartment'),
+    path: [UNPLACED],
+    headCount: unplacedCount,
+    memberCount: unplacedCount,
+  };
+  const groups: Group[] = unplacedCount > 0 ? [...tree, unplaced] : tree;
+  const [openIds, setOpenIds] = useState(groups.find(({ id }) => id === ownId)?.path ?? []);
+  const rows = treeRows(groups, openIds);
+  const [ownRow] = useState(rows.findIndex(({ group }) => group.id === ownId));
+
+  function toggle(id: string): void {
+    setOpenIds(openIds.includes(id) ? openIds.filter((other) => other !== id) : [...openIds, id]);
+  }
+
+  return (
+    <FlashList
+      data={rows}
+      keyExtractor={({ kind, group }) => `${kind} ${group.id}`}
+      getItemType={({ kind }) => kind}
+      renderItem={({ item: { kind, group } }) =>
+        kind === 'heading' ? (
+          <Indent levels={group.path.length - 1}>
+            <GroupHeading
+              group={group}
+              open={openIds.includes(group.id)}
+              onToggle={() => toggle(group.id)}
+            />
+          </Indent>
+        ) : (
+          <Indent levels={group.path.length}>
+            <GroupMembers key={group.id} id={group.id} />
+          </Indent>
+        )
+      }
+      initialScrollIndex={ownRow > ROWS_IN_VIEW ? ownRow - 1 : undefined}
+      contentContainerStyle={layout.scrollEnd}
+      keyboardShouldPersistTaps="handled"
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.small,
+    minHeight: size.button,
+    paddingVertical: space.small,
+    paddingLeft: 10,
+    paddingRight: space.medium,
+    borderRadius: radius.row,
+    backgroundColor: colors.bar,
+  },
+});

@@ -1,0 +1,46 @@
+import type { NewRole, Role, RoleEdit } from '@office/core/organization';
+import { useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
+
+import { queryClient, type Mutation } from '@/api/queryClient';
+
+import { rolesService } from '../services/organization';
+
+const rolesKey = ['roles'];
+
+function remember(edited: Role): void {
+  queryClient.setQueryData<Role[]>(rolesKey, (roles) =>
+    roles?.map((role) => (role.id === edited.id ? edited : role)),
+  );
+}
+
+export function useRoles(): UseQueryResult<Role[]> {
+  return useQuery({
+    queryKey: rolesKey,
+    queryFn: async () => (await rolesService.list()).items,
+    meta: { watches: ['role', 'member'] },
+  });
+}
+
+export function useCreateRole(): Mutation<NewRole, Role> {
+  return useMutation({
+    mutationFn: (body) => rolesService.create({ body }),
+    meta: { changes: ['role'] },
+  });
+}
+
+export function useEditRole(): Mutation<RoleEdit & { id: string }, Role> {
+  return useMutation({
+    mutationFn: ({ id, ...body }) => rolesService.edit({ params: { id }, body }),
+    onSuccess: remember,
+    // Switches flipped in quick succession must reach the server in that order.
+    scope: { id: 'roles' },
+    meta: { changes: ['role'] },
+  });
+}
+
+export function useDeleteRole(): Mutation<{ id: string; replacementId?: string }> {
+  return useMutation({
+    mutationFn: ({ id, ...query }) => rolesService.remove({ params: { id }, query }),
+    meta: { changes: ['role'] },
+  });
+}

@@ -1,0 +1,61 @@
+import type { LogEntry } from '@office/core/organization';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Avatar, Card, nameOf, PagedList, Row, Stack, Text } from '@/components/common';
+import { formatDayAndTime } from '@/i18n/dates';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+
+import { AdministrationScreen } from '../components/AdministrationScreen';
+import { useLog } from '../hooks/log';
+
+/** Opens the profile of whoever the entry is about, or else of who did it. */
+function Entry({ actor, member, change, at }: LogEntry): ReactElement {
+  const { t } = useTranslation('organization');
+  const navigation = useAppNavigation();
+  const { id, status } = member ?? actor;
+  const { kind, name = '', from, to, permission } = change;
+  const none = t(kind === 'department_moved' ? 'departments.topLevel' : 'noDepartment');
+
+  return (
+    <Card onPress={status === 'active' ? () => navigation.navigate('Member', { id }) : undefined}>
+      <Row gap="medium">
+        <Avatar person={actor} />
+        <Stack gap="tiny" fill>
+          <Text color="text">
+            {t(`log.entries.${kind}`, {
+              actor: nameOf(actor),
+              member: nameOf(member ?? actor),
+              name,
+              from: from ?? none,
+              to: to ?? none,
+              permission: permission ? t(`permissions.${permission}.name`) : '',
+            })}
+          </Text>
+          <Text variant="meta">{formatDayAndTime(at)}</Text>
+        </Stack>
+      </Row>
+    </Card>
+  );
+}
+
+function Entries(): ReactElement {
+  const { t } = useTranslation('organization');
+  return (
+    <PagedList
+      query={useLog()}
+      gap="small"
+      empty={{ icon: 'time-outline', title: t('log.none'), hint: t('log.noneHint') }}
+      renderItem={(entry) => <Entry {...entry} />}
+    />
+  );
+}
+
+export function ChangeLogScreen(): ReactElement {
+  const { t } = useTranslation('organization');
+  return (
+    <AdministrationScreen title={t('log.title')}>
+      <Entries />
+    </AdministrationScreen>
+  );
+}
