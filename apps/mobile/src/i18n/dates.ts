@@ -43,6 +43,10 @@ export function formatSpan(startAt: Instant, endAt: Instant): string {
   return `${formatDayAndTime(startAt)} – ${(isSameDay(startAt, endAt) ? formatTime : formatDayAndTime)(endAt)}`;
 }
 
+export function formatZone(zone: string): string {
+  return zone.replaceAll('_', ' ');
+}
+
 export function formatAgo(instant: Instant, now: Instant): string {
   return Date.parse(now) - Date.parse(instant) < MINUTE
     ? i18n.t('justNow')

@@ -34,6 +34,12 @@ export const strings = {
     hint: 'This was never loaded on this device. It will appear when you are back online.',
     failure: 'The server can’t be reached. Check your connection and try again.',
   },
+  zones: {
+    search: 'Search time zones',
+    device: 'This device’s zone',
+    none: 'No time zone found',
+    noneHint: 'Try a large city near you.',
+  },
   failed: { title: 'This could not be loaded' },
   gone: { title: 'No longer available', hint: 'It was deleted, or you no longer have access.' },
   discard: {

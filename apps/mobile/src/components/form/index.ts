@@ -15,3 +15,4 @@ export * from './TextBox';
 export * from './TextField';
 export * from './useCheckedForm';
 export * from './useEditor';
+export * from './ZoneField';

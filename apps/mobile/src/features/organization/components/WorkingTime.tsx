@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { Chip, FactTile, FactTiles, Row } from '@/components/common';
 import { Field, type CheckedForm } from '@/components/form';
 import { useNow } from '@/hooks/useNow';
-import { firstDayOfWeek, formatter, formatTime } from '@/i18n/dates';
+import { firstDayOfWeek, formatter, formatTime, formatZone } from '@/i18n/dates';
 
 const A_SUNDAY = '2001-01-14';
 const WEEK = Array.from({ length: 7 }, (_, offset) => (firstDayOfWeek + offset) % 7);
@@ -25,7 +25,7 @@ export function WorkingTime({ member }: { member: Member }): ReactElement {
       <FactTile
         label={t('profile.localTime')}
         value={clock(wallClockAt(useNow(), timeZone).time)}
-        detail={timeZone.replaceAll('_', ' ')}
+        detail={formatZone(timeZone)}
       />
       <FactTile
         label={t('profile.workingHours')}
