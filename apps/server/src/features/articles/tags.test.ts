@@ -1,0 +1,106 @@
+import { expect, it } from 'vitest';
+
+import { serveForTests } from '../../testing/server';
+import { foundNewsroom } from './testing/newsroom';
+
+const server = serveForTests();
+
+async function tagsSeenBy(person) {
+  const { items } = await person.get('/tags');
+  return Object.fromEntries(items.map((tag) => [tag.name, tag]));
+}
+
+it('makes one tag of every spelling, and counts only what the caller sees', async () => {
+  const { editor, reader, write } = await foundNewsroom(server);
+  await write({ tags: ['HR', 'Year  end'] });
+  await write({ tags: ['hr', 'Layoffs'], status: 'draft' });
+
+  expect((await write({ tags: [' hr '] })).tags).toEqual(['HR']);
+  expect((await reader.get('/tags')).items).toMatchObject([
+    { name: 'HR', articleCount: 2 },
+    { name: 'Year end', articleCount: 1 },
+  ]);
+  const { items, nextCursor } = await editor.get('/tags?limit=1');
+  expect(items).toMatchObject([{ name: 'HR', articleCount: 3 }]);
+  expect((await editor.get(`/tags?q=OFF&cursor=${nextCursor}`)).items).toMatchObject([
+    { name: 'Layoffs' },
+  ]);
+});
+
+it('forgets a tag’s spelling once no article has it', async () => {
+  const { editor, write } = await foundNewsroom(server);
+  const { id } = await write({ tags: ['hr'] });
+  await editor.patch(`/articles/${id}`, { tags: [] });
+
+  expect((await write({ tags: ['HR'] })).tags).toEqual(['HR']);
+});
+
+it('keeps a tag that one article gains just as its last other loses it', async () => {
+  const { admin, editor, write } = await foundNewsroom(server);
+  let holder = await write({ tags: ['Baton'] });
+  for (let round = 0; round < 5; round += 1) {
+    [holder] = await Promise.all([
+      write({ tags: ['Baton'] }),
+      admin.delete(`/articles/${holder.id}`),
+    ]);
+    expect((await editor.get(`/articles/${holder.id}`)).tags).toEqual(['Baton']);
+  }
+});
+
+it('lets editors rename, merge and delete tags', async () => {
+  const { editor, reader, write } = await foundNewsroom(server);
+  const both = await write({ tags: ['HR', 'People', 'Old'] });
+  const one = await write({ tags: ['HR'] });
+  const { HR, People, Old } = await tagsSeenBy(editor);
+  const stream = await server.follow(reader);
+
+  expect(await editor.refusal('PATCH', `/tags/${HR.id}`, { name: 'people' })).toMatchObject({
+    status: 409,
+    fields: { name: expect.any(String) },
+  });
+  expect(await editor.post(`/tags/${HR.id}/merge`, { intoId: People.id })).toMatchObject({
+    articleCount: 2,
+  });
+  await editor.patch(`/tags/${People.id}`, { name: 'PEOPLE' });
+  await editor.delete(`/tags/${Old.id}`);
+
+  for (const { id } of [both, one]) {
+    expect((await reader.get(`/articles/${id}`)).tags).toEqual(['PEOPLE']);
+  }
+  await expect.poll(() => stream.changes).toContainEqual({ kind: 'tag', id: Old.id });
+});
+
+it('gives a colleague’s draft away neither by a rename nor by a merge', async () => {
+  const { admin, editor, write } = await foundNewsroom(server);
+  await write({ tags: ['Plans'] });
+  const draft = await write({ tags: ['Merger'], status: 'draft' });
+  const { Plans, Merger } = await tagsSeenBy(editor);
+
+  expect(await admin.refusal('DELETE', `/tags/${Merger.id}`)).toMatchObject({ status: 404 });
+  for (const intoId of [Merger.id, Plans.id]) {
+    expect(await admin.refusal('POST', `/tags/${Plans.id}/merge`, { intoId })).toMatchObject({
+      status: 400,
+    });
+  }
+  expect(await admin.patch(`/tags/${Plans.id}`, { name: 'MERGER' })).toMatchObject({
+    articleCount: 1,
+  });
+  expect((await editor.get(`/articles/${draft.id}`)).tags).toEqual(['MERGER']);
+});
+
+it('refuses changes to a reader, and hides tags from another organization', async () => {
+  const { reader, write } = await foundNewsroom(server);
+  const { editor: outsider } = await foundNewsroom(server);
+  await write({ tags: ['HR', 'IT'] });
+  const { HR, IT } = await tagsSeenBy(reader);
+
+  expect(await tagsSeenBy(outsider)).toEqual({});
+  for (const [method, path, body] of [
+    ['PATCH', `/tags/${HR.id}`, { name: 'Mine' }],
+    ['POST', `/tags/${HR.id}/merge`, { intoId: IT.id }],
+    ['DELETE', `/tags/${HR.id}`],
+  ]) {
+    expect((await reader.request(method, path, body)).status).toBe(403);
+    expect((await outsider.request(method, path, body)).status).toBe(404);
+  }
+});

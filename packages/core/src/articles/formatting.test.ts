@@ -1,0 +1,52 @@
+import { expect, it } from 'vitest';
+
+import {
+  addPicture,
+  pictureIdIn,
+  replaceWithLink,
+  toggleCode,
+  toggleLineStyle,
+  toggleMark,
+} from './formatting';
+
+const ID = '0b8f7c1e-58a1-4d0c-9a55-3f1f6f0f2a11';
+const TOOLS = {
+  bold: (selection) => toggleMark(selection, '**', 'text'),
+  italic: (selection) => toggleMark(selection, '*', 'text'),
+  code: (selection) => toggleCode(selection, 'text'),
+  heading: (selection) => toggleLineStyle(selection, 'heading'),
+  numbers: (selection) => toggleLineStyle(selection, 'numbers'),
+  link: (selection) => replaceWithLink(selection, 'https://a.test/b (c)', 'see [1]'),
+  picture: (selection) => addPicture(selection, ID, 'Plan'),
+};
+
+// « and » stand around the selection.
+it.each([
+  ['bold', 'a «big »deal', 'a **«big»** deal'],
+  ['bold', 'a **«big»** deal', 'a «big» deal'],
+  ['bold', '«»', '**«text»**'],
+  ['italic', '**«big»**', '***«big»***'],
+  ['italic', '***«big»***', '**«big»**'],
+  ['code', 'run «ls»', 'run `«ls»`'],
+  ['code', 'Run:\n«ls\npwd»', 'Run:\n\n```\nls\npwd\n```\n\n«»'],
+  ['heading', 'Intro\nPl«»ans\nMore', 'Intro\n## Plans«»\nMore'],
+  ['heading', '# Pl«»ans', 'Plans«»'],
+  ['heading', '«»\nMore', '## «»\nMore'],
+  ['numbers', '«- one\n\ntwo\n»three', '«1. one\n\n2. two»\nthree'],
+  ['link', 'Please «look».', 'Please [see \\[1\\]](https://a.test/b%20\\(c\\))«».'],
+  ['picture', 'O«ne» line\nNext', `One line\n\n![Plan](picture:${ID})\n\n«»Next`],
+])('%s turns %j into %j', (tool, before, after) => {
+  const { text, start, end } = TOOLS[tool]({
+    text: before.replace(/[«»]/g, ''),
+    start: before.indexOf('«'),
+    end: before.indexOf('»') - 1,
+  });
+
+  expect(`${text.slice(0, start)}«${text.slice(start, end)}»${text.slice(end)}`).toBe(after);
+});
+
+it('takes only an id for the address of an article’s own picture', () => {
+  expect(pictureIdIn(`picture:${ID}`)).toBe(ID);
+  expect(pictureIdIn('picture:../../me')).toBeUndefined();
+  expect(pictureIdIn(`https://a.test/${ID}`)).toBeUndefined();
+});

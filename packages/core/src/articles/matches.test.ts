@@ -1,0 +1,52 @@
+import fc from 'fast-check';
+import { expect, it } from 'vitest';
+
+import { fold } from '../common';
+import { excerptOf, markMatches, passageOf } from './matches';
+
+const bracketed = (text, query) =>
+  markMatches(text, query)
+    .map((piece) => (piece.marked ? `[${piece.text}]` : piece.text))
+    .join('');
+
+it.each([
+  ['Übergabe der Schlüssel', 'uber SCHLUSS', '[Über]gabe der [Schlüss]el'],
+  ['Große Straße 5', 'strasse', 'Große [Straße] 5'],
+  ['Cafe\u0301 au lait', 'café', '[Cafe\u0301] au lait'],
+  ['下周年会安排', '年会', '下周[年会]安排'],
+  ['🎉party🎉', 'party', '🎉[party]🎉'],
+  ['banana', 'ana', 'b[anana]'],
+  ['Nothing', ' ', 'Nothing'],
+])('marks %s for “%s”', (text, query, expected) => {
+  expect(bracketed(text, query)).toBe(expected);
+});
+
+it('cuts an excerpt between words, or between characters where there are none', () => {
+  expect(excerptOf('Short.\nAnd sweet.')).toBe('Short. And sweet.');
+  expect(excerptOf('seventeen '.repeat(30))).toMatch(/^(seventeen ){17}seventeen…$/);
+  expect(excerptOf(`a${'🎉'.repeat(200)}`)).toBe(`a${'🎉'.repeat(89)}…`);
+});
+
+it('takes the passage from the line with the most words of the search', () => {
+  const text = 'The budget is due.\nThe travel budget is cut.\nThanks.';
+
+  expect(passageOf(text, 'budget travel')).toBe('The travel budget is cut. Thanks.');
+  expect(passageOf(text, 'minutes')).toBe(excerptOf(text));
+});
+
+it('shows and marks any word of any text, and breaks no character', () => {
+  const filler = fc.string({ unit: fc.constantFrom(...'aÉß…年한🎉 \n', 'e\u0301'), size: 'large' });
+  fc.assert(
+    fc.property(filler, filler, (before, after) => {
+      const passage = passageOf(`${before}Zürich${after}`, 'zurich');
+      const pieces = markMatches(passage, 'zurich');
+
+      expect(passage).not.toMatch(/\p{Surrogate}/u);
+      expect(pieces.map(({ text }) => text).join('')).toBe(passage);
+      expect(pieces.filter(({ marked }) => marked).map(({ text }) => fold(text))).toEqual([
+        'zurich',
+      ]);
+    }),
+    { seed: 7 },
+  );
+});
