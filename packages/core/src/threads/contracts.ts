@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-import { Id, Instant, pageOf, PageQuery, SearchText, text, type Endpoint } from '../common';
-import { Person } from '../organization';
+import { Id, Instant, pageOf, PageQuery, text, type Endpoint } from '../common';
+import { Member, MemberQuery, Person } from '../organization';
 import { entryLength, mentionsIn } from './mentions';
 
 const MENTION_LIMIT = 50;
@@ -61,12 +61,6 @@ export type EntryPage = z.infer<typeof EntryPage>;
 export const EntryQuery = PageQuery.extend({ from: EntryNumber.default(1) });
 export type EntryQuery = z.infer<typeof EntryQuery>;
 
-export const Mentionable = Person.extend({ title: z.string() });
-export type Mentionable = z.infer<typeof Mentionable>;
-
-export const MentionableQuery = PageQuery.extend({ q: SearchText.optional() });
-export type MentionableQuery = z.infer<typeof MentionableQuery>;
-
 export function entryText(limit: number): z.ZodString {
   return text(1, Infinity)
     .refine((value) => entryLength(value) <= limit, `Use at most ${limit} characters.`)
@@ -86,16 +80,15 @@ const NewEntry = EntryFields.extend({ id: Id.optional() });
 export type NewEntry = z.infer<typeof NewEntry>;
 export type EntryEdit = z.infer<typeof EntryFields>;
 
+const MemberPage = pageOf(Member);
+
 type OnThread = Omit<Endpoint, 'path'> & { path: ThreadKind['listPath'] };
 type OnEntry = Omit<Endpoint, 'path'> & { path: ThreadKind['entryPath'] };
 
 export type ThreadApi = {
   list: OnThread & { query: typeof EntryQuery; reply: typeof EntryPage };
   add: OnThread & { body: typeof NewEntry; reply: typeof Entry };
-  mentionable: OnThread & {
-    query: typeof MentionableQuery;
-    reply: ReturnType<typeof pageOf<typeof Mentionable>>;
-  };
+  mentionable: OnThread & { query: typeof MemberQuery; reply: typeof MemberPage };
   edit: OnEntry & { body: typeof EntryFields; reply: typeof Entry };
   remove: OnEntry;
 };
@@ -127,8 +120,8 @@ export function threadApi({
       method: 'get',
       path: `${listPath}/mentionable`,
       summary: `Find the members who see the ${subjectKind}, to mention them`,
-      query: MentionableQuery,
-      reply: pageOf(Mentionable),
+      query: MemberQuery,
+      reply: MemberPage,
     },
     edit: {
       method: 'patch',

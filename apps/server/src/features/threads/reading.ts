@@ -1,28 +1,24 @@
-import { fold, Id, text, type Page } from '@office/core/common';
 import type { Person } from '@office/core/organization';
 import {
   EntryNumber,
   type Entry,
   type EntryPage,
   type EntryQuery,
-  type Mentionable,
-  type MentionableQuery,
   type Quote,
 } from '@office/core/threads';
 import { and, eq, gte, max, not, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { z } from 'zod';
 
-import { countOf, holdsEveryWord, jsonList, jsonObject, onlyRow, subquery } from '../../db/sql';
+import { countOf, jsonList, jsonObject, onlyRow, subquery } from '../../db/sql';
 import type { Context, MemberContext } from '../../http/context';
 import { keyset, toPage } from '../../http/paging';
 import { found } from '../../http/refusal';
-import { members, personOf } from '../organization';
+import { personOf } from '../organization';
 import type { Thread } from './host';
-import { abilitiesOn, seesThread } from './policy';
+import { abilitiesOn } from './policy';
 import type { EntriesTable } from './tables';
 
-const byName = keyset('asc', [members.sortName, members.id], z.tuple([text(0, 2000), Id]));
 const NumberKey = z.tuple([EntryNumber]);
 
 /** How many entries of a subject are not removed. */
@@ -115,21 +111,4 @@ export async function listEntries(
     lastNumber,
     closed: thread.closed?.message ?? null,
   };
-}
-
-export async function listMentionable(
-  { db, caller }: MemberContext,
-  thread: Thread,
-  { q, cursor, limit }: MentionableQuery,
-): Promise<Page<Mentionable>> {
-  const { id, displayName, photoId, status, title } = members;
-  const rows = await db
-    .select({ id, displayName, photoId, status, title })
-    .from(members)
-    .where(
-      and(seesThread(thread, caller), holdsEveryWord(members.sortName, q), byName.after(cursor)),
-    )
-    .orderBy(...byName.order)
-    .limit(limit + 1);
-  return toPage(rows, limit, (member) => [fold(member.displayName), member.id]);
 }

@@ -1,8 +1,10 @@
 import { threadApi } from '@office/core/threads';
 
 import { route, type Route } from '../../http/route';
+import { listMembers } from '../organization';
 import { openThread, type ThreadHost } from './host';
-import { listEntries, listMentionable } from './reading';
+import { seesThread } from './policy';
+import { listEntries } from './reading';
 import { addEntry, editEntry, removeEntry } from './writing';
 
 export function threadRoutes(host: ThreadHost): Route[] {
@@ -12,7 +14,11 @@ export function threadRoutes(host: ThreadHost): Route[] {
       listEntries(context, await openThread(context, host, params.id), query),
     ),
     route(api.mentionable, async (context, { params, query }) =>
-      listMentionable(context, await openThread(context, host, params.id), query),
+      listMembers(
+        context,
+        query,
+        seesThread(await openThread(context, host, params.id), context.caller),
+      ),
     ),
     route(api.add, (context, { params, body }) => addEntry(context, host, params.id, body)),
     route(api.edit, (context, { params, body }) => editEntry(context, host, params.id, body)),

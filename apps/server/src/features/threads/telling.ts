@@ -3,14 +3,12 @@ import { and, inArray, notInArray, type SQL, type SQLWrapper } from 'drizzle-orm
 
 import type { MemberContext } from '../../http/context';
 import { publish } from '../live';
-import { notify, withdrawNotices, type Recipients } from '../notices';
+import { notify, withdrawNotices, type NoticeEntry, type Recipients } from '../notices';
 import { members } from '../organization';
 import type { Thread } from './host';
 import { seesThread } from './policy';
 
-type EntryCause = Parameters<typeof withdrawNotices>[1];
-
-function causeOf({ kind, subjectId }: Thread, { number }: Entry): EntryCause {
+function causeOf({ kind, subjectId }: Thread, { number }: Entry): NoticeEntry {
   return { subjectKind: kind.subjectKind, subjectId, entryNumber: number };
 }
 

@@ -1,4 +1,4 @@
-import type { Mentionable } from '@office/core/threads';
+import type { Member } from '@office/core/organization';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -7,10 +7,10 @@ import { Avatar, Tappable, Text } from '@/components/common';
 import { colors, layout, radius, size, space } from '@/theme';
 
 interface SuggestionsProps {
-  people: Mentionable[];
+  people: Member[];
   /** The one that Enter would choose. */
-  current: Mentionable;
-  onChoose: (person: Mentionable) => void;
+  current: Member;
+  onChoose: (person: Member) => void;
 }
 
 export function Suggestions({ people, current, onChoose }: SuggestionsProps): ReactElement {

@@ -1,9 +1,9 @@
+import type { Member } from '@office/core/organization';
 import {
   completeMention,
   nameAtCaret,
   toStored,
   toTyped,
-  type Mentionable,
   type Writing,
 } from '@office/core/threads';
 import { useState, type RefObject } from 'react';
@@ -29,9 +29,9 @@ export interface MentioningOptions {
 
 interface Mentioning {
   inputProps: TextInputProps;
-  people: Mentionable[];
-  current: Mentionable | undefined;
-  choose: (person: Mentionable) => void;
+  people: Member[];
+  current: Member | undefined;
+  choose: (person: Member) => void;
 }
 
 /** Makes a text input show mentions as names, and suggest colleagues after an `@`. */
@@ -51,7 +51,7 @@ export function useMentioning({
   const people = useSuggestions(thread, nameAtCaret(value, caret));
   const current = people.at(steps % people.length);
 
-  function choose(person: Mentionable): void {
+  function choose(person: Member): void {
     const completed = completeMention(value, caret, person);
     onChange(completed.writing);
     setMovedCaret(completed.caret);

@@ -1,5 +1,5 @@
 import { matchesSearch } from '@office/core/common';
-import type { Mentionable } from '@office/core/threads';
+import type { Member } from '@office/core/organization';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 
 import { useMembership } from '@/features/organization';
@@ -9,7 +9,7 @@ import type { ThreadRef } from './entries';
 
 const SHOWN = 4;
 
-async function findMentionable(thread: ThreadRef | undefined, q: string): Promise<Mentionable[]> {
+async function findMentionable(thread: ThreadRef | undefined, q: string): Promise<Member[]> {
   const { items } = await (thread
     ? threadService(thread.kind).mentionable({ params: { id: thread.subjectId }, query: { q } })
     : colleaguesService.list({ query: { q } }));
@@ -17,7 +17,7 @@ async function findMentionable(thread: ThreadRef | undefined, q: string): Promis
 }
 
 /** Whom a name being typed may mean: of those who see the thread or, with none yet, of everyone. */
-export function useSuggestions(thread: ThreadRef | undefined, name: string | null): Mentionable[] {
+export function useSuggestions(thread: ThreadRef | undefined, name: string | null): Member[] {
   const { member: me } = useMembership();
   const { data = [] } = useQuery({
     queryKey: ['mentionable', thread?.subjectId, name],
