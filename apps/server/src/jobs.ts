@@ -1,6 +1,7 @@
 import { MINUTE } from '@office/core/common';
 
 import { clearExpired } from './features/auth';
+import { clearOldNotices, mailUnreadNotices } from './features/inbox';
 import { clearCancelledMeetings } from './features/schedule';
 import { loggable } from './http/failures';
 import { repeat } from './repeat';
@@ -9,6 +10,8 @@ import type { Job, Services } from './services';
 const JOBS: Record<string, Job> = {
   clearExpired,
   clearCancelledMeetings,
+  clearOldNotices,
+  mailUnreadNotices,
 };
 
 /** Runs the jobs in turn, now and each minute. Returns the function that stops them. */

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Avatar, Mark, Row, Tappable, Text } from '@/components/common';
+import { Bell } from '@/features/inbox';
 import { useMembership } from '@/features/organization';
 import { layout, radius, size, space } from '@/theme';
 
@@ -15,6 +16,7 @@ export function TopBar({ open }: { open: (name: string, params?: object) => void
       <Text variant="cardTitle" numberOfLines={2} style={layout.fill}>
         {organization.name}
       </Text>
+      <Bell onPress={() => open('Inbox')} />
       <Tappable
         aria-label={t('myProfile')}
         onPress={() => open('Member', { id: member.id })}

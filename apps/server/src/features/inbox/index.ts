@@ -1,1 +1,3 @@
+export { clearOldNotices } from './clearing';
+export { mailUnreadNotices } from './mailing';
 export { inboxRoutes } from './routes';

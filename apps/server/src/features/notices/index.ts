@@ -1,3 +1,9 @@
-export { MAIL_DELAY_MS, notify, type Recipients, type SubjectTitle } from './notify';
-export { eraseNotices, markEntryNoticesRead, markNoticesRead, withdrawNotices } from './settling';
+export { MAIL_DELAY_MS, notify, notifyEach, type Recipients, type SubjectTitle } from './notify';
+export {
+  eraseNotices,
+  markEntryNoticesRead,
+  markNoticesRead,
+  withdrawNotices,
+  type NoticeEntry,
+} from './settling';
 export { noticePreferences, notices } from './tables';

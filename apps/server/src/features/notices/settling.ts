@@ -6,6 +6,10 @@ import { publish } from '../live';
 import type { NoticeSubject } from './notify';
 import { noticePreferences, notices } from './tables';
 
+export interface NoticeEntry extends NoticeSubject {
+  entryNumber: number;
+}
+
 function about({ subjectKind, subjectId }: NoticeSubject): SQL | undefined {
   return and(eq(notices.subjectId, subjectId), eq(notices.subjectKind, subjectKind));
 }
@@ -36,7 +40,7 @@ export function markEntryNoticesRead(
 /** Takes back the notices of one comment or post: those to some members, or all. */
 export async function withdrawNotices(
   { db }: Context,
-  entry: NoticeSubject & { entryNumber: number },
+  entry: NoticeEntry,
   recipientIds?: string[],
 ): Promise<void> {
   const withdrawn = await db

@@ -1,5 +1,9 @@
 import type { ScreenTable } from '@/navigation/screenTable';
 
-export type InboxRoutes = Record<never, never>;
+import { InboxScreen } from './InboxScreen';
 
-export const inboxScreens: ScreenTable<InboxRoutes> = {};
+export type InboxRoutes = { Inbox: undefined };
+
+export const inboxScreens: ScreenTable<InboxRoutes> = {
+  Inbox: { path: 'inbox', tab: 'More', component: InboxScreen },
+};

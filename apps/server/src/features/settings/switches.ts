@@ -1,0 +1,51 @@
+import { NoticeKind } from '@office/core/notices';
+import type { Settings, SettingsEdit } from '@office/core/settings';
+import { eq, sql } from 'drizzle-orm';
+
+import { onlyRow } from '../../db/sql';
+import type { MemberContext, RequestContext } from '../../http/context';
+import { publish } from '../live';
+import { noticePreferences as preferences } from '../notices';
+import { members } from '../organization';
+
+type SettingsContext = MemberContext & RequestContext;
+
+export async function getSettings({
+  db,
+  caller,
+  mailDelivery,
+}: SettingsContext): Promise<Settings> {
+  const { pushOptIn, chosen } = await db
+    .select({ pushOptIn: members.pushOptIn, chosen: preferences })
+    .from(members)
+    .leftJoin(preferences, eq(preferences.memberId, members.id))
+    .where(eq(members.id, caller.memberId))
+    .then(onlyRow);
+  const kinds = NoticeKind.options.map((kind) => [kind, chosen?.kinds[kind] ?? true]);
+  return {
+    reminders: chosen?.reminders ?? true,
+    noticeEmails: chosen?.noticeEmails ?? true,
+    pushOptIn,
+    notices: Object.fromEntries(kinds) as Settings['notices'],
+    can: { email: mailDelivery === 'mail' },
+  };
+}
+
+export async function editSettings(
+  context: SettingsContext,
+  { pushOptIn, notices: kinds = {}, ...switches }: SettingsEdit,
+): Promise<Settings> {
+  const { db, caller } = context;
+  const { memberId } = caller;
+  await db
+    .insert(preferences)
+    .values({ ...switches, kinds, memberId })
+    .onConflictDoUpdate({
+      target: preferences.memberId,
+      set: { ...switches, kinds: sql`${preferences.kinds} || excluded.kinds` },
+    });
+  if (pushOptIn !== undefined)
+    await db.update(members).set({ pushOptIn }).where(eq(members.id, memberId));
+  await publish(db, { memberIds: [memberId] }, { kind: 'settings', id: memberId });
+  return getSettings(context);
+}
