@@ -27,6 +27,8 @@ describe('the list', () => {
     expect(await pageThrough(reader, '', () => write({ title: 'Late' }))).toEqual([
       'Pinned announcement',
       'Pinned news',
+      // Only the first arrival belongs after the page that was read by then.
+      'Late',
       'Third',
       'Second',
       'First',
@@ -111,7 +113,7 @@ describe('a search', () => {
       'Minutes 1',
     ]);
     expect((await reader.get('/articles?q=budget')).items.at(-1).excerpt).toBe(
-      '…here. Nothing of note here. The BUDGET is approved.',
+      '…Nothing of note here. The BUDGET is approved.',
     );
   });
 
