@@ -1,4 +1,4 @@
-import { createContext, use, useCallback } from 'react';
+import { createContext, use, useMemo } from 'react';
 
 import { useSession } from '@/api/session';
 import { keepUnsent, useUnsent } from '@/api/unsent';
@@ -6,14 +6,26 @@ import { keepUnsent, useUnsent } from '@/api/unsent';
 /** The id of the signed-in account. */
 export const UnsentAuthor = createContext<string | undefined>(undefined);
 
-/** Text that outlives a reload and an expired session, for its author only. Blank it once sent. */
-export function useUnsentText(key: string): [text: string, setText: (text: string) => void] {
+interface UnsentSlot {
+  read: () => string;
+  write: (text: string) => void;
+}
+
+export function useUnsentSlot(key: string): UnsentSlot {
   const ownKey = `${use(UnsentAuthor)}:${key}`;
-  const setText = useCallback(
-    (text: string) => {
-      if (useSession.getState().token) keepUnsent(ownKey, text);
-    },
+  return useMemo(
+    () => ({
+      read: () => useUnsent.getState()[ownKey] ?? '',
+      write(text) {
+        if (useSession.getState().token) keepUnsent(ownKey, text);
+      },
+    }),
     [ownKey],
   );
-  return [useUnsent((texts) => texts[ownKey] ?? ''), setText];
+}
+
+/** Text that outlives a reload and an expired session, for its author only. Blank it once sent. */
+export function useUnsentText(key: string): [text: string, setText: (text: string) => void] {
+  const { read, write } = useUnsentSlot(key);
+  return [useUnsent(read), write];
 }

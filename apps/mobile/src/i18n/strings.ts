@@ -30,6 +30,7 @@ export const strings = {
   stars_other: '{{count}} stars',
   offline: {
     bar: 'Offline',
+    dataFrom: 'Data from {{when}}',
     title: 'Not available offline',
     hint: 'This was never loaded on this device. It will appear when you are back online.',
     failure: 'The server can’t be reached. Check your connection and try again.',
@@ -42,6 +43,7 @@ export const strings = {
   },
   failed: { title: 'This could not be loaded' },
   gone: { title: 'No longer available', hint: 'It was deleted, or you no longer have access.' },
+  unsentRestored: 'Your unsaved changes are back.',
   discard: {
     title: 'Discard your changes?',
     message: 'What you entered has not been saved.',

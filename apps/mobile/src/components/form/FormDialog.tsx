@@ -28,7 +28,7 @@ export function FormDialog<Values extends FieldValues>({
   const { isDirty } = useFormState({ control: form.control });
 
   async function close(): Promise<void> {
-    if (!isDirty || (await confirmedDiscard())) onClose();
+    if (!isDirty || (await confirmedDiscard(form))) onClose();
   }
 
   return (

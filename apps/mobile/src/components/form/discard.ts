@@ -6,23 +6,23 @@ import { i18n } from '@/i18n';
 
 import type { CheckedForm } from './useCheckedForm';
 
-export function confirmedDiscard(): Promise<boolean> {
-  return confirmed({
+export async function confirmedDiscard(form?: { forget: () => void }): Promise<boolean> {
+  const discard = await confirmed({
     title: i18n.t('discard.title'),
     message: i18n.t('discard.message'),
     action: i18n.t('discard.action'),
     cancelLabel: i18n.t('discard.keep'),
     destructive: true,
   });
+  if (discard) form?.forget();
+  return discard;
 }
 
 /** Asks before a screen with unsaved changes is left. Leaving as a save ends needs no question. */
-export function useDiscardGuard<Values extends FieldValues>({
-  control,
-}: CheckedForm<Values>): void {
+export function useDiscardGuard<Values extends FieldValues>(form: CheckedForm<Values>): void {
   const navigation = useNavigation();
-  const { isDirty, isSubmitting } = useFormState({ control });
+  const { isDirty, isSubmitting } = useFormState({ control: form.control });
   usePreventRemove(isDirty && !isSubmitting, ({ data }) => {
-    void confirmedDiscard().then((discard) => discard && navigation.dispatch(data.action));
+    void confirmedDiscard(form).then((discard) => discard && navigation.dispatch(data.action));
   });
 }

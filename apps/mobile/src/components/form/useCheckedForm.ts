@@ -11,13 +11,21 @@ import type { z } from 'zod';
 
 import { RequestFailure } from '@/api/failure';
 
+import { useUnsentValues, type UnsentOptions } from './useUnsentValues';
+
 export interface CheckedForm<Values extends FieldValues> extends UseFormReturn<Values> {
   submit: () => Promise<void>;
+  /** Lets go of the unsent values that the device keeps. */
+  forget: () => void;
   /** After a conflict: what somebody else saved meanwhile. */
   theirs?: Partial<Values>;
 }
 
-export interface CheckedFormOptions<Values extends FieldValues, Result> {
+export interface CheckedFormOptions<
+  Values extends FieldValues,
+  Result,
+  Companion = unknown,
+> extends UnsentOptions<Companion> {
   /** The schema that the server checks the same input with. */
   schema: z.ZodType<unknown, FieldValues>;
   initial: Values;
@@ -27,21 +35,24 @@ export interface CheckedFormOptions<Values extends FieldValues, Result> {
 }
 
 /** A form that shows its schema's and the server's refusals at their fields, and keeps its text. */
-export function useCheckedForm<Values extends FieldValues, Result>({
+export function useCheckedForm<Values extends FieldValues, Result, Companion = unknown>({
   schema,
   initial,
   send,
   onDone,
-}: CheckedFormOptions<Values, Result>): CheckedForm<Values> {
+  ...unsent
+}: CheckedFormOptions<Values, Result, Companion>): CheckedForm<Values> {
   const sending = useRef(false);
   const form = useForm<Values>({
     defaultValues: initial as DefaultValues<Values>,
     resolver: zodResolver(schema as z.ZodType<unknown, Values>, undefined, { raw: true }),
   });
+  const forget = useUnsentValues(form, unsent);
 
   async function sendValid(values: Values): Promise<void> {
     try {
       const result = await send(values);
+      forget();
       onDone?.(result);
     } catch (error) {
       if (!(error instanceof RequestFailure)) throw error;
@@ -60,5 +71,5 @@ export function useCheckedForm<Values extends FieldValues, Result>({
       .finally(() => (sending.current = false));
   }
 
-  return { ...form, submit };
+  return { ...form, submit, forget };
 }

@@ -1,9 +1,12 @@
 import { changedFields, isEmpty } from '@office/core/common';
+import { NavigationRouteContext } from '@react-navigation/native';
+import { hashKey } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
-import { useRef, useState } from 'react';
+import { use, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 
 import { failedWith } from '@/api/failure';
+import { hideToast } from '@/components/common';
 
 import { useCheckedForm, type CheckedForm, type CheckedFormOptions } from './useCheckedForm';
 
@@ -12,9 +15,19 @@ interface Stored {
   version?: number;
 }
 
+/** What a save is measured against. */
+interface Origin<Values> {
+  /** For the thing that the form creates next. */
+  newId: string;
+  version?: number;
+  values: Values;
+  /** Tries that got no answer. Any one of them may have been stored. */
+  unanswered: Values[];
+}
+
 export interface EditorOptions<Values extends FieldValues, Thing extends Stored> extends Omit<
   CheckedFormOptions<Values, Thing>,
-  'send'
+  'send' | 'keptWith'
 > {
   /** The thing being edited, as its query has it now. Leave it out to create one. */
   stored?: Thing;
@@ -24,9 +37,26 @@ export interface EditorOptions<Values extends FieldValues, Thing extends Stored>
   edit: (changes: Partial<Values> & Stored) => Promise<Thing>;
 }
 
+function changedFromAny<Values extends FieldValues>(
+  earlier: Values[],
+  values: Values,
+): Partial<Values> {
+  return earlier.reduce((all, each) => ({ ...all, ...changedFields(each, values) }), {});
+}
+
+/** An editor is known by its screen, its fields and its thing; a new thing, by what it goes into. */
+function useEditorKey(stored: Stored | undefined, initial: FieldValues): string {
+  const route = use(NavigationRouteContext);
+  const params: { id?: string } = { ...route?.params };
+  const subject = stored ? [stored.id, params] : params.id;
+  const [key] = useState(() => hashKey([route?.name, Object.keys(initial).sort(), subject]));
+  return key;
+}
+
 /**
  * A form that creates or edits one thing, safely on a bad network. A create keeps one id over all
  * its tries. An edit sends what changed since the form opened, with the version it was made from.
+ * Unsent values come back after a reload with that id and that version.
  */
 export function useEditor<Values extends FieldValues, Thing extends Stored>({
   stored,
@@ -35,42 +65,69 @@ export function useEditor<Values extends FieldValues, Thing extends Stored>({
   edit,
   ...options
 }: EditorOptions<Values, Thing>): CheckedForm<Values> {
-  const [origin] = useState(() => ({
-    id: stored?.id ?? randomUUID(),
+  const [origin, setOrigin] = useState<Origin<Values>>(() => ({
+    newId: randomUUID(),
     version: stored?.version,
     values: options.initial,
+    unanswered: [],
   }));
   const [conflicted, setConflicted] = useState(false);
-  const earlierTries = useRef<Values[]>([]);
+  const { unanswered } = origin;
+  const id = stored?.id ?? origin.newId;
 
   async function saveNew(values: Values, send: NonNullable<typeof create>): Promise<Thing> {
-    // Any earlier try may be the one that was stored, so all that differs from one is sent again.
-    const revised = earlierTries.current.reduce<Partial<Values>>(
-      (all, tried) => ({ ...all, ...changedFields(tried, values) }),
-      {},
-    );
-    earlierTries.current.push(values);
-    const created = await send({ ...values, id: origin.id });
-    const missing = changedFields(valuesOf(created), revised);
-    return isEmpty(missing)
-      ? created
-      : edit({ ...missing, id: created.id, version: created.version });
+    const created = await send({ ...values, id });
+    const missing = changedFields(valuesOf(created), changedFromAny(unanswered, values));
+    return isEmpty(missing) ? created : edit({ ...missing, id, version: created.version });
+  }
+
+  /**
+   * The stored thing, if only an unanswered try has changed it. With the version known to be
+   * stale, the server accepts a try again only when it has it already, and changes nothing.
+   */
+  async function changedOnlyByMe(): Promise<Thing | undefined> {
+    for (const tried of unanswered) {
+      const mine = changedFields(origin.values, tried);
+      const latest = await edit({ ...mine, id, version: origin.version }).catch(() => undefined);
+      if (!latest) continue;
+      const changed = Object.keys(changedFields(origin.values, valuesOf(latest)));
+      if (changed.every((field) => field in mine)) return latest;
+    }
+    return undefined;
   }
 
   async function saveChanges(values: Values): Promise<Thing> {
-    // Once told of a conflict, the member has the latest version in view and saves over it.
-    const version = conflicted ? stored?.version : origin.version;
+    const changes = { ...changedFromAny([origin.values, ...unanswered], values), id };
     try {
-      return await edit({ ...changedFields(origin.values, values), id: origin.id, version });
+      // Once told of a conflict, the member has the latest version in view and saves over it.
+      return await edit({ ...changes, version: conflicted ? stored?.version : origin.version });
     } catch (error) {
+      const latest = failedWith(error, 'conflict') && (await changedOnlyByMe());
+      if (!latest) throw error;
+      hideToast();
+      return edit({ ...changes, version: latest.version });
+    }
+  }
+
+  async function save(values: Values): Promise<Thing> {
+    setOrigin({ ...origin, unanswered: [...unanswered, values] });
+    try {
+      const saved = await (create && !stored ? saveNew(values, create) : saveChanges(values));
+      setOrigin({ newId: randomUUID(), version: saved.version, values, unanswered: [] });
+      setConflicted(false);
+      return saved;
+    } catch (error) {
+      if (!failedWith(error, 'unreachable', 'unavailable', 'internal')) setOrigin(origin);
       if (failedWith(error, 'conflict')) setConflicted(true);
       throw error;
     }
   }
 
   const form = useCheckedForm({
+    unsentKey: useEditorKey(stored, options.initial),
     ...options,
-    send: (values) => (create && !stored ? saveNew(values, create) : saveChanges(values)),
+    keptWith: [origin, setOrigin],
+    send: save,
   });
   return {
     ...form,
