@@ -9,7 +9,8 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { queryClient } from '@/api/queryClient';
-import { restoreSession, useSession } from '@/api/session';
+import { restoreFromDevice } from '@/api/restore';
+import { useSession } from '@/api/session';
 import { TopLayer } from '@/components/common';
 import { Navigation } from '@/navigation/Navigation';
 import { colors, fontFiles } from '@/theme';
@@ -17,7 +18,7 @@ import { colors, fontFiles } from '@/theme';
 export function App(): ReactElement {
   const [fontsLoaded, fontFailure] = useFonts(fontFiles);
   const restored = useSession((session) => session.restored);
-  useEffect(() => void restoreSession(), []);
+  useEffect(() => void restoreFromDevice(), []);
 
   return (
     <GestureHandlerRootView style={styles.app}>

@@ -2,6 +2,8 @@ import { MINUTE } from '@office/core/common';
 import type { Change } from '@office/core/live';
 import { useEffect } from 'react';
 
+import { pushGateway } from '@/platform/push';
+
 import { readChanges } from './changeStream';
 import { useInForeground, useOnline } from './connection';
 import { refresh, refreshEverything } from './queryClient';
@@ -59,4 +61,9 @@ export function useLiveUpdates(): void {
     void follow(following.signal);
     return () => following.abort();
   }, [online, inForeground]);
+
+  useEffect(() => {
+    void pushGateway.register();
+    return pushGateway.onMessage(mergingBursts());
+  }, []);
 }

@@ -1,6 +1,7 @@
-import { DAY, MINUTE } from '@office/core/common';
+import { DAY, Id, MINUTE } from '@office/core/common';
 import {
   MutationCache,
+  QueryCache,
   QueryClient,
   type Query,
   type UseMutationResult,
@@ -9,27 +10,46 @@ import {
 import { showFailure } from '@/components/common/toasts';
 
 import { failedWith } from './failure';
-import { useSession } from './session';
+import { onSessionEnd } from './session';
 import { isAffected, type ChangePattern } from './watches';
 
 export type Mutation<Input = void, Reply = void> = UseMutationResult<Reply, Error, Input>;
+
+/** How long data that nobody looks at is kept for use offline. */
+export const KEPT_MS = 21 * DAY;
 
 export const queryClient: QueryClient = new QueryClient({
   defaultOptions: {
     queries: {
       staleTime: MINUTE,
-      gcTime: DAY,
+      gcTime: KEPT_MS,
       retry: (failures, error) => failures < 2 && failedWith(error, 'unreachable', 'unavailable'),
     },
     // A save fails in plain sight; it is never queued to happen later.
     mutations: { networkMode: 'always', gcTime: 0 },
   },
+  queryCache: new QueryCache({
+    onError(error, query) {
+      if (failedWith(error, 'not_found')) forgetGone(query as Query);
+    },
+  }),
   mutationCache: new MutationCache({
     onError: (error) => showFailure(error.message),
     // After a refusal too, which often means that what is on screen is out of date.
     onSettled: (_data, _error, _variables, _context, { meta }) => void refresh(meta?.changes ?? []),
   }),
 });
+
+/** Drops a thing that the server says is gone, and whatever mentions it and is not on screen. */
+function forgetGone(gone: Query): void {
+  gone.setState({ data: undefined });
+  const ids = gone.queryKey.flatMap((part) => Id.safeParse(part).data ?? []);
+  queryClient.removeQueries({
+    predicate: (query) =>
+      query.getObserversCount() === 0 &&
+      ids.some((id) => JSON.stringify([query.queryKey, query.state.data]).includes(id)),
+  });
+}
 
 function invalidate(queries: Query[]): Promise<void> {
   const chosen = new Set(queries);
@@ -52,6 +72,4 @@ export function refreshEverything(): Promise<void> {
   return refresh(['organization']);
 }
 
-useSession.subscribe(({ token }, before) => {
-  if (before.token && token !== before.token) queryClient.clear();
-});
+onSessionEnd(() => queryClient.clear());

@@ -5,6 +5,7 @@ import { onNetworkChange } from '@/platform/network';
 
 import { useInForeground, useOnline } from './connection';
 import { serviceFor } from './service';
+import { useSession } from './session';
 import { backoff } from './waiting';
 
 const FIRST_CHECK_MS = 1000;
@@ -14,7 +15,7 @@ const healthService = serviceFor(healthApi);
 
 /** As with any request, whether it is answered sets the app online or offline. */
 export function checkConnection(): void {
-  healthService.check().catch(() => undefined);
+  if (useSession.getState().server) healthService.check().catch(() => undefined);
 }
 
 /** Notices a lost network, and keeps trying the server for as long as the app is offline. */

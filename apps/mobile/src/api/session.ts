@@ -1,6 +1,8 @@
+import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 import { create } from 'zustand';
 
+import { shelf } from '@/platform/shelf';
 import { tokenStore } from '@/platform/tokenStore';
 
 import { eraseUnsent, restoreUnsent } from './unsent';
@@ -10,33 +12,80 @@ interface SessionState {
   /** The server's origin. */
   server: string | null;
   token: string | null;
+  /** Who ended the last session, if one has ended since the app started. */
+  endedBy: 'member' | 'server' | null;
 }
 
-const builtInServer = process.env.EXPO_PUBLIC_SERVER_URL;
+/** Only a phone app that was built without an address asks for one. */
+export const fixedServer: string | null =
+  process.env.EXPO_PUBLIC_SERVER_URL?.replace(/\/+$/, '') ||
+  (Platform.OS === 'web' ? window.location.origin : null);
+
+// In development, Expo's own server passes the API through.
+const developmentHost = __DEV__ && Constants.expoConfig?.hostUri;
+
+/** What the device remembers whoever is signed in. */
+export const deviceShelf = shelf('device');
 
 export const useSession = create<SessionState>(() => ({
   restored: false,
-  server: builtInServer ?? (Platform.OS === 'web' ? window.location.origin : null),
+  server: fixedServer,
   token: null,
+  endedBy: null,
 }));
 
+async function chosenServer(): Promise<string | null> {
+  return (
+    (await deviceShelf.read('server')) ?? (developmentHost ? `http://${developmentHost}` : null)
+  );
+}
+
 export async function restoreSession(): Promise<void> {
-  const [token] = await Promise.all([tokenStore.read(), restoreUnsent()]);
-  useSession.setState({ restored: true, token });
+  const [server, token] = await Promise.all([
+    useSession.getState().server ?? chosenServer(),
+    // A token that the keystore can no longer decrypt means signing in again.
+    tokenStore.read().catch(() => null),
+    restoreUnsent(),
+  ]);
+  // The iOS keychain outlives the app, so after a reinstall there can be a token and no server.
+  if (token && !server) await tokenStore.clear();
+  useSession.setState({ server, token: server && token });
+}
+
+export async function chooseServer(server: string): Promise<void> {
+  await deviceShelf.write('server', server);
+  useSession.setState({ server });
+}
+
+async function adopt(token: string): Promise<void> {
+  await restoreUnsent();
+  useSession.setState({ token });
 }
 
 export async function beginSession(token: string): Promise<void> {
   await tokenStore.write(token);
-  useSession.setState({ token });
+  await adopt(token);
 }
 
-/** The server has ended the session. Unsent text stays, for when its author signs in again. */
+/** Unsent text stays, for when its author signs in again. */
 export async function expireSession(): Promise<void> {
-  useSession.setState({ token: null });
+  useSession.setState({ token: null, endedBy: 'server' });
   await tokenStore.clear();
 }
 
-/** The member has chosen to leave, so nothing of the account stays on the device. */
+/** Nothing of the account stays on the device. */
 export async function endSession(): Promise<void> {
-  await Promise.all([eraseUnsent(), expireSession()]);
+  useSession.setState({ token: null, endedBy: 'member' });
+  await Promise.all([tokenStore.clear(), eraseUnsent()]);
 }
+
+export function onSessionEnd(listener: () => void): () => void {
+  return useSession.subscribe(({ token }, before) => {
+    if (before.token && token !== before.token) listener();
+  });
+}
+
+tokenStore.onChangeInAnotherTab?.((token) => {
+  if (token) void adopt(token);
+  else if (useSession.getState().token) useSession.setState({ token, endedBy: 'member' });
+});

@@ -9,7 +9,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
-import { useLiveUpdates } from '@/api/live';
+import { useOnline } from '@/api/connection';
 import { MembershipProvider, useMembershipIfAny } from '@/features/organization';
 import { colors, layout, useIsWide } from '@/theme';
 
@@ -33,27 +33,21 @@ function tabOf(route: Route<string> | undefined): TabName {
   return (getFocusedRouteNameFromRoute(route) ?? 'Schedule') as TabName;
 }
 
-/** Mounted for as long as a member is signed in. */
-function Syncing(): null {
-  useLiveUpdates();
-  return null;
-}
-
 /** What stays around every screen: the header, the offline bar and, when wide, the side rail. */
 export function Frame({ route, dispatch, children }: FrameProps): ReactElement {
   const membership = useMembershipIfAny();
   const isWide = useIsWide();
+  const online = useOnline();
   const tab = tabOf(route);
 
   return (
     <MembershipProvider membership={membership}>
-      {membership && <Syncing />}
       <KeyboardAvoidingView behavior="padding" style={layout.fill}>
         <SafeAreaView edges={['top', 'left', 'right']} style={styles.frame}>
           {membership && (
             <TopBar open={(name, params) => dispatch(CommonActions.navigate(name, params))} />
           )}
-          <OfflineBar />
+          {!online && <OfflineBar />}
           <View style={styles.body}>
             {membership && isWide && (
               <TabBar

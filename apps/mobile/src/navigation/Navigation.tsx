@@ -18,6 +18,7 @@ import { linking } from './linking';
 import type { FeatureRoutes, Routes, ScreenProps } from './routes';
 import { featureScreens } from './screens';
 import { Tabs } from './Tabs';
+import { Upkeep } from './Upkeep';
 
 const Root = createNativeStackNavigator<Routes>();
 
@@ -87,6 +88,7 @@ export function Navigation(): ReactElement {
       >
         {screens}
       </Root.Navigator>
+      {me?.member && <Upkeep accountId={me.account.id} />}
     </NavigationContainer>
   );
 }

@@ -2,12 +2,12 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 /** One part of the device's storage. That can be full or forbidden, so nothing here throws. */
 export interface Shelf {
-  read(key: string): Promise<string | null>;
-  readAll(): Promise<[key: string, text: string][]>;
+  read: (key: string) => Promise<string | null>;
+  readAll: () => Promise<[key: string, text: string][]>;
   /** A text that can't be stored still replaces the older one, which would mislead. */
-  write(key: string, text: string): Promise<void>;
-  remove(key: string): Promise<void>;
-  clear(): Promise<void>;
+  write: (key: string, text: string) => Promise<void>;
+  remove: (key: string) => Promise<void>;
+  clear: () => Promise<void>;
 }
 
 export function shelf(name: string): Shelf {

@@ -11,6 +11,7 @@ import { hideToast } from '@/components/common';
 import { tokenStore } from '@/platform/tokenStore';
 
 import { foundCompany as foundCompanyOn } from '../../../server/src/testing/company';
+import { phone } from './phone';
 
 const url = process.env.STAND_IN_URL;
 
@@ -65,4 +66,5 @@ afterEach(async () => {
   onlineManager.setOnline(true);
   hideToast();
   await AsyncStorage.clear();
+  phone.reset();
 });

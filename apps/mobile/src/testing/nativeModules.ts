@@ -10,6 +10,10 @@ jest.mock(
 );
 jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
 jest.mock('expo-linking', () => ({ createURL: () => 'officecollab://', openURL: jest.fn() }));
+jest.mock('expo-notifications', () => require('./phone').notifications);
+jest.mock('expo-task-manager', () => require('./phone').taskManager);
+jest.mock('expo-background-task', () => require('./phone').backgroundTask);
+jest.mock('@/platform/push', () => ({ pushGateway: require('./phone').fakePushGateway }));
 
 // Streams through Node, so that screens get the stand-in's live updates.
 jest.mock('expo/fetch', () => ({

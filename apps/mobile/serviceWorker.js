@@ -1,0 +1,21 @@
+/* global APP_FILES */
+import { clientsClaim } from 'workbox-core';
+import { createHandlerBoundToURL, precacheAndRoute } from 'workbox-precaching';
+import { NavigationRoute, registerRoute } from 'workbox-routing';
+
+// Holds the app's own files and none of its data. The build supplies their list.
+precacheAndRoute(APP_FILES);
+registerRoute(
+  new NavigationRoute(createHandlerBoundToURL('/index.html'), {
+    denylist: [/^\/(api|\.well-known)\//],
+  }),
+);
+clientsClaim();
+
+// Taking over reloads every page, so it waits while any page but the one that asks is in sight.
+self.addEventListener('message', async ({ source }) => {
+  const pages = await self.clients.matchAll({ includeUncontrolled: true });
+  if (pages.every((page) => page.id === source.id || page.visibilityState === 'hidden')) {
+    await self.skipWaiting();
+  }
+});

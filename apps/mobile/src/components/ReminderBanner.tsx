@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Linking, Platform } from 'react-native';
+
+import { askToNotify, useNotificationAccess } from '@/hooks/useNotificationAccess';
+
+import { Banner, Button } from './common';
+
+/** Says that notifications are not allowed: once the member has a reminder, or `always`. */
+export function ReminderBanner({ always }: { always?: boolean }): ReactElement | null {
+  const { t } = useTranslation('reminders');
+  const { access, needed } = useNotificationAccess();
+  if (access === null || access === 'granted' || !(needed || always)) return null;
+
+  if (access === 'unasked') {
+    return (
+      <Banner tone="info" icon="notifications-outline" message={t('unasked')}>
+        <Button compact kind="secondary" label={t('allow')} onPress={askToNotify} />
+      </Banner>
+    );
+  }
+  if (Platform.OS === 'web') {
+    return <Banner icon="notifications-off-outline" message={t('deniedInBrowser')} />;
+  }
+  return (
+    <Banner icon="notifications-off-outline" message={t('deniedOnPhone')}>
+      <Button compact kind="secondary" label={t('turnOn')} onPress={() => Linking.openSettings()} />
+    </Banner>
+  );
+}

@@ -1,0 +1,2 @@
+export { RemindersNote } from './components/RemindersNote';
+export { useNotifications } from './hooks/notifications';

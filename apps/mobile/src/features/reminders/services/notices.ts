@@ -1,0 +1,35 @@
+import { noticePath } from '@office/core/inbox';
+
+import { queryClient } from '@/api/queryClient';
+import { nameOf } from '@/components/common';
+import { i18n } from '@/i18n';
+import { notifier } from '@/platform/notifier';
+import { shelf } from '@/platform/shelf';
+
+import { sources } from './sources';
+
+const known = shelf('notices');
+
+export const forgetNotices = known.clear;
+
+/** Raises a notification for each unread notice that is new to the device, unless the bell is seen. */
+export async function announceNotices({ bellInSight }: { bellInSight: boolean }): Promise<void> {
+  const [newest, access] = await Promise.all([known.read('newest'), notifier.access()]);
+  const settings = queryClient.getQueryData(sources.settings.queryKey);
+  const notices = queryClient.getQueryData(sources.notices.queryKey) ?? [];
+  const fresh = notices.filter(({ createdAt }) => createdAt > (newest ?? ''));
+  if (!settings || !fresh[0]) return;
+
+  const announced = settings.pushOptIn && access === 'granted' && !bellInSight ? fresh : [];
+  await Promise.all([
+    known.write('newest', fresh[0].createdAt),
+    ...announced.reverse().map((notice) =>
+      notifier.show({
+        key: `notice/${notice.id}`,
+        title: i18n.t(`inbox:headlines.${notice.kind}`, { actor: nameOf(notice.actor) }),
+        body: notice.title,
+        path: noticePath(notice),
+      }),
+    ),
+  ]);
+}
