@@ -1,1 +1,2 @@
-export { useSignOut } from './hooks/session';
+export { PasskeysSection } from './components/PasskeysSection';
+export { useSignOut, useSignOutEverywhere } from './hooks/session';

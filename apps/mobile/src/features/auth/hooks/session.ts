@@ -5,21 +5,33 @@ import type { Mutation } from '@/api/queryClient';
 import { beginSession, endSession } from '@/api/session';
 
 import { signInService } from '../services/signIn';
+import { useOfferPasskey } from './passkeys';
 
 export function useRequestCode(): Mutation<EmailCodeRequest, CodeDelivery> {
   return useMutation({ mutationFn: (body) => signInService.requestCode({ body }) });
 }
 
 export function useVerifyCode(): Mutation<EmailCodeProof, Session> {
+  const offerPasskey = useOfferPasskey();
   return useMutation({
     mutationFn: (body) => signInService.verifyCode({ body }),
-    onSuccess: ({ token }) => beginSession(token),
+    async onSuccess({ token }) {
+      await beginSession(token);
+      void offerPasskey();
+    },
   });
 }
 
 export function useSignOut(): Mutation {
   return useMutation({
-    // The device forgets the session even when the server can't be told.
-    mutationFn: () => signInService.signOut().then(endSession, endSession),
+    mutationFn() {
+      // The device forgets the session at once, whether or not the server can be told.
+      signInService.signOut().catch(() => undefined);
+      return endSession();
+    },
   });
+}
+
+export function useSignOutEverywhere(): Mutation {
+  return useMutation({ mutationFn: () => signInService.signOutEverywhere().then(endSession) });
 }

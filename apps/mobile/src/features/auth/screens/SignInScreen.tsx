@@ -1,41 +1,29 @@
-import { Email, EmailCodeRequest } from '@office/core/auth';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { SubmitButton, TextField, useCheckedForm } from '@/components/form';
-import { EntryScreen } from '@/components/screen';
+import { fixedServer, useSession } from '@/api/session';
+import { Button } from '@/components/common';
 
-import { CodeStep, type SentCode } from '../components/CodeStep';
-import { useRequestCode } from '../hooks/session';
+import { AccountStep } from '../components/AccountStep';
+import { ServerStep } from '../components/ServerStep';
 
 export function SignInScreen(): ReactElement {
-  const { t } = useTranslation(['auth', 'common']);
-  const [sent, setSent] = useState<SentCode | null>(null);
-  const requestCode = useRequestCode();
-  const form = useCheckedForm({
-    schema: EmailCodeRequest,
-    initial: { email: '' },
-    send: async ({ email }) => ({
-      ...(await requestCode.mutateAsync({ email })),
-      email: Email.parse(email),
-    }),
-    onDone: setSent,
-  });
+  const { t } = useTranslation('auth');
+  const server = useSession((session) => session.server);
+  const [changing, setChanging] = useState(false);
 
-  if (sent) return <CodeStep {...sent} onBack={() => setSent(null)} />;
+  if (!server || changing) {
+    return <ServerStep current={server} onClose={() => setChanging(false)} />;
+  }
   return (
-    <EntryScreen title={t('common:appName')} lead={t('lead')}>
-      <TextField
-        form={form}
-        name="email"
-        label={t('email')}
-        placeholder={t('emailExample')}
-        inputMode="email"
-        autoComplete="email"
-        autoCapitalize="none"
-        autoCorrect={false}
-      />
-      <SubmitButton form={form} label={t('sendCode')} />
-    </EntryScreen>
+    <AccountStep>
+      {!fixedServer && (
+        <Button
+          kind="link"
+          label={t('server.change', { host: new URL(server).host })}
+          onPress={() => setChanging(true)}
+        />
+      )}
+    </AccountStep>
   );
 }

@@ -1,0 +1,56 @@
+import type { Passkey, PasskeyOptions } from '@office/core/auth';
+
+import { beginSession, deviceShelf } from '@/api/session';
+import { i18n } from '@/i18n';
+import { passkeyDevice } from '@/platform/passkeys';
+
+import { signInService } from './signIn';
+
+const NAME_LENGTH = 60;
+const USED_HERE = 'passkey';
+
+/** Whether a passkey has been made or used on this device. It does not say whose. */
+export async function isPasskeyUsedHere(): Promise<boolean> {
+  return (await deviceShelf.read(USED_HERE)) !== null;
+}
+
+/** Shows the system's own dialog. Gives nothing when the member closes it. */
+async function askDevice<Request, Credential>(
+  ask: ((request: Request) => Promise<Credential | null>) | undefined,
+  options: PasskeyOptions,
+): Promise<Credential | null | undefined> {
+  try {
+    // In a browser, the library raises an alert over any extension that goes unanswered.
+    return await ask?.({ ...options, extensions: undefined } as Request);
+  } catch (error) {
+    if (/NotAllowedError|cancel/i.test(String(error))) return null;
+    const isRepeated = String(error).includes('InvalidStateError');
+    if (isRepeated) await deviceShelf.write(USED_HERE, 'yes');
+    throw new Error(i18n.t(isRepeated ? 'auth:passkey.repeated' : 'auth:passkey.failed'));
+  }
+}
+
+export async function signInWithPasskey(): Promise<void> {
+  const options = await signInService.passkeyChallenge();
+  const body = await askDevice(passkeyDevice.authenticator?.get, options);
+  if (!body) return;
+  const { token } = await signInService.verifyPasskey({ body });
+  await deviceShelf.write(USED_HERE, 'yes');
+  await beginSession(token);
+}
+
+export async function addPasskey(): Promise<Passkey | null> {
+  const options = await signInService.newPasskeyChallenge();
+  const credential = await askDevice(passkeyDevice.authenticator?.create, options);
+  if (!credential) return null;
+  const name = Array.from(passkeyDevice.name).slice(0, NAME_LENGTH).join('');
+  const added = await signInService.addPasskey({ body: { name, credential } });
+  await deviceShelf.write(USED_HERE, 'yes');
+  return added;
+}
+
+export async function listPasskeys(): Promise<Passkey[]> {
+  const { items } = await signInService.listPasskeys();
+  if (items.length === 0) await deviceShelf.remove(USED_HERE);
+  return items;
+}
