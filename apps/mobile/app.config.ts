@@ -1,11 +1,60 @@
 import type { ExpoConfig } from 'expo/config';
 
+import { version } from '../../package.json';
+
+// Expo reads this file without the app's modules, so these repeat the theme's colours.
+const PAGE = '#191919';
+const ACCENT = '#EB5F1C';
+
+const appId = process.env.APP_ID ?? 'com.example.officecollab';
+const server = process.env.EXPO_PUBLIC_SERVER_URL;
+if (server && !server.startsWith('https://')) {
+  throw new Error('EXPO_PUBLIC_SERVER_URL must start with https://');
+}
+const passkeyDomain = server ? new URL(server).hostname : undefined;
+
 const config: ExpoConfig = {
   name: 'Company Office',
   slug: 'office-collab',
+  version,
   scheme: 'officecollab',
+  icon: './assets/icon.png',
   userInterfaceStyle: 'dark',
-  web: { output: 'single' },
+  backgroundColor: PAGE,
+  ios: {
+    bundleIdentifier: appId,
+    supportsTablet: true,
+    associatedDomains: passkeyDomain ? [`webcredentials:${passkeyDomain}`] : undefined,
+    config: { usesNonExemptEncryption: false },
+  },
+  android: {
+    package: appId,
+    adaptiveIcon: {
+      foregroundImage: './assets/mark.png',
+      monochromeImage: './assets/mark.png',
+      backgroundColor: PAGE,
+    },
+    // The offline data is the company's, and must not reach a personal backup.
+    allowBackup: false,
+    // Without exact alarms, Android delivers reminders late. The first is for Android 12.
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM', 'android.permission.USE_EXACT_ALARM'],
+  },
+  web: { output: 'single', favicon: './assets/favicon.png' },
+  plugins: [
+    ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 200, backgroundColor: PAGE }],
+    ['expo-notifications', { icon: './assets/notification.png', color: ACCENT }],
+    'expo-background-task',
+    ['expo-secure-store', { faceIDPermission: false }],
+    [
+      'expo-image-picker',
+      {
+        photosPermission: 'Choose a picture for your profile or for an article.',
+        cameraPermission: false,
+        microphonePermission: false,
+      },
+    ],
+  ],
+  extra: { passkeyDomain },
 };
 
 export default config;

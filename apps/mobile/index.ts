@@ -1,3 +1,6 @@
+import './src/platform/appFiles';
+import './src/platform/timeZones';
+
 import { registerRootComponent } from 'expo';
 
 import { App } from './src/App';

@@ -1,0 +1,2 @@
+// A browser knows every zone.
+export {};
