@@ -9,6 +9,7 @@ import { brotliCompress, constants, gzip } from 'node:zlib';
 import { build } from 'esbuild';
 
 import { dependencies } from '../package.json';
+import { writeServiceWorker } from './serviceWorker';
 
 const SHARED_SOURCES = ['package.json', 'package-lock.json', 'scripts', 'packages/core'];
 const NOT_SOURCE = /\/(node_modules|dist|testing|ios|android|\.expo)$|\.(test\.tsx?|tsbuildinfo)$/;
@@ -74,6 +75,7 @@ async function exportWeb(output: string): Promise<void> {
       EXPO_PUBLIC_SERVER_URL: undefined,
     },
   });
+  await writeServiceWorker(output);
   const files = filesIn(output).filter((file) => COMPRESSIBLE.test(file));
   await Promise.all(files.map(compress));
 }
