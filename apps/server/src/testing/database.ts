@@ -46,12 +46,12 @@ async function blankCluster() {
   return openAsBlob(BLANK_CLUSTER);
 }
 
-export async function openTestDatabase() {
+/** A throw-away database with no tables yet. */
+export async function openBlankDatabase() {
   const postgres = onPostgres ? await createPostgresDatabase() : undefined;
   const database = postgres
     ? openPostgres(postgres.url)
     : await openPglite({ loadDataDir: await blankCluster() });
-  await migrate(database);
 
   // The server keeps a failed query out of its log, but whoever reads a failed test needs it.
   const showingFailures = (lend) => (work) =>
@@ -68,4 +68,10 @@ export async function openTestDatabase() {
       await postgres?.drop();
     },
   };
+}
+
+export async function openTestDatabase() {
+  const database = await openBlankDatabase();
+  await migrate(database);
+  return database;
 }

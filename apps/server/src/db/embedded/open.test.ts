@@ -1,0 +1,111 @@
+import fs from 'node:fs';
+import { join } from 'node:path';
+
+import { beforeAll, expect, it, onTestFinished, vi } from 'vitest';
+
+import { folderForTests } from '../../testing/folder';
+import { migration, rowsOf } from '../../testing/migrations';
+import { migrate } from '../migrate';
+import { FolderInUse } from './folder';
+import { openEmbedded } from './open';
+import { tidyUp } from './upkeep';
+
+const root = folderForTests();
+const original = join(root, 'original');
+const notes = migration('0000_notes', 'create table notes (body text)');
+
+function copyOf(cluster = join(original, 'database')) {
+  const dataDir = fs.mkdtempSync(join(root, 'copy-'));
+  fs.cpSync(cluster, join(dataDir, 'database'), { recursive: true });
+  return dataDir;
+}
+
+async function open(dataDir = copyOf()) {
+  const database = await openEmbedded(dataDir);
+  onTestFinished(database.close);
+  return { dataDir, database };
+}
+
+/** The names, within the cluster, of the files and folders that are synced while `act` runs. */
+async function syncedBy(dataDir, act) {
+  const inodes = new Set();
+  const { fsyncSync } = fs;
+  const spy = vi.spyOn(fs, 'fsyncSync').mockImplementation((descriptor) => {
+    fsyncSync(descriptor);
+    inodes.add(fs.fstatSync(descriptor).ino);
+  });
+  await act().finally(() => spy.mockRestore());
+  const cluster = join(dataDir, 'database');
+  return fs
+    .readdirSync(cluster, { recursive: true })
+    .filter((name) => inodes.has(fs.statSync(join(cluster, name)).ino));
+}
+
+beforeAll(async () => {
+  const database = await openEmbedded(original);
+  await migrate(database, [notes]);
+  await database.close();
+});
+
+it('makes a folder that only its owner can read, and leaves no draft in it', () => {
+  expect(fs.statSync(original).mode & 0o777).toBe(0o700);
+  expect(fs.readdirSync(original)).toEqual(['database', 'lock']);
+});
+
+it('syncs the log before a commit returns, and tables and folders at a checkpoint', async () => {
+  const { dataDir, database } = await open();
+  const write = () => database.transaction((db) => db.execute(`insert into notes values ('a')`));
+  const [{ table }] = await rowsOf(database, `select pg_relation_filepath('notes') as table`);
+
+  expect(await syncedBy(dataDir, write)).toEqual([expect.stringMatching(/^pg_wal\/\w{24}$/)]);
+  expect(await syncedBy(dataDir, () => rowsOf(database, 'checkpoint'))).toEqual(
+    expect.arrayContaining([table, 'global/pg_control', 'pg_xact']),
+  );
+});
+
+it('can’t be opened twice at once', async () => {
+  const { dataDir } = await open(original);
+
+  await expect(openEmbedded(dataDir)).rejects.toBeInstanceOf(FolderInUse);
+});
+
+it('refuses, by name, a folder that another version of PGlite made', async () => {
+  const dataDir = copyOf();
+  fs.writeFileSync(join(dataDir, 'database/PGLITE_VERSION'), '0.5.0');
+
+  await expect(openEmbedded(dataDir)).rejects.toThrow('made by PGlite 0.5.0');
+});
+
+it('stops growing when the same rows are written again and again', async () => {
+  const { database } = await open();
+  await rowsOf(
+    database,
+    `insert into notes select repeat('a', 1000) from generate_series(1, 5000)`,
+  );
+  async function sizesAfter(rounds) {
+    for (let round = 0; round < rounds; round += 1) {
+      await rowsOf(database, 'update notes set body = body');
+      await tidyUp(database);
+    }
+    const [sizes] = await rowsOf(
+      database,
+      `select pg_relation_size('notes')::int as table,
+              (pg_current_wal_lsn() - redo_lsn)::int as log from pg_control_checkpoint()`,
+    );
+    return sizes;
+  }
+
+  const [early, late] = [await sizesAfter(1), await sizesAfter(12)];
+  expect(late.table).toBeLessThan(early.table * 1.5);
+  expect(late.log).toBeLessThan(40e6);
+});
+
+it('keeps a copy that opens, from before a migration', async () => {
+  const { dataDir, database } = await open();
+  await rowsOf(database, `insert into notes values ('kept')`);
+  await migrate(database, [notes, migration('0001_clear', 'delete from notes')]);
+  const before = await open(copyOf(join(dataDir, 'before-0001_clear')));
+
+  expect(await rowsOf(database, 'select * from notes')).toEqual([]);
+  expect(await rowsOf(before.database, 'select * from notes')).toEqual([{ body: 'kept' }]);
+});

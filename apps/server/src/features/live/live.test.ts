@@ -1,0 +1,145 @@
+import { randomUUID } from 'node:crypto';
+
+import { HEARTBEAT_MS } from '@office/core/live';
+import { sql } from 'drizzle-orm';
+import { beforeAll, describe, expect, it, onTestFinished, vi } from 'vitest';
+
+import { foundCompany, signIn } from '../../testing/company';
+import { onPostgres } from '../../testing/database';
+import { serveForTests } from '../../testing/server';
+import { publish, publishEach } from './publish';
+
+const server = serveForTests();
+const newChange = () => ({ kind: 'board', id: randomUUID() });
+const commit = (work) => server.services.database.transaction(work);
+const connect = ({ token }) =>
+  server.send('/api/events', { headers: { authorization: `Bearer ${token}` } });
+
+let company, orgId, sales, admin, seller, outsider;
+beforeAll(async () => {
+  company = await foundCompany(server);
+  admin = company.admin;
+  orgId = (await admin.get('/me')).organization.id;
+  sales = await company.department('Sales');
+  seller = await company.hire('Sam Seller', { department: sales });
+  outsider = (await foundCompany(server, 'Elsewhere')).admin;
+});
+
+/** What each person's stream carries while `act` runs. A last change to all marks the end. */
+async function heardBy(people, act) {
+  const streams = await Promise.all(people.map(server.follow));
+  await act();
+  const last = newChange();
+  await commit((db) => publish(db, { memberIds: people.map(({ id }) => id) }, last));
+  for (const { changes } of streams) await expect.poll(() => changes).toContainEqual(last);
+  return streams.map(({ changes }) => changes.filter(({ kind }) => kind === 'board').slice(0, -1));
+}
+
+describe('a change', () => {
+  const crowd = Array.from({ length: 2000 }, () => randomUUID());
+
+  it.each([
+    ['an organization', () => ({ orgId }), [1, 1, 0]],
+    ['a department', () => ({ departmentIds: [sales.id] }), [0, 1, 0]],
+    ['a role', () => ({ roleIds: [company.roleId('Administrator')] }), [1, 0, 0]],
+    [
+      'a member named twice',
+      () => ({ departmentIds: [sales.id], memberIds: [seller.id] }),
+      [0, 1, 0],
+    ],
+    [
+      'more members than one message holds',
+      () => ({ memberIds: [...crowd, seller.id] }),
+      [0, 1, 0],
+    ],
+    ['a department with a member’s id', () => ({ departmentIds: [outsider.id] }), [0, 0, 0]],
+  ])('for %s reaches just its audience, once', async (_case, audience, counts) => {
+    const change = newChange();
+    const heard = await heardBy([admin, seller, outsider], () =>
+      commit((db) => publish(db, audience(), change)),
+    );
+
+    expect(heard).toEqual(counts.map((count) => Array(count).fill(change)));
+  });
+
+  it('that is rolled back reaches nobody', async () => {
+    const failing = async (db) => {
+      await publish(db, { orgId }, newChange());
+      throw new Error('refused');
+    };
+
+    expect(await heardBy([admin], () => expect(commit(failing)).rejects.toThrow())).toEqual([[]]);
+  });
+});
+
+describe('a stream', () => {
+  it('is for members only', async () => {
+    expect((await connect({ token: 'made-up' })).status).toBe(401);
+    expect((await connect(await signIn(server))).status).toBe(403);
+  });
+
+  it('opens with a comment line, and repeats it while nothing happens', async () => {
+    vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval'] });
+    onTestFinished(() => void vi.useRealTimers());
+    const reader = (await connect(admin)).body.getReader();
+    const next = async () => Buffer.from((await reader.read()).value).toString();
+
+    expect(await next()).toBe(':\n\n');
+    vi.advanceTimersByTime(HEARTBEAT_MS);
+    expect(await next()).toBe(':\n\n');
+    await reader.cancel();
+    expect(vi.getTimerCount()).toBe(0);
+  });
+
+  it('closes when its own session ends', async () => {
+    const phone = await signIn(server, seller.email);
+    const [onPhone, onLaptop] = [await server.follow(phone), await server.follow(seller)];
+    await phone.delete('/auth/session');
+
+    await expect.poll(() => onPhone.closed).toBe(true);
+    expect(onLaptop.closed).toBe(false);
+  });
+
+  it('closes when its member changes department', async () => {
+    const mover = await company.hire('Mo Mover');
+    const stream = await server.follow(mover);
+    await admin.patch(`/members/${mover.id}`, { departmentId: sales.id });
+
+    await expect.poll(() => stream.closed).toBe(true);
+  });
+
+  it('closes when its reader falls far behind', async () => {
+    const unread = await connect(outsider);
+    const audience = { memberIds: [outsider.id] };
+    const flood = Array.from({ length: 1500 }, () => ({ audience, change: newChange() }));
+    await heardBy([admin], () => commit((db) => publishEach(db, flood)));
+
+    expect((await unread.text()).match(/^data:/gm).length).toBeLessThan(flood.length);
+  });
+
+  it('is refused to an account that holds 20, until it closes one', async () => {
+    const replies = await Promise.all(Array.from({ length: 21 }, () => connect(outsider)));
+    const open = replies.filter(({ status }) => status === 200);
+    expect(replies.filter(({ status }) => status === 429)).toHaveLength(1);
+    expect((await server.follow(admin)).status).toBe(200);
+
+    await open.pop().body.cancel();
+    expect((await server.follow(outsider)).status).toBe(200);
+    await Promise.all(open.map(({ body }) => body.cancel()));
+  });
+
+  it.runIf(onPostgres)('closes when LISTEN drops, and works again once it is back', async () => {
+    const stream = await server.follow(admin);
+    await commit((db) =>
+      db.execute(sql`
+        select pg_terminate_backend(pid) from pg_stat_activity
+        where datname = current_database() and query like 'listen%'`),
+    );
+    await expect.poll(() => stream.closed).toBe(true);
+    await expect.poll(async () => (await server.follow(admin)).status, { interval: 500 }).toBe(200);
+
+    const change = newChange();
+    const heard = await heardBy([admin], () => commit((db) => publish(db, { orgId }, change)));
+    expect(heard).toEqual([[change]]);
+  });
+});

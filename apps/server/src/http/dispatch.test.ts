@@ -1,0 +1,113 @@
+import { randomUUID } from 'node:crypto';
+
+import { sql } from 'drizzle-orm';
+import { pino } from 'pino';
+import { describe, expect, it, onTestFinished } from 'vitest';
+
+import { createApp } from '../app';
+import { clientFor } from '../testing/client';
+import { foundCompany, signIn } from '../testing/company';
+import { serveForTests } from '../testing/server';
+
+const server = serveForTests();
+
+/** A second server on the same database. */
+async function serveWith(services) {
+  const app = await createApp({ ...server.services, ...services });
+  onTestFinished(app.stop);
+  return { codeFor: server.codeFor, send: (path, init) => app.http.request(path, init) };
+}
+
+async function refusalOf(init) {
+  const response = await server.send('/api/auth/email-code', { method: 'POST', ...init });
+  return { status: response.status, ...(await response.json()).error };
+}
+
+describe('a request', () => {
+  it.each(['{"email":', '[]', 'null', '"text"'])('with the body %s gets 400', async (body) => {
+    expect(await refusalOf({ body })).toMatchObject({
+      status: 400,
+      fields: { body: expect.any(String) },
+    });
+  });
+
+  it.each([
+    ['declared', (body) => ({ body, headers: { 'content-length': String(body.length) } })],
+    ['streamed', (body) => ({ body: new Blob([body]).stream(), duplex: 'half' })],
+  ])('may hold 1 MB, %s', async (_case, sending) => {
+    expect((await refusalOf(sending(' '.repeat(2 ** 20)))).status).toBe(400);
+    expect(await refusalOf(sending(' '.repeat(2 ** 20 + 1)))).toMatchObject({
+      status: 413,
+      code: 'too_large',
+    });
+  });
+
+  it.each(['/nowhere', '/members/not-an-id', `/members/${randomUUID()}`])(
+    'for what does not exist gets 404 (%#)',
+    async (path) => {
+      const { admin } = await foundCompany(server);
+
+      expect(await admin.refusal('GET', path)).toMatchObject({ status: 404, code: 'not_found' });
+    },
+  );
+
+  it('counts against its own account’s limit only', async () => {
+    const limited = await serveWith({
+      config: { ...server.services.config, rateLimitPerMinute: 2 },
+    });
+    const [busy, colleague] = [await signIn(limited), await signIn(limited)];
+    await Promise.all([busy.get('/me'), busy.get('/me')]);
+
+    expect(await busy.refusal('GET', '/me')).toMatchObject({ status: 429, code: 'too_many' });
+    expect((await colleague.request('GET', '/me')).status).toBe(200);
+  });
+
+  it('is answered with a reply that no cache may keep', async () => {
+    const response = await server.send('/api/health');
+
+    expect(await response.json()).toEqual({ status: 'ok' });
+    expect(response.headers.get('cache-control')).toBe('no-store');
+  });
+});
+
+describe('the log', () => {
+  async function serveLogged() {
+    const lines = [];
+    const log = pino({ level: 'debug' }, { write: (line) => lines.push(line) });
+    return { lines, ...(await serveWith({ log })) };
+  }
+
+  it('has a line for each request, under the id that its reply carries', async () => {
+    const { lines, send } = await serveLogged();
+    const response = await send(`/api/members/${randomUUID()}`);
+
+    expect(lines.map((line) => JSON.parse(line))).toMatchObject([
+      {
+        requestId: response.headers.get('x-request-id'),
+        method: 'GET',
+        route: '/api/members/:id',
+        status: 401,
+      },
+    ]);
+  });
+
+  it('holds no token, address, query string or text, even of a failed statement', async () => {
+    const logged = await serveLogged();
+    const { admin } = await foundCompany(logged);
+    await server.services.database.connection((db) =>
+      db.execute(sql`alter table departments add constraint fault check (name !~ 'Secret')`),
+    );
+    await admin.get('/members?q=Secret');
+    await admin.request('GET', '/Secret');
+    const refusal = await admin.refusal('POST', '/departments', { name: 'Secret\n    at Secret' });
+
+    expect(refusal).toMatchObject({ status: 500, code: 'internal' });
+    expect(JSON.parse(logged.lines.at(-1)).error).toMatchObject({
+      code: '23514',
+      constraint: 'fault',
+    });
+    for (const secret of ['Secret', admin.token, admin.email]) {
+      expect(logged.lines.join('') + refusal.message).not.toContain(secret);
+    }
+  });
+});
