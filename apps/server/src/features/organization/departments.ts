@@ -101,21 +101,21 @@ function checkedParent(
   return parent;
 }
 
-/** Numbers a parent's departments anew, with this one at its `sortOrder`, or else last. */
-async function arrange(
-  db: Db,
+function siblingIds(
   { items }: DepartmentList,
   { id, parentId }: Pick<Department, 'id' | 'parentId'>,
-  sortOrder = Infinity,
-): Promise<void> {
-  const order = items
+): string[] {
+  return items
     .filter((other) => other.parentId === parentId && other.id !== id)
     .map((sibling) => sibling.id);
-  order.splice(sortOrder, 0, id);
+}
+
+/** Keeps siblings numbered without gaps, so that a `sortOrder` is a place. */
+async function renumber(db: Db, ids: string[]): Promise<void> {
   await db
     .update(departments)
-    .set({ sortOrder: sql`array_position(${idArray(order)}, ${departments.id}) - 1` })
-    .where(isAnyOf(departments.id, order));
+    .set({ sortOrder: sql`array_position(${idArray(ids)}, ${departments.id}) - 1` })
+    .where(isAnyOf(departments.id, ids));
 }
 
 export async function createDepartment(
@@ -138,12 +138,11 @@ export async function createDepartment(
       permissions,
       creatorId,
       searchText: fold(name),
-      sortOrder: 0,
+      sortOrder: siblingIds(existing, { id, parentId }).length,
     })
     .onConflictDoNothing()
     .returning();
   if (created) {
-    await arrange(db, existing, created);
     const granted = deedsOfEdit('department', { name, permissions: [] }, created);
     await record(context, { kind: 'department_created', name }, ...granted);
     await publish(db, { orgId }, { kind: 'department', id });
@@ -170,13 +169,17 @@ export async function editDepartment(
   if ('parentId' in changes) {
     const parent = checkedParent(existing, id, department.parentId);
     deeds.push({ kind: 'department_moved', name: department.name, to: parent?.name ?? null });
+    await renumber(db, siblingIds(existing, stored));
   }
   await db
     .update(departments)
     .set({ ...changes, searchText: fold(department.name) })
     .where(eq(departments.id, id));
   if ('parentId' in changes || 'sortOrder' in changes) {
-    await arrange(db, existing, department, edit.sortOrder);
+    await renumber(
+      db,
+      siblingIds(existing, department).toSpliced(edit.sortOrder ?? Infinity, 0, id),
+    );
   }
   await record(context, ...deeds);
   await publish(db, { orgId: caller.orgId }, { kind: 'department', id });
@@ -187,9 +190,9 @@ export async function editDepartment(
 export async function deleteDepartment(context: MemberContext, id: string): Promise<void> {
   const { db, caller } = context;
   const existing = await listDepartments(context);
-  const { name, memberCount } = pick(existing, id);
+  const department = pick(existing, id);
   requirePermission(caller, 'manage_org');
-  if (memberCount > 0) {
+  if (department.memberCount > 0) {
     throw conflict(
       'has_members',
       'This department still has members. Move them to another one first.',
@@ -202,6 +205,7 @@ export async function deleteDepartment(context: MemberContext, id: string): Prom
     );
   }
   await db.delete(departments).where(eq(departments.id, id));
-  await record(context, { kind: 'department_deleted', name });
+  await renumber(db, siblingIds(existing, department));
+  await record(context, { kind: 'department_deleted', name: department.name });
   await publish(db, { orgId: caller.orgId }, { kind: 'department', id });
 }
