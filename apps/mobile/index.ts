@@ -1,3 +1,4 @@
+import './src/platform/noEval';
 import './src/platform/appFiles';
 import './src/platform/timeZones';
 
