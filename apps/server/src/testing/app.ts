@@ -2,6 +2,7 @@ import { pino } from 'pino';
 
 import { createApp } from '../app';
 import { openTestDatabase } from './database';
+import { withDraining } from './draining';
 
 /** The real app on a throw-away database, with a mailbox that tests can read. */
 export async function startTestApp({ clock = () => new Date().toISOString(), config = {} } = {}) {
@@ -15,7 +16,7 @@ export async function startTestApp({ clock = () => new Date().toISOString(), con
       trustedProxies: [],
       ...config,
     },
-    database: await openTestDatabase(),
+    database: withDraining(await openTestDatabase()),
     mailer: { delivery: 'mail', send: async (mail) => void mails.push(mail) },
     clock,
     log: pino({ level: 'error' }),

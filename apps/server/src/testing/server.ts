@@ -19,6 +19,7 @@ export function serveForTests(config = {}) {
 
     /** Opens a person's live stream; `changes` and `closed` fill in as things happen. */
     async follow(person) {
+      await server.services.database.drain();
       const response = await server.send('/api/events', {
         headers: { authorization: `Bearer ${person.token}` },
       });
