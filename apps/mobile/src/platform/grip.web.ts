@@ -4,6 +4,7 @@ import type { Grip } from './grip.types';
 
 function createGrip(): Grip {
   let surface: HTMLElement | undefined;
+  let listening = new AbortController();
   let pointerId = 0;
   let state: 'free' | 'holding' | 'dropped' = 'free';
 
@@ -39,10 +40,10 @@ function createGrip(): Grip {
 
   return {
     attach(view) {
-      const listening = new AbortController();
+      listening.abort();
+      listening = new AbortController();
       surface = view as unknown as HTMLElement;
       if (view) listen(surface, listening.signal);
-      return () => listening.abort();
     },
     take() {
       state = 'holding';

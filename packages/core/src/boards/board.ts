@@ -111,6 +111,10 @@ export const BoardShares = z.object({
 });
 export type BoardShares = z.infer<typeof BoardShares>;
 
+export function isShared({ departmentIds, memberIds }: Required<BoardShares>): boolean {
+  return departmentIds.length + memberIds.length > 0;
+}
+
 const ColumnFields = z.object({ name: text(1, NAME_LIMIT), isDone: z.boolean().optional() });
 
 export const NewColumn = ColumnFields.extend({ id: Id.optional() });

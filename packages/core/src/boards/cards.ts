@@ -1,5 +1,6 @@
 import { matchesSearch } from '../common';
-import type { BoardCard, BoardDetail } from './board';
+import type { Person } from '../organization';
+import type { Assignee, BoardCard, BoardDetail } from './board';
 import { dueGroupOf, type DueGroup, type Today } from './due';
 
 /** Where a card goes: above `beforeTaskId`, or last in the column. */
@@ -12,10 +13,14 @@ export interface CardMove {
 /** A card with what its board knows about it. */
 export interface ShownCard extends Omit<BoardCard, 'position'> {
   done: boolean;
-  assignee: BoardDetail['assignees'][number] | null;
+  assignee: Assignee | null;
 }
 
-function withMove(cards: BoardCard[], { id, columnId, beforeTaskId }: CardMove): BoardCard[] {
+/** The cards with one moved. Each column's stay in order, but `position` is not renewed. */
+export function withMove(
+  cards: BoardCard[],
+  { id, columnId, beforeTaskId }: CardMove,
+): BoardCard[] {
   const moved = cards.find((card) => card.id === id);
   if (!moved) return cards;
   const others = cards.filter((card) => card !== moved);
@@ -54,12 +59,13 @@ export function needsOwner({ assignee, done }: Pick<ShownCard, 'assignee' | 'don
   return !done && assignee?.hasAccess === false;
 }
 
-export const UNOWNED = 'unowned';
-
-/** Whom a card is counted under: an owner who sees the board, or else `UNOWNED`. */
-export function ownerKeyOf({ assignee }: ShownCard): string {
-  return assignee?.hasAccess ? assignee.member.id : UNOWNED;
+/** An owner who has lost access counts as none. */
+export function ownerOf({ assignee }: ShownCard): Person | undefined {
+  return assignee?.hasAccess ? assignee.member : undefined;
 }
+
+/** Stands among the owners of a filter for the cards that have none. */
+export const UNOWNED = 'unowned';
 
 /** A card must pass all three. An empty list lets every card pass. */
 export interface CardFilter {
@@ -81,7 +87,7 @@ export function filterCards(
 ): ShownCard[] {
   return cards.filter(
     (card) =>
-      (ownerKeys.length === 0 || ownerKeys.includes(ownerKeyOf(card))) &&
+      (ownerKeys.length === 0 || ownerKeys.includes(ownerOf(card)?.id ?? UNOWNED)) &&
       (dueGroups.length === 0 || isDueIn(dueGroups, card, today)) &&
       (text === '' || matchesSearch(card.title, text)),
   );

@@ -1,4 +1,5 @@
-import { daysBetween, shiftDate, type PlainDate } from '../common';
+import { daysBetween, type PlainDate } from '../common';
+import { weekAround } from '../schedule';
 
 const NEAR_DAYS = 2;
 
@@ -11,15 +12,11 @@ export interface Today {
   firstDayOfWeek: number;
 }
 
-export function weekStartOf({ date, firstDayOfWeek }: Today): PlainDate {
-  return shiftDate(date, -((new Date(date).getUTCDay() - firstDayOfWeek + 7) % 7));
-}
-
 export function dueGroupOf(dueDate: PlainDate | null, today: Today): DueGroup {
   if (dueDate === null) return 'undated';
   if (dueDate < today.date) return 'overdue';
   if (dueDate === today.date) return 'today';
-  return daysBetween(weekStartOf(today), dueDate) < 7 ? 'thisWeek' : 'later';
+  return dueDate <= weekAround(today.date, today.firstDayOfWeek).lastDate ? 'thisWeek' : 'later';
 }
 
 export type Urgency = 'overdue' | 'near' | 'none';

@@ -1,20 +1,27 @@
-import { percentDone, type Assignee, type Board, type BoardQuery } from '@office/core/boards';
+import {
+  percentDone,
+  type Assignee,
+  type Board,
+  type BoardCard,
+  type BoardQuery,
+} from '@office/core/boards';
 import { fold, Id, text, type Page } from '@office/core/common';
 import type { Person } from '@office/core/organization';
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 
 import { prepared, type Bound, type Slots } from '../../db/prepared';
-import { holdsEveryWord, jsonList, subquery } from '../../db/sql';
+import { holdsEveryWord, jsonList, jsonRows, subquery } from '../../db/sql';
 import type { Caller, MemberContext, Viewer } from '../../http/context';
 import { keyset, toPage } from '../../http/paging';
 import { found } from '../../http/refusal';
+import { jsonReply } from '../../http/route';
 import { personOf } from '../organization';
 import { assigneeOf } from './access';
 import { identityFields, outlineFields } from './outline';
 import { abilitiesOnBoard, visibleBoard } from './policy';
 import { boardColumns, boardMembers, boards, tasks } from './tables';
-import { cardsIn, shownProgress } from './taskReading';
+import { cardFields, cardsIn } from './taskReading';
 
 type Listing = Viewer & Pick<BoardQuery, 'archived'>;
 type Worked = Pick<Board, 'progress' | 'can'>;
@@ -73,15 +80,16 @@ export async function listBoards(
   );
 }
 
-// Rows become JSON in half the time that `json_build_object` takes, and pass through as text.
-const cardsAsJson = subquery<string>(sql`
-  select coalesce(json_agg(card order by ${boardColumns.position}, card.position), '[]')::text
-  from ${boardColumns}, lateral (
-    select ${tasks.id}, ${tasks.columnId} as "columnId", ${tasks.title},
-      ${tasks.assigneeId} as "assigneeId", ${tasks.dueDate} as "dueDate", ${shownProgress} as progress,
-      row_number() over (order by ${tasks.sortKey} rows unbounded preceding) - 1 as position
-    from ${tasks} where ${cardsIn(boardColumns.id)}) as card
-  where ${boardColumns.boardId} = ${boards.id}`);
+const cardsInOrder = jsonRows<BoardCard>(
+  {
+    ...cardFields,
+    position: sql`row_number() over (
+      partition by ${boardColumns.position} order by ${tasks.sortKey} rows unbounded preceding) - 1`,
+  },
+  sql`from ${boardColumns} join ${tasks} on ${cardsIn(boardColumns.id)}
+    where ${boardColumns.boardId} = ${boards.id} and ${tasks.boardId} = ${boards.id}
+    order by ${boardColumns.position}, ${tasks.sortKey}`,
+);
 
 const selectBoard = prepared((db, slots: Slots<Viewer & { id: string }>) =>
   db
@@ -96,17 +104,15 @@ const selectBoard = prepared((db, slots: Slots<Viewer & { id: string }>) =>
           select distinct ${tasks.assigneeId} as id from ${tasks}
           where ${tasks.boardId} = ${boards.id} and ${tasks.archivedAt} is null) as assignee
         where assignee.id is not null`),
-      cards: cardsAsJson,
+      cards: sql<string>`${cardsInOrder}::text`,
     })
     .from(boards)
     .where(and(eq(boards.id, slots.id), visibleBoard(slots))),
 );
 
-/** A `BoardDetail`, in one statement. */
+/** A `BoardDetail`, in one statement. Its cards pass through as text, unparsed. */
 export async function getBoard({ db, caller }: MemberContext, id: string): Promise<Response> {
   const { cards, ...board } = found(await selectBoard(db, { ...caller, id }));
   const head = JSON.stringify(present(board, caller)).slice(0, -1);
-  return new Response(`${head},"tasks":${cards}}`, {
-    headers: { 'content-type': 'application/json' },
-  });
+  return jsonReply(`${head},"tasks":${cards}}`);
 }

@@ -1,6 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
-import type { BoardEdit, BoardKind, BoardOutline, NewBoard } from '@office/core/boards';
+import {
+  isShared,
+  type BoardEdit,
+  type BoardKind,
+  type BoardOutline,
+  type NewBoard,
+} from '@office/core/boards';
 import { changedFields, fold, isEmpty } from '@office/core/common';
 import { eq } from 'drizzle-orm';
 
@@ -11,7 +17,7 @@ import { publishBoard } from './announce';
 import { getBoard } from './boardReading';
 import { lockBoard } from './outline';
 import { assertInUse, assertMayOwn, assertOwner } from './policy';
-import { handOverBoard, isShared } from './sharing';
+import { handOverBoard } from './sharing';
 import { boardColumns, boards } from './tables';
 
 const FIRST_COLUMNS = [

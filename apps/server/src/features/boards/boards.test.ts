@@ -11,7 +11,7 @@ const server = serveForTests();
 
 let team, admin, lead, sam, fin, outsider;
 beforeAll(async () => {
-  team = await foundTeam(server);
+  team = await foundTeam(await foundCompany(server));
   ({ admin, lead, sam, fin } = team);
   outsider = (await foundCompany(server, 'Elsewhere')).admin;
 });

@@ -1,5 +1,6 @@
-import { weekStartOf, type DoneInWeek, type WeeksQuery } from '@office/core/boards';
+import type { DoneInWeek, WeeksQuery } from '@office/core/boards';
 import { instantAt, shiftDate, wallClockAt, type Page } from '@office/core/common';
+import { weekAround } from '@office/core/schedule';
 import { and, eq, isNotNull, sql } from 'drizzle-orm';
 
 import type { MemberContext } from '../../http/context';
@@ -16,7 +17,7 @@ export async function countDoneByWeek(
   { timeZone = context.caller.timeZone, firstDayOfWeek }: WeeksQuery,
 ): Promise<Page<DoneInWeek>> {
   await getOutline(context, boardId);
-  const thisWeek = weekStartOf({ date: wallClockAt(context.now, timeZone).date, firstDayOfWeek });
+  const thisWeek = weekAround(wallClockAt(context.now, timeZone).date, firstDayOfWeek).firstDate;
   const startDates = Array.from({ length: WEEKS_SHOWN }, (_, index) =>
     shiftDate(thisWeek, 7 * (index + 1 - WEEKS_SHOWN)),
   );

@@ -1,4 +1,4 @@
-import type { BoardOutline, BoardShares } from '@office/core/boards';
+import { isShared, type BoardOutline, type BoardShares } from '@office/core/boards';
 import { eq, sql } from 'drizzle-orm';
 
 import { isAnyOf } from '../../db/sql';
@@ -12,10 +12,6 @@ import { getBoard } from './boardReading';
 import { lockBoard } from './outline';
 import { assertOwner } from './policy';
 import { boardMembers, boards, boardShares } from './tables';
-
-export function isShared({ departmentIds, memberIds }: Required<BoardShares>): boolean {
-  return departmentIds.length + memberIds.length > 0;
-}
 
 export async function shareBoard(
   context: MemberContext,

@@ -9,7 +9,7 @@ import { keyset, toPage } from '../../http/paging';
 import { columnFields, getOutline } from './outline';
 import { visibleBoard } from './policy';
 import { boardColumns, boards, tasks } from './tables';
-import { cardFields } from './taskReading';
+import { taskFields } from './taskReading';
 
 const UNDATED = 'infinity';
 const isDone = sql<boolean>`(${tasks.doneAt} is not null)`;
@@ -28,7 +28,7 @@ function selectListed(
   limit: number,
 ): Promise<ListedTask[]> {
   return db
-    .select({ ...cardFields, boardName: boards.name, column: columnFields, done: isDone })
+    .select({ ...taskFields, boardName: boards.name, column: columnFields, done: isDone })
     .from(tasks)
     .innerJoin(boards, eq(boards.id, tasks.boardId))
     .innerJoin(boardColumns, eq(boardColumns.id, tasks.columnId))

@@ -10,7 +10,7 @@ import { outlineFields } from './outline';
 import { abilitiesOnTask, visibleBoard } from './policy';
 import { boards, tasks, taskSteps as steps } from './tables';
 
-export const shownProgress = sql<number>`case when ${tasks.doneAt} is null then ${tasks.ownProgress} else 100 end`;
+const shownProgress = sql<number>`case when ${tasks.doneAt} is null then ${tasks.ownProgress} else 100 end`;
 
 export function cardsIn(columnId: SQLWrapper | string): SQL {
   return sql`(${tasks.columnId} = ${columnId} and ${tasks.archivedAt} is null)`;
@@ -18,21 +18,21 @@ export function cardsIn(columnId: SQLWrapper | string): SQL {
 
 export const cardFields = {
   id: tasks.id,
-  boardId: tasks.boardId,
   columnId: tasks.columnId,
   title: tasks.title,
   assigneeId: tasks.assigneeId,
   dueDate: tasks.dueDate,
   progress: shownProgress,
-  archivedAt: tasks.archivedAt,
 };
+
+export const taskFields = { ...cardFields, boardId: tasks.boardId, archivedAt: tasks.archivedAt };
 
 const step = jsonObject<Step>({ id: steps.id, text: steps.text, done: steps.done });
 
 const selectTask = prepared((db, slots: Slots<Viewer & { id: string }>) =>
   db
     .select({
-      ...cardFields,
+      ...taskFields,
       creatorId: tasks.creatorId,
       description: tasks.description,
       ownProgress: tasks.ownProgress,

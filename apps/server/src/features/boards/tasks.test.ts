@@ -6,6 +6,7 @@ import { eq } from 'drizzle-orm';
 import fc from 'fast-check';
 import { beforeAll, describe, expect, it } from 'vitest';
 
+import { foundCompany } from '../../testing/company';
 import { serveForTests } from '../../testing/server';
 import { boards, tasks } from './tables';
 import { foundTeam, historyOf, layoutOf } from './testing/team';
@@ -16,7 +17,7 @@ const titlesIn = ({ items }) => items.map(({ title }) => title);
 
 let team, lead, sam, fin;
 beforeAll(async () => {
-  team = await foundTeam(server);
+  team = await foundTeam(await foundCompany(server));
   ({ lead, sam, fin } = team);
 });
 

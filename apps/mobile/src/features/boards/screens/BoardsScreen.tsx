@@ -1,9 +1,31 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
+import { Segments } from '@/components/common';
 import { TabScreen } from '@/components/screen';
+import { layout, space } from '@/theme';
+
+import { BoardList } from '../components/BoardList';
+import { MyTasks } from '../components/MyTasks';
+
+const VIEWS = ['boards', 'tasks'] as const;
 
 export function BoardsScreen(): ReactElement {
-  const { t } = useTranslation();
-  return <TabScreen title={t('tabs.Boards')}>{null}</TabScreen>;
+  const { t } = useTranslation(['boards', 'common']);
+  const [view, setView] = useState<(typeof VIEWS)[number]>('boards');
+  return (
+    <TabScreen title={t('common:tabs.Boards')}>
+      <View style={[layout.readable, layout.gutter, styles.views]}>
+        <Segments
+          options={VIEWS.map((value) => ({ value, label: t(`views.${value}`) }))}
+          value={view}
+          onChange={setView}
+        />
+      </View>
+      {view === 'boards' ? <BoardList /> : <MyTasks />}
+    </TabScreen>
+  );
 }
+
+const styles = StyleSheet.create({ views: { paddingBottom: space.medium - space.tiny } });

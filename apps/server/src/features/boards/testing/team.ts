@@ -1,8 +1,5 @@
-import { foundCompany } from '../../../testing/company';
-
-/** A company with a board owner, one person in Sales and one in Finance. */
-export async function foundTeam(server, company?) {
-  const { admin, department, hire } = company ?? (await foundCompany(server));
+/** Gives a company a board owner, one person in Sales and one in Finance. */
+export async function foundTeam({ admin, department, hire }) {
   const sales = await department('Sales');
   const finance = await department('Finance');
   const lead = await hire('Lea Lead', { role: 'Team lead' });

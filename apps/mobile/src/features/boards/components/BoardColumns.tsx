@@ -1,0 +1,123 @@
+import type { BoardDetail, CardMove, ShownCard } from '@office/core/boards';
+import type { PlainDate } from '@office/core/common';
+import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+
+import type { Point } from '@/components/drag';
+import { space } from '@/theme';
+
+import { CardDragger, type Lifted } from '../dragging/CardDragger';
+import { COLUMN_GAP, columnWidthFor } from '../dragging/geometry';
+import { CardFace } from './CardFace';
+import { ColumnView } from './ColumnView';
+import { MoveSheet } from './MoveSheet';
+
+interface CardInAirProps {
+  lifted: Lifted;
+  travel: SharedValue<Point>;
+  width: number;
+  today: PlainDate;
+}
+
+function CardInAir({
+  lifted: { card, corner },
+  travel,
+  width,
+  today,
+}: CardInAirProps): ReactElement {
+  const following = useAnimatedStyle(() => ({
+    transform: [{ translateX: travel.get().x }, { translateY: travel.get().y }, { rotate: '2deg' }],
+  }));
+  return (
+    <Animated.View
+      aria-hidden
+      style={[styles.inAir, { left: corner.x, top: corner.y, width }, following]}
+    >
+      <CardFace card={card} today={today} />
+    </Animated.View>
+  );
+}
+
+interface BoardColumnsProps {
+  board: BoardDetail;
+  /** Those that pass the filter. */
+  cards: ShownCard[];
+  today: PlainDate;
+  onMove: (move: CardMove) => void;
+}
+
+export function BoardColumns({ board, cards, today, onMove }: BoardColumnsProps): ReactElement {
+  const { columns } = board;
+  const scroller = useRef<ScrollView>(null);
+  const [width, setWidth] = useState(0);
+  const [movingId, setMovingId] = useState<string>();
+  const [lifted, setLifted] = useState<Lifted>();
+  const [dragger] = useState(() => new CardDragger(setLifted));
+  const columnWidth = columnWidthFor(width, columns.length);
+  const moving = cards.find(({ id }) => id === movingId);
+  const filled = useMemo(
+    () =>
+      columns.map((column) => ({
+        column,
+        cards: cards.filter(({ columnId }) => columnId === column.id),
+      })),
+    [columns, cards],
+  );
+
+  useEffect(() => {
+    const columnIds = columns.map(({ id }) => id);
+    dragger.setStage({ scroller: scroller.current, width, columnWidth, columnIds, onMove });
+  }, [dragger, width, columnWidth, columns, onMove]);
+  useEffect(() => () => dragger.release(false), [dragger]);
+
+  return (
+    <View style={styles.stage}>
+      <ScrollView
+        ref={scroller}
+        horizontal
+        role="group"
+        aria-label={board.name}
+        tabIndex={0}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.columns}
+        scrollEventThrottle={1}
+        onScroll={({ nativeEvent }) => dragger.setScrolled(nativeEvent.contentOffset.x)}
+        // A screen that another covers measures nothing on the web, and must keep its columns.
+        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}
+      >
+        {width > 0 &&
+          filled.map((content) => (
+            <ColumnView
+              {...content}
+              key={content.column.id}
+              board={board}
+              width={columnWidth}
+              today={today}
+              dragger={dragger}
+              lifted={lifted}
+              onAskMove={setMovingId}
+            />
+          ))}
+      </ScrollView>
+      {lifted && (
+        <CardInAir lifted={lifted} travel={dragger.travel} width={columnWidth} today={today} />
+      )}
+      {moving && (
+        <MoveSheet
+          card={moving}
+          cards={cards}
+          columns={columns}
+          onMove={onMove}
+          onClose={() => setMovingId(undefined)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stage: { flex: 1, overflow: 'hidden' },
+  columns: { gap: COLUMN_GAP, paddingHorizontal: space.medium, paddingBottom: space.medium },
+  inAir: { position: 'absolute', pointerEvents: 'none' },
+});

@@ -1,0 +1,111 @@
+import type { BoardColumn, BoardDetail, ShownCard } from '@office/core/boards';
+import type { PlainDate } from '@office/core/common';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useOnline } from '@/api/connection';
+import { DragSurface } from '@/components/drag';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { colors, layout, radius } from '@/theme';
+
+import type { CardDragger, Lifted } from '../dragging/CardDragger';
+import { isGap, type ColumnRow } from '../dragging/geometry';
+import { CardAdder } from './CardAdder';
+import { CardFace, CardGap } from './CardFace';
+import { ColumnHeading } from './ColumnHeading';
+
+interface ColumnViewProps {
+  board: BoardDetail;
+  column: BoardColumn;
+  cards: ShownCard[];
+  width: number;
+  today: PlainDate;
+  dragger: CardDragger;
+  lifted: Lifted | undefined;
+  onAskMove: (id: string) => void;
+}
+
+/** A column's cards without the lifted one, and with a gap if it would land here. */
+function rowsOf(cards: ShownCard[], columnId: string, { move, height }: Lifted): ColumnRow[] {
+  const rows: ColumnRow[] = cards.filter(({ id }) => id !== move.id);
+  if (move.columnId !== columnId) return rows.length < cards.length ? rows : cards;
+  const index = rows.findIndex(({ id }) => id === move.beforeTaskId);
+  rows.splice(index < 0 ? rows.length : index, 0, { id: 'gap', height });
+  return rows;
+}
+
+export function ColumnView({
+  board,
+  column,
+  cards,
+  width,
+  today,
+  dragger,
+  lifted,
+  onAskMove,
+}: ColumnViewProps): ReactElement {
+  const navigation = useAppNavigation();
+  const online = useOnline();
+  const list = useRef<FlashListRef<ColumnRow>>(null);
+  const [addedId, setAddedId] = useState<string>();
+  const canWork = board.can.work;
+  const rows = useMemo(
+    () => (lifted ? rowsOf(cards, column.id, lifted) : cards),
+    [cards, column.id, lifted],
+  );
+
+  const lastId = cards.at(-1)?.id;
+  useEffect(() => {
+    if (addedId && addedId === lastId) list.current?.scrollToEnd();
+  }, [addedId, lastId]);
+
+  const open = useCallback((id: string) => navigation.navigate('Task', { id }), [navigation]);
+  const renderRow = useCallback(
+    ({ item }: { item: ColumnRow }) =>
+      isGap(item) ? (
+        <CardGap height={item.height} />
+      ) : (
+        <CardFace
+          card={item}
+          today={today}
+          onOpen={open}
+          onAskMove={canWork ? onAskMove : undefined}
+        />
+      ),
+    [today, open, canWork, onAskMove],
+  );
+
+  return (
+    <View role="group" aria-label={column.name} style={[styles.column, { width }]}>
+      <ColumnHeading board={board} column={column} shownCount={cards.length} />
+      <DragSurface
+        style={layout.fill}
+        disabled={!canWork || !online}
+        travel={dragger.travel}
+        onLift={(at) => dragger.lift(column.id, at)}
+        onRelease={(dropped) => dragger.release(dropped)}
+        onLayout={({ nativeEvent }) => {
+          if (list.current)
+            dragger.setColumn(column.id, { list: list.current, top: nativeEvent.layout.y });
+        }}
+      >
+        <FlashList
+          ref={list}
+          data={rows}
+          renderItem={renderRow}
+          keyExtractor={({ id }) => id}
+          getItemType={(row) => (isGap(row) ? 'gap' : 'card')}
+          maintainVisibleContentPosition={{ disabled: true }}
+          keyboardShouldPersistTaps="handled"
+          nestedScrollEnabled
+        />
+      </DragSurface>
+      {canWork && <CardAdder column={column} onAdded={setAddedId} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { borderRadius: radius.card, backgroundColor: colors.bar },
+});

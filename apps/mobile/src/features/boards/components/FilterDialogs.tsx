@@ -1,0 +1,139 @@
+import {
+  BoardKind,
+  DUE_GROUPS,
+  UNOWNED,
+  type Assignee,
+  type CardFilter,
+} from '@office/core/boards';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, Chip, Choice, Dialog, Row, Section, type Option } from '@/components/common';
+import { useMembership } from '@/features/organization';
+
+import type { BoardFilter } from '../hooks/boards';
+
+export type CardChoices = Omit<CardFilter, 'text'>;
+
+export const EVERY_BOARD: BoardFilter = { archived: false };
+export const EVERY_CARD: CardChoices = { ownerKeys: [], dueGroups: [] };
+
+interface FilterProps<Filter> {
+  filter: Filter;
+  onChange: (filter: Filter) => void;
+  onClose: () => void;
+}
+
+interface FrameProps {
+  onClear: () => void;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+function Frame({ onClear, onClose, children }: FrameProps): ReactElement {
+  const { t } = useTranslation(['boards', 'common']);
+  return (
+    <Dialog
+      title={t('common:filter')}
+      onClose={onClose}
+      footer={
+        <>
+          <Button label={t('common:done')} onPress={onClose} />
+          <Button kind="secondary" label={t('filter.clear')} onPress={onClear} />
+        </>
+      }
+    >
+      {children}
+    </Dialog>
+  );
+}
+
+interface ChipsProps<Value> {
+  title: string;
+  options: Option<Value>[];
+  chosen: Value[];
+  onChange: (chosen: Value[]) => void;
+}
+
+function Chips<Value extends string>({
+  title,
+  options,
+  chosen,
+  onChange,
+}: ChipsProps<Value>): ReactElement {
+  const toggled = (value: Value): Value[] =>
+    chosen.includes(value) ? chosen.filter((other) => other !== value) : [...chosen, value];
+  return (
+    <Section title={title}>
+      <Row wrap gap="tiny">
+        {options.map(({ value, label }) => (
+          <Chip
+            key={value}
+            label={label}
+            selected={chosen.includes(value)}
+            onPress={() => onChange(toggled(value))}
+          />
+        ))}
+      </Row>
+    </Section>
+  );
+}
+
+export function BoardFilterDialog({
+  filter,
+  onChange,
+  onClose,
+}: FilterProps<BoardFilter>): ReactElement {
+  const { t } = useTranslation('boards');
+  return (
+    <Frame onClear={() => onChange(EVERY_BOARD)} onClose={onClose}>
+      <Chips
+        title={t('board.kind')}
+        options={BoardKind.options.map((value) => ({ value, label: t(`kinds.${value}`) }))}
+        chosen={filter.kind ? [filter.kind] : []}
+        onChange={(kinds) => onChange({ ...filter, kind: kinds.at(-1) })}
+      />
+      <Choice
+        role="switch"
+        label={t('filter.archived')}
+        checked={filter.archived}
+        onChange={(archived) => onChange({ ...filter, archived })}
+      />
+    </Frame>
+  );
+}
+
+export function CardFilterDialog({
+  assignees,
+  filter,
+  onChange,
+  onClose,
+}: FilterProps<CardChoices> & { assignees: Assignee[] }): ReactElement {
+  const { t } = useTranslation('boards');
+  const myId = useMembership().member.id;
+  const colleagues = assignees
+    .filter(({ member, hasAccess }) => hasAccess && member.id !== myId)
+    .map(({ member }) => ({ value: member.id, label: member.displayName }))
+    .sort((one, other) => one.label.localeCompare(other.label));
+
+  return (
+    <Frame onClear={() => onChange(EVERY_CARD)} onClose={onClose}>
+      <Chips
+        title={t('task.dueDate')}
+        options={DUE_GROUPS.map((value) => ({ value, label: t(`due.${value}`) }))}
+        chosen={filter.dueGroups}
+        onChange={(dueGroups) => onChange({ ...filter, dueGroups })}
+      />
+      <Chips
+        title={t('task.owner')}
+        options={[
+          { value: myId, label: t('filter.me') },
+          { value: UNOWNED, label: t('task.noOwner') },
+          ...colleagues,
+        ]}
+        chosen={filter.ownerKeys}
+        onChange={(ownerKeys) => onChange({ ...filter, ownerKeys })}
+      />
+    </Frame>
+  );
+}

@@ -1,0 +1,45 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useFormState, type FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Button, Row, Stack } from '@/components/common';
+import { confirmedDiscard, SubmitButton, type CheckedForm } from '@/components/form';
+
+interface InPlaceFormProps<Values extends FieldValues> {
+  form: CheckedForm<Values>;
+  submitLabel?: string;
+  closeLabel?: string;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** A form that stands where its value is shown. It asks before dropping what was typed. */
+export function InPlaceForm<Values extends FieldValues>({
+  form,
+  submitLabel,
+  closeLabel,
+  onClose,
+  children,
+}: InPlaceFormProps<Values>): ReactElement {
+  const { t } = useTranslation();
+  const { isDirty } = useFormState({ control: form.control });
+
+  async function close(): Promise<void> {
+    if (!isDirty || (await confirmedDiscard(form))) onClose();
+  }
+
+  return (
+    <Stack gap="small">
+      {children}
+      <Row style={styles.buttons}>
+        <Stack fill gap="small">
+          <SubmitButton form={form} label={submitLabel} />
+        </Stack>
+        <Button kind="secondary" label={closeLabel ?? t('cancel')} onPress={close} />
+      </Row>
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({ buttons: { alignItems: 'flex-end' } });

@@ -1,0 +1,39 @@
+import type { BoardColumn, ListedTask, Task } from '@office/core/boards';
+import { useInfiniteQuery, useMutation } from '@tanstack/react-query';
+
+import { byCursor, type PagedQuery } from '@/api/paging';
+import type { Mutation } from '@/api/queryClient';
+
+import { archiveService } from '../services/boards';
+import { changesOn } from './boards';
+import { rememberTask } from './tasks';
+
+export function useArchive(id: string): PagedQuery<ListedTask> {
+  return useInfiniteQuery({
+    queryKey: ['boards', 'archive', id],
+    queryFn: ({ pageParam: cursor }) => archiveService.list({ params: { id }, query: { cursor } }),
+    ...byCursor<ListedTask>(),
+    meta: { watches: changesOn(id) },
+  });
+}
+
+export function useSetArchived({
+  id,
+  boardId,
+}: Pick<Task, 'id' | 'boardId'>): Mutation<boolean, Task> {
+  return useMutation({
+    mutationFn: (archived) => archiveService[archived ? 'archive' : 'restore']({ params: { id } }),
+    onSuccess: rememberTask,
+    meta: { changes: [{ kind: 'task', id, parentId: boardId }] },
+  });
+}
+
+export function useArchiveDone({
+  id: columnId,
+  boardId: id,
+}: BoardColumn): Mutation<void, { count: number }> {
+  return useMutation({
+    mutationFn: () => archiveService.archiveDone({ params: { id, columnId } }),
+    meta: { changes: [{ kind: 'board', id }] },
+  });
+}

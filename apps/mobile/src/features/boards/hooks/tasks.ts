@@ -1,0 +1,74 @@
+import type { ListedTask, NewTask, Task, TaskEdit, TaskEvent } from '@office/core/boards';
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  useMutation,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+
+import { byCursor, type PagedQuery } from '@/api/paging';
+import { queryClient, type Mutation } from '@/api/queryClient';
+import type { ChangePattern } from '@/api/watches';
+
+import { tasksService } from '../services/boards';
+
+export const taskKey = (id: string): string[] => ['tasks', 'task', id];
+
+// A change to a column or to the sharing alters tasks, and is told as a change to their board.
+const changesTo = (id: string): ChangePattern[] => [{ kind: 'task', id }, 'board', 'member'];
+
+export function rememberTask(task: Task): void {
+  queryClient.setQueryData(taskKey(task.id), task);
+}
+
+export function useMyTasks(q: string): PagedQuery<ListedTask> {
+  return useInfiniteQuery({
+    queryKey: ['tasks', 'open', q],
+    queryFn: ({ pageParam: cursor }) => tasksService.mine({ query: { q, done: false, cursor } }),
+    ...byCursor<ListedTask>(),
+    placeholderData: keepPreviousData,
+    meta: { watches: ['task', 'board'] },
+  });
+}
+
+export function useTask(id: string): UseQueryResult<Task> {
+  return useQuery({
+    queryKey: taskKey(id),
+    queryFn: () => tasksService.get({ params: { id } }),
+    meta: { watches: changesTo(id) },
+  });
+}
+
+export function useHistory(id: string): PagedQuery<TaskEvent> {
+  return useInfiniteQuery({
+    queryKey: ['tasks', 'history', id],
+    queryFn: ({ pageParam: cursor }) => tasksService.history({ params: { id }, query: { cursor } }),
+    ...byCursor<TaskEvent>(),
+    meta: { watches: changesTo(id) },
+  });
+}
+
+export function useAddTask(boardId: string): Mutation<NewTask, Task> {
+  return useMutation({
+    mutationFn: (body) => tasksService.create({ params: { id: boardId }, body }),
+    meta: { changes: [{ kind: 'task', parentId: boardId }] },
+  });
+}
+
+export function useEditTask(boardId: string): Mutation<TaskEdit & { id: string }, Task> {
+  return useMutation({
+    mutationFn: ({ id, ...body }) => tasksService.edit({ params: { id }, body }),
+    // One after the other, since a move may name a card that the move before it put there.
+    scope: { id: boardId },
+    onSuccess: rememberTask,
+    meta: { changes: [{ kind: 'task', parentId: boardId }] },
+  });
+}
+
+export function useDeleteTask({ id, boardId }: Task): Mutation {
+  return useMutation({
+    mutationFn: () => tasksService.remove({ params: { id } }),
+    meta: { changes: [{ kind: 'task', id, parentId: boardId }] },
+  });
+}

@@ -1,0 +1,117 @@
+import { filterCards, type BoardDetail } from '@office/core/boards';
+import { useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import {
+  ActionMenu,
+  IconButton,
+  ProgressBar,
+  Row,
+  SearchBox,
+  Stack,
+  Text,
+} from '@/components/common';
+import { LoadedScreen, StackScreen } from '@/components/screen';
+import { useSearch } from '@/hooks/useSearch';
+import type { ScreenProps } from '@/navigation/routes';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { layout, space, useIsWide } from '@/theme';
+
+import { ArchivedBanner } from '../components/ArchivedBanner';
+import { BoardColumns } from '../components/BoardColumns';
+import { CardFilterDialog, EVERY_CARD } from '../components/FilterDialogs';
+import { useBoard, useEditBoard } from '../hooks/boards';
+import { useCards } from '../hooks/cards';
+import { useToday } from '../hooks/today';
+import { tallyInWords } from '../wording';
+
+const PLACES = [
+  { screen: 'BoardReport', icon: 'stats-chart-outline', name: 'report.title' },
+  { screen: 'BoardArchive', icon: 'archive-outline', name: 'archive.title' },
+  { screen: 'BoardSettings', icon: 'settings-outline', name: 'board.settings' },
+] as const;
+
+function Places({ id }: { id: string }): ReactElement {
+  const { t } = useTranslation('boards');
+  const navigation = useAppNavigation();
+  const actions = PLACES.map(({ screen, icon, name }) => ({
+    icon,
+    label: t(name),
+    onPress: () => navigation.navigate(screen, { id }),
+  }));
+  if (!useIsWide()) return <ActionMenu label={t('board.menu')} actions={actions} />;
+  return (
+    <Row gap="tiny">
+      {actions.map((action) => (
+        <IconButton key={action.label} {...action} />
+      ))}
+    </Row>
+  );
+}
+
+function OpenBoard({ board }: { board: BoardDetail }): ReactElement {
+  const { t } = useTranslation('boards');
+  const today = useToday();
+  const search = useSearch();
+  const editBoard = useEditBoard();
+  const [filter, setFilter] = useState(EVERY_CARD);
+  const [filtering, setFiltering] = useState(false);
+  const [cards, move] = useCards(board);
+  const shown = useMemo(
+    () => filterCards(cards, { ...filter, text: search.query }, today),
+    [cards, filter, search.query, today],
+  );
+  const filterCount = filter.ownerKeys.length + filter.dueGroups.length;
+  const restore = (): void => editBoard.mutate({ id: board.id, archived: false });
+
+  return (
+    <StackScreen fullWidth title={board.name} actions={<Places id={board.id} />}>
+      <Stack gap="small" style={[layout.gutter, styles.head]}>
+        {!board.can.work && (
+          <ArchivedBanner of="board" onRestore={board.can.manage ? restore : undefined} />
+        )}
+        <Row wrap style={styles.tools}>
+          <View style={styles.tool}>
+            <Text variant="meta" aria-live="polite">
+              {shown.length < cards.length
+                ? t('filter.showing', { shown: shown.length, count: cards.length })
+                : tallyInWords(board)}
+            </Text>
+            <ProgressBar percent={board.progress} label={t('board.progress')} />
+          </View>
+          <View style={styles.tool}>
+            <SearchBox
+              label={t('task.search')}
+              search={search}
+              filter={{ count: filterCount, onPress: () => setFiltering(true) }}
+            />
+          </View>
+        </Row>
+      </Stack>
+      <BoardColumns board={board} cards={shown} today={today.date} onMove={move} />
+      {filtering && (
+        <CardFilterDialog
+          assignees={board.assignees}
+          filter={filter}
+          onChange={setFilter}
+          onClose={() => setFiltering(false)}
+        />
+      )}
+    </StackScreen>
+  );
+}
+
+export function BoardScreen({ route }: ScreenProps<'Board'>): ReactElement {
+  return (
+    <LoadedScreen query={useBoard(route.params.id)}>
+      {(board) => <OpenBoard key={board.id} board={board} />}
+    </LoadedScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  head: { paddingBottom: 12 },
+  tools: { columnGap: space.large },
+  tool: { flexGrow: 1, flexShrink: 1, flexBasis: 300 },
+});

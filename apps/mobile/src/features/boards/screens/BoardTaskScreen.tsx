@@ -1,0 +1,138 @@
+import { taskThread, type Task } from '@office/core/boards';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import {
+  confirmed,
+  Icon,
+  IconButton,
+  showSuccess,
+  Stack,
+  Tappable,
+  Text,
+} from '@/components/common';
+import { LoadedScreen, StackScreen } from '@/components/screen';
+import { Thread } from '@/features/threads';
+import type { ScreenProps } from '@/navigation/routes';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { useGoBack } from '@/navigation/useGoBack';
+import { layout, size, space } from '@/theme';
+
+import { ArchivedBanner } from '../components/ArchivedBanner';
+import { Checklist } from '../components/Checklist';
+import { TYPED_FIELDS, type Editing } from '../components/FieldEditor';
+import { LatestHistory } from '../components/History';
+import { TaskFacts } from '../components/TaskFacts';
+import { TaskText } from '../components/TaskText';
+import { useSetArchived } from '../hooks/archive';
+import { useDeleteTask, useTask } from '../hooks/tasks';
+
+function TaskActions({ task }: { task: Task }): ReactElement {
+  const { t } = useTranslation('boards');
+  const goBack = useGoBack();
+  const setArchived = useSetArchived(task);
+  const deleteTask = useDeleteTask(task);
+
+  function archive(): void {
+    const undo = { label: t('undo'), onPress: () => setArchived.mutate(false) };
+    const onSuccess = (): void => {
+      goBack();
+      showSuccess(t('archive.done', { count: 1 }), undo);
+    };
+    setArchived.mutate(true, { onSuccess });
+  }
+
+  async function remove(): Promise<void> {
+    const question = {
+      title: t('deleteQuestion', { name: task.title }),
+      message: t('task.deleteHint'),
+    };
+    if (await confirmed({ ...question, action: t('deleteForGood'), destructive: true })) {
+      deleteTask.mutate(undefined, { onSuccess: goBack });
+    }
+  }
+
+  return (
+    <>
+      {task.can.edit && (
+        <IconButton writes icon="archive-outline" label={t('archive.task')} onPress={archive} />
+      )}
+      {task.can.remove && (
+        <IconButton writes icon="trash-outline" label={t('task.delete')} onPress={remove} />
+      )}
+    </>
+  );
+}
+
+function BoardLink({ board: { id, name } }: Pick<Task, 'board'>): ReactElement {
+  const { t } = useTranslation('boards');
+  const navigation = useAppNavigation();
+  return (
+    <Tappable
+      aria-label={t('board.open', { name })}
+      onPress={() => navigation.popTo('Board', { id })}
+      style={styles.board}
+    >
+      <Text variant="overline" style={layout.shrink}>
+        {name}
+      </Text>
+      <Icon name="chevron-forward" size={14} />
+    </Tappable>
+  );
+}
+
+function TaskBody({ task, edit }: { task: Task; edit?: string }): ReactElement {
+  const navigation = useAppNavigation();
+  const setArchived = useSetArchived(task);
+  // The open field is part of the URL, so that a reload comes back to what was being typed.
+  const field = TYPED_FIELDS.find((name) => name === edit);
+  const editing: Editing = {
+    field,
+    open: task.can.edit && !field ? (name) => navigation.setParams({ edit: name }) : undefined,
+    close: () => navigation.setParams({ edit: undefined }),
+  };
+
+  return (
+    <>
+      {task.board.archivedAt ? <ArchivedBanner of="board" /> : null}
+      {task.can.restore && <ArchivedBanner of="task" onRestore={() => setArchived.mutate(false)} />}
+      <Stack gap="tiny">
+        <BoardLink board={task.board} />
+        <TaskText task={task} editing={editing} />
+      </Stack>
+      <TaskFacts task={task} editing={editing} />
+      <Checklist task={task} />
+      <LatestHistory taskId={task.id} />
+    </>
+  );
+}
+
+export function BoardTaskScreen({ route }: ScreenProps<'Task'>): ReactElement {
+  const { id, entry, edit } = route.params;
+  return (
+    <LoadedScreen query={useTask(id)}>
+      {(task) => (
+        <StackScreen actions={<TaskActions task={task} />}>
+          <Thread
+            kind={taskThread}
+            subjectId={id}
+            openAt={entry}
+            header={<TaskBody task={task} edit={edit} />}
+          />
+        </StackScreen>
+      )}
+    </LoadedScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  board: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'flex-start',
+    gap: space.tiny,
+    maxWidth: '100%',
+    minHeight: size.touch,
+  },
+});

@@ -1,0 +1,30 @@
+import type { Board, TaskChange, TaskEvent } from '@office/core/boards';
+import type { Person } from '@office/core/organization';
+
+import { nameOf } from '@/components/common';
+import { i18n } from '@/i18n';
+import { formatDate } from '@/i18n/dates';
+
+export function tallyInWords({ doneCount, taskCount }: Board): string {
+  return i18n.t('boards:board.tally', { doneCount, count: taskCount });
+}
+
+function valueInWords(change: TaskChange, value: string | null, person: Person | null): string {
+  if (value === null) return '';
+  if (person) return nameOf(person);
+  if (change === 'dueDate') return formatDate(value);
+  return change === 'position' ? String(Number(value) + 1) : value;
+}
+
+export function eventInWords({ actor, change, from, to, fromPerson, toPerson }: TaskEvent): string {
+  const values = {
+    who: nameOf(actor),
+    from: valueInWords(change, from, fromPerson),
+    to: valueInWords(change, to, toPerson),
+  };
+  if (change !== 'description' && change !== 'assigneeId' && change !== 'dueDate') {
+    return i18n.t(`boards:changes.${change}`, values);
+  }
+  const manner = from === null ? 'set' : to === null ? 'cleared' : 'changed';
+  return i18n.t(`boards:changes.${change}.${manner}`, values);
+}

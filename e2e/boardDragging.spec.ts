@@ -1,0 +1,176 @@
+import { historyOf, layoutOf } from '../apps/server/src/features/boards/testing/team';
+import {
+  card,
+  column,
+  expectLayout,
+  expectProgress,
+  fingerOf,
+  gap,
+  mouseOf,
+  pointOn,
+  test,
+  titlesIn,
+} from './support/boards';
+import { expect, WIDE } from './support/fixtures';
+import { button, expectAccessible, field, tab, text } from './support/page';
+
+const numbered = (count) => Array.from({ length: count }, (_, index) => `Card ${index + 1}`);
+
+test('check 5: dragging one of four tasks into Done sets it to 100 and the board to 25%', async ({
+  open,
+  team,
+}) => {
+  const board = await team.boardWith(['Plan', 'Build', 'Test', 'Ship']);
+  const page = await open(team.sam, board.path, WIDE);
+  const mouse = mouseOf(page);
+  await expectProgress(page, 0);
+  // React gives an element new props each time that it draws it.
+  const propsOfShip = () =>
+    text(page, 'Ship').evaluateHandle(
+      (title) => Object.entries(title).find(([key]) => key.startsWith('__reactProps'))[1],
+    );
+  const drawn = await propsOfShip();
+
+  await mouse.lift('Plan');
+  await mouse.moveTo(await pointOn(column(page, 'Done')));
+  await expect(gap(column(page, 'Done'))).toBeVisible();
+  await mouse.release();
+
+  await expect(card(column(page, 'Done'), 'Plan')).toContainText('100%');
+  await expectProgress(page, 25);
+  expect(await drawn.evaluate((before, after) => before === after, await propsOfShip())).toBe(true);
+  await expectAccessible(page);
+  await tab(page, 'Boards').click();
+  await expect(text(page, '1 of 4 tasks done')).toBeVisible();
+  await expectProgress(page, 25);
+});
+
+test('a mouse reorders past a filter, and a refused move goes back', async ({ open, team }) => {
+  const { lead, sam } = team;
+  const board = await team.boardWith(['Web A', 'Print B', 'Web C', 'Web D']);
+  const page = await open(sam, board.path, WIDE);
+  const mouse = mouseOf(page);
+  const reordered = [['Web A', 'Print B', 'Web D', 'Web C'], [], []];
+
+  await field(page, 'Search tasks').fill('web');
+  await expect(text(page, 'Showing 3 of 4 tasks')).toBeVisible();
+  await mouse.lift('Web D');
+  await mouse.moveTo(await pointOn(card(page, 'Web C'), 0.2));
+  await mouse.release();
+  await expect.poll(() => layoutOf(sam, board)).toEqual(reordered);
+  await page.reload();
+  await expectLayout(page, sam, board, reordered);
+
+  const held = new Promise((resolve) => page.context().route('**/api/tasks/*', resolve));
+  await mouse.lift('Web A');
+  await mouse.moveTo(await pointOn(column(page, 'In progress')));
+  await mouse.release();
+  await expect(card(column(page, 'In progress'), 'Web A')).toBeVisible();
+  await lead.patch(board.path, { archived: true });
+  await (await held).continue();
+  await expect(page.getByRole('alert')).toContainText('This board is archived');
+  await expectLayout(page, sam, board, reordered);
+});
+
+test('a finger swipes to scroll, and holds to carry a card across a scrolled board', async ({
+  open,
+  team,
+}) => {
+  const titles = numbered(30);
+  const board = await team.boardWith(titles);
+  const page = await open(team.sam, board.path, { hasTouch: true, isMobile: true });
+  const finger = await fingerOf(page);
+
+  await finger.swipe(await pointOn(card(page, 'Card 4')), 0, -200);
+  await expect(card(page, 'Card 1')).not.toBeInViewport();
+  expect(await historyOf(team.sam, board.cards['Card 4'])).toHaveLength(1);
+  expect((await titlesIn(page, 'To do')).length).toBeLessThan(titles.length);
+
+  await finger.lift('Card 5');
+  await finger.moveTo({ x: 170, y: 780 });
+  await expect(card(page, 'Card 30')).toBeInViewport({ ratio: 1 });
+  await finger.release();
+  const reordered = [...titles.filter((title) => title !== 'Card 5'), 'Card 5'];
+  await expect.poll(() => layoutOf(team.sam, board)).toEqual([reordered, [], []]);
+
+  await finger.lift('Card 5');
+  await finger.moveTo({ x: 385, y: 500 });
+  await expect(gap(column(page, 'Done'))).toBeInViewport({ ratio: 1 });
+  await finger.release();
+  await expect
+    .poll(() => layoutOf(team.sam, board))
+    .toEqual([reordered.slice(0, -1), [], ['Card 5']]);
+
+  await finger.lift('Card 5');
+  await finger.moveTo({ x: 5, y: 200 });
+  await expect(card(page, 'Card 1')).toBeInViewport({ ratio: 1 });
+  await finger.release();
+  await expect
+    .poll(() => layoutOf(team.sam, board))
+    .toEqual([['Card 5', ...reordered.slice(0, -1)], [], []]);
+
+  await card(page, 'Card 1').tap();
+  await expect(page.getByRole('heading', { name: 'Card 1' })).toBeVisible();
+});
+
+test('a move reaches a colleague at once, spoils no drag, and no outsider hears of it', async ({
+  open,
+  team,
+  product,
+}) => {
+  const { lead, sam, fin } = team;
+  const board = await team.boardWith(['Plan', 'Build', 'Ship']);
+  const stream = await product.send('/api/events', {
+    headers: { authorization: `Bearer ${fin.token}` },
+  });
+  const [mine, theirs] = [await open(lead, board.path, WIDE), await open(sam, board.path, WIDE)];
+  const [myMouse, theirMouse] = [mouseOf(mine), mouseOf(theirs)];
+
+  await theirMouse.lift('Ship');
+  await myMouse.lift('Plan');
+  await myMouse.moveTo(await pointOn(column(mine, 'In progress')));
+  await myMouse.release();
+  await theirMouse.moveTo(await pointOn(card(column(theirs, 'In progress'), 'Plan'), 0.2));
+  await theirMouse.release();
+  for (const page of [mine, theirs])
+    await expectLayout(page, sam, board, [['Build'], ['Ship', 'Plan'], []]);
+
+  await lead.put(`${board.path}/shares`, { departmentIds: [] });
+  await expect(text(theirs, 'No longer available')).toBeVisible();
+
+  // Events keep their order, so all that the outsider would hear comes before their own board.
+  const own = await fin.post('/boards', { name: 'Mine', kind: 'personal' });
+  let heard = '';
+  for await (const chunk of stream.body.pipeThrough(new TextDecoderStream())) {
+    heard += chunk;
+    if (heard.includes(own.id)) break;
+  }
+  expect(heard.match(/^data: .*/gm)).toEqual([expect.stringContaining(own.id)]);
+});
+
+test('a keyboard alone adds tasks one after another, and moves them', async ({ open, team }) => {
+  const board = await team.boardWith();
+  const page = await open(team.sam, board.path, WIDE);
+  async function reach(control) {
+    await expect(async () => {
+      await page.keyboard.press('Tab');
+      await expect(control).toBeFocused({ timeout: 1 });
+    }).toPass({ intervals: [0] });
+    await page.keyboard.press('Enter');
+  }
+
+  await reach(button(column(page, 'To do'), 'Add a task'));
+  for (const title of ['Plan', 'Build', 'Ship']) {
+    await page.keyboard.type(`${title}\n`);
+    await expect(card(page, title)).toBeVisible();
+  }
+  await reach(button(page, 'Move “Ship” to…'));
+  await expectAccessible(page);
+  await reach(button(page, 'Top'));
+  await expect(text(page, 'It is card 1 of 3.')).toBeVisible();
+  await page.keyboard.press('Escape');
+  await reach(button(page, 'Move “Plan” to…'));
+  await reach(page.getByRole('radio', { name: 'Done' }));
+
+  await expectLayout(page, team.sam, board, [['Ship', 'Build'], [], ['Plan']]);
+});
