@@ -2,7 +2,7 @@ import { and, eq, isNotNull, isNull, ne, sql, type SQL } from 'drizzle-orm';
 
 import { subquery } from '../../db/sql';
 import { publishEach } from '../live';
-import { notify } from '../notices';
+import { notifyEach } from '../notices';
 import { members, type Leaving } from '../organization';
 import { audienceOf } from './announce';
 import { identityFields, shareFields } from './outline';
@@ -34,13 +34,8 @@ export const boardsLeaving: Leaving = {
       .where(passesOnFrom(memberId))
       .returning({ ...identityFields, ...shareFields });
     await unnameOwners(context, passed);
-    for (const { id, ownerId } of passed) {
-      await notify(context, [ownerId], {
-        kind: 'board_handed_over',
-        subjectKind: 'board',
-        subjectId: id,
-      });
-    }
+    const heirs = passed.map(({ id, ownerId }) => ({ recipientId: ownerId, subjectId: id }));
+    await notifyEach(context, 'board_handed_over', 'board', heirs);
     await publishEach(
       db,
       passed.map((board) => ({
