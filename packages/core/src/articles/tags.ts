@@ -1,12 +1,10 @@
 import { dequal } from 'dequal/lite';
 import { z } from 'zod';
 
-import { fold, Id, PageQuery, pageOf, SearchText, text, type Endpoint } from '../common';
+import { fold, Id, PageQuery, pageOf, QueryFlag, SearchText, text, type Endpoint } from '../common';
 
 export const TAG_NAME_LIMIT = 40;
 export const TAG_LIMIT = 20;
-/** Counting a tag's articles stops here, so that it costs the same in any company. */
-export const TAG_COUNT_CAP = 100;
 
 function singleSpaced(name: string): string {
   return name.trim().replace(/\s+/g, ' ');
@@ -38,12 +36,15 @@ export const TagNames = z
 export const Tag = z.object({
   id: Id,
   name: z.string(),
-  /** Of the articles that the caller sees, up to `TAG_COUNT_CAP`. */
-  articleCount: z.int(),
+  /** Of the articles that the caller sees. Only a list that is asked to be `counted` gives it. */
+  articleCount: z.int().optional(),
 });
 export type Tag = z.infer<typeof Tag>;
 
-export const TagQuery = PageQuery.extend({ q: SearchText.optional() });
+export const TagQuery = PageQuery.extend({
+  q: SearchText.optional(),
+  counted: QueryFlag.optional(),
+});
 export type TagQuery = z.infer<typeof TagQuery>;
 
 export const TagEdit = z.object({ name: TagName });

@@ -2,7 +2,7 @@ import { searchWords } from '@office/core/common';
 import { and, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 
 /*
- * A signature is a Bloom filter of the runs of one to four characters in a text. A text that holds
+ * A signature is a Bloom filter of the runs of one to six characters in a text. A text that holds
  * a word has all of that word's bits, so a search reads only the few texts whose bits agree.
  *
  * A trigram index would not do: it knows nothing of a word under three characters, which most
@@ -16,8 +16,8 @@ const FIRST_IDEOGRAPH = 0x2e80;
 const GOLDEN_RATIO = 0x9e3779b1;
 
 // Each step takes the character at that offset into the hash, and gives one bit. A pair of
-// ideographs is a whole word, so it gets as many bits as a run of four letters.
-const LETTER_STEPS = [0, 1, 2, 3];
+// ideographs is a whole word, so it gets several bits, and longer runs of them get none.
+const LETTER_STEPS = [0, 1, 2, 3, 4, 5];
 const IDEOGRAPH_STEPS = [0, 1, 1, 1];
 
 function bitsOf(text: string): Set<number> {

@@ -16,11 +16,11 @@ it('makes one tag of every spelling, and counts only what the caller sees', asyn
   await write({ tags: ['hr', 'Layoffs'], status: 'draft' });
 
   expect((await write({ tags: [' hr '] })).tags).toEqual(['HR']);
-  expect((await reader.get('/tags')).items).toMatchObject([
+  expect((await reader.get('/tags?counted=true')).items).toMatchObject([
     { name: 'HR', articleCount: 2 },
     { name: 'Year end', articleCount: 1 },
   ]);
-  const { items, nextCursor } = await editor.get('/tags?limit=1');
+  const { items, nextCursor } = await editor.get('/tags?counted=true&limit=1');
   expect(items).toMatchObject([{ name: 'HR', articleCount: 3 }]);
   expect((await editor.get(`/tags?q=OFF&cursor=${nextCursor}`)).items).toMatchObject([
     { name: 'Layoffs' },
@@ -58,9 +58,7 @@ it('lets editors rename, merge and delete tags', async () => {
     status: 409,
     fields: { name: expect.any(String) },
   });
-  expect(await editor.post(`/tags/${HR.id}/merge`, { intoId: People.id })).toMatchObject({
-    articleCount: 2,
-  });
+  expect(await editor.post(`/tags/${HR.id}/merge`, { intoId: People.id })).toEqual(People);
   await editor.patch(`/tags/${People.id}`, { name: 'PEOPLE' });
   await editor.delete(`/tags/${Old.id}`);
 
@@ -82,8 +80,9 @@ it('gives a colleague’s draft away neither by a rename nor by a merge', async 
       status: 400,
     });
   }
-  expect(await admin.patch(`/tags/${Plans.id}`, { name: 'MERGER' })).toMatchObject({
-    articleCount: 1,
+  expect(await admin.patch(`/tags/${Plans.id}`, { name: 'MERGER' })).toEqual({
+    id: Plans.id,
+    name: 'MERGER',
   });
   expect((await editor.get(`/articles/${draft.id}`)).tags).toEqual(['MERGER']);
 });

@@ -1,10 +1,10 @@
-import { TAG_COUNT_CAP, tagKey, type Tag, type TagQuery } from '@office/core/articles';
+import { tagKey, type Tag, type TagQuery } from '@office/core/articles';
 import { text, type Page } from '@office/core/common';
 import { and, eq, ne, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 
 import { holdsEveryWord, subquery } from '../../db/sql';
-import type { MemberContext, Viewer } from '../../http/context';
+import type { MemberContext } from '../../http/context';
 import { keyset, toPage } from '../../http/paging';
 import { conflict, found, invalid } from '../../http/refusal';
 import { publish } from '../live';
@@ -15,33 +15,27 @@ import { lockTags, tagsNamed } from './tagging';
 
 const byKey = keyset('asc', [tags.key], z.tuple([text(0, 1000)]));
 
-/** How many articles that the viewer sees have the tag, counting no further than `cap`. */
-function usesSeenBy(viewer: Viewer, cap: number): SQL<number> {
-  return subquery(sql`select count(*)::int from (
-    select from ${articleTags} where ${articleTags.tagId} = ${tags.id}
-      and (select ${visibleArticle(viewer)} from ${articles} where ${articles.id} = ${articleTags.articleId})
-    limit ${cap}) as uses`);
-}
-
 /** A tag is seen by whoever sees an article that has it, so a draft gives none away. */
 function selectTags(
   { db, caller }: MemberContext,
   which: SQL | undefined,
-  rows = 1,
+  { rows = 1, counted = false } = {},
 ): Promise<Tag[]> {
+  const uses = sql`from ${articleTags} join ${articles} on ${articles.id} = ${articleTags.articleId}
+    where ${articleTags.tagId} = ${tags.id} and ${visibleArticle(caller)}`;
+  const articleCount = subquery<number>(sql`select count(*)::int ${uses}`);
   return db
-    .select({ id: tags.id, name: tags.name, articleCount: usesSeenBy(caller, TAG_COUNT_CAP) })
+    .select({ id: tags.id, name: tags.name, ...(counted && { articleCount }) })
     .from(tags)
-    .where(and(eq(tags.orgId, caller.orgId), which, sql`${usesSeenBy(caller, 1)} > 0`))
+    .where(and(eq(tags.orgId, caller.orgId), which, sql`(select true ${uses} limit 1)`))
     .orderBy(...byKey.order)
     .limit(rows);
 }
 
-async function lockTag(context: MemberContext, id: string): Promise<Tag> {
+async function lockTag(context: MemberContext, id: string): Promise<void> {
   await lockTags(context);
-  const tag = found(await selectTags(context, eq(tags.id, id)));
+  found(await selectTags(context, eq(tags.id, id)));
   requirePermission(context.caller, 'publish_article');
-  return tag;
 }
 
 function publishTag({ db, caller }: MemberContext, id: string): Promise<void> {
@@ -62,14 +56,15 @@ async function absorb({ db }: MemberContext, id: string, others: SQL | undefined
 
 export async function listTags(
   context: MemberContext,
-  { q, cursor, limit }: TagQuery,
+  { q, counted, cursor, limit }: TagQuery,
 ): Promise<Page<Tag>> {
   const which = and(holdsEveryWord(tags.key, q), byKey.after(cursor));
-  return toPage(await selectTags(context, which, limit + 1), limit, ({ name }) => [tagKey(name)]);
+  const rows = await selectTags(context, which, { rows: limit + 1, counted });
+  return toPage(rows, limit, ({ name }) => [tagKey(name)]);
 }
 
 export async function renameTag(context: MemberContext, id: string, name: string): Promise<Tag> {
-  const tag = await lockTag(context, id);
+  await lockTag(context, id);
   const namesake = and(tagsNamed(context.caller, [name]), ne(tags.id, id));
   if ((await selectTags(context, namesake)).length > 0) {
     const message = 'Another tag has this name. Merge the two instead.';
@@ -82,18 +77,16 @@ export async function renameTag(context: MemberContext, id: string, name: string
     .set({ name, key: tagKey(name) })
     .where(eq(tags.id, id));
   await publishTag(context, id);
-  return { ...tag, name };
+  return { id, name };
 }
 
 export async function mergeTag(context: MemberContext, id: string, intoId: string): Promise<Tag> {
   await lockTag(context, id);
-  const target = and(eq(tags.id, intoId), ne(tags.id, id));
-  if ((await selectTags(context, target)).length === 0) {
-    throw invalid({ intoId: 'Choose another tag of your organization.' });
-  }
+  const [target] = await selectTags(context, and(eq(tags.id, intoId), ne(tags.id, id)));
+  if (!target) throw invalid({ intoId: 'Choose another tag of your organization.' });
   await absorb(context, intoId, eq(tags.id, id));
   await publishTag(context, id);
-  return selectTags(context, target).then(found);
+  return target;
 }
 
 export async function deleteTag(context: MemberContext, id: string): Promise<void> {
