@@ -41,9 +41,16 @@ interface SearchBoxProps {
   search: Search;
   filter?: FilterToggleProps;
   autoFocus?: boolean;
+  onSubmit?: () => void;
 }
 
-export function SearchBox({ label, search, filter, autoFocus }: SearchBoxProps): ReactElement {
+export function SearchBox({
+  label,
+  search,
+  filter,
+  autoFocus,
+  onSubmit,
+}: SearchBoxProps): ReactElement {
   const { t } = useTranslation();
   return (
     <Row>
@@ -55,6 +62,8 @@ export function SearchBox({ label, search, filter, autoFocus }: SearchBoxProps):
           placeholderTextColor={colors.muted}
           value={search.typed}
           onChangeText={search.setTyped}
+          onSubmitEditing={onSubmit}
+          blurOnSubmit={!onSubmit}
           maxLength={SEARCH_LIMIT}
           autoFocus={autoFocus}
           autoCapitalize="none"

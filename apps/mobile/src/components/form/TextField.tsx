@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -12,6 +12,8 @@ import { TextBox, type TextBoxProps } from './TextBox';
 interface TextFieldProps<Values extends FieldValues> extends BoundFieldProps<Values>, TextBoxProps {
   /** The form holds a whole number, or null while the field is blank. */
   numeric?: boolean;
+  /** Stands between the label and the box, as a toolbar does. */
+  above?: ReactNode;
 }
 
 /** Anything else stays as it was typed, for the schema to refuse. */
@@ -25,6 +27,7 @@ export function TextField<Values extends FieldValues>({
   name,
   hint,
   numeric,
+  above,
   ...box
 }: TextFieldProps<Values>): ReactElement {
   const { t } = useTranslation();
@@ -34,6 +37,7 @@ export function TextField<Values extends FieldValues>({
 
   return (
     <Field label={box.label} hint={hint} error={fieldState.error?.message}>
+      {above}
       <TextBox
         ref={ref}
         value={String(value ?? '')}
