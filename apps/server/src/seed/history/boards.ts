@@ -1,0 +1,75 @@
+import { fold } from '@office/core/common';
+import { generateNKeysBetween } from 'fractional-indexing';
+
+import { boardColumns, boards, boardShares, taskEvents, tasks } from '../../features/boards/tables';
+import type { Bulk, Colleague } from './bulk';
+
+/** Shared with its owner's department, whose members own its tasks. Gives its id. */
+export async function addBoard(
+  { orgId, now, people, faker, someTime, insert }: Bulk,
+  owner: Colleague,
+  cardCount: number,
+): Promise<string> {
+  const { id: ownerId, departmentId } = owner;
+  const team = departmentId
+    ? people.filter((person) => person.departmentId === departmentId)
+    : [owner];
+  const boardId = faker.string.uuid();
+  const name = faker.commerce.productName();
+  const columns = ['To do', 'In progress', 'Done'].map((label, position) => ({
+    id: faker.string.uuid(),
+    boardId,
+    name: label,
+    position,
+    isDone: label === 'Done',
+  }));
+  const cards = generateNKeysBetween(null, null, cardCount).map((sortKey) => {
+    const column = faker.helpers.arrayElement(columns);
+    const title = faker.company.buzzPhrase();
+    return {
+      id: faker.string.uuid(),
+      boardId,
+      columnId: column.id,
+      sortKey,
+      title,
+      searchText: fold(title),
+      description: faker.lorem.sentences(2),
+      assigneeId: faker.helpers.arrayElement(team).id,
+      dueDate: someTime().slice(0, 10),
+      ownProgress: faker.number.int(90),
+      doneAt: column.isDone ? someTime(-1) : null,
+      creatorId: ownerId,
+      updatedAt: now,
+    };
+  });
+  const doneCount = cards.filter(({ doneAt }) => doneAt).length;
+
+  await insert(boards, [
+    {
+      id: boardId,
+      orgId,
+      ownerId,
+      name,
+      sortName: fold(name),
+      kind: 'project',
+      cardCount,
+      taskCount: cardCount,
+      doneCount,
+      createdAt: now,
+    },
+  ]);
+  await insert(boardShares, departmentId ? [{ boardId, departmentId }] : []);
+  await insert(boardColumns, columns);
+  await insert(tasks, cards);
+  await insert(
+    taskEvents,
+    cards.map(({ id }) => ({
+      taskId: id,
+      number: 1,
+      actorId: ownerId,
+      change: 'created' as const,
+      at: now,
+    })),
+  );
+  return boardId;
+}

@@ -1,0 +1,24 @@
+import { mentionOf, threadApi, type ThreadKind } from '@office/core/threads';
+
+import type { Name } from '../cast';
+import type { Stage } from '../stage';
+
+/** `@Name` in the text becomes a mention. */
+export type Line = [speaker: Name, text: string, quotesTheLast?: 'quoting'];
+
+export async function converse(
+  { as, ids }: Stage,
+  thread: ThreadKind,
+  id: string,
+  lines: Line[],
+): Promise<void> {
+  let lastId: string | undefined;
+  for (const [speaker, words, quoting] of lines) {
+    const text = words.replace(/@(\w+)/g, (_mention, name: Name) => mentionOf(ids[name]));
+    const entry = await as[speaker](threadApi(thread).add, {
+      params: { id },
+      body: { text, quotedId: quoting && lastId },
+    });
+    lastId = entry.id;
+  }
+}

@@ -1,0 +1,77 @@
+import { MINUTE, shiftInstant } from '@office/core/common';
+import { scheduleApi, type Answer, type NewScheduleItem } from '@office/core/schedule';
+
+import type { Name } from '../cast';
+import type { Stage } from '../stage';
+
+/** Its day counts from this week's Monday. */
+type Meeting = [
+  owner: Name,
+  day: number,
+  time: string,
+  minutes: number,
+  title: string,
+  location: string,
+  guests: Name[],
+  more?: Partial<NewScheduleItem>,
+];
+
+const WEEKLY = { repeatRule: 'weekly' } as const;
+const ANSWERS: (Answer | undefined)[] = ['yes', 'yes', 'maybe', 'yes', undefined, 'no'];
+
+// prettier-ignore
+const MEETINGS: Meeting[] = [
+  ['Ada', -56, '09:30', 60, 'Leadership check-in', 'Boardroom', ['Ben', 'Farid', 'Grace', 'Kavya'], WEEKLY],
+  ['Kavya', -55, '10:00', 45, 'Product planning', 'Room Birch', ['Emma', 'Ben', 'Hiro', 'Jonas'], WEEKLY],
+  ['Emma', -53, '14:00', 60, 'Design critique', 'Studio', ['Kavya', 'Diego', 'Hiro'], WEEKLY],
+  ['Farid', -54, '11:00', 30, 'Pipeline review', 'https://meet.acme.example/sales', ['Li', 'Ada', 'Diego'], WEEKLY],
+  ['Chloe', -52, '16:00', 45, 'Friday demos', 'Kitchen', ['Ada', 'Ben', 'Diego', 'Emma', 'Hiro', 'Ines'], WEEKLY],
+  ['Grace', -60, '13:00', 90, 'Monthly numbers', 'Boardroom', ['Ada', 'Farid'], { repeatRule: 'monthly' }],
+  ['Ben', 0, '13:00', 30, 'One-to-one with Hiro', 'Room Alder', ['Hiro']],
+  ['Emma', 0, '11:00', 120, 'Focus: checkout flow', '', []],
+  ['Ada', 1, '14:00', 60, 'Interview: support engineer', 'Room Alder', ['Ines', 'Chloe']],
+  ['Diego', 1, '14:30', 60, 'Launch story workshop', 'Studio', ['Emma', 'Kavya', 'Ada']],
+  ['Ines', 2, '09:00', 45, 'What customers asked this month', 'Room Birch', ['Kavya', 'Emma', 'Ben']],
+  ['Ada', 2, '12:30', 60, 'Lunch with new colleagues', 'Café Luna', ['Chloe', 'Emma']],
+  ['Kavya', 3, '10:00', 90, 'Portal launch: go or no go', 'Boardroom', ['Ada', 'Ben', 'Diego', 'Emma', 'Ines', 'Farid'], { description: 'We go through the launch board and decide on the date.', reminderMinutes: 15 }],
+  ['Grace', 3, '15:00', 60, 'Budget review', 'Room Alder', ['Ada', 'Ben', 'Chloe']],
+  ['Jonas', 4, '10:30', 60, 'Restore rehearsal', 'Room Birch', ['Ben', 'Hiro']],
+  ['Chloe', 4, '09:00', 60, 'Walk through the new floor', '12 Harbour Street', ['Ada', 'Grace']],
+  ['Li', 8, '09:00', 60, 'Northwind renewal', 'https://meet.acme.example/northwind', ['Farid', 'Ada']],
+  ['Emma', 9, '13:00', 180, 'Usability sessions', 'Studio', ['Kavya', 'Ines']],
+  ['Ada', 16, '10:00', 120, 'Quarterly planning', 'Boardroom', ['Ben', 'Chloe', 'Diego', 'Emma', 'Farid']],
+];
+
+export async function stageSchedule({ as, ids, at, day, today, travelTo }: Stage): Promise<void> {
+  const monday = -((new Date(today).getUTCDay() + 6) % 7);
+  for (const [owner, days, time, minutes, title, location, guests, more] of MEETINGS) {
+    travelTo(Math.min(monday + days - 7, -1));
+    const startAt = at(monday + days, time);
+    const { id } = await as[owner](scheduleApi.create, {
+      body: {
+        title,
+        location,
+        startAt,
+        endAt: shiftInstant(startAt, minutes * MINUTE),
+        participantIds: guests.map((guest) => ids[guest]),
+        ...more,
+      },
+    });
+    for (const [index, guest] of guests.entries()) {
+      const answer = ANSWERS[index];
+      if (answer) await as[guest](scheduleApi.participate, { params: { id }, body: { answer } });
+    }
+  }
+
+  await as.Farid(scheduleApi.create, {
+    body: {
+      title: 'Trade fair',
+      location: 'Lisbon',
+      allDay: true,
+      away: true,
+      startAt: `${day(monday + 10)}T00:00:00Z`,
+      endAt: `${day(monday + 12)}T00:00:00Z`,
+      participantIds: [ids.Ada, ids.Diego, ids.Li],
+    },
+  });
+}

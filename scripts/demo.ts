@@ -1,0 +1,32 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
+import { serve } from '../apps/server/src/cli/serve';
+import { readSettings } from '../apps/server/src/cli/settings';
+import { migrate } from '../apps/server/src/db/migrate';
+import { openDatabase } from '../apps/server/src/db/open';
+import { seedCompany, SIGN_INS } from '../apps/server/src/seed';
+
+const folder = await mkdtemp(join(tmpdir(), 'office-demo-'));
+try {
+  // Only where to listen is taken from outside, so the demo can never touch a real company.
+  const { HOST, PORT, PUBLIC_URL } = process.env;
+  const settings = readSettings({ HOST, PORT, PUBLIC_URL, DATA_DIR: join(folder, 'data') });
+
+  console.log('Making up a company. It is thrown away when the demo stops.');
+  const database = await openDatabase(settings);
+  await migrate(database);
+  await seedCompany(database, { timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone });
+  await database.close();
+
+  console.log('\nSign in as:');
+  for (const { role, email } of SIGN_INS) console.log(`  ${role.padEnd(15)}${email}`);
+  console.log();
+  await serve(settings);
+} catch (error) {
+  console.error((error as Error).message);
+  process.exitCode = 1;
+}
+await rm(folder, { recursive: true });
+process.exit();
