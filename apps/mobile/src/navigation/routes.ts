@@ -22,7 +22,9 @@ export type FeatureRoutes = ScheduleRoutes &
   InboxRoutes &
   SettingsRoutes;
 
-export type TabRoutes = Record<TabName, undefined>;
+export type TabRoutes = Record<Exclude<TabName, 'Schedule'>, undefined> & {
+  Schedule: { date?: string } | undefined;
+};
 
 export type Routes = FeatureRoutes & {
   SignIn: undefined;

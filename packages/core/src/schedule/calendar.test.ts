@@ -3,7 +3,7 @@ import { describe, expect, it } from 'vitest';
 
 import { instantAt } from '../common';
 import { onEveryDevice, SEEDED } from '../testing/schedule';
-import { inLanes, minutesInto, monthAround, weekAround } from './calendar';
+import { inLanes, instantInto, minutesInto, monthAround, weekAround } from './calendar';
 import { datesOf } from './spans';
 
 onEveryDevice('the calendar', (zone) => {
@@ -35,6 +35,7 @@ onEveryDevice('the calendar', (zone) => {
   it('places a time where the clock has it, also on the day of a clock change', () => {
     for (const date of ['2027-03-14', '2027-03-28', '2027-04-04']) {
       expect(minutesInto(date, at(date, '09:30'), zone)).toBe(570);
+      expect(instantInto(date, 570, zone)).toBe(at(date, '09:30'));
     }
   });
 });

@@ -1,4 +1,13 @@
-import { daysBetween, shiftDate, wallClockAt, type Instant, type PlainDate } from '../common';
+import {
+  daysBetween,
+  instantAt,
+  MINUTE,
+  shiftDate,
+  shiftInstant,
+  wallClockAt,
+  type Instant,
+  type PlainDate,
+} from '../common';
 import { shiftMonths } from './repeats';
 import type { DateSpan } from './spans';
 
@@ -32,6 +41,11 @@ export function minutesInto(date: PlainDate, instant: Instant, zone: string): nu
   const shown = wallClockAt(instant, zone);
   const [hours = 0, minutes = 0] = shown.time.split(':').map(Number);
   return daysBetween(date, shown.date) * MINUTES_IN_A_DAY + hours * 60 + minutes;
+}
+
+/** The reverse of `minutesInto`. */
+export function instantInto(date: PlainDate, minutes: number, zone: string): Instant {
+  return instantAt(wallClockAt(shiftInstant(date, minutes * MINUTE), 'UTC'), zone);
 }
 
 /** A stretch of minutes or of days. The end is not included. */

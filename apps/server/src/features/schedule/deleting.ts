@@ -12,6 +12,7 @@ import { isAnyOf } from '../../db/sql';
 import type { MemberContext } from '../../http/context';
 import { conflict, type Refusal } from '../../http/refusal';
 import type { Job } from '../../services';
+import { notifyEach } from '../notices';
 import { publishItems, tell } from './news';
 import { requireOccurrence } from './participants';
 import { assertEditable } from './policy';
@@ -41,10 +42,12 @@ async function discard(
   const unshared = cancelled.filter((item) => item.participantIds.length === 0).map(({ id }) => id);
   await db.delete(items).where(isAnyOf(items.id, unshared));
 
-  for (const meeting of cancelled) {
-    const unaware = meeting.participantIds.filter((memberId) => !informed.includes(memberId));
-    await tell(context, unaware, 'meeting_cancelled', meeting.id);
-  }
+  const unaware = cancelled.flatMap((meeting) =>
+    meeting.participantIds
+      .filter((memberId) => !informed.includes(memberId))
+      .map((recipientId) => ({ recipientId, subjectId: meeting.id })),
+  );
+  await notifyEach(context, 'meeting_cancelled', 'scheduleItem', unaware);
   await publishItems(db, cancelled);
 }
 

@@ -46,7 +46,8 @@ function allowedChanges(context: MemberContext, stored: ScheduleItemDetail, edit
 
 function changesTime(before: ScheduleItemDetail, after: ScheduleItemDetail): boolean {
   const { startAt, endAt, allDay, repeatRule } = after;
-  return !isEmpty(changedFields(before, { startAt, endAt, allDay, repeatRule }));
+  const timeZone = repeatRule === 'none' ? undefined : after.timeZone;
+  return !isEmpty(changedFields(before, { startAt, endAt, allDay, repeatRule, timeZone }));
 }
 
 async function revise(

@@ -1,117 +1,90 @@
+import { DESCRIPTION_LIMIT, TITLE_LIMIT } from '@office/core/common';
+import type { Person } from '@office/core/organization';
 import {
-  DESCRIPTION_LIMIT,
-  HOUR,
-  instantAt,
-  shiftInstant,
-  TITLE_LIMIT,
-  type PlainDate,
-} from '@office/core/common';
-import {
-  LOCATION_LIMIT,
   NewScheduleItem,
-  REMINDER_OFFSETS,
-  RepeatRule,
+  PARTICIPANT_LIMIT,
   type ScheduleItemDetail,
+  type SeriesPart,
 } from '@office/core/schedule';
-import type { ReactElement } from 'react';
+import { randomUUID } from 'expo-crypto';
+import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import {
-  FormScreen,
-  InstantField,
-  MomentField,
-  SelectField,
-  TextField,
-  useEditor,
-} from '@/components/form';
-import { MembersField } from '@/features/organization';
-import { deviceZone } from '@/i18n/dates';
-import { useGoBack } from '@/navigation/useGoBack';
+import { FormScreen, SelectField, TextField, useEditor } from '@/components/form';
+import { MembersField, useMembership } from '@/features/organization';
 
 import { useCreateItem, useEditItem } from '../hooks/items';
+import { valuesOfItem, type ItemValues } from '../itemValues';
+import { reminderOptions } from '../wording';
+import { FindTime } from './FindTime';
+import { LocationField } from './LocationField';
+import { RepeatFields } from './RepeatFields';
+import { TimingFields } from './TimingFields';
 
-export function valuesOfItem(item: ScheduleItemDetail): NewScheduleItem {
-  return NewScheduleItem.parse(item);
-}
-
-export function blankItem(date: PlainDate): NewScheduleItem {
-  const startAt = instantAt({ date, time: '09:00' }, deviceZone);
-  return {
-    title: '',
-    startAt,
-    endAt: shiftInstant(startAt, HOUR),
-    timeZone: deviceZone,
-    description: '',
-    location: '',
-    participantIds: [],
-    reminderMinutes: null,
-    repeatRule: 'none',
-    repeatUntil: null,
-  };
+interface ItemFormProps {
+  title: string;
+  initial: ItemValues;
+  /** The item being edited, or the part of a series as it would stand alone. */
+  stored?: ScheduleItemDetail;
+  part?: SeriesPart;
+  /** The participants that it starts with. */
+  known?: Person[];
+  onDone: (item: ScheduleItemDetail) => void;
 }
 
 export function ItemForm({
+  title,
   initial,
   stored,
-}: {
-  initial: NewScheduleItem;
-  stored?: ScheduleItemDetail;
-}): ReactElement {
+  part,
+  known = stored?.participants.map(({ member }) => member),
+  onDone,
+}: ItemFormProps): ReactElement {
   const { t } = useTranslation('schedule');
+  const { member } = useMembership();
+  const [partId] = useState(() => randomUUID());
+  const editItem = useEditItem();
   const form = useEditor({
     schema: NewScheduleItem,
     initial,
     stored,
     valuesOf: valuesOfItem,
     create: useCreateItem().mutateAsync,
-    edit: useEditItem().mutateAsync,
-    onDone: useGoBack(),
+    edit: (changes) => editItem.mutateAsync({ ...changes, ...(part && { ...part, partId }) }),
+    onDone,
   });
-  const repeatRule = useWatch({ control: form.control, name: 'repeatRule' });
+  const allDay = useWatch({ control: form.control, name: 'allDay' });
 
   return (
-    <FormScreen form={form} title={t(stored ? 'editItem' : 'newItem')}>
+    <FormScreen form={form} title={title}>
       <TextField
         form={form}
         name="title"
         label={t('fields.title')}
         limit={TITLE_LIMIT}
-        autoFocus={!stored}
+        autoFocus={!initial.title}
       />
-      <InstantField form={form} name="startAt" label={t('fields.start')} />
-      <InstantField form={form} name="endAt" label={t('fields.end')} />
-      <TextField form={form} name="location" label={t('fields.location')} limit={LOCATION_LIMIT} />
+      <TimingFields form={form} />
+      <LocationField form={form} />
       <MembersField
         form={form}
         name="participantIds"
         label={t('fields.participants')}
-        known={stored?.participants.map(({ member }) => member) ?? []}
+        hint={stored?.participantIds.length ? t('editing.asksAgain') : undefined}
+        known={known}
+        without={[member.id]}
+        limit={PARTICIPANT_LIMIT}
       />
+      <FindTime form={form} stored={stored} />
       <SelectField
         form={form}
         name="reminderMinutes"
         label={t('fields.reminder')}
-        options={[null, ...REMINDER_OFFSETS].map((value) => ({
-          value,
-          label: t(value === null ? 'reminder.none' : `reminder.before${value}`),
-        }))}
+        hint={allDay ? t('reminder.allDayHint') : undefined}
+        options={reminderOptions()}
       />
-      <SelectField
-        form={form}
-        name="repeatRule"
-        label={t('fields.repeat')}
-        options={RepeatRule.options.map((value) => ({ value, label: t(`repeat.${value}`) }))}
-      />
-      {repeatRule !== 'none' && (
-        <MomentField
-          form={form}
-          name="repeatUntil"
-          mode="date"
-          label={t('fields.until')}
-          clearable
-        />
-      )}
+      {part?.extent !== 'one' && <RepeatFields form={form} stored={stored} />}
       <TextField
         form={form}
         name="description"

@@ -1,22 +1,151 @@
-import type { ReactElement } from 'react';
+import {
+  ClockTime,
+  HOUR,
+  Id,
+  instantAt,
+  MINUTE,
+  PlainDate,
+  wholeNumber,
+} from '@office/core/common';
+import {
+  datesOf,
+  Extent,
+  MINUTES_IN_A_DAY,
+  nearestOccurrence,
+  roundUp,
+  spanFrom,
+  splitSeries,
+  type ScheduleItemDetail,
+} from '@office/core/schedule';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
-import { LoadedScreen } from '@/components/screen';
+import { NothingHere } from '@/components/common';
+import { LoadedScreen, StackScreen } from '@/components/screen';
+import { useMembership } from '@/features/organization';
 import { useNow } from '@/hooks/useNow';
-import { localDateOf } from '@/i18n/dates';
+import { deviceZone, localDateOf } from '@/i18n/dates';
 import type { ScreenProps } from '@/navigation/routes';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
 
-import { blankItem, ItemForm, valuesOfItem } from '../components/ItemForm';
+import { ItemForm } from '../components/ItemForm';
 import { useItem } from '../hooks/items';
+import { blankItem, valuesOfItem } from '../itemValues';
+import { namedOccurrence } from './occurrenceParam';
 
-export function NewItemScreen({ route }: ScreenProps<'NewScheduleItem'>): ReactElement {
-  const today = localDateOf(useNow());
-  return <ItemForm initial={blankItem(route.params?.date ?? today)} />;
+const Minutes = wholeNumber(1, MINUTES_IN_A_DAY).catch(60);
+
+/** Without a time, an item starts at the next half hour today, or as work starts on another day. */
+export function NewItemScreen({
+  route: { params = {} },
+}: ScreenProps<'NewScheduleItem'>): ReactElement {
+  const { t } = useTranslation('schedule');
+  const { member } = useMembership();
+  const navigation = useAppNavigation();
+  const now = useNow();
+
+  const date = PlainDate.safeParse(params.date).data ?? localDateOf(now);
+  const time = ClockTime.safeParse(params.time).data;
+  const soon = roundUp(now, HOUR / 2);
+  const startAt =
+    !time && localDateOf(soon) === date
+      ? soon
+      : instantAt({ date, time: time ?? member.workingHours.start }, deviceZone);
+  const guest = Id.safeParse(params.participantId).data;
+
+  return (
+    <ItemForm
+      title={t('newItem')}
+      initial={blankItem(
+        spanFrom(startAt, Minutes.parse(Number(params.minutes)) * MINUTE),
+        guest && guest !== member.id ? [guest] : [],
+      )}
+      onDone={(item) => {
+        const { firstDate } = datesOf(item, deviceZone);
+        navigation.popTo('Tabs', { screen: 'Schedule', params: { date: firstDate } });
+      }}
+    />
+  );
+}
+
+interface ItemProps {
+  item: ScheduleItemDetail;
+  occurrence?: string;
+  extent?: string;
+}
+
+function ItemEditor({ item, ...params }: ItemProps): ReactElement {
+  const { t } = useTranslation(['schedule', 'common']);
+  const navigation = useAppNavigation();
+  const extent = Extent.safeParse(params.extent).data;
+  const occurrence = namedOccurrence(item, params.occurrence);
+  const current = extent ? occurrence && splitSeries(item, occurrence, extent).part : item;
+  // A part leaves its series as it is saved, even if the answer to that save never arrives.
+  const [opened] = useState(current);
+  const stored = current ?? opened;
+
+  if (!stored) {
+    return (
+      <StackScreen>
+        <NothingHere
+          icon="eye-off-outline"
+          title={t('common:gone.title')}
+          hint={t('common:gone.hint')}
+        />
+      </StackScreen>
+    );
+  }
+  return (
+    <ItemForm
+      title={t(item.repeatRule === 'none' ? 'editItem' : `editing.${extent ?? 'series'}`)}
+      initial={valuesOfItem(stored)}
+      stored={stored}
+      part={extent && { occurrence: params.occurrence, extent }}
+      onDone={({ id }) => navigation.popTo('ScheduleItem', { id, occurrence: params.occurrence })}
+    />
+  );
 }
 
 export function EditItemScreen({ route }: ScreenProps<'EditScheduleItem'>): ReactElement {
+  const { id, occurrence, extent } = route.params;
   return (
-    <LoadedScreen query={useItem(route.params.id)}>
-      {(item) => <ItemForm initial={valuesOfItem(item)} stored={item} />}
+    <LoadedScreen query={useItem(id)}>
+      {(item) => <ItemEditor item={item} occurrence={occurrence} extent={extent} />}
+    </LoadedScreen>
+  );
+}
+
+/** The copy is mine, starts at the occurrence in view, and invites everyone else who was there. */
+function ItemCopier({ item, occurrence }: ItemProps): ReactElement {
+  const { t } = useTranslation('schedule');
+  const navigation = useAppNavigation();
+  const { member: me } = useMembership();
+  const now = useNow();
+  const { startAt, endAt } = namedOccurrence(item, occurrence) ?? nearestOccurrence(item, now);
+  const guests = [item.owner, ...item.participants.map(({ member }) => member)].filter(
+    ({ id, status }) => id !== me.id && status === 'active',
+  );
+
+  return (
+    <ItemForm
+      title={t('duplicateItem')}
+      initial={{
+        ...valuesOfItem(item),
+        startAt,
+        endAt,
+        participantIds: guests.map(({ id }) => id).sort(),
+      }}
+      known={guests}
+      onDone={({ id }) => navigation.popTo('ScheduleItem', { id })}
+    />
+  );
+}
+
+export function DuplicateItemScreen({ route }: ScreenProps<'DuplicateScheduleItem'>): ReactElement {
+  const { id, occurrence } = route.params;
+  return (
+    <LoadedScreen query={useItem(id)}>
+      {(item) => <ItemCopier item={item} occurrence={occurrence} />}
     </LoadedScreen>
   );
 }

@@ -1,85 +1,69 @@
 import type { PlainDate } from '@office/core/common';
-import { occurrenceOn, type ScheduleItemDetail } from '@office/core/schedule';
+import { nearestOccurrence, type ScheduleItemDetail } from '@office/core/schedule';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  ask,
-  FactTile,
-  FactTiles,
-  IconButton,
-  LinkedText,
-  PersonRow,
-  Section,
-} from '@/components/common';
+import { Banner, Button, confirmed, LinkedText } from '@/components/common';
 import { DetailTitle, LoadedScreen, Scroll, StackScreen } from '@/components/screen';
-import { formatSpan } from '@/i18n/dates';
+import { useNow } from '@/hooks/useNow';
 import type { ScreenProps } from '@/navigation/routes';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
-import { useGoBack } from '@/navigation/useGoBack';
 
-import { useDeleteItem, useItem } from '../hooks/items';
+import { AnswerCard } from '../components/AnswerCard';
+import { EntryPills } from '../components/EntryCard';
+import { ItemActions } from '../components/ItemActions';
+import { ItemFacts } from '../components/ItemFacts';
+import { ItemPeople } from '../components/ItemPeople';
+import { SignupActions } from '../components/SignupActions';
+import { entryOfItem } from '../entries';
+import { useItem, useRevertItem } from '../hooks/items';
+import { namedOccurrence } from './occurrenceParam';
 
-interface ItemProps {
-  item: ScheduleItemDetail;
-  occurrence?: PlainDate;
-}
-
-function OwnerActions({ item, occurrence }: ItemProps): ReactElement {
+function EditedAlone({ id, occurrence }: { id: string; occurrence: PlainDate }): ReactElement {
   const { t } = useTranslation('schedule');
   const navigation = useAppNavigation();
-  const goBack = useGoBack();
-  const deleteItem = useDeleteItem();
+  const revertItem = useRevertItem();
 
-  async function remove(): Promise<void> {
-    const extent = await ask<{ occurrence?: PlainDate }>({
-      title: t('deleting.title', { title: item.title }),
+  async function revert(): Promise<void> {
+    const isWanted = await confirmed({
+      title: t('reverting.title'),
+      message: t('reverting.message'),
+      action: t('reverting.confirm'),
       destructive: true,
-      answers:
-        item.repeatRule === 'none' || !occurrence
-          ? [{ label: t('deleting.single'), value: {} }]
-          : [
-              { label: t('deleting.one'), value: { occurrence } },
-              { label: t('deleting.series'), value: {} },
-            ],
     });
-    if (extent) deleteItem.mutate({ id: item.id, ...extent }, { onSuccess: goBack });
+    if (!isWanted) return;
+    revertItem.mutate(id, {
+      onSuccess: (series) => navigation.replace('ScheduleItem', { id: series.id, occurrence }),
+    });
   }
 
   return (
-    <>
-      <IconButton
-        icon="pencil"
-        label={t('editItem')}
-        onPress={() => navigation.navigate('EditScheduleItem', { id: item.id, occurrence })}
-      />
-      <IconButton icon="trash-outline" label={t('deleteItem')} writes onPress={remove} />
-    </>
+    <Banner tone="neutral" icon="repeat" message={t('reverting.banner')}>
+      <Button compact writes kind="secondary" label={t('reverting.action')} onPress={revert} />
+    </Banner>
   );
 }
 
-function ItemDetail({ item, occurrence }: ItemProps): ReactElement {
-  const { t } = useTranslation('schedule');
-  const { startAt, endAt } = (occurrence ? occurrenceOn(item, occurrence) : undefined) ?? item;
+function ItemDetail({ item, named }: { item: ScheduleItemDetail; named?: string }): ReactElement {
+  const now = useNow();
+  const occurrence = namedOccurrence(item, named) ?? nearestOccurrence(item, now);
+  const entry = entryOfItem(item, occurrence);
+
   return (
-    <StackScreen actions={item.can.edit && <OwnerActions item={item} occurrence={occurrence} />}>
+    <StackScreen actions={<ItemActions item={item} occurrence={entry.occurrence} />}>
       <Scroll>
         <DetailTitle>{item.title}</DetailTitle>
+        {!item.can.answer && <EntryPills entry={entry} now={now} />}
         {item.description ? <LinkedText>{item.description}</LinkedText> : null}
-        <FactTiles>
-          <FactTile
-            label={t('when')}
-            value={formatSpan(startAt, endAt)}
-            detail={t(`repeat.${item.repeatRule}`)}
-          />
-          {item.location ? <FactTile label={t('fields.location')} value={item.location} /> : null}
-        </FactTiles>
-        <Section title={t('fields.participants')}>
-          <PersonRow person={item.owner} detail={t('owner')} />
-          {item.participants.map(({ member }) => (
-            <PersonRow key={member.id} person={member} />
-          ))}
-        </Section>
+        <ItemFacts item={item} entry={entry} />
+        {item.can.answer && <AnswerCard item={item} entry={entry} />}
+        {item.can.edit && item.seriesId && item.seriesDate ? (
+          <EditedAlone id={item.id} occurrence={item.seriesDate} />
+        ) : null}
+        {item.sourceActivityId ? (
+          <SignupActions item={item} activityId={item.sourceActivityId} now={now} />
+        ) : null}
+        {item.participants.length > 0 && <ItemPeople item={item} date={occurrence.date} />}
       </Scroll>
     </StackScreen>
   );
@@ -89,7 +73,7 @@ export function ItemScreen({ route }: ScreenProps<'ScheduleItem'>): ReactElement
   const { id, occurrence } = route.params;
   return (
     <LoadedScreen query={useItem(id)}>
-      {(item) => <ItemDetail item={item} occurrence={occurrence} />}
+      {(item) => <ItemDetail item={item} named={occurrence} />}
     </LoadedScreen>
   );
 }

@@ -1,84 +1,78 @@
-import { instantAt, shiftDate } from '@office/core/common';
-import { occurrencesIn } from '@office/core/schedule';
-import { useState, type ReactElement } from 'react';
+import { PlainDate } from '@office/core/common';
+import { eachDate, repeatHorizon } from '@office/core/schedule';
+import { useRoute, type RouteProp } from '@react-navigation/native';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
-import {
-  Card,
-  Fact,
-  FloatingAdd,
-  IconButton,
-  Loaded,
-  NothingHere,
-  Row,
-  Text,
-} from '@/components/common';
-import { Scroll, TabScreen } from '@/components/screen';
+import { Banner, FloatingAdd, IconButton, NotLoaded, Stack } from '@/components/common';
+import { ReminderBanner } from '@/components/ReminderBanner';
+import { TabScreen } from '@/components/screen';
 import { useNow } from '@/hooks/useNow';
-import { deviceZone, formatDay, formatSpan, localDateOf } from '@/i18n/dates';
+import { formatDate, localDateOf } from '@/i18n/dates';
+import type { TabRoutes } from '@/navigation/routes';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
-import { layout } from '@/theme';
+import { layout, space } from '@/theme';
 
-import { useQuery } from '@tanstack/react-query';
-import { itemsIn } from '../hooks/items';
+import { CalendarBar } from '../components/CalendarBar';
+import { KindFilter } from '../components/KindFilter';
+import { MonthView } from '../components/MonthView';
+import type { OnPage } from '../components/Swipe';
+import { TimeGrid } from '../components/TimeGrid';
+import { entriesOn } from '../entries';
+import { useCalendarChoices, useShowDate } from '../hooks/calendarState';
+import { useEntriesAround } from '../hooks/entries';
+import { PERIODS } from '../periods';
 
 export function ScheduleScreen(): ReactElement {
   const { t } = useTranslation('schedule');
   const navigation = useAppNavigation();
+  const { params } = useRoute<RouteProp<TabRoutes, 'Schedule'>>();
+  const showDate = useShowDate();
   const now = useNow();
-  const [date, setDate] = useState(localDateOf(now));
-  const range = {
-    from: instantAt({ date, time: '00:00' }, deviceZone),
-    to: instantAt({ date: shiftDate(date, 1), time: '00:00' }, deviceZone),
-  };
+  const view = useCalendarChoices((choices) => choices.view);
+  const date = PlainDate.safeParse(params?.date).data ?? localDateOf(now);
+  const { entries, query } = useEntriesAround(date, now);
+
+  const period = PERIODS[view].around(date);
+  const page: OnPage = (pages) => showDate(PERIODS[view].step(date, pages));
+  const horizon = repeatHorizon(now);
+  const hidesRepeats =
+    period.lastDate >= horizon &&
+    query.data?.some(({ repeatRule, repeatUntil }) => repeatRule !== 'none' && !repeatUntil);
+  const Calendar = view === 'month' ? MonthView : TimeGrid;
 
   return (
-    <TabScreen title={t('title')}>
-      <Scroll>
-        <Row>
-          <Text variant="cardTitle" style={layout.fill}>
-            {formatDay(date)}
-          </Text>
+    <TabScreen
+      fullWidth
+      title={t('title')}
+      actions={
+        <>
           <IconButton
-            icon="chevron-back"
-            label={t('previous')}
-            onPress={() => setDate(shiftDate(date, -1))}
+            icon="search"
+            color="text"
+            label={t('search.open')}
+            onPress={() => navigation.navigate('ScheduleSearch')}
           />
-          <IconButton
-            icon="chevron-forward"
-            label={t('next')}
-            onPress={() => setDate(shiftDate(date, 1))}
-          />
-        </Row>
-        <Loaded query={useQuery(itemsIn(range))}>
-          {(items) => {
-            const entries = items.flatMap((item) =>
-              occurrencesIn(item, range, now).map((occurrence) => ({ ...item, ...occurrence })),
-            );
-            if (entries.length === 0)
-              return (
-                <NothingHere
-                  icon="calendar-outline"
-                  title={t('empty.title')}
-                  hint={t('empty.hint')}
-                />
-              );
-            return entries.map((entry) => (
-              <Card
-                key={entry.id + entry.date}
-                onPress={() =>
-                  navigation.navigate('ScheduleItem', { id: entry.id, occurrence: entry.date })
-                }
-              >
-                <Text variant="cardTitle" color="accentText">
-                  {entry.title}
-                </Text>
-                <Fact icon="time-outline" text={formatSpan(entry.startAt, entry.endAt)} />
-              </Card>
-            ));
-          }}
-        </Loaded>
-      </Scroll>
+          <KindFilter />
+        </>
+      }
+    >
+      <Stack gap="small" style={[layout.gutter, styles.top]}>
+        <ReminderBanner />
+        <CalendarBar view={view} date={date} onPage={page} />
+        {hidesRepeats && (
+          <Banner tone="info" message={t('pastHorizon', { date: formatDate(horizon) })} />
+        )}
+      </Stack>
+      <Calendar
+        dates={eachDate(period)}
+        chosen={date}
+        now={now}
+        entries={entriesOn(entries, period.firstDate, period.lastDate)}
+        notLoaded={query.data ? undefined : <NotLoaded query={query} />}
+        onPage={page}
+      />
       <FloatingAdd
         label={t('newItem')}
         onPress={() => navigation.navigate('NewScheduleItem', { date })}
@@ -86,3 +80,5 @@ export function ScheduleScreen(): ReactElement {
     </TabScreen>
   );
 }
+
+const styles = StyleSheet.create({ top: { paddingBottom: space.small } });

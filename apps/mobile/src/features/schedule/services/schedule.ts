@@ -1,5 +1,16 @@
-import { scheduleApi } from '@office/core/schedule';
+import { activitiesApi } from '@office/core/activities';
+import { tasksApi } from '@office/core/boards';
+import { availabilityApi, scheduleApi } from '@office/core/schedule';
 
 import { serviceFor } from '@/api/service';
 
 export const scheduleService = serviceFor(scheduleApi);
+export const availabilityService = serviceFor(availabilityApi);
+
+/** What the calendar gathers from boards and activities. */
+export const sourcesService = serviceFor({
+  dueTasks: tasksApi.mine,
+  activities: activitiesApi.list,
+  activity: activitiesApi.get,
+  cancelSignup: activitiesApi.cancelSignup,
+});

@@ -1,0 +1,84 @@
+import { daysBetween, type PlainDate } from '@office/core/common';
+import { inLanes, type Lane, type Stretch } from '@office/core/schedule';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { Button } from '@/components/common';
+import { DragSurface } from '@/components/drag';
+
+import type { Entry } from '../entries';
+import { useEntryDrag, withHeld } from '../hooks/dragging';
+import { useMoveEntry } from '../hooks/moving';
+import { BAR_HEIGHT, EntryBlock } from './EntryBlock';
+
+const FOLDED_LANES = 3;
+const UNFOLDED_LANES = 8;
+
+type Bar = Stretch & Lane & { entry: Entry };
+
+function barsOf(entries: Entry[], dates: PlainDate[]): Bar[] {
+  const [first = ''] = dates;
+  return inLanes(
+    entries.map((entry) => ({
+      entry,
+      start: Math.max(0, daysBetween(first, entry.firstDate)),
+      end: Math.min(dates.length, daysBetween(first, entry.lastDate) + 1),
+    })),
+  );
+}
+
+/** What lasts a day or more, as bars across its days. */
+export function AllDayRow({
+  dates,
+  entries,
+}: {
+  dates: PlainDate[];
+  entries: Entry[];
+}): ReactElement {
+  const { t } = useTranslation('schedule');
+  const [folded, setFolded] = useState(true);
+  const { held, surface } = useEntryDrag({
+    columns: dates.length,
+    holdAt({ x, y }) {
+      const entry = barsOf(entries, dates).find(
+        ({ start, end, lane }) => x >= start && x < end && lane === Math.floor(y / BAR_HEIGHT),
+      )?.entry;
+      return entry?.item?.can.edit ? { entry, changes: 'days' } : undefined;
+    },
+    onDrop: useMoveEntry(),
+  });
+  const bars = barsOf(withHeld(entries, held), dates);
+  const upper = bars.filter(({ lane }) => lane < FOLDED_LANES);
+  const shown = folded && !held ? upper : bars;
+
+  return (
+    <>
+      <ScrollView style={styles.row} showsVerticalScrollIndicator={false}>
+        <DragSurface
+          {...surface}
+          style={{ height: Math.max(0, ...shown.map(({ lane }) => lane + 1)) * BAR_HEIGHT }}
+        >
+          {shown.map(({ entry, start, end, lane }) => (
+            <EntryBlock
+              key={entry.key}
+              entry={entry}
+              held={entry === held}
+              place={{ top: lane * BAR_HEIGHT, from: start / dates.length, to: end / dates.length }}
+            />
+          ))}
+        </DragSurface>
+      </ScrollView>
+      {bars.length > upper.length && (
+        <Button
+          compact
+          kind="quiet"
+          label={folded ? t('showMore', { count: bars.length - upper.length }) : t('showLess')}
+          onPress={() => setFolded(!folded)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ row: { maxHeight: (UNFOLDED_LANES + 0.5) * BAR_HEIGHT } });

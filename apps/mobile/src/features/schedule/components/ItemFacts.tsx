@@ -1,0 +1,84 @@
+import type { ScheduleItemDetail } from '@office/core/schedule';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { FactTile, FactTiles, OptionSheet } from '@/components/common';
+import { deviceZone, formatDay, formatZone } from '@/i18n/dates';
+
+import type { Entry } from '../entries';
+import { useEditItem, useParticipate } from '../hooks/items';
+import {
+  describeHours,
+  describeReminder,
+  describeRule,
+  describeTimeIn,
+  describeWhen,
+  reminderOptions,
+} from '../wording';
+
+function ReminderTile({ item }: { item: ScheduleItemDetail }): ReactElement {
+  const { t } = useTranslation('schedule');
+  const [open, setOpen] = useState(false);
+  const asOwner = useEditItem();
+  const asParticipant = useParticipate();
+  const { mutate } = item.can.answer ? asParticipant : asOwner;
+
+  return (
+    <>
+      <FactTile
+        label={t('fields.reminder')}
+        value={describeReminder(item.reminderMinutes)}
+        detail={item.allDay && item.reminderMinutes !== null ? t('reminder.allDayHint') : undefined}
+        onEdit={() => setOpen(true)}
+      />
+      {open && (
+        <OptionSheet
+          writes
+          title={t('fields.reminder')}
+          options={reminderOptions()}
+          value={item.reminderMinutes}
+          onChoose={(reminderMinutes) => mutate({ id: item.id, reminderMinutes })}
+          onClose={() => setOpen(false)}
+        />
+      )}
+    </>
+  );
+}
+
+export function ItemFacts({
+  item,
+  entry,
+}: {
+  item: ScheduleItemDetail;
+  entry: Entry;
+}): ReactElement {
+  const { t } = useTranslation('schedule');
+  return (
+    <FactTiles>
+      {entry.firstDate === entry.lastDate ? (
+        <FactTile
+          label={t('when')}
+          value={`${formatDay(entry.firstDate)}\n${describeHours(entry)}`}
+        />
+      ) : (
+        <FactTile label={t('when')} value={describeWhen(entry)} />
+      )}
+      {item.location ? <FactTile label={t('fields.location')} value={item.location} /> : null}
+      {item.repeatRule !== 'none' && (
+        <FactTile
+          label={t('fields.repeat')}
+          value={t(`repeat.${item.repeatRule}`)}
+          detail={describeRule(item)}
+        />
+      )}
+      {!item.allDay && item.timeZone !== deviceZone && (
+        <FactTile
+          label={t('fields.timeZone')}
+          value={formatZone(item.timeZone)}
+          detail={describeTimeIn(entry.startAt, item.timeZone)}
+        />
+      )}
+      <ReminderTile item={item} />
+    </FactTiles>
+  );
+}

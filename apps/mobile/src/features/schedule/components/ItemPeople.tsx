@@ -1,0 +1,76 @@
+import type { PlainDate } from '@office/core/common';
+import type { Person } from '@office/core/organization';
+import type { Participant, ScheduleItemDetail } from '@office/core/schedule';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, nameOf, PersonRow, Pill, Section, Text } from '@/components/common';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+
+const SHOWN_AT_FIRST = 20;
+const REPLIES = [
+  { reply: 'yes', tone: 'done' },
+  { reply: 'maybe', tone: 'inProgress' },
+  { reply: 'skips', tone: 'toDo' },
+  { reply: 'no', tone: 'overdue' },
+  { reply: 'none', tone: 'neutral' },
+] as const;
+
+function replyFor(
+  date: PlainDate,
+  { answer, skippedDates }: Participant,
+): (typeof REPLIES)[number]['reply'] {
+  return answer !== 'no' && skippedDates.includes(date) ? 'skips' : (answer ?? 'none');
+}
+
+/** The owner, then the participants by what they answered for one date. */
+export function ItemPeople({
+  item,
+  date,
+}: {
+  item: ScheduleItemDetail;
+  date: PlainDate;
+}): ReactElement {
+  const { t } = useTranslation('schedule');
+  const navigation = useAppNavigation();
+  const [limit, setLimit] = useState(SHOWN_AT_FIRST);
+
+  const groups = REPLIES.map(({ reply, tone }) => ({
+    tone,
+    answer: t(`answers.${reply}`),
+    people: item.participants
+      .filter((participant) => replyFor(date, participant) === reply)
+      .map(({ member }) => member)
+      .sort((one, other) => nameOf(one).localeCompare(nameOf(other))),
+  })).filter(({ people }) => people.length > 0);
+  const rows = groups.flatMap(({ people, ...pill }) =>
+    people.map((person) => ({ person, ...pill })),
+  );
+  const opener = ({ id, status }: Person): (() => void) | undefined =>
+    status === 'active' ? () => navigation.navigate('Member', { id }) : undefined;
+
+  return (
+    <Section title={t('fields.participants')}>
+      <Text color="muted">
+        {groups
+          .map(({ answer, people }) => t('tally', { answer, count: people.length }))
+          .join(' · ')}
+      </Text>
+      <PersonRow person={item.owner} onPress={opener(item.owner)}>
+        <Pill label={t('owner')} tone="accent" />
+      </PersonRow>
+      {rows.slice(0, limit).map(({ person, answer, tone }) => (
+        <PersonRow key={person.id} person={person} onPress={opener(person)}>
+          <Pill label={answer} tone={tone} />
+        </PersonRow>
+      ))}
+      {rows.length > limit && (
+        <Button
+          kind="quiet"
+          label={t('showMore', { count: rows.length - limit })}
+          onPress={() => setLimit(Infinity)}
+        />
+      )}
+    </Section>
+  );
+}

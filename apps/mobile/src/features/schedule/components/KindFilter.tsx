@@ -1,0 +1,49 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Choice, FilterToggle, Icon, Sheet } from '@/components/common';
+import { tones } from '@/theme';
+
+import { ENTRY_KINDS, KIND_LOOKS, type EntryKind } from '../entries';
+import { useCalendarChoices } from '../hooks/calendarState';
+
+export function KindFilter(): ReactElement {
+  const { t } = useTranslation('schedule');
+  const [open, setOpen] = useState(false);
+  const hidden = useCalendarChoices(({ hiddenKinds }) => hiddenKinds);
+  const usuallyHidden = useCalendarChoices.getInitialState().hiddenKinds;
+  const changed = ENTRY_KINDS.filter(
+    (kind) => hidden.includes(kind) !== usuallyHidden.includes(kind),
+  );
+
+  function show(kind: EntryKind, shown: boolean): void {
+    const hiddenKinds = shown ? hidden.filter((other) => other !== kind) : [...hidden, kind];
+    useCalendarChoices.setState({ hiddenKinds });
+  }
+
+  return (
+    <>
+      <FilterToggle count={changed.length} onPress={() => setOpen(true)} />
+      {open && (
+        <Sheet title={t('filter')} onClose={() => setOpen(false)}>
+          <View>
+            {ENTRY_KINDS.map((kind) => {
+              const { icon = 'ellipse', tone } = KIND_LOOKS[kind];
+              return (
+                <Choice
+                  key={kind}
+                  role="checkbox"
+                  lead={<Icon name={icon} color={tones[tone].fill} size={18} />}
+                  label={t(`kinds.${kind}`)}
+                  checked={!hidden.includes(kind)}
+                  onChange={(shown) => show(kind, shown)}
+                />
+              );
+            })}
+          </View>
+        </Sheet>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,70 @@
+import type { Instant } from '@office/core/common';
+import type { ScheduleItem } from '@office/core/schedule';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, Card, Choice, confirmed, ListRow } from '@/components/common';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { useGoBack } from '@/navigation/useGoBack';
+
+import { useTickItem } from '../hooks/items';
+import { useGiveUpSeat, useSourceActivity } from '../hooks/sources';
+
+interface SignupActionsProps {
+  item: ScheduleItem;
+  activityId: string;
+  now: Instant;
+}
+
+/** What can be done with an item that a sign-up made. */
+export function SignupActions({ item, activityId, now }: SignupActionsProps): ReactElement {
+  const { t } = useTranslation('schedule');
+  const navigation = useAppNavigation();
+  const goBack = useGoBack();
+  const { data: activity } = useSourceActivity(activityId);
+  const tick = useTickItem();
+  const giveUpSeat = useGiveUpSeat();
+  const hasBegun = activity !== undefined && activity.startAt <= now;
+
+  async function cancel(): Promise<void> {
+    const isWanted = await confirmed({
+      title: t('signup.question'),
+      message: t('signup.consequence'),
+      action: t('signup.cancel'),
+      cancelLabel: t('signup.keep'),
+      destructive: true,
+    });
+    if (isWanted) giveUpSeat.mutate(activityId, { onSuccess: goBack });
+  }
+
+  return (
+    <>
+      {item.can.tick && (
+        <Card>
+          <Choice
+            writes
+            role="checkbox"
+            label={t('states.done')}
+            checked={item.done}
+            onChange={(done) => tick.mutate({ id: item.id, done })}
+          />
+        </Card>
+      )}
+      <ListRow
+        lead="ticket-outline"
+        title={t('signup.open')}
+        detail={activity?.title}
+        onPress={() => navigation.navigate('Activity', { id: activityId })}
+      />
+      {!hasBegun && (
+        <Button
+          writes
+          kind="caution"
+          label={t('signup.cancel')}
+          busy={giveUpSeat.isPending}
+          onPress={cancel}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,32 @@
+import { nearestOccurrence } from '@office/core/schedule';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { PagedList, SearchBox } from '@/components/common';
+import { StackScreen } from '@/components/screen';
+import { useNow } from '@/hooks/useNow';
+import { useSearch } from '@/hooks/useSearch';
+
+import { EntryCard } from '../components/EntryCard';
+import { entryOfItem } from '../entries';
+import { useItemSearch } from '../hooks/items';
+import { describeWhen } from '../wording';
+
+export function SearchScreen(): ReactElement {
+  const { t } = useTranslation('schedule');
+  const now = useNow();
+  const search = useSearch();
+  return (
+    <StackScreen title={t('search.title')}>
+      <PagedList
+        query={useItemSearch(search.query)}
+        header={<SearchBox label={t('search.label')} search={search} autoFocus />}
+        empty={{ icon: 'search', title: t('search.none'), hint: t('search.noneHint') }}
+        renderItem={(item) => {
+          const entry = entryOfItem(item, nearestOccurrence(item, now));
+          return <EntryCard entry={entry} now={now} when={describeWhen(entry)} />;
+        }}
+      />
+    </StackScreen>
+  );
+}

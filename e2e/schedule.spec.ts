@@ -1,0 +1,254 @@
+import { expect, test, WIDE } from './support/fixtures';
+import { button, choose, expectAccessible, field, tab, text } from './support/page';
+
+// Far enough ahead never to be past. 5 March 2091 is a Monday.
+const MONDAY = '/?date=2091-03-05';
+const at = (day, start, end) => ({
+  startAt: `2091-03-${day}T${start}:00.000Z`,
+  endAt: `2091-03-${day}T${end}:00.000Z`,
+});
+const named = (page, name) => page.getByRole('button', { name });
+const markedDays = (page) => named(page, /, \d+ items?$/);
+const day = (page, number) => named(page, new RegExp(`day,? ${number} March, `));
+
+async function drag(page, from, by) {
+  await page.mouse.move(from.x, from.y);
+  await page.mouse.down();
+  await page.mouse.move(from.x + by.x, from.y + by.y, { steps: 8 });
+  await page.mouse.up();
+}
+
+test('check 2: an item that ends before it starts shows an error and saves nothing', async ({
+  open,
+  company,
+}) => {
+  const page = await open(company.admin, MONDAY);
+  await button(page, 'New item').press('Enter');
+  await expect(field(page, 'Title')).toBeFocused();
+  await page.keyboard.type('Budget review');
+  await field(page, 'End time').fill('08:00');
+  await button(page, 'Save').press('Enter');
+
+  await expect(text(page, 'The end must be after the start.')).toBeVisible();
+  await expectAccessible(page);
+  expect((await company.admin.get('/schedule/search')).items).toEqual([]);
+
+  await field(page, 'End time').fill('09:45');
+  await field(page, 'Start time').fill('14:00');
+  await field(page, 'Title').press('Enter');
+  await named(page, /^Budget review.*14:00 – 14:45/).press('Enter');
+  await expect(page.getByRole('heading', { name: 'Budget review' })).toBeVisible();
+});
+
+test('check 3: a weekly item until 4 weeks away shows 4 times, and 3 once one is deleted', async ({
+  open,
+  company,
+}) => {
+  const page = await open(company.admin, MONDAY);
+  await button(page, 'New item').click();
+  await field(page, 'Title').fill('Stand-up');
+  await choose(page, 'Repeat', 'Weekly');
+  await field(page, 'Number of times').fill('2');
+  await expect(field(page, 'Until (not included)')).toHaveValue('2091-03-19');
+  await field(page, 'Until (not included)').fill('2091-04-02');
+  await expect(text(page, /^Every Monday: 4 times, the last on Mon,? 26 Mar/)).toBeVisible();
+  await button(page, 'Save').click();
+  await expect(markedDays(page)).toHaveText(['5', '12', '19', '26']);
+  await expectAccessible(page);
+
+  await day(page, 19).click();
+  await text(page, 'Stand-up').click();
+  await button(page, 'Edit item').click();
+  await button(page, 'Whole series').click();
+  await button(page, 'Save').click();
+  await button(page, 'Delete item').click();
+  await expectAccessible(page);
+  await button(page, 'This one').click();
+  await expect(markedDays(page)).toHaveText(['5', '12', '26']);
+});
+
+test('one person finds a time for three, another declines, and the owner moves one occurrence', async ({
+  open,
+  company,
+}) => {
+  const bea = await company.hire('Bea Berlin', { timeZone: 'Europe/Berlin' });
+  const ned = await company.hire('Ned York', { timeZone: 'America/New_York' });
+  await bea.post('/schedule', { title: 'Workshop', ...at('05', '08:00', '15:00') });
+
+  const owner = await open(company.admin, MONDAY, WIDE);
+  await tab(owner, 'Week').click();
+  await named(owner, /^New item on Mon.* at 10:00$/).click();
+  await field(owner, 'Title').fill('Planning');
+  await named(owner, 'Participants:').click();
+  await owner.getByRole('checkbox', { name: 'Bea Berlin' }).click();
+  await owner.getByRole('checkbox', { name: 'Ned York' }).click();
+  await expect(owner.getByRole('checkbox', { name: 'Ada Admin' })).toBeHidden();
+  await button(owner, 'Done').click();
+  await expect(text(owner, 'Busy: Bea Berlin')).toBeVisible();
+  await expect(text(owner, 'Outside working hours: Ned York')).toBeVisible();
+  await expectAccessible(owner);
+  await named(owner, /^Mon.*15:00 – 16:00.*16:00 in Berlin.*10:00 in New York/).click();
+  await expect(text(owner, 'Everyone is free at this time.')).toBeVisible();
+  await choose(owner, 'Repeat', 'Daily');
+  await field(owner, 'Number of times').fill('2');
+  await button(owner, 'Save').click();
+
+  const inBerlin = await open(bea, MONDAY, { timezoneId: 'Europe/Berlin' });
+  const inNewYork = await open(ned, MONDAY, { timezoneId: 'America/New_York' });
+  for (const [page, answer] of [
+    [inBerlin, 'Yes'],
+    [inNewYork, 'No'],
+  ]) {
+    await text(page, 'Planning').click();
+    await page.getByRole('radio', { name: answer }).click();
+    await expect(page.getByRole('radio', { name: answer })).toBeChecked();
+    await expect(button(page, 'Edit item')).toBeHidden();
+    await expectAccessible(page);
+    await button(page, 'Back').click();
+    await tab(page, 'Week').click();
+  }
+
+  const { x, y, width } = await named(owner, /^Planning, Tue/).boundingBox();
+  await drag(owner, { x: x + 30, y: y + 20 }, { x: width, y: -60 });
+  await button(owner, 'Move').click();
+
+  for (const [page, ...expected] of [
+    [owner, /Mon.*15:00 – 16:00$/, /Wed.*14:00 – 15:00$/],
+    [inBerlin, /Mon.*16:00 – 17:00$/, /Wed.*15:00 – 16:00, Please answer$/],
+    [inNewYork, /Mon.*10:00 – 11:00, Declined$/, /Wed.*9:00 – 10:00, Please answer$/],
+  ]) {
+    const occurrences = named(page, /^Planning, /);
+    await expect(occurrences.last()).toHaveAccessibleName(expected[1]);
+    await expect(occurrences.first()).toHaveAccessibleName(expected[0]);
+    await expect(occurrences).toHaveCount(2);
+  }
+  await named(owner, /^Planning, Mon/).click();
+  await expect(text(owner, 'Yes: 1 · No: 1')).toBeVisible();
+});
+
+test('a mouse moves, resizes and draws items in the week, which is remembered', async ({
+  open,
+  company: { admin },
+}) => {
+  await admin.post('/schedule', { title: 'Focus', ...at('05', '09:00', '10:00') });
+  await admin.post('/schedule', { title: 'Call', ...at('05', '09:30', '10:30') });
+  const page = await open(admin, MONDAY, WIDE);
+  await tab(page, 'Week').click();
+  await page.reload();
+  const focus = named(page, /^Focus, /);
+  await expect(tab(page, 'Week')).toHaveAttribute('aria-selected', 'true');
+  const { x, y, width, height } = await focus.boundingBox();
+  expect((await named(page, /^Call, /).boundingBox()).x).toBeCloseTo(x + width, 0);
+  await expectAccessible(page);
+
+  await drag(page, { x: x + 20, y: y + 20 }, { x: 4 * width, y: 90 });
+  await expect(focus).toHaveAccessibleName(/Wed.*10:30 – 11:30/);
+  await button(page, 'Undo').click();
+  await expect(focus).toHaveAccessibleName(/Mon.*9:00 – 10:00/);
+
+  await drag(page, { x: x + 20, y: y + height - 3 }, { x: 0, y: 45 });
+  await expect(button(page, 'Undo')).toBeVisible();
+  expect((await admin.get('/schedule/search?q=focus')).items).toMatchObject([
+    at('05', '09:00', '10:45'),
+  ]);
+
+  await drag(page, { x: x + 3 * width, y: y + 125 }, { x: 0, y: 75 });
+  await expect(field(page, 'Start date')).toHaveValue('2091-03-06');
+  await expect(field(page, 'Start time')).toHaveValue('11:00');
+  await expect(field(page, 'End time')).toHaveValue('12:30');
+});
+
+test('a finger swipes to page, and holds an item to move it', async ({
+  open,
+  company: { admin },
+}) => {
+  await admin.post('/schedule', { title: 'Focus', ...at('06', '14:00', '15:00') });
+  const page = await open(admin, MONDAY, { hasTouch: true, isMobile: true });
+  const screen = await page.context().newCDPSession(page);
+  const touch = (type, ...touchPoints) =>
+    screen.send('Input.dispatchTouchEvent', { type, touchPoints });
+  async function slide({ x, y }, by) {
+    for (const part of [0.25, 0.5, 0.75, 1])
+      await touch('touchMove', { x: x + by.x * part, y: y + by.y * part });
+    await touch('touchEnd');
+  }
+  await tab(page, 'Day').tap();
+  await button(page, 'Next day').tap();
+  const focus = named(page, /^Focus, /);
+  const start = { x: 300, y: (await focus.boundingBox()).y + 20 };
+
+  await touch('touchStart', start);
+  await expect(focus.locator('div').first()).not.toHaveCSS('box-shadow', 'none');
+  await slide(start, { x: 0, y: -120 });
+  await expect(text(page, /^Moved to Tue.*12:00 – 13:00/)).toBeVisible();
+
+  const onTheHours = { x: 30, y: start.y };
+  await touch('touchStart', onTheHours);
+  await slide(onTheHours, { x: 240, y: 0 });
+  await expect(page).toHaveURL(MONDAY);
+});
+
+test('the calendar gathers tasks and activities, and finds, copies and jumps to items', async ({
+  open,
+  company: { admin },
+}) => {
+  const board = await admin.post('/boards', { name: 'Launch', kind: 'project' });
+  await admin.post(`/boards/${board.id}/tasks`, {
+    title: 'Write the brief',
+    assigneeId: admin.id,
+    dueDate: '2091-03-05',
+  });
+  await admin.post('/activities', { title: 'Choir', ...at('05', '05:00', '06:00') });
+  const picnic = await admin.post('/activities', {
+    title: 'Picnic',
+    ...at('06', '01:00', '02:00'),
+    templates: [{ title: 'Bake', daysBefore: 1 }],
+  });
+  await admin.post(`/activities/${picnic.id}/signup`);
+  await admin.post('/schedule', {
+    title: 'Übergabe',
+    location: 'Roof',
+    ...at('20', '01:00', '02:00'),
+  });
+
+  const page = await open(admin, '/', { timezoneId: 'Pacific/Auckland' });
+  await named(page, 'go to a date').click();
+  await field(page, 'Date').fill('2091-03-05');
+  await button(page, 'Go').click();
+  await named(page, /Write the brief.*Board task/).click();
+  await expect(page).toHaveURL(/\/tasks\//);
+  await page.goBack();
+
+  await expect(text(page, 'Choir')).toBeHidden();
+  await button(page, 'Filter').click();
+  await page.getByRole('checkbox', { name: 'Activities I have not joined' }).click();
+  await page.getByRole('checkbox', { name: 'Board tasks' }).click();
+  await expectAccessible(page);
+  await button(page, 'Close').click();
+  await expect(named(page, /Choir.*Not joined/)).toBeVisible();
+  await expect(text(page, 'Write the brief')).toBeHidden();
+
+  await named(page, /Bake.*Activity task/).click();
+  await page.getByRole('checkbox', { name: 'Done' }).click();
+  await expect(page.getByRole('checkbox', { name: 'Done' })).toBeChecked();
+  await button(page, 'Cancel sign-up').click();
+  await button(page.getByRole('dialog'), 'Cancel sign-up').click();
+  await expect(markedDays(page)).toHaveText(['5', '20']);
+
+  await button(page, 'Search the schedule').click();
+  await page.getByRole('searchbox').fill('cellar');
+  await expect(text(page, 'Nothing found')).toBeVisible();
+  await page.getByRole('searchbox').fill('roof');
+  await text(page, 'Übergabe').click();
+  await button(page, 'Duplicate item').click();
+  await page.getByRole('switch', { name: 'All day' }).click();
+  await field(page, 'First day').fill('2091-03-22');
+  await field(page, 'Last day').fill('2091-03-23');
+  await field(page, 'Location').fill('ro');
+  await button(page, 'Use the location Roof').click();
+  await button(page, 'Save').click();
+  await expect(text(page, /^Thu.* – Fri/)).toBeVisible();
+  await expect(text(page, 'Roof')).toBeVisible();
+  await page.goto(MONDAY);
+  await expect(markedDays(page)).toHaveText(['5', '20', '22', '23']);
+});
