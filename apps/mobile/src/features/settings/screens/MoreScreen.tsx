@@ -1,9 +1,62 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
-import { TabScreen } from '@/components/screen';
+import { Avatar, ListRow, Section, Stack, Text } from '@/components/common';
+import { Scroll } from '@/components/screen';
+import { AdministrationRows, useMembership } from '@/features/organization';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { space } from '@/theme';
+
+import { SignOutRow } from '../components/SignOutRows';
 
 export function MoreScreen(): ReactElement {
-  const { t } = useTranslation();
-  return <TabScreen title={t('tabs.More')}>{null}</TabScreen>;
+  const { t } = useTranslation('settings');
+  const navigation = useAppNavigation();
+  const { member, account } = useMembership();
+
+  return (
+    <Scroll>
+      <Stack gap="tiny" style={styles.me}>
+        <Avatar person={member} size={96} />
+        <Text variant="dialogTitle" role="heading" centered style={styles.words}>
+          {member.displayName}
+        </Text>
+        <Text color="muted" centered style={styles.words}>
+          {account.email}
+        </Text>
+      </Stack>
+      <Section title={t('company')}>
+        <ListRow
+          lead="chatbubbles-outline"
+          title={t('topics')}
+          onPress={() => navigation.navigate('Topics')}
+        />
+        <ListRow
+          lead="people-outline"
+          title={t('organization')}
+          onPress={() => navigation.navigate('Organization')}
+        />
+      </Section>
+      <Section title={t('account')}>
+        <ListRow
+          lead="person-outline"
+          title={t('profile')}
+          onPress={() => navigation.navigate('Member', { id: member.id })}
+        />
+        <ListRow
+          lead="settings-outline"
+          title={t('title')}
+          onPress={() => navigation.navigate('Settings')}
+        />
+      </Section>
+      <AdministrationRows />
+      <SignOutRow />
+    </Scroll>
+  );
 }
+
+const styles = StyleSheet.create({
+  me: { alignItems: 'center', paddingTop: space.large },
+  words: { alignSelf: 'stretch' },
+});

@@ -87,7 +87,7 @@ export function EntryList({
       keyboardShouldPersistTaps="handled"
       tabIndex={0}
       renderItem={({ item }) => (
-        <Stack gap="small" style={[layout.readable, layout.gutter, styles.entry]}>
+        <Stack role="article" gap="small" style={[layout.readable, layout.gutter, styles.entry]}>
           {item.number === unreadFrom && <UnreadLine />}
           <EntryCard
             entry={item}

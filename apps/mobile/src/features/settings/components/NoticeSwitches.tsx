@@ -1,0 +1,54 @@
+import { NoticeKind } from '@office/core/notices';
+import type { Settings } from '@office/core/settings';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Card, Section } from '@/components/common';
+import { useMembership } from '@/features/organization';
+
+import type { strings } from '../strings';
+import { SettingSwitch } from './SettingSwitch';
+
+const GROUP_OF: Record<NoticeKind, keyof typeof strings.groups> = {
+  meeting_added: 'schedule',
+  meeting_moved: 'schedule',
+  meeting_cancelled: 'schedule',
+  meeting_declined: 'schedule',
+  task_assigned: 'boards',
+  board_handed_over: 'boards',
+  activity_created: 'activities',
+  activity_changed: 'activities',
+  activity_cancelled: 'activities',
+  seat_given: 'activities',
+  seat_taken_away: 'activities',
+  announcement: 'articles',
+  confirmation_reminder: 'articles',
+  comment: 'threads',
+  topic_post: 'threads',
+  reply: 'threads',
+  mention: 'threads',
+  member_joined: 'organization',
+};
+const GROUPS = [...new Set(Object.values(GROUP_OF))];
+
+export function NoticeSwitches({ notices }: Pick<Settings, 'notices'>): ReactElement[] {
+  const { t } = useTranslation('settings');
+  const isAdministrator = useMembership().permissions.includes('manage_org');
+
+  return GROUPS.filter((group) => group !== 'organization' || isAdministrator).map((group) => (
+    <Section key={group} title={t(`groups.${group}`)}>
+      <Card>
+        {NoticeKind.options
+          .filter((kind) => GROUP_OF[kind] === group)
+          .map((kind) => (
+            <SettingSwitch
+              key={kind}
+              label={t(`kinds.${kind}`)}
+              stored={notices[kind]}
+              editFor={(isOn) => ({ notices: { [kind]: isOn } })}
+            />
+          ))}
+      </Card>
+    </Section>
+  ));
+}
