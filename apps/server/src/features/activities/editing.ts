@@ -87,7 +87,7 @@ async function reachParticipants(context: MemberContext, activity: ActivityDetai
   // The items of a deleted account were erased, and must not come back.
   const ownerIds = await membersWho(context, id, isSeated, isNotNull(members.userId));
   const plan = isCancelled ? [] : planOf(activity);
-  await reconcileActivityItems(context.db, { activityId: id, ownerIds }, plan);
+  await reconcileActivityItems(context.db, [{ activityId: id, ownerIds, plan }]);
 
   const concerned = await membersWho(context, id, isSignedUp, activeColleague(context.caller));
   if (organizer.status === 'active') concerned.push(organizer.id);
@@ -101,10 +101,10 @@ async function reseat(
 ): Promise<void> {
   const { caller, now } = context;
   const isComingAgain = hasStarted(before, now) && !hasStarted(activity, now);
-  if (!isComingAgain) return fillSeats(context, activity);
+  if (!isComingAgain) return fillSeats(context, [activity]);
   // Whoever was removed after it had started kept their place.
   const former = await membersWho(context, activity.id, isSignedUp, not(activeColleague(caller)));
-  return withdraw(context, activity, former);
+  return withdraw(context, [activity.id], former);
 }
 
 export async function editActivity(

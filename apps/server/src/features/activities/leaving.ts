@@ -4,8 +4,7 @@ import { and, eq, gt, ne, type SQL } from 'drizzle-orm';
 import type { MemberContext } from '../../http/context';
 import type { Leaving } from '../organization';
 import { isSignedUp } from './line';
-import { publishActivity, tell } from './news';
-import { getActivity } from './reading';
+import { publishActivity, tellEach } from './news';
 import { withdraw } from './seats';
 import { activities, signups } from './tables';
 
@@ -23,10 +22,9 @@ async function freeSeats(context: MemberContext, memberId: string): Promise<void
     .from(signups)
     .innerJoin(activities, eq(activities.id, signups.activityId))
     .where(and(eq(signups.memberId, memberId), isSignedUp, gt(activities.startAt, context.now)));
-  for (const { id } of coming) {
-    await withdraw(context, await getActivity(context, id), [memberId]);
-    await publishActivity(context, id);
-  }
+  const ids = coming.map(({ id }) => id);
+  await withdraw(context, ids, [memberId]);
+  await publishActivity(context, ...ids);
 }
 
 async function passOn(
@@ -38,11 +36,9 @@ async function passOn(
     .update(activities)
     .set({ organizerId: successorId })
     .where(isComingAndRunBy(memberId, context.now))
-    .returning({ id: activities.id });
-  for (const { id } of passed) {
-    await tell(context, [successorId], 'activity_changed', id);
-    await publishActivity(context, id);
-  }
+    .returning({ activityId: activities.id, memberId: activities.organizerId });
+  await tellEach(context, passed, 'activity_handed_over');
+  await publishActivity(context, ...passed.map(({ activityId }) => activityId));
 }
 
 export const activitiesLeaving: Leaving = {

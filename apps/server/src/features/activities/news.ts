@@ -1,19 +1,34 @@
 import type { NoticeKind } from '@office/core/notices';
-import type { SQLWrapper } from 'drizzle-orm';
 
 import type { MemberContext } from '../../http/context';
-import { publish } from '../live';
-import { notify } from '../notices';
+import { publishEach } from '../live';
+import { notify, notifyEach, type Recipients } from '../notices';
 
-export function publishActivity({ db, caller }: MemberContext, id: string): Promise<void> {
-  return publish(db, { orgId: caller.orgId }, { kind: 'activity', id });
+export function publishActivity({ db, caller }: MemberContext, ...ids: string[]): Promise<void> {
+  const audience = { orgId: caller.orgId };
+  return publishEach(
+    db,
+    ids.map((id) => ({ audience, change: { kind: 'activity', id } })),
+  );
 }
 
 export function tell(
   context: MemberContext,
-  recipients: string[] | SQLWrapper,
+  recipients: Recipients,
   kind: NoticeKind,
   activityId: string,
 ): Promise<void> {
   return notify(context, recipients, { kind, subjectKind: 'activity', subjectId: activityId });
+}
+
+export function tellEach(
+  context: MemberContext,
+  concerned: { memberId: string; activityId: string }[],
+  kind: NoticeKind,
+): Promise<void> {
+  const notices = concerned.map(({ memberId, activityId }) => ({
+    recipientId: memberId,
+    subjectId: activityId,
+  }));
+  return notifyEach(context, kind, 'activity', notices);
 }

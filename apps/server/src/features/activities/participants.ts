@@ -69,7 +69,7 @@ export async function removeParticipant(
 
   assertNotCancelled(activity);
   assertNotEnded(activity, context.now);
-  await withdraw(context, activity, [memberId]);
+  await withdraw(context, [id], [memberId]);
   await tell(context, [memberId], 'seat_taken_away', id);
   await publishActivity(context, id);
 }

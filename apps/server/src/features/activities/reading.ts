@@ -10,7 +10,7 @@ import {
 import { and, eq, sql } from 'drizzle-orm';
 
 import { prepared, type Slots } from '../../db/prepared';
-import { countOf, jsonList, jsonObject, subquery } from '../../db/sql';
+import { countOf, isAnyOf, jsonList, jsonObject, subquery } from '../../db/sql';
 import type { MemberContext, Viewer } from '../../http/context';
 import { found } from '../../http/refusal';
 import { personOf } from '../organization';
@@ -70,7 +70,7 @@ export function present(
   };
 }
 
-const selectActivity = prepared((db, slots: Slots<Viewer & { id: string }>) =>
+const selectActivities = prepared((db, slots: Slots<Viewer & { ids: string[] }>) =>
   db
     .select({
       row: activityFields,
@@ -82,7 +82,7 @@ const selectActivity = prepared((db, slots: Slots<Viewer & { id: string }>) =>
       waitingCount: countOf(signups, and(eq(signups.activityId, activities.id), isWaiting)),
     })
     .from(activities)
-    .where(and(eq(activities.id, slots.id), visibleActivity(slots))),
+    .where(and(isAnyOf(activities.id, slots.ids), visibleActivity(slots))),
 );
 
 const lockRow = prepared((db, slots: Slots<Viewer & { id: string }>) =>
@@ -93,11 +93,20 @@ const lockRow = prepared((db, slots: Slots<Viewer & { id: string }>) =>
     .for('no key update'),
 );
 
-export async function getActivity(context: MemberContext, id: string): Promise<ActivityDetail> {
+export async function getActivities(
+  context: MemberContext,
+  ids: string[],
+): Promise<ActivityDetail[]> {
   const { db, caller } = context;
-  const { row, ...details } = found(await selectActivity(db, { ...caller, id }));
-  const activity = present(context, row);
-  return { ...activity, ...details, can: abilitiesOn(activity, caller) };
+  const rows = await selectActivities(db, { ...caller, ids });
+  return rows.map(({ row, ...details }) => {
+    const activity = present(context, row);
+    return { ...activity, ...details, can: abilitiesOn(activity, caller) };
+  });
+}
+
+export function getActivity(context: MemberContext, id: string): Promise<ActivityDetail> {
+  return getActivities(context, [id]).then(found);
 }
 
 /** Read after the lock is held, so that its seats and its line are as current as its row. */

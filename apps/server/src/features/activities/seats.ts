@@ -1,14 +1,15 @@
 import { seatsLeft, signupState, type ActivityDetail } from '@office/core/activities';
 import type { Instant } from '@office/core/common';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, sql } from 'drizzle-orm';
 
 import { prepared, type Slots } from '../../db/prepared';
-import { isAnyOf } from '../../db/sql';
+import { idArray, isAnyOf } from '../../db/sql';
 import type { MemberContext } from '../../http/context';
 import { reconcileActivityItems } from '../schedule';
 import { planOf } from './derived';
 import { isSeated, isWaiting } from './line';
-import { tell } from './news';
+import { tellEach } from './news';
+import { getActivities } from './reading';
 import { activities, signups } from './tables';
 
 // Everything here runs under the activity's lock, or the organization's exclusive one.
@@ -33,52 +34,77 @@ export const joinLine = prepared(
       }),
 );
 
+// A null number of seats is no limit.
 const seatFirstInLine = prepared(
-  (db, { activityId, seats }: Slots<{ activityId: string; seats: number | null }>) => {
-    const inLine = and(eq(signups.activityId, activityId), isWaiting);
-    // A null limit is no limit.
-    const first = sql`select turn from ${signups} where ${inLine} order by turn limit ${seats}`;
+  (db, { ids, seats }: Slots<{ ids: string[]; seats: (number | null)[] }>) => {
+    const first = sql`
+      select line.* from unnest(${idArray(ids)}, ${seats}::int[]) as free (id, seats), lateral (
+        select activity_id, turn from ${signups}
+        where activity_id = free.id and ${isWaiting} order by turn limit free.seats) as line`;
     return db
       .update(signups)
       .set({ standing: 'seated' })
-      .where(and(inLine, sql`${signups.turn} = any(array(${first}))`))
-      .returning({ memberId: signups.memberId });
+      .where(sql`(${signups.activityId}, ${signups.turn}) in (${first})`)
+      .returning({ activityId: signups.activityId, memberId: signups.memberId });
   },
 );
 
-const countSeats = prepared((db, { id, taken }: Slots<{ id: string; taken: number }>) =>
-  db
+// An activity's id stands in `ids` once for each seat.
+const countSeats = prepared((db, { ids, by }: Slots<{ ids: string[]; by: 1 | -1 }>) => {
+  const seats = sql`cardinality(array_positions(${idArray(ids)}, ${activities.id}))`;
+  return db
     .update(activities)
-    .set({ signupCount: sql`${activities.signupCount} + ${taken}` })
-    .where(eq(activities.id, id)),
-);
+    .set({ signupCount: sql`${activities.signupCount} + ${by} * ${seats}` })
+    .where(isAnyOf(activities.id, ids));
+});
 
 /** The only way to a seat: while sign-up is open, the free ones go to the first in line. */
-export async function fillSeats(context: MemberContext, activity: ActivityDetail): Promise<void> {
+export async function fillSeats(
+  context: MemberContext,
+  candidates: ActivityDetail[],
+): Promise<void> {
   const { db, now } = context;
-  const { id } = activity;
-  if (signupState(activity, now) !== 'open') return;
-  const seated = await seatFirstInLine(db, { activityId: id, seats: seatsLeft(activity) });
+  const open = candidates.filter((activity) => signupState(activity, now) === 'open');
+  const seated = await seatFirstInLine(db, {
+    ids: open.map(({ id }) => id),
+    seats: open.map(seatsLeft),
+  });
   if (seated.length === 0) return;
 
-  const ownerIds = seated.map(({ memberId }) => memberId);
-  await countSeats(db, { id, taken: seated.length });
-  await reconcileActivityItems(db, { activityId: id, ownerIds }, planOf(activity));
-  await tell(context, ownerIds, 'seat_given', id);
+  const seatedIn = (id: string): string[] =>
+    seated.filter(({ activityId }) => activityId === id).map(({ memberId }) => memberId);
+  await countSeats(db, { ids: seated.map(({ activityId }) => activityId), by: 1 });
+  await reconcileActivityItems(
+    db,
+    open.map((activity) => ({
+      activityId: activity.id,
+      ownerIds: seatedIn(activity.id),
+      plan: planOf(activity),
+    })),
+  );
+  await tellEach(context, seated, 'seat_given');
 }
 
-/** Takes members off an activity or its waiting list, and passes their seats on. */
+/** Takes members off activities and their waiting lists, and passes their seats on. */
 export async function withdraw(
   context: MemberContext,
-  activity: ActivityDetail,
+  activityIds: string[],
   memberIds: string[],
 ): Promise<void> {
   const { db } = context;
-  const { id, signupCount } = activity;
-  const theirs = and(eq(signups.activityId, id), isAnyOf(signups.memberId, memberIds));
-  const freed = await db.$count(signups, and(theirs, isSeated));
+  const theirs = and(
+    isAnyOf(signups.activityId, activityIds),
+    isAnyOf(signups.memberId, memberIds),
+  );
+  const freed = await db
+    .select({ id: signups.activityId })
+    .from(signups)
+    .where(and(theirs, isSeated));
   await db.update(signups).set({ standing: 'cancelled' }).where(theirs);
-  await countSeats(db, { id, taken: -freed });
-  await reconcileActivityItems(db, { activityId: id, ownerIds: memberIds }, []);
-  await fillSeats(context, { ...activity, signupCount: signupCount - freed });
+  await countSeats(db, { ids: freed.map(({ id }) => id), by: -1 });
+  await reconcileActivityItems(
+    db,
+    activityIds.map((activityId) => ({ activityId, ownerIds: memberIds, plan: [] })),
+  );
+  await fillSeats(context, await getActivities(context, activityIds));
 }

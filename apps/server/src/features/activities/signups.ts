@@ -24,7 +24,7 @@ export async function signUp(
     throw conflict('full', 'This activity is full. You can join its waiting list.');
   }
   await joinLine(db, { activityId: id, memberId: caller.memberId, now });
-  await fillSeats(context, activity);
+  await fillSeats(context, [activity]);
   await publishActivity(context, id);
   return getActivity(context, id);
 }
@@ -35,7 +35,7 @@ export async function cancelSignup(context: MemberContext, id: string): Promise<
   if (activity.standing === 'seated' && hasStarted(activity, context.now)) {
     throw conflict('closed', 'This activity has started, so your sign-up can’t be cancelled.');
   }
-  await withdraw(context, activity, [context.caller.memberId]);
+  await withdraw(context, [id], [context.caller.memberId]);
   await publishActivity(context, id);
   return getActivity(context, id);
 }

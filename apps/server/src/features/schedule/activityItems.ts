@@ -25,9 +25,19 @@ export type PlannedItem = Pick<
   | 'reminderMinutes'
 >;
 
-interface Holders {
+/** All that some members are to have of one activity. */
+interface Allotment {
   activityId: string;
   ownerIds: string[];
+  plan: PlannedItem[];
+}
+
+interface Reconciliation {
+  /** These two run in step: each pair is one member's part in one activity. */
+  activityIds: string[];
+  ownerIds: string[];
+  /** The plans' items, as JSON. */
+  rows: string;
 }
 
 const ONE_OFF = { allDay: false, repeatRule: 'none', repeatUntil: null } as const;
@@ -50,13 +60,16 @@ function following(prefix = ''): SQL {
   return sql.raw(FOLLOWING.map((column) => prefix + column).join(', '));
 }
 
-const reconcile = prepared((db, slots: Slots<Holders & { plan: string }>) => {
-  const owners = idArray(slots.ownerIds);
-  const isHeld = sql`item.source_activity_id = ${slots.activityId} and item.owner_id = any(${owners})`;
-  const isPlanned = sql`planned.source_template_id is not distinct from item.source_template_id`;
+const reconcile = prepared((db, { activityIds, ownerIds, rows }: Slots<Reconciliation>) => {
+  const isHeld = sql`(item.source_activity_id, item.owner_id) in (table held)`;
+  const isPlanned = sql`planned.source_activity_id = item.source_activity_id
+    and planned.source_template_id is not distinct from item.source_template_id`;
+  const key = sql`source_activity_id, owner_id, source_template_id`;
   const steps = {
-    planned: sql`
-      select * from json_populate_recordset(null::${items}, ${slots.plan}::text::json)`,
+    held: sql`
+      select * from unnest(${idArray(activityIds)}, ${idArray(ownerIds)})
+        as pair (source_activity_id, owner_id)`,
+    planned: sql`select * from json_populate_recordset(null::${items}, ${rows}::text::json)`,
     dropped: sql`
       delete from ${items} as item
       where ${isHeld} and not exists (select from planned where ${isPlanned})
@@ -69,13 +82,12 @@ const reconcile = prepared((db, slots: Slots<Holders & { plan: string }>) => {
         and (${following('item.')}) is distinct from (${following('planned.')})
       returning item.id, item.owner_id`,
     missing: sql`
-      select owner.id as owner_id, source_template_id from unnest(${owners}) as owner (id), planned
+      select ${key} from held join planned using (source_activity_id)
       except
-      select owner_id, source_template_id from ${items} as item where ${isHeld}`,
+      select ${key} from ${items} as item where ${isHeld}`,
     added: sql`
-      insert into ${items}
-        (owner_id, source_activity_id, source_template_id, reminder_minutes, ${following()})
-      select item.owner_id, ${slots.activityId}, item.source_template_id, reminder_minutes, ${following()}
+      insert into ${items} (${key}, reminder_minutes, ${following()})
+      select item.*, reminder_minutes, ${following()}
       from missing as item join planned on ${isPlanned}
       returning id, owner_id`,
   };
@@ -86,23 +98,25 @@ const reconcile = prepared((db, slots: Slots<Holders & { plan: string }>) => {
 });
 
 /** Keyed by column name, for `json_populate_recordset`. */
-function rowOf(item: PlannedItem): object {
-  const fields = { ...item, ...derivedColumns({ ...item, ...ONE_OFF }) };
+function rowOf(sourceActivityId: string, item: PlannedItem): object {
+  const fields = { ...item, ...derivedColumns({ ...item, ...ONE_OFF }), sourceActivityId };
   return Object.fromEntries(
     Object.entries(fields).map(([field, value]) => [toSnakeCase(field), value]),
   );
 }
 
 /**
- * Makes some members' items of an activity match a plan, in one statement however many they are.
+ * Makes members' items of activities match their plans, in one statement however many they are.
  * Items that stay keep their id, tick and reminder. An empty plan removes them all.
  */
-export async function reconcileActivityItems(
-  db: Db,
-  holders: Holders,
-  plan: PlannedItem[],
-): Promise<void> {
-  const touched = await reconcile(db, { ...holders, plan: JSON.stringify(plan.map(rowOf)) });
+export async function reconcileActivityItems(db: Db, allotments: Allotment[]): Promise<void> {
+  const touched = await reconcile(db, {
+    activityIds: allotments.flatMap(({ activityId, ownerIds }) => ownerIds.map(() => activityId)),
+    ownerIds: allotments.flatMap(({ ownerIds }) => ownerIds),
+    rows: JSON.stringify(
+      allotments.flatMap(({ activityId, plan }) => plan.map((item) => rowOf(activityId, item))),
+    ),
+  });
   await publishEach(
     db,
     touched.map(({ id, ownerId }) => ({
