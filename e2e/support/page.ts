@@ -22,3 +22,14 @@ export async function expectAccessible(page) {
     .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
   expect(serious).toEqual([]);
 }
+
+/** Reaches a control with the Tab key alone, and presses it with the space bar. */
+export async function pressByKeyboard(control) {
+  const { keyboard } = control.page();
+  await expect(control).toBeEnabled();
+  await expect(async () => {
+    await keyboard.press('Tab');
+    expect(await control.evaluate((element) => element.matches(':focus'))).toBe(true);
+  }).toPass({ intervals: [0], timeout: 20_000 });
+  await keyboard.press('Space');
+}

@@ -12,6 +12,7 @@ export const NOTICE_HEADLINES = {
   activity_created: '{{actor}} is organizing a new activity',
   activity_changed: '{{actor}} changed an activity',
   activity_cancelled: '{{actor}} cancelled an activity',
+  activity_handed_over: '{{actor}} handed an activity over to you',
   seat_given: 'You have a seat in an activity',
   seat_taken_away: '{{actor}} took you off an activity',
   announcement: '{{actor}} published an announcement',

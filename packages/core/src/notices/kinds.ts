@@ -10,6 +10,7 @@ export const NoticeKind = z.enum([
   'activity_created',
   'activity_changed',
   'activity_cancelled',
+  'activity_handed_over',
   'seat_given',
   'seat_taken_away',
   'announcement',

@@ -1,5 +1,5 @@
 import type { ActivityTask } from '@office/core/activities';
-import type { ScheduleItem } from '@office/core/schedule';
+import type { ScheduleItemDetail } from '@office/core/schedule';
 import { and, eq, isNotNull, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 
@@ -14,7 +14,7 @@ import { scheduleItems as items } from './tables';
 
 /** An item that each of an activity's participants has: the event itself, or a template's task. */
 export type PlannedItem = Pick<
-  ScheduleItem,
+  ScheduleItemDetail,
   | 'sourceTemplateId'
   | 'title'
   | 'description'
@@ -82,7 +82,8 @@ const reconcile = prepared((db, { activityIds, ownerIds, rows }: Slots<Reconcili
         and (${following('item.')}) is distinct from (${following('planned.')})
       returning item.id, item.owner_id`,
     missing: sql`
-      select ${key} from held join planned using (source_activity_id)
+      select source_activity_id, held.owner_id, source_template_id
+      from held join planned using (source_activity_id)
       except
       select ${key} from ${items} as item where ${isHeld}`,
     added: sql`
