@@ -19,7 +19,11 @@ async function act(page, name, action) {
   await button(page, action).click();
 }
 
-test('a founder adds a department and invites a colleague, whose link survives sign-in', async ({ open, company, product }) => {
+test('a founder adds a department and invites a colleague, whose link survives sign-in', async ({
+  open,
+  company,
+  product,
+}) => {
   const admin = await open(company.admin, '/', CLIPBOARD);
   await expect(text(admin, 'No schedule items')).toBeInViewport();
   await expect(button(admin, 'Add departments')).toBeInViewport();
@@ -59,11 +63,16 @@ test('a founder adds a department and invites a colleague, whose link survives s
   await expect(joiner.getByText(/^You have no department yet/)).toBeHidden();
 });
 
-test('a member finds their own place, and by keyboard a colleague to call and meet', async ({ open, company }) => {
+test('a member finds their own place, and by keyboard a colleague to call and meet', async ({
+  open,
+  company,
+}) => {
   const sales = await company.department('Sales');
   const europe = await company.department('Europe', { parentId: sales.id });
   const me = await company.hire('Mo Member', { department: europe });
-  const zoe = await company.hire('Zoë Müller', { department: await company.department('Asia', { parentId: sales.id }) });
+  const zoe = await company.hire('Zoë Müller', {
+    department: await company.department('Asia', { parentId: sales.id }),
+  });
   await zoe.patch('/me', { title: 'Ingénieure', workPhone: '+49 30 901820' });
 
   const page = await open(me, '/organization', CLIPBOARD);
@@ -90,7 +99,10 @@ test('a member finds their own place, and by keyboard a colleague to call and me
   await expect(text(page, 'For administrators')).toBeVisible();
 });
 
-test('a member edits their profile and photo, and a colleague sees both at once', async ({ open, company }) => {
+test('a member edits their profile and photo, and a colleague sees both at once', async ({
+  open,
+  company,
+}) => {
   const me = await company.hire('Mo Member');
   const colleague = await open(company.admin, `/members/${me.id}`);
   const page = await open(me);
@@ -121,11 +133,14 @@ test('a member edits their profile and photo, and a colleague sees both at once'
 
   await expect(heading(colleague, 'Mo Salah')).toBeVisible();
   await expect(text(colleague, 'America/New York')).toBeVisible();
-  await expect(text(colleague, 'Mon, Tue, Wed, Thu')).toBeVisible();
+  await expect(text(colleague, 'Mon – Thu')).toBeVisible();
   await expect(colleague.getByRole('main').locator('img')).toHaveJSProperty('naturalWidth', 320);
 });
 
-test('an administrator reshapes departments and roles, and the log tells of it', async ({ open, company }) => {
+test('an administrator reshapes departments and roles, and the log tells of it', async ({
+  open,
+  company,
+}) => {
   const sales = await company.department('Sales');
   await company.department('Finance');
   const ann = await company.hire('Ann Lee', { department: sales });
@@ -134,7 +149,9 @@ test('an administrator reshapes departments and roles, and the log tells of it',
   const page = await open(company.admin, '/more', WIDE);
   await button(page, 'Departments').click();
   await act(page, 'Finance', 'Move up');
-  await expect.poll(async () => (await company.admin.get('/departments')).items[0].name).toBe('Finance');
+  await expect
+    .poll(async () => (await company.admin.get('/departments')).items[0].name)
+    .toBe('Finance');
   await act(page, 'Sales', 'Delete department');
   await button(page, 'Delete department').click();
   await expect(page.getByRole('alert')).toContainText('still has members');
@@ -146,7 +163,8 @@ test('an administrator reshapes departments and roles, and the log tells of it',
   await expectAccessible(page);
 
   await page.goto('/organization/roles');
-  const switchOf = (role, name) => page.getByRole('group', { name: role, exact: true }).getByRole('switch', { name });
+  const switchOf = (role, name) =>
+    page.getByRole('group', { name: role, exact: true }).getByRole('switch', { name });
   await switchOf('Administrator', 'Manage the organization').click();
   await button(page, 'Stop managing').click();
   await expect(page.getByRole('alert')).toContainText('nobody to manage');
@@ -176,7 +194,9 @@ test('an administrator reshapes departments and roles, and the log tells of it',
   await expect(heading(page, 'Editor').locator('..')).toContainText('2 people');
 
   await page.goto('/organization/log');
-  await expect(text(page, 'Ada Admin deleted the role “Coach” and gave its members “Editor”')).toBeVisible();
+  await expect(
+    text(page, 'Ada Admin deleted the role “Coach” and gave its members “Editor”'),
+  ).toBeVisible();
   await expectAccessible(page);
   await text(page, 'Ada Admin changed the role of Ann Lee from “Member” to “Coach”').click();
   await expect(page).toHaveURL(`/members/${ann.id}`);
@@ -184,7 +204,11 @@ test('an administrator reshapes departments and roles, and the log tells of it',
   await expect(text(page, 'From the department Sales')).toBeVisible();
 });
 
-test('a removed member lands on Sign-in at once, and colleagues see "Former member"', async ({ open, company, product }) => {
+test('a removed member lands on Sign-in at once, and colleagues see "Former member"', async ({
+  open,
+  company,
+  product,
+}) => {
   const lena = await company.hire('Lena Leaver', { role: 'Organizer' });
   const cal = await company.hire('Cal Colleague');
   const topic = await lena.post('/topics', { title: 'Lunch', text: 'Where shall we go?' });

@@ -32,6 +32,7 @@ function withYearIfOther(options: Intl.DateTimeFormatOptions): (moment: Moment) 
 }
 
 export const formatTime = formatter({ hour: 'numeric', minute: '2-digit' });
+export const formatWeekday = formatter({ weekday: 'short' });
 export const formatDate = withYearIfOther({ day: 'numeric', month: 'short' });
 export const formatDay = withYearIfOther({ weekday: 'short', day: 'numeric', month: 'short' });
 

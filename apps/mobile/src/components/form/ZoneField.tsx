@@ -4,11 +4,12 @@ import zoneNames from '@vvo/tzdb/time-zones-names.json';
 import { useState, type ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Choice, NothingHere, SearchBox, Sheet } from '@/components/common';
 import { useSearch } from '@/hooks/useSearch';
 import { deviceZone, formatZone } from '@/i18n/dates';
-import { layout } from '@/theme';
+import { layout, space } from '@/theme';
 
 import { Field, type BoundFieldProps } from './Field';
 import { PickerBox } from './PickerBox';
@@ -28,7 +29,7 @@ function ZoneSheet({ title, value, onChoose, onClose }: ZoneSheetProps): ReactEl
   return (
     <Sheet tall title={title} onClose={onClose}>
       <FlashList
-        data={zones.filter((zone) => matchesSearch(zone, search.query))}
+        data={zones.filter((zone) => matchesSearch(zone, search.typed))}
         keyExtractor={(zone) => zone}
         renderItem={({ item: zone }) => (
           <Choice
@@ -45,6 +46,7 @@ function ZoneSheet({ title, value, onChoose, onClose }: ZoneSheetProps): ReactEl
           />
         )}
         ListHeaderComponent={<SearchBox label={t('zones.search')} search={search} />}
+        ListHeaderComponentStyle={styles.header}
         ListEmptyComponent={
           <NothingHere icon="globe-outline" title={t('zones.none')} hint={t('zones.noneHint')} />
         }
@@ -84,3 +86,5 @@ export function ZoneField<Values extends FieldValues>({
     </Field>
   );
 }
+
+const styles = StyleSheet.create({ header: { paddingVertical: space.tiny } });

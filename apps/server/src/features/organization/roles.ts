@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { changedFields, fold, isEmpty, type Page } from '@office/core/common';
 import { Permission, type NewRole, type Role, type RoleEdit } from '@office/core/organization';
-import { and, eq, ne } from 'drizzle-orm';
+import { and, eq, ne, sql } from 'drizzle-orm';
 
 import type { Db } from '../../db/database';
 import { countOf } from '../../db/sql';
@@ -21,11 +21,14 @@ type RoleName = Pick<Role, 'id' | 'name'>;
 const JOINER_ROLE = { name: 'Member', permissions: [], forJoiners: true };
 const NAME_TAKEN = 'Another role has this name. Choose a different one.';
 
+// An invite code alone must never make an administrator.
+const isForJoiners = sql<boolean>`(${roles.forJoiners} and 'manage_org' <> all(${roles.permissions}))`;
+
 const roleFields = {
   id: roles.id,
   name: roles.name,
   permissions: roles.permissions,
-  forJoiners: roles.forJoiners,
+  forJoiners: isForJoiners,
   memberCount: countOf(members, and(eq(members.roleId, roles.id), isActive)),
 };
 
@@ -45,7 +48,11 @@ export async function createStartingRoles(db: Db, orgId: string): Promise<string
 
 /** When the organization no longer has one, joiners get a new role that allows nothing. */
 export async function roleForJoiners(db: Db, orgId: string): Promise<RoleName> {
-  const existing = await db.select().from(roles).where(eq(roles.orgId, orgId));
+  const isOurs = eq(roles.orgId, orgId);
+  const existing = await db
+    .select({ id: roles.id, name: roles.name, forJoiners: isForJoiners })
+    .from(roles)
+    .where(isOurs);
   const marked = existing.find(({ forJoiners }) => forJoiners);
   if (marked) return marked;
 
@@ -53,6 +60,7 @@ export async function roleForJoiners(db: Db, orgId: string): Promise<RoleName> {
   let { name } = JOINER_ROLE;
   for (let number = 2; taken.has(fold(name)); number += 1) name = `${JOINER_ROLE.name} ${number}`;
   const role = { ...JOINER_ROLE, id: randomUUID(), orgId, name };
+  await db.update(roles).set({ forJoiners: false }).where(isOurs);
   await db.insert(roles).values(role);
   return role;
 }
@@ -125,18 +133,13 @@ export async function editRole(context: MemberContext, id: string, edit: RoleEdi
   if (isEmpty(changes)) return stored;
 
   const role = { ...stored, ...changes };
-  // An invite code alone must never make an administrator.
-  const forJoiners = role.forJoiners && !role.permissions.includes('manage_org');
   if (changes.name) await assertNameFree(context, role);
-  await db
-    .update(roles)
-    .set({ ...changes, forJoiners })
-    .where(eq(roles.id, id));
+  await db.update(roles).set(changes).where(eq(roles.id, id));
   await requireAdministrator(context);
   await record(context, ...deedsOfEdit('role', stored, role));
   await publish(db, { orgId: caller.orgId }, { kind: 'role', id });
   if (changes.permissions) await closeStreams(db, { roleIds: [id] });
-  return { ...role, forJoiners };
+  return found(await selectRole(context, id));
 }
 
 /** Where a deleted role's members go. Null when it has none. */

@@ -3,6 +3,7 @@ import type { Branch } from '@office/core/organization';
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import {
   Button,
@@ -14,7 +15,7 @@ import {
   Stack,
 } from '@/components/common';
 import { useSearch } from '@/hooks/useSearch';
-import { layout } from '@/theme';
+import { layout, space } from '@/theme';
 
 import { useDepartments } from '../hooks/departments';
 import { pathName } from '../wording';
@@ -74,14 +75,14 @@ export function DepartmentSheet({
     >
       <FlashList
         data={tree.filter(
-          (branch) => isOffered(branch) && matchesSearch(branch.name, search.query),
+          (branch) => isOffered(branch) && matchesSearch(branch.name, search.typed),
         )}
         keyExtractor={({ id }) => id}
         renderItem={({ item: branch }) => (
-          <Indent levels={search.query ? 0 : branch.path.length - 1}>
+          <Indent levels={search.typed ? 0 : branch.path.length - 1}>
             {choice(
               branch,
-              search.query ? pathName(tree, branch.id) : branch.name,
+              search.typed ? pathName(tree, branch.id) : branch.name,
               t('people', { count: branch.headCount }),
             )}
           </Indent>
@@ -92,6 +93,7 @@ export function DepartmentSheet({
             {noneLabel ? choice(null, noneLabel) : null}
           </Stack>
         }
+        ListHeaderComponentStyle={styles.header}
         ListEmptyComponent={
           departments.data ? (
             <NothingHere
@@ -109,3 +111,5 @@ export function DepartmentSheet({
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ header: { paddingVertical: space.tiny } });

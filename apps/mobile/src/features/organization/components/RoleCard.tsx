@@ -67,9 +67,19 @@ export function RoleCard({ role }: { role: Role }): ReactElement {
   const editRole = useEditRole();
   const unsaved = editRole.isPending ? editRole.variables.permissions : undefined;
 
+  /** A stray tap must neither make administrators nor lock this one out. */
+  async function isMeant(permissions: Permission[]): Promise<boolean> {
+    if (!permissions.includes('manage_org')) return !isMine || confirmedSteppingDown();
+    if (role.permissions.includes('manage_org') || role.memberCount === 0) return true;
+    return confirmed({
+      title: t('roles.promoting', { count: role.memberCount }),
+      message: t('roles.promotingMessage'),
+      action: t('roles.promote'),
+    });
+  }
+
   async function save(permissions: Permission[]): Promise<void> {
-    if (isMine && !permissions.includes('manage_org') && !(await confirmedSteppingDown())) return;
-    editRole.mutate({ id: role.id, permissions });
+    if (await isMeant(permissions)) editRole.mutate({ id: role.id, permissions });
   }
 
   return (

@@ -82,12 +82,14 @@ export function Tree({ tree, unplacedCount }: Structure): ReactElement {
     memberCount: unplacedCount,
   };
   const groups: Group[] = unplacedCount > 0 ? [...tree, unplaced] : tree;
-  const [openIds, setOpenIds] = useState(groups.find(({ id }) => id === ownId)?.path ?? []);
+  const ownPath = groups.find(({ id }) => id === ownId)?.path ?? [];
+  const [toggled, setToggled] = useState<Record<string, boolean>>({});
+  const openIds = groups.map(({ id }) => id).filter((id) => toggled[id] ?? ownPath.includes(id));
   const rows = treeRows(groups, openIds);
   const [ownRow] = useState(rows.findIndex(({ group }) => group.id === ownId));
 
   function toggle(id: string): void {
-    setOpenIds(openIds.includes(id) ? openIds.filter((other) => other !== id) : [...openIds, id]);
+    setToggled({ ...toggled, [id]: !openIds.includes(id) });
   }
 
   return (

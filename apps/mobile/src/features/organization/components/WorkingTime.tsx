@@ -7,19 +7,25 @@ import { useTranslation } from 'react-i18next';
 import { Chip, FactTile, FactTiles, Row } from '@/components/common';
 import { Field, type CheckedForm } from '@/components/form';
 import { useNow } from '@/hooks/useNow';
-import { firstDayOfWeek, formatter, formatTime, formatZone } from '@/i18n/dates';
+import { firstDayOfWeek, formatTime, formatWeekday, formatZone } from '@/i18n/dates';
 
 const A_SUNDAY = '2001-01-14';
 const WEEK = Array.from({ length: 7 }, (_, offset) => (firstDayOfWeek + offset) % 7);
-const formatWeekday = formatter({ weekday: 'short' });
 
 const dayName = (day: number): string => formatWeekday(shiftDate(A_SUNDAY, day));
 const clock = (time: string): string => formatTime(`${A_SUNDAY}T${time}`);
 
+/** An unbroken run of days is named by its ends. */
+function daysInWords(days: number[]): string {
+  const names = WEEK.filter((day) => days.includes(day)).map(dayName);
+  const isRun = names.length > 2 && WEEK.map(dayName).join().includes(names.join());
+  return isRun ? `${names[0]} – ${names.at(-1)}` : names.join(', ');
+}
+
 export function WorkingTime({ member }: { member: Member }): ReactElement {
   const { t } = useTranslation('organization');
-  const { timeZone, workingHours } = member;
-  const days = WEEK.filter((day) => workingHours.days.includes(day));
+  const { timeZone } = member;
+  const { days, start, end } = member.workingHours;
   return (
     <FactTiles>
       <FactTile
@@ -29,12 +35,8 @@ export function WorkingTime({ member }: { member: Member }): ReactElement {
       />
       <FactTile
         label={t('profile.workingHours')}
-        value={
-          days.length > 0
-            ? `${clock(workingHours.start)} – ${clock(workingHours.end)}`
-            : t('profile.noWorkingDays')
-        }
-        detail={days.map(dayName).join(', ')}
+        value={days.length > 0 ? `${clock(start)} – ${clock(end)}` : t('profile.noWorkingDays')}
+        detail={daysInWords(days)}
       />
     </FactTiles>
   );

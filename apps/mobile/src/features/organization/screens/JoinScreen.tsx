@@ -18,6 +18,7 @@ export function JoinScreen({
 }: ScreenProps<'Join'> & { footer: ReactElement }): ReactElement {
   const { t } = useTranslation('organization');
   const [way, setWay] = useState<(typeof WAYS)[number]>('join');
+  const code = route.params?.code;
   const email = useMe().data?.account.email ?? '';
   const signOut = useSignOut();
   return (
@@ -27,7 +28,7 @@ export function JoinScreen({
         value={way}
         onChange={setWay}
       />
-      {way === 'join' ? <InviteForm code={route.params?.code} /> : <FoundingForm />}
+      {way === 'join' ? <InviteForm key={code} code={code} /> : <FoundingForm />}
       <Text color="muted" centered>
         {t('join.signedInAs', { email })}
       </Text>
