@@ -2,7 +2,7 @@ import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import { Inter_800ExtraBold } from '@expo-google-fonts/inter/800ExtraBold';
 import Ionicons from '@expo/vector-icons/Ionicons';
-import { Platform, StyleSheet } from 'react-native';
+import { Platform, StyleSheet, type TextStyle } from 'react-native';
 
 export const fontFiles = { Inter_400Regular, Inter_700Bold, Inter_800ExtraBold, ...Ionicons.font };
 
@@ -40,3 +40,9 @@ export const typography = StyleSheet.create({
 });
 
 export type TextVariant = keyof typeof typography;
+
+/** No italic Inter is bundled. iOS can't slant a font by itself, so it takes its own. */
+export const italic: TextStyle = {
+  fontStyle: 'italic',
+  ...Platform.select({ ios: { fontFamily: 'System' } }),
+};

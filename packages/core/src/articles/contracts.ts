@@ -1,16 +1,7 @@
 import { z } from 'zod';
 
-import {
-  Id,
-  Instant,
-  PageQuery,
-  pageOf,
-  QueryFlag,
-  repeatable,
-  SearchText,
-  type Endpoint,
-} from '../common';
-import { Member, MemberQuery } from '../organization';
+import { PageQuery, pageOf, QueryFlag, repeatable, SearchText, type Endpoint } from '../common';
+import { Member } from '../organization';
 import { pictureReply, PictureUpload, StoredPicture } from '../pictures';
 import type { ThreadKind } from '../threads';
 import {
@@ -21,6 +12,7 @@ import {
   ArticleType,
   NewArticle,
 } from './article';
+import { Confirmations, ReaderQuery } from './confirmations';
 import { TagName } from './tags';
 
 const FILTER_TAG_LIMIT = 100;
@@ -39,21 +31,6 @@ export type ArticleFilter = z.infer<typeof ArticleFilter>;
 
 export const ArticleQuery = PageQuery.extend(ArticleFilter.shape);
 export type ArticleQuery = z.infer<typeof ArticleQuery>;
-
-const Tally = z.object({ asked: z.int(), confirmed: z.int() });
-
-/** `id` and `name` are null for the members who are in no department. */
-export const DepartmentTally = Tally.extend({ id: Id.nullable(), name: z.string().nullable() });
-export type DepartmentTally = z.infer<typeof DepartmentTally>;
-
-export const Confirmations = Tally.extend({
-  remindedAt: Instant.nullable(),
-  departments: z.array(DepartmentTally),
-});
-export type Confirmations = z.infer<typeof Confirmations>;
-
-export const ReaderQuery = MemberQuery.extend({ confirmed: QueryFlag.default(false) });
-export type ReaderQuery = z.infer<typeof ReaderQuery>;
 
 export const articleThread: ThreadKind = {
   subjectKind: 'article',

@@ -13,7 +13,7 @@ const LINE_STYLES = {
   numbers: { marker: (count: number) => `${count}. `, pattern: /^\d+[.)] / },
   quote: { marker: () => '> ', pattern: /^> / },
 };
-export type LineStyle = keyof typeof LINE_STYLES;
+type LineStyle = keyof typeof LINE_STYLES;
 
 const PICTURE_SCHEME = 'picture:';
 
@@ -80,7 +80,7 @@ export function toggleLineStyle({ text, start, end }: Selected, style: LineStyle
 }
 
 /** Puts a block in place of the selection, between blank lines, and the caret after it. */
-export function replaceWithBlock({ text, start, end }: Selected, block: string): Selected {
+function replaceWithBlock({ text, start, end }: Selected, block: string): Selected {
   const above = text.slice(0, start).trimEnd();
   const below = text.slice(end).trimStart();
   const gap = { text, start: above.length, end: text.length - below.length };

@@ -1,4 +1,5 @@
 export * from './article';
+export * from './confirmations';
 export * from './contracts';
 export * from './formatting';
 export * from './matches';

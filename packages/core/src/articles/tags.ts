@@ -17,11 +17,18 @@ export function tagKey(name: string): string {
 
 export const TagName = text(1, TAG_NAME_LIMIT).overwrite(singleSpaced);
 
+export function includesTag(names: string[], name: string): boolean {
+  return names.map(tagKey).includes(tagKey(name));
+}
+
+export function toggleTag(names: string[], name: string): string[] {
+  const others = names.filter((other) => tagKey(other) !== tagKey(name));
+  return others.length < names.length ? others : [...names, name];
+}
+
 /** Keeps the first spelling of each tag. */
 export function distinctTags(names: string[]): string[] {
-  const byKey = new Map<string, string>();
-  for (const name of names) if (!byKey.has(tagKey(name))) byKey.set(tagKey(name), name);
-  return [...byKey.values()];
+  return names.filter((name, index) => !includesTag(names.slice(0, index), name));
 }
 
 export function sameTags(some: string[], others: string[]): boolean {

@@ -1,4 +1,5 @@
 export { AdministrationRows } from './components/AdministrationRows';
+export { ChosenChips } from './components/ChosenChips';
 export { DepartmentsField } from './components/DepartmentsField';
 export { FirstSteps } from './components/FirstSteps';
 export { MembersField } from './components/MembersField';

@@ -127,9 +127,9 @@ export async function listArticles(
   query: ArticleQuery,
 ): Promise<Page<ArticleSummary>> {
   const { db, caller } = context;
-  const { q = '', limit, ...narrowing } = query;
+  const { q = '', limit, status, ...narrowing } = query;
   if (searchWords(q).length > 0) return searchArticles(context, query, q);
-  const rows = await (Object.values(narrowing).some(Boolean)
+  const rows = await (status === 'draft' || Object.values(narrowing).some(Boolean)
     ? selectSummaries(db, caller, selectionOf(caller, query))
     : selectFirstPage(db, { ...caller, rows: limit + 1 }));
   return toPage(rows, limit, placeOf);

@@ -1,0 +1,109 @@
+import {
+  distinctTags,
+  includesTag,
+  TAG_LIMIT,
+  tagKey,
+  TagName,
+  toggleTag,
+  type Tag,
+} from '@office/core/articles';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { itemsOf } from '@/api/paging';
+import { Button, Choice, PagedList, SearchBox, Sheet, Text } from '@/components/common';
+import { useSearch } from '@/hooks/useSearch';
+import { translateMessage } from '@/i18n';
+
+import { useTags } from '../hooks/tags';
+import { ChosenTags, type ChosenTagsProps } from './ChosenTags';
+
+interface TagSheetProps extends ChosenTagsProps {
+  title: string;
+  /** Offers to make a tag of what is typed. */
+  creates?: boolean;
+  onClose: () => void;
+}
+
+/** Picks any number of tags, by name. Typing narrows the suggestions. */
+export function TagSheet({
+  title,
+  names,
+  onChange,
+  creates,
+  onClose,
+}: TagSheetProps): ReactElement {
+  const { t } = useTranslation(['articles', 'common']);
+  const search = useSearch();
+  const tags = useTags({ q: search.query });
+  const isFull = names.length >= TAG_LIMIT;
+  const typed = creates && search.typed.trim() ? TagName.safeParse(search.typed) : undefined;
+  const existing = itemsOf(tags.data).find(({ name }) => tagKey(name) === tagKey(search.typed));
+
+  function addTyped(): void {
+    if (!typed?.data || isFull) return;
+    onChange(distinctTags([...names, existing?.name ?? typed.data]));
+    search.setTyped('');
+  }
+
+  function renderTag({ name }: Tag): ReactElement {
+    const checked = includesTag(names, name);
+    return (
+      <Choice
+        role="checkbox"
+        label={name}
+        checked={checked}
+        disabled={isFull && !checked}
+        onChange={() => onChange(toggleTag(names, name))}
+      />
+    );
+  }
+
+  const header = (
+    <>
+      <SearchBox
+        label={t(creates ? 'tags.findOrAdd' : 'tags.search')}
+        search={search}
+        autoFocus={creates}
+        onSubmit={creates ? addTyped : undefined}
+      />
+      <ChosenTags names={names} onChange={onChange} />
+      {isFull && <Text color="muted">{t('tags.full', { count: TAG_LIMIT })}</Text>}
+      {typed?.error?.issues.map(({ message }) => (
+        <Text key={message} role="alert" color="overdueText">
+          {translateMessage(message)}
+        </Text>
+      ))}
+      {typed?.success && !existing && !isFull && (
+        <Button
+          compact
+          kind="quiet"
+          icon="add"
+          label={t('tags.add', { name: typed.data })}
+          onPress={addTyped}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <Sheet
+      tall
+      title={title}
+      onClose={onClose}
+      footer={<Button label={t('common:done')} onPress={onClose} />}
+    >
+      <PagedList
+        query={tags}
+        gap="tiny"
+        header={header}
+        renderItem={renderTag}
+        empty={{
+          icon: 'pricetags-outline',
+          title: t('tags.none'),
+          hint: t(creates ? 'tags.typeToAdd' : 'tags.noneHint'),
+        }}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,191 @@
+import type { ReactNode } from 'react';
+import {
+  StyleSheet,
+  Text as Span,
+  View,
+  type Role,
+  type StyleProp,
+  type TextStyle,
+  type ViewStyle,
+} from 'react-native';
+import {
+  hasParents,
+  type ASTNode,
+  type RenderFunction,
+  type RenderRules,
+} from 'react-native-markdown-display';
+
+import { Text } from '@/components/common';
+import { colors, fonts, italic, layout, space, typography } from '@/theme';
+
+import { BodyLink } from './BodyLink';
+import { BodyPicture } from './BodyPicture';
+import { BodyCell, BodyTable, WideBlock } from './BodyTable';
+
+const styles = StyleSheet.create({
+  body: { gap: space.medium },
+  prose: { ...typography.label, lineHeight: 25 },
+  heading: { paddingTop: space.small },
+  bright: { color: colors.text },
+  strong: { fontFamily: fonts.bold },
+  struck: { textDecorationLine: 'line-through' },
+  inlineCode: { fontFamily: fonts.mono, fontSize: 14, backgroundColor: colors.control },
+  code: { fontFamily: fonts.mono, padding: space.medium },
+  quote: {
+    gap: space.small,
+    paddingLeft: space.medium,
+    borderLeftWidth: 3,
+    borderColor: colors.accent,
+  },
+  rule: { height: 1, marginVertical: space.small, backgroundColor: colors.secondary },
+  list: { gap: space.tiny },
+  row: { flexDirection: 'row' },
+  marker: { minWidth: space.large, paddingRight: space.tiny },
+});
+
+/** How words look in the blocks that set them apart from prose. */
+const TEXT_STYLES: Record<string, StyleProp<TextStyle>> = {
+  heading1: [typography.dialogTitle, styles.bright],
+  heading2: [typography.cardTitle, styles.bright],
+  heading3: [typography.strong, styles.bright],
+  heading4: typography.strong,
+  heading5: typography.bodyStrong,
+  heading6: typography.bodyStrong,
+  th: [typography.bodyStrong, styles.bright],
+  td: typography.body,
+};
+
+const ALIGNMENTS: Record<string, TextStyle> = {
+  'text-align:center': { textAlign: 'center' },
+  'text-align:right': { textAlign: 'right' },
+};
+
+function attribute(node: ASTNode | undefined, name: string): string {
+  return String(node?.attributes[name] ?? '');
+}
+
+// Keys are places, not the parser's one-off ids, so that a preview is updated and not rebuilt.
+function block(style?: ViewStyle, role?: Role): RenderFunction {
+  return function draw(node, children) {
+    return (
+      <View key={node.index} role={role} style={style}>
+        {children}
+      </View>
+    );
+  };
+}
+
+function span(style: TextStyle): RenderFunction {
+  return function draw(node, children) {
+    return (
+      <Span key={node.index} style={style}>
+        {node.content || children}
+      </Span>
+    );
+  };
+}
+
+function words(node: ASTNode, children: ReactNode, [parent]: ASTNode[] = []): ReactNode {
+  const look = [TEXT_STYLES[parent?.type ?? ''], ALIGNMENTS[attribute(parent, 'style')]];
+  return (
+    <Text key={node.index} selectable style={[styles.prose, look]}>
+      {children}
+    </Text>
+  );
+}
+
+/** The article's title is the first level, so the text's own headings start at the second. */
+const heading: RenderFunction = (node, children) => (
+  <View
+    key={node.index}
+    accessible
+    role="heading"
+    aria-level={Math.min(Number(node.type.slice(-1)) + 1, 6)}
+    style={styles.heading}
+  >
+    {children}
+  </View>
+);
+
+const listItem: RenderFunction = (node, children, [list]) => (
+  <View key={node.index} role="listitem" style={styles.row}>
+    <Text color="accentText" style={[styles.prose, styles.marker]}>
+      {list?.type === 'ordered_list'
+        ? `${Number(attribute(list, 'start') || 1) + node.index}.`
+        : '•'}
+    </Text>
+    <View style={[layout.fill, styles.list]}>{children}</View>
+  </View>
+);
+
+const code: RenderFunction = (node) => (
+  <WideBlock key={node.index}>
+    <Text selectable style={styles.code}>
+      {node.content.trimEnd()}
+    </Text>
+  </WideBlock>
+);
+
+const cell: RenderFunction = (node, children) => (
+  <BodyCell key={node.index} node={node}>
+    {children}
+  </BodyCell>
+);
+
+/** A link around a picture shows its address beneath it. */
+const blockLink: RenderFunction = (node, children) => {
+  const url = attribute(node, 'href');
+  return (
+    <View key={node.index}>
+      {children}
+      {words(node, <BodyLink url={url}>{url}</BodyLink>)}
+    </View>
+  );
+};
+
+export const bodyRules: RenderRules = {
+  body: block(styles.body),
+  paragraph: block(),
+  plain_block: (node) => words(node, node.content),
+  blockquote: block(styles.quote),
+  hr: block(styles.rule, 'separator'),
+  ...Object.fromEntries([1, 2, 3, 4, 5, 6].map((level) => [`heading${level}`, heading])),
+
+  bullet_list: block(styles.list, 'list'),
+  ordered_list: block(styles.list, 'list'),
+  list_item: listItem,
+
+  code_block: code,
+  fence: code,
+
+  table: (node, children) => (
+    <BodyTable key={node.index} node={node}>
+      {children}
+    </BodyTable>
+  ),
+  thead: block(undefined, 'rowgroup'),
+  tbody: block(undefined, 'rowgroup'),
+  tr: block(styles.row, 'row'),
+  th: cell,
+  td: cell,
+
+  textgroup: words,
+  inline: () => null,
+  text: (node) => node.content,
+  softbreak: () => '\n',
+  hardbreak: (_node, _children, parents) => (hasParents(parents, 'textgroup') ? '\n' : null),
+  strong: span(styles.strong),
+  em: span(italic),
+  s: span(styles.struck),
+  code_inline: span(styles.inlineCode),
+
+  link: (node, children) => (
+    <BodyLink key={node.index} url={attribute(node, 'href')}>
+      {children}
+    </BodyLink>
+  ),
+  blocklink: blockLink,
+  image: (node) => (
+    <BodyPicture key={node.index} url={attribute(node, 'src')} label={attribute(node, 'alt')} />
+  ),
+};

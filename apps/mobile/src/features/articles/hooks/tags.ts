@@ -1,0 +1,38 @@
+import type { Tag, TagEdit, TagQuery } from '@office/core/articles';
+import { keepPreviousData, useInfiniteQuery, useMutation } from '@tanstack/react-query';
+
+import { byCursor, type PagedQuery } from '@/api/paging';
+import type { Mutation } from '@/api/queryClient';
+
+import { tagsService } from '../services/articles';
+
+export function useTags(filter: Pick<TagQuery, 'q' | 'counted'>): PagedQuery<Tag> {
+  return useInfiniteQuery({
+    queryKey: ['tags', filter],
+    queryFn: ({ pageParam: cursor }) => tagsService.list({ query: { ...filter, cursor } }),
+    ...byCursor<Tag>(),
+    placeholderData: keepPreviousData,
+    meta: { watches: ['tag', 'article'] },
+  });
+}
+
+export function useRenameTag(id: string): Mutation<TagEdit, Tag> {
+  return useMutation({
+    mutationFn: (body) => tagsService.rename({ params: { id }, body }),
+    meta: { changes: ['tag'] },
+  });
+}
+
+export function useMergeTag(): Mutation<{ id: string; intoId: string }, Tag> {
+  return useMutation({
+    mutationFn: ({ id, ...body }) => tagsService.merge({ params: { id }, body }),
+    meta: { changes: ['tag'] },
+  });
+}
+
+export function useDeleteTag(): Mutation<string> {
+  return useMutation({
+    mutationFn: (id) => tagsService.remove({ params: { id } }),
+    meta: { changes: ['tag'] },
+  });
+}

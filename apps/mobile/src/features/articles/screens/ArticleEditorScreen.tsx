@@ -1,0 +1,29 @@
+import { useState, type ReactElement } from 'react';
+
+import { NotLoaded } from '@/components/common';
+import { StackScreen } from '@/components/screen';
+import type { ScreenProps } from '@/navigation/routes';
+
+import { ArticleForm } from '../components/ArticleForm';
+import { ForEditors } from '../components/ForEditors';
+import { useArticle } from '../hooks/articles';
+
+/** One form stays on screen as a new article is first saved, and also if the article goes away. */
+export function ArticleEditorScreen({ route }: ScreenProps<'NewArticle'>): ReactElement {
+  const id = route.params?.id;
+  const query = useArticle(id);
+  const [stored, setStored] = useState(query.data);
+  if (query.data && query.data !== stored) setStored(query.data);
+
+  return (
+    <ForEditors>
+      {id && !stored ? (
+        <StackScreen>
+          <NotLoaded query={query} />
+        </StackScreen>
+      ) : (
+        <ArticleForm stored={stored} />
+      )}
+    </ForEditors>
+  );
+}

@@ -1,0 +1,11 @@
+import { articlesApi, tagsApi } from '@office/core/articles';
+import { fillPath } from '@office/core/common';
+
+import { serviceFor } from '@/api/service';
+
+export const articlesService = serviceFor(articlesApi);
+export const tagsService = serviceFor(tagsApi);
+
+export function picturePath(articleId: string, pictureId: string): string {
+  return fillPath(articlesApi.picture.path, (name) => (name === 'id' ? articleId : pictureId));
+}
