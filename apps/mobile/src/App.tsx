@@ -10,10 +10,16 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { queryClient } from '@/api/queryClient';
 import { restoreFromDevice } from '@/api/restore';
-import { useSession } from '@/api/session';
-import { TopLayer } from '@/components/common';
+import { onSessionEnd, useSession } from '@/api/session';
+import { hideToast, TopLayer, useQuestion } from '@/components/common';
 import { Navigation } from '@/navigation/Navigation';
 import { colors, fontFiles } from '@/theme';
+
+// Either may name something of the account's.
+onSessionEnd(() => {
+  hideToast();
+  useQuestion.getState().question?.settle(undefined);
+});
 
 export function App(): ReactElement {
   const [fontsLoaded, fontFailure] = useFonts(fontFiles);

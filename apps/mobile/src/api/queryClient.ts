@@ -10,7 +10,7 @@ import {
 import { showFailure } from '@/components/common/toasts';
 
 import { failedWith } from './failure';
-import { onSessionEnd } from './session';
+import { useSession } from './session';
 import { isAffected, type ChangePattern } from './watches';
 
 export type Mutation<Input = void, Reply = void> = UseMutationResult<Reply, Error, Input>;
@@ -72,4 +72,7 @@ export function refreshEverything(): Promise<void> {
   return refresh(['organization']);
 }
 
-onSessionEnd(() => queryClient.clear());
+// As a session begins too, since a save of the last one may have been answered after it ended.
+useSession.subscribe(({ token }, before) => {
+  if (token !== before.token) queryClient.clear();
+});

@@ -57,14 +57,9 @@ export async function chooseServer(server: string): Promise<void> {
   useSession.setState({ server });
 }
 
-async function adopt(token: string): Promise<void> {
-  await restoreUnsent();
-  useSession.setState({ token });
-}
-
 export async function beginSession(token: string): Promise<void> {
   await tokenStore.write(token);
-  await adopt(token);
+  useSession.setState({ token });
 }
 
 /** Unsent text stays, for when its author signs in again. */
@@ -85,7 +80,4 @@ export function onSessionEnd(listener: () => void): () => void {
   });
 }
 
-tokenStore.onChangeInAnotherTab?.((token) => {
-  if (token) void adopt(token);
-  else if (useSession.getState().token) useSession.setState({ token, endedBy: 'member' });
-});
+tokenStore.onChangeInAnotherTab?.((token) => useSession.setState({ token, endedBy: 'member' }));

@@ -7,6 +7,8 @@ const stored = shelf('unsent');
 /** What was typed and has not reached the server. Each key starts with its author's account id. */
 export const useUnsent = create<Partial<Record<string, string>>>(() => ({}));
 
+stored.onChangeInAnotherTab((key, text) => useUnsent.setState({ [key]: text ?? '' }));
+
 export async function restoreUnsent(): Promise<void> {
   useUnsent.setState(Object.fromEntries(await stored.readAll()), true);
 }

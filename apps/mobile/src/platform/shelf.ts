@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Platform } from 'react-native';
 
 /** One part of the device's storage. That can be full or forbidden, so nothing here throws. */
 export interface Shelf {
@@ -8,6 +9,7 @@ export interface Shelf {
   write: (key: string, text: string) => Promise<void>;
   remove: (key: string) => Promise<void>;
   clear: () => Promise<void>;
+  onChangeInAnotherTab: (listener: (key: string, text: string | null) => void) => void;
 }
 
 export function shelf(name: string): Shelf {
@@ -33,5 +35,11 @@ export function shelf(name: string): Shelf {
     write: (key, text) => AsyncStorage.setItem(prefix + key, text).catch(() => remove(key)),
     remove,
     clear: () => clear().catch(ignore),
+    onChangeInAnotherTab(listener) {
+      if (Platform.OS !== 'web') return;
+      window.addEventListener('storage', ({ key, newValue }) => {
+        if (key?.startsWith(prefix)) listener(key.slice(prefix.length), newValue);
+      });
+    },
   };
 }

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { onlineManager } from '@tanstack/react-query';
+import { focusManager, onlineManager } from '@tanstack/react-query';
 import { cleanup, configure, fireEvent, render, screen } from '@testing-library/react-native';
 import axios from 'axios';
 import { Linking } from 'react-native';
@@ -38,12 +38,22 @@ export const standIn = {
 export const foundCompany = (name?) => foundCompanyOn(standIn, name);
 
 /** Starts the whole app at a link, signed in as `person` unless that is null. */
-export async function openApp(person, path = '') {
+export async function openApp(person, path = '', { server = url } = {}) {
   if (person) await tokenStore.write(person.token);
-  useSession.setState({ restored: false, server: url });
+  useSession.setState({ restored: false, server });
   jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(`officecollab://${path}`);
   render(<App />);
   await (person?.id ? screen.findByLabelText('My profile') : screen.findAllByRole('heading'));
+}
+
+/** As when the system ends the app: its memory is lost, and what it stored stays. */
+export async function closeApp() {
+  cleanup();
+  await queryClient.cancelQueries();
+  const stored = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+  queryClient.clear();
+  useSession.setState({ restored: false });
+  await AsyncStorage.multiSet(stored);
 }
 
 export async function press(name, role = 'button') {
@@ -64,6 +74,7 @@ afterEach(async () => {
   await endSession();
   queryClient.clear();
   onlineManager.setOnline(true);
+  focusManager.setFocused(true);
   hideToast();
   await AsyncStorage.clear();
   phone.reset();

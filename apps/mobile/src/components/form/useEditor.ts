@@ -17,8 +17,8 @@ interface Stored {
 
 /** What a save is measured against. */
 interface Origin<Values> {
-  /** For the thing that the form creates next. */
-  newId: string;
+  /** The id that the unanswered tries were sent with. */
+  id?: string;
   version?: number;
   values: Values;
   /** Tries that got no answer. Any one of them may have been stored. */
@@ -66,16 +66,18 @@ export function useEditor<Values extends FieldValues, Thing extends Stored>({
   ...options
 }: EditorOptions<Values, Thing>): CheckedForm<Values> {
   const [origin, setOrigin] = useState<Origin<Values>>(() => ({
-    newId: randomUUID(),
     version: stored?.version,
     values: options.initial,
     unanswered: [],
   }));
   const [conflicted, setConflicted] = useState(false);
   const { unanswered } = origin;
-  const id = stored?.id ?? origin.newId;
 
-  async function saveNew(values: Values, send: NonNullable<typeof create>): Promise<Thing> {
+  async function saveNew(
+    id: string,
+    values: Values,
+    send: NonNullable<typeof create>,
+  ): Promise<Thing> {
     const created = await send({ ...values, id });
     const missing = changedFields(valuesOf(created), changedFromAny(unanswered, values));
     return isEmpty(missing) ? created : edit({ ...missing, id, version: created.version });
@@ -85,7 +87,7 @@ export function useEditor<Values extends FieldValues, Thing extends Stored>({
    * The stored thing, if only an unanswered try has changed it. With the version known to be
    * stale, the server accepts a try again only when it has it already, and changes nothing.
    */
-  async function changedOnlyByMe(): Promise<Thing | undefined> {
+  async function changedOnlyByMe(id: string): Promise<Thing | undefined> {
     for (const tried of unanswered) {
       const mine = changedFields(origin.values, tried);
       const latest = await edit({ ...mine, id, version: origin.version }).catch(() => undefined);
@@ -96,13 +98,13 @@ export function useEditor<Values extends FieldValues, Thing extends Stored>({
     return undefined;
   }
 
-  async function saveChanges(values: Values): Promise<Thing> {
+  async function saveChanges(id: string, values: Values): Promise<Thing> {
     const changes = { ...changedFromAny([origin.values, ...unanswered], values), id };
     try {
       // Once told of a conflict, the member has the latest version in view and saves over it.
       return await edit({ ...changes, version: conflicted ? stored?.version : origin.version });
     } catch (error) {
-      const latest = failedWith(error, 'conflict') && (await changedOnlyByMe());
+      const latest = failedWith(error, 'conflict') && (await changedOnlyByMe(id));
       if (!latest) throw error;
       hideToast();
       return edit({ ...changes, version: latest.version });
@@ -110,10 +112,13 @@ export function useEditor<Values extends FieldValues, Thing extends Stored>({
   }
 
   async function save(values: Values): Promise<Thing> {
-    setOrigin({ ...origin, unanswered: [...unanswered, values] });
+    const id = stored?.id ?? origin.id ?? randomUUID();
+    setOrigin({ ...origin, id, unanswered: [...unanswered, values] });
     try {
-      const saved = await (create && !stored ? saveNew(values, create) : saveChanges(values));
-      setOrigin({ newId: randomUUID(), version: saved.version, values, unanswered: [] });
+      const saved = await (create && !stored
+        ? saveNew(id, values, create)
+        : saveChanges(id, values));
+      setOrigin({ version: saved.version, values, unanswered: [] });
       setConflicted(false);
       return saved;
     } catch (error) {

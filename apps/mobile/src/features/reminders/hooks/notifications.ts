@@ -17,7 +17,10 @@ import { announceNotices, forgetNotices } from '../services/notices';
 import { rescheduleReminders } from '../services/reminders';
 import { sources } from '../services/sources';
 
-onSessionEnd(() => void Promise.all([notifier.clear(), forgetNotices(), backgroundSync.stop()]));
+onSessionEnd(() => {
+  useNotificationAccess.setState({ access: null, needed: false });
+  void Promise.all([notifier.clear(), forgetNotices(), backgroundSync.stop()]);
+});
 
 /** Keeps the device's reminders and notices in step with the server, and opens a tapped one. */
 export function useNotifications(): void {
