@@ -1,37 +1,46 @@
 import { lazy, Suspense, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import type { Bar, BarPlotProps } from './BarPlot';
+import { BarRows } from './BarRows';
+import type { BarsProps } from './bars';
 
 // The chart library is large and few screens draw with it, so the web build loads it on demand.
 const BarPlot = lazy(() => import('./BarPlot'));
 
-const UPRIGHT_HEIGHT = 200;
-const ROW_HEIGHT = 34;
+const PLOT_HEIGHT = 200;
 
-interface BarChartProps extends Omit<BarPlotProps, 'width' | 'height'> {
-  /** What the chart shows. A screen reader hears it, and then every bar. */
-  label: string;
-}
-
-function spoken(bars: Bar[]): string {
-  return bars.map(({ label, value }) => `${label}: ${value}`).join(', ');
-}
-
-/** Counts, as bars that fill the width. Lay them `horizontal` when their labels are words. */
-export function BarChart({ label, ...plot }: BarChartProps): ReactElement {
+function UprightBars(props: BarsProps): ReactElement {
   const [width, setWidth] = useState(0);
-  const height = plot.horizontal ? (plot.bars.length + 1) * ROW_HEIGHT : UPRIGHT_HEIGHT;
   return (
     <View
-      accessible
-      role="img"
-      aria-label={`${label}. ${spoken(plot.bars)}`}
-      style={{ height }}
+      style={{ height: PLOT_HEIGHT }}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
     >
+      <Suspense>{width > 0 && <BarPlot {...props} width={width} height={PLOT_HEIGHT} />}</Suspense>
+    </View>
+  );
+}
+
+interface BarChartProps extends Pick<BarsProps, 'bars'> {
+  /** What the chart shows. A screen reader hears it, and then every bar. */
+  label: string;
+  color?: BarsProps['color'];
+  /** For labels that are names, of any length. */
+  horizontal?: boolean;
+}
+
+export function BarChart({
+  label,
+  bars,
+  color = 'accent',
+  horizontal,
+}: BarChartProps): ReactElement {
+  const Bars = horizontal ? BarRows : UprightBars;
+  const spoken = bars.map((bar) => `${bar.label}: ${bar.value}`).join(', ');
+  return (
+    <View accessible role="img" aria-label={`${label}. ${spoken}`}>
       <View aria-hidden>
-        <Suspense>{width > 0 && <BarPlot {...plot} width={width} height={height} />}</Suspense>
+        <Bars bars={bars} color={color} most={Math.max(1, ...bars.map(({ value }) => value))} />
       </View>
     </View>
   );

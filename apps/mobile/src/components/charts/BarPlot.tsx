@@ -1,27 +1,19 @@
 import type { ReactElement } from 'react';
 import { BarChart } from 'react-native-chart-kit/v2';
 
-import { colors, fonts, type ColorName } from '@/theme';
+import { colors, fonts } from '@/theme';
 
-export type Bar = { label: string; value: number };
+import type { BarsProps } from './bars';
 
-export interface BarPlotProps {
-  bars: Bar[];
-  horizontal?: boolean;
-  color?: ColorName;
-  width: number;
-  height: number;
-}
-
-// Leaves room for the figure at the end of the longest bar.
-const HEADROOM = 1.15;
+// Leaves room for the figure above the tallest bar.
+const HEADROOM = 1.1;
 
 export default function BarPlot({
   bars,
-  horizontal,
-  color = 'accent',
+  color,
+  most,
   ...size
-}: BarPlotProps): ReactElement {
+}: BarsProps & { width: number; height: number }): ReactElement {
   return (
     <BarChart
       {...size}
@@ -30,13 +22,10 @@ export default function BarPlot({
       xKey="key"
       yKey="value"
       formatXLabel={(key) => bars[Number(key)]?.label ?? ''}
-      formatYLabel={(value) => String(Math.round(value))}
-      yDomain={[0, HEADROOM * Math.max(1, ...bars.map(({ value }) => value))]}
-      orientation={horizontal ? 'horizontal' : 'vertical'}
+      yDomain={[0, HEADROOM * most]}
       showValuesOnTopOfBars
       showHorizontalGridLines={false}
-      showXAxisLabels={!horizontal}
-      showYAxisLabels={Boolean(horizontal)}
+      showYAxisLabels={false}
       theme={{
         background: 'transparent',
         plotBackground: 'transparent',
