@@ -4,15 +4,14 @@ import {
   column,
   expectLayout,
   expectProgress,
-  fingerOf,
   gap,
-  mouseOf,
-  pointOn,
+  lift,
   test,
   titlesIn,
 } from './support/boards';
 import { expect, WIDE } from './support/fixtures';
-import { button, expectAccessible, field, tab, text } from './support/page';
+import { button, expectAccessible, field, pressByKeyboard, tab, text } from './support/page';
+import { fingerOf, mouseOf, pointOn } from './support/pointers';
 
 const numbered = (count) => Array.from({ length: count }, (_, index) => `Card ${index + 1}`);
 
@@ -31,7 +30,7 @@ test('check 5: dragging one of four tasks into Done sets it to 100 and the board
     );
   const drawn = await propsOfShip();
 
-  await mouse.lift('Plan');
+  await lift(mouse, 'Plan');
   await mouse.moveTo(await pointOn(column(page, 'Done')));
   await expect(gap(column(page, 'Done'))).toBeVisible();
   await mouse.release();
@@ -54,7 +53,7 @@ test('a mouse reorders past a filter, and a refused move goes back', async ({ op
 
   await field(page, 'Search tasks').fill('web');
   await expect(text(page, 'Showing 3 of 4 tasks')).toBeVisible();
-  await mouse.lift('Web D');
+  await lift(mouse, 'Web D');
   await mouse.moveTo(await pointOn(card(page, 'Web C'), 0.2));
   await mouse.release();
   await expect.poll(() => layoutOf(sam, board)).toEqual(reordered);
@@ -62,7 +61,7 @@ test('a mouse reorders past a filter, and a refused move goes back', async ({ op
   await expectLayout(page, sam, board, reordered);
 
   const held = new Promise((resolve) => page.context().route('**/api/tasks/*', resolve));
-  await mouse.lift('Web A');
+  await lift(mouse, 'Web A');
   await mouse.moveTo(await pointOn(column(page, 'In progress')));
   await mouse.release();
   await expect(card(column(page, 'In progress'), 'Web A')).toBeVisible();
@@ -81,19 +80,19 @@ test('a finger swipes to scroll, and holds to carry a card across a scrolled boa
   const page = await open(team.sam, board.path, { hasTouch: true, isMobile: true });
   const finger = await fingerOf(page);
 
-  await finger.swipe(await pointOn(card(page, 'Card 4')), 0, -200);
+  await finger.swipe(await pointOn(card(page, 'Card 4')), -200);
   await expect(card(page, 'Card 1')).not.toBeInViewport();
   expect(await historyOf(team.sam, board.cards['Card 4'])).toHaveLength(1);
   expect((await titlesIn(page, 'To do')).length).toBeLessThan(titles.length);
 
-  await finger.lift('Card 5');
+  await lift(finger, 'Card 5');
   await finger.moveTo({ x: 170, y: 780 });
   await expect(card(page, 'Card 30')).toBeInViewport({ ratio: 1 });
   await finger.release();
   const reordered = [...titles.filter((title) => title !== 'Card 5'), 'Card 5'];
   await expect.poll(() => layoutOf(team.sam, board)).toEqual([reordered, [], []]);
 
-  await finger.lift('Card 5');
+  await lift(finger, 'Card 5');
   await finger.moveTo({ x: 385, y: 500 });
   await expect(gap(column(page, 'Done'))).toBeInViewport({ ratio: 1 });
   await finger.release();
@@ -101,7 +100,7 @@ test('a finger swipes to scroll, and holds to carry a card across a scrolled boa
     .poll(() => layoutOf(team.sam, board))
     .toEqual([reordered.slice(0, -1), [], ['Card 5']]);
 
-  await finger.lift('Card 5');
+  await lift(finger, 'Card 5');
   await finger.moveTo({ x: 5, y: 200 });
   await expect(card(page, 'Card 1')).toBeInViewport({ ratio: 1 });
   await finger.release();
@@ -126,8 +125,8 @@ test('a move reaches a colleague at once, spoils no drag, and no outsider hears 
   const [mine, theirs] = [await open(lead, board.path, WIDE), await open(sam, board.path, WIDE)];
   const [myMouse, theirMouse] = [mouseOf(mine), mouseOf(theirs)];
 
-  await theirMouse.lift('Ship');
-  await myMouse.lift('Plan');
+  await lift(theirMouse, 'Ship');
+  await lift(myMouse, 'Plan');
   await myMouse.moveTo(await pointOn(column(mine, 'In progress')));
   await myMouse.release();
   await theirMouse.moveTo(await pointOn(card(column(theirs, 'In progress'), 'Plan'), 0.2));
@@ -151,26 +150,19 @@ test('a move reaches a colleague at once, spoils no drag, and no outsider hears 
 test('a keyboard alone adds tasks one after another, and moves them', async ({ open, team }) => {
   const board = await team.boardWith();
   const page = await open(team.sam, board.path, WIDE);
-  async function reach(control) {
-    await expect(async () => {
-      await page.keyboard.press('Tab');
-      await expect(control).toBeFocused({ timeout: 1 });
-    }).toPass({ intervals: [0] });
-    await page.keyboard.press('Enter');
-  }
 
-  await reach(button(column(page, 'To do'), 'Add a task'));
+  await pressByKeyboard(button(column(page, 'To do'), 'Add a task'));
   for (const title of ['Plan', 'Build', 'Ship']) {
     await page.keyboard.type(`${title}\n`);
     await expect(card(page, title)).toBeVisible();
   }
-  await reach(button(page, 'Move “Ship” to…'));
+  await pressByKeyboard(button(page, 'Move “Ship” to…'));
   await expectAccessible(page);
-  await reach(button(page, 'Top'));
+  await pressByKeyboard(button(page, 'Top'));
   await expect(text(page, 'It is card 1 of 3.')).toBeVisible();
   await page.keyboard.press('Escape');
-  await reach(button(page, 'Move “Plan” to…'));
-  await reach(page.getByRole('radio', { name: 'Done' }));
+  await pressByKeyboard(button(page, 'Move “Plan” to…'));
+  await pressByKeyboard(page.getByRole('radio', { name: 'Done' }));
 
   await expectLayout(page, team.sam, board, [['Ship', 'Build'], [], ['Plan']]);
 });

@@ -106,6 +106,8 @@ test('a task is edited in place, and its history tells of it in plain words', as
     await expect(card(abroad, 'Plan the launch')).toContainText('15 Jun');
     await card(abroad, 'Plan the launch').click();
     await expect(tile(abroad, 'Due date')).toContainText('15 Jun');
+    await abroad.goto('/?date=2099-06-15');
+    await expect(text(abroad, 'Plan the launch')).toBeVisible();
   }
 });
 
@@ -214,6 +216,7 @@ test('my tasks, the filter and the report show who has what to do by when', asyn
 
   const page = await open(sam, '/boards', WIDE);
   await tab(page, 'My tasks').click();
+  await expect(page).toHaveURL(/view=tasks/);
   await expect(page.getByRole('heading', { level: 2 })).toHaveText(['Overdue', 'Later']);
   await expectAccessible(page);
   await text(page, 'Late').click();

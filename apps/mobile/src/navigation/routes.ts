@@ -22,8 +22,9 @@ export type FeatureRoutes = ScheduleRoutes &
   InboxRoutes &
   SettingsRoutes;
 
-export type TabRoutes = Record<Exclude<TabName, 'Schedule'>, undefined> & {
+export type TabRoutes = Record<Exclude<TabName, 'Schedule' | 'Boards'>, undefined> & {
   Schedule: { date?: string } | undefined;
+  Boards: { view?: string } | undefined;
 };
 
 export type Routes = FeatureRoutes & {

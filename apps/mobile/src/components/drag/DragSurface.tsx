@@ -50,7 +50,7 @@ export function DragSurface({
     onRelease(dropped);
   }
 
-  function pan(withMouse: boolean): PanGesture {
+  function pan(pointers: PointerType[]): PanGesture {
     const follow = ({ absoluteX, absoluteY }: { absoluteX: number; absoluteY: number }): void => {
       'worklet';
       travel.set({ x: absoluteX - start.get().absoluteX, y: absoluteY - start.get().absoluteY });
@@ -59,7 +59,7 @@ export function DragSurface({
       .enabled(!disabled)
       .onTouchesDown(({ pointerType }, gesture) => {
         'worklet';
-        if ((pointerType === PointerType.MOUSE) !== withMouse) gesture.fail();
+        if (!pointers.includes(pointerType)) gesture.fail();
       })
       .onBegin(({ x, y, absoluteX, absoluteY }) => {
         'worklet';
@@ -78,8 +78,8 @@ export function DragSurface({
   }
 
   const gesture = Gesture.Race(
-    pan(false).activateAfterLongPress(HOLD_MS),
-    pan(true).minDistance(MOUSE_SLACK).activeCursor('grabbing'),
+    pan([PointerType.TOUCH, PointerType.STYLUS]).activateAfterLongPress(HOLD_MS),
+    pan([PointerType.MOUSE]).minDistance(MOUSE_SLACK).activeCursor('grabbing'),
   );
   return (
     <GestureDetector gesture={gesture} touchAction="manipulation">

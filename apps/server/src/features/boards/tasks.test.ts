@@ -8,6 +8,7 @@ import { beforeAll, describe, expect, it } from 'vitest';
 
 import { foundCompany } from '../../testing/company';
 import { serveForTests } from '../../testing/server';
+import { countStatements } from '../../testing/statements';
 import { boards, tasks } from './tables';
 import { foundTeam, historyOf, layoutOf } from './testing/team';
 
@@ -256,6 +257,24 @@ it('counts the tasks done in each of the viewer’s weeks, archived ones too', a
   expect((await lastWeeks('Pacific/Honolulu')).map(({ doneCount }) => doneCount)).toEqual([
     1, 0, 1,
   ]);
+});
+
+it('needs no more statements for many cards than for few', async () => {
+  async function statementsWith(count) {
+    const titles = Array.from({ length: count }, (_, index) => String(index));
+    const { path, cards, toDo, done } = await team.boardWith(titles);
+    return [
+      await countStatements(() => lead.get(path)),
+      await countStatements(() =>
+        lead.patch(cards[1].path, { columnId: toDo.id, beforeTaskId: cards[0].id }),
+      ),
+      await countStatements(() =>
+        lead.delete(`${path}/columns/${toDo.id}?replacementId=${done.id}`),
+      ),
+      await countStatements(() => lead.post(`${path}/columns/${done.id}/archive`)),
+    ];
+  }
+  expect(await statementsWith(20)).toEqual(await statementsWith(2));
 });
 
 describe('moving cards', () => {

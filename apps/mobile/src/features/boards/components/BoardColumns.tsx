@@ -117,7 +117,7 @@ export function BoardColumns({ board, cards, today, onMove }: BoardColumnsProps)
 }
 
 const styles = StyleSheet.create({
-  stage: { flex: 1, overflow: 'hidden' },
+  stage: { flexGrow: 1, flexBasis: 280, overflow: 'hidden' },
   columns: { gap: COLUMN_GAP, paddingHorizontal: space.medium, paddingBottom: space.medium },
   inAir: { position: 'absolute', pointerEvents: 'none' },
 });

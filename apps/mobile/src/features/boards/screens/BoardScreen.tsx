@@ -1,7 +1,7 @@
 import { filterCards, type BoardDetail } from '@office/core/boards';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import {
   ActionMenu,
@@ -67,29 +67,36 @@ function OpenBoard({ board }: { board: BoardDetail }): ReactElement {
 
   return (
     <StackScreen fullWidth title={board.name} actions={<Places id={board.id} />}>
-      <Stack gap="small" style={[layout.gutter, styles.head]}>
-        {!board.can.work && (
-          <ArchivedBanner of="board" onRestore={board.can.manage ? restore : undefined} />
-        )}
-        <Row wrap style={styles.tools}>
-          <View style={styles.tool}>
-            <Text variant="meta" aria-live="polite">
-              {shown.length < cards.length
-                ? t('filter.showing', { shown: shown.length, count: cards.length })
-                : tallyInWords(board)}
-            </Text>
-            <ProgressBar percent={board.progress} label={t('board.progress')} />
-          </View>
-          <View style={styles.tool}>
-            <SearchBox
-              label={t('task.search')}
-              search={search}
-              filter={{ count: filterCount, onPress: () => setFiltering(true) }}
-            />
-          </View>
-        </Row>
-      </Stack>
-      <BoardColumns board={board} cards={shown} today={today.date} onMove={move} />
+      {/* It scrolls only when the keyboard or a low window leaves the columns too little room. */}
+      <ScrollView
+        bounces={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.page}
+      >
+        <Stack gap="small" style={[layout.gutter, styles.head]}>
+          {!board.can.work && (
+            <ArchivedBanner of="board" onRestore={board.can.manage ? restore : undefined} />
+          )}
+          <Row wrap gap="medium">
+            <View style={styles.tool}>
+              <Text variant="meta" aria-live="polite">
+                {shown.length < cards.length
+                  ? t('filter.showing', { shown: shown.length, count: cards.length })
+                  : tallyInWords(board)}
+              </Text>
+              <ProgressBar percent={board.progress} label={t('board.progress')} />
+            </View>
+            <View style={styles.tool}>
+              <SearchBox
+                label={t('task.search')}
+                search={search}
+                filter={{ count: filterCount, onPress: () => setFiltering(true) }}
+              />
+            </View>
+          </Row>
+        </Stack>
+        <BoardColumns board={board} cards={shown} today={today.date} onMove={move} />
+      </ScrollView>
       {filtering && (
         <CardFilterDialog
           assignees={board.assignees}
@@ -111,7 +118,7 @@ export function BoardScreen({ route }: ScreenProps<'Board'>): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  head: { paddingBottom: 12 },
-  tools: { columnGap: space.large },
+  head: { paddingBottom: space.medium },
+  page: { flexGrow: 1 },
   tool: { flexGrow: 1, flexShrink: 1, flexBasis: 300 },
 });

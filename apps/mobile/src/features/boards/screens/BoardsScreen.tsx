@@ -1,9 +1,16 @@
-import { useState, type ReactElement } from 'react';
+import {
+  useNavigation,
+  useRoute,
+  type NavigationProp,
+  type RouteProp,
+} from '@react-navigation/native';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Segments } from '@/components/common';
 import { TabScreen } from '@/components/screen';
+import type { TabRoutes } from '@/navigation/routes';
 import { layout, space } from '@/theme';
 
 import { BoardList } from '../components/BoardList';
@@ -13,14 +20,16 @@ const VIEWS = ['boards', 'tasks'] as const;
 
 export function BoardsScreen(): ReactElement {
   const { t } = useTranslation(['boards', 'common']);
-  const [view, setView] = useState<(typeof VIEWS)[number]>('boards');
+  const navigation = useNavigation<NavigationProp<TabRoutes, 'Boards'>>();
+  const { params } = useRoute<RouteProp<TabRoutes, 'Boards'>>();
+  const view = params?.view === 'tasks' ? 'tasks' : 'boards';
   return (
     <TabScreen title={t('common:tabs.Boards')}>
       <View style={[layout.readable, layout.gutter, styles.views]}>
         <Segments
           options={VIEWS.map((value) => ({ value, label: t(`views.${value}`) }))}
           value={view}
-          onChange={setView}
+          onChange={(chosen) => navigation.setParams({ view: chosen })}
         />
       </View>
       {view === 'boards' ? <BoardList /> : <MyTasks />}

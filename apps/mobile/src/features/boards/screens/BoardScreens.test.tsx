@@ -1,0 +1,105 @@
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { impactAsync } from 'expo-haptics';
+import { GestureDetector, State } from 'react-native-gesture-handler';
+import { fireGestureHandler } from 'react-native-gesture-handler/jest-utils';
+
+import { fill, foundCompany, openApp, press, standIn } from '@/testing/app';
+
+jest.mock('expo-haptics', () => ({ impactAsync: jest.fn() }));
+
+const column = (name) => within(screen.getByLabelText(name));
+const measure = (element, layout) => fireEvent(element, 'layout', { nativeEvent: { layout } });
+
+/** No layout engine runs here, so the board is told the size of a phone. */
+async function layOutBoard() {
+  measure(await screen.findByLabelText('Launch'), { width: 390 });
+  await screen.findByLabelText('To do');
+  for (const surface of screen.UNSAFE_getAllByType(GestureDetector)) measure(surface, { y: 50 });
+}
+
+async function boardWithPlan() {
+  const { admin } = await foundCompany();
+  const board = await admin.post('/boards', { name: 'Launch', kind: 'project' });
+  const task = await admin.post(`/boards/${board.id}/tasks`, {
+    title: 'Plan',
+    assigneeId: admin.id,
+  });
+  return { admin, board, task };
+}
+
+function dragFirstCardRight(distance) {
+  const [hold] = column('To do').UNSAFE_getByType(GestureDetector).props.gesture.toGestureArray();
+  const grip = { x: 100, y: 30, absoluteX: 115, absoluteY: 300 };
+  fireGestureHandler(hold, [
+    { ...grip, state: State.BEGAN },
+    { ...grip, state: State.ACTIVE },
+    { ...grip, absoluteX: grip.absoluteX + distance },
+  ]);
+}
+
+it('creates a board and adds a task to it in place', async () => {
+  const { admin } = await foundCompany();
+  await openApp(admin, 'boards');
+  await press('New board');
+  await fill('Name', 'Launch');
+  await press('Create board');
+  await layOutBoard();
+
+  fireEvent.press(column('To do').getByLabelText('Add a task'));
+  await fill('New task', 'Plan');
+  await press('Add');
+
+  expect(await column('To do').findByText('Plan')).toBeOnTheScreen();
+  expect(screen.getByLabelText('New task')).toHaveDisplayValue('');
+});
+
+it('lifts a held card with a tap of the haptics, and takes back a refused drop', async () => {
+  const { admin, board, task } = await boardWithPlan();
+  await openApp(admin, `boards/${board.id}`);
+  await layOutBoard();
+  await column('To do').findByText('Plan');
+
+  await standIn.switchTo(admin, 409);
+  dragFirstCardRight(640);
+  await screen.findByText('Someone else changed this while you were editing.');
+  expect(await column('To do').findByText('Plan')).toBeOnTheScreen();
+
+  await standIn.switchTo(admin, null);
+  dragFirstCardRight(640);
+  expect(await column('Done').findByText('Plan')).toBeOnTheScreen();
+  await waitFor(async () => expect((await admin.get(`/tasks/${task.id}`)).progress).toBe(100));
+  expect(impactAsync).toHaveBeenCalledTimes(2);
+});
+
+it('opens one of my tasks, renames it and shows that in its history', async () => {
+  const { admin } = await boardWithPlan();
+  await openApp(admin, 'boards?view=tasks');
+  await press('Plan');
+  await press('Edit the title');
+  await fill('Title', 'Plan it');
+  await press('Save');
+  await screen.findByRole('heading', { name: 'Plan it' });
+  await press('Full history');
+
+  expect(
+    await screen.findByText('Ada Admin renamed it from “Plan” to “Plan it”'),
+  ).toBeOnTheScreen();
+});
+
+it('restores a task, adds a column and reports on the board', async () => {
+  const { admin, board, task } = await boardWithPlan();
+  await admin.post(`/tasks/${task.id}/archive`);
+  await openApp(admin, `boards/${board.id}`);
+
+  for (const name of ['Board menu', 'Archived tasks', 'Restore “Plan”']) await press(name);
+  await screen.findByText('No archived tasks');
+  for (const name of ['Back', 'Board menu', 'Board settings', 'Add a column']) await press(name);
+  await fill('Name', 'Review');
+  await press('Save');
+  await screen.findByText('Review');
+  for (const name of ['Back', 'Board menu', 'Report']) await press(name);
+
+  expect(
+    await screen.findByLabelText(/To do: 1, In progress: 0, Done: 0, Review: 0/),
+  ).toBeOnTheScreen();
+});
