@@ -23,5 +23,4 @@ export const usePictureSource: UsePictureSource = (path) =>
     queryFn: () => download(path),
     staleTime: 'static',
     gcTime: 10 * MINUTE,
-    persister: undefined,
   }).data ?? null;

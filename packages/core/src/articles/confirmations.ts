@@ -16,8 +16,3 @@ export type Confirmations = z.infer<typeof Confirmations>;
 
 export const ReaderQuery = MemberQuery.extend({ confirmed: QueryFlag.default(false) });
 export type ReaderQuery = z.infer<typeof ReaderQuery>;
-
-/** Rounds down, so that 100 means everyone. */
-export function percentConfirmed({ asked, confirmed }: z.infer<typeof Tally>): number {
-  return asked === 0 ? 0 : Math.floor((100 * confirmed) / asked);
-}

@@ -2,5 +2,4 @@ export * from './article';
 export * from './confirmations';
 export * from './contracts';
 export * from './formatting';
-export * from './matches';
 export * from './tags';

@@ -1,5 +1,5 @@
-import { excerptOf, type Article } from '@office/core/articles';
-import { fold } from '@office/core/common';
+import type { Article } from '@office/core/articles';
+import { excerptOf, fold } from '@office/core/common';
 import { plainTextOf } from '@office/core/markdown';
 
 import { signatureOf } from './signature';

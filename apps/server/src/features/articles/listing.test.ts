@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import { beforeAll, describe, expect, it } from 'vitest';
 
 import { serveForTests } from '../../testing/server';
+import { countStatements } from '../../testing/statements';
 import { foundNewsroom, titlesSeenBy } from './testing/newsroom';
 
 const server = serveForTests();
@@ -37,6 +38,19 @@ describe('the list', () => {
       status: 400,
       fields: { cursor: expect.any(String) },
     });
+  });
+
+  it('takes as many statements for many articles as for one', async () => {
+    const { reader, write } = await foundNewsroom(server);
+    const cost = async () => [
+      await countStatements(() => reader.get('/articles')),
+      await countStatements(() => reader.get('/articles?q=welcome')),
+    ];
+    await write({ tags: ['HR'] });
+    const ofOne = await cost();
+    for (const name of ['IT', 'Office', 'Travel']) await write({ tags: ['HR', name] });
+
+    expect(await cost()).toEqual(ofOne);
   });
 
   it('puts the draft that was saved last first', async () => {

@@ -1,8 +1,9 @@
-import { passageOf, type ArticleQuery, type ArticleSummary } from '@office/core/articles';
+import type { ArticleQuery, ArticleSummary } from '@office/core/articles';
 import {
   Id,
   Instant,
   matchesSearch,
+  passageOf,
   searchWords,
   wholeNumber,
   type Page,

@@ -36,7 +36,7 @@ describe('writing an article', () => {
     expect(await card()).toMatchObject({
       title: 'Spring party 🎉',
       author: { displayName: 'Eda Editor' },
-      excerpt: 'Plans Bring cake and sign up.',
+      excerpt: 'Plans · Bring cake and sign up.',
       tags: ['HR', 'Social'],
       publishedAt: server.now,
       commentCount: 0,

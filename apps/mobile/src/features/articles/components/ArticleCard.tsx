@@ -1,12 +1,12 @@
 import { markMatches, type ArticleSummary } from '@office/core/articles';
-import { memo, type ReactElement, type ReactNode } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, Text as Span } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { Avatar, Card, Fact, nameOf, Pill, Row, Text } from '@/components/common';
+import { Avatar, Card, Fact, MarkedText, nameOf, Pill, Row, Text } from '@/components/common';
 import { formatDate } from '@/i18n/dates';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
-import { colors, layout } from '@/theme';
+import { layout } from '@/theme';
 
 import { ArticlePills, TagLine } from './ArticleLabels';
 
@@ -14,18 +14,6 @@ interface ArticleCardProps {
   article: ArticleSummary;
   /** The search whose words are marked. */
   query: string;
-}
-
-function marked(text: string, query: string): ReactNode[] {
-  return markMatches(text, query).map((piece, index) =>
-    piece.marked ? (
-      <Span key={index} style={styles.match}>
-        {piece.text}
-      </Span>
-    ) : (
-      piece.text
-    ),
-  );
 }
 
 export const ArticleCard = memo(function ArticleCard({
@@ -41,13 +29,18 @@ export const ArticleCard = memo(function ArticleCard({
     <Card
       onPress={() => navigation.navigate(status === 'draft' ? 'EditArticle' : 'Article', { id })}
     >
-      <ArticlePills article={article}>
+      <ArticlePills article={article} />
+      <Row style={styles.head}>
+        <MarkedText query={query} variant="cardTitle" color="accentText" style={layout.fill}>
+          {title}
+        </MarkedText>
         {!read && <Pill label={t('unread')} tone="done" />}
-      </ArticlePills>
-      <Text variant="cardTitle" color="accentText">
-        {marked(title, query)}
-      </Text>
-      {excerpt ? <Text numberOfLines={query ? 3 : 2}>{marked(excerpt, query)}</Text> : null}
+      </Row>
+      {excerpt ? (
+        <MarkedText query={query} numberOfLines={query ? 3 : 2}>
+          {excerpt}
+        </MarkedText>
+      ) : null}
       <TagLine tags={tags} />
       <Row gap="medium">
         {date && <Fact icon="calendar-outline" text={formatDate(date)} />}
@@ -66,6 +59,6 @@ export const ArticleCard = memo(function ArticleCard({
 });
 
 const styles = StyleSheet.create({
-  match: { color: colors.onAccent, backgroundColor: colors.inProgress },
+  head: { alignItems: 'flex-start' },
   author: { justifyContent: 'flex-end' },
 });

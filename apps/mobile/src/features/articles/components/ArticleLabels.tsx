@@ -1,5 +1,5 @@
 import type { ArticleSummary, ArticleType } from '@office/core/articles';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Pill, Row, Text, type IconName } from '@/components/common';
@@ -11,13 +11,7 @@ const TYPE_LOOKS: Record<ArticleType, { tone: Tone; icon: IconName }> = {
   news: { tone: 'info', icon: 'newspaper-outline' },
 };
 
-export function ArticlePills({
-  article,
-  children,
-}: {
-  article: ArticleSummary;
-  children?: ReactNode;
-}): ReactElement {
+export function ArticlePills({ article }: { article: ArticleSummary }): ReactElement {
   const { t } = useTranslation('articles');
   const { type, status, pinned, awaitsConfirmation } = article;
   return (
@@ -26,7 +20,6 @@ export function ArticlePills({
       {status === 'draft' && <Pill label={t('editor.draft')} tone="inProgress" />}
       {status === 'published' && pinned && <Pill label={t('pinned')} icon="pin" />}
       {awaitsConfirmation && <Pill label={t('mustRead')} tone="toDo" icon="alert-circle" />}
-      {children}
     </Row>
   );
 }

@@ -8,10 +8,11 @@ import {
 } from '@office/core/articles';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 
 import { TextField } from '@/components/form';
 import { pickPicture } from '@/platform/pickPicture';
+import { useIsWide } from '@/theme';
 
 import { useAddPicture } from '../hooks/articles';
 import type { ArticleEditor } from '../hooks/editor';
@@ -29,6 +30,8 @@ interface BodyFieldProps extends Pick<ArticleEditor, 'form'> {
 
 export function BodyField({ form, storeArticle }: BodyFieldProps): ReactElement {
   const { t } = useTranslation('articles');
+  const isWide = useIsWide();
+  const { height: windowHeight } = useWindowDimensions();
   const upload = useAddPicture();
   const range = useRef<Range>({ start: Infinity, end: Infinity });
   // Set only until the writer moves on: a box whose selection is always given fights the keyboard.
@@ -67,7 +70,7 @@ export function BodyField({ form, storeArticle }: BodyFieldProps): ReactElement 
         name="body"
         label={t('fields.body')}
         limit={BODY_LIMIT}
-        style={styles.box}
+        style={{ height: windowHeight * (isWide ? 0.5 : 0.35) }}
         selection={imposed}
         onSelectionChange={({ nativeEvent }) => {
           range.current = nativeEvent.selection;
@@ -92,5 +95,3 @@ export function BodyField({ form, storeArticle }: BodyFieldProps): ReactElement 
     </>
   );
 }
-
-const styles = StyleSheet.create({ box: { height: 300 } });

@@ -66,7 +66,7 @@ export function useArticleEditor(stored: Article | undefined): ArticleEditor {
       outcome.current = article;
       if (status === 'draft') return navigation.setParams({ id });
       if (stored?.status !== 'published') showSuccess(i18n.t('articles:editor.published'));
-      navigation.popTo('Article', { id });
+      if (navigation.isFocused()) navigation.popTo('Article', { id });
     },
   });
 

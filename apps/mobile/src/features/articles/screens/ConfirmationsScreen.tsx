@@ -1,4 +1,5 @@
-import { percentConfirmed, type Confirmations } from '@office/core/articles';
+import type { Confirmations } from '@office/core/articles';
+import { percentOf } from '@office/core/common';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -38,7 +39,7 @@ function Total({ id, confirmations, onOpen }: TallyProps & { id: string }): Reac
   return (
     <Card>
       <Row gap="large">
-        <ProgressRing percent={percentConfirmed(confirmations)} label={t('everyone')} />
+        <ProgressRing percent={percentOf(confirmed, asked)} label={t('everyone')} />
         <Stack fill gap="tiny">
           <Text variant="cardTitle">{t('confirmations.tally', { confirmed, asked })}</Text>
           <Button
@@ -71,7 +72,7 @@ function ByDepartment({ confirmations, onOpen }: TallyProps): ReactElement {
   const { t } = useTranslation('articles');
   return (
     <Section title={t('confirmations.byDepartment')}>
-      {confirmations.departments.map(({ id, name, ...tally }) => {
+      {confirmations.departments.map(({ id, name, asked, confirmed }) => {
         const title = name ?? t('confirmations.noDepartment');
         const departmentId = id ?? 'none';
         return (
@@ -80,9 +81,9 @@ function ByDepartment({ confirmations, onOpen }: TallyProps): ReactElement {
               <Text variant="strong" style={layout.fill}>
                 {title}
               </Text>
-              <Text color="muted">{t('confirmations.share', tally)}</Text>
+              <Text color="muted">{t('confirmations.share', { confirmed, asked })}</Text>
             </Row>
-            <ProgressBar percent={percentConfirmed(tally)} label={title} />
+            <ProgressBar percent={percentOf(confirmed, asked)} label={title} />
           </Card>
         );
       })}

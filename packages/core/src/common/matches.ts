@@ -1,9 +1,11 @@
-import { fold, searchWords } from '../common';
+import { fold, searchWords } from './search';
 
 const EXCERPT_LENGTH = 180;
 /** How much of an excerpt comes before a match: little enough that a phone's card shows both. */
 const LEAD_IN = 30;
 const LONGEST_CUT_WORD = 15;
+/** A heading or a list item, which has no full stop to part it from the next line. */
+const OPEN_LINE_END = /([^\s.,:;!?…。，：；！？])\n+(?=.)/g;
 
 export interface TextPiece {
   text: string;
@@ -54,7 +56,7 @@ export function markMatches(text: string, query: string): TextPiece[] {
 /** An excerpt's worth of text from `start`, on one line, and cut between words where there are any. */
 function clip(text: string, start: number): string {
   const end = boundaryAt(text, start + EXCERPT_LENGTH);
-  const clipped = text.slice(start, end).replace(/\s+/g, ' ');
+  const clipped = text.slice(start, end).replace(OPEN_LINE_END, '$1 · ').replace(/\s+/g, ' ');
   if (end >= text.length) return clipped.trim();
   const lastSpace = clipped.lastIndexOf(' ');
   const isCutInWord = lastSpace >= 0 && clipped.length - lastSpace <= LONGEST_CUT_WORD;

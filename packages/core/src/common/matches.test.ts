@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 
-import { fold } from '../common';
 import { excerptOf, markMatches, passageOf } from './matches';
+import { fold } from './search';
 
 const bracketed = (text, query) =>
   markMatches(text, query)
@@ -22,7 +22,7 @@ it.each([
 });
 
 it('cuts an excerpt between words, or between characters where there are none', () => {
-  expect(excerptOf('Short.\nAnd sweet.')).toBe('Short. And sweet.');
+  expect(excerptOf('Plans\nShort.\nAnd sweet.')).toBe('Plans · Short. And sweet.');
   expect(excerptOf('seventeen '.repeat(30))).toMatch(/^(seventeen ){17}seventeen…$/);
   expect(excerptOf(`a${'🎉'.repeat(200)}`)).toBe(`a${'🎉'.repeat(89)}…`);
 });
