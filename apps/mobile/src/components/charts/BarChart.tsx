@@ -25,6 +25,7 @@ interface BarChartProps extends Pick<BarsProps, 'bars'> {
   /** What the chart shows. A screen reader hears it, and then every bar. */
   label: string;
   color?: BarsProps['color'];
+  most?: BarsProps['most'];
   /** For labels that are names, of any length. */
   horizontal?: boolean;
 }
@@ -33,6 +34,7 @@ export function BarChart({
   label,
   bars,
   color = 'accent',
+  most = Math.max(1, ...bars.map(({ value }) => value)),
   horizontal,
 }: BarChartProps): ReactElement {
   const Bars = horizontal ? BarRows : UprightBars;
@@ -40,7 +42,7 @@ export function BarChart({
   return (
     <View accessible role="img" aria-label={`${label}. ${spoken}`}>
       <View aria-hidden>
-        <Bars bars={bars} color={color} most={Math.max(1, ...bars.map(({ value }) => value))} />
+        <Bars bars={bars} color={color} most={most} />
       </View>
     </View>
   );

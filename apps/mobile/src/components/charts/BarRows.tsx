@@ -10,11 +10,11 @@ import type { BarsProps } from './bars';
 export function BarRows({ bars, color, most }: BarsProps): ReactElement {
   return (
     <Stack>
-      {bars.map(({ label, value }, index) => (
+      {bars.map(({ label, value, figure = value }, index) => (
         <Stack key={index} gap="tiny">
           <Row>
             <Text style={layout.fill}>{label}</Text>
-            <Text variant="bodyStrong">{value}</Text>
+            <Text variant="bodyStrong">{figure}</Text>
           </Row>
           <Bar
             animated={false}

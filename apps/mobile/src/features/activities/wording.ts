@@ -1,13 +1,9 @@
 import { seatsLeft, type Activity, type Rating } from '@office/core/activities';
 
 import { i18n } from '@/i18n';
+import { inOneLine } from '@/i18n/lines';
 
 const t = i18n.getFixedT(null, 'activities');
-
-/** A few short facts on one line. Those that do not apply are left out. */
-export function inOneLine(...facts: (string | false | null)[]): string {
-  return facts.filter(Boolean).join(' · ');
-}
 
 export function describeSeatsLeft(activity: Activity): string {
   const count = seatsLeft(activity);

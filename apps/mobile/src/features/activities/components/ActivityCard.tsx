@@ -5,10 +5,11 @@ import { StyleSheet } from 'react-native';
 
 import { AvatarRow, Card, Fact, Row, Stack, Text } from '@/components/common';
 import { formatDayAndTime, formatSpan } from '@/i18n/dates';
+import { inOneLine } from '@/i18n/lines';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 
 import { useActivityClock } from '../hooks/clock';
-import { describeRating, describeSeatsLeft, inOneLine } from '../wording';
+import { describeRating, describeSeatsLeft } from '../wording';
 import { ActivityPills } from './ActivityPills';
 
 export function ActivityCard({ activity }: { activity: Activity }): ReactElement {

@@ -1,12 +1,13 @@
-import type { Activity } from '@office/core/activities';
+import { TOP_SCORE, type Activity } from '@office/core/activities';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BarChart } from '@/components/charts';
 import { Card, Text } from '@/components/common';
 import { formatDate } from '@/i18n/dates';
+import { inOneLine } from '@/i18n/lines';
 
-import { inOneLine } from '../wording';
+import { formatAverage } from '../wording';
 
 const MOST_COMPARED = 6;
 
@@ -14,11 +15,11 @@ const MOST_COMPARED = 6;
 export function AverageScores({ activities }: { activities: Activity[] }): ReactElement | null {
   const { t } = useTranslation('activities');
   const bars = activities
-    .flatMap(({ title, startAt, rating }) =>
-      rating?.average
-        ? { label: inOneLine(formatDate(startAt), title), value: rating.average }
-        : [],
-    )
+    .flatMap(({ title, startAt, rating }) => {
+      const value = rating?.average;
+      if (!value) return [];
+      return { label: inOneLine(title, formatDate(startAt)), value, figure: formatAverage(value) };
+    })
     .slice(0, MOST_COMPARED);
   if (bars.length < 2) return null;
 
@@ -27,7 +28,7 @@ export function AverageScores({ activities }: { activities: Activity[] }): React
       <Text variant="cardTitle" role="heading" aria-level={2}>
         {t('report.comparison')}
       </Text>
-      <BarChart horizontal label={t('report.comparison')} bars={bars} />
+      <BarChart horizontal label={t('report.comparison')} bars={bars} most={TOP_SCORE} />
     </Card>
   );
 }

@@ -1,4 +1,5 @@
 import { RESPONSES_FOR_SCORES, TOP_SCORE, type FeedbackReport } from '@office/core/activities';
+import { percentOf } from '@office/core/common';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -40,10 +41,7 @@ export function FeedbackSummary({
       <Card>
         <Row>
           <Stack fill gap="small" style={styles.half}>
-            <ProgressRing
-              label={t('report.rate')}
-              percent={Math.floor((100 * count) / Math.max(1, signupCount))}
-            />
+            <ProgressRing label={t('report.rate')} percent={percentOf(count, signupCount)} />
             <Text color="muted" centered>
               {t('report.answered', { count, signupCount })}
             </Text>

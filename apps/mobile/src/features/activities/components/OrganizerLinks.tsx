@@ -3,10 +3,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow, Section } from '@/components/common';
+import { inOneLine } from '@/i18n/lines';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 
 import type { Timed } from '../hooks/clock';
-import { describeRating, inOneLine } from '../wording';
+import { describeRating } from '../wording';
 
 export function OrganizerLinks({ activity, now }: Timed<ActivityDetail>): ReactElement {
   const { t } = useTranslation('activities');

@@ -3,11 +3,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { confirmed, IconButton, nameOf, PersonRow } from '@/components/common';
+import { inOneLine } from '@/i18n/lines';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 
 import type { Timed } from '../hooks/clock';
 import { useRemoveParticipant } from '../hooks/participants';
-import { inOneLine } from '../wording';
 
 export function ParticipantRow({
   activity,

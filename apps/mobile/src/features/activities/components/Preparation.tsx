@@ -1,7 +1,7 @@
 import { taskSpan, type ActivityDetail, type ActivityTask } from '@office/core/activities';
 import type { Instant } from '@office/core/common';
 import type { Span } from '@office/core/schedule';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -48,7 +48,11 @@ function TaskTick({
   now: Instant;
 }): ReactElement {
   const { t } = useTranslation('activities');
-  const tick = useTickItem();
+  const { mutate, reset, variables: asked, isError } = useTickItem();
+  // A tick shows at once, and stays until the server has confirmed or refused it.
+  const checked = asked && !isError ? asked.done : task.done;
+  useEffect(reset, [reset, task.done]);
+
   return (
     <Row>
       <View style={layout.fill}>
@@ -57,11 +61,11 @@ function TaskTick({
           role="checkbox"
           label={step.title}
           detail={formatDayAndTime(step.startAt)}
-          checked={task.done}
-          onChange={(done) => tick.mutate({ id: task.itemId, done })}
+          checked={checked}
+          onChange={(done) => mutate({ id: task.itemId, done })}
         />
       </View>
-      {!task.done && step.endAt <= now && <Pill tone="overdue" label={t('tasks.overdue')} />}
+      {!checked && step.endAt <= now && <Pill tone="overdue" label={t('tasks.overdue')} />}
     </Row>
   );
 }

@@ -37,7 +37,7 @@ export function ActivitiesScreen(): ReactElement {
               value={view}
               onChange={setView}
             />
-            {!search.query && <FeedbackPrompts />}
+            {view !== 'past' && !search.query && <FeedbackPrompts />}
             {view === 'past' && <AverageScores activities={itemsOf(activities.data)} />}
           </>
         }
