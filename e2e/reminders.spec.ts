@@ -1,0 +1,80 @@
+import { HOUR, MINUTE, shiftInstant } from '@office/core/common';
+
+import { expect, test } from './support/fixtures';
+import { button, choose, expectAccessible, field, text } from './support/page';
+
+async function denyNotifications(page) {
+  const devTools = await page.context().newCDPSession(page);
+  const { targetInfo } = await devTools.send('Target.getTargetInfo');
+  await devTools.send('Browser.setPermission', {
+    browserContextId: targetInfo.browserContextId,
+    permission: { name: 'notifications' },
+    setting: 'denied',
+  });
+}
+
+test('check 12: with notifications denied, an item with a reminder saves and the banner shows', async ({
+  open,
+  company,
+}) => {
+  const page = await open(company.admin);
+  await denyNotifications(page);
+  await page.reload();
+
+  await button(page, 'New item').click();
+  await field(page, 'Title').fill('Budget review');
+  await choose(page, 'Reminder', '30 minutes before');
+  await button(page, 'Save').click();
+
+  await expect(page.getByText(/^Notifications are turned off/)).toBeVisible();
+  const { items } = await company.admin.get('/schedule/search?q=Budget');
+  expect(items).toMatchObject([{ reminderMinutes: 30 }]);
+  await expectAccessible(page);
+});
+
+test('a reminder fires once across tabs, and opens its item', async ({ open, company }) => {
+  const startAt = shiftInstant(new Date().toISOString(), 10 * MINUTE);
+  await company.admin.post('/schedule', {
+    title: 'Budget review',
+    description: 'Bring the figures',
+    startAt,
+    endAt: shiftInstant(startAt, HOUR),
+    timeZone: 'UTC',
+    reminderMinutes: 5,
+  });
+  const first = await open(company.admin, 'about:blank', { permissions: ['notifications'] });
+  const browser = first.context();
+  await browser.clock.install();
+  await browser.addInitScript(() => {
+    window.shown = [];
+    window.Notification = class extends Notification {
+      constructor(...given) {
+        window.shown.push(super(...given));
+      }
+    };
+  });
+  const tabs = [first, await browser.newPage()];
+  for (const tab of tabs) {
+    await tab.goto('/settings');
+    await expect(tab.getByText('A closed browser gives none.')).toBeVisible();
+    await expect
+      .poll(() =>
+        tab.evaluate(() =>
+          Object.keys(localStorage)
+            .join()
+            .match(/"reminders"/g),
+        ),
+      )
+      .toHaveLength(4);
+  }
+
+  await browser.clock.fastForward(6 * MINUTE);
+
+  const titlesIn = (tab) => tab.evaluate(() => window.shown.map(({ title }) => title));
+  const shown = () => Promise.all(tabs.map(titlesIn));
+  await expect.poll(async () => (await shown()).flat()).toEqual(['Budget review']);
+  const notified = tabs[(await shown()).findIndex((titles) => titles.length > 0)];
+  await notified.evaluate(() => window.shown[0].dispatchEvent(new Event('click')));
+  await expect(text(notified, 'Bring the figures')).toBeVisible();
+  expect((await shown()).flat()).toHaveLength(1);
+});

@@ -1,0 +1,97 @@
+import { expect, test } from './support/fixtures';
+import { button, expectAccessible, field, text } from './support/page';
+
+const storageOf = (page) => page.evaluate(() => ({ ...localStorage, ...sessionStorage }));
+
+async function signInByKeyboard(page, product, { email }) {
+  await field(page, 'E-mail address').fill(email);
+  await page.keyboard.press('Enter');
+  await expect(field(page, 'Code')).toBeFocused();
+  await page.keyboard.type(await product.codeFor(email));
+}
+
+async function addAuthenticator(page) {
+  const devTools = await page.context().newCDPSession(page);
+  await devTools.send('WebAuthn.enable');
+  await devTools.send('WebAuthn.addVirtualAuthenticator', {
+    options: {
+      protocol: 'ctap2',
+      transport: 'internal',
+      hasResidentKey: true,
+      hasUserVerification: true,
+      isUserVerified: true,
+    },
+  });
+}
+
+test('a passkey is offered after a code, is tried first from then on, and can be removed', async ({
+  open,
+  company,
+  product,
+}) => {
+  const page = await open(null, '/settings');
+  await addAuthenticator(page);
+  await signInByKeyboard(page, product, company.admin);
+  await expect(text(page, 'Sign in faster next time')).toBeVisible();
+  await expectAccessible(page);
+  await button(page.getByRole('dialog'), 'Add a passkey').click();
+  await expect(text(page, 'Passkey added.')).toBeVisible();
+
+  await button(page, 'Sign out').click();
+  await button(page, 'Sign in with a passkey').click();
+  await expect(text(page, 'Acme Ops')).toBeVisible();
+
+  await page.goto('/settings');
+  await button(page, 'Sign out').click();
+  await expect(field(page, 'E-mail address')).toBeVisible();
+  await page.goto('/settings');
+  await expect(page.getByText(/^Added .*, last used/)).toBeVisible();
+  await expectAccessible(page);
+
+  await page.getByRole('button', { name: 'Remove the passkey' }).click();
+  await button(page, 'Remove').click();
+  await expect(page.getByText(/^Added /)).toBeHidden();
+  await button(page, 'Sign out').click();
+  await button(page, 'Sign in with a passkey').click();
+  await expect(page.getByRole('alert')).toContainText('This passkey is not known here');
+});
+
+test('an ended session returns to Sign-in, and then to the unsent text', async ({
+  open,
+  company,
+  product,
+}) => {
+  const page = await open(company.admin);
+  await button(page, 'New item').click();
+  await field(page, 'Title').fill('Budget review');
+
+  await company.admin.delete('/auth/sessions');
+  await expect(page.getByText('Your session has ended')).toBeVisible();
+  expect(Object.keys(await storageOf(page))).toEqual([expect.stringMatching(/^unsent:/)]);
+
+  await signInByKeyboard(page, product, company.admin);
+  await expect(field(page, 'Title')).toHaveValue('Budget review');
+});
+
+test('signing out leaves nothing of the account, in any tab', async ({ open, company }) => {
+  const page = await open(company.admin, '/settings');
+  const otherTab = await page.context().newPage();
+  await otherTab.goto('/schedule/new');
+  await field(otherTab, 'Title').fill('Budget review');
+  expect(JSON.stringify(await storageOf(otherTab))).toMatch(/^(?=.*Acme Ops)(?=.*Budget review)/);
+
+  await button(page, 'Sign out').click();
+
+  for (const each of [page, otherTab]) {
+    await expect(field(each, 'E-mail address')).toBeVisible();
+    await expect(each.locator('body')).not.toContainText('Acme Ops');
+    await expect.poll(() => storageOf(each)).toEqual({});
+  }
+  const keptFiles = await page.evaluate(async () => {
+    await navigator.serviceWorker.ready;
+    const stores = await Promise.all((await caches.keys()).map((name) => caches.open(name)));
+    return (await Promise.all(stores.map((store) => store.keys()))).flat().map(({ url }) => url);
+  });
+  expect(keptFiles.join()).toMatch(/^(?!.*\/api\/).*index\.html/);
+  await expect.poll(async () => (await company.admin.request('GET', '/me')).status).toBe(401);
+});
