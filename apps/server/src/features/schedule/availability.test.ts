@@ -2,6 +2,7 @@ import { beforeAll, beforeEach, describe, expect, it } from 'vitest';
 
 import { foundCompany } from '../../testing/company';
 import { serveForTests } from '../../testing/server';
+import { countStatements } from '../../testing/statements';
 
 const server = serveForTests();
 const span = (start, end) => ({
@@ -64,6 +65,13 @@ describe('availability', () => {
     await berlin.post(`/activities/${id}/signup`);
 
     expect(await busyOf(berlin)).toEqual([times]);
+  });
+
+  it('takes no more statements for more people', async () => {
+    await plan(berlin, span('02T09', '02T10'), { participantIds: [newYork.id] });
+    const costOf = (...ids) => countStatements(() => berlin.get(availabilityOf(...ids)));
+
+    expect(await costOf(berlin.id, newYork.id, company.admin.id)).toBe(await costOf(berlin.id));
   });
 
   it('is refused for anyone who is not a colleague', async () => {

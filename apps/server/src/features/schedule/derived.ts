@@ -34,6 +34,10 @@ function endsBy(series: Series): Instant {
   return tallyUntil(series, series.repeatUntil).last?.endAt ?? series.startAt;
 }
 
+export function searchTextOf({ title, location }: Pick<Source, 'title' | 'location'>): string {
+  return fold(`${title}\n${location ?? ''}`);
+}
+
 /** The columns that follow from what a member entered. An item that has an anchor keeps it. */
 export function derivedColumns(item: Source): DerivedColumns {
   const series = { seriesExceptions: [], ...anchorOf(item), ...item };
@@ -41,6 +45,6 @@ export function derivedColumns(item: Source): DerivedColumns {
     wallTime: series.wallTime,
     monthDay: series.monthDay,
     endsBy: endsBy(series),
-    searchText: fold(`${item.title}\n${item.location ?? ''}`),
+    searchText: searchTextOf(item),
   };
 }

@@ -22,7 +22,7 @@ import { replaceParticipants, requireOccurrence, withoutCaller } from './partici
 import { assertEditable, assertOwn, assertTickable } from './policy';
 import { getItem, lockItem } from './reading';
 import { storeRevision } from './rows';
-import { followMove, splitOff } from './series';
+import { followEdit, followMove, splitOff } from './series';
 import { scheduleItems as items, scheduleParticipants as participants } from './tables';
 
 type Edit = Omit<ScheduleItemEdit, 'partId'>;
@@ -64,6 +64,7 @@ async function revise(
 
   await storeRevision(db, { ...after, ...parent });
   await replaceParticipants(context, id, participantIds, after.participantIds);
+  if (before.repeatRule !== 'none') await followEdit(db, before, after);
   if (!changesTime(before, after)) return;
 
   if (before.repeatRule !== 'none') await followMove(db, before, after);

@@ -27,7 +27,7 @@ export function withoutCaller({ caller }: MemberContext, memberIds: string[]): s
   return memberIds.filter((id) => id !== caller.memberId);
 }
 
-/** Those who stay keep their answers. */
+/** Those who stay keep their answers. For a series it also holds in occurrences edited alone. */
 export async function replaceParticipants(
   context: MemberContext,
   itemId: string,
@@ -37,19 +37,25 @@ export async function replaceParticipants(
   const { db } = context;
   const added = after.filter((id) => !before.includes(id));
   const dropped = before.filter((id) => !after.includes(id));
+  const family = sql`from ${items} where ${items.id} = ${itemId} or ${items.seriesId} = ${itemId}`;
 
   if (added.length > 0) {
     await assertActiveMembers(context, added, 'participantIds');
     await db.execute(sql`
       insert into ${participants} (item_id, member_id, start_at, ends_by)
       select ${items.id}, unnest(${idArray(added)}), ${items.startAt}, ${items.endsBy}
-      from ${items} where ${items.id} = ${itemId}`);
+      ${family} on conflict do nothing`);
     await tell(context, added, 'meeting_added', itemId);
   }
   if (dropped.length > 0) {
     await db
       .delete(participants)
-      .where(and(eq(participants.itemId, itemId), isAnyOf(participants.memberId, dropped)));
+      .where(
+        and(
+          isAnyOf(participants.itemId, sql`array(select ${items.id} ${family})`),
+          isAnyOf(participants.memberId, dropped),
+        ),
+      );
   }
 }
 

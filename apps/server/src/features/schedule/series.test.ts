@@ -178,6 +178,21 @@ describe('the whole series', () => {
     expect(await calendarOf(guest)).toContain('03-18 15 A');
   });
 
+  it('passes new texts and people on to occurrences edited alone, which keep what they changed', async () => {
+    await owner.patch(one('03-09'), at('03-10'));
+    await owner.patch(one('03-16'), { title: 'Own' });
+    await owner.patch(path, { title: 'New', participantIds: [visitor.id] });
+
+    expect(await calendarOf(visitor)).toEqual([
+      '03-02 09 New',
+      '03-10 09 New',
+      '03-16 09 Own',
+      '03-23 09 New',
+    ]);
+    expect(await calendarOf(guest)).toEqual([]);
+    expect((await visitor.get('/schedule/search?q=new')).items).toHaveLength(2);
+  });
+
   it('refuses a skip of a date on which it does not occur', async () => {
     await expect(skip('03-17')).rejects.toThrow('does not occur on that date');
   });

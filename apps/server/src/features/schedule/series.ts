@@ -3,7 +3,9 @@ import { attends, movedDate, occurrenceOn, type ScheduleItemDetail } from '@offi
 import { and, eq, gte, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 
 import type { Db } from '../../db/database';
+import { searchTextOf } from './derived';
 import { publishItems } from './news';
+import { participantIds } from './reading';
 import { rowOf, storeRevision } from './rows';
 import { scheduleItems as items, scheduleParticipants as participants } from './tables';
 
@@ -74,4 +76,40 @@ export async function followMove(
     })
     .where(eq(participants.itemId, before.id));
   await db.update(items).set({ seriesDate }).where(editedAlone(before.id));
+}
+
+/** Gives the occurrences that were edited alone a series' new texts, except those that they changed. */
+export async function followEdit(
+  db: Db,
+  before: ScheduleItemDetail,
+  after: ScheduleItemDetail,
+): Promise<void> {
+  const { id, ownerId, title, location, description } = items;
+  const occurrences = await db
+    .select({ id, ownerId, participantIds, title, location, description })
+    .from(items)
+    .where(editedAlone(before.id))
+    .for('update');
+  if (occurrences.length === 0) return;
+
+  const revised = occurrences.map((own) => {
+    const texts = {
+      title: (own.title === before.title ? after : own).title,
+      location: (own.location === before.location ? after : own).location,
+      description: (own.description === before.description ? after : own).description,
+    };
+    return { id: own.id, ...texts, search_text: searchTextOf(texts) };
+  });
+  await db.execute(sql`update ${items}
+    set (title, location, description, search_text, version) =
+      (revised.title, revised.location, revised.description, revised.search_text, ${items.version} + 1)
+    from json_populate_recordset(null::${items}, ${JSON.stringify(revised)}::text::json) as revised
+    where revised.id = ${items.id}`);
+  await publishItems(
+    db,
+    occurrences.map((own) => ({
+      ...own,
+      participantIds: [...own.participantIds, ...before.participantIds],
+    })),
+  );
 }

@@ -4,8 +4,9 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { Button } from '@/components/common';
+import { Icon, Tappable, Text } from '@/components/common';
 import { DragSurface } from '@/components/drag';
+import { size, space } from '@/theme';
 
 import type { Entry } from '../entries';
 import { useEntryDrag, withHeld } from '../hooks/dragging';
@@ -32,9 +33,11 @@ function barsOf(entries: Entry[], dates: PlainDate[]): Bar[] {
 export function AllDayRow({
   dates,
   entries,
+  cramped,
 }: {
   dates: PlainDate[];
   entries: Entry[];
+  cramped: boolean;
 }): ReactElement {
   const { t } = useTranslation('schedule');
   const [folded, setFolded] = useState(true);
@@ -50,6 +53,7 @@ export function AllDayRow({
   });
   const bars = barsOf(withHeld(entries, held), dates);
   const upper = bars.filter(({ lane }) => lane < FOLDED_LANES);
+  const lower = bars.length - upper.length;
   const shown = folded && !held ? upper : bars;
 
   return (
@@ -63,22 +67,40 @@ export function AllDayRow({
             <EntryBlock
               key={entry.key}
               entry={entry}
+              cramped={cramped}
               held={entry === held}
               place={{ top: lane * BAR_HEIGHT, from: start / dates.length, to: end / dates.length }}
             />
           ))}
         </DragSurface>
       </ScrollView>
-      {bars.length > upper.length && (
-        <Button
-          compact
-          kind="quiet"
-          label={folded ? t('showMore', { count: bars.length - upper.length }) : t('showLess')}
+      {lower > 0 && (
+        <Tappable
+          aria-label={folded ? t('showMore', { count: lower }) : t('showLess')}
           onPress={() => setFolded(!folded)}
-        />
+          style={styles.fold}
+        >
+          {folded && (
+            <Text variant="metaStrong" color="accentText">
+              +{lower}
+            </Text>
+          )}
+          <Icon name={folded ? 'chevron-down' : 'chevron-up'} color="accent" size={18} />
+        </Tappable>
       )}
     </>
   );
 }
 
-const styles = StyleSheet.create({ row: { maxHeight: (UNFOLDED_LANES + 0.5) * BAR_HEIGHT } });
+const styles = StyleSheet.create({
+  row: { maxHeight: (UNFOLDED_LANES + 0.5) * BAR_HEIGHT },
+  fold: {
+    position: 'absolute',
+    left: space.tiny,
+    bottom: 0,
+    width: size.touch,
+    height: size.touch,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

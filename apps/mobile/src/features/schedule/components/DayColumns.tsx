@@ -14,7 +14,7 @@ import { useTranslation } from 'react-i18next';
 import { DragSurface, type Point } from '@/components/drag';
 import { deviceZone } from '@/i18n/dates';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
-import { layout, useIsWide } from '@/theme';
+import { layout } from '@/theme';
 
 import { dated, entriesOn, type Entry } from '../entries';
 import { SNAP_MINUTES, useEntryDrag, withHeld, type Hold } from '../hooks/dragging';
@@ -63,16 +63,16 @@ function draftAt(date: PlainDate, minutes: number, title: string): Entry {
 interface DayColumnsProps {
   dates: PlainDate[];
   entries: Entry[];
+  cramped: boolean;
   /** What lies under the entries. */
   children: ReactNode;
 }
 
 /** The entries of the time grid. Dragging one moves or resizes it; dragging beside them draws a new one. */
-export function DayColumns({ dates, entries, children }: DayColumnsProps): ReactElement {
+export function DayColumns({ dates, entries, cramped, children }: DayColumnsProps): ReactElement {
   const { t } = useTranslation('schedule');
   const navigation = useAppNavigation();
   const move = useMoveEntry();
-  const hasRoom = useIsWide() || dates.length === 1;
 
   function holdAt({ x, y }: Point): Hold | undefined {
     const date = dates[Math.floor(x)];
@@ -110,7 +110,8 @@ export function DayColumns({ dates, entries, children }: DayColumnsProps): React
             resizable={isResizable(block)}
             height={end - start}
             place={{ top: start, from: left / dates.length, to: right / dates.length }}
-            details={hasRoom ? [describeHours(entry), ...(entry.place ? [entry.place] : [])] : []}
+            cramped={cramped}
+            details={cramped ? [] : [describeHours(entry), ...(entry.place ? [entry.place] : [])]}
           />
         );
       })}

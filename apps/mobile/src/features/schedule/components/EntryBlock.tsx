@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { Icon, Tappable, Text } from '@/components/common';
-import { colors, space, tint, tones, typography } from '@/theme';
+import { colors, fonts, space, tint, tones, typography } from '@/theme';
 
 import { isDimmed, KIND_LOOKS, type Entry } from '../entries';
 import { useOpenEntry } from '../hooks/entries';
@@ -32,6 +32,8 @@ interface EntryBlockProps {
   height?: number;
   /** Lines under the title, as far as there is room. */
   details?: string[];
+  /** A week on a phone: the title needs all the width. */
+  cramped?: boolean;
   held?: boolean;
   resizable?: boolean;
   /** Where a list beside it offers the same entry to the keyboard. */
@@ -44,6 +46,7 @@ export function EntryBlock({
   place,
   height = BAR_HEIGHT,
   details = [],
+  cramped,
   held,
   resizable,
   skipFocus,
@@ -68,6 +71,7 @@ export function EntryBlock({
           { backgroundColor: tint(tone), borderColor: colors[tones[tone].fill] },
           isTentative && styles.outlined,
           dimmed && [styles.outlined, styles.dimmed],
+          cramped && styles.cramped,
           held && styles.held,
         ]}
       >
@@ -76,10 +80,10 @@ export function EntryBlock({
           color={dimmed ? 'muted' : 'text'}
           numberOfLines={lines - shownDetails.length}
           maxFontSizeMultiplier={TEXT_SCALE_LIMIT}
-          style={dimmed && styles.struck}
+          style={[cramped && styles.small, dimmed && styles.struck]}
         >
-          {icon && <Icon name={icon} color={tones[tone].text} size={12} />}
-          {icon && ' '}
+          {icon && !cramped && <Icon name={icon} color={tones[tone].text} size={12} />}
+          {icon && !cramped && ' '}
           {entry.title}
         </Text>
         {shownDetails.map((detail, index) => (
@@ -113,5 +117,7 @@ const styles = StyleSheet.create({
   dimmed: { borderColor: colors.secondary },
   held: { boxShadow: `0 0 0 2px ${colors.text}` },
   edge: { position: 'absolute', left: 0, right: 0, bottom: 0, height: RESIZE_EDGE },
+  cramped: { paddingLeft: 2, borderLeftWidth: 1 },
+  small: { fontFamily: fonts.regular, fontSize: 11 },
   struck: { textDecorationLine: 'line-through' },
 });

@@ -1,7 +1,7 @@
 import type { Instant } from '@office/core/common';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Card, Fact, Pill, Row, Text } from '@/components/common';
 import { colors, space, type Tone } from '@/theme';
@@ -55,7 +55,7 @@ export function EntryCard({ entry, now, when }: EntryProps & { when: string }): 
         {entry.title}
       </Text>
       {!isTask && (
-        <Row wrap gap="tiny" style={styles.facts}>
+        <View style={styles.facts}>
           <Fact icon="time-outline" color={dimmed ? 'muted' : 'text'} text={when} />
           {place ? <Fact icon="location-outline" text={place} /> : null}
           {item && item.participantIds.length > 0 && (
@@ -67,7 +67,7 @@ export function EntryCard({ entry, now, when }: EntryProps & { when: string }): 
           {item && item.repeatRule !== 'none' && (
             <Fact icon="repeat" text={t(`repeat.${item.repeatRule}`)} />
           )}
-        </Row>
+        </View>
       )}
       <EntryPills entry={entry} now={now} />
     </Card>
@@ -77,5 +77,5 @@ export function EntryCard({ entry, now, when }: EntryProps & { when: string }): 
 const styles = StyleSheet.create({
   dimmed: { backgroundColor: colors.bar },
   struck: { textDecorationLine: 'line-through' },
-  facts: { columnGap: space.medium },
+  facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.medium, rowGap: space.tiny },
 });

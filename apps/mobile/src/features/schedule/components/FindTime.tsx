@@ -61,7 +61,7 @@ function localTimes({ people }: TimeCheck, instant: Instant): string {
   const zones = new Set(
     people.map(({ timeZone }) => timeZone).filter((zone) => zone !== deviceZone),
   );
-  return [...zones].map((zone) => describeTimeIn(instant, zone)).join(' · ');
+  return [...zones].map((zone) => describeTimeIn(instant, zone)).join('\n');
 }
 
 function Findings({

@@ -122,8 +122,8 @@ const styles = StyleSheet.create({
     outlineOffset: -2,
   },
   chosen: { backgroundColor: colors.card },
-  dots: { flexDirection: 'row', gap: 3, paddingVertical: 3 },
-  dot: { width: 6, height: 6, borderRadius: radius.round },
+  dots: { flexDirection: 'row', gap: 2, height: 14, paddingTop: 1 },
+  dot: { width: 5, height: 5, borderRadius: radius.round },
   titles: { position: 'absolute', top: TITLES_TOP, left: 1, right: 1, pointerEvents: 'box-none' },
   more: { paddingLeft: space.small, pointerEvents: 'none' },
 });

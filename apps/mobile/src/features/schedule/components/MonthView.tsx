@@ -72,18 +72,17 @@ export function MonthView({
           }
           ListEmptyComponent={
             notLoaded ?? (
-              <NothingHere
-                icon="calendar-outline"
-                title={t('empty.title')}
-                hint={t('empty.hint')}
-              />
+              <View style={layout.gutter}>
+                <FirstSteps />
+                <NothingHere
+                  icon="calendar-outline"
+                  title={t('empty.title')}
+                  hint={t('empty.hint')}
+                />
+              </View>
             )
           }
-          ListFooterComponent={
-            <View style={[layout.gutter, layout.scrollEnd]}>
-              <FirstSteps />
-            </View>
-          }
+          contentContainerStyle={layout.scrollEnd}
           refreshing={pulled}
           onRefresh={() => {
             setPulled(true);

@@ -1,0 +1,89 @@
+import DateTimePicker from '@react-native-community/datetimepicker';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+
+import { fill, foundCompany, openApp, press, standIn } from '@/testing/app';
+
+const MONDAY = '?date=2091-03-05';
+const weekly = {
+  title: 'Stand-up',
+  startAt: new Date(2091, 2, 5, 9).toISOString(),
+  endAt: new Date(2091, 2, 5, 10).toISOString(),
+  timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
+  repeatRule: 'weekly',
+  repeatUntil: '2091-04-02',
+};
+
+async function pickDate(label, date) {
+  await press(label);
+  fireEvent(screen.UNSAFE_getByType(DateTimePicker), 'valueChange', {}, date);
+  if (Platform.OS === 'ios') await press('Done');
+}
+
+it('saves an all-day item on the day chosen in the system’s picker, and shows that day', async () => {
+  const { admin } = await foundCompany();
+  await openApp(admin);
+
+  await press('New item');
+  await fill('Title', 'Trade fair');
+  await press('All day', 'switch');
+  await pickDate(/^First day:/, new Date(2091, 2, 7));
+  await pickDate(/^Last day:/, new Date(2091, 2, 8));
+  await press('Save');
+
+  expect(await screen.findByText('Trade fair')).toBeVisible();
+  expect((await admin.get('/schedule/search')).items).toMatchObject([
+    { allDay: true, startAt: '2091-03-07T00:00:00.000Z', endAt: '2091-03-09T00:00:00.000Z' },
+  ]);
+});
+
+it('keeps the form filled when a save is refused', async () => {
+  const { admin } = await foundCompany();
+  await openApp(admin, 'schedule/new');
+  await fill('Title', 'Budget review');
+
+  await standIn.switchTo(admin, 403);
+  await press('Save');
+
+  expect(await screen.findByText('You don’t have permission to do this.')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Title')).toHaveDisplayValue('Budget review');
+});
+
+it('edits this and following from the time grid', async () => {
+  const { admin } = await foundCompany();
+  await admin.post('/schedule', weekly);
+  await openApp(admin, MONDAY);
+
+  await press(/ 19 March, 1 item/);
+  await press('Day', 'tab');
+  await press(/^Stand-up, /);
+  await press('Edit item');
+  await press('This and following');
+  await fill('Title', 'Check-in');
+  await press('Save');
+
+  expect(await screen.findByRole('heading', { name: 'Check-in' })).toBeVisible();
+  expect((await admin.get('/schedule/search')).items).toMatchObject([
+    { title: 'Stand-up', repeatUntil: '2091-03-19' },
+    { title: 'Check-in', repeatUntil: '2091-04-02' },
+  ]);
+});
+
+it('lets a participant find a series, skip one occurrence and set their own reminder', async () => {
+  const company = await foundCompany();
+  const guest = await company.hire('Gia Guest');
+  const { id } = await company.admin.post('/schedule', { ...weekly, participantIds: [guest.id] });
+  await openApp(guest, 'schedule/search');
+
+  await press(/Stand-up/);
+  await press(/Skip this one/, 'switch');
+  await screen.findByText('Skips this one');
+  await press(/No reminder/);
+  await press('5 minutes before', 'radio');
+  await screen.findByRole('button', { name: /5 minutes before/ });
+
+  expect(await company.admin.get(`/schedule/${id}`)).toMatchObject({
+    reminderMinutes: null,
+    participants: [{ skippedDates: ['2091-03-05'] }],
+  });
+});
