@@ -13,6 +13,8 @@ import { freePort } from './ports';
 
 const PROGRAM = join(import.meta.dirname, '../../apps/server/dist/office-collab.js');
 const CODE_LINE = /^Sign-in code for (\S+): (\d+)/;
+// A 503 is an outage, which tests and drills cause on purpose.
+const FAULT_LINE = /^\{"level":"error"(?!.*"status":503)/;
 const CODE_WAIT_MS = 30_000;
 
 type Settings = Record<string, string>;
@@ -73,7 +75,7 @@ export async function startProduct(settings: Settings = {}, command = BUILT): Pr
       output.emit(email);
     }
     if (line.startsWith('Ready at')) output.emit('ready');
-    if (line.startsWith('{"level":"error"')) console.error(line);
+    if (FAULT_LINE.test(line)) console.error(line);
   }
 
   const product: Product = {
