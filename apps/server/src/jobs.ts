@@ -16,9 +16,9 @@ const JOBS: Record<string, Job> = {
 
 /** Runs the jobs in turn, now and each minute. Returns the function that stops them. */
 export function startJobs(services: Services): () => Promise<void> {
-  return repeat(MINUTE, async () => {
+  return repeat(MINUTE, async (stopping) => {
     for (const [name, job] of Object.entries(JOBS)) {
-      await job(services).catch((error: Error) =>
+      await job(services, stopping).catch((error: Error) =>
         services.log.error({ job: name, error: loggable(error) }, 'job failed'),
       );
     }

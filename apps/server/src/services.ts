@@ -26,5 +26,8 @@ export interface Services {
   log: Logger;
 }
 
-/** Runs about once a minute on every server, so it must be safe to run twice at once. */
-export type Job = (services: Services) => Promise<void>;
+/**
+ * Runs about once a minute on every server, so it must be safe to run twice at once. The server
+ * waits for it before it exits, so a long one ends early when `stopping` is aborted.
+ */
+export type Job = (services: Services, stopping?: AbortSignal) => Promise<void>;

@@ -6,6 +6,7 @@ import type { Mail } from '../mail/mailer';
 import { digest } from '../secrets';
 import type { Services } from '../services';
 import type { Context, Identify, Identity } from './context';
+import { loggable } from './failures';
 import { checkInput } from './input';
 import { networkReader } from './network';
 import { invalid, Refusal, tooMany, unauthenticated } from './refusal';
@@ -44,8 +45,8 @@ export function createDispatcher(
   }
 
   async function send(mail: Mail): Promise<void> {
-    await mailer.send(mail).catch((error: NodeJS.ErrnoException) => {
-      log.error({ code: error.code }, 'mail could not be sent');
+    await mailer.send(mail).catch((error: Error) => {
+      log.error({ error: loggable(error) }, 'mail could not be sent');
       throw new Refusal(
         503,
         'mail_failed',
