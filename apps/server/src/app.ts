@@ -6,6 +6,7 @@ import { createDispatcher } from './http/dispatch';
 import { answerFailure } from './http/failures';
 import { forbidCaching, limitBody } from './http/guards';
 import { logRequests } from './http/logging';
+import { describeApi } from './http/openapi';
 import { notFound } from './http/refusal';
 import { featureRoutes } from './routes';
 import type { Services } from './services';
@@ -27,8 +28,7 @@ export async function createApp(services: Services): Promise<App> {
   for (const route of routes) api.on(route.endpoint.method, route.endpoint.path, dispatch(route));
 
   let document: object | undefined;
-  api.get('/openapi.json', async (http) => {
-    const { describeApi } = await import('./http/openapi');
+  api.get('/openapi.json', (http) => {
     document ??= describeApi(routes.map(({ endpoint }) => endpoint));
     return http.json(document);
   });

@@ -1,52 +1,64 @@
-import { OpenAPIHono, type RouteConfig } from '@hono/zod-openapi';
 import { Failure, fillPath, Id, paramNames, type Endpoint } from '@office/core/common';
 import { z } from 'zod';
 
 import { version } from '../../../../package.json';
 
-function describe({
-  method,
-  path,
-  summary,
-  access,
-  query,
-  body,
-  reply,
-  replyType,
-}: Endpoint): RouteConfig {
-  const content = (
-    schema: z.ZodType,
-    type = 'application/json',
-  ): Record<string, { schema: z.ZodType }> => ({
-    [type]: { schema },
-  });
+type JsonSchema = z.core.JSONSchema.JSONSchema;
+
+/** OpenAPI 3.1 takes JSON Schema as zod writes it. A schema's input side is what travels. */
+function schemaOf(contract: z.ZodType): JsonSchema {
+  const schema: JsonSchema = z.toJSONSchema(contract, { io: 'input' });
+  return { ...schema, $schema: undefined };
+}
+
+function contentOf(contract: z.ZodType, type = 'application/json'): object {
+  return { [type]: { schema: schemaOf(contract) } };
+}
+
+function parametersOf({ path, query }: Endpoint): object[] {
+  const { properties = {}, required = [] } = query ? schemaOf(query) : {};
+  return [
+    ...paramNames(path).map((name) => ({ name, in: 'path', required: true, schema: schemaOf(Id) })),
+    ...Object.entries(properties).map(([name, schema]) => ({
+      name,
+      in: 'query',
+      required: required.includes(name),
+      schema,
+    })),
+  ];
+}
+
+function operationOf(endpoint: Endpoint): object {
+  const { summary, access, body, reply, replyType } = endpoint;
   return {
-    method,
-    path: fillPath(path, (name) => `{${name}}`),
     summary,
     security: access === 'public' ? [] : [{ session: [] }],
-    request: {
-      params: z.object(Object.fromEntries(paramNames(path).map((name) => [name, Id]))),
-      query,
-      body: body && { required: true, content: content(body) },
-    },
+    parameters: parametersOf(endpoint),
+    requestBody: body && { required: true, content: contentOf(body) },
     responses: {
-      [reply ? 200 : 204]: { description: 'Success', content: reply && content(reply, replyType) },
-      default: { description: 'A refusal', content: content(Failure) },
+      [reply ? 200 : 204]: {
+        description: 'Success',
+        content: reply && contentOf(reply, replyType),
+      },
+      default: { $ref: '#/components/responses/Refusal' },
     },
   };
 }
 
 export function describeApi(endpoints: Endpoint[]): object {
-  const api = new OpenAPIHono();
-  api.openAPIRegistry.registerComponent('securitySchemes', 'session', {
-    type: 'http',
-    scheme: 'bearer',
-  });
-  for (const endpoint of endpoints) api.openAPIRegistry.registerPath(describe(endpoint));
-  return api.getOpenAPI31Document({
+  const paths: Record<string, object> = {};
+  for (const endpoint of endpoints) {
+    const path = fillPath(endpoint.path, (name) => `{${name}}`);
+    paths[path] = { ...paths[path], [endpoint.method]: operationOf(endpoint) };
+  }
+  return {
     openapi: '3.1.0',
     info: { title: 'Company Office Collaboration', version },
     servers: [{ url: '/api' }],
-  });
+    paths,
+    components: {
+      securitySchemes: { session: { type: 'http', scheme: 'bearer' } },
+      responses: { Refusal: { description: 'A refusal', content: contentOf(Failure) } },
+    },
+  };
 }
