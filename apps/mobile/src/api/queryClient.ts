@@ -57,9 +57,11 @@ function invalidate(queries: Query[]): Promise<void> {
 }
 
 export async function refresh(changes: ChangePattern[]): Promise<void> {
-  const affected = queryClient
-    .getQueryCache()
-    .findAll({ predicate: ({ meta }) => isAffected(meta?.watches ?? [], changes) });
+  const affected = queryClient.getQueryCache().findAll({
+    // What a save put in the cache has not said what it watches until a screen asks for it.
+    predicate: (query) =>
+      query.meta ? isAffected(query.meta.watches, changes) : !query.options.queryFn,
+  });
   // Invalidating does not restart a first load, whose answer may be from before the change.
   const loading = affected.filter(
     ({ state }) => state.data === undefined && state.fetchStatus === 'fetching',
