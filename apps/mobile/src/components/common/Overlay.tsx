@@ -6,8 +6,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, layout, radius, size, space, useIsWide } from '@/theme';
 
 import { IconButton } from './IconButton';
+import { createLayers } from './layers';
 import { Row, Stack } from './Stack';
 import { Text } from './Text';
+
+const useIsOnTop = createLayers();
 
 export interface OverlayProps {
   title: string;
@@ -35,6 +38,7 @@ export function Overlay({
 }: PlacedOverlayProps): ReactElement {
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
+  const isOnTop = useIsOnTop();
   const docked = !useIsWide() && place === 'bottom';
 
   return (
@@ -43,6 +47,8 @@ export function Overlay({
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
+      // A phone hides a covered modal from screen readers by itself.
+      aria-hidden={process.env.EXPO_OS === 'web' && !isOnTop}
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView
