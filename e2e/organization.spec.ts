@@ -1,6 +1,15 @@
 import { freshEmail } from '../apps/server/src/testing/company';
+import { pngOf } from '../apps/server/src/testing/pictures';
 import { expect, test, WIDE } from './support/fixtures';
-import { button, choose, expectAccessible, field, tab, text } from './support/page';
+import {
+  button,
+  choose,
+  expectAccessible,
+  field,
+  pressByKeyboard,
+  tab,
+  text,
+} from './support/page';
 
 const CLIPBOARD = { permissions: ['clipboard-read', 'clipboard-write'] };
 
@@ -80,19 +89,19 @@ test('a member finds their own place, and by keyboard a colleague to call and me
   await expect(button(page, 'No department, 1 person')).toBeVisible();
   await expect(row(page, 'Mo Member')).toBeVisible();
   await expect(row(page, 'Zoë Müller')).toBeHidden();
-  await button(page, 'Asia, 1 person').press('Enter');
+  await pressByKeyboard(button(page, 'Asia, 1 person'));
   await expect(row(page, 'Zoë Müller')).toBeVisible();
   await expectAccessible(page);
 
   await field(page, 'Search people').pressSequentially('INGENIEUR asia');
   await expect(text(page, 'Ingénieure · Asia')).toBeVisible();
-  for (const key of ['Tab', 'Tab', 'Enter']) await page.keyboard.press(key);
+  await pressByKeyboard(row(page, 'Zoë Müller'));
   await expect(text(page, 'Sales › Asia')).toBeVisible();
   await expect(text(page, zoe.email)).toBeHidden();
   await expectAccessible(page);
-  await button(page, 'Copy +49 30 901820').press('Enter');
+  await pressByKeyboard(button(page, 'Copy +49 30 901820'));
   await expect.poll(() => copied(page)).toBe('+49 30 901820');
-  await button(page, 'Schedule a meeting').press('Enter');
+  await pressByKeyboard(button(page, 'Schedule a meeting'));
   await expect(button(page, 'Remove Zoë Müller')).toBeVisible();
 
   await page.goto('/organization/roles');
@@ -116,7 +125,7 @@ test('a member edits their profile and photo, and a colleague sees both at once'
   }
   await upload(Buffer.from('Dear team'));
   await expect(page.getByRole('alert')).toContainText('picture');
-  await upload(await page.screenshot());
+  await upload(pngOf(800, 600));
   await expect(button(page, 'Remove photo')).toBeVisible();
 
   await field(page, 'Name').fill('Mo Salah');

@@ -3,12 +3,12 @@ import { sql } from 'drizzle-orm';
 import { beforeEach, describe, expect, it } from 'vitest';
 
 import { foundCompany, signIn } from '../../testing/company';
+import { pngOf } from '../../testing/pictures';
 import { serveForTests } from '../../testing/server';
 
 const server = serveForTests();
 const INVITE = '/organization/invite-code';
-const PNG =
-  'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mP8z8BQDwAEhQGAhKmMIQAAAABJRU5ErkJggg==';
+const PNG = pngOf(8, 8).toString('base64');
 const soon = {
   startAt: '2027-03-10T09:00:00.000Z',
   endAt: '2027-03-10T10:00:00.000Z',

@@ -1,11 +1,12 @@
 import { beforeAll, describe, expect, it } from 'vitest';
 
 import { foundCompany } from '../../testing/company';
+import { pngOf } from '../../testing/pictures';
 import { serveForTests } from '../../testing/server';
+import { countStatements } from '../../testing/statements';
 
 const server = serveForTests();
-const PNG =
-  'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mP8z8BQDwAEhQGAhKmMIQAAAABJRU5ErkJggg==';
+const PNG = pngOf(8, 8).toString('base64');
 
 const namesIn = ({ items }) => items.map(({ displayName }) => displayName);
 
@@ -186,5 +187,14 @@ describe('assigning many members', () => {
       departmentId: null,
       roleName: 'Editor',
     });
+  });
+
+  it('takes as many statements for three as for one', async () => {
+    const { admin, hire, roleId } = await foundCompany(server);
+    const ids = [await hire('Ann'), await hire('Bob'), await hire('Cy')].map(({ id }) => id);
+    const cost = (memberIds, role) =>
+      countStatements(() => admin.patch('/members', { memberIds, roleId: roleId(role) }));
+
+    expect(await cost(ids, 'Editor')).toBe(await cost(ids.slice(2), 'Organizer'));
   });
 });
