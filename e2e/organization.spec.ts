@@ -34,8 +34,8 @@ test('a founder adds a department and invites a colleague, whose link survives s
   product,
 }) => {
   const admin = await open(company.admin, '/', CLIPBOARD);
-  await expect(text(admin, 'No schedule items')).toBeInViewport();
-  await expect(button(admin, 'Add departments')).toBeInViewport();
+  await expect(text(admin, 'No schedule items')).toBeInViewport({ ratio: 1 });
+  await expect(button(admin, 'Add departments')).toBeInViewport({ ratio: 1 });
   await button(admin, 'Add departments').click();
   await button(admin, 'New department').click();
   await field(admin, 'Name').fill('Sales');

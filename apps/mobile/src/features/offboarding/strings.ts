@@ -30,7 +30,7 @@ export const strings = {
     stays: 'What stays',
     shared: 'Articles, comments, posts and shared work, under the name “Former member”.',
     onlyMember:
-      'You are its only member, so the organization and all that it holds are erased too.',
+      'You are the organization’s only member, so it and all that it holds are erased too.',
     lastAdministrator:
       'You are the only administrator. Make someone else one first, from their profile.',
     action: 'Delete my account',

@@ -46,7 +46,7 @@ export const strings = {
     more: '{{count}} more',
     fewer: 'Show fewer',
   },
-  firstSteps: { title: 'First steps: bring your team in', departments: 'Add departments' },
+  firstSteps: { title: 'Set up', departments: 'Add departments' },
   unplaced: {
     member:
       'You have no department yet, so boards shared with departments don’t show. Ask an administrator to place you.',

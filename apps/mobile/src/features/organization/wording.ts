@@ -1,10 +1,11 @@
 import { pathTo, type Branch, type Member, type Permission } from '@office/core/organization';
 
 import { i18n } from '@/i18n';
+import { inOneLine } from '@/i18n/lines';
 
 /** The line under a member's name, which tells namesakes apart. */
 export function placeOf({ title, departmentName }: Member): string {
-  return [title, departmentName].filter(Boolean).join(' · ');
+  return inOneLine(title, departmentName);
 }
 
 export function pathName(tree: Branch[], id: string | null): string {

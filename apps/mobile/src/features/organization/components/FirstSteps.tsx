@@ -2,7 +2,7 @@ import { headCountOf } from '@office/core/organization';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Card, Row, Text } from '@/components/common';
+import { Button, Row, Text } from '@/components/common';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 
 import { useStructure } from '../hooks/departments';
@@ -19,25 +19,21 @@ function Steps(): ReactElement {
   return (
     <>
       {headCountOf(tree) + unplacedCount === 1 && (
-        <Card>
-          <Text variant="strong" role="heading" aria-level={2}>
-            {t('firstSteps.title')}
-          </Text>
-          <Row wrap>
-            <Button
-              compact
-              kind={hasDepartments ? 'secondary' : 'main'}
-              label={t('firstSteps.departments')}
-              onPress={() => navigation.navigate('Departments')}
-            />
-            <Button
-              compact
-              kind={hasDepartments ? 'main' : 'secondary'}
-              label={t('invite.title')}
-              onPress={() => setInviting(true)}
-            />
-          </Row>
-        </Card>
+        <Row wrap>
+          <Text variant="bodyStrong">{t('firstSteps.title')}</Text>
+          <Button
+            compact
+            kind={hasDepartments ? 'secondary' : 'main'}
+            label={t('firstSteps.departments')}
+            onPress={() => navigation.navigate('Departments')}
+          />
+          <Button
+            compact
+            kind={hasDepartments ? 'main' : 'secondary'}
+            label={t('invite.title')}
+            onPress={() => setInviting(true)}
+          />
+        </Row>
       )}
       {inviting && <InviteDialog onClose={() => setInviting(false)} />}
     </>

@@ -26,6 +26,6 @@ export function Indent({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
-  guide: { width: 10, marginLeft: space.small, borderLeftWidth: 2, borderColor: colors.control },
+  guide: { width: space.small, marginLeft: 6, borderLeftWidth: 2, borderColor: colors.control },
   content: { paddingVertical: space.tiny },
 });

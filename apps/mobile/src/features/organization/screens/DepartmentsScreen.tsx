@@ -12,6 +12,7 @@ import {
   NothingHere,
   type MenuAction,
 } from '@/components/common';
+import { inOneLine } from '@/i18n/lines';
 import { layout } from '@/theme';
 
 import { AdministrationScreen } from '../components/AdministrationScreen';
@@ -60,9 +61,7 @@ function DepartmentRow({ branch, siblings, onOpen }: DepartmentRowProps): ReactE
   return (
     <ListRow
       title={name}
-      detail={[t('people', { count: headCount }), permissionNames(permissions)]
-        .filter(Boolean)
-        .join(' · ')}
+      detail={inOneLine(t('people', { count: headCount }), permissionNames(permissions))}
       onPress={edit}
     >
       <ActionMenu
