@@ -26,6 +26,11 @@
         scrollbar-width: thin;
         scrollbar-color: #555555 transparent;
       }
+      /* A covered screen keeps its layout, or its lists would measure nothing and lose their place. */
+      main [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
       :focus-visible {
         outline: 2px solid #a9d6c6;
         outline-offset: 1px;

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { itemsOf, type PagedQuery } from '@/api/paging';
 import { layout, space } from '@/theme';
 
+import { ListCell } from './ListCell';
 import { isGone, NotLoaded, Spinner } from './Loaded';
 import { NothingHere, type NothingHereProps } from './NothingHere';
 import { Stack } from './Stack';
@@ -33,6 +34,7 @@ export function PagedList<Item extends { id: string }>({
   return (
     <FlashList
       data={items}
+      CellRendererComponent={ListCell}
       keyExtractor={({ id }) => id}
       renderItem={({ item, index }) => (
         <View style={[layout.readable, layout.gutter, { paddingBottom: space[gap] }]}>
