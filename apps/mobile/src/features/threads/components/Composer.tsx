@@ -81,6 +81,7 @@ export function Composer({ ref, thread, entries, closed, jumpTo }: ComposerProps
           thread={thread}
           limit={limit}
           inputRef={inputRef}
+          suggestions="above"
           box={{
             label: t(`${entryKind}.box`),
             placeholder: t(`${entryKind}.box`),

@@ -11,7 +11,7 @@ import {
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, NotLoaded, Row, Stack, Text } from '@/components/common';
+import { Button, ListCell, NotLoaded, Row, Stack, Text } from '@/components/common';
 import { colors, layout, size, space } from '@/theme';
 
 import type { Jump, Place, Stretch } from '../hooks/place';
@@ -23,6 +23,7 @@ interface EntryListProps {
   header: ReactNode;
   unreadFrom?: number | null;
   actions: EntryActions;
+  onTitleHidden?: (hidden: boolean) => void;
 }
 
 /** Nothing for the thread's start, which is its header and not its first entry. */
@@ -59,6 +60,7 @@ export function EntryList({
   header,
   unreadFrom,
   actions,
+  onTitleHidden,
 }: EntryListProps): ReactElement {
   const { t } = useTranslation('threads');
   const { query, entries, jump, setInView } = place;
@@ -81,9 +83,12 @@ export function EntryList({
       ref={list}
       data={entries}
       extraData={headerHeight}
+      CellRendererComponent={ListCell}
       keyExtractor={({ id }) => id}
       initialScrollIndex={opening.index}
       onViewableItemsChanged={({ viewableItems }) => setInView(stretchOf(viewableItems))}
+      onScroll={({ nativeEvent }) => onTitleHidden?.(nativeEvent.contentOffset.y > size.touch)}
+      onLoad={() => opening.index === undefined && onTitleHidden?.(false)}
       keyboardShouldPersistTaps="handled"
       tabIndex={0}
       renderItem={({ item }) => (

@@ -24,6 +24,8 @@ interface ThreadProps extends ThreadRef {
   /** A line marks the entries from this one as unread. */
   unreadFrom?: number | null;
   onView?: (inView: Stretch | undefined) => void;
+  /** Says whether the top of the header is scrolled out of view. */
+  onTitleHidden?: (hidden: boolean) => void;
 }
 
 function OneThread({
@@ -34,6 +36,7 @@ function OneThread({
   resumeAt,
   unreadFrom,
   onView,
+  onTitleHidden,
 }: ThreadProps): ReactElement {
   const { t } = useTranslation('threads');
   const { entryKind } = kind;
@@ -71,6 +74,7 @@ function OneThread({
             header={header}
             unreadFrom={unreadFrom}
             actions={actions}
+            onTitleHidden={onTitleHidden}
           />
         )}
         {entries && <JumpButtons place={place} entryKind={entryKind} />}

@@ -16,26 +16,36 @@ const COUNT_FROM = 0.8;
 interface WritingBoxProps extends MentioningOptions {
   box: TextBoxProps;
   limit: number;
+  /** On the side where the box has room, so that they never move it. */
+  suggestions: 'above' | 'below';
   /** Stands beside the box. */
   children?: ReactNode;
 }
 
-/** The box for a comment or a post, with suggested mentions above it. */
-export function WritingBox({ box, limit, children, ...options }: WritingBoxProps): ReactElement {
+/** The box for a comment or a post, with its suggested mentions. */
+export function WritingBox({
+  box,
+  limit,
+  suggestions,
+  children,
+  ...options
+}: WritingBoxProps): ReactElement {
   const { t } = useTranslation('threads');
   const { inputProps, people, current, choose } = useMentioning(options);
   const { inputRef, value } = options;
   const length = entryLength(value.text.trim());
+  const suggested = current && <Suggestions people={people} current={current} onChoose={choose} />;
 
   return (
     <Stack gap="tiny">
-      {current && <Suggestions people={people} current={current} onChoose={choose} />}
+      {suggestions === 'above' && suggested}
       <Row gap="tiny" style={styles.row}>
         <View style={layout.fill}>
           <TextBox ref={inputRef} multiline {...box} {...inputProps} />
         </View>
         {children}
       </Row>
+      {suggestions === 'below' && suggested}
       {length > limit * COUNT_FROM && (
         <Text variant="meta" color={length > limit ? 'overdueText' : 'muted'}>
           {t('count', { length, limit })}

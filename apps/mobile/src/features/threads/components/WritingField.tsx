@@ -34,6 +34,7 @@ export function WritingField<Values extends Writing>({
         thread={thread}
         limit={limit}
         inputRef={inputRef}
+        suggestions="below"
         box={{ label, autoFocus, invalid: fieldState.invalid, style: styles.box }}
         value={{ text: text.value, labels: labels.value } as Writing}
         onChange={(writing) => {

@@ -2,7 +2,7 @@ import { entryText, type Entry, type Writing } from '@office/core/threads';
 import { randomUUID } from 'expo-crypto';
 import { useEffect, useState } from 'react';
 
-import { RequestFailure } from '@/api/failure';
+import { failedWith, RequestFailure } from '@/api/failure';
 import { useUnsentText } from '@/hooks/useUnsentText';
 
 import { useAddEntry, type ThreadRef } from './entries';
@@ -70,7 +70,7 @@ export function useDraft(
     if (add.isPending) return;
     const checked = entryText(thread.kind.limit).safeParse(text);
     if (!checked.success) return setError(checked.error.issues[0]?.message);
-    const id = tried?.id ?? randomUUID();
+    const id = tried && !failedWith(add.error, 'removed') ? tried.id : randomUUID();
     change({ tried: { id, text } });
     add.mutate(
       { id, text: checked.data, quotedId: quoted?.id ?? null },

@@ -42,19 +42,16 @@ export function useMentioning({
   onChange,
   onSubmit,
 }: MentioningOptions): Mentioning {
-  const typed = toTyped(value);
-  // Counted from the end, where typing leaves it as it is.
-  const [afterCaret, setAfterCaret] = useState(0);
-  const [movedCaret, setMovedCaret] = useState<number>();
+  // The input is told where its caret is only when a completed mention has moved it.
+  const [{ caret, moved }, setCaret] = useState({ caret: Infinity, moved: false });
   const [steps, setSteps] = useState(0);
-  const caret = Math.max(0, typed.length - afterCaret);
   const people = useSuggestions(thread, nameAtCaret(value, caret));
   const current = people.at(steps % people.length);
 
   function choose(person: Member): void {
     const completed = completeMention(value, caret, person);
     onChange(completed.writing);
-    setMovedCaret(completed.caret);
+    setCaret({ caret: completed.caret, moved: true });
     inputRef.current?.focus();
   }
 
@@ -81,16 +78,15 @@ export function useMentioning({
   }
 
   const inputProps: TextInputProps = {
-    value: typed,
-    selection: movedCaret === undefined ? undefined : { start: movedCaret, end: movedCaret },
+    value: toTyped(value),
+    selection: moved && value.text !== '' ? { start: caret, end: caret } : undefined,
     onChangeText(next) {
       onChange({ text: toStored(next, value.labels), labels: value.labels });
-      setMovedCaret(undefined);
+      setCaret((last) => ({ ...last, moved: false }));
       setSteps(0);
     },
     onSelectionChange({ nativeEvent: { selection } }) {
-      setAfterCaret(Math.max(0, typed.length - selection.end));
-      setMovedCaret(undefined);
+      setCaret({ caret: selection.end, moved: false });
     },
     // A phone's keyboard has no such keys, and its Enter can't be held back.
     onKeyPress: Platform.OS === 'web' ? onKeyPress : undefined,

@@ -1,4 +1,4 @@
-import { matchesSearch } from '@office/core/common';
+import { matchesSearch, MINUTE } from '@office/core/common';
 import type { Member } from '@office/core/organization';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 
@@ -23,6 +23,7 @@ export function useSuggestions(thread: ThreadRef | undefined, name: string | nul
     queryKey: ['mentionable', thread?.subjectId, name],
     queryFn: () => findMentionable(thread, name ?? ''),
     enabled: name !== null,
+    gcTime: MINUTE,
     placeholderData: keepPreviousData,
     meta: { watches: ['member', 'board'] },
   });

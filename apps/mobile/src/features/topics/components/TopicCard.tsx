@@ -1,16 +1,23 @@
-import type { Instant } from '@office/core/common';
+import { passageOf, type Instant } from '@office/core/common';
 import type { ListedTopic } from '@office/core/topics';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AvatarRow, Card, Fact, nameOf, Row, Text } from '@/components/common';
+import { AvatarRow, Card, Fact, MarkedText, nameOf, Row, Text } from '@/components/common';
 import { plainTextOf } from '@/features/threads';
 import { formatAgo } from '@/i18n/dates';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 
 import { TopicPills } from './TopicPills';
 
-export function TopicCard({ topic, now }: { topic: ListedTopic; now: Instant }): ReactElement {
+interface TopicCardProps {
+  topic: ListedTopic;
+  /** The search whose words are marked. */
+  query: string;
+  now: Instant;
+}
+
+export function TopicCard({ topic, query, now }: TopicCardProps): ReactElement {
   const { t } = useTranslation('topics');
   const navigation = useAppNavigation();
   const { id, lastPost, matchingPost } = topic;
@@ -25,14 +32,14 @@ export function TopicCard({ topic, now }: { topic: ListedTopic; now: Instant }):
         )
       }
     >
-      <Text variant="cardTitle" color="accentText">
+      <MarkedText query={query} variant="cardTitle" color="accentText">
         {topic.title}
-      </Text>
+      </MarkedText>
       <TopicPills topic={topic} unreadCount={topic.unreadCount} />
       {shown && (
         <Text numberOfLines={2}>
           <Text variant="bodyStrong">{t('said', { name: nameOf(shown.author) })}</Text>
-          {plainTextOf(shown)}
+          <MarkedText query={query}>{passageOf(plainTextOf(shown), query)}</MarkedText>
         </Text>
       )}
       <Row>

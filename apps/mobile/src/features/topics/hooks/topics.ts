@@ -1,3 +1,4 @@
+import { MINUTE } from '@office/core/common';
 import type {
   Attention,
   ListedTopic,
@@ -19,6 +20,7 @@ import { queryClient, type Mutation } from '@/api/queryClient';
 
 import { topicsService } from '../services/topics';
 
+const LISTS_KEY = ['topics', 'list'];
 const topicKey = (id: string): string[] => ['topics', 'one', id];
 
 function remember(topic: Topic): void {
@@ -27,18 +29,29 @@ function remember(topic: Topic): void {
 
 export function useTopics(filter: Pick<TopicQuery, 'q' | 'view'>): PagedQuery<ListedTopic> {
   return useInfiniteQuery({
-    queryKey: ['topics', 'list', filter],
+    queryKey: [...LISTS_KEY, filter],
     queryFn: ({ pageParam: cursor }) => topicsService.list({ query: { ...filter, cursor } }),
     ...byCursor<ListedTopic>(),
     placeholderData: keepPreviousData,
+    ...(filter.q && { gcTime: MINUTE }),
     meta: { watches: ['topic', 'post', 'topicReading', 'member'] },
   });
+}
+
+/** A list that is not on screen may still preview a post that has been removed. */
+async function fetchTopic(id: string): Promise<Topic> {
+  const removedIn = (topic?: Topic): number => (topic ? topic.lastNumber - topic.postCount : 0);
+  const topic = await topicsService.get({ params: { id } });
+  if (removedIn(topic) > removedIn(queryClient.getQueryData(topicKey(id)))) {
+    queryClient.removeQueries({ queryKey: LISTS_KEY, type: 'inactive', stale: true });
+  }
+  return topic;
 }
 
 export function useTopic(id: string): UseQueryResult<Topic> {
   return useQuery({
     queryKey: topicKey(id),
-    queryFn: () => topicsService.get({ params: { id } }),
+    queryFn: () => fetchTopic(id),
     meta: {
       watches: [
         { kind: 'topic', id },

@@ -23,6 +23,7 @@ interface DiscussionProps {
 function Discussion({ topic, provisional, openAt }: DiscussionProps): ReactElement {
   const { t } = useTranslation('topics');
   const [inView, setInView] = useState<Stretch>();
+  const [titleHidden, setTitleHidden] = useState(false);
   // What was unread on arrival decides where the topic opens, and stays marked while it is read.
   const [arrival, setArrival] = useState({ topic, provisional });
   if (arrival.provisional && !provisional) setArrival({ topic, provisional });
@@ -31,7 +32,7 @@ function Discussion({ topic, provisional, openAt }: DiscussionProps): ReactEleme
 
   return (
     <StackScreen
-      caption={inView && inView.first > 1 ? topic.title : undefined}
+      caption={titleHidden ? topic.title : undefined}
       actions={<TopicActions topic={topic} />}
     >
       <Thread
@@ -41,6 +42,7 @@ function Discussion({ topic, provisional, openAt }: DiscussionProps): ReactEleme
         resumeAt={firstUnreadNumber ?? lastNumber}
         unreadFrom={readNumber > 0 ? firstUnreadNumber : null}
         onView={setInView}
+        onTitleHidden={setTitleHidden}
         header={
           <>
             <DetailTitle>{topic.title}</DetailTitle>

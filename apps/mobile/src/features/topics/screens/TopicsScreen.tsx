@@ -39,7 +39,7 @@ export function TopicsScreen(): ReactElement {
           title: t(`empty.${emptiness}.title`),
           hint: t(`empty.${emptiness}.hint`),
         }}
-        renderItem={(topic) => <TopicCard topic={topic} now={now} />}
+        renderItem={(topic) => <TopicCard topic={topic} query={search.query} now={now} />}
       />
       <FloatingAdd label={t('newTopic')} onPress={() => navigation.navigate('NewTopic')} />
     </StackScreen>
