@@ -1,3 +1,4 @@
+import { upcomingReminders } from '@office/core/schedule';
 import { describe, expect, it } from 'vitest';
 
 import { itemsOf, officeForTests, refusalOf, workshop } from './testing/office';
@@ -100,13 +101,13 @@ describe('signing up', () => {
     expect((await itemsOf(office.ann, activity))[0].startAt).toBe('2027-03-26T08:00:00.000Z');
   });
 
-  it('still makes a task whose time has passed', async () => {
+  it('still makes a task whose time has passed, which sets off no reminder', async () => {
     server.now = '2027-03-09T09:00:00.000Z';
-    const activity = await announce({ templates }, [office.ann]);
+    const items = await itemsOf(office.ann, await announce({ templates }, [office.ann]));
 
-    expect(await itemsOf(office.ann, activity)).toMatchObject([
-      { startAt: '2027-03-07T09:00:00.000Z', done: false },
-      { title: 'Workshop' },
+    expect(items[0]).toMatchObject({ startAt: '2027-03-07T09:00:00.000Z', done: false });
+    expect(upcomingReminders(items, [], server.now, 'UTC')).toMatchObject([
+      { title: 'Workshop', at: '2027-03-10T08:00:00.000Z' },
     ]);
   });
 });

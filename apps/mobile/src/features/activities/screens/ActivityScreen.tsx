@@ -41,7 +41,9 @@ function Detail({ activity }: { activity: ActivityDetail }): ReactElement {
           />
         )}
         {coming && <ClashWarning activity={activity} />}
-        {isSeated && status === 'ended' && <FeedbackForm activity={activity} />}
+        {isSeated && status === 'ended' && (
+          <FeedbackForm key={JSON.stringify(activity.myFeedback)} activity={activity} />
+        )}
         {activity.description ? <LinkedText>{activity.description}</LinkedText> : null}
         <ActivityFacts activity={activity} now={now} />
         {activity.myTasks.length > 0 && <MyPreparation activity={activity} now={now} />}
