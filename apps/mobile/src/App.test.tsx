@@ -145,6 +145,26 @@ describe('the offline cache', () => {
   });
 });
 
+it('refetches only what a burst of changes affects, and not once for each', async () => {
+  const { id } = await admin.post('/schedule', REVIEW);
+  await openApp(admin, `schedule/${id}`);
+  await screen.findByText(REVIEW.description);
+  await admin.patch(`/schedule/${id}`, { title: 'Live' });
+  await screen.findByText('Live');
+  await refreshEverything();
+  const request = jest.spyOn(http, 'request');
+
+  const edits = Array.from({ length: 30 }, (_, room) => ({ location: `Room ${room}` }));
+  await Promise.all(edits.map((edit) => admin.patch(`/schedule/${id}`, edit)));
+  await admin.patch(`/schedule/${id}`, { title: 'Settled' });
+  await screen.findByText('Settled');
+
+  const urls = request.mock.calls.map(([{ url }]) => url);
+  request.mockRestore();
+  expect(urls).not.toContain('/me');
+  expect(urls.filter((url) => url === `/schedule/${id}`).length).toBeLessThan(edits.length);
+});
+
 it('picks a date and a time with the system’s picker', async () => {
   async function pick(label, moment) {
     await press(new RegExp(`^${label}:`));

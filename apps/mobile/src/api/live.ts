@@ -11,7 +11,8 @@ import { checkConnection } from './recovery';
 import { backoff, pause } from './waiting';
 
 const BURST_MS = 120;
-const POLL_MS = MINUTE;
+const NOTICE_POLL_MS = MINUTE;
+const FULL_POLL_MS = 5 * MINUTE;
 const FIRST_RETRY_MS = 200;
 const LONGEST_RETRY_MS = 15_000;
 /** A stream that lasted this long was sound, and its end does not count as a failure. */
@@ -46,6 +47,14 @@ async function follow(stop: AbortSignal): Promise<void> {
   }
 }
 
+function poll(): () => void {
+  const timers = [
+    setInterval(() => void refresh(['notice']), NOTICE_POLL_MS),
+    setInterval(() => void refreshEverything(), FULL_POLL_MS),
+  ];
+  return () => timers.forEach((timer) => clearInterval(timer));
+}
+
 /** Keeps queries current. Out of sight it polls: a browser's tabs share only six connections. */
 export function useLiveUpdates(): void {
   const online = useOnline();
@@ -53,10 +62,7 @@ export function useLiveUpdates(): void {
 
   useEffect(() => {
     if (!online) return;
-    if (!inForeground) {
-      const timer = setInterval(() => void refreshEverything(), POLL_MS);
-      return () => clearInterval(timer);
-    }
+    if (!inForeground) return poll();
     const following = new AbortController();
     void follow(following.signal);
     return () => following.abort();

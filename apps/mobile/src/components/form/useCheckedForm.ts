@@ -52,7 +52,7 @@ export function useCheckedForm<Values extends FieldValues, Result, Companion = u
   async function sendValid(values: Values): Promise<void> {
     try {
       const result = await send(values);
-      forget();
+      forget(values);
       onDone?.(result);
     } catch (error) {
       if (!(error instanceof RequestFailure)) throw error;

@@ -2,6 +2,7 @@ import { NewScheduleItem, scheduleApi } from '@office/core/schedule';
 import { act, renderHook } from '@testing-library/react-native';
 
 import { RequestFailure } from '@/api/failure';
+import { http } from '@/api/http';
 import { serviceFor } from '@/api/service';
 import { beginSession, useSession } from '@/api/session';
 import { restoreUnsent, useUnsent } from '@/api/unsent';
@@ -131,6 +132,20 @@ it('brings unsent values back, and overwrites a later edit only once that has be
 
   await editor.save({});
   expect(editor.saved).toMatchObject([{ title: 'Mine', location: 'Their room' }]);
+});
+
+it('keeps what is typed while a save is under way', async () => {
+  const editor = openEditor(await existing());
+  editor.type({ title: 'Budget' });
+  const interceptor = http.interceptors.response.use((reply) => {
+    editor.form().setValue('title', 'Budget 2027');
+    return reply;
+  });
+  await editor.save({});
+  http.interceptors.response.eject(interceptor);
+
+  expect(editor.saved).toMatchObject([{ title: 'Budget' }]);
+  expect((await editor.reload()).form().getValues('title')).toBe('Budget 2027');
 });
 
 it('edits twice, and creates twice, from a form that stays open', async () => {

@@ -17,9 +17,10 @@ export interface UnsentOptions<Companion = unknown> {
 export function useUnsentValues<Values extends FieldValues, Companion>(
   form: UseFormReturn<Values>,
   { unsentKey, keptWith }: UnsentOptions<Companion>,
-): () => void {
+): (values?: Values) => void {
   const slot = useUnsentSlot(`form:${unsentKey}`);
   const [companion, restoreCompanion] = keptWith ?? [];
+  const lastSlot = useRef(slot);
   const letGo = useRef<Values>(undefined);
 
   const isUnsent = (values: Values): boolean =>
@@ -38,6 +39,9 @@ export function useUnsentValues<Values extends FieldValues, Companion>(
   });
 
   const keep = useEffectEvent(() => {
+    // The key changes when a form stays open on the thing that it has just created.
+    if (lastSlot.current !== slot) lastSlot.current.write('');
+    lastSlot.current = slot;
     const values = form.getValues();
     if (unsentKey) slot.write(isUnsent(values) ? JSON.stringify({ values, companion }) : '');
   });
@@ -47,10 +51,10 @@ export function useUnsentValues<Values extends FieldValues, Companion>(
     restore();
     return subscribe({ formState: { values: true }, callback: () => keep() });
   }, [subscribe]);
-  useEffect(() => keep(), [companion]);
+  useEffect(() => keep(), [companion, slot]);
 
-  return () => {
-    letGo.current = structuredClone(form.getValues());
+  return (values = form.getValues()) => {
+    letGo.current = structuredClone(values);
     slot.write('');
   };
 }

@@ -4,6 +4,7 @@ import { queryClient } from '@/api/queryClient';
 import { useNotificationAccess } from '@/hooks/useNotificationAccess';
 import { i18n } from '@/i18n';
 import { deviceZone, formatDay, formatDayAndTime } from '@/i18n/dates';
+import { inOneLine } from '@/i18n/lines';
 import { notifier } from '@/platform/notifier';
 import type { TimedNotification } from '@/platform/notifier.types';
 
@@ -14,8 +15,7 @@ function notificationOf(reminder: Reminder): TimedNotification {
   if (opens.kind === 'task') {
     return { key, at, title, body: i18n.t('reminders:due'), path: `/tasks/${opens.id}` };
   }
-  const when = (allDay ? formatDay : formatDayAndTime)(startAt);
-  const body = location ? `${when} · ${location}` : when;
+  const body = inOneLine((allDay ? formatDay : formatDayAndTime)(startAt), location);
   return { key, at, title, body, path: `/schedule/${opens.id}?occurrence=${opens.occurrence}` };
 }
 
