@@ -5,7 +5,6 @@ export * from './fields';
 export * from './matches';
 export * from './paging';
 export * from './percent';
-export * from './percent';
 export * from './range';
 export * from './search';
 export * from './time';

@@ -128,6 +128,7 @@ describe('the waiting list', () => {
     expect(await cyd.get(activity.path)).toMatchObject({ standing: 'seated', waitingPlace: null });
     expect(await itemsOf(cyd, activity)).toHaveLength(2);
     expect(await server.noticesTo(cyd, activity.id)).toContain('seat_given');
+    expect(JSON.stringify(await cyd.get('/inbox'))).not.toContain(ann.id);
     expect(await bob.get(activity.path)).toMatchObject({ standing: 'waiting', waitingPlace: 1 });
     expect(await ann.post(`${activity.path}/waiting-list`)).toMatchObject({ waitingPlace: 2 });
   });

@@ -34,11 +34,13 @@ async function write(
   addressed: SQL,
   { kind, subjectKind, entryNumber }: Omit<Cause, 'subjectId'>,
 ): Promise<void> {
+  // Only organizers may know who gave up a seat, so that notice names nobody else.
+  const actorId = kind === 'seat_given' ? sql`recipient_id` : caller.memberId;
   const { rows } = await db.execute<{ id: string; memberIds: string[] }>(sql`
     with written as (
       insert into ${notices}
         (recipient_id, subject_id, actor_id, kind, subject_kind, entry_number, created_at, mail_at)
-      select recipient_id, subject_id, ${caller.memberId}, ${kind}, ${subjectKind},
+      select recipient_id, subject_id, ${actorId}, ${kind}, ${subjectKind},
         ${entryNumber ?? null}, ${now}, ${shiftInstant(now, MAIL_DELAY_MS)}
       from (select distinct * from (${addressed}) as pair) as pair (recipient_id, subject_id)
       where recipient_id <> ${caller.memberId} and not exists (
