@@ -9,7 +9,10 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
-jest.mock('expo-linking', () => ({ createURL: () => 'officecollab://', openURL: jest.fn() }));
+jest.mock('expo-linking', () => ({
+  createURL: () => 'officecollab://',
+  openURL: jest.fn(async () => true),
+}));
 jest.mock('expo-notifications', () => require('./phone').notifications);
 jest.mock('expo-task-manager', () => require('./phone').taskManager);
 jest.mock('expo-background-task', () => require('./phone').backgroundTask);
