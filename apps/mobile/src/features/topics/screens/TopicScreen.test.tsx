@@ -1,0 +1,46 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { openURL } from 'expo-linking';
+
+import { fill, foundCompany, openApp, press, standIn } from '@/testing/app';
+
+it('starts a topic, whose links open outside the app', async () => {
+  const { admin } = await foundCompany();
+  await openApp(admin, 'more');
+
+  await press('Topics');
+  await press('New topic');
+  await fill('Title', 'Team lunch');
+  await fill('First post', 'See https://menu.example/today');
+  await press('Start topic');
+  await press('https://menu.example/today', 'link');
+
+  expect(openURL).toHaveBeenCalledWith('https://menu.example/today');
+});
+
+it('completes a mention at the caret, and keeps the reply until it is stored', async () => {
+  const { admin, hire } = await foundCompany();
+  const gia = await hire('Gia Guest');
+  const { id } = await gia.post('/topics', { title: 'Team lunch', text: 'Where to?' });
+  await openApp(admin, `topics/${id}`);
+  await press('Reply to Gia Guest');
+  const box = () => screen.getByLabelText('Write a reply');
+
+  // A phone may report the caret before the text.
+  fireEvent(box(), 'selectionChange', { nativeEvent: { selection: { start: 7, end: 7 } } });
+  await screen.findByText('Replying to Gia Guest');
+  await fill('Write a reply', 'Ask @gi to book');
+  await press('Mention Gia Guest');
+  await waitFor(() => expect(box()).toHaveDisplayValue('Ask @Gia Guest to book'));
+
+  await standIn.switchTo(admin, 409);
+  await press('Send');
+  await screen.findByText('Someone else changed this while you were editing.');
+  expect(box()).toHaveDisplayValue('Ask @Gia Guest to book');
+
+  await standIn.switchTo(admin, null);
+  await press('Send');
+  await waitFor(() => expect(box()).toHaveDisplayValue(''));
+  expect((await gia.get(`/topics/${id}/posts?from=2`)).items).toMatchObject([
+    { text: `Ask <@${gia.id}> to book`, quotedId: id },
+  ]);
+});
