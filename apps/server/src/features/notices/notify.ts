@@ -74,7 +74,7 @@ export async function notifyEach(
   subjectKind: SubjectKind,
   pairs: { recipientId: string; subjectId: string }[],
 ): Promise<void> {
-  if (pairs.length === 0) return;
+  if (pairs.every(({ recipientId }) => recipientId === context.caller.memberId)) return;
   const recipientIds = idArray(pairs.map(({ recipientId }) => recipientId));
   const subjectIds = idArray(pairs.map(({ subjectId }) => subjectId));
   const addressed = sql`select * from unnest(${recipientIds}, ${subjectIds}) as named (id, subject_id)`;
