@@ -19,6 +19,7 @@ const GROUP_OF: Record<NoticeKind, keyof typeof strings.groups> = {
   activity_created: 'activities',
   activity_changed: 'activities',
   activity_cancelled: 'activities',
+  activity_handed_over: 'activities',
   seat_given: 'activities',
   seat_taken_away: 'activities',
   announcement: 'articles',
