@@ -1,4 +1,4 @@
-import { markMatches, type ArticleSummary } from '@office/core/articles';
+import type { ArticleSummary } from '@office/core/articles';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
