@@ -6,6 +6,7 @@ import { Platform } from 'react-native';
 import { http } from '@/api/http';
 import { queryClient, refreshEverything } from '@/api/queryClient';
 import { closeApp, fill, foundCompany, openApp, press, standIn } from '@/testing/app';
+import { androidDialog } from '@/testing/phone';
 
 const REVIEW = {
   title: 'Review',
@@ -167,14 +168,14 @@ it('refetches only what a burst of changes affects, and not once for each', asyn
 
 it('picks a date and a time with the system’s picker', async () => {
   async function pick(label, moment) {
+    const action = label.endsWith('date') ? 'dateSetAction' : 'timeSetAction';
+    androidDialog.open.mockResolvedValue({ action, timestamp: moment.getTime(), utcOffset: 0 });
     await press(new RegExp(`^${label}:`));
-    fireEvent(
-      await waitFor(() => screen.UNSAFE_getByType(DateTimePicker)),
-      'valueChange',
-      {},
-      moment,
-    );
-    if (Platform.OS === 'ios') await press('Done');
+    if (Platform.OS === 'ios') {
+      fireEvent(screen.UNSAFE_getByType(DateTimePicker), 'valueChange', {}, moment);
+      await press('Done');
+    }
+    await waitFor(() => expect(screen.UNSAFE_queryAllByType(DateTimePicker).length).toBe(0));
   }
   const [start, end] = [new Date(2031, 4, 6, 14, 30), new Date(2031, 4, 7, 8, 15)];
   await openApp(admin, 'schedule/new');

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { focusManager, onlineManager } from '@tanstack/react-query';
-import { cleanup, configure, fireEvent, render, screen } from '@testing-library/react-native';
+import { cleanupAsync, configure, fireEvent, render, screen } from '@testing-library/react-native';
 import axios from 'axios';
 import { Linking } from 'react-native';
 
@@ -48,7 +48,7 @@ export async function openApp(person, path = '', { server = url } = {}) {
 
 /** As when the system ends the app: its memory is lost, and what it stored stays. */
 export async function closeApp() {
-  cleanup();
+  await cleanupAsync();
   await queryClient.cancelQueries();
   const stored = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
   queryClient.clear();
@@ -70,7 +70,7 @@ configure({ asyncUtilTimeout: 20_000 });
 beforeEach(() => void (globalThis.IS_REACT_ACT_ENVIRONMENT = false));
 
 afterEach(async () => {
-  cleanup();
+  await cleanupAsync();
   await endSession();
   queryClient.clear();
   onlineManager.setOnline(true);

@@ -18,6 +18,13 @@ jest.mock('expo-task-manager', () => require('./phone').taskManager);
 jest.mock('expo-background-task', () => require('./phone').backgroundTask);
 jest.mock('@/platform/push', () => ({ pushGateway: require('./phone').fakePushGateway }));
 
+for (const dialog of ['Date', 'Time', 'MaterialDate', 'MaterialTime']) {
+  jest.doMock(
+    `@react-native-community/datetimepicker/src/specs/NativeModule${dialog}Picker`,
+    () => require('./phone').androidDialog,
+  );
+}
+
 // Streams through Node, so that screens get the stand-in's live updates.
 jest.mock('expo/fetch', () => ({
   fetch: (url, options) =>

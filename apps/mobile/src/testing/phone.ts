@@ -1,4 +1,4 @@
-// Stand-ins for the parts of a phone that notify and run in the background, after their typings.
+// Stand-ins for the parts of a phone that tests look into, made after their libraries' typings.
 const tapListeners = new Set();
 const pushHandlers = new Set();
 const definedTasks = new Map();
@@ -59,6 +59,9 @@ export const notifications = {
     remove: listenIn(tapListeners, listener),
   }),
 };
+
+/** Android's date and time dialogs. A test says what `open` resolves to. */
+export const androidDialog = { open: jest.fn(), dismiss: async () => true };
 
 export const taskManager = { defineTask: (name, work) => definedTasks.set(name, work) };
 
