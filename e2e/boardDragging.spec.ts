@@ -31,8 +31,13 @@ test('check 5: dragging one of four tasks into Done sets it to 100 and the board
   const drawn = await propsOfShip();
 
   await lift(mouse, 'Plan');
-  await mouse.moveTo(await pointOn(column(page, 'Done')));
+  const target = await pointOn(column(page, 'Done'));
+  await mouse.moveTo(target);
   await expect(gap(column(page, 'Done'))).toBeVisible();
+  await expect(async () => {
+    const { x, y } = await pointOn(text(page, 'Plan'));
+    expect(Math.hypot(x - target.x, y - target.y)).toBeLessThan(30);
+  }).toPass();
   await mouse.release();
 
   await expect(card(column(page, 'Done'), 'Plan')).toContainText('100%');

@@ -31,14 +31,13 @@ export async function fingerOf(page) {
 
   const press = (point) => touch('touchStart', (at = point));
   const release = () => touch('touchEnd');
-  function moveTo(point) {
+  async function moveTo(point) {
     const { x, y } = at;
     at = point;
-    return Promise.all(
-      [0.25, 0.5, 0.75, 1].map((part) =>
-        touch('touchMove', { x: x + (point.x - x) * part, y: y + (point.y - y) * part }),
-      ),
-    );
+    // It slows down as a finger does.
+    for (const part of [0.5, 0.8, 0.98, 1]) {
+      await touch('touchMove', { x: x + (point.x - x) * part, y: y + (point.y - y) * part });
+    }
   }
 
   return {
@@ -46,7 +45,7 @@ export async function fingerOf(page) {
     press,
     moveTo,
     release,
-    /** Sent without a pause, so that a busy test runner can't turn it into a hold. */
+    /** It sets off at once, so that a busy test runner can't turn it into a hold. */
     async swipe({ x, y }, down) {
       await Promise.all([press({ x, y }), moveTo({ x, y: y + down })]);
       await release();

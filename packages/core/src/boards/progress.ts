@@ -21,14 +21,6 @@ export function tallyOf(tasks: Standing[]): Tally {
   };
 }
 
-/** Rounds down, so that 100 means that nothing is left. */
-export function percentDone({
-  doneCount,
-  taskCount,
-}: Pick<Tally, 'doneCount' | 'taskCount'>): number {
-  return taskCount === 0 ? 0 : Math.floor((100 * doneCount) / taskCount);
-}
-
 export function progressOf({ doneAt, ownProgress }: Pick<Task, 'doneAt' | 'ownProgress'>): number {
   return doneAt ? 100 : ownProgress;
 }

@@ -1,11 +1,5 @@
-import {
-  percentDone,
-  type Assignee,
-  type Board,
-  type BoardCard,
-  type BoardQuery,
-} from '@office/core/boards';
-import { fold, Id, text, type Page } from '@office/core/common';
+import type { Assignee, Board, BoardCard, BoardQuery } from '@office/core/boards';
+import { fold, Id, percentOf, text, type Page } from '@office/core/common';
 import type { Person } from '@office/core/organization';
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
@@ -37,7 +31,11 @@ const boardFields = {
 };
 
 function present<Row extends Omit<Board, keyof Worked>>(row: Row, caller: Caller): Row & Worked {
-  return { ...row, progress: percentDone(row), can: abilitiesOnBoard(row, caller) };
+  return {
+    ...row,
+    progress: percentOf(row.doneCount, row.taskCount),
+    can: abilitiesOnBoard(row, caller),
+  };
 }
 
 const byName = keyset('asc', [boards.sortName, boards.id], z.tuple([text(0, 2000), Id]));

@@ -2,9 +2,10 @@ import type { BoardColumn, BoardDetail, ShownCard } from '@office/core/boards';
 import type { PlainDate } from '@office/core/common';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 
 import { useOnline } from '@/api/connection';
+import { ListCell } from '@/components/common';
 import { DragSurface } from '@/components/drag';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { colors, layout, radius } from '@/theme';
@@ -60,6 +61,11 @@ export function ColumnView({
     if (addedId && addedId === lastId) list.current?.scrollToEnd();
   }, [addedId, lastId]);
 
+  function enlist({ nativeEvent }: LayoutChangeEvent): void {
+    const top = nativeEvent.layout.y;
+    if (list.current) dragger.setColumn(column.id, { list: list.current, top });
+  }
+
   const open = useCallback((id: string) => navigation.navigate('Task', { id }), [navigation]);
   const renderRow = useCallback(
     ({ item }: { item: ColumnRow }) =>
@@ -79,28 +85,27 @@ export function ColumnView({
   return (
     <View role="group" aria-label={column.name} style={[styles.column, { width }]}>
       <ColumnHeading board={board} column={column} shownCount={cards.length} />
-      <DragSurface
-        style={layout.fill}
-        disabled={!canWork || !online}
-        travel={dragger.travel}
-        onLift={(at) => dragger.lift(column.id, at)}
-        onRelease={(dropped) => dragger.release(dropped)}
-        onLayout={({ nativeEvent }) => {
-          if (list.current)
-            dragger.setColumn(column.id, { list: list.current, top: nativeEvent.layout.y });
-        }}
-      >
-        <FlashList
-          ref={list}
-          data={rows}
-          renderItem={renderRow}
-          keyExtractor={({ id }) => id}
-          getItemType={(row) => (isGap(row) ? 'gap' : 'card')}
-          maintainVisibleContentPosition={{ disabled: true }}
-          keyboardShouldPersistTaps="handled"
-          nestedScrollEnabled
-        />
-      </DragSurface>
+      <View style={layout.fill} onLayout={enlist}>
+        <DragSurface
+          style={layout.fill}
+          disabled={!canWork || !online}
+          travel={dragger.travel}
+          onLift={(at) => dragger.lift(column.id, at)}
+          onRelease={(dropped) => dragger.release(dropped)}
+        >
+          <FlashList
+            ref={list}
+            data={rows}
+            renderItem={renderRow}
+            CellRendererComponent={ListCell}
+            keyExtractor={({ id }) => id}
+            getItemType={(row) => (isGap(row) ? 'gap' : 'card')}
+            maintainVisibleContentPosition={{ disabled: true }}
+            keyboardShouldPersistTaps="handled"
+            nestedScrollEnabled
+          />
+        </DragSurface>
+      </View>
       {canWork && <CardAdder column={column} onAdded={setAddedId} />}
     </View>
   );

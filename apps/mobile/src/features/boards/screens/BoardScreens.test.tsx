@@ -62,12 +62,12 @@ it('lifts a held card with a tap of the haptics, and takes back a refused drop',
   await standIn.switchTo(admin, 409);
   dragFirstCardRight(640);
   await screen.findByText('Someone else changed this while you were editing.');
-  expect(await column('To do').findByText('Plan')).toBeOnTheScreen();
+  await waitFor(() => expect(column('To do').getByText('Plan')).toBeOnTheScreen());
 
   await standIn.switchTo(admin, null);
   dragFirstCardRight(640);
-  expect(await column('Done').findByText('Plan')).toBeOnTheScreen();
   await waitFor(async () => expect((await admin.get(`/tasks/${task.id}`)).progress).toBe(100));
+  await waitFor(() => expect(column('Done').getByText('Plan')).toBeOnTheScreen());
   expect(impactAsync).toHaveBeenCalledTimes(2);
 });
 
