@@ -27,27 +27,39 @@ const mostly = (usual, ...rare) => fc.oneof({ arbitrary: usual, weight: 7 * rare
 
 /** The ids seen in replies, by the name of their collection, so that requests can name real things. */
 export class KnownIds {
-  #byCollection = new Map();
+  /** For each collection, its ids in the order seen, each with the id of the thing that held it. */
+  #collections = new Map();
+  #spared;
 
-  learn(collection, value) {
+  constructor(spared) {
+    this.#spared = spared;
+  }
+
+  learn(collection, value, holder?) {
     if (typeof value !== 'object' || value === null) return;
-    if (ID.test(value.id)) {
-      const known = this.#byCollection.get(collection) ?? new Set();
-      this.#byCollection.set(collection, known.add(value.id));
+    if (ID.test(value.id) && !this.#spared.includes(value.id)) {
+      const known = this.#collections.get(collection) ?? new Map();
+      this.#collections.set(collection, known.set(value.id, holder ?? known.get(value.id)));
     }
     for (const [key, inner] of Object.entries(value)) {
-      this.learn(key === 'items' || Array.isArray(value) ? collection : key, inner);
+      const isList = key === 'items' || Array.isArray(value);
+      this.learn(isList ? collection : key, inner, value.id ?? holder);
     }
   }
 
   /** Mostly of the first collection that a hint names: `beforeTaskId` names `tasks`. */
-  arbitrary(...hints) {
-    const collections = [...this.#byCollection];
-    const anyKnown = fc.oneof(...collections.map(([, ids]) => fc.constantFrom(...ids)));
+  arbitrary(hints, holder?) {
+    const collections = [...this.#collections].sort(([a], [b]) => b.length - a.length);
+    const strays = fc.constantFrom(NIL, ...collections.map(([, [[first]]]) => first));
     const [named] = hints.flatMap((hint) =>
       collections.filter(([name]) => hint.toLowerCase().includes(name.replace(/s$/, ''))),
     );
-    return mostly(named ? fc.constantFrom(...named[1]) : anyKnown, anyKnown, fc.uuid());
+    if (!named) return strays;
+    const all = [...named[1].keys()];
+    const held = all.filter((id) => holder && named[1].get(id) === holder);
+    // The newest are the callers' own, which they may change.
+    const likely = held.length > 0 ? held : all.slice(-3);
+    return mostly(fc.oneof(fc.constantFrom(...likely), fc.constantFrom(...all)), strays);
   }
 }
 
@@ -63,7 +75,7 @@ function instants(name, now) {
 
 function strings({ format, pattern, minLength = 0, maxLength = 40 }, name, world) {
   if (format === 'uuid' || name.endsWith('Ids')) {
-    return fc.oneof(world.ids.arbitrary(name, 'members'), world.ids.arbitrary(name, world.path));
+    return fc.oneof(...['members', world.path].map((hint) => world.ids.arbitrary([name, hint])));
   }
   if (format === 'date-time') return instants(name, world.now);
   if (format === 'date') return instants(name, world.now).map((instant) => instant.slice(0, 10));
@@ -77,6 +89,10 @@ function strings({ format, pattern, minLength = 0, maxLength = 40 }, name, world
     fc.constantFrom('🎉', 'ﷺ').map((character) => character.repeat(maxLength)),
   );
 }
+
+/** Mostly few, since each optional field is one more reason for a refusal. */
+const someOf = (names) =>
+  mostly(fc.subarray(names, { maxLength: Math.ceil(names.length / 5) }), fc.subarray(names));
 
 function valuesOf(schema, name, world) {
   const { type, minimum: min = 0, maximum: max = 100, properties = {}, required = [] } = schema;
@@ -95,7 +111,7 @@ function valuesOf(schema, name, world) {
         valuesOf(properties[key], key, world),
       ]);
       return fc
-        .tuple(fc.record(Object.fromEntries(fields)), fc.subarray(Object.keys(properties)))
+        .tuple(fc.record(Object.fromEntries(fields)), someOf(Object.keys(properties)))
         .map(([all, some]) =>
           Object.fromEntries([...required, ...some].map((key) => [key, all[key]])),
         );
@@ -127,7 +143,7 @@ function schemaOfQuery(parameters) {
   };
 }
 
-/** Half of the values have one field replaced by something that breaks its rules. */
+/** A third of the values have one field replaced by something that breaks its rules. */
 function sometimesBroken(schema, world) {
   const valid = valuesOf(schema, '', world);
   const fields = Object.keys(schema.properties ?? {});
@@ -135,20 +151,23 @@ function sometimesBroken(schema, world) {
   const broken = fc
     .tuple(valid, fc.constantFrom(...fields), fc.constantFrom(...BROKEN_VALUES))
     .map(([value, field, wrong]) => ({ ...value, [field]: wrong }));
-  return fc.oneof(valid, broken);
+  return fc.oneof(valid, valid, broken);
+}
+
+function pathsOf(path, ids, holder?) {
+  const [, collection, parameter] = /([\w-]+)\/(\{\w+\})/.exec(path) ?? [];
+  if (!parameter) return fc.constant(path);
+  return ids
+    .arbitrary([parameter, collection], holder)
+    .chain((id) => pathsOf(path.replace(parameter, id), ids, id));
 }
 
 /** `{url, body}` for one operation of the OpenAPI document. `world` is `{path, ids, now}`. */
 export function requestsFor({ parameters, requestBody }, world) {
-  const segments = world.path
-    .split('/')
-    .map((segment, index, all) =>
-      segment.startsWith('{') ? world.ids.arbitrary(segment, all[index - 1]) : fc.constant(segment),
-    );
   const body = requestBody?.content['application/json'].schema;
   return fc
     .tuple(
-      fc.tuple(...segments),
+      pathsOf(world.path, world.ids),
       sometimesBroken(schemaOfQuery(parameters), world),
       body ? sometimesBroken(body, world) : fc.constant(undefined),
     )
@@ -158,6 +177,6 @@ export function requestsFor({ parameters, requestBody }, world) {
           .flat()
           .map((each) => [name, typeof each === 'string' ? each : JSON.stringify(each)]),
       );
-      return { url: `${path.join('/')}?${new URLSearchParams(pairs)}`, body: sent };
+      return { url: `${path}?${new URLSearchParams(pairs)}`, body: sent };
     });
 }
