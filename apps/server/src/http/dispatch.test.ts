@@ -5,6 +5,7 @@ import { pino } from 'pino';
 import { describe, expect, it, onTestFinished } from 'vitest';
 
 import { createApp } from '../app';
+import { DatabaseUnavailable } from '../db/database';
 import { clientFor } from '../testing/client';
 import { foundCompany, signIn } from '../testing/company';
 import { serveForTests } from '../testing/server';
@@ -60,6 +61,16 @@ describe('a request', () => {
 
     expect(await busy.refusal('GET', '/me')).toMatchObject({ status: 429, code: 'too_many' });
     expect((await colleague.request('GET', '/me')).status).toBe(200);
+  });
+
+  it.each([
+    ['unavailable', new DatabaseUnavailable('down')],
+    ['disk_full', Object.assign(new Error('could not extend file'), { code: '53100' })],
+  ])('gets 503 %s when the database says so', async (code, error) => {
+    const database = { ...server.services.database, connection: () => Promise.reject(error) };
+    const { send } = await serveWith({ database, log: pino({ level: 'silent' }) });
+
+    expect(await clientFor(send).refusal('GET', '/health')).toMatchObject({ status: 503, code });
   });
 
   it('is answered with a reply that no cache may keep', async () => {

@@ -4,11 +4,16 @@ import type { ErrorHandler } from 'hono';
 import { DatabaseUnavailable, driverError } from '../db/database';
 import { Refusal } from './refusal';
 
+const DISK_FULL_STATE = '53100';
+
 const UNAVAILABLE: Failure = {
   error: {
     code: 'unavailable',
     message: 'The server can’t reach its database. Try again shortly.',
   },
+};
+const DISK_FULL: Failure = {
+  error: { code: 'disk_full', message: 'The server’s disk is full. Tell whoever runs it.' },
 };
 const INTERNAL: Failure = {
   error: { code: 'internal', message: 'Something went wrong on the server. Try again.' },
@@ -26,5 +31,6 @@ export function loggable(error: Error): object {
 export const answerFailure: ErrorHandler = (error, http) => {
   if (error instanceof Refusal) return http.json(error.toJSON(), error.status);
   if (error instanceof DatabaseUnavailable) return http.json(UNAVAILABLE, 503);
+  if (driverError(error).code === DISK_FULL_STATE) return http.json(DISK_FULL, 503);
   return http.json(INTERNAL, 500);
 };
