@@ -13,7 +13,8 @@ function decodeBody(head, body) {
 
 /** A real SMTP server on loopback. `admit` is asked about each recipient, and throws to refuse. */
 export async function startSmtp() {
-  const smtp = { mails: [], admit: async (_address) => undefined };
+  const admit: (address: string) => Promise<void> = async () => undefined;
+  const smtp = { mails: [], admit };
   const server = new SMTPServer({
     authOptional: true,
     disabledCommands: ['STARTTLS'],

@@ -25,10 +25,10 @@ function mention(people, title = 'Lunch') {
   return ada.post('/topics', { title, text: people.map(({ id }) => `<@${id}>`).join(' ') });
 }
 
-function runAfter(minutes, services = {}) {
+function runAfter(minutes, services = {}, stopping?) {
   server.advance(minutes * MINUTE);
   const mailer = smtpMailer({ url: smtp.url, from: 'office@acme.test' });
-  return mailUnreadNotices({ ...server.services, mailer, ...services });
+  return mailUnreadNotices({ ...server.services, mailer, ...services }, stopping);
 }
 
 const recipients = () => smtp.mails.map(({ to }) => to).sort();
@@ -104,6 +104,17 @@ it('goes on past a refused address, and tries it again later', async () => {
   await runAfter(5);
   expect(recipients()).toEqual([olu.email]);
   await runAfter(10);
+  expect(recipients()).toEqual([gia.email, olu.email].sort());
+});
+
+it('stops between two mails when the server does, and sends the rest at the next run', async () => {
+  await mention([gia, olu]);
+  const stop = new AbortController();
+  smtp.admit = async () => stop.abort();
+
+  await runAfter(5, {}, stop.signal);
+  expect(smtp.mails).toHaveLength(1);
+  await runAfter(0);
   expect(recipients()).toEqual([gia.email, olu.email].sort());
 });
 

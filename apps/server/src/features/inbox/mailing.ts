@@ -1,13 +1,14 @@
 import { MINUTE, shiftInstant } from '@office/core/common';
-import { and, eq, isNotNull, isNull, lte, sql } from 'drizzle-orm';
+import { and, eq, isNotNull, lte, sql } from 'drizzle-orm';
 
 import { isAnyOf } from '../../db/sql';
 import type { Context } from '../../http/context';
 import type { Mail } from '../../mail/mailer';
 import type { Job, Services } from '../../services';
 import { accounts } from '../auth';
-import { MAIL_DELAY_MS, noticePreferences as preferences, notices } from '../notices';
+import { MAIL_DELAY_MS, noticePreferences as preferences, notices, unreadOf } from '../notices';
 import { members } from '../organization';
+import { batchOf } from './clearing';
 import { letterOf } from './letter';
 import { selectNotices } from './reading';
 
@@ -54,7 +55,7 @@ async function mailFor(
 /** Takes the due notices of whoever has waited longest. Servers take turns, so only one gets them. */
 async function claimNext(context: Context, publicUrl: string): Promise<Claim | undefined> {
   const { db, now } = context;
-  const isDue = and(lte(notices.mailAt, now), isNull(notices.readAt));
+  const isDue = lte(notices.mailAt, now);
   await db.execute(sql`select pg_advisory_xact_lock(hashtextextended('notice mail', 0))`);
   const [next] = await db
     .select({ recipientId: notices.recipientId })
@@ -67,7 +68,7 @@ async function claimNext(context: Context, publicUrl: string): Promise<Claim | u
   const claimed = await db
     .update(notices)
     .set({ mailAt: shiftInstant(now, RETRY_MS) })
-    .where(and(eq(notices.recipientId, next.recipientId), isDue))
+    .where(unreadOf(db, next.recipientId, isDue))
     .returning({ id: notices.id });
   const noticeIds = claimed.map(({ id }) => id);
   return {
@@ -82,14 +83,15 @@ async function settle(
   { db, now }: Context,
   { recipientId, noticeIds, mail }: Claim,
 ): Promise<void> {
-  await db.update(notices).set({ mailAt: null }).where(isAnyOf(notices.id, noticeIds));
+  await db
+    .update(notices)
+    .set({ mailAt: null })
+    .where(unreadOf(db, recipientId, isAnyOf(notices.id, noticeIds)));
   if (!mail) return;
   await db
     .update(notices)
     .set({ mailAt: sql`greatest(${notices.mailAt}, ${shiftInstant(now, MAIL_DELAY_MS)})` })
-    .where(
-      and(eq(notices.recipientId, recipientId), isNull(notices.readAt), isNotNull(notices.mailAt)),
-    );
+    .where(unreadOf(db, recipientId, isNotNull(notices.mailAt)));
 }
 
 /** Says whether to go on. No connection is held while the mail is on its way. */
@@ -111,16 +113,19 @@ async function mailNext({ database, mailer, clock, config, log }: Services): Pro
 }
 
 /** Sends each member one e-mail of the notices that they have left unread. */
-export const mailUnreadNotices: Job = async (services) => {
+export const mailUnreadNotices: Job = async (services, stopping) => {
   const { database, mailer, clock } = services;
   if (mailer.delivery !== 'mail') {
     // Otherwise they would all go out on the day that SMTP is set.
     await database.connection((db) =>
-      db.update(notices).set({ mailAt: null }).where(lte(notices.mailAt, clock())),
+      db
+        .update(notices)
+        .set({ mailAt: null })
+        .where(batchOf(db, lte(notices.mailAt, clock()))),
     );
     return;
   }
   const stopAt = shiftInstant(clock(), LONGEST_RUN_MS);
   let more = true;
-  while (more && clock() < stopAt) more = await mailNext(services);
+  while (more && clock() < stopAt && !stopping?.aborted) more = await mailNext(services);
 };

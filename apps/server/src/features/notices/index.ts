@@ -3,6 +3,7 @@ export {
   eraseNotices,
   markEntryNoticesRead,
   markNoticesRead,
+  unreadOf,
   withdrawNotices,
   type NoticeEntry,
 } from './settling';

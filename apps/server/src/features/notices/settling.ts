@@ -1,5 +1,6 @@
-import { and, eq, isNull, lte, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, isNull, lte, type SQL } from 'drizzle-orm';
 
+import type { Db } from '../../db/database';
 import { isAnyOf } from '../../db/sql';
 import type { Context, MemberContext } from '../../http/context';
 import { publish } from '../live';
@@ -14,6 +15,17 @@ function about({ subjectKind, subjectId }: NoticeSubject): SQL | undefined {
   return and(eq(notices.subjectId, subjectId), eq(notices.subjectKind, subjectKind));
 }
 
+/** For updating some of a member's unread notices. Reading and mailing lock them in one order. */
+export function unreadOf(db: Db, recipientId: string, which?: SQL): SQL {
+  const locked = db
+    .select({ id: notices.id })
+    .from(notices)
+    .where(and(eq(notices.recipientId, recipientId), isNull(notices.readAt), which))
+    .orderBy(notices.id)
+    .for('no key update');
+  return inArray(notices.id, locked);
+}
+
 /** Marks the caller's notices as read: those that meet a condition, or all. */
 export async function markNoticesRead(
   { db, now, caller }: MemberContext,
@@ -22,7 +34,7 @@ export async function markNoticesRead(
   const [marked] = await db
     .update(notices)
     .set({ readAt: now, mailAt: null })
-    .where(and(eq(notices.recipientId, caller.memberId), isNull(notices.readAt), which))
+    .where(unreadOf(db, caller.memberId, which))
     .returning({ id: notices.subjectId });
   if (marked)
     await publish(db, { memberIds: [caller.memberId] }, { kind: 'notice', id: marked.id });

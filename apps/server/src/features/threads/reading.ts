@@ -6,20 +6,17 @@ import {
   type EntryQuery,
   type Quote,
 } from '@office/core/threads';
-import { and, eq, gte, max, not, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { and, between, eq, max, not, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
-import { z } from 'zod';
 
 import { countOf, jsonList, jsonObject, onlyRow, subquery } from '../../db/sql';
 import type { Context, MemberContext } from '../../http/context';
-import { keyset, toPage } from '../../http/paging';
+import { readCursor, toPage } from '../../http/paging';
 import { found } from '../../http/refusal';
 import { personOf } from '../organization';
 import type { Thread } from './host';
 import { abilitiesOn } from './policy';
 import type { EntriesTable } from './tables';
-
-const NumberKey = z.tuple([EntryNumber]);
 
 /** How many entries of a subject are not removed. */
 export function entryCountOf(entries: EntriesTable, subjectId: SQLWrapper): SQL<number> {
@@ -50,8 +47,7 @@ export function quoteOf(entries: EntriesTable, entryId: SQLWrapper): SQL<Quote |
 async function selectEntries(
   { db, caller }: MemberContext,
   thread: Thread,
-  which: SQL | undefined,
-  limit: number,
+  which: SQL,
 ): Promise<Entry[]> {
   const { entries, kind, subjectId } = thread;
   const rows = await db
@@ -70,8 +66,7 @@ async function selectEntries(
     })
     .from(entries)
     .where(and(eq(entries.subjectId, subjectId), which))
-    .orderBy(entries.number)
-    .limit(limit);
+    .orderBy(entries.number);
   return rows.map((row) => ({
     ...row,
     [`${kind.subjectKind}Id`]: subjectId,
@@ -80,7 +75,7 @@ async function selectEntries(
 }
 
 export function getEntry(context: MemberContext, thread: Thread, id: string): Promise<Entry> {
-  return selectEntries(context, thread, eq(thread.entries.id, id), 1).then(found);
+  return selectEntries(context, thread, eq(thread.entries.id, id)).then(found);
 }
 
 export async function lastNumberIn(
@@ -100,14 +95,13 @@ export async function listEntries(
   thread: Thread,
   { from, cursor, limit }: EntryQuery,
 ): Promise<EntryPage> {
-  const { number } = thread.entries;
-  const start = and(gte(number, from), keyset('asc', [number], NumberKey).after(cursor));
+  const first = cursor ? readCursor(cursor, EntryNumber) + 1 : from;
   const [rows, lastNumber] = await Promise.all([
-    selectEntries(context, thread, start, limit + 1),
+    selectEntries(context, thread, between(thread.entries.number, first, first + limit)),
     lastNumberIn(context, thread),
   ]);
   return {
-    ...toPage(rows, limit, (entry) => [entry.number]),
+    ...toPage(rows, limit, (entry) => entry.number),
     lastNumber,
     closed: thread.closed?.message ?? null,
   };

@@ -1,10 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
 import { MINUTE } from '@office/core/common';
+import { sql } from 'drizzle-orm';
 import { beforeEach, describe, expect, it } from 'vitest';
 
 import { foundCompany } from '../../testing/company';
 import { serveForTests } from '../../testing/server';
+import { topicRoutes } from './routes';
 
 const server = serveForTests();
 
@@ -165,6 +167,37 @@ describe('reading', () => {
     }
   });
 
+  it('opens a topic of 10,000 posts by reading one page of them', async () => {
+    const { id, orgId } = await start('Counting');
+    const { database } = server.services;
+    await database.connection(async (db) => {
+      await db.execute(sql`
+        insert into topic_posts (subject_id, number, author_id, text, search_text, created_at)
+        select ${id}, n, ${olu.id}, n, n, ${server.now} from generate_series(2, 10000) as n`);
+      await db.execute(sql`analyze topic_posts`);
+    });
+
+    const postsRead = await database.transaction(async (db) => {
+      const context = { db, caller: { orgId, memberId: gia.id, permissions: [] } };
+      const readSoFar = async () => {
+        const { rows } = await db.execute(sql`
+          select (seq_tup_read + idx_tup_fetch)::int as count
+          from pg_stat_xact_user_tables where relname = 'topic_posts'`);
+        return rows[0].count;
+      };
+      const before = await readSoFar();
+      for (const path of ['/topics/:id', '/topics/:id/posts']) {
+        await topicRoutes
+          .find(({ endpoint }) => endpoint.method === 'get' && endpoint.path === path)
+          .handle(context, { params: { id }, query: { from: 9001, limit: 30 } });
+      }
+      return (await readSoFar()) - before;
+    });
+
+    expect(postsRead).toBeGreaterThan(30);
+    expect(postsRead).toBeLessThan(50);
+  });
+
   it('also reads the notices of those posts', async () => {
     const topic = await start('Lunch');
     await say(gia, topic, 'Noodles');
@@ -214,9 +247,9 @@ describe('moderation', () => {
       ['PATCH', path, { pinned: true }],
       ['PATCH', path, { locked: true }],
       ['DELETE', path],
-    ] as const) {
+    ]) {
       expect(await olu.refusal(...request)).toMatchObject({ status: 403 });
-      expect(await outsider.refusal(request[0], path, request[2])).toMatchObject({ status: 404 });
+      expect(await outsider.refusal(...request)).toMatchObject({ status: 404 });
     }
     expect((await outsider.get('/topics')).items).toEqual([]);
     expect(await gia.refusal('PATCH', path, { title: 'Mine' })).toMatchObject({ status: 403 });
