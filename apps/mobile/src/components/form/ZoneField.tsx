@@ -6,7 +6,7 @@ import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Choice, NothingHere, SearchBox, Sheet } from '@/components/common';
+import { Choice, ListCell, NothingHere, SearchBox, Sheet } from '@/components/common';
 import { useSearch } from '@/hooks/useSearch';
 import { deviceZone, formatZone } from '@/i18n/dates';
 import { layout, space } from '@/theme';
@@ -31,6 +31,7 @@ function ZoneSheet({ title, value, onChoose, onClose }: ZoneSheetProps): ReactEl
       <FlashList
         data={zones.filter((zone) => matchesSearch(zone, search.typed))}
         keyExtractor={(zone) => zone}
+        CellRendererComponent={ListCell}
         renderItem={({ item: zone }) => (
           <Choice
             role="radio"

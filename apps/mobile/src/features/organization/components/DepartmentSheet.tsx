@@ -8,6 +8,7 @@ import { StyleSheet } from 'react-native';
 import {
   Button,
   Choice,
+  ListCell,
   NothingHere,
   NotLoaded,
   SearchBox,
@@ -78,6 +79,7 @@ export function DepartmentSheet({
           (branch) => isOffered(branch) && matchesSearch(branch.name, search.typed),
         )}
         keyExtractor={({ id }) => id}
+        CellRendererComponent={ListCell}
         renderItem={({ item: branch }) => (
           <Indent levels={search.typed ? 0 : branch.path.length - 1}>
             {choice(

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { itemsOf } from '@/api/paging';
-import { Button, Icon, Loaded, Stack, Tappable, Text } from '@/components/common';
+import { Button, Icon, ListCell, Loaded, Stack, Tappable, Text } from '@/components/common';
 import { colors, layout, radius, size, space } from '@/theme';
 
 import type { Structure } from '../hooks/departments';
@@ -97,6 +97,7 @@ export function Tree({ tree, unplacedCount }: Structure): ReactElement {
       data={rows}
       keyExtractor={({ kind, group }) => `${kind} ${group.id}`}
       getItemType={({ kind }) => kind}
+      CellRendererComponent={ListCell}
       renderItem={({ item: { kind, group } }) =>
         kind === 'heading' ? (
           <Indent levels={group.path.length - 1}>

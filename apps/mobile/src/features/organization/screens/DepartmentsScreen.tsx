@@ -7,6 +7,7 @@ import {
   ActionMenu,
   confirmed,
   FloatingAdd,
+  ListCell,
   ListRow,
   Loaded,
   NothingHere,
@@ -105,6 +106,7 @@ export function DepartmentsScreen(): ReactElement {
           <FlashList
             data={tree}
             keyExtractor={({ id }) => id}
+            CellRendererComponent={ListCell}
             renderItem={({ item: branch }) => (
               <Indent levels={branch.path.length - 1}>
                 <DepartmentRow
