@@ -38,6 +38,7 @@ const config: ExpoConfig = {
     allowBackup: false,
     // Without exact alarms, Android delivers reminders late. The first is for Android 12.
     permissions: ['android.permission.SCHEDULE_EXACT_ALARM', 'android.permission.USE_EXACT_ALARM'],
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
   },
   web: { output: 'single', favicon: './assets/favicon.png' },
   plugins: [
