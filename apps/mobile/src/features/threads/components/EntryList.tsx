@@ -1,20 +1,14 @@
 import type { Entry, ThreadKind } from '@office/core/threads';
 import { FlashList, type FlashListRef, type ViewToken } from '@shopify/flash-list';
-import {
-  useEffect,
-  useEffectEvent,
-  useRef,
-  useState,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, ListCell, NotLoaded, Row, Stack, Text } from '@/components/common';
 import { colors, layout, size, space } from '@/theme';
 
-import type { Jump, Place, Stretch } from '../hooks/place';
+import type { Place, Stretch } from '../hooks/place';
+import { useScrolling } from '../hooks/scrolling';
 import { EntryCard, type EntryActions } from './EntryCard';
 
 interface EntryListProps {
@@ -24,13 +18,6 @@ interface EntryListProps {
   unreadFrom?: number | null;
   actions: EntryActions;
   onTitleHidden?: (hidden: boolean) => void;
-}
-
-/** Nothing for the thread's start, which is its header and not its first entry. */
-function indexFor(jump: Jump | undefined, entries: Entry[] = []): number | undefined {
-  const [first] = entries;
-  if (!jump || !first || jump.toStart) return undefined;
-  return Math.min(Math.max(jump.number - first.number, 0), entries.length - 1);
 }
 
 function stretchOf(tokens: ViewToken<Entry | undefined>[]): Stretch | undefined {
@@ -53,7 +40,6 @@ function UnreadLine(): ReactElement {
   );
 }
 
-/** Opens at the place's jump, and scrolls to each later one. */
 export function EntryList({
   place,
   entryKind,
@@ -65,30 +51,22 @@ export function EntryList({
   const { t } = useTranslation('threads');
   const { query, entries, jump, setInView } = place;
   const list = useRef<FlashListRef<Entry>>(null);
-  const [opening] = useState({ jump, index: indexFor(jump, entries) });
   // The list places its entries by the header's height, which it measures only as it renders.
   const [headerHeight, setHeaderHeight] = useState(0);
-
-  const scrollTo = useEffectEvent((to: Jump) => {
-    const index = indexFor(to, entries);
-    if (index === undefined) list.current?.scrollToTop();
-    else void list.current?.scrollToIndex({ index });
-  });
-  useEffect(() => {
-    if (jump && jump !== opening.jump) scrollTo(jump);
-  }, [jump, opening]);
+  const { initialScrollIndex, inputHandlers } = useScrolling(list, place, headerHeight);
 
   return (
     <FlashList
+      {...inputHandlers}
       ref={list}
       data={entries}
       extraData={headerHeight}
       CellRendererComponent={ListCell}
       keyExtractor={({ id }) => id}
-      initialScrollIndex={opening.index}
+      initialScrollIndex={initialScrollIndex}
       onViewableItemsChanged={({ viewableItems }) => setInView(stretchOf(viewableItems))}
       onScroll={({ nativeEvent }) => onTitleHidden?.(nativeEvent.contentOffset.y > size.touch)}
-      onLoad={() => opening.index === undefined && onTitleHidden?.(false)}
+      onLoad={() => initialScrollIndex === undefined && onTitleHidden?.(false)}
       keyboardShouldPersistTaps="handled"
       tabIndex={0}
       renderItem={({ item }) => (

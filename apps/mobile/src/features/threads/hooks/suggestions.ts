@@ -3,11 +3,13 @@ import type { Member } from '@office/core/organization';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 
 import { useMembership } from '@/features/organization';
+import { useIsWide } from '@/theme';
 
 import { colleaguesService, threadService } from '../services/threads';
 import type { ThreadRef } from './entries';
 
-const SHOWN = 4;
+// A phone has room for few between its header and its keyboard.
+const SHOWN = { narrow: 3, wide: 6 };
 
 async function findMentionable(thread: ThreadRef | undefined, q: string): Promise<Member[]> {
   const { items } = await (thread
@@ -19,6 +21,7 @@ async function findMentionable(thread: ThreadRef | undefined, q: string): Promis
 /** Whom a name being typed may mean: of those who see the thread or, with none yet, of everyone. */
 export function useSuggestions(thread: ThreadRef | undefined, name: string | null): Member[] {
   const { member: me } = useMembership();
+  const shown = SHOWN[useIsWide() ? 'wide' : 'narrow'];
   const { data = [] } = useQuery({
     queryKey: ['mentionable', thread?.subjectId, name],
     queryFn: () => findMentionable(thread, name ?? ''),
@@ -31,5 +34,5 @@ export function useSuggestions(thread: ThreadRef | undefined, name: string | nul
   // The answer to an earlier keystroke shows meanwhile, so it is narrowed here as well.
   return data
     .filter(({ id, displayName }) => id !== me.id && matchesSearch(displayName, name))
-    .slice(0, SHOWN);
+    .slice(0, shown);
 }
