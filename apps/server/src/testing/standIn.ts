@@ -31,7 +31,9 @@ const standIn = new Hono()
     return http.body(null, 504);
   });
 
-serve({ fetch: standIn.fetch, hostname: '127.0.0.1', port: 0 }, ({ port }) =>
+// Idle connections stay open: Jest, busy loading a file, would miss their closing and reuse them.
+const serverOptions = { keepAliveTimeout: 0 };
+serve({ fetch: standIn.fetch, hostname: '127.0.0.1', port: 0, serverOptions }, ({ port }) =>
   process.send(`http://127.0.0.1:${port}`),
 );
 process.on('disconnect', () => app.stop().finally(() => process.exit()));
