@@ -31,12 +31,12 @@ export function ActivitiesScreen(): ReactElement {
         query={activities}
         header={
           <>
-            <SearchBox label={t('search')} search={search} />
             <Segments
               options={VIEWS.map((value) => ({ value, label: t(`views.${value}`) }))}
               value={view}
               onChange={setView}
             />
+            <SearchBox label={t('search')} search={search} />
             {view !== 'past' && !search.query && <FeedbackPrompts />}
             {view === 'past' && <AverageScores activities={itemsOf(activities.data)} />}
           </>

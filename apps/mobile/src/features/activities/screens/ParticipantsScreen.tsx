@@ -29,7 +29,6 @@ function Participants({ activity }: { activity: ActivityDetail }): ReactElement 
         header={
           <>
             <Text variant="overline">{activity.title}</Text>
-            <SearchBox label={t('participants.search')} search={search} />
             <Segments
               options={Standing.options.map((value) => ({
                 value,
@@ -38,6 +37,7 @@ function Participants({ activity }: { activity: ActivityDetail }): ReactElement 
               value={standing}
               onChange={setStanding}
             />
+            <SearchBox label={t('participants.search')} search={search} />
           </>
         }
         empty={{
