@@ -1,5 +1,14 @@
 import { expect, test, WIDE } from './support/fixtures';
-import { button, choose, expectAccessible, field, tab, text } from './support/page';
+import {
+  button,
+  choose,
+  expectAccessible,
+  field,
+  pressByKeyboard,
+  tab,
+  text,
+} from './support/page';
+import { fingerOf, mouseOf, pointOn } from './support/pointers';
 
 // Far enough ahead never to be past. 5 March 2091 is a Monday.
 const MONDAY = '/?date=2091-03-05';
@@ -12,10 +21,10 @@ const markedDays = (page) => named(page, /, \d+ items?$/);
 const day = (page, number) => named(page, new RegExp(`day,? ${number} March, `));
 
 async function drag(page, from, by) {
-  await page.mouse.move(from.x, from.y);
-  await page.mouse.down();
-  await page.mouse.move(from.x + by.x, from.y + by.y, { steps: 8 });
-  await page.mouse.up();
+  const mouse = mouseOf(page);
+  await mouse.press(from);
+  await mouse.moveTo({ x: from.x + by.x, y: from.y + by.y });
+  await mouse.release();
 }
 
 test('check 2: an item that ends before it starts shows an error and saves nothing', async ({
@@ -23,11 +32,11 @@ test('check 2: an item that ends before it starts shows an error and saves nothi
   company,
 }) => {
   const page = await open(company.admin, MONDAY);
-  await button(page, 'New item').press('Enter');
+  await pressByKeyboard(button(page, 'New item'));
   await expect(field(page, 'Title')).toBeFocused();
   await page.keyboard.type('Budget review');
   await field(page, 'End time').fill('08:00');
-  await button(page, 'Save').press('Enter');
+  await pressByKeyboard(button(page, 'Save'));
 
   await expect(text(page, 'The end must be after the start.')).toBeVisible();
   await expectAccessible(page);
@@ -132,6 +141,12 @@ test('a mouse moves, resizes and draws items in the week, which is remembered', 
 }) => {
   await admin.post('/schedule', { title: 'Focus', ...at('05', '09:00', '10:00') });
   await admin.post('/schedule', { title: 'Call', ...at('05', '09:30', '10:30') });
+  await admin.post('/schedule', {
+    title: 'Fair',
+    allDay: true,
+    startAt: '2091-03-05T00:00:00Z',
+    endAt: '2091-03-07T00:00:00Z',
+  });
   const page = await open(admin, MONDAY, WIDE);
   await tab(page, 'Week').click();
   await page.reload();
@@ -152,6 +167,9 @@ test('a mouse moves, resizes and draws items in the week, which is remembered', 
     at('05', '09:00', '10:45'),
   ]);
 
+  await drag(page, await pointOn(named(page, /^Fair, Mon.* – Tue/)), { x: 4 * width, y: 0 });
+  await expect(text(page, /^Moved to Wed.* – Thu/)).toBeVisible();
+
   await drag(page, { x: x + 3 * width, y: y + 125 }, { x: 0, y: 75 });
   await expect(field(page, 'Start date')).toHaveValue('2091-03-06');
   await expect(field(page, 'Start time')).toHaveValue('11:00');
@@ -164,27 +182,20 @@ test('a finger swipes to page, and holds an item to move it', async ({
 }) => {
   await admin.post('/schedule', { title: 'Focus', ...at('06', '14:00', '15:00') });
   const page = await open(admin, MONDAY, { hasTouch: true, isMobile: true });
-  const screen = await page.context().newCDPSession(page);
-  const touch = (type, ...touchPoints) =>
-    screen.send('Input.dispatchTouchEvent', { type, touchPoints });
-  async function slide({ x, y }, by) {
-    for (const part of [0.25, 0.5, 0.75, 1])
-      await touch('touchMove', { x: x + by.x * part, y: y + by.y * part });
-    await touch('touchEnd');
-  }
+  const finger = await fingerOf(page);
   await tab(page, 'Day').tap();
   await button(page, 'Next day').tap();
   const focus = named(page, /^Focus, /);
-  const start = { x: 300, y: (await focus.boundingBox()).y + 20 };
+  const start = await pointOn(focus);
 
-  await touch('touchStart', start);
+  await finger.press(start);
   await expect(focus.locator('div').first()).not.toHaveCSS('box-shadow', 'none');
-  await slide(start, { x: 0, y: -120 });
+  await finger.moveTo({ ...start, y: start.y - 120 });
+  await finger.release();
   await expect(text(page, /^Moved to Tue.*12:00 – 13:00/)).toBeVisible();
 
-  const onTheHours = { x: 30, y: start.y };
-  await touch('touchStart', onTheHours);
-  await slide(onTheHours, { x: 240, y: 0 });
+  await Promise.all([finger.press({ ...start, x: 100 }), finger.moveTo({ ...start, x: 340 })]);
+  await finger.release();
   await expect(page).toHaveURL(MONDAY);
 });
 
@@ -233,7 +244,8 @@ test('the calendar gathers tasks and activities, and finds, copies and jumps to 
   await expect(page.getByRole('checkbox', { name: 'Done' })).toBeChecked();
   await button(page, 'Cancel sign-up').click();
   await button(page.getByRole('dialog'), 'Cancel sign-up').click();
-  await expect(markedDays(page)).toHaveText(['5', '20']);
+  await expect(day(page, 5)).toHaveAccessibleName(/1 item$/);
+  await expect(text(page, 'Bake')).toBeHidden();
 
   await button(page, 'Search the schedule').click();
   await page.getByRole('searchbox').fill('cellar');
@@ -250,5 +262,5 @@ test('the calendar gathers tasks and activities, and finds, copies and jumps to 
   await expect(text(page, /^Thu.* – Fri/)).toBeVisible();
   await expect(text(page, 'Roof')).toBeVisible();
   await page.goto(MONDAY);
-  await expect(markedDays(page)).toHaveText(['5', '20', '22', '23']);
+  await expect(markedDays(page)).toHaveText(['5', '6', '20', '22', '23']);
 });

@@ -19,7 +19,6 @@ const t = i18n.getFixedT(null, 'schedule');
 const formatLongWeekday = formatter({ weekday: 'long' });
 const zoneClocks = new Map<string, (instant: Instant) => string>();
 
-export const formatWeekday = formatter({ weekday: 'short' });
 export const formatLongDay = formatter({ weekday: 'long', day: 'numeric', month: 'long' });
 
 export function describeWhen(entry: Entry): string {

@@ -113,6 +113,26 @@ describe('changing an item', () => {
     ).toMatchObject({ status: 409, code: 'conflict' });
   });
 
+  it('takes only a tick and a reminder on a sign-up’s task, and no tick elsewhere', async () => {
+    const templates = [{ title: 'Bake', daysBefore: 0 }];
+    const activity = await admin.post('/activities', { ...review, templates });
+    const [{ itemId }] = (await owner.post(`/activities/${activity.id}/signup`)).myTasks;
+    const task = `/schedule/${itemId}`;
+    const plain = `/schedule/${(await owner.post('/schedule', review)).id}`;
+    const managed = { status: 409, code: 'managed_by_activity' };
+
+    expect(await owner.patch(task, { done: true, reminderMinutes: 5 })).toMatchObject({
+      done: true,
+      reminderMinutes: 5,
+      version: 1,
+    });
+    expect(await owner.refusal('PATCH', task, { title: 'Buy' })).toMatchObject(managed);
+    expect(await owner.refusal('DELETE', task)).toMatchObject(managed);
+    expect(await owner.refusal('PATCH', plain, { done: true })).toMatchObject({
+      code: 'not_a_task',
+    });
+  });
+
   it('hides one occurrence, or deletes the whole series', async () => {
     const { id } = await owner.post('/schedule', {
       ...review,

@@ -5,6 +5,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, nameOf, PersonRow, Pill, Section, Text } from '@/components/common';
+import { inOneLine } from '@/i18n/lines';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 
 const SHOWN_AT_FIRST = 20;
@@ -52,9 +53,9 @@ export function ItemPeople({
   return (
     <Section title={t('fields.participants')}>
       <Text color="muted">
-        {groups
-          .map(({ answer, people }) => t('tally', { answer, count: people.length }))
-          .join(' · ')}
+        {inOneLine(
+          ...groups.map(({ answer, people }) => t('tally', { answer, count: people.length })),
+        )}
       </Text>
       <PersonRow person={item.owner} onPress={opener(item.owner)}>
         <Pill label={t('owner')} tone="accent" />

@@ -4,11 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Tappable, Text } from '@/components/common';
+import { formatWeekday } from '@/i18n/dates';
 import { colors, layout, radius, size, space, tones, typography } from '@/theme';
 
 import { entriesOn, isDimmed, KIND_LOOKS, type Entry } from '../entries';
 import { useShowDate } from '../hooks/calendarState';
-import { formatLongDay, formatWeekday } from '../wording';
+import { formatLongDay } from '../wording';
 import { DAY_NUMBER_SIZE, DayNumber } from './DayNumber';
 import { BAR_HEIGHT, EntryBlock } from './EntryBlock';
 

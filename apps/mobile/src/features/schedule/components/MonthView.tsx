@@ -1,18 +1,13 @@
 import type { Instant, PlainDate } from '@office/core/common';
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 
 import { refresh } from '@/api/queryClient';
-import { NothingHere, Text } from '@/components/common';
-import { FirstSteps } from '@/features/organization';
 import { localDateOf } from '@/i18n/dates';
 import { layout, space, useIsWide } from '@/theme';
 
 import { entriesOn, type Entry } from '../entries';
-import { describeHours, formatLongDay } from '../wording';
-import { EntryCard } from './EntryCard';
+import { Agenda } from './Agenda';
 import { MonthGrid } from './MonthGrid';
 import { Swipe, type OnPage } from './Swipe';
 
@@ -35,7 +30,6 @@ export function MonthView({
   notLoaded,
   onPage,
 }: CalendarViewProps): ReactElement {
-  const { t } = useTranslation('schedule');
   const isWide = useIsWide();
   const [pulled, setPulled] = useState(false);
   const grid = (
@@ -50,46 +44,23 @@ export function MonthView({
     </Swipe>
   );
 
+  function reload(): void {
+    setPulled(true);
+    void refresh(['scheduleItem', 'task', 'activity']).finally(() => setPulled(false));
+  }
+
   return (
     <View style={styles.view}>
       {isWide && grid}
       <View style={isWide ? styles.aside : layout.fill}>
-        <FlashList
-          data={notLoaded ? [] : entriesOn(entries, chosen)}
-          keyExtractor={({ key }) => key}
-          renderItem={({ item: entry }) => (
-            <View style={styles.row}>
-              <EntryCard entry={entry} now={now} when={describeHours(entry)} />
-            </View>
-          )}
-          ListHeaderComponent={
-            <>
-              {!isWide && grid}
-              <Text variant="overline" role="heading" aria-level={2} style={styles.row}>
-                {formatLongDay(chosen)}
-              </Text>
-            </>
-          }
-          ListEmptyComponent={
-            notLoaded ?? (
-              <View style={layout.gutter}>
-                <FirstSteps />
-                <NothingHere
-                  icon="calendar-outline"
-                  title={t('empty.title')}
-                  hint={t('empty.hint')}
-                />
-              </View>
-            )
-          }
+        <ScrollView
+          tabIndex={0}
           contentContainerStyle={layout.scrollEnd}
-          refreshing={pulled}
-          onRefresh={() => {
-            setPulled(true);
-            void refresh(['scheduleItem', 'task', 'activity']).finally(() => setPulled(false));
-          }}
-          maintainVisibleContentPosition={{ disabled: true }}
-        />
+          refreshControl={<RefreshControl refreshing={pulled} onRefresh={reload} />}
+        >
+          {!isWide && grid}
+          {notLoaded ?? <Agenda date={chosen} now={now} entries={entriesOn(entries, chosen)} />}
+        </ScrollView>
       </View>
     </View>
   );
@@ -98,7 +69,6 @@ export function MonthView({
 const styles = StyleSheet.create({
   view: { flex: 1, flexDirection: 'row' },
   wideGrid: { flex: 1, paddingLeft: space.medium, paddingBottom: space.medium },
-  narrowGrid: { paddingHorizontal: space.tiny, paddingBottom: space.medium },
+  narrowGrid: { paddingHorizontal: space.tiny },
   aside: { width: '28%', maxWidth: 380 },
-  row: { paddingHorizontal: space.medium, paddingBottom: space.small },
 });

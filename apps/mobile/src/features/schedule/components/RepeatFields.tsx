@@ -8,7 +8,7 @@ import {
   type Series,
 } from '@office/core/schedule';
 import { useState, type ReactElement } from 'react';
-import { useWatch } from 'react-hook-form';
+import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -107,6 +107,7 @@ function RuleFields({ form, stored }: RepeatProps): ReactElement {
 export function RepeatFields({ form, stored }: RepeatProps): ReactElement {
   const { t } = useTranslation('schedule');
   const repeatRule = useWatch({ control: form.control, name: 'repeatRule' });
+  const { errors } = useFormState({ control: form.control, name: 'repeatUntil' });
   return (
     <>
       <SelectField
@@ -115,7 +116,7 @@ export function RepeatFields({ form, stored }: RepeatProps): ReactElement {
         label={t('fields.repeat')}
         options={RepeatRule.options.map((value) => ({ value, label: t(`repeat.${value}`) }))}
       />
-      {repeatRule !== 'none' && <RuleFields form={form} stored={stored} />}
+      {(repeatRule !== 'none' || errors.repeatUntil) && <RuleFields form={form} stored={stored} />}
     </>
   );
 }

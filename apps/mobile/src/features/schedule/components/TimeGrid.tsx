@@ -5,13 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Tappable, Text } from '@/components/common';
-import { deviceZone, formatDay, formatTime, localDateOf } from '@/i18n/dates';
+import { deviceZone, formatDay, formatTime, formatWeekday, localDateOf } from '@/i18n/dates';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { colors, layout, radius, space, useIsWide } from '@/theme';
 
 import type { Entry } from '../entries';
 import { showView, useShowDate } from '../hooks/calendarState';
-import { formatLongDay, formatWeekday } from '../wording';
+import { formatLongDay } from '../wording';
 import { AllDayRow } from './AllDayRow';
 import { DayColumns } from './DayColumns';
 import { DayNumber } from './DayNumber';

@@ -26,11 +26,26 @@ function rangeOfMonth(month: PlainDate): TimeRange {
   return rangeOf(wholeDays(weeksOf(month), deviceZone));
 }
 
-function prefetchAround(month: PlainDate): void {
-  for (const neighbour of [shiftMonths(month, 1), shiftMonths(month, -1)]) {
-    void queryClient.prefetchQuery(itemsIn(rangeOfMonth(neighbour)));
-    void queryClient.prefetchQuery(tasksDueIn(weeksOf(neighbour)));
-  }
+/** By the reply that they were made from, so they go when the query cache lets go of it. */
+const expansions = new WeakMap<ScheduleItem[], { today: PlainDate; entries: Entry[] }>();
+
+function expand(items: ScheduleItem[], range: TimeRange, today: PlainDate): Entry[] {
+  const known = expansions.get(items);
+  if (known?.today === today) return known.entries;
+  const entries = items
+    .flatMap((item) => occurrencesIn(item, range, today).map((one) => entryOfItem(item, one)))
+    .sort(inAgendaOrder);
+  expansions.set(items, { today, entries });
+  return entries;
+}
+
+/** Loads and expands a month ahead of time, so that paging to it only has to draw. */
+async function prepare(month: PlainDate, today: PlainDate): Promise<void> {
+  const range = rangeOfMonth(month);
+  void queryClient.prefetchQuery(tasksDueIn(weeksOf(month)));
+  await queryClient.prefetchQuery(itemsIn(range));
+  const items = queryClient.getQueryData<ScheduleItem[]>(itemsIn(range).queryKey);
+  if (items) expand(items, range, today);
 }
 
 function inAgendaOrder(one: Entry, other: Entry): number {
@@ -53,16 +68,15 @@ export function useEntriesAround(
     enabled: !hiddenKinds.includes('openActivity'),
   });
 
-  useEffect(() => {
-    if (isSuccess) prefetchAround(month);
-  }, [isSuccess, month]);
-
   // Series are expanded up to a horizon that moves only once a day.
   const today = now.slice(0, 10);
+  useEffect(() => {
+    if (isSuccess) for (const step of [1, -1]) void prepare(shiftMonths(month, step), today);
+  }, [isSuccess, month, today]);
+
   const entries = useMemo(
     () =>
-      (items ?? [])
-        .flatMap((item) => occurrencesIn(item, range, today).map((one) => entryOfItem(item, one)))
+      expand(items ?? [], range, today)
         .concat(tasks?.flatMap(entriesOfTask) ?? [], activities?.flatMap(entriesOfActivity) ?? [])
         .filter(({ kind }) => !hiddenKinds.includes(kind))
         .sort(inAgendaOrder),
