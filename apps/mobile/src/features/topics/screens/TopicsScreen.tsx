@@ -26,12 +26,12 @@ export function TopicsScreen(): ReactElement {
         query={topics}
         header={
           <>
-            <SearchBox label={t('search')} search={search} />
             <Segments
               options={TopicView.options.map((value) => ({ value, label: t(`views.${value}`) }))}
               value={view}
               onChange={setView}
             />
+            <SearchBox label={t('search')} search={search} />
           </>
         }
         empty={{
