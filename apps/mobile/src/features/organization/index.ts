@@ -7,5 +7,5 @@ export { ColleagueSheet, MemberSheet } from './components/MemberSheet';
 export { MembershipProvider, useMembership } from './components/MembershipProvider';
 export { UnplacedBanner } from './components/UnplacedBanner';
 export { useDepartments } from './hooks/departments';
-export { useMember, useMembers } from './hooks/members';
+export { useMember } from './hooks/members';
 export { useMe, useMembershipIfAny } from './hooks/membership';
