@@ -119,6 +119,10 @@ export const strings = {
     series: 'Edit the series',
     asksAgain: 'If you change the time, participants are asked again.',
   },
+  readOnly: {
+    title: 'You can’t edit this item',
+    hint: 'It belongs to a colleague, or follows an activity.',
+  },
   deleting: {
     title: 'Delete “{{title}}”?',
     told: 'Its participants are told.',

@@ -65,8 +65,7 @@ export function MonthGrid({ dates, chosen, today, entries, roomy }: MonthGridPro
     dates.slice(row * 7, row * 7 + 7),
   );
 
-  function cell(date: PlainDate, column: number): ReactElement {
-    const own = entriesOn(entries, date);
+  function cell(date: PlainDate, column: number, own: Entry[]): ReactElement {
     return (
       <View key={column} style={[layout.fill, roomy && styles.ruled]}>
         <Tappable
@@ -87,6 +86,11 @@ export function MonthGrid({ dates, chosen, today, entries, roomy }: MonthGridPro
     );
   }
 
+  function cellsOf(week: PlainDate[]): ReactElement[] {
+    const inWeek = entriesOn(entries, week[0] ?? chosen, week.at(-1));
+    return week.map((date, column) => cell(date, column, entriesOn(inWeek, date)));
+  }
+
   return (
     <View style={roomy && layout.fill}>
       <View aria-hidden style={styles.week}>
@@ -102,7 +106,7 @@ export function MonthGrid({ dates, chosen, today, entries, roomy }: MonthGridPro
       >
         {weeks.map((week, row) => (
           <View key={row} style={[styles.week, roomy && layout.fill]}>
-            {week.map(cell)}
+            {cellsOf(week)}
           </View>
         ))}
       </View>

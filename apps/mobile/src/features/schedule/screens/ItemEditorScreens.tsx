@@ -84,13 +84,14 @@ function ItemEditor({ item, ...params }: ItemProps): ReactElement {
   const [opened] = useState(current);
   const stored = current ?? opened;
 
-  if (!stored) {
+  if (!stored || !item.can.edit) {
+    const reason = stored ? 'readOnly' : 'common:gone';
     return (
       <StackScreen>
         <NothingHere
-          icon="eye-off-outline"
-          title={t('common:gone.title')}
-          hint={t('common:gone.hint')}
+          icon={stored ? 'lock-closed-outline' : 'eye-off-outline'}
+          title={t(`${reason}.title`)}
+          hint={t(`${reason}.hint`)}
         />
       </StackScreen>
     );

@@ -87,3 +87,13 @@ it('lets a participant find a series, skip one occurrence and set their own remi
     participants: [{ skippedDates: ['2091-03-05'] }],
   });
 });
+
+it('shows a participant no editor, even by its link', async () => {
+  const company = await foundCompany();
+  const guest = await company.hire('Gia Guest');
+  const { id } = await company.admin.post('/schedule', { ...weekly, participantIds: [guest.id] });
+  await openApp(guest, `schedule/${id}/edit`);
+
+  expect(await screen.findByText('You can’t edit this item')).toBeVisible();
+  expect(screen.queryByLabelText('Title')).toBeNull();
+});
