@@ -19,7 +19,7 @@ export interface Point {
   y: number;
 }
 
-interface DragSurfaceProps extends Pick<ViewProps, 'style'> {
+interface DragSurfaceProps extends Pick<ViewProps, 'style' | 'onLayout'> {
   /** Given where on the surface the pointer went down. Says whether something there was lifted. */
   onLift: (at: Point) => boolean;
   /** How far the pointer is from where it went down. It follows on the UI thread. */

@@ -1,9 +1,4 @@
-import {
-  spanFrom,
-  type NewScheduleItem,
-  type ScheduleItemDetail,
-  type Span,
-} from '@office/core/schedule';
+import { type NewScheduleItem, type ScheduleItemDetail, type Span } from '@office/core/schedule';
 
 import type { CheckedForm } from '@/components/form';
 import { deviceZone } from '@/i18n/dates';
