@@ -27,3 +27,9 @@ export function prepared<Values extends object, Result>(
     return statement.execute(values as Record<string, unknown>);
   };
 }
+
+/** A limit that PostgreSQL can't see while it plans. Shown one, it plans the statement each time. */
+export function unseenLimit(rows: Placeholder): Placeholder {
+  // Drizzle writes any SQL as a limit, though its types name only numbers and placeholders.
+  return sql`(select ${rows}::int)` as unknown as Placeholder;
+}

@@ -12,7 +12,7 @@ import { and, eq, sql, type Placeholder, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 
 import type { Db } from '../../db/database';
-import { prepared, type Bound, type Slots } from '../../db/prepared';
+import { prepared, unseenLimit, type Bound, type Slots } from '../../db/prepared';
 import { holdsEveryWord, subquery } from '../../db/sql';
 import type { MemberContext, Viewer } from '../../http/context';
 import { keyset, toPage } from '../../http/paging';
@@ -88,7 +88,7 @@ const selectFirstPage = prepared((db, slots: Slots<Viewer & { rows: number }>) =
   selectSummaries(db, slots, {
     where: onShelf(slots, 'published'),
     order: orderOf({}).order,
-    rows: slots.rows,
+    rows: unseenLimit(slots.rows),
   }),
 );
 

@@ -2,11 +2,13 @@ import { searchWords } from '@office/core/common';
 import { and, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 
 /*
- * A signature is a Bloom filter of the runs of one to six characters in a text. A text that holds
+ * A signature is a Bloom filter of the runs of one to five characters in a text. A text that holds
  * a word has all of that word's bits, so a search reads only the few texts whose bits agree.
  *
  * A trigram index would not do: it knows nothing of a word under three characters, which most
  * Chinese words are, and for a common word it reads every match before it can sort them.
+ *
+ * Signatures are stored, so a change to the hashing needs a migration that makes them anew.
  */
 const ADDRESS_BITS = 13;
 // One kilobyte, which leaves an article's row small enough to be stored in one piece.
@@ -15,9 +17,9 @@ const MOST_PROBES = 48;
 const FIRST_IDEOGRAPH = 0x2e80;
 const GOLDEN_RATIO = 0x9e3779b1;
 
-// Each step takes the character at that offset into the hash, and gives one bit. A pair of
-// ideographs is a whole word, so it gets several bits, and longer runs of them get none.
-const LETTER_STEPS = [0, 1, 2, 3, 4, 5];
+// Each step takes the character at that offset into the hash, and gives one bit. Three letters or
+// two ideographs are often a whole search, so those runs get three bits.
+const LETTER_STEPS = [0, 1, 2, 2, 2, 3, 4];
 const IDEOGRAPH_STEPS = [0, 1, 1, 1];
 
 function bitsOf(text: string): Set<number> {
