@@ -1,5 +1,5 @@
 import type { TaskEvent } from '@office/core/boards';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
