@@ -32,6 +32,20 @@ test('check 12: with notifications denied, an item with a reminder saves and the
   await expectAccessible(page);
 });
 
+test('the offer to allow notifications can be hidden, and Settings keeps it', async ({
+  open,
+  company,
+}) => {
+  const page = await open(company.admin, '/schedule/new');
+  await field(page, 'Title').fill('Budget review');
+  await button(page, 'Save').click();
+  await button(page, 'Hide this offer').click();
+  await expect(button(page, 'Allow')).toBeHidden();
+
+  await page.goto('/settings');
+  await expect(button(page, 'Allow')).toBeVisible();
+});
+
 test('a reminder fires once across tabs, and opens its item', async ({ open, company }) => {
   const startAt = shiftInstant(new Date().toISOString(), 10 * MINUTE);
   await company.admin.post('/schedule', {

@@ -2,20 +2,24 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking, Platform } from 'react-native';
 
-import { askToNotify, useNotificationAccess } from '@/hooks/useNotificationAccess';
+import { askToNotify, declineOffer, useNotificationAccess } from '@/hooks/useNotificationAccess';
 
-import { Banner, Button } from './common';
+import { Banner, Button, IconButton } from './common';
 
 /** Says that notifications are not allowed: once the member has a reminder, or `always`. */
 export function ReminderBanner({ always }: { always?: boolean }): ReactElement | null {
   const { t } = useTranslation('reminders');
-  const { access, needed } = useNotificationAccess();
+  const { access, needed, offerDeclined } = useNotificationAccess();
   if (access === null || access === 'granted' || !(needed || always)) return null;
 
   if (access === 'unasked') {
+    if (offerDeclined && !always) return null;
     return (
       <Banner tone="info" icon="notifications-outline" message={t('unasked')}>
         <Button compact kind="secondary" label={t('allow')} onPress={askToNotify} />
+        {!always && (
+          <IconButton icon="close" color="text" label={t('decline')} onPress={declineOffer} />
+        )}
       </Banner>
     );
   }

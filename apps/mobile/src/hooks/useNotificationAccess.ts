@@ -1,19 +1,34 @@
 import { create } from 'zustand';
 
+import { deviceShelf } from '@/api/session';
 import { notifier } from '@/platform/notifier';
 import type { NotificationAccess } from '@/platform/notifier.types';
+
+const DECLINED = 'notification-offer-declined';
 
 interface AccessState {
   /** Null until the system has said. */
   access: NotificationAccess | null;
   /** The member has reminders, which depend on it. */
   needed: boolean;
+  /** The offer to allow them was put away on this device. */
+  offerDeclined: boolean;
 }
 
-export const useNotificationAccess = create<AccessState>(() => ({ access: null, needed: false }));
+export const useNotificationAccess = create<AccessState>(() => ({
+  access: null,
+  needed: false,
+  offerDeclined: false,
+}));
 
 export async function readNotificationAccess(): Promise<void> {
-  useNotificationAccess.setState({ access: await notifier.access() });
+  const [access, declined] = await Promise.all([notifier.access(), deviceShelf.read(DECLINED)]);
+  useNotificationAccess.setState({ access, offerDeclined: declined !== null });
+}
+
+export function declineOffer(): Promise<void> {
+  useNotificationAccess.setState({ offerDeclined: true });
+  return deviceShelf.write(DECLINED, 'yes');
 }
 
 /** Has the system ask its question, unless the member has answered it before. */

@@ -4,6 +4,7 @@ export const strings = {
   open: 'Open',
   unasked: 'Allow notifications to get your reminders.',
   allow: 'Allow',
+  decline: 'Hide this offer',
   deniedOnPhone: 'Notifications are turned off, so reminders can’t reach you.',
   turnOn: 'Turn on',
   deniedInBrowser:
