@@ -4,7 +4,7 @@ import type { Person } from '@office/core/organization';
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 
-import { prepared, type Bound, type Slots } from '../../db/prepared';
+import { prepared, unseenLimit, type Bound, type Slots } from '../../db/prepared';
 import { holdsEveryWord, jsonList, jsonRows, subquery } from '../../db/sql';
 import type { Caller, MemberContext, Viewer } from '../../http/context';
 import { keyset, toPage } from '../../http/paging';
@@ -50,7 +50,7 @@ const selectFirstPage = prepared((db, slots: Slots<Listing & { rowLimit: number 
     .from(boards)
     .where(listed(slots))
     .orderBy(...byName.order)
-    .limit(slots.rowLimit),
+    .limit(unseenLimit(slots.rowLimit)),
 );
 
 export async function listBoards(
