@@ -11,12 +11,11 @@ import { i18n } from '.';
 type Moment = string;
 
 const [{ languageTag }] = getLocales();
-const [{ uses24hourClock, firstWeekday, timeZone }] = getCalendars();
+const [{ uses24hourClock, timeZone }] = getCalendars();
 
 export const deviceZone: string = timeZone ?? 'UTC';
 
-/** From 0 for Sunday to 6 for Saturday. */
-export const firstDayOfWeek: number = firstWeekday ? firstWeekday - 1 : 1;
+export { firstDayOfWeek } from '@/platform/weekStart';
 
 /** Formats in the device's locale. Call it once for a format: Intl's formatters are slow to make. */
 export function formatter(options: Intl.DateTimeFormatOptions): (moment: Moment) => string {
@@ -31,7 +30,13 @@ function withYearIfOther(options: Intl.DateTimeFormatOptions): (moment: Moment) 
   return (moment) => (isThisYear(parseISO(moment)) ? short : long)(moment);
 }
 
-export const formatTime = formatter({ hour: 'numeric', minute: '2-digit' });
+const formatClock = formatter({ hour: 'numeric', minute: '2-digit' });
+
+/** With spaces that never break, so that "PM" stays beside its hour. */
+export function formatTime(moment: Moment): string {
+  return formatClock(moment).replaceAll(' ', '\u00a0');
+}
+
 export const formatWeekday = formatter({ weekday: 'short' });
 export const formatDate = withYearIfOther({ day: 'numeric', month: 'short' });
 export const formatDay = withYearIfOther({ weekday: 'short', day: 'numeric', month: 'short' });

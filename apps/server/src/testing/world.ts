@@ -82,10 +82,14 @@ export async function buildWorld(server) {
     mustRead: true,
     tags: ['a', 'b'],
   });
-  await make('picture', `/articles/${ids.article}/pictures`, { data: pngOf(1, 1).toString('base64') });
+  await make('picture', `/articles/${ids.article}/pictures`, {
+    data: pngOf(1, 1).toString('base64'),
+  });
   await make('comment', `/articles/${ids.article}/comments`, { text: 'Comment' });
   await make('privateArticle', '/articles', { ...article, status: 'draft' });
-  await make('privatePicture', `/articles/${ids.privateArticle}/pictures`, { data: pngOf(1, 1).toString('base64') });
+  await make('privatePicture', `/articles/${ids.privateArticle}/pictures`, {
+    data: pngOf(1, 1).toString('base64'),
+  });
   [ids.tag, ids.otherTag] = (await owner.get('/tags')).items.map(({ id }) => id);
 
   await make('topic', '/topics', { title: 'Topic', text: 'First' });
