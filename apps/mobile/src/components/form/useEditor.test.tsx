@@ -159,3 +159,17 @@ it('edits twice, and creates twice, from a form that stays open', async () => {
   expect(new Set(maker.saved.map(({ id }) => id)).size).toBe(2);
   expect((await maker.reload()).form().getValues('title')).toBe('');
 });
+
+it('tells of an edit that was made while the answer to its create was lost', async () => {
+  const editor = openEditor();
+  await editor.save({ title: 'Offsite', location: 'Room 1' }, { losing: 'answer' });
+  const [{ id }] = (await owner.get('/schedule/search?q=offsite')).items;
+  await owner.patch(`/schedule/${id}`, { location: 'Roof' });
+
+  await editor.save({ location: 'Room 2' });
+  expect(editor.form().theirs).toMatchObject({ location: 'Roof' });
+  expect(await owner.get(`/schedule/${id}`)).toMatchObject({ location: 'Roof' });
+
+  await editor.save({ location: 'Room 2' });
+  expect(await owner.get(`/schedule/${id}`)).toMatchObject({ location: 'Room 2' });
+});

@@ -10,6 +10,8 @@ import { hideToast } from '@/components/common';
 
 import { useCheckedForm, type CheckedForm, type CheckedFormOptions } from './useCheckedForm';
 
+const FIRST_VERSION = 1;
+
 interface Stored {
   id: string;
   version?: number;
@@ -71,7 +73,9 @@ export function useEditor<Values extends FieldValues, Thing extends Stored>({
     unanswered: [],
   }));
   const [conflicted, setConflicted] = useState(false);
+  const [madeEarlier, setMadeEarlier] = useState<Thing>();
   const { unanswered } = origin;
+  const known = stored ?? madeEarlier;
 
   async function saveNew(
     id: string,
@@ -80,7 +84,11 @@ export function useEditor<Values extends FieldValues, Thing extends Stored>({
   ): Promise<Thing> {
     const created = await send({ ...values, id });
     const missing = changedFields(valuesOf(created), changedFromAny(unanswered, values));
-    return isEmpty(missing) ? created : edit({ ...missing, id, version: created.version });
+    if (isEmpty(missing)) return created;
+    // A colleague may have edited it since the try that stored it.
+    setMadeEarlier(created);
+    const version = conflicted ? madeEarlier?.version : created.version && FIRST_VERSION;
+    return edit({ ...missing, id, version });
   }
 
   /**
@@ -136,6 +144,6 @@ export function useEditor<Values extends FieldValues, Thing extends Stored>({
   });
   return {
     ...form,
-    theirs: conflicted && stored ? changedFields(origin.values, valuesOf(stored)) : undefined,
+    theirs: conflicted && known ? changedFields(origin.values, valuesOf(known)) : undefined,
   };
 }
