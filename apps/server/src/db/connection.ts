@@ -12,12 +12,14 @@ export interface Connection extends Pick<Database, 'transaction'> {
 export function connectionOver(
   drizzle: (config: DrizzleConfig) => Db,
   run: (statement: string) => Promise<unknown>,
+  beforeStatement?: () => void,
 ): Connection {
   let isRollingBack = false;
   // When one branch of a `Promise.all` fails, the others run on, and their later statements
   // would commit by themselves. The logger is Drizzle's one hook before every statement.
   function logQuery(): void {
     if (isRollingBack) throw new Error('The transaction has already failed');
+    beforeStatement?.();
   }
   const db = drizzle({ casing: 'snake_case', logger: { logQuery } });
 
@@ -35,6 +37,7 @@ export function connectionOver(
     db,
     async transaction(work) {
       try {
+        beforeStatement?.();
         const [, result] = await Promise.all([run('begin'), work(db)]);
         await run('commit');
         return result;

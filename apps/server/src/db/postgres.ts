@@ -11,6 +11,12 @@ const LOST_CODES = /^(08|57P)/;
 
 const ignore = (): undefined => undefined;
 
+/** Statements started together leave in one write, which costs more than most of them do. */
+function gatherWrites({ connection: { stream } }: pg.PoolClient): void {
+  stream.cork();
+  process.nextTick(() => stream.uncork());
+}
+
 export function openPostgres(connectionString: string): Database {
   const settings = {
     connectionString,
@@ -46,6 +52,7 @@ export function openPostgres(connectionString: string): Database {
       connectionOver(
         (config) => drizzle(client, config),
         (statement) => client.query(statement),
+        () => gatherWrites(client),
       );
     connections.set(client, connection);
     return connection;

@@ -15,7 +15,8 @@ export function countOf(table: SQLWrapper, condition: SQL | undefined): SQL<numb
 
 /** Any number of ids as one parameter. */
 export function idArray(ids: readonly string[] | SQLWrapper): SQL {
-  return sql`${Array.isArray(ids) ? sql.param(ids) : ids}::uuid[]`;
+  // A slot is hidden from the planner, which would otherwise plan anew for each list's length.
+  return sql`${Array.isArray(ids) ? sql.param(ids) : sql`(select ${ids}::uuid[])`}::uuid[]`;
 }
 
 export function isAnyOf(column: SQLWrapper, ids: readonly string[] | SQLWrapper): SQL {

@@ -25,8 +25,8 @@ export async function signUp(
   }
   await joinLine(db, { activityId: id, memberId: caller.memberId, now });
   await fillSeats(context, [activity]);
-  await publishActivity(context, id);
-  return getActivity(context, id);
+  const [joined] = await Promise.all([getActivity(context, id), publishActivity(context, id)]);
+  return joined;
 }
 
 export async function cancelSignup(context: MemberContext, id: string): Promise<ActivityDetail> {

@@ -32,12 +32,15 @@ export async function startHub({ database, log }: Services): Promise<Hub> {
     for (const subscriber of reachedBy([...byAddress.keys()])) subscriber.close();
   }
 
-  function onMessage(payload: string): void {
-    const { to, change } = JSON.parse(payload) as Message;
+  function deliver({ to, change }: Message): void {
     for (const subscriber of reachedBy(to)) {
       if (change) subscriber.send(change);
       else subscriber.close();
     }
+  }
+
+  function onMessage(payload: string): void {
+    for (const line of payload.split('\n')) deliver(JSON.parse(line) as Message);
   }
 
   function onDrop(): void {

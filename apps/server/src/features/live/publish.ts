@@ -5,7 +5,8 @@ import type { Db } from '../../db/database';
 import { prepared, type Slots } from '../../db/prepared';
 import { addressesOf, CHANNEL, type Audience, type Message } from './audience';
 
-// Keeps a message under NOTIFY's 8,000 bytes.
+// Both keep a payload under NOTIFY's 8,000 bytes.
+const PAYLOAD_LIMIT = 7900;
 const ADDRESSES_PER_MESSAGE = 150;
 
 const notifyEach = prepared((db, { payloads }: Slots<{ payloads: string[] }>) =>
@@ -14,14 +15,24 @@ const notifyEach = prepared((db, { payloads }: Slots<{ payloads: string[] }>) =>
     .from(sql`unnest(${payloads}::text[]) as payload`),
 );
 
-function payloadsFor(audience: Audience, change?: Change): string[] {
+function messagesFor(audience: Audience, change?: Change): string[] {
   const addresses = addressesOf(audience);
-  const payloads: string[] = [];
+  const messages: string[] = [];
   while (addresses.length > 0) {
     const message: Message = { to: addresses.splice(0, ADDRESSES_PER_MESSAGE), change };
-    payloads.push(JSON.stringify(message));
+    messages.push(JSON.stringify(message));
   }
-  return payloads;
+  return messages;
+}
+
+/** A payload holds as many messages as fit, one on each line. */
+async function send(db: Db, messages: string[]): Promise<void> {
+  const payloads: string[] = [];
+  for (const message of messages) {
+    const fits = (payloads.at(-1)?.length ?? Infinity) + message.length < PAYLOAD_LIMIT;
+    payloads.push(fits ? `${payloads.pop()}\n${message}` : message);
+  }
+  await notifyEach(db, { payloads });
 }
 
 /** Tells of a change once the transaction commits. Name who saw the thing before it, and after. */
@@ -34,11 +45,11 @@ export async function publishEach(
   db: Db,
   news: { audience: Audience; change: Change }[],
 ): Promise<void> {
-  const payloads = news.flatMap(({ audience, change }) => payloadsFor(audience, change));
-  await notifyEach(db, { payloads });
+  const messages = news.flatMap(({ audience, change }) => messagesFor(audience, change));
+  await send(db, messages);
 }
 
 /** For people whose access changed: their apps reconnect as who they now are, and refetch. */
 export async function closeStreams(db: Db, audience: Audience): Promise<void> {
-  await notifyEach(db, { payloads: payloadsFor(audience) });
+  await send(db, messagesFor(audience));
 }
