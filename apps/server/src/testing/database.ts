@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { existsSync, openAsBlob } from 'node:fs';
-import { mkdir, rename, writeFile } from 'node:fs/promises';
+import { existsSync } from 'node:fs';
+import { mkdir, readFile, rename, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 
 import { PGlite } from '@electric-sql/pglite';
@@ -43,7 +43,8 @@ async function blankCluster() {
     await writeFile(partial, (await client.dumpDataDir('none')).stream());
     await Promise.all([rename(partial, BLANK_CLUSTER), client.close()]);
   }
-  return openAsBlob(BLANK_CLUSTER);
+  // Read at once, since another worker may replace the file.
+  return new Blob([await readFile(BLANK_CLUSTER)]);
 }
 
 /** A throw-away database with no tables yet. */
