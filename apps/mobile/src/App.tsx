@@ -5,13 +5,13 @@ import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { queryClient } from '@/api/queryClient';
 import { restoreFromDevice } from '@/api/restore';
 import { onSessionEnd, useSession } from '@/api/session';
 import { hideToast, TopLayer, useQuestion } from '@/components/common';
+import { GestureRoot } from '@/navigation/gestures';
 import { Navigation } from '@/navigation/Navigation';
 import { colors, fontFiles } from '@/theme';
 
@@ -27,16 +27,18 @@ export function App(): ReactElement {
   useEffect(() => void restoreFromDevice(), []);
 
   return (
-    <GestureHandlerRootView style={styles.app}>
-      <QueryClientProvider client={queryClient}>
-        <SafeAreaProvider>
-          <StatusBar style="light" />
-          {restored && (fontsLoaded || fontFailure) ? <Navigation /> : null}
-          <TopLayer />
-        </SafeAreaProvider>
-      </QueryClientProvider>
-    </GestureHandlerRootView>
+    <QueryClientProvider client={queryClient}>
+      <SafeAreaProvider style={styles.app}>
+        <StatusBar style="light" />
+        {restored && (fontsLoaded || fontFailure) ? (
+          <GestureRoot>
+            <Navigation />
+          </GestureRoot>
+        ) : null}
+        <TopLayer />
+      </SafeAreaProvider>
+    </QueryClientProvider>
   );
 }
 
-const styles = StyleSheet.create({ app: { flex: 1, backgroundColor: colors.page } });
+const styles = StyleSheet.create({ app: { backgroundColor: colors.page } });

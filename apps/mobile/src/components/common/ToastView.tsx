@@ -1,7 +1,6 @@
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
-import Animated, { SlideInUp } from 'react-native-reanimated';
+import { AccessibilityInfo, Animated, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, layout, radius, size, space } from '@/theme';
@@ -10,18 +9,23 @@ import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
-import { hideToast, useToast } from './toasts';
+import { hideToast, useToast, type Toast } from './toasts';
 
+const SLIDE_MS = 200;
 const BRIEF_MS = 3000;
 const LONG_MS = 8000;
 
-export function ToastView(): ReactElement | null {
+function SlidingToast({ toast }: { toast: Toast }): ReactElement {
   const { t } = useTranslation();
-  const { toast } = useToast();
   const { top } = useSafeAreaInsets();
+  const [translateY] = useState(() => new Animated.Value(-top - size.header));
 
   useEffect(() => {
-    if (!toast) return;
+    const useNativeDriver = Platform.OS !== 'web';
+    Animated.timing(translateY, { toValue: 0, duration: SLIDE_MS, useNativeDriver }).start();
+  }, [translateY]);
+
+  useEffect(() => {
     AccessibilityInfo.announceForAccessibility(toast.message);
     const timer = setTimeout(
       hideToast,
@@ -30,14 +34,12 @@ export function ToastView(): ReactElement | null {
     return () => clearTimeout(timer);
   }, [toast]);
 
-  if (!toast) return null;
   const { kind, message, action } = toast;
   return (
     <View style={[styles.place, { top: top + space.small }]}>
       <Animated.View
         role="alert"
-        entering={SlideInUp.duration(200)}
-        style={[styles.toast, styles[kind]]}
+        style={[styles.toast, styles[kind], { transform: [{ translateY }] }]}
       >
         <Icon name={kind === 'success' ? 'checkmark-circle' : 'alert-circle'} color="text" />
         <Text variant="bodyStrong" style={layout.fill}>
@@ -58,6 +60,11 @@ export function ToastView(): ReactElement | null {
       </Animated.View>
     </View>
   );
+}
+
+export function ToastView(): ReactElement | null {
+  const { toast } = useToast();
+  return toast && <SlidingToast toast={toast} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,0 +1,2 @@
+export * from './onDemand';
+export { PointerSwipe as Swipe } from './PointerSwipe';
