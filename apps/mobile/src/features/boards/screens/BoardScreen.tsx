@@ -14,12 +14,12 @@ import {
 } from '@/components/common';
 import { LoadedScreen, StackScreen } from '@/components/screen';
 import { useSearch } from '@/hooks/useSearch';
+import { BoardColumns } from '@/navigation/gestures';
 import type { ScreenProps } from '@/navigation/routes';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { layout, space, useIsWide } from '@/theme';
 
 import { ArchivedBanner } from '../components/ArchivedBanner';
-import { BoardColumns } from '../components/BoardColumns';
 import { CardFilterDialog, EVERY_CARD } from '../components/FilterDialogs';
 import { useBoard, useEditBoard } from '../hooks/boards';
 import { useCards } from '../hooks/cards';

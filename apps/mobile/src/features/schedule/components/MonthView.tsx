@@ -4,12 +4,13 @@ import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 
 import { refresh } from '@/api/queryClient';
 import { localDateOf } from '@/i18n/dates';
+import { Swipe } from '@/navigation/gestures';
 import { layout, space, useIsWide } from '@/theme';
 
 import { entriesOn, type Entry } from '../entries';
 import { Agenda } from './Agenda';
 import { MonthGrid } from './MonthGrid';
-import { Swipe, type OnPage } from './Swipe';
+import type { OnPage } from './Swipe';
 
 export interface CalendarViewProps {
   dates: PlainDate[];
