@@ -1,9 +1,10 @@
 import { MINUTE } from '@office/core/common';
 import type { Change } from '@office/core/live';
-import { useEffect } from 'react';
+import { useEffect, useLayoutEffect } from 'react';
 
 import { pushGateway } from '@/platform/push';
 
+import { beginCatchUp } from './catchUp';
 import { readChanges } from './changeStream';
 import { useInForeground, useOnline } from './connection';
 import { refresh, refreshEverything } from './queryClient';
@@ -36,12 +37,14 @@ function mergingBursts(): (change: Change) => void {
 }
 
 async function follow(stop: AbortSignal): Promise<void> {
-  // The server keeps no log, so catching up is refetching. That also discovers an ended session.
-  const listener = { onAnswer: () => void refreshEverything(), onChange: mergingBursts() };
+  const onChange = mergingBursts();
   let failures = 0;
   while (!stop.aborted) {
     const startedAt = Date.now();
-    await readChanges(listener, stop).catch(() => stop.aborted || checkConnection());
+    const { finish, abandon } = beginCatchUp();
+    await readChanges({ onAnswer: finish, onChange }, stop)
+      .finally(abandon)
+      .catch(() => stop.aborted || checkConnection());
     if (Date.now() - startedAt > SOUND_MS) failures = 0;
     if (!stop.aborted) await pause(backoff(failures++, FIRST_RETRY_MS, LONGEST_RETRY_MS));
   }
@@ -60,7 +63,8 @@ export function useLiveUpdates(): void {
   const online = useOnline();
   const inForeground = useInForeground();
 
-  useEffect(() => {
+  // A layout effect runs before the screens' queries start.
+  useLayoutEffect(() => {
     if (!online) return;
     if (!inForeground) return poll();
     const following = new AbortController();

@@ -56,12 +56,15 @@ function invalidate(queries: Query[]): Promise<void> {
   return queryClient.invalidateQueries({ predicate: (query) => chosen.has(query) });
 }
 
-export async function refresh(changes: ChangePattern[]): Promise<void> {
-  const affected = queryClient.getQueryCache().findAll({
+function affectedBy(changes: ChangePattern[]): Query[] {
+  return queryClient.getQueryCache().findAll({
     // What a save put in the cache has not said what it watches until a screen asks for it.
     predicate: (query) =>
       query.meta ? isAffected(query.meta.watches, changes) : !query.options.queryFn,
   });
+}
+
+async function refetch(affected: Query[]): Promise<void> {
   // Invalidating does not restart a first load, whose answer may be from before the change.
   const loading = affected.filter(
     ({ state }) => state.data === undefined && state.fetchStatus === 'fetching',
@@ -70,8 +73,12 @@ export async function refresh(changes: ChangePattern[]): Promise<void> {
   await invalidate(loading);
 }
 
-export function refreshEverything(): Promise<void> {
-  return refresh(['organization']);
+export function refresh(changes: ChangePattern[]): Promise<void> {
+  return refetch(affectedBy(changes));
+}
+
+export function refreshEverything({ except = [] }: { except?: Query[] } = {}): Promise<void> {
+  return refetch(affectedBy(['organization']).filter((query) => !except.includes(query)));
 }
 
 // As a session begins too, since a save of the last one may have been answered after it ended.

@@ -17,10 +17,20 @@ interface AnyRequest {
   body?: unknown;
 }
 
+let hold: Promise<void> | undefined;
+
+/** Keeps reads from being sent until the returned function is called. */
+export function holdReads(): () => void {
+  let release: () => void;
+  hold = new Promise((resolve) => (release = resolve));
+  return () => release();
+}
+
 async function call(
   { method, path }: Endpoint,
   { params, query, body }: AnyRequest = {},
 ): Promise<unknown> {
+  if (method === 'get') await hold;
   const url = fillPath(path, (name) => encodeURIComponent(params?.[name] ?? ''));
   const response = await http.request<unknown>({ method, url, params: query, data: body });
   return response.data;
