@@ -95,3 +95,23 @@ test('signing out leaves nothing of the account, in any tab', async ({ open, com
   expect(keptFiles.join()).toMatch(/^(?!.*\/api\/).*index\.html/);
   await expect.poll(async () => (await company.admin.request('GET', '/me')).status).toBe(401);
 });
+
+test('a wrong code is typed over, and its toast goes with it', async ({
+  open,
+  company,
+  product,
+}) => {
+  const { email } = company.admin;
+  const page = await open(null);
+  await field(page, 'E-mail address').fill(email);
+  await page.keyboard.press('Enter');
+  const code = await product.codeFor(email);
+  await field(page, 'Code').fill(code === '000000' ? '111111' : '000000');
+  const refusals = page.getByText(/^This code is wrong/);
+  await expect(refusals).toHaveCount(2);
+
+  await page.keyboard.type(code);
+
+  await expect(text(page, 'Acme Ops')).toBeVisible();
+  expect(await refusals.count()).toBe(0);
+});

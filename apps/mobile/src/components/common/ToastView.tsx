@@ -1,6 +1,6 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, Animated, Platform, StyleSheet, View } from 'react-native';
+import { Animated, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, layout, radius, size, space } from '@/theme';
@@ -12,10 +12,8 @@ import { Text } from './Text';
 import { hideToast, useToast, type Toast } from './toasts';
 
 const SLIDE_MS = 200;
-const BRIEF_MS = 3000;
-const LONG_MS = 8000;
 
-function SlidingToast({ toast }: { toast: Toast }): ReactElement {
+function SlidingToast({ kind, message, action }: Toast): ReactElement {
   const { t } = useTranslation();
   const { top } = useSafeAreaInsets();
   const [translateY] = useState(() => new Animated.Value(-top - size.header));
@@ -25,16 +23,6 @@ function SlidingToast({ toast }: { toast: Toast }): ReactElement {
     Animated.timing(translateY, { toValue: 0, duration: SLIDE_MS, useNativeDriver }).start();
   }, [translateY]);
 
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(toast.message);
-    const timer = setTimeout(
-      hideToast,
-      toast.kind === 'failure' || toast.action ? LONG_MS : BRIEF_MS,
-    );
-    return () => clearTimeout(timer);
-  }, [toast]);
-
-  const { kind, message, action } = toast;
   return (
     <View style={[styles.place, { top: top + space.small }]}>
       <Animated.View
@@ -64,7 +52,7 @@ function SlidingToast({ toast }: { toast: Toast }): ReactElement {
 
 export function ToastView(): ReactElement | null {
   const { toast } = useToast();
-  return toast && <SlidingToast toast={toast} />;
+  return toast && <SlidingToast {...toast} />;
 }
 
 const styles = StyleSheet.create({

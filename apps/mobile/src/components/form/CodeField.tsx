@@ -26,21 +26,25 @@ export function CodeField<Values extends FieldValues>({
   onFilled,
 }: CodeFieldProps<Values>): ReactElement {
   const { field, fieldState } = useController({ control: form.control, name });
+  const value: string = field.value;
 
   function change(typed: string): void {
+    // Typing after a refused code starts a new one.
+    const startsAnew = fieldState.invalid && value.length === length && typed.startsWith(value);
     const code = typed
+      .slice(startsAnew ? length : 0)
       .toUpperCase()
       .replace(digitsOnly ? /\D/g : /[^A-Z\d]/g, '')
       .slice(0, length);
     field.onChange(code);
-    if (code.length === length && code !== field.value) onFilled?.();
+    if (code.length === length && code !== value) onFilled?.();
   }
 
   return (
     <Field label={label} hint={hint} error={fieldState.error?.message}>
       <Cells
         aria-label={label}
-        value={field.value}
+        value={value}
         onChangeText={change}
         cellCount={length}
         // Room for the spaces and dashes of a pasted code.

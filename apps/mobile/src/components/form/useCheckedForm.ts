@@ -10,6 +10,7 @@ import {
 import type { z } from 'zod';
 
 import { RequestFailure } from '@/api/failure';
+import { hideFailure } from '@/components/common';
 
 import { useUnsentValues, type UnsentOptions } from './useUnsentValues';
 
@@ -50,6 +51,7 @@ export function useCheckedForm<Values extends FieldValues, Result, Companion = u
   const forget = useUnsentValues(form, unsent);
 
   async function sendValid(values: Values): Promise<void> {
+    hideFailure();
     try {
       const result = await send(values);
       forget(values);

@@ -6,7 +6,7 @@ import { use, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 
 import { failedWith } from '@/api/failure';
-import { hideToast } from '@/components/common';
+import { hideFailure } from '@/components/common';
 
 import { useCheckedForm, type CheckedForm, type CheckedFormOptions } from './useCheckedForm';
 
@@ -27,7 +27,7 @@ interface Origin<Values> {
   unanswered: Values[];
 }
 
-export interface EditorOptions<Values extends FieldValues, Thing extends Stored> extends Omit<
+interface EditorOptions<Values extends FieldValues, Thing extends Stored> extends Omit<
   CheckedFormOptions<Values, Thing>,
   'send' | 'keptWith'
 > {
@@ -114,7 +114,7 @@ export function useEditor<Values extends FieldValues, Thing extends Stored>({
     } catch (error) {
       const latest = failedWith(error, 'conflict') && (await changedOnlyByMe(id));
       if (!latest) throw error;
-      hideToast();
+      hideFailure();
       return edit({ ...changes, version: latest.version });
     }
   }

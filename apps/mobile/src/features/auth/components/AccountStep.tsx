@@ -7,6 +7,7 @@ import { Button } from '@/components/common';
 import { SubmitButton, TextField, useCheckedForm } from '@/components/form';
 import { EntryScreen } from '@/components/screen';
 import { passkeyDevice } from '@/platform/passkeys';
+import { useIsWide } from '@/theme';
 
 import { usePasskeySignIn } from '../hooks/passkeys';
 import { useRequestCode } from '../hooks/session';
@@ -14,6 +15,7 @@ import { CodeStep, type SentCode } from './CodeStep';
 
 export function AccountStep({ children }: { children: ReactNode }): ReactElement {
   const { t } = useTranslation(['auth', 'common']);
+  const isWide = useIsWide();
   const expired = useSession(({ endedBy }) => endedBy === 'server');
   const [sent, setSent] = useState<SentCode | null>(null);
   const { signIn, comesFirst } = usePasskeySignIn();
@@ -51,6 +53,7 @@ export function AccountStep({ children }: { children: ReactNode }): ReactElement
         autoComplete="email"
         autoCapitalize="none"
         autoCorrect={false}
+        autoFocus={isWide}
       />
       <SubmitButton form={form} label={t('sendCode')} kind={comesFirst ? 'secondary' : 'main'} />
       {!comesFirst && passkeyButton}
