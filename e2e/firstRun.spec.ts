@@ -13,9 +13,9 @@ test('check 1: a new account creates Acme Ops, is its administrator and sees emp
   await button(page, 'Send me a code').click();
   await field(page, 'Code').fill(await product.codeFor(email));
 
+  await field(page, 'Your name').fill('Ada Admin');
   await tab(page, 'Create').click();
   await field(page, 'Organization name').fill('Acme Ops');
-  await field(page, 'Your name').fill('Ada Admin');
   await expectAccessible(page);
   await button(page, 'Create organization').click();
 

@@ -54,6 +54,8 @@ test('a founder adds a department and invites a colleague, whose link survives s
 
   const email = freshEmail();
   const joiner = await open(null, link);
+  await expect(field(joiner, 'E-mail address')).toBeVisible();
+  await joiner.reload();
   await signInAs(joiner, product, email);
   await expect(field(joiner, 'Invite code')).toHaveValue(link.slice(-8));
   await field(joiner, 'Your name').fill('Jo Joiner');

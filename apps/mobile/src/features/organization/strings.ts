@@ -18,6 +18,7 @@ export const strings = {
     join: 'Join',
     create: 'Create',
     inviteCode: 'Invite code',
+    inviteHint: 'An administrator of your organization has it.',
     organizationName: 'Organization name',
     yourName: 'Your name',
     joinAction: 'Join organization',

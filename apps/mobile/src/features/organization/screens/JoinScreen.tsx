@@ -1,34 +1,26 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Button, Row, Segments, Text } from '@/components/common';
+import { Button, Row, Text } from '@/components/common';
 import { EntryScreen } from '@/components/screen';
 import { useSignOut } from '@/features/auth';
 import type { ScreenProps } from '@/navigation/routes';
 
-import { FoundingForm, InviteForm } from '../components/JoinForms';
+import { JoinForm } from '../components/JoinForm';
 import { useMe } from '../hooks/membership';
-
-const WAYS = ['join', 'create'] as const;
 
 export function JoinScreen({
   route,
   footer,
 }: ScreenProps<'Join'> & { footer: ReactElement }): ReactElement {
   const { t } = useTranslation('organization');
-  const [way, setWay] = useState<(typeof WAYS)[number]>('join');
   const code = route.params?.code;
   const email = useMe().data?.account.email ?? '';
   const signOut = useSignOut();
   return (
     <EntryScreen title={t('join.title')} lead={t('join.lead')}>
-      <Segments
-        options={WAYS.map((value) => ({ value, label: t(`join.${value}`) }))}
-        value={way}
-        onChange={setWay}
-      />
-      {way === 'join' ? <InviteForm key={code} code={code} /> : <FoundingForm />}
+      <JoinForm key={code} code={code} />
       <Text color="muted" centered>
         {t('join.signedInAs', { email })}
       </Text>
