@@ -159,6 +159,9 @@ test('an administrator reshapes departments and roles, and the log tells of it',
 
   const page = await open(company.admin, '/more', WIDE);
   await button(page, 'Departments').click();
+  await act(page, 'Sales', 'Add a sub-department');
+  await expect(field(page, 'Name')).toBeFocused();
+  await button(page, 'Close').click();
   await act(page, 'Finance', 'Move up');
   await expect
     .poll(async () => (await company.admin.get('/departments')).items[0].name)

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { layout, radius, size, space } from '@/theme';
@@ -24,6 +24,14 @@ interface ActionMenuProps {
 /** A "…" button that opens a sheet of actions. */
 export function ActionMenu({ label, actions }: ActionMenuProps): ReactElement | null {
   const [open, setOpen] = useState(false);
+  const chosen = useRef<MenuAction['onPress']>(null);
+
+  // A closing sheet hands the focus back, and would take it from a dialog that the action opens.
+  useEffect(() => {
+    chosen.current?.();
+    chosen.current = null;
+  }, [open]);
+
   const offered = actions.filter((action) => action !== false);
   if (offered.length === 0) return null;
 
@@ -39,8 +47,8 @@ export function ActionMenu({ label, actions }: ActionMenuProps): ReactElement | 
                 key={name}
                 style={styles.action}
                 onPress={() => {
+                  chosen.current = onPress;
                   setOpen(false);
-                  onPress();
                 }}
               >
                 <Icon name={icon} color={destructive ? 'overdueText' : 'accent'} />
