@@ -3,51 +3,36 @@ import type { Branch } from '@office/core/organization';
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
-import {
-  Button,
-  Choice,
-  ListCell,
-  NothingHere,
-  NotLoaded,
-  SearchBox,
-  Sheet,
-  Stack,
-} from '@/components/common';
+import { Choice, ListCell, NothingHere, NotLoaded } from '@/components/common';
 import { useSearch } from '@/hooks/useSearch';
-import { layout, space } from '@/theme';
 
 import { useDepartments } from '../hooks/departments';
 import { pathName } from '../wording';
 import { Indent } from './Indent';
+import { PickerSheet, type PickerProps } from './PickerSheet';
 
-interface DepartmentSheetProps {
-  title: string;
+interface DepartmentSheetProps extends PickerProps {
   /** Null stands for the choice that `noneLabel` names. */
   chosenIds: (string | null)[];
   onChoose: (branch: Branch | null) => void;
-  onClose: () => void;
   /** Offers a choice above the tree that is no department. */
   noneLabel?: string;
   isOffered?: (branch: Branch) => boolean;
-  /** Stays open while several are ticked. */
-  multiple?: boolean;
   /** Choosing changes something on the server. */
   writes?: boolean;
 }
 
 export function DepartmentSheet({
-  title,
   chosenIds,
   onChoose,
-  onClose,
   noneLabel,
   isOffered = () => true,
-  multiple,
   writes,
+  ...picker
 }: DepartmentSheetProps): ReactElement {
-  const { t } = useTranslation(['organization', 'common']);
+  const { t } = useTranslation('organization');
+  const { multiple, onClose } = picker;
   const search = useSearch();
   const departments = useDepartments();
   const tree = departments.data ?? [];
@@ -68,12 +53,7 @@ export function DepartmentSheet({
   );
 
   return (
-    <Sheet
-      tall
-      title={title}
-      onClose={onClose}
-      footer={multiple && <Button label={t('common:done')} onPress={onClose} />}
-    >
+    <PickerSheet {...picker} search={search} searchLabel={t('departments.search')}>
       <FlashList
         data={tree.filter(
           (branch) => isOffered(branch) && matchesSearch(branch.name, search.typed),
@@ -90,12 +70,8 @@ export function DepartmentSheet({
           </Indent>
         )}
         ListHeaderComponent={
-          <Stack gap="small" style={layout.gutter}>
-            <SearchBox label={t('departments.search')} search={search} />
-            {noneLabel ? choice(null, noneLabel) : null}
-          </Stack>
+          noneLabel ? <Indent levels={0}>{choice(null, noneLabel)}</Indent> : null
         }
-        ListHeaderComponentStyle={styles.header}
         ListEmptyComponent={
           departments.data ? (
             <NothingHere
@@ -110,8 +86,6 @@ export function DepartmentSheet({
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
       />
-    </Sheet>
+    </PickerSheet>
   );
 }
-
-const styles = StyleSheet.create({ header: { paddingVertical: space.tiny } });

@@ -3,53 +3,38 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { PagedQuery } from '@/api/paging';
-import { Avatar, Button, Choice, PagedList, SearchBox, Sheet } from '@/components/common';
+import { Avatar, Choice, PagedList } from '@/components/common';
 import { useSearch, type Search } from '@/hooks/useSearch';
 
 import { useMembers } from '../hooks/members';
 import { placeOf } from '../wording';
+import { PickerSheet, type PickerProps } from './PickerSheet';
 
-interface MemberSheetProps {
-  title: string;
+interface MemberSheetProps extends PickerProps {
   search: Search;
   /** Those on offer for `search`: all colleagues, or only those who see a board, say. */
   members: PagedQuery<Member>;
   chosenIds: string[];
   onChoose: (member: Member) => void;
-  onClose: () => void;
-  /** Stays open while several are ticked. */
-  multiple?: boolean;
   /** Stands between the search box and the list. */
   children?: ReactNode;
 }
 
 export function MemberSheet({
-  title,
   search,
   members,
   chosenIds,
   onChoose,
-  onClose,
-  multiple,
   children,
+  ...picker
 }: MemberSheetProps): ReactElement {
-  const { t } = useTranslation(['organization', 'common']);
+  const { t } = useTranslation('organization');
+  const { multiple, onClose } = picker;
   return (
-    <Sheet
-      tall
-      title={title}
-      onClose={onClose}
-      footer={multiple && <Button label={t('common:done')} onPress={onClose} />}
-    >
+    <PickerSheet {...picker} search={search} searchLabel={t('search.label')} underSearch={children}>
       <PagedList
         query={members}
         gap="tiny"
-        header={
-          <>
-            <SearchBox label={t('search.label')} search={search} />
-            {children}
-          </>
-        }
         empty={{ icon: 'people-outline', title: t('search.none'), hint: t('search.noneHint') }}
         renderItem={(member) => (
           <Choice
@@ -65,7 +50,7 @@ export function MemberSheet({
           />
         )}
       />
-    </Sheet>
+    </PickerSheet>
   );
 }
 
