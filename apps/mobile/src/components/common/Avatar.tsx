@@ -17,8 +17,10 @@ export function nameOf(person: Person): string {
   return person.status === 'removed' ? i18n.t('formerMember') : person.displayName;
 }
 
+/** Emoji and brackets are passed over, unless the name has nothing else. */
 function initialsOf(name: string): string {
-  const [first = '', ...others] = name.split(/\s+/).map(([letter = '']) => letter);
+  const letters = name.split(/\s+/).flatMap((word) => word.match(/[\p{L}\p{N}]/u) ?? []);
+  const [first = Array.from(name)[0] ?? '', ...others] = letters;
   return `${first}${others.at(-1) ?? ''}`.toUpperCase();
 }
 

@@ -1,10 +1,15 @@
 export { AdministrationRows } from './components/AdministrationRows';
+export { AdministrationScreen } from './components/AdministrationScreen';
 export { ChosenChips } from './components/ChosenChips';
 export { DepartmentsField } from './components/DepartmentsField';
 export { FirstSteps } from './components/FirstSteps';
 export { MembersField } from './components/MembersField';
 export { ColleagueSheet, MemberSheet } from './components/MemberSheet';
-export { MembershipProvider, useMembership } from './components/MembershipProvider';
+export {
+  MembershipProvider,
+  useIsAdministrator,
+  useMembership,
+} from './components/MembershipProvider';
 export { UnplacedBanner } from './components/UnplacedBanner';
 export { useDepartments } from './hooks/departments';
 export { useMember } from './hooks/members';

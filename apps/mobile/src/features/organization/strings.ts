@@ -5,6 +5,7 @@ export const strings = {
   people_one: '{{count}} person',
   people_other: '{{count}} people',
   noDepartment: 'No department',
+  emptyDepartment: 'Nobody is in this department yet.',
   noPermissions: 'Only what every member may do',
   showMore: 'Show more',
   actionsFor: 'Actions for {{name}}',

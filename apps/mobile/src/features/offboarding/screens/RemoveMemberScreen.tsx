@@ -4,8 +4,13 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner, Button, Card, Loaded, Section, showSuccess, Text } from '@/components/common';
 import { Field, PickerBox } from '@/components/form';
-import { DetailTitle, Footer, LoadedScreen, Scroll, StackScreen } from '@/components/screen';
-import { ColleagueSheet, useMember, useMembership } from '@/features/organization';
+import { DetailTitle, Footer, Scroll } from '@/components/screen';
+import {
+  AdministrationScreen,
+  ColleagueSheet,
+  useMember,
+  useMembership,
+} from '@/features/organization';
 import type { ScreenProps } from '@/navigation/routes';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 
@@ -38,15 +43,14 @@ function SuccessorField({ leaverId, successor, onChoose }: SuccessorFieldProps):
   );
 }
 
-export function RemoveMemberScreen({ route }: ScreenProps<'RemoveMember'>): ReactElement {
-  const { id } = route.params;
+function Removal({ id, displayName: name }: Person): ReactElement {
   const { t } = useTranslation('offboarding');
   const navigation = useAppNavigation();
   const [successor, setSuccessor] = useState<Person>(useMembership().member);
   const handover = useHandover(id);
   const removeMember = useRemoveMember(id);
 
-  function remove(name: string): void {
+  function remove(): void {
     removeMember.mutate(successor.id, {
       onSuccess() {
         showSuccess(t('removal.done', { name }));
@@ -56,46 +60,50 @@ export function RemoveMemberScreen({ route }: ScreenProps<'RemoveMember'>): Reac
   }
 
   return (
-    <LoadedScreen query={useMember(id)}>
-      {({ displayName: name }) => (
-        <StackScreen>
-          <Scroll>
-            <DetailTitle>{t('removal.title', { name })}</DetailTitle>
-            <Card>
-              <Consequence icon="log-out-outline" text={t('removal.access')} />
-              <Consequence icon="chatbubbles-outline" text={t('removal.content')} />
-              <Consequence icon="arrow-undo-outline" text={t('removal.undo')} />
-            </Card>
-            <Banner icon="key-outline" message={t('removal.invite')} />
-            <Section title={t('handover.title')}>
-              <Loaded query={handover}>
-                {(counts) =>
-                  hasAnything(counts) ? (
-                    <>
-                      <Card>
-                        <HandoverCounts handover={counts} />
-                      </Card>
-                      <SuccessorField leaverId={id} successor={successor} onChoose={setSuccessor} />
-                    </>
-                  ) : (
-                    <Text color="muted">{t('handover.nothing')}</Text>
-                  )
-                }
-              </Loaded>
-            </Section>
-          </Scroll>
-          <Footer>
-            <Button
-              writes
-              kind="destructive"
-              label={t('removal.action')}
-              disabled={!handover.isSuccess}
-              busy={removeMember.isPending}
-              onPress={() => remove(name)}
-            />
-          </Footer>
-        </StackScreen>
-      )}
-    </LoadedScreen>
+    <>
+      <Scroll>
+        <DetailTitle>{t('removal.title', { name })}</DetailTitle>
+        <Card>
+          <Consequence icon="log-out-outline" text={t('removal.access')} />
+          <Consequence icon="chatbubbles-outline" text={t('removal.content')} />
+          <Consequence icon="arrow-undo-outline" text={t('removal.undo')} />
+        </Card>
+        <Banner icon="key-outline" message={t('removal.invite')} />
+        <Section title={t('handover.title')}>
+          <Loaded query={handover}>
+            {(counts) =>
+              hasAnything(counts) ? (
+                <>
+                  <Card>
+                    <HandoverCounts handover={counts} />
+                  </Card>
+                  <SuccessorField leaverId={id} successor={successor} onChoose={setSuccessor} />
+                </>
+              ) : (
+                <Text color="muted">{t('handover.nothing')}</Text>
+              )
+            }
+          </Loaded>
+        </Section>
+      </Scroll>
+      <Footer>
+        <Button
+          writes
+          kind="destructive"
+          label={t('removal.action')}
+          disabled={!handover.isSuccess}
+          busy={removeMember.isPending}
+          onPress={remove}
+        />
+      </Footer>
+    </>
+  );
+}
+
+export function RemoveMemberScreen({ route }: ScreenProps<'RemoveMember'>): ReactElement {
+  return (
+    <AdministrationScreen>
+      <Loaded query={useMember(route.params.id)}>{(member) => <Removal {...member} />}</Loaded>
+    </AdministrationScreen>
   );
 }

@@ -7,7 +7,7 @@ import { StackScreen } from '@/components/screen';
 import { useIsAdministrator } from './MembershipProvider';
 
 interface AdministrationScreenProps {
-  title: string;
+  title?: string;
   actions?: ReactNode;
   children: ReactNode;
 }

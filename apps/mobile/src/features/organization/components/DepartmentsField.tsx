@@ -6,9 +6,9 @@ import { useTranslation } from 'react-i18next';
 import { Field, PickerBox, type BoundFieldProps } from '@/components/form';
 
 import { useDepartments } from '../hooks/departments';
+import { useIdSet } from '../hooks/idSet';
 import { ChosenChips } from './ChosenChips';
 import { DepartmentSheet } from './DepartmentSheet';
-import { useIdSet } from './useIdSet';
 
 /** Picks departments. A tick passes down to the sub-departments, each of which can be unticked. */
 export function DepartmentsField<Values extends FieldValues>({

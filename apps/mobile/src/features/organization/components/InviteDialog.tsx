@@ -7,8 +7,8 @@ import { Button, confirmed, Dialog, Loaded, Row, Stack, Text } from '@/component
 import { formatDayAndTime } from '@/i18n/dates';
 import { colors, radius, space } from '@/theme';
 
+import { copy } from '../copy';
 import { useCreateInvite, useEndInvite, useInvite } from '../hooks/invite';
-import { copy } from './copy';
 
 const HALF = INVITE_CODE_LENGTH / 2;
 

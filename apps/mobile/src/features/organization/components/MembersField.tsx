@@ -8,11 +8,11 @@ import { Field, PickerBox, type BoundFieldProps } from '@/components/form';
 import { layout } from '@/theme';
 
 import { useStructure } from '../hooks/departments';
-import { useMembersById, useWholeDepartment } from '../hooks/members';
+import { useIdSet } from '../hooks/idSet';
+import { UNPLACED, useMembersById, useWholeDepartment } from '../hooks/members';
 import { ChosenChips } from './ChosenChips';
 import { DepartmentSheet } from './DepartmentSheet';
 import { ColleagueSheet } from './MemberSheet';
-import { useIdSet } from './useIdSet';
 
 interface WholeDepartmentProps {
   limit: number;
@@ -28,7 +28,7 @@ function WholeDepartment({ limit, onAdd }: WholeDepartmentProps): ReactElement {
   function add(branch: Branch | null): void {
     if ((branch?.headCount ?? unplacedCount) > limit)
       return showFailure(t('picker.tooMany', { limit }));
-    everyone.mutate(branch?.id ?? 'none');
+    everyone.mutate(branch?.id ?? UNPLACED);
   }
 
   return (

@@ -8,13 +8,12 @@ import { Button, Icon, ListCell, Loaded, Stack, Tappable, Text } from '@/compone
 import { colors, layout, radius, size, space } from '@/theme';
 
 import type { Structure } from '../hooks/departments';
-import { useMembers } from '../hooks/members';
+import { UNPLACED, useMembers } from '../hooks/members';
+import { treeRows, type Group } from '../treeRows';
 import { Indent } from './Indent';
 import { MemberRow } from './MemberRow';
 import { useMembership } from './MembershipProvider';
-import { treeRows, type Group } from './treeRows';
 
-const UNPLACED = 'none';
 // My own department is scrolled to only when it is further down than this.
 const ROWS_IN_VIEW = 6;
 
@@ -109,7 +108,11 @@ export function Tree({ tree, unplacedCount }: Structure): ReactElement {
           </Indent>
         ) : (
           <Indent levels={group.path.length}>
-            <GroupMembers key={group.id} id={group.id} />
+            {group.memberCount > 0 ? (
+              <GroupMembers key={group.id} id={group.id} />
+            ) : (
+              <Text color="muted">{t('emptyDepartment')}</Text>
+            )}
           </Indent>
         )
       }

@@ -17,10 +17,13 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
-import { byCursor, type PagedQuery } from '@/api/paging';
+import { byCursor, everyItem, type PagedQuery } from '@/api/paging';
 import { queryClient, type Mutation } from '@/api/queryClient';
 
 import { membersService } from '../services/organization';
+
+/** Stands in for a department's id, to mean those who have none. */
+export const UNPLACED = 'none';
 
 const memberKey = (id: string): string[] => ['members', 'one', id];
 
@@ -57,18 +60,15 @@ export function useMember(id: string): UseQueryResult<MemberDetail> {
   });
 }
 
-async function everyoneIn(departmentId: string, cursor?: string): Promise<Member[]> {
-  const { items, nextCursor } = await membersService.list({
-    query: { departmentId, nested: true, limit: PAGE_LIMIT, cursor },
-  });
-  return nextCursor ? [...items, ...(await everyoneIn(departmentId, nextCursor))] : items;
-}
-
 /** Fetches, when asked to, all the members of a department and its sub-departments. */
 export function useWholeDepartment(
   onSuccess: (members: Member[]) => void,
 ): Mutation<string, Member[]> {
-  return useMutation({ mutationFn: (departmentId) => everyoneIn(departmentId), onSuccess });
+  return useMutation({
+    mutationFn: (departmentId) =>
+      everyItem((page) => membersService.list({ query: { departmentId, nested: true, ...page } })),
+    onSuccess,
+  });
 }
 
 async function membersWith(ids: string[]): Promise<Member[]> {

@@ -18,9 +18,9 @@ import { DetailTitle, LoadedScreen, Scroll, StackScreen } from '@/components/scr
 import type { ScreenProps } from '@/navigation/routes';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 
-import { copy } from '../components/copy';
 import { Placement } from '../components/Placement';
 import { WorkingTime } from '../components/WorkingTime';
+import { copy } from '../copy';
 import { useMember } from '../hooks/members';
 
 interface ContactRowProps {

@@ -101,3 +101,22 @@ it('removes a member, and reinstates them', async () => {
 
   expect(await screen.findByRole('heading', { name: 'Lena Leaver' })).toBeVisible();
 });
+
+it('says that a department is empty, and leaves emoji out of initials', async () => {
+  const company = await foundCompany();
+  await company.department('Sales');
+  await company.hire('Zoë (Müller) 👩‍💻');
+  await openApp(company.admin, 'organization');
+
+  await press('Sales, 0 people');
+
+  expect(await screen.findByText('Nobody is in this department yet.')).toBeVisible();
+  expect(await screen.findByText('ZM', { includeHiddenElements: true })).toBeOnTheScreen();
+});
+
+it('tells a member that a removal is for administrators', async () => {
+  const company = await foundCompany();
+  await openApp(await company.hire('Mo Member'), `members/${company.admin.id}/remove`);
+
+  expect(await screen.findByText('For administrators')).toBeVisible();
+});

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card, Section } from '@/components/common';
-import { useMembership } from '@/features/organization';
+import { useIsAdministrator } from '@/features/organization';
 
 import type { strings } from '../strings';
 import { SettingSwitch } from './SettingSwitch';
@@ -34,7 +34,7 @@ const GROUPS = [...new Set(Object.values(GROUP_OF))];
 
 export function NoticeSwitches({ notices }: Pick<Settings, 'notices'>): ReactElement[] {
   const { t } = useTranslation('settings');
-  const isAdministrator = useMembership().permissions.includes('manage_org');
+  const isAdministrator = useIsAdministrator();
 
   return GROUPS.filter((group) => group !== 'organization' || isAdministrator).map((group) => (
     <Section key={group} title={t(`groups.${group}`)}>
