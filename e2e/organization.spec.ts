@@ -99,6 +99,7 @@ test('a member finds their own place, and by keyboard a colleague to call and me
   await expect(text(page, 'Ingénieure · Asia')).toBeVisible();
   await pressByKeyboard(row(page, 'Zoë Müller'));
   await expect(text(page, 'Sales › Asia')).toBeVisible();
+  await expect(page).toHaveTitle('Zoë Müller · Acme Ops');
   await expect(text(page, zoe.email)).toBeHidden();
   await expectAccessible(page);
   await pressByKeyboard(button(page, 'Copy +49 30 901820'));

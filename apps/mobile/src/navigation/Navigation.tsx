@@ -11,6 +11,7 @@ import { DeleteAccountRow } from '@/features/offboarding';
 import { useMe } from '@/features/organization';
 import { JoinScreen } from '@/features/organization/screens';
 import { UnsentAuthor } from '@/hooks/useUnsentText';
+import { inOneLine } from '@/i18n/lines';
 import { colors } from '@/theme';
 
 import { Frame } from './Frame';
@@ -72,7 +73,10 @@ export function Navigation(): ReactElement {
     <NavigationContainer
       theme={theme}
       linking={linking}
-      documentTitle={{ formatter: () => t('appName') }}
+      documentTitle={{
+        formatter: (options?: { title?: string }) =>
+          inOneLine(options?.title, me?.organization?.name ?? t('appName')),
+      }}
     >
       <Root.Navigator
         UNSTABLE_routeNamesChangeBehavior="lastUnhandled"

@@ -7,6 +7,8 @@ import { IconButton, Row, Text } from '@/components/common';
 import { useGoBack } from '@/navigation/useGoBack';
 import { layout, size, space } from '@/theme';
 
+import { usePageTitle } from './usePageTitle';
+
 interface ScreenProps {
   /** Icon buttons, at the end of the title's row. */
   actions?: ReactNode;
@@ -22,6 +24,7 @@ export function TabScreen({
   fullWidth,
   children,
 }: ScreenProps & { title: string }): ReactElement {
+  usePageTitle(title);
   return (
     <View style={layout.fill}>
       <Row gap="tiny" style={[styles.top, layout.gutter, !fullWidth && layout.readable]}>
@@ -52,6 +55,7 @@ export function StackScreen({
   const { t } = useTranslation();
   const goBack = useGoBack();
   const { bottom } = useSafeAreaInsets();
+  usePageTitle(title ?? caption);
   return (
     <View style={[layout.fill, { marginBottom: bottom }]}>
       <Row gap="tiny" style={[styles.top, styles.stackTop, !fullWidth && layout.readable]}>
@@ -76,6 +80,7 @@ export function StackScreen({
 }
 
 export function DetailTitle({ children }: { children: string }): ReactElement {
+  usePageTitle(children);
   return (
     <Text variant="detailTitle" color="accentText" role="heading" selectable>
       {children}
