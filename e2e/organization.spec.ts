@@ -272,3 +272,19 @@ test('a removed member lands on Sign-in at once, and colleagues see "Former memb
   await expect(field(leaver, 'E-mail address')).toBeVisible();
   await expect(text(colleague, 'Former member')).toBeVisible();
 });
+
+test('the rail leads straight to the tree, and Back from my profile to the colleague', async ({
+  open,
+  company,
+}) => {
+  const page = await open(await company.hire('Mo Member'), '/', WIDE);
+  await button(page, 'Go to Organization').click();
+  await row(page, 'Ada Admin').click();
+  await button(page, 'My profile').click();
+  await expect(heading(page, 'Mo Member')).toBeVisible();
+
+  await button(page, 'My profile').click();
+  await button(page, 'Back').click();
+
+  await expect(heading(page, 'Ada Admin')).toBeVisible();
+});

@@ -1,5 +1,4 @@
 import {
-  CommonActions,
   getFocusedRouteNameFromRoute,
   StackActions,
   type NavigationAction,
@@ -14,6 +13,7 @@ import { MembershipProvider, useMembershipIfAny } from '@/features/organization'
 import { colors, layout, useIsWide } from '@/theme';
 
 import { OfflineBar } from './OfflineBar';
+import { RailLinks } from './RailLinks';
 import type { FeatureRoutes } from './routes';
 import { featureScreens } from './screens';
 import type { TabName } from './screenTable';
@@ -40,13 +40,17 @@ export function Frame({ route, dispatch, children }: FrameProps): ReactElement {
   const online = useOnline();
   const tab = tabOf(route);
 
+  /** On top of the present screen, even one of the same kind, so that Back returns to it. */
+  function open(name: string, params?: { id: string }): void {
+    const { id }: { id?: string } = { ...route?.params };
+    if (name !== route?.name || params?.id !== id) dispatch(StackActions.push(name, params));
+  }
+
   return (
     <MembershipProvider membership={membership}>
       <KeyboardAvoidingView behavior="padding" style={layout.fill}>
         <SafeAreaView edges={['top', 'left', 'right']} style={styles.frame}>
-          {membership && (
-            <TopBar open={(name, params) => dispatch(CommonActions.navigate(name, params))} />
-          )}
+          {membership && <TopBar open={open} />}
           {!online && <OfflineBar />}
           <View style={styles.body}>
             {membership && isWide && (
@@ -54,7 +58,9 @@ export function Frame({ route, dispatch, children }: FrameProps): ReactElement {
                 rail
                 current={tab}
                 onChoose={(screen) => dispatch(StackActions.popTo('Tabs', { screen }))}
-              />
+              >
+                <RailLinks current={route?.name} onChoose={open} />
+              </TabBar>
             )}
             <View role="main" style={layout.fill}>
               <CurrentTab value={tab}>{children}</CurrentTab>

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -14,9 +14,11 @@ interface TabBarProps {
   onChoose: (name: TabName) => void;
   /** Down the side, instead of along the bottom. */
   rail?: boolean;
+  /** Stands after the tabs. */
+  children?: ReactNode;
 }
 
-export function TabBar({ current, onChoose, rail }: TabBarProps): ReactElement {
+export function TabBar({ current, onChoose, rail, children }: TabBarProps): ReactElement {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
   return (
@@ -48,6 +50,7 @@ export function TabBar({ current, onChoose, rail }: TabBarProps): ReactElement {
           );
         })}
       </View>
+      {children}
     </View>
   );
 }

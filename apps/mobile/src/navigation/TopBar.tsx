@@ -7,7 +7,11 @@ import { Bell } from '@/features/inbox';
 import { useMembership } from '@/features/organization';
 import { layout, radius, size, space } from '@/theme';
 
-export function TopBar({ open }: { open: (name: string, params?: object) => void }): ReactElement {
+export function TopBar({
+  open,
+}: {
+  open: (name: string, params?: { id: string }) => void;
+}): ReactElement {
   const { t } = useTranslation();
   const { organization, member } = useMembership();
   return (
