@@ -18,6 +18,8 @@
       body {
         overflow: hidden;
         background: #191919;
+        /* Each weight of Inter is a family of its own, which must not be thickened again. */
+        font-synthesis-weight: none;
       }
       #root {
         display: flex;
@@ -30,6 +32,11 @@
       main [aria-hidden='true'][style*='display: none'] {
         display: flex !important;
         visibility: hidden;
+      }
+      @media (hover: hover) {
+        :is(button, [role='tab'], [aria-checked]):not([aria-disabled='true']):hover {
+          filter: brightness(1.15);
+        }
       }
       :focus-visible {
         outline: 2px solid #a9d6c6;

@@ -18,20 +18,29 @@ export const fonts = {
   mono: Platform.select({ ios: 'Menlo', default: 'monospace' }),
 };
 
+// The weight is for those scripts too. A phone would look for it within the family, and lose Inter.
+function face(fontFamily: string, fontWeight: TextStyle['fontWeight']): TextStyle {
+  return Platform.OS === 'web' ? { fontFamily, fontWeight } : { fontFamily };
+}
+
+const regular = face(fonts.regular, '400');
+const bold = face(fonts.bold, '700');
+const extraBold = face(fonts.extraBold, '800');
+
 export const typography = StyleSheet.create({
-  figure: { fontFamily: fonts.extraBold, fontSize: 36, lineHeight: 44 },
-  screenTitle: { fontFamily: fonts.extraBold, fontSize: 25, lineHeight: 32 },
-  detailTitle: { fontFamily: fonts.bold, fontSize: 24, lineHeight: 31 },
-  dialogTitle: { fontFamily: fonts.bold, fontSize: 22, lineHeight: 28 },
-  cardTitle: { fontFamily: fonts.bold, fontSize: 18, lineHeight: 24 },
-  strong: { fontFamily: fonts.bold, fontSize: 16, lineHeight: 22 },
-  label: { fontFamily: fonts.regular, fontSize: 16, lineHeight: 22 },
-  bodyStrong: { fontFamily: fonts.bold, fontSize: 14, lineHeight: 20 },
-  body: { fontFamily: fonts.regular, fontSize: 14, lineHeight: 20 },
-  metaStrong: { fontFamily: fonts.bold, fontSize: 12, lineHeight: 16 },
-  meta: { fontFamily: fonts.regular, fontSize: 12, lineHeight: 16 },
+  figure: { ...extraBold, fontSize: 36, lineHeight: 44 },
+  screenTitle: { ...extraBold, fontSize: 25, lineHeight: 32 },
+  detailTitle: { ...bold, fontSize: 24, lineHeight: 31 },
+  dialogTitle: { ...bold, fontSize: 22, lineHeight: 28 },
+  cardTitle: { ...bold, fontSize: 18, lineHeight: 24 },
+  strong: { ...bold, fontSize: 16, lineHeight: 22 },
+  label: { ...regular, fontSize: 16, lineHeight: 22 },
+  bodyStrong: { ...bold, fontSize: 14, lineHeight: 20 },
+  body: { ...regular, fontSize: 14, lineHeight: 20 },
+  metaStrong: { ...bold, fontSize: 12, lineHeight: 16 },
+  meta: { ...regular, fontSize: 12, lineHeight: 16 },
   overline: {
-    fontFamily: fonts.bold,
+    ...bold,
     fontSize: 12,
     lineHeight: 16,
     letterSpacing: 0.4,
