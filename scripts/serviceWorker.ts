@@ -9,11 +9,9 @@ const NAMED_BY_CONTENT = /[\da-f]{32}/;
 
 /** Adds the service worker to a finished web build. It changes whenever one of the files does. */
 export async function writeServiceWorker(webRoot: string): Promise<void> {
-  const outfile = join(webRoot, 'service-worker.js');
   const paths = (await readdir(webRoot, { recursive: true, withFileTypes: true }))
     .filter((entry) => entry.isFile() && APP_FILE.test(entry.name))
     .map(({ parentPath, name }) => join(parentPath, name))
-    .filter((path) => path !== outfile)
     .sort();
   const files = await Promise.all(
     paths.map(async (path) => {
@@ -26,7 +24,7 @@ export async function writeServiceWorker(webRoot: string): Promise<void> {
 
   await build({
     entryPoints: [join(import.meta.dirname, '../apps/mobile/serviceWorker.js')],
-    outfile,
+    outfile: join(webRoot, 'service-worker.js'),
     bundle: true,
     minify: true,
     define: { APP_FILES: JSON.stringify(files) },

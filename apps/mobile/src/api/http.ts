@@ -4,7 +4,7 @@ import { create, isAxiosError, isCancel } from 'axios';
 import { RequestFailure } from './failure';
 import { expireSession, useSession } from './session';
 
-const TIMEOUT_MS = 10_000;
+export const TIMEOUT_MS = 10_000;
 
 export const http = create({ timeout: TIMEOUT_MS, paramsSerializer: { indexes: null } });
 

@@ -24,18 +24,16 @@ function agree(one: string | undefined, other: string | undefined): boolean {
   return one === undefined || other === undefined || one === other;
 }
 
+function overlap(watch: Partial<Change>, change: Partial<Change>): boolean {
+  return (
+    watch.kind === change.kind &&
+    agree(watch.id, change.id) &&
+    agree(watch.parentId, change.parentId)
+  );
+}
+
 /** A change to the organization, such as a removal, can alter any screen. */
 export function isAffected(watches: ChangePattern[], changes: ChangePattern[]): boolean {
-  return changes
-    .map(spelledOut)
-    .some(
-      (change) =>
-        change.kind === 'organization' ||
-        watches
-          .map(spelledOut)
-          .some(
-            ({ kind, id, parentId }) =>
-              kind === change.kind && agree(id, change.id) && agree(parentId, change.parentId),
-          ),
-    );
+  const watched = [...watches, 'organization' as const].map(spelledOut);
+  return changes.map(spelledOut).some((change) => watched.some((watch) => overlap(watch, change)));
 }

@@ -7,7 +7,7 @@ import { Icon } from './Icon';
 import { Tappable, type ActionProps } from './Tappable';
 import { Text } from './Text';
 
-export interface ChoiceProps extends Omit<ActionProps, 'onPress'> {
+interface ChoiceProps extends Omit<ActionProps, 'onPress'> {
   role: 'checkbox' | 'radio' | 'switch';
   label: string;
   detail?: string;
@@ -21,7 +21,7 @@ const MARKS = {
   radio: { on: 'radio-button-on', off: 'radio-button-off' },
 } as const;
 
-function Mark({ role, checked }: Pick<ChoiceProps, 'role' | 'checked'>): ReactElement {
+function Indicator({ role, checked }: Pick<ChoiceProps, 'role' | 'checked'>): ReactElement {
   if (role !== 'switch') {
     return (
       <Icon
@@ -48,7 +48,7 @@ export function Choice({
   onChange,
   ...action
 }: ChoiceProps): ReactElement {
-  const mark = <Mark role={role} checked={checked} />;
+  const mark = <Indicator role={role} checked={checked} />;
   const markLeads = role !== 'switch' && !lead;
   return (
     <Tappable

@@ -1,7 +1,7 @@
 import { openURL } from 'expo-linking';
 import { tokenize } from 'linkifyjs';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
 import { Text, type TextProps } from './Text';
 
@@ -36,7 +36,7 @@ export function LinkedText({ children, ...rest }: TextProps & { children: string
 
 /** Makes a text open `url`. On the web it is a real link, to a new tab, so the app stays open. */
 export function linkProps(url: string): object {
-  return process.env.EXPO_OS === 'web'
+  return Platform.OS === 'web'
     ? { href: url, hrefAttrs: { target: '_blank', rel: 'noopener noreferrer' } }
     : { onPress: () => void openURL(url) };
 }

@@ -8,6 +8,8 @@ import { Icon, type IconName } from './Icon';
 import { Stack } from './Stack';
 import { Text } from './Text';
 
+const BACK_TILE = { y: 22, width: 60, height: 60, rx: 14, fill: colors.bar };
+
 export interface NothingHereProps {
   icon: IconName;
   title: string;
@@ -21,24 +23,8 @@ export function NothingHere({ icon, title, hint, children }: NothingHereProps): 
     <Stack gap="small" style={styles.block}>
       <View aria-hidden style={styles.picture}>
         <Svg viewBox="0 0 140 96" style={StyleSheet.absoluteFill}>
-          <Rect
-            x={16}
-            y={22}
-            width={60}
-            height={60}
-            rx={14}
-            fill={colors.bar}
-            transform="rotate(-12 46 52)"
-          />
-          <Rect
-            x={64}
-            y={22}
-            width={60}
-            height={60}
-            rx={14}
-            fill={colors.bar}
-            transform="rotate(12 94 52)"
-          />
+          <Rect x={16} {...BACK_TILE} transform="rotate(-12 46 52)" />
+          <Rect x={64} {...BACK_TILE} transform="rotate(12 94 52)" />
           <Rect x={34} y={12} width={72} height={72} rx={16} fill={colors.control} />
           <Circle cx={118} cy={10} r={4} fill={colors.accent} />
           <Circle cx={14} cy={18} r={2.5} fill={colors.link} />

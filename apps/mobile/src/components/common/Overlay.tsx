@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, layout, radius, size, space, useIsWide } from '@/theme';
@@ -48,7 +48,7 @@ export function Overlay({
       navigationBarTranslucent
       aria-label={title}
       // A phone hides a covered modal from screen readers by itself.
-      aria-hidden={process.env.EXPO_OS === 'web' && !isOnTop}
+      aria-hidden={Platform.OS === 'web' && !isOnTop}
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView

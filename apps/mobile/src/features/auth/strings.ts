@@ -20,6 +20,8 @@ export const strings = {
     address: 'Server address',
     example: 'office.company.com',
     continue: 'Continue',
+    malformed: 'Enter an address such as office.company.com.',
+    insecure: 'Use an address with https.',
     silent: 'No Company Office server answers there. Check the address and your connection.',
     change: 'Change server ({{host}})',
   },

@@ -3,7 +3,9 @@ import { onlineManager } from '@tanstack/react-query';
 import { create } from 'axios';
 import { z } from 'zod';
 
+import { TIMEOUT_MS } from '@/api/http';
 import { chooseServer } from '@/api/session';
+import { i18n } from '@/i18n';
 
 const HAS_SCHEME = /^[a-z][\w+.-]*:\/\//i;
 
@@ -13,13 +15,13 @@ export const ServerAddress = z.object({
     .string()
     .trim()
     .overwrite((typed) => (HAS_SCHEME.test(typed) ? typed : `https://${typed}`))
-    .pipe(z.url({ protocol: /^https?$/, error: 'Enter an address such as office.company.com.' }))
+    .pipe(z.url({ protocol: /^https?$/, error: i18n.t('auth:server.malformed') }))
     .transform((url) => new URL(url).origin)
-    .refine((origin) => __DEV__ || origin.startsWith('https:'), 'Use an address with https.'),
+    .refine((origin) => __DEV__ || origin.startsWith('https:'), i18n.t('auth:server.insecure')),
 });
 
 // Not the app's own client, which would take a mistyped address for being offline.
-const stranger = create({ timeout: 10_000 });
+const stranger = create({ timeout: TIMEOUT_MS });
 
 /** Makes it this phone's server, if one answers there. */
 export async function connectTo(origin: string): Promise<boolean> {
