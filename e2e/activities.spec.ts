@@ -1,4 +1,4 @@
-import { DAY, HOUR, shiftInstant } from '@office/core/common';
+import { DAY, HOUR, shiftDate, shiftInstant } from '@office/core/common';
 
 import { expect, test, WIDE } from './support/fixtures';
 import { button, expectAccessible, field, pressByKeyboard, tab, text } from './support/page';
@@ -215,8 +215,11 @@ test('an organizer closes, reopens, cancels and copies an activity', async ({ op
 
   await pickFromMenu(page, 'Copy to a new date');
   const date = shiftInstant(startAt, 30 * DAY).slice(0, 10);
+  await page.getByRole('switch', { name: 'Close sign-up before the start' }).click();
+  await field(page, 'Start date').clear();
   await field(page, 'Start date').fill(date);
   await expect(field(page, 'End date')).toHaveValue(date);
+  await expect(field(page, 'Sign-up deadline date')).toHaveValue(shiftDate(date, -1));
   await button(page, 'Save').click();
   await expect(button(page, 'Sign up')).toBeEnabled();
   await expect(text(page, 'Buy an apron')).toBeVisible();

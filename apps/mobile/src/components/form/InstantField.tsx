@@ -18,7 +18,7 @@ import { MomentBox } from './MomentBox';
 
 const BLANK: WallClock = { date: '', time: '' };
 
-interface InstantFieldProps<Values extends FieldValues> extends BoundFieldProps<Values> {
+export interface InstantFieldProps<Values extends FieldValues> extends BoundFieldProps<Values> {
   onChange?: (instant: Instant) => void;
 }
 

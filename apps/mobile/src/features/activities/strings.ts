@@ -85,11 +85,7 @@ export const strings = {
     reason: 'Reason',
   },
   fields: {
-    title: 'Title',
-    description: 'Description',
     place: 'Place',
-    start: 'Start',
-    end: 'End',
     capacity: 'Capacity',
     capacityHint: 'Leave it blank for no limit.',
     closesEarly: 'Close sign-up before the start',

@@ -1,2 +1,4 @@
+export { DescriptionField, LocationField, TitleField } from './components/EventFields';
+export { SpanFields } from './components/SpanFields';
 export { useClashes } from './hooks/clashes';
-export { itemsIn, useTickItem } from './hooks/items';
+export { useTickItem } from './hooks/items';

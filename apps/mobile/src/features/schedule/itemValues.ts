@@ -1,4 +1,4 @@
-import { type NewScheduleItem, type ScheduleItemDetail, type Span } from '@office/core/schedule';
+import type { NewScheduleItem, ScheduleItemDetail, Span } from '@office/core/schedule';
 
 import type { CheckedForm } from '@/components/form';
 import { deviceZone } from '@/i18n/dates';
@@ -41,11 +41,16 @@ export function valuesOfItem(item: ScheduleItemDetail): ItemValues {
   };
 }
 
-/** Sets fields as if they had been typed, so that errors which they mend go away. */
+/** The times are judged together, so a change to one may mend the error of another. */
+export function recheckTiming(form: CheckedForm<ItemValues>): void {
+  const shown = TIMING_FIELDS.filter((name) => form.getFieldState(name).invalid);
+  if (shown.length > 0) void form.trigger(shown);
+}
+
+/** Sets fields as if they had been typed. */
 export function enter(form: CheckedForm<ItemValues>, values: Partial<ItemValues>): void {
   for (const [name, value] of Object.entries(values)) {
     form.setValue(name as keyof ItemValues, value, { shouldDirty: true });
   }
-  const shown = TIMING_FIELDS.filter((name) => form.getFieldState(name).invalid);
-  if (shown.length > 0) void form.trigger(shown);
+  recheckTiming(form);
 }

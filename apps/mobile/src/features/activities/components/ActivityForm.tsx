@@ -1,13 +1,6 @@
 import { NewActivity, type ActivityDetail } from '@office/core/activities';
-import {
-  DAY,
-  DESCRIPTION_LIMIT,
-  shiftInstant,
-  TITLE_LIMIT,
-  type Instant,
-} from '@office/core/common';
-import { LOCATION_LIMIT } from '@office/core/schedule';
-import { useState, type ReactElement } from 'react';
+import { DAY, shiftInstant } from '@office/core/common';
+import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -19,41 +12,15 @@ import {
   useEditor,
   type CheckedForm,
 } from '@/components/form';
+import { DescriptionField, LocationField, SpanFields, TitleField } from '@/features/schedule';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { useGoBack } from '@/navigation/useGoBack';
 
-import { valuesOfActivity } from '../formValues';
+import { valuesOfActivity } from '../activityValues';
 import { useCreateActivity, useEditActivity } from '../hooks/activities';
 import { TemplateFields } from './TemplateFields';
 
-interface FieldsProps {
-  form: CheckedForm<NewActivity>;
-}
-
-/** The end and the deadline keep their distance from a start that is moved. */
-function TimeFields({ form }: FieldsProps): ReactElement {
-  const { t } = useTranslation('activities');
-  const startAt = useWatch({ control: form.control, name: 'startAt' });
-  const [lastStart, setLastStart] = useState(startAt);
-  if (startAt && startAt !== lastStart) setLastStart(startAt);
-
-  function follow(moved: Instant): void {
-    const distance = Date.parse(moved) - Date.parse(lastStart || moved);
-    for (const name of ['endAt', 'signupDeadline'] as const) {
-      const instant = form.getValues(name);
-      if (instant) form.setValue(name, shiftInstant(instant, distance), { shouldDirty: true });
-    }
-  }
-
-  return (
-    <>
-      <InstantField form={form} name="startAt" label={t('fields.start')} onChange={follow} />
-      <InstantField form={form} name="endAt" label={t('fields.end')} />
-    </>
-  );
-}
-
-function SignupFields({ form }: FieldsProps): ReactElement {
+function SignupFields({ form }: { form: CheckedForm<NewActivity> }): ReactElement {
   const { t } = useTranslation('activities');
   const closesEarly = useWatch({ control: form.control, name: 'signupDeadline' }) !== null;
 
@@ -106,27 +73,21 @@ export function ActivityForm({ title, initial, stored }: ActivityFormProps): Rea
     onDone: ({ id }) => (stored ? goBack() : navigation.replace('Activity', { id })),
   });
 
+  function moveDeadline(distance: number): void {
+    const deadline = form.getValues('signupDeadline');
+    if (deadline)
+      form.setValue('signupDeadline', shiftInstant(deadline, distance), { shouldDirty: true });
+  }
+
   return (
     <FormScreen form={form} title={title}>
       {stored && stored.signupCount > 0 && (
         <Banner tone="info" message={t('editor.reach', { count: stored.signupCount })} />
       )}
-      <TextField
-        form={form}
-        name="title"
-        label={t('fields.title')}
-        limit={TITLE_LIMIT}
-        autoFocus={!initial.title}
-      />
-      <TimeFields form={form} />
-      <TextField form={form} name="place" label={t('fields.place')} limit={LOCATION_LIMIT} />
-      <TextField
-        form={form}
-        name="description"
-        label={t('fields.description')}
-        limit={DESCRIPTION_LIMIT}
-        multiline
-      />
+      <TitleField form={form} name="title" />
+      <SpanFields form={form} start="startAt" end="endAt" onMove={moveDeadline} />
+      <LocationField form={form} name="place" label={t('fields.place')} />
+      <DescriptionField form={form} name="description" />
       <SignupFields form={form} />
       <TemplateFields form={form} />
     </FormScreen>

@@ -5,8 +5,8 @@ import { LoadedScreen } from '@/components/screen';
 import { useNow } from '@/hooks/useNow';
 import type { ScreenProps } from '@/navigation/routes';
 
+import { blankActivity, copyOfActivity, valuesOfActivity } from '../activityValues';
 import { ActivityForm } from '../components/ActivityForm';
-import { blankActivity, copyOfActivity, valuesOfActivity } from '../formValues';
 import { useActivity } from '../hooks/activities';
 
 export function NewActivityScreen(): ReactElement {

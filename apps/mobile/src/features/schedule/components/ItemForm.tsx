@@ -1,4 +1,3 @@
-import { DESCRIPTION_LIMIT, TITLE_LIMIT } from '@office/core/common';
 import type { Person } from '@office/core/organization';
 import {
   NewScheduleItem,
@@ -11,14 +10,14 @@ import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { FormScreen, SelectField, TextField, useEditor } from '@/components/form';
+import { FormScreen, SelectField, useEditor } from '@/components/form';
 import { MembersField, useMembership } from '@/features/organization';
 
 import { useCreateItem, useEditItem } from '../hooks/items';
 import { valuesOfItem, type ItemValues } from '../itemValues';
 import { reminderOptions } from '../wording';
+import { DescriptionField, LocationField, TitleField } from './EventFields';
 import { FindTime } from './FindTime';
-import { LocationField } from './LocationField';
 import { RepeatFields } from './RepeatFields';
 import { TimingFields } from './TimingFields';
 
@@ -58,15 +57,10 @@ export function ItemForm({
 
   return (
     <FormScreen form={form} title={title}>
-      <TextField
-        form={form}
-        name="title"
-        label={t('fields.title')}
-        limit={TITLE_LIMIT}
-        autoFocus={!initial.title}
-      />
+      <TitleField form={form} name="title" />
       <TimingFields form={form} />
-      <LocationField form={form} />
+      {part?.extent !== 'one' && <RepeatFields form={form} stored={stored} />}
+      <LocationField form={form} name="location" label={t('fields.location')} />
       <MembersField
         form={form}
         name="participantIds"
@@ -84,14 +78,7 @@ export function ItemForm({
         hint={allDay ? t('reminder.allDayHint') : undefined}
         options={reminderOptions()}
       />
-      {part?.extent !== 'one' && <RepeatFields form={form} stored={stored} />}
-      <TextField
-        form={form}
-        name="description"
-        label={t('fields.description')}
-        limit={DESCRIPTION_LIMIT}
-        multiline
-      />
+      <DescriptionField form={form} name="description" />
     </FormScreen>
   );
 }

@@ -1,12 +1,5 @@
-import { Instant, PlainDate, wholeNumber } from '@office/core/common';
-import {
-  anchorOf,
-  editSeries,
-  RepeatRule,
-  tallyUntil,
-  untilAfter,
-  type Series,
-} from '@office/core/schedule';
+import { wholeNumber } from '@office/core/common';
+import { RepeatRule, tallyUntil, untilAfter, type Series } from '@office/core/schedule';
 import { useState, type ReactElement } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -20,6 +13,7 @@ import {
   type CheckedForm,
 } from '@/components/form';
 
+import { useEnteredSeries } from '../hooks/entering';
 import { enter, type ItemValues } from '../itemValues';
 import { describeRule } from '../wording';
 
@@ -28,20 +22,6 @@ const Times = wholeNumber(1, 999);
 interface RepeatProps {
   form: CheckedForm<ItemValues>;
   stored?: Series;
-}
-
-/** The series as it would be saved, once its times are filled in. */
-function useEnteredSeries({ form, stored }: RepeatProps): Series | undefined {
-  const [startAt, endAt, allDay, timeZone, repeatRule, until] = useWatch({
-    control: form.control,
-    name: ['startAt', 'endAt', 'allDay', 'timeZone', 'repeatRule', 'repeatUntil'],
-  });
-  if (![startAt, endAt].every((instant) => Instant.safeParse(instant).success)) return undefined;
-  const repeatUntil = PlainDate.safeParse(until).data ?? null;
-  const timing = { startAt, endAt, allDay, timeZone, repeatRule, repeatUntil };
-  return stored
-    ? editSeries(stored, timing)
-    : { ...timing, ...anchorOf(timing), seriesExceptions: [] };
 }
 
 /** Another way to set the until-date. Except while it is typed in, it shows what that date gives. */
@@ -80,7 +60,7 @@ function TimesField({
 
 function RuleFields({ form, stored }: RepeatProps): ReactElement {
   const { t } = useTranslation('schedule');
-  const series = useEnteredSeries({ form, stored });
+  const series = useEnteredSeries(form, stored);
   return (
     <>
       <MomentField
