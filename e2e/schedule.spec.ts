@@ -83,6 +83,7 @@ test('one person finds a time for three, another declines, and the owner moves o
   const bea = await company.hire('Bea Berlin', { timeZone: 'Europe/Berlin' });
   const ned = await company.hire('Ned York', { timeZone: 'America/New_York' });
   await bea.post('/schedule', { title: 'Workshop', ...at('05', '08:00', '15:00') });
+  await ned.post('/schedule', { title: 'Dentist', ...at('08', '15:30', '16:30') });
 
   const owner = await open(company.admin, MONDAY, WIDE);
   await tab(owner, 'Week').click();
@@ -99,7 +100,12 @@ test('one person finds a time for three, another declines, and the owner moves o
   await named(owner, /^Mon.*15:00 – 16:00.*16:00 in Berlin.*10:00 in New York/).click();
   await expect(text(owner, 'Everyone is free at this time.')).toBeVisible();
   await choose(owner, 'Repeat', 'Daily');
+  await field(owner, 'Number of times').fill('5');
+  await expect(text(owner, 'Busy on later dates: Ned York (8 Mar 2091)')).toBeVisible();
+  await expect(named(owner, /^Tue.*15:00 – 16:00/)).toContainText('busy on 1 later date');
+  await expect(named(owner, /^Tue.*14:00 – 15:00/)).not.toContainText('busy');
   await field(owner, 'Number of times').fill('2');
+  await expect(text(owner, /nobody is busy at a repeat up to 6 Mar 2091/)).toBeVisible();
   await button(owner, 'Save').click();
 
   const inBerlin = await open(bea, MONDAY, { timezoneId: 'Europe/Berlin' });

@@ -21,7 +21,7 @@ export const SLOT_SEARCH_DAYS = 14;
 const SLOTS_OFFERED = 4;
 const SLOT_GRID = 15 * MINUTE;
 const SLOT_SPACING = 60 * MINUTE;
-const AVAILABILITY_LIMIT = 100;
+export const AVAILABILITY_LIMIT = 100;
 
 const Times = z.object({ startAt: Instant, endAt: Instant });
 

@@ -1,5 +1,6 @@
 export * from './availability';
 export * from './calendar';
+export * from './clashes';
 export * from './contracts';
 export * from './item';
 export * from './reminders';

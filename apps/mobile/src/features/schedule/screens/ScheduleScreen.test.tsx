@@ -1,5 +1,5 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import { fill, foundCompany, openApp, press, standIn } from '@/testing/app';
@@ -96,4 +96,21 @@ it('shows a participant no editor, even by its link', async () => {
 
   expect(await screen.findByText('You can’t edit this item')).toBeVisible();
   expect(screen.queryByLabelText('Title')).toBeNull();
+});
+
+it('says who is busy at a later repeat, and does not count the series against itself', async () => {
+  const company = await foundCompany();
+  const guest = await company.hire('Gia Guest');
+  const { id } = await company.admin.post('/schedule', { ...weekly, participantIds: [guest.id] });
+  await guest.post('/schedule', {
+    title: 'Trade fair',
+    startAt: new Date(2091, 2, 18).toISOString(),
+    endAt: new Date(2091, 2, 24).toISOString(),
+  });
+  await openApp(company.admin, `schedule/${id}/edit`);
+
+  expect(await screen.findByText('Busy on later dates: Gia Guest (19 Mar 2091)')).toBeVisible();
+
+  await fill('Number of times', '2');
+  await waitFor(() => expect(screen.queryAllByText(/later date/)).toHaveLength(0));
 });

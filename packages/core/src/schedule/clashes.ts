@@ -1,0 +1,59 @@
+import { DAY, shiftInstant, type Instant, type PlainDate, type TimeRange } from '../common';
+import { busyTimes, type Availability } from './availability';
+import type { ScheduleItemDetail } from './item';
+import { occurrencesIn, type Occurrence, type Series } from './repeats';
+import { nearestOccurrence } from './series';
+import { overlaps, rangeOf, spanFrom, type Span } from './spans';
+
+const MOST_DAYS = 365;
+const FEWEST_DAYS = 35;
+/** Everyone's busy times travel to the device, so a large meeting looks less far ahead. */
+const MOST_PERSON_DAYS = 5000;
+
+/** The dates of a series on which a member is busy. */
+export interface Clash {
+  memberId: string;
+  dates: PlainDate[];
+}
+
+/** The range in which the repeats of a meeting are checked. */
+export function lookAhead(startAt: Instant, headCount: number): TimeRange {
+  const days = Math.min(MOST_DAYS, Math.max(FEWEST_DAYS, Math.floor(MOST_PERSON_DAYS / headCount)));
+  return rangeOf(spanFrom(shiftInstant(startAt.slice(0, 10), 0), days * DAY));
+}
+
+/** The occurrences in a range that come after the next one. */
+export function laterRepeats(series: Series, range: TimeRange, now: Instant): Occurrence[] {
+  const next = nearestOccurrence(series, now);
+  return occurrencesIn(series, range, now).filter(({ date }) => date > next.date);
+}
+
+/** Takes out the times that an item itself accounts for. Another item at the same time stays. */
+export function withoutItem(
+  { memberId, busy }: Availability,
+  item: ScheduleItemDetail,
+  range: TimeRange,
+  now: Instant,
+): Availability {
+  const share = item.participants.find(({ member }) => member.id === memberId);
+  if (!share && memberId !== item.ownerId) return { memberId, busy };
+  const keyOf = ({ startAt, endAt }: Span): string => startAt + endAt;
+  const own = new Set(busyTimes({ ...item, ...share }, range, now, item.timeZone).map(keyOf));
+  return { memberId, busy: busy.filter((span) => !own.delete(keyOf(span))) };
+}
+
+/** Both lists are in the order of their starts, so one pass over each is enough. */
+function busyDates(occurrences: Occurrence[], busy: Span[]): PlainDate[] {
+  const coming = busy.values();
+  let next = coming.next().value;
+  return occurrences.flatMap((occurrence) => {
+    while (next && next.endAt <= occurrence.startAt) next = coming.next().value;
+    return next && overlaps(next, occurrence) ? occurrence.date : [];
+  });
+}
+
+export function clashesOf(occurrences: Occurrence[], people: Availability[]): Clash[] {
+  return people
+    .map(({ memberId, busy }) => ({ memberId, dates: busyDates(occurrences, busy) }))
+    .filter(({ dates }) => dates.length > 0);
+}
