@@ -2,7 +2,7 @@ import { expect, it } from 'vitest';
 
 import { DAY, shiftInstant, TimeRange } from '../common';
 import { itemAt } from '../testing/schedule';
-import { reminderRange, upcomingReminders } from './reminders';
+import { itemsToRemindOf, reminderRanges, upcomingReminders } from './reminders';
 
 const NOW = '2027-03-01T08:00:00.000Z';
 const weekly = itemAt('2027-03-02T10:00Z', {
@@ -50,7 +50,19 @@ it('keeps the soonest 60 of two endless series, under the same keys, and tops th
 it('reaches an item months away, inside a range that the API accepts', () => {
   const far = itemAt('2028-01-10T10:00Z', { reminderMinutes: 1440 });
   expect(timesOf([far])).toEqual(['01-09T10:00']);
-  expect(TimeRange.parse(reminderRange(NOW)).to > far.endAt).toBe(true);
+  expect(TimeRange.parse(reminderRanges(NOW).later).to > far.endAt).toBe(true);
+});
+
+it('drops from an older load of the later range what has since been deleted or moved near', () => {
+  const far = itemAt('2027-09-01T10:00Z', { id: 'far' });
+  const moved = itemAt('2027-03-05T10:00Z', { id: 'moved' });
+  const deletedSeries = { ...weekly, repeatUntil: null };
+  const soon = { ...reminderRanges(NOW).soon, items: [moved] };
+
+  expect(itemsToRemindOf(soon, [deletedSeries, { ...far, id: 'moved' }, far])).toEqual([
+    moved,
+    far,
+  ]);
 });
 
 it('sets off none for what is declined, skipped, done or overdue', () => {

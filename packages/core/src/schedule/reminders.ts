@@ -10,13 +10,16 @@ import {
 } from '../common';
 import { attends, type ScheduleItem } from './item';
 import { occurrencesIn } from './repeats';
-import { earliestFirst, rangeOf, spanFrom } from './spans';
+import { earliestFirst } from './spans';
 
 /** iOS keeps 64 pending notifications. */
 const PENDING_LIMIT = 60;
 const MORNING = '09:00';
-/** A full calendar reaches the limit within days, so the rest of its year need not be expanded. */
-const NEAR_DAYS = 14;
+const SOON_DAYS = 31;
+
+export interface LoadedRange extends TimeRange {
+  items: ScheduleItem[];
+}
 
 export interface DueTask {
   id: string;
@@ -37,9 +40,22 @@ export interface Reminder {
   opens: { kind: 'scheduleItem'; id: string; occurrence: PlainDate } | { kind: 'task'; id: string };
 }
 
-/** The range whose items `upcomingReminders` needs. It changes once a day. */
-export function reminderRange(now: Instant): TimeRange {
-  return rangeOf(spanFrom(shiftInstant(now.slice(0, 10), -DAY), RANGE_LIMIT_DAYS * DAY));
+/** The two ranges whose items `upcomingReminders` needs. They change once a day. */
+export function reminderRanges(now: Instant): { soon: TimeRange; later: TimeRange } {
+  const inDays = (days: number): Instant => shiftInstant(now.slice(0, 10), days * DAY);
+  return {
+    soon: { from: inDays(-1), to: inDays(SOON_DAYS) },
+    later: { from: inDays(SOON_DAYS), to: inDays(RANGE_LIMIT_DAYS) },
+  };
+}
+
+/** The items of both ranges. The first is loaded more often, so it decides on all that it covers. */
+export function itemsToRemindOf(soon: LoadedRange, later: ScheduleItem[]): ScheduleItem[] {
+  const known = new Set(soon.items.map(({ id }) => id));
+  return [
+    ...soon.items,
+    ...later.filter(({ id, startAt }) => startAt >= soon.to && !known.has(id)),
+  ];
 }
 
 function itemReminders(item: ScheduleItem, now: Instant, until: Instant, zone: string): Reminder[] {
@@ -77,8 +93,9 @@ export function upcomingReminders(
     ].filter(({ at }) => at > now && at < until);
   }
 
-  const near = within(NEAR_DAYS);
-  return (near.length >= PENDING_LIMIT ? near : within(RANGE_LIMIT_DAYS))
+  // A full calendar reaches the limit soon, so the rest of its year need not be expanded.
+  const soon = within(SOON_DAYS);
+  return (soon.length >= PENDING_LIMIT ? soon : within(RANGE_LIMIT_DAYS))
     .sort((one, other) => earliestFirst(one.at, other.at) || (one.key < other.key ? -1 : 1))
     .slice(0, PENDING_LIMIT);
 }

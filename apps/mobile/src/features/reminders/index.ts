@@ -1,2 +1,4 @@
+export { ReminderBanner } from './components/ReminderBanner';
 export { RemindersNote } from './components/RemindersNote';
 export { useNotifications } from './hooks/notifications';
+export { remindOfSaved } from './services/reminders';

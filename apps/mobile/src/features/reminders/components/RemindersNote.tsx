@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 
 import { Text } from '@/components/common';
-import { ReminderBanner } from '@/components/ReminderBanner';
+
+import { ReminderBanner } from './ReminderBanner';
 
 /** What this device can and can't do about reminders, for beneath their switch. */
 export function RemindersNote(): ReactElement {

@@ -3,10 +3,11 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { focusManager } from '@tanstack/react-query';
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { http } from '@/api/http';
 import { refreshEverything } from '@/api/queryClient';
 import { deviceZone } from '@/i18n/dates';
 import { tokenStore } from '@/platform/tokenStore';
-import { closeApp, foundCompany, openApp, press, standIn } from '@/testing/app';
+import { closeApp, fill, foundCompany, openApp, press, standIn } from '@/testing/app';
 import { fakePushGateway, phone } from '@/testing/phone';
 
 const dateIn = (days) => shiftDate(new Date().toISOString().slice(0, 10), days);
@@ -53,6 +54,35 @@ it('follows an item that is moved or renamed, and the switch in Settings', async
 
   await admin.patch('/settings', { reminders: false });
   await expectPending([]);
+});
+
+it('keeps a reminder months away, yet loads only the coming month after a change', async () => {
+  await plan(admin, hourFrom(200, 10));
+  await openApp(admin, 'settings');
+  const { id } = await plan(admin);
+  await expectPending([at(3, '09:45'), at(200, '09:45')]);
+  await admin.patch(`/schedule/${id}`, hourFrom(4, 10));
+  await expectPending([at(4, '09:45'), at(200, '09:45')]);
+  const request = jest.spyOn(http, 'request');
+
+  await admin.delete(`/schedule/${id}`);
+
+  await expectPending([at(200, '09:45')]);
+  expect(request.mock.calls.flat().filter(({ url }) => url === '/schedule')).toMatchObject([
+    { params: { to: `${dateIn(31)}T00:00:00.000Z` } },
+  ]);
+  request.mockRestore();
+});
+
+it('sets the reminder of an item months away as it is saved', async () => {
+  await plan(admin);
+  await openApp(admin, `schedule/new?date=${dateIn(200)}&time=10:00`);
+  await expectPending([at(3, '09:45')]);
+
+  await fill('Title', 'Audit');
+  await press('Save');
+
+  await expectPending([at(3, '09:45'), at(200, '09:45')]);
 });
 
 it('has one reminder pending after six syncs, two of them at once', async () => {

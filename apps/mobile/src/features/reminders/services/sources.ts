@@ -1,6 +1,6 @@
 import { tasksApi } from '@office/core/boards';
 import { inboxApi } from '@office/core/inbox';
-import { reminderRange, scheduleApi } from '@office/core/schedule';
+import { reminderRanges, scheduleApi, type LoadedRange } from '@office/core/schedule';
 import { settingsApi } from '@office/core/settings';
 import { queryOptions } from '@tanstack/react-query';
 
@@ -18,6 +18,12 @@ const service = serviceFor({
   notices: inboxApi.list,
 });
 
+async function loadItems(part: 'soon' | 'later'): Promise<LoadedRange> {
+  const range = reminderRanges(new Date().toISOString())[part];
+  const { items } = await service.items({ query: range });
+  return { ...range, items: items.filter(({ reminderMinutes }) => reminderMinutes !== null) };
+}
+
 /** No key holds a date, so that a device that stays offline for days still finds its data. */
 export const sources = {
   settings: queryOptions({
@@ -25,13 +31,16 @@ export const sources = {
     queryFn: () => service.settings(),
     meta: { watches: ['settings'] },
   }),
-  items: queryOptions({
-    queryKey: ['reminders', 'items'],
-    async queryFn() {
-      const { items } = await service.items({ query: reminderRange(new Date().toISOString()) });
-      return items.filter(({ reminderMinutes }) => reminderMinutes !== null);
-    },
+  soonItems: queryOptions({
+    queryKey: ['reminders', 'soonItems'],
+    queryFn: () => loadItems('soon'),
     meta: { watches: ['scheduleItem'] },
+  }),
+  // Most of a year, and none of it urgent: it is loaded only when everything is.
+  laterItems: queryOptions({
+    queryKey: ['reminders', 'laterItems'],
+    queryFn: () => loadItems('later'),
+    meta: { watches: [] },
   }),
   tasks: queryOptions({
     queryKey: ['reminders', 'tasks'],

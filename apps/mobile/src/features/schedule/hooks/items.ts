@@ -18,6 +18,7 @@ import {
 
 import { byCursor, type PagedQuery } from '@/api/paging';
 import { queryClient, type Mutation } from '@/api/queryClient';
+import { remindOfSaved } from '@/features/reminders';
 
 import { scheduleService } from '../services/schedule';
 
@@ -64,7 +65,10 @@ function useItemWrite<Input>(
 ): Mutation<Input, ScheduleItemDetail> {
   return useMutation({
     mutationFn,
-    onSuccess: (item) => void queryClient.setQueryData(itemKey(item.id), item),
+    onSuccess(item) {
+      queryClient.setQueryData(itemKey(item.id), item);
+      remindOfSaved(item);
+    },
     meta: { changes: ['scheduleItem'] },
   });
 }

@@ -6,8 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Banner, FloatingAdd, IconButton, NotLoaded, Stack } from '@/components/common';
-import { ReminderBanner } from '@/components/ReminderBanner';
 import { TabScreen } from '@/components/screen';
+import { ReminderBanner } from '@/features/reminders';
 import { useNow } from '@/hooks/useNow';
 import { formatDate, localDateOf } from '@/i18n/dates';
 import { TimeGrid } from '@/navigation/gestures';
