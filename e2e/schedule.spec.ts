@@ -182,6 +182,33 @@ test('a mouse moves, resizes and draws items in the week, which is remembered', 
   await expect(field(page, 'End time')).toHaveValue('12:30');
 });
 
+test('a wide month shows the titles that fit a day, and opens them', async ({
+  open,
+  company: { admin },
+}) => {
+  for (let hour = 10; hour < 17; hour++) {
+    await admin.post('/schedule', {
+      title: `Interview ${hour}`,
+      ...at('14', `${hour}:00`, `${hour}:30`),
+    });
+  }
+  const page = await open(admin, MONDAY, WIDE);
+  await expect(text(page, /^Interview/)).toHaveText([
+    'Interview 10',
+    'Interview 11',
+    'Interview 12',
+  ]);
+  await expectAccessible(page);
+
+  await text(page, 'Interview 11').click();
+  await expect(page.getByRole('heading', { name: 'Interview 11' })).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(page).toHaveURL(MONDAY);
+
+  await text(page, '+4 more').click();
+  await expect(named(page, /^Interview 16/)).toBeVisible();
+});
+
 test('a finger swipes to page, and holds an item to move it', async ({
   open,
   company: { admin },

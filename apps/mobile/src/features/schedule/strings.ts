@@ -13,7 +13,7 @@ export const strings = {
   day_zero: '{{day}}, no items',
   day_one: '{{day}}, 1 item',
   day_other: '{{day}}, {{count}} items',
-  more: '+{{count}} more',
+  more: '+{{hidden}} more',
   andMore: '{{some}} and {{count}} more',
   showMore: 'Show {{count}} more',
   showLess: 'Show less',

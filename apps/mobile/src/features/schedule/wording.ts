@@ -68,3 +68,7 @@ export function listSome(all: string[], most: number): string {
   const some = all.slice(0, most).join(', ');
   return all.length > most ? t('andMore', { some, count: all.length - most }) : some;
 }
+
+export function describeRest(hidden: number): string {
+  return t('more', { hidden });
+}

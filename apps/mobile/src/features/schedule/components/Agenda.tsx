@@ -11,7 +11,7 @@ import type { Entry } from '../entries';
 import { describeHours, formatLongDay } from '../wording';
 import { EntryCard } from './EntryCard';
 
-const A_SCREENFUL = 7;
+const A_SCREENFUL = 6;
 
 interface AgendaProps {
   date: PlainDate;

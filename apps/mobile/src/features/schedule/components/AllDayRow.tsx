@@ -33,11 +33,9 @@ function barsOf(entries: Entry[], dates: PlainDate[]): Bar[] {
 export function AllDayRow({
   dates,
   entries,
-  cramped,
 }: {
   dates: PlainDate[];
   entries: Entry[];
-  cramped: boolean;
 }): ReactElement {
   const { t } = useTranslation('schedule');
   const [folded, setFolded] = useState(true);
@@ -67,7 +65,6 @@ export function AllDayRow({
             <EntryBlock
               key={entry.key}
               entry={entry}
-              cramped={cramped}
               held={entry === held}
               place={{ top: lane * BAR_HEIGHT, from: start / dates.length, to: end / dates.length }}
             />

@@ -19,7 +19,6 @@ import { layout } from '@/theme';
 import { dated, entriesOn, type Entry } from '../entries';
 import { SNAP_MINUTES, useEntryDrag, withHeld, type Hold } from '../hooks/dragging';
 import { useMoveEntry } from '../hooks/moving';
-import { describeHours } from '../wording';
 import { BAR_HEIGHT, EntryBlock, RESIZE_EDGE } from './EntryBlock';
 
 /** One day's piece of an entry. `start` and `end` count minutes; `left` and `right`, columns. */
@@ -63,13 +62,12 @@ function draftAt(date: PlainDate, minutes: number, title: string): Entry {
 interface DayColumnsProps {
   dates: PlainDate[];
   entries: Entry[];
-  cramped: boolean;
   /** What lies under the entries. */
   children: ReactNode;
 }
 
 /** The entries of the time grid. Dragging one moves or resizes it; dragging beside them draws a new one. */
-export function DayColumns({ dates, entries, cramped, children }: DayColumnsProps): ReactElement {
+export function DayColumns({ dates, entries, children }: DayColumnsProps): ReactElement {
   const { t } = useTranslation('schedule');
   const navigation = useAppNavigation();
   const move = useMoveEntry();
@@ -110,8 +108,6 @@ export function DayColumns({ dates, entries, cramped, children }: DayColumnsProp
             resizable={isResizable(block)}
             height={end - start}
             place={{ top: start, from: left / dates.length, to: right / dates.length }}
-            cramped={cramped}
-            details={cramped ? [] : [describeHours(entry), ...(entry.place ? [entry.place] : [])]}
           />
         );
       })}

@@ -1,10 +1,12 @@
 import type { PlainDate } from '@office/core/common';
 import { dayOfMonth } from '@office/core/schedule';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, Text } from 'react-native';
 
-import { Text } from '@/components/common';
-import { colors, radius } from '@/theme';
+import { colors, typography } from '@/theme';
+
+export const DAY_NUMBER_SIZE = 30;
+const RING = 2;
 
 interface DayNumberProps {
   date: PlainDate;
@@ -13,27 +15,34 @@ interface DayNumberProps {
   faint?: boolean;
 }
 
-export const DAY_NUMBER_SIZE = 30;
-
 export function DayNumber({ date, isToday, filled, faint }: DayNumberProps): ReactElement {
-  const ink = faint ? 'muted' : 'text';
   return (
-    <View style={[styles.circle, isToday && styles.ringed, filled && styles.filled]}>
-      <Text variant={faint ? 'body' : 'bodyStrong'} color={filled ? 'onAccent' : ink}>
-        {dayOfMonth(date)}
-      </Text>
-    </View>
+    <Text
+      style={[
+        styles.number,
+        faint && styles.faint,
+        isToday && styles.ringed,
+        filled && styles.filled,
+      ]}
+    >
+      {dayOfMonth(date)}
+    </Text>
   );
 }
 
 const styles = StyleSheet.create({
-  circle: {
-    alignItems: 'center',
-    justifyContent: 'center',
+  number: {
+    ...typography.bodyStrong,
+    overflow: 'hidden',
     minWidth: DAY_NUMBER_SIZE,
-    minHeight: DAY_NUMBER_SIZE,
-    borderRadius: radius.round,
+    paddingVertical: (DAY_NUMBER_SIZE - typography.body.lineHeight) / 2 - RING,
+    borderWidth: RING,
+    borderColor: 'transparent',
+    borderRadius: DAY_NUMBER_SIZE / 2,
+    color: colors.text,
+    textAlign: 'center',
   },
-  ringed: { borderWidth: 2, borderColor: colors.accent },
-  filled: { backgroundColor: colors.accent },
+  faint: { ...typography.body, color: colors.muted },
+  ringed: { borderColor: colors.accent },
+  filled: { color: colors.onAccent, backgroundColor: colors.accent },
 });

@@ -5,13 +5,14 @@ import { StyleSheet, View } from 'react-native';
 
 import { Tappable, Text } from '@/components/common';
 import { formatWeekday } from '@/i18n/dates';
-import { colors, layout, radius, size, space, tones, typography } from '@/theme';
+import { colors, layout, radius, size, space, tones } from '@/theme';
 
 import { entriesOn, isDimmed, KIND_LOOKS, type Entry } from '../entries';
 import { useShowDate } from '../hooks/calendarState';
+import { useOpenEntry } from '../hooks/entries';
 import { formatLongDay } from '../wording';
 import { DAY_NUMBER_SIZE, DayNumber } from './DayNumber';
-import { BAR_HEIGHT, EntryBlock } from './EntryBlock';
+import { DayTitles } from './DayTitles';
 
 const DOTS_SHOWN = 4;
 const TITLES_TOP = DAY_NUMBER_SIZE + space.tiny;
@@ -23,26 +24,6 @@ function Dots({ entries }: { entries: Entry[] }): ReactElement {
         const fill = isDimmed(entry) ? 'outline' : tones[KIND_LOOKS[entry.kind].tone].fill;
         return <View key={entry.key} style={[styles.dot, { backgroundColor: colors[fill] }]} />;
       })}
-    </View>
-  );
-}
-
-function Titles({ entries, room }: { entries: Entry[]; room: number }): ReactElement {
-  const { t } = useTranslation('schedule');
-  const allFit = entries.length * BAR_HEIGHT <= room;
-  const shown = allFit
-    ? entries.length
-    : Math.max(0, Math.floor((room - typography.meta.lineHeight) / BAR_HEIGHT));
-  return (
-    <View style={styles.titles}>
-      {entries.slice(0, shown).map((entry, row) => (
-        <EntryBlock key={row} entry={entry} skipFocus />
-      ))}
-      {entries.length > shown && (
-        <Text aria-hidden variant="meta" style={styles.more}>
-          {t('more', { count: entries.length - shown })}
-        </Text>
-      )}
     </View>
   );
 }
@@ -60,29 +41,33 @@ interface MonthGridProps {
 export function MonthGrid({ dates, chosen, today, entries, roomy }: MonthGridProps): ReactElement {
   const { t } = useTranslation('schedule');
   const showDate = useShowDate();
+  const open = useOpenEntry();
   const [height, setHeight] = useState(0);
   const weeks = Array.from({ length: dates.length / 7 }, (_, row) =>
     dates.slice(row * 7, row * 7 + 7),
   );
+  const titlesHeight = height / weeks.length - TITLES_TOP;
 
   function cell(date: PlainDate, column: number, own: Entry[]): ReactElement {
     return (
-      <View key={column} style={[layout.fill, roomy && styles.ruled]}>
-        <Tappable
-          aria-label={t('day', { day: formatLongDay(date), count: own.length })}
-          onPress={() => showDate(date)}
-          style={[styles.day, roomy && date === chosen && styles.chosen]}
-        >
-          <DayNumber
-            date={date}
-            isToday={date === today}
-            filled={date === chosen}
-            faint={date.slice(0, 7) !== chosen.slice(0, 7)}
-          />
-          {!roomy && <Dots entries={own} />}
-        </Tappable>
-        {roomy && height > 0 && <Titles entries={own} room={height / weeks.length - TITLES_TOP} />}
-      </View>
+      <Tappable
+        key={column}
+        aria-label={t('day', { day: formatLongDay(date), count: own.length })}
+        onPress={() => showDate(date)}
+        style={[styles.day, roomy && styles.ruled, roomy && date === chosen && styles.chosen]}
+      >
+        <DayNumber
+          date={date}
+          isToday={date === today}
+          filled={date === chosen}
+          faint={date.slice(0, 7) !== chosen.slice(0, 7)}
+        />
+        {roomy ? (
+          <DayTitles entries={own} height={titlesHeight} onOpen={open} />
+        ) : (
+          <Dots entries={own} />
+        )}
+      </Tappable>
     );
   }
 
@@ -116,11 +101,17 @@ export function MonthGrid({ dates, chosen, today, entries, roomy }: MonthGridPro
 
 const styles = StyleSheet.create({
   frame: { flex: 1, borderRightWidth: 1, borderBottomWidth: 1, borderColor: colors.control },
-  ruled: { overflow: 'hidden', borderLeftWidth: 1, borderTopWidth: 1, borderColor: colors.control },
+  ruled: {
+    gap: 2,
+    overflow: 'hidden',
+    borderLeftWidth: 1,
+    borderTopWidth: 1,
+    borderColor: colors.control,
+  },
   week: { flexDirection: 'row' },
   weekday: { flex: 1, paddingBottom: space.tiny },
   day: {
-    flexGrow: 1,
+    flex: 1,
     alignItems: 'center',
     minHeight: size.touch,
     paddingTop: 2,
@@ -129,6 +120,4 @@ const styles = StyleSheet.create({
   chosen: { backgroundColor: colors.card },
   dots: { flexDirection: 'row', gap: 2, height: 14, paddingTop: 1 },
   dot: { width: 5, height: 5, borderRadius: radius.round },
-  titles: { position: 'absolute', top: TITLES_TOP, left: 1, right: 1, pointerEvents: 'box-none' },
-  more: { paddingLeft: space.small, pointerEvents: 'none' },
 });

@@ -7,7 +7,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { Tappable, Text } from '@/components/common';
 import { deviceZone, formatDay, formatTime, formatWeekday, localDateOf } from '@/i18n/dates';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
-import { colors, layout, radius, space, useIsWide } from '@/theme';
+import { colors, layout, radius, space } from '@/theme';
 
 import type { Entry } from '../entries';
 import { showView, useShowDate } from '../hooks/calendarState';
@@ -98,7 +98,6 @@ export function TimeGrid({
   onPage,
 }: CalendarViewProps): ReactElement {
   const today = localDateOf(now);
-  const cramped = !useIsWide() && dates.length > 1;
   const scroll = useRef<ScrollView>(null);
   const hasScrolled = useRef(false);
 
@@ -113,7 +112,7 @@ export function TimeGrid({
     <View style={layout.fill}>
       <Swipe onPage={onPage} style={styles.head}>
         {dates.length > 1 && <DayHeads dates={dates} today={today} />}
-        <AllDayRow dates={dates} cramped={cramped} entries={entries.filter(isDayLong)} />
+        <AllDayRow dates={dates} entries={entries.filter(isDayLong)} />
       </Swipe>
       <View style={layout.fill}>
         <ScrollView
@@ -131,11 +130,7 @@ export function TimeGrid({
                 </Text>
               ))}
             </View>
-            <DayColumns
-              dates={dates}
-              cramped={cramped}
-              entries={entries.filter((entry) => !isDayLong(entry))}
-            >
+            <DayColumns dates={dates} entries={entries.filter((entry) => !isDayLong(entry))}>
               <View style={styles.row}>
                 {dates.map((date, column) => (
                   <EmptySlots key={column} date={date} />
