@@ -37,12 +37,9 @@ export const strings = {
     waiting: '{{waitingCount}} waiting',
   },
   signUpBy: 'Sign up by {{deadline}}',
-  facts: { when: 'When', seats: 'Seats', organizer: 'Organizer' },
+  facts: { seats: 'Seats', organizer: 'Organizer' },
   cancelled: 'This activity was cancelled.',
   cancelledBecause: 'This activity was cancelled: {{reason}}',
-  clash_zero: 'This clashes with “{{title}}” in your schedule.',
-  clash_one: 'This clashes with “{{title}}” and {{count}} more item in your schedule.',
-  clash_other: 'This clashes with “{{title}}” and {{count}} more items in your schedule.',
   signup: {
     action: 'Sign up',
     done: 'You are signed up. It is in your schedule.',

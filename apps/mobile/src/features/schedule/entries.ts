@@ -34,9 +34,10 @@ export const KIND_LOOKS: Record<EntryKind, { tone: Tone; icon?: IconName }> = {
 };
 
 type Timing = Span & { allDay: boolean };
+export type DatedTiming = Timing & DateSpan;
 
 /** One thing on the calendar: an occurrence of an item, a board task or an activity. */
-export interface Entry extends Timing, DateSpan {
+export interface Entry extends DatedTiming {
   key: string;
   kind: EntryKind;
   id: string;
@@ -48,7 +49,7 @@ export interface Entry extends Timing, DateSpan {
   occurrence?: PlainDate;
 }
 
-export function dated(timing: Timing): Timing & DateSpan {
+export function dated(timing: Timing): DatedTiming {
   return { ...timing, ...datesOf(timing, deviceZone) };
 }
 

@@ -1,4 +1,5 @@
+export { ClashWarning } from './components/ClashWarning';
 export { DescriptionField, LocationField, TitleField } from './components/EventFields';
 export { SpanFields } from './components/SpanFields';
-export { useClashes } from './hooks/clashes';
+export { WhenTile } from './components/WhenTile';
 export { useTickItem } from './hooks/items';

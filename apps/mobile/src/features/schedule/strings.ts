@@ -110,6 +110,9 @@ export const strings = {
   timeIn: '{{time}} in {{place}}',
   when: 'When',
   owner: 'Owner',
+  clash_zero: 'This clashes with “{{title}}” in your schedule.',
+  clash_one: 'This clashes with “{{title}}” and {{count}} more item in your schedule.',
+  clash_other: 'This clashes with “{{title}}” and {{count}} more items in your schedule.',
   answering: {
     single: 'Will you be there?',
     series: 'Will you take part in this series?',
@@ -149,12 +152,5 @@ export const strings = {
     movedOne: 'This one moved to {{when}}',
     undo: 'Undo',
   },
-  signup: {
-    open: 'Open the activity',
-    cancel: 'Cancel sign-up',
-    question: 'Cancel your sign-up?',
-    consequence:
-      'The activity and its tasks leave your schedule, and someone else may get your seat.',
-    keep: 'Keep my seat',
-  },
+  openActivity: 'Open the activity',
 } as const;

@@ -11,7 +11,7 @@ import type { Option } from '@/components/common';
 import { i18n } from '@/i18n';
 import { formatDay, formatSpan, formatter, formatTime, formatZone } from '@/i18n/dates';
 
-import type { Entry } from './entries';
+import type { DatedTiming, Entry } from './entries';
 
 const SHORTEST_MONTH = 28;
 
@@ -21,15 +21,15 @@ const zoneClocks = new Map<string, (instant: Instant) => string>();
 
 export const formatLongDay = formatter({ weekday: 'long', day: 'numeric', month: 'long' });
 
-export function describeWhen(entry: Entry): string {
-  if (!entry.allDay) return formatSpan(entry.startAt, entry.endAt);
-  return [...new Set([entry.firstDate, entry.lastDate])].map(formatDay).join(' – ');
+export function describeWhen({ allDay, startAt, endAt, firstDate, lastDate }: DatedTiming): string {
+  if (!allDay) return formatSpan(startAt, endAt);
+  return [...new Set([firstDate, lastDate])].map(formatDay).join(' – ');
 }
 
 /** For where the day is plain already. */
-export function describeHours(entry: Entry): string {
-  if (entry.firstDate !== entry.lastDate) return describeWhen(entry);
-  return entry.allDay ? t('allDay') : `${formatTime(entry.startAt)} – ${formatTime(entry.endAt)}`;
+export function describeHours(timing: DatedTiming): string {
+  if (timing.firstDate !== timing.lastDate) return describeWhen(timing);
+  return timing.allDay ? t('allDay') : [timing.startAt, timing.endAt].map(formatTime).join(' – ');
 }
 
 /** All that a bar or a block shows by its place and its look, for a screen reader. */

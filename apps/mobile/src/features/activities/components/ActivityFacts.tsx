@@ -1,32 +1,24 @@
 import { isComing, type ActivityDetail } from '@office/core/activities';
-import { isSameDay } from 'date-fns/isSameDay';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FactTile, FactTiles } from '@/components/common';
-import { formatDay, formatSpan, formatTime } from '@/i18n/dates';
+import { WhenTile } from '@/features/schedule';
+import { formatDay, formatTime } from '@/i18n/dates';
 
 import type { Timed } from '../hooks/clock';
 import { describeSeatsLeft } from '../wording';
 
 export function ActivityFacts({ activity, now }: Timed<ActivityDetail>): ReactElement {
   const { t } = useTranslation('activities');
-  const { startAt, endAt, signupDeadline, place, capacity, signupCount, waitingCount } = activity;
+  const { signupDeadline, place, capacity, signupCount, waitingCount } = activity;
   const coming = isComing(activity, now);
   const outlook =
     waitingCount > 0 ? t('seats.waiting', { waitingCount }) : describeSeatsLeft(activity);
 
   return (
     <FactTiles>
-      {isSameDay(startAt, endAt) ? (
-        <FactTile
-          label={t('facts.when')}
-          value={formatDay(startAt)}
-          detail={`${formatTime(startAt)} – ${formatTime(endAt)}`}
-        />
-      ) : (
-        <FactTile label={t('facts.when')} value={formatSpan(startAt, endAt)} />
-      )}
+      <WhenTile event={activity} />
       {place ? <FactTile label={t('fields.place')} value={place} /> : null}
       <FactTile
         label={t('facts.seats')}

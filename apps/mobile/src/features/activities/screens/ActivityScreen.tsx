@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner, LinkedText, PersonRow, Section } from '@/components/common';
 import { DetailTitle, LoadedScreen, Scroll, StackScreen } from '@/components/screen';
+import { ClashWarning } from '@/features/schedule';
 import type { ScreenProps } from '@/navigation/routes';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 
 import { ActivityFacts } from '../components/ActivityFacts';
 import { ActivityPills } from '../components/ActivityPills';
-import { ClashWarning } from '../components/ClashWarning';
 import { FeedbackForm } from '../components/FeedbackForm';
 import { OrganizerActions } from '../components/OrganizerActions';
 import { OrganizerLinks } from '../components/OrganizerLinks';
@@ -40,7 +40,7 @@ function Detail({ activity }: { activity: ActivityDetail }): ReactElement {
             message={reason ? t('cancelledBecause', { reason }) : t('cancelled')}
           />
         )}
-        {coming && <ClashWarning activity={activity} />}
+        {coming && <ClashWarning event={activity} />}
         {isSeated && status === 'ended' && (
           <FeedbackForm key={JSON.stringify(activity.myFeedback)} activity={activity} />
         )}

@@ -3,18 +3,12 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FactTile, FactTiles, OptionSheet } from '@/components/common';
-import { deviceZone, formatDay, formatZone } from '@/i18n/dates';
+import { deviceZone, formatZone } from '@/i18n/dates';
 
 import type { Entry } from '../entries';
 import { useEditItem, useParticipate } from '../hooks/items';
-import {
-  describeHours,
-  describeReminder,
-  describeRule,
-  describeTimeIn,
-  describeWhen,
-  reminderOptions,
-} from '../wording';
+import { describeReminder, describeRule, describeTimeIn, reminderOptions } from '../wording';
+import { WhenTile } from './WhenTile';
 
 function ReminderTile({ item }: { item: ScheduleItemDetail }): ReactElement {
   const { t } = useTranslation('schedule');
@@ -55,14 +49,7 @@ export function ItemFacts({
   const { t } = useTranslation('schedule');
   return (
     <FactTiles>
-      {entry.firstDate === entry.lastDate ? (
-        <FactTile
-          label={t('when')}
-          value={`${formatDay(entry.firstDate)}\n${describeHours(entry)}`}
-        />
-      ) : (
-        <FactTile label={t('when')} value={describeWhen(entry)} />
-      )}
+      <WhenTile event={entry} />
       {item.location ? <FactTile label={t('fields.location')} value={item.location} /> : null}
       {item.repeatRule !== 'none' && (
         <FactTile

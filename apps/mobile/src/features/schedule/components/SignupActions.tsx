@@ -19,6 +19,7 @@ interface SignupActionsProps {
 /** What can be done with an item that a sign-up made. */
 export function SignupActions({ item, activityId, now }: SignupActionsProps): ReactElement {
   const { t } = useTranslation('schedule');
+  const { t: leaving } = useTranslation('activities', { keyPrefix: 'leaving.seated' });
   const navigation = useAppNavigation();
   const goBack = useGoBack();
   const { data: activity } = useSourceActivity(activityId);
@@ -28,10 +29,10 @@ export function SignupActions({ item, activityId, now }: SignupActionsProps): Re
 
   async function cancel(): Promise<void> {
     const isWanted = await confirmed({
-      title: t('signup.question'),
-      message: t('signup.consequence'),
-      action: t('signup.cancel'),
-      cancelLabel: t('signup.keep'),
+      title: leaving('title'),
+      message: leaving('message'),
+      action: leaving('action'),
+      cancelLabel: leaving('keep'),
       destructive: true,
     });
     if (isWanted) giveUpSeat.mutate(activityId, { onSuccess: goBack });
@@ -52,15 +53,14 @@ export function SignupActions({ item, activityId, now }: SignupActionsProps): Re
       )}
       <ListRow
         lead="ticket-outline"
-        title={t('signup.open')}
-        detail={activity?.title}
+        title={t('openActivity')}
         onPress={() => navigation.navigate('Activity', { id: activityId })}
       />
       {!hasBegun && (
         <Button
           writes
           kind="caution"
-          label={t('signup.cancel')}
+          label={leaving('action')}
           busy={giveUpSeat.isPending}
           onPress={cancel}
         />

@@ -8,7 +8,7 @@ import { deviceZone } from '@/i18n/dates';
 import { itemsIn } from './items';
 
 /** My items that keep me busy in a range, each with the times at which it first does. */
-export function useClashes(range: TimeRange): ScheduleItem[] {
+export function useClashingItems(range: TimeRange): ScheduleItem[] {
   const now = useNow();
   const { data: items = [] } = useQuery({
     ...itemsIn(range),

@@ -9,13 +9,14 @@ import { useNow } from '@/hooks/useNow';
 import type { ScreenProps } from '@/navigation/routes';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 
-import { AnswerCard } from '../components/AnswerCard';
+import { AnswerBar, SkipSwitch } from '../components/Answering';
+import { ClashWarning } from '../components/ClashWarning';
 import { EntryPills } from '../components/EntryCard';
 import { ItemActions } from '../components/ItemActions';
 import { ItemFacts } from '../components/ItemFacts';
 import { ItemPeople } from '../components/ItemPeople';
 import { SignupActions } from '../components/SignupActions';
-import { entryOfItem } from '../entries';
+import { entryOfItem, isDimmed } from '../entries';
 import { useItem, useRevertItem } from '../hooks/items';
 import { namedOccurrence } from './occurrenceParam';
 
@@ -54,9 +55,10 @@ function ItemDetail({ item, named }: { item: ScheduleItemDetail; named?: string 
       <Scroll>
         <DetailTitle>{item.title}</DetailTitle>
         {!item.can.answer && <EntryPills entry={entry} now={now} />}
+        {item.can.answer && !isDimmed(entry) && entry.endAt > now && <ClashWarning event={entry} />}
         {item.description ? <LinkedText>{item.description}</LinkedText> : null}
         <ItemFacts item={item} entry={entry} />
-        {item.can.answer && <AnswerCard item={item} entry={entry} />}
+        {item.can.answer && <SkipSwitch entry={entry} />}
         {item.can.edit && item.seriesId && item.seriesDate ? (
           <EditedAlone id={item.id} occurrence={item.seriesDate} />
         ) : null}
@@ -65,6 +67,7 @@ function ItemDetail({ item, named }: { item: ScheduleItemDetail; named?: string 
         ) : null}
         {item.participants.length > 0 && <ItemPeople item={item} date={occurrence.date} />}
       </Scroll>
+      {item.can.answer && <AnswerBar item={item} />}
     </StackScreen>
   );
 }

@@ -88,6 +88,20 @@ it('lets a participant find a series, skip one occurrence and set their own remi
   });
 });
 
+it('warns a participant of a clash, until they decline', async () => {
+  const company = await foundCompany();
+  const guest = await company.hire('Gia Guest');
+  const { id } = await company.admin.post('/schedule', { ...weekly, participantIds: [guest.id] });
+  await guest.post('/schedule', { ...weekly, title: 'Dentist', repeatRule: 'none' });
+  await openApp(guest, `schedule/${id}`);
+  expect(await screen.findByText('This clashes with “Dentist” in your schedule.')).toBeVisible();
+
+  await press('No', 'radio');
+
+  await screen.findByRole('radio', { name: /No/, checked: true });
+  expect(screen.queryByText(/^This clashes/)).toBeNull();
+});
+
 it('shows a participant no editor, even by its link', async () => {
   const company = await foundCompany();
   const guest = await company.hire('Gia Guest');

@@ -1,0 +1,81 @@
+import { Answer, type ScheduleItem } from '@office/core/schedule';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Card, Choice, Icon, Row, Tappable, Text } from '@/components/common';
+import { Footer } from '@/components/screen';
+import { formatDay } from '@/i18n/dates';
+import { colors, radius, size, space } from '@/theme';
+
+import type { Entry } from '../entries';
+import { useParticipate } from '../hooks/items';
+
+/** A participant's answer, which holds for a whole series. */
+export function AnswerBar({ item }: { item: ScheduleItem }): ReactElement {
+  const { t } = useTranslation('schedule');
+  const { mutate } = useParticipate();
+  const question = t(item.repeatRule === 'none' ? 'answering.single' : 'answering.series');
+
+  return (
+    <Footer>
+      <Text variant="strong">{question}</Text>
+      <Row role="radiogroup" aria-label={question}>
+        {Answer.options.map((answer) => {
+          const checked = item.answer === answer;
+          const ink = checked ? 'onAccent' : 'text';
+          return (
+            <Tappable
+              key={answer}
+              writes
+              role="radio"
+              aria-checked={checked}
+              onPress={() => mutate({ id: item.id, answer })}
+              style={[styles.answer, checked && styles.checked]}
+            >
+              {checked && <Icon name="checkmark" color={ink} size={18} />}
+              <Text variant="strong" color={ink}>
+                {t(`answers.${answer}`)}
+              </Text>
+            </Tappable>
+          );
+        })}
+      </Row>
+    </Footer>
+  );
+}
+
+/** Leaves out one occurrence of a series in which the member takes part. */
+export function SkipSwitch({ entry }: { entry: Entry }): ReactElement | null {
+  const { t } = useTranslation('schedule');
+  const { mutate } = useParticipate();
+  const { id, state, occurrence: date } = entry;
+  if (!date || state === 'declined') return null;
+
+  return (
+    <Card>
+      <Choice
+        writes
+        role="switch"
+        label={t('answering.skip')}
+        detail={formatDay(entry.firstDate)}
+        checked={state === 'skipped'}
+        onChange={(skipped) => mutate({ id, occurrence: { date, skipped } })}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  answer: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.tiny,
+    minHeight: size.button,
+    borderRadius: radius.field,
+    backgroundColor: colors.secondary,
+  },
+  checked: { backgroundColor: colors.accent },
+});
