@@ -217,7 +217,7 @@ test('a finger swipes to page, and holds an item to move it', async ({
   const page = await open(admin, MONDAY, { hasTouch: true, isMobile: true });
   const finger = await fingerOf(page);
   await tab(page, 'Day').tap();
-  await button(page, 'Next day').tap();
+  await named(page, /^Tuesday,? 6 March$/).tap();
   const focus = named(page, /^Focus, /);
   const start = await pointOn(focus);
 

@@ -37,6 +37,11 @@ export function formatTime(moment: Moment): string {
   return formatClock(moment).replaceAll(' ', '\u00a0');
 }
 
+/** Makes a moment of `HH:MM`, on a day that has no clock change. */
+export function momentOfClockTime(time: string): Moment {
+  return `2001-01-15T${time}`;
+}
+
 export const formatWeekday = formatter({ weekday: 'short' });
 export const formatDate = withYearIfOther({ day: 'numeric', month: 'short' });
 export const formatDay = withYearIfOther({ weekday: 'short', day: 'numeric', month: 'short' });

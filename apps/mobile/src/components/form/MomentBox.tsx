@@ -6,34 +6,22 @@ import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 
 import { Button, Sheet } from '@/components/common';
-import { formatDay, formatTime } from '@/i18n/dates';
+import { formatDay, formatTime, momentOfClockTime } from '@/i18n/dates';
 import { colors } from '@/theme';
 
 import type { MomentBoxProps } from './MomentBox.types';
 import { PickerBox } from './PickerBox';
 
 const MODES = {
-  date: {
-    pattern: 'yyyy-MM-dd',
-    prefix: '',
-    show: formatDay,
-    icon: 'calendar-outline',
-    display: 'inline',
-  },
-  // A time rides on a day that has no clock change.
-  time: {
-    pattern: 'HH:mm',
-    prefix: '2001-01-15T',
-    show: formatTime,
-    icon: 'time-outline',
-    display: 'spinner',
-  },
+  date: { pattern: 'yyyy-MM-dd', show: formatDay, icon: 'calendar-outline', display: 'inline' },
+  time: { pattern: 'HH:mm', show: formatTime, icon: 'time-outline', display: 'spinner' },
 } as const;
 
 export function MomentBox({ mode, label, value, onChange, invalid }: MomentBoxProps): ReactElement {
   const { t } = useTranslation();
   const [picked, setPicked] = useState<Date | null>(null);
-  const { pattern, prefix, show, icon, display } = MODES[mode];
+  const { pattern, show, icon, display } = MODES[mode];
+  const current = mode === 'time' ? momentOfClockTime(value) : value;
 
   const close = (): void => setPicked(null);
   const choose = (moment: Date): void => {
@@ -45,10 +33,10 @@ export function MomentBox({ mode, label, value, onChange, invalid }: MomentBoxPr
     <>
       <PickerBox
         label={label}
-        value={value ? show(prefix + value) : undefined}
+        value={value ? show(current) : undefined}
         icon={icon}
         invalid={invalid}
-        onPress={() => setPicked(value ? parseISO(prefix + value) : new Date())}
+        onPress={() => setPicked(value ? parseISO(current) : new Date())}
       />
       {picked && Platform.OS === 'android' && (
         <DateTimePicker

@@ -5,18 +5,16 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Tappable, Text } from '@/components/common';
-import { deviceZone, formatDay, formatTime, formatWeekday, localDateOf } from '@/i18n/dates';
+import { deviceZone, formatDay, formatTime, localDateOf, momentOfClockTime } from '@/i18n/dates';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
-import { colors, layout, radius, space } from '@/theme';
+import { colors, layout, radius, space, useIsWide } from '@/theme';
 
 import type { Entry } from '../entries';
-import { showView, useShowDate } from '../hooks/calendarState';
-import { formatLongDay } from '../wording';
 import { AllDayRow } from './AllDayRow';
 import { DayColumns } from './DayColumns';
-import { DayNumber } from './DayNumber';
 import type { CalendarViewProps } from './MonthView';
 import { Swipe } from './Swipe';
+import { WeekStrip } from './WeekStrip';
 
 // The grid is one point high for each minute.
 const HOUR_HEIGHT = 60;
@@ -26,34 +24,11 @@ const KEPT_ABOVE_NOW = 4 * HOUR_HEIGHT;
 
 const HOURS = Array.from({ length: 24 }, (_, hour) => {
   const time = `${String(hour).padStart(2, '0')}:00`;
-  // A time rides on a day that has no clock change.
-  return { time, label: formatTime(`2001-01-15T${time}`) };
+  return { time, label: formatTime(momentOfClockTime(time)) };
 });
 
 function isDayLong(entry: Entry): boolean {
   return durationOf(entry) >= DAY;
-}
-
-function DayHeads({ dates, today }: { dates: PlainDate[]; today: PlainDate }): ReactElement {
-  const showDate = useShowDate();
-  return (
-    <View style={styles.row}>
-      {dates.map((date) => (
-        <Tappable
-          key={date}
-          aria-label={formatLongDay(date)}
-          style={styles.dayHead}
-          onPress={() => {
-            showDate(date);
-            showView('day');
-          }}
-        >
-          <Text variant="overline">{formatWeekday(date)}</Text>
-          <DayNumber date={date} isToday={date === today} filled={date === today} />
-        </Tappable>
-      ))}
-    </View>
-  );
 }
 
 /** The keyboard passes over these: the + button does the same. */
@@ -92,12 +67,15 @@ function NowLine({ dates, now }: { dates: PlainDate[]; now: Instant }): ReactEle
 /** A week or a day, hour by hour. */
 export function TimeGrid({
   dates,
+  chosen,
   now,
   entries,
   notLoaded,
   onPage,
 }: CalendarViewProps): ReactElement {
   const today = localDateOf(now);
+  const isOneDay = dates.length === 1;
+  const isWide = useIsWide();
   const scroll = useRef<ScrollView>(null);
   const hasScrolled = useRef(false);
 
@@ -111,8 +89,11 @@ export function TimeGrid({
   return (
     <View style={layout.fill}>
       <Swipe onPage={onPage} style={styles.head}>
-        {dates.length > 1 && <DayHeads dates={dates} today={today} />}
-        <AllDayRow dates={dates} entries={entries.filter(isDayLong)} />
+        {isOneDay && !isWide && <WeekStrip around={chosen} today={today} marked={chosen} />}
+        <View style={styles.overColumns}>
+          {!isOneDay && <WeekStrip around={chosen} today={today} marked={today} />}
+          <AllDayRow dates={dates} entries={entries.filter(isDayLong)} />
+        </View>
       </Swipe>
       <View style={layout.fill}>
         <ScrollView
@@ -148,13 +129,8 @@ export function TimeGrid({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
-  head: {
-    paddingLeft: HOURS_WIDTH,
-    paddingBottom: 2,
-    borderBottomWidth: 1,
-    borderColor: colors.secondary,
-  },
-  dayHead: { flex: 1, alignItems: 'center', paddingBottom: space.tiny, borderRadius: radius.field },
+  head: { paddingBottom: 2, borderBottomWidth: 1, borderColor: colors.secondary },
+  overColumns: { paddingLeft: HOURS_WIDTH },
   body: { flexDirection: 'row', height: MINUTES_IN_A_DAY },
   hours: { width: HOURS_WIDTH, paddingTop: HOUR_HEIGHT - space.small },
   hour: { height: HOUR_HEIGHT, paddingRight: space.tiny, fontSize: 11, textAlign: 'right' },
