@@ -36,9 +36,10 @@ test('the bell counts notices live, and each opens its subject', async ({ open, 
   await notice(page, 'Ada Admin wrote a comment').press('Enter');
   await expect(text(page, 'Five hundred, please')).toBeInViewport();
   await button(page, 'Inbox, 2 unread').click();
+  await expect(page.getByRole('img', { name: 'Unread' })).toHaveCount(2);
   await button(page, 'Mark all read').click();
   await expect(button(page, 'Inbox')).toBeVisible();
-  await expect(text(page, 'Unread')).toHaveCount(0);
+  await expect(page.getByRole('img', { name: 'Unread' })).toHaveCount(0);
 
   await notice(page, 'Ada Admin published an announcement').click();
   await expect(text(page, 'In May')).toBeVisible();

@@ -3,9 +3,11 @@ import type { Notice } from '@office/core/inbox';
 import type { SubjectKind } from '@office/core/notices';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
-import { Card, Icon, nameOf, Pill, Row, Stack, Text, type IconName } from '@/components/common';
+import { Avatar, Card, Fact, nameOf, Row, Stack, Text, type IconName } from '@/components/common';
 import { formatAgo } from '@/i18n/dates';
+import { colors, radius } from '@/theme';
 
 const ICONS: Record<SubjectKind, IconName> = {
   scheduleItem: 'calendar-outline',
@@ -29,7 +31,7 @@ export function NoticeCard({ notice, now, onPress }: NoticeCardProps): ReactElem
   return (
     <Card onPress={onPress}>
       <Row gap="medium">
-        <Icon name={ICONS[notice.subjectKind]} color={isUnread ? 'accent' : 'muted'} size={24} />
+        <Avatar person={notice.actor} size={45} />
         <Stack fill gap="tiny">
           <Text color={isUnread ? 'body' : 'muted'}>
             {t(`headlines.${notice.kind}`, { actor: nameOf(notice.actor) })}
@@ -37,12 +39,14 @@ export function NoticeCard({ notice, now, onPress }: NoticeCardProps): ReactElem
           <Text variant={isUnread ? 'strong' : 'label'} color={isUnread ? 'accentText' : 'body'}>
             {notice.title}
           </Text>
-          <Row>
-            {isUnread && <Pill tone="accent" label={t('unread')} />}
-            <Text variant="meta">{formatAgo(notice.createdAt, now)}</Text>
-          </Row>
+          <Fact icon={ICONS[notice.subjectKind]} text={formatAgo(notice.createdAt, now)} />
         </Stack>
+        {isUnread && <View role="img" aria-label={t('unread')} style={styles.dot} />}
       </Row>
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  dot: { width: 10, height: 10, borderRadius: radius.round, backgroundColor: colors.accent },
+});
