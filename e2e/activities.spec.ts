@@ -190,7 +190,7 @@ test('an activity goes from its creation to the chart of its scores', async ({ o
     await expect(text(organizer, 'Scores show once 3 people have answered.')).toBeVisible();
     for (const person of [bob, cyd]) await person.put(`${path}/feedback`, { score: 5 });
     await expect(text(organizer, '4.3')).toBeVisible();
-    const chart = organizer.getByRole('img', { name: '3 stars: 1, 4 stars: 0, 5 stars: 2' });
+    const chart = organizer.getByRole('img', { name: '5 stars: 2, 4 stars: 0, 3 stars: 1' });
     await expect(chart).toContainText('5 stars');
     await expectAccessible(organizer);
   });

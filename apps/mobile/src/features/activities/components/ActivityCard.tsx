@@ -1,16 +1,32 @@
 import { signupState, statusAt, type Activity } from '@office/core/activities';
+import { dayOfMonth } from '@office/core/schedule';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AvatarRow, Card, Fact, Row, Stack, Text } from '@/components/common';
-import { formatDayAndTime, formatSpan } from '@/i18n/dates';
+import { formatDayAndTime, formatSpan, formatter, localDateOf } from '@/i18n/dates';
 import { inOneLine } from '@/i18n/lines';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { colors, radius, size, space } from '@/theme';
 
 import { useActivityClock } from '../hooks/clock';
 import { describeRating, describeSeatsLeft } from '../wording';
 import { ActivityPills } from './ActivityPills';
+
+const formatMonth = formatter({ month: 'short' });
+
+/** Lets the eye run down the dates. The card's facts say the date in full. */
+function DateLeaf({ startAt }: Pick<Activity, 'startAt'>): ReactElement {
+  return (
+    <View aria-hidden style={styles.leaf}>
+      <Text variant="overline" color="body">
+        {formatMonth(startAt)}
+      </Text>
+      <Text variant="dialogTitle">{dayOfMonth(localDateOf(startAt))}</Text>
+    </View>
+  );
+}
 
 export function ActivityCard({ activity }: { activity: Activity }): ReactElement {
   const { t } = useTranslation('activities');
@@ -25,10 +41,15 @@ export function ActivityCard({ activity }: { activity: Activity }): ReactElement
 
   return (
     <Card onPress={() => navigation.navigate('Activity', { id })}>
-      <Text variant="cardTitle" color="accentText">
-        {title}
-      </Text>
-      <ActivityPills activity={activity} now={now} />
+      <Row gap="medium">
+        <DateLeaf startAt={activity.startAt} />
+        <Stack fill gap="tiny">
+          <Text variant="cardTitle" color="accentText">
+            {title}
+          </Text>
+          <ActivityPills activity={activity} now={now} />
+        </Stack>
+      </Row>
       {excerpt ? <Text numberOfLines={2}>{excerpt}</Text> : null}
       <Row style={styles.foot}>
         <Stack fill gap="tiny">
@@ -55,4 +76,14 @@ export function ActivityCard({ activity }: { activity: Activity }): ReactElement
   );
 }
 
-const styles = StyleSheet.create({ foot: { alignItems: 'flex-end' } });
+const styles = StyleSheet.create({
+  leaf: {
+    alignItems: 'center',
+    alignSelf: 'flex-start',
+    minWidth: size.button,
+    padding: space.tiny,
+    borderRadius: radius.row,
+    backgroundColor: colors.control,
+  },
+  foot: { alignItems: 'flex-end' },
+});

@@ -36,6 +36,10 @@ export function FeedbackSummary({
 }): ReactElement {
   const { t } = useTranslation(['activities', 'common']);
   const { count, average, scoreCounts, comments } = report;
+  const bars = scoreCounts
+    ?.map((value, index) => ({ label: t('common:stars', { count: index + 1 }), value }))
+    .reverse();
+
   return (
     <>
       <Card>
@@ -49,16 +53,10 @@ export function FeedbackSummary({
           <Average average={average} />
         </Row>
       </Card>
-      {scoreCounts && (
+      {bars && (
         <Section title={t('report.scores')}>
           <Card>
-            <BarChart
-              label={t('report.scores')}
-              bars={scoreCounts.map((value, index) => ({
-                label: t('common:stars', { count: index + 1 }),
-                value,
-              }))}
-            />
+            <BarChart horizontal label={t('report.scores')} bars={bars} />
           </Card>
         </Section>
       )}
