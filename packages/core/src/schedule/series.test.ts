@@ -4,7 +4,14 @@ import { describe, expect, it } from 'vitest';
 import { HOUR, shiftInstant } from '../common';
 import { anySeries, itemAt, SEEDED } from '../testing/schedule';
 import { occurrenceOn, occurrencesIn } from './repeats';
-import { editSeries, nearestOccurrence, splitSeries, tallyUntil, untilAfter } from './series';
+import {
+  editSeries,
+  nearestOccurrence,
+  splitSeries,
+  startingFor,
+  tallyUntil,
+  untilAfter,
+} from './series';
 import { byStart, spanFrom } from './spans';
 
 const NOW = '2026-12-01T00:00:00.000Z';
@@ -110,3 +117,17 @@ it.each([
   });
   expect(nearestOccurrence(series, now).date).toBe(date);
 });
+
+it.each([
+  ['none', '2027-04-06T12:00:00.000Z'],
+  ['weekly', '2027-03-02T13:00:00.000Z'],
+  ['monthly', '2027-03-06T13:00:00.000Z'],
+])(
+  'keeps the past of a series that repeats %s when it moves to a free slot',
+  (repeatRule, startAt) => {
+    const series = itemAt('2027-03-01T10:00Z', { repeatRule, timeZone: 'Europe/Berlin' });
+    const slot = { startAt: '2027-04-06T12:00:00.000Z', endAt: '2027-04-06T13:00:00.000Z' };
+
+    expect(startingFor(series, slot, '2027-03-31T00:00:00.000Z').startAt).toBe(startAt);
+  },
+);

@@ -1,6 +1,14 @@
 import { z } from 'zod';
 
-import { DAY, daysBetween, shiftDate, shiftInstant, type Instant, type PlainDate } from '../common';
+import {
+  DAY,
+  daysBetween,
+  instantAt,
+  shiftDate,
+  shiftInstant,
+  type Instant,
+  type PlainDate,
+} from '../common';
 import {
   anchorOf,
   firstDateOf,
@@ -11,7 +19,7 @@ import {
   type Occurrence,
   type Series,
 } from './repeats';
-import { durationOf } from './spans';
+import { durationOf, spanFrom, type Span } from './spans';
 
 /** How much of a series an edit or a deletion takes, counted from one occurrence. */
 export const Extent = z.enum(['one', 'following'], 'Choose one or following.');
@@ -110,4 +118,12 @@ export function nearestOccurrence(series: Series, now: Instant): Occurrence {
     const occurrence = occurrenceOn(series, date);
     if (occurrence && occurrence.endAt > now) return occurrence;
   }
+}
+
+/** The start and end that put a timed series' next occurrence on a slot, and keep those before it. */
+export function startingFor(series: Series, slot: Span, now: Instant): Span {
+  const past = patternOf(series).indexFrom(nearestOccurrence(series, now).date);
+  const moved = editSeries(series, slot);
+  const first = { date: patternOf(moved).dateAt(-past), time: moved.wallTime };
+  return spanFrom(instantAt(first, series.timeZone), durationOf(slot));
 }

@@ -22,7 +22,7 @@ import { enter, type ItemValues } from '../itemValues';
 import { describeTimeIn } from '../wording';
 import { Verdict } from './Verdict';
 
-type OnChoose = (slot: Span) => void;
+type OnChoose = (times: Span) => void;
 
 /** Empty when everyone is in the device's own zone. */
 function localTimes({ people }: Outlook, instant: Instant): string[] {
@@ -39,16 +39,16 @@ function Slots({ outlook, onChoose }: { outlook: Outlook; onChoose: OnChoose }):
       <Text color="muted">
         {slots.length > 0 ? t('findTime.slots') : t('findTime.none', { days: SLOT_SEARCH_DAYS })}
       </Text>
-      {slots.map(({ clashes, ...slot }, row) => {
+      {slots.map(({ startAt, endAt, first, clashes }, row) => {
         const count = new Set(clashes.flatMap(({ dates }) => dates)).size;
         const warning = count > 0 ? t('findTime.slotClashes', { count }) : [];
         return (
           <ListRow
             key={row}
             lead={count > 0 ? 'warning-outline' : 'time-outline'}
-            title={formatSpan(slot.startAt, slot.endAt)}
-            detail={localTimes(outlook, slot.startAt).concat(warning).join('\n')}
-            onPress={() => onChoose(slot)}
+            title={formatSpan(startAt, endAt)}
+            detail={localTimes(outlook, startAt).concat(warning).join('\n')}
+            onPress={() => onChoose(first)}
           />
         );
       })}
@@ -93,7 +93,7 @@ export function FindTime({ form, stored }: FindTimeProps): ReactElement | null {
 
   return (
     <Section title={t('findTime.title')}>
-      <Findings plan={{ proposed, series, stored }} onChoose={(slot) => enter(form, slot)} />
+      <Findings plan={{ proposed, series, stored }} onChoose={(times) => enter(form, times)} />
     </Section>
   );
 }

@@ -5,6 +5,8 @@ import {
   editSeries,
   laterRepeats,
   lookAhead,
+  occurrencesIn,
+  startingFor,
   withoutItem,
   type Availability,
   type Clash,
@@ -28,11 +30,17 @@ export interface Plan {
   stored?: ScheduleItemDetail;
 }
 
+interface Slot extends Span {
+  /** Where the series starts if this is its next occurrence. */
+  first: Span;
+  clashes: Clash[];
+}
+
 /** The check of one time, with who is busy at its later repeats. */
 export interface Outlook extends TimeCheck {
   clashes: Clash[];
   lastChecked?: Occurrence;
-  slots: (Span & { clashes: Clash[] })[];
+  slots: Slot[];
 }
 
 /** Kept for a moment, since trying another time of day asks for the same range. */
@@ -64,10 +72,11 @@ async function loadOutlook({ proposed, series, stored }: Plan): Promise<Outlook>
     people,
     clashes: clashesOf(repeats, busy),
     lastChecked: repeats.at(-1),
-    slots: slots.map((slot) => ({
-      ...slot,
-      clashes: clashesOf(laterRepeats(editSeries(series, slot), range, now), busy),
-    })),
+    slots: slots.map((slot) => {
+      const first = startingFor(series, slot, now);
+      const coming = occurrencesIn(editSeries(series, first), { ...range, from: now }, now);
+      return { ...slot, first, clashes: clashesOf(coming, busy) };
+    }),
   };
 }
 
