@@ -1,6 +1,7 @@
 import { historyOf, layoutOf } from '../apps/server/src/features/boards/testing/team';
 import {
   card,
+  cardsIn,
   column,
   expectLayout,
   expectProgress,
@@ -15,6 +16,29 @@ import { fingerOf, mouseOf, pointOn } from './support/pointers';
 
 const numbered = (count) => Array.from({ length: count }, (_, index) => `Card ${index + 1}`);
 
+/** Gives a function that lists which of the cards now on the page have been drawn again since. */
+async function watchRedraws(page) {
+  const watcher = await page.evaluateHandle(() => ({
+    drawn: new Map(),
+    // React hands an element new props each time that it draws it.
+    propsOf: (element) => element[Object.keys(element).find((key) => /^__reactProps/.test(key))],
+  }));
+  const titles = cardsIn(page).locator('> :first-child');
+  await titles.evaluateAll((all, { drawn, propsOf }) => {
+    for (const title of all) drawn.set(title.textContent, propsOf(title));
+  }, watcher);
+
+  return () =>
+    titles.evaluateAll(
+      (all, { drawn, propsOf }) =>
+        all
+          .filter(({ textContent }) => drawn.has(textContent))
+          .filter((title) => drawn.get(title.textContent) !== propsOf(title))
+          .map(({ textContent }) => textContent),
+      watcher,
+    );
+}
+
 test('check 5: dragging one of four tasks into Done sets it to 100 and the board to 25%', async ({
   open,
   team,
@@ -23,12 +47,6 @@ test('check 5: dragging one of four tasks into Done sets it to 100 and the board
   const page = await open(team.sam, board.path, WIDE);
   const mouse = mouseOf(page);
   await expectProgress(page, 0);
-  // React gives an element new props each time that it draws it.
-  const propsOfShip = () =>
-    text(page, 'Ship').evaluateHandle(
-      (title) => Object.entries(title).find(([key]) => key.startsWith('__reactProps'))[1],
-    );
-  const drawn = await propsOfShip();
 
   await lift(mouse, 'Plan');
   const target = await pointOn(column(page, 'Done'));
@@ -42,11 +60,31 @@ test('check 5: dragging one of four tasks into Done sets it to 100 and the board
 
   await expect(card(column(page, 'Done'), 'Plan')).toContainText('100%');
   await expectProgress(page, 25);
-  expect(await drawn.evaluate((before, after) => before === after, await propsOfShip())).toBe(true);
   await expectAccessible(page);
   await tab(page, 'Boards').click();
   await expect(text(page, '1 of 4 tasks done')).toBeVisible();
   await expectProgress(page, 25);
+});
+
+test('dragging a card draws no other card again', async ({ open, team }) => {
+  const board = await team.boardWith(numbered(30));
+  for (const title of ['Plan', 'Build', 'Ship'])
+    await team.lead.post(`${board.path}/tasks`, { title, columnId: board.done.id });
+  const page = await open(team.sam, board.path, WIDE);
+  const mouse = mouseOf(page);
+  await expect(card(page, 'Card 5')).toBeVisible();
+  await expect(card(page, 'Ship')).toBeVisible();
+  const redrawn = await watchRedraws(page);
+
+  await lift(mouse, 'Card 2');
+  await mouse.moveTo(await pointOn(card(page, 'Card 4'), 0.8));
+  await mouse.moveTo(await pointOn(card(page, 'Build'), 0.2));
+  await expect(gap(column(page, 'Done'))).toBeVisible();
+  expect(await redrawn()).toEqual([]);
+
+  await mouse.release();
+  await expect(text(page, '4 of 33 tasks done')).toBeVisible();
+  expect(await redrawn()).toEqual(['Card 2']);
 });
 
 test('a mouse reorders past a filter, and a refused move goes back', async ({ open, team }) => {
@@ -170,4 +208,25 @@ test('a keyboard alone adds tasks one after another, and moves them', async ({ o
   await pressByKeyboard(page.getByRole('radio', { name: 'Done' }));
 
   await expectLayout(page, team.sam, board, [['Ship', 'Build'], [], ['Plan']]);
+});
+
+test('Tab follows the order on screen, after a move and down a long column', async ({
+  open,
+  team,
+}) => {
+  const titles = numbered(30);
+  const board = await team.boardWith(titles);
+  const page = await open(team.sam, board.path, WIDE);
+
+  await button(page, 'Move “Card 3” to…').click();
+  await button(page, 'Top').click();
+  await page.keyboard.press('Escape');
+  await expect(button(page, 'Move “Card 3” to…')).toBeFocused();
+
+  for (const title of titles.filter((other) => other !== 'Card 3')) {
+    await expect(card(page, title)).toBeAttached();
+    await page.keyboard.press('Tab');
+    await expect(card(page, title)).toBeFocused();
+    await page.keyboard.press('Tab');
+  }
 });

@@ -17,16 +17,11 @@ export const expectProgress = (page, percent) =>
     String(percent),
   );
 
-/** The titles that a column has drawn, from the top. A recycling list's markup is in no order. */
-export function titlesIn(page, name) {
-  return column(page, name)
-    .getByRole('button', { name: /\d+%/ })
-    .evaluateAll((cards) =>
-      cards
-        .sort((one, other) => one.getBoundingClientRect().top - other.getBoundingClientRect().top)
-        .map((element) => element.firstElementChild.textContent),
-    );
-}
+export const cardsIn = (scope) => scope.getByRole('button', { name: /\d+%/ });
+
+/** The titles that a column has drawn, in the order that a screen reader meets them. */
+export const titlesIn = (page, name) =>
+  cardsIn(column(page, name)).locator('> :first-child').allTextContents();
 
 /** Holds both what the page shows and what the server stores to one layout. */
 export async function expectLayout(page, person, board, layout) {

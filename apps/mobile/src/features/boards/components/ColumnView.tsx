@@ -5,8 +5,8 @@ import { useCallback, useEffect, useMemo, useRef, useState, type ReactElement } 
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 
 import { useOnline } from '@/api/connection';
-import { ListCell } from '@/components/common';
 import { DragSurface } from '@/components/drag';
+import { OrderedCell } from '@/components/OrderedCell';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { colors, layout, radius } from '@/theme';
 
@@ -97,7 +97,7 @@ export function ColumnView({
             ref={list}
             data={rows}
             renderItem={renderRow}
-            CellRendererComponent={ListCell}
+            CellRendererComponent={OrderedCell}
             keyExtractor={({ id }) => id}
             getItemType={(row) => (isGap(row) ? 'gap' : 'card')}
             maintainVisibleContentPosition={{ disabled: true }}

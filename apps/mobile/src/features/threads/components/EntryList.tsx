@@ -4,7 +4,8 @@ import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, ListCell, NotLoaded, Row, Stack, Text } from '@/components/common';
+import { Button, NotLoaded, Row, Stack, Text } from '@/components/common';
+import { OrderedCell } from '@/components/OrderedCell';
 import { colors, layout, size, space } from '@/theme';
 
 import type { Place, Stretch } from '../hooks/place';
@@ -61,7 +62,7 @@ export function EntryList({
       ref={list}
       data={entries}
       extraData={headerHeight}
-      CellRendererComponent={ListCell}
+      CellRendererComponent={OrderedCell}
       keyExtractor={({ id }) => id}
       initialScrollIndex={initialScrollIndex}
       onViewableItemsChanged={({ viewableItems }) => setInView(stretchOf(viewableItems))}
