@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useFormState, type FieldValues } from 'react-hook-form';
+import type { FieldValues } from 'react-hook-form';
 
 import { Dialog, type ButtonProps } from '@/components/common';
 
-import { confirmedDiscard } from './discard';
+import { useGuardedClose } from './discard';
 import { SubmitButton } from './SubmitButton';
 import type { CheckedForm } from './useCheckedForm';
 
@@ -25,16 +25,11 @@ export function FormDialog<Values extends FieldValues>({
   onClose,
   children,
 }: FormDialogProps<Values>): ReactElement {
-  const { isDirty } = useFormState({ control: form.control });
-
-  async function close(): Promise<void> {
-    if (!isDirty || (await confirmedDiscard(form))) onClose();
-  }
-
+  const close = useGuardedClose(form, onClose);
   return (
     <Dialog
       title={title}
-      onClose={() => void close()}
+      onClose={close}
       footer={<SubmitButton form={form} label={submitLabel} kind={submitKind} />}
     >
       {children}

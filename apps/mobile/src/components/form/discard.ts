@@ -6,7 +6,7 @@ import { i18n } from '@/i18n';
 
 import type { CheckedForm } from './useCheckedForm';
 
-export async function confirmedDiscard(form?: { forget: () => void }): Promise<boolean> {
+export async function confirmedDiscard(form: { forget: () => void }): Promise<boolean> {
   const discard = await confirmed({
     title: i18n.t('discard.title'),
     message: i18n.t('discard.message'),
@@ -14,8 +14,20 @@ export async function confirmedDiscard(form?: { forget: () => void }): Promise<b
     cancelLabel: i18n.t('discard.keep'),
     destructive: true,
   });
-  if (discard) form?.forget();
+  if (discard) form.forget();
   return discard;
+}
+
+/** Gives an `onClose` that first asks whether to drop what was typed. */
+export function useGuardedClose<Values extends FieldValues>(
+  form: CheckedForm<Values>,
+  onClose: () => void,
+): () => void {
+  const { isDirty } = useFormState({ control: form.control });
+  return () => {
+    if (isDirty) void confirmedDiscard(form).then((discard) => discard && onClose());
+    else onClose();
+  };
 }
 
 /** Asks before a screen with unsaved changes is left. Leaving as a save ends needs no question. */

@@ -1,10 +1,10 @@
-import type { ReactElement, ReactNode } from 'react';
-import { useFormState, type FieldValues } from 'react-hook-form';
+import type { KeyboardEvent, ReactElement, ReactNode } from 'react';
+import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Button, Row, Stack } from '@/components/common';
-import { confirmedDiscard, SubmitButton, type CheckedForm } from '@/components/form';
+import { SubmitButton, useGuardedClose, type CheckedForm } from '@/components/form';
 
 interface InPlaceFormProps<Values extends FieldValues> {
   form: CheckedForm<Values>;
@@ -23,14 +23,18 @@ export function InPlaceForm<Values extends FieldValues>({
   children,
 }: InPlaceFormProps<Values>): ReactElement {
   const { t } = useTranslation();
-  const { isDirty } = useFormState({ control: form.control });
-
-  async function close(): Promise<void> {
-    if (!isDirty || (await confirmedDiscard(form))) onClose();
-  }
+  const close = useGuardedClose(form, onClose);
+  const keyboard = {
+    onKeyUp(event: KeyboardEvent): void {
+      if (event.key !== 'Escape') return;
+      // The same key would go on to dismiss the question.
+      event.stopPropagation();
+      close();
+    },
+  };
 
   return (
-    <Stack gap="small">
+    <Stack gap="small" {...keyboard}>
       {children}
       <Row style={styles.buttons}>
         <Stack fill gap="small">
