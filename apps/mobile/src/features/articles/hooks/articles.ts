@@ -6,35 +6,25 @@ import type {
   NewArticle,
 } from '@office/core/articles';
 import type { PictureUpload, StoredPicture } from '@office/core/pictures';
-import {
-  keepPreviousData,
-  skipToken,
-  useInfiniteQuery,
-  useMutation,
-  useQuery,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { skipToken, useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { useOnline } from '@/api/connection';
-import { byCursor, type PagedQuery } from '@/api/paging';
-import { queryClient, type Mutation } from '@/api/queryClient';
+import type { PagedQuery } from '@/api/paging';
+import type { Mutation } from '@/api/queryClient';
+import { useFilteredList } from '@/hooks/useFilteredList';
+import { useSave } from '@/hooks/useSave';
 
 import { articlesService } from '../services/articles';
 
 const articleKey = (id: string | undefined): unknown[] => ['articles', 'article', id];
 
-function remember(article: Article): void {
-  queryClient.setQueryData(articleKey(article.id), article);
-}
-
 export function useArticles(filter: ArticleFilter): PagedQuery<ArticleSummary> {
-  return useInfiniteQuery({
-    queryKey: ['articles', 'list', filter],
-    queryFn: ({ pageParam: cursor }) => articlesService.list({ query: { ...filter, cursor } }),
-    ...byCursor<ArticleSummary>(),
-    placeholderData: keepPreviousData,
-    meta: { watches: ['article', 'tag', 'comment'] },
+  return useFilteredList({
+    key: ['articles', 'list'],
+    filter,
+    fetchPage: (query) => articlesService.list({ query }),
+    watches: ['article', 'tag', 'comment'],
   });
 }
 
@@ -47,19 +37,13 @@ export function useArticle(id: string | undefined): UseQueryResult<Article> {
 }
 
 export function useCreateArticle(): Mutation<NewArticle, Article> {
-  return useMutation({
-    mutationFn: (body) => articlesService.create({ body }),
-    onSuccess: remember,
-    meta: { changes: ['article'] },
-  });
+  return useSave(articleKey, ['article'], (body) => articlesService.create({ body }));
 }
 
 export function useEditArticle(): Mutation<ArticleEdit & { id: string }, Article> {
-  return useMutation({
-    mutationFn: ({ id, ...body }) => articlesService.edit({ params: { id }, body }),
-    onSuccess: remember,
-    meta: { changes: ['article'] },
-  });
+  return useSave(articleKey, ['article'], ({ id, ...body }) =>
+    articlesService.edit({ params: { id }, body }),
+  );
 }
 
 export function useDeleteArticle(): Mutation<string> {
@@ -76,11 +60,9 @@ export function useAddPicture(): Mutation<{ id: string; body: PictureUpload }, S
 }
 
 export function useConfirmArticle(): Mutation<string, Article> {
-  return useMutation({
-    mutationFn: (id) => articlesService.confirm({ params: { id } }),
-    onSuccess: remember,
-    meta: { changes: ['article', 'notice'] },
-  });
+  return useSave(articleKey, ['article', 'notice'], (id) =>
+    articlesService.confirm({ params: { id } }),
+  );
 }
 
 /** Marks the article on screen as read, as soon as the server can be told. */

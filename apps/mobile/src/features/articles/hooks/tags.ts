@@ -1,18 +1,18 @@
 import type { Tag, TagEdit, TagQuery } from '@office/core/articles';
-import { keepPreviousData, useInfiniteQuery, useMutation } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 
-import { byCursor, type PagedQuery } from '@/api/paging';
+import type { PagedQuery } from '@/api/paging';
 import type { Mutation } from '@/api/queryClient';
+import { useFilteredList } from '@/hooks/useFilteredList';
 
 import { tagsService } from '../services/articles';
 
 export function useTags(filter: Pick<TagQuery, 'q' | 'counted'>): PagedQuery<Tag> {
-  return useInfiniteQuery({
-    queryKey: ['tags', filter],
-    queryFn: ({ pageParam: cursor }) => tagsService.list({ query: { ...filter, cursor } }),
-    ...byCursor<Tag>(),
-    placeholderData: keepPreviousData,
-    meta: { watches: ['tag', 'article'] },
+  return useFilteredList({
+    key: ['tags'],
+    filter,
+    fetchPage: (query) => tagsService.list({ query }),
+    watches: ['tag', 'article'],
   });
 }
 

@@ -3,10 +3,11 @@ import { useInfiniteQuery, useMutation } from '@tanstack/react-query';
 
 import { byCursor, type PagedQuery } from '@/api/paging';
 import type { Mutation } from '@/api/queryClient';
+import { useSave } from '@/hooks/useSave';
 
 import { archiveService } from '../services/boards';
 import { changesOn } from './boards';
-import { rememberTask } from './tasks';
+import { taskKey } from './tasks';
 
 export function useArchive(id: string): PagedQuery<ListedTask> {
   return useInfiniteQuery({
@@ -21,11 +22,9 @@ export function useSetArchived({
   id,
   boardId,
 }: Pick<Task, 'id' | 'boardId'>): Mutation<boolean, Task> {
-  return useMutation({
-    mutationFn: (archived) => archiveService[archived ? 'archive' : 'restore']({ params: { id } }),
-    onSuccess: rememberTask,
-    meta: { changes: [{ kind: 'task', id, parentId: boardId }] },
-  });
+  return useSave(taskKey, [{ kind: 'task', id, parentId: boardId }], (archived) =>
+    archiveService[archived ? 'archive' : 'restore']({ params: { id } }),
+  );
 }
 
 export function useArchiveDone({

@@ -8,17 +8,13 @@ import type {
   NewBoard,
 } from '@office/core/boards';
 import type { Member } from '@office/core/organization';
-import {
-  keepPreviousData,
-  useInfiniteQuery,
-  useMutation,
-  useQuery,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import { byCursor, type PagedQuery } from '@/api/paging';
-import { queryClient, type Mutation } from '@/api/queryClient';
+import type { PagedQuery } from '@/api/paging';
+import type { Mutation } from '@/api/queryClient';
 import type { ChangePattern } from '@/api/watches';
+import { useFilteredList } from '@/hooks/useFilteredList';
+import { useSave } from '@/hooks/useSave';
 import { deviceZone, firstDayOfWeek } from '@/i18n/dates';
 
 import { boardsService } from '../services/boards';
@@ -34,17 +30,12 @@ export function changesOn(id: string): ChangePattern[] {
   ];
 }
 
-function remember(board: BoardDetail): void {
-  queryClient.setQueryData(boardKey(board.id), board);
-}
-
 export function useBoards(filter: BoardFilter): PagedQuery<Board> {
-  return useInfiniteQuery({
-    queryKey: ['boards', 'list', filter],
-    queryFn: ({ pageParam: cursor }) => boardsService.list({ query: { ...filter, cursor } }),
-    ...byCursor<Board>(),
-    placeholderData: keepPreviousData,
-    meta: { watches: ['board', 'task', 'member'] },
+  return useFilteredList({
+    key: ['boards', 'list'],
+    filter,
+    fetchPage: (query) => boardsService.list({ query }),
+    watches: ['board', 'task', 'member'],
   });
 }
 
@@ -57,13 +48,11 @@ export function useBoard(id: string): UseQueryResult<BoardDetail> {
 }
 
 export function useBoardMembers(id: string, q = ''): PagedQuery<Member> {
-  return useInfiniteQuery({
-    queryKey: ['boards', 'members', id, q],
-    queryFn: ({ pageParam: cursor }) =>
-      boardsService.members({ params: { id }, query: { q, cursor } }),
-    ...byCursor<Member>(),
-    placeholderData: keepPreviousData,
-    meta: { watches: [{ kind: 'board', id }, 'member', 'department'] },
+  return useFilteredList({
+    key: ['boards', 'members', id],
+    filter: { q },
+    fetchPage: (query) => boardsService.members({ params: { id }, query }),
+    watches: [{ kind: 'board', id }, 'member', 'department'],
   });
 }
 
@@ -77,27 +66,19 @@ export function useDoneByWeek(id: string): UseQueryResult<DoneInWeek[]> {
 }
 
 export function useCreateBoard(): Mutation<NewBoard, BoardDetail> {
-  return useMutation({
-    mutationFn: (body) => boardsService.create({ body }),
-    onSuccess: remember,
-    meta: { changes: ['board'] },
-  });
+  return useSave(boardKey, ['board'], (body) => boardsService.create({ body }));
 }
 
 export function useEditBoard(): Mutation<BoardEdit & { id: string }, BoardDetail> {
-  return useMutation({
-    mutationFn: ({ id, ...body }) => boardsService.edit({ params: { id }, body }),
-    onSuccess: remember,
-    meta: { changes: ['board'] },
-  });
+  return useSave(boardKey, ['board'], ({ id, ...body }) =>
+    boardsService.edit({ params: { id }, body }),
+  );
 }
 
 export function useShareBoard(id: string): Mutation<BoardShares, BoardDetail> {
-  return useMutation({
-    mutationFn: (body) => boardsService.share({ params: { id }, body }),
-    onSuccess: remember,
-    meta: { changes: [{ kind: 'board', id }] },
-  });
+  return useSave(boardKey, [{ kind: 'board', id }], (body) =>
+    boardsService.share({ params: { id }, body }),
+  );
 }
 
 export function useDeleteBoard(id: string): Mutation {

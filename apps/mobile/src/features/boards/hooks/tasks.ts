@@ -1,6 +1,5 @@
 import type { ListedTask, NewTask, Task, TaskEdit, TaskEvent } from '@office/core/boards';
 import {
-  keepPreviousData,
   useInfiniteQuery,
   useMutation,
   useQuery,
@@ -10,6 +9,7 @@ import {
 import { byCursor, type PagedQuery } from '@/api/paging';
 import { queryClient, type Mutation } from '@/api/queryClient';
 import type { ChangePattern } from '@/api/watches';
+import { useFilteredList } from '@/hooks/useFilteredList';
 
 import { tasksService } from '../services/boards';
 
@@ -18,17 +18,12 @@ export const taskKey = (id: string): string[] => ['tasks', 'task', id];
 // A change to a column or to the sharing alters tasks, and is told as a change to their board.
 const changesTo = (id: string): ChangePattern[] => [{ kind: 'task', id }, 'board', 'member'];
 
-export function rememberTask(task: Task): void {
-  queryClient.setQueryData(taskKey(task.id), task);
-}
-
 export function useMyTasks(q: string): PagedQuery<ListedTask> {
-  return useInfiniteQuery({
-    queryKey: ['tasks', 'open', q],
-    queryFn: ({ pageParam: cursor }) => tasksService.mine({ query: { q, done: false, cursor } }),
-    ...byCursor<ListedTask>(),
-    placeholderData: keepPreviousData,
-    meta: { watches: ['task', 'board'] },
+  return useFilteredList({
+    key: ['tasks', 'mine'],
+    filter: { q, done: false },
+    fetchPage: (query) => tasksService.mine({ query }),
+    watches: ['task', 'board'],
   });
 }
 
@@ -61,7 +56,7 @@ export function useEditTask(boardId: string): Mutation<TaskEdit & { id: string }
     mutationFn: ({ id, ...body }) => tasksService.edit({ params: { id }, body }),
     // One after the other, since a move may name a card that the move before it put there.
     scope: { id: boardId },
-    onSuccess: rememberTask,
+    onSuccess: (task) => void queryClient.setQueryData(taskKey(task.id), task),
     meta: { changes: [{ kind: 'task', parentId: boardId }] },
   });
 }

@@ -1,4 +1,3 @@
-import { MINUTE } from '@office/core/common';
 import type {
   Attention,
   ListedTopic,
@@ -7,34 +6,24 @@ import type {
   TopicEdit,
   TopicQuery,
 } from '@office/core/topics';
-import {
-  keepPreviousData,
-  useInfiniteQuery,
-  useMutation,
-  useQuery,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import { byCursor, type PagedQuery } from '@/api/paging';
+import type { PagedQuery } from '@/api/paging';
 import { queryClient, type Mutation } from '@/api/queryClient';
+import { useFilteredList } from '@/hooks/useFilteredList';
+import { useSave } from '@/hooks/useSave';
 
 import { topicsService } from '../services/topics';
 
 const LISTS_KEY = ['topics', 'list'];
 const topicKey = (id: string): string[] => ['topics', 'one', id];
 
-function remember(topic: Topic): void {
-  queryClient.setQueryData(topicKey(topic.id), topic);
-}
-
 export function useTopics(filter: Pick<TopicQuery, 'q' | 'view'>): PagedQuery<ListedTopic> {
-  return useInfiniteQuery({
-    queryKey: [...LISTS_KEY, filter],
-    queryFn: ({ pageParam: cursor }) => topicsService.list({ query: { ...filter, cursor } }),
-    ...byCursor<ListedTopic>(),
-    placeholderData: keepPreviousData,
-    ...(filter.q && { gcTime: MINUTE }),
-    meta: { watches: ['topic', 'post', 'topicReading', 'member'] },
+  return useFilteredList({
+    key: LISTS_KEY,
+    filter,
+    fetchPage: (query) => topicsService.list({ query }),
+    watches: ['topic', 'post', 'topicReading', 'member'],
   });
 }
 
@@ -63,19 +52,13 @@ export function useTopic(id: string): UseQueryResult<Topic> {
 }
 
 export function useStartTopic(): Mutation<NewTopic, Topic> {
-  return useMutation({
-    mutationFn: (body) => topicsService.create({ body }),
-    onSuccess: remember,
-    meta: { changes: ['topic'] },
-  });
+  return useSave(topicKey, ['topic'], (body) => topicsService.create({ body }));
 }
 
 export function useEditTopic(): Mutation<TopicEdit & { id: string }, Topic> {
-  return useMutation({
-    mutationFn: ({ id, ...body }) => topicsService.edit({ params: { id }, body }),
-    onSuccess: remember,
-    meta: { changes: ['topic'] },
-  });
+  return useSave(topicKey, ['topic'], ({ id, ...body }) =>
+    topicsService.edit({ params: { id }, body }),
+  );
 }
 
 export function useDeleteTopic(id: string): Mutation {
@@ -86,11 +69,9 @@ export function useDeleteTopic(id: string): Mutation {
 }
 
 export function useAttend(id: string): Mutation<Attention, Topic> {
-  return useMutation({
-    mutationFn: (attention) => topicsService.attend({ params: { id }, body: { attention } }),
-    onSuccess: remember,
-    meta: { changes: [{ kind: 'topicReading', id }] },
-  });
+  return useSave(topicKey, [{ kind: 'topicReading', id }], (attention) =>
+    topicsService.attend({ params: { id }, body: { attention } }),
+  );
 }
 
 export function useMarkRead(id: string): Mutation<number> {
