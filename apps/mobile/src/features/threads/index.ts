@@ -1,5 +1,5 @@
 export { plainTextOf } from './components/EntryText';
-export { Thread } from './components/Thread';
+export { ThreadScreen } from './components/ThreadScreen';
 export { WritingField } from './components/WritingField';
 export { useEditEntry } from './hooks/entries';
 export type { Stretch } from './hooks/place';

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Avatar, nameOf, Row, Text } from '@/components/common';
-import { DetailTitle, LoadedScreen, StackScreen } from '@/components/screen';
-import { Thread } from '@/features/threads';
+import { DetailTitle, LoadedScreen } from '@/components/screen';
+import { ThreadScreen } from '@/features/threads';
 import { formatDayAndTime } from '@/i18n/dates';
 import type { ScreenProps } from '@/navigation/routes';
 import { layout } from '@/theme';
@@ -37,24 +37,24 @@ function ArticleDetail({ article, entry }: { article: Article; entry?: string })
   const { id, title, body, tags, can } = article;
   useMarkRead(article);
   return (
-    <StackScreen actions={<ArticleActions article={article} />}>
-      <Thread
-        kind={articleThread}
-        subjectId={id}
-        openAt={entry}
-        header={
-          <>
-            <ArticlePills article={article} />
-            <DetailTitle>{title}</DetailTitle>
-            <Byline article={article} />
-            {can.seeConfirmations && <ConfirmationsRow id={id} />}
-            <ArticleBody articleId={id} body={body} />
-            <TagLine tags={tags} />
-            <ConfirmationPanel article={article} />
-          </>
-        }
-      />
-    </StackScreen>
+    <ThreadScreen
+      title={title}
+      actions={<ArticleActions article={article} />}
+      kind={articleThread}
+      subjectId={id}
+      openAt={entry}
+      header={
+        <>
+          <ArticlePills article={article} />
+          <DetailTitle>{title}</DetailTitle>
+          <Byline article={article} />
+          {can.seeConfirmations && <ConfirmationsRow id={id} />}
+          <ArticleBody articleId={id} body={body} />
+          <TagLine tags={tags} />
+          <ConfirmationPanel article={article} />
+        </>
+      }
+    />
   );
 }
 

@@ -3,67 +3,22 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import {
-  confirmed,
-  Icon,
-  IconButton,
-  showSuccess,
-  Stack,
-  Tappable,
-  Text,
-} from '@/components/common';
-import { LoadedScreen, StackScreen } from '@/components/screen';
-import { Thread } from '@/features/threads';
+import { Icon, Stack, Tappable, Text } from '@/components/common';
+import { LoadedScreen } from '@/components/screen';
+import { ThreadScreen } from '@/features/threads';
 import type { ScreenProps } from '@/navigation/routes';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
-import { useGoBack } from '@/navigation/useGoBack';
 import { layout, size, space } from '@/theme';
 
 import { ArchivedBanner } from '../components/ArchivedBanner';
 import { Checklist } from '../components/Checklist';
 import { TYPED_FIELDS, type Editing } from '../components/FieldEditor';
 import { LatestHistory } from '../components/History';
+import { TaskActions } from '../components/TaskActions';
 import { TaskFacts } from '../components/TaskFacts';
 import { TaskText } from '../components/TaskText';
 import { useSetArchived } from '../hooks/archive';
-import { useDeleteTask, useTask } from '../hooks/tasks';
-
-function TaskActions({ task }: { task: Task }): ReactElement {
-  const { t } = useTranslation('boards');
-  const goBack = useGoBack();
-  const setArchived = useSetArchived(task);
-  const deleteTask = useDeleteTask(task);
-
-  function archive(): void {
-    const undo = { label: t('undo'), onPress: () => setArchived.mutate(false) };
-    const onSuccess = (): void => {
-      goBack();
-      showSuccess(t('archive.done', { count: 1 }), undo);
-    };
-    setArchived.mutate(true, { onSuccess });
-  }
-
-  async function remove(): Promise<void> {
-    const question = {
-      title: t('deleteQuestion', { name: task.title }),
-      message: t('task.deleteHint'),
-    };
-    if (await confirmed({ ...question, action: t('deleteForGood'), destructive: true })) {
-      deleteTask.mutate(undefined, { onSuccess: goBack });
-    }
-  }
-
-  return (
-    <>
-      {task.can.edit && (
-        <IconButton writes icon="archive-outline" label={t('archive.task')} onPress={archive} />
-      )}
-      {task.can.remove && (
-        <IconButton writes icon="trash-outline" label={t('task.delete')} onPress={remove} />
-      )}
-    </>
-  );
-}
+import { useTask } from '../hooks/tasks';
 
 function BoardLink({ board: { id, name } }: Pick<Task, 'board'>): ReactElement {
   const { t } = useTranslation('boards');
@@ -113,14 +68,14 @@ export function BoardTaskScreen({ route }: ScreenProps<'Task'>): ReactElement {
   return (
     <LoadedScreen query={useTask(id)}>
       {(task) => (
-        <StackScreen actions={<TaskActions task={task} />}>
-          <Thread
-            kind={taskThread}
-            subjectId={id}
-            openAt={entry}
-            header={<TaskBody task={task} edit={edit} />}
-          />
-        </StackScreen>
+        <ThreadScreen
+          title={task.title}
+          actions={<TaskActions task={task} />}
+          kind={taskThread}
+          subjectId={id}
+          openAt={entry}
+          header={<TaskBody task={task} edit={edit} />}
+        />
       )}
     </LoadedScreen>
   );

@@ -12,13 +12,16 @@ import type { Place, Stretch } from '../hooks/place';
 import { useScrolling } from '../hooks/scrolling';
 import { EntryCard, type EntryActions } from './EntryCard';
 
+/** About how far down a header its title ends. */
+const TITLE_DEPTH = 70;
+
 interface EntryListProps {
   place: Place;
   entryKind: ThreadKind['entryKind'];
   header: ReactNode;
   unreadFrom?: number | null;
   actions: EntryActions;
-  onTitleHidden?: (hidden: boolean) => void;
+  onTitleHidden: (hidden: boolean) => void;
 }
 
 function stretchOf(tokens: ViewToken<Entry | undefined>[]): Stretch | undefined {
@@ -66,8 +69,8 @@ export function EntryList({
       keyExtractor={({ id }) => id}
       initialScrollIndex={initialScrollIndex}
       onViewableItemsChanged={({ viewableItems }) => setInView(stretchOf(viewableItems))}
-      onScroll={({ nativeEvent }) => onTitleHidden?.(nativeEvent.contentOffset.y > size.touch)}
-      onLoad={() => initialScrollIndex === undefined && onTitleHidden?.(false)}
+      onScroll={({ nativeEvent }) => onTitleHidden(nativeEvent.contentOffset.y > TITLE_DEPTH)}
+      onLoad={() => initialScrollIndex === undefined && onTitleHidden(false)}
       keyboardShouldPersistTaps="handled"
       tabIndex={0}
       renderItem={({ item }) => (
@@ -113,7 +116,7 @@ export function EntryList({
         </View>
       }
       ListFooterComponent={
-        <View style={[layout.readable, layout.scrollEnd]}>
+        <View style={[layout.readable, styles.end]}>
           {query.hasNextPage && (
             <Button
               kind="quiet"
@@ -131,5 +134,7 @@ export function EntryList({
 const styles = StyleSheet.create({
   heading: { minHeight: size.touch },
   entry: { paddingBottom: space.small },
+  // Room for the buttons that float over the list.
+  end: { paddingBottom: size.touch },
   line: { flex: 1, height: 1, backgroundColor: colors.accent },
 });

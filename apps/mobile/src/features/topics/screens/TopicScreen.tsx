@@ -3,8 +3,8 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Fact, nameOf, Row } from '@/components/common';
-import { DetailTitle, LoadedScreen, StackScreen } from '@/components/screen';
-import { Thread, type Stretch } from '@/features/threads';
+import { DetailTitle, LoadedScreen } from '@/components/screen';
+import { ThreadScreen, type Stretch } from '@/features/threads';
 import { formatDate } from '@/i18n/dates';
 import type { ScreenProps } from '@/navigation/routes';
 
@@ -23,7 +23,6 @@ interface DiscussionProps {
 function Discussion({ topic, provisional, openAt }: DiscussionProps): ReactElement {
   const { t } = useTranslation('topics');
   const [inView, setInView] = useState<Stretch>();
-  const [titleHidden, setTitleHidden] = useState(false);
   // What was unread on arrival decides where the topic opens, and stays marked while it is read.
   const [arrival, setArrival] = useState({ topic, provisional });
   if (arrival.provisional && !provisional) setArrival({ topic, provisional });
@@ -31,36 +30,32 @@ function Discussion({ topic, provisional, openAt }: DiscussionProps): ReactEleme
   useReadMark(topic, provisional ? undefined : inView?.last);
 
   return (
-    <StackScreen
-      caption={titleHidden ? topic.title : undefined}
+    <ThreadScreen
+      title={topic.title}
       actions={<TopicActions topic={topic} />}
-    >
-      <Thread
-        kind={topicThread}
-        subjectId={topic.id}
-        openAt={openAt}
-        resumeAt={firstUnreadNumber ?? lastNumber}
-        unreadFrom={readNumber > 0 ? firstUnreadNumber : null}
-        onView={setInView}
-        onTitleHidden={setTitleHidden}
-        header={
-          <>
-            <DetailTitle>{topic.title}</DetailTitle>
-            <Row wrap>
-              <Fact
-                icon="person-outline"
-                text={t('startedBy', {
-                  name: nameOf(topic.author),
-                  date: formatDate(topic.createdAt),
-                })}
-              />
-              <Fact icon="chatbubbles-outline" text={t('posts', { count: topic.postCount })} />
-            </Row>
-            <TopicPills topic={topic} />
-          </>
-        }
-      />
-    </StackScreen>
+      kind={topicThread}
+      subjectId={topic.id}
+      openAt={openAt}
+      resumeAt={firstUnreadNumber ?? lastNumber}
+      unreadFrom={readNumber > 0 ? firstUnreadNumber : null}
+      onView={setInView}
+      header={
+        <>
+          <DetailTitle>{topic.title}</DetailTitle>
+          <Row wrap>
+            <Fact
+              icon="person-outline"
+              text={t('startedBy', {
+                name: nameOf(topic.author),
+                date: formatDate(topic.createdAt),
+              })}
+            />
+            <Fact icon="chatbubbles-outline" text={t('posts', { count: topic.postCount })} />
+          </Row>
+          <TopicPills topic={topic} />
+        </>
+      }
+    />
   );
 }
 

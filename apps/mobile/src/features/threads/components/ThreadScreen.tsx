@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { confirmed, Spinner } from '@/components/common';
+import { StackScreen } from '@/components/screen';
 import { layout } from '@/theme';
 
 import { useDeleteEntry, type ThreadRef } from '../hooks/entries';
@@ -25,10 +26,10 @@ interface ThreadProps extends ThreadRef {
   unreadFrom?: number | null;
   onView?: (inView: Stretch | undefined) => void;
   /** Says whether the top of the header is scrolled out of view. */
-  onTitleHidden?: (hidden: boolean) => void;
+  onTitleHidden: (hidden: boolean) => void;
 }
 
-function OneThread({
+function Thread({
   kind,
   subjectId,
   header,
@@ -93,7 +94,18 @@ function OneThread({
   );
 }
 
-/** The comments or posts of one subject under its detail, and the box beneath. It fills its screen. */
-export function Thread(props: ThreadProps): ReactElement {
-  return <OneThread key={props.subjectId} {...props} />;
+interface ThreadScreenProps extends Omit<ThreadProps, 'onTitleHidden'> {
+  /** Stands beside the way back once the header has scrolled away. */
+  title: string;
+  actions: ReactNode;
+}
+
+/** A subject's detail, with its comments or posts under it and the box beneath. */
+export function ThreadScreen({ title, actions, ...thread }: ThreadScreenProps): ReactElement {
+  const [titleHidden, setTitleHidden] = useState(false);
+  return (
+    <StackScreen caption={titleHidden ? title : undefined} actions={actions}>
+      <Thread key={thread.subjectId} {...thread} onTitleHidden={setTitleHidden} />
+    </StackScreen>
+  );
 }
