@@ -53,7 +53,11 @@ test('two people talk live in a topic', async ({ open, company }) => {
     await button(gia, 'Reply to Ada Admin').press('Enter');
     await gia.keyboard.type('pays');
     await gia.keyboard.press('Home');
-    await gia.keyboard.type('Noodles, @ad');
+    await gia.keyboard.type('Noodles, @a');
+    await expect(button(gia, 'Mention Ada Admin')).toBeVisible();
+    await gia.keyboard.press('Escape');
+    await expect(button(gia, 'Mention Ada Admin')).toBeHidden();
+    await gia.keyboard.type('d');
     await expect(button(gia, 'Mention Ada Admin')).toBeVisible();
     await expectAccessible(gia);
     await gia.keyboard.press('Enter');
@@ -120,6 +124,11 @@ test('a long topic opens at the first unread post, pages both ways and holds sti
     .poll(async () => (await gia.get(`/topics/${id}`)).readNumber)
     .toBeGreaterThanOrEqual(125);
 
+  const inReadingOrder = (await page.getByText(/^Number \d+\./).allTextContents()).map((words) =>
+    parseInt(words.slice('Number '.length)),
+  );
+  expect(inReadingOrder).toEqual(inReadingOrder.toSorted((one, other) => one - other));
+
   const before = await topOf(numbered(page, 125));
   await button(page, 'Inbox').click();
   await expect(text(page, 'No notices')).toBeVisible();
@@ -155,7 +164,8 @@ test('unsent text survives a reload, and a reply whose response was dropped is s
 
   await button(page, 'Reply to Ada Admin').click();
   await box(page).fill('Noodles @A');
-  await button(page, 'Mention Ada Admin').click();
+  await button(page, 'Mention Ada Admin').waitFor();
+  await page.keyboard.press('Tab');
   await page.reload();
   await expect(box(page)).toHaveValue('Noodles @Ada Admin ');
   await expect(text(page, 'Replying to Ada Admin')).toBeVisible();

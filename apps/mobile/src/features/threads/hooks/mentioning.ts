@@ -59,12 +59,16 @@ export function useMentioning({
     key,
     ctrlKey,
     metaKey,
+    shiftKey,
     isComposing,
   }: KeyboardEvent): (() => unknown) | undefined {
     if (key === 'Enter' && (ctrlKey || metaKey)) return onSubmit;
-    if (!current || isComposing) return undefined;
+    if (!current || shiftKey || isComposing) return undefined;
     return {
       Enter: () => choose(current),
+      Tab: () => choose(current),
+      // No name is typed before the text's start, so the suggestions go until the caret moves.
+      Escape: () => setCaret({ caret: 0, moved: false }),
       ArrowDown: () => setSteps(steps + 1),
       ArrowUp: () => setSteps(steps - 1),
     }[key];
