@@ -13,6 +13,8 @@ import {
 const card = (page, title) => page.getByRole('button', { name: new RegExp(`${title}.*Ada Admin`) });
 const checkbox = (page, name) => page.getByRole('checkbox', { name, exact: true });
 const heading = (page, name) => page.getByRole('heading', { name, exact: true });
+const onDevice = async (page) =>
+  JSON.stringify(await page.context().storageState({ indexedDB: true }));
 const publish = (author, fields) =>
   author.post('/articles', { type: 'article', body: 'Welcome.', status: 'published', ...fields });
 
@@ -53,10 +55,8 @@ test('check 10: a comment deleted by its author shows "Comment removed"', async 
   await button(page, 'Send').click();
 
   const colleague = await open(company.admin, `/articles/${id}`);
-  const onDevice = async () =>
-    JSON.stringify(await colleague.context().storageState({ indexedDB: true }));
   await expect(text(colleague, 'The soup is awful')).toBeVisible();
-  await expect.poll(onDevice).toContain('The soup is awful');
+  await expect.poll(() => onDevice(colleague)).toContain('The soup is awful');
   await colleague.goto('about:blank');
 
   await button(page, 'Comment by Mo Member').click();
@@ -66,7 +66,7 @@ test('check 10: a comment deleted by its author shows "Comment removed"', async 
 
   await colleague.goto(`/articles/${id}`);
   await expect(text(colleague, 'Comment removed')).toBeVisible();
-  await expect.poll(onDevice).not.toContain('The soup is awful');
+  await expect.poll(() => onDevice(colleague)).not.toContain('The soup is awful');
 });
 
 test('a must-read announcement goes from a draft to everyone’s confirmation', async ({
@@ -202,6 +202,9 @@ test('articles are found by type, tag and search, and editors keep the tags tidy
   await button(page, 'Clear the search').click();
   await checkbox(page, '#People').click();
   await expect(cards).toHaveText([/Party/]);
+  // A filtered list is kept for reading offline, and a search is not.
+  await expect.poll(() => onDevice(page)).toMatch(/tag\W+People/);
+  expect(await onDevice(page)).not.toContain('ubergabe');
 
   await cards.click();
   await button(page, 'Edit article').click();
@@ -242,6 +245,7 @@ test('the reader shows markup as text, loads nothing from elsewhere and scrolls 
   const body = [
     '<script>document.title = "ran"</script>',
     '![Chart](https://pictures.invalid/chart.png) [Run](javascript:alert(1)) [File](ftp://a.invalid)',
+    '| When | What |\n| - | - |\n| The Monday after | Breakfast on the new floor |',
     `${'| Heading '.repeat(9)}\n${'| - '.repeat(9)}\n${'| Cell '.repeat(9)}`,
     `\`\`\`\n${'long line '.repeat(30)}\n\`\`\``,
     `${'>'.repeat(20_000)} deep`,
@@ -258,7 +262,8 @@ test('the reader shows markup as text, loads nothing from elsewhere and scrolls 
 
   const lastCell = page.getByRole('cell').last();
   await expect(lastCell).not.toBeInViewport();
-  await page.getByRole('cell').first().hover();
+  await expect(page.getByRole('cell', { name: 'Breakfast' })).toBeInViewport({ ratio: 0.99 });
+  await page.getByRole('cell', { name: 'Cell' }).first().hover();
   await page.mouse.wheel(2000, 0);
   await expect(lastCell).toBeInViewport();
   await expect(heading(page, 'Oddities')).toBeInViewport();

@@ -5,14 +5,14 @@ import {
   pictureIdIn,
   replaceWithLink,
   toggleCode,
+  toggleEmphasis,
   toggleLineStyle,
-  toggleMark,
 } from './formatting';
 
 const ID = '0b8f7c1e-58a1-4d0c-9a55-3f1f6f0f2a11';
 const TOOLS = {
-  bold: (selection) => toggleMark(selection, '**', 'text'),
-  italic: (selection) => toggleMark(selection, '*', 'text'),
+  bold: (selection) => toggleEmphasis(selection, '**', 'text'),
+  italic: (selection) => toggleEmphasis(selection, '*', 'text'),
   code: (selection) => toggleCode(selection, 'text'),
   heading: (selection) => toggleLineStyle(selection, 'heading'),
   numbers: (selection) => toggleLineStyle(selection, 'numbers'),
@@ -25,6 +25,11 @@ it.each([
   ['bold', 'a «big »deal', 'a **«big»** deal'],
   ['bold', 'a **«big»** deal', 'a «big» deal'],
   ['bold', '«»', '**«text»**'],
+  ['bold', '«注意：»请关门', '**«注意»**：请关门'],
+  ['bold', '请看«《手册》»。', '请看《**«手册》»**。'],
+  ['bold', '«Note:» shut it', '**«Note:»** shut it'],
+  ['bold', '«One\n\n- two»', '«**One**\n\n- **two**»'],
+  ['bold', '«**One**\n\n- **two**»', '«One\n\n- two»'],
   ['italic', '**«big»**', '***«big»***'],
   ['italic', '***«big»***', '**«big»**'],
   ['code', 'run «ls»', 'run `«ls»`'],

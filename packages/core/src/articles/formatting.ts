@@ -16,6 +16,8 @@ const LINE_STYLES = {
 type LineStyle = keyof typeof LINE_STYLES;
 
 const PICTURE_SCHEME = 'picture:';
+// ASCII punctuation may be Markdown's own, as a link's brackets are.
+const NOT_WIDE_PUNCTUATION = /[\P{P}!-~]/u;
 
 /** Puts `before`, `inner` and `after` in place of the selection, and selects `inner`. */
 function replace(
@@ -43,7 +45,7 @@ export function selectedText({ text, start, end }: Selected): string {
 }
 
 /** Puts a mark such as `**` around the selection, or around `sample`; or takes it off again. */
-export function toggleMark(selection: Selected, mark: string, sample: string): Selected {
+function toggleMark(selection: Selected, mark: string, sample: string): Selected {
   const { text, start, end } = withoutEdgeSpaces(selection);
   const inner = text.slice(start, end);
   let run = 0;
@@ -58,6 +60,33 @@ export function toggleMark(selection: Selected, mark: string, sample: string): S
 function withoutLineStyle(line: string): string {
   const style = Object.values(LINE_STYLES).find(({ pattern }) => pattern.test(line));
   return style ? line.replace(style.pattern, '') : line;
+}
+
+/** Markdown ignores stars between punctuation and a letter, as they would stand in `注意：请`. */
+function withoutEdgePunctuation({ text, start, end }: Selected): Selected {
+  const inner = text.slice(start, end);
+  const touchesLetter = (index: number): boolean => /[\p{L}\p{N}]/u.test(text.charAt(index));
+  const opening = touchesLetter(start - 1) ? inner.search(NOT_WIDE_PUNCTUATION) : 0;
+  const closing = touchesLetter(end)
+    ? [...inner].reverse().join('').search(NOT_WIDE_PUNCTUATION)
+    : 0;
+  return { text, start: start + Math.max(opening, 0), end: end - Math.max(closing, 0) };
+}
+
+/** The words of a line, inside its line style and any stars around them. */
+function wordsOf(line: string): Selected {
+  const styled = withoutLineStyle(line);
+  const stars = /^(\*{1,3}).*\1$/.exec(styled)?.[1]?.length ?? 0;
+  return { text: line, start: line.length - styled.length + stars, end: line.length - stars };
+}
+
+/** Bold or italic. It can't span paragraphs or list items, so each line gets its own stars. */
+export function toggleEmphasis(selection: Selected, stars: '*' | '**', sample: string): Selected {
+  const trimmed = withoutEdgeSpaces(selection);
+  const lines = selectedText(selection).split('\n');
+  if (lines.length === 1) return toggleMark(withoutEdgePunctuation(trimmed), stars, sample);
+  const marked = lines.map((line) => line.trim() && toggleMark(wordsOf(line), stars, sample).text);
+  return replace(trimmed, '', marked.join('\n'));
 }
 
 /** Gives the selected lines a style in place of the one they have; or takes it off again. */

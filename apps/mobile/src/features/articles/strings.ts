@@ -34,6 +34,7 @@ export const strings = {
   },
   unpublishing: {
     title: 'Unpublish this article?',
+    done: 'Article unpublished',
     mine: 'It goes back to your drafts, with its comments.',
     active: 'It goes back to the drafts of {{name}}, and only they can publish it again.',
     removed: 'Its author has left, so nobody will be able to open it or publish it again.',
@@ -87,7 +88,12 @@ export const strings = {
     text: 'text',
     table: '| Column | Column |\n| --- | --- |\n| Cell | Cell |\n| Cell | Cell |',
   },
-  link: { address: 'Address', label: 'Words to show', add: 'Add link' },
+  link: {
+    address: 'Address',
+    label: 'Words to show',
+    add: 'Add link',
+    unusable: 'Enter a web address or an e-mail address.',
+  },
   tags: {
     title: 'Tags',
     shown: '#{{name}}',

@@ -2,7 +2,7 @@ import type { Article } from '@office/core/articles';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionMenu, confirmed, IconButton, nameOf } from '@/components/common';
+import { ActionMenu, confirmed, IconButton, nameOf, showSuccess } from '@/components/common';
 import { useMembership } from '@/features/organization';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { useGoBack } from '@/navigation/useGoBack';
@@ -28,7 +28,11 @@ export function ArticleActions({ article }: { article: Article }): ReactElement 
       action: t('actions.unpublish'),
       destructive: true,
     });
-    if (isSure) editArticle.mutate({ id, version, status: 'draft' }, { onSuccess: goBack });
+    const onSuccess = (): void => {
+      goBack();
+      showSuccess(t('unpublishing.done'));
+    };
+    if (isSure) editArticle.mutate({ id, version, status: 'draft' }, { onSuccess });
   }
 
   return (

@@ -1,7 +1,7 @@
 import type { ArticleSummary } from '@office/core/articles';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Avatar, Card, Fact, MarkedText, nameOf, Pill, Row, Text } from '@/components/common';
 import { formatDate } from '@/i18n/dates';
@@ -29,13 +29,15 @@ export const ArticleCard = memo(function ArticleCard({
     <Card
       onPress={() => navigation.navigate(status === 'draft' ? 'EditArticle' : 'Article', { id })}
     >
-      <ArticlePills article={article} />
       <Row style={styles.head}>
-        <MarkedText query={query} variant="cardTitle" color="accentText" style={layout.fill}>
-          {title}
-        </MarkedText>
+        <View style={layout.fill}>
+          <ArticlePills article={article} />
+        </View>
         {!read && <Pill label={t('unread')} tone="done" />}
       </Row>
+      <MarkedText query={query} variant="cardTitle" color="accentText">
+        {title}
+      </MarkedText>
       {excerpt ? (
         <MarkedText query={query} numberOfLines={query ? 3 : 2}>
           {excerpt}

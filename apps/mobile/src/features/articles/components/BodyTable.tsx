@@ -15,21 +15,30 @@ interface NodeProps {
   children: ReactNode;
 }
 
-/** An ideograph is about as wide as two letters. */
-function lettersIn({ content, children }: ASTNode): number {
-  const own = content ? content.replace(/[\u2e80-\ud7ff]/g, '--').length : 0;
-  return children.reduce((sum, child) => sum + lettersIn(child), own);
+function textOf({ content, children }: ASTNode): string {
+  return (content || '') + children.map(textOf).join('');
 }
 
-/** Rows are laid out apart, so each column takes one width from its longest cell. */
+/** A cell wraps onto a second line, between words, before its table scrolls. */
+function lettersAcross(cell: ASTNode): number {
+  // An ideograph is about as wide as two letters, and a line may break after it.
+  const text = textOf(cell).replace(/[\u2e80-\ud7ff]/g, '- ');
+  const wordLengths = text.split(' ', COLUMN_LETTERS.most).map(({ length }) => length);
+  return Math.max(text.length / 2, ...wordLengths);
+}
+
+/** Rows are laid out apart, so each column takes one width from its widest cell. */
 function columnLetters(table: ASTNode): number[] {
-  const longest: number[] = [];
+  const widest: number[] = [];
   for (const row of table.children.flatMap((section) => section.children)) {
     for (const cell of row.children) {
-      longest[cell.index] = Math.max(longest[cell.index] ?? COLUMN_LETTERS.least, lettersIn(cell));
+      widest[cell.index] = Math.max(
+        widest[cell.index] ?? COLUMN_LETTERS.least,
+        lettersAcross(cell),
+      );
     }
   }
-  return longest.map((letters) => Math.min(letters + 1, COLUMN_LETTERS.most));
+  return widest.map((letters) => Math.min(letters + 1, COLUMN_LETTERS.most));
 }
 
 /** Fills the width, and scrolls sideways when its content needs more. */

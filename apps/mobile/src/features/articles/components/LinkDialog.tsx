@@ -5,6 +5,7 @@ import { z } from 'zod';
 
 import { Button, Dialog, isSafeLink } from '@/components/common';
 import { TextField, useCheckedForm } from '@/components/form';
+import { i18n } from '@/i18n';
 
 /** People leave out `https://` and `mailto:`. */
 function wholeAddress(typed: string): string {
@@ -18,7 +19,7 @@ const Link = z.object({
   address: z
     .string()
     .overwrite(wholeAddress)
-    .refine(isSafeLink, 'Enter a web address or an e-mail address.'),
+    .refine(isSafeLink, { error: () => i18n.t('articles:link.unusable') }),
   label: z.string(),
 });
 

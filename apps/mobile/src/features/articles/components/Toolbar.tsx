@@ -1,8 +1,8 @@
 import {
   addBlock,
   toggleCode,
+  toggleEmphasis,
   toggleLineStyle,
-  toggleMark,
   type Selected,
 } from '@office/core/articles';
 import type { ReactElement } from 'react';
@@ -53,8 +53,8 @@ export function Toolbar({ onFormat, onLink, onPicture, isUploading }: ToolbarPro
   );
 
   const tools: Tool[] = [
-    formats('bold', glyph('B'), (at) => toggleMark(at, '**', sample)),
-    formats('italic', glyph('I', italic), (at) => toggleMark(at, '*', sample)),
+    formats('bold', glyph('B'), (at) => toggleEmphasis(at, '**', sample)),
+    formats('italic', glyph('I', italic), (at) => toggleEmphasis(at, '*', sample)),
     formats('heading', glyph('H'), (at) => toggleLineStyle(at, 'heading')),
     formats('bullets', icon('list'), (at) => toggleLineStyle(at, 'bullets')),
     formats('numbers', glyph('1.'), (at) => toggleLineStyle(at, 'numbers')),
