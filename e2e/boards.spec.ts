@@ -27,13 +27,15 @@ test('check 4: a board shared with Sales is seen in Sales and not in Finance', a
   await expectAccessible(page);
 
   await button(page, 'Board menu').click();
-  await button(page, 'Board settings').click();
-  await button(page, 'Share').click();
+  await button(page, 'Share board').click();
   await page.getByRole('button', { name: 'Departments:' }).click();
   await checkbox(page, 'Sales').click();
   await button(page, 'Done').click();
   await expectAccessible(page);
   await button(page, 'Save').click();
+  await expect(text(page, 'Sharing saved')).toBeVisible();
+  await button(page, 'Board menu').click();
+  await button(page, 'Board settings').click();
   await expect(button(page, 'Sam Sales Through Sales')).toBeVisible();
   await expectAccessible(page);
 
@@ -63,6 +65,14 @@ test('a task is edited in place, and its history tells of it in plain words', as
   await expectAccessible(page);
   await page.getByRole('radio', { name: 'Sam Sales' }).click();
   await tile(page, 'Due date').click();
+  await button(page, 'In a week').click();
+  await expect
+    .poll(async () => (await team.lead.get(board.cards.Plan.path)).dueDate)
+    .toBe(inDays(7));
+  await tile(page, 'Due date').click();
+  await button(page, 'Clear Due date').click();
+  await button(page, 'Save').click();
+  await tile(page, 'Due date').click();
   await field(page, 'Due date').fill('2099-06-15');
   await button(page, 'Save').click();
   await tile(page, 'Progress').click();
@@ -70,7 +80,6 @@ test('a task is edited in place, and its history tells of it in plain words', as
   await button(page, 'Save').click();
   await expect(text(page, 'Enter a whole number from 0 to 100.')).toBeVisible();
   await button(page, '50%').click();
-  await button(page, 'Save').click();
   await tile(page, 'Status').click();
   await page.getByRole('radio', { name: 'In progress' }).click();
 
@@ -109,6 +118,31 @@ test('a task is edited in place, and its history tells of it in plain words', as
     await abroad.goto('/?date=2099-06-15');
     await expect(text(abroad, 'Plan the launch')).toBeVisible();
   }
+});
+
+test('a task added under a search stays in sight, and Escape asks before dropping the next', async ({
+  open,
+  team,
+}) => {
+  const board = await team.boardWith(['Web', 'Print']);
+  const page = await open(team.sam, board.path, WIDE);
+  await field(page, 'Search tasks').fill('web');
+  await expect(card(page, 'Print')).toBeHidden();
+
+  await button(column(page, 'To do'), 'Add a task').click();
+  await field(page, 'New task').pressSequentially('Radio\n');
+  await expect.poll(() => titlesIn(page, 'To do')).toEqual(['Web', 'Radio']);
+
+  await page.keyboard.type('Film');
+  await page.keyboard.press('Escape');
+  await button(page, 'Discard').click();
+  await button(column(page, 'To do'), 'Add a task').click();
+  await expect(field(page, 'New task')).toHaveValue('');
+  await page.keyboard.press('Escape');
+  await expect(field(page, 'New task')).toBeHidden();
+
+  await field(page, 'Search tasks').fill('print');
+  await expect.poll(() => titlesIn(page, 'To do')).toEqual(['Print']);
 });
 
 test('two people edit one description, and the second sees both texts', async ({ open, team }) => {

@@ -60,6 +60,7 @@ it.each([
   [{ text: 'ubergabe' }, 'A'],
   [{ text: '年会' }, 'B'],
   [{ ownerKeys: ['ann'] }, 'A'],
+  [{ ownerKeys: ['ann'], exemptIds: ['D'] }, 'AD'],
   [{ dueGroups: ['overdue'] }, 'AB'],
   [{ dueGroups: ['thisWeek', 'undated'] }, 'CD'],
   [{ dueGroups: ['overdue'], ownerKeys: [UNOWNED] }, 'B'],

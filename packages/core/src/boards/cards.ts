@@ -72,6 +72,8 @@ export interface CardFilter {
   text: string;
   ownerKeys: string[];
   dueGroups: DueGroup[];
+  /** The cards that pass regardless. */
+  exemptIds?: string[];
 }
 
 function isDueIn(groups: DueGroup[], card: ShownCard, today: Today): boolean {
@@ -82,13 +84,14 @@ function isDueIn(groups: DueGroup[], card: ShownCard, today: Today): boolean {
 
 export function filterCards(
   cards: ShownCard[],
-  { text, ownerKeys, dueGroups }: CardFilter,
+  { text, ownerKeys, dueGroups, exemptIds = [] }: CardFilter,
   today: Today,
 ): ShownCard[] {
   return cards.filter(
     (card) =>
-      (ownerKeys.length === 0 || ownerKeys.includes(ownerOf(card)?.id ?? UNOWNED)) &&
-      (dueGroups.length === 0 || isDueIn(dueGroups, card, today)) &&
-      (text === '' || matchesSearch(card.title, text)),
+      exemptIds.includes(card.id) ||
+      ((ownerKeys.length === 0 || ownerKeys.includes(ownerOf(card)?.id ?? UNOWNED)) &&
+        (dueGroups.length === 0 || isDueIn(dueGroups, card, today)) &&
+        (text === '' || matchesSearch(card.title, text))),
   );
 }

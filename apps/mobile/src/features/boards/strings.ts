@@ -59,6 +59,7 @@ export const strings = {
     title: 'Shared with',
     action: 'Share',
     dialog: 'Share board',
+    saved: 'Sharing saved',
     departments: 'Departments',
     departmentsHint: 'Whoever is in one of these sees the board, now or later.',
     people: 'People',
@@ -99,6 +100,8 @@ export const strings = {
   due: {
     overdue: 'Overdue',
     today: 'Today',
+    tomorrow: 'Tomorrow',
+    inAWeek: 'In a week',
     thisWeek: 'This week',
     later: 'Later',
     undated: 'No due date',

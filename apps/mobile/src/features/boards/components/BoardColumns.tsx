@@ -45,9 +45,16 @@ interface BoardColumnsProps {
   cards: ShownCard[];
   today: PlainDate;
   onMove: (move: CardMove) => void;
+  onAdded: (id: string) => void;
 }
 
-export function BoardColumns({ board, cards, today, onMove }: BoardColumnsProps): ReactElement {
+export function BoardColumns({
+  board,
+  cards,
+  today,
+  onMove,
+  onAdded,
+}: BoardColumnsProps): ReactElement {
   const { columns } = board;
   const scroller = useRef<ScrollView>(null);
   const [width, setWidth] = useState(0);
@@ -97,6 +104,7 @@ export function BoardColumns({ board, cards, today, onMove }: BoardColumnsProps)
               dragger={dragger}
               lifted={lifted}
               onAskMove={setMovingId}
+              onAdded={onAdded}
             />
           ))}
       </ScrollView>

@@ -25,6 +25,7 @@ interface ColumnViewProps {
   dragger: CardDragger;
   lifted: Lifted | undefined;
   onAskMove: (id: string) => void;
+  onAdded: (id: string) => void;
 }
 
 /** A column's cards without the lifted one, and with a gap if it would land here. */
@@ -45,6 +46,7 @@ export function ColumnView({
   dragger,
   lifted,
   onAskMove,
+  onAdded,
 }: ColumnViewProps): ReactElement {
   const navigation = useAppNavigation();
   const online = useOnline();
@@ -60,6 +62,11 @@ export function ColumnView({
   useEffect(() => {
     if (addedId && addedId === lastId) list.current?.scrollToEnd();
   }, [addedId, lastId]);
+
+  function reveal(id: string): void {
+    setAddedId(id);
+    onAdded(id);
+  }
 
   function enlist({ nativeEvent }: LayoutChangeEvent): void {
     const top = nativeEvent.layout.y;
@@ -106,7 +113,7 @@ export function ColumnView({
           />
         </DragSurface>
       </View>
-      {canWork && <CardAdder column={column} onAdded={setAddedId} />}
+      {canWork && <CardAdder column={column} onAdded={reveal} />}
     </View>
   );
 }

@@ -1,9 +1,9 @@
 import { TaskEdit, type Task } from '@office/core/boards';
-import { DESCRIPTION_LIMIT, TITLE_LIMIT } from '@office/core/common';
+import { DESCRIPTION_LIMIT, shiftDate, TITLE_LIMIT } from '@office/core/common';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Chip, Row } from '@/components/common';
+import { Chip, Row, type Option } from '@/components/common';
 import {
   MomentField,
   TextField,
@@ -13,6 +13,7 @@ import {
 } from '@/components/form';
 
 import { useEditTask } from '../hooks/tasks';
+import { useToday } from '../hooks/today';
 import { InPlaceForm } from './InPlaceForm';
 
 export const TYPED_FIELDS = ['title', 'description', 'dueDate', 'progress'] as const;
@@ -27,9 +28,40 @@ export interface Editing {
 }
 
 const QUARTERS = [0, 25, 50, 75, 100];
+const DAYS_AHEAD = [
+  { name: 'today', days: 0 },
+  { name: 'tomorrow', days: 1 },
+  { name: 'inAWeek', days: 7 },
+] as const;
 
-function Input({ form, name }: { form: CheckedForm<TaskEdit>; name: TypedField }): ReactElement {
+interface InputProps {
+  form: CheckedForm<TaskEdit>;
+  name: TypedField;
+}
+
+/** The usual values of a field, each saved by one tap. */
+function Shortcuts({
+  form,
+  name,
+  options,
+}: InputProps & { options: Option<string | number>[] }): ReactElement {
+  function save(value: string | number): Promise<void> {
+    form.setValue(name, value, { shouldDirty: true });
+    return form.submit();
+  }
+
+  return (
+    <Row wrap gap="tiny">
+      {options.map(({ value, label }) => (
+        <Chip key={value} writes label={label} onPress={() => save(value)} />
+      ))}
+    </Row>
+  );
+}
+
+function Input({ form, name }: InputProps): ReactElement {
   const { t } = useTranslation(['boards', 'common']);
+  const today = useToday().date;
   const field = { form, name, label: t(`task.${name}`) };
   switch (name) {
     case 'title':
@@ -39,22 +71,29 @@ function Input({ form, name }: { form: CheckedForm<TaskEdit>; name: TypedField }
         <TextField {...field} limit={DESCRIPTION_LIMIT} multiline numberOfLines={8} autoFocus />
       );
     case 'dueDate':
-      return <MomentField {...field} mode="date" clearable />;
+      return (
+        <>
+          <MomentField {...field} mode="date" clearable />
+          <Shortcuts
+            {...field}
+            options={DAYS_AHEAD.map((day) => ({
+              value: shiftDate(today, day.days),
+              label: t(`due.${day.name}`),
+            }))}
+          />
+        </>
+      );
     case 'progress':
       return (
         <>
           <TextField {...field} numeric autoFocus selectTextOnFocus />
-          <Row wrap gap="tiny">
-            {QUARTERS.map((percent) => (
-              <Chip
-                key={percent}
-                label={t('common:percent', { percent })}
-                onPress={() =>
-                  form.setValue(name, percent, { shouldDirty: true, shouldValidate: true })
-                }
-              />
-            ))}
-          </Row>
+          <Shortcuts
+            {...field}
+            options={QUARTERS.map((percent) => ({
+              value: percent,
+              label: t('common:percent', { percent }),
+            }))}
+          />
         </>
       );
   }

@@ -1,10 +1,4 @@
-import {
-  BoardKind,
-  DUE_GROUPS,
-  UNOWNED,
-  type Assignee,
-  type CardFilter,
-} from '@office/core/boards';
+import { BoardKind, DUE_GROUPS, UNOWNED, type Assignee } from '@office/core/boards';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -12,8 +6,7 @@ import { Button, Chip, Choice, Dialog, Row, Section, type Option } from '@/compo
 import { useMembership } from '@/features/organization';
 
 import type { BoardFilter } from '../hooks/boards';
-
-export type CardChoices = Omit<CardFilter, 'text'>;
+import type { CardChoices } from '../hooks/cards';
 
 export const EVERY_BOARD: BoardFilter = { archived: false };
 export const EVERY_CARD: CardChoices = { ownerKeys: [], dueGroups: [] };

@@ -1,45 +1,11 @@
-import { BoardShares, isShared, type BoardDetail } from '@office/core/boards';
+import { isShared, type BoardDetail } from '@office/core/boards';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, nameOf, Pill, Row, Section, Text } from '@/components/common';
-import { FormDialog, useCheckedForm } from '@/components/form';
-import { DepartmentsField, MembersField, useDepartments } from '@/features/organization';
+import { useDepartments } from '@/features/organization';
 
-import { useShareBoard } from '../hooks/boards';
-
-function ShareDialog({
-  board,
-  onClose,
-}: {
-  board: BoardDetail;
-  onClose: () => void;
-}): ReactElement {
-  const { t } = useTranslation('boards');
-  const form = useCheckedForm<BoardShares, BoardDetail>({
-    schema: BoardShares,
-    initial: { departmentIds: board.departmentIds, memberIds: board.memberIds },
-    send: useShareBoard(board.id).mutateAsync,
-    onDone: onClose,
-  });
-  return (
-    <FormDialog form={form} title={t('sharing.dialog')} onClose={onClose}>
-      <DepartmentsField
-        form={form}
-        name="departmentIds"
-        label={t('sharing.departments')}
-        hint={t('sharing.departmentsHint')}
-      />
-      <MembersField
-        form={form}
-        name="memberIds"
-        label={t('sharing.people')}
-        known={board.namedMembers}
-        without={[board.ownerId]}
-      />
-    </FormDialog>
-  );
-}
+import { canShare, ShareDialog } from './ShareDialog';
 
 export function SharingSettings({ board }: { board: BoardDetail }): ReactElement {
   const { t } = useTranslation('boards');
@@ -51,8 +17,7 @@ export function SharingSettings({ board }: { board: BoardDetail }): ReactElement
     <Section
       title={t('sharing.title')}
       action={
-        board.can.manage &&
-        !isPersonal && (
+        canShare(board) && (
           <Button
             compact
             writes

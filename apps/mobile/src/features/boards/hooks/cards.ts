@@ -1,7 +1,9 @@
 import {
+  filterCards,
   shownCards,
   withMove,
   type BoardDetail,
+  type CardFilter,
   type CardMove,
   type ShownCard,
 } from '@office/core/boards';
@@ -11,6 +13,9 @@ import { queryClient } from '@/api/queryClient';
 
 import { boardKey } from './boards';
 import { useEditTask } from './tasks';
+import { useToday } from './today';
+
+export type CardChoices = Pick<CardFilter, 'ownerKeys' | 'dueGroups'>;
 
 /** A board's cards. A move shows at once, and is taken back if the server refuses it. */
 export function useCards(board: BoardDetail): [cards: ShownCard[], move: (move: CardMove) => void] {
@@ -36,4 +41,21 @@ export function useCards(board: BoardDetail): [cards: ShownCard[], move: (move: 
   );
 
   return [useMemo(() => shownCards(board, unconfirmed), [board, unconfirmed]), move];
+}
+
+/** The cards that pass. One that is added under a filter stays in sight until the filter changes. */
+export function useFilteredCards(
+  cards: ShownCard[],
+  choices: CardChoices,
+  text: string,
+): [shown: ShownCard[], keepShown: (id: string) => void] {
+  const today = useToday();
+  const [added, setAdded] = useState({ choices, text, ids: [] as string[] });
+  if (added.choices !== choices || added.text !== text) setAdded({ choices, text, ids: [] });
+
+  const shown = useMemo(
+    () => filterCards(cards, { ...choices, text, exemptIds: added.ids }, today),
+    [cards, choices, text, added.ids, today],
+  );
+  return [shown, (id) => setAdded((last) => ({ ...last, ids: [...last.ids, id] }))];
 }

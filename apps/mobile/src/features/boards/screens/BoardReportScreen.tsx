@@ -19,7 +19,7 @@ import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { useBoard, useDoneByWeek } from '../hooks/boards';
 import { useToday } from '../hooks/today';
 
-const OVERDUE_AT_A_TIME = 10;
+const AT_A_TIME = 10;
 const formatWeek = formatter({ day: 'numeric', month: 'short' });
 
 function Panel({ title, children }: { title: string; children: ReactNode }): ReactElement {
@@ -46,32 +46,51 @@ function Figure({ value, label }: { value: number; label: string }): ReactElemen
   );
 }
 
+interface FirstFewProps<Item> {
+  of: Item[];
+  children: (shown: Item[]) => ReactNode;
+}
+
+/** Keeps a long list from pushing the rest of the report out of reach. */
+function FirstFew<Item>({ of: items, children }: FirstFewProps<Item>): ReactElement {
+  const { t } = useTranslation('boards');
+  const [count, setCount] = useState(AT_A_TIME);
+  return (
+    <>
+      {children(items.slice(0, count))}
+      {items.length > count && (
+        <Button
+          kind="secondary"
+          label={t('report.more')}
+          onPress={() => setCount(count + AT_A_TIME)}
+        />
+      )}
+    </>
+  );
+}
+
 function Overdue({ cards }: { cards: ShownCard[] }): ReactElement {
   const { t } = useTranslation('boards');
   const navigation = useAppNavigation();
-  const [shownCount, setShownCount] = useState(OVERDUE_AT_A_TIME);
   const overdue = overdueCards(cards, useToday().date);
 
   return (
     <Section title={t('report.overdue', { count: overdue.length })}>
-      {overdue.slice(0, shownCount).map(({ id, title, dueDate, assignee }) => (
-        <ListRow
-          key={id}
-          title={title}
-          detail={t('report.wasDue', {
-            date: formatDate(dueDate),
-            name: assignee ? nameOf(assignee.member) : t('task.noOwner'),
-          })}
-          onPress={() => navigation.navigate('Task', { id })}
-        />
-      ))}
-      {overdue.length > shownCount && (
-        <Button
-          kind="secondary"
-          label={t('report.more')}
-          onPress={() => setShownCount(shownCount + OVERDUE_AT_A_TIME)}
-        />
-      )}
+      <FirstFew of={overdue}>
+        {(shown) =>
+          shown.map(({ id, title, dueDate, assignee }) => (
+            <ListRow
+              key={id}
+              title={title}
+              detail={t('report.wasDue', {
+                date: formatDate(dueDate),
+                name: assignee ? nameOf(assignee.member) : t('task.noOwner'),
+              })}
+              onPress={() => navigation.navigate('Task', { id })}
+            />
+          ))
+        }
+      </FirstFew>
     </Section>
   );
 }
@@ -104,7 +123,11 @@ function Report({ board }: { board: BoardDetail }): ReactElement {
         </Panel>
         {byOwner.length > 0 && (
           <Panel title={t('report.byOwner')}>
-            <BarChart horizontal color="link" label={t('report.byOwner')} bars={byOwner} />
+            <FirstFew of={byOwner}>
+              {(bars) => (
+                <BarChart horizontal color="link" label={t('report.byOwner')} bars={bars} />
+              )}
+            </FirstFew>
           </Panel>
         )}
         <Panel title={t('report.byWeek')}>

@@ -1,54 +1,22 @@
-import { filterCards, type BoardDetail } from '@office/core/boards';
-import { useMemo, useState, type ReactElement } from 'react';
+import type { BoardDetail } from '@office/core/boards';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import {
-  ActionMenu,
-  IconButton,
-  ProgressBar,
-  Row,
-  SearchBox,
-  Stack,
-  Text,
-} from '@/components/common';
+import { ProgressBar, Row, SearchBox, Stack, Text } from '@/components/common';
 import { LoadedScreen, StackScreen } from '@/components/screen';
 import { useSearch } from '@/hooks/useSearch';
 import { BoardColumns } from '@/navigation/gestures';
 import type { ScreenProps } from '@/navigation/routes';
-import { useAppNavigation } from '@/navigation/useAppNavigation';
-import { layout, space, useIsWide } from '@/theme';
+import { layout, space } from '@/theme';
 
 import { ArchivedBanner } from '../components/ArchivedBanner';
+import { BoardActions } from '../components/BoardActions';
 import { CardFilterDialog, EVERY_CARD } from '../components/FilterDialogs';
 import { useBoard, useEditBoard } from '../hooks/boards';
-import { useCards } from '../hooks/cards';
+import { useCards, useFilteredCards } from '../hooks/cards';
 import { useToday } from '../hooks/today';
 import { tallyInWords } from '../wording';
-
-const PLACES = [
-  { screen: 'BoardReport', icon: 'stats-chart-outline', name: 'report.title' },
-  { screen: 'BoardArchive', icon: 'archive-outline', name: 'archive.title' },
-  { screen: 'BoardSettings', icon: 'settings-outline', name: 'board.settings' },
-] as const;
-
-function Places({ id }: { id: string }): ReactElement {
-  const { t } = useTranslation('boards');
-  const navigation = useAppNavigation();
-  const actions = PLACES.map(({ screen, icon, name }) => ({
-    icon,
-    label: t(name),
-    onPress: () => navigation.navigate(screen, { id }),
-  }));
-  if (!useIsWide()) return <ActionMenu label={t('board.menu')} actions={actions} />;
-  return (
-    <Row gap="tiny">
-      {actions.map((action) => (
-        <IconButton key={action.label} {...action} />
-      ))}
-    </Row>
-  );
-}
 
 function OpenBoard({ board }: { board: BoardDetail }): ReactElement {
   const { t } = useTranslation('boards');
@@ -58,15 +26,12 @@ function OpenBoard({ board }: { board: BoardDetail }): ReactElement {
   const [filter, setFilter] = useState(EVERY_CARD);
   const [filtering, setFiltering] = useState(false);
   const [cards, move] = useCards(board);
-  const shown = useMemo(
-    () => filterCards(cards, { ...filter, text: search.query }, today),
-    [cards, filter, search.query, today],
-  );
+  const [shown, keepShown] = useFilteredCards(cards, filter, search.query);
   const filterCount = filter.ownerKeys.length + filter.dueGroups.length;
   const restore = (): void => editBoard.mutate({ id: board.id, archived: false });
 
   return (
-    <StackScreen fullWidth title={board.name} actions={<Places id={board.id} />}>
+    <StackScreen fullWidth title={board.name} actions={<BoardActions board={board} />}>
       {/* It scrolls only when the keyboard or a low window leaves the columns too little room. */}
       <ScrollView
         bounces={false}
@@ -95,7 +60,13 @@ function OpenBoard({ board }: { board: BoardDetail }): ReactElement {
             </View>
           </Row>
         </Stack>
-        <BoardColumns board={board} cards={shown} today={today.date} onMove={move} />
+        <BoardColumns
+          board={board}
+          cards={shown}
+          today={today.date}
+          onMove={move}
+          onAdded={keepShown}
+        />
       </ScrollView>
       {filtering && (
         <CardFilterDialog

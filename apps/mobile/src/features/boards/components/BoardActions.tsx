@@ -1,0 +1,45 @@
+import type { BoardDetail } from '@office/core/boards';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ActionMenu, IconButton, type MenuAction } from '@/components/common';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { useIsWide } from '@/theme';
+
+import { canShare, ShareDialog } from './ShareDialog';
+
+const PLACES = [
+  { screen: 'BoardReport', icon: 'stats-chart-outline', name: 'report.title' },
+  { screen: 'BoardArchive', icon: 'archive-outline', name: 'archive.title' },
+  { screen: 'BoardSettings', icon: 'settings-outline', name: 'board.settings' },
+] as const;
+
+export function BoardActions({ board }: { board: BoardDetail }): ReactElement {
+  const { t } = useTranslation('boards');
+  const navigation = useAppNavigation();
+  const isWide = useIsWide();
+  const [sharing, setSharing] = useState(false);
+  const share: MenuAction = {
+    icon: 'share-social-outline',
+    label: t('sharing.dialog'),
+    writes: true,
+    onPress: () => setSharing(true),
+  };
+  const places = PLACES.map(({ screen, icon, name }) => ({
+    icon,
+    label: t(name),
+    onPress: () => navigation.navigate(screen, { id: board.id }),
+  }));
+  const actions = canShare(board) ? [share, ...places] : places;
+
+  return (
+    <>
+      {isWide ? (
+        actions.map((action) => <IconButton key={action.label} {...action} />)
+      ) : (
+        <ActionMenu label={t('board.menu')} actions={actions} />
+      )}
+      {sharing && <ShareDialog board={board} onClose={() => setSharing(false)} />}
+    </>
+  );
+}
