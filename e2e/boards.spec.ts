@@ -80,6 +80,7 @@ test('a task is edited in place, and its history tells of it in plain words', as
   await button(page, 'Save').click();
   await expect(text(page, 'Enter a whole number from 0 to 100.')).toBeVisible();
   await button(page, '50%').click();
+  await expect(tile(page, 'Progress')).toContainText('50%');
   await tile(page, 'Status').click();
   await page.getByRole('radio', { name: 'In progress' }).click();
 
@@ -183,7 +184,7 @@ test('the owner shapes the columns, and nothing vanishes by a slip', async ({ op
   await button(page, 'Move “Shipped” earlier').click();
   await button(page, 'Column “To do”').click();
   await button(page, 'Delete column').click();
-  await expect(text(page, 'Where should its 2 cards go?')).toBeVisible();
+  await expect(text(page, 'Its 2 cards are kept. Where should they go?')).toBeVisible();
   await button(page, 'Move to “Shipped” and delete').click();
   await button(page, 'Back').click();
   await expect(page.getByRole('heading', { level: 2 })).toHaveText([

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Chip, Row, type Option } from '@/components/common';
 import {
+  FormDialog,
   MomentField,
   TextField,
   useDiscardGuard,
@@ -18,6 +19,11 @@ import { InPlaceForm } from './InPlaceForm';
 
 export const TYPED_FIELDS = ['title', 'description', 'dueDate', 'progress'] as const;
 export type TypedField = (typeof TYPED_FIELDS)[number];
+
+/** A tile has no room for a form, so its field opens in a dialog. */
+export function isTiled(field: TypedField | undefined): field is 'dueDate' | 'progress' {
+  return field === 'dueDate' || field === 'progress';
+}
 
 /** Which field of a task is open. One is at a time, so that edits never trip over each other. */
 export interface Editing {
@@ -106,6 +112,7 @@ interface FieldEditorProps {
 }
 
 export function FieldEditor({ task, name, onClose }: FieldEditorProps): ReactElement {
+  const { t } = useTranslation('boards');
   const valuesOf = (stored: Task): TaskEdit => ({ [name]: stored[name] });
   const form = useEditor({
     schema: TaskEdit,
@@ -117,9 +124,14 @@ export function FieldEditor({ task, name, onClose }: FieldEditorProps): ReactEle
   });
   useDiscardGuard(form);
 
-  return (
+  const input = <Input form={form} name={name} />;
+  return isTiled(name) ? (
+    <FormDialog form={form} title={t(`task.edit.${name}`)} onClose={onClose}>
+      {input}
+    </FormDialog>
+  ) : (
     <InPlaceForm form={form} onClose={onClose}>
-      <Input form={form} name={name} />
+      {input}
     </InPlaceForm>
   );
 }

@@ -11,7 +11,7 @@ import { tones } from '@/theme';
 import { useEditTask } from '../hooks/tasks';
 import { useToday } from '../hooks/today';
 import { BoardMemberSheet } from './BoardMemberSheet';
-import { FieldEditor, type Editing } from './FieldEditor';
+import { FieldEditor, isTiled, type Editing } from './FieldEditor';
 import { lookOf } from './marks';
 
 const URGENCY_COLORS = { overdue: 'overdueText', near: 'toDo', none: undefined } as const;
@@ -107,7 +107,7 @@ export function TaskFacts({ task, editing }: { task: Task; editing: Editing }): 
           onEdit={state.done ? undefined : ifFree(() => editing.open?.('progress'))}
         />
       </FactTiles>
-      {(editing.field === 'dueDate' || editing.field === 'progress') && (
+      {isTiled(editing.field) && (
         <FieldEditor task={task} name={editing.field} onClose={editing.close} />
       )}
       {picking === 'column' && <ColumnPicker {...picker} />}

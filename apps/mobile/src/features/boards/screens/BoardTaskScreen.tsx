@@ -12,7 +12,7 @@ import { layout, size, space } from '@/theme';
 
 import { ArchivedBanner } from '../components/ArchivedBanner';
 import { Checklist } from '../components/Checklist';
-import { TYPED_FIELDS, type Editing } from '../components/FieldEditor';
+import { isTiled, TYPED_FIELDS, type Editing } from '../components/FieldEditor';
 import { LatestHistory } from '../components/History';
 import { TaskActions } from '../components/TaskActions';
 import { TaskFacts } from '../components/TaskFacts';
@@ -42,9 +42,10 @@ function TaskBody({ task, edit }: { task: Task; edit?: string }): ReactElement {
   const setArchived = useSetArchived(task);
   // The open field is part of the URL, so that a reload comes back to what was being typed.
   const field = TYPED_FIELDS.find((name) => name === edit);
+  const isFree = !field || isTiled(field);
   const editing: Editing = {
     field,
-    open: task.can.edit && !field ? (name) => navigation.setParams({ edit: name }) : undefined,
+    open: task.can.edit && isFree ? (name) => navigation.setParams({ edit: name }) : undefined,
     close: () => navigation.setParams({ edit: undefined }),
   };
 
