@@ -230,3 +230,22 @@ test('Tab follows the order on screen, after a move and down a long column', asy
     await page.keyboard.press('Tab');
   }
 });
+
+test('a long column keeps its place and the focus as a card leaves, and shows one that is added', async ({
+  open,
+  team,
+}) => {
+  const board = await team.boardWith(
+    numbered(200).map((title, index) => title + ' and so on'.repeat(index % 9)),
+  );
+  const page = await open(team.sam, board.path, WIDE);
+
+  await button(page, 'Move “Card 1” to…').press('Enter');
+  await page.getByRole('radio', { name: 'Done' }).press('Enter');
+  await expect(column(page, 'To do')).toBeFocused();
+  await expect(card(page, 'Card 2 and so on')).toBeInViewport();
+
+  await button(column(page, 'To do'), 'Add a task').click();
+  await field(page, 'New task').pressSequentially('Last\n');
+  await expect(card(page, 'Last')).toBeInViewport({ ratio: 0.9 });
+});

@@ -11,6 +11,7 @@ async function reply(page, words) {
   await box(page).fill(words);
   await button(page, 'Send').click();
   await expect(box(page)).toHaveValue('');
+  await expect(box(page)).toBeFocused();
 }
 
 async function chooseFrom(page, menu, action) {

@@ -11,7 +11,6 @@ import { CardDragger, type Lifted } from '../dragging/CardDragger';
 import { COLUMN_GAP, columnWidthFor } from '../dragging/geometry';
 import { CardFace } from './CardFace';
 import { ColumnView } from './ColumnView';
-import { MoveSheet } from './MoveSheet';
 
 interface CardInAirProps {
   lifted: Lifted;
@@ -58,11 +57,9 @@ export function BoardColumns({
   const { columns } = board;
   const scroller = useRef<ScrollView>(null);
   const [width, setWidth] = useState(0);
-  const [movingId, setMovingId] = useState<string>();
   const [lifted, setLifted] = useState<Lifted>();
   const [dragger] = useState(() => new CardDragger(setLifted));
   const columnWidth = columnWidthFor(width, columns.length);
-  const moving = cards.find(({ id }) => id === movingId);
   const filled = useMemo(
     () =>
       columns.map((column) => ({
@@ -103,22 +100,13 @@ export function BoardColumns({
               today={today}
               dragger={dragger}
               lifted={lifted}
-              onAskMove={setMovingId}
+              onMove={onMove}
               onAdded={onAdded}
             />
           ))}
       </ScrollView>
       {lifted && (
         <CardInAir lifted={lifted} travel={dragger.travel} width={columnWidth} today={today} />
-      )}
-      {moving && (
-        <MoveSheet
-          card={moving}
-          cards={cards}
-          columns={columns}
-          onMove={onMove}
-          onClose={() => setMovingId(undefined)}
-        />
       )}
     </View>
   );

@@ -53,6 +53,8 @@ function Face({ card, today, onOpen, onAskMove }: CardFaceProps): ReactElement {
       )}
       {onAskMove && (
         <Tappable
+          // The list reuses cards, and the focus must not come back to another card's button.
+          key={id}
           writes
           aria-label={t('move.ask', { title })}
           onPress={() => onAskMove(id)}

@@ -1,4 +1,4 @@
-import type { BoardColumn, BoardDetail, ShownCard } from '@office/core/boards';
+import type { BoardColumn, BoardDetail, CardMove, ShownCard } from '@office/core/boards';
 import type { PlainDate } from '@office/core/common';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
@@ -15,6 +15,7 @@ import { isGap, type ColumnRow } from '../dragging/geometry';
 import { CardAdder } from './CardAdder';
 import { CardFace, CardGap } from './CardFace';
 import { ColumnHeading } from './ColumnHeading';
+import { MoveSheet } from './MoveSheet';
 
 interface ColumnViewProps {
   board: BoardDetail;
@@ -24,7 +25,7 @@ interface ColumnViewProps {
   today: PlainDate;
   dragger: CardDragger;
   lifted: Lifted | undefined;
-  onAskMove: (id: string) => void;
+  onMove: (move: CardMove) => void;
   onAdded: (id: string) => void;
 }
 
@@ -45,13 +46,18 @@ export function ColumnView({
   today,
   dragger,
   lifted,
-  onAskMove,
+  onMove,
   onAdded,
 }: ColumnViewProps): ReactElement {
   const navigation = useAppNavigation();
   const online = useOnline();
+  const frame = useRef<View>(null);
   const list = useRef<FlashListRef<ColumnRow>>(null);
   const [addedId, setAddedId] = useState<string>();
+  const [movingId, setMovingId] = useState<string>();
+  const [departure, setDeparture] = useState<CardMove>();
+  const moving = cards.find(({ id }) => id === movingId);
+  if (movingId && !moving) setMovingId(undefined);
   const canWork = board.can.work;
   const rows = useMemo(
     () => (lifted ? rowsOf(cards, column.id, lifted) : cards),
@@ -60,8 +66,18 @@ export function ColumnView({
 
   const lastId = cards.at(-1)?.id;
   useEffect(() => {
-    if (addedId && addedId === lastId) list.current?.scrollToEnd();
+    if (addedId && addedId === lastId) list.current?.scrollToEnd({ animated: false });
   }, [addedId, lastId]);
+
+  // The sheet can't give the keyboard's focus back to a card that has left.
+  useEffect(() => {
+    if (departure) frame.current?.focus();
+  }, [departure]);
+
+  function moveBySheet(move: CardMove): void {
+    onMove(move);
+    if (move.columnId !== column.id) setDeparture(move);
+  }
 
   function reveal(id: string): void {
     setAddedId(id);
@@ -83,14 +99,20 @@ export function ColumnView({
           card={item}
           today={today}
           onOpen={open}
-          onAskMove={canWork ? onAskMove : undefined}
+          onAskMove={canWork ? setMovingId : undefined}
         />
       ),
-    [today, open, canWork, onAskMove],
+    [today, open, canWork],
   );
 
   return (
-    <View role="group" aria-label={column.name} style={[styles.column, { width }]}>
+    <View
+      ref={frame}
+      tabIndex={-1}
+      role="group"
+      aria-label={column.name}
+      style={[styles.column, { width }]}
+    >
       <ColumnHeading board={board} column={column} shownCount={cards.length} />
       <View style={layout.fill} onLayout={enlist}>
         <DragSurface
@@ -114,6 +136,15 @@ export function ColumnView({
         </DragSurface>
       </View>
       {canWork && <CardAdder column={column} onAdded={reveal} />}
+      {moving && (
+        <MoveSheet
+          card={moving}
+          inColumn={cards}
+          columns={board.columns}
+          onMove={moveBySheet}
+          onClose={() => setMovingId(undefined)}
+        />
+      )}
     </View>
   );
 }

@@ -7,17 +7,22 @@ import { Chip, Choice, Row, Section, Sheet, showSuccess, Text } from '@/componen
 
 interface MoveSheetProps {
   card: ShownCard;
-  cards: ShownCard[];
+  inColumn: ShownCard[];
   columns: BoardColumn[];
   onMove: (move: CardMove) => void;
   onClose: () => void;
 }
 
 /** Does all that dragging does, for keyboards and screen readers. */
-export function MoveSheet({ card, cards, columns, onMove, onClose }: MoveSheetProps): ReactElement {
+export function MoveSheet({
+  card,
+  inColumn,
+  columns,
+  onMove,
+  onClose,
+}: MoveSheetProps): ReactElement {
   const { t } = useTranslation('boards');
   const { id, columnId } = card;
-  const inColumn = cards.filter((other) => other.columnId === columnId);
   const others = inColumn.filter((other) => other !== card);
   const index = inColumn.indexOf(card);
   const steps = [

@@ -98,7 +98,10 @@ export function Composer({ ref, thread, entries, closed, jumpTo }: ComposerProps
             label={t('send')}
             writes
             disabled={sending || closed !== null}
-            onPress={send}
+            onPress={() => {
+              send();
+              inputRef.current?.focus();
+            }}
           />
         </WritingBox>
       )}
