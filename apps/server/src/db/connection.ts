@@ -1,50 +1,80 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 
-import type { DrizzleConfig } from 'drizzle-orm';
+import { drizzle } from 'drizzle-orm/node-postgres';
+import type pg from 'pg';
 
-import type { Database, Db } from './database';
+import type { Database, Db, Listener } from './database';
 
-export interface Connection extends Pick<Database, 'transaction'> {
-  db: Db;
+export type Connection = Pick<Database, 'connection' | 'transaction'>;
+
+const nextTick = (): Promise<void> => new Promise((resolve) => process.nextTick(resolve));
+
+/** Statements started together leave in one write, which costs more than most of them do. */
+function gatherWrites({ connection: { stream } }: pg.Client): void {
+  stream.cork();
+  process.nextTick(() => stream.uncork());
 }
 
 /** Puts Drizzle and transactions over one driver connection, which its caller holds alone. */
-export function connectionOver(
-  drizzle: (config: DrizzleConfig) => Db,
-  run: (statement: string) => Promise<unknown>,
-  beforeStatement?: () => void,
-): Connection {
-  let isRollingBack = false;
+export function connectionOver(client: pg.Client): Connection {
+  const enqueued: Promise<unknown>[] = [];
+  const failures: unknown[] = [];
+  let isEnding = false;
+
   // When one branch of a `Promise.all` fails, the others run on, and their later statements
   // would commit by themselves. The logger is Drizzle's one hook before every statement.
   function logQuery(): void {
-    if (isRollingBack) throw new Error('The transaction has already failed');
-    beforeStatement?.();
+    if (isEnding) throw new Error('The transaction has already ended');
+    gatherWrites(client);
   }
-  const db = drizzle({ casing: 'snake_case', logger: { logQuery } });
 
-  async function rollBack(): Promise<void> {
-    isRollingBack = true;
+  function enqueue(statement: Promise<unknown>): void {
+    enqueued.push(statement.catch((error: unknown) => failures.push(error)));
+  }
+
+  /** Throws the first failure, which is the cause of any later one. */
+  async function settle(): Promise<void> {
+    await Promise.all(enqueued.splice(0));
+    isEnding = false;
+    if (failures.length > 0) throw failures.splice(0)[0];
+  }
+
+  async function transact<T>(work: (db: Db) => Promise<T>): Promise<T> {
     try {
-      await run('rollback');
-    } finally {
-      await nextTurn();
-      isRollingBack = false;
+      gatherWrites(client);
+      enqueue(client.query('begin'));
+      const result = await work(db);
+      // After a failed statement the database refuses to commit, unless the statement never left.
+      await nextTick();
+      if (failures.length > 0) throw failures[0];
+      isEnding = true;
+      enqueue(client.query('commit'));
+      return result;
+    } catch (error) {
+      failures.push(error);
+      isEnding = true;
+      await client.query('rollback').finally(nextTurn);
+      throw error;
     }
   }
 
+  const db = Object.assign(drizzle(client, { casing: 'snake_case', logger: { logQuery } }), {
+    enqueue,
+  });
   return {
-    db,
-    async transaction(work) {
-      try {
-        beforeStatement?.();
-        const [, result] = await Promise.all([run('begin'), work(db)]);
-        await run('commit');
-        return result;
-      } catch (error) {
-        await rollBack();
-        throw error;
-      }
-    },
+    connection: (work) => work(db).finally(settle),
+    transaction: (work) => transact(work).finally(settle),
   };
+}
+
+export async function listenOn(
+  client: pg.Client,
+  channel: string,
+  onMessage: Listener['onMessage'],
+): Promise<void> {
+  client.on(
+    'notification',
+    (message) => message.channel === channel && onMessage(message.payload ?? ''),
+  );
+  await client.query(`listen ${client.escapeIdentifier(channel)}`);
 }

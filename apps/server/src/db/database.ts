@@ -1,12 +1,14 @@
 import { DrizzleQueryError } from 'drizzle-orm';
-import type { PgDatabase, PgQueryResultHKT } from 'drizzle-orm/pg-core';
-
-interface RowsResult extends PgQueryResultHKT {
-  type: Record<'rows', this['row'][]>;
-}
+import type { NodePgDatabase } from 'drizzle-orm/node-postgres';
 
 /** One connection. It is the same object each time it is lent, so statements stay prepared on it. */
-export type Db = Omit<PgDatabase<RowsResult>, 'transaction'>;
+export interface Db extends Omit<NodePgDatabase, 'transaction'> {
+  /**
+   * Goes on without waiting for one statement, so that it shares a round trip with what follows,
+   * or with the commit. Later statements see what it wrote, and the work fails if it does.
+   */
+  enqueue(statement: Promise<unknown>): void;
+}
 
 export interface Listener {
   onMessage: (payload: string) => void;

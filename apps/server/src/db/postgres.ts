@@ -1,7 +1,6 @@
-import { drizzle } from 'drizzle-orm/node-postgres';
 import pg from 'pg';
 
-import { connectionOver, type Connection } from './connection';
+import { connectionOver, listenOn, type Connection } from './connection';
 import { DatabaseUnavailable, driverError, type Database } from './database';
 
 const CONNECT_MS = 5000;
@@ -10,12 +9,6 @@ const PROBE_MS = 2500;
 const LOST_CODES = /^(08|57P)/;
 
 const ignore = (): undefined => undefined;
-
-/** Statements started together leave in one write, which costs more than most of them do. */
-function gatherWrites({ connection: { stream } }: pg.PoolClient): void {
-  stream.cork();
-  process.nextTick(() => stream.uncork());
-}
 
 export function openPostgres(connectionString: string): Database {
   const settings = {
@@ -47,13 +40,7 @@ export function openPostgres(connectionString: string): Database {
   }
 
   function connectionOf(client: pg.PoolClient): Connection {
-    const connection =
-      connections.get(client) ??
-      connectionOver(
-        (config) => drizzle(client, config),
-        (statement) => client.query(statement),
-        () => gatherWrites(client),
-      );
+    const connection = connections.get(client) ?? connectionOver(client);
     connections.set(client, connection);
     return connection;
   }
@@ -74,14 +61,13 @@ export function openPostgres(connectionString: string): Database {
   }
 
   return {
-    connection: (work) => lend(({ db }) => work(db)),
+    connection: (work) => lend(({ connection }) => connection(work)),
     transaction: (work) => lend(({ transaction }) => transaction(work)),
     async listen(channel, { onMessage, onDrop }) {
       const client = new pg.Client(settings);
       client.on('error', () => void client.end());
-      client.on('notification', ({ payload = '' }) => onMessage(payload));
       await client.connect();
-      await client.query(`listen ${client.escapeIdentifier(channel)}`);
+      await listenOn(client, channel, onMessage);
       listeners.add(client);
       client.once('end', () => {
         listeners.delete(client);
