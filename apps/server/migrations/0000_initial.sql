@@ -182,7 +182,8 @@ CREATE TABLE "boards" (
 	"task_count" integer DEFAULT 0 NOT NULL,
 	"done_count" integer DEFAULT 0 NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
-	"archived_at" timestamp (3) with time zone
+	"archived_at" timestamp (3) with time zone,
+	CONSTRAINT "boards_within_card_limit" CHECK (card_count <= 5000)
 );
 --> statement-breakpoint
 CREATE TABLE "task_comments" (

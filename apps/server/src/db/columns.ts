@@ -1,5 +1,27 @@
 import type { Instant } from '@office/core/common';
-import { customType } from 'drizzle-orm/pg-core';
+import type { HasDefault, IsPrimaryKey, NotNull } from 'drizzle-orm';
+import {
+  customType,
+  uuid,
+  type PgColumn,
+  type PgTable,
+  type PgUUIDBuilderInitial,
+} from 'drizzle-orm/pg-core';
+
+export type KeyedTable = PgTable & { id: PgColumn };
+
+type IdColumn = NotNull<PgUUIDBuilderInitial<''>>;
+
+export function primaryId(): HasDefault<IsPrimaryKey<IdColumn>> {
+  return uuid().primaryKey().defaultRandom();
+}
+
+/** Names the row that this one belongs to, and is deleted with. */
+export function belongsTo(table: KeyedTable): IdColumn {
+  return uuid()
+    .notNull()
+    .references(() => table.id, { onDelete: 'cascade' });
+}
 
 /** Read and written as the API's own ISO string, so that rows need no converting. */
 export const instant = customType<{ data: Instant; driverData: string }>({

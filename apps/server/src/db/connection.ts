@@ -3,11 +3,18 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import { drizzle } from 'drizzle-orm/node-postgres';
 import type pg from 'pg';
 
-import type { Database, Db, Listener } from './database';
+import { driverError, type Database, type Db, type Listener } from './database';
 
 export type Connection = Pick<Database, 'connection' | 'transaction'>;
 
+const IN_FAILED_TRANSACTION = '25P02';
+
 const nextTick = (): Promise<void> => new Promise((resolve) => process.nextTick(resolve));
+
+/** Once a statement has failed, every later one of its transaction only says so. */
+function causeAmong(failures: unknown[]): unknown {
+  return failures.find((error) => driverError(error).code !== IN_FAILED_TRANSACTION) ?? failures[0];
+}
 
 /** Statements started together leave in one write, which costs more than most of them do. */
 function gatherWrites({ connection: { stream } }: pg.Client): void {
@@ -32,11 +39,10 @@ export function connectionOver(client: pg.Client): Connection {
     enqueued.push(statement.catch((error: unknown) => failures.push(error)));
   }
 
-  /** Throws the first failure, which is the cause of any later one. */
   async function settle(): Promise<void> {
     await Promise.all(enqueued.splice(0));
     isEnding = false;
-    if (failures.length > 0) throw failures.splice(0)[0];
+    if (failures.length > 0) throw causeAmong(failures.splice(0));
   }
 
   async function transact<T>(work: (db: Db) => Promise<T>): Promise<T> {

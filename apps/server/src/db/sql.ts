@@ -43,8 +43,8 @@ export function jsonRows<T>(fields: { [Name in keyof T]: SQLWrapper }, source: S
   const columns = Object.entries<SQLWrapper>(fields).map(
     ([name, value]) => sql`${value} as ${sql.identifier(name)}`,
   );
-  return subquery(sql`select coalesce(json_agg(listed), '[]')
-    from (select ${sql.join(columns, sql`, `)} ${source}) as listed`);
+  return subquery(sql`select to_json(array(
+    select listed from (select ${sql.join(columns, sql`, `)} ${source}) as listed))`);
 }
 
 /** An instant in the API's form, for JSON that is built in SQL. */

@@ -1,23 +1,40 @@
 import { changedFields, isEmpty } from '@office/core/common';
-import { and, eq, type SQL } from 'drizzle-orm';
-import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
+import { and, eq, getTableColumns, type Column, type SQL } from 'drizzle-orm';
 
+import type { KeyedTable } from '../db/columns';
 import type { Db } from '../db/database';
-import { conflict } from './refusal';
+import { insertIfNew } from '../db/insert';
+import { conflict, type Refusal } from './refusal';
 
-/**
- * For a create whose insert found its client-made id taken. It passes when the stored row is the
- * caller's own: the request is then a retry, to be answered with what is stored.
- */
+export function idTaken(): Refusal {
+  return conflict('id_taken', 'This id belongs to something else.');
+}
+
+/** For a client-made id that is taken. It passes when the stored row is the caller's own. */
 export async function assertRetry(
   db: Db,
-  table: PgTable & { id: PgColumn },
+  table: KeyedTable,
   id: string,
   isOwn: SQL | undefined,
 ): Promise<void> {
-  if ((await db.$count(table, and(eq(table.id, id), isOwn))) === 0) {
-    throw conflict('id_taken', 'This id belongs to something else.');
-  }
+  if ((await db.$count(table, and(eq(table.id, id), isOwn))) === 0) throw idTaken();
+}
+
+/**
+ * Stores a row under its client-made id. Gives false when one with the same id and `ownership` is
+ * there already: the request is then a retry, to be answered with what is stored.
+ */
+export async function createOnce<Table extends KeyedTable>(
+  db: Db,
+  table: Table,
+  ownership: (keyof Table['$inferInsert'] & string)[],
+  row: Table['$inferInsert'] & { id: string },
+): Promise<boolean> {
+  if (await insertIfNew(db, table, row)) return true;
+  const columns = getTableColumns(table) as Record<keyof typeof row, Column>;
+  const isOwn = and(...ownership.map((name) => eq(columns[name], row[name])));
+  await assertRetry(db, table, row.id, isOwn);
+  return false;
 }
 
 /** What an edit changes. A stale version is refused, unless the edit's values are already stored. */

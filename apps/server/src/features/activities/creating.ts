@@ -1,10 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
 import type { ActivityDetail, NewActivity } from '@office/core/activities';
-import { eq } from 'drizzle-orm';
 
 import type { MemberContext } from '../../http/context';
-import { assertRetry } from '../../http/writes';
+import { createOnce } from '../../http/writes';
 import { activeColleague, members, requirePermission } from '../organization';
 import { searchTextOf } from './derived';
 import { publishActivity, tell } from './news';
@@ -20,25 +19,19 @@ export async function createActivity(
   requirePermission(caller, 'organize_activity');
   const activity = { description: '', place: '', timeZone: caller.timeZone, ...fields };
 
-  const [created] = await db
-    .insert(activities)
-    .values({
-      ...activity,
-      id,
-      orgId: caller.orgId,
-      organizerId: caller.memberId,
-      signupDeadline: activity.signupDeadline ?? activity.startAt,
-      searchText: searchTextOf(activity),
-    })
-    .onConflictDoNothing()
-    .returning({ id: activities.id });
-  if (created) {
+  const isNew = await createOnce(db, activities, ['organizerId'], {
+    ...activity,
+    id,
+    orgId: caller.orgId,
+    organizerId: caller.memberId,
+    signupDeadline: activity.signupDeadline ?? activity.startAt,
+    searchText: searchTextOf(activity),
+  });
+  if (isNew) {
     await replaceTemplates(db, id, withIds(templates, []));
     const everyone = db.select({ id: members.id }).from(members).where(activeColleague(caller));
     if (activity.endAt > now) await tell(context, everyone, 'activity_created', id);
-    await publishActivity(context, id);
-  } else {
-    await assertRetry(db, activities, id, eq(activities.organizerId, caller.memberId));
+    publishActivity(context, id);
   }
   return getActivity(context, id);
 }

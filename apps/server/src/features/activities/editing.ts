@@ -136,6 +136,6 @@ export async function editActivity(
     await reachParticipants(context, activity);
   }
   await reseat(context, stored, activity);
-  await publishActivity(context, id);
+  publishActivity(context, id);
   return getActivity(context, id);
 }

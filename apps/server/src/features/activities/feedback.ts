@@ -46,7 +46,7 @@ export async function giveFeedback(
   // Organizers don't even learn that a score changed, while scores are hidden from them.
   const showsInReport = 'comment' in changes || count >= RESPONSES_FOR_SCORES;
   const readers = showsInReport ? await holdersOf(context, 'organize_activity') : {};
-  await publish(db, { ...readers, memberIds: [caller.memberId] }, { kind: 'activity', id });
+  publish(db, { ...readers, memberIds: [caller.memberId] }, { kind: 'activity', id });
   return given;
 }
 

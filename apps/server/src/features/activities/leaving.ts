@@ -24,7 +24,7 @@ async function freeSeats(context: MemberContext, memberId: string): Promise<void
     .where(and(eq(signups.memberId, memberId), isSignedUp, gt(activities.startAt, context.now)));
   const ids = coming.map(({ id }) => id);
   await withdraw(context, ids, [memberId]);
-  await publishActivity(context, ...ids);
+  publishActivity(context, ...ids);
 }
 
 async function passOn(
@@ -38,7 +38,7 @@ async function passOn(
     .where(isComingAndRunBy(memberId, context.now))
     .returning({ activityId: activities.id, memberId: activities.organizerId });
   await tellEach(context, passed, 'activity_handed_over');
-  await publishActivity(context, ...passed.map(({ activityId }) => activityId));
+  publishActivity(context, ...passed.map(({ activityId }) => activityId));
 }
 
 export const activitiesLeaving: Leaving = {

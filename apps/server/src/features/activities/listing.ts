@@ -3,14 +3,13 @@ import { Id, Instant, type Page } from '@office/core/common';
 import { and, eq, gt, lt, lte, ne, not, or, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 
-import type { Db } from '../../db/database';
-import { prepared, type Statement } from '../../db/prepared';
+import { preparedList } from '../../db/prepared';
 import { holdsEveryWord } from '../../db/sql';
 import type { MemberContext } from '../../http/context';
 import { keyset, toPage, type Keyset } from '../../http/paging';
 import { isSeated, isWaiting } from './line';
 import { visibleActivity } from './policy';
-import { activityFields, me, present, type ActivityRow } from './reading';
+import { activityFields, me, present } from './reading';
 import { activities, signups } from './tables';
 
 const now = sql.placeholder('now');
@@ -59,27 +58,21 @@ const nearestFirst: Order = {
     endAt <= at ? [true, -Date.parse(endAt), id] : [false, Date.parse(startAt), id],
 };
 
-type Select = Statement<ActivityRow[]> & { prepare(name: string): Statement<ActivityRow[]> };
 type List = (context: MemberContext, query: ActivityQuery) => Promise<Page<Activity>>;
 
 function listOf(condition: SQL | undefined, sorting: Order): List {
-  function select(db: Db, narrowing?: SQL): Select {
-    return db
+  const select = preparedList((db, _slots: object, narrowing) =>
+    db
       .select(activityFields)
       .from(activities)
       .where(and(isInScope, condition, narrowing))
-      .orderBy(...sorting.order)
-      .limit(sql.placeholder('limit'));
-  }
-  // Every open app asks for this again at each sign-up.
-  const selectFirstPage = prepared((db) => select(db));
+      .orderBy(...sorting.order),
+  );
 
   return async (context, { q, cursor, limit, from = '-infinity', to = 'infinity' }) => {
-    const values = { ...context.caller, now: context.now, from, to, limit: limit + 1 };
+    const values = { ...context.caller, now: context.now, from, to };
     const narrowing = and(holdsEveryWord(activities.searchText, q), sorting.after(cursor));
-    const rows = await (narrowing
-      ? select(context.db, narrowing).execute(values)
-      : selectFirstPage(context.db, values));
+    const rows = await select(context.db, values, limit + 1, narrowing);
     return toPage(
       rows.map((row) => present(context, row)),
       limit,

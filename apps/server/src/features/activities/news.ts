@@ -4,9 +4,9 @@ import type { MemberContext } from '../../http/context';
 import { publishEach } from '../live';
 import { notify, notifyEach, type Recipients } from '../notices';
 
-export function publishActivity({ db, caller }: MemberContext, ...ids: string[]): Promise<void> {
+export function publishActivity({ db, caller }: MemberContext, ...ids: string[]): void {
   const audience = { orgId: caller.orgId };
-  return publishEach(
+  publishEach(
     db,
     ids.map((id) => ({ audience, change: { kind: 'activity', id } })),
   );

@@ -71,5 +71,5 @@ export async function removeParticipant(
   assertNotEnded(activity, context.now);
   await withdraw(context, [id], [memberId]);
   await tell(context, [memberId], 'seat_taken_away', id);
-  await publishActivity(context, id);
+  publishActivity(context, id);
 }

@@ -9,6 +9,7 @@ import {
 } from '@office/core/activities';
 import { and, eq, sql } from 'drizzle-orm';
 
+import { lockRow } from '../../db/locks';
 import { prepared, type Slots } from '../../db/prepared';
 import { countOf, isAnyOf, jsonList, jsonObject, subquery } from '../../db/sql';
 import type { MemberContext, Viewer } from '../../http/context';
@@ -85,14 +86,6 @@ const selectActivities = prepared((db, slots: Slots<Viewer & { ids: string[] }>)
     .where(and(isAnyOf(activities.id, slots.ids), visibleActivity(slots))),
 );
 
-const lockRow = prepared((db, slots: Slots<Viewer & { id: string }>) =>
-  db
-    .select({ id: activities.id })
-    .from(activities)
-    .where(and(eq(activities.id, slots.id), visibleActivity(slots)))
-    .for('no key update'),
-);
-
 export async function getActivities(
   context: MemberContext,
   ids: string[],
@@ -110,11 +103,7 @@ export function getActivity(context: MemberContext, id: string): Promise<Activit
 }
 
 /** Read after the lock is held, so that its seats and its line are as current as its row. */
-export async function lockActivity(context: MemberContext, id: string): Promise<ActivityDetail> {
-  const { db, caller } = context;
-  const [, activity] = await Promise.all([
-    lockRow(db, { ...caller, id }),
-    getActivity(context, id),
-  ]);
-  return activity;
+export function lockActivity(context: MemberContext, id: string): Promise<ActivityDetail> {
+  lockRow(context.db, activities, id);
+  return getActivity(context, id);
 }

@@ -73,7 +73,7 @@ export async function fillSeats(
 
   const seatedIn = (id: string): string[] =>
     seated.filter(({ activityId }) => activityId === id).map(({ memberId }) => memberId);
-  await countSeats(db, { ids: seated.map(({ activityId }) => activityId), by: 1 });
+  db.enqueue(countSeats(db, { ids: seated.map(({ activityId }) => activityId), by: 1 }));
   await reconcileActivityItems(
     db,
     open.map((activity) => ({
@@ -101,7 +101,7 @@ export async function withdraw(
     .from(signups)
     .where(and(theirs, isSeated));
   await db.update(signups).set({ standing: 'cancelled' }).where(theirs);
-  await countSeats(db, { ids: freed.map(({ id }) => id), by: -1 });
+  db.enqueue(countSeats(db, { ids: freed.map(({ id }) => id), by: -1 }));
   await reconcileActivityItems(
     db,
     activityIds.map((activityId) => ({ activityId, ownerIds: memberIds, plan: [] })),

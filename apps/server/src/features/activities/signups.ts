@@ -23,10 +23,10 @@ export async function signUp(
   if (state === 'full' && ifFull === 'refuse') {
     throw conflict('full', 'This activity is full. You can join its waiting list.');
   }
-  await joinLine(db, { activityId: id, memberId: caller.memberId, now });
+  db.enqueue(joinLine(db, { activityId: id, memberId: caller.memberId, now }));
   await fillSeats(context, [activity]);
-  const [joined] = await Promise.all([getActivity(context, id), publishActivity(context, id)]);
-  return joined;
+  publishActivity(context, id);
+  return getActivity(context, id);
 }
 
 export async function cancelSignup(context: MemberContext, id: string): Promise<ActivityDetail> {
@@ -36,6 +36,6 @@ export async function cancelSignup(context: MemberContext, id: string): Promise<
     throw conflict('closed', 'This activity has started, so your sign-up can’t be cancelled.');
   }
   await withdraw(context, [id], [context.caller.memberId]);
-  await publishActivity(context, id);
+  publishActivity(context, id);
   return getActivity(context, id);
 }

@@ -1,29 +1,16 @@
 import type { ActivityStatus, Standing } from '@office/core/activities';
 import { sql } from 'drizzle-orm';
-import {
-  check,
-  index,
-  integer,
-  pgTable,
-  primaryKey,
-  text,
-  uniqueIndex,
-  uuid,
-} from 'drizzle-orm/pg-core';
+import { check, index, integer, pgTable, primaryKey, text, uniqueIndex } from 'drizzle-orm/pg-core';
 
-import { instant } from '../../db/columns';
+import { belongsTo, instant, primaryId } from '../../db/columns';
 import { members, organizations } from '../organization/tables';
 
 export const activities = pgTable(
   'activities',
   {
-    id: uuid().primaryKey().defaultRandom(),
-    orgId: uuid()
-      .notNull()
-      .references(() => organizations.id, { onDelete: 'cascade' }),
-    organizerId: uuid()
-      .notNull()
-      .references(() => members.id, { onDelete: 'cascade' }),
+    id: primaryId(),
+    orgId: belongsTo(organizations),
+    organizerId: belongsTo(members),
     title: text().notNull(),
     description: text().notNull(),
     place: text().notNull(),
@@ -53,10 +40,8 @@ export const activities = pgTable(
 export const activityTemplates = pgTable(
   'activity_templates',
   {
-    id: uuid().primaryKey().defaultRandom(),
-    activityId: uuid()
-      .notNull()
-      .references(() => activities.id, { onDelete: 'cascade' }),
+    id: primaryId(),
+    activityId: belongsTo(activities),
     title: text().notNull(),
     daysBefore: integer().notNull(),
     position: integer().notNull(),
@@ -65,12 +50,8 @@ export const activityTemplates = pgTable(
 );
 
 const participation = {
-  activityId: uuid()
-    .notNull()
-    .references(() => activities.id, { onDelete: 'cascade' }),
-  memberId: uuid()
-    .notNull()
-    .references(() => members.id, { onDelete: 'cascade' }),
+  activityId: belongsTo(activities),
+  memberId: belongsTo(members),
   createdAt: instant().notNull(),
 };
 

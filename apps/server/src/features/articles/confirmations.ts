@@ -3,6 +3,7 @@ import { HOUR, shiftInstant, type Page } from '@office/core/common';
 import type { Member } from '@office/core/organization';
 import { and, count, eq, isNotNull, isNull, sql, type SQL } from 'drizzle-orm';
 
+import { keepRow } from '../../db/locks';
 import type { MemberContext } from '../../http/context';
 import { conflict } from '../../http/refusal';
 import { publish } from '../live';
@@ -21,11 +22,6 @@ import { articleReads as reads, articles } from './tables';
 
 const eachMember = { memberId: members.id, departmentId: members.departmentId };
 
-/** Holds off the article's deletion, without making its readers wait for one another. */
-async function keepArticle({ db }: MemberContext, id: string): Promise<void> {
-  await db.select({ id: articles.id }).from(articles).where(eq(articles.id, id)).for('key share');
-}
-
 /** Notices of its comments stay unread: those may be far down the page. */
 function settleNotices(context: MemberContext, id: string): Promise<void> {
   const about = and(eq(notices.subjectKind, 'article'), eq(notices.subjectId, id));
@@ -34,16 +30,16 @@ function settleNotices(context: MemberContext, id: string): Promise<void> {
 
 export async function markRead(context: MemberContext, id: string): Promise<void> {
   const { db, caller } = context;
-  await keepArticle(context, id);
+  keepRow(db, articles, id);
   await standingOf(context, id);
   await db.insert(reads).values({ articleId: id, memberId: caller.memberId }).onConflictDoNothing();
   await settleNotices(context, id);
-  await publish(db, { memberIds: [caller.memberId] }, { kind: 'article', id });
+  publish(db, { memberIds: [caller.memberId] }, { kind: 'article', id });
 }
 
 export async function confirm(context: MemberContext, id: string): Promise<Article> {
   const { db, now, caller } = context;
-  await keepArticle(context, id);
+  keepRow(db, articles, id);
   const article = await getArticle(context, id);
   if (article.confirmedAt) return article;
   if (!article.awaitsConfirmation) {
@@ -55,7 +51,7 @@ export async function confirm(context: MemberContext, id: string): Promise<Artic
     .onConflictDoUpdate({ target: [reads.articleId, reads.memberId], set: { confirmedAt: now } });
   await settleNotices(context, id);
   const editors = await holdersOf(context, 'publish_article');
-  await publish(db, { ...editors, memberIds: [caller.memberId] }, { kind: 'article', id });
+  publish(db, { ...editors, memberIds: [caller.memberId] }, { kind: 'article', id });
   return { ...article, read: true, awaitsConfirmation: false, confirmedAt: now };
 }
 
@@ -118,6 +114,6 @@ export async function remind(context: MemberContext, id: string): Promise<Confir
     subjectId: id,
   });
   await db.update(articles).set({ remindedAt: now }).where(eq(articles.id, id));
-  await publish(db, await holdersOf(context, 'publish_article'), { kind: 'article', id });
+  publish(db, await holdersOf(context, 'publish_article'), { kind: 'article', id });
   return { ...confirmations, remindedAt: now };
 }

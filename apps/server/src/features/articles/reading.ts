@@ -1,6 +1,7 @@
 import type { Article } from '@office/core/articles';
 import { and, eq } from 'drizzle-orm';
 
+import { lockRow } from '../../db/locks';
 import { prepared, type Slots } from '../../db/prepared';
 import { instantText } from '../../db/sql';
 import type { MemberContext, Viewer } from '../../http/context';
@@ -43,10 +44,6 @@ const selectStanding = prepared((db, slots: OneArticle) =>
 );
 type Standing = Awaited<ReturnType<typeof selectStanding>>[number];
 
-const lockRow = prepared((db, { id }: Slots<{ id: string }>) =>
-  db.select({ id: articles.id }).from(articles).where(eq(articles.id, id)).for('no key update'),
-);
-
 export async function getArticle({ db, caller }: MemberContext, id: string): Promise<Article> {
   const { asksForConfirmation, ...article } = found(await selectArticle(db, { ...caller, id }));
   return { ...article, can: abilitiesOn({ ...article, asksForConfirmation }, caller) };
@@ -58,9 +55,9 @@ export function standingOf({ db, caller }: MemberContext, id: string): Promise<S
 }
 
 /** Read after the lock is held, so that its text and tags are as current as its row. */
-export async function lockArticle(context: MemberContext, id: string): Promise<Article> {
-  const [, article] = await Promise.all([lockRow(context.db, { id }), getArticle(context, id)]);
-  return article;
+export function lockArticle(context: MemberContext, id: string): Promise<Article> {
+  lockRow(context.db, articles, id);
+  return getArticle(context, id);
 }
 
 export async function lockAsEditor(context: MemberContext, id: string): Promise<Article> {

@@ -11,7 +11,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 
-import { bytes, instant, sortableText } from '../../db/columns';
+import { belongsTo, bytes, instant, primaryId, sortableText } from '../../db/columns';
 import { members, organizations } from '../organization/tables';
 import { entriesTable } from '../threads/tables';
 
@@ -19,13 +19,9 @@ import { entriesTable } from '../threads/tables';
 export const articles = pgTable(
   'articles',
   {
-    id: uuid().primaryKey().defaultRandom(),
-    orgId: uuid()
-      .notNull()
-      .references(() => organizations.id, { onDelete: 'cascade' }),
-    authorId: uuid()
-      .notNull()
-      .references(() => members.id, { onDelete: 'cascade' }),
+    id: primaryId(),
+    orgId: belongsTo(organizations),
+    authorId: belongsTo(members),
     title: text().notNull(),
     type: text().$type<ArticleType>().notNull(),
     status: text().$type<ArticleStatus>().notNull(),
@@ -76,10 +72,8 @@ export const articleTexts = pgTable('article_texts', {
 export const tags = pgTable(
   'tags',
   {
-    id: uuid().primaryKey().defaultRandom(),
-    orgId: uuid()
-      .notNull()
-      .references(() => organizations.id, { onDelete: 'cascade' }),
+    id: primaryId(),
+    orgId: belongsTo(organizations),
     name: text().notNull(),
     /** The name's `tagKey`. */
     key: sortableText().notNull(),
@@ -90,12 +84,8 @@ export const tags = pgTable(
 export const articleTags = pgTable(
   'article_tags',
   {
-    articleId: uuid()
-      .notNull()
-      .references(() => articles.id, { onDelete: 'cascade' }),
-    tagId: uuid()
-      .notNull()
-      .references(() => tags.id, { onDelete: 'cascade' }),
+    articleId: belongsTo(articles),
+    tagId: belongsTo(tags),
   },
   (table) => [
     primaryKey({ columns: [table.articleId, table.tagId] }),
@@ -107,12 +97,8 @@ export const articleTags = pgTable(
 export const articleReads = pgTable(
   'article_reads',
   {
-    articleId: uuid()
-      .notNull()
-      .references(() => articles.id, { onDelete: 'cascade' }),
-    memberId: uuid()
-      .notNull()
-      .references(() => members.id, { onDelete: 'cascade' }),
+    articleId: belongsTo(articles),
+    memberId: belongsTo(members),
     confirmedAt: instant(),
   },
   (table) => [

@@ -38,8 +38,8 @@ async function lockTag(context: MemberContext, id: string): Promise<void> {
   requirePermission(context.caller, 'publish_article');
 }
 
-function publishTag({ db, caller }: MemberContext, id: string): Promise<void> {
-  return publish(db, { orgId: caller.orgId }, { kind: 'tag', id });
+function publishTag({ db, caller }: MemberContext, id: string): void {
+  publish(db, { orgId: caller.orgId }, { kind: 'tag', id });
 }
 
 /** Gives a tag the articles of others, and drops those others. */
@@ -76,7 +76,7 @@ export async function renameTag(context: MemberContext, id: string, name: string
     .update(tags)
     .set({ name, key: tagKey(name) })
     .where(eq(tags.id, id));
-  await publishTag(context, id);
+  publishTag(context, id);
   return { id, name };
 }
 
@@ -85,12 +85,12 @@ export async function mergeTag(context: MemberContext, id: string, intoId: strin
   const [target] = await selectTags(context, and(eq(tags.id, intoId), ne(tags.id, id)));
   if (!target) throw invalid({ intoId: 'Choose another tag of your organization.' });
   await absorb(context, intoId, eq(tags.id, id));
-  await publishTag(context, id);
+  publishTag(context, id);
   return target;
 }
 
 export async function deleteTag(context: MemberContext, id: string): Promise<void> {
   await lockTag(context, id);
   await context.db.delete(tags).where(eq(tags.id, id));
-  await publishTag(context, id);
+  publishTag(context, id);
 }

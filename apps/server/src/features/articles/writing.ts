@@ -12,7 +12,7 @@ import { eq } from 'drizzle-orm';
 
 import type { MemberContext } from '../../http/context';
 import { assertValid, forbidden } from '../../http/refusal';
-import { assertRetry, freshChanges } from '../../http/writes';
+import { createOnce, freshChanges } from '../../http/writes';
 import { publish } from '../live';
 import { assertDepartments, requirePermission } from '../organization';
 import { announce } from './announcing';
@@ -33,9 +33,9 @@ function freshDates({ status }: Pick<Article, 'status'>, now: Instant): Dates {
     : { publishedAt: now, updatedAt: null };
 }
 
-function publishChange({ db }: MemberContext, article: Article, before = article): Promise<void> {
+function publishChange({ db }: MemberContext, article: Article, before = article): void {
   const audience = audienceOf(before.status === 'published' ? before : article);
-  return publish(db, audience, { kind: 'article', id: article.id });
+  publish(db, audience, { kind: 'article', id: article.id });
 }
 
 export async function createArticle(
@@ -47,30 +47,23 @@ export async function createArticle(
   await assertDepartments(context, fields.departmentIds ?? [], 'departmentIds');
 
   const derived = articleTextColumns({ ...fields, body });
-  const [created] = await db
-    .insert(articles)
-    .values({
-      ...fields,
-      ...derived.article,
-      ...freshDates(fields, now),
-      id,
-      orgId: caller.orgId,
-      authorId: caller.memberId,
-      pinned,
-      pinRank: pinRankOf({ ...fields, pinned }),
-    })
-    .onConflictDoNothing()
-    .returning({ id: articles.id });
-  if (!created) {
-    await assertRetry(db, articles, id, eq(articles.authorId, caller.memberId));
-    return getArticle(context, id);
-  }
+  const isNew = await createOnce(db, articles, ['authorId'], {
+    ...fields,
+    ...derived.article,
+    ...freshDates(fields, now),
+    id,
+    orgId: caller.orgId,
+    authorId: caller.memberId,
+    pinned,
+    pinRank: pinRankOf({ ...fields, pinned }),
+  });
+  if (!isNew) return getArticle(context, id);
 
   await db.insert(articleTexts).values({ ...derived.texts, articleId: id });
   if (tags.length > 0) await replaceTags(context, id, tags);
   const article = await getArticle(context, id);
   await announce(context, article);
-  await publishChange(context, article);
+  publishChange(context, article);
   return article;
 }
 
@@ -126,7 +119,7 @@ export async function editArticle(
   if (newTags) await replaceTags(context, id, newTags);
   await saveSettings(context, article, stored);
   await announce(context, article, stored);
-  await publishChange(context, article, stored);
+  publishChange(context, article, stored);
 
   if (article.status === 'published' || article.authorId === context.caller.memberId) {
     return getArticle(context, id);
@@ -140,5 +133,5 @@ export async function deleteArticle(context: MemberContext, id: string): Promise
   const article = await lockArticle(context, id);
   if (!article.can.delete) throw forbidden();
   await eraseArticles(context, eq(articles.id, id));
-  await publishChange(context, article);
+  publishChange(context, article);
 }

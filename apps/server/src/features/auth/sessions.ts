@@ -30,7 +30,7 @@ export async function extendSession(
 
 async function endWhere(db: Db, condition: SQL): Promise<void> {
   const ended = await db.delete(sessions).where(condition).returning({ id: sessions.id });
-  await closeStreams(db, { sessionIds: ended.map(({ id }) => id) });
+  closeStreams(db, { sessionIds: ended.map(({ id }) => id) });
 }
 
 export function endSession(db: Db, id: string): Promise<void> {

@@ -1,9 +1,9 @@
-import { bigint, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { bigint, index, integer, pgTable, text } from 'drizzle-orm/pg-core';
 
-import { instant } from '../../db/columns';
+import { belongsTo, instant, primaryId } from '../../db/columns';
 
 export const accounts = pgTable('accounts', {
-  id: uuid().primaryKey().defaultRandom(),
+  id: primaryId(),
   email: text().notNull().unique(),
   createdAt: instant().notNull(),
 });
@@ -13,9 +13,7 @@ export const sessions = pgTable(
   {
     /** The digest of its token. */
     id: text().primaryKey(),
-    accountId: uuid()
-      .notNull()
-      .references(() => accounts.id, { onDelete: 'cascade' }),
+    accountId: belongsTo(accounts),
     expiresAt: instant().notNull(),
   },
   (table) => [index('sessions_account').on(table.accountId)],
@@ -32,7 +30,7 @@ export const emailCodes = pgTable('email_codes', {
 export const attempts = pgTable(
   'attempts',
   {
-    id: uuid().primaryKey().defaultRandom(),
+    id: primaryId(),
     key: text().notNull(),
     expiresAt: instant().notNull(),
   },
@@ -42,10 +40,8 @@ export const attempts = pgTable(
 export const passkeys = pgTable(
   'passkeys',
   {
-    id: uuid().primaryKey().defaultRandom(),
-    accountId: uuid()
-      .notNull()
-      .references(() => accounts.id, { onDelete: 'cascade' }),
+    id: primaryId(),
+    accountId: belongsTo(accounts),
     name: text().notNull(),
     credentialId: text().notNull().unique('passkeys_credential'),
     publicKey: text().notNull(),

@@ -9,13 +9,10 @@ export function audienceOf({ ownerId, departmentIds, memberIds }: Shared): Audie
   return { departmentIds, memberIds: [ownerId, ...memberIds] };
 }
 
-export function publishBoard({ db }: Context, board: Shared): Promise<void> {
-  return publish(db, audienceOf(board), { kind: 'board', id: board.id });
+export function publishBoard({ db }: Context, board: Shared): void {
+  publish(db, audienceOf(board), { kind: 'board', id: board.id });
 }
 
-export function publishTask(
-  { db }: Context,
-  { id, board }: Pick<Task, 'id' | 'board'>,
-): Promise<void> {
-  return publish(db, audienceOf(board), { kind: 'task', id, parentId: board.id });
+export function publishTask({ db }: Context, { id, board }: Pick<Task, 'id' | 'board'>): void {
+  publish(db, audienceOf(board), { kind: 'task', id, parentId: board.id });
 }

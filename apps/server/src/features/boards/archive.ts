@@ -20,11 +20,11 @@ async function archiveCards(context: MemberContext, boardId: string, which: SQL)
     .set({ archivedAt: now, updatedAt: now })
     .where(which)
     .returning({ id: tasks.id, doneAt: tasks.doneAt, archivedAt: tasks.archivedAt });
-  await record(
+  record(
     context,
     archived.map(({ id }) => ({ taskId: id, change: 'archived' })),
   );
-  await retally(
+  retally(
     context,
     boardId,
     archived.map((task) => ({ ...task, archivedAt: null })),
@@ -38,7 +38,7 @@ export async function archiveTask(context: MemberContext, id: string): Promise<T
   assertInUse(task.board);
   if (task.archivedAt) return task;
   await archiveCards(context, task.boardId, eq(tasks.id, id));
-  await publishTask(context, task);
+  publishTask(context, task);
   return getTask(context, id);
 }
 
@@ -51,7 +51,7 @@ export async function archiveDone(
   if (!column.isDone)
     throw conflict('not_done', 'Only a column that counts as done can be archived whole.');
   const count = await archiveCards(context, board.id, cardsIn(column.id));
-  await publishBoard(context, board);
+  publishBoard(context, board);
   return { count };
 }
 
@@ -69,8 +69,8 @@ export async function restoreTask(context: MemberContext, id: string): Promise<T
     updatedAt: now,
   };
   await db.update(tasks).set(restored).where(eq(tasks.id, id));
-  await record(context, [{ taskId: id, change: 'restored' }]);
-  await retally(context, board.id, [task], [restored]);
-  await publishTask(context, task);
+  record(context, [{ taskId: id, change: 'restored' }]);
+  retally(context, board.id, [task], [restored]);
+  publishTask(context, task);
   return getTask(context, id);
 }

@@ -1,10 +1,10 @@
 import type { Assignee, Board, BoardCard, BoardQuery } from '@office/core/boards';
 import { fold, Id, percentOf, text, type Page } from '@office/core/common';
 import type { Person } from '@office/core/organization';
-import { and, eq, sql, type SQL } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import { z } from 'zod';
 
-import { prepared, unseenLimit, type Bound, type Slots } from '../../db/prepared';
+import { prepared, preparedList, type Slots } from '../../db/prepared';
 import { holdsEveryWord, jsonList, jsonRows, subquery } from '../../db/sql';
 import type { Caller, MemberContext, Viewer } from '../../http/context';
 import { keyset, toPage } from '../../http/paging';
@@ -40,37 +40,30 @@ function present<Row extends Omit<Board, keyof Worked>>(row: Row, caller: Caller
 
 const byName = keyset('asc', [boards.sortName, boards.id], z.tuple([text(0, 2000), Id]));
 
-function listed(listing: Bound<Listing>): SQL {
-  return sql`${visibleBoard(listing)} and (${boards.archivedAt} is not null) = ${listing.archived}`;
-}
-
-const selectFirstPage = prepared((db, slots: Slots<Listing & { rowLimit: number }>) =>
+const selectBoards = preparedList((db, slots: Slots<Listing>, narrowing) =>
   db
     .select(boardFields)
     .from(boards)
-    .where(listed(slots))
-    .orderBy(...byName.order)
-    .limit(unseenLimit(slots.rowLimit)),
+    .where(
+      and(
+        visibleBoard(slots),
+        sql`(${boards.archivedAt} is not null) = ${slots.archived}`,
+        narrowing,
+      ),
+    )
+    .orderBy(...byName.order),
 );
 
 export async function listBoards(
   { db, caller }: MemberContext,
   { q, kind, archived, cursor, limit }: BoardQuery,
 ): Promise<Page<Board>> {
-  const listing = { ...caller, archived, rowLimit: limit + 1 };
-  const narrowed = and(
+  const narrowing = and(
     holdsEveryWord(boards.sortName, q),
     kind && eq(boards.kind, kind),
     byName.after(cursor),
   );
-  const rows = await (narrowed
-    ? db
-        .select(boardFields)
-        .from(boards)
-        .where(and(listed(listing), narrowed))
-        .orderBy(...byName.order)
-        .limit(listing.rowLimit)
-    : selectFirstPage(db, listing));
+  const rows = await selectBoards(db, { ...caller, archived }, limit + 1, narrowing);
   return toPage(
     rows.map((row) => present(row, caller)),
     limit,

@@ -12,7 +12,7 @@ import { eq } from 'drizzle-orm';
 
 import type { Caller, MemberContext } from '../../http/context';
 import { conflict } from '../../http/refusal';
-import { assertRetry } from '../../http/writes';
+import { createOnce } from '../../http/writes';
 import { publishBoard } from './announce';
 import { getBoard } from './boardReading';
 import { lockBoard } from './outline';
@@ -34,18 +34,20 @@ export async function createBoard(
   const { orgId, memberId: ownerId } = caller;
   assertMayOwn(kind, caller);
 
-  const [created] = await db
-    .insert(boards)
-    .values({ id, orgId, ownerId, name, sortName: fold(name), kind, createdAt: now })
-    .onConflictDoNothing()
-    .returning({ id: boards.id });
-  if (created) {
+  const isNew = await createOnce(db, boards, ['ownerId'], {
+    id,
+    orgId,
+    ownerId,
+    name,
+    sortName: fold(name),
+    kind,
+    createdAt: now,
+  });
+  if (isNew) {
     await db
       .insert(boardColumns)
       .values(FIRST_COLUMNS.map((column, position) => ({ ...column, boardId: id, position })));
-    await publishBoard(context, { id, ownerId, departmentIds: [], memberIds: [] });
-  } else {
-    await assertRetry(db, boards, id, eq(boards.ownerId, ownerId));
+    publishBoard(context, { id, ownerId, departmentIds: [], memberIds: [] });
   }
   return getBoard(context, id);
 }
@@ -78,7 +80,7 @@ export async function editBoard(
     .update(boards)
     .set({ name, sortName: fold(name), kind, archivedAt: archived ? now : null })
     .where(eq(boards.id, id));
-  await publishBoard(context, board);
+  publishBoard(context, board);
   return getBoard(context, id);
 }
 
@@ -86,5 +88,5 @@ export async function deleteBoard(context: MemberContext, id: string): Promise<v
   const board = await lockBoard(context, id);
   assertOwner(board, context.caller);
   await context.db.delete(boards).where(eq(boards.id, id));
-  await publishBoard(context, board);
+  publishBoard(context, board);
 }

@@ -8,11 +8,11 @@ import {
   type Task,
 } from '@office/core/boards';
 import { changedFields, isEmpty } from '@office/core/common';
-import { eq, sql } from 'drizzle-orm';
+import { eq, max } from 'drizzle-orm';
 
 import type { MemberContext } from '../../http/context';
 import { conflict, found } from '../../http/refusal';
-import { assertRetry } from '../../http/writes';
+import { createOnce } from '../../http/writes';
 import { publishTask } from './announce';
 import { record, type HistoryEntry } from './history';
 import { assertEditable } from './policy';
@@ -44,11 +44,11 @@ async function noteChanges(
   changes: StepChange[],
 ): Promise<void> {
   await context.db.update(tasks).set({ updatedAt: context.now }).where(eq(tasks.id, task.id));
-  await record(
+  record(
     context,
     changes.map((change) => ({ ...change, taskId: task.id })),
   );
-  await publishTask(context, task);
+  publishTask(context, task);
 }
 
 export async function addStep(
@@ -58,18 +58,14 @@ export async function addStep(
 ): Promise<Step> {
   const { db } = context;
   const task = await lockEditable(context, taskId);
-  const ofThisTask = eq(steps.taskId, taskId);
-  const position = sql`(select coalesce(max(${steps.position}), 0) + 1 from ${steps} where ${ofThisTask})`;
+  const [last] = await db
+    .select({ position: max(steps.position) })
+    .from(steps)
+    .where(eq(steps.taskId, taskId));
+  const position = (last?.position ?? 0) + 1;
 
-  const [created] = await db
-    .insert(steps)
-    .values({ id, taskId, text, position })
-    .onConflictDoNothing()
-    .returning({ id: steps.id });
-  if (!created) {
-    await assertRetry(db, steps, id, ofThisTask);
-    return stepOf(task, id);
-  }
+  const isNew = await createOnce(db, steps, ['taskId'], { id, taskId, text, position });
+  if (!isNew) return stepOf(task, id);
   if (task.checklist.length >= CHECKLIST_LIMIT) {
     throw conflict('too_many_steps', `A checklist has at most ${CHECKLIST_LIMIT} steps.`);
   }

@@ -15,7 +15,7 @@ import { eq, sql } from 'drizzle-orm';
 import { idArray } from '../../db/sql';
 import type { Context, MemberContext } from '../../http/context';
 import { conflict, found, invalid } from '../../http/refusal';
-import { assertRetry } from '../../http/writes';
+import { createOnce } from '../../http/writes';
 import { publishBoard } from './announce';
 import { record } from './history';
 import { chosenColumn, lockBoard } from './outline';
@@ -72,19 +72,12 @@ export async function createColumn(
   assertManageable(board, caller);
 
   const column = { id, boardId, name, isDone, position: board.columns.length };
-  const [created] = await db
-    .insert(boardColumns)
-    .values(column)
-    .onConflictDoNothing()
-    .returning({ id: boardColumns.id });
-  if (!created) {
-    await assertRetry(db, boardColumns, id, eq(boardColumns.boardId, boardId));
-    return chosenColumn(board.columns, id, 'id');
-  }
+  const isNew = await createOnce(db, boardColumns, ['boardId'], column);
+  if (!isNew) return chosenColumn(board.columns, id, 'id');
   if (column.position >= COLUMN_LIMIT) {
     throw conflict('too_many_columns', `A board has at most ${COLUMN_LIMIT} columns.`);
   }
-  await publishBoard(context, board);
+  publishBoard(context, board);
   return column;
 }
 
@@ -95,7 +88,7 @@ async function settleCards(context: MemberContext, column: BoardColumn): Promise
   const doneAt = doneAtIn(column, null, now);
   const change = column.isDone ? 'columnMarkedDone' : 'columnMarkedOpen';
   await db.update(tasks).set({ doneAt, updatedAt: now }).where(cardsIn(column.id));
-  await record(
+  record(
     context,
     cards.map((card) => ({
       taskId: card.id,
@@ -104,7 +97,7 @@ async function settleCards(context: MemberContext, column: BoardColumn): Promise
       to: progressOf({ ...card, doneAt }),
     })),
   );
-  await retally(
+  retally(
     context,
     column.boardId,
     cards,
@@ -133,7 +126,7 @@ export async function editColumn(
     await storeOrder(context, board.id, columns);
   }
   if ('isDone' in changes) await settleCards(context, column);
-  await publishBoard(context, board);
+  publishBoard(context, board);
   return column;
 }
 
@@ -154,11 +147,11 @@ async function moveCards(
   if (!first) return;
   await db.update(tasks).set({ updatedAt: now }).where(cardsIn(from.id));
   await layOut(context, moved, await findGap(context, { ...first, beforeTaskId: null }));
-  await record(
+  record(
     context,
     cards.map(({ id }) => ({ taskId: id, change: 'column', from: from.name, to: to.name })),
   );
-  await retally(context, from.boardId, cards, moved);
+  retally(context, from.boardId, cards, moved);
 }
 
 export async function deleteColumn(
@@ -182,5 +175,5 @@ export async function deleteColumn(
   await db.update(tasks).set({ columnId: replacement.id }).where(eq(tasks.columnId, column.id));
   await db.delete(boardColumns).where(eq(boardColumns.id, column.id));
   await storeOrder(context, board.id, others);
-  await publishBoard(context, board);
+  publishBoard(context, board);
 }

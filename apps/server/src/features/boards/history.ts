@@ -30,11 +30,8 @@ const insertEvents = prepared(
 );
 
 /** Adds to the history of any number of tasks. The caller holds their board's lock. */
-export async function record(
-  { db, now, caller }: MemberContext,
-  entries: HistoryEntry[],
-): Promise<void> {
-  await insertEvents(db, { entries: JSON.stringify(entries), actorId: caller.memberId, now });
+export function record({ db, now, caller }: MemberContext, entries: HistoryEntry[]): void {
+  db.enqueue(insertEvents(db, { entries: JSON.stringify(entries), actorId: caller.memberId, now }));
 }
 
 function personIn(value: SQLWrapper): SQL<Person | null> {

@@ -36,7 +36,7 @@ export const boardsLeaving: Leaving = {
     await unnameOwners(context, passed);
     const heirs = passed.map(({ id, ownerId }) => ({ recipientId: ownerId, subjectId: id }));
     await notifyEach(context, 'board_handed_over', 'board', heirs);
-    await publishEach(
+    publishEach(
       db,
       passed.map((board) => ({
         audience: audienceOf(board),

@@ -33,7 +33,7 @@ function describeMove(before: Task, after: Task): HistoryEntry {
     : { taskId: after.id, change: 'column', from: nameOf(before), to: nameOf(after) };
 }
 
-/** Two round trips: one that locks and reads, and one that writes. */
+/** One round trip locks and reads, and the writes leave with the commit. */
 export async function moveTask(context: MemberContext, move: CardMove): Promise<Task> {
   const { db, now } = context;
   const { columnId, beforeTaskId } = move;
@@ -49,12 +49,10 @@ export async function moveTask(context: MemberContext, move: CardMove): Promise<
   const progress = progressOf({ ...stored, doneAt });
   const moved = { ...stored, columnId, position: gap.position, doneAt, progress, updatedAt: now };
   const place = { ...moved, sortKey: keyIn(gap) };
-  await Promise.all([
-    updatePlace(db, place),
-    record(context, [describeMove(stored, moved)]),
-    retally(context, stored.boardId, [stored], [moved]),
-    publishTask(context, stored),
-  ]);
+  db.enqueue(updatePlace(db, place));
+  record(context, [describeMove(stored, moved)]);
+  retally(context, stored.boardId, [stored], [moved]);
+  publishTask(context, stored);
   await loosenAround(context, place, gap.position);
   return moved;
 }

@@ -1,6 +1,7 @@
 import type { BoardColumn, BoardOutline } from '@office/core/boards';
 import { and, eq, sql } from 'drizzle-orm';
 
+import { lockRow } from '../../db/locks';
 import { prepared, type Slots } from '../../db/prepared';
 import { jsonList, jsonObject, subquery } from '../../db/sql';
 import type { MemberContext, Viewer } from '../../http/context';
@@ -51,18 +52,14 @@ const selectOutline = prepared((db, slots: Slots<Viewer & { id: string }>) =>
     .where(and(eq(boards.id, slots.id), visibleBoard(slots))),
 );
 
-const lockRow = prepared((db, { id }: Slots<{ id: string }>) =>
-  db.select({ id: boards.id }).from(boards).where(eq(boards.id, id)).for('no key update'),
-);
-
 export function getOutline({ db, caller }: MemberContext, id: string): Promise<BoardOutline> {
   return selectOutline(db, { ...caller, id }).then(found);
 }
 
 /** One lock covers a board, its columns and its tasks. What is read after it is current. */
-export async function lockBoard(context: MemberContext, id: string): Promise<BoardOutline> {
-  const [, board] = await Promise.all([lockRow(context.db, { id }), getOutline(context, id)]);
-  return board;
+export function lockBoard(context: MemberContext, id: string): Promise<BoardOutline> {
+  lockRow(context.db, boards, id);
+  return getOutline(context, id);
 }
 
 /** The column that a request names at `field`. */

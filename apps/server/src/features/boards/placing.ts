@@ -6,7 +6,7 @@ import { generateKeyBetween, generateNKeysBetween } from 'fractional-indexing';
 import { prepared, type Slots } from '../../db/prepared';
 import { onlyRow, subquery } from '../../db/sql';
 import type { Context } from '../../http/context';
-import { tasks } from './tables';
+import { boardColumns, tasks } from './tables';
 import { cardsIn } from './taskReading';
 
 const PAST_EVERY_KEY = '~';
@@ -26,20 +26,41 @@ interface Place {
   doneAt: Instant | null;
 }
 
+const cardsAbove = {
+  keyAbove: sql<string | null>`max(${tasks.sortKey})`,
+  position: sql<number>`count(*)::int`,
+};
+
 const selectGap = prepared((db, { id, columnId, beforeTaskId }: Slots<CardMove>) => {
   const others = and(cardsIn(columnId), ne(tasks.id, id));
   const keyBelow = subquery<string | null>(
     sql`select ${tasks.sortKey} from ${tasks} where ${tasks.id} = ${beforeTaskId} and ${others}`,
   );
   return db
-    .select({
-      keyAbove: sql<string | null>`max(${tasks.sortKey})`,
-      keyBelow,
-      position: sql<number>`count(*)::int`,
-    })
+    .select({ ...cardsAbove, keyBelow })
     .from(tasks)
     .where(and(others, lt(tasks.sortKey, sql`coalesce(${keyBelow}, ${PAST_EVERY_KEY})`)));
 });
+
+const selectEnd = prepared(
+  (db, { boardId, columnId }: Slots<{ boardId: string; columnId: string | null }>) => {
+    const firstColumn = sql`select ${boardColumns.id} from ${boardColumns}
+    where ${boardColumns.boardId} = ${boardId} and ${boardColumns.position} = 0`;
+    return db
+      .select({ ...cardsAbove, keyBelow: sql<null>`null` })
+      .from(tasks)
+      .where(cardsIn(sql`coalesce(${columnId}, (${firstColumn}))`));
+  },
+);
+
+/** The end of a column, or of the board's first. */
+export function findEnd(
+  { db }: Context,
+  boardId: string,
+  columnId: string | null = null,
+): Promise<Gap> {
+  return selectEnd(db, { boardId, columnId }).then(onlyRow);
+}
 
 /** Where a card would land. It is the column's end when the neighbour is not there. */
 export function findGap({ db }: Context, move: CardMove): Promise<Gap> {

@@ -39,7 +39,7 @@ export async function shareBoard(
   if (memberIds.length > 0) {
     await db.insert(boardMembers).values(memberIds.map((memberId) => ({ boardId, memberId })));
   }
-  await publishBoard(context, {
+  publishBoard(context, {
     ...board,
     departmentIds: [...board.departmentIds, ...departmentIds],
     memberIds: [...board.memberIds, ...memberIds],

@@ -1,7 +1,8 @@
-import type { BoardKind, TaskChange } from '@office/core/boards';
+import { CARD_LIMIT, type BoardKind, type TaskChange } from '@office/core/boards';
 import { sql } from 'drizzle-orm';
 import {
   boolean,
+  check,
   date,
   index,
   integer,
@@ -11,20 +12,18 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 
-import { instant, sortableText } from '../../db/columns';
+import { belongsTo, instant, primaryId, sortableText } from '../../db/columns';
 import { departments, members, organizations } from '../organization/tables';
 import { entriesTable } from '../threads/tables';
+
+export const WITHIN_CARD_LIMIT = 'boards_within_card_limit';
 
 export const boards = pgTable(
   'boards',
   {
-    id: uuid().primaryKey().defaultRandom(),
-    orgId: uuid()
-      .notNull()
-      .references(() => organizations.id, { onDelete: 'cascade' }),
-    ownerId: uuid()
-      .notNull()
-      .references(() => members.id, { onDelete: 'cascade' }),
+    id: primaryId(),
+    orgId: belongsTo(organizations),
+    ownerId: belongsTo(members),
     name: text().notNull(),
     /** The folded name. */
     sortName: sortableText().notNull(),
@@ -40,18 +39,15 @@ export const boards = pgTable(
   (table) => [
     index('boards_organization').on(table.orgId),
     index('boards_owner').on(table.ownerId),
+    check(WITHIN_CARD_LIMIT, sql.raw(`card_count <= ${CARD_LIMIT}`)),
   ],
 );
 
 export const boardShares = pgTable(
   'board_shares',
   {
-    boardId: uuid()
-      .notNull()
-      .references(() => boards.id, { onDelete: 'cascade' }),
-    departmentId: uuid()
-      .notNull()
-      .references(() => departments.id, { onDelete: 'cascade' }),
+    boardId: belongsTo(boards),
+    departmentId: belongsTo(departments),
   },
   (table) => [
     primaryKey({ columns: [table.boardId, table.departmentId] }),
@@ -63,12 +59,8 @@ export const boardShares = pgTable(
 export const boardMembers = pgTable(
   'board_members',
   {
-    boardId: uuid()
-      .notNull()
-      .references(() => boards.id, { onDelete: 'cascade' }),
-    memberId: uuid()
-      .notNull()
-      .references(() => members.id, { onDelete: 'cascade' }),
+    boardId: belongsTo(boards),
+    memberId: belongsTo(members),
   },
   (table) => [
     primaryKey({ columns: [table.boardId, table.memberId] }),
@@ -79,10 +71,8 @@ export const boardMembers = pgTable(
 export const boardColumns = pgTable(
   'board_columns',
   {
-    id: uuid().primaryKey().defaultRandom(),
-    boardId: uuid()
-      .notNull()
-      .references(() => boards.id, { onDelete: 'cascade' }),
+    id: primaryId(),
+    boardId: belongsTo(boards),
     name: text().notNull(),
     /** From 0, with no gaps. */
     position: integer().notNull(),
@@ -94,13 +84,9 @@ export const boardColumns = pgTable(
 export const tasks = pgTable(
   'tasks',
   {
-    id: uuid().primaryKey().defaultRandom(),
-    boardId: uuid()
-      .notNull()
-      .references(() => boards.id, { onDelete: 'cascade' }),
-    columnId: uuid()
-      .notNull()
-      .references(() => boardColumns.id, { onDelete: 'cascade' }),
+    id: primaryId(),
+    boardId: belongsTo(boards),
+    columnId: belongsTo(boardColumns),
     /** A fractional index: there is always room for another key between two. */
     sortKey: sortableText().notNull(),
     title: text().notNull(),
@@ -133,10 +119,8 @@ export const tasks = pgTable(
 export const taskSteps = pgTable(
   'task_steps',
   {
-    id: uuid().primaryKey().defaultRandom(),
-    taskId: uuid()
-      .notNull()
-      .references(() => tasks.id, { onDelete: 'cascade' }),
+    id: primaryId(),
+    taskId: belongsTo(tasks),
     text: text().notNull(),
     done: boolean().notNull().default(false),
     position: integer().notNull(),
@@ -151,9 +135,7 @@ export const taskEvents = pgTable(
   'task_events',
   {
     id: uuid().notNull().defaultRandom(),
-    taskId: uuid()
-      .notNull()
-      .references(() => tasks.id, { onDelete: 'cascade' }),
+    taskId: belongsTo(tasks),
     /** Orders a task's events, even those of one instant. */
     number: integer().notNull(),
     actorId: uuid().notNull(),

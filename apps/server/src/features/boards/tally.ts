@@ -1,11 +1,11 @@
 import { CARD_LIMIT, tallyOf, type Standing, type Tally } from '@office/core/boards';
 import { eq, sql } from 'drizzle-orm';
 
+import { driverError } from '../../db/database';
 import { prepared, type Slots } from '../../db/prepared';
-import { onlyRow } from '../../db/sql';
 import type { Context } from '../../http/context';
 import { conflict } from '../../http/refusal';
-import { boards } from './tables';
+import { boards, WITHIN_CARD_LIMIT } from './tables';
 
 const addToTally = prepared((db, slots: Slots<Tally & { boardId: string }>) =>
   db
@@ -16,17 +16,24 @@ const addToTally = prepared((db, slots: Slots<Tally & { boardId: string }>) =>
       taskCount: sql`${boards.taskCount} + ${slots.taskCount}`,
       doneCount: sql`${boards.doneCount} + ${slots.doneCount}`,
     })
-    .where(eq(boards.id, slots.boardId))
-    .returning({ cardCount: boards.cardCount }),
+    .where(eq(boards.id, slots.boardId)),
 );
 
+function refuseOverfilling(error: unknown): never {
+  if (driverError(error).constraint !== WITHIN_CARD_LIMIT) throw error;
+  throw conflict(
+    'too_many_tasks',
+    `A board holds at most ${CARD_LIMIT} open tasks. Archive some first.`,
+  );
+}
+
 /** Keeps a board's counts as some of its tasks change, and refuses a change that overfills it. */
-export async function retally(
+export function retally(
   { db }: Context,
   boardId: string,
   before: Standing[],
   after: Standing[],
-): Promise<void> {
+): void {
   const [was, is] = [tallyOf(before), tallyOf(after)];
   const difference = {
     cardCount: is.cardCount - was.cardCount,
@@ -35,12 +42,5 @@ export async function retally(
     doneCount: is.doneCount - was.doneCount,
   };
   if (Object.values(difference).every((count) => count === 0)) return;
-
-  const { cardCount } = onlyRow(await addToTally(db, { ...difference, boardId }));
-  if (cardCount > CARD_LIMIT) {
-    throw conflict(
-      'too_many_tasks',
-      `A board holds at most ${CARD_LIMIT} open tasks. Archive some first.`,
-    );
-  }
+  db.enqueue(addToTally(db, { ...difference, boardId }).catch(refuseOverfilling));
 }

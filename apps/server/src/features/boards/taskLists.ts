@@ -3,9 +3,10 @@ import { Id, Instant, PlainDate, type Page, type PageQuery } from '@office/core/
 import { and, eq, gte, isNotNull, isNull, lte, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 
+import { preparedList, type PreparedList, type Slots } from '../../db/prepared';
 import { holdsEveryWord } from '../../db/sql';
-import type { Context, MemberContext } from '../../http/context';
-import { keyset, toPage } from '../../http/paging';
+import type { MemberContext, Viewer } from '../../http/context';
+import { keyset, toPage, type Keyset } from '../../http/paging';
 import { columnFields, getOutline } from './outline';
 import { visibleBoard } from './policy';
 import { boardColumns, boards, tasks } from './tables';
@@ -21,39 +22,49 @@ const byDueDate = keyset(
 );
 const lastArchivedFirst = keyset('desc', [tasks.archivedAt, tasks.id], z.tuple([Instant, Id]));
 
-function selectListed(
-  { db }: Context,
-  which: SQL | undefined,
-  order: SQL[],
-  limit: number,
-): Promise<ListedTask[]> {
-  return db
-    .select({ ...taskFields, boardName: boards.name, column: columnFields, done: isDone })
-    .from(tasks)
-    .innerJoin(boards, eq(boards.id, tasks.boardId))
-    .innerJoin(boardColumns, eq(boardColumns.id, tasks.columnId))
-    .where(which)
-    .orderBy(...order)
-    .limit(limit + 1);
+/** Lists tasks with their boards and columns. */
+function taskList<Values extends object>(
+  which: (slots: Slots<Values>) => (SQL | undefined)[],
+  { order }: Keyset,
+): PreparedList<Values, ListedTask> {
+  return preparedList((db, slots: Slots<Values>, narrowing) =>
+    db
+      .select({ ...taskFields, boardName: boards.name, column: columnFields, done: isDone })
+      .from(tasks)
+      .innerJoin(boards, eq(boards.id, tasks.boardId))
+      .innerJoin(boardColumns, eq(boardColumns.id, tasks.columnId))
+      .where(and(...which(slots), narrowing))
+      .orderBy(...order),
+  );
 }
 
-export async function listMyTasks(
-  context: MemberContext,
-  { dueFrom, dueTo, done, q, cursor, limit }: MyTasksQuery,
-): Promise<Page<ListedTask>> {
-  const { caller } = context;
-  const mine = and(
-    eq(tasks.assigneeId, caller.memberId),
+const selectMine = taskList<Viewer & { done: boolean | null }>(
+  (slots) => [
+    eq(tasks.assigneeId, slots.memberId),
     isNull(tasks.archivedAt),
     isNull(boards.archivedAt),
-    visibleBoard(caller),
+    visibleBoard(slots),
+    sql`(${isDone} = ${slots.done}) is not false`,
+  ],
+  byDueDate,
+);
+
+const selectArchived = taskList<{ boardId: string }>(
+  ({ boardId }) => [eq(tasks.boardId, boardId), isNotNull(tasks.archivedAt)],
+  lastArchivedFirst,
+);
+
+export async function listMyTasks(
+  { db, caller }: MemberContext,
+  { dueFrom, dueTo, done, q, cursor, limit }: MyTasksQuery,
+): Promise<Page<ListedTask>> {
+  const narrowing = and(
     dueFrom ? gte(tasks.dueDate, dueFrom) : undefined,
     dueTo ? lte(tasks.dueDate, dueTo) : undefined,
-    done === undefined ? undefined : eq(isDone, done),
     holdsEveryWord(tasks.searchText, q),
     byDueDate.after(cursor),
   );
-  const rows = await selectListed(context, mine, byDueDate.order, limit);
+  const rows = await selectMine(db, { ...caller, done: done ?? null }, limit + 1, narrowing);
   return toPage(rows, limit, ({ dueDate, id }) => [dueDate ?? UNDATED, id]);
 }
 
@@ -63,11 +74,11 @@ export async function listArchive(
   { cursor, limit }: PageQuery,
 ): Promise<Page<ListedTask>> {
   await getOutline(context, boardId);
-  const archived = and(
-    eq(tasks.boardId, boardId),
-    isNotNull(tasks.archivedAt),
+  const rows = await selectArchived(
+    context.db,
+    { boardId },
+    limit + 1,
     lastArchivedFirst.after(cursor),
   );
-  const rows = await selectListed(context, archived, lastArchivedFirst.order, limit);
   return toPage(rows, limit, ({ archivedAt, id }) => [archivedAt, id]);
 }

@@ -68,7 +68,8 @@ export async function getTask({ db, caller }: MemberContext, id: string): Promis
 }
 
 /** Takes the lock of the task's board, as `lockBoard` does. */
-export async function lockTask(context: MemberContext, id: string): Promise<Task> {
-  const [, task] = await Promise.all([lockItsBoard(context.db, { id }), getTask(context, id)]);
-  return task;
+export function lockTask(context: MemberContext, id: string): Promise<Task> {
+  const { db } = context;
+  db.enqueue(lockItsBoard(db, { id }));
+  return getTask(context, id);
 }

@@ -9,19 +9,18 @@ import {
   type TaskEdit,
 } from '@office/core/boards';
 import { fold, isEmpty } from '@office/core/common';
-import { and, eq } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 
-import { prepared, type Slots } from '../../db/prepared';
 import type { Context, MemberContext } from '../../http/context';
 import { conflict } from '../../http/refusal';
-import { assertRetry, freshChanges } from '../../http/writes';
+import { createOnce, freshChanges } from '../../http/writes';
 import { notify } from '../notices';
 import { chosenMember } from './access';
 import { publishTask } from './announce';
 import { record } from './history';
 import { moveTask } from './moving';
 import { chosenColumn, lockBoard } from './outline';
-import { doneAtIn, findGap, keyIn } from './placing';
+import { doneAtIn, findEnd, keyIn, type Gap } from './placing';
 import { abilitiesOnTask, assertEditable, assertInUse, assertManageable } from './policy';
 import { tasks } from './tables';
 import { retally } from './tally';
@@ -31,28 +30,6 @@ type Revision = Omit<TaskEdit, 'columnId' | 'beforeTaskId'>;
 
 const REVISABLE = ['title', 'description', 'assigneeId', 'dueDate', 'progress'] as const;
 const UNSET = { description: null, assigneeId: null, dueDate: null, archivedAt: null, version: 1 };
-
-const insertTask = prepared((db, slots: Slots<typeof tasks.$inferInsert>) =>
-  db
-    .insert(tasks)
-    .values({
-      id: slots.id,
-      boardId: slots.boardId,
-      columnId: slots.columnId,
-      sortKey: slots.sortKey,
-      title: slots.title,
-      searchText: slots.searchText,
-      description: slots.description,
-      assigneeId: slots.assigneeId,
-      dueDate: slots.dueDate,
-      ownProgress: slots.ownProgress,
-      doneAt: slots.doneAt,
-      creatorId: slots.creatorId,
-      updatedAt: slots.updatedAt,
-    })
-    .onConflictDoNothing()
-    .returning({ id: tasks.id }),
-);
 
 async function chosenAssignee(
   context: Context,
@@ -76,14 +53,12 @@ async function tellAssignee(context: MemberContext, { id, assigneeId }: Task): P
 async function draftTask(
   context: MemberContext,
   board: BoardOutline,
+  { position }: Gap,
   { id = randomUUID(), progress: ownProgress = 0, ...fields }: NewTask,
-): Promise<{ task: Task; sortKey: string }> {
+): Promise<Task> {
   const { now, caller } = context;
   const column = chosenColumn(board.columns, fields.columnId ?? board.columns[0]?.id, 'columnId');
-  const [gap, assignee] = await Promise.all([
-    findGap(context, { id, columnId: column.id, beforeTaskId: null }),
-    chosenAssignee(context, board, fields.assigneeId),
-  ]);
+  const assignee = await chosenAssignee(context, board, fields.assigneeId);
   const doneAt = doneAtIn(column, null, now);
   const task = {
     ...UNSET,
@@ -93,7 +68,7 @@ async function draftTask(
     boardId: board.id,
     creatorId: caller.memberId,
     columnId: column.id,
-    position: gap.position,
+    position,
     assignee,
     ownProgress,
     progress: progressOf({ ownProgress, doneAt }),
@@ -101,7 +76,7 @@ async function draftTask(
     checklist: [],
     updatedAt: now,
   };
-  return { task: { ...task, can: abilitiesOnTask(task, caller) }, sortKey: keyIn(gap) };
+  return { ...task, can: abilitiesOnTask(task, caller) };
 }
 
 export async function createTask(
@@ -109,26 +84,19 @@ export async function createTask(
   boardId: string,
   fields: NewTask,
 ): Promise<Task> {
-  const { db, caller } = context;
-  const board = await lockBoard(context, boardId);
-  assertInUse(board);
-  const { task, sortKey } = await draftTask(context, board, fields);
-
-  const [created] = await insertTask(db, { ...task, sortKey, searchText: fold(task.title) });
-  if (!created) {
-    await assertRetry(
-      db,
-      tasks,
-      task.id,
-      and(eq(tasks.creatorId, caller.memberId), eq(tasks.boardId, boardId)),
-    );
-    return getTask(context, task.id);
-  }
-  await Promise.all([
-    record(context, [{ taskId: task.id, change: 'created', to: task.title }]),
-    retally(context, boardId, [], [task]),
-    publishTask(context, task),
+  const [board, gap] = await Promise.all([
+    lockBoard(context, boardId),
+    findEnd(context, boardId, fields.columnId),
   ]);
+  assertInUse(board);
+  const task = await draftTask(context, board, gap, fields);
+
+  const row = { ...task, sortKey: keyIn(gap), searchText: fold(task.title) };
+  const isNew = await createOnce(context.db, tasks, ['creatorId', 'boardId'], row);
+  if (!isNew) return getTask(context, task.id);
+  record(context, [{ taskId: task.id, change: 'created', to: task.title }]);
+  retally(context, boardId, [], [task]);
+  publishTask(context, task);
   await tellAssignee(context, task);
   return task;
 }
@@ -156,7 +124,7 @@ async function reviseTask(context: MemberContext, stored: Task, revision: Revisi
       version: stored.version + 1,
     })
     .where(eq(tasks.id, id));
-  await record(
+  record(
     context,
     REVISABLE.filter((field) => field in changes).map((change) => ({
       taskId: id,
@@ -166,7 +134,7 @@ async function reviseTask(context: MemberContext, stored: Task, revision: Revisi
     })),
   );
   if (changes.assigneeId) await tellAssignee(context, revised);
-  await publishTask(context, stored);
+  publishTask(context, stored);
   return getTask(context, id);
 }
 
@@ -185,6 +153,6 @@ export async function deleteTask(context: MemberContext, id: string): Promise<vo
   const task = await lockTask(context, id);
   assertManageable(task.board, context.caller);
   await context.db.delete(tasks).where(eq(tasks.id, id));
-  await retally(context, task.boardId, [task], []);
-  await publishTask(context, task);
+  retally(context, task.boardId, [task], []);
+  publishTask(context, task);
 }

@@ -48,7 +48,7 @@ async function mailFor(
       ),
     );
   if (!reader) return undefined;
-  const unread = await selectNotices(db, reader, isAnyOf(notices.id, noticeIds), noticeIds.length);
+  const unread = await selectNotices(db, reader, noticeIds.length, isAnyOf(notices.id, noticeIds));
   return letterOf(reader.email, unread, publicUrl);
 }
 

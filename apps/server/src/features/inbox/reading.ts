@@ -1,10 +1,9 @@
 import { Id, Instant, type Page } from '@office/core/common';
 import { UNREAD_COUNT_LIMIT, type InboxQuery, type Notice, type Unread } from '@office/core/inbox';
-import { and, eq, isNull, type SQL } from 'drizzle-orm';
+import { and, eq, isNull } from 'drizzle-orm';
 import { z } from 'zod';
 
-import type { Db } from '../../db/database';
-import { prepared, type Slots } from '../../db/prepared';
+import { prepared, preparedList, type Slots } from '../../db/prepared';
 import type { MemberContext, Viewer } from '../../http/context';
 import { keyset, toPage } from '../../http/paging';
 import { found } from '../../http/refusal';
@@ -24,13 +23,8 @@ const selectUnreadSubjects = prepared((db, viewer: Slots<Viewer>) =>
     .limit(UNREAD_COUNT_LIMIT),
 );
 
-export function selectNotices(
-  db: Db,
-  viewer: Viewer,
-  which: SQL | undefined,
-  limit: number,
-): Promise<Notice[]> {
-  return db
+export const selectNotices = preparedList((db, viewer: Slots<Viewer>, narrowing) =>
+  db
     .select({
       id: notices.id,
       kind: notices.kind,
@@ -44,17 +38,16 @@ export function selectNotices(
       readAt: notices.readAt,
     })
     .from(notices)
-    .where(and(visibleNotice(viewer), which))
-    .orderBy(...newestFirst.order)
-    .limit(limit);
-}
+    .where(and(visibleNotice(viewer), narrowing))
+    .orderBy(...newestFirst.order),
+);
 
 export async function listNotices(
   { db, caller }: MemberContext,
   { unread, cursor, limit }: InboxQuery,
 ): Promise<Page<Notice>> {
-  const which = and(unread ? isUnread : undefined, newestFirst.after(cursor));
-  const rows = await selectNotices(db, caller, which, limit + 1);
+  const narrowing = and(unread ? isUnread : undefined, newestFirst.after(cursor));
+  const rows = await selectNotices(db, caller, limit + 1, narrowing);
   return toPage(rows, limit, ({ createdAt, id }) => [createdAt, id]);
 }
 
@@ -65,6 +58,6 @@ export async function countUnread({ db, caller }: MemberContext): Promise<Unread
 
 export async function markNoticeRead(context: MemberContext, id: string): Promise<void> {
   const which = eq(notices.id, id);
-  found(await selectNotices(context.db, context.caller, which, 1));
+  found(await selectNotices(context.db, context.caller, 1, which));
   await markNoticesRead(context, which);
 }

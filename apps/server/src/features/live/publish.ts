@@ -26,30 +26,27 @@ function messagesFor(audience: Audience, change?: Change): string[] {
 }
 
 /** A payload holds as many messages as fit, one on each line. */
-async function send(db: Db, messages: string[]): Promise<void> {
+function send(db: Db, messages: string[]): void {
   const payloads: string[] = [];
   for (const message of messages) {
     const fits = (payloads.at(-1)?.length ?? Infinity) + message.length < PAYLOAD_LIMIT;
     payloads.push(fits ? `${payloads.pop()}\n${message}` : message);
   }
-  await notifyEach(db, { payloads });
+  if (payloads.length > 0) db.enqueue(notifyEach(db, { payloads }));
 }
 
 /** Tells of a change once the transaction commits. Name who saw the thing before it, and after. */
-export function publish(db: Db, audience: Audience, change: Change): Promise<void> {
-  return publishEach(db, [{ audience, change }]);
+export function publish(db: Db, audience: Audience, change: Change): void {
+  publishEach(db, [{ audience, change }]);
 }
 
 /** Tells of many changes, each to its own audience, in one statement. */
-export async function publishEach(
-  db: Db,
-  news: { audience: Audience; change: Change }[],
-): Promise<void> {
+export function publishEach(db: Db, news: { audience: Audience; change: Change }[]): void {
   const messages = news.flatMap(({ audience, change }) => messagesFor(audience, change));
-  await send(db, messages);
+  send(db, messages);
 }
 
 /** For people whose access changed: their apps reconnect as who they now are, and refetch. */
-export async function closeStreams(db: Db, audience: Audience): Promise<void> {
-  await send(db, messagesFor(audience));
+export function closeStreams(db: Db, audience: Audience): void {
+  send(db, messagesFor(audience));
 }

@@ -1,8 +1,9 @@
-import { MINUTE, shiftInstant } from '@office/core/common';
+import { MINUTE, shiftInstant, type Instant } from '@office/core/common';
 import type { NoticeKind, SubjectKind } from '@office/core/notices';
 import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 
-import type { Bound } from '../../db/prepared';
+import type { Db } from '../../db/database';
+import { prepared, type Bound, type Query, type Slots } from '../../db/prepared';
 import { idArray } from '../../db/sql';
 import type { MemberContext, Viewer } from '../../http/context';
 import { publishEach } from '../live';
@@ -28,55 +29,101 @@ interface Cause extends NoticeSubject {
   entryNumber?: number;
 }
 
-/** `addressed` selects pairs of a recipient's id and a subject's. */
-async function write(
-  { db, now, caller }: MemberContext,
-  addressed: SQL,
-  { kind, subjectKind, entryNumber }: Omit<Cause, 'subjectId'>,
-): Promise<void> {
+interface Draft extends Omit<Cause, 'subjectId' | 'entryNumber'> {
+  entryNumber: number | null;
+  actorId: string;
+  now: Instant;
+  mailAt: Instant;
+}
+
+/** These two run in step: each pair is one notice. */
+interface Pairs {
+  recipientIds: string[];
+  subjectIds: string[];
+}
+
+/** A subject, and who was told of it. */
+interface Told {
+  id: string;
+  memberIds: string[];
+}
+
+function draftOf({ now, caller }: MemberContext, cause: Omit<Cause, 'subjectId'>): Draft {
+  const mailAt = shiftInstant(now, MAIL_DELAY_MS);
+  return { entryNumber: null, ...cause, actorId: caller.memberId, now, mailAt };
+}
+
+/** `pairs` selects a recipient's id and a subject's. */
+function writing(db: Db, draft: Bound<Draft>, pairs: SQL): Query<Told[]> & PromiseLike<Told[]> {
+  const { kind, subjectKind, entryNumber, actorId, now, mailAt } = draft;
   // Only organizers may know who gave up a seat, so that notice names nobody else.
-  const actorId = kind === 'seat_given' ? sql`recipient_id` : caller.memberId;
-  const { rows } = await db.execute<{ id: string; memberIds: string[] }>(sql`
-    with written as (
-      insert into ${notices}
-        (recipient_id, subject_id, actor_id, kind, subject_kind, entry_number, created_at, mail_at)
-      select recipient_id, subject_id, ${actorId}, ${kind}, ${subjectKind},
-        ${entryNumber ?? null}, ${now}, ${shiftInstant(now, MAIL_DELAY_MS)}
-      from (select distinct * from (${addressed}) as pair) as pair (recipient_id, subject_id)
-      where recipient_id <> ${caller.memberId} and not exists (
-        select from ${preferences}
-        where ${preferences.memberId} = recipient_id and ${preferences.kinds} ->> ${kind}::text = 'false')
-      ${entryNumber ? sql`on conflict do nothing` : undefined}
-      returning recipient_id, subject_id)
-    select subject_id as id, json_agg(recipient_id) as "memberIds" from written group by subject_id`);
-  if (rows.length === 0) return;
-  await publishEach(
+  const namedId = sql`case ${kind}::text when 'seat_given' then recipient_id else ${actorId} end`;
+  const written = db.$with('written', {}).as(sql`
+    insert into ${notices}
+      (recipient_id, subject_id, actor_id, kind, subject_kind, entry_number, created_at, mail_at)
+    select recipient_id, subject_id, ${namedId}, ${kind}, ${subjectKind}, ${entryNumber}, ${now}, ${mailAt}
+    from (select distinct * from (${pairs}) as pair) as pair (recipient_id, subject_id)
+    where recipient_id <> ${actorId} and not exists (
+      select from ${preferences}
+      where ${preferences.memberId} = recipient_id and ${preferences.kinds} ->> ${kind}::text = 'false')
+    on conflict (subject_id, entry_number, subject_kind, recipient_id)
+      where entry_number is not null do nothing
+    returning recipient_id, subject_id`);
+  return db
+    .with(written)
+    .select({ id: sql<string>`subject_id`, memberIds: sql<string[]>`json_agg(recipient_id)` })
+    .from(sql`written`)
+    .groupBy(sql`subject_id`);
+}
+
+const writePairs = prepared((db, slots: Slots<Draft & Pairs>) =>
+  writing(
     db,
-    rows.map(({ id, memberIds }) => ({ audience: { memberIds }, change: { kind: 'notice', id } })),
+    slots,
+    sql`select unnest(${idArray(slots.recipientIds)}) as id, unnest(${idArray(slots.subjectIds)})`,
+  ),
+);
+
+function publishNotices(db: Db, told: Told[]): void {
+  publishEach(
+    db,
+    told.map(({ id, memberIds }) => ({ audience: { memberIds }, change: { kind: 'notice', id } })),
   );
+}
+
+async function notifyPairs(
+  context: MemberContext,
+  cause: Omit<Cause, 'subjectId'>,
+  pairs: Pairs,
+): Promise<void> {
+  const { db, caller } = context;
+  if (pairs.recipientIds.every((id) => id === caller.memberId)) return;
+  publishNotices(db, await writePairs(db, { ...draftOf(context, cause), ...pairs }));
 }
 
 /** Tells members what the caller did. Never the caller, nor anyone who switched the kind off. */
 export async function notify(
   context: MemberContext,
   recipients: Recipients,
-  cause: Cause,
+  { subjectId, ...cause }: Cause,
 ): Promise<void> {
-  if (Array.isArray(recipients) && recipients.every((id) => id === context.caller.memberId)) return;
-  const ids = Array.isArray(recipients) ? sql`select unnest(${idArray(recipients)})` : recipients;
-  await write(context, sql`select id, ${cause.subjectId}::uuid from (${ids}) as named (id)`, cause);
+  const { db } = context;
+  if (Array.isArray(recipients)) {
+    const subjectIds = recipients.map(() => subjectId);
+    return notifyPairs(context, cause, { recipientIds: recipients, subjectIds });
+  }
+  const pairs = sql`select id, ${subjectId}::uuid from (${recipients}) as named (id)`;
+  publishNotices(db, await writing(db, draftOf(context, cause), pairs));
 }
 
 /** As `notify`, for many subjects at once, each with its own recipient. */
-export async function notifyEach(
+export function notifyEach(
   context: MemberContext,
   kind: NoticeKind,
   subjectKind: SubjectKind,
   pairs: { recipientId: string; subjectId: string }[],
 ): Promise<void> {
-  if (pairs.every(({ recipientId }) => recipientId === context.caller.memberId)) return;
-  const recipientIds = idArray(pairs.map(({ recipientId }) => recipientId));
-  const subjectIds = idArray(pairs.map(({ subjectId }) => subjectId));
-  const addressed = sql`select * from unnest(${recipientIds}, ${subjectIds}) as named (id, subject_id)`;
-  await write(context, addressed, { kind, subjectKind });
+  const recipientIds = pairs.map(({ recipientId }) => recipientId);
+  const subjectIds = pairs.map(({ subjectId }) => subjectId);
+  return notifyPairs(context, { kind, subjectKind }, { recipientIds, subjectIds });
 }

@@ -36,8 +36,7 @@ export async function markNoticesRead(
     .set({ readAt: now, mailAt: null })
     .where(unreadOf(db, caller.memberId, which))
     .returning({ id: notices.subjectId });
-  if (marked)
-    await publish(db, { memberIds: [caller.memberId] }, { kind: 'notice', id: marked.id });
+  if (marked) publish(db, { memberIds: [caller.memberId] }, { kind: 'notice', id: marked.id });
 }
 
 /** Having read a thread up to an entry, the caller needs no telling of those entries. */
@@ -65,7 +64,7 @@ export async function withdrawNotices(
       ),
     )
     .returning({ id: notices.recipientId });
-  await publish(
+  publish(
     db,
     { memberIds: withdrawn.map(({ id }) => id) },
     { kind: 'notice', id: entry.subjectId },

@@ -11,17 +11,15 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 
-import { instant } from '../../db/columns';
+import { belongsTo, instant, primaryId } from '../../db/columns';
 import { members } from '../organization/tables';
 
 /** Ids and no text: the inbox looks each subject up as its reader may see it now. */
 export const notices = pgTable(
   'notices',
   {
-    id: uuid().primaryKey().defaultRandom(),
-    recipientId: uuid()
-      .notNull()
-      .references(() => members.id, { onDelete: 'cascade' }),
+    id: primaryId(),
+    recipientId: belongsTo(members),
     actorId: uuid().notNull(),
     kind: text().$type<NoticeKind>().notNull(),
     subjectKind: text().$type<SubjectKind>().notNull(),

@@ -18,7 +18,7 @@ import { idArray, isAnyOf } from '../../db/sql';
 import type { MemberContext, Viewer } from '../../http/context';
 import { wholePage } from '../../http/paging';
 import { conflict, found, invalid } from '../../http/refusal';
-import { assertRetry } from '../../http/writes';
+import { createOnce } from '../../http/writes';
 import { closeStreams, publish } from '../live';
 import { deedsOfEdit, record } from './log';
 import { activeColleague, requirePermission } from './policy';
@@ -120,7 +120,7 @@ async function renumber(db: Db, ids: string[]): Promise<void> {
 
 export async function createDepartment(
   context: MemberContext,
-  { id = randomUUID(), name, parentId = null, permissions }: NewDepartment,
+  { id = randomUUID(), name, parentId = null, permissions = [] }: NewDepartment,
 ): Promise<Department> {
   const { db, caller } = context;
   const { orgId, memberId: creatorId } = caller;
@@ -128,26 +128,20 @@ export async function createDepartment(
   const existing = await listDepartments(context);
   checkedParent(existing, id, parentId);
 
-  const [created] = await db
-    .insert(departments)
-    .values({
-      id,
-      orgId,
-      name,
-      parentId,
-      permissions,
-      creatorId,
-      searchText: fold(name),
-      sortOrder: siblingIds(existing, { id, parentId }).length,
-    })
-    .onConflictDoNothing()
-    .returning();
-  if (created) {
-    const granted = deedsOfEdit('department', { name, permissions: [] }, created);
+  const isNew = await createOnce(db, departments, ['creatorId'], {
+    id,
+    orgId,
+    name,
+    parentId,
+    permissions,
+    creatorId,
+    searchText: fold(name),
+    sortOrder: siblingIds(existing, { id, parentId }).length,
+  });
+  if (isNew) {
+    const granted = deedsOfEdit('department', { name, permissions: [] }, { name, permissions });
     await record(context, { kind: 'department_created', name }, ...granted);
-    await publish(db, { orgId }, { kind: 'department', id });
-  } else {
-    await assertRetry(db, departments, id, eq(departments.creatorId, creatorId));
+    publish(db, { orgId }, { kind: 'department', id });
   }
   return pick(await listDepartments(context), id);
 }
@@ -182,8 +176,8 @@ export async function editDepartment(
     );
   }
   await record(context, ...deeds);
-  await publish(db, { orgId: caller.orgId }, { kind: 'department', id });
-  if (changes.permissions) await closeStreams(db, { departmentIds: [id] });
+  publish(db, { orgId: caller.orgId }, { kind: 'department', id });
+  if (changes.permissions) closeStreams(db, { departmentIds: [id] });
   return pick(await listDepartments(context), id);
 }
 
@@ -207,5 +201,5 @@ export async function deleteDepartment(context: MemberContext, id: string): Prom
   await db.delete(departments).where(eq(departments.id, id));
   await renumber(db, siblingIds(existing, department));
   await record(context, { kind: 'department_deleted', name: department.name });
-  await publish(db, { orgId: caller.orgId }, { kind: 'department', id });
+  publish(db, { orgId: caller.orgId }, { kind: 'department', id });
 }

@@ -69,6 +69,6 @@ export async function reinstateMember(context: MemberContext, id: string): Promi
     .set({ status: 'active', removedAt: null, roleId: role.id })
     .where(eq(members.id, id));
   await record(context, { kind: 'member_reinstated', memberId: id });
-  await publish(db, { orgId }, { kind: 'organization', id: orgId });
+  publish(db, { orgId }, { kind: 'organization', id: orgId });
   return getMember(context, id);
 }

@@ -43,7 +43,7 @@ async function storeCode(context: MemberContext, code: Code | null): Promise<voi
     .select({ id: members.id })
     .from(members)
     .where(activeAdministrator(caller));
-  await publish(
+  publish(
     db,
     { memberIds: administrators.map(({ id }) => id) },
     { kind: 'invite', id: caller.orgId },

@@ -39,8 +39,8 @@ export async function endMembership(context: MemberContext, memberId: string): P
     kind: memberId === caller.memberId ? 'member_left' : 'member_removed',
     memberId,
   });
-  await publish(db, { orgId }, { kind: 'member', id: memberId });
-  await publish(db, { orgId }, { kind: 'organization', id: orgId });
+  publish(db, { orgId }, { kind: 'member', id: memberId });
+  publish(db, { orgId }, { kind: 'organization', id: orgId });
 }
 
 /** Who an account is or was in each organization, with those and the account locked. */

@@ -13,6 +13,7 @@ import { prepared, type Slots } from '../../db/prepared';
 import { onlyRow } from '../../db/sql';
 import type { AccountContext, MemberContext } from '../../http/context';
 import { conflict, invalid, unauthenticated, type Refusal } from '../../http/refusal';
+import { idTaken } from '../../http/writes';
 import { assertUnderLimit, countAttempt, type AttemptLimit } from '../auth';
 import { publish } from '../live';
 import { notify } from '../notices';
@@ -107,7 +108,7 @@ export async function foundOrganization(
     .values({ id: input.id, name: input.name, createdAt: now })
     .onConflictDoNothing()
     .returning(organizationFields);
-  if (!organization) throw conflict('id_taken', 'This id belongs to something else.');
+  if (!organization) throw idTaken();
   const { id, name } = organization;
   const asFounder = await enrol(context, id, await createStartingRoles(db, id), input);
   await record(asFounder, { kind: 'organization_created', name });
@@ -126,7 +127,7 @@ export async function renameOrganization(
 
   await db.update(organizations).set({ name }).where(eq(organizations.id, orgId));
   await record(context, { kind: 'organization_renamed', from: stored.name, to: name });
-  await publish(db, { orgId }, { kind: 'organization', id: orgId });
+  publish(db, { orgId }, { kind: 'organization', id: orgId });
   return { ...stored, name };
 }
 
@@ -164,7 +165,7 @@ async function announceJoiner(context: MemberContext): Promise<void> {
     subjectKind: 'member',
     subjectId: memberId,
   });
-  await publish(db, { orgId }, { kind: 'member', id: memberId });
+  publish(db, { orgId }, { kind: 'member', id: memberId });
 }
 
 export async function joinOrganization(

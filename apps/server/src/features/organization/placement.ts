@@ -57,8 +57,8 @@ export async function assignMembers(
   await requireAdministrator(context);
   await record(context, ...moves);
   // One event stands for them all: whatever shows members refreshes on a change to any.
-  await publish(db, { orgId: caller.orgId }, { kind: 'member', id: moves[0].memberId });
-  await closeStreams(db, { memberIds: moves.map(({ memberId }) => memberId) });
+  publish(db, { orgId: caller.orgId }, { kind: 'member', id: moves[0].memberId });
+  closeStreams(db, { memberIds: moves.map(({ memberId }) => memberId) });
 }
 
 export async function editMember(

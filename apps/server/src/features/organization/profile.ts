@@ -3,19 +3,16 @@ import type { MemberDetail, ProfileEdit } from '@office/core/organization';
 import type { PictureUpload } from '@office/core/pictures';
 import { eq, ne } from 'drizzle-orm';
 
+import { lockRow } from '../../db/locks';
 import type { MemberContext } from '../../http/context';
 import { publish } from '../live';
 import { erasePictures, pictures, servePicture, storePicture } from '../pictures';
 import { foldedNames, getMember } from './members';
 import { members } from './tables';
 
-async function lockProfile(context: MemberContext): Promise<MemberDetail> {
+function lockProfile(context: MemberContext): Promise<MemberDetail> {
   const { memberId } = context.caller;
-  await context.db
-    .select({ id: members.id })
-    .from(members)
-    .where(eq(members.id, memberId))
-    .for('no key update');
+  lockRow(context.db, members, memberId);
   return getMember(context, memberId);
 }
 
@@ -34,7 +31,7 @@ export async function editProfile(
     .update(members)
     .set({ ...changes, ...foldedNames(displayName, title) })
     .where(eq(members.id, id));
-  await publish(db, { orgId }, { kind: 'member', id });
+  publish(db, { orgId }, { kind: 'member', id });
   return member;
 }
 
@@ -49,7 +46,7 @@ export async function setPhoto(
   const photoId = upload && (await storePicture(context, { kind: 'member', id }, upload)).id;
   await erasePictures(db, 'member', [id], photoId ? ne(pictures.id, photoId) : undefined);
   await db.update(members).set({ photoId }).where(eq(members.id, id));
-  await publish(db, { orgId }, { kind: 'member', id });
+  publish(db, { orgId }, { kind: 'member', id });
   return { ...member, photoId };
 }
 

@@ -9,7 +9,7 @@ import { countOf } from '../../db/sql';
 import type { MemberContext } from '../../http/context';
 import { wholePage } from '../../http/paging';
 import { conflict, found, invalid } from '../../http/refusal';
-import { assertRetry } from '../../http/writes';
+import { createOnce } from '../../http/writes';
 import { closeStreams, publish } from '../live';
 import { requireAdministrator } from './administrators';
 import { deedsOfEdit, record } from './log';
@@ -109,18 +109,12 @@ export async function createRole(
   const { orgId, memberId: creatorId } = caller;
   requirePermission(caller, 'manage_org');
 
-  const [created] = await db
-    .insert(roles)
-    .values({ id, orgId, name, permissions, creatorId })
-    .onConflictDoNothing()
-    .returning();
-  if (created) {
-    await assertNameFree(context, created);
-    const granted = deedsOfEdit('role', { name, permissions: [] }, created);
+  const role = { id, orgId, name, permissions, creatorId };
+  if (await createOnce(db, roles, ['creatorId'], role)) {
+    await assertNameFree(context, role);
+    const granted = deedsOfEdit('role', { name, permissions: [] }, role);
     await record(context, { kind: 'role_created', name }, ...granted);
-    await publish(db, { orgId }, { kind: 'role', id });
-  } else {
-    await assertRetry(db, roles, id, eq(roles.creatorId, creatorId));
+    publish(db, { orgId }, { kind: 'role', id });
   }
   return found(await selectRole(context, id));
 }
@@ -137,8 +131,8 @@ export async function editRole(context: MemberContext, id: string, edit: RoleEdi
   await db.update(roles).set(changes).where(eq(roles.id, id));
   await requireAdministrator(context);
   await record(context, ...deedsOfEdit('role', stored, role));
-  await publish(db, { orgId: caller.orgId }, { kind: 'role', id });
-  if (changes.permissions) await closeStreams(db, { roleIds: [id] });
+  publish(db, { orgId: caller.orgId }, { kind: 'role', id });
+  if (changes.permissions) closeStreams(db, { roleIds: [id] });
   return found(await selectRole(context, id));
 }
 
@@ -179,6 +173,6 @@ export async function deleteRole(
     name: role.name,
     to: replacement?.name,
   });
-  await publish(db, { orgId: caller.orgId }, { kind: 'role', id });
-  await closeStreams(db, { roleIds: [id] });
+  publish(db, { orgId: caller.orgId }, { kind: 'role', id });
+  closeStreams(db, { roleIds: [id] });
 }

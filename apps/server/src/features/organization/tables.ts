@@ -17,11 +17,11 @@ import {
   type AnyPgColumn,
 } from 'drizzle-orm/pg-core';
 
-import { instant, sortableText } from '../../db/columns';
+import { belongsTo, instant, primaryId, sortableText } from '../../db/columns';
 import { accounts } from '../auth/tables';
 
 export const organizations = pgTable('organizations', {
-  id: uuid().primaryKey().defaultRandom(),
+  id: primaryId(),
   name: text().notNull(),
   inviteCode: text().unique('organizations_invite_code'),
   inviteExpiresAt: instant(),
@@ -31,10 +31,8 @@ export const organizations = pgTable('organizations', {
 export const roles = pgTable(
   'roles',
   {
-    id: uuid().primaryKey().defaultRandom(),
-    orgId: uuid()
-      .notNull()
-      .references(() => organizations.id, { onDelete: 'cascade' }),
+    id: primaryId(),
+    orgId: belongsTo(organizations),
     name: text().notNull(),
     permissions: text().array().$type<Permission[]>().notNull(),
     /** Whoever joins is given it. */
@@ -48,10 +46,8 @@ export const roles = pgTable(
 export const departments = pgTable(
   'departments',
   {
-    id: uuid().primaryKey().defaultRandom(),
-    orgId: uuid()
-      .notNull()
-      .references(() => organizations.id, { onDelete: 'cascade' }),
+    id: primaryId(),
+    orgId: belongsTo(organizations),
     parentId: uuid().references((): AnyPgColumn => departments.id),
     name: text().notNull(),
     /** Its place among the departments with the same parent. */
@@ -72,10 +68,8 @@ export const departments = pgTable(
 export const members = pgTable(
   'members',
   {
-    id: uuid().primaryKey().defaultRandom(),
-    orgId: uuid()
-      .notNull()
-      .references(() => organizations.id, { onDelete: 'cascade' }),
+    id: primaryId(),
+    orgId: belongsTo(organizations),
     userId: uuid().references(() => accounts.id, { onDelete: 'set null' }),
     displayName: text().notNull(),
     title: text().notNull().default(''),
@@ -117,10 +111,8 @@ export const members = pgTable(
 export const logEntries = pgTable(
   'organization_log',
   {
-    id: uuid().primaryKey().defaultRandom(),
-    orgId: uuid()
-      .notNull()
-      .references(() => organizations.id, { onDelete: 'cascade' }),
+    id: primaryId(),
+    orgId: belongsTo(organizations),
     /** Counts up within the organization, since one request can write several at one instant. */
     number: integer().notNull(),
     actorId: uuid().notNull(),

@@ -8,7 +8,7 @@ import type { Db } from '../../db/database';
 import { isAnyOf } from '../../db/sql';
 import type { MemberContext } from '../../http/context';
 import { found } from '../../http/refusal';
-import { assertRetry } from '../../http/writes';
+import { createOnce } from '../../http/writes';
 import { checkedMediaType } from './checking';
 import { pictures } from './tables';
 
@@ -35,20 +35,15 @@ export async function storePicture(
   { id = randomUUID(), data }: PictureUpload,
 ): Promise<StoredPicture> {
   const content = Buffer.from(data, 'base64');
-  const [created] = await db
-    .insert(pictures)
-    .values({
-      id,
-      orgId: caller.orgId,
-      subjectKind: subject.kind,
-      subjectId: subject.id,
-      mediaType: checkedMediaType(content),
-      content,
-      createdAt: now,
-    })
-    .onConflictDoNothing()
-    .returning({ id: pictures.id });
-  if (!created) await assertRetry(db, pictures, id, picturesOf(subject.kind, [subject.id]));
+  await createOnce(db, pictures, ['subjectKind', 'subjectId'], {
+    id,
+    orgId: caller.orgId,
+    subjectKind: subject.kind,
+    subjectId: subject.id,
+    mediaType: checkedMediaType(content),
+    content,
+    createdAt: now,
+  });
   return { id };
 }
 

@@ -1,16 +1,14 @@
 import type { SubjectKind } from '@office/core/notices';
 import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 
-import { bytes, instant } from '../../db/columns';
+import { belongsTo, bytes, instant, primaryId } from '../../db/columns';
 import { organizations } from '../organization/tables';
 
 export const pictures = pgTable(
   'pictures',
   {
-    id: uuid().primaryKey().defaultRandom(),
-    orgId: uuid()
-      .notNull()
-      .references(() => organizations.id, { onDelete: 'cascade' }),
+    id: primaryId(),
+    orgId: belongsTo(organizations),
     subjectKind: text().$type<SubjectKind>().notNull(),
     subjectId: uuid().notNull(),
     mediaType: text().notNull(),

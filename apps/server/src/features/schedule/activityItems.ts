@@ -61,35 +61,36 @@ function following(prefix = ''): SQL {
 }
 
 const reconcile = prepared((db, { activityIds, ownerIds, rows }: Slots<Reconciliation>) => {
-  const isHeld = sql`(item.source_activity_id, item.owner_id) in (table held)`;
-  const isPlanned = sql`planned.source_activity_id = item.source_activity_id
-    and planned.source_template_id is not distinct from item.source_template_id`;
-  const key = sql`source_activity_id, owner_id, source_template_id`;
+  // Arrays are equal where both hold a null, as the event's own item does.
+  const source = sql`array[source_activity_id, source_template_id] as source`;
+  const fresh = sql`source_activity_id, source_template_id, reminder_minutes, ${following()}`;
   const steps = {
     held: sql`
       select * from unnest(${idArray(activityIds)}, ${idArray(ownerIds)})
         as pair (source_activity_id, owner_id)`,
-    planned: sql`select * from json_populate_recordset(null::${items}, ${rows}::text::json)`,
+    planned: sql`
+      select *, ${source} from json_populate_recordset(null::${items}, ${rows}::text::json)`,
+    stored: sql`
+      select id, owner_id, ${source} from ${items}
+      where (source_activity_id, owner_id) in (table held)`,
     dropped: sql`
-      delete from ${items} as item
-      where ${isHeld} and not exists (select from planned where ${isPlanned})
-      returning item.id, item.owner_id`,
+      delete from ${items}
+      where id in (select id from stored where source not in (select source from planned))
+      returning id, owner_id`,
+    // `offset 0` keeps the planner from looking each item up once for every item of its plan.
     changed: sql`
       update ${items} as item
-      set (${following()}) = (${following('planned.')}), version = item.version + 1
-      from planned
-      where ${isHeld} and ${isPlanned}
-        and (${following('item.')}) is distinct from (${following('planned.')})
+      set (${following()}) = (${following('kept.')}), version = item.version + 1
+      from (select stored.id, ${following()} from stored join planned using (source) offset 0) as kept
+      where item.id = kept.id and (${following('item.')}) is distinct from (${following('kept.')})
       returning item.id, item.owner_id`,
     missing: sql`
-      select source_activity_id, held.owner_id, source_template_id
-      from held join planned using (source_activity_id)
+      select held.owner_id, source from held join planned using (source_activity_id)
       except
-      select ${key} from ${items} as item where ${isHeld}`,
+      select owner_id, source from stored`,
     added: sql`
-      insert into ${items} (${key}, reminder_minutes, ${following()})
-      select item.*, reminder_minutes, ${following()}
-      from missing as item join planned on ${isPlanned}
+      insert into ${items} (owner_id, ${fresh})
+      select missing.owner_id, ${fresh} from missing join planned using (source)
       returning id, owner_id`,
   };
   return db
@@ -118,7 +119,7 @@ export async function reconcileActivityItems(db: Db, allotments: Allotment[]): P
       allotments.flatMap(({ activityId, plan }) => plan.map((item) => rowOf(activityId, item))),
     ),
   });
-  await publishEach(
+  publishEach(
     db,
     touched.map(({ id, ownerId }) => ({
       audience: { memberIds: [ownerId] },
@@ -156,5 +157,5 @@ export async function publishPreparation(
   activityId: string,
 ): Promise<void> {
   const organizers = await holdersOf(context, 'organize_activity');
-  await publish(context.db, organizers, { kind: 'activity', id: activityId });
+  publish(context.db, organizers, { kind: 'activity', id: activityId });
 }

@@ -1,45 +1,17 @@
 import { randomUUID } from 'node:crypto';
 
 import { timingErrors, type NewScheduleItem, type ScheduleItemDetail } from '@office/core/schedule';
-import { eq } from 'drizzle-orm';
 
-import { prepared, type Slots } from '../../db/prepared';
 import type { MemberContext } from '../../http/context';
 import { assertValid } from '../../http/refusal';
-import { assertRetry } from '../../http/writes';
-import { derivedColumns, type DerivedColumns } from './derived';
+import { createOnce } from '../../http/writes';
+import { derivedColumns } from './derived';
 import { publishItems } from './news';
 import { replaceParticipants, withoutCaller } from './participants';
 import { getItem } from './reading';
 import { scheduleItems as items } from './tables';
 
 type NewItem = Required<NewScheduleItem> & { ownerId: string };
-
-const insertItem = prepared((db, item: Slots<NewItem & DerivedColumns>) =>
-  db
-    .insert(items)
-    .values({
-      id: item.id,
-      ownerId: item.ownerId,
-      title: item.title,
-      description: item.description,
-      location: item.location,
-      startAt: item.startAt,
-      endAt: item.endAt,
-      timeZone: item.timeZone,
-      allDay: item.allDay,
-      away: item.away,
-      reminderMinutes: item.reminderMinutes,
-      repeatRule: item.repeatRule,
-      repeatUntil: item.repeatUntil,
-      wallTime: item.wallTime,
-      monthDay: item.monthDay,
-      endsBy: item.endsBy,
-      searchText: item.searchText,
-    })
-    .onConflictDoNothing()
-    .returning({ id: items.id }),
-);
 
 function withDefaults(context: MemberContext, entered: NewScheduleItem): NewItem {
   const { repeatRule = 'none', repeatUntil = null, participantIds = [] } = entered;
@@ -67,12 +39,9 @@ export async function createItem(
   const item = withDefaults(context, entered);
   assertValid(timingErrors(item));
 
-  const [inserted] = await insertItem(db, { ...item, ...derivedColumns(item) });
-  if (!inserted) {
-    await assertRetry(db, items, item.id, eq(items.ownerId, item.ownerId));
-    return getItem(context, item.id);
+  if (await createOnce(db, items, ['ownerId'], { ...item, ...derivedColumns(item) })) {
+    await replaceParticipants(context, item.id, [], item.participantIds);
+    publishItems(db, [item]);
   }
-  await replaceParticipants(context, item.id, [], item.participantIds);
-  const [created] = await Promise.all([getItem(context, item.id), publishItems(db, [item])]);
-  return created;
+  return getItem(context, item.id);
 }

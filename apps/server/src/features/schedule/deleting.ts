@@ -48,7 +48,7 @@ async function discard(
       .map((recipientId) => ({ recipientId, subjectId: meeting.id })),
   );
   await notifyEach(context, 'meeting_cancelled', 'scheduleItem', unaware);
-  await publishItems(db, cancelled);
+  publishItems(db, cancelled);
 }
 
 function isAlreadyDeleted(item: ScheduleItemDetail, { occurrence, extent }: SeriesPart): boolean {
@@ -76,7 +76,7 @@ export async function deleteItem(
     if (extent === 'following') {
       await discard(context, editedAlone(id, occurrence.date), item.participantIds);
     }
-    await publishItems(db, [item]);
+    publishItems(db, [item]);
   }
   await tell(context, item.participantIds, 'meeting_cancelled', id);
 }
@@ -109,7 +109,7 @@ export async function revertOccurrence(
   if (occurrence.startAt !== item.startAt || occurrence.endAt !== item.endAt) {
     await tell(context, series.participantIds, 'meeting_moved', series.id);
   }
-  await publishItems(db, [series]);
+  publishItems(db, [series]);
   return getItem(context, series.id);
 }
 

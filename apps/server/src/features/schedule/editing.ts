@@ -84,7 +84,7 @@ async function applyChanges(
   else return stored;
 
   const participantIds = [...stored.participantIds, ...(content.participantIds ?? [])];
-  await publishItems(db, [{ ...stored, participantIds }]);
+  publishItems(db, [{ ...stored, participantIds }]);
   if ('done' in personal && stored.sourceActivityId) {
     await publishPreparation(context, stored.sourceActivityId);
   }

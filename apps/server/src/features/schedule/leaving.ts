@@ -65,7 +65,7 @@ export const scheduleLeaving: Leaving = {
       .select({ id: items.id, ownerId: items.ownerId, participantIds })
       .from(items)
       .where(isAnyOf(items.id, [...passedIds, ...left.map(({ id }) => id)]));
-    await publishItems(db, changed);
+    publishItems(db, changed);
   },
 
   async erase(context, memberId) {

@@ -17,8 +17,8 @@ export function tell(
   return notify(context, memberIds, { kind, subjectKind: 'scheduleItem', subjectId: itemId });
 }
 
-export function publishItems(db: Db, changed: Involved[]): Promise<void> {
-  return publishEach(
+export function publishItems(db: Db, changed: Involved[]): void {
+  publishEach(
     db,
     changed.map(({ id, ownerId, participantIds }) => ({
       audience: { memberIds: [ownerId, ...participantIds] },

@@ -84,6 +84,6 @@ export async function participate(
 
   const declines = answer === 'no' || skippedDates.length > item.skippedDates.length;
   if (declines && item.answer !== 'no') await tell(context, [item.ownerId], 'meeting_declined', id);
-  await publishItems(db, [item]);
+  publishItems(db, [item]);
   return getItem(context, id);
 }

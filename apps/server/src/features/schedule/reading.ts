@@ -2,6 +2,7 @@ import type { TimeRange } from '@office/core/common';
 import type { Participant, ScheduleItem, ScheduleItemDetail } from '@office/core/schedule';
 import { and, eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 
+import { rowLock } from '../../db/locks';
 import { prepared, type Bound, type Slots } from '../../db/prepared';
 import { instantText, jsonList, jsonObject, jsonRows, onlyRow, subquery } from '../../db/sql';
 import type { MemberContext, Viewer } from '../../http/context';
@@ -88,9 +89,8 @@ const selectItem = prepared((db, slots: Slots<Viewer & { id: string }>) =>
     .where(and(eq(items.id, slots.id), visibleItem(slots, eq(participants.itemId, slots.id)))),
 );
 
-const lockRow = prepared((db, { id }: Slots<{ id: string }>) =>
-  db.select({ id: items.id }).from(items).where(eq(items.id, id)).for('update'),
-);
+// An item's times are part of the key that its participants refer to.
+const lockWithKey = rowLock('update');
 
 export async function listItems(
   { db, caller }: MemberContext,
@@ -108,7 +108,7 @@ export async function getItem(
 }
 
 /** Read after the lock is held, so that its participants are as current as its row. */
-export async function lockItem(context: MemberContext, id: string): Promise<ScheduleItemDetail> {
-  const [, item] = await Promise.all([lockRow(context.db, { id }), getItem(context, id)]);
-  return item;
+export function lockItem(context: MemberContext, id: string): Promise<ScheduleItemDetail> {
+  lockWithKey(context.db, items, id);
+  return getItem(context, id);
 }

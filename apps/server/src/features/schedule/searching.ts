@@ -1,10 +1,10 @@
-import { Id, type Page } from '@office/core/common';
+import { Id, searchWords, type Page } from '@office/core/common';
 import type { ItemSearch, ScheduleItem } from '@office/core/schedule';
-import { and, count, desc, gt, isNotNull, max, sql } from 'drizzle-orm';
+import { and, count, desc, gt, isNotNull, max, ne, or, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 
 import { holdsEveryWord, jsonObject } from '../../db/sql';
-import type { MemberContext } from '../../http/context';
+import type { MemberContext, Viewer } from '../../http/context';
 import { keyset, toPage, wholePage } from '../../http/paging';
 import { activeColleague, members } from '../organization';
 import { visibleItem } from './policy';
@@ -14,28 +14,40 @@ import { scheduleItems as items, scheduleParticipants as participants } from './
 const LOCATIONS_OFFERED = 100;
 const SearchKey = z.tuple([z.boolean(), z.number(), Id]);
 
+/** A word may be in an item's title or location, or in the name of anyone else in it. */
+function inTextsOrNames(viewer: Viewer, word: string): SQL | undefined {
+  const isNamed = and(
+    activeColleague(viewer),
+    ne(members.id, viewer.memberId),
+    holdsEveryWord(members.sortName, word),
+    // It follows from the name, but only this column has an index for search.
+    holdsEveryWord(members.searchText, word),
+  );
+  const named = sql`select ${members.id} from ${members} where ${isNamed}`;
+  return or(
+    holdsEveryWord(items.searchText, word),
+    sql`exists (${named}) and (${items.ownerId} in (${named})
+      or (select bool_or(${participants.memberId} in (${named})) ${ofThisItem}))`,
+  );
+}
+
 export async function searchItems(
   { db, now, caller }: MemberContext,
-  { q, cursor, limit }: ItemSearch,
+  { q = '', cursor, limit }: ItemSearch,
 ): Promise<Page<ScheduleItem>> {
   const isPast = sql<boolean>`(${items.endsBy} <= ${now})`;
   const remoteness = sql<number>`(case when ${isPast}
     then -date_part('epoch', ${items.endsBy}) else date_part('epoch', ${items.startAt}) end)`;
   const nearestFirst = keyset('asc', [isPast, remoteness, items.id], SearchKey);
-  const otherPeople = sql`(
-    select string_agg(${members.sortName}, ' ') as names from ${members}
-    where ${members.id} = any(${items.ownerId} || array(select ${participants.memberId} ${ofThisItem}))
-      and ${members.id} <> ${caller.memberId} and ${activeColleague(caller)}) as others`;
 
   const rows = await db
     .select({ item: jsonObject<ScheduleItem>(itemFields(caller)), isPast, remoteness })
     .from(items)
-    .crossJoinLateral(otherPeople)
     .where(
       and(
         visibleItem(caller),
         gt(items.endsBy, items.startAt),
-        holdsEveryWord(sql`concat_ws(' ', ${items.searchText}, others.names)`, q),
+        ...searchWords(q).map((word) => inTextsOrNames(caller, word)),
         nearestFirst.after(cursor),
       ),
     )

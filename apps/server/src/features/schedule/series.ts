@@ -43,7 +43,7 @@ export async function splitOff(
       .insert(participants)
       .values(invited.map((whole) => ({ ...shareIn(part, date, whole), ...ofPart })));
   }
-  await publishItems(db, [rest]);
+  publishItems(db, [rest]);
 }
 
 /** Moves what other rows say of a series' dates along with it: skips, and occurrences edited alone. */
@@ -105,7 +105,7 @@ export async function followEdit(
       (revised.title, revised.location, revised.description, revised.search_text, ${items.version} + 1)
     from json_populate_recordset(null::${items}, ${JSON.stringify(revised)}::text::json) as revised
     where revised.id = ${items.id}`);
-  await publishItems(
+  publishItems(
     db,
     occurrences.map((own) => ({
       ...own,

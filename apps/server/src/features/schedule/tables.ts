@@ -14,16 +14,14 @@ import {
   type AnyPgColumn,
 } from 'drizzle-orm/pg-core';
 
-import { instant } from '../../db/columns';
+import { belongsTo, instant, primaryId } from '../../db/columns';
 import { members } from '../organization/tables';
 
 export const scheduleItems = pgTable(
   'schedule_items',
   {
-    id: uuid().primaryKey().defaultRandom(),
-    ownerId: uuid()
-      .notNull()
-      .references(() => members.id, { onDelete: 'cascade' }),
+    id: primaryId(),
+    ownerId: belongsTo(members),
     title: text().notNull(),
     description: text(),
     location: text(),
@@ -71,9 +69,7 @@ export const scheduleParticipants = pgTable(
   'schedule_participants',
   {
     itemId: uuid().notNull(),
-    memberId: uuid()
-      .notNull()
-      .references(() => members.id, { onDelete: 'cascade' }),
+    memberId: belongsTo(members),
     /** The item's, kept true by the foreign key, so that a range reads only its own meetings. */
     startAt: instant().notNull(),
     endsBy: instant().notNull(),

@@ -46,6 +46,6 @@ export async function editSettings(
     });
   if (pushOptIn !== undefined)
     await db.update(members).set({ pushOptIn }).where(eq(members.id, memberId));
-  await publish(db, { memberIds: [memberId] }, { kind: 'settings', id: memberId });
+  publish(db, { memberIds: [memberId] }, { kind: 'settings', id: memberId });
   return getSettings(context);
 }

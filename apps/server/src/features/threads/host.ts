@@ -1,11 +1,13 @@
 import type { ThreadKind } from '@office/core/threads';
-import { eq, type SQLWrapper } from 'drizzle-orm';
+import type { SQLWrapper } from 'drizzle-orm';
 
+import type { KeyedTable } from '../../db/columns';
+import { lockRow } from '../../db/locks';
 import type { MemberContext } from '../../http/context';
 import type { Refusal } from '../../http/refusal';
 import type { Audience } from '../live';
 import type { Recipients } from '../notices';
-import type { EntriesTable, SubjectsTable } from './tables';
+import type { EntriesTable } from './tables';
 
 /** What a host says of one article, task or topic. */
 export interface ThreadSubject {
@@ -24,7 +26,7 @@ export interface ThreadSubject {
 /** A feature that has threads. */
 export interface ThreadHost {
   kind: ThreadKind;
-  subjects: SubjectsTable;
+  subjects: KeyedTable;
   entries: EntriesTable;
   /** Throws 404 unless the caller sees the subject. Before a write, its row is already locked. */
   open(context: MemberContext, subjectId: string): Promise<ThreadSubject>;
@@ -49,16 +51,11 @@ export async function openThread(
 }
 
 /** Writers take turns on the subject's row, so entries are numbered in the order they commit. */
-export async function lockThread(
+export function lockThread(
   context: MemberContext,
   host: ThreadHost,
   subjectId: string,
 ): Promise<Thread> {
-  const { subjects } = host;
-  await context.db
-    .select({ id: subjects.id })
-    .from(subjects)
-    .where(eq(subjects.id, subjectId))
-    .for('no key update');
+  lockRow(context.db, host.subjects, subjectId);
   return openThread(context, host, subjectId);
 }

@@ -9,6 +9,7 @@ import {
 import { and, between, eq, max, not, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 
+import { preparedForEach, type Slots } from '../../db/prepared';
 import { countOf, jsonList, jsonObject, onlyRow, subquery } from '../../db/sql';
 import type { Context, MemberContext } from '../../http/context';
 import { readCursor, toPage } from '../../http/paging';
@@ -44,50 +45,60 @@ export function quoteOf(entries: EntriesTable, entryId: SQLWrapper): SQL<Quote |
   );
 }
 
-async function selectEntries(
-  { db, caller }: MemberContext,
-  thread: Thread,
-  which: SQL,
-): Promise<Entry[]> {
-  const { entries, kind, subjectId } = thread;
-  const rows = await db
-    .select({
-      id: entries.id,
-      number: entries.number,
-      authorId: entries.authorId,
-      author: personOf(entries.authorId),
-      text: entries.text,
-      mentions: peopleOf(entries.mentionIds),
-      quotedId: entries.quotedId,
-      quote: quoteOf(entries, entries.quotedId),
-      createdAt: entries.createdAt,
-      editedAt: entries.editedAt,
-      deleted: entries.deleted,
-    })
-    .from(entries)
-    .where(and(eq(entries.subjectId, subjectId), which))
-    .orderBy(entries.number);
-  return rows.map((row) => ({
-    ...row,
-    [`${kind.subjectKind}Id`]: subjectId,
-    can: abilitiesOn(row, thread, caller),
-  }));
+/** A reader of those entries of a thread that `which` picks. */
+function entryReader<Values extends object>(
+  which: (entries: EntriesTable, slots: Slots<Values>) => SQL,
+): (context: MemberContext, thread: Thread, values: Values) => Promise<Entry[]> {
+  const select = preparedForEach((db, slots: Slots<Values>, entries: EntriesTable) =>
+    db
+      .select({
+        id: entries.id,
+        number: entries.number,
+        authorId: entries.authorId,
+        author: personOf(entries.authorId),
+        text: entries.text,
+        mentions: peopleOf(entries.mentionIds),
+        quotedId: entries.quotedId,
+        quote: quoteOf(entries, entries.quotedId),
+        createdAt: entries.createdAt,
+        editedAt: entries.editedAt,
+        deleted: entries.deleted,
+      })
+      .from(entries)
+      .where(and(eq(entries.subjectId, sql.placeholder('subjectId')), which(entries, slots)))
+      .orderBy(entries.number),
+  );
+
+  return async ({ db, caller }, thread, values) => {
+    const { entries, kind, subjectId } = thread;
+    const rows = await select(db, { ...values, subjectId }, entries);
+    return rows.map((row) => ({
+      ...row,
+      [`${kind.subjectKind}Id`]: subjectId,
+      can: abilitiesOn(row, thread, caller),
+    }));
+  };
 }
+
+const readById = entryReader<{ id: string }>((entries, { id }) => eq(entries.id, id));
+const readBetween = entryReader<{ first: number; last: number }>((entries, { first, last }) =>
+  between(entries.number, first, last),
+);
+
+const selectLastNumber = preparedForEach(
+  (db, { subjectId }: Slots<Thread>, entries: EntriesTable) =>
+    db
+      .select({ last: max(entries.number) })
+      .from(entries)
+      .where(eq(entries.subjectId, subjectId)),
+);
 
 export function getEntry(context: MemberContext, thread: Thread, id: string): Promise<Entry> {
-  return selectEntries(context, thread, eq(thread.entries.id, id)).then(found);
+  return readById(context, thread, { id }).then(found);
 }
 
-export async function lastNumberIn(
-  { db }: Context,
-  { entries, subjectId }: Thread,
-): Promise<number> {
-  const { last } = await db
-    .select({ last: max(entries.number) })
-    .from(entries)
-    .where(eq(entries.subjectId, subjectId))
-    .then(onlyRow);
-  return last ?? 0;
+export async function lastNumberIn({ db }: Context, thread: Thread): Promise<number> {
+  return onlyRow(await selectLastNumber(db, thread, thread.entries)).last ?? 0;
 }
 
 export async function listEntries(
@@ -97,7 +108,7 @@ export async function listEntries(
 ): Promise<EntryPage> {
   const first = cursor ? readCursor(cursor, EntryNumber) + 1 : from;
   const [rows, lastNumber] = await Promise.all([
-    selectEntries(context, thread, between(thread.entries.number, first, first + limit)),
+    readBetween(context, thread, { first, last: first + limit }),
     lastNumberIn(context, thread),
   ]);
   return {

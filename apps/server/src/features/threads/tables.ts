@@ -9,22 +9,18 @@ import {
   uniqueIndex,
   uuid,
   type IndexBuilder,
-  type PgColumn,
-  type PgTable,
   type PgTableWithColumns,
 } from 'drizzle-orm/pg-core';
 
-import { instant } from '../../db/columns';
+import { belongsTo, instant, primaryId, type KeyedTable } from '../../db/columns';
 import { members } from '../organization/tables';
 
 const columns = {
-  id: uuid().primaryKey().defaultRandom(),
+  id: primaryId(),
   subjectId: uuid().notNull(),
   /** From 1 in each thread, without gaps. */
   number: integer().notNull(),
-  authorId: uuid()
-    .notNull()
-    .references(() => members.id, { onDelete: 'cascade' }),
+  authorId: belongsTo(members),
   text: text().notNull(),
   mentionIds: uuid().array().notNull().default([]),
   /** The folded text, without its mentions. */
@@ -36,8 +32,6 @@ const columns = {
   deleted: boolean().notNull().default(false),
 };
 
-export type SubjectsTable = PgTable & { id: PgColumn };
-
 export type EntriesTable = PgTableWithColumns<{
   name: string;
   schema: undefined;
@@ -48,7 +42,7 @@ export type EntriesTable = PgTableWithColumns<{
 /** Each host keeps its entries in a table of this shape, so that they go when their subject does. */
 export function entriesTable(
   name: string,
-  subjects: SubjectsTable,
+  subjects: KeyedTable,
   moreIndexes: (
     table: BuildExtraConfigColumns<string, typeof columns, 'pg'>,
   ) => IndexBuilder[] = () => [],

@@ -12,8 +12,8 @@ function causeOf({ kind, subjectId }: Thread, { number }: Entry): NoticeEntry {
   return { subjectKind: kind.subjectKind, subjectId, entryNumber: number };
 }
 
-function publishEntry({ db }: MemberContext, thread: Thread, { id }: Entry): Promise<void> {
-  return publish(db, thread.audience, {
+function publishEntry({ db }: MemberContext, thread: Thread, { id }: Entry): void {
+  publish(db, thread.audience, {
     kind: thread.kind.entryKind,
     id,
     parentId: thread.subjectId,
@@ -47,7 +47,7 @@ export async function tellOfNewEntry(
   }
   const kind = thread.kind.entryKind === 'post' ? 'topic_post' : 'comment';
   await notify(context, stillSeeing(thread.followers), { ...cause, kind });
-  await publishEntry(context, thread, entry);
+  publishEntry(context, thread, entry);
 }
 
 export async function tellOfEdit(
@@ -61,7 +61,7 @@ export async function tellOfEdit(
     await withdrawNotices(context, cause, newlyMentioned);
     await notify(context, newlyMentioned, { ...cause, kind: 'mention' });
   }
-  await publishEntry(context, thread, entry);
+  publishEntry(context, thread, entry);
 }
 
 export async function tellOfRemoval(
@@ -70,5 +70,5 @@ export async function tellOfRemoval(
   entry: Entry,
 ): Promise<void> {
   await withdrawNotices(context, causeOf(thread, entry));
-  await publishEntry(context, thread, entry);
+  publishEntry(context, thread, entry);
 }

@@ -7,7 +7,7 @@ import { and, eq, lt } from 'drizzle-orm';
 import { isAnyOf } from '../../db/sql';
 import type { MemberContext } from '../../http/context';
 import { conflict, forbidden, found, invalid } from '../../http/refusal';
-import { assertRetry } from '../../http/writes';
+import { createOnce } from '../../http/writes';
 import { members } from '../organization';
 import { entryTextColumns } from './derived';
 import { lockThread, type Thread, type ThreadHost } from './host';
@@ -55,20 +55,14 @@ export async function addEntry(
   const number = (await lastNumberIn(context, thread)) + 1;
   const addition = { ...entryTextColumns(text), number, quotedId };
 
-  const [created] = await db
-    .insert(entries)
-    .values({ ...addition, id, subjectId, authorId: caller.memberId, createdAt: now })
-    .onConflictDoNothing({ target: entries.id })
-    .returning({ id: entries.id });
-  if (!created) {
-    await assertRetry(
-      db,
-      entries,
-      id,
-      and(eq(entries.authorId, caller.memberId), eq(entries.subjectId, subjectId)),
-    );
-    return getEntry(context, thread, id);
-  }
+  const isNew = await createOnce(db, entries, ['authorId', 'subjectId'], {
+    ...addition,
+    id,
+    subjectId,
+    authorId: caller.memberId,
+    createdAt: now,
+  });
+  if (!isNew) return getEntry(context, thread, id);
 
   // Only now, so that a retry is answered even if the thread has closed since its first try.
   await assertAdmissible(context, thread, addition);

@@ -1,6 +1,8 @@
 import type { Attention, Topic } from '@office/core/topics';
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 
+import { keepRow } from '../../db/locks';
+import { prepared, type Slots } from '../../db/prepared';
 import type { MemberContext } from '../../http/context';
 import { publish } from '../live';
 import { markEntryNoticesRead } from '../notices';
@@ -16,29 +18,35 @@ export function readersWith(attention: Attention, topicId: string): SQL {
     where ${and(eq(readers.topicId, topicId), eq(readers.attention, attention))})`;
 }
 
-function publishReading({ db, caller }: MemberContext, id: string): Promise<void> {
-  return publish(db, { memberIds: [caller.memberId] }, { kind: 'topicReading', id });
+function publishReading({ db, caller }: MemberContext, id: string): void {
+  publish(db, { memberIds: [caller.memberId] }, { kind: 'topicReading', id });
 }
 
 /** The mark only moves on, so that a device that lags can't undo what another has read. */
+const raiseReadMark = prepared(
+  (db, { topicId, memberId, readNumber }: Slots<typeof readers.$inferInsert>) =>
+    db
+      .insert(readers)
+      .values({ topicId, memberId, readNumber })
+      .onConflictDoUpdate({
+        target,
+        set: { readNumber: sql`greatest(${readers.readNumber}, excluded.read_number)` },
+      }),
+);
+
 async function moveReadMark(
   context: MemberContext,
   topicId: string,
   readNumber: number,
 ): Promise<void> {
-  await context.db
-    .insert(readers)
-    .values({ topicId, memberId: context.caller.memberId, readNumber })
-    .onConflictDoUpdate({
-      target,
-      set: { readNumber: sql`greatest(${readers.readNumber}, ${readNumber})` },
-    });
+  const { db, caller } = context;
+  db.enqueue(raiseReadMark(db, { topicId, memberId: caller.memberId, readNumber }));
   await markEntryNoticesRead(context, { subjectKind: 'topic', subjectId: topicId }, readNumber);
-  await publishReading(context, topicId);
+  publishReading(context, topicId);
 }
 
 export async function markRead(context: MemberContext, id: string, number: number): Promise<void> {
-  const { lastNumber } = await lockTopic(context, id, 'key share');
+  const { lastNumber } = await lockTopic(context, id, keepRow);
   await moveReadMark(context, id, Math.min(number, lastNumber));
 }
 
@@ -58,9 +66,9 @@ export async function attend(
   id: string,
   attention: Attention,
 ): Promise<Topic> {
-  const topic = await lockTopic(context, id, 'key share');
+  const topic = await lockTopic(context, id, keepRow);
   await storeAttention(context, id, attention);
-  await publishReading(context, id);
+  publishReading(context, id);
   return { ...topic, attention };
 }
 

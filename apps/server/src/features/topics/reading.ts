@@ -4,7 +4,14 @@ import type { Attention, ListedTopic, Topic, TopicQuery, TopicView } from '@offi
 import { and, eq, or, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { z } from 'zod';
 
-import { prepared, type Bound, type Slots } from '../../db/prepared';
+import { lockRow } from '../../db/locks';
+import {
+  prepared,
+  preparedList,
+  type Bound,
+  type PreparedList,
+  type Slots,
+} from '../../db/prepared';
 import { countOf, holdsEveryWord, subquery } from '../../db/sql';
 import type { MemberContext, Viewer } from '../../http/context';
 import { keyset, toPage } from '../../http/paging';
@@ -76,29 +83,31 @@ function bestMatch(words: string[]): SQL<Quote | null> {
   return quoteOf(posts, sql`coalesce(${first(and(...matches))}, ${first(or(...matches))})`);
 }
 
+function topicList(words: string[]): PreparedList<Viewer, ListedTopic> {
+  return preparedList((db, viewer: Slots<Viewer>, narrowing) =>
+    db
+      .select({
+        ...summaryFields,
+        lastPost: quoteOf(posts, ofLastPost(posts.id)),
+        matchingPost: bestMatch(words),
+      })
+      .from(topics)
+      .leftJoin(readers, readBy(viewer))
+      .where(and(visibleTopic(viewer), narrowing))
+      .orderBy(...byLatestPost.order),
+  );
+}
+
+const selectTopics = topicList([]);
+
 export async function listTopics(
   { db, caller }: MemberContext,
   { q = '', view, cursor, limit }: TopicQuery,
 ): Promise<Page<ListedTopic>> {
   const words = searchWords(q);
-  const rows = await db
-    .select({
-      ...summaryFields,
-      lastPost: quoteOf(posts, ofLastPost(posts.id)),
-      matchingPost: bestMatch(words),
-    })
-    .from(topics)
-    .leftJoin(readers, readBy(caller))
-    .where(
-      and(
-        visibleTopic(caller),
-        VIEWS[view],
-        ...words.map(inTitleOrAnyPost),
-        byLatestPost.after(cursor),
-      ),
-    )
-    .orderBy(...byLatestPost.order)
-    .limit(limit + 1);
+  const select = words.length > 0 ? topicList(words) : selectTopics;
+  const narrowing = and(VIEWS[view], ...words.map(inTitleOrAnyPost), byLatestPost.after(cursor));
+  const rows = await select(db, caller, limit + 1, narrowing);
   return toPage(rows, limit, ({ pinned, lastPostAt, id }) => [pinned, lastPostAt, id]);
 }
 
@@ -123,12 +132,7 @@ export async function getTopic({ db, caller }: MemberContext, id: string): Promi
   return { ...topic, can: abilitiesOn(topic, caller) };
 }
 
-/** A `key share` lock only keeps the topic from being deleted, and holds up no writer. */
-export async function lockTopic(
-  context: MemberContext,
-  id: string,
-  strength: 'no key update' | 'key share' = 'no key update',
-): Promise<Topic> {
-  await context.db.select({ id: topics.id }).from(topics).where(eq(topics.id, id)).for(strength);
+export function lockTopic(context: MemberContext, id: string, lock = lockRow): Promise<Topic> {
+  lock(context.db, topics, id);
   return getTopic(context, id);
 }

@@ -1,21 +1,17 @@
 import type { Attention } from '@office/core/topics';
 import { sql } from 'drizzle-orm';
-import { boolean, index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, index, integer, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
 
-import { instant } from '../../db/columns';
+import { belongsTo, instant, primaryId } from '../../db/columns';
 import { members, organizations } from '../organization/tables';
 import { entriesTable } from '../threads/tables';
 
 export const topics = pgTable(
   'topics',
   {
-    id: uuid().primaryKey().defaultRandom(),
-    orgId: uuid()
-      .notNull()
-      .references(() => organizations.id, { onDelete: 'cascade' }),
-    authorId: uuid()
-      .notNull()
-      .references(() => members.id, { onDelete: 'cascade' }),
+    id: primaryId(),
+    orgId: belongsTo(organizations),
+    authorId: belongsTo(members),
     title: text().notNull(),
     /** The folded title. */
     searchText: text().notNull(),
@@ -46,12 +42,8 @@ export const topicPosts = entriesTable('topic_posts', topics, (table) => [
 export const topicReaders = pgTable(
   'topic_readers',
   {
-    topicId: uuid()
-      .notNull()
-      .references(() => topics.id, { onDelete: 'cascade' }),
-    memberId: uuid()
-      .notNull()
-      .references(() => members.id, { onDelete: 'cascade' }),
+    topicId: belongsTo(topics),
+    memberId: belongsTo(members),
     readNumber: integer().notNull().default(0),
     attention: text().$type<Attention>().notNull().default('normal'),
   },

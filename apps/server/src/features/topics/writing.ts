@@ -6,7 +6,7 @@ import { eq } from 'drizzle-orm';
 
 import type { MemberContext } from '../../http/context';
 import { forbidden } from '../../http/refusal';
-import { assertRetry } from '../../http/writes';
+import { createOnce } from '../../http/writes';
 import { publish } from '../live';
 import { requirePermission } from '../organization';
 import { addEntry } from '../threads';
@@ -14,8 +14,8 @@ import { getTopic, lockTopic } from './reading';
 import { topics } from './tables';
 import { topicHost } from './thread';
 
-function publishTopic({ db, caller }: MemberContext, id: string): Promise<void> {
-  return publish(db, { orgId: caller.orgId }, { kind: 'topic', id });
+function publishTopic({ db, caller }: MemberContext, id: string): void {
+  publish(db, { orgId: caller.orgId }, { kind: 'topic', id });
 }
 
 export async function startTopic(
@@ -23,24 +23,18 @@ export async function startTopic(
   { id = randomUUID(), title, text }: NewTopic,
 ): Promise<Topic> {
   const { db, now, caller } = context;
-  const [created] = await db
-    .insert(topics)
-    .values({
-      id,
-      orgId: caller.orgId,
-      authorId: caller.memberId,
-      title,
-      searchText: fold(title),
-      createdAt: now,
-      lastPostAt: now,
-    })
-    .onConflictDoNothing()
-    .returning({ id: topics.id });
-  if (created) {
+  const isNew = await createOnce(db, topics, ['authorId'], {
+    id,
+    orgId: caller.orgId,
+    authorId: caller.memberId,
+    title,
+    searchText: fold(title),
+    createdAt: now,
+    lastPostAt: now,
+  });
+  if (isNew) {
     await addEntry(context, topicHost, id, { id, text });
-    await publishTopic(context, id);
-  } else {
-    await assertRetry(db, topics, id, eq(topics.authorId, caller.memberId));
+    publishTopic(context, id);
   }
   return getTopic(context, id);
 }
@@ -62,7 +56,7 @@ export async function editTopic(
     .update(topics)
     .set({ ...changes, searchText: fold(title) })
     .where(eq(topics.id, id));
-  await publishTopic(context, id);
+  publishTopic(context, id);
   return { ...stored, ...changes };
 }
 
@@ -70,5 +64,5 @@ export async function deleteTopic(context: MemberContext, id: string): Promise<v
   await lockTopic(context, id);
   requirePermission(context.caller, 'moderate');
   await context.db.delete(topics).where(eq(topics.id, id));
-  await publishTopic(context, id);
+  publishTopic(context, id);
 }
