@@ -6,7 +6,7 @@ import type { Db } from './database';
 import { preparedForEach, type Slots } from './prepared';
 
 /** Whatever is read after this call is read under the lock, which lasts until the transaction ends. */
-export type RowLock = (db: Db, table: KeyedTable, id: string) => void;
+type RowLock = (db: Db, table: KeyedTable, id: string) => void;
 
 export function rowLock(strength: LockStrength): RowLock {
   const select = preparedForEach((db, { id }: Slots<{ id: string }>, table: KeyedTable) =>

@@ -13,7 +13,7 @@ export function readCursor<Key>(cursor: string, key: z.ZodType<Key>): Key {
   }
 }
 
-export function writeCursor(key: unknown): string {
+function writeCursor(key: unknown): string {
   return Buffer.from(JSON.stringify(key)).toString('base64url');
 }
 

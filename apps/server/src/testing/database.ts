@@ -20,7 +20,7 @@ const BLANK_CLUSTER = join(
 export const onPostgres = Boolean(process.env.TEST_DATABASE_URL);
 
 /** A new, empty PostgreSQL database beside the one that `TEST_DATABASE_URL` names. */
-export async function createPostgresDatabase() {
+async function createPostgresDatabase() {
   async function administer(statement) {
     const client = new pg.Client(process.env.TEST_DATABASE_URL);
     await client.connect();

@@ -57,7 +57,7 @@ export const activityFields = {
   version: activities.version,
 };
 
-export type ActivityRow = Omit<Activity, 'rating'> & { feedbackCount: number; scoreTotal: number };
+type ActivityRow = Omit<Activity, 'rating'> & { feedbackCount: number; scoreTotal: number };
 
 /** The tallies stop here: with few responses, their total would give scores away. */
 export function present(

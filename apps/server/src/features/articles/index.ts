@@ -1,4 +1,3 @@
-export { articleTextColumns, pinRankOf } from './derived';
 export { articlesLeaving } from './leaving';
 export { articleTitle } from './policy';
 export { articleRoutes } from './routes';

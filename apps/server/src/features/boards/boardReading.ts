@@ -78,7 +78,7 @@ const cardsInOrder = jsonRows<BoardCard>(
       partition by ${boardColumns.position} order by ${tasks.sortKey} rows unbounded preceding) - 1`,
   },
   sql`from ${boardColumns} join ${tasks} on ${cardsIn(boardColumns.id)}
-    where ${boardColumns.boardId} = ${boards.id} and ${tasks.boardId} = ${boards.id}
+    where ${boardColumns.boardId} = ${boards.id}
     order by ${boardColumns.position}, ${tasks.sortKey}`,
 );
 

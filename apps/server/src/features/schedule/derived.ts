@@ -22,7 +22,7 @@ type Source = Partial<Series> &
     | 'repeatUntil'
   >;
 
-export interface DerivedColumns extends Anchor {
+interface DerivedColumns extends Anchor {
   endsBy: Instant;
   searchText: string;
 }

@@ -6,7 +6,7 @@ import type { MemberContext } from '../../http/context';
 import { publishEach } from '../live';
 import { notify } from '../notices';
 
-export type Involved = Pick<ScheduleItem, 'id' | 'ownerId' | 'participantIds'>;
+type Involved = Pick<ScheduleItem, 'id' | 'ownerId' | 'participantIds'>;
 
 export function tell(
   context: MemberContext,

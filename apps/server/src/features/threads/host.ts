@@ -10,7 +10,7 @@ import type { Recipients } from '../notices';
 import type { EntriesTable } from './tables';
 
 /** What a host says of one article, task or topic. */
-export interface ThreadSubject {
+interface ThreadSubject {
   /** Who sees it. They get its live events, and only they can be mentioned or told. */
   audience: Pick<Audience, 'orgId' | 'departmentIds' | 'memberIds'>;
   /** Who is told of every new entry. */
