@@ -1,7 +1,7 @@
 import type { Article, Confirmations, ReaderQuery } from '@office/core/articles';
 import { HOUR, shiftInstant, type Page } from '@office/core/common';
 import type { Member } from '@office/core/organization';
-import { and, count, eq, isNotNull, isNull, sql, type SQL } from 'drizzle-orm';
+import { and, count, eq, isNull, not, sql, type SQL } from 'drizzle-orm';
 
 import { keepRow } from '../../db/locks';
 import type { MemberContext } from '../../http/context';
@@ -16,11 +16,15 @@ import {
   members,
   requirePermission,
 } from '../organization';
-import { confirmedAt, isAskedToConfirm } from './policy';
+import { isAskedToConfirm } from './policy';
 import { getArticle, lockAsEditor, standingOf } from './reading';
 import { articleReads as reads, articles } from './tables';
 
 const eachMember = { memberId: members.id, departmentId: members.departmentId };
+
+function readOfEachMember(articleId: string): SQL | undefined {
+  return and(eq(reads.articleId, articleId), eq(reads.memberId, members.id));
+}
 
 /** Notices of its comments stay unread: those may be far down the page. */
 function settleNotices(context: MemberContext, id: string): Promise<void> {
@@ -68,7 +72,7 @@ export async function getConfirmations(context: MemberContext, id: string): Prom
     })
     .from(members)
     .innerJoin(articles, and(eq(articles.id, id), isAskedToConfirm(eachMember)))
-    .leftJoin(reads, and(eq(reads.articleId, id), eq(reads.memberId, members.id)))
+    .leftJoin(reads, readOfEachMember(id))
     .leftJoin(departments, eq(departments.id, members.departmentId))
     .where(activeColleague(caller))
     .groupBy(departments.id)
@@ -80,9 +84,10 @@ export async function getConfirmations(context: MemberContext, id: string): Prom
 
 /** The members who are asked to confirm an article and have done so, or have not. */
 function askedMembers(id: string, confirmed: boolean): SQL {
-  const answer = (confirmed ? isNotNull : isNull)(confirmedAt(eachMember));
-  return sql`exists (select from ${articles}
-    where ${articles.id} = ${id} and ${isAskedToConfirm(eachMember)} and ${answer})`;
+  const isAsked = sql`(select ${isAskedToConfirm(eachMember)} from ${articles} where ${articles.id} = ${id})`;
+  const hasConfirmed = sql`exists (select from ${reads}
+    where ${readOfEachMember(id)} and ${reads.confirmedAt} is not null)`;
+  return sql`${isAsked} and ${confirmed ? hasConfirmed : not(hasConfirmed)}`;
 }
 
 export async function listReaders(

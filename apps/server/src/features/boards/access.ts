@@ -7,7 +7,8 @@ import { prepared, type Slots } from '../../db/prepared';
 import { jsonObject } from '../../db/sql';
 import type { Context, MemberContext } from '../../http/context';
 import { invalid } from '../../http/refusal';
-import { listMembers, members, personOf } from '../organization';
+import { inAudience, listMembers, members, personOf } from '../organization';
+import { audienceOf } from './announce';
 import { getOutline } from './outline';
 import { seesBoard } from './policy';
 import { boards } from './tables';
@@ -45,5 +46,5 @@ export async function listBoardMembers(
   id: string,
   query: MemberQuery,
 ): Promise<Page<Member>> {
-  return listMembers(context, query, seesBoard(await getOutline(context, id)));
+  return listMembers(context, query, inAudience(audienceOf(await getOutline(context, id))));
 }

@@ -1,6 +1,6 @@
 export { longestStandingAdministrator, requireAdministrator } from './administrators';
+export { holdersOf, inAudience } from './audiences';
 export { assertDepartments } from './departments';
-export { holdersOf } from './holders';
 export { identify } from './identify';
 export {
   deleteOrganization,

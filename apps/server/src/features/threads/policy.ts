@@ -1,20 +1,13 @@
 import type { Entry } from '@office/core/threads';
-import { and, or, type SQL } from 'drizzle-orm';
+import { and, type SQL } from 'drizzle-orm';
 
-import { isAnyOf } from '../../db/sql';
 import type { Caller } from '../../http/context';
-import { activeColleague, holds, members } from '../organization';
+import { activeColleague, holds, inAudience } from '../organization';
 import type { Thread } from './host';
 
 /** Whether a row of `members` is an active colleague who sees the thread. */
 export function seesThread({ audience }: Thread, caller: Caller): SQL | undefined {
-  const { orgId, departmentIds = [], memberIds = [] } = audience;
-  return and(
-    activeColleague(caller),
-    orgId
-      ? undefined
-      : or(isAnyOf(members.departmentId, departmentIds), isAnyOf(members.id, memberIds)),
-  );
+  return and(activeColleague(caller), inAudience(audience));
 }
 
 export function isAuthor({ authorId }: Pick<Entry, 'authorId'>, caller: Caller): boolean {
