@@ -215,6 +215,7 @@ test('articles are found by type, tag and search, and editors keep the tags tidy
   await field(page, 'Find or add a tag').fill('h');
   await expect(page.getByRole('dialog').getByRole('checkbox')).toHaveCount(1);
   await checkbox(page, 'HR').click();
+  await field(page, 'Find or add a tag').pressSequentially('Winter');
   await expectAccessible(page);
   await button(page, 'Done').click();
   expect((await admin.get('/articles?q=friday')).items).toEqual([]);
@@ -235,7 +236,7 @@ test('articles are found by type, tag and search, and editors keep the tags tidy
   await button(page, 'Save').click();
   await expect(text(page, 'Social')).toBeVisible();
   await button(page, 'Back').click();
-  await expect(cards).toHaveText([/Party.*#People#Social/, /Übergabe.*#People/]);
+  await expect(cards).toHaveText([/Party.*#People#Social#Winter/, /Übergabe.*#People/]);
 });
 
 test('the reader shows markup as text, loads nothing from elsewhere and scrolls what is wide', async ({

@@ -46,6 +46,17 @@ export function TagSheet({
     search.setTyped('');
   }
 
+  function toggle(name: string): void {
+    onChange(toggleTag(names, name));
+    // What was typed has found its tag, and must not become another.
+    if (creates) search.setTyped('');
+  }
+
+  function finish(): void {
+    addTyped();
+    onClose();
+  }
+
   function renderTag({ name }: Tag): ReactElement {
     const checked = includesTag(names, name);
     return (
@@ -54,7 +65,7 @@ export function TagSheet({
         label={name}
         checked={checked}
         disabled={isFull && !checked}
-        onChange={() => onChange(toggleTag(names, name))}
+        onChange={() => toggle(name)}
       />
     );
   }
@@ -91,7 +102,7 @@ export function TagSheet({
       tall
       title={title}
       onClose={onClose}
-      footer={<Button label={t('common:done')} onPress={onClose} />}
+      footer={<Button label={t('common:done')} onPress={finish} />}
     >
       <PagedList
         query={tags}
