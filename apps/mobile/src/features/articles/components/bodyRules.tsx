@@ -27,7 +27,7 @@ const styles = StyleSheet.create({
   prose: { ...typography.label, lineHeight: 25 },
   heading: { paddingTop: space.small },
   bright: { color: colors.text },
-  strong: { fontFamily: fonts.bold },
+  strong: { fontFamily: fonts.bold, fontWeight: typography.strong.fontWeight },
   struck: { textDecorationLine: 'line-through' },
   inlineCode: { fontFamily: fonts.mono, fontSize: 14, backgroundColor: colors.control },
   code: { fontFamily: fonts.mono, padding: space.medium },
