@@ -99,6 +99,11 @@ test('two people talk live in a topic', async ({ open, company }) => {
   );
   await tab(gia, 'Unread').click();
   await expect(text(gia, 'You are up to date')).toBeVisible();
+
+  await ada.reload();
+  await chooseFrom(ada, button(ada, 'Topic options'), 'Delete topic');
+  await button(ada, 'Delete').click();
+  await expect(text(ada, 'No topics')).toBeVisible();
 });
 
 test('a long topic opens at the first unread post, pages both ways and holds still', async ({

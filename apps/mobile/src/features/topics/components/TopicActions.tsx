@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionMenu, confirmed, IconButton, showSuccess } from '@/components/common';
-import { useGoBack } from '@/navigation/useGoBack';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
 
 import { useAttend, useDeleteTopic, useEditTopic } from '../hooks/topics';
 import { RenameDialog } from './RenameDialog';
@@ -11,7 +11,7 @@ import { RenameDialog } from './RenameDialog';
 export function TopicActions({ topic }: { topic: Topic }): ReactElement {
   const { t } = useTranslation('topics');
   const { id, title, pinned, locked, attention, can } = topic;
-  const goBack = useGoBack();
+  const navigation = useAppNavigation();
   const attend = useAttend(id);
   const editTopic = useEditTopic();
   const deleteTopic = useDeleteTopic(id);
@@ -25,7 +25,7 @@ export function TopicActions({ topic }: { topic: Topic }): ReactElement {
   async function remove(): Promise<void> {
     const question = { title: t('deleting.title', { title }), message: t('deleting.message') };
     if (await confirmed({ ...question, action: t('deleting.action'), destructive: true })) {
-      deleteTopic.mutate(undefined, { onSuccess: goBack });
+      deleteTopic.mutate(undefined, { onSuccess: () => navigation.popTo('Topics') });
     }
   }
 
