@@ -11,6 +11,8 @@ interface Period {
   name: (date: PlainDate) => string;
 }
 
+const formatWithoutYear = formatter({ day: 'numeric', month: 'short' });
+
 export const PERIODS: Record<CalendarView, Period> = {
   month: {
     around: (date) => monthAround(date, firstDayOfWeek),
@@ -22,7 +24,7 @@ export const PERIODS: Record<CalendarView, Period> = {
     step: (date, weeks) => shiftDate(date, 7 * weeks),
     name(date) {
       const { firstDate, lastDate } = weekAround(date, firstDayOfWeek);
-      return `${formatDate(firstDate)} – ${formatDate(lastDate)}`;
+      return `${formatWithoutYear(firstDate)} – ${formatDate(lastDate)}`;
     },
   },
   day: {

@@ -63,12 +63,6 @@ export function reminderOptions(): Option<ReminderMinutes | null>[] {
   return [null, ...REMINDER_OFFSETS].map((value) => ({ value, label: describeReminder(value) }));
 }
 
-/** The first few of a list, and how many more there are. */
-export function listSome(all: string[], most: number): string {
-  const some = all.slice(0, most).join(', ');
-  return all.length > most ? t('andMore', { some, count: all.length - most }) : some;
-}
-
 export function describeRest(hidden: number): string {
   return t('more', { hidden });
 }

@@ -8,10 +8,8 @@ import { useMembership } from '@/features/organization';
 import { formatDate } from '@/i18n/dates';
 
 import type { Outlook } from '../hooks/availability';
-import { listSome } from '../wording';
 
 const NAMES_SHOWN = 8;
-const DATES_SHOWN = 2;
 const OBSTACLES = [
   { obstacle: 'busy', tone: 'overdue', icon: 'close-circle-outline' },
   { obstacle: 'busyLater', tone: 'toDo', icon: 'repeat' },
@@ -22,22 +20,34 @@ const OBSTACLES = [
 export function Verdict({ outlook }: { outlook: Outlook }): ReactElement | ReactElement[] {
   const { t } = useTranslation('schedule');
   const { member: me } = useMembership();
-  const { people, clashes, lastChecked } = outlook;
+  const { clashes, lastChecked } = outlook;
+  const isMe = ({ id }: Person): boolean => id === me.id;
+  const people = [...outlook.people].sort(
+    (one, other) => Number(isMe(other.member)) - Number(isMe(one.member)),
+  );
 
-  const called = (person: Person): string =>
-    person.id === me.id ? t('findTime.you') : nameOf(person);
+  const called = (person: Person): string => (isMe(person) ? t('findTime.you') : nameOf(person));
   const whoIs = (wanted: Presence): string[] =>
     people.filter(({ presence }) => presence === wanted).map(({ member }) => called(member));
   const names = {
     busy: whoIs('busy'),
     offHours: whoIs('offHours'),
     busyLater: people.flatMap(({ member }) => {
-      const dates = clashes.find(({ memberId }) => memberId === member.id)?.dates.map(formatDate);
-      return dates
-        ? t('findTime.onDates', { name: called(member), dates: listSome(dates, DATES_SHOWN) })
-        : [];
+      const [date, ...others] = clashes.find(({ memberId }) => memberId === member.id)?.dates ?? [];
+      if (!date) return [];
+      return t('findTime.onDates', {
+        name: called(member),
+        date: formatDate(date),
+        count: others.length + 1,
+      });
     }),
   };
+
+  function list(all: string[]): string {
+    const some = all.slice(0, NAMES_SHOWN).join(', ');
+    const count = all.length - NAMES_SHOWN;
+    return count > 0 ? t('findTime.andMore', { some, count }) : some;
+  }
 
   const found = OBSTACLES.filter(({ obstacle }) => names[obstacle].length > 0);
   if (found.length === 0) {
@@ -50,7 +60,7 @@ export function Verdict({ outlook }: { outlook: Outlook }): ReactElement | React
     <Banner
       key={obstacle}
       {...look}
-      message={t(`findTime.${obstacle}`, { names: listSome(names[obstacle], NAMES_SHOWN) })}
+      message={t(`findTime.${obstacle}`, { names: list(names[obstacle]) })}
     />
   ));
 }
