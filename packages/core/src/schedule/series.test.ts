@@ -5,6 +5,7 @@ import { HOUR, shiftInstant } from '../common';
 import { anySeries, itemAt, SEEDED } from '../testing/schedule';
 import { occurrenceOn, occurrencesIn } from './repeats';
 import {
+  comingFirst,
   editSeries,
   nearestOccurrence,
   splitSeries,
@@ -131,3 +132,15 @@ it.each([
     expect(startingFor(series, slot, '2027-03-31T00:00:00.000Z').startAt).toBe(startAt);
   },
 );
+
+it('places a running series among coming items by its next occurrence', () => {
+  const fridays = itemAt('2026-01-02T10:00Z', { repeatRule: 'weekly' });
+  const tuesday = itemAt('2027-03-02T10:00Z');
+  const past = itemAt('2027-02-01T10:00Z');
+
+  expect(comingFirst([fridays, tuesday, past], '2027-03-01T00:00:00.000Z')).toEqual([
+    tuesday,
+    fridays,
+    past,
+  ]);
+});

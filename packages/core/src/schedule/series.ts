@@ -19,7 +19,7 @@ import {
   type Occurrence,
   type Series,
 } from './repeats';
-import { durationOf, spanFrom, type Span } from './spans';
+import { byStart, durationOf, spanFrom, type Span } from './spans';
 
 /** How much of a series an edit or a deletion takes, counted from one occurrence. */
 export const Extent = z.enum(['one', 'following'], 'Choose one or following.');
@@ -118,6 +118,13 @@ export function nearestOccurrence(series: Series, now: Instant): Occurrence {
     const occurrence = occurrenceOn(series, date);
     if (occurrence && occurrence.endAt > now) return occurrence;
   }
+}
+
+/** Those still to come, by their next occurrence; then the past ones, as they were. */
+export function comingFirst<Item extends Series>(items: Item[], now: Instant): Item[] {
+  const placed = items.map((item) => ({ item, ...nearestOccurrence(item, now) }));
+  const coming = placed.filter(({ endAt }) => endAt > now).sort(byStart);
+  return [...coming, ...placed.filter(({ endAt }) => endAt <= now)].map(({ item }) => item);
 }
 
 /** The start and end that put a timed series' next occurrence on a slot, and keep those before it. */

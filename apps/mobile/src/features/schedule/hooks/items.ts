@@ -1,11 +1,12 @@
 import type { TimeRange } from '@office/core/common';
-import type {
-  NewScheduleItem,
-  ParticipationEdit,
-  ScheduleItem,
-  ScheduleItemDetail,
-  ScheduleItemEdit,
-  SeriesPart,
+import {
+  comingFirst,
+  type NewScheduleItem,
+  type ParticipationEdit,
+  type ScheduleItem,
+  type ScheduleItemDetail,
+  type ScheduleItemEdit,
+  type SeriesPart,
 } from '@office/core/schedule';
 import {
   keepPreviousData,
@@ -45,7 +46,11 @@ export function useItem(id: string): UseQueryResult<ScheduleItemDetail> {
 export function useItemSearch(q: string): PagedQuery<ScheduleItem> {
   return useInfiniteQuery({
     queryKey: ['schedule', 'search', q],
-    queryFn: ({ pageParam: cursor }) => scheduleService.search({ query: { q, cursor } }),
+    async queryFn({ pageParam: cursor }) {
+      const page = await scheduleService.search({ query: { q, cursor } });
+      // The server places a running series by its first date, and its card shows the next.
+      return { ...page, items: comingFirst(page.items, new Date().toISOString()) };
+    },
     ...byCursor<ScheduleItem>(),
     placeholderData: keepPreviousData,
     meta: { watches: ['scheduleItem'] },
