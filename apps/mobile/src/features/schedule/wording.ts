@@ -62,7 +62,3 @@ export function describeReminder(minutes: ReminderMinutes | null): string {
 export function reminderOptions(): Option<ReminderMinutes | null>[] {
   return [null, ...REMINDER_OFFSETS].map((value) => ({ value, label: describeReminder(value) }));
 }
-
-export function describeRest(hidden: number): string {
-  return t('more', { hidden });
-}

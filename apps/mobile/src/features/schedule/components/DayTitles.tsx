@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, Text } from 'react-native';
 
 import { colors, space, typography } from '@/theme';
 
 import type { Entry } from '../entries';
-import { describeRest } from '../wording';
 import { KindMark } from './KindMark';
 import { patchStyle, titleStyle } from './patches';
 
@@ -21,6 +21,7 @@ interface DayTitlesProps {
  * The keyboard and screen readers pass over them: the agenda beside the month has the same entries.
  */
 export function DayTitles({ entries, height, onOpen }: DayTitlesProps): ReactElement | null {
+  const { t } = useTranslation('schedule');
   const lines = Math.floor(height / LINE_HEIGHT);
   if (lines < 1) return null;
   const shown = entries.length > lines ? entries.slice(0, lines - 1) : entries;
@@ -40,7 +41,7 @@ export function DayTitles({ entries, height, onOpen }: DayTitlesProps): ReactEle
       ))}
       {shown !== entries && (
         <Text allowFontScaling={false} style={[typography.meta, styles.rest]}>
-          {describeRest(entries.length - shown.length)}
+          {t('more', { hidden: entries.length - shown.length })}
         </Text>
       )}
     </>

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Tappable, Text } from '@/components/common';
-import { colors, fonts, layout, space, typography } from '@/theme';
+import { colors, layout, space, typography } from '@/theme';
 
 import { isDimmed, type Entry } from '../entries';
 import { useOpenEntry } from '../hooks/entries';
@@ -103,5 +103,5 @@ const styles = StyleSheet.create({
   edge: { position: 'absolute', left: 0, right: 0, bottom: 0, height: RESIZE_EDGE },
   cramped: { paddingLeft: 2, borderLeftWidth: 1 },
   title: { marginTop: 2 },
-  small: { fontFamily: fonts.regular, fontSize: 11 },
+  small: { ...typography.meta, fontSize: 11 },
 });

@@ -3,41 +3,20 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Card, Fact, Pill, Row, Text } from '@/components/common';
-import { colors, space, type Tone } from '@/theme';
+import { Card, Fact, Text } from '@/components/common';
+import { colors, space } from '@/theme';
 
-import { isDimmed, isOverdue, KIND_LOOKS, type Entry } from '../entries';
+import { isDimmed, type Entry } from '../entries';
 import { useOpenEntry } from '../hooks/entries';
+import { EntryPills } from './EntryPills';
 
-const STATE_TONES = {
-  unanswered: 'toDo',
-  maybe: 'inProgress',
-  declined: 'neutral',
-  skipped: 'neutral',
-  done: 'done',
-  overdue: 'overdue',
-  away: 'info',
-} satisfies Record<string, Tone>;
-
-interface EntryProps {
+interface EntryCardProps {
   entry: Entry;
   now: Instant;
+  when: string;
 }
 
-export function EntryPills({ entry, now }: EntryProps): ReactElement | null {
-  const { t } = useTranslation('schedule');
-  const badge = entry.kind === 'own' || entry.kind === 'invitation' ? undefined : entry.kind;
-  const state = isOverdue(entry, now) ? 'overdue' : entry.state;
-  if (!badge && !state) return null;
-  return (
-    <Row wrap>
-      {badge && <Pill label={t(`badges.${badge}`)} {...KIND_LOOKS[badge]} />}
-      {state && <Pill label={t(`states.${state}`)} tone={STATE_TONES[state]} />}
-    </Row>
-  );
-}
-
-export function EntryCard({ entry, now, when }: EntryProps & { when: string }): ReactElement {
+export function EntryCard({ entry, now, when }: EntryCardProps): ReactElement {
   const { t } = useTranslation('schedule');
   const open = useOpenEntry();
   const { item, place } = entry;

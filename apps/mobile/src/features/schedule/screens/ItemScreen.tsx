@@ -11,7 +11,7 @@ import { useAppNavigation } from '@/navigation/useAppNavigation';
 
 import { AnswerBar, SkipSwitch } from '../components/Answering';
 import { ClashWarning } from '../components/ClashWarning';
-import { EntryPills } from '../components/EntryCard';
+import { EntryPills } from '../components/EntryPills';
 import { ItemActions } from '../components/ItemActions';
 import { ItemFacts } from '../components/ItemFacts';
 import { ItemPeople } from '../components/ItemPeople';
