@@ -163,6 +163,7 @@ test('an administrator reshapes departments and roles, and the log tells of it',
   await act(page, 'Sales', 'Add a sub-department');
   await expect(field(page, 'Name')).toBeFocused();
   await button(page, 'Close').click();
+  await expect(button(page, 'Actions for Sales')).toBeFocused();
   await act(page, 'Finance', 'Move up');
   await expect
     .poll(async () => (await company.admin.get('/departments')).items[0].name)
@@ -194,6 +195,7 @@ test('an administrator reshapes departments and roles, and the log tells of it',
   await button(page, 'Save').click();
   await act(page, 'Coach', 'Assign people');
   await page.getByRole('button', { name: 'People:' }).click();
+  await expect(field(page, 'Search people')).toBeFocused();
   await button(page, 'Add a whole department').click();
   await page.getByRole('radio', { name: 'Finance' }).click();
   await expect(text(page, '2 chosen')).toBeVisible();

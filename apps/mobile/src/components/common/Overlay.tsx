@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useFocusReturn } from '@/platform/focusReturn';
 import { colors, layout, radius, size, space, useIsWide } from '@/theme';
 
 import { IconButton } from './IconButton';
@@ -40,6 +41,7 @@ export function Overlay({
   const { top, bottom } = useSafeAreaInsets();
   const isOnTop = useIsOnTop();
   const docked = !useIsWide() && place === 'bottom';
+  useFocusReturn();
 
   return (
     <Modal

@@ -1,5 +1,5 @@
 import { SEARCH_LIMIT } from '@office/core/common';
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 
@@ -37,6 +37,7 @@ export function FilterToggle({ count, onPress }: FilterToggleProps): ReactElemen
 }
 
 interface SearchBoxProps {
+  ref?: Ref<TextInput>;
   label: string;
   search: Search;
   filter?: FilterToggleProps;
@@ -45,6 +46,7 @@ interface SearchBoxProps {
 }
 
 export function SearchBox({
+  ref,
   label,
   search,
   filter,
@@ -56,6 +58,7 @@ export function SearchBox({
     <Row>
       <View style={styles.box}>
         <TextInput
+          ref={ref}
           role="searchbox"
           aria-label={label}
           placeholder={label}

@@ -1,6 +1,6 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type TextInput } from 'react-native';
 
 import { Button, SearchBox, Sheet, Stack } from '@/components/common';
 import type { Search } from '@/hooks/useSearch';
@@ -31,8 +31,17 @@ export function PickerSheet({
   children,
 }: PickerSheetProps): ReactElement {
   const { t } = useTranslation();
-  // On a phone, the keyboard would cover the list.
-  const autoFocus = useIsWide();
+  const isWide = useIsWide();
+  const searchBox = useRef<TextInput>(null);
+
+  useEffect(() => {
+    // On a phone, the keyboard would cover the list.
+    if (!isWide) return;
+    // `autoFocus` comes too soon: a dialog underneath would take the focus back.
+    const timer = setTimeout(() => searchBox.current?.focus());
+    return () => clearTimeout(timer);
+  }, [isWide]);
+
   return (
     <Sheet
       tall
@@ -41,7 +50,7 @@ export function PickerSheet({
       footer={multiple && <Button label={t('done')} onPress={onClose} />}
     >
       <Stack gap="tiny" style={[layout.gutter, styles.search]}>
-        <SearchBox label={searchLabel} search={search} autoFocus={autoFocus} />
+        <SearchBox ref={searchBox} label={searchLabel} search={search} />
         {underSearch}
       </Stack>
       {children}
