@@ -35,7 +35,7 @@
       }
       @media (hover: hover) {
         :is(button, [role='tab'], [aria-checked]):not([aria-disabled='true']):hover {
-          filter: brightness(1.15);
+          filter: brightness(1.1);
         }
       }
       :focus-visible {

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon, Tappable, Text } from '@/components/common';
@@ -21,8 +21,9 @@ interface TabBarProps {
 export function TabBar({ current, onChoose, rail, children }: TabBarProps): ReactElement {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
+  const Bar = rail ? ScrollView : View;
   return (
-    <View role="navigation" style={[styles.bar, { paddingBottom: bottom }]}>
+    <Bar role="navigation" style={[styles.bar, { paddingBottom: bottom }]}>
       <View role="tablist" style={rail ? styles.rail : styles.row}>
         {tabs.map(({ name, icon }) => {
           const selected = name === current;
@@ -51,12 +52,12 @@ export function TabBar({ current, onChoose, rail, children }: TabBarProps): Reac
         })}
       </View>
       {children}
-    </View>
+    </Bar>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: { backgroundColor: colors.bar },
+  bar: { flexGrow: 0, backgroundColor: colors.bar },
   row: { flexDirection: 'row' },
   tab: { flex: 1, minHeight: 58, alignItems: 'center', justifyContent: 'center', gap: 2 },
   rail: { width: 190, gap: space.tiny, padding: space.small },

@@ -19,7 +19,7 @@ export const strings = {
     join: 'Join',
     create: 'Create',
     inviteCode: 'Invite code',
-    inviteHint: 'An administrator of your organization has it.',
+    inviteHint: 'Ask an administrator of your organization for it.',
     organizationName: 'Organization name',
     yourName: 'Your name',
     joinAction: 'Join organization',

@@ -44,7 +44,7 @@ export function JoinForm({ code = '' }: { code?: string }): ReactElement {
           form={form}
           name="inviteCode"
           label={t('join.inviteCode')}
-          hint={t('join.inviteHint')}
+          hint={code ? undefined : t('join.inviteHint')}
           length={INVITE_CODE_LENGTH}
         />
       ) : (
