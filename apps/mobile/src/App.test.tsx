@@ -166,6 +166,22 @@ it('refetches only what a burst of changes affects, and not once for each', asyn
   expect(urls.filter((url) => url === `/schedule/${id}`).length).toBeLessThan(edits.length);
 });
 
+it('outlives a screen that fails to draw, and draws it again', async () => {
+  await openApp(admin, 'organization/roles');
+  await screen.findByText('Editor');
+  await refreshEverything();
+  const report = jest.spyOn(console, 'error').mockImplementation(() => undefined);
+
+  queryClient.setQueryData(['roles'], [null]);
+  await screen.findByText('This could not be shown');
+  report.mockRestore();
+  expect(screen.getByText('Acme Ops')).toBeOnTheScreen();
+
+  await queryClient.refetchQueries({ queryKey: ['roles'] });
+  await press('Retry');
+  expect(await screen.findByText('Editor')).toBeOnTheScreen();
+});
+
 it('picks a date and a time with the system’s picker', async () => {
   async function pick(label, moment) {
     const action = label.endsWith('date') ? 'dateSetAction' : 'timeSetAction';

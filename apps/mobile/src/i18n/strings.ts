@@ -46,6 +46,10 @@ export const strings = {
     noneHint: 'Try a large city near you.',
   },
   failed: { title: 'This could not be loaded' },
+  broken: {
+    title: 'This could not be shown',
+    hint: 'Try again. If it keeps happening, tell whoever runs your server.',
+  },
   gone: { title: 'No longer available', hint: 'It was deleted, or you no longer have access.' },
   unsentRestored: 'Your unsaved changes are back.',
   discard: {

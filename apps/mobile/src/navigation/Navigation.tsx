@@ -17,6 +17,7 @@ import { colors } from '@/theme';
 import { Frame } from './Frame';
 import { linking } from './linking';
 import type { FeatureRoutes, Routes, ScreenProps } from './routes';
+import { ScreenBoundary } from './ScreenBoundary';
 import { featureScreens } from './screens';
 import { Tabs } from './Tabs';
 import { Upkeep } from './Upkeep';
@@ -81,6 +82,7 @@ export function Navigation(): ReactElement {
       <Root.Navigator
         UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
         screenOptions={{ headerShown: false }}
+        screenLayout={({ children }) => <ScreenBoundary>{children}</ScreenBoundary>}
         layout={({ state, navigation, children }) => (
           <Frame
             route={state.routes[state.index]}

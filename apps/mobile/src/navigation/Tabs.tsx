@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useIsWide } from '@/theme';
 
 import type { TabRoutes } from './routes';
+import { ScreenBoundary } from './ScreenBoundary';
 import { tabs } from './screens';
 import { TabBar } from './TabBar';
 
@@ -15,6 +16,7 @@ export function Tabs(): ReactElement {
     <Tab.Navigator
       backBehavior="history"
       screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <ScreenBoundary>{children}</ScreenBoundary>}
       tabBar={({ state, navigation }) =>
         !isWide && (
           <TabBar
