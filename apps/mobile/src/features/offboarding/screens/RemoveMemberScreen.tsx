@@ -43,21 +43,17 @@ function SuccessorField({ leaverId, successor, onChoose }: SuccessorFieldProps):
   );
 }
 
-function Removal({ id, displayName: name }: Person): ReactElement {
-  const { t } = useTranslation('offboarding');
-  const navigation = useAppNavigation();
-  const [successor, setSuccessor] = useState<Person>(useMembership().member);
-  const handover = useHandover(id);
-  const removeMember = useRemoveMember(id);
+interface RemovalProps {
+  leaver: Person;
+  busy: boolean;
+  onRemove: (leaver: Person, successor: Person) => void;
+}
 
-  function remove(): void {
-    removeMember.mutate(successor.id, {
-      onSuccess() {
-        showSuccess(t('removal.done', { name }));
-        navigation.popTo('Organization');
-      },
-    });
-  }
+function Removal({ leaver, busy, onRemove }: RemovalProps): ReactElement {
+  const { t } = useTranslation('offboarding');
+  const [successor, setSuccessor] = useState<Person>(useMembership().member);
+  const { id, displayName: name } = leaver;
+  const handover = useHandover(id);
 
   return (
     <>
@@ -92,8 +88,8 @@ function Removal({ id, displayName: name }: Person): ReactElement {
           kind="destructive"
           label={t('removal.action')}
           disabled={!handover.isSuccess}
-          busy={removeMember.isPending}
-          onPress={remove}
+          busy={busy}
+          onPress={() => onRemove(leaver, successor)}
         />
       </Footer>
     </>
@@ -101,9 +97,25 @@ function Removal({ id, displayName: name }: Person): ReactElement {
 }
 
 export function RemoveMemberScreen({ route }: ScreenProps<'RemoveMember'>): ReactElement {
+  const { id } = route.params;
+  const { t } = useTranslation('offboarding');
+  const navigation = useAppNavigation();
+  const removeMember = useRemoveMember(id);
+
+  function remove({ displayName: name }: Person, successor: Person): void {
+    removeMember.mutate(successor.id, {
+      onSuccess() {
+        showSuccess(t('removal.done', { name }));
+        navigation.popTo('Organization');
+      },
+    });
+  }
+
   return (
     <AdministrationScreen>
-      <Loaded query={useMember(route.params.id)}>{(member) => <Removal {...member} />}</Loaded>
+      <Loaded query={useMember(id)}>
+        {(leaver) => <Removal leaver={leaver} busy={removeMember.isPending} onRemove={remove} />}
+      </Loaded>
     </AdministrationScreen>
   );
 }
