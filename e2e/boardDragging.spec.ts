@@ -68,8 +68,9 @@ test('check 5: dragging one of four tasks into Done sets it to 100 and the board
 
 test('dragging a card draws no other card again', async ({ open, team }) => {
   const board = await team.boardWith(numbered(30));
-  for (const title of ['Plan', 'Build', 'Ship'])
+  for (const title of ['Plan', 'Build', 'Ship']) {
     await team.lead.post(`${board.path}/tasks`, { title, columnId: board.done.id });
+  }
   const page = await open(team.sam, board.path, WIDE);
   const mouse = mouseOf(page);
   await expect(card(page, 'Card 5')).toBeVisible();
@@ -174,8 +175,9 @@ test('a move reaches a colleague at once, spoils no drag, and no outsider hears 
   await myMouse.release();
   await theirMouse.moveTo(await pointOn(card(column(theirs, 'In progress'), 'Plan'), 0.2));
   await theirMouse.release();
-  for (const page of [mine, theirs])
+  for (const page of [mine, theirs]) {
     await expectLayout(page, sam, board, [['Build'], ['Ship', 'Plan'], []]);
+  }
 
   await lead.put(`${board.path}/shares`, { departmentIds: [] });
   await expect(text(theirs, 'No longer available')).toBeVisible();

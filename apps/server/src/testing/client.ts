@@ -15,8 +15,9 @@ export function clientFor(send, token?) {
 
   const succeeding = (method) => async (path, body?) => {
     const reply = await request(method, path, body);
-    if (reply.status >= 300)
+    if (reply.status >= 300) {
       throw new Error(`${method} ${path} gave ${reply.status}: ${JSON.stringify(reply.body)}`);
+    }
     return reply.body;
   };
 

@@ -72,8 +72,9 @@ export async function buildWorld(server) {
 
   await make('activity', '/activities', { title: 'Coming', ...hour(72) });
   await make('pastActivity', '/activities', { title: 'Past', ...hour(1) });
-  for (const id of [ids.activity, ids.pastActivity])
+  for (const id of [ids.activity, ids.pastActivity]) {
     await colleagues.member.post(`/activities/${id}/signup`);
+  }
 
   const article = { title: 'News', type: 'announcement', body: 'Body' };
   await make('article', '/articles', {

@@ -31,9 +31,10 @@ export function isGone({ error }: QueryState): boolean {
 /** Says why a query has nothing to show: loading, offline, gone or failed. */
 export function NotLoaded({ query }: { query: QueryState }): ReactElement {
   const { t } = useTranslation();
-  if (isGone(query))
+  if (isGone(query)) {
     return <NothingHere icon="eye-off-outline" title={t('gone.title')} hint={t('gone.hint')} />;
-  if (query.isPaused)
+  }
+  if (query.isPaused) {
     return (
       <NothingHere
         icon="cloud-offline-outline"
@@ -41,6 +42,7 @@ export function NotLoaded({ query }: { query: QueryState }): ReactElement {
         hint={t('offline.hint')}
       />
     );
+  }
   if (!query.error) return <Spinner />;
   return (
     <NothingHere icon="alert-circle-outline" title={t('failed.title')} hint={query.error.message}>

@@ -77,8 +77,9 @@ async function expectInOrder(path) {
   expect(activity.signupCount).toBe(seated.length);
   expect(seated.length).toBeLessThanOrEqual(capacity);
   if (isOpen && seated.length < capacity) expect(waiting).toEqual([]);
-  if (isOpen)
+  if (isOpen) {
     expect([...seated, ...waiting].map(({ member }) => member.status)).not.toContain('removed');
+  }
   expect(await storedItemsOf(activity)).toEqual(itemsDue(activity, seated));
 }
 

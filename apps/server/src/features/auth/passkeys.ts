@@ -139,8 +139,9 @@ export async function addPasskey(
     ...expectations(context, account.id),
     response: { ...credential, clientExtensionResults: {} },
   }).catch(() => undefined);
-  if (!result?.verified)
+  if (!result?.verified) {
     throw invalid({ credential: 'This passkey could not be checked. Try again.' });
+  }
 
   const { id, publicKey, counter } = result.registrationInfo.credential;
   const [added] = await db

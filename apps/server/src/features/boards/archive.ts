@@ -48,8 +48,9 @@ export async function archiveDone(
 ): Promise<{ count: number }> {
   const { board, column } = await lockColumn(context, path);
   assertInUse(board);
-  if (!column.isDone)
+  if (!column.isDone) {
     throw conflict('not_done', 'Only a column that counts as done can be archived whole.');
+  }
   const count = await archiveCards(context, board.id, cardsIn(column.id));
   publishBoard(context, board);
   return { count };

@@ -72,8 +72,9 @@ describe('boards', () => {
       [admin, 404],
       [outsider, 404],
     ]) {
-      for (const request of requests)
+      for (const request of requests) {
         expect(await person.refusal(...request)).toMatchObject({ status });
+      }
     }
   });
 
@@ -225,8 +226,9 @@ describe('columns', () => {
     expect(
       await lead.refusal('PATCH', `${path}/columns/${toDo.id}`, { position: 4 }),
     ).toHaveProperty('fields.position');
-    for (let count = 4; count < 30; count += 1)
+    for (let count = 4; count < 30; count += 1) {
       await lead.post(`${path}/columns`, { name: 'More' });
+    }
     expect(await lead.refusal('POST', `${path}/columns`, { name: 'More' })).toMatchObject({
       code: 'too_many_columns',
     });

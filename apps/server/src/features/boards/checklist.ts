@@ -86,8 +86,9 @@ export async function editStep(
   const step = { ...stored, ...changes };
   const noted: StepChange[] = [];
   if ('text' in changes) noted.push({ change: 'stepRenamed', from: stored.text, to: step.text });
-  if ('done' in changes)
+  if ('done' in changes) {
     noted.push({ change: step.done ? 'stepTicked' : 'stepUnticked', to: step.text });
+  }
   await context.db.update(steps).set(changes).where(eq(steps.id, stepId));
   await noteChanges(context, task, noted);
   return step;

@@ -58,8 +58,9 @@ export function assertMayOwn(kind: BoardKind, caller: Caller): void {
 }
 
 export function assertOwner(board: Governed, caller: Caller): void {
-  if (!abilitiesOnBoard(board, caller).manage)
+  if (!abilitiesOnBoard(board, caller).manage) {
     throw forbidden('Only the board’s owner can do this.');
+  }
 }
 
 /** Why a board, or a task on it, takes no changes for now. */
@@ -67,10 +68,12 @@ export function archiveRefusal(
   board: Governed,
   task?: Pick<Task, 'archivedAt'>,
 ): Refusal | undefined {
-  if (board.archivedAt)
+  if (board.archivedAt) {
     return conflict('board_archived', 'This board is archived. Restore it first.');
-  if (task?.archivedAt)
+  }
+  if (task?.archivedAt) {
     return conflict('task_archived', 'This task is archived. Restore it first.');
+  }
   return undefined;
 }
 

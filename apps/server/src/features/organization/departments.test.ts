@@ -71,8 +71,9 @@ it('keeps a department from sitting under itself, also when two moves cross', as
 
 it('goes 20 deep and no deeper, by creating or by moving', async () => {
   const chain = [];
-  while (chain.length < 20)
+  while (chain.length < 20) {
     chain.push(await company.department('Level', { parentId: chain.at(-1)?.id }));
+  }
   const pair = await company.department('Pair');
   await company.department('Below', { parentId: pair.id });
   const refusal = { status: 400, fields: { parentId: expect.stringContaining('20 deep') } };

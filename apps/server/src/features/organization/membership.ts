@@ -55,8 +55,9 @@ async function lockMembership({ db, account }: AccountContext): Promise<Organiza
 
 /** A member who asks for their own organization again is retrying, and is given it. */
 function answerRetry(current: Organization, wantedId: string | undefined): Organization {
-  if (current.id !== wantedId)
+  if (current.id !== wantedId) {
     throw conflict('already_member', 'You already belong to an organization.');
+  }
   return current;
 }
 

@@ -31,6 +31,7 @@ export async function assertActiveMembers(
 ): Promise<void> {
   if (ids.length === 0) return;
   const active = await db.$count(members, and(isAnyOf(members.id, ids), activeColleague(caller)));
-  if (active < new Set(ids).size)
+  if (active < new Set(ids).size) {
     throw invalid({ [field]: 'Choose from the current members of your organization.' });
+  }
 }

@@ -215,8 +215,9 @@ describe('a participant', () => {
 
   it('answers without raising the version, and the owner is told once of a no', async () => {
     const { id, version } = await meet();
-    for (const answer of ['maybe', 'no', 'no'])
+    for (const answer of ['maybe', 'no', 'no']) {
       await guest.patch(`/schedule/${id}/participation`, { answer });
+    }
 
     expect(await owner.get(`/schedule/${id}`)).toMatchObject({
       version,

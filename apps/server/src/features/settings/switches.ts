@@ -44,8 +44,9 @@ export async function editSettings(
       target: preferences.memberId,
       set: { ...switches, kinds: sql`${preferences.kinds} || excluded.kinds` },
     });
-  if (pushOptIn !== undefined)
+  if (pushOptIn !== undefined) {
     await db.update(members).set({ pushOptIn }).where(eq(members.id, memberId));
+  }
   publish(db, { memberIds: [memberId] }, { kind: 'settings', id: memberId });
   return getSettings(context);
 }

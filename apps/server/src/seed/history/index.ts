@@ -22,8 +22,9 @@ export async function growCompany(context: Context, { members, seed }: Volume): 
     await addScheduleItems(bulk, person.id, 20);
     if (index % 5 === 0) await addBoard(bulk, person, 50);
     if (index % 5 === 0) await addTopic(bulk, 10);
-    if (index % 20 === 0)
+    if (index % 20 === 0) {
       await addActivity(bulk, { startAt: bulk.someTime(), seats: 15, templates: 1 });
+    }
   }
   await addArticles(bulk, members / 2);
 }

@@ -94,8 +94,9 @@ export async function stageActivities({ as, at, names, travelTo }: Stage): Promi
     travelTo(day + 1);
     for (const [index, name] of coming.entries()) {
       const [score, comment] = feedback[index] ?? [];
-      if (score)
+      if (score) {
         await as[name](activitiesApi.giveFeedback, { params: { id }, body: { score, comment } });
+      }
     }
   }
 }

@@ -75,8 +75,9 @@ export function ActivityForm({ title, initial, stored }: ActivityFormProps): Rea
 
   function moveDeadline(distance: number): void {
     const deadline = form.getValues('signupDeadline');
-    if (deadline)
+    if (deadline) {
       form.setValue('signupDeadline', shiftInstant(deadline, distance), { shouldDirty: true });
+    }
   }
 
   return (

@@ -25,8 +25,9 @@ export function OwnerSettings({ board }: { board: BoardDetail }): ReactElement {
       title: t('handOver.question', { name: displayName }),
       message: t('handOver.hint'),
     };
-    if (await confirmed({ ...question, action: t('handOver.action') }))
+    if (await confirmed({ ...question, action: t('handOver.action') })) {
       editBoard.mutate({ id, ownerId });
+    }
   }
 
   function archive(): void {

@@ -22,11 +22,13 @@ interface EditableProps extends TaskTextProps {
 function Editable({ task, editing, name, children }: EditableProps): ReactNode {
   const { t } = useTranslation('boards');
   const opening = { writes: true, disabled: !editing.open, onPress: () => editing.open?.(name) };
-  if (editing.field === name)
+  if (editing.field === name) {
     return <FieldEditor task={task} name={name} onClose={editing.close} />;
+  }
   if (!task.can.edit) return children;
-  if (!children)
+  if (!children) {
     return <Button {...opening} compact kind="quiet" icon="add" label={t('task.addDescription')} />;
+  }
   return (
     <Row style={styles.row}>
       <View style={styles.text}>{children}</View>

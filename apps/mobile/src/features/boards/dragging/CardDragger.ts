@@ -142,7 +142,8 @@ export class CardDragger {
     const sideways = elapsed * edgeSpeed(x, width);
     const down = elapsed * edgeSpeed(y - top, list.getWindowSize().height);
     if (sideways) scroller?.scrollTo({ x: this.scrolled + sideways, animated: false });
-    if (down)
+    if (down) {
       list.scrollToOffset({ offset: list.getAbsoluteLastScrollOffset() + down, animated: false });
+    }
   }
 }

@@ -18,8 +18,9 @@ import { Consequence, HandoverCounts, hasAnything } from './Consequences';
 
 function Outcome({ departure }: { departure: Departure }): ReactElement {
   const { t } = useTranslation('offboarding');
-  if (departure.outcome === 'last_administrator')
+  if (departure.outcome === 'last_administrator') {
     return <Banner message={t('deletion.lastAdministrator')} />;
+  }
   return (
     <>
       <Section title={t('deletion.erased')}>

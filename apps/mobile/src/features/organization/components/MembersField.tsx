@@ -26,8 +26,9 @@ function WholeDepartment({ limit, onAdd }: WholeDepartmentProps): ReactElement {
   const everyone = useWholeDepartment(onAdd);
 
   function add(branch: Branch | null): void {
-    if ((branch?.headCount ?? unplacedCount) > limit)
+    if ((branch?.headCount ?? unplacedCount) > limit) {
       return showFailure(t('picker.tooMany', { limit }));
+    }
     everyone.mutate(branch?.id ?? UNPLACED);
   }
 

@@ -86,8 +86,9 @@ export function useEntryDrag({ columns, holdAt, onDrop }: DragOptions): EntryDra
   useAnimatedReaction(
     () => snap(travel.get(), columnWidth),
     (shift, before) => {
-      if (shift.days !== before?.days || shift.minutes !== before.minutes)
+      if (shift.days !== before?.days || shift.minutes !== before.minutes) {
         scheduleOnRN(follow, shift);
+      }
     },
   );
 

@@ -57,8 +57,9 @@ function Thread({
     show: ({ number }) => jumpTo({ number, marked: true }),
     async remove({ id }) {
       const question = { title: t(`${entryKind}.deleting`), message: t('deletingHint') };
-      if (await confirmed({ ...question, action: t('delete'), destructive: true }))
+      if (await confirmed({ ...question, action: t('delete'), destructive: true })) {
         deleteEntry.mutate(id);
+      }
     },
   };
 

@@ -56,8 +56,15 @@ function usePagingAround(
   const last = entries.at(-1)?.number ?? 0;
 
   useEffect(() => {
-    if (!inView || inView.first < first || inView.last > last || fetchStatus !== 'idle' || isError)
+    if (
+      !inView ||
+      inView.first < first ||
+      inView.last > last ||
+      fetchStatus !== 'idle' ||
+      isError
+    ) {
       return;
+    }
     if (hasPreviousPage && inView.first - first < LOAD_AHEAD) void fetchPreviousPage();
     else if (hasNextPage && last - inView.last < LOAD_AHEAD) void fetchNextPage();
     else keepPagesWithin(thread, inView.first - KEEP_AROUND, inView.last + KEEP_AROUND);

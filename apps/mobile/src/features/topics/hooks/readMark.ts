@@ -17,8 +17,9 @@ export function useReadMark({ id, readNumber }: Topic, lastInView = 0): void {
   useEffect(() => {
     // A mark that went missing with the connection is sent again.
     if (!online) sent.current = 0;
-    if (!online || !isLooking || isPending || lastInView <= Math.max(readNumber, sent.current))
+    if (!online || !isLooking || isPending || lastInView <= Math.max(readNumber, sent.current)) {
       return;
+    }
     sent.current = lastInView;
     markRead(lastInView);
   }, [online, isLooking, isPending, lastInView, readNumber, markRead]);
