@@ -1,16 +1,7 @@
 import { PAGE_LIMIT, type Page, type PageQuery } from '@office/core/common';
-import type {
-  InfiniteData,
-  InfiniteQueryPageParamsOptions,
-  UseInfiniteQueryResult,
-} from '@tanstack/react-query';
+import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
 
 export type PagedQuery<Item> = UseInfiniteQueryResult<InfiniteData<Page<Item>>>;
-
-/** Spread into `useInfiniteQuery`, whose `pageParam` is then the cursor. */
-export function byCursor<Item>(): InfiniteQueryPageParamsOptions<Page<Item>, string | undefined> {
-  return { initialPageParam: undefined, getNextPageParam: (page) => page.nextCursor };
-}
 
 /** A row that moved between two pages' loads is kept once. */
 export function itemsOf<Item extends { id: string }>(

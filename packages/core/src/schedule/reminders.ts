@@ -15,11 +15,9 @@ import { earliestFirst } from './spans';
 /** iOS keeps 64 pending notifications. */
 const PENDING_LIMIT = 60;
 const MORNING = '09:00';
-const SOON_DAYS = 31;
-
-export interface LoadedRange extends TimeRange {
-  items: ScheduleItem[];
-}
+const MONTH_DAYS = 31;
+/** No reminder comes longer than this before its occurrence. */
+const LEAD_DAYS = 2;
 
 export interface DueTask {
   id: string;
@@ -40,28 +38,19 @@ export interface Reminder {
   opens: { kind: 'scheduleItem'; id: string; occurrence: PlainDate } | { kind: 'task'; id: string };
 }
 
-/** The two ranges whose items `upcomingReminders` needs. They change once a day. */
-export function reminderRanges(now: Instant): { soon: TimeRange; later: TimeRange } {
+/** `upcomingReminders` needs the year's items, or only the month's if `isFullMonth`. */
+export function reminderRanges(now: Instant): { month: TimeRange; year: TimeRange } {
   const inDays = (days: number): Instant => shiftInstant(now.slice(0, 10), days * DAY);
   return {
-    soon: { from: inDays(-1), to: inDays(SOON_DAYS) },
-    later: { from: inDays(SOON_DAYS), to: inDays(RANGE_LIMIT_DAYS) },
+    month: { from: inDays(-1), to: inDays(MONTH_DAYS + LEAD_DAYS + 1) },
+    year: { from: inDays(-1), to: inDays(RANGE_LIMIT_DAYS - 1) },
   };
-}
-
-/** The items of both ranges. The first is loaded more often, so it decides on all that it covers. */
-export function itemsToRemindOf(soon: LoadedRange, later: ScheduleItem[]): ScheduleItem[] {
-  const known = new Set(soon.items.map(({ id }) => id));
-  return [
-    ...soon.items,
-    ...later.filter(({ id, startAt }) => startAt >= soon.to && !known.has(id)),
-  ];
 }
 
 function itemReminders(item: ScheduleItem, now: Instant, until: Instant, zone: string): Reminder[] {
   const { id, title, location, allDay, reminderMinutes } = item;
   if (reminderMinutes === null || item.done) return [];
-  return occurrencesIn(item, { from: now, to: shiftInstant(until, 2 * DAY) }, now)
+  return occurrencesIn(item, { from: now, to: shiftInstant(until, LEAD_DAYS * DAY) }, now)
     .filter(({ date }) => attends(item, date))
     .map(({ date, ...occurrence }) => {
       const startAt = allDay ? instantAt({ date, time: MORNING }, zone) : occurrence.startAt;
@@ -78,6 +67,25 @@ function taskReminders({ id, title, dueDate, done }: DueTask, zone: string): Rem
   return [{ key: `task/${id}/${at}`, at, title, location: null, startAt: at, allDay: true, opens }];
 }
 
+function remindersWithin(
+  days: number,
+  items: ScheduleItem[],
+  dueTasks: DueTask[],
+  now: Instant,
+  zone: string,
+): Reminder[] {
+  const until = shiftInstant(now, days * DAY);
+  return [
+    ...items.flatMap((item) => itemReminders(item, now, until, zone)),
+    ...dueTasks.flatMap((task) => taskReminders(task, zone)),
+  ].filter(({ at }) => at > now && at < until);
+}
+
+/** Whether the coming month alone has as many reminders as a device holds. */
+export function isFullMonth(items: ScheduleItem[], now: Instant, deviceZone: string): boolean {
+  return remindersWithin(MONTH_DAYS, items, [], now, deviceZone).length >= PENDING_LIMIT;
+}
+
 /** The reminders that a device should have pending, soonest first. */
 export function upcomingReminders(
   items: ScheduleItem[],
@@ -85,17 +93,8 @@ export function upcomingReminders(
   now: Instant,
   deviceZone: string,
 ): Reminder[] {
-  function within(days: number): Reminder[] {
-    const until = shiftInstant(now, days * DAY);
-    return [
-      ...items.flatMap((item) => itemReminders(item, now, until, deviceZone)),
-      ...dueTasks.flatMap((task) => taskReminders(task, deviceZone)),
-    ].filter(({ at }) => at > now && at < until);
-  }
-
-  // A full calendar reaches the limit soon, so the rest of its year need not be expanded.
-  const soon = within(SOON_DAYS);
-  return (soon.length >= PENDING_LIMIT ? soon : within(RANGE_LIMIT_DAYS))
+  const days = isFullMonth(items, now, deviceZone) ? MONTH_DAYS : RANGE_LIMIT_DAYS;
+  return remindersWithin(days, items, dueTasks, now, deviceZone)
     .sort((one, other) => earliestFirst(one.at, other.at) || (one.key < other.key ? -1 : 1))
     .slice(0, PENDING_LIMIT);
 }

@@ -1,4 +1,3 @@
 export { ReminderBanner } from './components/ReminderBanner';
 export { RemindersNote } from './components/RemindersNote';
 export { useNotifications } from './hooks/notifications';
-export { remindOfSaved } from './services/reminders';

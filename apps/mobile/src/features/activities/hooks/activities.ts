@@ -5,28 +5,23 @@ import type {
   ActivityView,
   NewActivity,
 } from '@office/core/activities';
-import {
-  useInfiniteQuery,
-  useMutation,
-  useQuery,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import { byCursor, type PagedQuery } from '@/api/paging';
-import { queryClient, type Mutation } from '@/api/queryClient';
+import type { PagedQuery } from '@/api/paging';
+import type { Mutation } from '@/api/queryClient';
+import { usePagedList } from '@/hooks/usePagedList';
+import { useSave } from '@/hooks/useSave';
 
 import { activitiesService } from '../services/activities';
 
 const activityKey = (id: string): string[] => ['activities', 'activity', id];
 
 export function useActivities(view: ActivityView, q = ''): PagedQuery<Activity> {
-  return useInfiniteQuery({
-    queryKey: ['activities', 'list', view, { q }],
-    queryFn: ({ pageParam: cursor }) => activitiesService.list({ query: { view, q, cursor } }),
-    ...byCursor<Activity>(),
-    // The last results stay while a search loads, but never stand in for another view's.
-    placeholderData: (shown, query) => (query?.queryKey.includes(view) ? shown : undefined),
-    meta: { watches: ['activity', 'member'] },
+  return usePagedList({
+    key: ['activities', 'list', view],
+    filter: { q },
+    fetchPage: (query) => activitiesService.list({ query: { view, ...query } }),
+    watches: ['activity', 'member'],
   });
 }
 
@@ -39,13 +34,9 @@ export function useActivity(id: string): UseQueryResult<ActivityDetail> {
 }
 
 function useActivityWrite<Input>(
-  mutationFn: (input: Input) => Promise<ActivityDetail>,
+  send: (input: Input) => Promise<ActivityDetail>,
 ): Mutation<Input, ActivityDetail> {
-  return useMutation({
-    mutationFn,
-    onSuccess: (activity) => void queryClient.setQueryData(activityKey(activity.id), activity),
-    meta: { changes: ['activity', 'scheduleItem'] },
-  });
+  return useSave(activityKey, ['activity', 'scheduleItem'], send);
 }
 
 export function useCreateActivity(): Mutation<NewActivity, ActivityDetail> {

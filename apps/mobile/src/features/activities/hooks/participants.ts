@@ -1,19 +1,19 @@
 import type { Signup, Standing } from '@office/core/activities';
-import { useInfiniteQuery, useMutation } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 
-import { byCursor, type PagedQuery } from '@/api/paging';
+import type { PagedQuery } from '@/api/paging';
 import type { Mutation } from '@/api/queryClient';
+import { usePagedList } from '@/hooks/usePagedList';
 
 import { activitiesService } from '../services/activities';
 
 export function useParticipants(id: string, standing: Standing, q: string): PagedQuery<Signup> {
-  return useInfiniteQuery({
-    queryKey: ['activities', 'participants', id, standing, { q }],
-    queryFn: ({ pageParam: cursor }) =>
-      activitiesService.participants({ params: { id }, query: { standing, q, cursor } }),
-    ...byCursor<Signup>(),
-    placeholderData: (shown, query) => (query?.queryKey.includes(standing) ? shown : undefined),
-    meta: { watches: [{ kind: 'activity', id }, 'member', 'department'] },
+  return usePagedList({
+    key: ['activities', 'participants', id, standing],
+    filter: { q },
+    fetchPage: (query) =>
+      activitiesService.participants({ params: { id }, query: { standing, ...query } }),
+    watches: [{ kind: 'activity', id }, 'member', 'department'],
   });
 }
 

@@ -12,7 +12,7 @@ import { useEffect } from 'react';
 import { useOnline } from '@/api/connection';
 import type { PagedQuery } from '@/api/paging';
 import type { Mutation } from '@/api/queryClient';
-import { useFilteredList } from '@/hooks/useFilteredList';
+import { usePagedList } from '@/hooks/usePagedList';
 import { useSave } from '@/hooks/useSave';
 
 import { articlesService } from '../services/articles';
@@ -20,7 +20,7 @@ import { articlesService } from '../services/articles';
 const articleKey = (id: string | undefined): unknown[] => ['articles', 'article', id];
 
 export function useArticles(filter: ArticleFilter): PagedQuery<ArticleSummary> {
-  return useFilteredList({
+  return usePagedList({
     key: ['articles', 'list'],
     filter,
     fetchPage: (query) => articlesService.list({ query }),

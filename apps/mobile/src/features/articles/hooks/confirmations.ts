@@ -1,14 +1,10 @@
 import type { Confirmations, ReaderQuery } from '@office/core/articles';
 import type { Member } from '@office/core/organization';
-import {
-  useInfiniteQuery,
-  useMutation,
-  useQuery,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import { byCursor, type PagedQuery } from '@/api/paging';
+import type { PagedQuery } from '@/api/paging';
 import type { Mutation } from '@/api/queryClient';
+import { usePagedList } from '@/hooks/usePagedList';
 
 import { articlesService } from '../services/articles';
 
@@ -22,14 +18,13 @@ export function useConfirmations(id: string): UseQueryResult<Confirmations> {
 
 export function useReaders(
   id: string,
-  filter: Pick<ReaderQuery, 'confirmed' | 'departmentId'>,
+  group: Pick<ReaderQuery, 'confirmed' | 'departmentId'>,
 ): PagedQuery<Member> {
-  return useInfiniteQuery({
-    queryKey: ['articles', 'readers', id, filter],
-    queryFn: ({ pageParam: cursor }) =>
-      articlesService.readers({ params: { id }, query: { ...filter, cursor } }),
-    ...byCursor<Member>(),
-    meta: { watches: [{ kind: 'article', id }, 'member'] },
+  return usePagedList({
+    key: ['articles', 'readers', id, group],
+    fetchPage: (query) =>
+      articlesService.readers({ params: { id }, query: { ...group, ...query } }),
+    watches: [{ kind: 'article', id }, 'member'],
   });
 }
 

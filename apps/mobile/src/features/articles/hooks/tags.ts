@@ -3,12 +3,12 @@ import { useMutation } from '@tanstack/react-query';
 
 import type { PagedQuery } from '@/api/paging';
 import type { Mutation } from '@/api/queryClient';
-import { useFilteredList } from '@/hooks/useFilteredList';
+import { usePagedList } from '@/hooks/usePagedList';
 
 import { tagsService } from '../services/articles';
 
 export function useTags(filter: Pick<TagQuery, 'q' | 'counted'>): PagedQuery<Tag> {
-  return useFilteredList({
+  return usePagedList({
     key: ['tags'],
     filter,
     fetchPage: (query) => tagsService.list({ query }),

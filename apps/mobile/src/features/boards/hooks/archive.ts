@@ -1,8 +1,9 @@
 import type { BoardColumn, ListedTask, Task } from '@office/core/boards';
-import { useInfiniteQuery, useMutation } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 
-import { byCursor, type PagedQuery } from '@/api/paging';
+import type { PagedQuery } from '@/api/paging';
 import type { Mutation } from '@/api/queryClient';
+import { usePagedList } from '@/hooks/usePagedList';
 import { useSave } from '@/hooks/useSave';
 
 import { archiveService } from '../services/boards';
@@ -10,11 +11,10 @@ import { changesOn } from './boards';
 import { taskKey } from './tasks';
 
 export function useArchive(id: string): PagedQuery<ListedTask> {
-  return useInfiniteQuery({
-    queryKey: ['boards', 'archive', id],
-    queryFn: ({ pageParam: cursor }) => archiveService.list({ params: { id }, query: { cursor } }),
-    ...byCursor<ListedTask>(),
-    meta: { watches: changesOn(id) },
+  return usePagedList({
+    key: ['boards', 'archive', id],
+    fetchPage: (query) => archiveService.list({ params: { id }, query }),
+    watches: changesOn(id),
   });
 }
 

@@ -13,7 +13,7 @@ import { useMutation, useQuery, type UseQueryResult } from '@tanstack/react-quer
 import type { PagedQuery } from '@/api/paging';
 import type { Mutation } from '@/api/queryClient';
 import type { ChangePattern } from '@/api/watches';
-import { useFilteredList } from '@/hooks/useFilteredList';
+import { usePagedList } from '@/hooks/usePagedList';
 import { useSave } from '@/hooks/useSave';
 import { deviceZone, firstDayOfWeek } from '@/i18n/dates';
 
@@ -31,7 +31,7 @@ export function changesOn(id: string): ChangePattern[] {
 }
 
 export function useBoards(filter: BoardFilter): PagedQuery<Board> {
-  return useFilteredList({
+  return usePagedList({
     key: ['boards', 'list'],
     filter,
     fetchPage: (query) => boardsService.list({ query }),
@@ -48,7 +48,7 @@ export function useBoard(id: string): UseQueryResult<BoardDetail> {
 }
 
 export function useBoardMembers(id: string, q = ''): PagedQuery<Member> {
-  return useFilteredList({
+  return usePagedList({
     key: ['boards', 'members', id],
     filter: { q },
     fetchPage: (query) => boardsService.members({ params: { id }, query }),

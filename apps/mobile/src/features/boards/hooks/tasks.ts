@@ -1,15 +1,10 @@
 import type { ListedTask, NewTask, Task, TaskEdit, TaskEvent } from '@office/core/boards';
-import {
-  useInfiniteQuery,
-  useMutation,
-  useQuery,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import { byCursor, type PagedQuery } from '@/api/paging';
+import type { PagedQuery } from '@/api/paging';
 import { queryClient, type Mutation } from '@/api/queryClient';
 import type { ChangePattern } from '@/api/watches';
-import { useFilteredList } from '@/hooks/useFilteredList';
+import { usePagedList } from '@/hooks/usePagedList';
 
 import { tasksService } from '../services/boards';
 
@@ -19,7 +14,7 @@ export const taskKey = (id: string): string[] => ['tasks', 'task', id];
 const changesTo = (id: string): ChangePattern[] => [{ kind: 'task', id }, 'board', 'member'];
 
 export function useMyTasks(q: string): PagedQuery<ListedTask> {
-  return useFilteredList({
+  return usePagedList({
     key: ['tasks', 'mine'],
     filter: { q, done: false },
     fetchPage: (query) => tasksService.mine({ query }),
@@ -36,11 +31,10 @@ export function useTask(id: string): UseQueryResult<Task> {
 }
 
 export function useHistory(id: string): PagedQuery<TaskEvent> {
-  return useInfiniteQuery({
-    queryKey: ['tasks', 'history', id],
-    queryFn: ({ pageParam: cursor }) => tasksService.history({ params: { id }, query: { cursor } }),
-    ...byCursor<TaskEvent>(),
-    meta: { watches: changesTo(id) },
+  return usePagedList({
+    key: ['tasks', 'history', id],
+    fetchPage: (query) => tasksService.history({ params: { id }, query }),
+    watches: changesTo(id),
   });
 }
 

@@ -1,20 +1,20 @@
 import type { Notice, Unread } from '@office/core/inbox';
 import { SubjectKind } from '@office/core/notices';
-import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 
-import { byCursor, type PagedQuery } from '@/api/paging';
+import type { PagedQuery } from '@/api/paging';
 import { queryClient, type Mutation } from '@/api/queryClient';
+import { usePagedList } from '@/hooks/usePagedList';
 
 import { inboxService } from '../services/inbox';
 
 const UNREAD_KEY = ['inbox', 'unread'];
 
 export function useNotices(): PagedQuery<Notice> {
-  return useInfiniteQuery({
-    queryKey: ['inbox', 'list'],
-    queryFn: ({ pageParam: cursor }) => inboxService.list({ query: { cursor } }),
-    ...byCursor<Notice>(),
-    meta: { watches: ['notice', ...SubjectKind.options] },
+  return usePagedList({
+    key: ['inbox', 'list'],
+    fetchPage: (query) => inboxService.list({ query }),
+    watches: ['notice', ...SubjectKind.options],
   });
 }
 

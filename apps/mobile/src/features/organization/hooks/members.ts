@@ -11,14 +11,15 @@ import type {
 import type { PictureUpload } from '@office/core/pictures';
 import {
   keepPreviousData,
-  useInfiniteQuery,
   useMutation,
   useQuery,
   type UseQueryResult,
 } from '@tanstack/react-query';
 
-import { byCursor, everyItem, type PagedQuery } from '@/api/paging';
-import { queryClient, type Mutation } from '@/api/queryClient';
+import { everyItem, type PagedQuery } from '@/api/paging';
+import type { Mutation } from '@/api/queryClient';
+import { usePagedList } from '@/hooks/usePagedList';
+import { useSave } from '@/hooks/useSave';
 
 import { membersService } from '../services/organization';
 
@@ -27,28 +28,19 @@ export const UNPLACED = 'none';
 
 const memberKey = (id: string): string[] => ['members', 'one', id];
 
-function remember(member: MemberDetail): void {
-  queryClient.setQueryData(memberKey(member.id), member);
-}
-
 /** Colleagues by name, leaving out the ids in `without`. */
 export function useMembers(
   filter: Pick<MemberQuery, 'q' | 'departmentId'>,
   without: string[] = [],
 ): PagedQuery<Member> {
-  return useInfiniteQuery({
-    queryKey: ['members', 'list', filter],
-    queryFn: ({ pageParam: cursor }) => membersService.list({ query: { ...filter, cursor } }),
-    ...byCursor<Member>(),
-    select: ({ pages, pageParams }) => ({
-      pages: pages.map((page) => ({
-        ...page,
-        items: page.items.filter(({ id }) => !without.includes(id)),
-      })),
-      pageParams,
-    }),
-    placeholderData: keepPreviousData,
-    meta: { watches: ['member', 'role', 'department'] },
+  return usePagedList({
+    key: ['members', 'list', without],
+    filter,
+    async fetchPage(query) {
+      const page = await membersService.list({ query });
+      return { ...page, items: page.items.filter(({ id }) => !without.includes(id)) };
+    },
+    watches: ['member', 'role', 'department'],
   });
 }
 
@@ -92,11 +84,7 @@ export function useMembersById(ids: string[]): Member[] {
 }
 
 export function useEditMember(id: string): Mutation<MemberEdit, MemberDetail> {
-  return useMutation({
-    mutationFn: (body) => membersService.edit({ params: { id }, body }),
-    onSuccess: remember,
-    meta: { changes: ['member'] },
-  });
+  return useSave(memberKey, ['member'], (body) => membersService.edit({ params: { id }, body }));
 }
 
 export function useAssignMembers(): Mutation<Assignment> {
@@ -107,36 +95,25 @@ export function useAssignMembers(): Mutation<Assignment> {
 }
 
 export function useEditProfile(): Mutation<ProfileEdit, MemberDetail> {
-  return useMutation({
-    mutationFn: (body) => membersService.editProfile({ body }),
-    onSuccess: remember,
-    meta: { changes: ['member'] },
-  });
+  return useSave(memberKey, ['member'], (body) => membersService.editProfile({ body }));
 }
 
 /** Null removes the photo. */
 export function useSetPhoto(): Mutation<PictureUpload | null, MemberDetail> {
-  return useMutation({
-    mutationFn: (body) => (body ? membersService.setPhoto({ body }) : membersService.removePhoto()),
-    onSuccess: remember,
-    meta: { changes: ['member'] },
-  });
+  return useSave(memberKey, ['member'], (body) =>
+    body ? membersService.setPhoto({ body }) : membersService.removePhoto(),
+  );
 }
 
 export function useFormerMembers(q: string): PagedQuery<FormerMember> {
-  return useInfiniteQuery({
-    queryKey: ['members', 'former', q],
-    queryFn: ({ pageParam: cursor }) => membersService.listFormer({ query: { q, cursor } }),
-    ...byCursor<FormerMember>(),
-    placeholderData: keepPreviousData,
-    meta: { watches: ['member'] },
+  return usePagedList({
+    key: ['members', 'former'],
+    filter: { q },
+    fetchPage: (query) => membersService.listFormer({ query }),
+    watches: ['member'],
   });
 }
 
 export function useReinstateMember(): Mutation<string, MemberDetail> {
-  return useMutation({
-    mutationFn: (id) => membersService.reinstate({ params: { id } }),
-    onSuccess: remember,
-    meta: { changes: ['organization'] },
-  });
+  return useSave(memberKey, ['organization'], (id) => membersService.reinstate({ params: { id } }));
 }

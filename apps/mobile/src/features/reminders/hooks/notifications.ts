@@ -25,15 +25,14 @@ onSessionEnd(() => {
 /** Keeps the device's reminders and notices in step with the server, and opens a tapped one. */
 export function useNotifications(): void {
   const settingsAt = useQuery(sources.settings).dataUpdatedAt;
-  const soonAt = useQuery(sources.soonItems).dataUpdatedAt;
-  const laterAt = useQuery(sources.laterItems).dataUpdatedAt;
+  const itemsAt = useQuery(sources.items).dataUpdatedAt;
   const tasksAt = useQuery(sources.tasks).dataUpdatedAt;
   const noticesAt = useQuery(sources.notices).dataUpdatedAt;
   const { access, needed } = useNotificationAccess();
   const inForeground = useInForeground();
   const linkTo = useLinkTo();
 
-  useEffect(() => void rescheduleReminders(), [settingsAt, soonAt, laterAt, tasksAt, access]);
+  useEffect(() => void rescheduleReminders(), [settingsAt, itemsAt, tasksAt, access]);
   useEffect(() => {
     void announceNotices({ bellInSight: focusManager.isFocused() });
   }, [settingsAt, noticesAt]);

@@ -16,8 +16,7 @@ export const backgroundSync = defineBackgroundTask('sync', async () => {
   await queryClient.cancelQueries({ queryKey: ['reminders'] });
   await Promise.all([
     queryClient.prefetchQuery({ ...sources.settings, ...ONE_TRY }),
-    queryClient.prefetchQuery({ ...sources.soonItems, ...ONE_TRY }),
-    queryClient.prefetchQuery({ ...sources.laterItems, ...ONE_TRY }),
+    queryClient.prefetchQuery({ ...sources.items, ...ONE_TRY }),
     queryClient.prefetchQuery({ ...sources.tasks, ...ONE_TRY }),
     queryClient.prefetchQuery({ ...sources.notices, ...ONE_TRY }),
   ]);

@@ -1,10 +1,4 @@
-import {
-  itemsToRemindOf,
-  reminderRanges,
-  upcomingReminders,
-  type Reminder,
-  type ScheduleItem,
-} from '@office/core/schedule';
+import { upcomingReminders, type Reminder } from '@office/core/schedule';
 
 import { queryClient } from '@/api/queryClient';
 import { useNotificationAccess } from '@/hooks/useNotificationAccess';
@@ -28,21 +22,13 @@ function notificationOf(reminder: Reminder): TimedNotification {
 /** Makes the device's pending reminders match the last-loaded data. */
 export async function rescheduleReminders(): Promise<void> {
   const settings = queryClient.getQueryData(sources.settings.queryKey);
-  const soon = queryClient.getQueryData(sources.soonItems.queryKey);
-  const later = queryClient.getQueryData(sources.laterItems.queryKey);
+  const items = queryClient.getQueryData(sources.items.queryKey);
   const tasks = queryClient.getQueryData(sources.tasks.queryKey);
-  if (!settings || !soon || !tasks) return;
+  if (!settings || !items || !tasks) return;
 
-  const items = itemsToRemindOf(soon, later?.items ?? []);
   const needed = settings.reminders && items.length + tasks.length > 0;
   useNotificationAccess.setState({ needed });
   const now = new Date().toISOString();
   const reminders = needed ? upcomingReminders(items, tasks, now, deviceZone) : [];
   await notifier.schedule(reminders.map(notificationOf));
-}
-
-/** An item that the member saves gets its reminder at once, however far off it is. */
-export function remindOfSaved({ startAt }: ScheduleItem): void {
-  if (startAt < reminderRanges(new Date().toISOString()).later.from) return;
-  void queryClient.invalidateQueries({ queryKey: sources.laterItems.queryKey });
 }

@@ -1,11 +1,12 @@
 import { tasksApi } from '@office/core/boards';
+import type { TimeRange } from '@office/core/common';
 import { inboxApi } from '@office/core/inbox';
-import { reminderRanges, scheduleApi, type LoadedRange } from '@office/core/schedule';
+import { isFullMonth, reminderRanges, scheduleApi, type ScheduleItem } from '@office/core/schedule';
 import { settingsApi } from '@office/core/settings';
 import { queryOptions } from '@tanstack/react-query';
 
 import { serviceFor } from '@/api/service';
-import { localDateOf } from '@/i18n/dates';
+import { deviceZone, localDateOf } from '@/i18n/dates';
 
 // Tasks come by due date, and a page of this size holds more than can be pending.
 const TASK_LIMIT = 100;
@@ -18,10 +19,9 @@ const service = serviceFor({
   notices: inboxApi.list,
 });
 
-async function loadItems(part: 'soon' | 'later'): Promise<LoadedRange> {
-  const range = reminderRanges(new Date().toISOString())[part];
+async function loadItems(range: TimeRange): Promise<ScheduleItem[]> {
   const { items } = await service.items({ query: range });
-  return { ...range, items: items.filter(({ reminderMinutes }) => reminderMinutes !== null) };
+  return items.filter(({ reminderMinutes }) => reminderMinutes !== null);
 }
 
 /** No key holds a date, so that a device that stays offline for days still finds its data. */
@@ -31,16 +31,15 @@ export const sources = {
     queryFn: () => service.settings(),
     meta: { watches: ['settings'] },
   }),
-  soonItems: queryOptions({
-    queryKey: ['reminders', 'soonItems'],
-    queryFn: () => loadItems('soon'),
+  items: queryOptions({
+    queryKey: ['reminders', 'items'],
+    async queryFn() {
+      const now = new Date().toISOString();
+      const { month, year } = reminderRanges(now);
+      const items = await loadItems(month);
+      return isFullMonth(items, now, deviceZone) ? items : loadItems(year);
+    },
     meta: { watches: ['scheduleItem'] },
-  }),
-  // Most of a year, and none of it urgent: it is loaded only when everything is.
-  laterItems: queryOptions({
-    queryKey: ['reminders', 'laterItems'],
-    queryFn: () => loadItems('later'),
-    meta: { watches: [] },
   }),
   tasks: queryOptions({
     queryKey: ['reminders', 'tasks'],

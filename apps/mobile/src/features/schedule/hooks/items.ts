@@ -9,17 +9,16 @@ import {
   type SeriesPart,
 } from '@office/core/schedule';
 import {
-  keepPreviousData,
-  useInfiniteQuery,
   useMutation,
   useQuery,
   type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
 
-import { byCursor, type PagedQuery } from '@/api/paging';
-import { queryClient, type Mutation } from '@/api/queryClient';
-import { remindOfSaved } from '@/features/reminders';
+import type { PagedQuery } from '@/api/paging';
+import type { Mutation } from '@/api/queryClient';
+import { usePagedList } from '@/hooks/usePagedList';
+import { useSave } from '@/hooks/useSave';
 
 import { scheduleService } from '../services/schedule';
 
@@ -44,16 +43,15 @@ export function useItem(id: string): UseQueryResult<ScheduleItemDetail> {
 }
 
 export function useItemSearch(q: string): PagedQuery<ScheduleItem> {
-  return useInfiniteQuery({
-    queryKey: ['schedule', 'search', q],
-    async queryFn({ pageParam: cursor }) {
-      const page = await scheduleService.search({ query: { q, cursor } });
+  return usePagedList({
+    key: ['schedule', 'search'],
+    filter: { q },
+    async fetchPage(query) {
+      const page = await scheduleService.search({ query });
       // The server places a running series by its first date, and its card shows the next.
       return { ...page, items: comingFirst(page.items, new Date().toISOString()) };
     },
-    ...byCursor<ScheduleItem>(),
-    placeholderData: keepPreviousData,
-    meta: { watches: ['scheduleItem'] },
+    watches: ['scheduleItem'],
   });
 }
 
@@ -66,16 +64,9 @@ export function useLocations(): UseQueryResult<string[]> {
 }
 
 function useItemWrite<Input>(
-  mutationFn: (input: Input) => Promise<ScheduleItemDetail>,
+  send: (input: Input) => Promise<ScheduleItemDetail>,
 ): Mutation<Input, ScheduleItemDetail> {
-  return useMutation({
-    mutationFn,
-    onSuccess(item) {
-      queryClient.setQueryData(itemKey(item.id), item);
-      remindOfSaved(item);
-    },
-    meta: { changes: ['scheduleItem'] },
-  });
+  return useSave(itemKey, ['scheduleItem'], send);
 }
 
 export function useCreateItem(): Mutation<NewScheduleItem, ScheduleItemDetail> {

@@ -10,7 +10,7 @@ import { useMutation, useQuery, type UseQueryResult } from '@tanstack/react-quer
 
 import type { PagedQuery } from '@/api/paging';
 import { queryClient, type Mutation } from '@/api/queryClient';
-import { useFilteredList } from '@/hooks/useFilteredList';
+import { usePagedList } from '@/hooks/usePagedList';
 import { useSave } from '@/hooks/useSave';
 
 import { topicsService } from '../services/topics';
@@ -19,7 +19,7 @@ const LISTS_KEY = ['topics', 'list'];
 const topicKey = (id: string): string[] => ['topics', 'one', id];
 
 export function useTopics(filter: Pick<TopicQuery, 'q' | 'view'>): PagedQuery<ListedTopic> {
-  return useFilteredList({
+  return usePagedList({
     key: LISTS_KEY,
     filter,
     fetchPage: (query) => topicsService.list({ query }),
