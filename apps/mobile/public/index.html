@@ -33,6 +33,10 @@
         display: flex !important;
         visibility: hidden;
       }
+      /* Keeps the caret above the character count. */
+      textarea {
+        scroll-padding-bottom: 24px;
+      }
       @media (hover: hover) {
         :is(button, [role='tab'], [aria-checked]):not([aria-disabled='true']):hover {
           filter: brightness(1.1);

@@ -30,6 +30,7 @@ export const strings = {
   justNow: 'just now',
   unreadablePicture: 'This picture can’t be used. Choose a JPEG or a PNG.',
   percent: '{{percent}}%',
+  lengthOf: '{{length, number}} / {{limit, number}}',
   stars_one: '{{count}} star',
   stars_other: '{{count}} stars',
   offline: {

@@ -1,5 +1,6 @@
 import { lengthOf } from '@office/core/common';
 import type { ReactElement, Ref } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import { Text } from '@/components/common';
@@ -16,6 +17,7 @@ export interface TextBoxProps extends TextInputProps {
 }
 
 export function TextBox({ label, limit, invalid, style, ...input }: TextBoxProps): ReactElement {
+  const { t } = useTranslation();
   const length = lengthOf(input.value ?? '');
   return (
     <View style={styles.frame}>
@@ -40,7 +42,7 @@ export function TextBox({ label, limit, invalid, style, ...input }: TextBoxProps
           color={length > limit ? 'destructive' : 'inputHint'}
           style={[styles.count, input.multiline && styles.countBelow]}
         >
-          {length} / {limit}
+          {t('lengthOf', { length, limit })}
         </Text>
       )}
     </View>
@@ -53,5 +55,6 @@ const styles = StyleSheet.create({
   counted: { paddingRight: 72 },
   multiline: { minHeight: 110, paddingTop: 10, paddingBottom: space.large, verticalAlign: 'top' },
   count: { position: 'absolute', right: 12, backgroundColor: colors.input, pointerEvents: 'none' },
-  countBelow: { bottom: space.tiny },
+  // A strip of its own, which a long text scrolls behind.
+  countBelow: { left: 12, bottom: 1, paddingVertical: 3, textAlign: 'right' },
 });

@@ -34,7 +34,6 @@ export const strings = {
   replyingTo: 'Replying to {{name}}',
   cancelReply: 'Cancel the reply',
   mention: 'Mention {{name}}',
-  count: '{{length}} / {{limit}}',
   unread: 'Unread',
   earlier: 'Show earlier',
   later: 'Show later',

@@ -38,32 +38,34 @@ function Total({ id, confirmations, onOpen }: TallyProps & { id: string }): Reac
 
   return (
     <Card>
-      <Row gap="large">
-        <ProgressRing percent={percentOf(confirmed, asked)} label={t('everyone')} />
-        <Stack fill gap="tiny">
-          <Text variant="cardTitle">{t('confirmations.tally', { confirmed, asked })}</Text>
+      <Stack>
+        <Row gap="large">
+          <ProgressRing percent={percentOf(confirmed, asked)} label={t('everyone')} />
+          <Stack fill gap="tiny">
+            <Text variant="cardTitle">{t('confirmations.tally', { confirmed, asked })}</Text>
+            <Button
+              compact
+              kind="quiet"
+              label={t('confirmations.seeWho')}
+              onPress={() => onOpen({ title: t('everyone') })}
+            />
+          </Stack>
+        </Row>
+        {confirmed < asked && (
           <Button
-            compact
-            kind="quiet"
-            label={t('confirmations.seeWho')}
-            onPress={() => onOpen({ title: t('everyone') })}
+            writes
+            icon="notifications-outline"
+            label={t('confirmations.remind', { count: asked - confirmed })}
+            busy={remind.isPending}
+            onPress={() => remind.mutate(undefined, { onSuccess })}
           />
-        </Stack>
-      </Row>
-      {confirmed < asked && (
-        <Button
-          writes
-          icon="notifications-outline"
-          label={t('confirmations.remind', { count: asked - confirmed })}
-          busy={remind.isPending}
-          onPress={() => remind.mutate(undefined, { onSuccess })}
-        />
-      )}
-      {remindedAt && (
-        <Text variant="meta" centered>
-          {t('confirmations.lastReminded', { when: formatDayAndTime(remindedAt) })}
-        </Text>
-      )}
+        )}
+        {remindedAt && (
+          <Text variant="meta" centered>
+            {t('confirmations.lastReminded', { when: formatDayAndTime(remindedAt) })}
+          </Text>
+        )}
+      </Stack>
     </Card>
   );
 }

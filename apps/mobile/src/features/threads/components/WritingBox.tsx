@@ -30,7 +30,7 @@ export function WritingBox({
   children,
   ...options
 }: WritingBoxProps): ReactElement {
-  const { t } = useTranslation('threads');
+  const { t } = useTranslation();
   const { inputProps, people, current, choose } = useMentioning(options);
   const { inputRef, value } = options;
   const length = entryLength(value.text.trim());
@@ -48,7 +48,7 @@ export function WritingBox({
       {suggestions === 'below' && suggested}
       {length > limit * COUNT_FROM && (
         <Text variant="meta" color={length > limit ? 'overdueText' : 'muted'}>
-          {t('count', { length, limit })}
+          {t('lengthOf', { length, limit })}
         </Text>
       )}
     </Stack>
