@@ -11,7 +11,7 @@ import { notFound } from './http/refusal';
 import { featureRoutes } from './routes';
 import type { Services } from './services';
 
-export interface App {
+interface App {
   /** Answers everything under `/api`. */
   http: Hono;
   /** Ends the live streams, which would otherwise hold the server open. */

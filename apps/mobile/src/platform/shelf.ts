@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Platform } from 'react-native';
 
 /** One part of the device's storage. That can be full or forbidden, so nothing here throws. */
-export interface Shelf {
+interface Shelf {
   read: (key: string) => Promise<string | null>;
   readAll: () => Promise<[key: string, text: string][]>;
   /** A text that can't be stored still replaces the older one, which would mislead. */

@@ -1,6 +1,6 @@
 import { fillPath, type Endpoint, type ReplyOf, type RequestOf } from '@office/core/common';
 
-export type Send = (path: string, init: RequestInit) => Response | Promise<Response>;
+type Send = (path: string, init: RequestInit) => Response | Promise<Response>;
 
 /** Calls the API as one person, and throws on a refusal. */
 export type Actor = <E extends Endpoint>(endpoint: E, request: RequestOf<E>) => Promise<ReplyOf<E>>;

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { clearableText } from '../common';
 
 export const TOP_SCORE = 5;
-export const SCORES = Array.from({ length: TOP_SCORE }, (_, index) => index + 1);
+const SCORES = Array.from({ length: TOP_SCORE }, (_, index) => index + 1);
 export const FEEDBACK_LIMIT = 1000;
 /** With fewer responses than this, no score is shown in any form. */
 export const RESPONSES_FOR_SCORES = 3;

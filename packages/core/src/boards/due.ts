@@ -19,7 +19,7 @@ export function dueGroupOf(dueDate: PlainDate | null, today: Today): DueGroup {
   return dueDate <= weekAround(today.date, today.firstDayOfWeek).lastDate ? 'thisWeek' : 'later';
 }
 
-export type Urgency = 'overdue' | 'near' | 'none';
+type Urgency = 'overdue' | 'near' | 'none';
 
 /** A task that is done is never urgent. */
 export function urgencyOf(

@@ -7,7 +7,7 @@ const LONGEST_CUT_WORD = 15;
 /** A heading or a list item, which has no full stop to part it from the next line. */
 const OPEN_LINE_END = /([^\s.,:;!?…。，：；！？])\n+(?=.)/g;
 
-export interface TextPiece {
+interface TextPiece {
   text: string;
   marked: boolean;
 }

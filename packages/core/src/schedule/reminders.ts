@@ -19,7 +19,7 @@ const MONTH_DAYS = 31;
 /** No reminder comes longer than this before its occurrence. */
 const LEAD_DAYS = 2;
 
-export interface DueTask {
+interface DueTask {
   id: string;
   title: string;
   dueDate: PlainDate | null;

@@ -11,7 +11,7 @@ export function mentionOf(memberId: string): string {
   return `<@${memberId}>`;
 }
 
-export type TextPart = { words: string } | { memberId: string };
+type TextPart = { words: string } | { memberId: string };
 
 export function partsOf(text: string): TextPart[] {
   return text

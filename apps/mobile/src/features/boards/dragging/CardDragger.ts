@@ -28,7 +28,7 @@ export interface Lifted {
 }
 
 /** The board as it is drawn now. */
-export interface Stage {
+interface Stage {
   scroller: ScrollView | null;
   width: number;
   columnWidth: number;

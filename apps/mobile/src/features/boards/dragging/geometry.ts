@@ -53,7 +53,7 @@ export function edgeSpeed(at: number, length: number): number {
   return FULL_SPEED * Math.min(Math.max(depth / EDGE, -1), 1);
 }
 
-export interface Grabbed {
+interface Grabbed {
   card: ShownCard;
   /** In the list's view. */
   top: number;
