@@ -93,8 +93,10 @@ export function upcomingReminders(
   now: Instant,
   deviceZone: string,
 ): Reminder[] {
-  const days = isFullMonth(items, now, deviceZone) ? MONTH_DAYS : RANGE_LIMIT_DAYS;
-  return remindersWithin(days, items, dueTasks, now, deviceZone)
+  const within = (days: number): Reminder[] =>
+    remindersWithin(days, items, dueTasks, now, deviceZone);
+  const month = within(MONTH_DAYS);
+  return (month.length >= PENDING_LIMIT ? month : within(RANGE_LIMIT_DAYS))
     .sort((one, other) => earliestFirst(one.at, other.at) || (one.key < other.key ? -1 : 1))
     .slice(0, PENDING_LIMIT);
 }

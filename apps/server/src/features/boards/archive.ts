@@ -7,7 +7,7 @@ import { publishBoard, publishTask } from './announce';
 import { lockColumn, type ColumnPath } from './columns';
 import { record } from './history';
 import { chosenColumn } from './outline';
-import { doneAtIn, findGap, keyIn } from './placing';
+import { doneAtIn, findEnd, keyIn } from './placing';
 import { assertInUse } from './policy';
 import { tasks } from './tables';
 import { retally } from './tally';
@@ -66,7 +66,7 @@ export async function restoreTask(context: MemberContext, id: string): Promise<T
   const restored = {
     archivedAt: null,
     doneAt: doneAtIn(chosenColumn(board.columns, columnId, 'columnId'), task.doneAt, now),
-    sortKey: keyIn(await findGap(context, { id, columnId, beforeTaskId: null })),
+    sortKey: keyIn(await findEnd(context, board.id, columnId)),
     updatedAt: now,
   };
   await db.update(tasks).set(restored).where(eq(tasks.id, id));

@@ -19,7 +19,7 @@ import { createOnce } from '../../http/writes';
 import { publishBoard } from './announce';
 import { record } from './history';
 import { chosenColumn, lockBoard } from './outline';
-import { doneAtIn, findGap, layOut } from './placing';
+import { doneAtIn, findEnd, layOut } from './placing';
 import { assertManageable } from './policy';
 import { boardColumns, tasks } from './tables';
 import { retally } from './tally';
@@ -143,10 +143,9 @@ async function moveCards(
     columnId: to.id,
     doneAt: doneAtIn(to, card.doneAt, now),
   }));
-  const [first] = moved;
-  if (!first) return;
+  if (moved.length === 0) return;
   await db.update(tasks).set({ updatedAt: now }).where(cardsIn(from.id));
-  await layOut(context, moved, await findGap(context, { ...first, beforeTaskId: null }));
+  await layOut(context, moved, await findEnd(context, to.boardId, to.id));
   record(
     context,
     cards.map(({ id }) => ({ taskId: id, change: 'column', from: from.name, to: to.name })),
