@@ -1,39 +1,95 @@
 import expo from 'eslint-config-expo/flat.js';
+import imports from 'eslint-plugin-import';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
 import typescript from 'typescript-eslint';
 
 const TESTS = ['**/*.test.{ts,tsx}', '**/testing/**', 'e2e/**'];
 
-/** A server feature may import only those after it. */
-const SERVER_LAYERS = [
+// In each of these tables, a layer may import only those after it, types included.
+const SERVER_FEATURES = [
   ['offboarding', 'inbox', 'settings', 'health'],
   ['boards', 'activities', 'articles', 'topics'],
-  ['schedule', 'threads'],
+  ['schedule'],
+  ['threads', 'deletion'],
   ['organization'],
   ['auth'],
   ['notices', 'pictures'],
   ['live'],
+  ['subjects'],
 ];
+const APP_FOLDERS = [
+  ['shell'],
+  ['features'],
+  ['components'],
+  ['hooks', 'navigation'],
+  ['api'],
+  ['i18n'],
+  ['platform', 'theme'],
+];
+const APP_FEATURES = [
+  ['settings'],
+  ['offboarding', 'inbox'],
+  ['boards', 'activities', 'articles', 'topics'],
+  ['schedule'],
+  ['threads', 'reminders'],
+  ['organization'],
+  ['auth'],
+];
+
+const THROUGH_INDEX = 'Reach another feature through its index file.';
+const DOWNWARD = 'Import only from the layers below this one.';
 
 const forbid = (...patterns) => ({ 'no-restricted-imports': ['error', { patterns }] });
 
-const serverDirections = SERVER_LAYERS.flatMap((layer, depth) =>
-  layer.map((feature) => ({
+/** A configuration for each name in a table, given a pattern of the names that it may not import. */
+const layered = (layers, configure) =>
+  layers.flatMap((layer, depth) =>
+    layer.map((name) => {
+      const above = layers.slice(0, depth + 1).flat();
+      return configure(name, `(${above.filter((other) => other !== name).join('|')})`);
+    }),
+  );
+
+const importDirections = [
+  ...layered(SERVER_FEATURES, (feature, above) => ({
     files: [`apps/server/src/features/${feature}/*.ts`],
     // Tables name each other directly: their foreign keys are one schema.
     ignores: [...TESTS, '**/tables.ts'],
     rules: forbid(
-      { regex: '^\\.\\./\\w+/', message: 'Reach another feature through its entry file.' },
-      {
-        regex: `^\\.\\./(${SERVER_LAYERS.slice(0, depth + 1)
-          .flat()
-          .join('|')})$`,
-        message: 'A feature may import only from the layers below its own.',
-      },
+      { regex: '^\\.\\./\\w+/', message: THROUGH_INDEX },
+      { regex: `^\\.\\./(${above}|\\.\\./(app|routes|subjects|jobs))$`, message: DOWNWARD },
     ),
   })),
-);
+  {
+    files: ['apps/server/src/{http,db,mail}/**'],
+    ignores: TESTS,
+    rules: forbid({ regex: '/features/', message: DOWNWARD }),
+  },
+  ...layered(APP_FOLDERS, (folder, above) => ({
+    files: [`apps/mobile/src/${folder}/**`],
+    ignores: TESTS,
+    rules: forbid({ regex: `^(@/|(\\.\\./)+)${above}(/|$)`, message: DOWNWARD }),
+  })),
+  ...layered(APP_FEATURES, (feature, above) => ({
+    files: [`apps/mobile/src/features/${feature}/**`],
+    ignores: TESTS,
+    rules: forbid(
+      { regex: '^(@/features/\\w+/|\\.\\./\\.\\./)', message: THROUGH_INDEX },
+      { regex: `^@/(shell/|features/${above}$)`, message: DOWNWARD },
+    ),
+  })),
+  {
+    files: ['{apps,packages}/*/src/**/*.{ts,tsx}'],
+    ignores: TESTS,
+    plugins: { import: imports },
+    settings: {
+      'import/parsers': { '@typescript-eslint/parser': ['.ts', '.tsx'] },
+      'import/resolver': { typescript: { project: 'apps/mobile/tsconfig.json' } },
+    },
+    rules: { 'import/no-cycle': ['error', { ignoreExternal: true, disableScc: true }] },
+  },
+];
 
 export default defineConfig(
   globalIgnores(['**/dist/', '**/.expo/', 'data/', 'test-results/', 'apps/mobile/{ios,android}/']),
@@ -76,21 +132,8 @@ export default defineConfig(
         regex: '^(node:|react|expo|drizzle|hono)|/apps/',
         message: 'Core has no I/O and no React.',
       },
-      { regex: '^\\.\\./\\w+/', message: 'Reach another feature through its entry file.' },
+      { regex: '^\\.\\./\\w+/', message: THROUGH_INDEX },
     ),
   },
-  {
-    files: ['apps/mobile/src/features/**'],
-    ignores: TESTS,
-    rules: forbid({
-      regex: '^(@/features/\\w+/|\\.\\./\\.\\./)',
-      message: 'Reach another feature through its entry file.',
-    }),
-  },
-  {
-    files: ['apps/mobile/src/{api,components,hooks,platform,theme}/**'],
-    ignores: TESTS,
-    rules: forbid({ regex: '/features/', message: 'Shared code knows no feature.' }),
-  },
-  serverDirections,
+  importDirections,
 );

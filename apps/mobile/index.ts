@@ -1,5 +1,5 @@
 import './src/platform/noEval';
-import './src/platform/appFiles';
+import './src/platform/serviceWorker';
 import './src/platform/timeZones';
 
 import { registerRootComponent } from 'expo';

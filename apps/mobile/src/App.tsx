@@ -1,4 +1,4 @@
-import '@/i18n';
+import '@/shell/strings';
 
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
@@ -7,15 +7,17 @@ import { useEffect, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { queryClient } from '@/api/queryClient';
+import { onWriteFailure, queryClient } from '@/api/queryClient';
 import { restoreFromDevice } from '@/api/restore';
 import { onSessionEnd, useSession } from '@/api/session';
-import { hideToast, TopLayer, useQuestion } from '@/components/common';
-import { GestureRoot } from '@/navigation/gestures';
-import { Navigation } from '@/navigation/Navigation';
+import { hideToast, showFailure, TopLayer, useQuestion } from '@/components';
+import { GestureRoot } from '@/shell/GestureRoot';
+import { Navigation } from '@/shell/Navigation';
 import { colors, fontFiles } from '@/theme';
 
-// Either may name something of the account's.
+onWriteFailure((error) => showFailure(error.message));
+
+// A toast or a question may name something that only the signed-out account may see.
 onSessionEnd(() => {
   hideToast();
   useQuestion.getState().question?.settle(undefined);

@@ -3,7 +3,7 @@ import { notifyManager, type Query } from '@tanstack/react-query';
 import Constants from 'expo-constants';
 import { useSyncExternalStore } from 'react';
 
-import { shelf } from '@/platform/shelf';
+import { storageArea } from '@/platform/storage';
 
 import { failedWith } from './failure';
 import { KEPT_MS, queryClient } from './queryClient';
@@ -14,7 +14,7 @@ const BUDGET = 1_500_000;
 const ENTRY_LIMIT = 600_000;
 
 const PREFIX = 'query';
-const stored = shelf('cache');
+const stored = storageArea('cache');
 const queries = queryClient.getQueryCache();
 /** The length of each stored entry, oldest first. */
 const lengths = new Map<string, number>();

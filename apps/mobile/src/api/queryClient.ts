@@ -7,8 +7,6 @@ import {
   type UseMutationResult,
 } from '@tanstack/react-query';
 
-import { showFailure } from '@/components/common/toasts';
-
 import { failedWith } from './failure';
 import { useSession } from './session';
 import { isAffected, type ChangePattern } from './watches';
@@ -34,11 +32,14 @@ export const queryClient: QueryClient = new QueryClient({
     },
   }),
   mutationCache: new MutationCache({
-    onError: (error) => showFailure(error.message),
     // After a refusal too, which often means that what is on screen is out of date.
     onSettled: (_data, _error, _variables, _context, { meta }) => void refresh(meta?.changes ?? []),
   }),
 });
+
+export function onWriteFailure(listener: (error: Error) => void): void {
+  queryClient.getMutationCache().config.onError = listener;
+}
 
 /** Drops a thing that the server says is gone, and whatever mentions it and is not on screen. */
 function forgetGone(gone: Query): void {

@@ -2,7 +2,7 @@ import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 import { create } from 'zustand';
 
-import { shelf } from '@/platform/shelf';
+import { storageArea } from '@/platform/storage';
 import { tokenStore } from '@/platform/tokenStore';
 
 import { eraseUnsent, restoreUnsent } from './unsent';
@@ -25,7 +25,7 @@ export const fixedServer: string | null =
 const developmentHost = __DEV__ && Constants.expoConfig?.hostUri;
 
 /** What the device remembers whoever is signed in. */
-export const deviceShelf = shelf('device');
+export const deviceStorage = storageArea('device');
 
 export const useSession = create<SessionState>(() => ({
   restored: false,
@@ -36,7 +36,7 @@ export const useSession = create<SessionState>(() => ({
 
 async function chosenServer(): Promise<string | null> {
   return (
-    (await deviceShelf.read('server')) ?? (developmentHost ? `http://${developmentHost}` : null)
+    (await deviceStorage.read('server')) ?? (developmentHost ? `http://${developmentHost}` : null)
   );
 }
 
@@ -53,7 +53,7 @@ export async function restoreSession(): Promise<void> {
 }
 
 export async function chooseServer(server: string): Promise<void> {
-  await deviceShelf.write('server', server);
+  await deviceStorage.write('server', server);
   useSession.setState({ server });
 }
 

@@ -1,8 +1,8 @@
 import { create } from 'zustand';
 
-import { shelf } from '@/platform/shelf';
+import { storageArea } from '@/platform/storage';
 
-const stored = shelf('unsent');
+const stored = storageArea('unsent');
 
 /** What was typed and has not reached the server. Each key starts with its author's account id. */
 export const useUnsent = create<Partial<Record<string, string>>>(() => ({}));

@@ -1,16 +1,66 @@
 import type { NavigatorScreenParams, RouteProp } from '@react-navigation/native';
 
-import type { ActivityRoutes } from '@/features/activities/screens';
-import type { ArticleRoutes } from '@/features/articles/screens';
-import type { BoardRoutes } from '@/features/boards/screens';
-import type { InboxRoutes } from '@/features/inbox/screens';
-import type { OffboardingRoutes } from '@/features/offboarding/screens';
-import type { OrganizationRoutes } from '@/features/organization/screens';
-import type { ScheduleRoutes } from '@/features/schedule/screens';
-import type { SettingsRoutes } from '@/features/settings/screens';
-import type { TopicRoutes } from '@/features/topics/screens';
-
 import type { TabName } from './screenTable';
+
+export type ScheduleRoutes = {
+  ScheduleSearch: undefined;
+  NewScheduleItem:
+    { date?: string; time?: string; minutes?: string; participantId?: string } | undefined;
+  ScheduleItem: { id: string; occurrence?: string };
+  /** Without an extent it edits the whole item, and only returns to the occurrence. */
+  EditScheduleItem: { id: string; occurrence?: string; extent?: string };
+  DuplicateScheduleItem: { id: string; occurrence?: string };
+};
+
+export type BoardRoutes = {
+  Board: { id: string };
+  BoardSettings: { id: string };
+  BoardReport: { id: string };
+  BoardArchive: { id: string };
+  /** `entry` is a comment to open at, and `edit` the field that is being edited. */
+  Task: { id: string; entry?: string; edit?: string };
+  TaskHistory: { id: string };
+};
+
+export type ActivityRoutes = {
+  NewActivity: undefined;
+  Activity: { id: string };
+  EditActivity: { id: string };
+  CopyActivity: { id: string };
+  ActivityParticipants: { id: string };
+  ActivityFeedback: { id: string };
+};
+
+export type ArticleRoutes = {
+  /** It gains an `id` when the draft is first saved, so that a reload finds it. */
+  NewArticle: { id?: string } | undefined;
+  Article: { id: string; entry?: string };
+  EditArticle: { id: string };
+  Confirmations: { id: string };
+  Tags: undefined;
+};
+
+export type TopicRoutes = {
+  Topics: undefined;
+  NewTopic: undefined;
+  Topic: { id: string; entry?: string };
+};
+
+export type OrganizationRoutes = {
+  Organization: undefined;
+  Member: { id: string };
+  EditMyProfile: undefined;
+  Departments: undefined;
+  Roles: undefined;
+  FormerMembers: undefined;
+  ChangeLog: undefined;
+};
+
+export type OffboardingRoutes = { RemoveMember: { id: string } };
+
+export type InboxRoutes = { Inbox: undefined };
+
+export type SettingsRoutes = { Settings: undefined };
 
 export type FeatureRoutes = ScheduleRoutes &
   BoardRoutes &

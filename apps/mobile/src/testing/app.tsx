@@ -7,7 +7,7 @@ import { Linking } from 'react-native';
 import { queryClient } from '@/api/queryClient';
 import { endSession, useSession } from '@/api/session';
 import { App } from '@/App';
-import { hideToast } from '@/components/common';
+import { hideToast } from '@/components';
 import { tokenStore } from '@/platform/tokenStore';
 
 import { foundCompany as foundCompanyOn } from '../../../server/src/testing/company';

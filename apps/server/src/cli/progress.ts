@@ -11,11 +11,11 @@ export async function* withProgress(action: string, snapshot: Snapshot): Snapsho
     reportedAt = Date.now();
   };
 
-  for await (const entry of snapshot) {
-    yield entry;
-    if ('counts' in entry) report(`${Object.keys(entry.counts).length} tables`);
-    if (!('rows' in entry)) continue;
-    rows += entry.rows.length;
-    if (Date.now() - reportedAt >= REPORT_MS) report(`now ${entry.table}`);
+  for await (const part of snapshot) {
+    yield part;
+    if ('counts' in part) report(`${Object.keys(part.counts).length} tables`);
+    if (!('rows' in part)) continue;
+    rows += part.rows.length;
+    if (Date.now() - reportedAt >= REPORT_MS) report(`now ${part.table}`);
   }
 }

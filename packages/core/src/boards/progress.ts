@@ -1,7 +1,7 @@
 import type { Task } from './task';
 
 /** All that a board's counts need to know of a task. */
-export type Standing = Pick<Task, 'doneAt' | 'archivedAt'>;
+export type CountedTask = Pick<Task, 'doneAt' | 'archivedAt'>;
 
 export interface Tally {
   cardCount: number;
@@ -11,7 +11,7 @@ export interface Tally {
 }
 
 /** An archived task counts toward progress if it was done, and not at all otherwise. */
-export function tallyOf(tasks: Standing[]): Tally {
+export function tallyOf(tasks: CountedTask[]): Tally {
   const cardCount = tasks.filter(({ archivedAt }) => !archivedAt).length;
   return {
     cardCount,

@@ -1,8 +1,9 @@
 import { z } from 'zod';
 
 import { Id, Instant, pageOf, PageQuery, QueryFlag, type Endpoint } from '../common';
-import { NoticeKind, SubjectKind } from '../notices';
+import { NoticeKind } from '../notices';
 import { Person } from '../organization';
+import { SubjectKind } from '../subjects';
 
 /** Unread notices are counted up to here. */
 export const UNREAD_COUNT_LIMIT = 100;

@@ -1,4 +1,5 @@
-import type { NoticeKind, SubjectKind } from '../notices';
+import type { NoticeKind } from '../notices';
+import { subjectPath } from '../subjects';
 import type { Notice } from './contracts';
 
 /** What happened, said above the subject's title. The app's strings and the e-mail share these. */
@@ -24,18 +25,9 @@ export const NOTICE_HEADLINES = {
   member_joined: 'A new member joined',
 } as const satisfies Record<NoticeKind, string>;
 
-const FOLDERS: Record<SubjectKind, string> = {
-  scheduleItem: 'schedule',
-  board: 'boards',
-  task: 'tasks',
-  activity: 'activities',
-  article: 'articles',
-  topic: 'topics',
-  member: 'members',
-};
-
 /** The path of the screen that a notice opens. A cancelled meeting has none, so it opens the schedule. */
 export function noticePath({ kind, subjectKind, subjectId, entryNumber }: Notice): string {
   if (kind === 'meeting_cancelled') return '/';
-  return `/${FOLDERS[subjectKind]}/${subjectId}${entryNumber ? `?entry=${entryNumber}` : ''}`;
+  const path = subjectPath({ kind: subjectKind, id: subjectId });
+  return entryNumber ? `${path}?entry=${entryNumber}` : path;
 }

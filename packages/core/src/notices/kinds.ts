@@ -22,15 +22,3 @@ export const NoticeKind = z.enum([
   'member_joined',
 ]);
 export type NoticeKind = z.infer<typeof NoticeKind>;
-
-/** What a notice opens. */
-export const SubjectKind = z.enum([
-  'scheduleItem',
-  'board',
-  'task',
-  'activity',
-  'article',
-  'topic',
-  'member',
-]);
-export type SubjectKind = z.infer<typeof SubjectKind>;

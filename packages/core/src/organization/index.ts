@@ -1,5 +1,5 @@
+export * from './changeLog';
 export * from './departments';
-export * from './log';
 export * from './members';
 export * from './membership';
 export * from './phone';

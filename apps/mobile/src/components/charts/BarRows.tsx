@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Bar } from 'react-native-progress';
 
-import { Row, Stack, Text } from '@/components/common';
+import { Row, Stack, Text } from '@/components';
 import { colors, layout } from '@/theme';
 
 import type { BarsProps } from './bars';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Circle } from 'react-native-progress';
 
-import { Text } from '@/components/common';
+import { Text } from '@/components';
 import { colors } from '@/theme';
 
 const DIAMETER = 110;

@@ -9,7 +9,7 @@ import {
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { useGrip } from '@/platform/grip';
+import { useDragCapture } from '@/platform/dragCapture';
 
 const HOLD_MS = 250;
 const MOUSE_SLACK = 4;
@@ -39,14 +39,14 @@ export function DragSurface({
   ...view
 }: DragSurfaceProps): ReactElement {
   const start = useSharedValue({ x: 0, y: 0, absoluteX: 0, absoluteY: 0 });
-  const { attach, take, letGo } = useGrip();
+  const { attach, capture, releaseCapture } = useDragCapture();
 
   function lift({ x, y }: Point): void {
-    if (onLift({ x, y })) take();
+    if (onLift({ x, y })) capture();
   }
 
   function release(dropped: boolean): void {
-    letGo();
+    releaseCapture();
     onRelease(dropped);
   }
 

@@ -3,7 +3,7 @@ import { useController, type FieldValues } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { CodeField as Cells } from 'react-native-confirmation-code-field';
 
-import { Text } from '@/components/common';
+import { Text } from '@/components';
 import { colors, space } from '@/theme';
 
 import { Field, fieldStyles, type BoundFieldProps } from './Field';

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import type { FieldValues, Path } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
-import { Stack, Text } from '@/components/common';
+import { Stack, Text } from '@/components';
 import { translateMessage } from '@/i18n';
 import { colors, radius, size, space } from '@/theme';
 

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 
-import { Dialog, type ButtonProps } from '@/components/common';
+import { Dialog, type ButtonProps } from '@/components';
 
 import { useGuardedClose } from './discard';
 import { SubmitButton } from './SubmitButton';

@@ -10,7 +10,7 @@ import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Row } from '@/components/common';
+import { Row } from '@/components';
 import { deviceZone } from '@/i18n/dates';
 
 import { Field, type BoundFieldProps } from './Field';

@@ -5,7 +5,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 
-import { Button, Sheet } from '@/components/common';
+import { Button, Sheet } from '@/components';
 import { formatDay, formatTime, momentOfClockTime } from '@/i18n/dates';
 import { colors } from '@/theme';
 

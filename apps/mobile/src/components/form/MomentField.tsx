@@ -3,7 +3,7 @@ import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { IconButton, Row } from '@/components/common';
+import { IconButton, Row } from '@/components';
 import { layout } from '@/theme';
 
 import { Field, type BoundFieldProps } from './Field';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Icon, Tappable, Text, type ActionProps, type IconName } from '@/components/common';
+import { Icon, Tappable, Text, type ActionProps, type IconName } from '@/components';
 import { layout } from '@/theme';
 
 import { fieldStyles } from './Field';

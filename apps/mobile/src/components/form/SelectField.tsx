@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 
-import { OptionSheet, type Option } from '@/components/common';
+import { OptionSheet, type Option } from '@/components';
 
 import { Field, type BoundFieldProps } from './Field';
 import { PickerBox } from './PickerBox';

@@ -2,7 +2,7 @@ import { useRef, type KeyboardEvent, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type View } from 'react-native';
 
-import { Icon, Row, Tappable } from '@/components/common';
+import { Icon, Row, Tappable } from '@/components';
 import { radius, size } from '@/theme';
 
 const STEPS: Record<string, number> = { ArrowLeft: -1, ArrowUp: -1, ArrowRight: 1, ArrowDown: 1 };

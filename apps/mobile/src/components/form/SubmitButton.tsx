@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useFormState, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, Button, type ButtonProps } from '@/components/common';
+import { Banner, Button, type ButtonProps } from '@/components';
 
 import type { CheckedForm } from './useCheckedForm';
 

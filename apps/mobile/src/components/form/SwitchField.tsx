@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 
-import { Choice } from '@/components/common';
+import { Choice } from '@/components';
 
 import type { BoundFieldProps } from './Field';
 

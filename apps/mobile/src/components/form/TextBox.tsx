@@ -3,7 +3,7 @@ import type { ReactElement, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
-import { Text } from '@/components/common';
+import { Text } from '@/components';
 import { colors, space, typography } from '@/theme';
 
 import { fieldStyles } from './Field';

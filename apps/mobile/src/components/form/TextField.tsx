@@ -3,7 +3,7 @@ import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Stack, Text } from '@/components/common';
+import { Stack, Text } from '@/components';
 import { radius, space, tint } from '@/theme';
 
 import { Field, type BoundFieldProps } from './Field';

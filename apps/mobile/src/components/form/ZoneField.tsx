@@ -6,7 +6,7 @@ import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Choice, ListCell, NothingHere, SearchBox, Sheet } from '@/components/common';
+import { Choice, ListCell, NothingHere, SearchBox, Sheet } from '@/components';
 import { useSearch } from '@/hooks/useSearch';
 import { deviceZone, formatZone } from '@/i18n/dates';
 import { layout, space } from '@/theme';

@@ -1,7 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useFormState, type FieldValues } from 'react-hook-form';
 
-import { confirmed } from '@/components/common';
+import { confirmed } from '@/components';
 import { i18n } from '@/i18n';
 
 import type { CheckedForm } from './useCheckedForm';

@@ -1,3 +1,4 @@
+export * from './choosePicture';
 export * from './CodeField';
 export * from './discard';
 export * from './Field';

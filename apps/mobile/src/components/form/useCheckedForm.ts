@@ -10,7 +10,7 @@ import {
 import type { z } from 'zod';
 
 import { RequestFailure } from '@/api/failure';
-import { hideFailure } from '@/components/common';
+import { hideFailure } from '@/components';
 
 import { useUnsentValues, type UnsentOptions } from './useUnsentValues';
 

@@ -6,7 +6,7 @@ import { use, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 
 import { failedWith } from '@/api/failure';
-import { hideFailure } from '@/components/common';
+import { hideFailure } from '@/components';
 
 import { useCheckedForm, type CheckedForm, type CheckedFormOptions } from './useCheckedForm';
 

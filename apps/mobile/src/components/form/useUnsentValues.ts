@@ -2,7 +2,7 @@ import { changedFields, isEmpty } from '@office/core/common';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 
-import { showSuccess } from '@/components/common';
+import { showSuccess } from '@/components';
 import { useUnsentSlot } from '@/hooks/useUnsentText';
 import { i18n } from '@/i18n';
 

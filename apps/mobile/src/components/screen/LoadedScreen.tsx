@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { isGone, NotLoaded, type LoadedProps } from '@/components/common';
+import { isGone, NotLoaded, type LoadedProps } from '@/components';
 
 import { StackScreen } from './Screen';
 

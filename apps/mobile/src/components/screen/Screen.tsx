@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { IconButton, Row, Text } from '@/components/common';
+import { IconButton, Row, Text } from '@/components';
 import { useGoBack } from '@/navigation/useGoBack';
 import { layout, size, space } from '@/theme';
 

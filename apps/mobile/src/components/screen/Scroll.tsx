@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { Stack } from '@/components/common';
+import { Stack } from '@/components';
 import { colors, layout, space } from '@/theme';
 
 /** A screen's scrolling content, at a readable width. */

@@ -1,4 +1,4 @@
-export * from './EntryScreen';
 export * from './LoadedScreen';
+export * from './OnboardingScreen';
 export * from './Screen';
 export * from './Scroll';

@@ -1,7 +1,7 @@
 import type { Board, TaskChange, TaskEvent } from '@office/core/boards';
 import type { Person } from '@office/core/organization';
 
-import { nameOf } from '@/components/common';
+import { nameOf } from '@/components';
 import { i18n } from '@/i18n';
 import { formatDate } from '@/i18n/dates';
 

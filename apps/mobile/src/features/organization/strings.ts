@@ -183,7 +183,7 @@ export const strings = {
     title: 'Change log',
     none: 'No changes yet',
     noneHint: 'Changes to roles, departments and membership are listed here.',
-    entries: {
+    records: {
       organization_created: '{{actor}} created “{{name}}”',
       organization_renamed: '{{actor}} renamed the organization from “{{from}}” to “{{to}}”',
       invite_created: '{{actor}} created an invite code',

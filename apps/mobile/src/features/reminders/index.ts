@@ -1,3 +1,4 @@
 export { ReminderBanner } from './components/ReminderBanner';
 export { RemindersNote } from './components/RemindersNote';
+export { askToNotify } from './hooks/access';
 export { useNotifications } from './hooks/notifications';

@@ -1,5 +1,5 @@
 export { ClashWarning } from './components/ClashWarning';
-export { DescriptionField, LocationField, TitleField } from './components/EventFields';
 export { SpanFields } from './components/SpanFields';
+export { DescriptionField, LocationField, TitleField } from './components/TextFields';
 export { WhenTile } from './components/WhenTile';
 export { useTickItem } from './hooks/items';

@@ -7,11 +7,11 @@ import {
   type Series,
 } from '@office/core/schedule';
 
-import type { Option } from '@/components/common';
+import type { Option } from '@/components';
 import { i18n } from '@/i18n';
 import { formatDay, formatSpan, formatter, formatTime, formatZone } from '@/i18n/dates';
 
-import type { DatedTiming, Entry } from './entries';
+import type { CalendarEvent, DatedTiming } from './calendarEvents';
 
 const SHORTEST_MONTH = 28;
 
@@ -33,9 +33,9 @@ export function describeHours(timing: DatedTiming): string {
 }
 
 /** All that a bar or a block shows by its place and its look, for a screen reader. */
-export function describeEntry(entry: Entry): string {
-  const state = entry.state && t(`states.${entry.state}`);
-  return [entry.title, describeWhen(entry), state].filter(Boolean).join(', ');
+export function describeEvent(event: CalendarEvent): string {
+  const state = event.state && t(`states.${event.state}`);
+  return [event.title, describeWhen(event), state].filter(Boolean).join(', ');
 }
 
 export function describeTimeIn(instant: Instant, timeZone: string): string {

@@ -18,16 +18,16 @@ const Batch = z.object({
 export type Batch = z.infer<typeof Batch>;
 const Footer = z.object({ counts: z.record(z.string(), z.int()) });
 
-const Entry = z.union([Batch, Header, Footer]);
-export type Entry = z.infer<typeof Entry>;
-export type Snapshot = AsyncIterable<Entry>;
+const Part = z.union([Batch, Header, Footer]);
+export type Part = z.infer<typeof Part>;
+export type Snapshot = AsyncIterable<Part>;
 
 function damaged(): Error {
   return new Error('The backup is cut off or damaged, or is not an office-collab backup.');
 }
 
 export async function* toLines(snapshot: Snapshot): AsyncGenerator<string> {
-  for await (const entry of snapshot) yield `${JSON.stringify(entry)}\n`;
+  for await (const part of snapshot) yield `${JSON.stringify(part)}\n`;
 }
 
 // Not `readline`, which buffers a thousand lines ahead: one line can hold megabytes.
@@ -42,9 +42,9 @@ async function* linesOf(source: Readable): AsyncGenerator<string> {
   if (unfinished) yield unfinished;
 }
 
-async function* entriesOf(source: Readable): Snapshot {
+async function* partsOf(source: Readable): Snapshot {
   try {
-    for await (const line of linesOf(source)) yield Entry.parse(JSON.parse(line));
+    for await (const line of linesOf(source)) yield Part.parse(JSON.parse(line));
   } catch {
     throw damaged();
   }
@@ -55,16 +55,16 @@ export async function* fromLines(source: Readable): Snapshot {
   const unmatched = new Map<string, number>();
   const count = (table: string, rows: number): unknown =>
     unmatched.set(table, (unmatched.get(table) ?? 0) + rows);
-  let previous: Entry | undefined;
+  let previous: Part | undefined;
 
-  for await (const entry of entriesOf(source)) {
+  for await (const part of partsOf(source)) {
     const isInPlace = previous
-      ? !('counts' in previous || 'migration' in entry)
-      : 'migration' in entry;
+      ? !('counts' in previous || 'migration' in part)
+      : 'migration' in part;
     if (!isInPlace) throw damaged();
-    if ('rows' in entry) count(entry.table, entry.rows.length);
-    previous = entry;
-    yield entry;
+    if ('rows' in part) count(part.table, part.rows.length);
+    previous = part;
+    yield part;
   }
 
   if (!previous || !('counts' in previous)) throw damaged();

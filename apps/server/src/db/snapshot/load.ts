@@ -20,8 +20,8 @@ interface LoadPlan {
 /** Reads a snapshot to its end, so that a bad one is refused before any database is opened. */
 export async function planLoad(snapshot: Snapshot, all = readMigrations()): Promise<LoadPlan> {
   let before: Migration[] = [];
-  for await (const entry of snapshot) {
-    if ('migration' in entry) before = migrationsUpTo(all, entry.migration);
+  for await (const part of snapshot) {
+    if ('migration' in part) before = migrationsUpTo(all, part.migration);
   }
   return { before, all };
 }
@@ -63,7 +63,7 @@ export function loadSnapshot(
     await applyMigrations(db, plan.before);
     const tables = await listTables(db);
     await withoutForeignKeys(db, async () => {
-      for await (const entry of snapshot) if ('rows' in entry) await insert(db, tables, entry);
+      for await (const part of snapshot) if ('rows' in part) await insert(db, tables, part);
       for (const { name } of tables) await db.execute(sql`analyze ${sql.identifier(name)}`);
     });
     await applyMigrations(db, plan.all);

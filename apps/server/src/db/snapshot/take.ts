@@ -25,7 +25,7 @@ async function* batchesOf(db: Db, { name, types }: Table): AsyncGenerator<Batch>
   await db.execute(sql`close snapshot`);
 }
 
-async function* entriesOf(db: Db): Snapshot {
+async function* partsOf(db: Db): Snapshot {
   const migration = await lastMigration(db);
   if (!migration) throw new Error('This database holds no office-collab data.');
   yield { migration, format: FORMAT };
@@ -49,6 +49,6 @@ export function takeSnapshot<T>(
 ): Promise<T> {
   return database.transaction(async (db) => {
     await db.execute(sql`set transaction isolation level repeatable read, read only`);
-    return read(entriesOf(db));
+    return read(partsOf(db));
   });
 }

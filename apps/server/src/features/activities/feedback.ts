@@ -12,8 +12,8 @@ import { onlyRow } from '../../db/sql';
 import type { MemberContext } from '../../http/context';
 import { publish } from '../live';
 import { holdersOf } from '../organization';
+import { getActivity, lockActivity } from './getActivity';
 import { assertRateable, assertReviewable } from './policy';
-import { getActivity, lockActivity } from './reading';
 import { activities, feedback } from './tables';
 
 export async function giveFeedback(

@@ -1,3 +1,3 @@
-export { activitiesLeaving } from './leaving';
+export { activitiesOffboarding } from './offboarding';
 export { activityTitle } from './policy';
 export { activityRoutes } from './routes';

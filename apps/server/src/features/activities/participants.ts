@@ -9,12 +9,12 @@ import { keyset, toPage } from '../../http/paging';
 import { found } from '../../http/refusal';
 import { activeColleague, departments, members, personOf } from '../organization';
 import { activityTasksDoneBy } from '../schedule';
-import { waitingPlace } from './line';
-import { publishActivity, tell } from './news';
+import { getActivity, lockActivity } from './getActivity';
+import { notifyOfActivity, publishActivity } from './notices';
 import { assertInCharge, assertNotCancelled, assertNotEnded, assertReviewable } from './policy';
-import { getActivity, lockActivity } from './reading';
 import { withdraw } from './seats';
 import { signups } from './tables';
+import { waitingPlace } from './waitingList';
 
 const inTurn = keyset('asc', [signups.turn], z.tuple([z.int32()]));
 
@@ -70,6 +70,6 @@ export async function removeParticipant(
   assertNotCancelled(activity);
   assertNotEnded(activity, context.now);
   await withdraw(context, [id], [memberId]);
-  await tell(context, [memberId], 'seat_taken_away', id);
+  await notifyOfActivity(context, [memberId], 'seat_taken_away', id);
   publishActivity(context, id);
 }

@@ -1,12 +1,12 @@
 import { activitiesApi } from '@office/core/activities';
 
 import { route, type Route } from '../../http/route';
-import { createActivity } from './creating';
-import { editActivity } from './editing';
+import { createActivity } from './createActivity';
+import { editActivity } from './editActivity';
 import { giveFeedback, readFeedback } from './feedback';
-import { listActivities } from './listing';
+import { getActivity } from './getActivity';
+import { listActivities } from './listActivities';
 import { listParticipants, removeParticipant } from './participants';
-import { getActivity } from './reading';
 import { cancelSignup, signUp } from './signups';
 
 export const activityRoutes: Route[] = [

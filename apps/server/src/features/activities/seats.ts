@@ -6,15 +6,15 @@ import { prepared, type Slots } from '../../db/prepared';
 import { idArray, isAnyOf } from '../../db/sql';
 import type { MemberContext } from '../../http/context';
 import { reconcileActivityItems } from '../schedule';
-import { planOf } from './derived';
-import { isSeated, isWaiting } from './line';
-import { tellEach } from './news';
-import { getActivities } from './reading';
+import { getActivities } from './getActivity';
+import { notifyOfActivities } from './notices';
+import { planOf } from './schedulePlan';
 import { activities, signups } from './tables';
+import { isSeated, isWaiting } from './waitingList';
 
 // Everything here runs under the activity's lock, or the organization's exclusive one.
 
-export const joinLine = prepared(
+export const joinWaitingList = prepared(
   (
     db,
     { activityId, memberId, now }: Slots<{ activityId: string; memberId: string; now: Instant }>,
@@ -82,7 +82,7 @@ export async function fillSeats(
       plan: planOf(activity),
     })),
   );
-  await tellEach(context, seated, 'seat_given');
+  await notifyOfActivities(context, seated, 'seat_given');
 }
 
 /** Takes members off activities and their waiting lists, and passes their seats on. */

@@ -2,9 +2,9 @@ import { hasStarted, signupState, type ActivityDetail } from '@office/core/activ
 
 import type { MemberContext } from '../../http/context';
 import { conflict } from '../../http/refusal';
-import { publishActivity } from './news';
-import { getActivity, lockActivity } from './reading';
-import { fillSeats, joinLine, withdraw } from './seats';
+import { getActivity, lockActivity } from './getActivity';
+import { publishActivity } from './notices';
+import { fillSeats, joinWaitingList, withdraw } from './seats';
 
 /** Everyone joins the line. Nobody is in it while a seat is free, so they are then seated at once. */
 export async function signUp(
@@ -23,7 +23,7 @@ export async function signUp(
   if (state === 'full' && ifFull === 'refuse') {
     throw conflict('full', 'This activity is full. You can join its waiting list.');
   }
-  db.enqueue(joinLine(db, { activityId: id, memberId: caller.memberId, now }));
+  db.enqueue(joinWaitingList(db, { activityId: id, memberId: caller.memberId, now }));
   await fillSeats(context, [activity]);
   publishActivity(context, id);
   return getActivity(context, id);

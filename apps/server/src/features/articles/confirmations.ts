@@ -16,8 +16,8 @@ import {
   members,
   requirePermission,
 } from '../organization';
+import { getArticle, lockAsEditor, standingOf } from './getArticle';
 import { isAskedToConfirm } from './policy';
-import { getArticle, lockAsEditor, standingOf } from './reading';
 import { articleReads as reads, articles } from './tables';
 
 const eachMember = { memberId: members.id, departmentId: members.departmentId };

@@ -1,3 +1,3 @@
-export { articlesLeaving } from './leaving';
+export { articlesOffboarding } from './offboarding';
 export { articleTitle } from './policy';
 export { articleRoutes } from './routes';

@@ -6,7 +6,7 @@ import { and, lt, sql } from 'drizzle-orm';
 import type { MemberContext } from '../../http/context';
 import { conflict } from '../../http/refusal';
 import { erasePictures, pictures, picturesOf, servePicture, storePicture } from '../pictures';
-import { lockAsEditor, standingOf } from './reading';
+import { lockAsEditor, standingOf } from './getArticle';
 
 /** A new picture is spared: it may belong to an edit that is not saved yet. */
 export function eraseUnusedPictures(

@@ -2,13 +2,13 @@ import { articlesApi, tagsApi } from '@office/core/articles';
 
 import { route, type Route } from '../../http/route';
 import { threadRoutes } from '../threads';
-import { commentHost } from './comments';
+import { createArticle, deleteArticle, editArticle } from './articles';
 import { confirm, getConfirmations, listReaders, markRead, remind } from './confirmations';
-import { listArticles } from './listing';
+import { getArticle } from './getArticle';
+import { listArticles } from './listArticles';
 import { addArticlePicture, getArticlePicture } from './pictures';
-import { getArticle } from './reading';
+import { commentHost } from './subject';
 import { deleteTag, listTags, mergeTag, renameTag } from './tags';
-import { createArticle, deleteArticle, editArticle } from './writing';
 
 export const articleRoutes: Route[] = [
   route(articlesApi.list, (context, { query }) => listArticles(context, query)),

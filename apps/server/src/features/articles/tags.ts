@@ -9,9 +9,9 @@ import { keyset, toPage } from '../../http/paging';
 import { conflict, found, invalid } from '../../http/refusal';
 import { publish } from '../live';
 import { requirePermission } from '../organization';
+import { lockTags, tagsNamed } from './articleTags';
 import { visibleArticle } from './policy';
 import { articles, articleTags, tags } from './tables';
-import { lockTags, tagsNamed } from './tagging';
 
 const byKey = keyset('asc', [tags.key], z.tuple([text(0, 1000)]));
 

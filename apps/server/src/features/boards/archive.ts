@@ -3,15 +3,15 @@ import { eq, type SQL } from 'drizzle-orm';
 
 import type { MemberContext } from '../../http/context';
 import { conflict } from '../../http/refusal';
-import { publishBoard, publishTask } from './announce';
+import { doneAtIn, findEnd, keyIn } from './cardOrder';
 import { lockColumn, type ColumnPath } from './columns';
-import { record } from './history';
+import { adjustCounts } from './counts';
+import { cardsIn, getTask, lockTask } from './getTask';
+import { recordHistory } from './history';
+import { publishBoard, publishTask } from './notices';
 import { chosenColumn } from './outline';
-import { doneAtIn, findEnd, keyIn } from './placing';
 import { assertInUse } from './policy';
 import { tasks } from './tables';
-import { retally } from './tally';
-import { cardsIn, getTask, lockTask } from './taskReading';
 
 async function archiveCards(context: MemberContext, boardId: string, which: SQL): Promise<number> {
   const { db, now } = context;
@@ -20,11 +20,11 @@ async function archiveCards(context: MemberContext, boardId: string, which: SQL)
     .set({ archivedAt: now, updatedAt: now })
     .where(which)
     .returning({ id: tasks.id, doneAt: tasks.doneAt, archivedAt: tasks.archivedAt });
-  record(
+  recordHistory(
     context,
     archived.map(({ id }) => ({ taskId: id, change: 'archived' })),
   );
-  retally(
+  adjustCounts(
     context,
     boardId,
     archived.map((task) => ({ ...task, archivedAt: null })),
@@ -70,8 +70,8 @@ export async function restoreTask(context: MemberContext, id: string): Promise<T
     updatedAt: now,
   };
   await db.update(tasks).set(restored).where(eq(tasks.id, id));
-  record(context, [{ taskId: id, change: 'restored' }]);
-  retally(context, board.id, [task], [restored]);
+  recordHistory(context, [{ taskId: id, change: 'restored' }]);
+  adjustCounts(context, board.id, [task], [restored]);
   publishTask(context, task);
   return getTask(context, id);
 }

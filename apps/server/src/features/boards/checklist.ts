@@ -13,13 +13,13 @@ import { eq, max } from 'drizzle-orm';
 import type { MemberContext } from '../../http/context';
 import { conflict, found } from '../../http/refusal';
 import { createOnce } from '../../http/writes';
-import { publishTask } from './announce';
-import { record, type HistoryEntry } from './history';
+import { lockTask } from './getTask';
+import { recordHistory, type NewTaskEvent } from './history';
+import { publishTask } from './notices';
 import { assertEditable } from './policy';
 import { tasks, taskSteps as steps } from './tables';
-import { lockTask } from './taskReading';
 
-type StepChange = Omit<HistoryEntry, 'taskId'>;
+type StepChange = Omit<NewTaskEvent, 'taskId'>;
 
 interface StepPath {
   /** The task's. */
@@ -44,7 +44,7 @@ async function noteChanges(
   changes: StepChange[],
 ): Promise<void> {
   await context.db.update(tasks).set({ updatedAt: context.now }).where(eq(tasks.id, task.id));
-  record(
+  recordHistory(
     context,
     changes.map((change) => ({ ...change, taskId: task.id })),
   );

@@ -16,14 +16,14 @@ import { idArray } from '../../db/sql';
 import type { Context, MemberContext } from '../../http/context';
 import { conflict, found, invalid } from '../../http/refusal';
 import { createOnce } from '../../http/writes';
-import { publishBoard } from './announce';
-import { record } from './history';
+import { doneAtIn, findEnd, layOut } from './cardOrder';
+import { adjustCounts } from './counts';
+import { cardsIn } from './getTask';
+import { recordHistory } from './history';
+import { publishBoard } from './notices';
 import { chosenColumn, lockBoard } from './outline';
-import { doneAtIn, findEnd, layOut } from './placing';
 import { assertManageable } from './policy';
 import { boardColumns, tasks } from './tables';
-import { retally } from './tally';
-import { cardsIn } from './taskReading';
 
 export interface ColumnPath {
   /** The board's. */
@@ -88,7 +88,7 @@ async function settleCards(context: MemberContext, column: BoardColumn): Promise
   const doneAt = doneAtIn(column, null, now);
   const change = column.isDone ? 'columnMarkedDone' : 'columnMarkedOpen';
   await db.update(tasks).set({ doneAt, updatedAt: now }).where(cardsIn(column.id));
-  record(
+  recordHistory(
     context,
     cards.map((card) => ({
       taskId: card.id,
@@ -97,7 +97,7 @@ async function settleCards(context: MemberContext, column: BoardColumn): Promise
       to: progressOf({ ...card, doneAt }),
     })),
   );
-  retally(
+  adjustCounts(
     context,
     column.boardId,
     cards,
@@ -146,11 +146,11 @@ async function moveCards(
   if (moved.length === 0) return;
   await db.update(tasks).set({ updatedAt: now }).where(cardsIn(from.id));
   await layOut(context, moved, await findEnd(context, to.boardId, to.id));
-  record(
+  recordHistory(
     context,
     cards.map(({ id }) => ({ taskId: id, change: 'column', from: from.name, to: to.name })),
   );
-  retally(context, from.boardId, cards, moved);
+  adjustCounts(context, from.boardId, cards, moved);
 }
 
 export async function deleteColumn(

@@ -8,10 +8,10 @@ import { prepared, type Slots } from '../../db/prepared';
 import type { MemberContext } from '../../http/context';
 import { keyset, toPage } from '../../http/paging';
 import { personOf } from '../organization';
+import { getTask } from './getTask';
 import { taskEvents as events } from './tables';
-import { getTask } from './taskReading';
 
-export interface HistoryEntry {
+export interface NewTaskEvent {
   taskId: string;
   change: TaskChange;
   from?: string | number | null;
@@ -19,19 +19,19 @@ export interface HistoryEntry {
 }
 
 const insertEvents = prepared(
-  (db, { entries, actorId, now }: Slots<Record<'entries' | 'actorId' | 'now', string>>) =>
+  (db, { rows, actorId, now }: Slots<Record<'rows' | 'actorId' | 'now', string>>) =>
     db.insert(events).select(sql`
     select gen_random_uuid(), "taskId",
       coalesce((select max(${events.number}) from ${events} where ${events.taskId} = "taskId"), 0)
         + row_number() over (partition by "taskId" order by ordinality),
       ${actorId}, change, "from", "to", ${now}
-    from rows from (json_to_recordset(${entries}::text::json)
+    from rows from (json_to_recordset(${rows}::text::json)
       as ("taskId" uuid, change text, "from" text, "to" text)) with ordinality`),
 );
 
 /** Adds to the history of any number of tasks. The caller holds their board's lock. */
-export function record({ db, now, caller }: MemberContext, entries: HistoryEntry[]): void {
-  db.enqueue(insertEvents(db, { entries: JSON.stringify(entries), actorId: caller.memberId, now }));
+export function recordHistory({ db, now, caller }: MemberContext, added: NewTaskEvent[]): void {
+  db.enqueue(insertEvents(db, { rows: JSON.stringify(added), actorId: caller.memberId, now }));
 }
 
 function personIn(value: SQLWrapper): SQL<Person | null> {

@@ -1,3 +1,3 @@
-export { boardsLeaving } from './leaving';
+export { boardsOffboarding } from './offboarding';
 export { boardTitle, taskTitle } from './policy';
 export { boardRoutes } from './routes';

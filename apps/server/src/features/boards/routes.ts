@@ -2,19 +2,19 @@ import { archiveApi, boardsApi, checklistApi, columnsApi, tasksApi } from '@offi
 
 import { route, type Route } from '../../http/route';
 import { threadRoutes } from '../threads';
-import { listBoardMembers } from './access';
 import { archiveDone, archiveTask, restoreTask } from './archive';
-import { getBoard, listBoards } from './boardReading';
-import { createBoard, deleteBoard, editBoard } from './boardWriting';
+import { createBoard, deleteBoard, editBoard } from './boards';
 import { addStep, editStep, removeStep } from './checklist';
 import { createColumn, deleteColumn, editColumn } from './columns';
-import { taskCommentsHost } from './comments';
+import { getBoard, listBoards } from './getBoard';
+import { getTask } from './getTask';
 import { listHistory } from './history';
+import { listArchive, listMyTasks } from './listTasks';
+import { listBoardMembers } from './members';
 import { countDoneByWeek } from './report';
-import { shareBoard } from './sharing';
-import { listArchive, listMyTasks } from './taskLists';
-import { getTask } from './taskReading';
-import { createTask, deleteTask, editTask } from './taskWriting';
+import { shareBoard } from './shares';
+import { taskCommentsHost } from './subject';
+import { createTask, deleteTask, editTask } from './tasks';
 
 export const boardRoutes: Route[] = [
   route(boardsApi.list, (context, { query }) => listBoards(context, query)),

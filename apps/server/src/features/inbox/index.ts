@@ -1,3 +1,3 @@
-export { clearOldNotices } from './clearing';
-export { mailUnreadNotices } from './mailing';
+export { mailUnreadNotices } from './mailNotices';
+export { clearOldNotices } from './retention';
 export { inboxRoutes } from './routes';

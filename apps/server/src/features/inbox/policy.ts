@@ -1,4 +1,4 @@
-import type { SubjectKind } from '@office/core/notices';
+import type { SubjectKind } from '@office/core/subjects';
 import { sql, type SQL } from 'drizzle-orm';
 
 import type { Bound } from '../../db/prepared';

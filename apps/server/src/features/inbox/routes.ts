@@ -2,7 +2,7 @@ import { inboxApi } from '@office/core/inbox';
 
 import { route, type Route } from '../../http/route';
 import { markNoticesRead } from '../notices';
-import { countUnread, listNotices, markNoticeRead } from './reading';
+import { countUnread, listNotices, markNoticeRead } from './listNotices';
 
 export const inboxRoutes: Route[] = [
   route(inboxApi.list, (context, { query }) => listNotices(context, query)),

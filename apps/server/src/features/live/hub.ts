@@ -2,7 +2,7 @@ import type { Change } from '@office/core/live';
 
 import { DatabaseUnavailable } from '../../db/database';
 import type { Services } from '../../services';
-import { addressesOf, CHANNEL, type Audience, type Message } from './audience';
+import { addressesOf, CHANNEL, type Audience, type Message } from './addresses';
 
 const RELISTEN_MS = 1000;
 

@@ -1,4 +1,4 @@
-export type { Audience } from './audience';
+export type { Audience } from './addresses';
 export { startHub } from './hub';
 export { closeStreams, publish, publishEach } from './publish';
 export { liveRoutes } from './routes';

@@ -3,7 +3,7 @@ import { sql } from 'drizzle-orm';
 
 import type { Db } from '../../db/database';
 import { prepared, type Slots } from '../../db/prepared';
-import { addressesOf, CHANNEL, type Audience, type Message } from './audience';
+import { addressesOf, CHANNEL, type Audience, type Message } from './addresses';
 
 // Both keep a payload under NOTIFY's 8,000 bytes.
 const PAYLOAD_LIMIT = 7900;

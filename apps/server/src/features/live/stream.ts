@@ -1,6 +1,6 @@
 import { HEARTBEAT_MS } from '@office/core/live';
 
-import { addressesOf, type Audience } from './audience';
+import { addressesOf, type Audience } from './addresses';
 import type { Hub } from './hub';
 
 // A reader this far behind is cut off, and catches up by refetching.

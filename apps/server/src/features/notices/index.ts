@@ -1,4 +1,3 @@
-export { MAIL_DELAY_MS, notify, notifyEach, type Recipients, type SubjectTitle } from './notify';
 export {
   eraseNotices,
   markEntryNoticesRead,
@@ -6,5 +5,6 @@ export {
   unreadOf,
   withdrawNotices,
   type NoticeEntry,
-} from './settling';
+} from './markRead';
+export { MAIL_DELAY_MS, notify, notifyEach, type Recipients, type SubjectTitle } from './notify';
 export { noticePreferences, notices } from './tables';

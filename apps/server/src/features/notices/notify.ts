@@ -1,5 +1,6 @@
 import { MINUTE, shiftInstant, type Instant } from '@office/core/common';
-import type { NoticeKind, SubjectKind } from '@office/core/notices';
+import type { NoticeKind } from '@office/core/notices';
+import type { SubjectKind } from '@office/core/subjects';
 import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 
 import type { Db } from '../../db/database';

@@ -1,4 +1,5 @@
-import type { NoticeKind, SubjectKind } from '@office/core/notices';
+import type { NoticeKind } from '@office/core/notices';
+import type { SubjectKind } from '@office/core/subjects';
 import { sql } from 'drizzle-orm';
 import {
   boolean,

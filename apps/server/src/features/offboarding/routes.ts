@@ -1,8 +1,8 @@
 import { offboardingApi } from '@office/core/offboarding';
 
 import { exclusively, route, type Route } from '../../http/route';
-import { deleteAccount, previewDeletion } from './deletion';
-import { previewRemoval, removeMember } from './removal';
+import { deleteAccount, previewDeletion } from './deleteAccount';
+import { previewRemoval, removeMember } from './removeMember';
 
 export const offboardingRoutes: Route[] = [
   route(offboardingApi.handover, (context, { params }) => previewRemoval(context, params.id)),

@@ -20,7 +20,7 @@ import { wholePage } from '../../http/paging';
 import { conflict, found, invalid } from '../../http/refusal';
 import { createOnce } from '../../http/writes';
 import { closeStreams, publish } from '../live';
-import { deedsOfEdit, record } from './log';
+import { logChanges, recordsOfEdit } from './changeLog';
 import { activeColleague, requirePermission } from './policy';
 import { departments, members } from './tables';
 
@@ -139,8 +139,8 @@ export async function createDepartment(
     sortOrder: siblingIds(existing, { id, parentId }).length,
   });
   if (isNew) {
-    const granted = deedsOfEdit('department', { name, permissions: [] }, { name, permissions });
-    await record(context, { kind: 'department_created', name }, ...granted);
+    const granted = recordsOfEdit('department', { name, permissions: [] }, { name, permissions });
+    await logChanges(context, { kind: 'department_created', name }, ...granted);
     publish(db, { orgId }, { kind: 'department', id });
   }
   return pick(await listDepartments(context), id);
@@ -159,10 +159,10 @@ export async function editDepartment(
   if (isEmpty(changes)) return stored;
 
   const department = { ...stored, ...changes };
-  const deeds = deedsOfEdit('department', stored, department);
+  const records = recordsOfEdit('department', stored, department);
   if ('parentId' in changes) {
     const parent = checkedParent(existing, id, department.parentId);
-    deeds.push({ kind: 'department_moved', name: department.name, to: parent?.name ?? null });
+    records.push({ kind: 'department_moved', name: department.name, to: parent?.name ?? null });
     await renumber(db, siblingIds(existing, stored));
   }
   await db
@@ -175,7 +175,7 @@ export async function editDepartment(
       siblingIds(existing, department).toSpliced(edit.sortOrder ?? Infinity, 0, id),
     );
   }
-  await record(context, ...deeds);
+  await logChanges(context, ...records);
   publish(db, { orgId: caller.orgId }, { kind: 'department', id });
   if (changes.permissions) closeStreams(db, { departmentIds: [id] });
   return pick(await listDepartments(context), id);
@@ -200,6 +200,6 @@ export async function deleteDepartment(context: MemberContext, id: string): Prom
   }
   await db.delete(departments).where(eq(departments.id, id));
   await renumber(db, siblingIds(existing, department));
-  await record(context, { kind: 'department_deleted', name: department.name });
+  await logChanges(context, { kind: 'department_deleted', name: department.name });
   publish(db, { orgId: caller.orgId }, { kind: 'department', id });
 }

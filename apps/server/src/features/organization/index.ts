@@ -2,14 +2,14 @@ export { longestStandingAdministrator, requireAdministrator } from './administra
 export { holdersOf, inAudience } from './audiences';
 export { assertDepartments } from './departments';
 export { identify } from './identify';
+export { getMember, listMembers } from './members';
 export {
   deleteOrganization,
   endMembership,
   eraseProfile,
   lockMemberships,
-  type Leaving,
-} from './leaving';
-export { getMember, listMembers } from './members';
+  type OffboardingStep,
+} from './offboarding';
 export { assertActiveMembers, personOf } from './people';
 export { activeColleague, holds, memberTitle, requirePermission } from './policy';
 export { organizationRoutes } from './routes';

@@ -5,7 +5,7 @@ import { and, eq, gt } from 'drizzle-orm';
 import type { MemberContext, RequestContext } from '../../http/context';
 import { randomCode } from '../../secrets';
 import { publish } from '../live';
-import { record } from './log';
+import { logChanges } from './changeLog';
 import { activeAdministrator, requirePermission } from './policy';
 import { members, organizations } from './tables';
 
@@ -38,7 +38,7 @@ async function storeCode(context: MemberContext, code: Code | null): Promise<voi
     .update(organizations)
     .set(code ?? { inviteCode: null, inviteExpiresAt: null })
     .where(eq(organizations.id, caller.orgId));
-  await record(context, { kind: code ? 'invite_created' : 'invite_ended' });
+  await logChanges(context, { kind: code ? 'invite_created' : 'invite_ended' });
   const administrators = await db
     .select({ id: members.id })
     .from(members)

@@ -17,9 +17,9 @@ import { idTaken } from '../../http/writes';
 import { assertUnderLimit, countAttempt, type AttemptLimit } from '../auth';
 import { publish } from '../live';
 import { notify } from '../notices';
+import { logChanges } from './changeLog';
 import { callerFields } from './identify';
 import { lockAccount, organizationLock } from './lock';
-import { record } from './log';
 import { foldedNames, getMember } from './members';
 import { activeAdministrator, isActive, requirePermission } from './policy';
 import { createStartingRoles, roleForJoiners } from './roles';
@@ -112,7 +112,7 @@ export async function foundOrganization(
   if (!organization) throw idTaken();
   const { id, name } = organization;
   const asFounder = await enrol(context, id, await createStartingRoles(db, id), input);
-  await record(asFounder, { kind: 'organization_created', name });
+  await logChanges(asFounder, { kind: 'organization_created', name });
   return organization;
 }
 
@@ -127,7 +127,7 @@ export async function renameOrganization(
   if (name === stored.name) return stored;
 
   await db.update(organizations).set({ name }).where(eq(organizations.id, orgId));
-  await record(context, { kind: 'organization_renamed', from: stored.name, to: name });
+  await logChanges(context, { kind: 'organization_renamed', from: stored.name, to: name });
   publish(db, { orgId }, { kind: 'organization', id: orgId });
   return { ...stored, name };
 }
@@ -160,7 +160,7 @@ async function announceJoiner(context: MemberContext): Promise<void> {
     .select({ id: members.id })
     .from(members)
     .where(activeAdministrator(caller));
-  await record(context, { kind: 'member_joined', memberId });
+  await logChanges(context, { kind: 'member_joined', memberId });
   await notify(context, administrators, {
     kind: 'member_joined',
     subjectKind: 'member',

@@ -4,8 +4,8 @@ import { isAnyOf } from '../../db/sql';
 import type { MemberContext } from '../../http/context';
 import { closeStreams, publish } from '../live';
 import { requireAdministrator } from './administrators';
+import { logChanges, type NewLogRecord } from './changeLog';
 import { assertDepartments } from './departments';
-import { record, type Deed } from './log';
 import { getMember, placementFields } from './members';
 import { assertActiveMembers } from './people';
 import { requirePermission } from './policy';
@@ -13,7 +13,7 @@ import { chosenRole } from './roles';
 import { members } from './tables';
 
 type Placement = Pick<Member, keyof typeof placementFields>;
-type Move = Deed & { memberId: string };
+type Move = NewLogRecord & { memberId: string };
 
 function movesBetween(before: Placement, after: Placement = before): Move[] {
   const { id: memberId } = before;
@@ -55,7 +55,7 @@ export async function assignMembers(
   if (!moves[0]) return;
 
   await requireAdministrator(context);
-  await record(context, ...moves);
+  await logChanges(context, ...moves);
   // One event stands for them all: whatever shows members refreshes on a change to any.
   publish(db, { orgId: caller.orgId }, { kind: 'member', id: moves[0].memberId });
   closeStreams(db, { memberIds: moves.map(({ memberId }) => memberId) });

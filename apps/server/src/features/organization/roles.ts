@@ -12,7 +12,7 @@ import { conflict, found, invalid } from '../../http/refusal';
 import { createOnce } from '../../http/writes';
 import { closeStreams, publish } from '../live';
 import { requireAdministrator } from './administrators';
-import { deedsOfEdit, record } from './log';
+import { logChanges, recordsOfEdit } from './changeLog';
 import { isActive, requirePermission } from './policy';
 import { members, roles } from './tables';
 
@@ -112,8 +112,8 @@ export async function createRole(
   const role = { id, orgId, name, permissions, creatorId };
   if (await createOnce(db, roles, ['creatorId'], role)) {
     await assertNameFree(context, role);
-    const granted = deedsOfEdit('role', { name, permissions: [] }, role);
-    await record(context, { kind: 'role_created', name }, ...granted);
+    const granted = recordsOfEdit('role', { name, permissions: [] }, role);
+    await logChanges(context, { kind: 'role_created', name }, ...granted);
     publish(db, { orgId }, { kind: 'role', id });
   }
   return found(await selectRole(context, id));
@@ -130,7 +130,7 @@ export async function editRole(context: MemberContext, id: string, edit: RoleEdi
   if (changes.name) await assertNameFree(context, role);
   await db.update(roles).set(changes).where(eq(roles.id, id));
   await requireAdministrator(context);
-  await record(context, ...deedsOfEdit('role', stored, role));
+  await logChanges(context, ...recordsOfEdit('role', stored, role));
   publish(db, { orgId: caller.orgId }, { kind: 'role', id });
   if (changes.permissions) closeStreams(db, { roleIds: [id] });
   return found(await selectRole(context, id));
@@ -168,7 +168,7 @@ export async function deleteRole(
     .where(eq(members.roleId, id));
   await db.delete(roles).where(eq(roles.id, id));
   await requireAdministrator(context);
-  await record(context, {
+  await logChanges(context, {
     kind: replacement ? 'role_replaced' : 'role_deleted',
     name: role.name,
     to: replacement?.name,

@@ -8,10 +8,10 @@ import {
 } from '@office/core/organization';
 
 import { exclusively, route, type Route } from '../../http/route';
+import { listLog } from './changeLog';
 import { createDepartment, deleteDepartment, editDepartment, listDepartments } from './departments';
-import { listFormerMembers, reinstateMember } from './former';
+import { listFormerMembers, reinstateMember } from './formerMembers';
 import { createInvite, endInvite, getInvite } from './invites';
-import { listLog } from './log';
 import { getMember, listMembers } from './members';
 import { foundOrganization, getMe, joinOrganization, renameOrganization } from './membership';
 import { assignMembers, editMember } from './placement';

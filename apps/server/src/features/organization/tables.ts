@@ -108,7 +108,7 @@ export const members = pgTable(
   ],
 );
 
-export const logEntries = pgTable(
+export const changeLog = pgTable(
   'organization_log',
   {
     id: primaryId(),

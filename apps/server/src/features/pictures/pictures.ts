@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
-import type { SubjectKind } from '@office/core/notices';
 import type { PictureUpload, StoredPicture } from '@office/core/pictures';
+import type { SubjectKind } from '@office/core/subjects';
 import { and, eq, type SQL } from 'drizzle-orm';
 
 import type { Db } from '../../db/database';
@@ -9,7 +9,7 @@ import { isAnyOf } from '../../db/sql';
 import type { MemberContext } from '../../http/context';
 import { found } from '../../http/refusal';
 import { createOnce } from '../../http/writes';
-import { checkedMediaType } from './checking';
+import { checkedMediaType } from './mediaType';
 import { pictures } from './tables';
 
 /** What a picture belongs to. Its feature decides who may add and see pictures. */

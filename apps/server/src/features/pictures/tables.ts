@@ -1,4 +1,4 @@
-import type { SubjectKind } from '@office/core/notices';
+import type { SubjectKind } from '@office/core/subjects';
 import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 
 import { belongsTo, bytes, instant, primaryId } from '../../db/columns';

@@ -9,7 +9,7 @@ import { countOf, idArray, jsonList, jsonObject, subquery } from '../../db/sql';
 import type { MemberContext } from '../../http/context';
 import { publish, publishEach } from '../live';
 import { holdersOf } from '../organization';
-import { derivedColumns } from './derived';
+import { computedColumns } from './computedColumns';
 import { scheduleItems as items } from './tables';
 
 /** An item that each of an activity's participants has: the event itself, or a template's task. */
@@ -101,7 +101,7 @@ const reconcile = prepared((db, { activityIds, ownerIds, rows }: Slots<Reconcili
 
 /** Keyed by column name, for `json_populate_recordset`. */
 function rowOf(sourceActivityId: string, item: PlannedItem): object {
-  const fields = { ...item, ...derivedColumns({ ...item, ...ONE_OFF }), sourceActivityId };
+  const fields = { ...item, ...computedColumns({ ...item, ...ONE_OFF }), sourceActivityId };
   return Object.fromEntries(
     Object.entries(fields).map(([field, value]) => [toSnakeCase(field), value]),
   );

@@ -23,7 +23,7 @@ import { instantText, isAnyOf, jsonRows } from '../../db/sql';
 import type { MemberContext } from '../../http/context';
 import { wholePage } from '../../http/paging';
 import { activeColleague, assertActiveMembers, members, personOf } from '../organization';
-import { reaches } from './policy';
+import { mayFallIn } from './policy';
 import { scheduleItems as items, scheduleParticipants as participants } from './tables';
 
 const commitmentFields = {
@@ -60,10 +60,10 @@ async function readDiaries(
         sql`from (
             select ${participants.itemId}, ${participants.answer}, ${participants.skippedDates}
             from ${participants}
-            where ${participants.memberId} = ${members.id} and ${reaches(participants, around)}
+            where ${participants.memberId} = ${members.id} and ${mayFallIn(participants, around)}
           union all
             select ${items.id}, null, '{}' from ${items}
-            where ${items.ownerId} = ${members.id} and ${reaches(items, around)}
+            where ${items.ownerId} = ${members.id} and ${mayFallIn(items, around)}
         ) as share join ${items} on ${items.id} = share.item_id
         where ${items.cancelledAt} is null
           and (${items.id} = ${ownItemToIgnore} and ${items.ownerId} = ${caller.memberId}) is not true`,

@@ -4,7 +4,7 @@ export {
   reconcileActivityItems,
   type PlannedItem,
 } from './activityItems';
-export { clearCancelledMeetings } from './deleting';
-export { scheduleLeaving } from './leaving';
+export { clearCancelledMeetings } from './deleteItem';
+export { scheduleOffboarding } from './offboarding';
 export { scheduleItemTitle } from './policy';
 export { scheduleRoutes } from './routes';

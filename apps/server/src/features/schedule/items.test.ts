@@ -5,7 +5,7 @@ import { beforeAll, describe, expect, it } from 'vitest';
 
 import { foundCompany } from '../../testing/company';
 import { serveForTests } from '../../testing/server';
-import { clearCancelledMeetings } from './deleting';
+import { clearCancelledMeetings } from './deleteItem';
 import { scheduleItems } from './tables';
 
 const server = serveForTests();

@@ -11,9 +11,9 @@ import { idArray, isAnyOf } from '../../db/sql';
 import type { MemberContext } from '../../http/context';
 import { invalid } from '../../http/refusal';
 import { assertActiveMembers } from '../organization';
-import { publishItems, tell } from './news';
+import { getItem, lockItem } from './getItem';
+import { notifyOfItem, publishItems } from './notices';
 import { assertParticipant } from './policy';
-import { getItem, lockItem } from './reading';
 import { scheduleItems as items, scheduleParticipants as participants } from './tables';
 
 export function requireOccurrence(item: ScheduleItemDetail, date: PlainDate): Occurrence {
@@ -45,7 +45,7 @@ export async function replaceParticipants(
       insert into ${participants} (item_id, member_id, start_at, ends_by)
       select ${items.id}, unnest(${idArray(added)}), ${items.startAt}, ${items.endsBy}
       ${family} on conflict do nothing`);
-    await tell(context, added, 'meeting_added', itemId);
+    await notifyOfItem(context, added, 'meeting_added', itemId);
   }
   if (dropped.length > 0) {
     await db
@@ -83,7 +83,8 @@ export async function participate(
     .where(and(eq(participants.itemId, id), eq(participants.memberId, caller.memberId)));
 
   const declines = answer === 'no' || skippedDates.length > item.skippedDates.length;
-  if (declines && item.answer !== 'no') await tell(context, [item.ownerId], 'meeting_declined', id);
+  if (declines && item.answer !== 'no')
+    await notifyOfItem(context, [item.ownerId], 'meeting_declined', id);
   publishItems(db, [item]);
   return getItem(context, id);
 }

@@ -10,7 +10,7 @@ import type { SubjectTitle } from '../notices';
 import { scheduleItems as items, scheduleParticipants as participants } from './tables';
 
 /** Whether an item, or a part in one, can fall in a range. */
-export function reaches(
+export function mayFallIn(
   { startAt, endsBy }: typeof items | typeof participants,
   { from, to }: Bound<TimeRange>,
 ): SQL {

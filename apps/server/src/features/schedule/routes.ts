@@ -2,12 +2,12 @@ import { availabilityApi, scheduleApi } from '@office/core/schedule';
 
 import { route, type Route } from '../../http/route';
 import { checkTime, listAvailability } from './availability';
-import { createItem } from './creating';
-import { deleteItem, revertOccurrence } from './deleting';
-import { editItem } from './editing';
+import { createItem } from './createItem';
+import { deleteItem, revertOccurrence } from './deleteItem';
+import { editItem } from './editItem';
+import { getItem, listItems } from './getItem';
 import { participate } from './participants';
-import { getItem, listItems } from './reading';
-import { listLocations, searchItems } from './searching';
+import { listLocations, searchItems } from './searchItems';
 
 export const scheduleRoutes: Route[] = [
   route(scheduleApi.list, (context, { query }) => listItems(context, query)),

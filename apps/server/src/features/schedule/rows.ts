@@ -2,12 +2,12 @@ import type { ScheduleItemDetail } from '@office/core/schedule';
 import { eq } from 'drizzle-orm';
 
 import type { Db } from '../../db/database';
-import { derivedColumns } from './derived';
+import { computedColumns } from './computedColumns';
 import { scheduleItems as items } from './tables';
 
 /** An item's row, from its owner's view of it. Drizzle passes over fields that are no column. */
 export function rowOf(item: ScheduleItemDetail): typeof items.$inferInsert {
-  return { ...item, ...derivedColumns(item) };
+  return { ...item, ...computedColumns(item) };
 }
 
 /** Writes a locked item back as its next version. */

@@ -3,9 +3,9 @@ import { attends, movedDate, occurrenceOn, type ScheduleItemDetail } from '@offi
 import { and, eq, gte, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 
 import type { Db } from '../../db/database';
-import { searchTextOf } from './derived';
-import { publishItems } from './news';
-import { participantIds } from './reading';
+import { searchTextOf } from './computedColumns';
+import { participantIds } from './getItem';
+import { publishItems } from './notices';
 import { rowOf, storeRevision } from './rows';
 import { scheduleItems as items, scheduleParticipants as participants } from './tables';
 

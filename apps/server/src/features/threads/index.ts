@@ -1,4 +1,4 @@
-export type { ThreadHost } from './host';
-export { entryCountOf, quoteOf } from './reading';
+export { addEntry } from './entries';
+export { entryCountOf, quoteOf } from './listEntries';
 export { threadRoutes } from './routes';
-export { addEntry } from './writing';
+export type { ThreadHost } from './thread';

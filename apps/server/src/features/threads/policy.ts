@@ -3,7 +3,7 @@ import { and, type SQL } from 'drizzle-orm';
 
 import type { Caller } from '../../http/context';
 import { activeColleague, holds, inAudience } from '../organization';
-import type { Thread } from './host';
+import type { Thread } from './thread';
 
 /** Whether a row of `members` is an active colleague who sees the thread. */
 export function seesThread({ audience }: Thread, caller: Caller): SQL | undefined {

@@ -2,10 +2,10 @@ import { threadApi } from '@office/core/threads';
 
 import { route, type Route } from '../../http/route';
 import { listMembers } from '../organization';
-import { openThread, type ThreadHost } from './host';
+import { addEntry, editEntry, removeEntry } from './entries';
+import { listEntries } from './listEntries';
 import { seesThread } from './policy';
-import { listEntries } from './reading';
-import { addEntry, editEntry, removeEntry } from './writing';
+import { openThread, type ThreadHost } from './thread';
 
 export function threadRoutes(host: ThreadHost): Route[] {
   const api = threadApi(host.kind);

@@ -1,3 +1,3 @@
 export { topicTitle } from './policy';
-export { topicsLeaving } from './readers';
+export { topicsOffboarding } from './readers';
 export { topicRoutes } from './routes';

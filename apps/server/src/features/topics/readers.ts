@@ -6,8 +6,8 @@ import { prepared, type Slots } from '../../db/prepared';
 import type { MemberContext } from '../../http/context';
 import { publish } from '../live';
 import { markEntryNoticesRead } from '../notices';
-import type { Leaving } from '../organization';
-import { lockTopic } from './reading';
+import type { OffboardingStep } from '../organization';
+import { lockTopic } from './getTopic';
 import { topicReaders as readers } from './tables';
 
 const target = [readers.memberId, readers.topicId];
@@ -83,7 +83,7 @@ export async function joinIn(
 }
 
 /** Topics and posts stay, under "Former member". What a member read and followed was theirs alone. */
-export const topicsLeaving: Leaving = {
+export const topicsOffboarding: OffboardingStep = {
   async erase({ db }, memberId) {
     await db.delete(readers).where(eq(readers.memberId, memberId));
   },

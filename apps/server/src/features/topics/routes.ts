@@ -2,10 +2,10 @@ import { topicsApi } from '@office/core/topics';
 
 import { route, type Route } from '../../http/route';
 import { threadRoutes } from '../threads';
+import { getTopic, listTopics } from './getTopic';
 import { attend, markRead } from './readers';
-import { getTopic, listTopics } from './reading';
-import { topicHost } from './thread';
-import { deleteTopic, editTopic, startTopic } from './writing';
+import { topicHost } from './subject';
+import { deleteTopic, editTopic, startTopic } from './topics';
 
 export const topicRoutes: Route[] = [
   route(topicsApi.list, (context, { query }) => listTopics(context, query)),

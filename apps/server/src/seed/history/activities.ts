@@ -1,8 +1,8 @@
 import { HOUR, shiftInstant, type Instant } from '@office/core/common';
 
-import { planOf, searchTextOf } from '../../features/activities/derived';
+import { planOf, searchTextOf } from '../../features/activities/schedulePlan';
 import { activities, activityTemplates, signups } from '../../features/activities/tables';
-import { derivedColumns } from '../../features/schedule/derived';
+import { computedColumns } from '../../features/schedule/computedColumns';
 import { scheduleItems } from '../../features/schedule/tables';
 import { times, type Bulk } from './bulk';
 
@@ -38,7 +38,7 @@ export async function addActivity(
   };
   const plan = planOf({ ...activity, templates }).map((item) => ({
     ...item,
-    ...derivedColumns({ ...item, ...ONCE }),
+    ...computedColumns({ ...item, ...ONCE }),
     sourceActivityId: activityId,
   }));
 

@@ -1,7 +1,7 @@
 import type { Faker } from '@faker-js/faker';
 import { ArticleType } from '@office/core/articles';
 
-import { articleTextColumns } from '../../features/articles/derived';
+import { articleTextColumns } from '../../features/articles/computedColumns';
 import { articles, articleTags, articleTexts, tags } from '../../features/articles/tables';
 import { times, type Bulk } from './bulk';
 

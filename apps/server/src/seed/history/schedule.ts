@@ -1,6 +1,6 @@
 import { HOUR, shiftDate, shiftInstant } from '@office/core/common';
 
-import { derivedColumns } from '../../features/schedule/derived';
+import { computedColumns } from '../../features/schedule/computedColumns';
 import { scheduleItems, scheduleParticipants } from '../../features/schedule/tables';
 import { times, type Bulk } from './bulk';
 
@@ -24,7 +24,7 @@ export async function addScheduleItems(
       repeatRule: index % 10 === 0 ? ('weekly' as const) : ('none' as const),
       repeatUntil: index % 20 === 0 ? shiftDate(startAt.slice(0, 10), SERIES_DAYS) : null,
     };
-    return { ...item, ...derivedColumns(item), id: faker.string.uuid(), ownerId };
+    return { ...item, ...computedColumns(item), id: faker.string.uuid(), ownerId };
   });
   const participants = items
     .filter((_item, index) => index % 3 === 0)

@@ -1,6 +1,6 @@
 import { fold } from '@office/core/common';
 
-import { entryTextColumns } from '../../features/threads/derived';
+import { entryTextColumns } from '../../features/threads/computedColumns';
 import { topicPosts, topics } from '../../features/topics/tables';
 import { times, type Bulk } from './bulk';
 

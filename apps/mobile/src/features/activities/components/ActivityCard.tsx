@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AvatarRow, Card, Fact, Row, Stack, Text } from '@/components/common';
+import { AvatarRow, Card, Fact, Row, Stack, Text } from '@/components';
 import { formatDayAndTime, formatSpan, formatter, localDateOf } from '@/i18n/dates';
 import { inOneLine } from '@/i18n/lines';
 import { useAppNavigation } from '@/navigation/useAppNavigation';

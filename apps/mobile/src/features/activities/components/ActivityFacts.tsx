@@ -2,7 +2,7 @@ import { isComing, type ActivityDetail } from '@office/core/activities';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FactTile, FactTiles } from '@/components/common';
+import { FactTile, FactTiles } from '@/components';
 import { WhenTile } from '@/features/schedule';
 import { formatDay, formatTime } from '@/i18n/dates';
 

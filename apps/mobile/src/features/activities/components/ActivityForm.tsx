@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, Choice, Section } from '@/components/common';
+import { Banner, Choice, Section } from '@/components';
 import {
   FormScreen,
   InstantField,

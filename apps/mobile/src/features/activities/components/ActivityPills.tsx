@@ -2,7 +2,7 @@ import { hasStarted, signupState, statusAt, type Activity } from '@office/core/a
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Pill, Row } from '@/components/common';
+import { Pill, Row } from '@/components';
 import type { Tone } from '@/theme';
 
 import type { Timed } from '../hooks/clock';

@@ -2,8 +2,8 @@ import { TOP_SCORE, type Activity } from '@office/core/activities';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Card, Text } from '@/components';
 import { BarChart } from '@/components/charts';
-import { Card, Text } from '@/components/common';
 import { formatDate } from '@/i18n/dates';
 import { inOneLine } from '@/i18n/lines';
 

@@ -9,7 +9,7 @@ import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Card, showSuccess, Stack, Text } from '@/components/common';
+import { Card, showSuccess, Stack, Text } from '@/components';
 import { Field, Stars, SubmitButton, TextField, useCheckedForm } from '@/components/form';
 
 import { useGiveFeedback } from '../hooks/feedback';

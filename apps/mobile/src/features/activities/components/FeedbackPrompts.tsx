@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { itemsOf } from '@/api/paging';
-import { ListRow } from '@/components/common';
+import { ListRow } from '@/components';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 
 import { useActivities } from '../hooks/activities';

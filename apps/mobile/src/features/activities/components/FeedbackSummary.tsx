@@ -4,8 +4,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { Card, Icon, Row, Section, Stack, Text } from '@/components';
 import { BarChart, ProgressRing } from '@/components/charts';
-import { Card, Icon, Row, Section, Stack, Text } from '@/components/common';
 
 import { formatAverage } from '../wording';
 

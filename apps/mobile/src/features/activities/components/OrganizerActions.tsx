@@ -9,7 +9,7 @@ import {
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionMenu, IconButton, Text, type MenuAction } from '@/components/common';
+import { ActionMenu, IconButton, Text, type MenuAction } from '@/components';
 import { FormDialog, TextField, useCheckedForm } from '@/components/form';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 

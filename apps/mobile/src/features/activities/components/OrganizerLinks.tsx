@@ -2,7 +2,7 @@ import { statusAt, type ActivityDetail } from '@office/core/activities';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ListRow, Section } from '@/components/common';
+import { ListRow, Section } from '@/components';
 import { inOneLine } from '@/i18n/lines';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 

@@ -2,7 +2,7 @@ import { isOver, type ActivityDetail, type Signup } from '@office/core/activitie
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { confirmed, IconButton, nameOf, PersonRow } from '@/components/common';
+import { confirmed, IconButton, nameOf, PersonRow } from '@/components';
 import { inOneLine } from '@/i18n/lines';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 

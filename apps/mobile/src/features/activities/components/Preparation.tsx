@@ -5,7 +5,7 @@ import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Card, Choice, ListRow, Pill, Row, Section, Text } from '@/components/common';
+import { Card, Choice, ListRow, Pill, Row, Section, Text } from '@/components';
 import { useTickItem } from '@/features/schedule';
 import { formatDayAndTime } from '@/i18n/dates';
 import { layout } from '@/theme';

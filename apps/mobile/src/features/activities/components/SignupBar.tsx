@@ -9,7 +9,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, confirmed, Row, showSuccess, Text, type ButtonProps } from '@/components/common';
+import { Button, confirmed, Row, showSuccess, Text, type ButtonProps } from '@/components';
 import { Footer } from '@/components/screen';
 
 import { useSignupStep } from '../hooks/activities';

@@ -6,7 +6,7 @@ import { useFieldArray } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Button, Card, IconButton, Row, Section, Stack, Text } from '@/components/common';
+import { Button, Card, IconButton, Row, Section, Stack, Text } from '@/components';
 import { TextField, type CheckedForm } from '@/components/form';
 
 export function TemplateFields({ form }: { form: CheckedForm<NewActivity> }): ReactElement {

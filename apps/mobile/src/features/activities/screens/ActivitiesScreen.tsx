@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { itemsOf } from '@/api/paging';
-import { FloatingAdd, PagedList, SearchBox, Segments } from '@/components/common';
+import { FloatingAdd, PagedList, SearchBox, Segments } from '@/components';
 import { TabScreen } from '@/components/screen';
 import { useMembership } from '@/features/organization';
 import { useSearch } from '@/hooks/useSearch';

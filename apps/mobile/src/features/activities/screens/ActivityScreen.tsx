@@ -2,7 +2,7 @@ import { isComing, statusAt, type ActivityDetail } from '@office/core/activities
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, LinkedText, PersonRow, Section } from '@/components/common';
+import { Banner, LinkedText, PersonRow, Section } from '@/components';
 import { DetailTitle, LoadedScreen, Scroll, StackScreen } from '@/components/screen';
 import { ClashWarning } from '@/features/schedule';
 import type { ScreenProps } from '@/navigation/routes';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Loaded, Text } from '@/components/common';
+import { Loaded, Text } from '@/components';
 import { LoadedScreen, Scroll, StackScreen } from '@/components/screen';
 import type { ScreenProps } from '@/navigation/routes';
 

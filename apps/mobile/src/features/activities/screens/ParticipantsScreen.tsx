@@ -2,7 +2,7 @@ import { Standing, type ActivityDetail } from '@office/core/activities';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PagedList, SearchBox, Segments, Text } from '@/components/common';
+import { PagedList, SearchBox, Segments, Text } from '@/components';
 import { LoadedScreen, StackScreen } from '@/components/screen';
 import { useSearch } from '@/hooks/useSearch';
 import type { ScreenProps } from '@/navigation/routes';

@@ -1,3 +1,4 @@
+import type { ActivityRoutes } from '@/navigation/routes';
 import type { ScreenTable } from '@/navigation/screenTable';
 
 import { CopyActivityScreen, EditActivityScreen, NewActivityScreen } from './ActivityEditorScreens';
@@ -6,15 +7,6 @@ import { FeedbackScreen } from './FeedbackScreen';
 import { ParticipantsScreen } from './ParticipantsScreen';
 
 export { ActivitiesScreen } from './ActivitiesScreen';
-
-export type ActivityRoutes = {
-  NewActivity: undefined;
-  Activity: { id: string };
-  EditActivity: { id: string };
-  CopyActivity: { id: string };
-  ActivityParticipants: { id: string };
-  ActivityFeedback: { id: string };
-};
 
 const tab = 'Activities';
 

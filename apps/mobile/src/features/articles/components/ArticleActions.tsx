@@ -2,7 +2,7 @@ import type { Article } from '@office/core/articles';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionMenu, confirmed, IconButton, nameOf, showSuccess } from '@/components/common';
+import { ActionMenu, confirmed, IconButton, nameOf, showSuccess } from '@/components';
 import { useMembership } from '@/features/organization';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { useGoBack } from '@/navigation/useGoBack';

@@ -1,6 +1,6 @@
 import { lazy, memo, Suspense, type ReactElement } from 'react';
 
-import { Spinner, Text } from '@/components/common';
+import { Spinner, Text } from '@/components';
 
 export interface BodyProps {
   /** Whose pictures the text shows. An article that was never saved has none. */

@@ -3,7 +3,7 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Avatar, Card, Fact, MarkedText, nameOf, Pill, Row, Text } from '@/components/common';
+import { Avatar, Card, Fact, MarkedText, nameOf, Pill, Row, Text } from '@/components';
 import { formatDate } from '@/i18n/dates';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { layout } from '@/theme';

@@ -10,7 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { itemsOf } from '@/api/paging';
-import { Chip, Row, SearchBox } from '@/components/common';
+import { Chip, Row, SearchBox } from '@/components';
 import type { Search } from '@/hooks/useSearch';
 import { layout, space, useIsWide } from '@/theme';
 

@@ -5,7 +5,7 @@ import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { IconButton, Segments } from '@/components/common';
+import { IconButton, Segments } from '@/components';
 import { SelectField, SwitchField, TextField } from '@/components/form';
 import { DetailTitle, Footer, Scroll, StackScreen } from '@/components/screen';
 import { DepartmentsField } from '@/features/organization';

@@ -2,7 +2,7 @@ import type { ArticleSummary, ArticleType } from '@office/core/articles';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Pill, Row, Text, type IconName } from '@/components/common';
+import { Pill, Row, Text, type IconName } from '@/components';
 import type { Tone } from '@/theme';
 
 const TYPE_LOOKS: Record<ArticleType, { tone: Tone; icon: IconName }> = {

@@ -10,8 +10,7 @@ import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
-import { TextField } from '@/components/form';
-import { pickPicture } from '@/platform/pickPicture';
+import { choosePicture, TextField } from '@/components/form';
 import { useIsWide } from '@/theme';
 
 import { useAddPicture } from '../hooks/articles';
@@ -53,7 +52,7 @@ export function BodyField({ form, storeArticle }: BodyFieldProps): ReactElement 
   }
 
   async function insertPicture(): Promise<void> {
-    const body = await pickPicture({ side: PICTURE_SIDE });
+    const body = await choosePicture({ side: PICTURE_SIDE });
     const article = body && (await storeArticle());
     if (!article) return;
     upload.mutate(

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, Text as Span } from 'react-native';
 
-import { isSafeLink, linkProps } from '@/components/common';
+import { isSafeLink, linkProps } from '@/components';
 import { colors } from '@/theme';
 
 /** Stands inside a text. An address that is not safe to open leaves its words plain. */

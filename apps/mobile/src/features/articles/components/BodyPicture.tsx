@@ -2,7 +2,7 @@ import { pictureIdIn } from '@office/core/articles';
 import { createContext, use, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Fact, Picture, Text } from '@/components/common';
+import { Fact, Picture, Text } from '@/components';
 import { colors, radius } from '@/theme';
 
 import { picturePath } from '../services/articles';

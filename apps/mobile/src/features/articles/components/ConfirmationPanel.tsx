@@ -2,7 +2,7 @@ import type { Article } from '@office/core/articles';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, Button, Card, ListRow, Text } from '@/components/common';
+import { Banner, Button, Card, ListRow, Text } from '@/components';
 import { formatDayAndTime } from '@/i18n/dates';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, Button, Fact, Row, showSuccess, Stack } from '@/components/common';
+import { Banner, Button, Fact, Row, showSuccess, Stack } from '@/components';
 import { SubmitButton, useDiscardGuard } from '@/components/form';
 import { useGoBack } from '@/navigation/useGoBack';
 

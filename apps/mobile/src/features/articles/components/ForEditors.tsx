@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { NothingHere } from '@/components/common';
+import { NothingHere } from '@/components';
 import { StackScreen } from '@/components/screen';
 import { useMembership } from '@/features/organization';
 

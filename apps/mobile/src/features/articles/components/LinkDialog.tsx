@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { Button, Dialog, isSafeLink } from '@/components/common';
+import { Button, Dialog, isSafeLink } from '@/components';
 import { TextField, useCheckedForm } from '@/components/form';
 import { i18n } from '@/i18n';
 

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PagedList, PersonRow, Segments, Sheet } from '@/components/common';
+import { PagedList, PersonRow, Segments, Sheet } from '@/components';
 
 import { useReaders } from '../hooks/confirmations';
 

@@ -2,7 +2,7 @@ import { TAG_NAME_LIMIT, TagEdit, type Tag } from '@office/core/articles';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Choice, confirmed, PagedList, SearchBox, Sheet } from '@/components/common';
+import { Choice, confirmed, PagedList, SearchBox, Sheet } from '@/components';
 import { FormDialog, TextField, useCheckedForm } from '@/components/form';
 import { useSearch } from '@/hooks/useSearch';
 

@@ -11,7 +11,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { itemsOf } from '@/api/paging';
-import { Button, Choice, PagedList, SearchBox, Sheet, Text } from '@/components/common';
+import { Button, Choice, PagedList, SearchBox, Sheet, Text } from '@/components';
 import { useSearch } from '@/hooks/useSearch';
 import { translateMessage } from '@/i18n';
 

@@ -9,7 +9,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View, type TextStyle } from 'react-native';
 
-import { Icon, Tappable, Text, type ActionProps, type IconName } from '@/components/common';
+import { Icon, Tappable, Text, type ActionProps, type IconName } from '@/components';
 import { colors, italic, radius, size, useIsWide } from '@/theme';
 
 import type { strings } from '../strings';

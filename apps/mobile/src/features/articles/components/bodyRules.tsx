@@ -15,7 +15,7 @@ import {
   type RenderRules,
 } from 'react-native-markdown-display';
 
-import { Text } from '@/components/common';
+import { Text } from '@/components';
 import { colors, fonts, italic, layout, space, typography } from '@/theme';
 
 import { BodyLink } from './BodyLink';

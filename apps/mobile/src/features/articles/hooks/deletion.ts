@@ -1,7 +1,7 @@
 import type { Article } from '@office/core/articles';
 import { useTranslation } from 'react-i18next';
 
-import { confirmed } from '@/components/common';
+import { confirmed } from '@/components';
 
 import { useDeleteArticle } from './articles';
 

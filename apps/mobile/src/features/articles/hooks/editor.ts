@@ -2,7 +2,7 @@ import { NewArticle, type Article, type ArticleFields } from '@office/core/artic
 import { useRef } from 'react';
 import { z } from 'zod';
 
-import { showSuccess } from '@/components/common';
+import { showSuccess } from '@/components';
 import { useEditor, type CheckedForm } from '@/components/form';
 import { i18n } from '@/i18n';
 import { useAppNavigation } from '@/navigation/useAppNavigation';

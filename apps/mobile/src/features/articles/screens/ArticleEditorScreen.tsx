@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
-import { NotLoaded } from '@/components/common';
+import { NotLoaded } from '@/components';
 import { StackScreen } from '@/components/screen';
 import type { ScreenProps } from '@/navigation/routes';
 

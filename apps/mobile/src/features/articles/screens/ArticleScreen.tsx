@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Avatar, nameOf, Row, Text } from '@/components/common';
+import { Avatar, nameOf, Row, Text } from '@/components';
 import { DetailTitle, LoadedScreen } from '@/components/screen';
 import { ThreadScreen } from '@/features/threads';
 import { formatDayAndTime } from '@/i18n/dates';

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { itemsOf } from '@/api/paging';
-import { FloatingAdd, IconButton, ListRow, PagedList, Segments } from '@/components/common';
+import { FloatingAdd, IconButton, ListRow, PagedList, Segments } from '@/components';
 import { TabScreen } from '@/components/screen';
 import { useSearch } from '@/hooks/useSearch';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
@@ -39,12 +39,12 @@ export function ArticlesScreen(): ReactElement {
   const isEditor = useIsEditor();
   const search = useSearch();
   const [filters, setFilters] = useState<Filters>({ tag: [] });
-  const [shelf, setShelf] = useState<ArticleStatus>('published');
-  const status = isEditor ? shelf : 'published';
+  const [chosenStatus, setChosenStatus] = useState<ArticleStatus>('published');
+  const status = isEditor ? chosenStatus : 'published';
   const articles = useArticles({ ...filters, status, q: search.query });
   const isNarrowed = Boolean(search.query || filters.type) || filters.tag.length > 0;
-  const emptyShelf = isEditor ? status : 'reader';
-  const empty = isNarrowed ? 'search' : emptyShelf;
+  const emptyList = isEditor ? status : 'reader';
+  const empty = isNarrowed ? 'search' : emptyList;
 
   return (
     <TabScreen
@@ -67,7 +67,7 @@ export function ArticlesScreen(): ReactElement {
               <Segments
                 options={SHELVES.map((value) => ({ value, label: t(`shelves.${value}`) }))}
                 value={status}
-                onChange={setShelf}
+                onChange={setChosenStatus}
               />
             )}
             <ArticleFilters search={search} filters={filters} onChange={setFilters} />

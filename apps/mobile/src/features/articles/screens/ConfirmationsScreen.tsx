@@ -3,7 +3,6 @@ import { percentOf } from '@office/core/common';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ProgressRing } from '@/components/charts';
 import {
   Button,
   Card,
@@ -15,7 +14,8 @@ import {
   showSuccess,
   Stack,
   Text,
-} from '@/components/common';
+} from '@/components';
+import { ProgressRing } from '@/components/charts';
 import { Scroll, StackScreen } from '@/components/screen';
 import { formatDayAndTime } from '@/i18n/dates';
 import type { ScreenProps } from '@/navigation/routes';

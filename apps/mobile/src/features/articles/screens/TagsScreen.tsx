@@ -9,7 +9,7 @@ import {
   PagedList,
   SearchBox,
   type MenuAction,
-} from '@/components/common';
+} from '@/components';
 import { StackScreen } from '@/components/screen';
 import { useSearch } from '@/hooks/useSearch';
 

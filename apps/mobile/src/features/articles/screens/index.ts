@@ -1,3 +1,4 @@
+import type { ArticleRoutes } from '@/navigation/routes';
 import type { ScreenTable } from '@/navigation/screenTable';
 
 import { ArticleEditorScreen } from './ArticleEditorScreen';
@@ -6,15 +7,6 @@ import { ConfirmationsScreen } from './ConfirmationsScreen';
 import { TagsScreen } from './TagsScreen';
 
 export { ArticlesScreen } from './ArticlesScreen';
-
-export type ArticleRoutes = {
-  /** It gains an `id` when the draft is first saved, so that a reload finds it. */
-  NewArticle: { id?: string } | undefined;
-  Article: { id: string; entry?: string };
-  EditArticle: { id: string };
-  Confirmations: { id: string };
-  Tags: undefined;
-};
 
 export const articleScreens: ScreenTable<ArticleRoutes> = {
   NewArticle: { path: 'articles/new', tab: 'Articles', component: ArticleEditorScreen },

@@ -3,9 +3,9 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useSession } from '@/api/session';
-import { Button } from '@/components/common';
+import { Button } from '@/components';
 import { SubmitButton, TextField, useCheckedForm } from '@/components/form';
-import { EntryScreen } from '@/components/screen';
+import { OnboardingScreen } from '@/components/screen';
 import { passkeyDevice } from '@/platform/passkeys';
 import { useIsWide } from '@/theme';
 
@@ -42,7 +42,7 @@ export function AccountStep({ children }: { children: ReactNode }): ReactElement
     />
   );
   return (
-    <EntryScreen title={t('common:appName')} lead={t(expired ? 'expired' : 'lead')}>
+    <OnboardingScreen title={t('common:appName')} lead={t(expired ? 'expired' : 'lead')}>
       {comesFirst && passkeyButton}
       <TextField
         form={form}
@@ -58,6 +58,6 @@ export function AccountStep({ children }: { children: ReactNode }): ReactElement
       <SubmitButton form={form} label={t('sendCode')} kind={comesFirst ? 'secondary' : 'main'} />
       {!comesFirst && passkeyButton}
       {children}
-    </EntryScreen>
+    </OnboardingScreen>
   );
 }

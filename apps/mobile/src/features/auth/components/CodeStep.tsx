@@ -7,9 +7,9 @@ import {
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, showSuccess } from '@/components/common';
+import { Button, showSuccess } from '@/components';
 import { CodeField, SubmitButton, useCheckedForm } from '@/components/form';
-import { EntryScreen } from '@/components/screen';
+import { OnboardingScreen } from '@/components/screen';
 
 import { useRequestCode, useVerifyCode } from '../hooks/session';
 
@@ -34,7 +34,7 @@ export function CodeStep({
   }
 
   return (
-    <EntryScreen title={t('codeTitle')} lead={t(`sent.${delivery}`, { email })}>
+    <OnboardingScreen title={t('codeTitle')} lead={t(`sent.${delivery}`, { email })}>
       <CodeField
         form={form}
         name="code"
@@ -53,6 +53,6 @@ export function CodeStep({
         onPress={resend}
       />
       <Button kind="link" label={t('otherAddress')} onPress={onBack} />
-    </EntryScreen>
+    </OnboardingScreen>
   );
 }

@@ -2,7 +2,7 @@ import type { Passkey } from '@office/core/auth';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, confirmed, IconButton, ListRow, Loaded, Section, Text } from '@/components/common';
+import { Button, confirmed, IconButton, ListRow, Loaded, Section, Text } from '@/components';
 import { formatDate } from '@/i18n/dates';
 import { passkeyDevice } from '@/platform/passkeys';
 

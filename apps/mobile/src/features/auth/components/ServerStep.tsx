@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/common';
+import { Button } from '@/components';
 import { TextField, useCheckedForm } from '@/components/form';
-import { EntryScreen } from '@/components/screen';
+import { OnboardingScreen } from '@/components/screen';
 
 import { connectTo, ServerAddress } from '../services/server';
 
@@ -27,7 +27,7 @@ export function ServerStep({ current, onClose }: ServerStepProps): ReactElement 
   const { isSubmitting } = useFormState({ control: form.control });
 
   return (
-    <EntryScreen title={t('server.title')} lead={t('server.lead')}>
+    <OnboardingScreen title={t('server.title')} lead={t('server.lead')}>
       <TextField
         form={form}
         name="address"
@@ -39,6 +39,6 @@ export function ServerStep({ current, onClose }: ServerStepProps): ReactElement 
       />
       <Button label={t('server.continue')} busy={isSubmitting} onPress={form.submit} />
       {current !== null && <Button kind="link" label={t('common:cancel')} onPress={onClose} />}
-    </EntryScreen>
+    </OnboardingScreen>
   );
 }

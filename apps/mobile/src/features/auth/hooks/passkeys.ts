@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Mutation } from '@/api/queryClient';
 import { useSession } from '@/api/session';
-import { confirmed, showSuccess } from '@/components/common';
+import { confirmed, showSuccess } from '@/components';
 import { passkeyDevice } from '@/platform/passkeys';
 
 import {

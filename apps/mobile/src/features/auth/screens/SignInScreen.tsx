@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { fixedServer, useSession } from '@/api/session';
-import { Button } from '@/components/common';
+import { Button } from '@/components';
 
 import { AccountStep } from '../components/AccountStep';
 import { ServerStep } from '../components/ServerStep';

@@ -1,6 +1,6 @@
 import type { Passkey, PasskeyOptions } from '@office/core/auth';
 
-import { beginSession, deviceShelf } from '@/api/session';
+import { beginSession, deviceStorage } from '@/api/session';
 import { i18n } from '@/i18n';
 import { passkeyDevice } from '@/platform/passkeys';
 
@@ -11,7 +11,7 @@ const USED_HERE = 'passkey';
 
 /** Whether a passkey has been made or used on this device. It does not say whose. */
 export async function isPasskeyUsedHere(): Promise<boolean> {
-  return (await deviceShelf.read(USED_HERE)) !== null;
+  return (await deviceStorage.read(USED_HERE)) !== null;
 }
 
 /** Shows the system's own dialog. Gives nothing when the member closes it. */
@@ -25,7 +25,7 @@ async function askDevice<Request, Credential>(
   } catch (error) {
     if (/NotAllowedError|cancel/i.test(String(error))) return null;
     const isRepeated = String(error).includes('InvalidStateError');
-    if (isRepeated) await deviceShelf.write(USED_HERE, 'yes');
+    if (isRepeated) await deviceStorage.write(USED_HERE, 'yes');
     throw new Error(i18n.t(isRepeated ? 'auth:passkey.repeated' : 'auth:passkey.failed'));
   }
 }
@@ -35,7 +35,7 @@ export async function signInWithPasskey(): Promise<void> {
   const body = await askDevice(passkeyDevice.authenticator?.get, options);
   if (!body) return;
   const { token } = await signInService.verifyPasskey({ body });
-  await deviceShelf.write(USED_HERE, 'yes');
+  await deviceStorage.write(USED_HERE, 'yes');
   await beginSession(token);
 }
 
@@ -45,12 +45,12 @@ export async function addPasskey(): Promise<Passkey | null> {
   if (!credential) return null;
   const name = Array.from(passkeyDevice.name).slice(0, NAME_LENGTH).join('');
   const added = await signInService.addPasskey({ body: { name, credential } });
-  await deviceShelf.write(USED_HERE, 'yes');
+  await deviceStorage.write(USED_HERE, 'yes');
   return added;
 }
 
 export async function listPasskeys(): Promise<Passkey[]> {
   const { items } = await signInService.listPasskeys();
-  if (items.length === 0) await deviceShelf.remove(USED_HERE);
+  if (items.length === 0) await deviceStorage.remove(USED_HERE);
   return items;
 }

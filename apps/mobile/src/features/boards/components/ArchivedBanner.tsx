@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, Button } from '@/components/common';
+import { Banner, Button } from '@/components';
 
 interface ArchivedBannerProps {
   of: 'board' | 'task';

@@ -2,7 +2,7 @@ import type { BoardDetail } from '@office/core/boards';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionMenu, IconButton, type MenuAction } from '@/components/common';
+import { ActionMenu, IconButton, type MenuAction } from '@/components';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { useIsWide } from '@/theme';
 

@@ -13,7 +13,7 @@ import {
   Row,
   SearchBox,
   Text,
-} from '@/components/common';
+} from '@/components';
 import { UnplacedBanner } from '@/features/organization';
 import { useSearch } from '@/hooks/useSearch';
 import { useAppNavigation } from '@/navigation/useAppNavigation';

@@ -4,7 +4,7 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AvatarRow, Fact, Icon, Pill, Row, Tappable, Text } from '@/components/common';
+import { AvatarRow, Fact, Icon, Pill, Row, Tappable, Text } from '@/components';
 import { colors, layout, radius, size, space, tint } from '@/theme';
 
 import { DueMark } from './marks';

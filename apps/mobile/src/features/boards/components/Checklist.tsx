@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { ActionMenu, Choice, Row, Section, Text } from '@/components/common';
+import { ActionMenu, Choice, Row, Section, Text } from '@/components';
 import { TextField, useEditor } from '@/components/form';
 import { layout } from '@/theme';
 

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { confirmed, Icon, IconButton, Pill, Row, showSuccess, Text } from '@/components/common';
+import { confirmed, Icon, IconButton, Pill, Row, showSuccess, Text } from '@/components';
 import { layout, size, space, tones } from '@/theme';
 
 import { useArchiveDone } from '../hooks/archive';

@@ -3,7 +3,7 @@ import { NAME_LIMIT } from '@office/core/organization';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionMenu, ask, Button, IconButton, ListRow, Section } from '@/components/common';
+import { ActionMenu, ask, Button, IconButton, ListRow, Section } from '@/components';
 import { FormDialog, SwitchField, TextField, useEditor } from '@/components/form';
 
 import { useCreateColumn, useDeleteColumn, useEditColumn } from '../hooks/columns';

@@ -5,8 +5,8 @@ import { useCallback, useEffect, useMemo, useRef, useState, type ReactElement } 
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 
 import { useOnline } from '@/api/connection';
+import { OrderedCell } from '@/components';
 import { DragSurface } from '@/components/drag';
-import { OrderedCell } from '@/components/OrderedCell';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { colors, layout, radius } from '@/theme';
 

@@ -3,7 +3,7 @@ import { DESCRIPTION_LIMIT, shiftDate, TITLE_LIMIT } from '@office/core/common';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Chip, Row, type Option } from '@/components/common';
+import { Chip, Row, type Option } from '@/components';
 import {
   FormDialog,
   MomentField,

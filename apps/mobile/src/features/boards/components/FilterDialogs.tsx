@@ -2,7 +2,7 @@ import { BoardKind, DUE_GROUPS, UNOWNED, type Assignee } from '@office/core/boar
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Chip, Choice, Dialog, Row, Section, type Option } from '@/components/common';
+import { Button, Chip, Choice, Dialog, Row, Section, type Option } from '@/components';
 import { useMembership } from '@/features/organization';
 
 import type { BoardFilter } from '../hooks/boards';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { itemsOf } from '@/api/paging';
-import { Avatar, Button, Loaded, Row, Section, Stack, Text } from '@/components/common';
+import { Avatar, Button, Loaded, Row, Section, Stack, Text } from '@/components';
 import { formatDayAndTime } from '@/i18n/dates';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { colors, radius, space } from '@/theme';

@@ -3,7 +3,7 @@ import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Button, Row, Stack } from '@/components/common';
+import { Button, Row, Stack } from '@/components';
 import { SubmitButton, useGuardedClose, type CheckedForm } from '@/components/form';
 
 interface InPlaceFormProps<Values extends FieldValues> {

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { Button } from '@/components/common';
+import { Button } from '@/components';
 import { TextField, useEditor } from '@/components/form';
 
 import { InPlaceForm } from './InPlaceForm';

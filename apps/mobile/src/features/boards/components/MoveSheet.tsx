@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Chip, Choice, Row, Section, Sheet, showSuccess, Text } from '@/components/common';
+import { Chip, Choice, Row, Section, Sheet, showSuccess, Text } from '@/components';
 
 interface MoveSheetProps {
   card: ShownCard;

@@ -3,16 +3,7 @@ import type { PlainDate } from '@office/core/common';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  Card,
-  PagedList,
-  ProgressBar,
-  Row,
-  SearchBox,
-  Section,
-  Stack,
-  Text,
-} from '@/components/common';
+import { Card, PagedList, ProgressBar, Row, SearchBox, Section, Stack, Text } from '@/components';
 import { useSearch } from '@/hooks/useSearch';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 

@@ -3,7 +3,7 @@ import type { Member } from '@office/core/organization';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { confirmed, ListRow, Section, showSuccess } from '@/components/common';
+import { confirmed, ListRow, Section, showSuccess } from '@/components';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 
 import { useDeleteBoard, useEditBoard } from '../hooks/boards';

@@ -2,7 +2,7 @@ import { BoardShares, type BoardDetail } from '@office/core/boards';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { showSuccess } from '@/components/common';
+import { showSuccess } from '@/components';
 import { FormDialog, useCheckedForm } from '@/components/form';
 import { DepartmentsField, MembersField } from '@/features/organization';
 

@@ -2,7 +2,7 @@ import { isShared, type BoardDetail } from '@office/core/boards';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, nameOf, Pill, Row, Section, Text } from '@/components/common';
+import { Button, nameOf, Pill, Row, Section, Text } from '@/components';
 import { useDepartments } from '@/features/organization';
 
 import { canShare, ShareDialog } from './ShareDialog';

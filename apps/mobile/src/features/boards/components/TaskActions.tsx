@@ -2,7 +2,7 @@ import type { Task } from '@office/core/boards';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { confirmed, IconButton, showSuccess } from '@/components/common';
+import { confirmed, IconButton, showSuccess } from '@/components';
 import { useGoBack } from '@/navigation/useGoBack';
 
 import { useSetArchived } from '../hooks/archive';

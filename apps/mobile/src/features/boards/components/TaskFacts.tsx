@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useOnline } from '@/api/connection';
-import { Chip, FactTile, FactTiles, nameOf, OptionSheet, Row } from '@/components/common';
+import { Chip, FactTile, FactTiles, nameOf, OptionSheet, Row } from '@/components';
 import { useMembership } from '@/features/organization';
 import { formatDay } from '@/i18n/dates';
 import { tones } from '@/theme';

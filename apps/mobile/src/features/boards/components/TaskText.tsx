@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, IconButton, LinkedText, Row } from '@/components/common';
+import { Button, IconButton, LinkedText, Row } from '@/components';
 import { DetailTitle } from '@/components/screen';
 import { size } from '@/theme';
 

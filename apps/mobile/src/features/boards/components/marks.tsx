@@ -3,7 +3,7 @@ import type { PlainDate } from '@office/core/common';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Fact, Pill, type IconName } from '@/components/common';
+import { Fact, Pill, type IconName } from '@/components';
 import { formatDate } from '@/i18n/dates';
 import type { Tone } from '@/theme';
 

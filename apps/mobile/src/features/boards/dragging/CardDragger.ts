@@ -41,7 +41,7 @@ interface Flight {
   /** The move that would change nothing. */
   home: CardMove;
   /** Where the pointer went down, in the board's view. */
-  grip: Point;
+  grabbedAt: Point;
   frame: number;
   frameTime?: number;
 }
@@ -85,8 +85,8 @@ export class CardDragger {
     const left = leftOfColumn(columnIds.indexOf(columnId), columnWidth) - this.scrolled;
     const home = { id: card.id, columnId, beforeTaskId: cardBelow(column.list, at.y, card.id) };
     const lifted = { card, height, corner: { x: left, y: column.top + top }, move: home };
-    const grip = { x: left + at.x, y: column.top + at.y };
-    this.flight = { lifted, home, grip, frame: requestAnimationFrame(this.onFrame) };
+    const grabbedAt = { x: left + at.x, y: column.top + at.y };
+    this.flight = { lifted, home, grabbedAt, frame: requestAnimationFrame(this.onFrame) };
     this.onChange(lifted);
     return true;
   }
@@ -118,9 +118,9 @@ export class CardDragger {
     flight.frame = requestAnimationFrame(this.onFrame);
   };
 
-  private pointer({ grip }: Flight): Point {
+  private pointer({ grabbedAt }: Flight): Point {
     const { x, y } = this.travel.get();
-    return { x: grip.x + x, y: grip.y + y };
+    return { x: grabbedAt.x + x, y: grabbedAt.y + y };
   }
 
   private aim(flight: Flight, { columnIds, columnWidth }: Stage): CardMove {
@@ -136,7 +136,7 @@ export class CardDragger {
   private scrollAtEdges(flight: Flight, { scroller, width }: Stage, elapsed: number): void {
     const { x, y } = this.pointer(flight);
     const column = this.columns.get(flight.lifted.move.columnId);
-    if (!column || Math.hypot(x - flight.grip.x, y - flight.grip.y) < SLACK) return;
+    if (!column || Math.hypot(x - flight.grabbedAt.x, y - flight.grabbedAt.y) < SLACK) return;
 
     const { list, top } = column;
     const sideways = elapsed * edgeSpeed(x, width);

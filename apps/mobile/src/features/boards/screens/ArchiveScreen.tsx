@@ -2,7 +2,7 @@ import type { ListedTask } from '@office/core/boards';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IconButton, ListRow, PagedList, showSuccess } from '@/components/common';
+import { IconButton, ListRow, PagedList, showSuccess } from '@/components';
 import { StackScreen } from '@/components/screen';
 import { formatDate } from '@/i18n/dates';
 import type { ScreenProps } from '@/navigation/routes';

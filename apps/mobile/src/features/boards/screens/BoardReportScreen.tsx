@@ -9,8 +9,8 @@ import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { Button, Card, ListRow, Loaded, nameOf, Row, Section, Text } from '@/components';
 import { BarChart, ProgressRing } from '@/components/charts';
-import { Button, Card, ListRow, Loaded, nameOf, Row, Section, Text } from '@/components/common';
 import { LoadedScreen, Scroll, StackScreen } from '@/components/screen';
 import { formatDate, formatter } from '@/i18n/dates';
 import type { ScreenProps } from '@/navigation/routes';

@@ -3,15 +3,15 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { ProgressBar, Row, SearchBox, Stack, Text } from '@/components/common';
+import { ProgressBar, Row, SearchBox, Stack, Text } from '@/components';
 import { LoadedScreen, StackScreen } from '@/components/screen';
 import { useSearch } from '@/hooks/useSearch';
-import { BoardColumns } from '@/navigation/gestures';
 import type { ScreenProps } from '@/navigation/routes';
 import { layout, space } from '@/theme';
 
 import { ArchivedBanner } from '../components/ArchivedBanner';
 import { BoardActions } from '../components/BoardActions';
+import { BoardColumnsSlot } from '../components/BoardColumnsSlot';
 import { CardFilterDialog, EVERY_CARD } from '../components/FilterDialogs';
 import { useBoard, useEditBoard } from '../hooks/boards';
 import { useCards, useFilteredCards } from '../hooks/cards';
@@ -60,7 +60,7 @@ function OpenBoard({ board }: { board: BoardDetail }): ReactElement {
             </View>
           </Row>
         </Stack>
-        <BoardColumns
+        <BoardColumnsSlot.View
           board={board}
           cards={shown}
           today={today.date}

@@ -29,11 +29,11 @@ async function boardWithPlan() {
 
 function dragFirstCardRight(distance) {
   const [hold] = column('To do').UNSAFE_getByType(GestureDetector).props.gesture.toGestureArray();
-  const grip = { x: 100, y: 30, absoluteX: 115, absoluteY: 300 };
+  const grabbedAt = { x: 100, y: 30, absoluteX: 115, absoluteY: 300 };
   fireGestureHandler(hold, [
-    { ...grip, state: State.BEGAN },
-    { ...grip, state: State.ACTIVE },
-    { ...grip, absoluteX: grip.absoluteX + distance },
+    { ...grabbedAt, state: State.BEGAN },
+    { ...grabbedAt, state: State.ACTIVE },
+    { ...grabbedAt, absoluteX: grabbedAt.absoluteX + distance },
   ]);
 }
 

@@ -3,7 +3,7 @@ import type { Member } from '@office/core/organization';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ListRow, PagedList, PersonRow, Section } from '@/components/common';
+import { ListRow, PagedList, PersonRow, Section } from '@/components';
 import { LoadedScreen, StackScreen } from '@/components/screen';
 import type { ScreenProps } from '@/navigation/routes';
 import { useAppNavigation } from '@/navigation/useAppNavigation';

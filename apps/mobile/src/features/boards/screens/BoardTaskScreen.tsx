@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Icon, Stack, Tappable, Text } from '@/components/common';
+import { Icon, Stack, Tappable, Text } from '@/components';
 import { LoadedScreen } from '@/components/screen';
 import { ThreadScreen } from '@/features/threads';
 import type { ScreenProps } from '@/navigation/routes';

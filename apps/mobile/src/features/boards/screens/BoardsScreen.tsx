@@ -8,7 +8,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Segments } from '@/components/common';
+import { Segments } from '@/components';
 import { TabScreen } from '@/components/screen';
 import type { TabRoutes } from '@/navigation/routes';
 import { layout, space } from '@/theme';

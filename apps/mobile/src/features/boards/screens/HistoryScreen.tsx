@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PagedList } from '@/components/common';
+import { PagedList } from '@/components';
 import { StackScreen } from '@/components/screen';
 import type { ScreenProps } from '@/navigation/routes';
 

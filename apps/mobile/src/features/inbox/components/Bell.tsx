@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { IconButton, Text } from '@/components/common';
+import { IconButton, Text } from '@/components';
 import { colors, radius, space } from '@/theme';
 
 import { useUnreadCount } from '../hooks/notices';

@@ -1,23 +1,13 @@
 import type { Instant } from '@office/core/common';
 import type { Notice } from '@office/core/inbox';
-import type { SubjectKind } from '@office/core/notices';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Avatar, Card, Fact, nameOf, Row, Stack, Text, type IconName } from '@/components/common';
+import { Avatar, Card, Fact, nameOf, Row, Stack, Text } from '@/components';
 import { formatAgo } from '@/i18n/dates';
+import { subjects } from '@/navigation/subjects';
 import { colors, radius } from '@/theme';
-
-const ICONS: Record<SubjectKind, IconName> = {
-  scheduleItem: 'calendar-outline',
-  board: 'albums-outline',
-  task: 'checkbox-outline',
-  activity: 'ticket-outline',
-  article: 'newspaper-outline',
-  topic: 'chatbubbles-outline',
-  member: 'person-outline',
-};
 
 interface NoticeCardProps {
   notice: Notice;
@@ -39,7 +29,7 @@ export function NoticeCard({ notice, now, onPress }: NoticeCardProps): ReactElem
           <Text variant={isUnread ? 'strong' : 'label'} color={isUnread ? 'accentText' : 'body'}>
             {notice.title}
           </Text>
-          <Fact icon={ICONS[notice.subjectKind]} text={formatAgo(notice.createdAt, now)} />
+          <Fact icon={subjects[notice.subjectKind].icon} text={formatAgo(notice.createdAt, now)} />
         </Stack>
         {isUnread && <View role="img" aria-label={t('unread')} style={styles.dot} />}
       </Row>

@@ -1,5 +1,5 @@
 import type { Notice, Unread } from '@office/core/inbox';
-import { SubjectKind } from '@office/core/notices';
+import { SubjectKind } from '@office/core/subjects';
 import { useMutation, useQuery } from '@tanstack/react-query';
 
 import type { PagedQuery } from '@/api/paging';

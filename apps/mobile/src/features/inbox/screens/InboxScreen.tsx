@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useOnline } from '@/api/connection';
-import { Button, PagedList } from '@/components/common';
+import { Button, PagedList } from '@/components';
 import { StackScreen } from '@/components/screen';
 import { useNow } from '@/hooks/useNow';
 import { space } from '@/theme';

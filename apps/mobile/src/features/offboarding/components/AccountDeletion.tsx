@@ -2,18 +2,9 @@ import type { Departure } from '@office/core/offboarding';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  Banner,
-  Button,
-  Dialog,
-  ListRow,
-  Loaded,
-  nameOf,
-  Section,
-  Text,
-} from '@/components/common';
+import { Banner, Button, Dialog, ListRow, Loaded, nameOf, Section, Text } from '@/components';
 
-import { useDeleteAccount, useDeparture } from '../hooks/leaving';
+import { useDeleteAccount, useDeparture } from '../hooks/offboarding';
 import { Consequence, HandoverCounts, hasAnything } from './Consequences';
 
 function Outcome({ departure }: { departure: Departure }): ReactElement {

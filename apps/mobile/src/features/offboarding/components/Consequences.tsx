@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Icon, Row, Text, type IconName } from '@/components/common';
+import { Icon, Row, Text, type IconName } from '@/components';
 import { layout } from '@/theme';
 
 const ICONS = {

@@ -2,7 +2,7 @@ import type { Person } from '@office/core/organization';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, Button, Card, Loaded, Section, showSuccess, Text } from '@/components/common';
+import { Banner, Button, Card, Loaded, Section, showSuccess, Text } from '@/components';
 import { Field, PickerBox } from '@/components/form';
 import { DetailTitle, Footer, Scroll } from '@/components/screen';
 import {
@@ -15,7 +15,7 @@ import type { ScreenProps } from '@/navigation/routes';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 
 import { Consequence, HandoverCounts, hasAnything } from '../components/Consequences';
-import { useHandover, useRemoveMember } from '../hooks/leaving';
+import { useHandover, useRemoveMember } from '../hooks/offboarding';
 
 interface SuccessorFieldProps {
   leaverId: string;

@@ -2,7 +2,7 @@ import { NAME_LIMIT, OrganizationEdit } from '@office/core/organization';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ListRow, Section } from '@/components/common';
+import { ListRow, Section } from '@/components';
 import { FormDialog, TextField, useCheckedForm } from '@/components/form';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 

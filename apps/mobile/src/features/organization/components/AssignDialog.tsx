@@ -2,7 +2,7 @@ import { Assignment, type MemberEdit } from '@office/core/organization';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { showSuccess } from '@/components/common';
+import { showSuccess } from '@/components';
 import { FormDialog, useCheckedForm } from '@/components/form';
 
 import { useAssignMembers } from '../hooks/members';

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Chip, Row } from '@/components/common';
+import { Chip, Row } from '@/components';
 
 const SHOWN_AT_FIRST = 12;
 

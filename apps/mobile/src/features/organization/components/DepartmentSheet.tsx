@@ -4,7 +4,7 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Choice, ListCell, NothingHere, NotLoaded } from '@/components/common';
+import { Choice, ListCell, NothingHere, NotLoaded } from '@/components';
 import { useSearch } from '@/hooks/useSearch';
 
 import { useDepartments } from '../hooks/departments';

@@ -2,7 +2,7 @@ import { headCountOf } from '@office/core/organization';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Row, Text } from '@/components/common';
+import { Button, Row, Text } from '@/components';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 
 import { useStructure } from '../hooks/departments';

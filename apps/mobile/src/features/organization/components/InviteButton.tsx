@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IconButton } from '@/components/common';
+import { IconButton } from '@/components';
 
 import { InviteDialog } from './InviteDialog';
 import { useIsAdministrator } from './MembershipProvider';

@@ -3,11 +3,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Button, confirmed, Dialog, Loaded, Row, Stack, Text } from '@/components/common';
+import { Button, confirmed, Dialog, Loaded, Row, Stack, Text } from '@/components';
 import { formatDayAndTime } from '@/i18n/dates';
 import { colors, radius, space } from '@/theme';
 
-import { copy } from '../copy';
+import { copy } from '../clipboard';
 import { useCreateInvite, useEndInvite, useInvite } from '../hooks/invite';
 
 const HALF = INVITE_CODE_LENGTH / 2;

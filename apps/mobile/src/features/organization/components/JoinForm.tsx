@@ -9,7 +9,7 @@ import { randomUUID } from 'expo-crypto';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Segments } from '@/components/common';
+import { Segments } from '@/components';
 import { CodeField, SubmitButton, TextField, useCheckedForm } from '@/components/form';
 import { deviceZone } from '@/i18n/dates';
 

@@ -2,7 +2,7 @@ import type { Member } from '@office/core/organization';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PersonRow, Pill } from '@/components/common';
+import { PersonRow, Pill } from '@/components';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 
 import { useMembership } from './MembershipProvider';

@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { PagedQuery } from '@/api/paging';
-import { Avatar, Choice, PagedList } from '@/components/common';
+import { Avatar, Choice, PagedList } from '@/components';
 import { useSearch, type Search } from '@/hooks/useSearch';
 
 import { useMembers } from '../hooks/members';

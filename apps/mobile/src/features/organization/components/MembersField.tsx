@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Button, nameOf, Row, showFailure, Text } from '@/components/common';
+import { Button, nameOf, Row, showFailure, Text } from '@/components';
 import { Field, PickerBox, type BoundFieldProps } from '@/components/form';
 import { layout } from '@/theme';
 

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Choice, Stack } from '@/components/common';
+import { Choice, Stack } from '@/components';
 import { Field, type BoundFieldProps } from '@/components/form';
 
 interface PermissionSwitchesProps {

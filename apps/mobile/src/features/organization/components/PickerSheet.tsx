@@ -2,7 +2,7 @@ import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type TextInput } from 'react-native';
 
-import { Button, SearchBox, Sheet, Stack } from '@/components/common';
+import { Button, SearchBox, Sheet, Stack } from '@/components';
 import type { Search } from '@/hooks/useSearch';
 import { layout, space, useIsWide } from '@/theme';
 

@@ -2,7 +2,7 @@ import type { MemberDetail, Role } from '@office/core/organization';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, FactTile, FactTiles } from '@/components/common';
+import { Button, FactTile, FactTiles } from '@/components';
 
 import { useDepartments } from '../hooks/departments';
 import { useEditMember } from '../hooks/members';

@@ -2,7 +2,7 @@ import type { Permission, Role } from '@office/core/organization';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionMenu, Card, confirmed, Fact, Pill, Row, Stack, Text } from '@/components/common';
+import { ActionMenu, Card, confirmed, Fact, Pill, Row, Stack, Text } from '@/components';
 
 import { useDeleteRole, useEditRole } from '../hooks/roles';
 import { AssignDialog } from './AssignDialog';

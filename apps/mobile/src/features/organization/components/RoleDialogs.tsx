@@ -3,15 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import {
-  Button,
-  Choice,
-  confirmed,
-  Dialog,
-  Loaded,
-  Text,
-  type ButtonProps,
-} from '@/components/common';
+import { Button, Choice, confirmed, Dialog, Loaded, Text, type ButtonProps } from '@/components';
 import { FormDialog, TextField, useEditor } from '@/components/form';
 import { i18n } from '@/i18n';
 

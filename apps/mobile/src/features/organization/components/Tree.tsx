@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { itemsOf } from '@/api/paging';
-import { Button, Icon, ListCell, Loaded, Stack, Tappable, Text } from '@/components/common';
+import { Button, Icon, ListCell, Loaded, Stack, Tappable, Text } from '@/components';
 import { colors, layout, radius, size, space } from '@/theme';
 
 import type { Structure } from '../hooks/departments';

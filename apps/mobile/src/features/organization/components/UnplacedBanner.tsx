@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner } from '@/components/common';
+import { Banner } from '@/components';
 
 import { useIsAdministrator, useMembership } from './MembershipProvider';
 

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Chip, FactTile, FactTiles, Row } from '@/components/common';
+import { Chip, FactTile, FactTiles, Row } from '@/components';
 import { Field, type CheckedForm } from '@/components/form';
 import { useNow } from '@/hooks/useNow';
 import { firstDayOfWeek, formatTime, formatWeekday, formatZone } from '@/i18n/dates';

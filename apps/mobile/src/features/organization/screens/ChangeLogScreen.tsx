@@ -1,16 +1,16 @@
-import type { LogEntry } from '@office/core/organization';
+import type { LogRecord } from '@office/core/organization';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Avatar, Card, nameOf, PagedList, Row, Stack, Text } from '@/components/common';
+import { Avatar, Card, nameOf, PagedList, Row, Stack, Text } from '@/components';
 import { formatDayAndTime } from '@/i18n/dates';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 
 import { AdministrationScreen } from '../components/AdministrationScreen';
-import { useLog } from '../hooks/log';
+import { useLog } from '../hooks/changeLog';
 
-/** Opens the profile of whoever the entry is about, or else of who did it. */
-function Entry({ actor, member, change, at }: LogEntry): ReactElement {
+/** Opens the profile of whoever the record is about, or else of who did it. */
+function Entry({ actor, member, change, at }: LogRecord): ReactElement {
   const { t } = useTranslation('organization');
   const navigation = useAppNavigation();
   const { id, status } = member ?? actor;
@@ -23,7 +23,7 @@ function Entry({ actor, member, change, at }: LogEntry): ReactElement {
         <Avatar person={actor} />
         <Stack gap="tiny" fill>
           <Text color="text">
-            {t(`log.entries.${kind}`, {
+            {t(`log.records.${kind}`, {
               actor: nameOf(actor),
               member: nameOf(member ?? actor),
               name,
@@ -46,7 +46,7 @@ function Entries(): ReactElement {
       query={useLog()}
       gap="small"
       empty={{ icon: 'time-outline', title: t('log.none'), hint: t('log.noneHint') }}
-      renderItem={(entry) => <Entry {...entry} />}
+      renderItem={(record) => <Entry {...record} />}
     />
   );
 }

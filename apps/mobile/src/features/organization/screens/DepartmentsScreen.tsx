@@ -12,7 +12,7 @@ import {
   Loaded,
   NothingHere,
   type MenuAction,
-} from '@/components/common';
+} from '@/components';
 import { inOneLine } from '@/i18n/lines';
 import { layout } from '@/theme';
 

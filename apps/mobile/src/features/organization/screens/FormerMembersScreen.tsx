@@ -2,7 +2,7 @@ import type { FormerMember } from '@office/core/organization';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Card, confirmed, Fact, PagedList, SearchBox, Text } from '@/components/common';
+import { Button, Card, confirmed, Fact, PagedList, SearchBox, Text } from '@/components';
 import { useSearch } from '@/hooks/useSearch';
 import { formatDate } from '@/i18n/dates';
 import { useAppNavigation } from '@/navigation/useAppNavigation';

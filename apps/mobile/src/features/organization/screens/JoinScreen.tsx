@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Button, Row, Text } from '@/components/common';
-import { EntryScreen } from '@/components/screen';
+import { Button, Row, Text } from '@/components';
+import { OnboardingScreen } from '@/components/screen';
 import { useSignOut } from '@/features/auth';
 import type { ScreenProps } from '@/navigation/routes';
 
@@ -19,7 +19,7 @@ export function JoinScreen({
   const email = useMe().data?.account.email ?? '';
   const signOut = useSignOut();
   return (
-    <EntryScreen title={t('join.title')} lead={t('join.lead')}>
+    <OnboardingScreen title={t('join.title')} lead={t('join.lead')}>
       <JoinForm key={code} code={code} />
       <Text color="muted" centered>
         {t('join.signedInAs', { email })}
@@ -28,7 +28,7 @@ export function JoinScreen({
         <Button kind="link" label={t('join.signOut')} onPress={() => signOut.mutate()} />
         {footer}
       </Row>
-    </EntryScreen>
+    </OnboardingScreen>
   );
 }
 

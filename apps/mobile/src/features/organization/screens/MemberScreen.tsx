@@ -13,14 +13,14 @@ import {
   Stack,
   Text,
   type IconName,
-} from '@/components/common';
+} from '@/components';
 import { DetailTitle, LoadedScreen, Scroll, StackScreen } from '@/components/screen';
 import type { ScreenProps } from '@/navigation/routes';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 
+import { copy } from '../clipboard';
 import { Placement } from '../components/Placement';
 import { WorkingTime } from '../components/WorkingTime';
-import { copy } from '../copy';
 import { useMember } from '../hooks/members';
 
 interface ContactRowProps {

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Loaded, PagedList, SearchBox, Stack } from '@/components/common';
+import { Loaded, PagedList, SearchBox, Stack } from '@/components';
 import { StackScreen } from '@/components/screen';
 import { useSearch } from '@/hooks/useSearch';
 import { layout } from '@/theme';

@@ -3,10 +3,16 @@ import { NAME_LIMIT, ProfileEdit, type Member } from '@office/core/organization'
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Avatar, Button, Row } from '@/components/common';
-import { FormScreen, MomentField, TextField, useEditor, ZoneField } from '@/components/form';
+import { Avatar, Button, Row } from '@/components';
+import {
+  choosePicture,
+  FormScreen,
+  MomentField,
+  TextField,
+  useEditor,
+  ZoneField,
+} from '@/components/form';
 import { useGoBack } from '@/navigation/useGoBack';
-import { pickPicture } from '@/platform/pickPicture';
 
 import { useMembership } from '../components/MembershipProvider';
 import { WorkingDaysField } from '../components/WorkingTime';
@@ -30,7 +36,7 @@ function PhotoControls({ member }: { member: Member }): ReactElement {
   const setPhoto = useSetPhoto();
 
   async function choose(): Promise<void> {
-    const picture = await pickPicture(PHOTO_SHAPE);
+    const picture = await choosePicture(PHOTO_SHAPE);
     if (picture) setPhoto.mutate(picture);
   }
 

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IconButton, Loaded, Text } from '@/components/common';
+import { IconButton, Loaded, Text } from '@/components';
 import { Scroll } from '@/components/screen';
 
 import { AdministrationScreen } from '../components/AdministrationScreen';

@@ -1,3 +1,4 @@
+import type { OrganizationRoutes } from '@/navigation/routes';
 import type { ScreenTable } from '@/navigation/screenTable';
 
 import { ChangeLogScreen } from './ChangeLogScreen';
@@ -9,16 +10,6 @@ import { ProfileEditorScreen } from './ProfileEditorScreen';
 import { RolesScreen } from './RolesScreen';
 
 export { JoinScreen } from './JoinScreen';
-
-export type OrganizationRoutes = {
-  Organization: undefined;
-  Member: { id: string };
-  EditMyProfile: undefined;
-  Departments: undefined;
-  Roles: undefined;
-  FormerMembers: undefined;
-  ChangeLog: undefined;
-};
 
 export const organizationScreens: ScreenTable<OrganizationRoutes> = {
   Organization: { path: 'organization', tab: 'More', component: OrganizationScreen },

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking, Platform } from 'react-native';
 
-import { Banner, Button, IconButton } from '@/components/common';
-import { askToNotify, declineOffer, useNotificationAccess } from '@/hooks/useNotificationAccess';
+import { askToNotify, declineOffer, useNotificationAccess } from '../hooks/access';
+import { Banner, Button, IconButton } from '@/components';
 
 /** Says that notifications are not allowed: once the member has a reminder, or `always`. */
 export function ReminderBanner({ always }: { always?: boolean }): ReactElement | null {

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 
-import { Text } from '@/components/common';
+import { Text } from '@/components';
 
 import { ReminderBanner } from './ReminderBanner';
 

@@ -3,14 +3,10 @@ import { focusManager, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { Platform } from 'react-native';
 
+import { notifier } from '../services/notifier';
 import { useInForeground } from '@/api/connection';
 import { onSessionEnd } from '@/api/session';
-import {
-  askToNotify,
-  readNotificationAccess,
-  useNotificationAccess,
-} from '@/hooks/useNotificationAccess';
-import { notifier } from '@/platform/notifier';
+import { askToNotify, readNotificationAccess, useNotificationAccess } from './access';
 
 import { backgroundSync } from '../services/backgroundSync';
 import { announceNotices, forgetNotices } from '../services/notices';

@@ -1,14 +1,14 @@
 import { noticePath } from '@office/core/inbox';
 
 import { queryClient } from '@/api/queryClient';
-import { nameOf } from '@/components/common';
+import { nameOf } from '@/components';
 import { i18n } from '@/i18n';
-import { notifier } from '@/platform/notifier';
-import { shelf } from '@/platform/shelf';
+import { storageArea } from '@/platform/storage';
+import { notifier } from './notifier';
 
 import { sources } from './sources';
 
-const known = shelf('notices');
+const known = storageArea('notices');
 
 export const forgetNotices = known.clear;
 

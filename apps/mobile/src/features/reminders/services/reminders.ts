@@ -1,12 +1,12 @@
 import { upcomingReminders, type Reminder } from '@office/core/schedule';
 
+import { useNotificationAccess } from '../hooks/access';
 import { queryClient } from '@/api/queryClient';
-import { useNotificationAccess } from '@/hooks/useNotificationAccess';
 import { i18n } from '@/i18n';
 import { deviceZone, formatDay, formatDayAndTime } from '@/i18n/dates';
 import { inOneLine } from '@/i18n/lines';
-import { notifier } from '@/platform/notifier';
-import type { TimedNotification } from '@/platform/notifier.types';
+import type { TimedNotification } from '@/platform/notifier/types';
+import { notifier } from './notifier';
 
 import { sources } from './sources';
 

@@ -3,34 +3,34 @@ import { useDeferredValue, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { NothingHere, Section } from '@/components/common';
+import { NothingHere, Section } from '@/components';
 import { FirstSteps } from '@/features/organization';
 import { layout } from '@/theme';
 
-import type { Entry } from '../entries';
+import type { CalendarEvent } from '../calendarEvents';
 import { describeHours, formatLongDay } from '../wording';
-import { EntryCard } from './EntryCard';
+import { EventCard } from './EventCard';
 
 const A_SCREENFUL = 6;
 
 interface AgendaProps {
   date: PlainDate;
   now: Instant;
-  entries: Entry[];
+  events: CalendarEvent[];
 }
 
 /** On a new day, the cards below the first screenful wait until that is painted. */
-export function Agenda({ date, now, entries }: AgendaProps): ReactElement {
+export function Agenda({ date, now, events }: AgendaProps): ReactElement {
   const { t } = useTranslation('schedule');
-  const shown = useDeferredValue(date) === date ? entries : entries.slice(0, A_SCREENFUL);
+  const shown = useDeferredValue(date) === date ? events : events.slice(0, A_SCREENFUL);
 
   return (
     <View style={layout.gutter}>
       <Section title={formatLongDay(date)}>
-        {shown.map((entry, row) => (
-          <EntryCard key={row} entry={entry} now={now} when={describeHours(entry)} />
+        {shown.map((event, row) => (
+          <EventCard key={row} event={event} now={now} when={describeHours(event)} />
         ))}
-        {entries.length === 0 && (
+        {events.length === 0 && (
           <>
             <FirstSteps />
             <NothingHere icon="calendar-outline" title={t('empty.title')} hint={t('empty.hint')} />

@@ -4,27 +4,27 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { Icon, Tappable, Text } from '@/components/common';
+import { Icon, Tappable, Text } from '@/components';
 import { DragSurface } from '@/components/drag';
 import { size, space } from '@/theme';
 
-import type { Entry } from '../entries';
-import { useEntryDrag, withHeld } from '../hooks/dragging';
-import { useMoveEntry } from '../hooks/moving';
-import { BAR_HEIGHT, EntryBlock } from './EntryBlock';
+import type { CalendarEvent } from '../calendarEvents';
+import { useEventDrag, withHeld } from '../hooks/dragEvent';
+import { useMoveEvent } from '../hooks/moveEvent';
+import { BAR_HEIGHT, EventBlock } from './EventBlock';
 
 const FOLDED_LANES = 3;
 const UNFOLDED_LANES = 8;
 
-type Bar = Stretch & Lane & { entry: Entry };
+type Bar = Stretch & Lane & { event: CalendarEvent };
 
-function barsOf(entries: Entry[], dates: PlainDate[]): Bar[] {
+function barsOf(events: CalendarEvent[], dates: PlainDate[]): Bar[] {
   const [first = ''] = dates;
   return inLanes(
-    entries.map((entry) => ({
-      entry,
-      start: Math.max(0, daysBetween(first, entry.firstDate)),
-      end: Math.min(dates.length, daysBetween(first, entry.lastDate) + 1),
+    events.map((event) => ({
+      event,
+      start: Math.max(0, daysBetween(first, event.firstDate)),
+      end: Math.min(dates.length, daysBetween(first, event.lastDate) + 1),
     })),
   );
 }
@@ -32,24 +32,24 @@ function barsOf(entries: Entry[], dates: PlainDate[]): Bar[] {
 /** What lasts a day or more, as bars across its days. */
 export function AllDayRow({
   dates,
-  entries,
+  events,
 }: {
   dates: PlainDate[];
-  entries: Entry[];
+  events: CalendarEvent[];
 }): ReactElement {
   const { t } = useTranslation('schedule');
   const [folded, setFolded] = useState(true);
-  const { held, surface } = useEntryDrag({
+  const { held, surface } = useEventDrag({
     columns: dates.length,
     holdAt({ x, y }) {
-      const entry = barsOf(entries, dates).find(
+      const event = barsOf(events, dates).find(
         ({ start, end, lane }) => x >= start && x < end && lane === Math.floor(y / BAR_HEIGHT),
-      )?.entry;
-      return entry?.item?.can.edit ? { entry, changes: 'days' } : undefined;
+      )?.event;
+      return event?.item?.can.edit ? { event, changes: 'days' } : undefined;
     },
-    onDrop: useMoveEntry(),
+    onDrop: useMoveEvent(),
   });
-  const bars = barsOf(withHeld(entries, held), dates);
+  const bars = barsOf(withHeld(events, held), dates);
   const upper = bars.filter(({ lane }) => lane < FOLDED_LANES);
   const lower = bars.length - upper.length;
   const shown = folded && !held ? upper : bars;
@@ -61,11 +61,11 @@ export function AllDayRow({
           {...surface}
           style={{ height: Math.max(0, ...shown.map(({ lane }) => lane + 1)) * BAR_HEIGHT }}
         >
-          {shown.map(({ entry, start, end, lane }) => (
-            <EntryBlock
-              key={entry.key}
-              entry={entry}
-              held={entry === held}
+          {shown.map(({ event, start, end, lane }) => (
+            <EventBlock
+              key={event.key}
+              event={event}
+              held={event === held}
               place={{ top: lane * BAR_HEIGHT, from: start / dates.length, to: end / dates.length }}
             />
           ))}

@@ -3,12 +3,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Card, Choice, Icon, Row, Tappable, Text } from '@/components/common';
+import { Card, Choice, Icon, Row, Tappable, Text } from '@/components';
 import { Footer } from '@/components/screen';
 import { formatDay } from '@/i18n/dates';
 import { colors, radius, size, space } from '@/theme';
 
-import type { Entry } from '../entries';
+import type { CalendarEvent } from '../calendarEvents';
 import { useParticipate } from '../hooks/items';
 
 /** A participant's answer, which holds for a whole series. */
@@ -46,10 +46,10 @@ export function AnswerBar({ item }: { item: ScheduleItem }): ReactElement {
 }
 
 /** Leaves out one occurrence of a series in which the member takes part. */
-export function SkipSwitch({ entry }: { entry: Entry }): ReactElement | null {
+export function SkipSwitch({ event }: { event: CalendarEvent }): ReactElement | null {
   const { t } = useTranslation('schedule');
   const { mutate } = useParticipate();
-  const { id, state, occurrence: date } = entry;
+  const { id, state, occurrence: date } = event;
   if (!date || state === 'declined') return null;
 
   return (
@@ -58,7 +58,7 @@ export function SkipSwitch({ entry }: { entry: Entry }): ReactElement | null {
         writes
         role="switch"
         label={t('answering.skip')}
-        detail={formatDay(entry.firstDate)}
+        detail={formatDay(event.firstDate)}
         checked={state === 'skipped'}
         onChange={(skipped) => mutate({ id, occurrence: { date, skipped } })}
       />

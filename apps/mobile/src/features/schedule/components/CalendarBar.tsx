@@ -3,16 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import {
-  Button,
-  Dialog,
-  Icon,
-  IconButton,
-  Row,
-  Segments,
-  Tappable,
-  Text,
-} from '@/components/common';
+import { Button, Dialog, Icon, IconButton, Row, Segments, Tappable, Text } from '@/components';
 import { Field, MomentBox } from '@/components/form';
 import { layout, radius, size, space } from '@/theme';
 

@@ -2,7 +2,7 @@ import { rangeOf, type Span } from '@office/core/schedule';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner } from '@/components/common';
+import { Banner } from '@/components';
 
 import { useClashingItems } from '../hooks/clashes';
 

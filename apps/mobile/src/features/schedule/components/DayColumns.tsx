@@ -16,29 +16,29 @@ import { deviceZone } from '@/i18n/dates';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { layout } from '@/theme';
 
-import { dated, entriesOn, type Entry } from '../entries';
-import { SNAP_MINUTES, useEntryDrag, withHeld, type Hold } from '../hooks/dragging';
-import { useMoveEntry } from '../hooks/moving';
-import { BAR_HEIGHT, EntryBlock, RESIZE_EDGE } from './EntryBlock';
+import { dated, eventsOn, type CalendarEvent } from '../calendarEvents';
+import { SNAP_MINUTES, useEventDrag, withHeld, type Hold } from '../hooks/dragEvent';
+import { useMoveEvent } from '../hooks/moveEvent';
+import { BAR_HEIGHT, EventBlock, RESIZE_EDGE } from './EventBlock';
 
-/** One day's piece of an entry. `start` and `end` count minutes; `left` and `right`, columns. */
+/** One day's piece of an event. `start` and `end` count minutes; `left` and `right`, columns. */
 interface Block extends Stretch {
-  entry: Entry;
+  event: CalendarEvent;
   date: PlainDate;
   left: number;
   right: number;
 }
 
-function stretchOn(date: PlainDate, entry: Entry): Stretch & { entry: Entry } {
-  const begins = Math.max(0, minutesInto(date, entry.startAt, deviceZone));
-  const ends = Math.min(MINUTES_IN_A_DAY, minutesInto(date, entry.endAt, deviceZone));
+function stretchOn(date: PlainDate, event: CalendarEvent): Stretch & { event: CalendarEvent } {
+  const begins = Math.max(0, minutesInto(date, event.startAt, deviceZone));
+  const ends = Math.min(MINUTES_IN_A_DAY, minutesInto(date, event.endAt, deviceZone));
   const start = Math.min(begins, MINUTES_IN_A_DAY - BAR_HEIGHT);
-  return { entry, start, end: Math.max(ends, start + BAR_HEIGHT) };
+  return { event, start, end: Math.max(ends, start + BAR_HEIGHT) };
 }
 
-function blocksOf(entries: Entry[], dates: PlainDate[]): Block[] {
+function blocksOf(events: CalendarEvent[], dates: PlainDate[]): Block[] {
   return dates.flatMap((date, column) =>
-    inLanes(entriesOn(entries, date).map((entry) => stretchOn(date, entry))).map(
+    inLanes(eventsOn(events, date).map((event) => stretchOn(date, event))).map(
       ({ lane, lanes, ...stretch }) => ({
         ...stretch,
         date,
@@ -49,11 +49,11 @@ function blocksOf(entries: Entry[], dates: PlainDate[]): Block[] {
   );
 }
 
-function isResizable({ entry, date }: Block): boolean {
-  return Boolean(entry.item?.can.edit) && date === entry.lastDate;
+function isResizable({ event, date }: Block): boolean {
+  return Boolean(event.item?.can.edit) && date === event.lastDate;
 }
 
-function draftAt(date: PlainDate, minutes: number, title: string): Entry {
+function draftAt(date: PlainDate, minutes: number, title: string): CalendarEvent {
   const startAt = instantInto(date, Math.floor(minutes / SNAP_MINUTES) * SNAP_MINUTES, deviceZone);
   const timing = dated({ ...spanFrom(startAt, SNAP_MINUTES * MINUTE), allDay: false });
   return { key: 'draft', kind: 'own', id: '', title, place: null, ...timing };
@@ -61,35 +61,35 @@ function draftAt(date: PlainDate, minutes: number, title: string): Entry {
 
 interface DayColumnsProps {
   dates: PlainDate[];
-  entries: Entry[];
-  /** What lies under the entries. */
+  events: CalendarEvent[];
+  /** What lies under the events. */
   children: ReactNode;
 }
 
-/** The entries of the time grid. Dragging one moves or resizes it; dragging beside them draws a new one. */
-export function DayColumns({ dates, entries, children }: DayColumnsProps): ReactElement {
+/** The events of the time grid. Dragging one moves or resizes it; dragging beside them draws a new one. */
+export function DayColumns({ dates, events, children }: DayColumnsProps): ReactElement {
   const { t } = useTranslation('schedule');
   const navigation = useAppNavigation();
-  const move = useMoveEntry();
+  const move = useMoveEvent();
 
   function holdAt({ x, y }: Point): Hold | undefined {
     const date = dates[Math.floor(x)];
-    const block = blocksOf(entries, dates).find(
+    const block = blocksOf(events, dates).find(
       ({ left, right, start, end }) => x >= left && x < right && y >= start && y < end,
     );
-    if (!block) return date ? { entry: draftAt(date, y, t('newItem')), changes: 'end' } : undefined;
-    if (!block.entry.item?.can.edit) return undefined;
+    if (!block) return date ? { event: draftAt(date, y, t('newItem')), changes: 'end' } : undefined;
+    if (!block.event.item?.can.edit) return undefined;
     const isOnEdge = isResizable(block) && y >= block.end - RESIZE_EDGE;
-    return { entry: block.entry, changes: isOnEdge ? 'end' : 'start' };
+    return { event: block.event, changes: isOnEdge ? 'end' : 'start' };
   }
 
-  function create(draft: Entry): void {
+  function create(draft: CalendarEvent): void {
     const { date, time } = wallClockAt(draft.startAt, deviceZone);
     const minutes = String(durationOf(draft) / MINUTE);
     navigation.navigate('NewScheduleItem', { date, time: time.slice(0, 5), minutes });
   }
 
-  const { held, surface } = useEntryDrag({
+  const { held, surface } = useEventDrag({
     columns: dates.length,
     holdAt,
     onDrop: (before, after) => (after.item ? move(before, after) : create(after)),
@@ -98,13 +98,13 @@ export function DayColumns({ dates, entries, children }: DayColumnsProps): React
   return (
     <DragSurface {...surface} style={layout.fill}>
       {children}
-      {blocksOf(withHeld(entries, held), dates).map((block) => {
-        const { entry, date, start, end, left, right } = block;
+      {blocksOf(withHeld(events, held), dates).map((block) => {
+        const { event, date, start, end, left, right } = block;
         return (
-          <EntryBlock
-            key={`${entry.key} ${date === entry.firstDate ? 'first' : date}`}
-            entry={entry}
-            held={entry === held}
+          <EventBlock
+            key={`${event.key} ${date === event.firstDate ? 'first' : date}`}
+            event={event}
+            held={event === held}
             resizable={isResizable(block)}
             height={end - start}
             place={{ top: start, from: left / dates.length, to: right / dates.length }}

@@ -4,44 +4,44 @@ import { StyleSheet, Text } from 'react-native';
 
 import { colors, space, typography } from '@/theme';
 
-import type { Entry } from '../entries';
+import type { CalendarEvent } from '../calendarEvents';
+import { eventStyle, titleStyle } from './eventStyles';
 import { KindMark } from './KindMark';
-import { patchStyle, titleStyle } from './patches';
 
 const LINE_HEIGHT = 20;
 
 interface DayTitlesProps {
-  entries: Entry[];
+  events: CalendarEvent[];
   height: number;
-  onOpen: (entry: Entry) => void;
+  onOpen: (event: CalendarEvent) => void;
 }
 
 /**
  * The titles that fit in a month's cell. Paging redraws a hundred, so each is one bare text.
- * The keyboard and screen readers pass over them: the agenda beside the month has the same entries.
+ * The keyboard and screen readers pass over them: the agenda beside the month has the same events.
  */
-export function DayTitles({ entries, height, onOpen }: DayTitlesProps): ReactElement | null {
+export function DayTitles({ events, height, onOpen }: DayTitlesProps): ReactElement | null {
   const { t } = useTranslation('schedule');
   const lines = Math.floor(height / LINE_HEIGHT);
   if (lines < 1) return null;
-  const shown = entries.length > lines ? entries.slice(0, lines - 1) : entries;
+  const shown = events.length > lines ? events.slice(0, lines - 1) : events;
   return (
     <>
-      {shown.map((entry, line) => (
+      {shown.map((event, line) => (
         <Text
           key={line}
           numberOfLines={1}
           allowFontScaling={false}
-          onPress={() => onOpen(entry)}
-          style={[patchStyle(entry), titleStyle(entry), styles.title]}
+          onPress={() => onOpen(event)}
+          style={[eventStyle(event), titleStyle(event), styles.title]}
         >
-          <KindMark kind={entry.kind} />
-          {entry.title}
+          <KindMark kind={event.kind} />
+          {event.title}
         </Text>
       ))}
-      {shown !== entries && (
+      {shown !== events && (
         <Text allowFontScaling={false} style={[typography.meta, styles.rest]}>
-          {t('more', { hidden: entries.length - shown.length })}
+          {t('more', { hidden: events.length - shown.length })}
         </Text>
       )}
     </>

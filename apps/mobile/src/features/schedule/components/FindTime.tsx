@@ -11,13 +11,13 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { ListRow, Loaded, Section, Stack, Text } from '@/components/common';
+import { ListRow, Loaded, Section, Stack, Text } from '@/components';
 import type { CheckedForm } from '@/components/form';
 import { useNow } from '@/hooks/useNow';
 import { deviceZone, formatSpan } from '@/i18n/dates';
 
 import { useOutlook, type Outlook, type Plan } from '../hooks/availability';
-import { useEnteredSeries } from '../hooks/entering';
+import { useEnteredSeries } from '../hooks/enteredTiming';
 import { enter, type ItemValues } from '../itemValues';
 import { describeTimeIn } from '../wording';
 import { Verdict } from './Verdict';

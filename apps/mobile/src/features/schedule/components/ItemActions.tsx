@@ -3,7 +3,7 @@ import { Extent, takesAll, type ScheduleItemDetail } from '@office/core/schedule
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ask, IconButton } from '@/components/common';
+import { ask, IconButton } from '@/components';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { useGoBack } from '@/navigation/useGoBack';
 

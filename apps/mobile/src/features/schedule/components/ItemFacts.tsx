@@ -2,10 +2,10 @@ import type { ScheduleItemDetail } from '@office/core/schedule';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FactTile, FactTiles, OptionSheet } from '@/components/common';
+import { FactTile, FactTiles, OptionSheet } from '@/components';
 import { deviceZone, formatZone } from '@/i18n/dates';
 
-import type { Entry } from '../entries';
+import type { CalendarEvent } from '../calendarEvents';
 import { useEditItem, useParticipate } from '../hooks/items';
 import { describeReminder, describeRule, describeTimeIn, reminderOptions } from '../wording';
 import { WhenTile } from './WhenTile';
@@ -41,15 +41,15 @@ function ReminderTile({ item }: { item: ScheduleItemDetail }): ReactElement {
 
 export function ItemFacts({
   item,
-  entry,
+  event,
 }: {
   item: ScheduleItemDetail;
-  entry: Entry;
+  event: CalendarEvent;
 }): ReactElement {
   const { t } = useTranslation('schedule');
   return (
     <FactTiles>
-      <WhenTile event={entry} />
+      <WhenTile event={event} />
       {item.location ? <FactTile label={t('fields.location')} value={item.location} /> : null}
       {item.repeatRule !== 'none' && (
         <FactTile
@@ -62,7 +62,7 @@ export function ItemFacts({
         <FactTile
           label={t('fields.timeZone')}
           value={formatZone(item.timeZone)}
-          detail={describeTimeIn(entry.startAt, item.timeZone)}
+          detail={describeTimeIn(event.startAt, item.timeZone)}
         />
       )}
       <ReminderTile item={item} />

@@ -16,9 +16,9 @@ import { MembersField, useMembership } from '@/features/organization';
 import { useCreateItem, useEditItem } from '../hooks/items';
 import { valuesOfItem, type ItemValues } from '../itemValues';
 import { reminderOptions } from '../wording';
-import { DescriptionField, LocationField, TitleField } from './EventFields';
 import { FindTime } from './FindTime';
 import { RepeatFields } from './RepeatFields';
+import { DescriptionField, LocationField, TitleField } from './TextFields';
 import { TimingFields } from './TimingFields';
 
 interface ItemFormProps {

@@ -4,7 +4,7 @@ import type { Participant, ScheduleItemDetail } from '@office/core/schedule';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, nameOf, PersonRow, Pill, Section, Text } from '@/components/common';
+import { Button, nameOf, PersonRow, Pill, Section, Text } from '@/components';
 import { inOneLine } from '@/i18n/lines';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 

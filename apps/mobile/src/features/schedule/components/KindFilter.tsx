@@ -2,10 +2,10 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Choice, FilterToggle, Icon, Sheet } from '@/components/common';
+import { Choice, FilterToggle, Icon, Sheet } from '@/components';
 import { tones } from '@/theme';
 
-import { ENTRY_KINDS, KIND_LOOKS, type EntryKind } from '../entries';
+import { EVENT_KINDS, KIND_LOOKS, type EventKind } from '../calendarEvents';
 import { useCalendarChoices } from '../hooks/calendarState';
 
 export function KindFilter(): ReactElement {
@@ -13,11 +13,11 @@ export function KindFilter(): ReactElement {
   const [open, setOpen] = useState(false);
   const hidden = useCalendarChoices(({ hiddenKinds }) => hiddenKinds);
   const usuallyHidden = useCalendarChoices.getInitialState().hiddenKinds;
-  const changed = ENTRY_KINDS.filter(
+  const changed = EVENT_KINDS.filter(
     (kind) => hidden.includes(kind) !== usuallyHidden.includes(kind),
   );
 
-  function show(kind: EntryKind, shown: boolean): void {
+  function show(kind: EventKind, shown: boolean): void {
     const hiddenKinds = shown ? hidden.filter((other) => other !== kind) : [...hidden, kind];
     useCalendarChoices.setState({ hiddenKinds });
   }
@@ -28,7 +28,7 @@ export function KindFilter(): ReactElement {
       {open && (
         <Sheet title={t('filter')} onClose={() => setOpen(false)}>
           <View>
-            {ENTRY_KINDS.map((kind) => {
+            {EVENT_KINDS.map((kind) => {
               const { icon = 'ellipse', tone } = KIND_LOOKS[kind];
               return (
                 <Choice

@@ -3,13 +3,13 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Tappable, Text } from '@/components/common';
+import { Tappable, Text } from '@/components';
 import { formatWeekday } from '@/i18n/dates';
 import { colors, layout, radius, size, space, tones } from '@/theme';
 
-import { entriesOn, isDimmed, KIND_LOOKS, type Entry } from '../entries';
+import { eventsOn, isDimmed, KIND_LOOKS, type CalendarEvent } from '../calendarEvents';
+import { useOpenEvent } from '../hooks/calendarEvents';
 import { useShowDate } from '../hooks/calendarState';
-import { useOpenEntry } from '../hooks/entries';
 import { formatLongDay } from '../wording';
 import { DAY_NUMBER_SIZE, DayNumber } from './DayNumber';
 import { DayTitles } from './DayTitles';
@@ -17,12 +17,12 @@ import { DayTitles } from './DayTitles';
 const DOTS_SHOWN = 4;
 const TITLES_TOP = DAY_NUMBER_SIZE + space.tiny;
 
-function Dots({ entries }: { entries: Entry[] }): ReactElement {
+function Dots({ events }: { events: CalendarEvent[] }): ReactElement {
   return (
     <View style={styles.dots}>
-      {entries.slice(0, DOTS_SHOWN).map((entry) => {
-        const fill = isDimmed(entry) ? 'outline' : tones[KIND_LOOKS[entry.kind].tone].fill;
-        return <View key={entry.key} style={[styles.dot, { backgroundColor: colors[fill] }]} />;
+      {events.slice(0, DOTS_SHOWN).map((event) => {
+        const fill = isDimmed(event) ? 'outline' : tones[KIND_LOOKS[event.kind].tone].fill;
+        return <View key={event.key} style={[styles.dot, { backgroundColor: colors[fill] }]} />;
       })}
     </View>
   );
@@ -32,23 +32,23 @@ interface MonthGridProps {
   dates: PlainDate[];
   chosen: PlainDate;
   today: PlainDate;
-  entries: Entry[];
+  events: CalendarEvent[];
   /** Fills its height, with titles in place of dots. */
   roomy: boolean;
 }
 
 /** Cells are keyed by their place, so that paging updates them instead of making them anew. */
-export function MonthGrid({ dates, chosen, today, entries, roomy }: MonthGridProps): ReactElement {
+export function MonthGrid({ dates, chosen, today, events, roomy }: MonthGridProps): ReactElement {
   const { t } = useTranslation('schedule');
   const showDate = useShowDate();
-  const open = useOpenEntry();
+  const open = useOpenEvent();
   const [height, setHeight] = useState(0);
   const weeks = Array.from({ length: dates.length / 7 }, (_, row) =>
     dates.slice(row * 7, row * 7 + 7),
   );
   const titlesHeight = height / weeks.length - TITLES_TOP;
 
-  function cell(date: PlainDate, column: number, own: Entry[]): ReactElement {
+  function cell(date: PlainDate, column: number, own: CalendarEvent[]): ReactElement {
     return (
       <Tappable
         key={column}
@@ -63,17 +63,17 @@ export function MonthGrid({ dates, chosen, today, entries, roomy }: MonthGridPro
           faint={date.slice(0, 7) !== chosen.slice(0, 7)}
         />
         {roomy ? (
-          <DayTitles entries={own} height={titlesHeight} onOpen={open} />
+          <DayTitles events={own} height={titlesHeight} onOpen={open} />
         ) : (
-          <Dots entries={own} />
+          <Dots events={own} />
         )}
       </Tappable>
     );
   }
 
   function cellsOf(week: PlainDate[]): ReactElement[] {
-    const inWeek = entriesOn(entries, week[0] ?? chosen, week.at(-1));
-    return week.map((date, column) => cell(date, column, entriesOn(inWeek, date)));
+    const inWeek = eventsOn(events, week[0] ?? chosen, week.at(-1));
+    return week.map((date, column) => cell(date, column, eventsOn(inWeek, date)));
   }
 
   return (

@@ -4,20 +4,20 @@ import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 
 import { refresh } from '@/api/queryClient';
 import { localDateOf } from '@/i18n/dates';
-import { Swipe } from '@/navigation/gestures';
 import { layout, space, useIsWide } from '@/theme';
 
-import { entriesOn, type Entry } from '../entries';
+import { eventsOn, type CalendarEvent } from '../calendarEvents';
 import { Agenda } from './Agenda';
 import { MonthGrid } from './MonthGrid';
+import { MonthSwipe } from './MonthSwipe';
 import type { OnPage } from './Swipe';
 
 export interface CalendarViewProps {
   dates: PlainDate[];
   chosen: PlainDate;
   now: Instant;
-  entries: Entry[];
-  /** Says why there are no entries yet. */
+  events: CalendarEvent[];
+  /** Says why there are no events yet. */
   notLoaded?: ReactElement;
   onPage: OnPage;
 }
@@ -27,22 +27,22 @@ export function MonthView({
   dates,
   chosen,
   now,
-  entries,
+  events,
   notLoaded,
   onPage,
 }: CalendarViewProps): ReactElement {
   const isWide = useIsWide();
   const [pulled, setPulled] = useState(false);
   const grid = (
-    <Swipe onPage={onPage} style={isWide ? styles.wideGrid : styles.narrowGrid}>
+    <MonthSwipe onPage={onPage} style={isWide ? styles.wideGrid : styles.narrowGrid}>
       <MonthGrid
         dates={dates}
         chosen={chosen}
         today={localDateOf(now)}
-        entries={entries}
+        events={events}
         roomy={isWide}
       />
-    </Swipe>
+    </MonthSwipe>
   );
 
   function reload(): void {
@@ -60,7 +60,7 @@ export function MonthView({
           refreshControl={<RefreshControl refreshing={pulled} onRefresh={reload} />}
         >
           {!isWide && grid}
-          {notLoaded ?? <Agenda date={chosen} now={now} entries={entriesOn(entries, chosen)} />}
+          {notLoaded ?? <Agenda date={chosen} now={now} events={eventsOn(events, chosen)} />}
         </ScrollView>
       </View>
     </View>

@@ -13,7 +13,7 @@ import {
   type CheckedForm,
 } from '@/components/form';
 
-import { useEnteredSeries } from '../hooks/entering';
+import { useEnteredSeries } from '../hooks/enteredTiming';
 import { enter, type ItemValues } from '../itemValues';
 import { describeRule } from '../wording';
 

@@ -3,7 +3,7 @@ import type { ScheduleItem } from '@office/core/schedule';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Card, Choice, confirmed, ListRow } from '@/components/common';
+import { Button, Card, Choice, confirmed, ListRow } from '@/components';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { useGoBack } from '@/navigation/useGoBack';
 

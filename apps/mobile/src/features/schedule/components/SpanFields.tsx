@@ -12,7 +12,7 @@ import {
   type InstantFieldProps,
 } from '@/components/form';
 
-import { useLastWhole } from '../hooks/entering';
+import { useLastWhole } from '../hooks/enteredTiming';
 
 /** An all-day item's first or last day. The form holds UTC midnights, the end excluded. */
 function DayField<Values extends FieldValues>({

@@ -4,12 +4,12 @@ import { memo, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { Tappable, Text } from '@/components/common';
+import { Tappable, Text } from '@/components';
 import { deviceZone, formatDay, formatTime, localDateOf, momentOfClockTime } from '@/i18n/dates';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { colors, layout, radius, space, useIsWide } from '@/theme';
 
-import type { Entry } from '../entries';
+import type { CalendarEvent } from '../calendarEvents';
 import { AllDayRow } from './AllDayRow';
 import { DayColumns } from './DayColumns';
 import type { CalendarViewProps } from './MonthView';
@@ -27,8 +27,8 @@ const HOURS = Array.from({ length: 24 }, (_, hour) => {
   return { time, label: formatTime(momentOfClockTime(time)) };
 });
 
-function isDayLong(entry: Entry): boolean {
-  return durationOf(entry) >= DAY;
+function isDayLong(event: CalendarEvent): boolean {
+  return durationOf(event) >= DAY;
 }
 
 /** The keyboard passes over these: the + button does the same. */
@@ -69,7 +69,7 @@ export function TimeGrid({
   dates,
   chosen,
   now,
-  entries,
+  events,
   notLoaded,
   onPage,
 }: CalendarViewProps): ReactElement {
@@ -92,7 +92,7 @@ export function TimeGrid({
         {isOneDay && !isWide && <WeekStrip around={chosen} today={today} marked={chosen} />}
         <View style={styles.overColumns}>
           {!isOneDay && <WeekStrip around={chosen} today={today} marked={today} />}
-          <AllDayRow dates={dates} entries={entries.filter(isDayLong)} />
+          <AllDayRow dates={dates} events={events.filter(isDayLong)} />
         </View>
       </Swipe>
       <View style={layout.fill}>
@@ -111,7 +111,7 @@ export function TimeGrid({
                 </Text>
               ))}
             </View>
-            <DayColumns dates={dates} entries={entries.filter((entry) => !isDayLong(entry))}>
+            <DayColumns dates={dates} events={events.filter((event) => !isDayLong(event))}>
               <View style={styles.row}>
                 {dates.map((date, column) => (
                   <EmptySlots key={column} date={date} />

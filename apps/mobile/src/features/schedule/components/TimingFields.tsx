@@ -4,12 +4,12 @@ import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Choice } from '@/components/common';
+import { Choice } from '@/components';
 import { SwitchField, type CheckedForm } from '@/components/form';
 import { useMembership } from '@/features/organization';
 import { deviceZone } from '@/i18n/dates';
 
-import { useLastWhole } from '../hooks/entering';
+import { useLastWhole } from '../hooks/enteredTiming';
 import { enter, recheckTiming, type ItemValues } from '../itemValues';
 import { SpanFields } from './SpanFields';
 

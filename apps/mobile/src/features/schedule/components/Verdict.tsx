@@ -3,7 +3,7 @@ import type { Presence } from '@office/core/schedule';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, nameOf } from '@/components/common';
+import { Banner, nameOf } from '@/components';
 import { useMembership } from '@/features/organization';
 import { formatDate } from '@/i18n/dates';
 

@@ -3,7 +3,7 @@ import { eachDate } from '@office/core/schedule';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Tappable, Text } from '@/components/common';
+import { Tappable, Text } from '@/components';
 import { formatWeekday } from '@/i18n/dates';
 import { radius, space } from '@/theme';
 

@@ -2,10 +2,10 @@ import type { Span } from '@office/core/schedule';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FactTile } from '@/components/common';
+import { FactTile } from '@/components';
 import { formatDay } from '@/i18n/dates';
 
-import { dated } from '../entries';
+import { dated } from '../calendarEvents';
 import { describeHours, describeWhen } from '../wording';
 
 export function WhenTile({ event }: { event: Span & { allDay?: boolean } }): ReactElement {

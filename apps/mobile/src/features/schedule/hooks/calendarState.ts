@@ -5,19 +5,19 @@ import { createJSONStorage, persist } from 'zustand/middleware';
 
 import { onSessionEnd } from '@/api/session';
 import type { TabRoutes } from '@/navigation/routes';
-import { shelf } from '@/platform/shelf';
+import { storageArea } from '@/platform/storage';
 
-import type { EntryKind } from '../entries';
+import type { EventKind } from '../calendarEvents';
 
 export const CALENDAR_VIEWS = ['month', 'week', 'day'] as const;
 export type CalendarView = (typeof CALENDAR_VIEWS)[number];
 
 interface CalendarChoices {
   view: CalendarView;
-  hiddenKinds: EntryKind[];
+  hiddenKinds: EventKind[];
 }
 
-const stored = shelf('schedule');
+const stored = storageArea('schedule');
 
 /** Remembered on this device. */
 export const useCalendarChoices = create(

@@ -20,7 +20,7 @@ import {
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { NothingHere } from '@/components/common';
+import { NothingHere } from '@/components';
 import { LoadedScreen, StackScreen } from '@/components/screen';
 import { useMembership } from '@/features/organization';
 import { useNow } from '@/hooks/useNow';

@@ -3,20 +3,20 @@ import { nearestOccurrence, type ScheduleItemDetail } from '@office/core/schedul
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, Button, confirmed, LinkedText } from '@/components/common';
+import { Banner, Button, confirmed, LinkedText } from '@/components';
 import { DetailTitle, LoadedScreen, Scroll, StackScreen } from '@/components/screen';
 import { useNow } from '@/hooks/useNow';
 import type { ScreenProps } from '@/navigation/routes';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 
+import { eventOfItem, isDimmed } from '../calendarEvents';
 import { AnswerBar, SkipSwitch } from '../components/Answering';
 import { ClashWarning } from '../components/ClashWarning';
-import { EntryPills } from '../components/EntryPills';
+import { EventPills } from '../components/EventPills';
 import { ItemActions } from '../components/ItemActions';
 import { ItemFacts } from '../components/ItemFacts';
 import { ItemPeople } from '../components/ItemPeople';
 import { SignupActions } from '../components/SignupActions';
-import { entryOfItem, isDimmed } from '../entries';
 import { useItem, useRevertItem } from '../hooks/items';
 import { namedOccurrence } from './occurrenceParam';
 
@@ -48,17 +48,17 @@ function EditedAlone({ id, occurrence }: { id: string; occurrence: PlainDate }):
 function ItemDetail({ item, named }: { item: ScheduleItemDetail; named?: string }): ReactElement {
   const now = useNow();
   const occurrence = namedOccurrence(item, named) ?? nearestOccurrence(item, now);
-  const entry = entryOfItem(item, occurrence);
+  const event = eventOfItem(item, occurrence);
 
   return (
-    <StackScreen actions={<ItemActions item={item} occurrence={entry.occurrence} />}>
+    <StackScreen actions={<ItemActions item={item} occurrence={event.occurrence} />}>
       <Scroll>
         <DetailTitle>{item.title}</DetailTitle>
-        {!item.can.answer && <EntryPills entry={entry} now={now} />}
-        {item.can.answer && !isDimmed(entry) && entry.endAt > now && <ClashWarning event={entry} />}
+        {!item.can.answer && <EventPills event={event} now={now} />}
+        {item.can.answer && !isDimmed(event) && event.endAt > now && <ClashWarning event={event} />}
         {item.description ? <LinkedText>{item.description}</LinkedText> : null}
-        <ItemFacts item={item} entry={entry} />
-        {item.can.answer && <SkipSwitch entry={entry} />}
+        <ItemFacts item={item} event={event} />
+        {item.can.answer && <SkipSwitch event={event} />}
         {item.can.edit && item.seriesId && item.seriesDate ? (
           <EditedAlone id={item.id} occurrence={item.seriesDate} />
         ) : null}

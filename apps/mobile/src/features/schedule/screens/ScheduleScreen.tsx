@@ -5,23 +5,23 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Banner, FloatingAdd, IconButton, NotLoaded, Stack } from '@/components/common';
+import { Banner, FloatingAdd, IconButton, NotLoaded, Stack } from '@/components';
 import { TabScreen } from '@/components/screen';
 import { ReminderBanner } from '@/features/reminders';
 import { useNow } from '@/hooks/useNow';
 import { formatDate, localDateOf } from '@/i18n/dates';
-import { TimeGrid } from '@/navigation/gestures';
 import type { TabRoutes } from '@/navigation/routes';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { layout, space } from '@/theme';
 
+import { eventsOn } from '../calendarEvents';
 import { CalendarBar } from '../components/CalendarBar';
 import { KindFilter } from '../components/KindFilter';
 import { MonthView } from '../components/MonthView';
 import type { OnPage } from '../components/Swipe';
-import { entriesOn } from '../entries';
+import { TimeGridSlot } from '../components/TimeGridSlot';
+import { useEventsAround } from '../hooks/calendarEvents';
 import { useCalendarChoices, useShowDate } from '../hooks/calendarState';
-import { useEntriesAround } from '../hooks/entries';
 import { PERIODS } from '../periods';
 
 export function ScheduleScreen(): ReactElement {
@@ -32,7 +32,7 @@ export function ScheduleScreen(): ReactElement {
   const now = useNow();
   const view = useCalendarChoices((choices) => choices.view);
   const date = PlainDate.safeParse(params?.date).data ?? localDateOf(now);
-  const { entries, query } = useEntriesAround(date, now);
+  const { events, query } = useEventsAround(date, now);
 
   const period = PERIODS[view].around(date);
   const page: OnPage = (pages) => showDate(PERIODS[view].step(date, pages));
@@ -40,7 +40,7 @@ export function ScheduleScreen(): ReactElement {
   const hidesRepeats =
     period.lastDate >= horizon &&
     query.data?.some(({ repeatRule, repeatUntil }) => repeatRule !== 'none' && !repeatUntil);
-  const Calendar = view === 'month' ? MonthView : TimeGrid;
+  const Calendar = view === 'month' ? MonthView : TimeGridSlot.View;
 
   return (
     <TabScreen
@@ -69,7 +69,7 @@ export function ScheduleScreen(): ReactElement {
         dates={eachDate(period)}
         chosen={date}
         now={now}
-        entries={entriesOn(entries, period.firstDate, period.lastDate)}
+        events={eventsOn(events, period.firstDate, period.lastDate)}
         notLoaded={query.data ? undefined : <NotLoaded query={query} />}
         onPage={page}
       />

@@ -2,13 +2,13 @@ import { nearestOccurrence } from '@office/core/schedule';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PagedList, SearchBox } from '@/components/common';
+import { PagedList, SearchBox } from '@/components';
 import { StackScreen } from '@/components/screen';
 import { useNow } from '@/hooks/useNow';
 import { useSearch } from '@/hooks/useSearch';
 
-import { EntryCard } from '../components/EntryCard';
-import { entryOfItem } from '../entries';
+import { eventOfItem } from '../calendarEvents';
+import { EventCard } from '../components/EventCard';
 import { useItemSearch } from '../hooks/items';
 import { describeWhen } from '../wording';
 
@@ -23,8 +23,8 @@ export function SearchScreen(): ReactElement {
         header={<SearchBox label={t('search.label')} search={search} autoFocus />}
         empty={{ icon: 'search', title: t('search.none'), hint: t('search.noneHint') }}
         renderItem={(item) => {
-          const entry = entryOfItem(item, nearestOccurrence(item, now));
-          return <EntryCard entry={entry} now={now} when={describeWhen(entry)} />;
+          const event = eventOfItem(item, nearestOccurrence(item, now));
+          return <EventCard event={event} now={now} when={describeWhen(event)} />;
         }}
       />
     </StackScreen>

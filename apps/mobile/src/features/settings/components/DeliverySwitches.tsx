@@ -2,7 +2,7 @@ import type { Settings } from '@office/core/settings';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Card, Section } from '@/components/common';
+import { Card, Section } from '@/components';
 import { useMembership } from '@/features/organization';
 import { RemindersNote } from '@/features/reminders';
 

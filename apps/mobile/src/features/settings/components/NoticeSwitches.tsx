@@ -3,7 +3,7 @@ import type { Settings } from '@office/core/settings';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Card, Section } from '@/components/common';
+import { Card, Section } from '@/components';
 import { useIsAdministrator } from '@/features/organization';
 
 import type { strings } from '../strings';

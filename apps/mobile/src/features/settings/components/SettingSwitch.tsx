@@ -1,8 +1,8 @@
 import type { SettingsEdit } from '@office/core/settings';
 import { useState, type ReactElement } from 'react';
 
-import { Choice } from '@/components/common';
-import { askToNotify } from '@/hooks/useNotificationAccess';
+import { Choice } from '@/components';
+import { askToNotify } from '@/features/reminders';
 
 import { useEditSettings } from '../hooks/settings';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { confirmed, ListRow } from '@/components/common';
+import { confirmed, ListRow } from '@/components';
 import { useSignOut, useSignOutEverywhere } from '@/features/auth';
 
 /** Works offline too. */

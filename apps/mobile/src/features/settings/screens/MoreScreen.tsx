@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Avatar, ListRow, Section, Stack, Text } from '@/components/common';
+import { Avatar, ListRow, Section, Stack, Text } from '@/components';
 import { Scroll } from '@/components/screen';
 import { AdministrationRows, useMembership } from '@/features/organization';
 import { useAppNavigation } from '@/navigation/useAppNavigation';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Loaded, Section } from '@/components/common';
+import { Loaded, Section } from '@/components';
 import { Scroll, StackScreen } from '@/components/screen';
 import { PasskeysSection } from '@/features/auth';
 import { DeleteAccountRow } from '@/features/offboarding';

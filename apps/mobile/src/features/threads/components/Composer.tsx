@@ -3,7 +3,7 @@ import { useImperativeHandle, useRef, useState, type ReactElement, type Ref } fr
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View, type TextInput } from 'react-native';
 
-import { Banner, IconButton, nameOf, Row, Text } from '@/components/common';
+import { Banner, IconButton, nameOf, Row, Text } from '@/components';
 import { Footer } from '@/components/screen';
 import { translateMessage } from '@/i18n';
 import { layout, size } from '@/theme';

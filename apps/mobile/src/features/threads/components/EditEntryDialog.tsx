@@ -8,7 +8,7 @@ import {
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { nameOf } from '@/components/common';
+import { nameOf } from '@/components';
 import { FormDialog, useEditor } from '@/components/form';
 
 import { useEditEntry, type ThreadRef } from '../hooks/entries';

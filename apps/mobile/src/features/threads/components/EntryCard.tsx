@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ActionMenu, Avatar, Card, Fact, IconButton, nameOf, Row, Text } from '@/components/common';
+import { ActionMenu, Avatar, Card, Fact, IconButton, nameOf, Row, Text } from '@/components';
 import { formatDayAndTime } from '@/i18n/dates';
 import { colors, layout, radius, size, space } from '@/theme';
 

@@ -4,8 +4,7 @@ import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, NotLoaded, Row, Stack, Text } from '@/components/common';
-import { OrderedCell } from '@/components/OrderedCell';
+import { Button, NotLoaded, OrderedCell, Row, Stack, Text } from '@/components';
 import { colors, layout, size, space } from '@/theme';
 
 import type { Place, Stretch } from '../hooks/place';

@@ -3,7 +3,7 @@ import { partsOf, replaceMentions, type Quote } from '@office/core/threads';
 import { useLinkProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { LinkedText, nameOf, Text } from '@/components/common';
+import { LinkedText, nameOf, Text } from '@/components';
 import type { Routes } from '@/navigation/routes';
 
 type Said = Pick<Quote, 'text' | 'mentions'>;

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Chip, Row } from '@/components/common';
+import { Chip, Row } from '@/components';
 import { space } from '@/theme';
 
 import type { Place } from '../hooks/place';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Tappable, Text } from '@/components/common';
+import { Tappable, Text } from '@/components';
 import { colors, radius, size, space } from '@/theme';
 
 interface QuoteBlockProps {

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Avatar, Tappable, Text } from '@/components/common';
+import { Avatar, Tappable, Text } from '@/components';
 import { colors, layout, radius, size, space } from '@/theme';
 
 interface SuggestionsProps {

@@ -3,7 +3,7 @@ import { useEffect, useMemo, useRef, useState, type ReactElement, type ReactNode
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { confirmed, Spinner } from '@/components/common';
+import { confirmed, Spinner } from '@/components';
 import { StackScreen } from '@/components/screen';
 import { layout } from '@/theme';
 

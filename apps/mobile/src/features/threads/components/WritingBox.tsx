@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Row, Stack, Text } from '@/components/common';
+import { Row, Stack, Text } from '@/components';
 import { TextBox, type TextBoxProps } from '@/components/form';
 import { layout } from '@/theme';
 

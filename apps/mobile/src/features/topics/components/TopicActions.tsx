@@ -2,7 +2,7 @@ import type { Attention, Topic } from '@office/core/topics';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionMenu, confirmed, IconButton, showSuccess } from '@/components/common';
+import { ActionMenu, confirmed, IconButton, showSuccess } from '@/components';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 
 import { useAttend, useDeleteTopic, useEditTopic } from '../hooks/topics';

@@ -3,7 +3,7 @@ import type { ListedTopic } from '@office/core/topics';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AvatarRow, Card, Fact, MarkedText, nameOf, Row, Text } from '@/components/common';
+import { AvatarRow, Card, Fact, MarkedText, nameOf, Row, Text } from '@/components';
 import { plainTextOf } from '@/features/threads';
 import { formatAgo } from '@/i18n/dates';
 import { useAppNavigation } from '@/navigation/useAppNavigation';

@@ -2,7 +2,7 @@ import type { Topic } from '@office/core/topics';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Pill, Row } from '@/components/common';
+import { Pill, Row } from '@/components';
 
 interface TopicPillsProps {
   topic: Pick<Topic, 'pinned' | 'locked' | 'attention'>;

@@ -2,7 +2,7 @@ import { topicThread, type Topic } from '@office/core/topics';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Fact, nameOf, Row } from '@/components/common';
+import { Fact, nameOf, Row } from '@/components';
 import { DetailTitle, LoadedScreen } from '@/components/screen';
 import { ThreadScreen, type Stretch } from '@/features/threads';
 import { formatDate } from '@/i18n/dates';

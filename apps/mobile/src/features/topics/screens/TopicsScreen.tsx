@@ -2,7 +2,7 @@ import { TopicView } from '@office/core/topics';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FloatingAdd, PagedList, SearchBox, Segments } from '@/components/common';
+import { FloatingAdd, PagedList, SearchBox, Segments } from '@/components';
 import { StackScreen } from '@/components/screen';
 import { useNow } from '@/hooks/useNow';
 import { useSearch } from '@/hooks/useSearch';

@@ -1,14 +1,9 @@
+import type { TopicRoutes } from '@/navigation/routes';
 import type { ScreenTable } from '@/navigation/screenTable';
 
 import { NewTopicScreen } from './NewTopicScreen';
 import { TopicScreen } from './TopicScreen';
 import { TopicsScreen } from './TopicsScreen';
-
-export type TopicRoutes = {
-  Topics: undefined;
-  NewTopic: undefined;
-  Topic: { id: string; entry?: string };
-};
 
 export const topicScreens: ScreenTable<TopicRoutes> = {
   Topics: { path: 'topics', tab: 'More', component: TopicsScreen },

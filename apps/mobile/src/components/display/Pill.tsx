@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { layout, radius, space, tint, tones, type Tone } from '@/theme';
+
+import { Icon, type IconName } from '../basics/Icon';
+import { Row } from '../basics/Stack';
+import { Text } from '../basics/Text';
+
+interface PillProps {
+  label: string;
+  tone?: Tone;
+  icon?: IconName;
+}
+
+export function Pill({ label, tone = 'neutral', icon }: PillProps): ReactElement {
+  return (
+    <Row gap="tiny" style={[styles.pill, { backgroundColor: tint(tone) }]}>
+      {icon && <Icon name={icon} color={tones[tone].text} size={13} />}
+      <Text variant="metaStrong" color={tones[tone].text} style={layout.shrink}>
+        {label}
+      </Text>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  pill: {
+    maxWidth: '100%',
+    paddingVertical: space.tiny,
+    paddingHorizontal: 10,
+    borderRadius: radius.card,
+  },
+});

@@ -1,0 +1,79 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Animated, Platform, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { colors, layout, radius, size, space } from '@/theme';
+
+import { Icon } from '../basics/Icon';
+import { Tappable } from '../basics/Tappable';
+import { Text } from '../basics/Text';
+import { IconButton } from '../controls/IconButton';
+import { hideToast, useToast, type Toast } from './toasts';
+
+const SLIDE_MS = 200;
+
+function SlidingToast({ kind, message, action }: Toast): ReactElement {
+  const { t } = useTranslation();
+  const { top } = useSafeAreaInsets();
+  const [translateY] = useState(() => new Animated.Value(-top - size.header));
+
+  useEffect(() => {
+    const useNativeDriver = Platform.OS !== 'web';
+    Animated.timing(translateY, { toValue: 0, duration: SLIDE_MS, useNativeDriver }).start();
+  }, [translateY]);
+
+  return (
+    <View style={[styles.place, { top: top + space.small }]}>
+      <Animated.View
+        role="alert"
+        style={[styles.toast, styles[kind], { transform: [{ translateY }] }]}
+      >
+        <Icon name={kind === 'success' ? 'checkmark-circle' : 'alert-circle'} color="text" />
+        <Text variant="bodyStrong" style={layout.fill}>
+          {message}
+        </Text>
+        {action && (
+          <Tappable
+            style={styles.action}
+            onPress={() => {
+              hideToast();
+              action.onPress();
+            }}
+          >
+            <Text variant="strong">{action.label}</Text>
+          </Tappable>
+        )}
+        <IconButton icon="close" label={t('close')} color="text" onPress={hideToast} />
+      </Animated.View>
+    </View>
+  );
+}
+
+export function ToastView(): ReactElement | null {
+  const { toast } = useToast();
+  return toast && <SlidingToast {...toast} />;
+}
+
+const styles = StyleSheet.create({
+  place: {
+    position: 'absolute',
+    left: space.medium,
+    right: space.medium,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.small,
+    width: '100%',
+    maxWidth: size.dialog,
+    paddingVertical: space.tiny,
+    paddingLeft: space.medium,
+    borderRadius: radius.row,
+  },
+  success: { backgroundColor: colors.success },
+  failure: { backgroundColor: colors.destructive },
+  action: { minHeight: size.touch, justifyContent: 'center', paddingHorizontal: space.small },
+});

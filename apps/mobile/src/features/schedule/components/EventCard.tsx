@@ -1,0 +1,60 @@
+import type { Instant } from '@office/core/common';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Card, Fact, Text } from '@/components';
+import { colors, space } from '@/theme';
+
+import { isDimmed, type CalendarEvent } from '../calendarEvents';
+import { useOpenEvent } from '../hooks/calendarEvents';
+import { EventPills } from './EventPills';
+
+interface EventCardProps {
+  event: CalendarEvent;
+  now: Instant;
+  when: string;
+}
+
+export function EventCard({ event, now, when }: EventCardProps): ReactElement {
+  const { t } = useTranslation('schedule');
+  const open = useOpenEvent();
+  const { item, place } = event;
+  const dimmed = isDimmed(event);
+  const isTask = event.kind === 'boardTask';
+
+  return (
+    <Card onPress={() => open(event)} style={dimmed && styles.dimmed}>
+      {isTask && <Text variant="overline">{place}</Text>}
+      <Text
+        variant="cardTitle"
+        color={dimmed ? 'muted' : 'accentText'}
+        style={dimmed && styles.struck}
+      >
+        {event.title}
+      </Text>
+      {!isTask && (
+        <View style={styles.facts}>
+          <Fact icon="time-outline" color={dimmed ? 'muted' : 'text'} text={when} />
+          {place ? <Fact icon="location-outline" text={place} /> : null}
+          {item && item.participantIds.length > 0 && (
+            <Fact
+              icon="people-outline"
+              text={t('people', { count: item.participantIds.length + 1 })}
+            />
+          )}
+          {item && item.repeatRule !== 'none' && (
+            <Fact icon="repeat" text={t(`repeat.${item.repeatRule}`)} />
+          )}
+        </View>
+      )}
+      <EventPills event={event} now={now} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  dimmed: { backgroundColor: colors.bar },
+  struck: { textDecorationLine: 'line-through' },
+  facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.medium, rowGap: space.tiny },
+});

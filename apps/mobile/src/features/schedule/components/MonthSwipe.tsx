@@ -1,0 +1,1 @@
+export { Swipe as MonthSwipe } from './Swipe';

@@ -1,2 +1,0 @@
-export * from './onDemand';
-export { PointerSwipe as Swipe } from './PointerSwipe';

@@ -1,7 +1,0 @@
-import type { DefineBackgroundTask } from './backgroundTask.types';
-
-/** A closed browser runs nothing, and a hidden tab polls. */
-export const defineBackgroundTask: DefineBackgroundTask = () => ({
-  start: () => Promise.resolve(),
-  stop: () => Promise.resolve(),
-});

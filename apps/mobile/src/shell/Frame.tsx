@@ -1,0 +1,78 @@
+import {
+  getFocusedRouteNameFromRoute,
+  StackActions,
+  type NavigationAction,
+  type Route,
+} from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+
+import { useOnline } from '@/api/connection';
+import { MembershipProvider, useMembershipIfAny } from '@/features/organization';
+import { colors, layout, useIsWide } from '@/theme';
+
+import type { FeatureRoutes } from '@/navigation/routes';
+import type { TabName } from '@/navigation/screenTable';
+import { CurrentTab } from '@/navigation/useGoBack';
+import { OfflineBar } from './OfflineBar';
+import { RailLinks } from './RailLinks';
+import { featureScreens } from './screens';
+import { TabBar } from './TabBar';
+import { TopBar } from './TopBar';
+
+interface FrameProps {
+  route: Route<string> | undefined;
+  dispatch: (action: NavigationAction) => void;
+  children: ReactNode;
+}
+
+function tabOf(route: Route<string> | undefined): TabName {
+  if (!route) return 'Schedule';
+  if (route.name in featureScreens) return featureScreens[route.name as keyof FeatureRoutes].tab;
+  return (getFocusedRouteNameFromRoute(route) ?? 'Schedule') as TabName;
+}
+
+/** What stays around every screen: the header, the offline bar and, when wide, the side rail. */
+export function Frame({ route, dispatch, children }: FrameProps): ReactElement {
+  const membership = useMembershipIfAny();
+  const isWide = useIsWide();
+  const online = useOnline();
+  const tab = tabOf(route);
+
+  /** On top of the present screen, even one of the same kind, so that Back returns to it. */
+  function open(name: string, params?: { id: string }): void {
+    const { id }: { id?: string } = { ...route?.params };
+    if (name !== route?.name || params?.id !== id) dispatch(StackActions.push(name, params));
+  }
+
+  return (
+    <MembershipProvider membership={membership}>
+      <KeyboardAvoidingView behavior="padding" style={layout.fill}>
+        <SafeAreaView edges={['top', 'left', 'right']} style={styles.frame}>
+          {membership && <TopBar open={open} />}
+          {!online && <OfflineBar />}
+          <View style={styles.body}>
+            {membership && isWide && (
+              <TabBar
+                rail
+                current={tab}
+                onChoose={(screen) => dispatch(StackActions.popTo('Tabs', { screen }))}
+              >
+                <RailLinks current={route?.name} onChoose={open} />
+              </TabBar>
+            )}
+            <View role="main" style={layout.fill}>
+              <CurrentTab value={tab}>{children}</CurrentTab>
+            </View>
+          </View>
+        </SafeAreaView>
+      </KeyboardAvoidingView>
+    </MembershipProvider>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { flex: 1, backgroundColor: colors.bar },
+  body: { flex: 1, flexDirection: 'row' },
+});

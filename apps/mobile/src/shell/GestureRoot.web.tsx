@@ -1,0 +1,42 @@
+import { DAY } from '@office/core/common';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import type { ReactElement, ReactNode } from 'react';
+
+import { Loaded } from '@/components';
+import { BoardColumnsSlot } from '@/features/boards/components/BoardColumnsSlot';
+import { TimeGridSlot } from '@/features/schedule/components/TimeGridSlot';
+
+import type * as DragViews from './dragViews';
+
+/** Not `lazy`, which holds a view back for 300 ms even when its code has already arrived. */
+function useDragViews(): UseQueryResult<typeof DragViews> {
+  return useQuery({
+    queryKey: ['dragViews'],
+    queryFn: () => import('./dragViews'),
+    // Offline, the service worker has the file.
+    networkMode: 'always',
+    staleTime: 'static',
+    gcTime: DAY,
+  });
+}
+
+const BoardColumns: typeof DragViews.BoardColumns = (props) => (
+  <Loaded query={useDragViews()}>{(views) => <views.BoardColumns {...props} />}</Loaded>
+);
+
+const TimeGrid: typeof DragViews.TimeGrid = (props) => (
+  <Loaded query={useDragViews()}>{(views) => <views.TimeGrid {...props} />}</Loaded>
+);
+
+/**
+ * Gives the screens their views that drag. Gesture Handler and Reanimated are a quarter of the
+ * app's code, so a browser loads those views after the first screen, ahead of their first use.
+ */
+export function GestureRoot({ children }: { children: ReactNode }): ReactElement {
+  useDragViews();
+  return (
+    <BoardColumnsSlot.Provider value={BoardColumns}>
+      <TimeGridSlot.Provider value={TimeGrid}>{children}</TimeGridSlot.Provider>
+    </BoardColumnsSlot.Provider>
+  );
+}

@@ -1,0 +1,100 @@
+import { DarkTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ComponentType, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useRecovery } from '@/api/recovery';
+import { useSession } from '@/api/session';
+import { NotLoaded } from '@/components';
+import { SignInScreen } from '@/features/auth/screens';
+import { DeleteAccountRow } from '@/features/offboarding';
+import { useMe } from '@/features/organization';
+import { JoinScreen } from '@/features/organization/screens';
+import { UnsentAuthor } from '@/hooks/useUnsentText';
+import { inOneLine } from '@/i18n/lines';
+import { colors } from '@/theme';
+
+import type { FeatureRoutes, Routes, ScreenProps } from '@/navigation/routes';
+import { Frame } from './Frame';
+import { linking } from './linking';
+import { ScreenBoundary } from './ScreenBoundary';
+import { featureScreens } from './screens';
+import { SessionEffects } from './SessionEffects';
+import { Tabs } from './Tabs';
+
+const Root = createNativeStackNavigator<Routes>();
+
+const theme: Theme = {
+  ...DarkTheme,
+  colors: {
+    ...DarkTheme.colors,
+    primary: colors.accent,
+    background: colors.page,
+    card: colors.bar,
+  },
+};
+
+function OpeningScreen(): ReactElement {
+  return <NotLoaded query={useMe()} />;
+}
+
+function NoOrganizationScreen({ route }: ScreenProps<'Join'>): ReactElement {
+  return <JoinScreen route={route} footer={<DeleteAccountRow asLink />} />;
+}
+
+const workspace = (
+  <>
+    <Root.Screen name="Tabs" component={Tabs} />
+    {Object.entries(featureScreens).map(([name, { component }]) => (
+      <Root.Screen
+        key={name}
+        name={name as keyof FeatureRoutes}
+        component={component as ComponentType}
+      />
+    ))}
+  </>
+);
+
+/** The session picks the screens. A link opened too early is followed once they include it. */
+function useScreens(): ReactElement {
+  const signedIn = useSession(({ token }) => token !== null);
+  const { data: me } = useMe();
+  if (!signedIn) return <Root.Screen name="SignIn" component={SignInScreen} />;
+  if (!me) return <Root.Screen name="Opening" component={OpeningScreen} />;
+  return me.member ? workspace : <Root.Screen name="Join" component={NoOrganizationScreen} />;
+}
+
+export function Navigation(): ReactElement {
+  const { t } = useTranslation();
+  const screens = useScreens();
+  const { data: me } = useMe();
+  useRecovery();
+
+  return (
+    <NavigationContainer
+      theme={theme}
+      linking={linking}
+      documentTitle={{
+        formatter: (options?: { title?: string }) =>
+          inOneLine(options?.title, me?.organization?.name ?? t('appName')),
+      }}
+    >
+      <Root.Navigator
+        UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
+        screenOptions={{ headerShown: false }}
+        screenLayout={({ children }) => <ScreenBoundary>{children}</ScreenBoundary>}
+        layout={({ state, navigation, children }) => (
+          <Frame
+            route={state.routes[state.index]}
+            dispatch={(action) => navigation.dispatch(action)}
+          >
+            <UnsentAuthor value={me?.account.id}>{children}</UnsentAuthor>
+          </Frame>
+        )}
+      >
+        {screens}
+      </Root.Navigator>
+      {me?.member && <SessionEffects accountId={me.account.id} />}
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,34 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+
+import { useIsWide } from '@/theme';
+
+import type { TabRoutes } from '@/navigation/routes';
+import { ScreenBoundary } from './ScreenBoundary';
+import { tabs } from './screens';
+import { TabBar } from './TabBar';
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+export function Tabs(): ReactElement {
+  const isWide = useIsWide();
+  return (
+    <Tab.Navigator
+      backBehavior="history"
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <ScreenBoundary>{children}</ScreenBoundary>}
+      tabBar={({ state, navigation }) =>
+        !isWide && (
+          <TabBar
+            current={tabs[state.index]?.name}
+            onChoose={(name) => navigation.navigate(name)}
+          />
+        )
+      }
+    >
+      {tabs.map(({ name, component }) => (
+        <Tab.Screen key={name} name={name} component={component} />
+      ))}
+    </Tab.Navigator>
+  );
+}

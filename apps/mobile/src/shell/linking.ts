@@ -1,0 +1,31 @@
+import { getPathFromState, type LinkingOptions } from '@react-navigation/native';
+import { createURL } from 'expo-linking';
+import { Platform } from 'react-native';
+
+import { useSession } from '@/api/session';
+
+import type { Routes } from '@/navigation/routes';
+import { featureScreens, tabs } from './screens';
+
+/** A link stays in the address bar while it waits for a sign-in, so that a reload keeps it. */
+function keepsAddress(screen: string | undefined): boolean {
+  const isWaiting = screen === 'SignIn' || screen === 'Opening';
+  return Platform.OS === 'web' && isWaiting && useSession.getState().endedBy !== 'member';
+}
+
+export const linking: LinkingOptions<Routes> = {
+  prefixes: [createURL('/')],
+  getPathFromState: (state, config) =>
+    keepsAddress(state.routes[0]?.name)
+      ? window.location.pathname + window.location.search
+      : getPathFromState(state, config),
+  config: {
+    screens: {
+      SignIn: 'sign-in',
+      Opening: 'opening',
+      Join: 'join',
+      Tabs: { screens: Object.fromEntries(tabs.map(({ name, path }) => [name, path])) },
+      ...Object.fromEntries(Object.entries(featureScreens).map(([name, { path }]) => [name, path])),
+    },
+  },
+};

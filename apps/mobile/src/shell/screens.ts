@@ -1,0 +1,32 @@
+import { ActivitiesScreen, activityScreens } from '@/features/activities/screens';
+import { articleScreens, ArticlesScreen } from '@/features/articles/screens';
+import { boardScreens, BoardsScreen } from '@/features/boards/screens';
+import { inboxScreens } from '@/features/inbox/screens';
+import { offboardingScreens } from '@/features/offboarding/screens';
+import { organizationScreens } from '@/features/organization/screens';
+import { ScheduleScreen, scheduleScreens } from '@/features/schedule/screens';
+import { MoreScreen, settingsScreens } from '@/features/settings/screens';
+import { topicScreens } from '@/features/topics/screens';
+
+import type { FeatureRoutes } from '@/navigation/routes';
+import type { ScreenTable } from '@/navigation/screenTable';
+
+export const tabs = [
+  { name: 'Schedule', path: '', icon: 'calendar', component: ScheduleScreen },
+  { name: 'Boards', path: 'boards', icon: 'albums', component: BoardsScreen },
+  { name: 'Activities', path: 'activities', icon: 'ticket', component: ActivitiesScreen },
+  { name: 'Articles', path: 'articles', icon: 'newspaper', component: ArticlesScreen },
+  { name: 'More', path: 'more', icon: 'menu', component: MoreScreen },
+] as const;
+
+export const featureScreens: ScreenTable<FeatureRoutes> = {
+  ...scheduleScreens,
+  ...boardScreens,
+  ...activityScreens,
+  ...articleScreens,
+  ...topicScreens,
+  ...organizationScreens,
+  ...offboardingScreens,
+  ...inboxScreens,
+  ...settingsScreens,
+};

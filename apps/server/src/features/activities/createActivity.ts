@@ -1,0 +1,37 @@
+import { randomUUID } from 'node:crypto';
+
+import type { ActivityDetail, NewActivity } from '@office/core/activities';
+
+import type { MemberContext } from '../../http/context';
+import { createOnce } from '../../http/writes';
+import { activeColleague, members, requirePermission } from '../organization';
+import { getActivity } from './getActivity';
+import { notifyOfActivity, publishActivity } from './notices';
+import { searchTextOf } from './schedulePlan';
+import { activities } from './tables';
+import { replaceTemplates, withIds } from './templates';
+
+export async function createActivity(
+  context: MemberContext,
+  { id = randomUUID(), templates = [], ...fields }: NewActivity,
+): Promise<ActivityDetail> {
+  const { db, now, caller } = context;
+  requirePermission(caller, 'organize_activity');
+  const activity = { description: '', place: '', timeZone: caller.timeZone, ...fields };
+
+  const isNew = await createOnce(db, activities, ['organizerId'], {
+    ...activity,
+    id,
+    orgId: caller.orgId,
+    organizerId: caller.memberId,
+    signupDeadline: activity.signupDeadline ?? activity.startAt,
+    searchText: searchTextOf(activity),
+  });
+  if (isNew) {
+    await replaceTemplates(db, id, withIds(templates, []));
+    const everyone = db.select({ id: members.id }).from(members).where(activeColleague(caller));
+    if (activity.endAt > now) await notifyOfActivity(context, everyone, 'activity_created', id);
+    publishActivity(context, id);
+  }
+  return getActivity(context, id);
+}

@@ -1,0 +1,34 @@
+import type { Article } from '@office/core/articles';
+import { excerptOf, fold } from '@office/core/common';
+import { plainTextOf } from '@office/core/markdown';
+
+import { signatureOf } from './searchSignature';
+import type { articles, articleTexts } from './tables';
+
+interface TextColumns {
+  article: Pick<typeof articles.$inferInsert, 'excerpt' | 'searchTitle' | 'signature'>;
+  texts: Omit<typeof articleTexts.$inferInsert, 'articleId'>;
+}
+
+/** The columns, of both tables, that follow from the title and the body. */
+export function articleTextColumns({ title, body }: Pick<Article, 'title' | 'body'>): TextColumns {
+  const plainText = plainTextOf(body);
+  const searched = `${title}\n${plainText}`;
+  return {
+    article: {
+      excerpt: excerptOf(plainText),
+      searchTitle: fold(title),
+      signature: signatureOf(searched),
+    },
+    texts: { body, plainText, searchText: fold(searched) },
+  };
+}
+
+export function pinRankOf({
+  status,
+  pinned,
+  type,
+}: Pick<Article, 'status' | 'pinned' | 'type'>): number {
+  if (status === 'draft' || !pinned) return 0;
+  return type === 'announcement' ? 2 : 1;
+}

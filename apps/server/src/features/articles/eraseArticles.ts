@@ -1,0 +1,17 @@
+import type { SQL } from 'drizzle-orm';
+
+import { isAnyOf } from '../../db/sql';
+import type { MemberContext } from '../../http/context';
+import { erasePictures } from '../pictures';
+import { untag } from './articleTags';
+import { articles } from './tables';
+
+/** Erases articles with all that belongs to them. */
+export async function eraseArticles(context: MemberContext, which: SQL | undefined): Promise<void> {
+  const { db } = context;
+  const rows = await db.select({ id: articles.id }).from(articles).where(which);
+  const ids = rows.map(({ id }) => id);
+  await untag(context, ids);
+  await erasePictures(db, 'article', ids);
+  await db.delete(articles).where(isAnyOf(articles.id, ids));
+}

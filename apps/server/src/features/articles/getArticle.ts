@@ -1,0 +1,67 @@
+import type { Article } from '@office/core/articles';
+import { and, eq } from 'drizzle-orm';
+
+import { lockRow } from '../../db/locks';
+import { prepared, type Slots } from '../../db/prepared';
+import { instantText } from '../../db/sql';
+import type { MemberContext, Viewer } from '../../http/context';
+import { found } from '../../http/refusal';
+import { requirePermission } from '../organization';
+import { personalFields, summaryFields } from './cardFields';
+import { abilitiesOn, asksForConfirmation, confirmedAt, visibleArticle } from './policy';
+import { articles, articleTexts } from './tables';
+
+type OneArticle = Slots<Viewer & { id: string }>;
+
+const selectArticle = prepared((db, slots: OneArticle) =>
+  db
+    .select({
+      ...summaryFields,
+      ...personalFields(slots),
+      orgId: articles.orgId,
+      body: articleTexts.body,
+      departmentIds: articles.departmentIds,
+      mustRead: articles.mustRead,
+      confirmedAt: instantText(confirmedAt(slots)),
+      version: articles.version,
+      asksForConfirmation,
+    })
+    .from(articles)
+    .innerJoin(articleTexts, eq(articleTexts.articleId, articles.id))
+    .where(and(eq(articles.id, slots.id), visibleArticle(slots))),
+);
+
+const selectStanding = prepared((db, slots: OneArticle) =>
+  db
+    .select({
+      orgId: articles.orgId,
+      authorId: articles.authorId,
+      status: articles.status,
+      remindedAt: articles.remindedAt,
+    })
+    .from(articles)
+    .where(and(eq(articles.id, slots.id), visibleArticle(slots))),
+);
+type Standing = Awaited<ReturnType<typeof selectStanding>>[number];
+
+export async function getArticle({ db, caller }: MemberContext, id: string): Promise<Article> {
+  const { asksForConfirmation, ...article } = found(await selectArticle(db, { ...caller, id }));
+  return { ...article, can: abilitiesOn({ ...article, asksForConfirmation }, caller) };
+}
+
+/** 404 unless the caller sees the article. It leaves the text unread. */
+export function standingOf({ db, caller }: MemberContext, id: string): Promise<Standing> {
+  return selectStanding(db, { ...caller, id }).then(found);
+}
+
+/** Read after the lock is held, so that its text and tags are as current as its row. */
+export function lockArticle(context: MemberContext, id: string): Promise<Article> {
+  lockRow(context.db, articles, id);
+  return getArticle(context, id);
+}
+
+export async function lockAsEditor(context: MemberContext, id: string): Promise<Article> {
+  const article = await lockArticle(context, id);
+  requirePermission(context.caller, 'publish_article');
+  return article;
+}

@@ -1,0 +1,122 @@
+import type { ArticleQuery, ArticleSummary } from '@office/core/articles';
+import {
+  Id,
+  Instant,
+  matchesSearch,
+  passageOf,
+  searchWords,
+  wholeNumber,
+  type Page,
+} from '@office/core/common';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
+import { z } from 'zod';
+
+import { preparedList, type Bound, type PreparedList, type Slots } from '../../db/prepared';
+import { holdsEveryWord, subquery } from '../../db/sql';
+import type { MemberContext, Viewer } from '../../http/context';
+import { keyset, toPage, type Keyset } from '../../http/paging';
+import { hasAnyTag } from './articleTags';
+import { personalFields, summaryFields } from './cardFields';
+import { pinRankOf } from './computedColumns';
+import { awaitsConfirmation, isDraft, isPublished, visibleArticle } from './policy';
+import { mayHoldEveryWord } from './searchSignature';
+import { articles, articleTexts as texts } from './tables';
+
+const Place = z.tuple([wholeNumber(0, 2), Instant, Id]);
+const PlaceInSearch = z.tuple([z.boolean(), ...Place.def.items]);
+
+/** Title matches lead a search. Then comes what is pinned, and then the latest. */
+function orderOf({ status, q }: Partial<ArticleQuery>): Keyset {
+  const date = status === 'draft' ? articles.updatedAt : articles.publishedAt;
+  const place = [articles.pinRank, date, articles.id];
+  const inTitle = holdsEveryWord(articles.searchTitle, q);
+  return inTitle
+    ? keyset('desc', [sql`(${inTitle})`, ...place], PlaceInSearch)
+    : keyset('desc', place, Place);
+}
+
+function placeOf(article: ArticleSummary): unknown[] {
+  return [pinRankOf(article), article.publishedAt ?? article.updatedAt, article.id];
+}
+
+function onShelf(viewer: Bound<Viewer>, status: ArticleQuery['status']): SQL | undefined {
+  // Naming the author again lets the drafts be found by index.
+  const shelf =
+    status === 'draft' ? [isDraft, eq(articles.authorId, viewer.memberId)] : [isPublished];
+  return and(visibleArticle(viewer), ...shelf);
+}
+
+const plainText = subquery<string>(
+  sql`select ${texts.plainText} from ${texts} where ${texts.articleId} = ${articles.id}`,
+);
+
+/** In a search the excerpt is the whole text, from which the matching passage is then cut. */
+function summaryList(
+  status: ArticleQuery['status'],
+  q?: string,
+): PreparedList<Viewer, ArticleSummary> {
+  return preparedList((db, viewer: Slots<Viewer>, narrowing) =>
+    db
+      .select({
+        ...summaryFields,
+        ...personalFields(viewer),
+        excerpt: q ? plainText : articles.excerpt,
+      })
+      .from(articles)
+      .where(and(onShelf(viewer, status), narrowing))
+      .orderBy(...orderOf({ status, q }).order),
+  );
+}
+
+const SHELVES = { published: summaryList('published'), draft: summaryList('draft') };
+
+function narrowingOf(viewer: Viewer, query: ArticleQuery): SQL | undefined {
+  const { type, tag, toConfirm, cursor } = query;
+  return and(
+    type && eq(articles.type, type),
+    tag && hasAnyTag(viewer, tag),
+    toConfirm ? awaitsConfirmation(viewer) : undefined,
+    orderOf(query).after(cursor),
+  );
+}
+
+/**
+ * Sorts the articles whose signatures agree, and only then reads their texts, until it has enough.
+ * `offset 0` keeps the planner from reading the texts first.
+ */
+function firstMatches(viewer: Viewer, query: ArticleQuery, q: string): SQL {
+  const candidates = and(
+    onShelf(viewer, query.status),
+    narrowingOf(viewer, query),
+    mayHoldEveryWord(articles.signature, q),
+  );
+  return sql`${articles.id} = any(array(
+    select id from (
+      select ${articles.id} from ${articles} where ${candidates}
+      order by ${sql.join(orderOf(query).order, sql`, `)} offset 0) as candidate
+    where (select ${holdsEveryWord(texts.searchText, q)} from ${texts}
+      where ${texts.articleId} = candidate.id)
+    limit ${query.limit + 1}))`;
+}
+
+async function searchArticles(
+  { db, caller }: MemberContext,
+  query: ArticleQuery,
+  q: string,
+): Promise<Page<ArticleSummary>> {
+  const { status, limit } = query;
+  const rows = await summaryList(status, q)(db, caller, limit + 1, firstMatches(caller, query, q));
+  const matches = rows.map((row) => ({ ...row, excerpt: passageOf(row.excerpt, q) }));
+  return toPage(matches, limit, (last) => [matchesSearch(last.title, q), ...placeOf(last)]);
+}
+
+export async function listArticles(
+  context: MemberContext,
+  query: ArticleQuery,
+): Promise<Page<ArticleSummary>> {
+  const { db, caller } = context;
+  const { q = '', status = 'published', limit } = query;
+  if (searchWords(q).length > 0) return searchArticles(context, query, q);
+  const rows = await SHELVES[status](db, caller, limit + 1, narrowingOf(caller, query));
+  return toPage(rows, limit, placeOf);
+}

@@ -1,0 +1,74 @@
+import type { Page } from '@office/core/common';
+import type { FormerMember, MemberDetail, MemberSearch } from '@office/core/organization';
+import { and, eq } from 'drizzle-orm';
+
+import { holdsEveryWord } from '../../db/sql';
+import type { MemberContext } from '../../http/context';
+import { toPage } from '../../http/paging';
+import { conflict, found } from '../../http/refusal';
+import { accounts } from '../auth';
+import { publish } from '../live';
+import { logChanges } from './changeLog';
+import { lockAccount } from './lock';
+import { byName, getMember, nameKey } from './members';
+import { isActive, requirePermission } from './policy';
+import { roleForJoiners } from './roles';
+import { members } from './tables';
+
+/** The one place where a removed member's name and address are still sent. */
+export async function listFormerMembers(
+  { db, caller }: MemberContext,
+  { q, cursor, limit }: MemberSearch,
+): Promise<Page<FormerMember>> {
+  requirePermission(caller, 'manage_org');
+  const rows = await db
+    .select({
+      id: members.id,
+      displayName: members.displayName,
+      email: accounts.email,
+      removedAt: members.removedAt,
+    })
+    .from(members)
+    .innerJoin(accounts, eq(accounts.id, members.userId))
+    .where(
+      and(
+        eq(members.orgId, caller.orgId),
+        eq(members.status, 'removed'),
+        holdsEveryWord(members.searchText, q),
+        byName.after(cursor),
+      ),
+    )
+    .orderBy(...byName.order)
+    .limit(limit + 1);
+  return toPage(rows, limit, nameKey);
+}
+
+export async function reinstateMember(context: MemberContext, id: string): Promise<MemberDetail> {
+  const { db, caller } = context;
+  const { orgId } = caller;
+  const { status, userId } = await db
+    .select({ status: members.status, userId: members.userId })
+    .from(members)
+    .where(and(eq(members.id, id), eq(members.orgId, orgId)))
+    .then(found);
+  requirePermission(caller, 'manage_org');
+  if (status === 'active') return getMember(context, id);
+
+  if (!userId || !(await lockAccount(db, userId))) {
+    throw conflict('account_deleted', 'This person has deleted their account. Invite them again.');
+  }
+  if ((await db.$count(members, and(eq(members.userId, userId), isActive))) > 0) {
+    throw conflict(
+      'joined_elsewhere',
+      'This person has joined another organization, so they can’t be reinstated.',
+    );
+  }
+  const role = await roleForJoiners(db, orgId);
+  await db
+    .update(members)
+    .set({ status: 'active', removedAt: null, roleId: role.id })
+    .where(eq(members.id, id));
+  await logChanges(context, { kind: 'member_reinstated', memberId: id });
+  publish(db, { orgId }, { kind: 'organization', id: orgId });
+  return getMember(context, id);
+}

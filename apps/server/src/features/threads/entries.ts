@@ -1,0 +1,135 @@
+import { randomUUID } from 'node:crypto';
+
+import { changedFields, isEmpty } from '@office/core/common';
+import type { Entry, EntryEdit, NewEntry } from '@office/core/threads';
+import { and, eq, lt } from 'drizzle-orm';
+
+import { isAnyOf } from '../../db/sql';
+import type { MemberContext } from '../../http/context';
+import { conflict, forbidden, found, invalid } from '../../http/refusal';
+import { createOnce } from '../../http/writes';
+import { members } from '../organization';
+import { entryTextColumns } from './computedColumns';
+import { getEntry, lastNumberIn } from './listEntries';
+import { notifyOfEdit, notifyOfNewEntry, notifyOfRemoval } from './notices';
+import { isAuthor, mayRemove, seesThread } from './policy';
+import { lockThread, type Thread, type ThreadHost } from './thread';
+
+interface Addition {
+  number: number;
+  quotedId?: string | null;
+  mentionIds: string[];
+}
+
+/** Refuses what an entry may not bring into its thread. */
+async function assertAdmissible(
+  { db, caller }: MemberContext,
+  thread: Thread,
+  { number, quotedId, mentionIds }: Addition,
+): Promise<void> {
+  const { entries, subjectId, kind, closed } = thread;
+  if (closed) throw closed;
+
+  const isEarlier = and(eq(entries.subjectId, subjectId), lt(entries.number, number));
+  if (quotedId && !(await db.$count(entries, and(eq(entries.id, quotedId), isEarlier)))) {
+    throw invalid({
+      quotedId: `Reply to an earlier ${kind.entryKind} of this ${kind.subjectKind}.`,
+    });
+  }
+
+  const mayBeMentioned = and(isAnyOf(members.id, mentionIds), seesThread(thread, caller));
+  if (mentionIds.length > 0 && (await db.$count(members, mayBeMentioned)) < mentionIds.length) {
+    throw invalid({ text: `Mention only people who can see this ${kind.subjectKind}.` });
+  }
+}
+
+export async function addEntry(
+  context: MemberContext,
+  host: ThreadHost,
+  subjectId: string,
+  { id = randomUUID(), text, quotedId }: NewEntry,
+): Promise<Entry> {
+  const { db, now, caller } = context;
+  const { entries } = host;
+  const thread = await lockThread(context, host, subjectId);
+  const number = (await lastNumberIn(context, thread)) + 1;
+  const addition = { ...entryTextColumns(text), number, quotedId };
+
+  const isNew = await createOnce(db, entries, ['authorId', 'subjectId'], {
+    ...addition,
+    id,
+    subjectId,
+    authorId: caller.memberId,
+    createdAt: now,
+  });
+  if (!isNew) return getEntry(context, thread, id);
+
+  // Only now, so that a retry is answered even if the thread has closed since its first try.
+  await assertAdmissible(context, thread, addition);
+  await thread.onCountChange?.(1, number);
+  const entry = await getEntry(context, thread, id);
+  await notifyOfNewEntry(context, thread, entry);
+  return entry;
+}
+
+async function lockEntry(
+  context: MemberContext,
+  host: ThreadHost,
+  id: string,
+): Promise<[Thread, Entry]> {
+  const { entries } = host;
+  const { subjectId } = await context.db
+    .select({ subjectId: entries.subjectId })
+    .from(entries)
+    .where(eq(entries.id, id))
+    .then(found);
+  const thread = await lockThread(context, host, subjectId);
+  return [thread, await getEntry(context, thread, id)];
+}
+
+export async function editEntry(
+  context: MemberContext,
+  host: ThreadHost,
+  id: string,
+  edit: EntryEdit,
+): Promise<Entry> {
+  const { db, now, caller } = context;
+  const { entries, kind } = host;
+  const [thread, stored] = await lockEntry(context, host, id);
+  if (!isAuthor(stored, caller)) throw forbidden(`Only its author can edit a ${kind.entryKind}.`);
+  if (stored.deleted) throw conflict('removed', `This ${kind.entryKind} was removed.`);
+  const changes = changedFields(stored, edit);
+  if (isEmpty(changes)) return stored;
+
+  const columns = entryTextColumns(edit.text);
+  const mentionIds = columns.mentionIds.filter(
+    (memberId) => !stored.mentions.some((person) => person.id === memberId),
+  );
+  await assertAdmissible(context, thread, { ...changes, number: stored.number, mentionIds });
+  await db
+    .update(entries)
+    .set({ ...changes, ...columns, editedAt: now })
+    .where(eq(entries.id, id));
+  await notifyOfEdit(context, thread, stored, mentionIds);
+  return getEntry(context, thread, id);
+}
+
+export async function removeEntry(
+  context: MemberContext,
+  host: ThreadHost,
+  id: string,
+): Promise<void> {
+  const { entries, kind } = host;
+  const [thread, entry] = await lockEntry(context, host, id);
+  if (!mayRemove(entry, context.caller)) {
+    throw forbidden(`Only its author or a moderator can delete a ${kind.entryKind}.`);
+  }
+  if (entry.deleted) return;
+
+  await context.db
+    .update(entries)
+    .set({ ...entryTextColumns(''), quotedId: null, editedAt: null, deleted: true })
+    .where(eq(entries.id, id));
+  await thread.onCountChange?.(-1, entry.number);
+  await notifyOfRemoval(context, thread, entry);
+}

@@ -1,0 +1,33 @@
+import { z } from 'zod';
+
+import { Id } from '../common';
+
+/** A subject is a thing that a notice, a thread, a file or a link can point at. */
+export const SubjectKind = z.enum([
+  'scheduleItem',
+  'board',
+  'task',
+  'activity',
+  'article',
+  'topic',
+  'member',
+]);
+export type SubjectKind = z.infer<typeof SubjectKind>;
+
+export const SubjectRef = z.object({ kind: SubjectKind, id: Id });
+export type SubjectRef = z.infer<typeof SubjectRef>;
+
+const FOLDERS: Record<SubjectKind, string> = {
+  scheduleItem: 'schedule',
+  board: 'boards',
+  task: 'tasks',
+  activity: 'activities',
+  article: 'articles',
+  topic: 'topics',
+  member: 'members',
+};
+
+/** The path of the screen that shows a subject. */
+export function subjectPath({ kind, id }: SubjectRef): string {
+  return `/${FOLDERS[kind]}/${id}`;
+}
