@@ -2,8 +2,10 @@ import type { Instant } from '@office/core/common';
 import type { HasDefault, IsPrimaryKey, NotNull } from 'drizzle-orm';
 import {
   customType,
+  integer,
   uuid,
   type PgColumn,
+  type PgIntegerBuilderInitial,
   type PgTable,
   type PgUUIDBuilderInitial,
 } from 'drizzle-orm/pg-core';
@@ -21,6 +23,11 @@ export function belongsTo(table: KeyedTable): IdColumn {
   return uuid()
     .notNull()
     .references(() => table.id, { onDelete: 'cascade' });
+}
+
+/** Raised by each edit, so that one made from an older state can be told apart. */
+export function version(): HasDefault<NotNull<PgIntegerBuilderInitial<''>>> {
+  return integer().notNull().default(1);
 }
 
 /** Read and written as the API's own ISO string, so that rows need no converting. */

@@ -2,7 +2,7 @@ import type { ActivityStatus, Standing } from '@office/core/activities';
 import { sql } from 'drizzle-orm';
 import { check, index, integer, pgTable, primaryKey, text, uniqueIndex } from 'drizzle-orm/pg-core';
 
-import { belongsTo, instant, primaryId } from '../../db/columns';
+import { belongsTo, instant, primaryId, version } from '../../db/columns';
 import { members, organizations } from '../organization/tables';
 
 export const activities = pgTable(
@@ -27,7 +27,7 @@ export const activities = pgTable(
     scoreTotal: integer().notNull().default(0),
     /** The folded title, place and description. */
     searchText: text().notNull(),
-    version: integer().notNull().default(1),
+    version: version(),
   },
   (table) => [
     index('activities_by_end').on(table.orgId, table.endAt, table.id),

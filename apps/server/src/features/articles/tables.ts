@@ -11,7 +11,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 
-import { belongsTo, bytes, instant, primaryId, sortableText } from '../../db/columns';
+import { belongsTo, bytes, instant, primaryId, sortableText, version } from '../../db/columns';
 import { members, organizations } from '../organization/tables';
 import { entriesTable } from '../threads/tables';
 
@@ -40,7 +40,7 @@ export const articles = pgTable(
     searchTitle: text().notNull(),
     /** Sums up the search text, so that a search can pass over most texts unread. */
     signature: bytes().notNull(),
-    version: integer().notNull().default(1),
+    version: version(),
   },
   (table) => [
     index('articles_feed').on(
@@ -77,6 +77,7 @@ export const tags = pgTable(
     name: text().notNull(),
     /** The name's `tagKey`. */
     key: sortableText().notNull(),
+    version: version(),
   },
   (table) => [uniqueIndex('tags_by_key').on(table.orgId, table.key)],
 );

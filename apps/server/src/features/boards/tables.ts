@@ -12,7 +12,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 
-import { belongsTo, instant, primaryId, sortableText } from '../../db/columns';
+import { belongsTo, instant, primaryId, sortableText, version } from '../../db/columns';
 import { departments, members, organizations } from '../organization/tables';
 import { entriesTable } from '../threads/tables';
 
@@ -35,6 +35,7 @@ export const boards = pgTable(
     doneCount: integer().notNull().default(0),
     createdAt: instant().notNull(),
     archivedAt: instant(),
+    version: version(),
   },
   (table) => [
     index('boards_organization').on(table.orgId),
@@ -77,6 +78,7 @@ export const boardColumns = pgTable(
     /** From 0, with no gaps. */
     position: integer().notNull(),
     isDone: boolean().notNull().default(false),
+    version: version(),
   },
   (table) => [index('board_columns_board').on(table.boardId, table.position)],
 );
@@ -102,7 +104,7 @@ export const tasks = pgTable(
     archivedAt: instant(),
     creatorId: uuid().notNull(),
     updatedAt: instant().notNull(),
-    version: integer().notNull().default(1),
+    version: version(),
   },
   (table) => [
     index('tasks_order')
@@ -124,6 +126,7 @@ export const taskSteps = pgTable(
     text: text().notNull(),
     done: boolean().notNull().default(false),
     position: integer().notNull(),
+    version: version(),
   },
   (table) => [index('task_steps_task').on(table.taskId, table.position)],
 );

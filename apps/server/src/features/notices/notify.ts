@@ -67,8 +67,7 @@ function writing(db: Db, draft: Bound<Draft>, pairs: SQL): Query<Told[]> & Promi
     where recipient_id <> ${actorId} and not exists (
       select from ${preferences}
       where ${preferences.memberId} = recipient_id and ${preferences.kinds} ->> ${kind}::text = 'false')
-    on conflict (subject_id, entry_number, subject_kind, recipient_id)
-      where entry_number is not null do nothing
+    on conflict (subject_id, entry_number, subject_kind, recipient_id) do nothing
     returning recipient_id, subject_id`);
   return db
     .with(written)

@@ -40,9 +40,13 @@ export const notices = pgTable(
       .on(table.mailAt)
       .where(sql`mail_at is not null`),
     index('notices_age').on(table.createdAt),
-    uniqueIndex('notices_one_per_entry')
-      .on(table.subjectId, table.entryNumber, table.subjectKind, table.recipientId)
-      .where(sql`entry_number is not null`),
+    // Nulls never clash, so only a comment or a post is held to one notice for each member.
+    uniqueIndex('notices_subject').on(
+      table.subjectId,
+      table.entryNumber,
+      table.subjectKind,
+      table.recipientId,
+    ),
   ],
 );
 

@@ -17,7 +17,7 @@ import {
   type AnyPgColumn,
 } from 'drizzle-orm/pg-core';
 
-import { belongsTo, instant, primaryId, sortableText } from '../../db/columns';
+import { belongsTo, instant, primaryId, sortableText, version } from '../../db/columns';
 import { accounts } from '../auth/tables';
 
 export const organizations = pgTable('organizations', {
@@ -26,6 +26,7 @@ export const organizations = pgTable('organizations', {
   inviteCode: text().unique('organizations_invite_code'),
   inviteExpiresAt: instant(),
   createdAt: instant().notNull(),
+  version: version(),
 });
 
 export const roles = pgTable(
@@ -39,6 +40,7 @@ export const roles = pgTable(
     forJoiners: boolean().notNull().default(false),
     /** Tells a retried create from somebody else's id. */
     creatorId: uuid(),
+    version: version(),
   },
   (table) => [index('roles_organization').on(table.orgId)],
 );
@@ -57,6 +59,7 @@ export const departments = pgTable(
     searchText: text().notNull(),
     /** Tells a retried create from somebody else's id. */
     creatorId: uuid(),
+    version: version(),
   },
   (table) => [
     index('departments_organization').on(table.orgId),
@@ -92,6 +95,7 @@ export const members = pgTable(
     searchText: text().notNull(),
     joinedAt: instant().notNull(),
     removedAt: instant(),
+    version: version(),
   },
   (table) => [
     uniqueIndex('members_one_organization')

@@ -14,7 +14,7 @@ import {
   type AnyPgColumn,
 } from 'drizzle-orm/pg-core';
 
-import { belongsTo, instant, primaryId } from '../../db/columns';
+import { belongsTo, instant, primaryId, version } from '../../db/columns';
 import { members } from '../organization/tables';
 
 export const scheduleItems = pgTable(
@@ -48,7 +48,7 @@ export const scheduleItems = pgTable(
     done: boolean().notNull().default(false),
     /** A deleted meeting's row stays a while, for the notice that tells of it. */
     cancelledAt: instant(),
-    version: integer().notNull().default(1),
+    version: version(),
   },
   (table) => [
     unique('schedule_items_reach').on(table.id, table.startAt, table.endsBy),

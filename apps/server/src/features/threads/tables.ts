@@ -12,7 +12,7 @@ import {
   type PgTableWithColumns,
 } from 'drizzle-orm/pg-core';
 
-import { belongsTo, instant, primaryId, type KeyedTable } from '../../db/columns';
+import { belongsTo, instant, primaryId, version, type KeyedTable } from '../../db/columns';
 import { members } from '../organization/tables';
 
 const columns = {
@@ -30,6 +30,7 @@ const columns = {
   createdAt: instant().notNull(),
   editedAt: instant(),
   deleted: boolean().notNull().default(false),
+  version: version(),
 };
 
 export type EntriesTable = PgTableWithColumns<{

@@ -2,7 +2,7 @@ import type { Attention } from '@office/core/topics';
 import { sql } from 'drizzle-orm';
 import { boolean, index, integer, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
 
-import { belongsTo, instant, primaryId } from '../../db/columns';
+import { belongsTo, instant, primaryId, version } from '../../db/columns';
 import { members, organizations } from '../organization/tables';
 import { entriesTable } from '../threads/tables';
 
@@ -24,6 +24,7 @@ export const topics = pgTable(
     pinned: boolean().notNull().default(false),
     locked: boolean().notNull().default(false),
     createdAt: instant().notNull(),
+    version: version(),
   },
   (table) => [
     index('topics_in_order').on(table.orgId, table.pinned, table.lastPostAt, table.id),
