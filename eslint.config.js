@@ -82,7 +82,7 @@ const importDirections = [
   {
     files: ['{apps,packages}/*/src/**/*.{ts,tsx}'],
     ignores: TESTS,
-    plugins: { import: imports },
+    plugins: imports.flatConfigs.recommended.plugins,
     settings: {
       'import/parsers': { '@typescript-eslint/parser': ['.ts', '.tsx'] },
       'import/resolver': { typescript: { project: 'apps/mobile/tsconfig.json' } },

@@ -6,12 +6,13 @@ import { clearCancelledMeetings } from './features/schedule';
 import { loggable } from './http/failures';
 import { repeat } from './repeat';
 import type { Job, Services } from './services';
+import { subjects } from './subjects';
 
 const JOBS: Record<string, Job> = {
   clearExpired,
   clearCancelledMeetings,
   clearOldNotices,
-  mailUnreadNotices,
+  mailUnreadNotices: mailUnreadNotices(subjects),
 };
 
 /** Runs the jobs in turn, now and each minute. Returns the function that stops them. */

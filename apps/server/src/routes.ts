@@ -8,19 +8,22 @@ import { offboardingRoutes } from './features/offboarding';
 import { organizationRoutes } from './features/organization';
 import { scheduleRoutes } from './features/schedule';
 import { settingsRoutes } from './features/settings';
+import { threadRoutes } from './features/threads';
 import { topicRoutes } from './features/topics';
 import type { Route } from './http/route';
+import { subjects } from './subjects';
 
 export const featureRoutes: Route[] = [
   ...healthRoutes,
   ...authRoutes,
-  ...organizationRoutes,
+  ...organizationRoutes(subjects),
   ...scheduleRoutes,
   ...boardRoutes,
   ...activityRoutes,
   ...articleRoutes,
   ...topicRoutes,
-  ...inboxRoutes,
+  ...threadRoutes(subjects),
+  ...inboxRoutes(subjects),
   ...settingsRoutes,
   ...offboardingRoutes,
 ];

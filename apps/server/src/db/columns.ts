@@ -1,3 +1,9 @@
+import {
+  addressesOf,
+  audienceAt,
+  type Audience,
+  type LimitedAudience,
+} from '@office/core/audiences';
 import type { Instant } from '@office/core/common';
 import type { HasDefault, IsPrimaryKey, NotNull } from 'drizzle-orm';
 import {
@@ -34,6 +40,14 @@ export function version(): HasDefault<NotNull<PgIntegerBuilderInitial<''>>> {
 export const instant = customType<{ data: Instant; driverData: string }>({
   dataType: () => 'timestamp (3) with time zone',
   fromDriver: (value) => new Date(value).toISOString(),
+});
+
+/** Stored as its addresses, so that one comparison says whether a member is in it. */
+export const audience = customType<{ data: LimitedAudience; driverData: string[] | null }>({
+  dataType: () => 'text[]',
+  // A prepared statement passes null through here too.
+  toDriver: (value: Audience) => value && addressesOf(value),
+  fromDriver: (addresses) => audienceAt(addresses ?? []),
 });
 
 /** Text that sorts by code point, whatever the database's own collation. */

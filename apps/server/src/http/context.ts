@@ -1,3 +1,4 @@
+import type { Placed } from '@office/core/audiences';
 import type { Instant } from '@office/core/common';
 import type { Permission } from '@office/core/organization';
 
@@ -6,14 +7,11 @@ import type { Mail, Mailer } from '../mail/mailer';
 import type { ApiConfig } from '../services';
 
 /** What decides which things a member sees. */
-export interface Viewer {
-  memberId: string;
+export interface Viewer extends Placed {
   orgId: string;
-  departmentId: string | null;
 }
 
 export interface Caller extends Viewer {
-  roleId: string;
   timeZone: string;
   /** Their role's and their department's, read anew for each request. */
   permissions: Permission[];

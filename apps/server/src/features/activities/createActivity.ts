@@ -4,10 +4,12 @@ import type { ActivityDetail, NewActivity } from '@office/core/activities';
 
 import type { MemberContext } from '../../http/context';
 import { createOnce } from '../../http/writes';
+import { publishChange } from '../live';
 import { activeColleague, members, requirePermission } from '../organization';
+import { searchTextOf } from './computedColumns';
 import { getActivity } from './getActivity';
-import { notifyOfActivity, publishActivity } from './notices';
-import { searchTextOf } from './schedulePlan';
+import { notifyOfActivity } from './notices';
+import { activitySubject } from './subject';
 import { activities } from './tables';
 import { replaceTemplates, withIds } from './templates';
 
@@ -31,7 +33,7 @@ export async function createActivity(
     await replaceTemplates(db, id, withIds(templates, []));
     const everyone = db.select({ id: members.id }).from(members).where(activeColleague(caller));
     if (activity.endAt > now) await notifyOfActivity(context, everyone, 'activity_created', id);
-    publishActivity(context, id);
+    publishChange(context, activitySubject, { id });
   }
   return getActivity(context, id);
 }

@@ -11,13 +11,16 @@ import { and, eq, isNotNull, not, type SQL } from 'drizzle-orm';
 import type { MemberContext } from '../../http/context';
 import { assertValid, conflict, invalid } from '../../http/refusal';
 import { freshChanges } from '../../http/writes';
+import { publishChange } from '../live';
 import { activeColleague, members } from '../organization';
 import { reconcileActivityItems } from '../schedule';
+import { searchTextOf } from './computedColumns';
 import { getActivity, lockActivity } from './getActivity';
-import { notifyOfActivity, publishActivity } from './notices';
+import { notifyOfActivity } from './notices';
 import { assertInCharge, assertNotCancelled, assertNotEnded } from './policy';
-import { planOf, searchTextOf } from './schedulePlan';
+import { planOf } from './schedulePlan';
 import { fillSeats, withdraw } from './seats';
+import { activitySubject } from './subject';
 import { activities, feedback, signups } from './tables';
 import { replaceTemplates, withIds } from './templates';
 import { isSeated, isSignedUp } from './waitingList';
@@ -87,7 +90,7 @@ async function reachParticipants(context: MemberContext, activity: ActivityDetai
   // The items of a deleted account were erased, and must not come back.
   const ownerIds = await membersWho(context, id, isSeated, isNotNull(members.userId));
   const plan = isCancelled ? [] : planOf(activity);
-  await reconcileActivityItems(context.db, [{ activityId: id, ownerIds, plan }]);
+  await reconcileActivityItems(context, [{ activityId: id, ownerIds, plan }]);
 
   const concerned = await membersWho(context, id, isSignedUp, activeColleague(context.caller));
   if (organizer.status === 'active') concerned.push(organizer.id);
@@ -141,6 +144,6 @@ export async function editActivity(
     await reachParticipants(context, activity);
   }
   await reseat(context, stored, activity);
-  publishActivity(context, id);
+  publishChange(context, activitySubject, { id });
   return getActivity(context, id);
 }

@@ -5,6 +5,7 @@ import {
   type FeedbackReport,
   type NewFeedback,
 } from '@office/core/activities';
+import { limitedTo } from '@office/core/audiences';
 import { changedFields, isEmpty } from '@office/core/common';
 import { eq, sql } from 'drizzle-orm';
 
@@ -46,7 +47,7 @@ export async function giveFeedback(
   // Organizers don't even learn that a score changed, while scores are hidden from them.
   const showsInReport = 'comment' in changes || count >= RESPONSES_FOR_SCORES;
   const readers = showsInReport ? await holdersOf(context, 'organize_activity') : {};
-  publish(db, { ...readers, memberIds: [caller.memberId] }, { kind: 'activity', id });
+  publish(context, limitedTo(readers, { memberIds: [caller.memberId] }), { kind: 'activity', id });
   return given;
 }
 

@@ -1,3 +1,3 @@
 export { activitiesOffboarding } from './offboarding';
-export { activityTitle } from './policy';
 export { activityRoutes } from './routes';
+export { activitySubject } from './subject';

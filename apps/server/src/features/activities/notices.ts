@@ -1,16 +1,7 @@
 import type { NoticeKind } from '@office/core/notices';
 
 import type { MemberContext } from '../../http/context';
-import { publishEach } from '../live';
 import { notify, notifyEach, type Recipients } from '../notices';
-
-export function publishActivity({ db, caller }: MemberContext, ...ids: string[]): void {
-  const audience = { orgId: caller.orgId };
-  publishEach(
-    db,
-    ids.map((id) => ({ audience, change: { kind: 'activity', id } })),
-  );
-}
 
 export function notifyOfActivity(
   context: MemberContext,

@@ -2,9 +2,11 @@ import type { Instant } from '@office/core/common';
 import { and, eq, gt, ne, type SQL } from 'drizzle-orm';
 
 import type { MemberContext } from '../../http/context';
+import { publishChange } from '../live';
 import type { OffboardingStep } from '../organization';
-import { notifyOfActivities, publishActivity } from './notices';
+import { notifyOfActivities } from './notices';
 import { withdraw } from './seats';
+import { activitySubject } from './subject';
 import { activities, signups } from './tables';
 import { isSignedUp } from './waitingList';
 
@@ -24,7 +26,7 @@ async function freeSeats(context: MemberContext, memberId: string): Promise<void
     .where(and(eq(signups.memberId, memberId), isSignedUp, gt(activities.startAt, context.now)));
   const ids = coming.map(({ id }) => id);
   await withdraw(context, ids, [memberId]);
-  publishActivity(context, ...ids);
+  publishChange(context, activitySubject, ...coming);
 }
 
 async function passOn(
@@ -38,7 +40,7 @@ async function passOn(
     .where(isComingAndRunBy(memberId, context.now))
     .returning({ activityId: activities.id, memberId: activities.organizerId });
   await notifyOfActivities(context, passed, 'activity_handed_over');
-  publishActivity(context, ...passed.map(({ activityId }) => activityId));
+  publishChange(context, activitySubject, ...passed.map(({ activityId: id }) => ({ id })));
 }
 
 export const activitiesOffboarding: OffboardingStep = {

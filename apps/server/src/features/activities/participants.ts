@@ -7,12 +7,14 @@ import { holdsEveryWord } from '../../db/sql';
 import type { MemberContext } from '../../http/context';
 import { keyset, toPage } from '../../http/paging';
 import { found } from '../../http/refusal';
+import { publishChange } from '../live';
 import { activeColleague, departments, members, personOf } from '../organization';
 import { activityTasksDoneBy } from '../schedule';
 import { getActivity, lockActivity } from './getActivity';
-import { notifyOfActivity, publishActivity } from './notices';
+import { notifyOfActivity } from './notices';
 import { assertInCharge, assertNotCancelled, assertNotEnded, assertReviewable } from './policy';
 import { withdraw } from './seats';
+import { activitySubject } from './subject';
 import { signups } from './tables';
 import { waitingPlace } from './waitingList';
 
@@ -71,5 +73,5 @@ export async function removeParticipant(
   assertNotEnded(activity, context.now);
   await withdraw(context, [id], [memberId]);
   await notifyOfActivity(context, [memberId], 'seat_taken_away', id);
-  publishActivity(context, id);
+  publishChange(context, activitySubject, { id });
 }

@@ -1,23 +1,16 @@
 import { statusAt, type Activity, type ActivityDetail } from '@office/core/activities';
 import type { Instant } from '@office/core/common';
-import { eq, sql, type SQL } from 'drizzle-orm';
+import { eq, type SQL } from 'drizzle-orm';
 
 import type { Bound } from '../../db/prepared';
-import { subquery } from '../../db/sql';
 import type { Caller, Viewer } from '../../http/context';
 import { conflict, forbidden } from '../../http/refusal';
-import type { SubjectTitle } from '../notices';
 import { holds } from '../organization';
 import { activities } from './tables';
 
 export function visibleActivity({ orgId }: Bound<Pick<Viewer, 'orgId'>>): SQL {
   return eq(activities.orgId, orgId);
 }
-
-export const activityTitle: SubjectTitle = (viewer, id) =>
-  subquery(
-    sql`select ${activities.title} from ${activities} where ${activities.id} = ${id} and ${visibleActivity(viewer)}`,
-  );
 
 /** Organizers create activities, and read the participants and feedback of all of them. */
 export function isOrganizer(caller: Caller): boolean {

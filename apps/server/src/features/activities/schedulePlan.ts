@@ -1,14 +1,9 @@
 import { taskSpan, type ActivityDetail } from '@office/core/activities';
-import { fold } from '@office/core/common';
 
 import type { PlannedItem } from '../schedule';
+import type { Wording } from './computedColumns';
 
-type Wording = Pick<ActivityDetail, 'title' | 'place' | 'description'>;
 type Source = Wording & Pick<ActivityDetail, 'startAt' | 'endAt' | 'timeZone' | 'templates'>;
-
-export function searchTextOf({ title, place, description }: Wording): string {
-  return fold(`${title}\n${place}\n${description}`);
-}
 
 /** What a seat puts into its holder's schedule. */
 export function planOf(activity: Source): PlannedItem[] {

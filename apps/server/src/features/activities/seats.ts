@@ -75,7 +75,7 @@ export async function fillSeats(
     seated.filter(({ activityId }) => activityId === id).map(({ memberId }) => memberId);
   db.enqueue(countSeats(db, { ids: seated.map(({ activityId }) => activityId), by: 1 }));
   await reconcileActivityItems(
-    db,
+    context,
     open.map((activity) => ({
       activityId: activity.id,
       ownerIds: seatedIn(activity.id),
@@ -103,7 +103,7 @@ export async function withdraw(
   await db.update(signups).set({ standing: 'cancelled' }).where(theirs);
   db.enqueue(countSeats(db, { ids: freed.map(({ id }) => id), by: -1 }));
   await reconcileActivityItems(
-    db,
+    context,
     activityIds.map((activityId) => ({ activityId, ownerIds: memberIds, plan: [] })),
   );
   await fillSeats(context, await getActivities(context, activityIds));

@@ -2,9 +2,10 @@ import { hasStarted, signupState, type ActivityDetail } from '@office/core/activ
 
 import type { MemberContext } from '../../http/context';
 import { conflict } from '../../http/refusal';
+import { publishChange } from '../live';
 import { getActivity, lockActivity } from './getActivity';
-import { publishActivity } from './notices';
 import { fillSeats, joinWaitingList, withdraw } from './seats';
+import { activitySubject } from './subject';
 
 /** Everyone joins the line. Nobody is in it while a seat is free, so they are then seated at once. */
 export async function signUp(
@@ -25,7 +26,7 @@ export async function signUp(
   }
   db.enqueue(joinWaitingList(db, { activityId: id, memberId: caller.memberId, now }));
   await fillSeats(context, [activity]);
-  publishActivity(context, id);
+  publishChange(context, activitySubject, { id });
   return getActivity(context, id);
 }
 
@@ -36,6 +37,6 @@ export async function cancelSignup(context: MemberContext, id: string): Promise<
     throw conflict('closed', 'This activity has started, so your sign-up can’t be cancelled.');
   }
   await withdraw(context, [id], [context.caller.memberId]);
-  publishActivity(context, id);
+  publishChange(context, activitySubject, { id });
   return getActivity(context, id);
 }

@@ -2,7 +2,7 @@ import type { ActivityStatus, Standing } from '@office/core/activities';
 import { sql } from 'drizzle-orm';
 import { check, index, integer, pgTable, primaryKey, text, uniqueIndex } from 'drizzle-orm/pg-core';
 
-import { belongsTo, instant, primaryId, version } from '../../db/columns';
+import { audience, belongsTo, instant, primaryId, version } from '../../db/columns';
 import { members, organizations } from '../organization/tables';
 
 export const activities = pgTable(
@@ -18,6 +18,8 @@ export const activities = pgTable(
     endAt: instant().notNull(),
     timeZone: text().notNull(),
     signupDeadline: instant().notNull(),
+    /** Who sees it, besides its organizer and whoever holds a seat. */
+    audience: audience(),
     capacity: integer(),
     status: text().$type<Exclude<ActivityStatus, 'ended'>>().notNull().default('open'),
     cancelReason: text(),

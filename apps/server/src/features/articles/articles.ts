@@ -13,7 +13,7 @@ import { eq } from 'drizzle-orm';
 import type { MemberContext } from '../../http/context';
 import { assertValid, forbidden } from '../../http/refusal';
 import { createOnce, freshChanges } from '../../http/writes';
-import { publish } from '../live';
+import { publishChange } from '../live';
 import { assertDepartments, requirePermission } from '../organization';
 import { replaceTags } from './articleTags';
 import { articleTextColumns, pinRankOf } from './computedColumns';
@@ -21,7 +21,8 @@ import { eraseArticles } from './eraseArticles';
 import { getArticle, lockArticle, lockAsEditor } from './getArticle';
 import { announce } from './notices';
 import { eraseUnusedPictures } from './pictures';
-import { audienceOf } from './policy';
+import { announcedTo } from './policy';
+import { articleSubject } from './subject';
 import { articles, articleTexts } from './tables';
 
 type Dates = Pick<Article, 'publishedAt' | 'updatedAt'>;
@@ -33,18 +34,13 @@ function freshDates({ status }: Pick<Article, 'status'>, now: Instant): Dates {
     : { publishedAt: now, updatedAt: null };
 }
 
-function publishChange({ db }: MemberContext, article: Article, before = article): void {
-  const audience = audienceOf(before.status === 'published' ? before : article);
-  publish(db, audience, { kind: 'article', id: article.id });
-}
-
 export async function createArticle(
   context: MemberContext,
-  { id = randomUUID(), body, tags = [], pinned = false, ...fields }: NewArticle,
+  { id = randomUUID(), body, tags = [], pinned = false, departmentIds = [], ...fields }: NewArticle,
 ): Promise<Article> {
   const { db, now, caller } = context;
   requirePermission(caller, 'publish_article');
-  await assertDepartments(context, fields.departmentIds ?? [], 'departmentIds');
+  await assertDepartments(context, departmentIds, 'departmentIds');
 
   const derived = articleTextColumns({ ...fields, body });
   const isNew = await createOnce(db, articles, ['authorId'], {
@@ -54,6 +50,7 @@ export async function createArticle(
     id,
     orgId: caller.orgId,
     authorId: caller.memberId,
+    announcedTo: announcedTo({ departmentIds }),
     pinned,
     pinRank: pinRankOf({ ...fields, pinned }),
   });
@@ -63,7 +60,7 @@ export async function createArticle(
   if (tags.length > 0) await replaceTags(context, id, tags);
   const article = await getArticle(context, id);
   await announce(context, article);
-  publishChange(context, article);
+  publishChange(context, articleSubject, article);
   return article;
 }
 
@@ -83,7 +80,7 @@ async function saveSettings(
   article: Article,
   before: Article,
 ): Promise<void> {
-  const { id, type, status, pinned, departmentIds, mustRead, version } = article;
+  const { id, type, status, pinned, mustRead, version } = article;
   const staysPublished = before.status === 'published' && status === 'published';
   await db
     .update(articles)
@@ -93,7 +90,7 @@ async function saveSettings(
       status,
       pinned,
       pinRank: pinRankOf(article),
-      departmentIds,
+      announcedTo: announcedTo(article),
       mustRead,
       version,
     })
@@ -119,7 +116,7 @@ export async function editArticle(
   if (newTags) await replaceTags(context, id, newTags);
   await saveSettings(context, article, stored);
   await announce(context, article, stored);
-  publishChange(context, article, stored);
+  publishChange(context, articleSubject, article, stored);
 
   if (article.status === 'published' || article.authorId === context.caller.memberId) {
     return getArticle(context, id);
@@ -133,5 +130,5 @@ export async function deleteArticle(context: MemberContext, id: string): Promise
   const article = await lockArticle(context, id);
   if (!article.can.delete) throw forbidden();
   await eraseArticles(context, eq(articles.id, id));
-  publishChange(context, article);
+  publishChange(context, articleSubject, article);
 }

@@ -1,4 +1,5 @@
 import type { Article, Confirmations, ReaderQuery } from '@office/core/articles';
+import { withMembers } from '@office/core/audiences';
 import { HOUR, shiftInstant, type Page } from '@office/core/common';
 import type { Member } from '@office/core/organization';
 import { and, count, eq, isNull, not, sql, type SQL } from 'drizzle-orm';
@@ -6,28 +7,27 @@ import { and, count, eq, isNull, not, sql, type SQL } from 'drizzle-orm';
 import { keepRow } from '../../db/locks';
 import type { MemberContext } from '../../http/context';
 import { conflict } from '../../http/refusal';
-import { publish } from '../live';
+import { publish, publishToMembers } from '../live';
 import { markNoticesRead, notices, notify } from '../notices';
 import {
   activeColleague,
   departments,
+  eachMember,
   holdersOf,
   listMembers,
   members,
   requirePermission,
 } from '../organization';
-import { getArticle, lockAsEditor, standingOf } from './getArticle';
+import { getArticle, getArticleState, lockAsEditor } from './getArticle';
 import { isAskedToConfirm } from './policy';
 import { articleReads as reads, articles } from './tables';
-
-const eachMember = { memberId: members.id, departmentId: members.departmentId };
 
 function readOfEachMember(articleId: string): SQL | undefined {
   return and(eq(reads.articleId, articleId), eq(reads.memberId, members.id));
 }
 
 /** Notices of its comments stay unread: those may be far down the page. */
-function settleNotices(context: MemberContext, id: string): Promise<void> {
+function markArticleNoticesRead(context: MemberContext, id: string): Promise<void> {
   const about = and(eq(notices.subjectKind, 'article'), eq(notices.subjectId, id));
   return markNoticesRead(context, and(about, isNull(notices.entryNumber)));
 }
@@ -35,10 +35,10 @@ function settleNotices(context: MemberContext, id: string): Promise<void> {
 export async function markRead(context: MemberContext, id: string): Promise<void> {
   const { db, caller } = context;
   keepRow(db, articles, id);
-  await standingOf(context, id);
+  await getArticleState(context, id);
   await db.insert(reads).values({ articleId: id, memberId: caller.memberId }).onConflictDoNothing();
-  await settleNotices(context, id);
-  publish(db, { memberIds: [caller.memberId] }, { kind: 'article', id });
+  await markArticleNoticesRead(context, id);
+  publishToMembers(db, [caller.memberId], { kind: 'article', id });
 }
 
 export async function confirm(context: MemberContext, id: string): Promise<Article> {
@@ -53,15 +53,15 @@ export async function confirm(context: MemberContext, id: string): Promise<Artic
     .insert(reads)
     .values({ articleId: id, memberId: caller.memberId, confirmedAt: now })
     .onConflictDoUpdate({ target: [reads.articleId, reads.memberId], set: { confirmedAt: now } });
-  await settleNotices(context, id);
+  await markArticleNoticesRead(context, id);
   const editors = await holdersOf(context, 'publish_article');
-  publish(db, { ...editors, memberIds: [caller.memberId] }, { kind: 'article', id });
+  publish(context, withMembers(editors, [caller.memberId]), { kind: 'article', id });
   return { ...article, read: true, awaitsConfirmation: false, confirmedAt: now };
 }
 
 export async function getConfirmations(context: MemberContext, id: string): Promise<Confirmations> {
   const { db, caller } = context;
-  const { remindedAt } = await standingOf(context, id);
+  const { remindedAt } = await getArticleState(context, id);
   requirePermission(caller, 'publish_article');
   const tallies = await db
     .select({
@@ -95,7 +95,7 @@ export async function listReaders(
   id: string,
   { confirmed, ...query }: ReaderQuery,
 ): Promise<Page<Member>> {
-  await standingOf(context, id);
+  await getArticleState(context, id);
   requirePermission(context.caller, 'publish_article');
   return listMembers(context, query, askedMembers(id, confirmed));
 }
@@ -119,6 +119,6 @@ export async function remind(context: MemberContext, id: string): Promise<Confir
     subjectId: id,
   });
   await db.update(articles).set({ remindedAt: now }).where(eq(articles.id, id));
-  publish(db, await holdersOf(context, 'publish_article'), { kind: 'article', id });
+  publish(context, await holdersOf(context, 'publish_article'), { kind: 'article', id });
   return { ...confirmations, remindedAt: now };
 }

@@ -2,8 +2,9 @@ import type { SQL } from 'drizzle-orm';
 
 import { isAnyOf } from '../../db/sql';
 import type { MemberContext } from '../../http/context';
-import { erasePictures } from '../pictures';
+import { deleteSubjects } from '../deletion';
 import { untag } from './articleTags';
+import { articleSubject } from './subject';
 import { articles } from './tables';
 
 /** Erases articles with all that belongs to them. */
@@ -12,6 +13,5 @@ export async function eraseArticles(context: MemberContext, which: SQL | undefin
   const rows = await db.select({ id: articles.id }).from(articles).where(which);
   const ids = rows.map(({ id }) => id);
   await untag(context, ids);
-  await erasePictures(db, 'article', ids);
-  await db.delete(articles).where(isAnyOf(articles.id, ids));
+  await deleteSubjects(db, articleSubject, isAnyOf(articles.id, ids));
 }

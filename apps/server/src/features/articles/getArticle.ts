@@ -6,7 +6,7 @@ import { prepared, type Slots } from '../../db/prepared';
 import { instantText } from '../../db/sql';
 import type { MemberContext, Viewer } from '../../http/context';
 import { found } from '../../http/refusal';
-import { requirePermission } from '../organization';
+import { idsIn, requirePermission } from '../organization';
 import { personalFields, summaryFields } from './cardFields';
 import { abilitiesOn, asksForConfirmation, confirmedAt, visibleArticle } from './policy';
 import { articles, articleTexts } from './tables';
@@ -20,7 +20,7 @@ const selectArticle = prepared((db, slots: OneArticle) =>
       ...personalFields(slots),
       orgId: articles.orgId,
       body: articleTexts.body,
-      departmentIds: articles.departmentIds,
+      departmentIds: idsIn(articles.announcedTo, 'departmentIds'),
       mustRead: articles.mustRead,
       confirmedAt: instantText(confirmedAt(slots)),
       version: articles.version,
@@ -31,10 +31,10 @@ const selectArticle = prepared((db, slots: OneArticle) =>
     .where(and(eq(articles.id, slots.id), visibleArticle(slots))),
 );
 
-const selectStanding = prepared((db, slots: OneArticle) =>
+const selectState = prepared((db, slots: OneArticle) =>
   db
     .select({
-      orgId: articles.orgId,
+      id: articles.id,
       authorId: articles.authorId,
       status: articles.status,
       remindedAt: articles.remindedAt,
@@ -42,7 +42,7 @@ const selectStanding = prepared((db, slots: OneArticle) =>
     .from(articles)
     .where(and(eq(articles.id, slots.id), visibleArticle(slots))),
 );
-type Standing = Awaited<ReturnType<typeof selectStanding>>[number];
+export type ArticleState = Awaited<ReturnType<typeof selectState>>[number];
 
 export async function getArticle({ db, caller }: MemberContext, id: string): Promise<Article> {
   const { asksForConfirmation, ...article } = found(await selectArticle(db, { ...caller, id }));
@@ -50,8 +50,8 @@ export async function getArticle({ db, caller }: MemberContext, id: string): Pro
 }
 
 /** 404 unless the caller sees the article. It leaves the text unread. */
-export function standingOf({ db, caller }: MemberContext, id: string): Promise<Standing> {
-  return selectStanding(db, { ...caller, id }).then(found);
+export function getArticleState({ db, caller }: MemberContext, id: string): Promise<ArticleState> {
+  return selectState(db, { ...caller, id }).then(found);
 }
 
 /** Read after the lock is held, so that its text and tags are as current as its row. */

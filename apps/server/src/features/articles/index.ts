@@ -1,3 +1,3 @@
 export { articlesOffboarding } from './offboarding';
-export { articleTitle } from './policy';
 export { articleRoutes } from './routes';
+export { articleSubject } from './subject';

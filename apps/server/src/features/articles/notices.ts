@@ -1,16 +1,15 @@
 import type { Article } from '@office/core/articles';
 import { and, not, type SQL } from 'drizzle-orm';
 
-import { idArray } from '../../db/sql';
 import type { MemberContext } from '../../http/context';
 import { notify } from '../notices';
-import { activeColleague, members } from '../organization';
-import { reaches } from './policy';
+import { members, membersIn } from '../organization';
+import { announcedTo } from './policy';
 
 /** The members whom an article is announced to; nothing unless it is a published announcement. */
-function addressees({ type, status, departmentIds }: Article): SQL | undefined {
-  if (type !== 'announcement' || status !== 'published') return undefined;
-  return reaches(idArray(departmentIds), members.departmentId);
+function addressees(article: Article): SQL | undefined {
+  if (article.type !== 'announcement' || article.status !== 'published') return undefined;
+  return membersIn(announcedTo(article), article);
 }
 
 /** Tells those whom the article is announced to, and was not `before`. */
@@ -26,7 +25,7 @@ export async function announce(
   const recipients = context.db
     .select({ id: members.id })
     .from(members)
-    .where(and(activeColleague(context.caller), addressed, told && not(told)));
+    .where(and(addressed, told && not(told)));
   await notify(context, recipients, {
     kind: 'announcement',
     subjectKind: 'article',

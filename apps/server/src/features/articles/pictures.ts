@@ -6,7 +6,7 @@ import { and, lt, sql } from 'drizzle-orm';
 import type { MemberContext } from '../../http/context';
 import { conflict } from '../../http/refusal';
 import { erasePictures, pictures, picturesOf, servePicture, storePicture } from '../pictures';
-import { lockAsEditor, standingOf } from './getArticle';
+import { getArticleState, lockAsEditor } from './getArticle';
 
 /** A new picture is spared: it may belong to an edit that is not saved yet. */
 export function eraseUnusedPictures(
@@ -39,6 +39,6 @@ export async function getArticlePicture(
   id: string,
   pictureId: string,
 ): Promise<Response> {
-  await standingOf(context, id);
+  await getArticleState(context, id);
   return servePicture(context.db, { kind: 'article', id }, pictureId);
 }

@@ -1,16 +1,12 @@
 import type { Article } from '@office/core/articles';
-import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { EVERYONE, limitedTo, type Audience } from '@office/core/audiences';
+import { sql, type SQL } from 'drizzle-orm';
 
 import type { Bound } from '../../db/prepared';
 import { subquery } from '../../db/sql';
 import type { Caller, Viewer } from '../../http/context';
-import type { Audience } from '../live';
-import type { SubjectTitle } from '../notices';
-import { holds } from '../organization';
+import { holds, inAudience, type AnyMember } from '../organization';
 import { articleReads as reads, articles } from './tables';
-
-/** One member, or the columns of each member in turn. */
-type Reader = Record<'memberId' | 'departmentId', SQLWrapper | string | null>;
 
 // Literals, so that prepared statements are planned for these very values.
 export const isPublished = sql`${articles.status} = 'published'`;
@@ -23,35 +19,29 @@ export function visibleArticle({ orgId, memberId }: Bound<Viewer>): SQL {
 /** Those for whom `visibleArticle` holds. */
 export function audienceOf({
   status,
-  orgId,
   authorId,
-}: Pick<Article, 'status' | 'orgId' | 'authorId'>): Audience {
-  return status === 'published' ? { orgId } : { memberIds: [authorId] };
+}: Pick<Article, 'id' | 'status' | 'authorId'>): Audience {
+  return status === 'published' ? EVERYONE : limitedTo({ memberIds: [authorId] });
 }
 
-export const articleTitle: SubjectTitle = (viewer, id) =>
-  subquery(
-    sql`select ${articles.title} from ${articles} where ${articles.id} = ${id} and ${visibleArticle(viewer)}`,
-  );
-
-/** Whether an announcement to these departments, or to everyone if none, reaches a department. */
-export function reaches(departmentIds: SQLWrapper, departmentId: Reader['departmentId']): SQL {
-  return sql`(cardinality(${departmentIds}) = 0 or (${departmentId} = any(${departmentIds})) is true)`;
+/** Who is told of an announcement. In the API, no departments means everyone. */
+export function announcedTo({ departmentIds = [] }: { departmentIds?: string[] }): Audience {
+  return departmentIds.length > 0 ? limitedTo({ departmentIds }) : EVERYONE;
 }
 
 export const asksForConfirmation = sql<boolean>`(${articles.mustRead} and ${articles.type} = 'announcement' and ${isPublished})`;
 
-export function isAskedToConfirm({ memberId, departmentId }: Reader): SQL {
-  return sql`(${asksForConfirmation} and ${articles.authorId} <> ${memberId}
-    and ${reaches(articles.departmentIds, departmentId)})`;
+export function isAskedToConfirm(member: AnyMember): SQL {
+  return sql`(${asksForConfirmation} and ${articles.authorId} <> ${member.memberId}
+    and ${inAudience(articles.announcedTo, member)})`;
 }
 
-export function confirmedAt({ memberId }: Reader): SQL {
+export function confirmedAt({ memberId }: AnyMember): SQL {
   return subquery(sql`select ${reads.confirmedAt} from ${reads}
     where ${reads.articleId} = ${articles.id} and ${reads.memberId} = ${memberId}`);
 }
 
-export function awaitsConfirmation(reader: Reader): SQL<boolean> {
+export function awaitsConfirmation(reader: AnyMember): SQL<boolean> {
   return sql<boolean>`(${isAskedToConfirm(reader)} and ${confirmedAt(reader)} is null)`;
 }
 

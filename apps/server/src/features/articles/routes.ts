@@ -1,13 +1,11 @@
 import { articlesApi, tagsApi } from '@office/core/articles';
 
 import { route, type Route } from '../../http/route';
-import { threadRoutes } from '../threads';
 import { createArticle, deleteArticle, editArticle } from './articles';
 import { confirm, getConfirmations, listReaders, markRead, remind } from './confirmations';
 import { getArticle } from './getArticle';
 import { listArticles } from './listArticles';
 import { addArticlePicture, getArticlePicture } from './pictures';
-import { commentHost } from './subject';
 import { deleteTag, listTags, mergeTag, renameTag } from './tags';
 
 export const articleRoutes: Route[] = [
@@ -33,5 +31,4 @@ export const articleRoutes: Route[] = [
   route(tagsApi.rename, (context, { params, body }) => renameTag(context, params.id, body.name)),
   route(tagsApi.merge, (context, { params, body }) => mergeTag(context, params.id, body.intoId)),
   route(tagsApi.remove, (context, { params }) => deleteTag(context, params.id)),
-  ...threadRoutes(commentHost),
 ];

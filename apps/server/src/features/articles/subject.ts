@@ -1,24 +1,24 @@
 import { articleThread } from '@office/core/articles';
 
 import { conflict } from '../../http/refusal';
-import type { ThreadHost } from '../threads';
-import { standingOf } from './getArticle';
-import { audienceOf } from './policy';
+import type { ThreadedSubject } from '../threads';
+import { getArticleState, type ArticleState } from './getArticle';
+import { audienceOf, visibleArticle } from './policy';
 import { articleComments, articles } from './tables';
 
-export const commentHost: ThreadHost = {
-  kind: articleThread,
-  subjects: articles,
-  entries: articleComments,
-  async open(context, id) {
-    const article = await standingOf(context, id);
-    return {
-      audience: audienceOf(article),
-      followers: [article.authorId],
-      closed:
-        article.status === 'draft'
-          ? conflict('draft', 'Comments open once this is published.')
-          : undefined,
-    };
+export const articleSubject = {
+  kind: 'article',
+  table: articles,
+  title: () => articles.title,
+  visibleTo: visibleArticle,
+  get: getArticleState,
+  audienceOf,
+  audienceColumns: [articles.audience],
+  refusalToAdd: ({ status }) =>
+    status === 'draft' ? conflict('draft', 'Comments open once this is published.') : undefined,
+  thread: {
+    kind: articleThread,
+    entries: articleComments,
+    rulesFor: ({ authorId }) => ({ followers: [authorId] }),
   },
-};
+} satisfies ThreadedSubject<ArticleState>;

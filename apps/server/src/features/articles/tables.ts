@@ -11,7 +11,15 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 
-import { belongsTo, bytes, instant, primaryId, sortableText, version } from '../../db/columns';
+import {
+  audience,
+  belongsTo,
+  bytes,
+  instant,
+  primaryId,
+  sortableText,
+  version,
+} from '../../db/columns';
 import { members, organizations } from '../organization/tables';
 import { entriesTable } from '../threads/tables';
 
@@ -26,8 +34,10 @@ export const articles = pgTable(
     type: text().$type<ArticleType>().notNull(),
     status: text().$type<ArticleStatus>().notNull(),
     pinned: boolean().notNull().default(false),
-    /** Who is told of an announcement; none means everyone. A deleted department's id stays. */
-    departmentIds: uuid().array().notNull().default([]),
+    /** Who sees it once it is published, besides its author. */
+    audience: audience(),
+    /** Who is told of an announcement. A deleted department's id stays. */
+    announcedTo: audience(),
     mustRead: boolean().notNull().default(false),
     publishedAt: instant(),
     /** A draft's last save, or the last change to the title or the body since publishing. */

@@ -1,4 +1,5 @@
 import { tagKey, type Tag, type TagQuery } from '@office/core/articles';
+import { EVERYONE } from '@office/core/audiences';
 import { text, type Page } from '@office/core/common';
 import { and, eq, ne, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
@@ -38,8 +39,8 @@ async function lockTag(context: MemberContext, id: string): Promise<void> {
   requirePermission(context.caller, 'publish_article');
 }
 
-function publishTag({ db, caller }: MemberContext, id: string): void {
-  publish(db, { orgId: caller.orgId }, { kind: 'tag', id });
+function publishTag(context: MemberContext, id: string): void {
+  publish(context, EVERYONE, { kind: 'tag', id });
 }
 
 /** Gives a tag the articles of others, and drops those others. */

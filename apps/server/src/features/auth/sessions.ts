@@ -5,7 +5,7 @@ import { eq, lte, type SQL } from 'drizzle-orm';
 import type { Db } from '../../db/database';
 import type { Context } from '../../http/context';
 import { digest, randomToken } from '../../secrets';
-import { closeStreams } from '../live';
+import { closeSessionStreams } from '../live';
 import { sessions } from './tables';
 
 const SESSION_MS = 30 * DAY;
@@ -30,7 +30,10 @@ export async function extendSession(
 
 async function endWhere(db: Db, condition: SQL): Promise<void> {
   const ended = await db.delete(sessions).where(condition).returning({ id: sessions.id });
-  closeStreams(db, { sessionIds: ended.map(({ id }) => id) });
+  closeSessionStreams(
+    db,
+    ended.map(({ id }) => id),
+  );
 }
 
 export function endSession(db: Db, id: string): Promise<void> {

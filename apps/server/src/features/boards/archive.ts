@@ -3,14 +3,15 @@ import { eq, type SQL } from 'drizzle-orm';
 
 import type { MemberContext } from '../../http/context';
 import { conflict } from '../../http/refusal';
+import { publishChange } from '../live';
 import { doneAtIn, findEnd, keyIn } from './cardOrder';
 import { lockColumn, type ColumnPath } from './columns';
 import { adjustCounts } from './counts';
 import { cardsIn, getTask, lockTask } from './getTask';
 import { recordHistory } from './history';
-import { publishBoard, publishTask } from './notices';
 import { chosenColumn } from './outline';
 import { assertInUse } from './policy';
+import { boardSubject, taskSubject } from './subject';
 import { tasks } from './tables';
 
 async function archiveCards(context: MemberContext, boardId: string, which: SQL): Promise<number> {
@@ -38,7 +39,7 @@ export async function archiveTask(context: MemberContext, id: string): Promise<T
   assertInUse(task.board);
   if (task.archivedAt) return task;
   await archiveCards(context, task.boardId, eq(tasks.id, id));
-  publishTask(context, task);
+  publishChange(context, taskSubject, task);
   return getTask(context, id);
 }
 
@@ -52,7 +53,7 @@ export async function archiveDone(
     throw conflict('not_done', 'Only a column that counts as done can be archived whole.');
   }
   const count = await archiveCards(context, board.id, cardsIn(column.id));
-  publishBoard(context, board);
+  publishChange(context, boardSubject, board);
   return { count };
 }
 
@@ -72,6 +73,6 @@ export async function restoreTask(context: MemberContext, id: string): Promise<T
   await db.update(tasks).set(restored).where(eq(tasks.id, id));
   recordHistory(context, [{ taskId: id, change: 'restored' }]);
   adjustCounts(context, board.id, [task], [restored]);
-  publishTask(context, task);
+  publishChange(context, taskSubject, task);
   return getTask(context, id);
 }

@@ -13,11 +13,13 @@ import { eq } from 'drizzle-orm';
 import type { Caller, MemberContext } from '../../http/context';
 import { conflict } from '../../http/refusal';
 import { createOnce } from '../../http/writes';
+import { deleteSubjects } from '../deletion';
+import { publishChange } from '../live';
 import { getBoard } from './getBoard';
-import { publishBoard } from './notices';
 import { lockBoard } from './outline';
 import { assertInUse, assertMayOwn, assertOwner } from './policy';
 import { handOverBoard } from './shares';
+import { boardSubject } from './subject';
 import { boardColumns, boards } from './tables';
 
 const FIRST_COLUMNS = [
@@ -47,7 +49,7 @@ export async function createBoard(
     await db
       .insert(boardColumns)
       .values(FIRST_COLUMNS.map((column, position) => ({ ...column, boardId: id, position })));
-    publishBoard(context, { id, ownerId, departmentIds: [], memberIds: [] });
+    publishChange(context, boardSubject, { id, ownerId, departmentIds: [], memberIds: [] });
   }
   return getBoard(context, id);
 }
@@ -80,13 +82,13 @@ export async function editBoard(
     .update(boards)
     .set({ name, sortName: fold(name), kind, archivedAt: archived ? now : null })
     .where(eq(boards.id, id));
-  publishBoard(context, board);
+  publishChange(context, boardSubject, board);
   return getBoard(context, id);
 }
 
 export async function deleteBoard(context: MemberContext, id: string): Promise<void> {
   const board = await lockBoard(context, id);
   assertOwner(board, context.caller);
-  await context.db.delete(boards).where(eq(boards.id, id));
-  publishBoard(context, board);
+  await deleteSubjects(context.db, boardSubject, eq(boards.id, id));
+  publishChange(context, boardSubject, board);
 }

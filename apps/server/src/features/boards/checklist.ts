@@ -13,10 +13,11 @@ import { eq, max } from 'drizzle-orm';
 import type { MemberContext } from '../../http/context';
 import { conflict, found } from '../../http/refusal';
 import { createOnce } from '../../http/writes';
+import { publishChange } from '../live';
 import { lockTask } from './getTask';
 import { recordHistory, type NewTaskEvent } from './history';
-import { publishTask } from './notices';
 import { assertEditable } from './policy';
+import { taskSubject } from './subject';
 import { tasks, taskSteps as steps } from './tables';
 
 type StepChange = Omit<NewTaskEvent, 'taskId'>;
@@ -48,7 +49,7 @@ async function noteChanges(
     context,
     changes.map((change) => ({ ...change, taskId: task.id })),
   );
-  publishTask(context, task);
+  publishChange(context, taskSubject, task);
 }
 
 export async function addStep(

@@ -16,13 +16,14 @@ import { idArray } from '../../db/sql';
 import type { Context, MemberContext } from '../../http/context';
 import { conflict, found, invalid } from '../../http/refusal';
 import { createOnce } from '../../http/writes';
+import { publishChange } from '../live';
 import { doneAtIn, findEnd, layOut } from './cardOrder';
 import { adjustCounts } from './counts';
 import { cardsIn } from './getTask';
 import { recordHistory } from './history';
-import { publishBoard } from './notices';
 import { chosenColumn, lockBoard } from './outline';
 import { assertManageable } from './policy';
+import { boardSubject } from './subject';
 import { boardColumns, tasks } from './tables';
 
 export interface ColumnPath {
@@ -77,7 +78,7 @@ export async function createColumn(
   if (column.position >= COLUMN_LIMIT) {
     throw conflict('too_many_columns', `A board has at most ${COLUMN_LIMIT} columns.`);
   }
-  publishBoard(context, board);
+  publishChange(context, boardSubject, board);
   return column;
 }
 
@@ -126,7 +127,7 @@ export async function editColumn(
     await storeOrder(context, board.id, columns);
   }
   if ('isDone' in changes) await settleCards(context, column);
-  publishBoard(context, board);
+  publishChange(context, boardSubject, board);
   return column;
 }
 
@@ -174,5 +175,5 @@ export async function deleteColumn(
   await db.update(tasks).set({ columnId: replacement.id }).where(eq(tasks.columnId, column.id));
   await db.delete(boardColumns).where(eq(boardColumns.id, column.id));
   await storeOrder(context, board.id, others);
-  publishBoard(context, board);
+  publishChange(context, boardSubject, board);
 }

@@ -1,26 +1,22 @@
-import type { Assignee, Board, BoardCard, BoardQuery } from '@office/core/boards';
-import { fold, Id, percentOf, text, type Page } from '@office/core/common';
-import type { Person } from '@office/core/organization';
+import type { Assignee, Board, BoardCard } from '@office/core/boards';
+import { percentOf, text } from '@office/core/common';
 import { and, eq, sql } from 'drizzle-orm';
-import { z } from 'zod';
 
-import { prepared, preparedList, type Slots } from '../../db/prepared';
-import { holdsEveryWord, jsonList, jsonRows, subquery } from '../../db/sql';
+import { prepared, type Slots } from '../../db/prepared';
+import { jsonList, jsonRows, subquery } from '../../db/sql';
 import type { Caller, MemberContext, Viewer } from '../../http/context';
-import { keyset, toPage } from '../../http/paging';
 import { found } from '../../http/refusal';
 import { jsonReply } from '../../http/route';
-import { personOf } from '../organization';
+import { peopleOf, personOf } from '../organization';
 import { cardFields, cardsIn } from './getTask';
 import { assigneeOf } from './members';
 import { identityFields, outlineFields } from './outline';
 import { abilitiesOnBoard, visibleBoard } from './policy';
-import { boardColumns, boardMembers, boards, tasks } from './tables';
+import { boardColumns, boards, tasks } from './tables';
 
-type Listing = Viewer & Pick<BoardQuery, 'archived'>;
 type Worked = Pick<Board, 'progress' | 'can'>;
 
-const boardFields = {
+export const boardFields = {
   ...identityFields,
   orgId: boards.orgId,
   owner: personOf(boards.ownerId),
@@ -30,45 +26,15 @@ const boardFields = {
   archivedCount: boards.archivedCount,
 };
 
-function present<Row extends Omit<Board, keyof Worked>>(row: Row, caller: Caller): Row & Worked {
+export function present<Row extends Omit<Board, keyof Worked>>(
+  row: Row,
+  caller: Caller,
+): Row & Worked {
   return {
     ...row,
     progress: percentOf(row.doneCount, row.taskCount),
     can: abilitiesOnBoard(row, caller),
   };
-}
-
-const byName = keyset('asc', [boards.sortName, boards.id], z.tuple([text(0, 2000), Id]));
-
-const selectBoards = preparedList((db, slots: Slots<Listing>, narrowing) =>
-  db
-    .select(boardFields)
-    .from(boards)
-    .where(
-      and(
-        visibleBoard(slots),
-        sql`(${boards.archivedAt} is not null) = ${slots.archived}`,
-        narrowing,
-      ),
-    )
-    .orderBy(...byName.order),
-);
-
-export async function listBoards(
-  { db, caller }: MemberContext,
-  { q, kind, archived, cursor, limit }: BoardQuery,
-): Promise<Page<Board>> {
-  const narrowing = and(
-    holdsEveryWord(boards.sortName, q),
-    kind && eq(boards.kind, kind),
-    byName.after(cursor),
-  );
-  const rows = await selectBoards(db, { ...caller, archived }, limit + 1, narrowing);
-  return toPage(
-    rows.map((row) => present(row, caller)),
-    limit,
-    ({ name, id }) => [fold(name), id],
-  );
 }
 
 const cardsInOrder = jsonRows<BoardCard>(
@@ -87,9 +53,7 @@ const selectBoard = prepared((db, slots: Slots<Viewer & { id: string }>) =>
     .select({
       ...boardFields,
       ...outlineFields,
-      namedMembers: subquery<Person[]>(sql`
-        select ${jsonList(personOf(boardMembers.memberId), boardMembers.memberId)}
-        from ${boardMembers} where ${boardMembers.boardId} = ${boards.id}`),
+      namedMembers: peopleOf(outlineFields.memberIds),
       assignees: subquery<Assignee[]>(sql`
         select ${jsonList(assigneeOf(sql`assignee.id`), sql`assignee.id`)} from (
           select distinct ${tasks.assigneeId} as id from ${tasks}

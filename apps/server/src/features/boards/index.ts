@@ -1,3 +1,3 @@
 export { boardsOffboarding } from './offboarding';
-export { boardTitle, taskTitle } from './policy';
 export { boardRoutes } from './routes';
+export { boardSubject, taskSubject } from './subject';

@@ -7,36 +7,35 @@ import { prepared, type Slots } from '../../db/prepared';
 import { jsonObject } from '../../db/sql';
 import type { Context, MemberContext } from '../../http/context';
 import { invalid } from '../../http/refusal';
-import { inAudience, listMembers, members, personOf } from '../organization';
-import { audienceOf } from './notices';
+import { listMembers, members, membersIn, personOf } from '../organization';
 import { getOutline } from './outline';
-import { seesBoard } from './policy';
+import { audienceOf, seesBoard } from './policy';
 import { boards } from './tables';
 
 /** Access is worked out as it is read, so that no way of losing it can be missed. */
 export function assigneeOf(memberId: SQLWrapper): SQL<Assignee> {
   return jsonObject<Assignee>({
     member: personOf(memberId),
-    hasAccess: sql`(select ${seesBoard(boards)} is true from ${members} where ${members.id} = ${memberId})`,
+    hasAccess: sql`(select ${seesBoard} is true from ${members} where ${members.id} = ${memberId})`,
   });
 }
 
-const selectWithAccess = prepared(
-  (db, slots: Slots<Record<'id' | 'ownerId' | 'memberId', string>>) =>
-    db
-      .select({ person: personOf(members.id) })
-      .from(members)
-      .where(and(eq(members.id, slots.memberId), seesBoard(slots))),
+const selectWithAccess = prepared((db, slots: Slots<Record<'id' | 'memberId', string>>) =>
+  db
+    .select({ person: personOf(members.id) })
+    .from(members)
+    .innerJoin(boards, eq(boards.id, slots.id))
+    .where(and(eq(members.id, slots.memberId), seesBoard)),
 );
 
 /** The member whom a request names at `field`, who must see the board. */
 export async function chosenMember(
   { db }: Context,
-  { id, ownerId }: BoardOutline,
+  { id }: BoardOutline,
   memberId: string,
   field: string,
 ): Promise<Person> {
-  const [chosen] = await selectWithAccess(db, { id, ownerId, memberId });
+  const [chosen] = await selectWithAccess(db, { id, memberId });
   if (!chosen) throw invalid({ [field]: 'Choose someone who can see this board.' });
   return chosen.person;
 }
@@ -46,5 +45,6 @@ export async function listBoardMembers(
   id: string,
   query: MemberQuery,
 ): Promise<Page<Member>> {
-  return listMembers(context, query, inAudience(audienceOf(await getOutline(context, id))));
+  const audience = audienceOf(await getOutline(context, id));
+  return listMembers(context, query, membersIn(audience, context.caller));
 }

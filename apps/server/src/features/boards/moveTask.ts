@@ -4,13 +4,14 @@ import { eq, sql } from 'drizzle-orm';
 import { prepared, type Slots } from '../../db/prepared';
 import type { MemberContext } from '../../http/context';
 import { invalid } from '../../http/refusal';
+import { publishChange } from '../live';
 import { doneAtIn, findGap, keyIn, loosenAround } from './cardOrder';
 import { adjustCounts } from './counts';
 import { lockTask } from './getTask';
 import { recordHistory, type NewTaskEvent } from './history';
-import { publishTask } from './notices';
 import { chosenColumn } from './outline';
 import { assertEditable } from './policy';
+import { taskSubject } from './subject';
 import { tasks } from './tables';
 
 const updatePlace = prepared((db, slots: Slots<Task & { sortKey: string }>) =>
@@ -52,7 +53,7 @@ export async function moveTask(context: MemberContext, move: CardMove): Promise<
   db.enqueue(updatePlace(db, place));
   recordHistory(context, [describeMove(stored, moved)]);
   adjustCounts(context, stored.boardId, [stored], [moved]);
-  publishTask(context, stored);
+  publishChange(context, taskSubject, stored);
   await loosenAround(context, place, gap.position);
   return moved;
 }

@@ -1,18 +1,16 @@
-import type { BoardOutline, Task } from '@office/core/boards';
+import type { Task } from '@office/core/boards';
 
-import type { Context } from '../../http/context';
-import { publish, type Audience } from '../live';
+import type { MemberContext } from '../../http/context';
+import { notify } from '../notices';
 
-type Shared = Pick<BoardOutline, 'id' | 'ownerId' | 'departmentIds' | 'memberIds'>;
-
-export function audienceOf({ ownerId, departmentIds, memberIds }: Shared): Audience {
-  return { departmentIds, memberIds: [ownerId, ...memberIds] };
-}
-
-export function publishBoard({ db }: Context, board: Shared): void {
-  publish(db, audienceOf(board), { kind: 'board', id: board.id });
-}
-
-export function publishTask({ db }: Context, { id, board }: Pick<Task, 'id' | 'board'>): void {
-  publish(db, audienceOf(board), { kind: 'task', id, parentId: board.id });
+export async function notifyAssignee(
+  context: MemberContext,
+  { id, assigneeId }: Task,
+): Promise<void> {
+  if (!assigneeId) return;
+  await notify(context, [assigneeId], {
+    kind: 'task_assigned',
+    subjectKind: 'task',
+    subjectId: id,
+  });
 }

@@ -1,19 +1,21 @@
 import { and, eq, isNotNull, isNull, ne, sql, type SQL } from 'drizzle-orm';
 
 import { subquery } from '../../db/sql';
-import { publishEach } from '../live';
+import { deleteSubjects } from '../deletion';
+import { publishChange } from '../live';
 import { notifyEach } from '../notices';
 import { members, type OffboardingStep } from '../organization';
-import { audienceOf } from './notices';
+import { dropFromAudiences } from '../subjects';
 import { identityFields, shareFields } from './outline';
 import { seesBoard } from './policy';
 import { unnameOwners } from './shares';
-import { boardMembers, boards } from './tables';
+import { boardSubject } from './subject';
+import { boards } from './tables';
 
 /** A handover shows nobody anything new, so the heir is someone who sees the board already. */
 function heirOf(leaverId: string, successorId: string | null = null): SQL<string> {
   return subquery(sql`
-    select ${members.id} from ${members} where ${seesBoard(boards)} and ${ne(members.id, leaverId)}
+    select ${members.id} from ${members} where ${seesBoard} and ${ne(members.id, leaverId)}
     order by ${members.id} is distinct from ${successorId}, ${members.joinedAt}, ${members.id}
     limit 1`);
 }
@@ -27,7 +29,7 @@ export const boardsOffboarding: OffboardingStep = {
 
   async handOver(context, memberId, successorId) {
     const { db } = context;
-    await db.delete(boardMembers).where(eq(boardMembers.memberId, memberId));
+    await dropFromAudiences(db, [boardSubject], 'memberIds', memberId);
     const passed = await db
       .update(boards)
       .set({ ownerId: heirOf(memberId, successorId) })
@@ -36,16 +38,11 @@ export const boardsOffboarding: OffboardingStep = {
     await unnameOwners(context, passed);
     const heirs = passed.map(({ id, ownerId }) => ({ recipientId: ownerId, subjectId: id }));
     await notifyEach(context, 'board_handed_over', 'board', heirs);
-    publishEach(
-      db,
-      passed.map((board) => ({
-        audience: audienceOf(board),
-        change: { kind: 'board', id: board.id },
-      })),
-    );
+    publishChange(context, boardSubject, ...passed);
   },
 
   async erase({ db }, memberId) {
-    await db.delete(boards).where(and(eq(boards.ownerId, memberId), isNull(heirOf(memberId))));
+    const hasNoHeir = and(eq(boards.ownerId, memberId), isNull(heirOf(memberId)));
+    await deleteSubjects(db, boardSubject, hasNoHeir);
   },
 };

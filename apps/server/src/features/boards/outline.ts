@@ -6,8 +6,9 @@ import { prepared, type Slots } from '../../db/prepared';
 import { jsonList, jsonObject, subquery } from '../../db/sql';
 import type { MemberContext, Viewer } from '../../http/context';
 import { found, invalid } from '../../http/refusal';
+import { idsIn } from '../organization';
 import { visibleBoard } from './policy';
-import { boardColumns, boardMembers, boards, boardShares } from './tables';
+import { boardColumns, boards } from './tables';
 
 export const identityFields = {
   id: boards.id,
@@ -26,14 +27,8 @@ export const columnFields = {
 };
 
 export const shareFields = {
-  departmentIds: subquery<string[]>(
-    sql`select ${jsonList(sql`${boardShares.departmentId}`, boardShares.departmentId)}
-      from ${boardShares} where ${boardShares.boardId} = ${boards.id}`,
-  ),
-  memberIds: subquery<string[]>(
-    sql`select ${jsonList(sql`${boardMembers.memberId}`, boardMembers.memberId)}
-      from ${boardMembers} where ${boardMembers.boardId} = ${boards.id}`,
-  ),
+  departmentIds: idsIn(boards.audience, 'departmentIds'),
+  memberIds: idsIn(boards.audience, 'memberIds'),
 };
 
 export const outlineFields = {

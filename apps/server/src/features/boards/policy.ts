@@ -1,41 +1,33 @@
+import { limitedTo, type LimitedAudience } from '@office/core/audiences';
 import type { Board, BoardKind, BoardOutline, Task } from '@office/core/boards';
-import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 
-import type { Bound } from '../../db/prepared';
-import { subquery } from '../../db/sql';
-import type { Caller, Viewer } from '../../http/context';
+import type { Caller } from '../../http/context';
 import { conflict, forbidden, type Refusal } from '../../http/refusal';
-import type { SubjectTitle } from '../notices';
-import { members, requirePermission } from '../organization';
-import { boardMembers, boards, boardShares, tasks } from './tables';
+import {
+  eachMember,
+  inAudience,
+  members,
+  requirePermission,
+  type AnyMember,
+} from '../organization';
+import { boards } from './tables';
 
 type Governed = Pick<BoardOutline, 'ownerId' | 'archivedAt'>;
 
-export function visibleBoard({ memberId, departmentId }: Bound<Viewer>): SQL {
-  // `any(array(…))` lets both halves use an index, where `in (…)` would scan the table.
-  return sql`(${boards.ownerId} = ${memberId} or ${boards.id} = any(array(
-    select ${boardShares.boardId} from ${boardShares} where ${boardShares.departmentId} = ${departmentId}
-    union all
-    select ${boardMembers.boardId} from ${boardMembers} where ${boardMembers.memberId} = ${memberId})))`;
+export type SharedBoard = Pick<BoardOutline, 'id' | 'ownerId' | 'departmentIds' | 'memberIds'>;
+
+export function visibleBoard(member: AnyMember): SQL {
+  return sql`(${boards.ownerId} = ${member.memberId} or ${inAudience(boards.audience, member)})`;
 }
 
-/** The same rule from the other side: a condition on `members`, for one board. */
-export function seesBoard({ id, ownerId }: Record<'id' | 'ownerId', SQLWrapper | string>): SQL {
-  return sql`(${members.status} = 'active' and (${members.id} = ${ownerId}
-    or ${members.departmentId} = any(array(
-      select ${boardShares.departmentId} from ${boardShares} where ${boardShares.boardId} = ${id}))
-    or ${members.id} = any(array(
-      select ${boardMembers.memberId} from ${boardMembers} where ${boardMembers.boardId} = ${id}))))`;
+/** Whether a row of `members` sees a row of `boards`. */
+export const seesBoard = sql`(${members.orgId} = ${boards.orgId} and ${members.status} = 'active'
+  and ${visibleBoard(eachMember)})`;
+
+export function audienceOf(board: SharedBoard): LimitedAudience {
+  return limitedTo(board, { memberIds: [board.ownerId] });
 }
-
-export const boardTitle: SubjectTitle = (viewer, id) =>
-  subquery(
-    sql`select ${boards.name} from ${boards} where ${boards.id} = ${id} and ${visibleBoard(viewer)}`,
-  );
-
-export const taskTitle: SubjectTitle = (viewer, id) =>
-  subquery(sql`select ${tasks.title} from ${tasks} join ${boards} on ${boards.id} = ${tasks.boardId}
-    where ${tasks.id} = ${id} and ${visibleBoard(viewer)}`);
 
 export function abilitiesOnBoard(board: Governed, caller: Caller): Board['can'] {
   return { work: board.archivedAt === null, manage: board.ownerId === caller.memberId };

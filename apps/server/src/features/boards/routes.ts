@@ -1,19 +1,18 @@
 import { archiveApi, boardsApi, checklistApi, columnsApi, tasksApi } from '@office/core/boards';
 
 import { route, type Route } from '../../http/route';
-import { threadRoutes } from '../threads';
 import { archiveDone, archiveTask, restoreTask } from './archive';
 import { createBoard, deleteBoard, editBoard } from './boards';
 import { addStep, editStep, removeStep } from './checklist';
 import { createColumn, deleteColumn, editColumn } from './columns';
-import { getBoard, listBoards } from './getBoard';
+import { getBoard } from './getBoard';
 import { getTask } from './getTask';
 import { listHistory } from './history';
+import { listBoards } from './listBoards';
 import { listArchive, listMyTasks } from './listTasks';
 import { listBoardMembers } from './members';
 import { countDoneByWeek } from './report';
 import { shareBoard } from './shares';
-import { taskCommentsHost } from './subject';
 import { createTask, deleteTask, editTask } from './tasks';
 
 export const boardRoutes: Route[] = [
@@ -51,6 +50,4 @@ export const boardRoutes: Route[] = [
   route(checklistApi.add, (context, { params, body }) => addStep(context, params.id, body)),
   route(checklistApi.edit, (context, { params, body }) => editStep(context, params, body)),
   route(checklistApi.remove, (context, { params }) => removeStep(context, params)),
-
-  ...threadRoutes(taskCommentsHost),
 ];

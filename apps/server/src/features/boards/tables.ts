@@ -12,8 +12,8 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 
-import { belongsTo, instant, primaryId, sortableText, version } from '../../db/columns';
-import { departments, members, organizations } from '../organization/tables';
+import { audience, belongsTo, instant, primaryId, sortableText, version } from '../../db/columns';
+import { members, organizations } from '../organization/tables';
 import { entriesTable } from '../threads/tables';
 
 export const WITHIN_CARD_LIMIT = 'boards_within_card_limit';
@@ -28,6 +28,14 @@ export const boards = pgTable(
     /** The folded name. */
     sortName: sortableText().notNull(),
     kind: text().$type<BoardKind>().notNull(),
+    /** Who works on it, besides its owner, who is never named. */
+    audience: audience()
+      .notNull()
+      .default(sql`'{}'`),
+    /** Who may only read it and comment. */
+    viewers: audience()
+      .notNull()
+      .default(sql`'{}'`),
     // The `tallyOf` its tasks, kept by every write, so that a list of boards reads no task.
     cardCount: integer().notNull().default(0),
     archivedCount: integer().notNull().default(0),
@@ -40,32 +48,10 @@ export const boards = pgTable(
   (table) => [
     index('boards_organization').on(table.orgId),
     index('boards_owner').on(table.ownerId),
+    index('boards_audience')
+      .using('gin', table.audience, table.viewers)
+      .with({ fastupdate: false }),
     check(WITHIN_CARD_LIMIT, sql.raw(`card_count <= ${CARD_LIMIT}`)),
-  ],
-);
-
-export const boardShares = pgTable(
-  'board_shares',
-  {
-    boardId: belongsTo(boards),
-    departmentId: belongsTo(departments),
-  },
-  (table) => [
-    primaryKey({ columns: [table.boardId, table.departmentId] }),
-    index('board_shares_department').on(table.departmentId, table.boardId),
-  ],
-);
-
-/** Members who are named on a board. Its owner is never one of them. */
-export const boardMembers = pgTable(
-  'board_members',
-  {
-    boardId: belongsTo(boards),
-    memberId: belongsTo(members),
-  },
-  (table) => [
-    primaryKey({ columns: [table.boardId, table.memberId] }),
-    index('board_members_member').on(table.memberId, table.boardId),
   ],
 );
 

@@ -279,7 +279,7 @@ it('needs no more statements for many cards than for few', async () => {
 
 describe('moving cards', () => {
   const TITLES = ['A', 'B', 'C', 'D', 'E'];
-  const wish = fc.recordHistory({
+  const wish = fc.record({
     title: fc.constantFrom(...TITLES),
     column: fc.nat(2),
     index: fc.nat(4),

@@ -14,16 +14,18 @@ import { eq } from 'drizzle-orm';
 import type { Context, MemberContext } from '../../http/context';
 import { conflict } from '../../http/refusal';
 import { createOnce, freshChanges } from '../../http/writes';
-import { notify } from '../notices';
+import { deleteSubjects } from '../deletion';
+import { publishChange } from '../live';
 import { doneAtIn, findEnd, keyIn, type Gap } from './cardOrder';
 import { adjustCounts } from './counts';
 import { getTask, lockTask } from './getTask';
 import { recordHistory } from './history';
 import { chosenMember } from './members';
 import { moveTask } from './moveTask';
-import { publishTask } from './notices';
+import { notifyAssignee } from './notices';
 import { chosenColumn, lockBoard } from './outline';
 import { abilitiesOnTask, assertEditable, assertInUse, assertManageable } from './policy';
+import { taskSubject } from './subject';
 import { tasks } from './tables';
 
 type Revision = Omit<TaskEdit, 'columnId' | 'beforeTaskId'>;
@@ -38,15 +40,6 @@ async function chosenAssignee(
 ): Promise<Assignee | null> {
   if (!id) return null;
   return { member: await chosenMember(context, board, id, 'assigneeId'), hasAccess: true };
-}
-
-async function notifyAssignee(context: MemberContext, { id, assigneeId }: Task): Promise<void> {
-  if (!assigneeId) return;
-  await notify(context, [assigneeId], {
-    kind: 'task_assigned',
-    subjectKind: 'task',
-    subjectId: id,
-  });
 }
 
 /** The task as it will be once stored, so that the reply needs no further read. */
@@ -96,7 +89,7 @@ export async function createTask(
   if (!isNew) return getTask(context, task.id);
   recordHistory(context, [{ taskId: task.id, change: 'created', to: task.title }]);
   adjustCounts(context, boardId, [], [task]);
-  publishTask(context, task);
+  publishChange(context, taskSubject, task);
   await notifyAssignee(context, task);
   return task;
 }
@@ -134,7 +127,7 @@ async function reviseTask(context: MemberContext, stored: Task, revision: Revisi
     })),
   );
   if (changes.assigneeId) await notifyAssignee(context, revised);
-  publishTask(context, stored);
+  publishChange(context, taskSubject, stored);
   return getTask(context, id);
 }
 
@@ -152,7 +145,7 @@ export async function editTask(
 export async function deleteTask(context: MemberContext, id: string): Promise<void> {
   const task = await lockTask(context, id);
   assertManageable(task.board, context.caller);
-  await context.db.delete(tasks).where(eq(tasks.id, id));
+  await deleteSubjects(context.db, taskSubject, eq(tasks.id, id));
   adjustCounts(context, task.boardId, [task], []);
-  publishTask(context, task);
+  publishChange(context, taskSubject, task);
 }

@@ -3,47 +3,60 @@ import { UNREAD_COUNT_LIMIT, type InboxQuery, type Notice, type Unread } from '@
 import { and, eq, isNull } from 'drizzle-orm';
 import { z } from 'zod';
 
-import { prepared, preparedList, type Slots } from '../../db/prepared';
+import type { Db } from '../../db/database';
+import { prepared, preparedList, type PreparedList, type Slots } from '../../db/prepared';
 import type { MemberContext, Viewer } from '../../http/context';
 import { keyset, toPage } from '../../http/paging';
 import { found } from '../../http/refusal';
 import { markNoticesRead, notices } from '../notices';
 import { personOf } from '../organization';
+import type { Subject } from '../subjects';
 import { subjectTitle, visibleNotice } from './policy';
 
 const newestFirst = keyset('desc', [notices.createdAt, notices.id], z.tuple([Instant, Id]));
 const isUnread = isNull(notices.readAt);
 
-const selectUnreadSubjects = prepared((db, viewer: Slots<Viewer>) =>
-  db
-    .select({ kind: notices.subjectKind, id: notices.subjectId })
-    .from(notices)
-    .where(and(visibleNotice(viewer), isUnread))
-    .orderBy(...newestFirst.order)
-    .limit(UNREAD_COUNT_LIMIT),
-);
+/** The statements that read a member's notices, about any of the subjects. */
+export interface Inbox {
+  selectNotices: PreparedList<Viewer, Notice>;
+  selectUnreadSubjects: (db: Db, viewer: Viewer) => Promise<Unread['subjects']>;
+}
 
-export const selectNotices = preparedList((db, viewer: Slots<Viewer>, narrowing) =>
-  db
-    .select({
-      id: notices.id,
-      kind: notices.kind,
-      subjectKind: notices.subjectKind,
-      subjectId: notices.subjectId,
-      title: subjectTitle(viewer),
-      entryNumber: notices.entryNumber,
-      actorId: notices.actorId,
-      actor: personOf(notices.actorId),
-      createdAt: notices.createdAt,
-      readAt: notices.readAt,
-    })
-    .from(notices)
-    .where(and(visibleNotice(viewer), narrowing))
-    .orderBy(...newestFirst.order),
-);
+export function inboxOf(subjects: Subject[]): Inbox {
+  const selectNotices = preparedList((db, viewer: Slots<Viewer>, narrowing) =>
+    db
+      .select({
+        id: notices.id,
+        kind: notices.kind,
+        subjectKind: notices.subjectKind,
+        subjectId: notices.subjectId,
+        title: subjectTitle(subjects, viewer),
+        entryNumber: notices.entryNumber,
+        actorId: notices.actorId,
+        actor: personOf(notices.actorId),
+        createdAt: notices.createdAt,
+        readAt: notices.readAt,
+      })
+      .from(notices)
+      .where(and(visibleNotice(subjects, viewer), narrowing))
+      .orderBy(...newestFirst.order),
+  );
+
+  const selectUnreadSubjects = prepared((db, viewer: Slots<Viewer>) =>
+    db
+      .select({ kind: notices.subjectKind, id: notices.subjectId })
+      .from(notices)
+      .where(and(visibleNotice(subjects, viewer), isUnread))
+      .orderBy(...newestFirst.order)
+      .limit(UNREAD_COUNT_LIMIT),
+  );
+
+  return { selectNotices, selectUnreadSubjects };
+}
 
 export async function listNotices(
   { db, caller }: MemberContext,
+  { selectNotices }: Inbox,
   { unread, cursor, limit }: InboxQuery,
 ): Promise<Page<Notice>> {
   const narrowing = and(unread ? isUnread : undefined, newestFirst.after(cursor));
@@ -51,12 +64,19 @@ export async function listNotices(
   return toPage(rows, limit, ({ createdAt, id }) => [createdAt, id]);
 }
 
-export async function countUnread({ db, caller }: MemberContext): Promise<Unread> {
+export async function countUnread(
+  { db, caller }: MemberContext,
+  { selectUnreadSubjects }: Inbox,
+): Promise<Unread> {
   const subjects = await selectUnreadSubjects(db, caller);
   return { count: subjects.length, subjects };
 }
 
-export async function markNoticeRead(context: MemberContext, id: string): Promise<void> {
+export async function markNoticeRead(
+  context: MemberContext,
+  { selectNotices }: Inbox,
+  id: string,
+): Promise<void> {
   const which = eq(notices.id, id);
   found(await selectNotices(context.db, context.caller, 1, which));
   await markNoticesRead(context, which);

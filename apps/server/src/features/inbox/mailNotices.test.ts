@@ -3,6 +3,7 @@ import { afterEach, beforeEach, expect, it } from 'vitest';
 
 import { consoleMailer } from '../../mail/console';
 import { smtpMailer } from '../../mail/smtp';
+import { subjects } from '../../subjects';
 import { foundCompany } from '../../testing/company';
 import { serveForTests } from '../../testing/server';
 import { startSmtp } from '../../testing/smtp';
@@ -28,7 +29,7 @@ function mention(people, title = 'Lunch') {
 function runAfter(minutes, services = {}, stopping?) {
   server.advance(minutes * MINUTE);
   const mailer = smtpMailer({ url: smtp.url, from: 'office@acme.test' });
-  return mailUnreadNotices({ ...server.services, mailer, ...services }, stopping);
+  return mailUnreadNotices(subjects)({ ...server.services, mailer, ...services }, stopping);
 }
 
 const recipients = () => smtp.mails.map(({ to }) => to).sort();

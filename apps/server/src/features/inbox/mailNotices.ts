@@ -8,7 +8,8 @@ import type { Job, Services } from '../../services';
 import { accounts } from '../auth';
 import { MAIL_DELAY_MS, noticePreferences as preferences, notices, unreadOf } from '../notices';
 import { members } from '../organization';
-import { selectNotices } from './listNotices';
+import type { Subject } from '../subjects';
+import { inboxOf, type Inbox } from './listNotices';
 import { noticeMailOf } from './noticeMail';
 import { batchOf } from './retention';
 
@@ -26,6 +27,7 @@ interface Claim {
 
 async function mailFor(
   { db }: Context,
+  { selectNotices }: Inbox,
   recipientId: string,
   noticeIds: string[],
   publicUrl: string,
@@ -35,6 +37,7 @@ async function mailFor(
       memberId: members.id,
       orgId: members.orgId,
       departmentId: members.departmentId,
+      roleId: members.roleId,
       email: accounts.email,
     })
     .from(members)
@@ -53,7 +56,11 @@ async function mailFor(
 }
 
 /** Takes the due notices of whoever has waited longest. Servers take turns, so only one gets them. */
-async function claimNext(context: Context, publicUrl: string): Promise<Claim | undefined> {
+async function claimNext(
+  context: Context,
+  inbox: Inbox,
+  publicUrl: string,
+): Promise<Claim | undefined> {
   const { db, now } = context;
   const isDue = lte(notices.mailAt, now);
   await db.execute(sql`select pg_advisory_xact_lock(hashtextextended('notice mail', 0))`);
@@ -74,7 +81,7 @@ async function claimNext(context: Context, publicUrl: string): Promise<Claim | u
   return {
     ...next,
     noticeIds,
-    mail: await mailFor(context, next.recipientId, noticeIds, publicUrl),
+    mail: await mailFor(context, inbox, next.recipientId, noticeIds, publicUrl),
   };
 }
 
@@ -95,9 +102,12 @@ async function settle(
 }
 
 /** Says whether to go on. No connection is held while the mail is on its way. */
-async function mailNext({ database, mailer, clock, config, log }: Services): Promise<boolean> {
+async function mailNext(
+  { database, mailer, clock, config, log }: Services,
+  inbox: Inbox,
+): Promise<boolean> {
   const claim = await database.transaction((db) =>
-    claimNext({ db, now: clock() }, config.publicUrl),
+    claimNext({ db, now: clock() }, inbox, config.publicUrl),
   );
   if (!claim) return false;
   try {
@@ -112,8 +122,7 @@ async function mailNext({ database, mailer, clock, config, log }: Services): Pro
   return true;
 }
 
-/** Sends each member one e-mail of the notices that they have left unread. */
-export const mailUnreadNotices: Job = async (services, stopping) => {
+async function mailDue(services: Services, inbox: Inbox, stopping?: AbortSignal): Promise<void> {
   const { database, mailer, clock } = services;
   if (mailer.delivery !== 'mail') {
     // Otherwise they would all go out on the day that SMTP is set.
@@ -127,5 +136,11 @@ export const mailUnreadNotices: Job = async (services, stopping) => {
   }
   const stopAt = shiftInstant(clock(), LONGEST_RUN_MS);
   let more = true;
-  while (more && clock() < stopAt && !stopping?.aborted) more = await mailNext(services);
-};
+  while (more && clock() < stopAt && !stopping?.aborted) more = await mailNext(services, inbox);
+}
+
+/** Sends each member one e-mail of the notices that they have left unread. */
+export function mailUnreadNotices(subjects: Subject[]): Job {
+  const inbox = inboxOf(subjects);
+  return (services, stopping) => mailDue(services, inbox, stopping);
+}

@@ -1,36 +1,26 @@
+import { addressesOf, groupsOf, type Audience } from '@office/core/audiences';
 import type { Change } from '@office/core/live';
+
+import type { Viewer } from '../../http/context';
 
 export const CHANNEL = 'changes';
 
-/** Everyone who matches any one of these. */
-export interface Audience {
-  orgId?: string;
-  departmentIds?: readonly string[];
-  roleIds?: readonly string[];
-  memberIds?: readonly string[];
-  sessionIds?: readonly string[];
-}
-
-/** What travels through NOTIFY. Without a change, it closes the streams that it reaches. */
+/** What travels through NOTIFY. Without a change, it closes the streams at its addresses. */
 export interface Message {
   to: string[];
   change?: Change;
 }
 
-/** Clients choose some ids, so each address says what kind of thing it names. */
-export function addressesOf({
-  orgId,
-  departmentIds = [],
-  roleIds = [],
-  memberIds = [],
-  sessionIds = [],
-}: Audience): string[] {
-  const addresses = [
-    ...(orgId ? [`o:${orgId}`] : []),
-    ...departmentIds.map((id) => `d:${id}`),
-    ...roleIds.map((id) => `r:${id}`),
-    ...memberIds.map((id) => `m:${id}`),
-    ...sessionIds.map((id) => `s:${id}`),
-  ];
-  return [...new Set(addresses)];
+const organizationAddress = (orgId: string): string => `o:${orgId}`;
+
+export const sessionAddress = (sessionId: string): string => `s:${sessionId}`;
+
+export function audienceAddresses(audience: Audience, orgId: string): string[] {
+  return audience ? addressesOf(audience) : [organizationAddress(orgId)];
+}
+
+/** Every address at which a member's stream listens. */
+export function streamAddresses(viewer: Viewer, sessionId: string): string[] {
+  const own = addressesOf(groupsOf(viewer));
+  return [organizationAddress(viewer.orgId), ...own, sessionAddress(sessionId)];
 }

@@ -1,8 +1,9 @@
+import { addressesOf } from '@office/core/audiences';
 import type { Change } from '@office/core/live';
 
 import { DatabaseUnavailable } from '../../db/database';
 import type { Services } from '../../services';
-import { addressesOf, CHANNEL, type Audience, type Message } from './addresses';
+import { CHANNEL, type Message } from './addresses';
 
 const RELISTEN_MS = 1000;
 
@@ -15,8 +16,8 @@ export interface Subscriber {
 export interface Hub {
   /** Returns the function that unsubscribes. */
   subscribe(subscriber: Subscriber): () => void;
-  /** How many of this process's streams an audience holds. */
-  countOf(audience: Audience): number;
+  /** How many of this process's streams a member holds. */
+  countOf(memberId: string): number;
   stop: () => void;
 }
 
@@ -25,15 +26,15 @@ export async function startHub({ database, log }: Services): Promise<Hub> {
   const byAddress = new Map<string, Set<Subscriber>>();
   let state: 'listening' | 'deaf' | 'stopped' = 'deaf';
 
-  const reachedBy = (addresses: string[]): Set<Subscriber> =>
+  const subscribersAt = (addresses: string[]): Set<Subscriber> =>
     new Set(addresses.flatMap((address) => [...(byAddress.get(address) ?? [])]));
 
   function closeAll(): void {
-    for (const subscriber of reachedBy([...byAddress.keys()])) subscriber.close();
+    for (const subscriber of subscribersAt([...byAddress.keys()])) subscriber.close();
   }
 
   function deliver({ to, change }: Message): void {
-    for (const subscriber of reachedBy(to)) {
+    for (const subscriber of subscribersAt(to)) {
       if (change) subscriber.send(change);
       else subscriber.close();
     }
@@ -71,7 +72,7 @@ export async function startHub({ database, log }: Services): Promise<Hub> {
         }
       };
     },
-    countOf: (audience) => reachedBy(addressesOf(audience)).size,
+    countOf: (memberId) => subscribersAt(addressesOf({ memberIds: [memberId] })).size,
     stop() {
       state = 'stopped';
       closeAll();

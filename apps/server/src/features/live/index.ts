@@ -1,4 +1,10 @@
-export type { Audience } from './addresses';
 export { startHub } from './hub';
-export { closeStreams, publish, publishEach } from './publish';
+export {
+  closeSessionStreams,
+  closeStreams,
+  publish,
+  publishChange,
+  publishEach,
+  publishToMembers,
+} from './publish';
 export { liveRoutes } from './routes';

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { EVERYONE } from '@office/core/audiences';
 import { HEARTBEAT_MS } from '@office/core/live';
 import { sql } from 'drizzle-orm';
 import { beforeAll, describe, expect, it, onTestFinished, vi } from 'vitest';
@@ -7,7 +8,7 @@ import { beforeAll, describe, expect, it, onTestFinished, vi } from 'vitest';
 import { foundCompany, signIn } from '../../testing/company';
 import { onPostgres } from '../../testing/database';
 import { serveForTests } from '../../testing/server';
-import { publish, publishEach } from './publish';
+import { publish, publishEach, publishToMembers } from './publish';
 
 const server = serveForTests();
 const newChange = () => ({ kind: 'board', id: randomUUID() });
@@ -30,7 +31,13 @@ async function heardBy(people, act) {
   const streams = await Promise.all(people.map(server.follow));
   await act();
   const last = newChange();
-  await commit((db) => publish(db, { memberIds: people.map(({ id }) => id) }, last));
+  await commit((db) =>
+    publishToMembers(
+      db,
+      people.map(({ id }) => id),
+      last,
+    ),
+  );
   for (const { changes } of streams) await expect.poll(() => changes).toContainEqual(last);
   return streams.map(({ changes }) => changes.filter(({ kind }) => kind === 'board').slice(0, -1));
 }
@@ -39,7 +46,7 @@ describe('a change', () => {
   const crowd = Array.from({ length: 2000 }, () => randomUUID());
 
   it.each([
-    ['an organization', () => ({ orgId }), [1, 1, 0]],
+    ['an organization', () => EVERYONE, [1, 1, 0]],
     ['a department', () => ({ departmentIds: [sales.id] }), [0, 1, 0]],
     ['a role', () => ({ roleIds: [company.roleId('Administrator')] }), [1, 0, 0]],
     [
@@ -56,7 +63,7 @@ describe('a change', () => {
   ])('for %s reaches just its audience, once', async (_case, audience, counts) => {
     const change = newChange();
     const heard = await heardBy([admin, seller, outsider], () =>
-      commit((db) => publish(db, audience(), change)),
+      commit((db) => publish({ db, caller: { orgId } }, audience(), change)),
     );
 
     expect(heard).toEqual(counts.map((count) => Array(count).fill(change)));
@@ -64,7 +71,7 @@ describe('a change', () => {
 
   it('that is rolled back reaches nobody', async () => {
     const failing = async (db) => {
-      await publish(db, { orgId }, newChange());
+      await publish({ db, caller: { orgId } }, EVERYONE, newChange());
       throw new Error('refused');
     };
 
@@ -112,7 +119,7 @@ describe('a stream', () => {
     const unread = await connect(outsider);
     const audience = { memberIds: [outsider.id] };
     const flood = Array.from({ length: 1500 }, () => ({ audience, change: newChange() }));
-    await heardBy([admin], () => commit((db) => publishEach(db, flood)));
+    await heardBy([admin], () => commit((db) => publishEach({ db, caller: { orgId } }, flood)));
 
     expect((await unread.text()).match(/^data:/gm).length).toBeLessThan(flood.length);
   });
@@ -139,7 +146,9 @@ describe('a stream', () => {
     await expect.poll(async () => (await server.follow(admin)).status, { interval: 500 }).toBe(200);
 
     const change = newChange();
-    const heard = await heardBy([admin], () => commit((db) => publish(db, { orgId }, change)));
+    const heard = await heardBy([admin], () =>
+      commit((db) => publish({ db, caller: { orgId } }, EVERYONE, change)),
+    );
     expect(heard).toEqual([[change]]);
   });
 });

@@ -5,6 +5,7 @@ import { liveApi } from '@office/core/live';
 import type { Identify } from '../../http/context';
 import { conflict, tooMany } from '../../http/refusal';
 import { route, type Route } from '../../http/route';
+import { streamAddresses } from './addresses';
 import type { Hub } from './hub';
 import { openStream } from './stream';
 
@@ -19,16 +20,10 @@ export function liveRoutes(hub: Hub, identify: Identify): Route[] {
   return [
     route(liveApi.stream, async (context) => {
       const { caller, sessionId } = context;
-      if (hub.countOf({ memberIds: [caller.memberId] }) >= STREAMS_PER_ACCOUNT) {
+      if (hub.countOf(caller.memberId) >= STREAMS_PER_ACCOUNT) {
         throw tooMany(`An account may hold ${STREAMS_PER_ACCOUNT} live streams. Close a window.`);
       }
-      const stream = openStream(hub, {
-        orgId: caller.orgId,
-        departmentIds: caller.departmentId ? [caller.departmentId] : [],
-        roleIds: [caller.roleId],
-        memberIds: [caller.memberId],
-        sessionIds: [sessionId],
-      });
+      const stream = openStream(hub, streamAddresses(caller, sessionId));
       try {
         // Access that changed just before the stream subscribed would never close it.
         const latest = await identify(context, sessionId);

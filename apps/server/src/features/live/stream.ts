@@ -1,13 +1,12 @@
 import { HEARTBEAT_MS } from '@office/core/live';
 
-import { addressesOf, type Audience } from './addresses';
 import type { Hub } from './hub';
 
 // A reader this far behind is cut off, and catches up by refetching.
 const BACKLOG_LIMIT = 1000;
 
-/** A stream of server-sent events for whoever is all of `identity`. */
-export function openStream(hub: Hub, identity: Audience): ReadableStream<Uint8Array> {
+/** A stream of server-sent events that are sent to any of these addresses. */
+export function openStream(hub: Hub, addresses: string[]): ReadableStream<Uint8Array> {
   let release: () => void;
   return new ReadableStream<Uint8Array>(
     {
@@ -21,7 +20,7 @@ export function openStream(hub: Hub, identity: Audience): ReadableStream<Uint8Ar
           else controller.enqueue(Buffer.from(`${line}\n\n`));
         };
         const unsubscribe = hub.subscribe({
-          addresses: addressesOf(identity),
+          addresses,
           send: (change) => write(`data: ${JSON.stringify(change)}`),
           close,
         });

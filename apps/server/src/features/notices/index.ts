@@ -1,10 +1,4 @@
-export {
-  eraseNotices,
-  markEntryNoticesRead,
-  markNoticesRead,
-  unreadOf,
-  withdrawNotices,
-  type NoticeEntry,
-} from './markRead';
-export { MAIL_DELAY_MS, notify, notifyEach, type Recipients, type SubjectTitle } from './notify';
+export { deleteNoticesAbout, eraseNotices, withdrawNotices } from './deleteNotices';
+export { markEntryNoticesRead, markNoticesRead, unreadOf, type NoticeEntry } from './markRead';
+export { MAIL_DELAY_MS, notify, notifyEach, type Recipients } from './notify';
 export { noticePreferences, notices } from './tables';

@@ -1,3 +1,4 @@
+import { limitedTo } from '@office/core/audiences';
 import { MINUTE, shiftInstant, type Instant } from '@office/core/common';
 import type { NoticeKind } from '@office/core/notices';
 import type { SubjectKind } from '@office/core/subjects';
@@ -6,15 +7,12 @@ import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { Db } from '../../db/database';
 import { prepared, type Bound, type Query, type Slots } from '../../db/prepared';
 import { idArray } from '../../db/sql';
-import type { MemberContext, Viewer } from '../../http/context';
+import type { MemberContext } from '../../http/context';
 import { publishEach } from '../live';
 import { noticePreferences as preferences, notices } from './tables';
 
 /** How long a notice stays unread before it goes out by e-mail. */
 export const MAIL_DELAY_MS = 5 * MINUTE;
-
-/** Each feature gives the inbox one: its subject's title, or null if the viewer may not see it. */
-export type SubjectTitle = (viewer: Bound<Viewer>, subjectId: SQLWrapper) => SQL<string | null>;
 
 /** Members, as ids or as a select of ids. */
 export type Recipients = string[] | SQLWrapper;
@@ -26,7 +24,7 @@ export interface NoticeSubject {
 
 interface Cause extends NoticeSubject {
   kind: NoticeKind;
-  /** The comment or post that it is about. Of several notices of one, a member gets the first. */
+  /** The comment or post that it is about. A member gets only the first notice about each. */
   entryNumber?: number;
 }
 
@@ -37,7 +35,7 @@ interface Draft extends Omit<Cause, 'subjectId' | 'entryNumber'> {
   mailAt: Instant;
 }
 
-/** These two run in step: each pair is one notice. */
+/** `recipientIds[i]` is told about `subjectIds[i]`. */
 interface Pairs {
   recipientIds: string[];
   subjectIds: string[];
@@ -55,7 +53,11 @@ function draftOf({ now, caller }: MemberContext, cause: Omit<Cause, 'subjectId'>
 }
 
 /** `pairs` selects a recipient's id and a subject's. */
-function writing(db: Db, draft: Bound<Draft>, pairs: SQL): Query<Told[]> & PromiseLike<Told[]> {
+function insertNotices(
+  db: Db,
+  draft: Bound<Draft>,
+  pairs: SQL,
+): Query<Told[]> & PromiseLike<Told[]> {
   const { kind, subjectKind, entryNumber, actorId, now, mailAt } = draft;
   // Only organizers may know who gave up a seat, so that notice names nobody else.
   const namedId = sql`case ${kind}::text when 'seat_given' then recipient_id else ${actorId} end`;
@@ -76,18 +78,21 @@ function writing(db: Db, draft: Bound<Draft>, pairs: SQL): Query<Told[]> & Promi
     .groupBy(sql`subject_id`);
 }
 
-const writePairs = prepared((db, slots: Slots<Draft & Pairs>) =>
-  writing(
+const insertPairs = prepared((db, slots: Slots<Draft & Pairs>) =>
+  insertNotices(
     db,
     slots,
     sql`select unnest(${idArray(slots.recipientIds)}) as id, unnest(${idArray(slots.subjectIds)})`,
   ),
 );
 
-function publishNotices(db: Db, told: Told[]): void {
+function publishNotices(context: MemberContext, told: Told[]): void {
   publishEach(
-    db,
-    told.map(({ id, memberIds }) => ({ audience: { memberIds }, change: { kind: 'notice', id } })),
+    context,
+    told.map(({ id, memberIds }) => ({
+      audience: limitedTo({ memberIds }),
+      change: { kind: 'notice', id },
+    })),
   );
 }
 
@@ -98,7 +103,7 @@ async function notifyPairs(
 ): Promise<void> {
   const { db, caller } = context;
   if (pairs.recipientIds.every((id) => id === caller.memberId)) return;
-  publishNotices(db, await writePairs(db, { ...draftOf(context, cause), ...pairs }));
+  publishNotices(context, await insertPairs(db, { ...draftOf(context, cause), ...pairs }));
 }
 
 /** Tells members what the caller did. Never the caller, nor anyone who switched the kind off. */
@@ -113,7 +118,7 @@ export async function notify(
     return notifyPairs(context, cause, { recipientIds: recipients, subjectIds });
   }
   const pairs = sql`select id, ${subjectId}::uuid from (${recipients}) as named (id)`;
-  publishNotices(db, await writing(db, draftOf(context, cause), pairs));
+  publishNotices(context, await insertNotices(db, draftOf(context, cause), pairs));
 }
 
 /** As `notify`, for many subjects at once, each with its own recipient. */

@@ -1,16 +1,94 @@
+import {
+  ADDRESS_PREFIXES,
+  buildAudience,
+  limitedTo,
+  type Audience,
+  type AudiencePart,
+  type LimitedAudience,
+  type Placed,
+} from '@office/core/audiences';
 import type { Permission } from '@office/core/organization';
-import { and, arrayContains, eq, or, type SQL } from 'drizzle-orm';
+import { and, arrayContains, eq, sql, type Column, type SQL, type SQLWrapper } from 'drizzle-orm';
 
-import { isAnyOf } from '../../db/sql';
-import type { MemberContext } from '../../http/context';
-import type { Audience } from '../live';
+import { isAnyOf, subquery } from '../../db/sql';
+import type { MemberContext, Viewer } from '../../http/context';
+import { invalid } from '../../http/refusal';
+import { assertDepartments } from './departments';
+import { assertActiveMembers } from './people';
+import { activeColleague } from './policy';
 import { departments, members, roles } from './tables';
 
-/** Everyone who holds a permission, by role or by department, as a live event's audience. */
+/** One member, or the columns of each member in turn. */
+export type AnyMember = Record<keyof Placed, SQLWrapper | string | null>;
+
+export const eachMember: AnyMember = {
+  memberId: members.id,
+  departmentId: members.departmentId,
+  roleId: members.roleId,
+};
+
+function prefixOf(part: AudiencePart): SQL {
+  return sql.raw(`'${ADDRESS_PREFIXES[part]}'`);
+}
+
+/** Whether a member is in the audience that a column holds. */
+export function inAudience(audience: Column, { memberId, departmentId, roleId }: AnyMember): SQL {
+  const isNamed = sql`(${audience} && array[
+    ${prefixOf('departmentIds')} || ${departmentId}::text,
+    ${prefixOf('roleIds')} || ${roleId}::text,
+    ${prefixOf('memberIds')} || ${memberId}::text])`;
+  // Null is everyone. A column that can't be null keeps the bare comparison, which its index serves.
+  return audience.notNull ? isNamed : sql`coalesce(${isNamed}, true)`;
+}
+
+/** The active members in an audience, as a condition on `members`. */
+export function membersIn(audience: Audience, organization: Pick<Viewer, 'orgId'>): SQL {
+  const isColleague = activeColleague(organization);
+  if (!audience) return isColleague;
+  // Never null, so that its opposite holds for a member without a department.
+  return sql`(${isColleague} and (
+    (${isAnyOf(members.departmentId, audience.departmentIds)} and ${members.departmentId} is not null)
+    or ${isAnyOf(members.roleId, audience.roleIds)} or ${isAnyOf(members.id, audience.memberIds)}))`;
+}
+
+/** The departments, roles or members that a column's audience names, in order of id. */
+export function idsIn(audience: Column, part: AudiencePart): SQL<string[]> {
+  return subquery(sql`array(
+    select substr(address, 3)::uuid from unnest(${audience}) as address
+    where starts_with(address, ${prefixOf(part)}) order by 1)`);
+}
+
+async function assertRoles(
+  { db, caller }: MemberContext,
+  ids: string[],
+  field: string,
+): Promise<void> {
+  if (ids.length === 0) return;
+  const known = await db.$count(roles, and(isAnyOf(roles.id, ids), eq(roles.orgId, caller.orgId)));
+  if (known < ids.length) throw invalid({ [field]: 'Choose from the roles of your organization.' });
+}
+
+/** Refuses, at `field`, an unknown or foreign id. Whoever was named `before` may have left since. */
+export async function assertAudience(
+  context: MemberContext,
+  audience: Audience | undefined,
+  field: string,
+  before?: Audience,
+): Promise<void> {
+  if (!audience) return;
+  const added = buildAudience((part) =>
+    audience[part].filter((id) => !before?.[part].includes(id)),
+  );
+  await assertDepartments(context, added.departmentIds, field);
+  await assertRoles(context, added.roleIds, field);
+  await assertActiveMembers(context, added.memberIds, field);
+}
+
+/** Everyone who holds a permission, by role or by department. */
 export async function holdersOf(
   { db, caller }: MemberContext,
   permission: Permission,
-): Promise<Audience> {
+): Promise<LimitedAudience> {
   const [roleIds, departmentIds] = await Promise.all(
     [roles, departments].map((table) =>
       db
@@ -20,16 +98,5 @@ export async function holdersOf(
         .then((rows) => rows.map(({ id }) => id)),
     ),
   );
-  return { roleIds, departmentIds };
-}
-
-/** Whether a row of `members` is in an audience of its own organization. */
-export function inAudience({
-  orgId,
-  departmentIds = [],
-  memberIds = [],
-}: Pick<Audience, 'orgId' | 'departmentIds' | 'memberIds'>): SQL | undefined {
-  return orgId
-    ? undefined
-    : or(isAnyOf(members.departmentId, departmentIds), isAnyOf(members.id, memberIds));
+  return limitedTo({ roleIds, departmentIds });
 }

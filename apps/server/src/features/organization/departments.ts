@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { EVERYONE } from '@office/core/audiences';
 import { changedFields, fold, isEmpty } from '@office/core/common';
 import {
   DEPARTMENT_DEPTH_LIMIT,
@@ -20,6 +21,7 @@ import { wholePage } from '../../http/paging';
 import { conflict, found, invalid } from '../../http/refusal';
 import { createOnce } from '../../http/writes';
 import { closeStreams, publish } from '../live';
+import { dropFromAudiences, type Subject } from '../subjects';
 import { logChanges, recordsOfEdit } from './changeLog';
 import { activeColleague, requirePermission } from './policy';
 import { departments, members } from './tables';
@@ -141,7 +143,7 @@ export async function createDepartment(
   if (isNew) {
     const granted = recordsOfEdit('department', { name, permissions: [] }, { name, permissions });
     await logChanges(context, { kind: 'department_created', name }, ...granted);
-    publish(db, { orgId }, { kind: 'department', id });
+    publish(context, EVERYONE, { kind: 'department', id });
   }
   return pick(await listDepartments(context), id);
 }
@@ -176,12 +178,16 @@ export async function editDepartment(
     );
   }
   await logChanges(context, ...records);
-  publish(db, { orgId: caller.orgId }, { kind: 'department', id });
+  publish(context, EVERYONE, { kind: 'department', id });
   if (changes.permissions) closeStreams(db, { departmentIds: [id] });
   return pick(await listDepartments(context), id);
 }
 
-export async function deleteDepartment(context: MemberContext, id: string): Promise<void> {
+export async function deleteDepartment(
+  context: MemberContext,
+  subjects: Subject[],
+  id: string,
+): Promise<void> {
   const { db, caller } = context;
   const existing = await listDepartments(context);
   const department = pick(existing, id);
@@ -199,7 +205,8 @@ export async function deleteDepartment(context: MemberContext, id: string): Prom
     );
   }
   await db.delete(departments).where(eq(departments.id, id));
+  await dropFromAudiences(db, subjects, 'departmentIds', id);
   await renumber(db, siblingIds(existing, department));
   await logChanges(context, { kind: 'department_deleted', name: department.name });
-  publish(db, { orgId: caller.orgId }, { kind: 'department', id });
+  publish(context, EVERYONE, { kind: 'department', id });
 }

@@ -1,3 +1,4 @@
+import { EVERYONE } from '@office/core/audiences';
 import type { Page } from '@office/core/common';
 import type { FormerMember, MemberDetail, MemberSearch } from '@office/core/organization';
 import { and, eq } from 'drizzle-orm';
@@ -69,6 +70,6 @@ export async function reinstateMember(context: MemberContext, id: string): Promi
     .set({ status: 'active', removedAt: null, roleId: role.id })
     .where(eq(members.id, id));
   await logChanges(context, { kind: 'member_reinstated', memberId: id });
-  publish(db, { orgId }, { kind: 'organization', id: orgId });
+  publish(context, EVERYONE, { kind: 'organization', id: orgId });
   return getMember(context, id);
 }

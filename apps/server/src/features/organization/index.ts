@@ -1,5 +1,13 @@
 export { longestStandingAdministrator, requireAdministrator } from './administrators';
-export { holdersOf, inAudience } from './audiences';
+export {
+  assertAudience,
+  eachMember,
+  holdersOf,
+  idsIn,
+  inAudience,
+  membersIn,
+  type AnyMember,
+} from './audiences';
 export { assertDepartments } from './departments';
 export { identify } from './identify';
 export { getMember, listMembers } from './members';
@@ -10,7 +18,8 @@ export {
   lockMemberships,
   type OffboardingStep,
 } from './offboarding';
-export { assertActiveMembers, personOf } from './people';
-export { activeColleague, holds, memberTitle, requirePermission } from './policy';
+export { assertActiveMembers, peopleOf, personOf } from './people';
+export { activeColleague, holds, requirePermission } from './policy';
 export { organizationRoutes } from './routes';
+export { memberSubject } from './subject';
 export { departments, members } from './tables';

@@ -4,7 +4,7 @@ import { and, eq, gt } from 'drizzle-orm';
 
 import type { MemberContext, RequestContext } from '../../http/context';
 import { randomCode } from '../../secrets';
-import { publish } from '../live';
+import { publishToMembers } from '../live';
 import { logChanges } from './changeLog';
 import { activeAdministrator, requirePermission } from './policy';
 import { members, organizations } from './tables';
@@ -43,9 +43,9 @@ async function storeCode(context: MemberContext, code: Code | null): Promise<voi
     .select({ id: members.id })
     .from(members)
     .where(activeAdministrator(caller));
-  publish(
+  publishToMembers(
     db,
-    { memberIds: administrators.map(({ id }) => id) },
+    administrators.map(({ id }) => id),
     { kind: 'invite', id: caller.orgId },
   );
 }

@@ -1,3 +1,4 @@
+import { EVERYONE } from '@office/core/audiences';
 import { HOUR } from '@office/core/common';
 import type {
   JoinRequest,
@@ -128,7 +129,7 @@ export async function renameOrganization(
 
   await db.update(organizations).set({ name }).where(eq(organizations.id, orgId));
   await logChanges(context, { kind: 'organization_renamed', from: stored.name, to: name });
-  publish(db, { orgId }, { kind: 'organization', id: orgId });
+  publish(context, EVERYONE, { kind: 'organization', id: orgId });
   return { ...stored, name };
 }
 
@@ -166,7 +167,7 @@ async function announceJoiner(context: MemberContext): Promise<void> {
     subjectKind: 'member',
     subjectId: memberId,
   });
-  publish(db, { orgId }, { kind: 'member', id: memberId });
+  publish(context, EVERYONE, { kind: 'member', id: memberId });
 }
 
 export async function joinOrganization(

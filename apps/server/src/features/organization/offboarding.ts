@@ -1,3 +1,4 @@
+import { EVERYONE } from '@office/core/audiences';
 import { eq, sql } from 'drizzle-orm';
 
 import { onlyRow } from '../../db/sql';
@@ -39,8 +40,8 @@ export async function endMembership(context: MemberContext, memberId: string): P
     kind: memberId === caller.memberId ? 'member_left' : 'member_removed',
     memberId,
   });
-  publish(db, { orgId }, { kind: 'member', id: memberId });
-  publish(db, { orgId }, { kind: 'organization', id: orgId });
+  publish(context, EVERYONE, { kind: 'member', id: memberId });
+  publish(context, EVERYONE, { kind: 'organization', id: orgId });
 }
 
 /** Who an account is or was in each organization, with those and the account locked. */

@@ -2,7 +2,7 @@ import type { Person } from '@office/core/organization';
 import { and, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 
-import { isAnyOf, jsonObject, subquery } from '../../db/sql';
+import { isAnyOf, jsonList, jsonObject, subquery } from '../../db/sql';
 import type { MemberContext } from '../../http/context';
 import { invalid } from '../../http/refusal';
 import { activeColleague } from './policy';
@@ -21,6 +21,11 @@ export function personOf<T extends Person | null = Person>(memberId: SQLWrapper)
   return subquery(
     sql`select ${person} from ${members} as ${named} where ${named.id} = ${memberId}`,
   );
+}
+
+export function peopleOf(memberIds: SQLWrapper): SQL<Person[]> {
+  const id = sql`listed_id`;
+  return subquery(sql`select ${jsonList(personOf(id), id)} from unnest(${memberIds}) as ${id}`);
 }
 
 /** Refuses, at `field`, any id that is not an active colleague's. */

@@ -1,3 +1,4 @@
+import { EVERYONE } from '@office/core/audiences';
 import type { Assignment, Member, MemberDetail, MemberEdit } from '@office/core/organization';
 
 import { isAnyOf } from '../../db/sql';
@@ -57,7 +58,7 @@ export async function assignMembers(
   await requireAdministrator(context);
   await logChanges(context, ...moves);
   // One event stands for them all: whatever shows members refreshes on a change to any.
-  publish(db, { orgId: caller.orgId }, { kind: 'member', id: moves[0].memberId });
+  publish(context, EVERYONE, { kind: 'member', id: moves[0].memberId });
   closeStreams(db, { memberIds: moves.map(({ memberId }) => memberId) });
 }
 

@@ -2,10 +2,8 @@ import type { MemberDetail, Permission } from '@office/core/organization';
 import { arrayContains, eq, sql, type SQL } from 'drizzle-orm';
 
 import type { Bound } from '../../db/prepared';
-import { subquery } from '../../db/sql';
 import type { Caller, Viewer } from '../../http/context';
 import { forbidden } from '../../http/refusal';
-import type { SubjectTitle } from '../notices';
 import { members, roles } from './tables';
 
 type InOrganization = Bound<Pick<Viewer, 'orgId'>>;
@@ -22,11 +20,6 @@ export function activeAdministrator({ orgId }: InOrganization): SQL {
     select ${roles.id} from ${roles}
     where ${eq(roles.orgId, orgId)} and ${arrayContains(roles.permissions, ['manage_org'])})))`;
 }
-
-export const memberTitle: SubjectTitle = (viewer, id) =>
-  subquery(
-    sql`select ${members.displayName} from ${members} where ${members.id} = ${id} and ${activeColleague(viewer)}`,
-  );
 
 export function holds(caller: Caller, permission: Permission): boolean {
   return caller.permissions.includes(permission);

@@ -1,3 +1,4 @@
+import { EVERYONE } from '@office/core/audiences';
 import { changedFields, isEmpty } from '@office/core/common';
 import type { MemberDetail, ProfileEdit } from '@office/core/organization';
 import type { PictureUpload } from '@office/core/pictures';
@@ -31,7 +32,7 @@ export async function editProfile(
     .update(members)
     .set({ ...changes, ...foldedNames(displayName, title) })
     .where(eq(members.id, id));
-  publish(db, { orgId }, { kind: 'member', id });
+  publish(context, EVERYONE, { kind: 'member', id });
   return member;
 }
 
@@ -46,7 +47,7 @@ export async function setPhoto(
   const photoId = upload && (await storePicture(context, { kind: 'member', id }, upload)).id;
   await erasePictures(db, 'member', [id], photoId ? ne(pictures.id, photoId) : undefined);
   await db.update(members).set({ photoId }).where(eq(members.id, id));
-  publish(db, { orgId }, { kind: 'member', id });
+  publish(context, EVERYONE, { kind: 'member', id });
   return { ...member, photoId };
 }
 

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { EVERYONE } from '@office/core/audiences';
 import { changedFields, fold, isEmpty, type Page } from '@office/core/common';
 import { Permission, type NewRole, type Role, type RoleEdit } from '@office/core/organization';
 import { and, eq, ne, sql } from 'drizzle-orm';
@@ -11,6 +12,7 @@ import { wholePage } from '../../http/paging';
 import { conflict, found, invalid } from '../../http/refusal';
 import { createOnce } from '../../http/writes';
 import { closeStreams, publish } from '../live';
+import { dropFromAudiences, type Subject } from '../subjects';
 import { requireAdministrator } from './administrators';
 import { logChanges, recordsOfEdit } from './changeLog';
 import { isActive, requirePermission } from './policy';
@@ -114,7 +116,7 @@ export async function createRole(
     await assertNameFree(context, role);
     const granted = recordsOfEdit('role', { name, permissions: [] }, role);
     await logChanges(context, { kind: 'role_created', name }, ...granted);
-    publish(db, { orgId }, { kind: 'role', id });
+    publish(context, EVERYONE, { kind: 'role', id });
   }
   return found(await selectRole(context, id));
 }
@@ -131,7 +133,7 @@ export async function editRole(context: MemberContext, id: string, edit: RoleEdi
   await db.update(roles).set(changes).where(eq(roles.id, id));
   await requireAdministrator(context);
   await logChanges(context, ...recordsOfEdit('role', stored, role));
-  publish(db, { orgId: caller.orgId }, { kind: 'role', id });
+  publish(context, EVERYONE, { kind: 'role', id });
   if (changes.permissions) closeStreams(db, { roleIds: [id] });
   return found(await selectRole(context, id));
 }
@@ -153,6 +155,7 @@ async function replacementFor(
 
 export async function deleteRole(
   context: MemberContext,
+  subjects: Subject[],
   id: string,
   replacementId?: string,
 ): Promise<void> {
@@ -167,12 +170,13 @@ export async function deleteRole(
     .set({ roleId: replacement?.id ?? caller.roleId })
     .where(eq(members.roleId, id));
   await db.delete(roles).where(eq(roles.id, id));
+  await dropFromAudiences(db, subjects, 'roleIds', id);
   await requireAdministrator(context);
   await logChanges(context, {
     kind: replacement ? 'role_replaced' : 'role_deleted',
     name: role.name,
     to: replacement?.name,
   });
-  publish(db, { orgId: caller.orgId }, { kind: 'role', id });
+  publish(context, EVERYONE, { kind: 'role', id });
   closeStreams(db, { roleIds: [id] });
 }

@@ -8,6 +8,7 @@ import {
 } from '@office/core/organization';
 
 import { exclusively, route, type Route } from '../../http/route';
+import type { Subject } from '../subjects';
 import { listLog } from './changeLog';
 import { createDepartment, deleteDepartment, editDepartment, listDepartments } from './departments';
 import { listFormerMembers, reinstateMember } from './formerMembers';
@@ -18,7 +19,7 @@ import { assignMembers, editMember } from './placement';
 import { editProfile, servePhoto, setPhoto } from './profile';
 import { createRole, deleteRole, editRole, listRoles } from './roles';
 
-export const organizationRoutes: Route[] = [
+export const organizationRoutes = (subjects: Subject[]): Route[] => [
   route(membershipApi.me, getMe),
   route(membershipApi.found, (context, { body }) => foundOrganization(context, body)),
   route(membershipApi.join, (context, { body }) => joinOrganization(context, body)),
@@ -40,13 +41,15 @@ export const organizationRoutes: Route[] = [
     route(rolesApi.create, (context, { body }) => createRole(context, body)),
     route(rolesApi.edit, (context, { params, body }) => editRole(context, params.id, body)),
     route(rolesApi.remove, (context, { params, query }) =>
-      deleteRole(context, params.id, query.replacementId),
+      deleteRole(context, subjects, params.id, query.replacementId),
     ),
     route(departmentsApi.create, (context, { body }) => createDepartment(context, body)),
     route(departmentsApi.edit, (context, { params, body }) =>
       editDepartment(context, params.id, body),
     ),
-    route(departmentsApi.remove, (context, { params }) => deleteDepartment(context, params.id)),
+    route(departmentsApi.remove, (context, { params }) =>
+      deleteDepartment(context, subjects, params.id),
+    ),
     route(membersApi.assign, (context, { body }) => assignMembers(context, body)),
     route(membersApi.edit, (context, { params, body }) => editMember(context, params.id, body)),
     route(membersApi.reinstate, (context, { params }) => reinstateMember(context, params.id)),

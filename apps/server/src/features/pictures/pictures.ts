@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import type { PictureUpload, StoredPicture } from '@office/core/pictures';
-import type { SubjectKind } from '@office/core/subjects';
+import type { SubjectKind, SubjectRef } from '@office/core/subjects';
 import { and, eq, type SQL } from 'drizzle-orm';
 
 import type { Db } from '../../db/database';
@@ -11,12 +11,6 @@ import { found } from '../../http/refusal';
 import { createOnce } from '../../http/writes';
 import { checkedMediaType } from './mediaType';
 import { pictures } from './tables';
-
-/** What a picture belongs to. Its feature decides who may add and see pictures. */
-interface Subject {
-  kind: SubjectKind;
-  id: string;
-}
 
 const SAFE_HEADERS = {
   // A browser's cache would outlive both the session and the right to see the picture.
@@ -31,7 +25,7 @@ export function picturesOf(kind: SubjectKind, subjectIds: string[]): SQL | undef
 
 export async function storePicture(
   { db, now, caller }: MemberContext,
-  subject: Subject,
+  subject: SubjectRef,
   { id = randomUUID(), data }: PictureUpload,
 ): Promise<StoredPicture> {
   const content = Buffer.from(data, 'base64');
@@ -47,7 +41,7 @@ export async function storePicture(
   return { id };
 }
 
-export async function servePicture(db: Db, subject: Subject, id: string): Promise<Response> {
+export async function servePicture(db: Db, subject: SubjectRef, id: string): Promise<Response> {
   const { mediaType, content } = await db
     .select({ mediaType: pictures.mediaType, content: pictures.content })
     .from(pictures)

@@ -1,9 +1,9 @@
 import type { ActivityTask } from '@office/core/activities';
+import { limitedTo } from '@office/core/audiences';
 import type { ScheduleItemDetail } from '@office/core/schedule';
 import { and, eq, isNotNull, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 
-import type { Db } from '../../db/database';
 import { prepared, type Slots } from '../../db/prepared';
 import { countOf, idArray, jsonList, jsonObject, subquery } from '../../db/sql';
 import type { MemberContext } from '../../http/context';
@@ -111,8 +111,11 @@ function rowOf(sourceActivityId: string, item: PlannedItem): object {
  * Makes members' items of activities match their plans, in one statement however many they are.
  * Items that stay keep their id, tick and reminder. An empty plan removes them all.
  */
-export async function reconcileActivityItems(db: Db, allotments: Allotment[]): Promise<void> {
-  const touched = await reconcile(db, {
+export async function reconcileActivityItems(
+  context: MemberContext,
+  allotments: Allotment[],
+): Promise<void> {
+  const touched = await reconcile(context.db, {
     activityIds: allotments.flatMap(({ activityId, ownerIds }) => ownerIds.map(() => activityId)),
     ownerIds: allotments.flatMap(({ ownerIds }) => ownerIds),
     rows: JSON.stringify(
@@ -120,9 +123,9 @@ export async function reconcileActivityItems(db: Db, allotments: Allotment[]): P
     ),
   });
   publishEach(
-    db,
+    context,
     touched.map(({ id, ownerId }) => ({
-      audience: { memberIds: [ownerId] },
+      audience: limitedTo({ memberIds: [ownerId] }),
       change: { kind: 'scheduleItem', id },
     })),
   );
@@ -157,5 +160,5 @@ export async function publishPreparation(
   activityId: string,
 ): Promise<void> {
   const organizers = await holdersOf(context, 'organize_activity');
-  publish(context.db, organizers, { kind: 'activity', id: activityId });
+  publish(context, organizers, { kind: 'activity', id: activityId });
 }

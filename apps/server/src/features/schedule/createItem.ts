@@ -5,10 +5,11 @@ import { timingErrors, type NewScheduleItem, type ScheduleItemDetail } from '@of
 import type { MemberContext } from '../../http/context';
 import { assertValid } from '../../http/refusal';
 import { createOnce } from '../../http/writes';
+import { publishChange } from '../live';
 import { computedColumns } from './computedColumns';
 import { getItem } from './getItem';
-import { publishItems } from './notices';
 import { replaceParticipants, withoutCaller } from './participants';
+import { scheduleItemSubject } from './subject';
 import { scheduleItems as items } from './tables';
 
 type NewItem = Required<NewScheduleItem> & { ownerId: string };
@@ -41,7 +42,7 @@ export async function createItem(
 
   if (await createOnce(db, items, ['ownerId'], { ...item, ...computedColumns(item) })) {
     await replaceParticipants(context, item.id, [], item.participantIds);
-    publishItems(db, [item]);
+    publishChange(context, scheduleItemSubject, item);
   }
   return getItem(context, item.id);
 }

@@ -12,13 +12,16 @@ import { isAnyOf } from '../../db/sql';
 import type { MemberContext } from '../../http/context';
 import { conflict, type Refusal } from '../../http/refusal';
 import type { Job } from '../../services';
+import { deleteSubjects } from '../deletion';
+import { publishChange } from '../live';
 import { notifyEach } from '../notices';
 import { getItem, lockItem, participantIds } from './getItem';
-import { notifyOfItem, publishItems } from './notices';
+import { notifyOfItem } from './notices';
 import { requireOccurrence } from './participants';
 import { assertEditable } from './policy';
 import { storeRevision } from './rows';
 import { editedAlone } from './series';
+import { scheduleItemSubject } from './subject';
 import { scheduleItems as items } from './tables';
 
 const CANCELLED_KEPT_FOR = 90 * DAY;
@@ -40,7 +43,7 @@ async function discard(
     .returning({ id: items.id, ownerId: items.ownerId, participantIds });
 
   const unshared = cancelled.filter((item) => item.participantIds.length === 0).map(({ id }) => id);
-  await db.delete(items).where(isAnyOf(items.id, unshared));
+  await deleteSubjects(db, scheduleItemSubject, isAnyOf(items.id, unshared));
 
   const unaware = cancelled.flatMap((meeting) =>
     meeting.participantIds
@@ -48,7 +51,7 @@ async function discard(
       .map((recipientId) => ({ recipientId, subjectId: meeting.id })),
   );
   await notifyEach(context, 'meeting_cancelled', 'scheduleItem', unaware);
-  publishItems(db, cancelled);
+  publishChange(context, scheduleItemSubject, ...cancelled);
 }
 
 function isAlreadyDeleted(item: ScheduleItemDetail, { occurrence, extent }: SeriesPart): boolean {
@@ -76,7 +79,7 @@ export async function deleteItem(
     if (extent === 'following') {
       await discard(context, editedAlone(id, occurrence.date), item.participantIds);
     }
-    publishItems(db, [item]);
+    publishChange(context, scheduleItemSubject, item);
   }
   await notifyOfItem(context, item.participantIds, 'meeting_cancelled', id);
 }
@@ -109,11 +112,11 @@ export async function revertOccurrence(
   if (occurrence.startAt !== item.startAt || occurrence.endAt !== item.endAt) {
     await notifyOfItem(context, series.participantIds, 'meeting_moved', series.id);
   }
-  publishItems(db, [series]);
+  publishChange(context, scheduleItemSubject, series);
   return getItem(context, series.id);
 }
 
 export const clearCancelledMeetings: Job = async ({ database, clock }) => {
   const isOld = lt(items.cancelledAt, shiftInstant(clock(), -CANCELLED_KEPT_FOR));
-  await database.connection((db) => db.delete(items).where(isOld));
+  await database.connection((db) => deleteSubjects(db, scheduleItemSubject, isOld));
 };

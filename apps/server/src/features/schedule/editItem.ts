@@ -16,13 +16,15 @@ import { eq } from 'drizzle-orm';
 import type { MemberContext } from '../../http/context';
 import { assertValid } from '../../http/refusal';
 import { assertRetry, freshChanges } from '../../http/writes';
+import { publishChange } from '../live';
 import { publishPreparation } from './activityItems';
 import { getItem, lockItem } from './getItem';
-import { notifyOfItem, publishItems } from './notices';
+import { notifyOfItem } from './notices';
 import { replaceParticipants, requireOccurrence, withoutCaller } from './participants';
 import { assertEditable, assertOwn, assertTickable } from './policy';
 import { storeRevision } from './rows';
 import { followEdit, followMove, splitOff } from './series';
+import { scheduleItemSubject } from './subject';
 import { scheduleItems as items, scheduleParticipants as participants } from './tables';
 
 type Edit = Omit<ScheduleItemEdit, 'partId'>;
@@ -64,7 +66,7 @@ async function revise(
 
   await storeRevision(db, { ...after, ...parent });
   await replaceParticipants(context, id, participantIds, after.participantIds);
-  if (before.repeatRule !== 'none') await followEdit(db, before, after);
+  if (before.repeatRule !== 'none') await followEdit(context, before, after);
   if (!changesTime(before, after)) return;
 
   if (before.repeatRule !== 'none') await followMove(db, before, after);
@@ -84,7 +86,7 @@ async function applyChanges(
   else return stored;
 
   const participantIds = [...stored.participantIds, ...(content.participantIds ?? [])];
-  publishItems(db, [{ ...stored, participantIds }]);
+  publishChange(context, scheduleItemSubject, { ...stored, participantIds });
   if ('done' in personal && stored.sourceActivityId) {
     await publishPreparation(context, stored.sourceActivityId);
   }
@@ -113,6 +115,6 @@ export async function editItem(
   const { part, rest } = splitSeries(stored, requireOccurrence(stored, date), extent);
   const changes = allowedChanges(context, part, edit);
   if (isEmpty({ ...changes.content, ...changes.personal })) return stored;
-  await splitOff(db, { ...part, id: partId }, rest, date);
+  await splitOff(context, { ...part, id: partId }, rest, date);
   return applyChanges(context, await getItem(context, partId), changes);
 }

@@ -6,5 +6,5 @@ export {
 } from './activityItems';
 export { clearCancelledMeetings } from './deleteItem';
 export { scheduleOffboarding } from './offboarding';
-export { scheduleItemTitle } from './policy';
 export { scheduleRoutes } from './routes';
+export { scheduleItemSubject } from './subject';

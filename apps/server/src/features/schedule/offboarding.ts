@@ -3,9 +3,11 @@ import { alias } from 'drizzle-orm/pg-core';
 
 import { isAnyOf, subquery } from '../../db/sql';
 import type { MemberContext } from '../../http/context';
+import { deleteSubjects } from '../deletion';
+import { publishChange } from '../live';
 import { activeColleague, members, type OffboardingStep } from '../organization';
 import { participantIds } from './getItem';
-import { publishItems } from './notices';
+import { scheduleItemSubject } from './subject';
 import { scheduleItems as items, scheduleParticipants as participants } from './tables';
 
 const series = alias(items, 'series');
@@ -65,17 +67,14 @@ export const scheduleOffboarding: OffboardingStep = {
       .select({ id: items.id, ownerId: items.ownerId, participantIds })
       .from(items)
       .where(isAnyOf(items.id, [...passedIds, ...left.map(({ id }) => id)]));
-    publishItems(db, changed);
+    publishChange(context, scheduleItemSubject, ...changed);
   },
 
   async erase(context, memberId) {
-    await context.db
-      .delete(items)
-      .where(
-        and(
-          eq(items.ownerId, memberId),
-          sql`not exists (select ${remainingParticipants(context)})`,
-        ),
-      );
+    await deleteSubjects(
+      context.db,
+      scheduleItemSubject,
+      and(eq(items.ownerId, memberId), sql`not exists (select ${remainingParticipants(context)})`),
+    );
   },
 };

@@ -10,10 +10,12 @@ import { and, eq, sql } from 'drizzle-orm';
 import { idArray, isAnyOf } from '../../db/sql';
 import type { MemberContext } from '../../http/context';
 import { invalid } from '../../http/refusal';
+import { publishChange } from '../live';
 import { assertActiveMembers } from '../organization';
 import { getItem, lockItem } from './getItem';
-import { notifyOfItem, publishItems } from './notices';
+import { notifyOfItem } from './notices';
 import { assertParticipant } from './policy';
+import { scheduleItemSubject } from './subject';
 import { scheduleItems as items, scheduleParticipants as participants } from './tables';
 
 export function requireOccurrence(item: ScheduleItemDetail, date: PlainDate): Occurrence {
@@ -85,6 +87,6 @@ export async function participate(
   const declines = answer === 'no' || skippedDates.length > item.skippedDates.length;
   if (declines && item.answer !== 'no')
     await notifyOfItem(context, [item.ownerId], 'meeting_declined', id);
-  publishItems(db, [item]);
+  publishChange(context, scheduleItemSubject, item);
   return getItem(context, id);
 }

@@ -3,10 +3,9 @@ import type { ScheduleItem } from '@office/core/schedule';
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 
 import type { Bound } from '../../db/prepared';
-import { jsonObject, subquery } from '../../db/sql';
+import { jsonObject } from '../../db/sql';
 import type { Viewer } from '../../http/context';
 import { conflict, forbidden } from '../../http/refusal';
-import type { SubjectTitle } from '../notices';
 import { scheduleItems as items, scheduleParticipants as participants } from './tables';
 
 /** Whether an item, or a part in one, can fall in a range. */
@@ -18,7 +17,7 @@ export function mayFallIn(
 }
 
 /** `among` spares reading the member's parts in items that the query leaves out anyway. */
-function involves({ memberId }: Bound<Viewer>, among?: SQL): SQL {
+export function involves({ memberId }: Bound<Viewer>, among?: SQL): SQL {
   // `any(array(…))` lets both halves use an index, where `in (…)` would scan the table.
   return sql`(${items.ownerId} = ${memberId} or ${items.id} = any(array(
     select ${participants.itemId} from ${participants}
@@ -28,10 +27,6 @@ function involves({ memberId }: Bound<Viewer>, among?: SQL): SQL {
 export function visibleItem(viewer: Bound<Viewer>, among?: SQL): SQL {
   return sql`(${involves(viewer, among)} and ${items.cancelledAt} is null)`;
 }
-
-export const scheduleItemTitle: SubjectTitle = (viewer, id) =>
-  subquery(sql`select ${items.title} from ${items}
-    where ${items.id} = ${id} and ${involves(viewer, eq(participants.itemId, id))}`);
 
 export function abilitiesOf({ memberId }: Bound<Viewer>): SQL<ScheduleItem['can']> {
   const owns = sql`${items.ownerId} = ${memberId}`;

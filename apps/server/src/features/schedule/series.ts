@@ -3,10 +3,12 @@ import { attends, movedDate, occurrenceOn, type ScheduleItemDetail } from '@offi
 import { and, eq, gte, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 
 import type { Db } from '../../db/database';
+import type { MemberContext } from '../../http/context';
+import { publishChange } from '../live';
 import { searchTextOf } from './computedColumns';
 import { participantIds } from './getItem';
-import { publishItems } from './notices';
 import { rowOf, storeRevision } from './rows';
+import { scheduleItemSubject } from './subject';
 import { scheduleItems as items, scheduleParticipants as participants } from './tables';
 
 type Participation = typeof participants.$inferSelect;
@@ -24,11 +26,12 @@ function shareIn(part: ScheduleItemDetail, date: PlainDate, whole: Participation
 
 /** Stores the two halves of a series cut at a date. Nobody's calendar changes by it. */
 export async function splitOff(
-  db: Db,
+  context: MemberContext,
   part: ScheduleItemDetail,
   rest: ScheduleItemDetail,
   date: PlainDate,
 ): Promise<void> {
+  const { db } = context;
   const isOne = part.repeatRule === 'none';
   const row = { ...rowOf(part), ...(isOne && { seriesId: rest.id, seriesDate: date }), version: 1 };
   const ofPart = { itemId: part.id, startAt: row.startAt, endsBy: row.endsBy };
@@ -43,7 +46,7 @@ export async function splitOff(
       .insert(participants)
       .values(invited.map((whole) => ({ ...shareIn(part, date, whole), ...ofPart })));
   }
-  publishItems(db, [rest]);
+  publishChange(context, scheduleItemSubject, rest);
 }
 
 /** Moves what other rows say of a series' dates along with it: skips, and occurrences edited alone. */
@@ -80,10 +83,11 @@ export async function followMove(
 
 /** Gives the occurrences that were edited alone a series' new texts, except those that they changed. */
 export async function followEdit(
-  db: Db,
+  context: MemberContext,
   before: ScheduleItemDetail,
   after: ScheduleItemDetail,
 ): Promise<void> {
+  const { db } = context;
   const { id, ownerId, title, location, description } = items;
   const occurrences = await db
     .select({ id, ownerId, participantIds, title, location, description })
@@ -105,9 +109,10 @@ export async function followEdit(
       (revised.title, revised.location, revised.description, revised.search_text, ${items.version} + 1)
     from json_populate_recordset(null::${items}, ${JSON.stringify(revised)}::text::json) as revised
     where revised.id = ${items.id}`);
-  publishItems(
-    db,
-    occurrences.map((own) => ({
+  publishChange(
+    context,
+    scheduleItemSubject,
+    ...occurrences.map((own) => ({
       ...own,
       participantIds: [...own.participantIds, ...before.participantIds],
     })),

@@ -4,7 +4,7 @@ import { eq, sql } from 'drizzle-orm';
 
 import { onlyRow } from '../../db/sql';
 import type { MemberContext, RequestContext } from '../../http/context';
-import { publish } from '../live';
+import { publishToMembers } from '../live';
 import { noticePreferences as preferences } from '../notices';
 import { members } from '../organization';
 
@@ -47,6 +47,6 @@ export async function editSettings(
   if (pushOptIn !== undefined) {
     await db.update(members).set({ pushOptIn }).where(eq(members.id, memberId));
   }
-  publish(db, { memberIds: [memberId] }, { kind: 'settings', id: memberId });
+  publishToMembers(db, [memberId], { kind: 'settings', id: memberId });
   return getSettings(context);
 }

@@ -13,7 +13,7 @@ import { entryTextColumns } from './computedColumns';
 import { getEntry, lastNumberIn } from './listEntries';
 import { notifyOfEdit, notifyOfNewEntry, notifyOfRemoval } from './notices';
 import { isAuthor, mayRemove, seesThread } from './policy';
-import { lockThread, type Thread, type ThreadHost } from './thread';
+import { lockThread, type Thread, type ThreadedSubject } from './thread';
 
 interface Addition {
   number: number;
@@ -45,13 +45,13 @@ async function assertAdmissible(
 
 export async function addEntry(
   context: MemberContext,
-  host: ThreadHost,
+  subject: ThreadedSubject,
   subjectId: string,
   { id = randomUUID(), text, quotedId }: NewEntry,
 ): Promise<Entry> {
   const { db, now, caller } = context;
-  const { entries } = host;
-  const thread = await lockThread(context, host, subjectId);
+  const { entries } = subject.thread;
+  const thread = await lockThread(context, subject, subjectId);
   const number = (await lastNumberIn(context, thread)) + 1;
   const addition = { ...entryTextColumns(text), number, quotedId };
 
@@ -74,28 +74,28 @@ export async function addEntry(
 
 async function lockEntry(
   context: MemberContext,
-  host: ThreadHost,
+  subject: ThreadedSubject,
   id: string,
 ): Promise<[Thread, Entry]> {
-  const { entries } = host;
+  const { entries } = subject.thread;
   const { subjectId } = await context.db
     .select({ subjectId: entries.subjectId })
     .from(entries)
     .where(eq(entries.id, id))
     .then(found);
-  const thread = await lockThread(context, host, subjectId);
+  const thread = await lockThread(context, subject, subjectId);
   return [thread, await getEntry(context, thread, id)];
 }
 
 export async function editEntry(
   context: MemberContext,
-  host: ThreadHost,
+  subject: ThreadedSubject,
   id: string,
   edit: EntryEdit,
 ): Promise<Entry> {
   const { db, now, caller } = context;
-  const { entries, kind } = host;
-  const [thread, stored] = await lockEntry(context, host, id);
+  const { entries, kind } = subject.thread;
+  const [thread, stored] = await lockEntry(context, subject, id);
   if (!isAuthor(stored, caller)) throw forbidden(`Only its author can edit a ${kind.entryKind}.`);
   if (stored.deleted) throw conflict('removed', `This ${kind.entryKind} was removed.`);
   const changes = changedFields(stored, edit);
@@ -116,11 +116,11 @@ export async function editEntry(
 
 export async function removeEntry(
   context: MemberContext,
-  host: ThreadHost,
+  subject: ThreadedSubject,
   id: string,
 ): Promise<void> {
-  const { entries, kind } = host;
-  const [thread, entry] = await lockEntry(context, host, id);
+  const { entries, kind } = subject.thread;
+  const [thread, entry] = await lockEntry(context, subject, id);
   if (!mayRemove(entry, context.caller)) {
     throw forbidden(`Only its author or a moderator can delete a ${kind.entryKind}.`);
   }

@@ -1,4 +1,4 @@
 export { addEntry } from './entries';
 export { entryCountOf, quoteOf } from './listEntries';
 export { threadRoutes } from './routes';
-export type { ThreadHost } from './thread';
+export type { ThreadedSubject } from './thread';

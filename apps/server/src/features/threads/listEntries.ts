@@ -1,4 +1,3 @@
-import type { Person } from '@office/core/organization';
 import {
   EntryNumber,
   type Entry,
@@ -10,11 +9,11 @@ import { and, between, eq, max, not, sql, type SQL, type SQLWrapper } from 'driz
 import { alias } from 'drizzle-orm/pg-core';
 
 import { preparedForEach, type Slots } from '../../db/prepared';
-import { countOf, jsonList, jsonObject, onlyRow, subquery } from '../../db/sql';
+import { countOf, jsonObject, onlyRow, subquery } from '../../db/sql';
 import type { Context, MemberContext } from '../../http/context';
 import { readCursor, toPage } from '../../http/paging';
 import { found } from '../../http/refusal';
-import { personOf } from '../organization';
+import { peopleOf, personOf } from '../organization';
 import { abilitiesOn } from './policy';
 import type { EntriesTable } from './tables';
 import type { Thread } from './thread';
@@ -22,11 +21,6 @@ import type { Thread } from './thread';
 /** How many entries of a subject are not removed. */
 export function entryCountOf(entries: EntriesTable, subjectId: SQLWrapper): SQL<number> {
   return countOf(entries, and(eq(entries.subjectId, subjectId), not(entries.deleted)));
-}
-
-function peopleOf(memberIds: SQLWrapper): SQL<Person[]> {
-  const id = sql`mentioned_id`;
-  return subquery(sql`select ${jsonList(personOf(id), id)} from unnest(${memberIds}) as ${id}`);
 }
 
 /** An entry as it reads now, so that no copy of a deleted text is ever kept. */

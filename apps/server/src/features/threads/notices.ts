@@ -12,8 +12,8 @@ function causeOf({ kind, subjectId }: Thread, { number }: Entry): NoticeEntry {
   return { subjectKind: kind.subjectKind, subjectId, entryNumber: number };
 }
 
-function publishEntry({ db }: MemberContext, thread: Thread, { id }: Entry): void {
-  publish(db, thread.audience, {
+function publishEntry(context: MemberContext, thread: Thread, { id }: Entry): void {
+  publish(context, thread.audience, {
     kind: thread.kind.entryKind,
     id,
     parentId: thread.subjectId,

@@ -1,13 +1,13 @@
 import type { Entry } from '@office/core/threads';
-import { and, type SQL } from 'drizzle-orm';
+import type { SQL } from 'drizzle-orm';
 
 import type { Caller } from '../../http/context';
-import { activeColleague, holds, inAudience } from '../organization';
+import { holds, membersIn } from '../organization';
 import type { Thread } from './thread';
 
 /** Whether a row of `members` is an active colleague who sees the thread. */
-export function seesThread({ audience }: Thread, caller: Caller): SQL | undefined {
-  return and(activeColleague(caller), inAudience(audience));
+export function seesThread({ audience }: Thread, caller: Caller): SQL {
+  return membersIn(audience, caller);
 }
 
 export function isAuthor({ authorId }: Pick<Entry, 'authorId'>, caller: Caller): boolean {

@@ -40,7 +40,7 @@ export type EntriesTable = PgTableWithColumns<{
   dialect: 'pg';
 }>;
 
-/** Each host keeps its entries in a table of this shape, so that they go when their subject does. */
+/** Each kind of subject keeps its entries in a table of this shape, so that they go when it does. */
 export function entriesTable(
   name: string,
   subjects: KeyedTable,

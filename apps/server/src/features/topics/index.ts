@@ -1,3 +1,3 @@
-export { topicTitle } from './policy';
 export { topicsOffboarding } from './readers';
 export { topicRoutes } from './routes';
+export { topicSubject } from './subject';

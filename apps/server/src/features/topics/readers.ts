@@ -4,7 +4,7 @@ import { and, eq, sql, type SQL } from 'drizzle-orm';
 import { keepRow } from '../../db/locks';
 import { prepared, type Slots } from '../../db/prepared';
 import type { MemberContext } from '../../http/context';
-import { publish } from '../live';
+import { publishToMembers } from '../live';
 import { markEntryNoticesRead } from '../notices';
 import type { OffboardingStep } from '../organization';
 import { lockTopic } from './getTopic';
@@ -19,7 +19,7 @@ export function readersWith(attention: Attention, topicId: string): SQL {
 }
 
 function publishReading({ db, caller }: MemberContext, id: string): void {
-  publish(db, { memberIds: [caller.memberId] }, { kind: 'topicReading', id });
+  publishToMembers(db, [caller.memberId], { kind: 'topicReading', id });
 }
 
 /** The mark only moves on, so that a device that lags can't undo what another has read. */

@@ -1,10 +1,8 @@
 import { topicsApi } from '@office/core/topics';
 
 import { route, type Route } from '../../http/route';
-import { threadRoutes } from '../threads';
 import { getTopic, listTopics } from './getTopic';
 import { attend, markRead } from './readers';
-import { topicHost } from './subject';
 import { deleteTopic, editTopic, startTopic } from './topics';
 
 export const topicRoutes: Route[] = [
@@ -19,5 +17,4 @@ export const topicRoutes: Route[] = [
   route(topicsApi.markRead, (context, { params, body }) =>
     markRead(context, params.id, body.number),
   ),
-  ...threadRoutes(topicHost),
 ];

@@ -1,8 +1,16 @@
 import type { Attention } from '@office/core/topics';
 import { sql } from 'drizzle-orm';
-import { boolean, index, integer, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  index,
+  integer,
+  pgTable,
+  primaryKey,
+  text,
+  uniqueIndex,
+} from 'drizzle-orm/pg-core';
 
-import { belongsTo, instant, primaryId, version } from '../../db/columns';
+import { audience, belongsTo, instant, primaryId, version } from '../../db/columns';
 import { members, organizations } from '../organization/tables';
 import { entriesTable } from '../threads/tables';
 
@@ -12,6 +20,10 @@ export const topics = pgTable(
     id: primaryId(),
     orgId: belongsTo(organizations),
     authorId: belongsTo(members),
+    /** Who sees it, besides its author. */
+    audience: audience(),
+    /** A private exchange: its audience names all of its people, and never changes. */
+    conversation: boolean().notNull().default(false),
     title: text().notNull(),
     /** The folded title. */
     searchText: text().notNull(),
@@ -29,6 +41,9 @@ export const topics = pgTable(
   (table) => [
     index('topics_in_order').on(table.orgId, table.pinned, table.lastPostAt, table.id),
     index('topics_author').on(table.authorId),
+    uniqueIndex('topics_one_conversation')
+      .on(table.audience)
+      .where(sql`conversation`),
   ],
 );
 

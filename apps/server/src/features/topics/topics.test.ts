@@ -4,9 +4,9 @@ import { MINUTE } from '@office/core/common';
 import { sql } from 'drizzle-orm';
 import { beforeEach, describe, expect, it } from 'vitest';
 
+import { featureRoutes } from '../../routes';
 import { foundCompany } from '../../testing/company';
 import { serveForTests } from '../../testing/server';
-import { topicRoutes } from './routes';
 
 const server = serveForTests();
 
@@ -187,7 +187,7 @@ describe('reading', () => {
       };
       const before = await readSoFar();
       for (const path of ['/topics/:id', '/topics/:id/posts']) {
-        await topicRoutes
+        await featureRoutes
           .find(({ endpoint }) => endpoint.method === 'get' && endpoint.path === path)
           .handle(context, { params: { id }, query: { from: 9001, limit: 30 } });
       }

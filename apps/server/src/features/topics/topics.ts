@@ -7,16 +7,13 @@ import { eq } from 'drizzle-orm';
 import type { MemberContext } from '../../http/context';
 import { forbidden } from '../../http/refusal';
 import { createOnce } from '../../http/writes';
-import { publish } from '../live';
+import { deleteSubjects } from '../deletion';
+import { publishChange } from '../live';
 import { requirePermission } from '../organization';
 import { addEntry } from '../threads';
 import { getTopic, lockTopic } from './getTopic';
-import { topicHost } from './subject';
+import { topicSubject } from './subject';
 import { topics } from './tables';
-
-function publishTopic({ db, caller }: MemberContext, id: string): void {
-  publish(db, { orgId: caller.orgId }, { kind: 'topic', id });
-}
 
 export async function startTopic(
   context: MemberContext,
@@ -33,10 +30,11 @@ export async function startTopic(
     lastPostAt: now,
   });
   if (isNew) {
-    await addEntry(context, topicHost, id, { id, text });
-    publishTopic(context, id);
+    await addEntry(context, topicSubject, id, { id, text });
   }
-  return getTopic(context, id);
+  const topic = await getTopic(context, id);
+  if (isNew) publishChange(context, topicSubject, topic);
+  return topic;
 }
 
 export async function editTopic(
@@ -56,13 +54,13 @@ export async function editTopic(
     .update(topics)
     .set({ ...changes, searchText: fold(title) })
     .where(eq(topics.id, id));
-  publishTopic(context, id);
+  publishChange(context, topicSubject, stored);
   return { ...stored, ...changes };
 }
 
 export async function deleteTopic(context: MemberContext, id: string): Promise<void> {
-  await lockTopic(context, id);
+  const topic = await lockTopic(context, id);
   requirePermission(context.caller, 'moderate');
-  await context.db.delete(topics).where(eq(topics.id, id));
-  publishTopic(context, id);
+  await deleteSubjects(context.db, topicSubject, eq(topics.id, id));
+  publishChange(context, topicSubject, topic);
 }

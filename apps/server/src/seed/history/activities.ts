@@ -1,6 +1,7 @@
 import { HOUR, shiftInstant, type Instant } from '@office/core/common';
 
-import { planOf, searchTextOf } from '../../features/activities/schedulePlan';
+import { searchTextOf } from '../../features/activities/computedColumns';
+import { planOf } from '../../features/activities/schedulePlan';
 import { activities, activityTemplates, signups } from '../../features/activities/tables';
 import { computedColumns } from '../../features/schedule/computedColumns';
 import { scheduleItems } from '../../features/schedule/tables';

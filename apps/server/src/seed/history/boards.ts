@@ -1,7 +1,8 @@
+import { limitedTo } from '@office/core/audiences';
 import { fold } from '@office/core/common';
 import { generateNKeysBetween } from 'fractional-indexing';
 
-import { boardColumns, boards, boardShares, taskEvents, tasks } from '../../features/boards/tables';
+import { boardColumns, boards, taskEvents, tasks } from '../../features/boards/tables';
 import type { Bulk, Colleague } from './bulk';
 
 /** Shared with its owner's department, whose members own its tasks. Gives its id. */
@@ -52,13 +53,13 @@ export async function addBoard(
       name,
       sortName: fold(name),
       kind: 'project',
+      audience: limitedTo({ departmentIds: departmentId ? [departmentId] : [] }),
       cardCount,
       taskCount: cardCount,
       doneCount,
       createdAt: now,
     },
   ]);
-  await insert(boardShares, departmentId ? [{ boardId, departmentId }] : []);
   await insert(boardColumns, columns);
   await insert(tasks, cards);
   await insert(

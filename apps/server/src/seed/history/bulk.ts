@@ -1,6 +1,6 @@
 import { base, en, Faker } from '@faker-js/faker';
 import { DAY, MINUTE, shiftInstant, type Instant } from '@office/core/common';
-import { getTableColumns, sql } from 'drizzle-orm';
+import { getTableColumns, sql, type Column } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import type { PgTable } from 'drizzle-orm/pg-core';
 
@@ -52,10 +52,12 @@ export async function openBulk({ db, now }: Context, seed: number): Promise<Bulk
     async insert(table, rows) {
       const given = Object.entries(getTableColumns(table))
         .filter(([key]) => rows.some((row) => key in row))
-        .map(([key, { name }]) => [key, toSnakeCase(name)] as const);
+        .map(([key, column]) => [key, toSnakeCase(column.name), column] as const);
       if (given.length === 0) return;
       const records = rows.map((row: Record<string, unknown>) =>
-        Object.fromEntries(given.map(([key, name]) => [name, jsonValueOf(row[key])])),
+        Object.fromEntries(
+          given.map(([key, name, column]) => [name, jsonValueOf(row[key], column)]),
+        ),
       );
       const names = sql.join(
         given.map(([, name]) => sql.identifier(name)),
@@ -67,7 +69,8 @@ export async function openBulk({ db, now }: Context, seed: number): Promise<Bulk
   };
 }
 
-function jsonValueOf(value: unknown): unknown {
+function jsonValueOf(given: unknown, column: Column): unknown {
+  const value = column.dataType === 'custom' ? column.mapToDriverValue(given) : given;
   return value instanceof Uint8Array ? `\\x${Buffer.from(value).toString('hex')}` : value;
 }
 

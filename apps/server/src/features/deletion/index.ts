@@ -1,0 +1,1 @@
+export { deleteSubjects } from './deleteSubjects';

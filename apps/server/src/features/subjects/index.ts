@@ -1,0 +1,3 @@
+export { dropFromAudiences } from './audiences';
+export type { Identified, Subject } from './subject';
+export { titleOf } from './titles';

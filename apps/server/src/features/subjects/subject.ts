@@ -1,0 +1,36 @@
+import type { Audience } from '@office/core/audiences';
+import type { SubjectKind } from '@office/core/subjects';
+import type { SQL, SQLWrapper } from 'drizzle-orm';
+import type { PgColumn } from 'drizzle-orm/pg-core';
+
+import type { KeyedTable } from '../../db/columns';
+import type { Bound } from '../../db/prepared';
+import type { Caller, MemberContext, Viewer } from '../../http/context';
+import type { Refusal } from '../../http/refusal';
+
+export interface Identified {
+  id: string;
+}
+
+/** One kind of thing, as its feature describes it to those that work on any kind. */
+export interface Subject<Thing extends Identified = Identified> {
+  kind: SubjectKind;
+  table: KeyedTable;
+  title(viewer: Bound<Viewer>): SQLWrapper;
+  /** A condition on `table`. `id` names the one row that is asked about, to spare reading others. */
+  visibleTo(viewer: Bound<Viewer>, id: SQLWrapper): SQL;
+  /** Who may still read its title in a notice, where that outlasts the thing itself. */
+  knownTo?(viewer: Bound<Viewer>, id: SQLWrapper): SQL;
+  /** Throws 404 unless the caller sees it. */
+  get(context: MemberContext, id: string): Promise<Thing>;
+  /** Those for whom `visibleTo` holds. They get its live events, and only they can be mentioned. */
+  audienceOf(thing: Thing): Audience;
+  /** The columns of `table` that hold an audience, which a deleted department or role leaves. */
+  audienceColumns?: PgColumn[];
+  /** Why the caller, who sees it, may not add to it. */
+  refusalToAdd?(thing: Thing, caller: Caller): Refusal | undefined;
+  /** The id of the subject that it belongs to. */
+  parentOf?(thing: Thing): string;
+  /** The subjects that are deleted with it, each with the column that points at it. */
+  children?: { subject: Subject; parentId: PgColumn }[];
+}
