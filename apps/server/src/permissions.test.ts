@@ -181,6 +181,8 @@ const TABLE = [
 
   ['GET /topics', MEMBERS],
   ['POST /topics', MEMBERS, { title: 'New', text: 'New' }],
+  ['POST /conversations', { ...MEMBERS, outsider: 400 }, { memberIds: ['{owner}', '{member}'] }],
+  ['POST /audiences/preview', { ...PRIVATE, outsider: 404 }, { audience: null, subject: { kind: 'board', id: '{privateBoard}' } }],
   ['GET /topics/{topic}', MEMBERS],
   ['PATCH /topics/{topic}', ADMIN, { locked: true }],
   ['DELETE /topics/{topic}', ADMIN],

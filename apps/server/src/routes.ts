@@ -8,6 +8,7 @@ import { offboardingRoutes } from './features/offboarding';
 import { organizationRoutes } from './features/organization';
 import { scheduleRoutes } from './features/schedule';
 import { settingsRoutes } from './features/settings';
+import { sharingRoutes } from './features/sharing';
 import { threadRoutes } from './features/threads';
 import { topicRoutes } from './features/topics';
 import type { Route } from './http/route';
@@ -23,6 +24,7 @@ export const featureRoutes: Route[] = [
   ...articleRoutes,
   ...topicRoutes,
   ...threadRoutes(subjects),
+  ...sharingRoutes(subjects),
   ...inboxRoutes(subjects),
   ...settingsRoutes,
   ...offboardingRoutes,

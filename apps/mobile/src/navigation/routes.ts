@@ -43,6 +43,8 @@ export type ArticleRoutes = {
 export type TopicRoutes = {
   Topics: undefined;
   NewTopic: undefined;
+  /** `with` holds the ids of its other people, separated by commas. */
+  Conversation: { with: string };
   Topic: { id: string; entry?: string };
 };
 

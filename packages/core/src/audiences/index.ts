@@ -1,2 +1,3 @@
 export * from './addresses';
 export * from './audience';
+export * from './contracts';

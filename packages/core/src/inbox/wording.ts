@@ -20,8 +20,10 @@ export const NOTICE_HEADLINES = {
   confirmation_reminder: '{{actor}} asks you to confirm an announcement',
   comment: '{{actor}} wrote a comment',
   topic_post: '{{actor}} posted in a topic',
+  message: '{{actor}} sent you a message',
   reply: '{{actor}} replied to you',
   mention: '{{actor}} mentioned you',
+  audience_widened: '{{actor}} let more people see what you wrote',
   member_joined: 'A new member joined',
 } as const satisfies Record<NoticeKind, string>;
 

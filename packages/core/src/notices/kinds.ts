@@ -17,8 +17,10 @@ export const NoticeKind = z.enum([
   'confirmation_reminder',
   'comment',
   'topic_post',
+  'message',
   'reply',
   'mention',
+  'audience_widened',
   'member_joined',
 ]);
 export type NoticeKind = z.infer<typeof NoticeKind>;

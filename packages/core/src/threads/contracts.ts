@@ -1,7 +1,8 @@
 import { z } from 'zod';
 
-import { Id, Instant, pageOf, PageQuery, text, type Endpoint } from '../common';
+import { Id, Instant, pageOf, PageQuery, text, Version, type Endpoint } from '../common';
 import { Member, MemberQuery, Person } from '../organization';
+import type { SubjectKind } from '../subjects';
 import { entryLength, mentionsIn } from './mentions';
 
 const MENTION_LIMIT = 50;
@@ -9,7 +10,7 @@ const MOST_ENTRIES = 2_000_000_000;
 
 /** How one feature mounts the thread. */
 export interface ThreadKind {
-  subjectKind: 'article' | 'task' | 'topic';
+  subjectKind: SubjectKind;
   entryKind: 'comment' | 'post';
   listPath: `/${string}/:id/${string}`;
   entryPath: `/${string}/:id`;
@@ -46,6 +47,7 @@ export const Entry = Quote.extend({
   quote: Quote.nullable(),
   createdAt: Instant,
   editedAt: Instant.nullable(),
+  version: z.int(),
   can: z.object({ edit: z.boolean(), delete: z.boolean() }),
 });
 export type Entry = z.infer<typeof Entry>;
@@ -78,7 +80,8 @@ export function entryText(limit: number): z.ZodString {
 const EntryFields = z.object({ text: z.string(), quotedId: Id.nullish() });
 const NewEntry = EntryFields.extend({ id: Id.optional() });
 export type NewEntry = z.infer<typeof NewEntry>;
-export type EntryEdit = z.infer<typeof EntryFields>;
+const EntryEdit = EntryFields.extend({ version: Version.optional() });
+export type EntryEdit = z.infer<typeof EntryEdit>;
 
 const MemberPage = pageOf(Member);
 
@@ -89,7 +92,7 @@ export type ThreadApi = {
   list: OnThread & { query: typeof EntryQuery; reply: typeof EntryPage };
   add: OnThread & { body: typeof NewEntry; reply: typeof Entry };
   mentionable: OnThread & { query: typeof MemberQuery; reply: typeof MemberPage };
-  edit: OnEntry & { body: typeof EntryFields; reply: typeof Entry };
+  edit: OnEntry & { body: typeof EntryEdit; reply: typeof Entry };
   remove: OnEntry;
 };
 
@@ -127,7 +130,7 @@ export function threadApi({
       method: 'patch',
       path: entryPath,
       summary: `Edit my ${entryKind}`,
-      body: EntryFields.extend(limited),
+      body: EntryEdit.extend(limited),
       reply: Entry,
     },
     remove: {

@@ -1,13 +1,16 @@
 import { z } from 'zod';
 
+import { Audience, AudienceFilter, ChosenAudience } from '../audiences';
 import {
   Id,
+  idList,
   Instant,
   pageOf,
   PageQuery,
   SearchText,
   text,
   TITLE_LIMIT,
+  Version,
   type Endpoint,
 } from '../common';
 import { Person } from '../organization';
@@ -21,6 +24,9 @@ export const topicThread: ThreadKind = {
   limit: 2000,
 };
 
+/** The most people in a conversation, besides whoever starts it. */
+export const CONVERSATION_LIMIT = 20;
+
 /** What I am told of: every post, only replies and mentions, or only mentions. */
 export const Attention = z.enum(
   ['following', 'normal', 'muted'],
@@ -32,7 +38,13 @@ const TopicSummary = z.object({
   id: Id,
   orgId: Id,
   authorId: Id,
+  /** A conversation's is the present names of its other people. */
   title: z.string(),
+  audience: Audience,
+  /** A private exchange, which stays between its people. */
+  conversation: z.boolean(),
+  /** A conversation's other people. */
+  people: z.array(Person),
   /** The posts that are not removed. */
   postCount: z.int(),
   lastPostAt: Instant,
@@ -57,14 +69,19 @@ export const Topic = TopicSummary.extend({
   /** I have read the posts up to this number. */
   readNumber: z.int(),
   firstUnreadNumber: z.int().nullable(),
-  can: z.object({ rename: z.boolean(), moderate: z.boolean() }),
+  version: z.int(),
+  can: z.object({ rename: z.boolean(), changeAudience: z.boolean(), moderate: z.boolean() }),
 });
 export type Topic = z.infer<typeof Topic>;
 
-export const TopicView = z.enum(['all', 'unread', 'following'], 'Choose all, unread or following.');
+export const TopicView = z.enum(
+  ['all', 'unread', 'following', 'messages'],
+  'Choose all, unread, following or messages.',
+);
 export type TopicView = z.infer<typeof TopicView>;
 
 export const TopicQuery = PageQuery.extend({
+  ...AudienceFilter.shape,
   q: SearchText.optional(),
   view: TopicView.default('all'),
 });
@@ -76,11 +93,26 @@ export const NewTopic = z.object({
   id: Id.optional(),
   title: Title,
   text: entryText(topicThread.limit),
+  audience: ChosenAudience.optional(),
 });
 export type NewTopic = z.infer<typeof NewTopic>;
 
+export const ConversationPeople = z.object({
+  memberIds: idList(CONVERSATION_LIMIT).refine(
+    (ids) => ids.length > 0,
+    'Choose at least one person.',
+  ),
+});
+export type ConversationPeople = z.infer<typeof ConversationPeople>;
+
 export const TopicEdit = z
-  .object({ title: Title, pinned: z.boolean(), locked: z.boolean() })
+  .object({
+    title: Title,
+    pinned: z.boolean(),
+    locked: z.boolean(),
+    audience: ChosenAudience,
+    version: Version,
+  })
   .partial();
 export type TopicEdit = z.infer<typeof TopicEdit>;
 
@@ -99,11 +131,18 @@ export const topicsApi = {
     body: NewTopic,
     reply: Topic,
   },
+  openConversation: {
+    method: 'post',
+    path: '/conversations',
+    summary: 'Get the private topic that I have with just these people, or start it',
+    body: ConversationPeople,
+    reply: Topic,
+  },
   get: { method: 'get', path: '/topics/:id', summary: 'Get a topic', reply: Topic },
   edit: {
     method: 'patch',
     path: '/topics/:id',
-    summary: 'Rename, pin or lock a topic',
+    summary: 'Rename, pin or lock a topic, or change who sees it',
     body: TopicEdit,
     reply: Topic,
   },

@@ -44,7 +44,7 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     minHeight: size.touch,
     justifyContent: 'center',
-    paddingHorizontal: space.medium,
+    paddingHorizontal: space.small,
     borderRadius: radius.row,
   },
   selected: { backgroundColor: colors.accent },

@@ -1,5 +1,7 @@
 export { AdministrationRows } from './components/AdministrationRows';
 export { AdministrationScreen } from './components/AdministrationScreen';
+export { AudienceField } from './components/AudienceField';
+export { AudienceLine } from './components/AudienceLine';
 export { ChosenChips } from './components/ChosenChips';
 export { DepartmentsField } from './components/DepartmentsField';
 export { FirstSteps } from './components/FirstSteps';
@@ -10,6 +12,7 @@ export {
   useIsAdministrator,
   useMembership,
 } from './components/MembershipProvider';
+export { MyDepartmentChip } from './components/MyDepartmentChip';
 export { UnplacedBanner } from './components/UnplacedBanner';
 export { useDepartments } from './hooks/departments';
 export { useMember } from './hooks/members';

@@ -48,6 +48,32 @@ export const strings = {
     more: '{{count}} more',
     fewer: 'Show fewer',
   },
+  audience: {
+    label: 'Who can see it',
+    everyone: 'Everyone',
+    chosen: 'Only those chosen',
+    nobody: 'Nobody else',
+    only: 'Only {{names}}',
+    private: 'Private',
+    for: 'For {{name}}',
+    parts: { departmentIds: 'Departments', roleIds: 'Roles', memberIds: 'People' },
+    search: {
+      departmentIds: 'Search departments',
+      roleIds: 'Search roles',
+      memberIds: 'Search people',
+    },
+    unnamed: { departmentIds: 'A department', roleIds: 'A role', memberIds: 'Someone' },
+    widening: {
+      title_one: 'Show it to {{count}} more person?',
+      title_other: 'Show it to {{count, number}} more people?',
+      comment_one: 'They will also see its comment. Whoever wrote that will be told.',
+      comment_other:
+        'They will also see its {{count, number}} comments. Those who wrote them will be told.',
+      post_one: 'They will see its post. Whoever wrote that will be told.',
+      post_other: 'They will see its {{count, number}} posts. Those who wrote them will be told.',
+      action: 'Show it to them',
+    },
+  },
   firstSteps: { title: 'Set up', departments: 'Add departments' },
   unplaced: {
     member:
@@ -81,6 +107,7 @@ export const strings = {
   },
   profile: {
     edit: 'Edit profile',
+    message: 'Message',
     meet: 'Schedule a meeting',
     place: 'Place in a department',
     remove: 'Remove from the organization',

@@ -48,8 +48,10 @@ export const strings = {
     confirmation_reminder: 'I am reminded to confirm one',
     comment: 'A comment on my task or article',
     topic_post: 'A post in a topic that I follow',
+    message: 'A message to me',
     reply: 'A reply to me',
     mention: 'I am mentioned',
+    audience_widened: 'More people can see what I wrote',
     member_joined: 'A new member joins',
   } satisfies Record<NoticeKind, string>,
 } as const;

@@ -1,7 +1,7 @@
 export const strings = {
   title: 'Topics',
   search: 'Search titles and posts',
-  views: { all: 'All', unread: 'Unread', following: 'Following' },
+  views: { all: 'All', unread: 'Unread', following: 'Following', messages: 'Messages' },
   empty: {
     all: { title: 'No topics', hint: 'Tap + to start the first discussion.' },
     unread: { title: 'You are up to date', hint: 'Topics with new posts will appear here.' },
@@ -9,7 +9,11 @@ export const strings = {
       title: 'You follow no topics',
       hint: 'Post in a topic, or open one and tap its star.',
     },
-    search: { title: 'No topics found', hint: 'Try fewer or other words.' },
+    messages: {
+      title: 'No messages',
+      hint: 'Tap Message on a colleague’s profile, or the pen above.',
+    },
+    search: { title: 'No topics found', hint: 'Try other words, or no filter.' },
   },
   posts_one: '{{count}} post',
   posts_other: '{{count, number}} posts',
@@ -22,7 +26,18 @@ export const strings = {
   startedBy: 'Started by {{name}}, {{date}}',
   newTopic: 'New topic',
   start: 'Start topic',
-  fields: { title: 'Title', text: 'First post', textHint: 'Type @ to mention a colleague.' },
+  fields: {
+    title: 'Title',
+    text: 'First post',
+    textHint: 'Type @ to mention a colleague.',
+    audienceHint: 'A topic that has been limited can’t be opened to everyone again.',
+  },
+  message: {
+    new: 'New message',
+    write: 'Write',
+    private: 'Private conversation',
+    tooMany: 'A conversation takes up to {{limit}} colleagues. Start a limited topic for more.',
+  },
   menu: 'Topic options',
   actions: {
     follow: 'Follow',
@@ -30,6 +45,7 @@ export const strings = {
     mute: 'Mute',
     unmute: 'Unmute',
     rename: 'Rename',
+    audience: 'Change who sees it',
     pin: 'Pin to the top',
     unpin: 'Unpin',
     lock: 'Lock',

@@ -3,6 +3,7 @@ import {
   buildAudience,
   limitedTo,
   type Audience,
+  type AudienceFilter,
   type AudiencePart,
   type LimitedAudience,
   type Placed,
@@ -39,6 +40,16 @@ export function inAudience(audience: Column, { memberId, departmentId, roleId }:
     ${prefixOf('memberIds')} || ${memberId}::text])`;
   // Null is everyone. A column that can't be null keeps the bare comparison, which its index serves.
   return audience.notNull ? isNamed : sql`coalesce(${isNamed}, true)`;
+}
+
+/** The condition of an `AudienceFilter`. Nothing is addressed to a member without a department. */
+export function audienceFilter(
+  audience: Column,
+  { forMyDepartment }: AudienceFilter,
+  { departmentId }: Placed,
+): SQL | undefined {
+  if (!forMyDepartment) return undefined;
+  return sql`${prefixOf('departmentIds')} || ${departmentId}::text = any(${audience})`;
 }
 
 /** The active members in an audience, as a condition on `members`. */

@@ -1,6 +1,7 @@
 export { longestStandingAdministrator, requireAdministrator } from './administrators';
 export {
   assertAudience,
+  audienceFilter,
   eachMember,
   holdersOf,
   idsIn,

@@ -1,3 +1,3 @@
 export { dropFromAudiences } from './audiences';
-export type { Identified, Subject } from './subject';
+export { subjectOf, type Identified, type Subject } from './subject';
 export { titleOf } from './titles';

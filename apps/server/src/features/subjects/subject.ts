@@ -6,7 +6,7 @@ import type { PgColumn } from 'drizzle-orm/pg-core';
 import type { KeyedTable } from '../../db/columns';
 import type { Bound } from '../../db/prepared';
 import type { Caller, MemberContext, Viewer } from '../../http/context';
-import type { Refusal } from '../../http/refusal';
+import { found, type Refusal } from '../../http/refusal';
 
 export interface Identified {
   id: string;
@@ -33,4 +33,8 @@ export interface Subject<Thing extends Identified = Identified> {
   parentOf?(thing: Thing): string;
   /** The subjects that are deleted with it, each with the column that points at it. */
   children?: { subject: Subject; parentId: PgColumn }[];
+}
+
+export function subjectOf(subjects: Subject[], kind: SubjectKind): Subject {
+  return found(subjects.filter((subject) => subject.kind === kind));
 }

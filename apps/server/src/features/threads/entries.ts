@@ -1,13 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
-import { changedFields, isEmpty } from '@office/core/common';
+import { isEmpty } from '@office/core/common';
 import type { Entry, EntryEdit, NewEntry } from '@office/core/threads';
 import { and, eq, lt } from 'drizzle-orm';
 
 import { isAnyOf } from '../../db/sql';
 import type { MemberContext } from '../../http/context';
 import { conflict, forbidden, found, invalid } from '../../http/refusal';
-import { createOnce } from '../../http/writes';
+import { createOnce, freshChanges } from '../../http/writes';
 import { members } from '../organization';
 import { entryTextColumns } from './computedColumns';
 import { getEntry, lastNumberIn } from './listEntries';
@@ -98,7 +98,7 @@ export async function editEntry(
   const [thread, stored] = await lockEntry(context, subject, id);
   if (!isAuthor(stored, caller)) throw forbidden(`Only its author can edit a ${kind.entryKind}.`);
   if (stored.deleted) throw conflict('removed', `This ${kind.entryKind} was removed.`);
-  const changes = changedFields(stored, edit);
+  const changes = freshChanges(stored, edit);
   if (isEmpty(changes)) return stored;
 
   const columns = entryTextColumns(edit.text);
@@ -108,7 +108,7 @@ export async function editEntry(
   await assertAdmissible(context, thread, { ...changes, number: stored.number, mentionIds });
   await db
     .update(entries)
-    .set({ ...changes, ...columns, editedAt: now })
+    .set({ ...changes, ...columns, editedAt: now, version: stored.version + 1 })
     .where(eq(entries.id, id));
   await notifyOfEdit(context, thread, stored, mentionIds);
   return getEntry(context, thread, id);

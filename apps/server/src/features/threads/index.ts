@@ -1,4 +1,4 @@
 export { addEntry } from './entries';
-export { entryCountOf, quoteOf } from './listEntries';
+export { entryCountOf, quoteOf, remainingEntries } from './listEntries';
 export { threadRoutes } from './routes';
-export type { ThreadedSubject } from './thread';
+export { hasThread, type ThreadedSubject } from './thread';

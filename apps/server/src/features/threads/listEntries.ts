@@ -18,9 +18,16 @@ import { abilitiesOn } from './policy';
 import type { EntriesTable } from './tables';
 import type { Thread } from './thread';
 
-/** How many entries of a subject are not removed. */
+/** The entries of a thread that are not removed. */
+export function remainingEntries(
+  entries: EntriesTable,
+  subjectId: SQLWrapper | string,
+): SQL | undefined {
+  return and(eq(entries.subjectId, subjectId), not(entries.deleted));
+}
+
 export function entryCountOf(entries: EntriesTable, subjectId: SQLWrapper): SQL<number> {
-  return countOf(entries, and(eq(entries.subjectId, subjectId), not(entries.deleted)));
+  return countOf(entries, remainingEntries(entries, subjectId));
 }
 
 /** An entry as it reads now, so that no copy of a deleted text is ever kept. */
@@ -57,6 +64,7 @@ function entryReader<Values extends object>(
         createdAt: entries.createdAt,
         editedAt: entries.editedAt,
         deleted: entries.deleted,
+        version: entries.version,
       })
       .from(entries)
       .where(and(eq(entries.subjectId, sql.placeholder('subjectId')), which(entries, slots)))

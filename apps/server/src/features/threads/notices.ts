@@ -45,7 +45,7 @@ export async function notifyOfNewEntry(
       kind: 'reply',
     });
   }
-  const kind = thread.kind.entryKind === 'post' ? 'topic_post' : 'comment';
+  const kind = thread.noticeKind ?? 'comment';
   await notify(context, stillSeeing(thread.followers), { ...cause, kind });
   publishEntry(context, thread, entry);
 }

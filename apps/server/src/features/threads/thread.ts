@@ -1,4 +1,5 @@
 import type { Audience } from '@office/core/audiences';
+import type { NoticeKind } from '@office/core/notices';
 import type { ThreadKind } from '@office/core/threads';
 import type { SQLWrapper } from 'drizzle-orm';
 
@@ -13,6 +14,8 @@ import type { EntriesTable } from './tables';
 interface ThreadRules {
   /** Who is told of every new entry. */
   followers: Recipients;
+  /** The notice that they get. By default, of a comment. */
+  noticeKind?: NoticeKind;
   /** A select of the members who are not told of replies to them. */
   muted?: SQLWrapper;
   /** Runs in the write's transaction, once an entry is added (1) or removed (-1). */

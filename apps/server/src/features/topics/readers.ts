@@ -1,9 +1,10 @@
+import type { Audience } from '@office/core/audiences';
 import type { Attention, Topic } from '@office/core/topics';
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 
 import { keepRow } from '../../db/locks';
 import { prepared, type Slots } from '../../db/prepared';
-import type { MemberContext } from '../../http/context';
+import type { Context, MemberContext } from '../../http/context';
 import { publishToMembers } from '../live';
 import { markEntryNoticesRead } from '../notices';
 import type { OffboardingStep } from '../organization';
@@ -70,6 +71,20 @@ export async function attend(
   await storeAttention(context, id, attention);
   publishReading(context, id);
   return { ...topic, attention };
+}
+
+/** Whoever a topic names follows it, unless they have chosen otherwise. */
+export async function addFollowers(
+  { db }: Context,
+  topicId: string,
+  audience?: Audience,
+): Promise<void> {
+  const memberIds = audience?.memberIds ?? [];
+  if (memberIds.length === 0) return;
+  await db
+    .insert(readers)
+    .values(memberIds.map((memberId) => ({ topicId, memberId, attention: 'following' as const })))
+    .onConflictDoNothing();
 }
 
 /** Whoever posts has caught up, and follows the topic from then on unless they muted it. */

@@ -1,13 +1,16 @@
 import { topicsApi } from '@office/core/topics';
 
 import { route, type Route } from '../../http/route';
-import { getTopic, listTopics } from './getTopic';
+import { openConversation } from './conversations';
+import { getTopic } from './getTopic';
+import { listTopics } from './listTopics';
 import { attend, markRead } from './readers';
 import { deleteTopic, editTopic, startTopic } from './topics';
 
 export const topicRoutes: Route[] = [
   route(topicsApi.list, (context, { query }) => listTopics(context, query)),
   route(topicsApi.create, (context, { body }) => startTopic(context, body)),
+  route(topicsApi.openConversation, (context, { body }) => openConversation(context, body)),
   route(topicsApi.get, (context, { params }) => getTopic(context, params.id)),
   route(topicsApi.edit, (context, { params, body }) => editTopic(context, params.id, body)),
   route(topicsApi.remove, (context, { params }) => deleteTopic(context, params.id)),

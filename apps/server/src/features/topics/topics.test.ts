@@ -178,7 +178,10 @@ describe('reading', () => {
     });
 
     const postsRead = await database.transaction(async (db) => {
-      const context = { db, caller: { orgId, memberId: gia.id, permissions: [] } };
+      const context = {
+        db,
+        caller: { orgId, memberId: gia.id, departmentId: null, roleId: null, permissions: [] },
+      };
       const readSoFar = async () => {
         const { rows } = await db.execute(sql`
           select (seq_tup_read + idx_tup_fetch)::int as count

@@ -1,35 +1,41 @@
 import { randomUUID } from 'node:crypto';
 
-import { changedFields, fold, isEmpty } from '@office/core/common';
+import { EVERYONE } from '@office/core/audiences';
+import { fold, isEmpty } from '@office/core/common';
 import type { NewTopic, Topic, TopicEdit } from '@office/core/topics';
 import { eq } from 'drizzle-orm';
 
 import type { MemberContext } from '../../http/context';
-import { forbidden } from '../../http/refusal';
-import { createOnce } from '../../http/writes';
+import { createOnce, freshChanges } from '../../http/writes';
 import { deleteSubjects } from '../deletion';
 import { publishChange } from '../live';
-import { requirePermission } from '../organization';
+import { assertAudience, requirePermission } from '../organization';
+import { notifyOfWidening } from '../sharing';
 import { addEntry } from '../threads';
 import { getTopic, lockTopic } from './getTopic';
+import { assertMayEdit } from './policy';
+import { addFollowers } from './readers';
 import { topicSubject } from './subject';
 import { topics } from './tables';
 
 export async function startTopic(
   context: MemberContext,
-  { id = randomUUID(), title, text }: NewTopic,
+  { id = randomUUID(), title, text, audience = EVERYONE }: NewTopic,
 ): Promise<Topic> {
   const { db, now, caller } = context;
+  await assertAudience(context, audience, 'audience');
   const isNew = await createOnce(db, topics, ['authorId'], {
     id,
     orgId: caller.orgId,
     authorId: caller.memberId,
+    audience,
     title,
     searchText: fold(title),
     createdAt: now,
     lastPostAt: now,
   });
   if (isNew) {
+    await addFollowers(context, id, audience);
     await addEntry(context, topicSubject, id, { id, text });
   }
   const topic = await getTopic(context, id);
@@ -44,18 +50,26 @@ export async function editTopic(
 ): Promise<Topic> {
   const { db, caller } = context;
   const stored = await lockTopic(context, id);
-  const { title = stored.title, ...moderation } = edit;
-  if (!isEmpty(moderation)) requirePermission(caller, 'moderate');
-  if (!stored.can.rename) throw forbidden();
-  const changes = changedFields(stored, edit);
+  assertMayEdit(stored, edit, caller);
+  const changes = freshChanges(stored, edit);
   if (isEmpty(changes)) return stored;
+  await assertAudience(context, changes.audience, 'audience', stored.audience);
 
   await db
     .update(topics)
-    .set({ ...changes, searchText: fold(title) })
+    .set({
+      ...changes,
+      searchText: changes.title && fold(changes.title),
+      version: stored.version + 1,
+    })
     .where(eq(topics.id, id));
-  publishChange(context, topicSubject, stored);
-  return { ...stored, ...changes };
+  const topic = await getTopic(context, id);
+  if (changes.audience) {
+    await addFollowers(context, id, changes.audience);
+    await notifyOfWidening(context, topicSubject, stored, topic);
+  }
+  publishChange(context, topicSubject, stored, topic);
+  return topic;
 }
 
 export async function deleteTopic(context: MemberContext, id: string): Promise<void> {

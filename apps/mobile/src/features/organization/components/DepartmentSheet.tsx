@@ -5,14 +5,16 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Choice, ListCell, NothingHere, NotLoaded } from '@/components';
-import { useSearch } from '@/hooks/useSearch';
+import { useSearch, type Search } from '@/hooks/useSearch';
 
 import { useDepartments } from '../hooks/departments';
 import { pathName } from '../wording';
 import { Indent } from './Indent';
 import { PickerSheet, type PickerProps } from './PickerSheet';
 
-interface DepartmentSheetProps extends PickerProps {
+interface DepartmentChoicesProps {
+  search: Search;
+  multiple?: boolean;
   /** Null stands for the choice that `noneLabel` names. */
   chosenIds: (string | null)[];
   onChoose: (branch: Branch | null) => void;
@@ -23,17 +25,16 @@ interface DepartmentSheetProps extends PickerProps {
   writes?: boolean;
 }
 
-export function DepartmentSheet({
+export function DepartmentChoices({
+  search,
+  multiple,
   chosenIds,
   onChoose,
   noneLabel,
   isOffered = () => true,
   writes,
-  ...picker
-}: DepartmentSheetProps): ReactElement {
+}: DepartmentChoicesProps): ReactElement {
   const { t } = useTranslation('organization');
-  const { multiple, onClose } = picker;
-  const search = useSearch();
   const departments = useDepartments();
   const tree = departments.data ?? [];
   const lack = tree.length === 0 ? 'none' : 'notFound';
@@ -45,46 +46,59 @@ export function DepartmentSheet({
       detail={detail}
       checked={chosenIds.includes(branch?.id ?? null)}
       writes={writes}
-      onChange={() => {
-        if (!multiple) onClose();
-        onChoose(branch);
-      }}
+      onChange={() => onChoose(branch)}
     />
   );
 
   return (
-    <PickerSheet {...picker} search={search} searchLabel={t('departments.search')}>
-      <FlashList
-        data={tree.filter(
-          (branch) => isOffered(branch) && matchesSearch(branch.name, search.typed),
-        )}
-        keyExtractor={({ id }) => id}
-        CellRendererComponent={ListCell}
-        renderItem={({ item: branch }) => (
-          <Indent levels={search.typed ? 0 : branch.path.length - 1}>
-            {choice(
-              branch,
-              search.typed ? pathName(tree, branch.id) : branch.name,
-              t('people', { count: branch.headCount }),
-            )}
-          </Indent>
-        )}
-        ListHeaderComponent={
-          noneLabel ? <Indent levels={0}>{choice(null, noneLabel)}</Indent> : null
-        }
-        ListEmptyComponent={
-          departments.data ? (
-            <NothingHere
-              icon="git-network-outline"
-              title={t(`departments.${lack}.title`)}
-              hint={t(`departments.${lack}.hint`)}
-            />
-          ) : (
-            <NotLoaded query={departments} />
-          )
-        }
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
+    <FlashList
+      data={tree.filter((branch) => isOffered(branch) && matchesSearch(branch.name, search.typed))}
+      keyExtractor={({ id }) => id}
+      CellRendererComponent={ListCell}
+      renderItem={({ item: branch }) => (
+        <Indent levels={search.typed ? 0 : branch.path.length - 1}>
+          {choice(
+            branch,
+            search.typed ? pathName(tree, branch.id) : branch.name,
+            t('people', { count: branch.headCount }),
+          )}
+        </Indent>
+      )}
+      ListHeaderComponent={noneLabel ? <Indent levels={0}>{choice(null, noneLabel)}</Indent> : null}
+      ListEmptyComponent={
+        departments.data ? (
+          <NothingHere
+            icon="git-network-outline"
+            title={t(`departments.${lack}.title`)}
+            hint={t(`departments.${lack}.hint`)}
+          />
+        ) : (
+          <NotLoaded query={departments} />
+        )
+      }
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+    />
+  );
+}
+
+export function DepartmentSheet({
+  title,
+  onClose,
+  ...choices
+}: PickerProps & Omit<DepartmentChoicesProps, 'search'>): ReactElement {
+  const { t } = useTranslation('organization');
+  const { multiple, onChoose } = choices;
+  const search = useSearch();
+  return (
+    <PickerSheet {...{ title, multiple, search, onClose }} searchLabel={t('departments.search')}>
+      <DepartmentChoices
+        {...choices}
+        search={search}
+        onChoose={(branch) => {
+          if (!multiple) onClose();
+          onChoose(branch);
+        }}
       />
     </PickerSheet>
   );

@@ -1,21 +1,14 @@
-import type { Member } from '@office/core/organization';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { PagedQuery } from '@/api/paging';
-import { Avatar, Choice, PagedList } from '@/components';
 import { useSearch, type Search } from '@/hooks/useSearch';
 
 import { useMembers } from '../hooks/members';
-import { placeOf } from '../wording';
+import { MemberChoices, type MemberChoicesProps } from './MemberChoices';
 import { PickerSheet, type PickerProps } from './PickerSheet';
 
-interface MemberSheetProps extends PickerProps {
+interface MemberSheetProps extends PickerProps, MemberChoicesProps {
   search: Search;
-  /** Those on offer for `search`: all colleagues, or only those who see a board, say. */
-  members: PagedQuery<Member>;
-  chosenIds: string[];
-  onChoose: (member: Member) => void;
   /** Stands between the search box and the list. */
   children?: ReactNode;
 }
@@ -32,23 +25,14 @@ export function MemberSheet({
   const { multiple, onClose } = picker;
   return (
     <PickerSheet {...picker} search={search} searchLabel={t('search.label')} underSearch={children}>
-      <PagedList
-        query={members}
-        gap="tiny"
-        empty={{ icon: 'people-outline', title: t('search.none'), hint: t('search.noneHint') }}
-        renderItem={(member) => (
-          <Choice
-            role={multiple ? 'checkbox' : 'radio'}
-            lead={<Avatar person={member} size={40} />}
-            label={member.displayName}
-            detail={placeOf(member)}
-            checked={chosenIds.includes(member.id)}
-            onChange={() => {
-              if (!multiple) onClose();
-              onChoose(member);
-            }}
-          />
-        )}
+      <MemberChoices
+        members={members}
+        multiple={multiple}
+        chosenIds={chosenIds}
+        onChoose={(member) => {
+          if (!multiple) onClose();
+          onChoose(member);
+        }}
       />
     </PickerSheet>
   );

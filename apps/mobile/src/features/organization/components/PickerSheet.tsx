@@ -2,7 +2,7 @@ import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type TextInput } from 'react-native';
 
-import { Button, SearchBox, Sheet, Stack } from '@/components';
+import { Button, SearchBox, Sheet, Stack, type ButtonProps } from '@/components';
 import type { Search } from '@/hooks/useSearch';
 import { layout, space, useIsWide } from '@/theme';
 
@@ -11,6 +11,8 @@ export interface PickerProps {
   onClose: () => void;
   /** Stays open while several are ticked. */
   multiple?: boolean;
+  /** The button that ends such a choice, where it does more than close the sheet. */
+  done?: ButtonProps;
 }
 
 interface PickerSheetProps extends PickerProps {
@@ -25,6 +27,7 @@ export function PickerSheet({
   title,
   onClose,
   multiple,
+  done,
   search,
   searchLabel,
   underSearch,
@@ -47,7 +50,7 @@ export function PickerSheet({
       tall
       title={title}
       onClose={onClose}
-      footer={multiple && <Button label={t('done')} onPress={onClose} />}
+      footer={multiple && <Button label={t('done')} onPress={onClose} {...done} />}
     >
       <Stack gap="tiny" style={[layout.gutter, styles.search]}>
         <SearchBox ref={searchBox} label={searchLabel} search={search} />

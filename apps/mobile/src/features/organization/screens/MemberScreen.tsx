@@ -103,11 +103,19 @@ function Profile({ member }: { member: MemberDetail }): ReactElement {
             onPress={() => navigation.navigate('EditMyProfile')}
           />
         ) : (
-          <Button
-            icon="calendar-outline"
-            label={t('profile.meet')}
-            onPress={() => navigation.navigate('NewScheduleItem', { participantId: id })}
-          />
+          <>
+            <Button
+              icon="chatbubble-outline"
+              label={t('profile.message')}
+              onPress={() => navigation.navigate('Conversation', { with: id })}
+            />
+            <Button
+              kind="secondary"
+              icon="calendar-outline"
+              label={t('profile.meet')}
+              onPress={() => navigation.navigate('NewScheduleItem', { participantId: id })}
+            />
+          </>
         )}
         <Placement member={member} />
         <WorkingTime member={member} />

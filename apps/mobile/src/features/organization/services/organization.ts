@@ -1,3 +1,4 @@
+import { audiencesApi } from '@office/core/audiences';
 import {
   departmentsApi,
   inviteApi,
@@ -14,4 +15,5 @@ export const inviteService = serviceFor(inviteApi);
 export const membersService = serviceFor(membersApi);
 export const departmentsService = serviceFor(departmentsApi);
 export const rolesService = serviceFor(rolesApi);
+export const audiencesService = serviceFor(audiencesApi);
 export const logService = serviceFor(logApi);

@@ -26,8 +26,10 @@ const GROUP_OF: Record<NoticeKind, keyof typeof strings.groups> = {
   confirmation_reminder: 'articles',
   comment: 'threads',
   topic_post: 'threads',
+  message: 'threads',
   reply: 'threads',
   mention: 'threads',
+  audience_widened: 'threads',
   member_joined: 'organization',
 };
 const GROUPS = [...new Set(Object.values(GROUP_OF))];

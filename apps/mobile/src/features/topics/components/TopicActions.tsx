@@ -6,6 +6,7 @@ import { ActionMenu, confirmed, IconButton, showSuccess } from '@/components';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 
 import { useAttend, useDeleteTopic, useEditTopic } from '../hooks/topics';
+import { AudienceDialog } from './AudienceDialog';
 import { RenameDialog } from './RenameDialog';
 
 export function TopicActions({ topic }: { topic: Topic }): ReactElement {
@@ -15,7 +16,8 @@ export function TopicActions({ topic }: { topic: Topic }): ReactElement {
   const attend = useAttend(id);
   const editTopic = useEditTopic();
   const deleteTopic = useDeleteTopic(id);
-  const [renaming, setRenaming] = useState(false);
+  const [dialog, setDialog] = useState<'rename' | 'audience'>();
+  const closeDialog = (): void => setDialog(undefined);
 
   function toggle(wanted: Attention): void {
     const next = attention === wanted ? 'normal' : wanted;
@@ -50,7 +52,13 @@ export function TopicActions({ topic }: { topic: Topic }): ReactElement {
             icon: 'pencil',
             label: t('actions.rename'),
             writes: true,
-            onPress: () => setRenaming(true),
+            onPress: () => setDialog('rename'),
+          },
+          can.changeAudience && {
+            icon: 'people-outline',
+            label: t('actions.audience'),
+            writes: true,
+            onPress: () => setDialog('audience'),
           },
           can.moderate && {
             icon: 'pin-outline',
@@ -73,7 +81,8 @@ export function TopicActions({ topic }: { topic: Topic }): ReactElement {
           },
         ]}
       />
-      {renaming && <RenameDialog topic={topic} onClose={() => setRenaming(false)} />}
+      {dialog === 'rename' && <RenameDialog topic={topic} onClose={closeDialog} />}
+      {dialog === 'audience' && <AudienceDialog topic={topic} onClose={closeDialog} />}
     </>
   );
 }

@@ -8,6 +8,7 @@ import { plainTextOf } from '@/features/threads';
 import { formatAgo } from '@/i18n/dates';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 
+import { TopicAudience } from './TopicAudience';
 import { TopicPills } from './TopicPills';
 
 interface TopicCardProps {
@@ -46,8 +47,13 @@ export function TopicCard({ topic, query, now }: TopicCardProps): ReactElement {
         <Row fill wrap gap="medium">
           <Fact icon="chatbubbles-outline" text={t('posts', { count: topic.postCount })} />
           <Fact icon="time-outline" text={formatAgo(topic.lastPostAt, now)} />
+          <TopicAudience topic={topic} on="card" />
         </Row>
-        {lastPost && <AvatarRow people={[lastPost.author]} />}
+        {topic.conversation ? (
+          <AvatarRow people={topic.people} />
+        ) : (
+          lastPost && <AvatarRow people={[lastPost.author]} />
+        )}
       </Row>
     </Card>
   );

@@ -5,14 +5,16 @@ import { useTranslation } from 'react-i18next';
 import { Pill, Row } from '@/components';
 
 interface TopicPillsProps {
-  topic: Pick<Topic, 'pinned' | 'locked' | 'attention'>;
+  topic: Pick<Topic, 'pinned' | 'locked' | 'attention' | 'conversation'>;
   unreadCount?: number;
 }
 
 export function TopicPills({ topic, unreadCount = 0 }: TopicPillsProps): ReactElement | null {
   const { t } = useTranslation('topics');
   const { pinned, locked, attention } = topic;
-  if (!pinned && !locked && attention === 'normal' && unreadCount === 0) return null;
+  // It goes without saying that I follow my conversations.
+  const following = attention === 'following' && !topic.conversation;
+  if (!pinned && !locked && !following && attention !== 'muted' && unreadCount === 0) return null;
   return (
     <Row wrap>
       {unreadCount > 0 && attention !== 'muted' && (
@@ -20,7 +22,7 @@ export function TopicPills({ topic, unreadCount = 0 }: TopicPillsProps): ReactEl
       )}
       {pinned && <Pill tone="toDo" icon="pin" label={t('pinned')} />}
       {locked && <Pill icon="lock-closed" label={t('locked')} />}
-      {attention === 'following' && <Pill tone="info" icon="star" label={t('following')} />}
+      {following && <Pill tone="info" icon="star" label={t('following')} />}
       {attention === 'muted' && <Pill icon="notifications-off" label={t('muted')} />}
     </Row>
   );

@@ -18,7 +18,9 @@ import { topicsService } from '../services/topics';
 const LISTS_KEY = ['topics', 'list'];
 const topicKey = (id: string): string[] => ['topics', 'one', id];
 
-export function useTopics(filter: Pick<TopicQuery, 'q' | 'view'>): PagedQuery<ListedTopic> {
+export function useTopics(
+  filter: Pick<TopicQuery, 'q' | 'view' | 'forMyDepartment'>,
+): PagedQuery<ListedTopic> {
   return usePagedList({
     key: LISTS_KEY,
     filter,
@@ -48,6 +50,20 @@ export function useTopic(id: string): UseQueryResult<Topic> {
         { kind: 'post', parentId: id },
       ],
     },
+  });
+}
+
+export function useConversationId(memberIds: string[]): UseQueryResult<string> {
+  return useQuery({
+    queryKey: ['topics', 'with', memberIds],
+    async queryFn() {
+      const topic = await topicsService.openConversation({ body: { memberIds } });
+      queryClient.setQueryData(topicKey(topic.id), topic);
+      return topic.id;
+    },
+    // A moderator among its people may have deleted it, and then a new one is begun.
+    staleTime: 0,
+    meta: { watches: [] },
   });
 }
 

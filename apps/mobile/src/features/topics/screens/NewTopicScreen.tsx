@@ -1,3 +1,4 @@
+import { EVERYONE } from '@office/core/audiences';
 import { TITLE_LIMIT } from '@office/core/common';
 import type { Writing } from '@office/core/threads';
 import { NewTopic, topicThread, type Topic } from '@office/core/topics';
@@ -5,12 +6,18 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FormScreen, TextField, useEditor } from '@/components/form';
+import { AudienceField } from '@/features/organization';
 import { useEditEntry, WritingField } from '@/features/threads';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 
 import { useEditTopic, useStartTopic } from '../hooks/topics';
 
-const BLANK: Writing & { title: string } = { title: '', text: '', labels: [] };
+const BLANK: Writing & Pick<Topic, 'title' | 'audience'> = {
+  title: '',
+  text: '',
+  labels: [],
+  audience: EVERYONE,
+};
 
 export function NewTopicScreen(): ReactElement {
   const { t } = useTranslation('topics');
@@ -21,12 +28,13 @@ export function NewTopicScreen(): ReactElement {
   const form = useEditor({
     schema: NewTopic,
     initial: BLANK,
-    valuesOf: ({ title }: Topic) => ({ ...BLANK, title }),
-    create: ({ id, title, text }) => startTopic.mutateAsync({ id, title, text }),
-    async edit({ id, title, text }) {
+    valuesOf: ({ title, audience }: Topic) => ({ ...BLANK, title, audience }),
+    create: ({ id, title, text, audience }) =>
+      startTopic.mutateAsync({ id, title, text, audience }),
+    async edit({ id, title, text, audience }) {
       // The first post has its topic's id.
       if (text !== undefined) await editPost.mutateAsync({ id, text });
-      return editTopic.mutateAsync({ id, title });
+      return editTopic.mutateAsync({ id, title, audience });
     },
     onDone: ({ id }) => navigation.replace('Topic', { id }),
   });
@@ -40,6 +48,7 @@ export function NewTopicScreen(): ReactElement {
         hint={t('fields.textHint')}
         limit={topicThread.limit}
       />
+      <AudienceField form={form} name="audience" />
     </FormScreen>
   );
 }

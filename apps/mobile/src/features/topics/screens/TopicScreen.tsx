@@ -9,6 +9,7 @@ import { formatDate } from '@/i18n/dates';
 import type { ScreenProps } from '@/navigation/routes';
 
 import { TopicActions } from '../components/TopicActions';
+import { TopicAudience } from '../components/TopicAudience';
 import { TopicPills } from '../components/TopicPills';
 import { useReadMark } from '../hooks/readMark';
 import { useTopic } from '../hooks/topics';
@@ -43,14 +44,17 @@ function Discussion({ topic, provisional, openAt }: DiscussionProps): ReactEleme
         <>
           <DetailTitle>{topic.title}</DetailTitle>
           <Row wrap>
-            <Fact
-              icon="person-outline"
-              text={t('startedBy', {
-                name: nameOf(topic.author),
-                date: formatDate(topic.createdAt),
-              })}
-            />
+            {!topic.conversation && (
+              <Fact
+                icon="person-outline"
+                text={t('startedBy', {
+                  name: nameOf(topic.author),
+                  date: formatDate(topic.createdAt),
+                })}
+              />
+            )}
             <Fact icon="chatbubbles-outline" text={t('posts', { count: topic.postCount })} />
+            <TopicAudience topic={topic} on="page" />
           </Row>
           <TopicPills topic={topic} />
         </>

@@ -2,12 +2,14 @@ import { TopicView } from '@office/core/topics';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FloatingAdd, PagedList, SearchBox, Segments } from '@/components';
+import { FloatingAdd, IconButton, PagedList, Row, SearchBox, Segments } from '@/components';
 import { StackScreen } from '@/components/screen';
+import { MyDepartmentChip } from '@/features/organization';
 import { useNow } from '@/hooks/useNow';
 import { useSearch } from '@/hooks/useSearch';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 
+import { NewMessageSheet } from '../components/NewMessageSheet';
 import { TopicCard } from '../components/TopicCard';
 import { useTopics } from '../hooks/topics';
 
@@ -17,11 +19,23 @@ export function TopicsScreen(): ReactElement {
   const now = useNow();
   const search = useSearch();
   const [view, setView] = useState<TopicView>('all');
-  const topics = useTopics({ q: search.query, view });
-  const emptiness = search.query ? 'search' : view;
+  const [forMyDepartment, setForMyDepartment] = useState(false);
+  const [messaging, setMessaging] = useState(false);
+  const topics = useTopics({ q: search.query, view, forMyDepartment });
+  const emptiness = search.query || forMyDepartment ? 'search' : view;
 
   return (
-    <StackScreen title={t('title')}>
+    <StackScreen
+      title={t('title')}
+      actions={
+        <IconButton
+          writes
+          icon="create-outline"
+          label={t('message.new')}
+          onPress={() => setMessaging(true)}
+        />
+      }
+    >
       <PagedList
         query={topics}
         header={
@@ -32,6 +46,9 @@ export function TopicsScreen(): ReactElement {
               onChange={setView}
             />
             <SearchBox label={t('search')} search={search} />
+            <Row wrap>
+              <MyDepartmentChip selected={forMyDepartment} onChange={setForMyDepartment} />
+            </Row>
           </>
         }
         empty={{
@@ -42,6 +59,7 @@ export function TopicsScreen(): ReactElement {
         renderItem={(topic) => <TopicCard topic={topic} query={search.query} now={now} />}
       />
       <FloatingAdd label={t('newTopic')} onPress={() => navigation.navigate('NewTopic')} />
+      {messaging && <NewMessageSheet onClose={() => setMessaging(false)} />}
     </StackScreen>
   );
 }

@@ -1,0 +1,38 @@
+import { CONVERSATION_LIMIT } from '@office/core/topics';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { showFailure } from '@/components';
+import { ColleagueSheet, useMembership } from '@/features/organization';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+
+/** Picks one colleague or a few, and opens the conversation with them. */
+export function NewMessageSheet({ onClose }: { onClose: () => void }): ReactElement {
+  const { t } = useTranslation('topics');
+  const navigation = useAppNavigation();
+  const { member: me } = useMembership();
+  const [ids, setIds] = useState<string[]>([]);
+
+  function toggle(id: string): void {
+    if (ids.includes(id)) setIds(ids.filter((other) => other !== id));
+    else if (ids.length < CONVERSATION_LIMIT) setIds([...ids, id].sort());
+    else showFailure(t('message.tooMany', { limit: CONVERSATION_LIMIT }));
+  }
+
+  function open(): void {
+    onClose();
+    navigation.navigate('Conversation', { with: ids.join(',') });
+  }
+
+  return (
+    <ColleagueSheet
+      multiple
+      title={t('message.new')}
+      without={[me.id]}
+      chosenIds={ids}
+      onChoose={({ id }) => toggle(id)}
+      onClose={onClose}
+      done={{ label: t('message.write'), disabled: ids.length === 0, onPress: open }}
+    />
+  );
+}

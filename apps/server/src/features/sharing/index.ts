@@ -1,0 +1,2 @@
+export { sharingRoutes } from './routes';
+export { notifyOfWidening } from './widening';
