@@ -19,12 +19,28 @@ export const sessions = pgTable(
   (table) => [index('sessions_account').on(table.accountId)],
 );
 
+/** Sessions that ended because their member was removed, so that each device can be told why. */
+export const removedSessions = pgTable('removed_sessions', {
+  id: text().primaryKey(),
+  expiresAt: instant().notNull(),
+});
+
 export const emailCodes = pgTable('email_codes', {
   emailHash: text().primaryKey(),
   codeHash: text().notNull(),
   wrongTries: integer().notNull(),
   expiresAt: instant().notNull(),
 });
+
+export const signInLinks = pgTable(
+  'sign_in_links',
+  {
+    secretHash: text().primaryKey(),
+    emailHash: text().notNull(),
+    expiresAt: instant().notNull(),
+  },
+  (table) => [index('sign_in_links_address').on(table.emailHash)],
+);
 
 /** One row for each try that counts against a limit, so that limits hold across servers. */
 export const attempts = pgTable(
