@@ -1,9 +1,19 @@
 import type { ActivityStatus, Standing } from '@office/core/activities';
 import { sql } from 'drizzle-orm';
-import { check, index, integer, pgTable, primaryKey, text, uniqueIndex } from 'drizzle-orm/pg-core';
+import {
+  check,
+  index,
+  integer,
+  pgTable,
+  primaryKey,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
 
 import { audience, belongsTo, instant, primaryId, version } from '../../db/columns';
 import { members, organizations } from '../organization/tables';
+import { rooms } from '../rooms/tables';
 
 export const activities = pgTable(
   'activities',
@@ -14,6 +24,7 @@ export const activities = pgTable(
     title: text().notNull(),
     description: text().notNull(),
     place: text().notNull(),
+    roomId: uuid().references(() => rooms.id, { onDelete: 'set null' }),
     startAt: instant().notNull(),
     endAt: instant().notNull(),
     timeZone: text().notNull(),
@@ -34,6 +45,9 @@ export const activities = pgTable(
   (table) => [
     index('activities_by_end').on(table.orgId, table.endAt, table.id),
     index('activities_organizer').on(table.organizerId),
+    index('activities_room')
+      .on(table.roomId)
+      .where(sql`room_id is not null`),
     index('activities_search').using('gin', table.searchText.op('gin_trgm_ops')),
     check('activities_within_capacity', sql`signup_count <= capacity`),
   ],

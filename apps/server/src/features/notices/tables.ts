@@ -3,6 +3,7 @@ import type { SubjectKind } from '@office/core/subjects';
 import { sql } from 'drizzle-orm';
 import {
   boolean,
+  date,
   index,
   integer,
   jsonb,
@@ -26,6 +27,9 @@ export const notices = pgTable(
     subjectKind: text().$type<SubjectKind>().notNull(),
     subjectId: uuid().notNull(),
     entryNumber: integer(),
+    /** The dates of a series that it is about. Without a last one, it is about all that follow. */
+    firstDate: date(),
+    lastDate: date(),
     createdAt: instant().notNull(),
     readAt: instant(),
     /** When it is next due to go out by e-mail. Null once it is read or sent. */

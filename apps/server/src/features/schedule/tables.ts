@@ -6,6 +6,7 @@ import {
   foreignKey,
   index,
   integer,
+  jsonb,
   pgTable,
   primaryKey,
   text,
@@ -15,7 +16,9 @@ import {
 } from 'drizzle-orm/pg-core';
 
 import { belongsTo, instant, primaryId, version } from '../../db/columns';
-import { members } from '../organization/tables';
+import { departments, members, organizations } from '../organization/tables';
+import { rooms } from '../rooms/tables';
+import { entriesTable } from '../threads/tables';
 
 export const scheduleItems = pgTable(
   'schedule_items',
@@ -25,20 +28,28 @@ export const scheduleItems = pgTable(
     title: text().notNull(),
     description: text(),
     location: text(),
+    roomId: uuid().references(() => rooms.id, { onDelete: 'set null' }),
     startAt: instant().notNull(),
     endAt: instant().notNull(),
     timeZone: text().notNull(),
     allDay: boolean().notNull().default(false),
     away: boolean().notNull().default(false),
+    standInId: uuid(),
     reminderMinutes: integer().$type<ReminderMinutes>(),
     repeatRule: text().$type<RepeatRule>().notNull().default('none'),
+    repeatEvery: integer().notNull().default(1),
+    repeatWeekdays: integer().array(),
+    repeatWeek: integer(),
     repeatUntil: date(),
+    repeatCount: integer(),
     seriesExceptions: date().array().notNull().default([]),
     wallTime: text().notNull(),
     monthDay: integer().notNull(),
     /** Of an occurrence that was edited alone: its series, and the date that it stands in for. */
     seriesId: uuid().references((): AnyPgColumn => scheduleItems.id, { onDelete: 'set null' }),
     seriesDate: date(),
+    ownFields: text().array().notNull().default([]),
+    nextSeriesId: uuid().references((): AnyPgColumn => scheduleItems.id, { onDelete: 'set null' }),
     /** No occurrence ends after this, so a range query can pass over what is past. */
     endsBy: instant().notNull(),
     /** The folded title and location. */
@@ -59,6 +70,15 @@ export const scheduleItems = pgTable(
     index('schedule_items_series')
       .on(table.seriesId)
       .where(sql`series_id is not null`),
+    index('schedule_items_next_series')
+      .on(table.nextSeriesId)
+      .where(sql`next_series_id is not null`),
+    index('schedule_items_room')
+      .on(table.roomId)
+      .where(sql`room_id is not null`),
+    index('schedule_items_away')
+      .on(table.endsBy, table.startAt)
+      .where(sql`away`),
     index('schedule_items_cancelled')
       .on(table.cancelledAt)
       .where(sql`cancelled_at is not null`),
@@ -73,11 +93,16 @@ export const scheduleParticipants = pgTable(
     /** The item's, kept true by the foreign key, so that a range reads only its own meetings. */
     startAt: instant().notNull(),
     endsBy: instant().notNull(),
+    named: boolean().notNull().default(true),
     answer: text().$type<Answer>(),
+    ownAnswer: text(),
+    formerAnswer: jsonb(),
     skippedDates: date().array().notNull().default([]),
     /** Until a participant chooses a reminder, or none, the item's applies. */
     hasOwnReminder: boolean().notNull().default(false),
     reminderMinutes: integer().$type<ReminderMinutes>(),
+    /** For someone who was taken off the item: its title at that moment, which their notice shows. */
+    lastTitle: text(),
   },
   (table) => [
     primaryKey({ columns: [table.itemId, table.memberId] }),
@@ -91,3 +116,33 @@ export const scheduleParticipants = pgTable(
     index('schedule_participants_range').on(table.memberId, table.endsBy, table.startAt),
   ],
 );
+
+/** A department that is invited to an item, or without one, the whole organization. */
+export const scheduleInvitations = pgTable(
+  'schedule_invitations',
+  {
+    id: primaryId(),
+    itemId: uuid().notNull(),
+    orgId: belongsTo(organizations),
+    departmentId: uuid().references(() => departments.id, { onDelete: 'cascade' }),
+    /** The item's, kept true by the foreign key. */
+    startAt: instant().notNull(),
+    endsBy: instant().notNull(),
+  },
+  (table) => [
+    foreignKey({
+      name: 'schedule_invitations_item',
+      columns: [table.itemId, table.startAt, table.endsBy],
+      foreignColumns: [scheduleItems.id, scheduleItems.startAt, scheduleItems.endsBy],
+    })
+      .onUpdate('cascade')
+      .onDelete('cascade'),
+    index('schedule_invitations_of_item').on(table.itemId, table.departmentId),
+    index('schedule_invitations_department').on(table.departmentId, table.endsBy, table.startAt),
+    index('schedule_invitations_everyone')
+      .on(table.orgId, table.endsBy, table.startAt)
+      .where(sql`department_id is null`),
+  ],
+);
+
+export const scheduleComments = entriesTable('schedule_comments', scheduleItems);
