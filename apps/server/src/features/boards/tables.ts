@@ -6,6 +6,7 @@ import {
   date,
   index,
   integer,
+  jsonb,
   pgTable,
   primaryKey,
   text,
@@ -43,6 +44,8 @@ export const boards = pgTable(
     doneCount: integer().notNull().default(0),
     createdAt: instant().notNull(),
     archivedAt: instant(),
+    /** A board that is too large to delete at once is hidden, and a job deletes it in parts. */
+    deletedAt: instant(),
     version: version(),
   },
   (table) => [
@@ -51,6 +54,9 @@ export const boards = pgTable(
     index('boards_audience')
       .using('gin', table.audience, table.viewers)
       .with({ fastupdate: false }),
+    index('boards_deleted')
+      .on(table.deletedAt)
+      .where(sql`deleted_at is not null`),
     check(WITHIN_CARD_LIMIT, sql.raw(`card_count <= ${CARD_LIMIT}`)),
   ],
 );
@@ -64,9 +70,35 @@ export const boardColumns = pgTable(
     /** From 0, with no gaps. */
     position: integer().notNull(),
     isDone: boolean().notNull().default(false),
+    /** Set on a deleted column, whose row stays for its archived tasks: where its cards went. */
+    replacementId: uuid(),
     version: version(),
   },
   (table) => [index('board_columns_board').on(table.boardId, table.position)],
+);
+
+export const boardLabels = pgTable(
+  'board_labels',
+  {
+    id: primaryId(),
+    boardId: belongsTo(boards),
+    name: text().notNull(),
+    color: text().notNull(),
+    version: version(),
+  },
+  (table) => [index('board_labels_board').on(table.boardId)],
+);
+
+/** Each member's last change to several cards of a board, kept so that they can take it back. */
+export const boardUndos = pgTable(
+  'board_undos',
+  {
+    boardId: belongsTo(boards),
+    memberId: uuid().notNull(),
+    changeId: uuid().notNull(),
+    cards: jsonb().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.boardId, table.memberId] })],
 );
 
 export const tasks = pgTable(
@@ -81,12 +113,30 @@ export const tasks = pgTable(
     /** The folded title. */
     searchText: text().notNull(),
     description: text(),
+    /** Whatever is written now is Markdown. Older descriptions stay plain until they are edited. */
+    descriptionFormat: text().notNull().default('markdown'),
     assigneeId: uuid().references(() => members.id, { onDelete: 'set null' }),
+    /** Who gave it to its owner. Null when they took it themselves. */
+    assignerId: uuid(),
     dueDate: date(),
+    /** Its repeat rule, counted from its due date. Null when it has none. */
+    repeat: jsonb(),
+    /** The task that finishing this one made. It stays set if that is deleted, so none follows. */
+    successorId: uuid(),
+    labelIds: uuid().array().notNull().default([]),
+    /** Who watches it besides its creator and its owner, and who has chosen to stop. */
+    watcherIds: uuid().array().notNull().default([]),
+    mutedIds: uuid().array().notNull().default([]),
+    // Kept by every write, so that a board's cards are read from this table alone.
+    stepCount: integer().notNull().default(0),
+    doneStepCount: integer().notNull().default(0),
+    commentCount: integer().notNull().default(0),
     /** As last entered. A done task shows 100, and this again when it is reopened. */
     ownProgress: integer().notNull().default(0),
     /** Set while it is in a done column. An archived task keeps what it had. */
     doneAt: instant(),
+    /** Its `doneAt` from before its column stopped counting as done, until it leaves the column. */
+    formerDoneAt: instant(),
     archivedAt: instant(),
     creatorId: uuid().notNull(),
     updatedAt: instant().notNull(),
@@ -101,6 +151,9 @@ export const tasks = pgTable(
     index('tasks_assignee')
       .on(table.assigneeId, table.archivedAt, table.dueDate)
       .where(sql`assignee_id is not null`),
+    index('tasks_assigner')
+      .on(table.assignerId)
+      .where(sql`assigner_id is not null and archived_at is null`),
   ],
 );
 
