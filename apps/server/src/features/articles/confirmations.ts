@@ -20,10 +20,13 @@ import {
 } from '../organization';
 import { getArticle, getArticleState, lockAsEditor } from './getArticle';
 import { isAskedToConfirm } from './policy';
-import { articleReads as reads, articles } from './tables';
+import { articleConfirmations, articleReads as reads, articles } from './tables';
 
 function readOfEachMember(articleId: string): SQL | undefined {
-  return and(eq(reads.articleId, articleId), eq(reads.memberId, members.id));
+  return and(
+    eq(articleConfirmations.articleId, articleId),
+    eq(articleConfirmations.memberId, members.id),
+  );
 }
 
 /** Notices of its comments stay unread: those may be far down the page. */
@@ -49,10 +52,12 @@ export async function confirm(context: MemberContext, id: string): Promise<Artic
   if (!article.awaitsConfirmation) {
     throw conflict('not_asked', 'You are not asked to confirm this article.');
   }
+  const reader = { articleId: id, memberId: caller.memberId };
+  await db.insert(reads).values(reader).onConflictDoNothing();
   await db
-    .insert(reads)
-    .values({ articleId: id, memberId: caller.memberId, confirmedAt: now })
-    .onConflictDoUpdate({ target: [reads.articleId, reads.memberId], set: { confirmedAt: now } });
+    .insert(articleConfirmations)
+    .values({ ...reader, revision: 1, confirmedAt: now })
+    .onConflictDoNothing();
   await markArticleNoticesRead(context, id);
   const editors = await holdersOf(context, 'publish_article');
   publish(context, withMembers(editors, [caller.memberId]), { kind: 'article', id });
@@ -68,11 +73,11 @@ export async function getConfirmations(context: MemberContext, id: string): Prom
       id: departments.id,
       name: departments.name,
       asked: count(),
-      confirmed: count(reads.confirmedAt),
+      confirmed: count(articleConfirmations.confirmedAt),
     })
     .from(members)
     .innerJoin(articles, and(eq(articles.id, id), isAskedToConfirm(eachMember)))
-    .leftJoin(reads, readOfEachMember(id))
+    .leftJoin(articleConfirmations, readOfEachMember(id))
     .leftJoin(departments, eq(departments.id, members.departmentId))
     .where(activeColleague(caller))
     .groupBy(departments.id)
@@ -85,8 +90,7 @@ export async function getConfirmations(context: MemberContext, id: string): Prom
 /** The members who are asked to confirm an article and have done so, or have not. */
 function askedMembers(id: string, confirmed: boolean): SQL {
   const isAsked = sql`(select ${isAskedToConfirm(eachMember)} from ${articles} where ${articles.id} = ${id})`;
-  const hasConfirmed = sql`exists (select from ${reads}
-    where ${readOfEachMember(id)} and ${reads.confirmedAt} is not null)`;
+  const hasConfirmed = sql`exists (select from ${articleConfirmations} where ${readOfEachMember(id)})`;
   return sql`${isAsked} and ${confirmed ? hasConfirmed : not(hasConfirmed)}`;
 }
 

@@ -6,7 +6,7 @@ import type { Bound } from '../../db/prepared';
 import { subquery } from '../../db/sql';
 import type { Caller, Viewer } from '../../http/context';
 import { holds, inAudience, type AnyMember } from '../organization';
-import { articleReads as reads, articles } from './tables';
+import { articleConfirmations as confirmations, articles } from './tables';
 
 // Literals, so that prepared statements are planned for these very values.
 export const isPublished = sql`${articles.status} = 'published'`;
@@ -37,8 +37,8 @@ export function isAskedToConfirm(member: AnyMember): SQL {
 }
 
 export function confirmedAt({ memberId }: AnyMember): SQL {
-  return subquery(sql`select ${reads.confirmedAt} from ${reads}
-    where ${reads.articleId} = ${articles.id} and ${reads.memberId} = ${memberId}`);
+  return subquery(sql`select ${confirmations.confirmedAt} from ${confirmations}
+    where ${confirmations.articleId} = ${articles.id} and ${confirmations.memberId} = ${memberId}`);
 }
 
 export function awaitsConfirmation(reader: AnyMember): SQL<boolean> {

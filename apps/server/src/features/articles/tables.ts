@@ -30,15 +30,25 @@ export const articles = pgTable(
     id: primaryId(),
     orgId: belongsTo(organizations),
     authorId: belongsTo(members),
+    /** Who has a former member's article among their drafts. */
+    holderId: uuid(),
+    /** Who took it back to being a draft. */
+    unpublishedById: uuid(),
     title: text().notNull(),
     type: text().$type<ArticleType>().notNull(),
     status: text().$type<ArticleStatus>().notNull(),
     pinned: boolean().notNull().default(false),
     /** Who sees it once it is published, besides its author. */
     audience: audience(),
+    /** Its audience when it was last published. Only a draft's can differ from `audience`. */
+    publishedTo: audience(),
     /** Who is told of an announcement. A deleted department's id stays. */
     announcedTo: audience(),
     mustRead: boolean().notNull().default(false),
+    /** The number of its latest revision, or 0 if it was never published. */
+    revision: integer().notNull().default(0),
+    /** A confirmation counts if it is of this revision or a later one. */
+    askedRevision: integer().notNull().default(0),
     publishedAt: instant(),
     /** A draft's last save, or the last change to the title or the body since publishing. */
     updatedAt: instant(),
@@ -61,6 +71,9 @@ export const articles = pgTable(
       table.id,
     ),
     index('articles_author').on(table.authorId, table.status),
+    index('articles_holder')
+      .on(table.holderId)
+      .where(sql`holder_id is not null`),
     index('articles_must_read')
       .on(table.orgId)
       .where(sql`must_read`),
@@ -77,6 +90,26 @@ export const articleTexts = pgTable('article_texts', {
   /** The folded title and plain text. */
   searchText: text().notNull(),
 });
+
+/** Each title and text that an article has been published with. */
+export const articleRevisions = pgTable(
+  'article_revisions',
+  {
+    id: primaryId(),
+    articleId: belongsTo(articles),
+    /** From 1 in each article. */
+    number: integer().notNull(),
+    editorId: uuid().notNull(),
+    title: text().notNull(),
+    body: text().notNull(),
+    /** The pictures that the body shows. */
+    pictureIds: uuid().array().notNull(),
+    /** All the audiences that the article had while this was its text. */
+    audience: audience(),
+    createdAt: instant().notNull(),
+  },
+  (table) => [uniqueIndex('article_revisions_in_order').on(table.articleId, table.number)],
+);
 
 /** A tag lasts as long as some article has it. */
 export const tags = pgTable(
@@ -110,11 +143,40 @@ export const articleReads = pgTable(
   {
     articleId: belongsTo(articles),
     memberId: belongsTo(members),
-    confirmedAt: instant(),
   },
   (table) => [
     primaryKey({ columns: [table.articleId, table.memberId] }),
     index('article_reads_member').on(table.memberId, table.articleId),
+  ],
+);
+
+/** A row says that the member has confirmed reading one revision. */
+export const articleConfirmations = pgTable(
+  'article_confirmations',
+  {
+    articleId: belongsTo(articles),
+    memberId: belongsTo(members),
+    revision: integer().notNull(),
+    confirmedAt: instant().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.articleId, table.memberId, table.revision] }),
+    index('article_confirmations_member').on(table.memberId),
+  ],
+);
+
+/** Who was asked to confirm as part of a department, and has moved out of it since. */
+export const movedReaders = pgTable(
+  'article_moved_readers',
+  {
+    articleId: belongsTo(articles),
+    memberId: belongsTo(members),
+    /** It may have been deleted. */
+    departmentId: uuid().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.articleId, table.memberId, table.departmentId] }),
+    index('article_moved_readers_member').on(table.memberId),
   ],
 );
 

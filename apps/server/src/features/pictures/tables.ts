@@ -14,6 +14,8 @@ export const pictures = pgTable(
     mediaType: text().notNull(),
     content: bytes().notNull(),
     createdAt: instant().notNull(),
+    /** When the text that it belongs to was first saved without it. */
+    unusedSince: instant(),
   },
   (table) => [
     index('pictures_organization').on(table.orgId),
