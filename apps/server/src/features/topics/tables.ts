@@ -62,6 +62,8 @@ export const topicReaders = pgTable(
     memberId: belongsTo(members),
     readNumber: integer().notNull().default(0),
     attention: text().$type<Attention>().notNull().default('normal'),
+    /** Whether they followed it when they muted it. */
+    followedBefore: boolean().notNull().default(false),
   },
   (table) => [
     primaryKey({ columns: [table.memberId, table.topicId] }),
