@@ -1,8 +1,8 @@
 import { expect, it } from 'vitest';
 
+import { pictureIdIn } from '../pictures';
 import {
   addPicture,
-  pictureIdIn,
   replaceWithLink,
   toggleCode,
   toggleEmphasis,

@@ -1,4 +1,4 @@
-import { Id } from '../common';
+import { pictureAddress } from '../pictures';
 
 /** A text being written, and what is selected in it. */
 export interface Selected {
@@ -15,7 +15,6 @@ const LINE_STYLES = {
 };
 type LineStyle = keyof typeof LINE_STYLES;
 
-const PICTURE_SCHEME = 'picture:';
 // ASCII punctuation may be Markdown's own, as a link's brackets are.
 const NOT_WIDE_PUNCTUATION = /[\P{P}!-~]/u;
 
@@ -140,11 +139,5 @@ export function replaceWithLink(selection: Selected, address: string, label: str
 }
 
 export function addPicture(selection: Selected, pictureId: string, label: string): Selected {
-  return addBlock(selection, `!${linkTo(PICTURE_SCHEME + pictureId, label)}`);
-}
-
-/** The id in the address of one of an article's own pictures. */
-export function pictureIdIn(address: string): string | undefined {
-  if (!address.startsWith(PICTURE_SCHEME)) return undefined;
-  return Id.safeParse(address.slice(PICTURE_SCHEME.length)).data;
+  return addBlock(selection, `!${linkTo(pictureAddress(pictureId), label)}`);
 }

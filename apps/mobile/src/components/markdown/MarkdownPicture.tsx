@@ -1,26 +1,25 @@
-import { pictureIdIn } from '@office/core/articles';
+import { pictureIdIn } from '@office/core/pictures';
 import { createContext, use, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Fact, Picture, Text } from '@/components';
 import { colors, radius } from '@/theme';
 
-import { picturePath } from '../services/articles';
-import { BodyLink } from './BodyLink';
+import { MarkdownLink } from './MarkdownLink';
+import type { MarkdownProps } from './types';
 
-/** The id of the article whose pictures a text shows. */
-export const PictureOwner = createContext<string | undefined>(undefined);
+export const PicturePaths = createContext<MarkdownProps['picturePathOf']>(undefined);
 
-/** Only an article's own pictures load. One on another host shows as a link to it. */
-export function BodyPicture({ url, label }: { url: string; label: string }): ReactElement {
-  const articleId = use(PictureOwner);
+/** Only a text's own pictures load. One on another host shows as a link to it. */
+export function MarkdownPicture({ url, label }: { url: string; label: string }): ReactElement {
+  const pathOf = use(PicturePaths);
   const pictureId = pictureIdIn(url);
   const [shape, setShape] = useState<{ maxWidth: number; aspectRatio: number }>();
 
-  if (!articleId || !pictureId) {
+  if (!pathOf || !pictureId) {
     return (
       <Text variant="label" color="body">
-        <BodyLink url={url}>{label || url}</BodyLink>
+        <MarkdownLink url={url}>{label || url}</MarkdownLink>
       </Text>
     );
   }
@@ -28,7 +27,7 @@ export function BodyPicture({ url, label }: { url: string; label: string }): Rea
     <View style={[styles.frame, shape ?? styles.unloaded]}>
       {!shape && <Fact icon="image-outline" text={label} />}
       <Picture
-        path={picturePath(articleId, pictureId)}
+        path={pathOf(pictureId)}
         label={label}
         contentFit="contain"
         style={StyleSheet.absoluteFill}

@@ -5,7 +5,13 @@ import { isSafeLink, linkProps } from '@/components';
 import { colors } from '@/theme';
 
 /** Stands inside a text. An address that is not safe to open leaves its words plain. */
-export function BodyLink({ url, children }: { url: string; children: ReactNode }): ReactElement {
+export function MarkdownLink({
+  url,
+  children,
+}: {
+  url: string;
+  children: ReactNode;
+}): ReactElement {
   return isSafeLink(url) ? (
     <Span role="link" style={styles.link} {...linkProps(url)}>
       {children}

@@ -50,7 +50,7 @@ export function WideBlock({ children }: { children: ReactNode }): ReactElement {
   );
 }
 
-export function BodyTable({ node, children }: NodeProps): ReactElement {
+export function MarkdownTable({ node, children }: NodeProps): ReactElement {
   const { fontScale } = useWindowDimensions();
   const widths = columnLetters(node).map(
     (letters) => letters * LETTER_WIDTH * fontScale + 2 * CELL_PADDING,
@@ -64,7 +64,7 @@ export function BodyTable({ node, children }: NodeProps): ReactElement {
   );
 }
 
-export function BodyCell({ node, children }: NodeProps): ReactElement {
+export function MarkdownCell({ node, children }: NodeProps): ReactElement {
   const width = use(ColumnWidths)[node.index];
   const isHeader = node.type === 'th';
   return (

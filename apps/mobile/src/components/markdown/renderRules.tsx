@@ -18,9 +18,9 @@ import {
 import { Text } from '@/components';
 import { colors, fonts, italic, layout, space, typography } from '@/theme';
 
-import { BodyLink } from './BodyLink';
-import { BodyPicture } from './BodyPicture';
-import { BodyCell, BodyTable, WideBlock } from './BodyTable';
+import { MarkdownLink } from './MarkdownLink';
+import { MarkdownPicture } from './MarkdownPicture';
+import { MarkdownCell, MarkdownTable, WideBlock } from './MarkdownTable';
 
 const styles = StyleSheet.create({
   body: { gap: space.medium },
@@ -94,7 +94,7 @@ function words(node: ASTNode, children: ReactNode, [parent]: ASTNode[] = []): Re
   );
 }
 
-/** The article's title is the first level, so the text's own headings start at the second. */
+/** The screen's title is the first level, so the text's own headings start at the second. */
 const heading: RenderFunction = (node, children) => (
   <View
     key={node.index}
@@ -127,9 +127,9 @@ const code: RenderFunction = (node) => (
 );
 
 const cell: RenderFunction = (node, children) => (
-  <BodyCell key={node.index} node={node}>
+  <MarkdownCell key={node.index} node={node}>
     {children}
-  </BodyCell>
+  </MarkdownCell>
 );
 
 /** A link around a picture shows its address beneath it. */
@@ -138,12 +138,12 @@ const blockLink: RenderFunction = (node, children) => {
   return (
     <View key={node.index}>
       {children}
-      {words(node, <BodyLink url={url}>{url}</BodyLink>)}
+      {words(node, <MarkdownLink url={url}>{url}</MarkdownLink>)}
     </View>
   );
 };
 
-export const bodyRules: RenderRules = {
+export const renderRules: RenderRules = {
   body: block(styles.body),
   paragraph: block(),
   plain_block: (node) => words(node, node.content),
@@ -159,9 +159,9 @@ export const bodyRules: RenderRules = {
   fence: code,
 
   table: (node, children) => (
-    <BodyTable key={node.index} node={node}>
+    <MarkdownTable key={node.index} node={node}>
       {children}
-    </BodyTable>
+    </MarkdownTable>
   ),
   thead: block(undefined, 'rowgroup'),
   tbody: block(undefined, 'rowgroup'),
@@ -180,12 +180,12 @@ export const bodyRules: RenderRules = {
   code_inline: span(styles.inlineCode),
 
   link: (node, children) => (
-    <BodyLink key={node.index} url={attribute(node, 'href')}>
+    <MarkdownLink key={node.index} url={attribute(node, 'href')}>
       {children}
-    </BodyLink>
+    </MarkdownLink>
   ),
   blocklink: blockLink,
   image: (node) => (
-    <BodyPicture key={node.index} url={attribute(node, 'src')} label={attribute(node, 'alt')} />
+    <MarkdownPicture key={node.index} url={attribute(node, 'src')} label={attribute(node, 'alt')} />
   ),
 };
