@@ -81,6 +81,5 @@ CREATE INDEX "activities_room" ON "activities" USING btree ("room_id") WHERE roo
 CREATE INDEX "schedule_items_next_series" ON "schedule_items" USING btree ("next_series_id") WHERE next_series_id is not null;--> statement-breakpoint
 CREATE INDEX "schedule_items_room" ON "schedule_items" USING btree ("room_id") WHERE room_id is not null;--> statement-breakpoint
 CREATE INDEX "schedule_items_away" ON "schedule_items" USING btree ("ends_by","start_at") WHERE away;--> statement-breakpoint
-UPDATE "schedule_participants" AS "own" SET "own_answer" = coalesce("own"."answer", 'asked')
-FROM "schedule_items" AS "single" JOIN "schedule_participants" AS "whole" ON "whole"."item_id" = "single"."series_id"
-WHERE "single"."id" = "own"."item_id" AND "whole"."member_id" = "own"."member_id" AND "whole"."answer" IS DISTINCT FROM "own"."answer";
+UPDATE "schedule_participants" SET "own_answer" = "answer"
+WHERE "item_id" IN (SELECT "id" FROM "schedule_items" WHERE "series_id" IS NOT NULL);
