@@ -1,27 +1,38 @@
-import { getTableColumns, sql, type Column } from 'drizzle-orm';
+import { getTableColumns, getTableName, sql, type Column, type SQL } from 'drizzle-orm';
 
 import type { KeyedTable } from './columns';
 import type { Db } from './database';
-import { preparedForEach, type Fields } from './prepared';
+import { prepared, type Fields } from './prepared';
 
-function forEachColumn(
-  table: KeyedTable,
-  valueOf: (name: string, column: Column) => unknown,
-): Fields {
-  const columns = Object.entries<Column>(getTableColumns(table));
-  return Object.fromEntries(columns.map(([name, column]) => [name, valueOf(name, column)]));
+type Insert = (db: Db, row: Fields) => Promise<unknown[]>;
+type NamedColumn = [name: string, column: Column];
+
+/** One statement for each table and set of given columns, so that the others take their defaults. */
+const inserts = new Map<string, Insert>();
+
+// A bare placeholder hands null to the column's encoder, which fails on it or makes it JSON's null.
+function slotFor([name, column]: NamedColumn): [string, SQL] {
+  const mapToDriverValue = (value: unknown): unknown =>
+    value === null ? null : column.mapToDriverValue(value);
+  return [name, sql`${sql.param(sql.placeholder(name), { mapToDriverValue })}`];
 }
 
-const insertRow = preparedForEach((db, _slots: object, table: KeyedTable) =>
-  db
-    .insert(table)
-    .values(forEachColumn(table, (name) => sql.placeholder(name)))
-    .onConflictDoNothing({ target: table.id })
-    .returning({ id: table.id }),
-);
+function insertOf(table: KeyedTable, given: NamedColumn[]): Insert {
+  return prepared((db) =>
+    db
+      .insert(table)
+      .values(Object.fromEntries(given.map(slotFor)))
+      .onConflictDoNothing({ target: table.id })
+      .returning({ id: table.id }),
+  );
+}
 
 /** Stores a row, and gives false when its id is taken. Fields that are no column are passed over. */
 export async function insertIfNew(db: Db, table: KeyedTable, row: Fields): Promise<boolean> {
-  const values = forEachColumn(table, (name, column) => row[name] ?? column.default ?? null);
-  return (await insertRow(db, values, table)).length > 0;
+  const columns = Object.entries<Column>(getTableColumns(table));
+  const given = columns.filter(([name]) => row[name] !== undefined);
+  const key = [getTableName(table), ...given.map(([name]) => name)].join();
+  const insert = inserts.get(key) ?? insertOf(table, given);
+  inserts.set(key, insert);
+  return (await insert(db, row)).length > 0;
 }
