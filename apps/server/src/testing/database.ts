@@ -1,78 +1,92 @@
-import { randomUUID } from 'node:crypto';
+import { hash, randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { mkdir, readFile, rename, writeFile } from 'node:fs/promises';
-import { dirname, join } from 'node:path';
+import { join } from 'node:path';
 
 import { PGlite } from '@electric-sql/pglite';
+import { pg_trgm } from '@electric-sql/pglite/contrib/pg_trgm';
 import pg from 'pg';
 
-import { dependencies } from '../../../../package.json';
-import { migrate } from '../db/migrate';
-import { openPglite } from '../db/pglite';
+import { dependencies, version } from '../../../../package.json';
+import { migrate, readMigrations } from '../db/migrate';
+import { databaseOver, openPglite } from '../db/pglite';
 import { openPostgres } from '../db/postgres';
 
-const BLANK_CLUSTER = join(
-  import.meta.dirname,
-  `../../../../node_modules/.cache/pglite-${dependencies['@electric-sql/pglite']}.tar`,
-);
+// Setting a database up takes seconds, so each test's database is a copy of a template.
+
+const CACHE = join(import.meta.dirname, '../../../../node_modules/.cache');
+const BLANK = 'template0';
+const MIGRATED = `template_${hash('md5', JSON.stringify([version, readMigrations()]))}`;
 
 /** With `TEST_DATABASE_URL` set, tests run on PostgreSQL, the only place where races show. */
 export const onPostgres = Boolean(process.env.TEST_DATABASE_URL);
 
-/** A new, empty PostgreSQL database beside the one that `TEST_DATABASE_URL` names. */
-async function createPostgresDatabase() {
-  async function administer(statement) {
-    const client = new pg.Client(process.env.TEST_DATABASE_URL);
-    await client.connect();
-    await client.query(statement).finally(() => client.end());
-  }
-  const name = `test_${randomUUID().replaceAll('-', '')}`;
-  await administer(`create database ${name}`);
-  return {
-    url: new URL(`/${name}`, process.env.TEST_DATABASE_URL).href,
-    drop: () => administer(`drop database ${name} with (force)`),
-  };
+const freshName = () => `test_${randomUUID().replaceAll('-', '')}`;
+const openNamed = (name) => openPostgres(new URL(`/${name}`, process.env.TEST_DATABASE_URL).href);
+
+async function administer(work) {
+  const client = new pg.Client(process.env.TEST_DATABASE_URL);
+  await client.connect();
+  await work((statement) => client.query(statement)).finally(() => client.end());
 }
 
-// Initialising a cluster takes seconds, and loading one a fraction of that.
-async function blankCluster() {
-  if (!existsSync(BLANK_CLUSTER)) {
-    const client = await PGlite.create();
-    const partial = `${BLANK_CLUSTER}.${randomUUID()}`;
-    await mkdir(dirname(partial), { recursive: true });
-    await writeFile(partial, (await client.dumpDataDir('none')).stream());
-    await Promise.all([rename(partial, BLANK_CLUSTER), client.close()]);
-  }
+async function makePostgresTemplate(run, template) {
+  await run(`select pg_advisory_lock(hashtext('${template}'))`);
+  if ((await run(`select from pg_database where datname = '${template}'`)).rowCount > 0) return;
+  const draft = freshName();
+  await run(`create database ${draft}`);
+  const database = openNamed(draft);
+  await migrate(database).finally(database.close);
+  await run(`alter database ${draft} rename to ${template}`);
+}
+
+/** A new database beside the one that `TEST_DATABASE_URL` names. */
+async function copyOnPostgres(template) {
+  const name = freshName();
+  await administer((run) => makePostgresTemplate(run, template));
+  await administer((run) => run(`create database ${name} template ${template}`));
+  const database = openNamed(name);
+  const drop = () => administer((run) => run(`drop database ${name} with (force)`));
+  return { ...database, close: () => database.close().then(drop) };
+}
+
+async function makePgliteTemplate(file, template) {
+  const engine = await PGlite.create({ extensions: { pg_trgm } });
+  const database = await databaseOver(engine);
+  if (template === MIGRATED) await migrate(database);
+  await database.connection((db) => db.execute('checkpoint'));
+  const draft = `${file}.${randomUUID()}`;
+  await mkdir(CACHE, { recursive: true });
+  await writeFile(draft, (await engine.dumpDataDir('none')).stream());
+  await Promise.all([rename(draft, file), database.close()]);
+}
+
+async function copyInMemory(template) {
+  const file = join(CACHE, `pglite-${dependencies['@electric-sql/pglite']}-${template}.tar`);
+  if (!existsSync(file)) await makePgliteTemplate(file, template);
   // Read at once, since another worker may replace the file.
-  return new Blob([await readFile(BLANK_CLUSTER)]);
+  return openPglite({ loadDataDir: new Blob([await readFile(file)]) });
 }
 
-/** A throw-away database with no tables yet. */
-export async function openBlankDatabase() {
-  const postgres = onPostgres ? await createPostgresDatabase() : undefined;
-  const database = postgres
-    ? openPostgres(postgres.url)
-    : await openPglite({ loadDataDir: await blankCluster() });
-
+async function openCopyOf(template) {
+  const database = await (onPostgres ? copyOnPostgres(template) : copyInMemory(template));
   // The server keeps a failed query out of its log, but whoever reads a failed test needs it.
-  const showingFailures = (lend) => (work) =>
-    lend(work).catch((error) => {
-      if (error.query) console.error(error.cause?.message, error.query);
-      throw error;
-    });
+  const showingFailures =
+    (lend) =>
+    (...given) =>
+      lend(...given).catch((error) => {
+        if (error.query) console.error(error.cause?.message, error.query);
+        throw error;
+      });
   return {
     ...database,
     connection: showingFailures(database.connection),
     transaction: showingFailures(database.transaction),
-    async close() {
-      await database.close();
-      await postgres?.drop();
-    },
   };
 }
 
-export async function openTestDatabase() {
-  const database = await openBlankDatabase();
-  await migrate(database);
-  return database;
-}
+/** A throw-away database with no tables yet. */
+export const openBlankDatabase = () => openCopyOf(BLANK);
+
+/** A throw-away database with every table, and no rows. */
+export const openTestDatabase = () => openCopyOf(MIGRATED);
