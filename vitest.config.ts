@@ -5,6 +5,7 @@ export default defineConfig({
     testTimeout: 180_000,
     hookTimeout: 120_000,
     expect: { poll: { timeout: 10_000, interval: 10 } },
+    reporters: ['default', './apps/server/src/testing/operationsReporter.ts'],
     projects: [
       { extends: true, test: { name: 'rules', include: ['packages/core/src/**/*.test.ts'] } },
       // Files share a worker, so that each compiles PGlite once. They share no database.

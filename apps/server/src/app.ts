@@ -1,3 +1,4 @@
+import type { Endpoint } from '@office/core/common';
 import { Hono } from 'hono';
 
 import { liveRoutes, startHub } from './features/live';
@@ -14,6 +15,8 @@ import type { Services } from './services';
 interface App {
   /** Answers everything under `/api`. */
   http: Hono;
+  /** The contracts of all that it answers. */
+  endpoints: Endpoint[];
   /** Ends the live streams, which would otherwise hold the server open. */
   stop(): void;
 }
@@ -21,6 +24,7 @@ interface App {
 export async function createApp(services: Services): Promise<App> {
   const hub = await startHub(services);
   const routes = [...featureRoutes, ...liveRoutes(hub, identify)];
+  const endpoints = routes.map(({ endpoint }) => endpoint);
   const dispatch = createDispatcher(services, identify);
   const api = new Hono().basePath('/api').onError(answerFailure);
 
@@ -29,12 +33,12 @@ export async function createApp(services: Services): Promise<App> {
 
   let document: object | undefined;
   api.get('/openapi.json', (http) => {
-    document ??= describeApi(routes.map(({ endpoint }) => endpoint));
+    document ??= describeApi(endpoints);
     return http.json(document);
   });
   api.all('*', () => {
     throw notFound();
   });
 
-  return { http: api, stop: hub.stop };
+  return { http: api, endpoints, stop: hub.stop };
 }

@@ -2,6 +2,7 @@ import { beforeAll, expect, it } from 'vitest';
 
 import { createApp } from './app';
 import { clientFor } from './testing/client';
+import { heldToContracts } from './testing/contracts';
 import { pngOf } from './testing/pictures';
 import { serveForTests } from './testing/server';
 import { buildWorld } from './testing/world';
@@ -218,11 +219,13 @@ function forgetful(database) {
 beforeAll(async () => {
   world = await buildWorld(server);
   const { services } = server;
-  app = await createApp({
-    ...services,
-    clock: () => world.now,
-    database: forgetful(services.database),
-  });
+  app = heldToContracts(
+    await createApp({
+      ...services,
+      clock: () => world.now,
+      database: forgetful(services.database),
+    }),
+  );
   return () => app.stop();
 });
 

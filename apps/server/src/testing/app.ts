@@ -1,6 +1,7 @@
 import { pino } from 'pino';
 
 import { createApp } from '../app';
+import { heldToContracts } from './contracts';
 import { openTestDatabase } from './database';
 import { withDraining } from './draining';
 
@@ -21,17 +22,20 @@ export async function startTestApp({ clock = () => new Date().toISOString(), con
     clock,
     log: pino({ level: 'error' }),
   };
-  const app = await createApp(services);
+  const app = heldToContracts(await createApp(services));
 
   return {
     services,
     mails,
     http: app.http,
+    operations: app.operations,
     send: (path, init) => app.http.request(path, init),
     codeFor: (email) => /: (\d{6})/.exec(mails.findLast(({ to }) => to === email).text)[1],
     async stop() {
       app.stop();
       await services.database.close();
+      // For the test that never looked at the reply.
+      if (app.breaches.length > 0) throw new Error(app.breaches.join('\n\n'));
     },
   };
 }

@@ -56,6 +56,10 @@ export function serveForTests(config = {}) {
     async () => void Object.assign(server, await startTestApp({ clock: () => server.now, config })),
   );
   beforeEach(() => void (server.now = START));
-  afterAll(() => server.stop());
+  // Vitest passes `meta` on to `operationsReporter`.
+  afterAll(({}, { file: { meta } }) => {
+    meta.operations = [...(meta.operations ?? []), ...Object.entries(server.operations)];
+    return server.stop();
+  });
   return server;
 }

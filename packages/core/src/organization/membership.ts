@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { Id, Instant, text, TimeZone, type Endpoint } from '../common';
-import { Member } from './members';
+import { MemberDetail } from './members';
 import { NAME_LIMIT, Permission } from './roles';
 
 export const INVITE_CODE_LENGTH = 8;
@@ -16,7 +16,7 @@ export type Organization = z.infer<typeof Organization>;
 
 export const Me = z.object({
   account: z.object({ id: Id, email: z.string() }),
-  member: Member.nullable(),
+  member: MemberDetail.partial({ can: true }).nullable(),
   organization: Organization.nullable(),
   permissions: z.array(Permission),
 });
