@@ -8,6 +8,7 @@ import { openDatabase, type DatabaseLocation } from '../db/open';
 import { takeSnapshot, toLines, type Snapshot } from '../db/snapshot';
 import { makeAtomically } from '../files';
 import { askForSnapshot } from './backupSocket';
+import { assertNotMoved } from './movedAway';
 import { withProgress } from './progress';
 import { describeLocation } from './settings';
 
@@ -22,18 +23,23 @@ function save(path: string, snapshot: Snapshot): Promise<void> {
   );
 }
 
+function assertCurrent(dataDir: string): void {
+  if (!holdsDatabase(dataDir)) {
+    throw new Error(`${dataDir} holds no database. Set DATA_DIR or DATABASE_URL.`);
+  }
+  assertNotMoved(dataDir);
+}
+
 export async function backUp(location: DatabaseLocation, file: string): Promise<void> {
   console.log(describeLocation(location));
   const path = resolve(file);
   if (lstatSync(path, { throwIfNoEntry: false })?.isFile() === false) {
     throw new Error(`${path} is not a plain file.`);
   }
-  if (!location.databaseUrl && !holdsDatabase(location.dataDir)) {
-    throw new Error(`${location.dataDir} holds no database. Set DATA_DIR or DATABASE_URL.`);
-  }
+  if (!location.databaseUrl) assertCurrent(location.dataDir);
 
   try {
-    const database = await openDatabase(location);
+    const database = await openDatabase(location, { onlyReads: true });
     await takeSnapshot(database, (snapshot) => save(path, snapshot)).finally(() =>
       database.close(),
     );

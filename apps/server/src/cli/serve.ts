@@ -12,6 +12,7 @@ import { consoleMailer } from '../mail/console';
 import { WEB_FOLDER } from '../paths';
 import type { Services } from '../services';
 import { offerSnapshots } from './backupSocket';
+import { recordMove } from './movedAway';
 import { describeLocation, type Settings } from './settings';
 
 async function openServices(settings: Settings): Promise<Services> {
@@ -43,6 +44,7 @@ export async function serve(settings: Settings): Promise<void> {
   const services = await openServices(settings);
   const { database } = services;
   await migrate(database);
+  await recordMove(settings);
 
   const app = await createApp(services);
   const stopSnapshots = settings.databaseUrl

@@ -35,6 +35,18 @@ function isProxyRange(range: string): boolean {
   }
 }
 
+const UNENCODED = 'must be a URL, with special characters percent-encoded';
+
+/** A bare `/`, `?` or `#` in a password ends the host early, and the rest would be printed. */
+function isWellEncoded(url: string): boolean {
+  if (!URL.canParse(url)) return false;
+  const { pathname, searchParams, hash } = new URL(url);
+  const parameters = [...searchParams].filter(
+    ([name]) => !/^(user|password|auth\.\w+)$/.test(name),
+  );
+  return ![pathname, hash, ...parameters.flat()].some((part) => part.includes('@'));
+}
+
 const PublicUrl = z
   .url({ protocol: /^https?$/, error: 'must be an address such as https://office.example.com' })
   .transform((url) => new URL(url))
@@ -57,7 +69,7 @@ const Location = z.object({
   DATABASE_URL: z
     .string()
     .regex(/^postgres(ql)?:\/\//, 'must start with postgres://')
-    .refine((url) => URL.canParse(url), 'must be a URL, with special characters percent-encoded')
+    .refine(isWellEncoded, UNENCODED)
     .optional(),
 });
 
@@ -71,7 +83,13 @@ const Serving = z.object({
     .default(3000),
   PUBLIC_URL: PublicUrl.optional(),
   SMTP_URL: z
-    .url({ protocol: /^smtps?$/, hostname: /./, error: 'must start with smtp:// or smtps://' })
+    .url({
+      protocol: /^smtps?$/,
+      hostname: /./,
+      error: 'must start with smtp:// or smtps://',
+      abort: true,
+    })
+    .refine(isWellEncoded, UNENCODED)
     .optional(),
   MAIL_FROM: z.string().regex(/.@./, 'must be an e-mail address').optional(),
   ALLOWED_EMAIL_DOMAINS: listOf(Domain).optional(),

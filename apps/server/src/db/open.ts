@@ -1,4 +1,5 @@
 import type { Database } from './database';
+import type { ConnectorOptions } from './postgresConnector';
 
 export interface DatabaseLocation {
   dataDir: string;
@@ -6,8 +7,11 @@ export interface DatabaseLocation {
 }
 
 /** Loads only the driver in use: the other would cost start time and memory. */
-export async function openDatabase({ dataDir, databaseUrl }: DatabaseLocation): Promise<Database> {
+export async function openDatabase(
+  { dataDir, databaseUrl }: DatabaseLocation,
+  options?: ConnectorOptions,
+): Promise<Database> {
   return databaseUrl
-    ? (await import('./postgres')).openPostgres(databaseUrl)
+    ? (await import('./postgres')).openPostgres(databaseUrl, options)
     : (await import('./embedded/open')).openEmbedded(dataDir);
 }

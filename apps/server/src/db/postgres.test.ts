@@ -9,7 +9,7 @@ import { DatabaseUnavailable } from './database';
 import { openPostgres } from './postgres';
 
 /** The test database, behind a relay that stands for the network. */
-async function openBehindRelay() {
+async function openBehindRelay({ options = '', onlyReads = false } = {}) {
   const url = new URL(process.env.TEST_DATABASE_URL);
   const target = { host: url.hostname, port: Number(url.port || 5432) };
   const sockets = [];
@@ -27,9 +27,10 @@ async function openBehindRelay() {
   await once(relay.listen(0, '127.0.0.1'), 'listening');
 
   url.host = `127.0.0.1:${relay.address().port}`;
-  const database = openPostgres(url.href);
+  if (options) url.search = `options=${encodeURIComponent(options)}`;
+  const database = openPostgres(url.href, { onlyReads });
   onTestFinished(() => database.close().then(() => void relay.close()));
-  return { database, network };
+  return { database, network, openSockets: () => sockets.filter(({ destroyed }) => !destroyed) };
 }
 
 describe.runIf(onPostgres)('PostgreSQL', () => {
@@ -50,6 +51,44 @@ describe.runIf(onPostgres)('PostgreSQL', () => {
 
     network.isSilent = false;
     expect(await rowsOf(database, 'select 1 as one')).toEqual([{ one: 1 }]);
+  });
+
+  it('reads dates and isolates transactions alike, whatever the URL’s options', async () => {
+    const { database } = await openBehindRelay({
+      options: String.raw`-c datestyle=SQL,DMY -c timezone=Asia/Tokyo -c default_transaction_isolation=repeatable\ read -c work_mem=7MB`,
+    });
+    const query = `select '2027-01-09T08:00Z'::timestamptz::text as instant,
+      current_setting('transaction_isolation') as isolation, current_setting('work_mem') as theirs`;
+
+    expect(await rowsOf(database, query)).toEqual([
+      { instant: '2027-01-09 08:00:00+00', isolation: 'read committed', theirs: '7MB' },
+    ]);
+  });
+
+  it('is unavailable while it is read-only, except for a backup', async () => {
+    const options = '-c default_transaction_read_only=on';
+    const { database, openSockets } = await openBehindRelay({ options });
+    const backup = await openBehindRelay({ options, onlyReads: true });
+
+    await expect(rowsOf(database, 'select 1')).rejects.toBeInstanceOf(DatabaseUnavailable);
+    await expect.poll(openSockets).toEqual([]);
+    expect(await rowsOf(backup.database, 'select 1 as one')).toEqual([{ one: 1 }]);
+  });
+
+  it('lets go of a connection that has turned read-only', async () => {
+    const { database } = await openBehindRelay();
+    const write = () => database.transaction((db) => db.execute('create temp table written ()'));
+    await database.connection((db) => db.execute('set default_transaction_read_only = on'));
+
+    await expect(write()).rejects.toBeInstanceOf(DatabaseUnavailable);
+    await expect(write()).resolves.toMatchObject({ command: 'CREATE' });
+  });
+
+  it('keeps no connection on which listening failed', async () => {
+    const { database, openSockets } = await openBehindRelay();
+
+    await expect(database.listen('', { onMessage() {}, onDrop() {} })).rejects.toThrow();
+    await expect.poll(openSockets).toEqual([]);
   });
 
   it('is given time for slow work', async () => {

@@ -1,42 +1,23 @@
-import pg from 'pg';
+import type pg from 'pg';
 
 import { connectionOver, listenOn, type Connection } from './connection';
 import { DatabaseUnavailable, driverError, type Database } from './database';
+import { connectorTo, type ConnectorOptions } from './postgresConnector';
 
-const CONNECT_MS = 5000;
 const PROBE_MS = 2500;
-// Connection exceptions, and a server that is shutting down or starting up.
-const LOST_CODES = /^(08|57P)/;
+// Connection exceptions, a server that is shutting down or starting up, and one turned read-only.
+const LOST_CODES = /^(08|57P|25006)/;
 
-const ignore = (): undefined => undefined;
-
-export function openPostgres(connectionString: string): Database {
-  const settings = {
-    connectionString,
-    connectionTimeoutMillis: CONNECT_MS,
-    keepAlive: true,
-    keepAliveInitialDelayMillis: 10_000,
-    // Statements started together, with Promise.all, share one round trip and keep their order.
-    pipeline: true,
-    options: '-c timezone=UTC -c datestyle=ISO -c jit=off',
-  };
-  const pool = new pg.Pool({ ...settings, idleTimeoutMillis: 0 });
+export function openPostgres(connectionString: string, options: ConnectorOptions = {}): Database {
+  const { pool, borrow, open, answersWithin } = connectorTo(connectionString, options);
   const connections = new WeakMap<pg.PoolClient, Connection>();
   const broken = new WeakSet<pg.PoolClient>();
   const listeners = new Set<pg.Client>();
-  // The pool drops a broken connection by itself; unheard, these events would end the process.
-  pool.on('error', ignore);
   pool.on('connect', (client) => client.on('error', () => broken.add(client)));
 
-  /** Tells slow work from a database that has gone silent. Even a refusal is an answer. */
+  /** Tells slow work from a database that has gone silent. */
   async function hangUpIfSilent(client: pg.PoolClient): Promise<void> {
-    const probe = new pg.Client({ connectionString, connectionTimeoutMillis: PROBE_MS });
-    try {
-      await probe.on('error', ignore).connect();
-      await probe.end();
-    } catch (error) {
-      if (!(error instanceof pg.DatabaseError)) client.connection.stream.destroy();
-    }
+    if (!(await answersWithin(PROBE_MS))) client.connection.stream.destroy();
   }
 
   function connectionOf(client: pg.PoolClient): Connection {
@@ -46,7 +27,7 @@ export function openPostgres(connectionString: string): Database {
   }
 
   async function lend<T>(work: (connection: Connection) => Promise<T>): Promise<T> {
-    const client = await pool.connect().catch(throwUnavailable);
+    const client = await borrow().catch(throwUnavailable);
     const watchdog = setInterval(() => void hangUpIfSilent(client), PROBE_MS);
     try {
       return await work(connectionOf(client));
@@ -64,10 +45,7 @@ export function openPostgres(connectionString: string): Database {
     connection: (work) => lend(({ connection }) => connection(work)),
     transaction: (work) => lend(({ transaction }) => transaction(work)),
     async listen(channel, { onMessage, onDrop }) {
-      const client = new pg.Client(settings);
-      client.on('error', () => void client.end());
-      await client.connect();
-      await listenOn(client, channel, onMessage);
+      const client = await open((opened) => listenOn(opened, channel, onMessage));
       listeners.add(client);
       client.once('end', () => {
         listeners.delete(client);

@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { request } from 'node:http';
+import { Agent, request } from 'node:http';
 
 import { HOUR } from '@office/core/common';
 import { Hono } from 'hono';
@@ -50,6 +50,26 @@ describe('the server', () => {
     expect(response.resume().statusCode).toBe(200);
     await stopped;
   });
+
+  it.each([
+    ['of a stated length', {}],
+    ['in chunks', { 'transfer-encoding': 'chunked' }],
+  ])('answers the next request on a connection, after too large a body %s', async (_, headers) => {
+    const { port } = await listenTo(server.http);
+    const agent = new Agent({ keepAlive: true, maxSockets: 1 });
+    onTestFinished(() => agent.destroy());
+    async function post(padding) {
+      const path = '/api/auth/email-code';
+      const sent = request({ host, port, path, method: 'POST', agent, headers });
+      sent.end(JSON.stringify({ email: freshEmail(), padding }));
+      const [response] = await once(sent, 'response');
+      return { status: response.resume().statusCode, from: sent.socket.localPort };
+    }
+
+    const refused = await post('x'.repeat(1_900_000));
+    expect(refused.status).toBe(413);
+    expect(await post('')).toEqual({ status: 200, from: refused.from });
+  });
 });
 
 describe('a request’s network', () => {
@@ -64,6 +84,9 @@ describe('a request’s network', () => {
     ['192.0.2.1', ['198.51.100.0/24'], host],
     ['192.0.2.1', ['loopback'], '192.0.2.1'],
     ['203.0.113.9, 192.0.2.1', ['loopback'], '192.0.2.1'],
+    ['192.0.2.1:4711', ['loopback'], '192.0.2.1'],
+    ['192.0.2.1:4711, 198.51.100.1:80', ['loopback', '198.51.100.0/24'], '192.0.2.1'],
+    ['[::ffff:192.0.2.1]:4711', ['loopback'], '192.0.2.1'],
     ['::ffff:192.0.2.1', ['loopback'], '192.0.2.1'],
   ])('forwarded for %s, trusting %j, is %s', async (forwardedFor, trusted, network) => {
     expect(await networkOf(forwardedFor, trusted)).toBe(network);

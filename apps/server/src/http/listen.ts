@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { createServer } from 'node:http';
+import { createServer, type IncomingMessage } from 'node:http';
 
 import { getRequestListener } from '@hono/node-server';
 import type { Hono } from 'hono';
@@ -9,14 +9,23 @@ const KEEP_ALIVE_MS = 75_000;
 const GRACE_MS = 20_000;
 const SWEEP_MS = 50;
 
+/**
+ * Reads a refused body to its end. Hono would cut the connection half a second after a reply that
+ * promised to keep it, by when a proxy has put somebody else's request on it.
+ */
+function discardUnread(request: IncomingMessage): void {
+  if (!request.readableEnded) request.removeAllListeners('data').resume();
+}
+
 /** Returns the function that stops listening, once the requests in flight are answered. */
 export async function listen(
   site: Hono,
   { host, port }: { host: string; port: number },
 ): Promise<() => Promise<void>> {
-  const answer = getRequestListener(site.fetch);
+  const answer = getRequestListener(site.fetch, { autoCleanupIncoming: false });
   const server = createServer({ keepAliveTimeout: KEEP_ALIVE_MS }, (request, response) => {
     if (!server.listening) response.setHeader('connection', 'close');
+    response.once('finish', () => discardUnread(request));
     void answer(request, response);
   });
   await once(server.listen(port, host), 'listening').catch(({ code }: NodeJS.ErrnoException) => {

@@ -1,11 +1,11 @@
 import { healthApi } from '@office/core/health';
-import { sql } from 'drizzle-orm';
 
+import { assertWritable } from '../../db/writable';
 import { route, type Route } from '../../http/route';
 
 export const healthRoutes: Route[] = [
   route(healthApi.check, async ({ db }) => {
-    await db.execute(sql`select 1`);
+    await assertWritable((statement) => db.execute(statement));
     return { status: 'ok' as const };
   }),
 ];
