@@ -4,6 +4,7 @@ import { clearExpired } from './features/auth';
 import { clearOldNotices, mailUnreadNotices } from './features/inbox';
 import { clearCancelledMeetings } from './features/schedule';
 import { loggable } from './http/failures';
+import { clearOldMail } from './mail/queue';
 import { repeat } from './repeat';
 import type { Job, Services } from './services';
 import { subjects } from './subjects';
@@ -12,6 +13,7 @@ const JOBS: Record<string, Job> = {
   clearExpired,
   clearCancelledMeetings,
   clearOldNotices,
+  clearOldMail,
   mailUnreadNotices: mailUnreadNotices(subjects),
 };
 

@@ -13,6 +13,12 @@ export const strings = {
     title: 'Sign out everywhere?',
     message: 'You are signed out on every phone and in every browser, this one too.',
   },
+  mail: {
+    failing:
+      'E-mail is not going out ({{reason}}), so colleagues may get no sign-in codes. Tell whoever runs this server.',
+    quota_spent:
+      'The daily allowance of e-mail for notices is used up, so they wait. Sign-in codes still go out.',
+  },
   notifications: 'Notifications',
   switches: {
     reminders: 'Reminders',
