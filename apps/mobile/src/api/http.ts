@@ -32,7 +32,9 @@ http.interceptors.response.use(
     const { token } = useSession.getState();
     if (error.config?.headers.Authorization === (token ? `Bearer ${token}` : undefined)) {
       onlineManager.setOnline(failure.code !== 'unreachable');
-      if (token && failure.status === 401) await expireSession();
+      if (token && failure.status === 401) {
+        await expireSession(failure.code === 'removed' ? 'removal' : 'server');
+      }
     }
     throw failure;
   },

@@ -12,8 +12,8 @@ interface SessionState {
   /** The server's origin. */
   server: string | null;
   token: string | null;
-  /** Who ended the last session, if one has ended since the app started. */
-  endedBy: 'member' | 'server' | null;
+  /** What ended the last session, if one has ended since the app started. */
+  endedBy: 'member' | 'server' | 'removal' | null;
 }
 
 /** Only a phone app that was built without an address asks for one. */
@@ -63,8 +63,8 @@ export async function beginSession(token: string): Promise<void> {
 }
 
 /** Unsent text stays, for when its author signs in again. */
-export async function expireSession(): Promise<void> {
-  useSession.setState({ token: null, endedBy: 'server' });
+export async function expireSession(endedBy: 'server' | 'removal'): Promise<void> {
+  useSession.setState({ token: null, endedBy });
   await tokenStore.clear();
 }
 

@@ -6,6 +6,8 @@ export const strings = {
   codeTitle: 'Enter your code',
   sent: {
     mail: 'We sent a 6-digit code to {{email}}. It works for 10 minutes.',
+    delayed:
+      'Your code is on its way to {{email}}. The mail server is slow, so it may take a few minutes.',
     console: 'This server sends no e-mail, so the code for {{email}} is printed on its console.',
   },
   code: 'Code',
@@ -14,6 +16,17 @@ export const strings = {
   resent: 'A new code is on its way.',
   otherAddress: 'Use another address',
   expired: 'Your session has ended. Sign in again to go on where you were.',
+  removed:
+    'An administrator removed you from your organization. If that is a mistake, ask them to reinstate you.',
+  startOver: 'Back to sign-in',
+  link: {
+    opened: 'Sign in as {{email}}?',
+    dead: 'This link no longer works.',
+    title: 'Use the link in your e-mail',
+    lead: 'Too many codes were asked for or tried. Open the link in the latest sign-in e-mail to {{email}}, or paste it here.',
+    field: 'Link',
+    malformed: 'Copy the whole link from the e-mail.',
+  },
   server: {
     title: 'Your company’s server',
     lead: 'Enter the address at which your colleagues open Company Office in a browser.',
@@ -39,6 +52,8 @@ export const strings = {
     removeNamed: 'Remove the passkey {{name}}',
     removeTitle: 'Remove this passkey?',
     removeMessage: '“{{name}}” will no longer sign you in. A code by e-mail always does.',
+    unused: 'No passkey was used. If this device no longer has yours, sign in with a code.',
+    removed: 'This passkey was removed from its account. Sign in with a code, then add a new one.',
     repeated: 'This device already has a passkey for your account.',
     failed: 'This device could not use a passkey. A code by e-mail always works.',
     unavailable: 'Passkeys can’t be added on this device.',

@@ -1,5 +1,6 @@
 export { assertUnderLimit, countAttempt, type AttemptLimit } from './attempts';
 export { clearExpired } from './expiry';
+export { assertNotRemoved, shutOut } from './removal';
 export { authRoutes } from './routes';
 export { endSessions, extendSession, startSession } from './sessions';
 export { accounts, sessions } from './tables';

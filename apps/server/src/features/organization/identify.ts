@@ -4,7 +4,7 @@ import { and, eq, gt } from 'drizzle-orm';
 import type { Db } from '../../db/database';
 import { prepared, type Slots } from '../../db/prepared';
 import type { Identify, OrganizationLock } from '../../http/context';
-import { accounts, extendSession, sessions } from '../auth';
+import { accounts, assertNotRemoved, extendSession, sessions } from '../auth';
 import { organizationLock } from './lock';
 import { isActive } from './policy';
 import { departments, members, roles } from './tables';
@@ -56,7 +56,10 @@ export const identify: Identify = async (context, id, lock) => {
     lock && takeLock[lock](db, { id }),
     selectSession(db, { id, now }),
   ]);
-  if (!session) return null;
+  if (!session) {
+    await assertNotRemoved(db, id);
+    return null;
+  }
 
   const { account, member, fromRole, fromDepartment, expiresAt } = session;
   await extendSession(context, id, expiresAt);

@@ -4,7 +4,7 @@ import { eq, sql } from 'drizzle-orm';
 import { onlyRow } from '../../db/sql';
 import type { AccountContext, Caller, MemberContext } from '../../http/context';
 import { conflict } from '../../http/refusal';
-import { endSessions } from '../auth';
+import { shutOut } from '../auth';
 import { publish } from '../live';
 import { erasePictures } from '../pictures';
 import { logChanges } from './changeLog';
@@ -34,10 +34,11 @@ export async function endMembership(context: MemberContext, memberId: string): P
     .where(eq(members.id, memberId))
     .returning({ userId: members.userId })
     .then(onlyRow);
-  if (userId) await endSessions(db, userId);
+  const wasRemoved = memberId !== caller.memberId;
+  if (userId) await shutOut(db, userId, { wasRemoved });
   await replaceLiveInvite(context);
   await logChanges(context, {
-    kind: memberId === caller.memberId ? 'member_left' : 'member_removed',
+    kind: wasRemoved ? 'member_removed' : 'member_left',
     memberId,
   });
   publish(context, EVERYONE, { kind: 'member', id: memberId });

@@ -13,10 +13,12 @@ import { usePasskeySignIn } from '../hooks/passkeys';
 import { useRequestCode } from '../hooks/session';
 import { CodeStep, type SentCode } from './CodeStep';
 
+const LEADS = { member: 'lead', server: 'expired', removal: 'removed' } as const;
+
 export function AccountStep({ children }: { children: ReactNode }): ReactElement {
   const { t } = useTranslation(['auth', 'common']);
   const isWide = useIsWide();
-  const expired = useSession(({ endedBy }) => endedBy === 'server');
+  const lead = useSession(({ endedBy }) => LEADS[endedBy ?? 'member']);
   const [sent, setSent] = useState<SentCode | null>(null);
   const { signIn, comesFirst } = usePasskeySignIn();
   const requestCode = useRequestCode();
@@ -42,7 +44,7 @@ export function AccountStep({ children }: { children: ReactNode }): ReactElement
     />
   );
   return (
-    <OnboardingScreen title={t('common:appName')} lead={t(expired ? 'expired' : 'lead')}>
+    <OnboardingScreen title={t('common:appName')} lead={t(lead)}>
       {comesFirst && passkeyButton}
       <TextField
         form={form}
