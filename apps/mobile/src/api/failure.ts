@@ -22,3 +22,8 @@ export class RequestFailure extends Error {
 export function failedWith(error: unknown, ...codes: string[]): boolean {
   return error instanceof RequestFailure && codes.includes(error.code);
 }
+
+/** Whether a write failed in a way that leaves open if it was stored. */
+export function isUnanswered(error: unknown): boolean {
+  return failedWith(error, 'unreachable', 'unavailable', 'internal');
+}

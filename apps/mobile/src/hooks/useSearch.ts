@@ -1,3 +1,4 @@
+import { tidy } from '@office/core/common';
 import { useEffect, useState } from 'react';
 
 const PAUSE_MS = 200;
@@ -13,7 +14,7 @@ export function useSearch(): Search {
   const [typed, setTyped] = useState('');
   const [query, setQuery] = useState('');
   useEffect(() => {
-    const timer = setTimeout(() => setQuery(typed.trim()), PAUSE_MS);
+    const timer = setTimeout(() => setQuery(tidy(typed)), PAUSE_MS);
     return () => clearTimeout(timer);
   }, [typed]);
   return { typed, setTyped, query };

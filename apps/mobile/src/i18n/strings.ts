@@ -59,10 +59,31 @@ export const strings = {
     action: 'Discard',
     keep: 'Keep editing',
   },
+  saved: 'Saved.',
+  savedEarlier: {
+    title: '“{{name}}” was saved',
+    message: 'Your earlier try reached the server after all. The form has changed since then.',
+    change: 'Change the saved one',
+    add: 'Save as a new one',
+  },
   conflict: {
-    banner:
-      'Someone else changed this while you were editing. What you typed is still here: check it, and save again.',
+    banner: 'Someone else also changed: {{fields}}',
+    compare: 'Compare',
+    title: 'Choose what to keep',
+    hint: 'Someone else changed this while you were editing. All other changes, yours and theirs, are kept.',
+    mine: 'Your version',
     theirs: 'Their version',
+    save: 'Keep what I chose',
+    otherField: 'Details',
     blank: '(empty)',
+    removed: '(removed)',
+    on: 'On',
+    off: 'Off',
+  },
+  lines: {
+    add: 'Add',
+    adding: 'Adding',
+    notAdded: 'Not added yet',
+    drop: 'Don’t add {{text}}',
   },
 } as const;

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { tidy } from './tidy';
 import { isTimeZone } from './time';
 
 export const TITLE_LIMIT = 100;
@@ -16,11 +17,11 @@ export function lengthOf(value: string): number {
   return Array.from(value).length;
 }
 
-/** Trimmed text of `min` to `max` characters. */
+/** Tidied text of `min` to `max` characters. */
 export function text(min: number, max: number): z.ZodString {
   return z
     .string({ error: ({ input }) => (input == null ? REQUIRED : 'Enter text.') })
-    .trim()
+    .overwrite(tidy)
     .refine(
       (value) => lengthOf(value) >= min,
       min > 1 ? `Use at least ${min} characters.` : REQUIRED,

@@ -87,3 +87,18 @@ export function passageOf(plainText: string, query: string): string {
   const start = space >= 0 && space < match ? space : boundaryAt(best.line, match - LEAD_IN / 2);
   return `…${clip(plainText, best.lineStart + start)}`;
 }
+
+/** Two versions of a text, without most of what they have in common at the start and the end. */
+export function differingParts(mine: string, theirs: string): { mine: string; theirs: string } {
+  const shortest = Math.min(mine.length, theirs.length);
+  let [head, tail] = [0, 0];
+  while (head < shortest && mine[head] === theirs[head]) head += 1;
+  while (head + tail < shortest && mine.at(-1 - tail) === theirs.at(-1 - tail)) tail += 1;
+
+  const partOf = (text: string): string => {
+    const start = head > EXCERPT_LENGTH ? boundaryAt(text, head - LEAD_IN) : 0;
+    const end = boundaryAt(text, text.length - (tail > EXCERPT_LENGTH ? tail - LEAD_IN : 0));
+    return `${start > 0 ? '…' : ''}${text.slice(start, end)}${end < text.length ? '…' : ''}`;
+  };
+  return { mine: partOf(mine), theirs: partOf(theirs) };
+}

@@ -1,12 +1,14 @@
-import { clearableText } from '../common';
+import { clearableText, plainForm } from '../common';
 
 const PHONE_LIMIT = 40;
 const PHONE = /^(?=.*\d)([\d\s+()./#*,\u2010-\u2015-]|ext|x)+$/i;
 
-export const WorkPhone = clearableText(PHONE_LIMIT).refine(
-  (phone) => phone === null || PHONE.test(phone),
-  'Enter a number such as +49 30 901820 ext. 12.',
-);
+export const WorkPhone = clearableText(PHONE_LIMIT)
+  .transform((phone) => phone && plainForm(phone).trim())
+  .refine(
+    (phone) => phone === null || PHONE.test(phone),
+    'Enter a number such as +49 30 901820 ext. 12.',
+  );
 
 /** The link that dials a number as people write it. An extension follows a pause. */
 export function phoneUrl(phone: string): string {

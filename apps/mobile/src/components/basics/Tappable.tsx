@@ -1,4 +1,11 @@
-import type { ComponentProps, KeyboardEvent, ReactElement, ReactNode } from 'react';
+import {
+  createContext,
+  use,
+  type ComponentProps,
+  type KeyboardEvent,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import {
   Pressable,
   StyleSheet,
@@ -8,6 +15,9 @@ import {
 } from 'react-native';
 
 import { useOnline } from '@/api/connection';
+
+/** True among the fields of a form that is being saved, whose controls then take no input. */
+export const Waiting = createContext(false);
 
 export interface ActionProps {
   onPress: () => unknown;
@@ -33,7 +43,7 @@ export function Tappable({
   ...rest
 }: TappableProps): ReactElement {
   const online = useOnline();
-  const isOff = Boolean(disabled) || (Boolean(writes) && !online);
+  const isOff = use(Waiting) || Boolean(disabled) || (Boolean(writes) && !online);
   // A browser presses only real buttons with the space bar.
   const keyboard = role !== 'button' && {
     onKeyDown(event: KeyboardEvent): void {

@@ -1,3 +1,4 @@
+import { tidyCode } from '@office/core/common';
 import type { ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
@@ -31,9 +32,7 @@ export function CodeField<Values extends FieldValues>({
   function change(typed: string): void {
     // Typing after a refused code starts a new one.
     const startsAnew = fieldState.invalid && value.length === length && typed.startsWith(value);
-    const code = typed
-      .slice(startsAnew ? length : 0)
-      .toUpperCase()
+    const code = tidyCode(typed.slice(startsAnew ? length : 0))
       .replace(digitsOnly ? /\D/g : /[^A-Z\d]/g, '')
       .slice(0, length);
     field.onChange(code);

@@ -49,5 +49,6 @@ export const fieldStyles = StyleSheet.create({
     backgroundColor: colors.input,
   },
   button: { flexDirection: 'row', alignItems: 'center', gap: space.small },
+  waiting: { opacity: 0.5 },
   invalid: { borderColor: colors.overdue, boxShadow: `0 0 0 1px ${colors.overdue}` },
 });

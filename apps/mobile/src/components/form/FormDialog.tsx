@@ -3,7 +3,9 @@ import type { FieldValues } from 'react-hook-form';
 
 import { Dialog, type ButtonProps } from '@/components';
 
+import { ConflictNotice } from './ConflictNotice';
 import { useGuardedClose } from './discard';
+import { Fields } from './Fields';
 import { SubmitButton } from './SubmitButton';
 import type { CheckedForm } from './useCheckedForm';
 
@@ -30,9 +32,14 @@ export function FormDialog<Values extends FieldValues>({
     <Dialog
       title={title}
       onClose={close}
-      footer={<SubmitButton form={form} label={submitLabel} kind={submitKind} />}
+      footer={
+        <>
+          <ConflictNotice form={form} />
+          <SubmitButton form={form} label={submitLabel} kind={submitKind} />
+        </>
+      }
     >
-      {children}
+      <Fields form={form}>{children}</Fields>
     </Dialog>
   );
 }

@@ -3,7 +3,9 @@ import type { FieldValues } from 'react-hook-form';
 
 import { Footer, Scroll, StackScreen } from '@/components/screen';
 
+import { ConflictNotice } from './ConflictNotice';
 import { useDiscardGuard } from './discard';
+import { Fields } from './Fields';
 import { SubmitButton } from './SubmitButton';
 import type { CheckedForm } from './useCheckedForm';
 
@@ -26,8 +28,11 @@ export function FormScreen<Values extends FieldValues>({
   useDiscardGuard(form);
   return (
     <StackScreen title={title} actions={actions}>
-      <Scroll>{children}</Scroll>
+      <Scroll>
+        <Fields form={form}>{children}</Fields>
+      </Scroll>
       <Footer>
+        <ConflictNotice form={form} />
         <SubmitButton form={form} label={submitLabel} />
       </Footer>
     </StackScreen>

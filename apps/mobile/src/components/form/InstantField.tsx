@@ -6,15 +6,16 @@ import {
   type WallClock,
 } from '@office/core/common';
 import { useState, type ReactElement } from 'react';
-import { useController, type FieldValues } from 'react-hook-form';
+import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Row } from '@/components';
-import { deviceZone } from '@/i18n/dates';
+import { deviceZone, formatDayAndTime } from '@/i18n/dates';
 
 import { Field, type BoundFieldProps } from './Field';
 import { MomentBox } from './MomentBox';
+import { useBoundField } from './useBoundField';
 
 const BLANK: WallClock = { date: '', time: '' };
 
@@ -31,7 +32,10 @@ export function InstantField<Values extends FieldValues>({
   onChange,
 }: InstantFieldProps<Values>): ReactElement {
   const { t } = useTranslation();
-  const { field, fieldState } = useController({ control: form.control, name });
+  const { field, fieldState } = useBoundField(
+    { form, name, label },
+    (instant: string) => instant && formatDayAndTime(instant),
+  );
   const [unfinished, setUnfinished] = useState(BLANK);
   const shown = field.value ? wallClockAt(field.value, deviceZone) : unfinished;
 

@@ -1,6 +1,7 @@
-import type { CSSProperties, ReactElement } from 'react';
+import { use, type CSSProperties, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Waiting } from '@/components';
 import { colors, fonts, radius, size } from '@/theme';
 
 import { fieldStyles } from './Field';
@@ -21,14 +22,23 @@ const INPUT: CSSProperties = {
 };
 
 export function MomentBox({ mode, label, value, onChange, invalid }: MomentBoxProps): ReactElement {
+  const isWaiting = use(Waiting);
   return (
-    <View style={[fieldStyles.box, styles.box, invalid && fieldStyles.invalid]}>
+    <View
+      style={[
+        fieldStyles.box,
+        styles.box,
+        invalid && fieldStyles.invalid,
+        isWaiting && fieldStyles.waiting,
+      ]}
+    >
       <input
         type={mode}
         aria-label={label}
         aria-invalid={invalid}
         // Without a maximum, the year takes six digits.
         max={mode === 'date' ? '2999-12-31' : undefined}
+        readOnly={isWaiting}
         value={value}
         onChange={(event) => onChange(event.target.value)}
         style={INPUT}

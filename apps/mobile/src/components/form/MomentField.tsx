@@ -1,18 +1,24 @@
 import type { ReactElement } from 'react';
-import { useController, type FieldValues } from 'react-hook-form';
+import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { IconButton, Row } from '@/components';
+import { formatDay, formatTime, momentOfClockTime } from '@/i18n/dates';
 import { layout } from '@/theme';
 
 import { Field, type BoundFieldProps } from './Field';
 import { MomentBox } from './MomentBox';
 import type { MomentBoxProps } from './MomentBox.types';
+import { useBoundField } from './useBoundField';
 
 interface MomentFieldProps<Values extends FieldValues> extends BoundFieldProps<Values> {
   mode: MomentBoxProps['mode'];
   clearable?: boolean;
+}
+
+function inWords(mode: MomentBoxProps['mode'], moment: string): string {
+  return mode === 'date' ? formatDay(moment) : formatTime(momentOfClockTime(moment));
 }
 
 /** A plain date or a time on the clock. The form holds null while it is blank. */
@@ -25,7 +31,9 @@ export function MomentField<Values extends FieldValues>({
   clearable,
 }: MomentFieldProps<Values>): ReactElement {
   const { t } = useTranslation();
-  const { field, fieldState } = useController({ control: form.control, name });
+  const { field, fieldState } = useBoundField({ form, name, label }, (moment: string | null) =>
+    moment ? inWords(mode, moment) : undefined,
+  );
   const value = String(field.value ?? '');
 
   return (

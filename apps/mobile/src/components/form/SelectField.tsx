@@ -1,10 +1,11 @@
 import { useState, type ReactElement } from 'react';
-import { useController, type FieldValues } from 'react-hook-form';
+import type { FieldValues } from 'react-hook-form';
 
 import { OptionSheet, type Option } from '@/components';
 
 import { Field, type BoundFieldProps } from './Field';
 import { PickerBox } from './PickerBox';
+import { useBoundField } from './useBoundField';
 
 export function SelectField<Values extends FieldValues>({
   form,
@@ -14,14 +15,15 @@ export function SelectField<Values extends FieldValues>({
   options,
 }: BoundFieldProps<Values> & { options: Option<unknown>[] }): ReactElement {
   const [open, setOpen] = useState(false);
-  const { field, fieldState } = useController({ control: form.control, name });
-  const chosen = options.find(({ value }) => value === field.value);
+  const labelOf = (chosen: unknown): string | undefined =>
+    options.find(({ value }) => value === chosen)?.label;
+  const { field, fieldState } = useBoundField({ form, name, label }, labelOf);
 
   return (
     <Field label={label} hint={hint} error={fieldState.error?.message}>
       <PickerBox
         label={label}
-        value={chosen?.label}
+        value={labelOf(field.value)}
         invalid={fieldState.invalid}
         onPress={() => setOpen(true)}
       />

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useFormState, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, Button, type ButtonProps } from '@/components';
+import { Button, type ButtonProps } from '@/components';
 
 import type { CheckedForm } from './useCheckedForm';
 
@@ -20,15 +20,12 @@ export function SubmitButton<Values extends FieldValues>({
   const { t } = useTranslation();
   const { isSubmitting } = useFormState({ control: form.control });
   return (
-    <>
-      {form.theirs && <Banner icon="git-compare-outline" message={t('conflict.banner')} />}
-      <Button
-        writes
-        kind={kind}
-        label={label ?? t('save')}
-        busy={isSubmitting}
-        onPress={form.submit}
-      />
-    </>
+    <Button
+      writes
+      kind={kind}
+      label={label ?? t('save')}
+      busy={isSubmitting}
+      onPress={form.submit}
+    />
   );
 }

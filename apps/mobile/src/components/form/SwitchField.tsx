@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
-import { useController, type FieldValues } from 'react-hook-form';
+import type { FieldValues } from 'react-hook-form';
 
 import { Choice } from '@/components';
 
 import type { BoundFieldProps } from './Field';
+import { useBoundField } from './useBoundField';
 
 export function SwitchField<Values extends FieldValues>({
   form,
@@ -11,7 +12,7 @@ export function SwitchField<Values extends FieldValues>({
   label,
   hint,
 }: BoundFieldProps<Values>): ReactElement {
-  const { field } = useController({ control: form.control, name });
+  const { field } = useBoundField({ form, name, label });
   return (
     <Choice
       role="switch"

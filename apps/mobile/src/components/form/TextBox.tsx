@@ -1,9 +1,9 @@
 import { lengthOf } from '@office/core/common';
-import type { ReactElement, Ref } from 'react';
+import { use, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
-import { Text } from '@/components';
+import { Text, Waiting } from '@/components';
 import { colors, space, typography } from '@/theme';
 
 import { fieldStyles } from './Field';
@@ -18,12 +18,14 @@ export interface TextBoxProps extends TextInputProps {
 
 export function TextBox({ label, limit, invalid, style, ...input }: TextBoxProps): ReactElement {
   const { t } = useTranslation();
+  const isWaiting = use(Waiting);
   const length = lengthOf(input.value ?? '');
   return (
-    <View style={styles.frame}>
+    <View style={[styles.frame, isWaiting && fieldStyles.waiting]}>
       <TextInput
         aria-label={label}
         aria-invalid={invalid}
+        readOnly={isWaiting}
         placeholderTextColor={colors.inputHint}
         style={[
           typography.label,

@@ -1,13 +1,10 @@
+import { plainForm } from '@office/core/common';
 import type { ReactElement, ReactNode } from 'react';
-import { useController, type FieldValues } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-
-import { Stack, Text } from '@/components';
-import { radius, space, tint } from '@/theme';
+import type { FieldValues } from 'react-hook-form';
 
 import { Field, type BoundFieldProps } from './Field';
 import { TextBox, type TextBoxProps } from './TextBox';
+import { useBoundField } from './useBoundField';
 
 interface TextFieldProps<Values extends FieldValues> extends BoundFieldProps<Values>, TextBoxProps {
   /** The form holds a whole number, or null while the field is blank. */
@@ -18,8 +15,9 @@ interface TextFieldProps<Values extends FieldValues> extends BoundFieldProps<Val
 
 /** Anything else stays as it was typed, for the schema to refuse. */
 function toNumber(typed: string): number | string | null {
-  if (typed.trim() === '') return null;
-  return /^\s*\d{1,15}\s*$/.test(typed) ? Number(typed) : typed;
+  const plain = plainForm(typed).trim();
+  if (plain === '') return null;
+  return /^\d{1,15}$/.test(plain) ? Number(plain) : typed;
 }
 
 export function TextField<Values extends FieldValues>({
@@ -30,10 +28,8 @@ export function TextField<Values extends FieldValues>({
   above,
   ...box
 }: TextFieldProps<Values>): ReactElement {
-  const { t } = useTranslation();
-  const { field, fieldState } = useController({ control: form.control, name });
+  const { field, fieldState } = useBoundField({ form, name, label: box.label });
   const { ref, value, onChange, onBlur } = field;
-  const theirs = form.theirs?.[name] as string | number | null | undefined;
 
   return (
     <Field label={box.label} hint={hint} error={fieldState.error?.message}>
@@ -48,18 +44,6 @@ export function TextField<Values extends FieldValues>({
         invalid={fieldState.invalid}
         {...box}
       />
-      {theirs !== undefined && (
-        <Stack gap="tiny" style={styles.theirs}>
-          <Text variant="overline" color="toDo">
-            {t('conflict.theirs')}
-          </Text>
-          <Text selectable>{String(theirs ?? '') || t('conflict.blank')}</Text>
-        </Stack>
-      )}
     </Field>
   );
 }
-
-const styles = StyleSheet.create({
-  theirs: { padding: space.medium, borderRadius: radius.field, backgroundColor: tint('toDo') },
-});

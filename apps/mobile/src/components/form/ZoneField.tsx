@@ -2,7 +2,7 @@ import { isTimeZone, matchesSearch } from '@office/core/common';
 import { FlashList } from '@shopify/flash-list';
 import zoneNames from '@vvo/tzdb/time-zones-names.json';
 import { useState, type ReactElement } from 'react';
-import { useController, type FieldValues } from 'react-hook-form';
+import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -13,6 +13,7 @@ import { layout, space } from '@/theme';
 
 import { Field, type BoundFieldProps } from './Field';
 import { PickerBox } from './PickerBox';
+import { useBoundField } from './useBoundField';
 
 interface ZoneSheetProps {
   title: string;
@@ -67,7 +68,7 @@ export function ZoneField<Values extends FieldValues>({
   hint,
 }: BoundFieldProps<Values>): ReactElement {
   const [open, setOpen] = useState(false);
-  const { field, fieldState } = useController({ control: form.control, name });
+  const { field, fieldState } = useBoundField({ form, name, label }, formatZone);
   return (
     <Field label={label} hint={hint} error={fieldState.error?.message}>
       <PickerBox

@@ -23,9 +23,10 @@ export function useGuardedClose<Values extends FieldValues>(
   form: CheckedForm<Values>,
   onClose: () => void,
 ): () => void {
-  const { isDirty } = useFormState({ control: form.control });
+  const { isDirty, isSubmitting } = useFormState({ control: form.control });
   return () => {
-    if (isDirty) void confirmedDiscard(form).then((discard) => discard && onClose());
+    if (isDirty && !isSubmitting)
+      void confirmedDiscard(form).then((discard) => discard && onClose());
     else onClose();
   };
 }

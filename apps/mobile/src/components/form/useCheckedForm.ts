@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useRef } from 'react';
+import type { Conflict, Side } from '@office/core/common';
+import { useRef, useState } from 'react';
 import {
   useForm,
   type DefaultValues,
@@ -11,28 +12,55 @@ import type { z } from 'zod';
 
 import { RequestFailure } from '@/api/failure';
 import { hideFailure } from '@/components';
+import { useWhenInView } from '@/navigation/useWhenInView';
 
 import { useUnsentValues, type UnsentOptions } from './useUnsentValues';
 
+/** Ends a save quietly and leaves the form as it is, as when the person says no to a question. */
+export class NotSent extends Error {}
+
+/** How a field is spoken of away from its place in the form. */
+export interface Caption {
+  label: string;
+  /** Puts a value into words. Text, numbers and switches need none. */
+  describe?: (value: never) => string | undefined;
+}
+
+/** Fields that a colleague has changed too. Nothing is saved until the person has chosen. */
+export interface Conflicts<Values> {
+  /** Of the colleague's values. */
+  version: number | undefined;
+  listFor: (values: Values) => Conflict[];
+  /** Takes a side for each conflict, by its path. */
+  resolve: (sides: Record<string, Side>) => void;
+  isComparing: boolean;
+  setComparing: (isComparing: boolean) => void;
+}
+
 export interface CheckedForm<Values extends FieldValues> extends UseFormReturn<Values> {
+  /** While a save is under way, it gives that one. */
   submit: () => Promise<void>;
   /** Lets go of the unsent values that the device keeps. */
   forget: () => void;
-  /** After a conflict: what somebody else saved meanwhile. */
-  theirs?: Partial<Values>;
+  /** By field name. */
+  captions: Map<string, Caption>;
+  conflicts?: Conflicts<Values>;
 }
 
 export interface CheckedFormOptions<
   Values extends FieldValues,
   Result,
   Companion = unknown,
-> extends UnsentOptions<Companion> {
+> extends UnsentOptions<Values, Companion> {
   /** The schema that the server checks the same input with. */
   schema: z.ZodType<unknown, FieldValues>;
   initial: Values;
   /** A mutation's `mutateAsync`, which shows the toast when it fails. */
   send: (values: Values) => Promise<Result>;
+  /** Runs only while the form is in view, so a late reply never closes another screen. */
   onDone?: (result: Result) => void;
+  /** Runs in place of `onDone` if the form was closed before the reply came. */
+  onDoneLate?: (result: Result) => void;
 }
 
 /** A form that shows its schema's and the server's refusals at their fields, and keeps its text. */
@@ -41,9 +69,12 @@ export function useCheckedForm<Values extends FieldValues, Result, Companion = u
   initial,
   send,
   onDone,
+  onDoneLate,
   ...unsent
 }: CheckedFormOptions<Values, Result, Companion>): CheckedForm<Values> {
-  const sending = useRef(false);
+  const sending = useRef<Promise<void>>(undefined);
+  const [captions] = useState(() => new Map<string, Caption>());
+  const whenInView = useWhenInView();
   const form = useForm<Values>({
     defaultValues: initial as DefaultValues<Values>,
     resolver: zodResolver(schema as z.ZodType<unknown, Values>, undefined, { raw: true }),
@@ -55,8 +86,9 @@ export function useCheckedForm<Values extends FieldValues, Result, Companion = u
     try {
       const result = await send(values);
       forget(values);
-      onDone?.(result);
+      if (!whenInView(() => onDone?.(result))) onDoneLate?.(result);
     } catch (error) {
+      if (error instanceof NotSent) return;
       if (!(error instanceof RequestFailure)) throw error;
       form.setError('root', { message: error.message });
       for (const [field, message] of Object.entries(error.fields)) {
@@ -65,13 +97,12 @@ export function useCheckedForm<Values extends FieldValues, Result, Companion = u
     }
   }
 
-  async function submit(): Promise<void> {
-    if (sending.current) return;
-    sending.current = true;
-    await form
+  function submit(): Promise<void> {
+    sending.current ??= form
       .handleSubmit(sendValid)()
-      .finally(() => (sending.current = false));
+      .finally(() => (sending.current = undefined));
+    return sending.current;
   }
 
-  return { ...form, submit, forget };
+  return { ...form, submit, forget, captions };
 }

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, Button, Fact, Row, showSuccess, Stack } from '@/components';
-import { SubmitButton, useDiscardGuard } from '@/components/form';
+import { Button, Fact, Row, showSuccess, Stack } from '@/components';
+import { ConflictNotice, SubmitButton, useDiscardGuard } from '@/components/form';
 import { useGoBack } from '@/navigation/useGoBack';
 
 import type { Draft } from '../hooks/draft';
@@ -11,7 +11,12 @@ import type { ArticleEditor } from '../hooks/editor';
 /** For a published article, whose readers see nothing of an edit until it is saved. */
 export function SaveButton({ form }: Pick<ArticleEditor, 'form'>): ReactElement {
   useDiscardGuard(form);
-  return <SubmitButton form={form} />;
+  return (
+    <>
+      <ConflictNotice form={form} />
+      <SubmitButton form={form} />
+    </>
+  );
 }
 
 interface DraftButtonsProps extends Pick<ArticleEditor, 'form'> {
@@ -20,7 +25,7 @@ interface DraftButtonsProps extends Pick<ArticleEditor, 'form'> {
 }
 
 export function DraftButtons({ form, draft, isStored }: DraftButtonsProps): ReactElement {
-  const { t } = useTranslation(['articles', 'common']);
+  const { t } = useTranslation('articles');
   const goBack = useGoBack();
   const { isSaved, savingAs, save } = draft;
   const restingState = isStored ? 'editor.saved' : 'editor.savesItself';
@@ -33,7 +38,7 @@ export function DraftButtons({ form, draft, isStored }: DraftButtonsProps): Reac
 
   return (
     <>
-      {form.theirs && <Banner icon="git-compare-outline" message={t('common:conflict.banner')} />}
+      <ConflictNotice form={form} />
       <Fact
         icon={isSaved ? 'cloud-done-outline' : 'cloud-upload-outline'}
         text={t(isSaved ? restingState : 'editor.unsaved')}

@@ -42,7 +42,7 @@ export function useDraft({ form, send }: ArticleEditor, isDraft: boolean): Draft
 
   const isSaved = isSameContent(saved, values);
   // A refusal would only come again, and a conflict is for the writer to settle.
-  const isDue = isDraft && !isSaved && online && !form.theirs && !isSameContent(refused, values);
+  const isDue = isDraft && !isSaved && online && !form.conflicts && !isSameContent(refused, values);
 
   const saveNow = useEffectEvent(async () => {
     setBusy(true);

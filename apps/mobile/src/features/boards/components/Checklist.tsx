@@ -4,12 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ActionMenu, Choice, Row, Section, Text } from '@/components';
-import { TextField, useEditor } from '@/components/form';
+import { InPlaceForm, LineAdder, TextField, useEditor } from '@/components/form';
 import { layout } from '@/theme';
 
 import { useAddStep, useEditStep, useRemoveStep } from '../hooks/checklist';
-import { InPlaceForm } from './InPlaceForm';
-import { LineAdder } from './LineAdder';
 
 interface StepProps {
   task: Task;
@@ -87,7 +85,6 @@ function StepRow({ task, step }: StepProps): ReactElement {
 export function Checklist({ task }: { task: Task }): ReactElement | null {
   const { t } = useTranslation('boards');
   const addStep = useAddStep(task.id);
-  const editStep = useEditStep(task.id);
   const { checklist } = task;
   const tally = { doneCount: checklist.filter(({ done }) => done).length, count: checklist.length };
   if (tally.count === 0 && !task.can.edit) return null;
@@ -102,15 +99,14 @@ export function Checklist({ task }: { task: Task }): ReactElement | null {
           <StepRow key={step.id} task={task} step={step} />
         ))}
         {task.can.edit && (
-          <LineAdder<Step>
+          <LineAdder
             compact
             placeId={task.id}
             label={t('checklist.add')}
             fieldLabel={t('checklist.new')}
             limit={STEP_TEXT_LIMIT}
-            lineOf={({ text }) => text}
-            create={(id, text) => addStep.mutateAsync({ id, text })}
-            edit={(id, text) => editStep.mutateAsync({ id, text })}
+            add={addStep.mutateAsync}
+            isListed={(id) => checklist.some((step) => step.id === id)}
           />
         )}
       </View>

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Chip, Row, type Option } from '@/components';
 import {
   FormDialog,
+  InPlaceForm,
   MomentField,
   TextField,
   useDiscardGuard,
@@ -15,7 +16,6 @@ import {
 
 import { useEditTask } from '../hooks/tasks';
 import { useToday } from '../hooks/today';
-import { InPlaceForm } from './InPlaceForm';
 
 export const TYPED_FIELDS = ['title', 'description', 'dueDate', 'progress'] as const;
 export type TypedField = (typeof TYPED_FIELDS)[number];

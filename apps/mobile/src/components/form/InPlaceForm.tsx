@@ -4,7 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Button, Row, Stack } from '@/components';
-import { SubmitButton, useGuardedClose, type CheckedForm } from '@/components/form';
+
+import { ConflictNotice } from './ConflictNotice';
+import { useGuardedClose } from './discard';
+import { Fields } from './Fields';
+import { SubmitButton } from './SubmitButton';
+import type { CheckedForm } from './useCheckedForm';
 
 interface InPlaceFormProps<Values extends FieldValues> {
   form: CheckedForm<Values>;
@@ -35,9 +40,10 @@ export function InPlaceForm<Values extends FieldValues>({
 
   return (
     <Stack gap="small" {...keyboard}>
-      {children}
+      <Fields form={form}>{children}</Fields>
+      <ConflictNotice form={form} />
       <Row style={styles.buttons}>
-        <Stack fill gap="small">
+        <Stack fill>
           <SubmitButton form={form} label={submitLabel} />
         </Stack>
         <Button kind="secondary" label={closeLabel ?? t('cancel')} onPress={close} />

@@ -1,0 +1,126 @@
+import { lengthOf, text, tidy } from '@office/core/common';
+import { useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, Platform } from 'react-native';
+import { z } from 'zod';
+
+import { Banner, Button, IconButton, Row, Stack, Text, Waiting } from '@/components';
+import { colors, layout } from '@/theme';
+
+import { InPlaceForm } from './InPlaceForm';
+import { TextField } from './TextField';
+import { useCheckedForm } from './useCheckedForm';
+import { useLineQueue, type Line } from './useLineQueue';
+
+interface LineBoxProps {
+  /** Names where the lines go, so that each place keeps its own unsent ones. */
+  placeId: string;
+  fieldLabel: string;
+  limit: number;
+}
+
+function LineBox({
+  placeId,
+  fieldLabel,
+  limit,
+  onEnter,
+  onClose,
+}: LineBoxProps & { onEnter: (line: string) => void; onClose: () => void }): ReactElement {
+  const { t } = useTranslation();
+  /** The line that was just entered, and what the box last said that it holds. */
+  const leaving = useRef<{ line: string; shown: string }>(undefined);
+  const form = useCheckedForm({
+    unsentKey: `line:${placeId}`,
+    schema: z.object({ line: text(1, limit) }),
+    initial: { line: '' },
+    send({ line }) {
+      onEnter(tidy(line));
+      form.reset({ line: '' });
+      const shown = leaving.current?.shown ?? line;
+      if (Platform.OS !== 'web') leaving.current = { line: shown, shown };
+      return Promise.resolve();
+    },
+  });
+
+  /** A phone doesn't empty a box in which a key was pressed meanwhile: the old line is still there. */
+  function change(shown: string): void {
+    const last = leaving.current;
+    const isStale =
+      last && shown.startsWith(last.line) && Math.abs(lengthOf(shown) - lengthOf(last.shown)) === 1;
+    leaving.current = isStale ? { line: last.line, shown } : undefined;
+    form.clearErrors();
+    form.setValue('line', shown.slice(leaving.current?.line.length), { shouldDirty: true });
+  }
+
+  return (
+    <InPlaceForm form={form} submitLabel={t('lines.add')} closeLabel={t('close')} onClose={onClose}>
+      <Waiting value={false}>
+        <TextField
+          form={form}
+          name="line"
+          label={fieldLabel}
+          limit={limit}
+          autoFocus
+          blurOnSubmit={false}
+          enterKeyHint="next"
+          onChangeText={change}
+        />
+      </Waiting>
+    </InPlaceForm>
+  );
+}
+
+interface LineAdderProps extends LineBoxProps {
+  label: string;
+  compact?: boolean;
+  /** A mutation's `mutateAsync`, which creates the line's thing under the line's id. */
+  add: (line: Line) => Promise<unknown>;
+  /** Whether the list shows a line's thing already, as it may before the reply comes. */
+  isListed?: (id: string) => boolean;
+}
+
+/** Adds things that are one line of text, one after another, without waiting for the server. */
+export function LineAdder({ label, compact, add, isListed, ...box }: LineAdderProps): ReactElement {
+  const { t } = useTranslation();
+  const [open, setOpen] = useState(false);
+  const { lines, isSending, push, remove, retry } = useLineQueue(box.placeId, add);
+  const waiting = lines.filter(({ id }) => !isListed?.(id));
+
+  return (
+    <Stack gap="small">
+      {waiting.map((line) => (
+        <Row key={line.id}>
+          <Text selectable variant="label" color="muted" style={layout.fill}>
+            {line.text}
+          </Text>
+          {isSending ? (
+            <ActivityIndicator aria-label={t('lines.adding')} color={colors.muted} />
+          ) : (
+            <IconButton
+              icon="trash-outline"
+              label={t('lines.drop', { text: line.text })}
+              onPress={() => remove(line.id)}
+            />
+          )}
+        </Row>
+      ))}
+      {waiting.length > 0 && !isSending && (
+        <Banner icon="alert-circle-outline" message={t('lines.notAdded')}>
+          <Button compact writes kind="link" label={t('retry')} onPress={retry} />
+        </Banner>
+      )}
+      {open ? (
+        <LineBox {...box} onEnter={push} onClose={() => setOpen(false)} />
+      ) : (
+        <Button
+          writes
+          compact={compact}
+          kind="quiet"
+          icon="add"
+          label={label}
+          onPress={() => setOpen(true)}
+        />
+      )}
+    </Stack>
+  );
+}

@@ -1,0 +1,19 @@
+import {
+  useController,
+  type FieldValues,
+  type Path,
+  type PathValue,
+  type UseControllerReturn,
+} from 'react-hook-form';
+
+import { useCaption } from './captions';
+import type { CheckedForm } from './useCheckedForm';
+
+/** Binds a control to a field. `describe` puts a value such as an id into words, for a conflict. */
+export function useBoundField<Values extends FieldValues, Name extends Path<Values>>(
+  { form, name, label }: { form: CheckedForm<Values>; name: Name; label: string },
+  describe?: (value: PathValue<Values, Name>) => string | undefined,
+): UseControllerReturn<Values, Name> {
+  useCaption(form, name, { label, describe });
+  return useController({ control: form.control, name });
+}
