@@ -41,6 +41,7 @@ it('brings every instant into one form', () => {
 it.each([
   ['2027-03-01T10:00:00', Instant, 'Enter a date and a time.'],
   ['0001-03-01T10:00:00Z', Instant, 'Choose a year from 1900 to 2999.'],
+  ['1900-01-01T00:00:00+14:00', Instant, 'Choose a year from 1900 to 2999.'],
   ['2027-02-29', PlainDate, 'Enter a date.'],
 ])('refuses %s', (value, schema, complaint) => {
   expect(complaintOf(schema, value)).toBe(complaint);

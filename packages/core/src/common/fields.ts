@@ -56,7 +56,9 @@ export function idList(max: number): z.ZodType<string[], string[]> {
 export const Instant = z.iso
   .datetime({ offset: true, error: 'Enter a date and a time.', abort: true })
   .refine((value) => SUPPORTED_YEAR.test(value), UNSUPPORTED_YEAR)
-  .transform((value) => new Date(value).toISOString());
+  .transform((value) => new Date(value).toISOString())
+  // An offset can carry it into another year.
+  .refine((value) => SUPPORTED_YEAR.test(value), UNSUPPORTED_YEAR);
 export type Instant = string;
 
 /** A calendar date, `YYYY-MM-DD`, the same in every zone. */
