@@ -1,6 +1,7 @@
 import { MINUTE } from '@office/core/common';
 
 import { clearExpired } from './features/auth';
+import { clearDeletedBoards } from './features/boards';
 import { clearOldNotices, mailUnreadNotices } from './features/inbox';
 import { clearCancelledMeetings } from './features/schedule';
 import { loggable } from './http/failures';
@@ -12,6 +13,7 @@ import { subjects } from './subjects';
 const JOBS: Record<string, Job> = {
   clearExpired,
   clearCancelledMeetings,
+  clearDeletedBoards,
   clearOldNotices,
   clearOldMail,
   mailUnreadNotices: mailUnreadNotices(subjects),

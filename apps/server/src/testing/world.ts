@@ -63,11 +63,14 @@ export async function buildWorld(server) {
   const { columns } = await make('board', '/boards', { name: 'Shared', kind: 'team' });
   [ids.column, , ids.doneColumn] = columns.map(({ id }) => id);
   await owner.put(`/boards/${ids.board}/shares`, { departmentIds: [department.id] });
+  await make('label', `/boards/${ids.board}/labels`, { name: 'Label' });
   await make('task', `/boards/${ids.board}/tasks`, { title: 'Task' });
   await make('step', `/tasks/${ids.task}/checklist`, { text: 'Step' });
   await make('taskComment', `/tasks/${ids.task}/comments`, { text: 'Comment' });
   await make('privateBoard', '/boards', { name: 'Own', kind: 'personal' });
   await make('privateTask', `/boards/${ids.privateBoard}/tasks`, { title: 'Own' });
+  const dating = { taskIds: [ids.privateTask], dueDate: '2027-06-15' };
+  ids.boardChange = (await owner.patch(`/boards/${ids.privateBoard}/tasks`, dating)).changeId;
   await make('privateComment', `/tasks/${ids.privateTask}/comments`, { text: 'Own' });
 
   await make('activity', '/activities', { title: 'Coming', ...hour(72) });

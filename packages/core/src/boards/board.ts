@@ -11,13 +11,17 @@ import {
   text,
   TimeZone,
   TITLE_LIMIT,
+  Version,
   wholeNumber,
 } from '../common';
-import { NAME_LIMIT, Person } from '../organization';
+import { MemberQuery, NAME_LIMIT, Person } from '../organization';
+import { Label } from './label';
 
 export const COLUMN_LIMIT = 30;
 /** Tasks on one board that are not archived. */
 export const CARD_LIMIT = 5000;
+/** The most tasks, and checklist steps, that one request copies or repeats. */
+export const COPY_LIMIT = { tasks: 1000, steps: 5000 };
 const SHARE_LIMIT = 1000;
 
 export const BoardKind = z.enum(
@@ -32,6 +36,7 @@ export const BoardColumn = z.object({
   name: z.string(),
   position: z.int(),
   isDone: z.boolean(),
+  version: Version,
 });
 export type BoardColumn = z.infer<typeof BoardColumn>;
 
@@ -43,12 +48,16 @@ export const BoardCard = z.object({
   assigneeId: Id.nullable(),
   dueDate: PlainDate.nullable(),
   progress: z.int(),
+  labelIds: z.array(Id),
+  stepCount: z.int(),
+  doneStepCount: z.int(),
+  commentCount: z.int(),
   /** Its index in its column. */
   position: z.int(),
 });
 export type BoardCard = z.infer<typeof BoardCard>;
 
-/** Someone who owns tasks on a board. Once they have no access, those tasks need an owner. */
+/** Someone who owns tasks on a board. Once they no longer work on it, those tasks need an owner. */
 export const Assignee = z.object({ member: Person, hasAccess: z.boolean() });
 export type Assignee = z.infer<typeof Assignee>;
 
@@ -58,13 +67,19 @@ const BoardIdentity = z.object({
   name: z.string(),
   kind: BoardKind,
   archivedAt: Instant.nullable(),
+  /** It covers the shares too. */
+  version: Version,
 });
 
-/** A board's columns, and whom it is shared with. */
+export const SharedWith = z.object({ departmentIds: z.array(Id), memberIds: z.array(Id) });
+export type SharedWith = z.infer<typeof SharedWith>;
+
+/** A board's columns and labels, who works on it, and who only views it. */
 export const BoardOutline = BoardIdentity.extend({
   columns: z.array(BoardColumn),
-  departmentIds: z.array(Id),
-  memberIds: z.array(Id),
+  labels: z.array(Label),
+  ...SharedWith.shape,
+  viewers: SharedWith,
 });
 export type BoardOutline = z.infer<typeof BoardOutline>;
 
@@ -83,6 +98,7 @@ export type Board = z.infer<typeof Board>;
 
 export const BoardDetail = Board.extend({
   ...BoardOutline.shape,
+  /** Those in `memberIds` and in `viewers.memberIds`. */
   namedMembers: z.array(Person),
   assignees: z.array(Assignee),
   tasks: z.array(BoardCard),
@@ -101,19 +117,40 @@ const BoardFields = z.object({ name: text(1, TITLE_LIMIT), kind: BoardKind });
 export const NewBoard = BoardFields.extend({ id: Id.optional() });
 export type NewBoard = z.infer<typeof NewBoard>;
 
-export const BoardEdit = BoardFields.extend({ ownerId: Id, archived: z.boolean() }).partial();
+export const BoardCopy = NewBoard.extend({
+  withTasks: z.boolean().optional(),
+  /** Where the earliest due date falls in the copy. The others keep their distance from it. */
+  startDate: PlainDate.nullish(),
+});
+export type BoardCopy = z.infer<typeof BoardCopy>;
+
+export const BoardEdit = BoardFields.extend({
+  ownerId: Id,
+  archived: z.boolean(),
+  version: Version,
+}).partial();
 export type BoardEdit = z.infer<typeof BoardEdit>;
 
-/** Without `memberIds`, the named members stay as they are. */
-export const BoardShares = z.object({
-  departmentIds: idList(SHARE_LIMIT),
-  memberIds: idList(SHARE_LIMIT).optional(),
+const ShareLists = z.object({ departmentIds: idList(SHARE_LIMIT), memberIds: idList(SHARE_LIMIT) });
+
+/** A list that is left out stays as it is. */
+export const BoardShares = ShareLists.partial({ memberIds: true }).extend({
+  viewers: ShareLists.partial().optional(),
+  version: Version.optional(),
 });
 export type BoardShares = z.infer<typeof BoardShares>;
 
-export function isShared({ departmentIds, memberIds }: Required<BoardShares>): boolean {
+export function namesAnyone({ departmentIds, memberIds }: SharedWith): boolean {
   return departmentIds.length + memberIds.length > 0;
 }
+
+export function isShared(board: SharedWith & Pick<BoardOutline, 'viewers'>): boolean {
+  return namesAnyone(board) || namesAnyone(board.viewers);
+}
+
+/** `working` leaves out those who only view the board. */
+export const BoardMemberQuery = MemberQuery.extend({ working: QueryFlag.optional() });
+export type BoardMemberQuery = z.infer<typeof BoardMemberQuery>;
 
 const ColumnFields = z.object({ name: text(1, NAME_LIMIT), isDone: z.boolean().optional() });
 
@@ -122,6 +159,7 @@ export type NewColumn = z.infer<typeof NewColumn>;
 
 export const ColumnEdit = ColumnFields.extend({
   position: wholeNumber(0, COLUMN_LIMIT - 1),
+  version: Version,
 }).partial();
 export type ColumnEdit = z.infer<typeof ColumnEdit>;
 

@@ -1,13 +1,16 @@
 import { z } from 'zod';
 
 import { Id, pageOf, PageQuery, type Endpoint } from '../common';
-import { Member, MemberQuery } from '../organization';
+import { Member } from '../organization';
 import type { ThreadKind } from '../threads';
+import { BatchEdit, BatchResult, TaskCount } from './batch';
 import {
   Board,
   BoardColumn,
+  BoardCopy,
   BoardDetail,
   BoardEdit,
+  BoardMemberQuery,
   BoardQuery,
   BoardShares,
   ColumnEdit,
@@ -16,16 +19,16 @@ import {
   NewColumn,
   WeeksQuery,
 } from './board';
+import { Label, LabelEdit, NewLabel } from './label';
+import { NewStep, Step, StepEdit } from './step';
 import {
   ListedTask,
   MyTasksQuery,
-  NewStep,
   NewTask,
-  Step,
-  StepEdit,
   Task,
   TaskEdit,
   TaskEvent,
+  TransferPreview,
 } from './task';
 
 export const boardsApi = {
@@ -41,6 +44,13 @@ export const boardsApi = {
     path: '/boards',
     summary: 'Create a board',
     body: NewBoard,
+    reply: BoardDetail,
+  },
+  copy: {
+    method: 'post',
+    path: '/boards/:id/copy',
+    summary: 'Copy a board with its columns, its labels and, if wanted, its tasks',
+    body: BoardCopy,
     reply: BoardDetail,
   },
   get: {
@@ -64,7 +74,7 @@ export const boardsApi = {
   share: {
     method: 'put',
     path: '/boards/:id/shares',
-    summary: 'Set the departments and members that my board is shared with',
+    summary: 'Set the departments and members who work on my board, and those who view it',
     body: BoardShares,
     reply: BoardDetail,
   },
@@ -72,7 +82,7 @@ export const boardsApi = {
     method: 'get',
     path: '/boards/:id/members',
     summary: 'List the members who see a board',
-    query: MemberQuery,
+    query: BoardMemberQuery,
     reply: pageOf(Member),
   },
   doneByWeek: {
@@ -107,11 +117,33 @@ export const columnsApi = {
   },
 } as const satisfies Record<string, Endpoint>;
 
+export const labelsApi = {
+  create: {
+    method: 'post',
+    path: '/boards/:id/labels',
+    summary: 'Add a label to a board that I work on',
+    body: NewLabel,
+    reply: Label,
+  },
+  edit: {
+    method: 'patch',
+    path: '/boards/:id/labels/:labelId',
+    summary: 'Rename or recolour a label of my board',
+    body: LabelEdit,
+    reply: Label,
+  },
+  remove: {
+    method: 'delete',
+    path: '/boards/:id/labels/:labelId',
+    summary: 'Delete a label of my board, taking it off its tasks',
+  },
+} as const satisfies Record<string, Endpoint>;
+
 export const tasksApi = {
   mine: {
     method: 'get',
     path: '/tasks',
-    summary: 'List my tasks across boards, by due date',
+    summary: 'List my tasks across boards, or those that I gave to others, by due date',
     query: MyTasksQuery,
     reply: pageOf(ListedTask),
   },
@@ -138,6 +170,37 @@ export const tasksApi = {
     query: PageQuery,
     reply: pageOf(TaskEvent),
   },
+  previewTransfer: {
+    method: 'get',
+    path: '/tasks/:id/transfer',
+    summary: 'See what moving a task to another board would do',
+    query: z.object({ boardId: Id }),
+    reply: TransferPreview,
+  },
+  watch: {
+    method: 'put',
+    path: '/tasks/:id/watching',
+    summary: 'Start or stop watching a task',
+    body: z.object({ watching: z.boolean() }),
+    reply: Task,
+  },
+} as const satisfies Record<string, Endpoint>;
+
+export const batchApi = {
+  edit: {
+    method: 'patch',
+    path: '/boards/:id/tasks',
+    summary: 'Move, finish, assign, label, date or archive several tasks, all or none',
+    body: BatchEdit,
+    reply: BatchResult,
+  },
+  undo: {
+    method: 'post',
+    path: '/boards/:id/undo',
+    summary: 'Take back my last such change, on the tasks where nobody has changed it since',
+    body: z.object({ changeId: Id }),
+    reply: TaskCount,
+  },
 } as const satisfies Record<string, Endpoint>;
 
 export const taskThread: ThreadKind = {
@@ -160,7 +223,7 @@ export const archiveApi = {
     method: 'post',
     path: '/boards/:id/columns/:columnId/archive',
     summary: 'Archive every task in a done column',
-    reply: z.object({ count: z.int() }),
+    reply: TaskCount,
   },
   archive: { method: 'post', path: '/tasks/:id/archive', summary: 'Archive a task', reply: Task },
   restore: {
@@ -182,9 +245,15 @@ export const checklistApi = {
   edit: {
     method: 'patch',
     path: '/tasks/:id/checklist/:stepId',
-    summary: 'Reword or tick a step',
+    summary: 'Reword, tick or move a step',
     body: StepEdit,
     reply: Step,
   },
   remove: { method: 'delete', path: '/tasks/:id/checklist/:stepId', summary: 'Remove a step' },
+  makeTask: {
+    method: 'post',
+    path: '/tasks/:id/checklist/:stepId/task',
+    summary: 'Turn a step into a task of the same board, under the step’s id',
+    reply: Task,
+  },
 } as const satisfies Record<string, Endpoint>;

@@ -4,6 +4,7 @@ import {
   clearableText,
   DESCRIPTION_LIMIT,
   Id,
+  idList,
   Instant,
   PageQuery,
   PlainDate,
@@ -16,26 +17,18 @@ import {
 } from '../common';
 import { Person } from '../organization';
 import { Assignee, BoardCard, BoardColumn, BoardOutline } from './board';
+import { Label, TASK_LABEL_LIMIT } from './label';
+import { Step } from './step';
 
-export const CHECKLIST_LIMIT = 100;
-export const STEP_TEXT_LIMIT = 200;
-
-/** One line of a task's checklist. */
-export const Step = z.object({ id: Id, text: z.string(), done: z.boolean() });
-export type Step = z.infer<typeof Step>;
-
-const StepFields = z.object({ text: text(1, STEP_TEXT_LIMIT) });
-
-export const NewStep = StepFields.extend({ id: Id.optional() });
-export type NewStep = z.infer<typeof NewStep>;
-
-export const StepEdit = StepFields.extend({ done: z.boolean() }).partial();
-export type StepEdit = z.infer<typeof StepEdit>;
+export const DescriptionFormat = z.enum(['markdown', 'plain']);
+export type DescriptionFormat = z.infer<typeof DescriptionFormat>;
 
 export const Task = BoardCard.extend({
   boardId: Id,
   creatorId: Id,
   description: z.string().nullable(),
+  /** A description from before they were Markdown stays plain until it is edited. */
+  descriptionFormat: DescriptionFormat,
   /** The progress that it has outside a done column. */
   ownProgress: z.int(),
   /** When it entered a done column; null while it is in any other. */
@@ -45,7 +38,10 @@ export const Task = BoardCard.extend({
   version: Version,
   assignee: Assignee.nullable(),
   checklist: z.array(Step),
+  /** Whether the caller is told of what happens to it. */
+  watching: z.boolean(),
   board: BoardOutline,
+  /** Whoever may `remove` it may also move it to another board. */
   can: z.object({ edit: z.boolean(), restore: z.boolean(), remove: z.boolean() }),
 });
 export type Task = z.infer<typeof Task>;
@@ -55,6 +51,8 @@ export const ListedTask = BoardCard.omit({ position: true }).extend({
   boardId: Id,
   boardName: z.string(),
   column: BoardColumn,
+  labels: z.array(Label),
+  owner: Person.nullable(),
   done: z.boolean(),
   archivedAt: Instant.nullable(),
 });
@@ -65,6 +63,8 @@ export const MyTasksQuery = PageQuery.extend({
   dueFrom: PlainDate.optional(),
   dueTo: PlainDate.optional(),
   done: QueryFlag.optional(),
+  /** Lists the tasks that I gave to others, in place of my own. */
+  given: QueryFlag.optional(),
   q: SearchText.optional(),
 });
 export type MyTasksQuery = z.infer<typeof MyTasksQuery>;
@@ -76,6 +76,7 @@ const TaskFields = z.object({
   assigneeId: Id.nullish(),
   dueDate: PlainDate.nullish(),
   progress: wholeNumber(0, 100).optional(),
+  labelIds: idList(TASK_LABEL_LIMIT).optional(),
 });
 
 export const NewTask = TaskFields.extend({ id: Id.optional() });
@@ -84,6 +85,8 @@ export type NewTask = z.infer<typeof NewTask>;
 export const TaskEdit = TaskFields.extend({
   /** In a move: the card that it lands above. It lands last without one. */
   beforeTaskId: Id.nullable(),
+  /** Moves it to another board first. The other fields then speak of that board. */
+  boardId: Id,
   version: Version,
 })
   .partial()
@@ -93,6 +96,20 @@ export const TaskEdit = TaskFields.extend({
   });
 export type TaskEdit = z.infer<typeof TaskEdit>;
 
+const SomePeople = z.object({ count: z.int(), first: z.array(Person) });
+export type SomePeople = z.infer<typeof SomePeople>;
+
+/** What moving a task to another board would do. */
+export const TransferPreview = z.object({
+  gainSight: SomePeople,
+  loseSight: SomePeople,
+  /** Its owner does not work on that board, so it would have none. */
+  losesOwner: z.boolean(),
+  /** Its labels that have no namesake there. */
+  lostLabels: z.array(Label),
+});
+export type TransferPreview = z.infer<typeof TransferPreview>;
+
 export const TaskChange = z.enum([
   'created',
   'title',
@@ -100,6 +117,9 @@ export const TaskChange = z.enum([
   'assigneeId',
   'dueDate',
   'progress',
+  'labelsAdded',
+  'labelsRemoved',
+  'board',
   'column',
   'position',
   'columnMarkedDone',
@@ -110,7 +130,9 @@ export const TaskChange = z.enum([
   'stepRenamed',
   'stepTicked',
   'stepUnticked',
+  'stepMoved',
   'stepRemoved',
+  'stepMadeTask',
 ]);
 export type TaskChange = z.infer<typeof TaskChange>;
 

@@ -1,4 +1,4 @@
-import type { Board, TaskChange, TaskEvent } from '@office/core/boards';
+import type { Board, GroupHeading, TaskChange, TaskEvent } from '@office/core/boards';
 import type { Person } from '@office/core/organization';
 
 import { nameOf } from '@/components';
@@ -7,6 +7,19 @@ import { formatDate } from '@/i18n/dates';
 
 export function tallyInWords({ doneCount, taskCount }: Board): string {
   return i18n.t('boards:board.tally', { doneCount, count: taskCount });
+}
+
+export function groupName(heading: GroupHeading): string {
+  switch (heading.by) {
+    case 'column':
+      return heading.column.name;
+    case 'owner':
+      return heading.owner ? nameOf(heading.owner) : i18n.t('boards:task.noOwner');
+    case 'label':
+      return heading.label?.name ?? i18n.t('boards:labels.none');
+    case 'due':
+      return i18n.t(`boards:due.${heading.due}`);
+  }
 }
 
 function valueInWords(change: TaskChange, value: string | null, person: Person | null): string {

@@ -1,78 +1,63 @@
-import type { Task } from '@office/core/boards';
+import type { BoardOutline, Task, TaskCount } from '@office/core/boards';
 import { eq, type SQL } from 'drizzle-orm';
 
 import type { MemberContext } from '../../http/context';
 import { conflict } from '../../http/refusal';
-import { publishChange } from '../live';
-import { doneAtIn, findEnd, keyIn } from './cardOrder';
-import { lockColumn, type ColumnPath } from './columns';
-import { adjustCounts } from './counts';
+import { movedToEnd } from './cardOrder';
+import { changeCards } from './changeCards';
+import { columnToRestoreTo, lockColumn, type ColumnPath } from './columns';
 import { cardsIn, getTask, lockTask } from './getTask';
-import { recordHistory } from './history';
-import { chosenColumn } from './outline';
-import { assertInUse } from './policy';
-import { boardSubject, taskSubject } from './subject';
+import { withKnownLabels } from './outline';
+import { assertWorkable } from './policy';
+import { selectCards } from './storedCards';
 import { tasks } from './tables';
 
-async function archiveCards(context: MemberContext, boardId: string, which: SQL): Promise<number> {
-  const { db, now } = context;
-  const archived = await db
-    .update(tasks)
-    .set({ archivedAt: now, updatedAt: now })
-    .where(which)
-    .returning({ id: tasks.id, doneAt: tasks.doneAt, archivedAt: tasks.archivedAt });
-  recordHistory(
+async function archiveCards(
+  context: MemberContext,
+  board: BoardOutline,
+  which: SQL,
+): Promise<TaskCount> {
+  const cards = await selectCards(context, which);
+  await changeCards(
     context,
-    archived.map(({ id }) => ({ taskId: id, change: 'archived' })),
+    board,
+    cards.map((before) => ({ before, after: { ...before, archivedAt: context.now } })),
   );
-  adjustCounts(
-    context,
-    boardId,
-    archived.map((task) => ({ ...task, archivedAt: null })),
-    archived,
-  );
-  return archived.length;
+  return { count: cards.length };
 }
 
 export async function archiveTask(context: MemberContext, id: string): Promise<Task> {
   const task = await lockTask(context, id);
-  assertInUse(task.board);
+  assertWorkable(task.board, context.caller);
   if (task.archivedAt) return task;
-  await archiveCards(context, task.boardId, eq(tasks.id, id));
-  publishChange(context, taskSubject, task);
+  await archiveCards(context, task.board, eq(tasks.id, id));
   return getTask(context, id);
 }
 
-export async function archiveDone(
-  context: MemberContext,
-  path: ColumnPath,
-): Promise<{ count: number }> {
+export async function archiveDone(context: MemberContext, path: ColumnPath): Promise<TaskCount> {
   const { board, column } = await lockColumn(context, path);
-  assertInUse(board);
+  assertWorkable(board, context.caller);
   if (!column.isDone) {
     throw conflict('not_done', 'Only a column that counts as done can be archived whole.');
   }
-  const count = await archiveCards(context, board.id, cardsIn(column.id));
-  publishChange(context, boardSubject, board);
-  return { count };
+  return archiveCards(context, board, cardsIn(column.id));
 }
 
 export async function restoreTask(context: MemberContext, id: string): Promise<Task> {
-  const { db, now } = context;
   const task = await lockTask(context, id);
-  const { board, columnId } = task;
-  assertInUse(board);
+  const { board } = task;
+  assertWorkable(board, context.caller);
   if (!task.archivedAt) return task;
 
-  const restored = {
-    archivedAt: null,
-    doneAt: doneAtIn(chosenColumn(board.columns, columnId, 'columnId'), task.doneAt, now),
-    sortKey: keyIn(await findEnd(context, board.id, columnId)),
-    updatedAt: now,
-  };
-  await db.update(tasks).set(restored).where(eq(tasks.id, id));
-  recordHistory(context, [{ taskId: id, change: 'restored' }]);
-  adjustCounts(context, board.id, [task], [restored]);
-  publishChange(context, taskSubject, task);
+  const column = await columnToRestoreTo(context, task);
+  const moves = await movedToEnd(context, await selectCards(context, eq(tasks.id, id)), column);
+  await changeCards(
+    context,
+    board,
+    moves.map(({ before, after }) => ({
+      before,
+      after: { ...withKnownLabels(after, board), archivedAt: null },
+    })),
+  );
   return getTask(context, id);
 }

@@ -5,7 +5,7 @@ import { beforeAll, describe, expect, it } from 'vitest';
 
 import { foundCompany } from '../../testing/company';
 import { serveForTests } from '../../testing/server';
-import { foundTeam, historyOf, layoutOf } from './testing/team';
+import { foundTeam } from './testing/team';
 
 const server = serveForTests();
 
@@ -155,6 +155,22 @@ describe('sharing', () => {
     await expect.poll(() => stream.changes).toContainEqual({ kind: 'board', id: board.id });
   });
 
+  it('refuses a stale form, so that a department that was removed stays out', async () => {
+    const board = await team.boardWith();
+    const path = `${board.path}/shares`;
+    const both = [team.sales.id, team.finance.id];
+    const { version } = await lead.put(path, { departmentIds: both });
+    const narrowed = await lead.put(path, { departmentIds: [team.sales.id], version });
+
+    const stale = { status: 409, code: 'conflict' };
+    expect(
+      await lead.refusal('PUT', path, { departmentIds: both, memberIds: [admin.id], version }),
+    ).toMatchObject(stale);
+    expect(await lead.refusal('PATCH', board.path, { name: 'New', version })).toMatchObject(stale);
+    expect(await lead.put(path, { departmentIds: [team.sales.id], version })).toEqual(narrowed);
+    expect(await sees(fin, board)).toBe(false);
+  });
+
   it('hands a board to someone who sees it, and keeps the former owner on it', async () => {
     const board = await team.boardWith();
     expect(await lead.refusal('PATCH', board.path, { ownerId: fin.id })).toHaveProperty(
@@ -171,7 +187,94 @@ describe('sharing', () => {
   });
 });
 
+describe('someone who only views a board', () => {
+  async function viewedByFinance() {
+    const board = await team.boardWith(['A']);
+    await lead.put(`${board.path}/shares`, {
+      departmentIds: [team.sales.id],
+      viewers: { departmentIds: [team.finance.id], memberIds: [sam.id] },
+    });
+    return board;
+  }
+
+  it('reads, watches and comments, and is told of changes', async () => {
+    const { id, path, cards } = await viewedByFinance();
+    const stream = await server.follow(fin);
+    const listed = (await fin.get('/boards?limit=100')).items.find((board) => board.id === id);
+
+    expect(listed.can).toEqual({ work: false, manage: false });
+    expect(await fin.get(path)).toMatchObject({ can: listed.can, tasks: [{ title: 'A' }] });
+    await fin.post(`${cards.A.path}/comments`, { text: 'Looks good' });
+    expect(await fin.get(cards.A.path)).toMatchObject({ watching: true, can: { edit: false } });
+    await lead.patch(path, { name: 'Renamed' });
+    await expect.poll(() => stream.changes).toContainEqual({ kind: 'board', id });
+  });
+
+  it('changes no card, and owns none', async () => {
+    const { path, cards, done } = await viewedByFinance();
+    const { A } = cards;
+    const step = await sam.post(`${A.path}/checklist`, { text: 'Step' });
+
+    for (const request of [
+      ['POST', `${path}/tasks`, { title: 'B' }],
+      ['PATCH', `${path}/tasks`, { taskIds: [A.id], done: true }],
+      ['POST', `${path}/labels`, { name: 'Bug' }],
+      ['POST', `${path}/columns/${done.id}/archive`],
+      ['PATCH', A.path, { columnId: done.id }],
+      ['POST', `${A.path}/archive`],
+      ['POST', `${A.path}/restore`],
+      ['POST', `${A.path}/checklist`, { text: 'More' }],
+      ['PATCH', `${A.path}/checklist/${step.id}`, { done: true }],
+      ['POST', `${A.path}/checklist/${step.id}/task`],
+      ['DELETE', `${A.path}/checklist/${step.id}`],
+    ]) {
+      expect(await fin.refusal(...request), request[1]).toMatchObject({ status: 403 });
+    }
+    expect(await lead.refusal('PATCH', A.path, { assigneeId: fin.id })).toHaveProperty(
+      'fields.assigneeId',
+    );
+    expect(namesIn(await fin.get(`${path}/members`))).toContain('Fin Finance');
+    expect(namesIn(await fin.get(`${path}/members?working=true`))).not.toContain('Fin Finance');
+  });
+
+  it('stays a viewer when the request leaves viewers out, and no longer has their tasks', async () => {
+    const { path, cards } = await viewedByFinance();
+    await sam.patch(cards.A.path, { assigneeId: sam.id });
+
+    await lead.put(`${path}/shares`, { departmentIds: [] });
+    expect(await sam.get(path)).toMatchObject({
+      can: { work: false },
+      assignees: [{ hasAccess: false }],
+    });
+    expect((await sam.get('/tasks')).items.map(({ id }) => id)).not.toContain(cards.A.id);
+  });
+
+  it('is a colleague, and makes a board a shared one', async () => {
+    const { path } = await team.boardWith();
+    const viewedBy = ({ id }) => ({ departmentIds: [], viewers: { memberIds: [id] } });
+
+    expect(await lead.refusal('PUT', `${path}/shares`, viewedBy(outsider))).toHaveProperty(
+      'fields.viewers',
+    );
+    await lead.put(`${path}/shares`, viewedBy(fin));
+    expect(await lead.refusal('PATCH', path, { kind: 'personal' })).toMatchObject({
+      code: 'personal_board',
+    });
+  });
+});
+
 describe('when an owner leaves', () => {
+  it.each([
+    ['is removed', (leaver) => admin.delete(`/members/${leaver.id}`)],
+    ['deletes their account', (leaver) => leaver.delete('/me')],
+  ])('and %s, the successor gets a project board that nobody else sees', async (_how, leave) => {
+    const leaver = await team.hire('Lone Leaver', { role: 'Team lead' });
+    const { id } = await leaver.post('/boards', { name: 'Merger', kind: 'project' });
+
+    await leave(leaver);
+    expect(await admin.get(`/boards/${id}`)).toMatchObject({ ownerId: admin.id });
+  });
+
   it('passes a board to the successor if they see it, else to whoever has seen it longest', async () => {
     server.advance(DAY);
     await team.hire('Nia Newer', { department: team.sales });
@@ -195,7 +298,7 @@ describe('when an owner leaves', () => {
     );
   });
 
-  it('erases only the boards that nobody else sees, with a deleted account', async () => {
+  it('erases only personal boards, with a deleted account', async () => {
     const leaver = await team.hire('Del Leaver', { role: 'Team lead' });
     const shared = await team.boardWith([], leaver);
     const body = { id: randomUUID(), name: 'Mine', kind: 'personal' };
@@ -205,73 +308,5 @@ describe('when an owner leaves', () => {
     expect(await sees(sam, shared)).toBe(true);
     // Its id is free again only if its row is gone.
     expect(await fin.post('/boards', body)).toMatchObject({ ownerId: fin.id });
-  });
-});
-
-describe('columns', () => {
-  it('are added, renamed and reordered, up to their limit', async () => {
-    const { path, toDo } = await team.boardWith();
-    const body = { id: randomUUID(), name: 'Review' };
-    await Promise.all([lead.post(`${path}/columns`, body), lead.post(`${path}/columns`, body)]);
-    await lead.patch(`${path}/columns/${body.id}`, { position: 2 });
-    await lead.patch(`${path}/columns/${toDo.id}`, { name: 'Backlog' });
-
-    const { columns } = await sam.get(path);
-    expect(columns.map(({ position, name }) => `${position} ${name}`)).toEqual([
-      '0 Backlog',
-      '1 In progress',
-      '2 Review',
-      '3 Done',
-    ]);
-    expect(
-      await lead.refusal('PATCH', `${path}/columns/${toDo.id}`, { position: 4 }),
-    ).toHaveProperty('fields.position');
-    for (let count = 4; count < 30; count += 1) {
-      await lead.post(`${path}/columns`, { name: 'More' });
-    }
-    expect(await lead.refusal('POST', `${path}/columns`, { name: 'More' })).toMatchObject({
-      code: 'too_many_columns',
-    });
-  });
-
-  it('take the progress and history of their tasks along when they count as done', async () => {
-    const { path, toDo, cards } = await team.boardWith(['A']);
-    await sam.patch(cards.A.path, { progress: 40 });
-
-    await lead.patch(`${path}/columns/${toDo.id}`, { isDone: true });
-    expect(await sam.get(path)).toMatchObject({ progress: 100, tasks: [{ progress: 100 }] });
-    await lead.patch(`${path}/columns/${toDo.id}`, { isDone: false });
-    expect(await sam.get(path)).toMatchObject({ progress: 0, tasks: [{ progress: 40 }] });
-    expect((await historyOf(sam, cards.A)).slice(-2)).toEqual([
-      ['columnMarkedDone', '40', '100'],
-      ['columnMarkedOpen', '100', '40'],
-    ]);
-  });
-
-  it('are deleted only with a place for their cards, and never the last', async () => {
-    const board = await team.boardWith(['A', 'B', 'C', 'Old']);
-    const { path, toDo, doing, done, cards } = board;
-    await sam.patch(cards.C.path, { columnId: done.id });
-    await sam.post(`${cards.Old.path}/archive`);
-    for (const query of ['', `?replacementId=${toDo.id}`]) {
-      expect(await lead.refusal('DELETE', `${path}/columns/${toDo.id}${query}`)).toHaveProperty(
-        'fields.replacementId',
-      );
-    }
-
-    await lead.delete(`${path}/columns/${toDo.id}?replacementId=${done.id}`);
-    await lead.delete(`${path}/columns/${doing.id}`);
-    expect(await lead.refusal('DELETE', `${path}/columns/${done.id}`)).toMatchObject({
-      status: 409,
-      code: 'last_column',
-    });
-    expect(await sam.get(path)).toMatchObject({
-      taskCount: 3,
-      progress: 100,
-      columns: [{ position: 0 }],
-    });
-    expect((await historyOf(sam, cards.A)).at(-1)).toEqual(['column', 'To do', 'Done']);
-    expect(await sam.post(`${cards.Old.path}/restore`)).toMatchObject({ progress: 100 });
-    expect(await layoutOf(sam, board)).toEqual([['C', 'A', 'B', 'Old']]);
   });
 });

@@ -1,19 +1,20 @@
 import { randomUUID } from 'node:crypto';
 
+import { limitedTo } from '@office/core/audiences';
 import {
   isShared,
   type BoardEdit,
   type BoardKind,
   type BoardOutline,
   type NewBoard,
+  type NewColumn,
 } from '@office/core/boards';
-import { changedFields, fold, isEmpty } from '@office/core/common';
+import { fold, isEmpty } from '@office/core/common';
 import { eq } from 'drizzle-orm';
 
 import type { Caller, MemberContext } from '../../http/context';
 import { conflict } from '../../http/refusal';
-import { createOnce } from '../../http/writes';
-import { deleteSubjects } from '../deletion';
+import { createOnce, freshChanges } from '../../http/writes';
 import { publishChange } from '../live';
 import { getBoard } from './getBoard';
 import { lockBoard } from './outline';
@@ -28,29 +29,30 @@ const FIRST_COLUMNS = [
   { name: 'Done', isDone: true },
 ];
 
-export async function createBoard(
+/** Stores a board of the caller's. Gives false if an earlier try of the request already did. */
+export async function insertBoard(
   context: MemberContext,
-  { id = randomUUID(), name, kind }: NewBoard,
-): Promise<Response> {
+  { id, name, kind }: Required<NewBoard>,
+  columns: NewColumn[],
+): Promise<boolean> {
   const { db, now, caller } = context;
   const { orgId, memberId: ownerId } = caller;
   assertMayOwn(kind, caller);
 
-  const isNew = await createOnce(db, boards, ['ownerId'], {
-    id,
-    orgId,
-    ownerId,
-    name,
-    sortName: fold(name),
-    kind,
-    createdAt: now,
-  });
-  if (isNew) {
-    await db
-      .insert(boardColumns)
-      .values(FIRST_COLUMNS.map((column, position) => ({ ...column, boardId: id, position })));
-    publishChange(context, boardSubject, { id, ownerId, departmentIds: [], memberIds: [] });
-  }
+  const row = { id, orgId, ownerId, name, sortName: fold(name), kind, createdAt: now };
+  if (!(await createOnce(db, boards, ['ownerId'], row))) return false;
+  await db
+    .insert(boardColumns)
+    .values(columns.map((column, position) => ({ ...column, boardId: id, position })));
+  publishChange(context, boardSubject, { id, ownerId, ...limitedTo(), viewers: limitedTo() });
+  return true;
+}
+
+export async function createBoard(
+  context: MemberContext,
+  { id = randomUUID(), ...fields }: NewBoard,
+): Promise<Response> {
+  await insertBoard(context, { id, ...fields }, FIRST_COLUMNS);
   return getBoard(context, id);
 }
 
@@ -71,7 +73,7 @@ export async function editBoard(
   const board = await lockBoard(context, id);
   assertOwner(board, caller);
   const stored = { ...board, archived: board.archivedAt !== null };
-  const changes = changedFields(stored, edit);
+  const changes = freshChanges(stored, edit);
   if (isEmpty(changes)) return getBoard(context, id);
 
   const { name, kind, archived } = { ...stored, ...changes };
@@ -80,15 +82,14 @@ export async function editBoard(
   if (changes.ownerId) await handOverBoard(context, board, changes.ownerId);
   await db
     .update(boards)
-    .set({ name, sortName: fold(name), kind, archivedAt: archived ? now : null })
+    .set({
+      name,
+      sortName: fold(name),
+      kind,
+      archivedAt: archived ? now : null,
+      version: board.version + 1,
+    })
     .where(eq(boards.id, id));
   publishChange(context, boardSubject, board);
   return getBoard(context, id);
-}
-
-export async function deleteBoard(context: MemberContext, id: string): Promise<void> {
-  const board = await lockBoard(context, id);
-  assertOwner(board, context.caller);
-  await deleteSubjects(context.db, boardSubject, eq(boards.id, id));
-  publishChange(context, boardSubject, board);
 }

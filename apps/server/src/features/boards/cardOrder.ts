@@ -1,12 +1,14 @@
 import type { BoardColumn, CardMove } from '@office/core/boards';
 import type { Instant } from '@office/core/common';
-import { and, eq, lt, ne, sql } from 'drizzle-orm';
+import { and, isNull, lt, ne, not, sql } from 'drizzle-orm';
 import { generateKeyBetween, generateNKeysBetween } from 'fractional-indexing';
 
 import { prepared, type Slots } from '../../db/prepared';
-import { onlyRow, subquery } from '../../db/sql';
+import { isAnyOf, onlyRow, subquery } from '../../db/sql';
 import type { Context } from '../../http/context';
 import { cardsIn } from './getTask';
+import { columnsOn } from './outline';
+import { updateTasks, type CardChange, type StoredCard } from './storedCards';
 import { boardColumns, tasks } from './tables';
 
 const PAST_EVERY_KEY = '~';
@@ -17,13 +19,6 @@ export interface Gap {
   keyAbove: string | null;
   keyBelow: string | null;
   position: number;
-}
-
-interface Place {
-  id: string;
-  columnId: string;
-  sortKey: string;
-  doneAt: Instant | null;
 }
 
 const cardsAbove = {
@@ -45,7 +40,7 @@ const selectGap = prepared((db, { id, columnId, beforeTaskId }: Slots<CardMove>)
 const selectEnd = prepared(
   (db, { boardId, columnId }: Slots<{ boardId: string; columnId: string | null }>) => {
     const firstColumn = sql`select ${boardColumns.id} from ${boardColumns}
-    where ${boardColumns.boardId} = ${boardId} and ${boardColumns.position} = 0`;
+    where ${columnsOn(boardId)} and ${boardColumns.position} = 0`;
     return db
       .select({ ...cardsAbove, keyBelow: sql<null>`null` })
       .from(tasks)
@@ -80,26 +75,61 @@ export function doneAtIn(
   return column.isDone ? (doneAt ?? now) : null;
 }
 
-/** Lays cards into a gap, in their order and evenly spaced. */
-export async function layOut(
+/** A card as it is in a column. It remembers when it was done while its own stops counting as done. */
+export function inColumn(card: StoredCard, column: BoardColumn, now: Instant): StoredCard {
+  const stays = card.columnId === column.id;
+  const wasDoneAt = card.doneAt ?? (stays ? card.formerDoneAt : null);
+  return {
+    ...card,
+    columnId: column.id,
+    doneAt: doneAtIn(column, wasDoneAt, now),
+    formerDoneAt: stays && !column.isDone ? wasDoneAt : null,
+  };
+}
+
+/** The changes that put cards last in a column, in their order. */
+export async function movedToEnd(
+  context: Context,
+  cards: StoredCard[],
+  column: BoardColumn,
+): Promise<CardChange<StoredCard>[]> {
+  let { keyAbove } = await findEnd(context, column.boardId, column.id);
+  return cards.map((before) => {
+    const sortKey = generateKeyBetween(keyAbove, null);
+    keyAbove = sortKey;
+    return { before, after: { ...inColumn(before, column, context.now), sortKey } };
+  });
+}
+
+/** For cards that get their former keys back. One whose key was taken meanwhile goes just above it. */
+export async function inFormerPlaces(
   { db }: Context,
-  cards: Omit<Place, 'sortKey'>[],
-  gap: Omit<Gap, 'position'>,
-): Promise<void> {
-  const keys = generateNKeysBetween(gap.keyAbove, gap.keyBelow, cards.length);
-  const places = JSON.stringify(cards.map((card, index) => ({ ...card, sortKey: keys[index] })));
-  await db
-    .update(tasks)
-    .set({
-      columnId: sql`place."columnId"`,
-      sortKey: sql`place."sortKey"`,
-      doneAt: sql`place."doneAt"`,
-    })
-    .from(
-      sql`json_to_recordset(${places}::text::json)
-      as place (id uuid, "columnId" uuid, "sortKey" text, "doneAt" timestamptz)`,
-    )
-    .where(eq(tasks.id, sql`place.id`));
+  changes: CardChange<StoredCard>[],
+): Promise<CardChange<StoredCard>[]> {
+  const returning = changes.map(({ after }) => after);
+  const columnIds = [...new Set(returning.map(({ columnId }) => columnId))];
+  const ids = returning.map(({ id }) => id);
+  const others = await db
+    .select({ columnId: tasks.columnId, sortKey: tasks.sortKey })
+    .from(tasks)
+    .where(
+      and(
+        isAnyOf(tasks.columnId, columnIds),
+        isNull(tasks.archivedAt),
+        not(isAnyOf(tasks.id, ids)),
+      ),
+    );
+  const keysByColumn = new Map(columnIds.map((id) => [id, [] as string[]]));
+  for (const card of [...others, ...returning]) keysByColumn.get(card.columnId)?.push(card.sortKey);
+  for (const keys of keysByColumn.values()) keys.sort();
+
+  return changes.map(({ before, after }) => {
+    const keys = keysByColumn.get(after.columnId) ?? [];
+    const index = keys.indexOf(after.sortKey);
+    if (keys[index + 1] !== after.sortKey) return { before, after };
+    const sortKey = generateKeyBetween(keys[index - 1], after.sortKey);
+    return { before, after: { ...after, sortKey } };
+  });
 }
 
 /**
@@ -108,7 +138,7 @@ export async function layOut(
  */
 export async function loosenAround(
   context: Context,
-  { columnId, sortKey }: Place,
+  { columnId, sortKey }: Pick<StoredCard, 'columnId' | 'sortKey'>,
   position: number,
 ): Promise<void> {
   const reach = sortKey.length;
@@ -116,12 +146,7 @@ export async function loosenAround(
   const first = Math.max(0, position - reach);
   const wanted = position + reach + 1 - first;
   const cards = await context.db
-    .select({
-      id: tasks.id,
-      columnId: tasks.columnId,
-      sortKey: tasks.sortKey,
-      doneAt: tasks.doneAt,
-    })
+    .select({ id: tasks.id, sortKey: tasks.sortKey })
     .from(tasks)
     .where(cardsIn(columnId))
     .orderBy(tasks.sortKey)
@@ -130,8 +155,9 @@ export async function loosenAround(
   // The outermost cards stay as bounds, unless the column ends there.
   const below = cards.length === wanted ? cards.pop() : undefined;
   const above = first > 0 ? cards.shift() : undefined;
-  await layOut(context, cards, {
-    keyAbove: above?.sortKey ?? null,
-    keyBelow: below?.sortKey ?? null,
-  });
+  const keys = generateNKeysBetween(above?.sortKey, below?.sortKey, cards.length);
+  await updateTasks(
+    context,
+    cards.map(({ id }, index) => ({ id, sortKey: keys[index] })),
+  );
 }

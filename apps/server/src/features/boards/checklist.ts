@@ -7,18 +7,21 @@ import {
   type StepEdit,
   type Task,
 } from '@office/core/boards';
-import { changedFields, isEmpty } from '@office/core/common';
-import { eq, max } from 'drizzle-orm';
+import { TITLE_LIMIT } from '@office/core/common';
+import { and, eq, max } from 'drizzle-orm';
 
+import { countOf } from '../../db/sql';
 import type { MemberContext } from '../../http/context';
 import { conflict, found } from '../../http/refusal';
-import { createOnce } from '../../http/writes';
+import { createOnce, freshChanges } from '../../http/writes';
 import { publishChange } from '../live';
-import { lockTask } from './getTask';
+import { getTask, lockTask } from './getTask';
 import { recordHistory, type NewTaskEvent } from './history';
 import { assertEditable } from './policy';
+import { reordered, storePositions } from './positions';
 import { taskSubject } from './subject';
 import { tasks, taskSteps as steps } from './tables';
+import { createTask } from './tasks';
 
 type StepChange = Omit<NewTaskEvent, 'taskId'>;
 
@@ -34,7 +37,7 @@ function stepOf({ checklist }: Task, stepId: string): Step {
 
 async function lockEditable(context: MemberContext, id: string): Promise<Task> {
   const task = await lockTask(context, id);
-  assertEditable(task);
+  assertEditable(task, context.caller);
   return task;
 }
 
@@ -44,7 +47,15 @@ async function noteChanges(
   task: Task,
   changes: StepChange[],
 ): Promise<void> {
-  await context.db.update(tasks).set({ updatedAt: context.now }).where(eq(tasks.id, task.id));
+  const isItsStep = eq(steps.taskId, task.id);
+  await context.db
+    .update(tasks)
+    .set({
+      stepCount: countOf(steps, isItsStep),
+      doneStepCount: countOf(steps, and(isItsStep, steps.done)),
+      updatedAt: context.now,
+    })
+    .where(eq(tasks.id, task.id));
   recordHistory(
     context,
     changes.map((change) => ({ ...change, taskId: task.id })),
@@ -71,27 +82,35 @@ export async function addStep(
     throw conflict('too_many_steps', `A checklist has at most ${CHECKLIST_LIMIT} steps.`);
   }
   await noteChanges(context, task, [{ change: 'stepAdded', to: text }]);
-  return { id, text, done: false };
+  return { id, text, done: false, version: 1 };
 }
 
 export async function editStep(
   context: MemberContext,
   { id, stepId }: StepPath,
-  edit: StepEdit,
+  { done, position, ...rewording }: StepEdit,
 ): Promise<Step> {
+  const { db } = context;
   const task = await lockEditable(context, id);
   const stored = stepOf(task, stepId);
-  const changes = changedFields(stored, edit);
-  if (isEmpty(changes)) return stored;
+  const step = { ...stored, ...freshChanges(stored, rewording), done: done ?? stored.done };
 
-  const step = { ...stored, ...changes };
-  const noted: StepChange[] = [];
-  if ('text' in changes) noted.push({ change: 'stepRenamed', from: stored.text, to: step.text });
-  if ('done' in changes) {
-    noted.push({ change: step.done ? 'stepTicked' : 'stepUnticked', to: step.text });
+  const changes: StepChange[] = [];
+  if (step.text !== stored.text) {
+    step.version += 1;
+    changes.push({ change: 'stepRenamed', from: stored.text, to: step.text });
   }
-  await context.db.update(steps).set(changes).where(eq(steps.id, stepId));
-  await noteChanges(context, task, noted);
+  if (step.done !== stored.done) {
+    changes.push({ change: step.done ? 'stepTicked' : 'stepUnticked', to: step.text });
+  }
+  if (position !== undefined && task.checklist[position] !== stored) {
+    await storePositions(db, steps, reordered(task.checklist, stored, position));
+    changes.push({ change: 'stepMoved', to: step.text });
+  }
+  if (changes.length === 0) return stored;
+
+  await db.update(steps).set(step).where(eq(steps.id, stepId));
+  await noteChanges(context, task, changes);
   return step;
 }
 
@@ -100,4 +119,26 @@ export async function removeStep(context: MemberContext, { id, stepId }: StepPat
   const { text } = stepOf(task, stepId);
   await context.db.delete(steps).where(eq(steps.id, stepId));
   await noteChanges(context, task, [{ change: 'stepRemoved', from: text }]);
+}
+
+/** The new task takes the step's id, which is how a request that is sent again finds it. */
+export async function makeTaskOfStep(
+  context: MemberContext,
+  { id, stepId }: StepPath,
+): Promise<Task> {
+  const parent = await lockEditable(context, id);
+  const step = parent.checklist.find((candidate) => candidate.id === stepId);
+  if (!step) return getTask(context, stepId);
+
+  const letters = Array.from(step.text);
+  const fits = letters.length <= TITLE_LIMIT;
+  await context.db.delete(steps).where(eq(steps.id, stepId));
+  await noteChanges(context, parent, [{ change: 'stepMadeTask', from: step.text }]);
+  return createTask(context, parent.boardId, {
+    id: stepId,
+    title: fits ? step.text : `${letters.slice(0, TITLE_LIMIT - 1).join('')}…`,
+    description: fits ? null : step.text,
+    columnId: parent.board.columns.find(({ isDone }) => isDone === step.done)?.id,
+    labelIds: parent.labelIds,
+  });
 }

@@ -2,27 +2,27 @@ import { randomUUID } from 'node:crypto';
 
 import {
   COLUMN_LIMIT,
-  progressOf,
   type BoardColumn,
   type BoardOutline,
   type ColumnEdit,
   type NewColumn,
   type Task,
 } from '@office/core/boards';
-import { changedFields, isEmpty } from '@office/core/common';
-import { eq, sql } from 'drizzle-orm';
+import { isEmpty } from '@office/core/common';
+import { and, eq, notExists, or } from 'drizzle-orm';
 
-import { idArray } from '../../db/sql';
-import type { Context, MemberContext } from '../../http/context';
+import { onlyRow } from '../../db/sql';
+import type { MemberContext } from '../../http/context';
 import { conflict, found, invalid } from '../../http/refusal';
-import { createOnce } from '../../http/writes';
+import { createOnce, freshChanges, idTaken } from '../../http/writes';
 import { publishChange } from '../live';
-import { doneAtIn, findEnd, layOut } from './cardOrder';
-import { adjustCounts } from './counts';
+import { inColumn, movedToEnd } from './cardOrder';
+import { changeCards } from './changeCards';
 import { cardsIn } from './getTask';
-import { recordHistory } from './history';
-import { chosenColumn, lockBoard } from './outline';
+import { assertNameFree, chosenColumn, columnFields, lockBoard } from './outline';
 import { assertManageable } from './policy';
+import { reordered, storePositions } from './positions';
+import { selectCards } from './storedCards';
 import { boardSubject } from './subject';
 import { boardColumns, tasks } from './tables';
 
@@ -32,8 +32,6 @@ export interface ColumnPath {
   columnId: string;
 }
 
-type CardState = Pick<Task, 'id' | 'ownProgress' | 'doneAt' | 'archivedAt'>;
-
 export async function lockColumn(
   context: MemberContext,
   { id, columnId }: ColumnPath,
@@ -42,25 +40,11 @@ export async function lockColumn(
   return { board, column: found(board.columns.filter((column) => column.id === columnId)) };
 }
 
-function cardsOf({ db }: Context, column: BoardColumn): Promise<CardState[]> {
-  return db
-    .select({
-      id: tasks.id,
-      ownProgress: tasks.ownProgress,
-      doneAt: tasks.doneAt,
-      archivedAt: tasks.archivedAt,
-    })
-    .from(tasks)
-    .where(cardsIn(column.id))
-    .orderBy(tasks.sortKey);
-}
-
-async function storeOrder({ db }: Context, boardId: string, columns: BoardColumn[]): Promise<void> {
-  const ids = idArray(columns.map(({ id }) => id));
-  await db
-    .update(boardColumns)
-    .set({ position: sql`array_position(${ids}, ${boardColumns.id}) - 1` })
-    .where(eq(boardColumns.boardId, boardId));
+function assertRoomFor({ columns }: BoardOutline, name: string): void {
+  if (columns.length >= COLUMN_LIMIT) {
+    throw conflict('too_many_columns', `A board has at most ${COLUMN_LIMIT} columns.`);
+  }
+  assertNameFree(columns, name, 'column');
 }
 
 export async function createColumn(
@@ -71,87 +55,45 @@ export async function createColumn(
   const { db, caller } = context;
   const board = await lockBoard(context, boardId);
   assertManageable(board, caller);
+  const stored = board.columns.find((column) => column.id === id);
+  if (stored) return stored;
 
-  const column = { id, boardId, name, isDone, position: board.columns.length };
-  const isNew = await createOnce(db, boardColumns, ['boardId'], column);
-  if (!isNew) return chosenColumn(board.columns, id, 'id');
-  if (column.position >= COLUMN_LIMIT) {
-    throw conflict('too_many_columns', `A board has at most ${COLUMN_LIMIT} columns.`);
-  }
+  const column = { id, boardId, name, isDone, position: board.columns.length, version: 1 };
+  if (!(await createOnce(db, boardColumns, ['boardId'], column))) throw idTaken();
+  assertRoomFor(board, name);
   publishChange(context, boardSubject, board);
   return column;
-}
-
-/** Finishes or reopens the cards of a column whose meaning has just changed. */
-async function settleCards(context: MemberContext, column: BoardColumn): Promise<void> {
-  const { db, now } = context;
-  const cards = await cardsOf(context, column);
-  const doneAt = doneAtIn(column, null, now);
-  const change = column.isDone ? 'columnMarkedDone' : 'columnMarkedOpen';
-  await db.update(tasks).set({ doneAt, updatedAt: now }).where(cardsIn(column.id));
-  recordHistory(
-    context,
-    cards.map((card) => ({
-      taskId: card.id,
-      change,
-      from: progressOf(card),
-      to: progressOf({ ...card, doneAt }),
-    })),
-  );
-  adjustCounts(
-    context,
-    column.boardId,
-    cards,
-    cards.map((card) => ({ ...card, doneAt })),
-  );
 }
 
 export async function editColumn(
   context: MemberContext,
   path: ColumnPath,
-  edit: ColumnEdit,
+  { position, ...edit }: ColumnEdit,
 ): Promise<BoardColumn> {
+  const { db, now, caller } = context;
   const { board, column: stored } = await lockColumn(context, path);
-  assertManageable(board, context.caller);
-  const changes = changedFields(stored, edit);
-  if (isEmpty(changes)) return stored;
+  assertManageable(board, caller);
+  const changes = freshChanges(stored, edit);
+  const column = { ...stored, ...changes, position: position ?? stored.position };
+  if (isEmpty(changes) && column.position === stored.position) return stored;
 
-  const column = { ...stored, ...changes };
-  if (column.position >= board.columns.length) {
-    throw invalid({ position: `Choose a position from 0 to ${board.columns.length - 1}.` });
+  if (changes.name) {
+    const others = board.columns.filter((other) => other !== stored);
+    assertNameFree(others, changes.name, 'column');
   }
-  await context.db.update(boardColumns).set(changes).where(eq(boardColumns.id, column.id));
-  if ('position' in changes) {
-    const columns = board.columns.filter((other) => other !== stored);
-    columns.splice(column.position, 0, column);
-    await storeOrder(context, board.id, columns);
+  if (!isEmpty(changes)) column.version += 1;
+  await db.update(boardColumns).set(column).where(eq(boardColumns.id, column.id));
+  await storePositions(db, boardColumns, reordered(board.columns, stored, column.position));
+  if ('isDone' in changes) {
+    const cards = await selectCards(context, cardsIn(column.id));
+    await changeCards(
+      context,
+      { ...board, columns: board.columns.map((other) => (other === stored ? column : other)) },
+      cards.map((before) => ({ before, after: inColumn(before, column, now) })),
+    );
   }
-  if ('isDone' in changes) await settleCards(context, column);
   publishChange(context, boardSubject, board);
   return column;
-}
-
-/** Moves all of a column's cards, in their order, to the end of another. */
-async function moveCards(
-  context: MemberContext,
-  cards: CardState[],
-  from: BoardColumn,
-  to: BoardColumn,
-): Promise<void> {
-  const { db, now } = context;
-  const moved = cards.map((card) => ({
-    ...card,
-    columnId: to.id,
-    doneAt: doneAtIn(to, card.doneAt, now),
-  }));
-  if (moved.length === 0) return;
-  await db.update(tasks).set({ updatedAt: now }).where(cardsIn(from.id));
-  await layOut(context, moved, await findEnd(context, to.boardId, to.id));
-  recordHistory(
-    context,
-    cards.map(({ id }) => ({ taskId: id, change: 'column', from: from.name, to: to.name })),
-  );
-  adjustCounts(context, from.boardId, cards, moved);
 }
 
 export async function deleteColumn(
@@ -164,16 +106,52 @@ export async function deleteColumn(
   assertManageable(board, caller);
   const others = board.columns.filter((other) => other !== column);
   if (others.length === 0) throw conflict('last_column', 'A board needs at least one column.');
-  const cards = await cardsOf(context, column);
+  const cards = await selectCards(context, cardsIn(column.id));
   if (cards.length > 0 && !replacementId) {
     throw invalid({ replacementId: 'Choose the column that its cards go to.' });
   }
 
   const replacement = chosenColumn(others, replacementId ?? others[0]?.id, 'replacementId');
-  await moveCards(context, cards, column, replacement);
-  // Only archived tasks are left, and they need a column to come back to.
-  await db.update(tasks).set({ columnId: replacement.id }).where(eq(tasks.columnId, column.id));
-  await db.delete(boardColumns).where(eq(boardColumns.id, column.id));
-  await storeOrder(context, board.id, others);
+  const isIt = eq(boardColumns.id, column.id);
+  const ledToIt = eq(boardColumns.replacementId, column.id);
+  await db
+    .update(boardColumns)
+    .set({ replacementId: replacement.id })
+    .where(and(eq(boardColumns.boardId, board.id), or(isIt, ledToIt)));
+  await storePositions(db, boardColumns, others);
+  await changeCards(context, board, await movedToEnd(context, cards, replacement));
+  const archived = db.select({ id: tasks.id }).from(tasks).where(eq(tasks.columnId, column.id));
+  await db.delete(boardColumns).where(and(isIt, notExists(archived)));
   publishChange(context, boardSubject, board);
+}
+
+/**
+ * An archived task's own column. If that was deleted, a done task stays done: it goes to another
+ * done column, or brings its own back.
+ */
+export async function columnToRestoreTo(
+  context: MemberContext,
+  { board, columnId, doneAt }: Task,
+): Promise<BoardColumn> {
+  const { db } = context;
+  const own = board.columns.find(({ id }) => id === columnId);
+  if (own) return own;
+
+  const { replacementId, ...deleted } = await db
+    .select({ ...columnFields, replacementId: boardColumns.replacementId })
+    .from(boardColumns)
+    .where(eq(boardColumns.id, columnId))
+    .then(onlyRow);
+  const replacement = found(board.columns.filter(({ id }) => id === replacementId));
+  const alike = [replacement, ...board.columns].find(({ isDone }) => isDone === Boolean(doneAt));
+  if (alike || !doneAt) return alike ?? replacement;
+
+  assertRoomFor(board, deleted.name);
+  const column = { ...deleted, isDone: true, position: board.columns.length };
+  await db
+    .update(boardColumns)
+    .set({ ...column, replacementId: null })
+    .where(eq(boardColumns.id, columnId));
+  publishChange(context, boardSubject, board);
+  return column;
 }

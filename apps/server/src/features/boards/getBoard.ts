@@ -1,5 +1,5 @@
 import type { Assignee, Board, BoardCard } from '@office/core/boards';
-import { percentOf, text } from '@office/core/common';
+import { percentOf } from '@office/core/common';
 import { and, eq, sql } from 'drizzle-orm';
 
 import { prepared, type Slots } from '../../db/prepared';
@@ -7,14 +7,14 @@ import { jsonList, jsonRows, subquery } from '../../db/sql';
 import type { Caller, MemberContext, Viewer } from '../../http/context';
 import { found } from '../../http/refusal';
 import { jsonReply } from '../../http/route';
-import { peopleOf, personOf } from '../organization';
-import { cardFields, cardsIn } from './getTask';
+import { idsIn, peopleOf, personOf } from '../organization';
+import { cardFields, cardsIn, cardsOn } from './getTask';
 import { assigneeOf } from './members';
 import { identityFields, outlineFields } from './outline';
-import { abilitiesOnBoard, visibleBoard } from './policy';
+import { abilitiesOnBoard, visibleBoard, worksOn } from './policy';
 import { boardColumns, boards, tasks } from './tables';
 
-type Worked = Pick<Board, 'progress' | 'can'>;
+type Computed = Pick<Board, 'progress' | 'can'>;
 
 export const boardFields = {
   ...identityFields,
@@ -26,14 +26,16 @@ export const boardFields = {
   archivedCount: boards.archivedCount,
 };
 
-export function present<Row extends Omit<Board, keyof Worked>>(
+/** `works` says whether the caller works on the board, and does not only view it. */
+export function present<Row extends Omit<Board, keyof Computed>>(
   row: Row,
+  works: boolean,
   caller: Caller,
-): Row & Worked {
+): Row & Computed {
   return {
     ...row,
     progress: percentOf(row.doneCount, row.taskCount),
-    can: abilitiesOnBoard(row, caller),
+    can: abilitiesOnBoard(row, works, caller),
   };
 }
 
@@ -48,16 +50,19 @@ const cardsInOrder = jsonRows<BoardCard>(
     order by ${boardColumns.position}, ${tasks.sortKey}`,
 );
 
+const namedIds = sql`array(
+  select distinct unnest(${outlineFields.memberIds} || ${idsIn(boards.viewers, 'memberIds')}))`;
+
 const selectBoard = prepared((db, slots: Slots<Viewer & { id: string }>) =>
   db
     .select({
       ...boardFields,
       ...outlineFields,
-      namedMembers: peopleOf(outlineFields.memberIds),
+      namedMembers: peopleOf(namedIds),
       assignees: subquery<Assignee[]>(sql`
         select ${jsonList(assigneeOf(sql`assignee.id`), sql`assignee.id`)} from (
           select distinct ${tasks.assigneeId} as id from ${tasks}
-          where ${tasks.boardId} = ${boards.id} and ${tasks.archivedAt} is null) as assignee
+          where ${cardsOn(boards.id)}) as assignee
         where assignee.id is not null`),
       cards: sql<string>`${cardsInOrder}::text`,
     })
@@ -68,6 +73,6 @@ const selectBoard = prepared((db, slots: Slots<Viewer & { id: string }>) =>
 /** A `BoardDetail`, in one statement. Its cards pass through as text, unparsed. */
 export async function getBoard({ db, caller }: MemberContext, id: string): Promise<Response> {
   const { cards, ...board } = found(await selectBoard(db, { ...caller, id }));
-  const head = JSON.stringify(present(board, caller)).slice(0, -1);
+  const head = JSON.stringify(present(board, worksOn(board, caller), caller)).slice(0, -1);
   return jsonReply(`${head},"tasks":${cards}}`);
 }

@@ -4,16 +4,20 @@ import { and, eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { prepared, type Slots } from '../../db/prepared';
 import { jsonList, jsonObject, subquery } from '../../db/sql';
 import type { MemberContext, Viewer } from '../../http/context';
-import { found } from '../../http/refusal';
+import { conflict, found } from '../../http/refusal';
 import { assigneeOf } from './members';
-import { outlineFields } from './outline';
-import { abilitiesOnTask, visibleBoard } from './policy';
+import { outlineFields, withKnownLabels } from './outline';
+import { abilitiesOnTask, visibleBoard, watchedBy } from './policy';
 import { boards, tasks, taskSteps as steps } from './tables';
 
 const shownProgress = sql<number>`case when ${tasks.doneAt} is null then ${tasks.ownProgress} else 100 end`;
 
 export function cardsIn(columnId: SQLWrapper | string): SQL {
   return sql`(${tasks.columnId} = ${columnId} and ${tasks.archivedAt} is null)`;
+}
+
+export function cardsOn(boardId: SQLWrapper | string): SQL {
+  return sql`(${tasks.boardId} = ${boardId} and ${tasks.archivedAt} is null)`;
 }
 
 export const cardFields = {
@@ -23,11 +27,20 @@ export const cardFields = {
   assigneeId: tasks.assigneeId,
   dueDate: tasks.dueDate,
   progress: shownProgress,
+  labelIds: tasks.labelIds,
+  stepCount: tasks.stepCount,
+  doneStepCount: tasks.doneStepCount,
+  commentCount: tasks.commentCount,
 };
 
 export const taskFields = { ...cardFields, boardId: tasks.boardId, archivedAt: tasks.archivedAt };
 
-const step = jsonObject<Step>({ id: steps.id, text: steps.text, done: steps.done });
+const step = jsonObject<Step>({
+  id: steps.id,
+  text: steps.text,
+  done: steps.done,
+  version: steps.version,
+});
 
 const selectTask = prepared((db, slots: Slots<Viewer & { id: string }>) =>
   db
@@ -35,6 +48,7 @@ const selectTask = prepared((db, slots: Slots<Viewer & { id: string }>) =>
       ...taskFields,
       creatorId: tasks.creatorId,
       description: tasks.description,
+      descriptionFormat: tasks.descriptionFormat,
       ownProgress: tasks.ownProgress,
       doneAt: tasks.doneAt,
       updatedAt: tasks.updatedAt,
@@ -47,6 +61,7 @@ const selectTask = prepared((db, slots: Slots<Viewer & { id: string }>) =>
       checklist: subquery<Step[]>(
         sql`select ${jsonList(step, steps.position)} from ${steps} where ${steps.taskId} = ${tasks.id}`,
       ),
+      watching: watchedBy(slots.memberId),
       board: outlineFields,
     })
     .from(tasks)
@@ -64,12 +79,18 @@ const lockItsBoard = prepared((db, { id }: Slots<{ id: string }>) =>
 
 export async function getTask({ db, caller }: MemberContext, id: string): Promise<Task> {
   const task = found(await selectTask(db, { ...caller, id }));
-  return { ...task, can: abilitiesOnTask(task, caller) };
+  return { ...withKnownLabels(task, task.board), can: abilitiesOnTask(task, caller) };
 }
 
 /** Takes the lock of the task's board, as `lockBoard` does. */
-export function lockTask(context: MemberContext, id: string): Promise<Task> {
-  const { db } = context;
-  db.enqueue(lockItsBoard(db, { id }));
-  return getTask(context, id);
+export async function lockTask(context: MemberContext, id: string): Promise<Task> {
+  const [[locked], task] = await Promise.all([
+    lockItsBoard(context.db, { id }),
+    getTask(context, id),
+  ]);
+  // It left that board while this waited for the lock. Taking a second one could deadlock.
+  if (locked?.id !== task.boardId) {
+    throw conflict('task_moved', 'This task has just moved to another board. Try again.');
+  }
+  return task;
 }

@@ -1,4 +1,11 @@
-import type { TaskChange, TaskEvent } from '@office/core/boards';
+import {
+  labelsAmong,
+  progressOf,
+  type BoardOutline,
+  type Label,
+  type TaskChange,
+  type TaskEvent,
+} from '@office/core/boards';
 import type { Page, PageQuery } from '@office/core/common';
 import type { Person } from '@office/core/organization';
 import { and, eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
@@ -9,6 +16,7 @@ import type { MemberContext } from '../../http/context';
 import { keyset, toPage } from '../../http/paging';
 import { personOf } from '../organization';
 import { getTask } from './getTask';
+import type { CardChange, CardState } from './storedCards';
 import { taskEvents as events } from './tables';
 
 export interface NewTaskEvent {
@@ -31,7 +39,46 @@ const insertEvents = prepared(
 
 /** Adds to the history of any number of tasks. The caller holds their board's lock. */
 export function recordHistory({ db, now, caller }: MemberContext, added: NewTaskEvent[]): void {
+  if (added.length === 0) return;
   db.enqueue(insertEvents(db, { rows: JSON.stringify(added), actorId: caller.memberId, now }));
+}
+
+export function namesOf(labels: Label[]): string {
+  return labels.map(({ name }) => name).join(', ');
+}
+
+/** The history that a change to a card makes. */
+export function eventsOf(board: BoardOutline, { before, after }: CardChange): NewTaskEvent[] {
+  const made: Omit<NewTaskEvent, 'taskId'>[] = [];
+  const columnOf = ({ columnId }: CardState): string | undefined =>
+    board.columns.find(({ id }) => id === columnId)?.name;
+  const labelsOnlyOn = (card: CardState, other: CardState): string => {
+    const ids = card.labelIds.filter((id) => !other.labelIds.includes(id));
+    return ids.length > 0 ? namesOf(labelsAmong(board.labels, ids)) : '';
+  };
+  const [from, to] = [columnOf(before), columnOf(after)];
+  const [added, removed] = [labelsOnlyOn(after, before), labelsOnlyOn(before, after)];
+
+  if (before.archivedAt && !after.archivedAt) made.push({ change: 'restored' });
+  if (before.columnId !== after.columnId) {
+    // It may come from a column that was deleted, or from another board.
+    if (from) made.push({ change: 'column', from, to });
+  } else if (!before.archivedAt && !before.doneAt !== !after.doneAt) {
+    const change = after.doneAt ? 'columnMarkedDone' : 'columnMarkedOpen';
+    made.push({ change, from: progressOf(before), to: progressOf(after) });
+  }
+  for (const change of ['assigneeId', 'dueDate'] as const) {
+    if (before[change] !== after[change]) {
+      made.push({ change, from: before[change], to: after[change] });
+    }
+  }
+  if (before.ownProgress !== after.ownProgress) {
+    made.push({ change: 'progress', from: before.ownProgress, to: after.ownProgress });
+  }
+  if (added) made.push({ change: 'labelsAdded', to: added });
+  if (removed) made.push({ change: 'labelsRemoved', from: removed });
+  if (!before.archivedAt && after.archivedAt) made.push({ change: 'archived' });
+  return made.map((event) => ({ ...event, taskId: after.id }));
 }
 
 function personIn(value: SQLWrapper): SQL<Person | null> {

@@ -1,3 +1,4 @@
+export { clearDeletedBoards } from './deleteBoards';
 export { boardsOffboarding } from './offboarding';
 export { boardRoutes } from './routes';
 export { boardSubject, taskSubject } from './subject';

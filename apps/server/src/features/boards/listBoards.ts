@@ -8,7 +8,7 @@ import { holdsEveryWord } from '../../db/sql';
 import type { MemberContext, Viewer } from '../../http/context';
 import { keyset, toPage } from '../../http/paging';
 import { boardFields, present } from './getBoard';
-import { visibleBoard } from './policy';
+import { visibleBoard, workedOnBy } from './policy';
 import { boards } from './tables';
 
 type Listing = Viewer & Pick<BoardQuery, 'archived'>;
@@ -17,7 +17,7 @@ const byName = keyset('asc', [boards.sortName, boards.id], z.tuple([text(0, 2000
 
 const selectBoards = preparedList((db, slots: Slots<Listing>, narrowing) =>
   db
-    .select(boardFields)
+    .select({ ...boardFields, works: workedOnBy(slots) })
     .from(boards)
     .where(
       and(
@@ -40,7 +40,7 @@ export async function listBoards(
   );
   const rows = await selectBoards(db, { ...caller, archived }, limit + 1, narrowing);
   return toPage(
-    rows.map((row) => present(row, caller)),
+    rows.map(({ works, ...row }) => present(row, works, caller)),
     limit,
     ({ name, id }) => [fold(name), id],
   );

@@ -1,5 +1,6 @@
 import type { ListedTask, MyTasksQuery } from '@office/core/boards';
 import { Id, Instant, PlainDate, type Page, type PageQuery } from '@office/core/common';
+import type { Person } from '@office/core/organization';
 import { and, eq, gte, isNotNull, isNull, lte, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 
@@ -7,10 +8,11 @@ import { preparedList, type PreparedList, type Slots } from '../../db/prepared';
 import { holdsEveryWord } from '../../db/sql';
 import type { MemberContext, Viewer } from '../../http/context';
 import { keyset, toPage, type Keyset } from '../../http/paging';
+import { personOf } from '../organization';
 import { taskFields } from './getTask';
-import { columnFields, getOutline } from './outline';
-import { visibleBoard } from './policy';
-import { boardColumns, boards, tasks } from './tables';
+import { columnFields, getOutline, labelsWhere, withKnownLabels } from './outline';
+import { visibleBoard, workedOnBy } from './policy';
+import { boardColumns, boardLabels, boards, tasks } from './tables';
 
 const UNDATED = 'infinity';
 const isDone = sql<boolean>`(${tasks.doneAt} is not null)`;
@@ -22,30 +24,49 @@ const byDueDate = keyset(
 );
 const lastArchivedFirst = keyset('desc', [tasks.archivedAt, tasks.id], z.tuple([Instant, Id]));
 
+const listedFields = {
+  ...taskFields,
+  boardName: boards.name,
+  column: columnFields,
+  labels: labelsWhere(sql`${boardLabels.id} = any(${tasks.labelIds})`),
+  owner: personOf<Person | null>(tasks.assigneeId),
+  done: isDone,
+};
+
 /** Lists tasks with their boards and columns. */
 function taskList<Values extends object>(
   which: (slots: Slots<Values>) => (SQL | undefined)[],
   { order }: Keyset,
 ): PreparedList<Values, ListedTask> {
-  return preparedList((db, slots: Slots<Values>, narrowing) =>
+  const select = preparedList((db, slots: Slots<Values>, narrowing) =>
     db
-      .select({ ...taskFields, boardName: boards.name, column: columnFields, done: isDone })
+      .select(listedFields)
       .from(tasks)
       .innerJoin(boards, eq(boards.id, tasks.boardId))
       .innerJoin(boardColumns, eq(boardColumns.id, tasks.columnId))
       .where(and(...which(slots), narrowing))
       .orderBy(...order),
   );
+  return async (...given) => (await select(...given)).map((task) => withKnownLabels(task, task));
 }
 
-const selectMine = taskList<Viewer & { done: boolean | null }>(
-  (slots) => [
-    eq(tasks.assigneeId, slots.memberId),
+type Listing = Viewer & { done: boolean | null };
+
+function isCurrent({ done }: Slots<Listing>): SQL | undefined {
+  return and(
     isNull(tasks.archivedAt),
     isNull(boards.archivedAt),
-    visibleBoard(slots),
-    sql`(${isDone} = ${slots.done}) is not false`,
-  ],
+    sql`(${isDone} = ${done}) is not false`,
+  );
+}
+
+const selectMine = taskList<Listing>(
+  (slots) => [eq(tasks.assigneeId, slots.memberId), workedOnBy(slots), isCurrent(slots)],
+  byDueDate,
+);
+
+const selectGiven = taskList<Listing>(
+  (slots) => [eq(tasks.assignerId, slots.memberId), visibleBoard(slots), isCurrent(slots)],
   byDueDate,
 );
 
@@ -56,7 +77,7 @@ const selectArchived = taskList<{ boardId: string }>(
 
 export async function listMyTasks(
   { db, caller }: MemberContext,
-  { dueFrom, dueTo, done, q, cursor, limit }: MyTasksQuery,
+  { dueFrom, dueTo, done, given, q, cursor, limit }: MyTasksQuery,
 ): Promise<Page<ListedTask>> {
   const narrowing = and(
     dueFrom ? gte(tasks.dueDate, dueFrom) : undefined,
@@ -64,7 +85,8 @@ export async function listMyTasks(
     holdsEveryWord(tasks.searchText, q),
     byDueDate.after(cursor),
   );
-  const rows = await selectMine(db, { ...caller, done: done ?? null }, limit + 1, narrowing);
+  const select = given ? selectGiven : selectMine;
+  const rows = await select(db, { ...caller, done: done ?? null }, limit + 1, narrowing);
   return toPage(rows, limit, ({ dueDate, id }) => [dueDate ?? UNDATED, id]);
 }
 

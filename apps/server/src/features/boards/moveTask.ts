@@ -4,14 +4,9 @@ import { eq, sql } from 'drizzle-orm';
 import { prepared, type Slots } from '../../db/prepared';
 import type { MemberContext } from '../../http/context';
 import { invalid } from '../../http/refusal';
-import { publishChange } from '../live';
-import { doneAtIn, findGap, keyIn, loosenAround } from './cardOrder';
-import { adjustCounts } from './counts';
-import { lockTask } from './getTask';
-import { recordHistory, type NewTaskEvent } from './history';
+import { doneAtIn, keyIn, loosenAround, type Gap } from './cardOrder';
+import { recordHistory } from './history';
 import { chosenColumn } from './outline';
-import { assertEditable } from './policy';
-import { taskSubject } from './subject';
 import { tasks } from './tables';
 
 const updatePlace = prepared((db, slots: Slots<Task & { sortKey: string }>) =>
@@ -21,39 +16,36 @@ const updatePlace = prepared((db, slots: Slots<Task & { sortKey: string }>) =>
       columnId: sql`${slots.columnId}`,
       sortKey: sql`${slots.sortKey}`,
       doneAt: sql`${slots.doneAt}`,
+      formerDoneAt: sql`case ${tasks.columnId} when ${slots.columnId} then ${tasks.formerDoneAt} end`,
       updatedAt: sql`${slots.updatedAt}`,
     })
     .where(eq(tasks.id, slots.id)),
 );
 
-function describeMove(before: Task, after: Task): NewTaskEvent {
-  const nameOf = ({ board, columnId }: Task): string =>
-    chosenColumn(board.columns, columnId, 'columnId').name;
-  return before.columnId === after.columnId
-    ? { taskId: after.id, change: 'position', from: before.position, to: after.position }
-    : { taskId: after.id, change: 'column', from: nameOf(before), to: nameOf(after) };
-}
-
-/** One round trip locks and reads, and the writes leave with the commit. */
-export async function moveTask(context: MemberContext, move: CardMove): Promise<Task> {
+/** Gives the task as it then is, with no further read: the writes leave with the commit. */
+export async function moveTask(
+  context: MemberContext,
+  stored: Task,
+  { id, columnId, beforeTaskId }: CardMove,
+  gap: Gap,
+): Promise<Task> {
   const { db, now } = context;
-  const { columnId, beforeTaskId } = move;
-  const [stored, gap] = await Promise.all([lockTask(context, move.id), findGap(context, move)]);
-  assertEditable(stored);
+  const { position } = gap;
   const column = chosenColumn(stored.board.columns, columnId, 'columnId');
   if (beforeTaskId && !gap.keyBelow) {
     throw invalid({ beforeTaskId: 'The card to put it above is not in that column. Try again.' });
   }
-  if (columnId === stored.columnId && gap.position === stored.position) return stored;
+  if (columnId === stored.columnId) {
+    const from = stored.position;
+    if (from === position) return stored;
+    recordHistory(context, [{ taskId: id, change: 'position', from, to: position }]);
+  }
 
   const doneAt = doneAtIn(column, stored.doneAt, now);
   const progress = progressOf({ ...stored, doneAt });
-  const moved = { ...stored, columnId, position: gap.position, doneAt, progress, updatedAt: now };
+  const moved = { ...stored, columnId, position, doneAt, progress, updatedAt: now };
   const place = { ...moved, sortKey: keyIn(gap) };
   db.enqueue(updatePlace(db, place));
-  recordHistory(context, [describeMove(stored, moved)]);
-  adjustCounts(context, stored.boardId, [stored], [moved]);
-  publishChange(context, taskSubject, stored);
-  await loosenAround(context, place, gap.position);
+  await loosenAround(context, place, position);
   return moved;
 }

@@ -1,27 +1,29 @@
-import { and, eq, isNotNull, isNull, ne, sql, type SQL } from 'drizzle-orm';
+import { and, eq, isNull, ne, sql, type SQL } from 'drizzle-orm';
 
 import { subquery } from '../../db/sql';
-import { deleteSubjects } from '../deletion';
 import { publishChange } from '../live';
 import { notifyEach } from '../notices';
 import { members, type OffboardingStep } from '../organization';
 import { dropFromAudiences } from '../subjects';
+import { deleteBoards } from './deleteBoards';
 import { identityFields, shareFields } from './outline';
-import { seesBoard } from './policy';
+import { seesBoard, worksOnBoard } from './policy';
 import { unnameOwners } from './shares';
 import { boardSubject } from './subject';
 import { boards } from './tables';
 
-/** A handover shows nobody anything new, so the heir is someone who sees the board already. */
+/** The successor if they see the board already, else whoever has worked on it, or viewed it, longest. */
 function heirOf(leaverId: string, successorId: string | null = null): SQL<string> {
   return subquery(sql`
     select ${members.id} from ${members} where ${seesBoard} and ${ne(members.id, leaverId)}
-    order by ${members.id} is distinct from ${successorId}, ${members.joinedAt}, ${members.id}
+    order by ${members.id} is distinct from ${successorId}, not ${worksOnBoard},
+      ${members.joinedAt}, ${members.id}
     limit 1`);
 }
 
+/** A project or team board is the company's, so it passes on even if nobody else sees it. */
 function passesOnFrom(leaverId: string): SQL | undefined {
-  return and(eq(boards.ownerId, leaverId), isNotNull(heirOf(leaverId)));
+  return and(eq(boards.ownerId, leaverId), ne(boards.kind, 'personal'), isNull(boards.deletedAt));
 }
 
 export const boardsOffboarding: OffboardingStep = {
@@ -32,7 +34,10 @@ export const boardsOffboarding: OffboardingStep = {
     await dropFromAudiences(db, [boardSubject], 'memberIds', memberId);
     const passed = await db
       .update(boards)
-      .set({ ownerId: heirOf(memberId, successorId) })
+      .set({
+        ownerId: sql`coalesce(${heirOf(memberId, successorId)}, ${successorId})`,
+        version: sql`${boards.version} + 1`,
+      })
       .where(passesOnFrom(memberId))
       .returning({ ...identityFields, ...shareFields });
     await unnameOwners(context, passed);
@@ -41,8 +46,8 @@ export const boardsOffboarding: OffboardingStep = {
     publishChange(context, boardSubject, ...passed);
   },
 
-  async erase({ db }, memberId) {
+  async erase(context, memberId) {
     const hasNoHeir = and(eq(boards.ownerId, memberId), isNull(heirOf(memberId)));
-    await deleteSubjects(db, boardSubject, hasNoHeir);
+    await deleteBoards(context, hasNoHeir);
   },
 };

@@ -1,6 +1,6 @@
-import { limitedTo, type LimitedAudience } from '@office/core/audiences';
+import { isInAudience, limitedTo, type LimitedAudience } from '@office/core/audiences';
 import type { Board, BoardKind, BoardOutline, Task } from '@office/core/boards';
-import { sql, type SQL } from 'drizzle-orm';
+import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 
 import type { Caller } from '../../http/context';
 import { conflict, forbidden, type Refusal } from '../../http/refusal';
@@ -11,33 +11,62 @@ import {
   requirePermission,
   type AnyMember,
 } from '../organization';
-import { boards } from './tables';
+import { boards, tasks } from './tables';
+
+export type SharedBoard = Pick<
+  BoardOutline,
+  'id' | 'ownerId' | 'departmentIds' | 'memberIds' | 'viewers'
+>;
 
 type Governed = Pick<BoardOutline, 'ownerId' | 'archivedAt'>;
 
-export type SharedBoard = Pick<BoardOutline, 'id' | 'ownerId' | 'departmentIds' | 'memberIds'>;
-
-export function visibleBoard(member: AnyMember): SQL {
-  return sql`(${boards.ownerId} = ${member.memberId} or ${inAudience(boards.audience, member)})`;
+/** Whether a member works on a row of `boards`: they see it, and not only as a viewer. */
+export function workedOnBy(member: AnyMember): SQL<boolean> {
+  return sql`((${boards.ownerId} = ${member.memberId} or ${inAudience(boards.audience, member)})
+    and ${boards.deletedAt} is null)`;
 }
 
-/** Whether a row of `members` sees a row of `boards`. */
-export const seesBoard = sql`(${members.orgId} = ${boards.orgId} and ${members.status} = 'active'
-  and ${visibleBoard(eachMember)})`;
+export function visibleBoard(member: AnyMember): SQL {
+  return sql`((${workedOnBy(member)} or ${inAudience(boards.viewers, member)})
+    and ${boards.deletedAt} is null)`;
+}
 
-export function audienceOf(board: SharedBoard): LimitedAudience {
+const isColleague = sql`${members.orgId} = ${boards.orgId} and ${members.status} = 'active'`;
+
+// Whether a row of `members` sees, or works on, a row of `boards`.
+export const seesBoard = sql`(${isColleague} and ${visibleBoard(eachMember)})`;
+export const worksOnBoard = sql`(${isColleague} and ${workedOnBy(eachMember)})`;
+
+/** Whether a member watches a row of `tasks`. Its creator and its owner do until they stop. */
+export function watchedBy(
+  memberId: SQLWrapper,
+  ownerId: SQLWrapper = tasks.assigneeId,
+): SQL<boolean> {
+  return sql`(${memberId} = any(${tasks.watcherIds} || array_remove(array[${tasks.creatorId}, ${ownerId}], null))
+    and ${memberId} <> all(${tasks.mutedIds}))`;
+}
+
+export function workersOf(board: SharedBoard): LimitedAudience {
   return limitedTo(board, { memberIds: [board.ownerId] });
 }
 
-export function abilitiesOnBoard(board: Governed, caller: Caller): Board['can'] {
-  return { work: board.archivedAt === null, manage: board.ownerId === caller.memberId };
+export function audienceOf(board: SharedBoard): LimitedAudience {
+  return limitedTo(workersOf(board), board.viewers);
+}
+
+export function worksOn(board: SharedBoard, caller: Caller): boolean {
+  return isInAudience(workersOf(board), caller);
+}
+
+export function abilitiesOnBoard(board: Governed, works: boolean, caller: Caller): Board['can'] {
+  return { work: works && board.archivedAt === null, manage: board.ownerId === caller.memberId };
 }
 
 export function abilitiesOnTask(
   { board, archivedAt }: Pick<Task, 'board' | 'archivedAt'>,
   caller: Caller,
 ): Task['can'] {
-  const { work, manage } = abilitiesOnBoard(board, caller);
+  const { work, manage } = abilitiesOnBoard(board, worksOn(board, caller), caller);
   return {
     edit: work && !archivedAt,
     restore: work && archivedAt !== null,
@@ -50,9 +79,7 @@ export function assertMayOwn(kind: BoardKind, caller: Caller): void {
 }
 
 export function assertOwner(board: Governed, caller: Caller): void {
-  if (!abilitiesOnBoard(board, caller).manage) {
-    throw forbidden('Only the board’s owner can do this.');
-  }
+  if (board.ownerId !== caller.memberId) throw forbidden('Only the board’s owner can do this.');
 }
 
 /** Why a board, or a task on it, takes no changes for now. */
@@ -79,6 +106,12 @@ export function assertManageable(board: Governed, caller: Caller): void {
   assertInUse(board);
 }
 
-export function assertEditable(task: Task): void {
+export function assertWorkable(board: BoardOutline, caller: Caller): void {
+  if (!worksOn(board, caller)) throw forbidden('You can view this board, but not change it.');
+  assertInUse(board);
+}
+
+export function assertEditable(task: Task, caller: Caller): void {
+  assertWorkable(task.board, caller);
   assertInUse(task.board, task);
 }

@@ -1,39 +1,59 @@
 import { ADDRESS_PREFIXES, limitedTo } from '@office/core/audiences';
-import { isShared, type BoardOutline, type BoardShares } from '@office/core/boards';
+import {
+  isShared,
+  type BoardOutline,
+  type BoardShares,
+  type SharedWith,
+} from '@office/core/boards';
+import { isEmpty } from '@office/core/common';
 import { eq, sql } from 'drizzle-orm';
 
 import { isAnyOf } from '../../db/sql';
 import type { Context, MemberContext } from '../../http/context';
 import { conflict } from '../../http/refusal';
+import { freshChanges } from '../../http/writes';
 import { publishChange } from '../live';
 import { notify } from '../notices';
-import { assertActiveMembers, assertDepartments } from '../organization';
+import { assertActiveMembers, assertAudience, assertDepartments } from '../organization';
 import { getBoard } from './getBoard';
-import { chosenMember } from './members';
+import { assertSeesBoard } from './members';
 import { lockBoard } from './outline';
 import { assertOwner } from './policy';
 import { boardSubject } from './subject';
 import { boards } from './tables';
 
+/** A list that a request leaves out stays as it is, and the owner is never named. */
+function withShares(stored: SharedWith, given: Partial<SharedWith>, ownerId: string): SharedWith {
+  const { departmentIds = stored.departmentIds, memberIds = stored.memberIds } = given;
+  return { departmentIds, memberIds: memberIds.filter((id) => id !== ownerId) };
+}
+
 export async function shareBoard(
   context: MemberContext,
   boardId: string,
-  shares: BoardShares,
+  { version, ...shares }: BoardShares,
 ): Promise<Response> {
   const { db, caller } = context;
   const board = await lockBoard(context, boardId);
   assertOwner(board, caller);
-  const { departmentIds } = shares;
-  const memberIds = (shares.memberIds ?? board.memberIds).filter((id) => id !== board.ownerId);
-  if (board.kind === 'personal' && isShared({ departmentIds, memberIds })) {
+  const workers = withShares(board, shares, board.ownerId);
+  const viewers = withShares(board.viewers, shares.viewers ?? {}, board.ownerId);
+  const changes = freshChanges(board, { ...workers, viewers, version });
+  if (isEmpty(changes)) return getBoard(context, boardId);
+
+  const shared = { ...board, ...changes };
+  if (board.kind === 'personal' && isShared(shared)) {
     throw conflict('personal_board', 'A personal board can’t be shared. Change its kind first.');
   }
-  await assertDepartments(context, departmentIds, 'departmentIds');
-  await assertActiveMembers(context, memberIds, 'memberIds');
+  await assertDepartments(context, workers.departmentIds, 'departmentIds');
+  await assertActiveMembers(context, workers.memberIds, 'memberIds');
+  await assertAudience(context, limitedTo(viewers), 'viewers');
 
-  const audience = limitedTo({ departmentIds, memberIds });
-  await db.update(boards).set({ audience }).where(eq(boards.id, boardId));
-  publishChange(context, boardSubject, { ...board, ...limitedTo(board, audience) });
+  await db
+    .update(boards)
+    .set({ audience: limitedTo(workers), viewers: limitedTo(viewers), version: board.version + 1 })
+    .where(eq(boards.id, boardId));
+  publishChange(context, boardSubject, board, shared);
   return getBoard(context, boardId);
 }
 
@@ -43,7 +63,10 @@ export async function unnameOwners({ db }: Context, passed: { id: string }[]): P
   const owner = sql`${ADDRESS_PREFIXES.memberIds} || ${boards.ownerId}::text`;
   await db
     .update(boards)
-    .set({ audience: sql`array_remove(${boards.audience}, ${owner})` })
+    .set({
+      audience: sql`array_remove(${boards.audience}, ${owner})`,
+      viewers: sql`array_remove(${boards.viewers}, ${owner})`,
+    })
     .where(isAnyOf(boards.id, ids));
 }
 
@@ -55,7 +78,7 @@ export async function handOverBoard(
 ): Promise<void> {
   const { db } = context;
   const boardId = board.id;
-  await chosenMember(context, board, ownerId, 'ownerId');
+  await assertSeesBoard(context, board, ownerId, 'ownerId');
   const audience = limitedTo(board, { memberIds: [board.ownerId] });
   await db.update(boards).set({ ownerId, audience }).where(eq(boards.id, boardId));
   await unnameOwners(context, [board]);

@@ -1,31 +1,39 @@
 import { taskThread, type BoardOutline, type Task } from '@office/core/boards';
 import { sql } from 'drizzle-orm';
 
+import { publish } from '../live';
 import type { Subject } from '../subjects';
 import type { ThreadedSubject } from '../threads';
 import { getTask } from './getTask';
 import { getOutline } from './outline';
 import { archiveRefusal, audienceOf, visibleBoard } from './policy';
 import { boards, taskComments, tasks } from './tables';
+import { countComment, selectWatchers } from './watching';
 
-export const taskSubject: ThreadedSubject<Task> = {
+type OnBoard = Pick<Task, 'id' | 'board'>;
+
+export const taskSubject = {
   kind: 'task',
   table: tasks,
   title: () => tasks.title,
   visibleTo: (viewer) =>
     sql`(select ${visibleBoard(viewer)} from ${boards} where ${boards.id} = ${tasks.boardId})`,
   get: getTask,
-  audienceOf: ({ board }) => audienceOf(board),
+  audienceOf: ({ board }: OnBoard) => audienceOf(board),
   refusalToAdd: (task) => archiveRefusal(task.board, task),
-  parentOf: ({ boardId }) => boardId,
+  parentOf: ({ board }: OnBoard) => board.id,
   thread: {
     kind: taskThread,
     entries: taskComments,
-    rulesFor: ({ creatorId, assigneeId }) => ({
-      followers: assigneeId ? [creatorId, assigneeId] : [creatorId],
+    rulesFor: ({ id, board }, context) => ({
+      followers: selectWatchers(context, id),
+      async onCountChange(by) {
+        await countComment(context, id, by);
+        publish(context, audienceOf(board), { kind: 'task', id, parentId: board.id });
+      },
     }),
   },
-};
+} satisfies ThreadedSubject<Task>;
 
 export const boardSubject = {
   kind: 'board',

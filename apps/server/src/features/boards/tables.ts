@@ -1,4 +1,10 @@
-import { CARD_LIMIT, type BoardKind, type TaskChange } from '@office/core/boards';
+import {
+  CARD_LIMIT,
+  type BoardKind,
+  type DescriptionFormat,
+  type LabelColor,
+  type TaskChange,
+} from '@office/core/boards';
 import { sql } from 'drizzle-orm';
 import {
   boolean,
@@ -83,7 +89,7 @@ export const boardLabels = pgTable(
     id: primaryId(),
     boardId: belongsTo(boards),
     name: text().notNull(),
-    color: text().notNull(),
+    color: text().$type<LabelColor>().notNull(),
     version: version(),
   },
   (table) => [index('board_labels_board').on(table.boardId)],
@@ -114,7 +120,7 @@ export const tasks = pgTable(
     searchText: text().notNull(),
     description: text(),
     /** Whatever is written now is Markdown. Older descriptions stay plain until they are edited. */
-    descriptionFormat: text().notNull().default('markdown'),
+    descriptionFormat: text().$type<DescriptionFormat>().notNull().default('markdown'),
     assigneeId: uuid().references(() => members.id, { onDelete: 'set null' }),
     /** Who gave it to its owner. Null when they took it themselves. */
     assignerId: uuid(),

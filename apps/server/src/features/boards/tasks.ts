@@ -1,46 +1,38 @@
 import { randomUUID } from 'node:crypto';
 
-import {
-  progressOf,
-  type Assignee,
-  type BoardOutline,
-  type NewTask,
-  type Task,
-  type TaskEdit,
-} from '@office/core/boards';
-import { fold, isEmpty } from '@office/core/common';
+import { progressOf, type BoardOutline, type NewTask, type Task } from '@office/core/boards';
+import { fold } from '@office/core/common';
 import { eq } from 'drizzle-orm';
 
-import type { Context, MemberContext } from '../../http/context';
-import { conflict } from '../../http/refusal';
-import { createOnce, freshChanges } from '../../http/writes';
+import type { MemberContext } from '../../http/context';
+import { createOnce } from '../../http/writes';
 import { deleteSubjects } from '../deletion';
 import { publishChange } from '../live';
+import { notify } from '../notices';
 import { doneAtIn, findEnd, keyIn, type Gap } from './cardOrder';
 import { adjustCounts } from './counts';
 import { getTask, lockTask } from './getTask';
 import { recordHistory } from './history';
-import { chosenMember } from './members';
-import { moveTask } from './moveTask';
-import { notifyAssignee } from './notices';
-import { chosenColumn, lockBoard } from './outline';
-import { abilitiesOnTask, assertEditable, assertInUse, assertManageable } from './policy';
+import { assignerFor, chosenAssignee } from './members';
+import { assertLabels, chosenColumn, lockBoard } from './outline';
+import { abilitiesOnTask, assertManageable, assertWorkable } from './policy';
 import { taskSubject } from './subject';
 import { tasks } from './tables';
 
-type Revision = Omit<TaskEdit, 'columnId' | 'beforeTaskId'>;
-
-const REVISABLE = ['title', 'description', 'assigneeId', 'dueDate', 'progress'] as const;
-const UNSET = { description: null, assigneeId: null, dueDate: null, archivedAt: null, version: 1 };
-
-async function chosenAssignee(
-  context: Context,
-  board: BoardOutline,
-  id: string | null | undefined,
-): Promise<Assignee | null> {
-  if (!id) return null;
-  return { member: await chosenMember(context, board, id, 'assigneeId'), hasAccess: true };
-}
+const UNSET = {
+  description: null,
+  descriptionFormat: 'markdown',
+  assigneeId: null,
+  dueDate: null,
+  labelIds: [],
+  checklist: [],
+  stepCount: 0,
+  doneStepCount: 0,
+  commentCount: 0,
+  archivedAt: null,
+  watching: true,
+  version: 1,
+} satisfies Partial<Task>;
 
 /** The task as it will be once stored, so that the reply needs no further read. */
 async function draftTask(
@@ -51,6 +43,7 @@ async function draftTask(
 ): Promise<Task> {
   const { now, caller } = context;
   const column = chosenColumn(board.columns, fields.columnId ?? board.columns[0]?.id, 'columnId');
+  assertLabels(board, fields.labelIds, 'labelIds');
   const assignee = await chosenAssignee(context, board, fields.assigneeId);
   const doneAt = doneAtIn(column, null, now);
   const task = {
@@ -66,7 +59,6 @@ async function draftTask(
     ownProgress,
     progress: progressOf({ ownProgress, doneAt }),
     doneAt,
-    checklist: [],
     updatedAt: now,
   };
   return { ...task, can: abilitiesOnTask(task, caller) };
@@ -77,69 +69,33 @@ export async function createTask(
   boardId: string,
   fields: NewTask,
 ): Promise<Task> {
+  const { db, caller } = context;
   const [board, gap] = await Promise.all([
     lockBoard(context, boardId),
     findEnd(context, boardId, fields.columnId),
   ]);
-  assertInUse(board);
+  assertWorkable(board, caller);
   const task = await draftTask(context, board, gap, fields);
+  const { id, title, assigneeId } = task;
 
-  const row = { ...task, sortKey: keyIn(gap), searchText: fold(task.title) };
-  const isNew = await createOnce(context.db, tasks, ['creatorId', 'boardId'], row);
-  if (!isNew) return getTask(context, task.id);
-  recordHistory(context, [{ taskId: task.id, change: 'created', to: task.title }]);
+  const isNew = await createOnce(db, tasks, ['creatorId', 'boardId'], {
+    ...task,
+    sortKey: keyIn(gap),
+    searchText: fold(title),
+    assignerId: assignerFor(assigneeId, caller),
+  });
+  if (!isNew) return getTask(context, id);
+  recordHistory(context, [{ taskId: id, change: 'created', to: title }]);
   adjustCounts(context, boardId, [], [task]);
   publishChange(context, taskSubject, task);
-  await notifyAssignee(context, task);
-  return task;
-}
-
-async function reviseTask(context: MemberContext, stored: Task, revision: Revision): Promise<Task> {
-  const { id } = stored;
-  assertEditable(stored);
-  const changes = freshChanges(stored, revision);
-  if (isEmpty(changes)) return stored;
-
-  const { progress: ownProgress, ...fields } = changes;
-  if (ownProgress !== undefined && stored.doneAt) {
-    const message = 'A task in a done column is at 100%. Move it to change its progress.';
-    throw conflict('task_done', message, { progress: message });
+  if (assigneeId) {
+    await notify(context, [assigneeId], {
+      kind: 'task_assigned',
+      subjectKind: 'task',
+      subjectId: id,
+    });
   }
-  await chosenAssignee(context, stored.board, changes.assigneeId);
-  const revised = { ...stored, ...changes };
-  await context.db
-    .update(tasks)
-    .set({
-      ...fields,
-      ownProgress,
-      searchText: fold(revised.title),
-      updatedAt: context.now,
-      version: stored.version + 1,
-    })
-    .where(eq(tasks.id, id));
-  recordHistory(
-    context,
-    REVISABLE.filter((field) => field in changes).map((change) => ({
-      taskId: id,
-      change,
-      from: stored[change],
-      to: revised[change],
-    })),
-  );
-  if (changes.assigneeId) await notifyAssignee(context, revised);
-  publishChange(context, taskSubject, stored);
-  return getTask(context, id);
-}
-
-export async function editTask(
-  context: MemberContext,
-  id: string,
-  { columnId, beforeTaskId = null, ...revision }: TaskEdit,
-): Promise<Task> {
-  const task = await (columnId
-    ? moveTask(context, { id, columnId, beforeTaskId })
-    : lockTask(context, id));
-  return reviseTask(context, task, revision);
+  return task;
 }
 
 export async function deleteTask(context: MemberContext, id: string): Promise<void> {

@@ -9,7 +9,7 @@ import type { BoardFilter } from '../hooks/boards';
 import type { CardChoices } from '../hooks/cards';
 
 export const EVERY_BOARD: BoardFilter = { archived: false };
-export const EVERY_CARD: CardChoices = { ownerKeys: [], dueGroups: [] };
+export const EVERY_CARD: CardChoices = { ownerKeys: [], labelKeys: [], dueGroups: [] };
 
 interface FilterProps<Filter> {
   filter: Filter;

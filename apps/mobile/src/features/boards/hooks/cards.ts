@@ -15,7 +15,7 @@ import { boardKey } from './boards';
 import { useEditTask } from './tasks';
 import { useToday } from './today';
 
-export type CardChoices = Pick<CardFilter, 'ownerKeys' | 'dueGroups'>;
+export type CardChoices = Pick<CardFilter, 'ownerKeys' | 'labelKeys' | 'dueGroups'>;
 
 /** A board's cards. A move shows at once, and is taken back if the server refuses it. */
 export function useCards(board: BoardDetail): [cards: ShownCard[], move: (move: CardMove) => void] {

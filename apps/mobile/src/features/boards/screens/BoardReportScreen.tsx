@@ -1,11 +1,11 @@
 import {
-  openCardsByOwner,
-  overdueCards,
-  shownCards,
+  needsOwner,
+  reportOf,
   type BoardDetail,
-  type ShownCard,
+  type CardGroup,
+  type Report,
 } from '@office/core/boards';
-import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useMemo, useState, type ComponentProps, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -18,17 +18,26 @@ import { useAppNavigation } from '@/navigation/useAppNavigation';
 
 import { useBoard, useDoneByWeek } from '../hooks/boards';
 import { useToday } from '../hooks/today';
+import { groupName } from '../wording';
 
 const AT_A_TIME = 10;
 const formatWeek = formatter({ day: 'numeric', month: 'short' });
 
-function Panel({ title, children }: { title: string; children: ReactNode }): ReactElement {
+interface PanelProps {
+  title: string;
+  /** What its figures count. */
+  note?: string;
+  children: ReactNode;
+}
+
+function Panel({ title, note, children }: PanelProps): ReactElement {
   return (
     <Card>
       <Text variant="cardTitle" role="heading" aria-level={2}>
         {title}
       </Text>
       {children}
+      {note ? <Text variant="meta">{note}</Text> : null}
     </Card>
   );
 }
@@ -69,82 +78,117 @@ function FirstFew<Item>({ of: items, children }: FirstFewProps<Item>): ReactElem
   );
 }
 
-function Overdue({ cards }: { cards: ShownCard[] }): ReactElement {
+function Overdue({ overdue }: Pick<Report, 'overdue'>): ReactElement {
   const { t } = useTranslation('boards');
   const navigation = useAppNavigation();
-  const overdue = overdueCards(cards, useToday().date);
-
   return (
     <Section title={t('report.overdue', { count: overdue.length })}>
       <FirstFew of={overdue}>
         {(shown) =>
-          shown.map(({ id, title, dueDate, assignee }) => (
-            <ListRow
-              key={id}
-              title={title}
-              detail={t('report.wasDue', {
-                date: formatDate(dueDate),
-                name: assignee ? nameOf(assignee.member) : t('task.noOwner'),
-              })}
-              onPress={() => navigation.navigate('Task', { id })}
-            />
-          ))
+          shown.map((card) => {
+            const owner = card.assignee ? nameOf(card.assignee.member) : t('task.noOwner');
+            return (
+              <ListRow
+                key={card.id}
+                title={card.title}
+                detail={t('report.wasDue', {
+                  date: formatDate(card.dueDate),
+                  name: needsOwner(card) ? t('task.needsOwner') : owner,
+                })}
+                onPress={() => navigation.navigate('Task', { id: card.id })}
+              />
+            );
+          })
         }
       </FirstFew>
     </Section>
   );
 }
 
-function Report({ board }: { board: BoardDetail }): ReactElement {
+function barsOf(groups: CardGroup[]): BreakdownProps['bars'] {
+  return groups.map((group) => ({ label: groupName(group), value: group.cards.length }));
+}
+
+type BreakdownProps = Omit<PanelProps, 'children'> &
+  Pick<ComponentProps<typeof BarChart>, 'bars' | 'color'>;
+
+function Breakdown({ bars, color, ...panel }: BreakdownProps): ReactElement {
+  return (
+    <Panel {...panel}>
+      <FirstFew of={bars}>
+        {(shown) => <BarChart horizontal color={color} label={panel.title} bars={shown} />}
+      </FirstFew>
+    </Panel>
+  );
+}
+
+function Weeks({ board }: { board: BoardDetail }): ReactElement {
   const { t } = useTranslation('boards');
   const weeks = useDoneByWeek(board.id);
-  const cards = useMemo(() => shownCards(board), [board]);
-  const byColumn = board.columns.map(({ id, name }) => ({
-    label: name,
-    value: cards.filter(({ columnId }) => columnId === id).length,
-  }));
-  const byOwner = openCardsByOwner(cards).map(({ owner, count }) => ({
-    label: owner ? nameOf(owner) : t('task.noOwner'),
-    value: count,
-  }));
+  const recent = weeks.data?.reduce((sum, { doneCount }) => sum + doneCount, 0) ?? board.doneCount;
+  const earlier = Math.max(0, board.doneCount - recent);
+  return (
+    <Panel title={t('report.byWeek')} note={t('report.byWeekNote', { count: earlier })}>
+      <Loaded query={weeks}>
+        {(counts) => (
+          <BarChart
+            horizontal
+            color="done"
+            label={t('report.byWeek')}
+            bars={counts.map(({ startDate, doneCount }) => ({
+              label: t('report.weekOf', { date: formatWeek(startDate) }),
+              value: doneCount,
+            }))}
+          />
+        )}
+      </Loaded>
+    </Panel>
+  );
+}
+
+function BoardReport({ board }: { board: BoardDetail }): ReactElement {
+  const { t } = useTranslation('boards');
+  const today = useToday();
+  const report = useMemo(() => reportOf(board, today), [board, today]);
+  const { openCount, archivedDoneCount, archivedOpenCount } = report;
+  const archived = { label: t('report.archivedDone'), value: archivedDoneCount };
 
   return (
     <StackScreen title={t('report.title')}>
       <Scroll>
-        <Panel title={board.name}>
+        <Panel
+          title={board.name}
+          note={archivedOpenCount > 0 ? t('report.uncounted', { count: archivedOpenCount }) : ''}
+        >
           <Row wrap gap="medium" style={styles.figures}>
             <ProgressRing percent={board.progress} label={t('board.progress')} />
             <Figure value={board.doneCount} label={t('report.done')} />
+            <Figure value={openCount} label={t('report.open')} />
             <Figure value={board.taskCount} label={t('report.total')} />
           </Row>
         </Panel>
-        <Panel title={t('report.byColumn')}>
-          <BarChart horizontal label={t('report.byColumn')} bars={byColumn} />
-        </Panel>
-        {byOwner.length > 0 && (
-          <Panel title={t('report.byOwner')}>
-            <FirstFew of={byOwner}>
-              {(bars) => (
-                <BarChart horizontal color="link" label={t('report.byOwner')} bars={bars} />
-              )}
-            </FirstFew>
-          </Panel>
+        <Breakdown
+          title={t('report.byColumn')}
+          bars={[...barsOf(report.byColumn), ...(archivedDoneCount > 0 ? [archived] : [])]}
+        />
+        {openCount > 0 && (
+          <Breakdown
+            title={t('report.byOwner')}
+            note={t('report.byOwnerNote')}
+            color="link"
+            bars={barsOf(report.openByOwner)}
+          />
         )}
-        <Panel title={t('report.byWeek')}>
-          <Loaded query={weeks}>
-            {(counts) => (
-              <BarChart
-                color="done"
-                label={t('report.byWeek')}
-                bars={counts.map(({ startDate, doneCount }) => ({
-                  label: formatWeek(startDate),
-                  value: doneCount,
-                }))}
-              />
-            )}
-          </Loaded>
-        </Panel>
-        <Overdue cards={cards} />
+        {openCount > 0 && board.labels.length > 0 && (
+          <Breakdown
+            title={t('report.byLabel')}
+            note={t('report.byLabelNote')}
+            color="inProgress"
+            bars={barsOf(report.openByLabel)}
+          />
+        )}
+        <Weeks board={board} />
+        <Overdue overdue={report.overdue} />
       </Scroll>
     </StackScreen>
   );
@@ -153,7 +197,7 @@ function Report({ board }: { board: BoardDetail }): ReactElement {
 export function BoardReportScreen({ route }: ScreenProps<'BoardReport'>): ReactElement {
   return (
     <LoadedScreen query={useBoard(route.params.id)}>
-      {(board) => <Report board={board} />}
+      {(board) => <BoardReport board={board} />}
     </LoadedScreen>
   );
 }

@@ -39,7 +39,7 @@ function OpenBoard({ board }: { board: BoardDetail }): ReactElement {
         contentContainerStyle={styles.page}
       >
         <Stack gap="small" style={[layout.gutter, styles.head]}>
-          {!board.can.work && (
+          {board.archivedAt !== null && (
             <ArchivedBanner of="board" onRestore={board.can.manage ? restore : undefined} />
           )}
           <Row wrap gap="medium">

@@ -43,3 +43,13 @@ export async function historyOf(person, task) {
   const { items } = await person.get(`/tasks/${task.id}/events?limit=100`);
   return items.map(({ change, from, to }) => [change, from, to]).reverse();
 }
+
+/** The kinds of a person's notices about a board and its cards, in order of name. */
+export async function noticesOn(person, { id, cards }) {
+  const ids = [id, ...Object.values(cards).map((card) => card.id)];
+  const { items } = await person.get('/inbox?limit=100');
+  return items
+    .filter(({ subjectId }) => ids.includes(subjectId))
+    .map(({ kind }) => kind)
+    .sort();
+}
