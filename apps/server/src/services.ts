@@ -2,14 +2,15 @@ import type { Instant } from '@office/core/common';
 import type { Logger } from 'pino';
 
 import type { Database } from './db/database';
-import type { Mailer } from './mail/mailer';
+import type { Mailer, MailLimits } from './mail/mailer';
 
 /** The operator's settings that the API obeys. */
 export interface ApiConfig {
   /** An origin, with no trailing slash. */
   publicUrl: string;
-  /** Lower-case domains, or `*` for any. */
+  /** Lower-case domains in ASCII, or `*` for any. */
   allowedEmailDomains: string[];
+  mailLimits: MailLimits;
   /** The origins, besides `publicUrl`, that phone apps present with a passkey. */
   passkeyAppOrigins: string[];
   rateLimitPerMinute: number;

@@ -36,6 +36,13 @@ program
     (await import('./restore')).restore(readLocation(process.env), file),
   );
 
+program
+  .command('test-mail <address>')
+  .description('send a test message through SMTP_URL')
+  .action(async (address: string) =>
+    (await import('./testMail')).sendTestMail(readSettings(process.env), address),
+  );
+
 // Whatever a command writes holds the company's data.
 process.umask(0o077);
 

@@ -14,6 +14,7 @@ it('has safe defaults, and takes a blank setting as unset', () => {
     api: {
       publicUrl: 'http://localhost:3000',
       allowedEmailDomains: ['*'],
+      mailLimits: { connections: 3, perMinute: 30, perDay: 2000 },
       rateLimitPerMinute: 1200,
       trustedProxies: [],
     },
@@ -23,7 +24,8 @@ it('has safe defaults, and takes a blank setting as unset', () => {
 it('tidies what the operator wrote', () => {
   const { api } = readSettings({
     PUBLIC_URL: 'https://Office.Acme.test/',
-    ALLOWED_EMAIL_DOMAINS: 'Acme.test, partner.test',
+    ALLOWED_EMAIL_DOMAINS: 'Acme.test, Bücher.example',
+    MAIL_PER_MINUTE: '600',
     TRUSTED_PROXIES: 'loopback, 192.0.2.0/24',
     ANDROID_PACKAGE: 'test.acme.office',
     ANDROID_CERT_FINGERPRINTS: Array(32).fill('ff').join(':'),
@@ -31,7 +33,8 @@ it('tidies what the operator wrote', () => {
 
   expect(api).toMatchObject({
     publicUrl: 'https://office.acme.test',
-    allowedEmailDomains: ['acme.test', 'partner.test'],
+    allowedEmailDomains: ['acme.test', 'xn--bcher-kva.example'],
+    mailLimits: { perMinute: 600 },
     trustedProxies: ['loopback', '192.0.2.0/24'],
     passkeyAppOrigins: [`android:apk-key-hash:${'_'.repeat(42)}8`],
   });
@@ -53,6 +56,7 @@ it.each([
   ['MAIL_FROM', { SMTP_URL: 'smtp://mail.test', ALLOWED_EMAIL_DOMAINS: '*' }],
   ['ALLOWED_EMAIL_DOMAINS', { SMTP_URL: 'smtp://mail.test', MAIL_FROM: 'office@acme.test' }],
   ['ALLOWED_EMAIL_DOMAINS', { ALLOWED_EMAIL_DOMAINS: '@acme.test' }],
+  ['MAIL_CONNECTIONS', { MAIL_CONNECTIONS: '0' }],
   ['RATE_LIMIT_PER_MINUTE', { RATE_LIMIT_PER_MINUTE: '0' }],
   ['TRUSTED_PROXIES', { TRUSTED_PROXIES: 'nginx' }],
   ['ANDROID_CERT_FINGERPRINTS', { ANDROID_PACKAGE: 'test.acme.office' }],

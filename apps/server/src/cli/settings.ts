@@ -1,4 +1,5 @@
 import { resolve } from 'node:path';
+import { domainToASCII } from 'node:url';
 
 import proxyAddr from 'proxy-addr';
 import { z } from 'zod';
@@ -6,6 +7,7 @@ import { z } from 'zod';
 import type { DatabaseLocation } from '../db/open';
 import { androidOrigin, type PhoneApps } from '../http/wellKnown';
 import { isLoopback } from '../loopback';
+import { DEFAULT_MAIL_LIMITS } from '../mail/mailer';
 import type { SmtpSettings } from '../mail/smtp';
 import type { ApiConfig } from '../services';
 
@@ -56,13 +58,15 @@ const PublicUrl = z
 
 const Domain = z
   .string()
-  .toLowerCase()
+  .overwrite(domainToASCII)
   .regex(/^(\*|[a-z\d-]+(\.[a-z\d-]+)+)$/, 'must be domains such as example.com, or *');
 
 const Fingerprint = z
   .string()
   .toUpperCase()
   .regex(/^([\dA-F]{2}:){31}[\dA-F]{2}$/, 'must be SHA-256 fingerprints, as keytool prints them');
+
+const Count = z.coerce.number('must be a whole number above 0').int().min(1);
 
 const Location = z.object({
   DATA_DIR: z.string().default('data'),
@@ -92,12 +96,11 @@ const Serving = z.object({
     .refine(isWellEncoded, UNENCODED)
     .optional(),
   MAIL_FROM: z.string().regex(/.@./, 'must be an e-mail address').optional(),
+  MAIL_CONNECTIONS: Count.default(DEFAULT_MAIL_LIMITS.connections),
+  MAIL_PER_MINUTE: Count.default(DEFAULT_MAIL_LIMITS.perMinute),
+  MAIL_PER_DAY: Count.default(DEFAULT_MAIL_LIMITS.perDay),
   ALLOWED_EMAIL_DOMAINS: listOf(Domain).optional(),
-  RATE_LIMIT_PER_MINUTE: z.coerce
-    .number('must be a whole number above 0')
-    .int()
-    .min(1)
-    .default(1200),
+  RATE_LIMIT_PER_MINUTE: Count.default(1200),
   TRUSTED_PROXIES: listOf(
     z.string().refine(isProxyRange, 'must be IP addresses or ranges, or loopback'),
   ).default([]),
@@ -146,14 +149,20 @@ export function readLocation(environment: Environment): DatabaseLocation {
 export function readSettings(environment: Environment): Settings {
   const values = parse(CompleteServing, environment);
   const { SMTP_URL: url, MAIL_FROM: from, ANDROID_CERT_FINGERPRINTS: fingerprints = [] } = values;
+  const publicUrl = values.PUBLIC_URL ?? new URL(`http://localhost:${values.PORT}`).origin;
   return {
     ...readLocation(environment),
     host: values.HOST,
     port: values.PORT,
     logLevel: values.LOG_LEVEL,
     api: {
-      publicUrl: values.PUBLIC_URL ?? new URL(`http://localhost:${values.PORT}`).origin,
+      publicUrl,
       allowedEmailDomains: values.ALLOWED_EMAIL_DOMAINS ?? ['*'],
+      mailLimits: {
+        connections: values.MAIL_CONNECTIONS,
+        perMinute: values.MAIL_PER_MINUTE,
+        perDay: values.MAIL_PER_DAY,
+      },
       passkeyAppOrigins: fingerprints.map(androidOrigin),
       rateLimitPerMinute: values.RATE_LIMIT_PER_MINUTE,
       trustedProxies: values.TRUSTED_PROXIES,
@@ -163,7 +172,7 @@ export function readSettings(environment: Environment): Settings {
       androidPackage: values.ANDROID_PACKAGE,
       androidFingerprints: fingerprints,
     },
-    smtp: url && from ? { url, from } : undefined,
+    smtp: url && from ? { url, from, publicUrl } : undefined,
   };
 }
 
