@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { Id, Instant, pageOf, PageQuery, QueryFlag, type Endpoint } from '../common';
+import { Id, Instant, pageOf, PageQuery, PlainDate, QueryFlag, type Endpoint } from '../common';
 import { NoticeKind } from '../notices';
 import { Person } from '../organization';
 import { SubjectKind } from '../subjects';
@@ -17,6 +17,9 @@ export const Notice = z.object({
   title: z.string(),
   /** The number of the comment or post that it is about. */
   entryNumber: z.int().nullable(),
+  /** The dates of a series that it is about. Without a last one, it is about all that follow. */
+  firstDate: PlainDate.nullable(),
+  lastDate: PlainDate.nullable(),
   actorId: Id,
   actor: Person,
   createdAt: Instant,

@@ -1,2 +1,3 @@
 export * from './contracts';
+export * from './noticeTitle';
 export * from './wording';

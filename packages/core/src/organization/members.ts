@@ -36,20 +36,32 @@ export const Person = z.object({
 });
 export type Person = z.infer<typeof Person>;
 
-/** In the member's own zone. Days run from 0 for Sunday to 6 for Saturday. */
-export const WorkingHours = z
-  .object({
-    days: z
-      .array(wholeNumber(0, 6))
-      .max(7)
-      .overwrite((days) => [...new Set(days)].sort()),
-    start: ClockTime,
-    end: ClockTime,
-  })
-  .refine(({ start, end }) => end > start, {
+/** From 0 for Sunday to 6 for Saturday. */
+const Weekday = wholeNumber(0, 6);
+
+/** Hours that end before they start run into the next day. */
+const Shift = z
+  .object({ start: ClockTime, end: ClockTime })
+  .refine(({ start, end }) => end !== start, {
     path: ['end'],
-    error: 'The end must be after the start.',
+    error: 'The end must differ from the start.',
   });
+
+/** In the member's own zone. */
+export const WorkingHours = Shift.safeExtend({
+  days: z
+    .array(Weekday)
+    .max(7)
+    .overwrite((days) => [...new Set(days)].sort()),
+  /** For the working days whose hours are not the usual ones. */
+  otherHours: z
+    .array(Shift.safeExtend({ day: Weekday }))
+    .refine(
+      (shifts) => new Set(shifts.map(({ day }) => day)).size === shifts.length,
+      'Name each day once.',
+    )
+    .optional(),
+});
 export type WorkingHours = z.infer<typeof WorkingHours>;
 
 export const Member = Person.extend({

@@ -126,6 +126,13 @@ export const strings = {
     noWorkingDays: 'No working days',
     start: 'Work starts',
     end: 'Work ends',
+    nextDay: 'On the next day.',
+    otherHours: {
+      add: 'Other hours on one day',
+      start: '{{day}} from',
+      end: '{{day}} until',
+      remove: 'Use the usual hours on {{day}}',
+    },
     addPhoto: 'Add a photo',
     changePhoto: 'Change photo',
     removePhoto: 'Remove photo',

@@ -32,6 +32,8 @@ export function inboxOf(subjects: Subject[]): Inbox {
         subjectId: notices.subjectId,
         title: subjectTitle(subjects, viewer),
         entryNumber: notices.entryNumber,
+        firstDate: notices.firstDate,
+        lastDate: notices.lastDate,
         actorId: notices.actorId,
         actor: personOf(notices.actorId),
         createdAt: notices.createdAt,

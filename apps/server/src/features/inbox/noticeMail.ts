@@ -1,4 +1,4 @@
-import { NOTICE_HEADLINES, noticePath, type Notice } from '@office/core/inbox';
+import { NOTICE_HEADLINES, noticePath, noticeTitle, type Notice } from '@office/core/inbox';
 
 import type { Mail } from '../../mail/mailer';
 
@@ -8,9 +8,14 @@ function oneLine(words: string): string {
   return words.replace(/\s+/g, ' ');
 }
 
-function sentenceOf({ kind, actor, title }: Notice): string {
+function inWords(date: string): string {
+  return new Date(date).toLocaleDateString('en-GB', { dateStyle: 'long', timeZone: 'UTC' });
+}
+
+function sentenceOf(notice: Notice): string {
+  const { kind, actor } = notice;
   const headline = NOTICE_HEADLINES[kind].replace('{{actor}}', () => actor.displayName);
-  return oneLine(`${headline}: ${title}`);
+  return oneLine(`${headline}: ${noticeTitle(notice, inWords)}`);
 }
 
 /** One plain e-mail for a member's notices. Nothing when there are none. */

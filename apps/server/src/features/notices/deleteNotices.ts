@@ -1,11 +1,12 @@
 import type { SubjectKind } from '@office/core/subjects';
-import { and, eq, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, type SQL } from 'drizzle-orm';
 
 import type { Db } from '../../db/database';
 import { isAnyOf } from '../../db/sql';
 import type { Context } from '../../http/context';
 import { publishToMembers } from '../live';
 import { about, type NoticeEntry } from './markRead';
+import type { Recipients } from './notify';
 import { noticePreferences, notices } from './tables';
 
 async function deleteNotices(db: Db, which: SQL | undefined): Promise<void> {
@@ -17,8 +18,21 @@ async function deleteNotices(db: Db, which: SQL | undefined): Promise<void> {
   if (deleted[0]) publishToMembers(db, recipientIds, { kind: 'notice', id: deleted[0].subjectId });
 }
 
-export function deleteNoticesAbout(db: Db, kind: SubjectKind, ids: string[]): Promise<void> {
-  return deleteNotices(db, and(eq(notices.subjectKind, kind), isAnyOf(notices.subjectId, ids)));
+/** Those to some members, or all. */
+export function deleteNoticesAbout(
+  db: Db,
+  kind: SubjectKind,
+  ids: string[],
+  recipients?: Recipients,
+): Promise<void> {
+  return deleteNotices(
+    db,
+    and(
+      eq(notices.subjectKind, kind),
+      isAnyOf(notices.subjectId, ids),
+      recipients && inArray(notices.recipientId, recipients),
+    ),
+  );
 }
 
 /** Takes back the notices of one comment or post: those to some members, or all. */

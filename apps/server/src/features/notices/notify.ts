@@ -1,5 +1,5 @@
 import { limitedTo } from '@office/core/audiences';
-import { MINUTE, shiftInstant, type Instant } from '@office/core/common';
+import { MINUTE, shiftInstant, type Instant, type PlainDate } from '@office/core/common';
 import type { NoticeKind } from '@office/core/notices';
 import type { SubjectKind } from '@office/core/subjects';
 import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
@@ -26,6 +26,9 @@ interface Cause extends NoticeSubject {
   kind: NoticeKind;
   /** The comment or post that it is about. A member gets only the first notice about each. */
   entryNumber?: number;
+  /** The dates of a series that it is about. */
+  firstDate?: PlainDate | null;
+  lastDate?: PlainDate | null;
 }
 
 interface Draft extends Omit<Cause, 'subjectId' | 'entryNumber'> {
@@ -49,7 +52,15 @@ interface Told {
 
 function draftOf({ now, caller }: MemberContext, cause: Omit<Cause, 'subjectId'>): Draft {
   const mailAt = shiftInstant(now, MAIL_DELAY_MS);
-  return { entryNumber: null, ...cause, actorId: caller.memberId, now, mailAt };
+  return {
+    entryNumber: null,
+    firstDate: null,
+    lastDate: null,
+    ...cause,
+    actorId: caller.memberId,
+    now,
+    mailAt,
+  };
 }
 
 /** `pairs` selects a recipient's id and a subject's. */
@@ -58,13 +69,15 @@ function insertNotices(
   draft: Bound<Draft>,
   pairs: SQL,
 ): Query<Told[]> & PromiseLike<Told[]> {
-  const { kind, subjectKind, entryNumber, actorId, now, mailAt } = draft;
+  const { kind, subjectKind, entryNumber, firstDate, lastDate, actorId, now, mailAt } = draft;
   // Only organizers may know who gave up a seat, so that notice names nobody else.
   const namedId = sql`case ${kind}::text when 'seat_given' then recipient_id else ${actorId} end`;
   const written = db.$with('written', {}).as(sql`
     insert into ${notices}
-      (recipient_id, subject_id, actor_id, kind, subject_kind, entry_number, created_at, mail_at)
-    select recipient_id, subject_id, ${namedId}, ${kind}, ${subjectKind}, ${entryNumber}, ${now}, ${mailAt}
+      (recipient_id, subject_id, actor_id, kind, subject_kind, entry_number, created_at, mail_at,
+       first_date, last_date)
+    select recipient_id, subject_id, ${namedId}, ${kind}, ${subjectKind}, ${entryNumber}, ${now}, ${mailAt},
+      ${firstDate}, ${lastDate}
     from (select distinct * from (${pairs}) as pair) as pair (recipient_id, subject_id)
     where recipient_id <> ${actorId} and not exists (
       select from ${preferences}

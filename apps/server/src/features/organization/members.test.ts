@@ -93,7 +93,12 @@ describe('a profile', () => {
       title: 'Buyer',
       workPhone: '+49 30 901820',
       timeZone: 'Africa/Cairo',
-      workingHours: { days: [0, 1, 2], start: '08:00', end: '14:30' },
+      workingHours: {
+        days: [0, 1, 2],
+        start: '22:00',
+        end: '06:30',
+        otherHours: [{ day: 2, start: '08:00', end: '14:30' }],
+      },
     };
     const roleId = company.roleId('Administrator');
     await member.patch('/me', { ...edit, roleId });
@@ -118,7 +123,7 @@ describe('a profile', () => {
     ['displayName', { displayName: 'a\0b' }],
     ['workPhone', { workPhone: 'ask reception' }],
     ['timeZone', { timeZone: 'Mars/Olympus' }],
-    ['workingHours.end', { workingHours: { days: [1], start: '17:00', end: '09:00' } }],
+    ['workingHours.end', { workingHours: { days: [1], start: '09:00', end: '09:00' } }],
     ['workingHours.days.0', { workingHours: { days: [7], start: '09:00', end: '17:00' } }],
   ])('names a bad %s and stores nothing', async (field, bad) => {
     const before = await member.get('/me');

@@ -1,11 +1,11 @@
 import type { Instant } from '@office/core/common';
-import type { Notice } from '@office/core/inbox';
+import { noticeTitle, type Notice } from '@office/core/inbox';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Avatar, Card, Fact, nameOf, Row, Stack, Text } from '@/components';
-import { formatAgo } from '@/i18n/dates';
+import { formatAgo, formatDay } from '@/i18n/dates';
 import { subjects } from '@/navigation/subjects';
 import { colors, radius } from '@/theme';
 
@@ -27,7 +27,7 @@ export function NoticeCard({ notice, now, onPress }: NoticeCardProps): ReactElem
             {t(`headlines.${notice.kind}`, { actor: nameOf(notice.actor) })}
           </Text>
           <Text variant={isUnread ? 'strong' : 'label'} color={isUnread ? 'accentText' : 'body'}>
-            {notice.title}
+            {noticeTitle(notice, formatDay)}
           </Text>
           <Fact icon={subjects[notice.subjectKind].icon} text={formatAgo(notice.createdAt, now)} />
         </Stack>

@@ -1,11 +1,21 @@
 import { shiftDate, wallClockAt } from '@office/core/common';
 import type { Member, ProfileEdit } from '@office/core/organization';
-import type { ReactElement } from 'react';
-import { useController } from 'react-hook-form';
+import { useState, type ReactElement } from 'react';
+import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
-import { Chip, FactTile, FactTiles, Row } from '@/components';
-import { Field, type CheckedForm } from '@/components/form';
+import {
+  Button,
+  Chip,
+  FactTile,
+  FactTiles,
+  IconButton,
+  OptionSheet,
+  Row,
+  Stack,
+} from '@/components';
+import { Field, MomentField, type CheckedForm } from '@/components/form';
 import { useNow } from '@/hooks/useNow';
 import { firstDayOfWeek, formatTime, formatWeekday, formatZone } from '@/i18n/dates';
 
@@ -14,6 +24,10 @@ const WEEK = Array.from({ length: 7 }, (_, offset) => (firstDayOfWeek + offset) 
 
 const dayName = (day: number): string => formatWeekday(shiftDate(A_SUNDAY, day));
 const clock = (time: string): string => formatTime(`${A_SUNDAY}T${time}`);
+
+function hoursInWords({ start, end }: Record<'start' | 'end', string>): string {
+  return `${clock(start)} – ${clock(end)}`;
+}
 
 /** An unbroken run of days is named by its ends. */
 function daysInWords(days: number[]): string {
@@ -25,7 +39,9 @@ function daysInWords(days: number[]): string {
 export function WorkingTime({ member }: { member: Member }): ReactElement {
   const { t } = useTranslation('organization');
   const { timeZone } = member;
-  const { days, start, end } = member.workingHours;
+  const { days, otherHours = [], ...usual } = member.workingHours;
+  const differing = otherHours.filter(({ day }) => days.includes(day));
+  const usualDays = days.filter((day) => !differing.some((other) => other.day === day));
   return (
     <FactTiles>
       <FactTile
@@ -35,18 +51,21 @@ export function WorkingTime({ member }: { member: Member }): ReactElement {
       />
       <FactTile
         label={t('profile.workingHours')}
-        value={days.length > 0 ? `${clock(start)} – ${clock(end)}` : t('profile.noWorkingDays')}
-        detail={daysInWords(days)}
+        value={days.length > 0 ? hoursInWords(usual) : t('profile.noWorkingDays')}
+        detail={[
+          daysInWords(usualDays),
+          ...differing.map((other) => `${dayName(other.day)} ${hoursInWords(other)}`),
+        ].join('\n')}
       />
     </FactTiles>
   );
 }
 
-export function WorkingDaysField({
-  form,
-}: {
+interface ProfileFormProps {
   form: CheckedForm<Required<ProfileEdit>>;
-}): ReactElement {
+}
+
+function WorkingDaysField({ form }: ProfileFormProps): ReactElement {
   const { t } = useTranslation('organization');
   const { field } = useController({ control: form.control, name: 'workingHours.days' });
   const days = field.value;
@@ -73,3 +92,84 @@ export function WorkingDaysField({
     </Field>
   );
 }
+
+function OtherHoursFields({ form }: ProfileFormProps): ReactElement {
+  const { t } = useTranslation('organization');
+  const [isChoosing, setChoosing] = useState(false);
+  const {
+    days,
+    start,
+    end,
+    otherHours = [],
+  } = useWatch({ control: form.control, name: 'workingHours' });
+  const usualDays = WEEK.filter(
+    (day) => days.includes(day) && !otherHours.some((other) => other.day === day),
+  );
+
+  function change(shifts: typeof otherHours): void {
+    form.setValue('workingHours.otherHours', shifts, { shouldDirty: true });
+  }
+
+  return (
+    <>
+      {otherHours.map(({ day }, index) => (
+        <Row key={day} style={styles.otherDay}>
+          {(['start', 'end'] as const).map((edge) => (
+            <Stack key={edge} fill>
+              <MomentField
+                form={form}
+                name={`workingHours.otherHours.${index}.${edge}`}
+                mode="time"
+                label={t(`profile.otherHours.${edge}`, { day: dayName(day) })}
+              />
+            </Stack>
+          ))}
+          <IconButton
+            icon="close-circle"
+            color="muted"
+            label={t('profile.otherHours.remove', { day: dayName(day) })}
+            onPress={() => change(otherHours.filter((other) => other.day !== day))}
+          />
+        </Row>
+      ))}
+      {usualDays.length > 1 && (
+        <Button
+          compact
+          kind="quiet"
+          icon="add"
+          label={t('profile.otherHours.add')}
+          onPress={() => setChoosing(true)}
+        />
+      )}
+      {isChoosing && (
+        <OptionSheet
+          title={t('profile.otherHours.add')}
+          options={usualDays.map((day) => ({ value: day, label: dayName(day) }))}
+          onChoose={(day) => change([...otherHours, { day, start, end }])}
+          onClose={() => setChoosing(false)}
+        />
+      )}
+    </>
+  );
+}
+
+export function WorkingHoursFields({ form }: ProfileFormProps): ReactElement {
+  const { t } = useTranslation('organization');
+  const { start, end } = useWatch({ control: form.control, name: 'workingHours' });
+  return (
+    <>
+      <WorkingDaysField form={form} />
+      <MomentField form={form} name="workingHours.start" mode="time" label={t('profile.start')} />
+      <MomentField
+        form={form}
+        name="workingHours.end"
+        mode="time"
+        label={t('profile.end')}
+        hint={end < start ? t('profile.nextDay') : undefined}
+      />
+      <OtherHoursFields form={form} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ otherDay: { alignItems: 'flex-end' } });

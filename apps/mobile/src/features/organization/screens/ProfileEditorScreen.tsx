@@ -4,18 +4,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Avatar, Button, Row } from '@/components';
-import {
-  choosePicture,
-  FormScreen,
-  MomentField,
-  TextField,
-  useEditor,
-  ZoneField,
-} from '@/components/form';
+import { choosePicture, FormScreen, TextField, useEditor, ZoneField } from '@/components/form';
 import { useGoBack } from '@/navigation/useGoBack';
 
 import { useMembership } from '../components/MembershipProvider';
-import { WorkingDaysField } from '../components/WorkingTime';
+import { WorkingHoursFields } from '../components/WorkingTime';
 import { useEditProfile, useSetPhoto } from '../hooks/members';
 
 const PHOTO_SHAPE = { side: 320, square: true };
@@ -97,9 +90,7 @@ export function ProfileEditorScreen(): ReactElement {
         autoComplete="tel"
       />
       <ZoneField form={form} name="timeZone" label={t('profile.zone')} />
-      <WorkingDaysField form={form} />
-      <MomentField form={form} name="workingHours.start" mode="time" label={t('profile.start')} />
-      <MomentField form={form} name="workingHours.end" mode="time" label={t('profile.end')} />
+      <WorkingHoursFields form={form} />
     </FormScreen>
   );
 }

@@ -1,11 +1,12 @@
-import { noticePath } from '@office/core/inbox';
+import { noticePath, noticeTitle } from '@office/core/inbox';
 
 import { queryClient } from '@/api/queryClient';
 import { nameOf } from '@/components';
 import { i18n } from '@/i18n';
+import { formatDay } from '@/i18n/dates';
 import { storageArea } from '@/platform/storage';
-import { notifier } from './notifier';
 
+import { notifier } from './notifier';
 import { sources } from './sources';
 
 const known = storageArea('notices');
@@ -27,7 +28,7 @@ export async function announceNotices({ bellInSight }: { bellInSight: boolean })
       notifier.show({
         key: `notice/${notice.id}`,
         title: i18n.t(`inbox:headlines.${notice.kind}`, { actor: nameOf(notice.actor) }),
-        body: notice.title,
+        body: noticeTitle(notice, formatDay),
         path: noticePath(notice),
       }),
     ),
