@@ -6,8 +6,12 @@ import type { Notice } from './contracts';
 export const NOTICE_HEADLINES = {
   meeting_added: '{{actor}} added you to a meeting',
   meeting_moved: '{{actor}} moved a meeting',
+  meeting_changed: '{{actor}} changed a meeting’s place or dates',
   meeting_cancelled: '{{actor}} cancelled a meeting',
+  meeting_removed: '{{actor}} took you off a meeting',
   meeting_declined: '{{actor}} declined your meeting',
+  meeting_handed_over: '{{actor}} handed a meeting over to you',
+  room_released: '{{actor}} released the room that you booked',
   task_assigned: '{{actor}} assigned you a task',
   tasks_assigned: '{{actor}} assigned you several tasks on a board',
   task_done: '{{actor}} finished a task',
@@ -33,9 +37,11 @@ export const NOTICE_HEADLINES = {
   member_joined: 'A new member joined',
 } as const satisfies Record<NoticeKind, string>;
 
-/** The path of the screen that a notice opens. A cancelled meeting has none, so it opens the schedule. */
-export function noticePath({ kind, subjectKind, subjectId, entryNumber }: Notice): string {
-  if (kind === 'meeting_cancelled') return '/';
+/** The path of the screen that a notice opens. A meeting that is gone has none, so it opens the schedule. */
+export function noticePath(notice: Notice): string {
+  const { kind, subjectKind, subjectId, entryNumber, firstDate } = notice;
+  if (kind === 'meeting_cancelled' || kind === 'meeting_removed') return '/';
   const path = subjectPath({ kind: subjectKind, id: subjectId });
+  if (firstDate) return `${path}?occurrence=${firstDate}`;
   return entryNumber ? `${path}?entry=${entryNumber}` : path;
 }

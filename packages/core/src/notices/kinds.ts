@@ -3,8 +3,12 @@ import { z } from 'zod';
 export const NoticeKind = z.enum([
   'meeting_added',
   'meeting_moved',
+  'meeting_changed',
   'meeting_cancelled',
+  'meeting_removed',
   'meeting_declined',
+  'meeting_handed_over',
+  'room_released',
   'task_assigned',
   'tasks_assigned',
   'task_done',

@@ -40,8 +40,12 @@ export const strings = {
   kinds: {
     meeting_added: 'I am added to a meeting',
     meeting_moved: 'A meeting moves',
+    meeting_changed: 'A meeting gets another place, or more dates',
     meeting_cancelled: 'A meeting is cancelled',
+    meeting_removed: 'I am taken off a meeting',
     meeting_declined: 'Someone declines my meeting',
+    meeting_handed_over: 'A meeting is handed over to me',
+    room_released: 'My room is released',
     task_assigned: 'A task is assigned to me',
     tasks_assigned: 'Several tasks are assigned to me at once',
     task_done: 'A task that I watch is done',

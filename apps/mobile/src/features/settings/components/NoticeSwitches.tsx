@@ -12,8 +12,12 @@ import { SettingSwitch } from './SettingSwitch';
 const GROUP_OF: Record<NoticeKind, keyof typeof strings.groups> = {
   meeting_added: 'schedule',
   meeting_moved: 'schedule',
+  meeting_changed: 'schedule',
   meeting_cancelled: 'schedule',
+  meeting_removed: 'schedule',
   meeting_declined: 'schedule',
+  meeting_handed_over: 'schedule',
+  room_released: 'schedule',
   task_assigned: 'boards',
   tasks_assigned: 'boards',
   task_done: 'boards',
