@@ -4,9 +4,9 @@ import { join } from 'node:path';
 
 import { serve } from '../apps/server/src/cli/serve';
 import { readSettings } from '../apps/server/src/cli/settings';
-import { migrate } from '../apps/server/src/db/migrate';
 import { openDatabase } from '../apps/server/src/db/open';
 import { seedCompany, SIGN_INS } from '../apps/server/src/seed';
+import { upgrade } from '../apps/server/src/upgrade';
 
 const folder = await mkdtemp(join(tmpdir(), 'office-demo-'));
 try {
@@ -16,7 +16,7 @@ try {
 
   console.log('Making up a company. It is thrown away when the demo stops.');
   const database = await openDatabase(settings);
-  await migrate(database);
+  await upgrade(database);
   await seedCompany(database, { timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone });
   await database.close();
 

@@ -4,6 +4,7 @@ import { createGunzip } from 'node:zlib';
 
 import { openDatabase, type DatabaseLocation } from '../db/open';
 import { fromLines, loadSnapshot, planLoad, type Snapshot } from '../db/snapshot';
+import { rebuilds } from '../upgrade';
 import { withProgress } from './progress';
 import { describeLocation } from './settings';
 
@@ -17,7 +18,7 @@ export async function restore(location: DatabaseLocation, file: string): Promise
   console.log(describeLocation(location));
   const plan = await planLoad(withProgress('Checking', read(file)));
   const database = await openDatabase(location);
-  await loadSnapshot(database, plan, withProgress('Loading', read(file))).finally(() =>
+  await loadSnapshot(database, plan, withProgress('Loading', read(file)), rebuilds).finally(() =>
     database.close(),
   );
   console.log(`Restored from ${file}`);

@@ -8,6 +8,7 @@ import { z } from 'zod';
 import { version } from '../../../../package.json';
 import { MIGRATIONS_FOLDER } from '../paths';
 import type { Database, Db } from './database';
+import { applyRebuilds, type Rebuild } from './rebuild';
 import { onlyRow } from './sql';
 
 export const MIGRATIONS_TABLE = 'applied_migrations';
@@ -89,8 +90,14 @@ export async function applyMigrations(
   }
 }
 
-export function migrate(database: Database, migrations = readMigrations()): Promise<void> {
-  return database.transaction((db) =>
-    applyMigrations(db, migrations, ({ id }) => database.keepCopy?.(`before-${id}`)),
-  );
+/** All in one transaction, so that a failure leaves data that the earlier release still opens. */
+export function migrate(
+  database: Database,
+  migrations = readMigrations(),
+  rebuilds: Rebuild[] = [],
+): Promise<void> {
+  return database.transaction(async (db) => {
+    await applyMigrations(db, migrations, ({ id }) => database.keepCopy?.(`before-${id}`));
+    await applyRebuilds(db, rebuilds);
+  });
 }

@@ -2,6 +2,7 @@ import { sql } from 'drizzle-orm';
 
 import type { Db } from '../database';
 import { MIGRATIONS_TABLE } from '../migrate';
+import { REBUILDS_TABLE } from '../rebuild';
 
 // Read from the database and not from the code, which describes only the newest migration.
 
@@ -17,7 +18,7 @@ export async function listTables(db: Db): Promise<Table[]> {
            json_object_agg(attname, format_type(atttypid, atttypmod) order by attnum) as types
     from pg_class join pg_attribute on attrelid = pg_class.oid
     where relnamespace = quote_ident(current_schema())::regnamespace
-      and relkind = 'r' and relname <> ${MIGRATIONS_TABLE}
+      and relkind = 'r' and relname not in ${[MIGRATIONS_TABLE, REBUILDS_TABLE]}
       and attnum > 0 and not attisdropped
     group by relname
     order by relname`);

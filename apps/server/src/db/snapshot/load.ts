@@ -8,6 +8,7 @@ import {
   readMigrations,
   type Migration,
 } from '../migrate';
+import { applyRebuilds, forgetRebuilds, type Rebuild } from '../rebuild';
 import { listTables, withoutForeignKeys, type Table } from './catalogue';
 import type { Batch, Snapshot } from './format';
 
@@ -57,6 +58,7 @@ export function loadSnapshot(
   database: Database,
   plan: LoadPlan,
   snapshot: Snapshot,
+  rebuilds: Rebuild[] = [],
 ): Promise<void> {
   return database.transaction(async (db) => {
     await assertEmpty(db, plan);
@@ -67,5 +69,7 @@ export function loadSnapshot(
       for (const { name } of tables) await db.execute(sql`analyze ${sql.identifier(name)}`);
     });
     await applyMigrations(db, plan.all);
+    await forgetRebuilds(db);
+    await applyRebuilds(db, rebuilds);
   });
 }

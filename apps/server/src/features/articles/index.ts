@@ -1,3 +1,4 @@
 export { articlesOffboarding } from './offboarding';
+export { articleRebuilds } from './rebuilds';
 export { articleRoutes } from './routes';
 export { articleSubject } from './subject';

@@ -44,7 +44,11 @@ function publishTag(context: MemberContext, id: string): void {
 }
 
 /** Gives a tag the articles of others, and drops those others. */
-async function absorb({ db }: MemberContext, id: string, others: SQL | undefined): Promise<void> {
+export async function absorb(
+  { db }: Pick<MemberContext, 'db'>,
+  id: string,
+  others: SQL | undefined,
+): Promise<void> {
   await db
     .insert(articleTags)
     .select(

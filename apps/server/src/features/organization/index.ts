@@ -21,6 +21,7 @@ export {
 } from './offboarding';
 export { assertActiveMembers, peopleOf, personOf } from './people';
 export { activeColleague, holds, requirePermission } from './policy';
+export { organizationRebuilds } from './rebuilds';
 export { organizationRoutes } from './routes';
 export { memberSubject } from './subject';
 export { departments, members } from './tables';

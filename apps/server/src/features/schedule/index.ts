@@ -6,5 +6,6 @@ export {
 } from './activityItems';
 export { clearCancelledMeetings } from './deleteItem';
 export { scheduleOffboarding } from './offboarding';
+export { scheduleRebuilds } from './rebuilds';
 export { scheduleRoutes } from './routes';
 export { scheduleItemSubject } from './subject';

@@ -1,0 +1,24 @@
+import type { Database } from './db/database';
+import { migrate, readMigrations } from './db/migrate';
+import type { Rebuild } from './db/rebuild';
+import { activityRebuilds } from './features/activities';
+import { articleRebuilds } from './features/articles';
+import { boardRebuilds } from './features/boards/rebuilds';
+import { organizationRebuilds } from './features/organization';
+import { scheduleRebuilds } from './features/schedule';
+import { topicRebuilds } from './features/topics';
+
+/** They run in this order, after all migrations. */
+export const rebuilds: Rebuild[] = [
+  ...organizationRebuilds,
+  ...scheduleRebuilds,
+  ...boardRebuilds,
+  ...activityRebuilds,
+  ...articleRebuilds,
+  ...topicRebuilds,
+];
+
+/** Brings an empty database, or one of an earlier release, up to this release. */
+export function upgrade(database: Database): Promise<void> {
+  return migrate(database, readMigrations(), rebuilds);
+}
