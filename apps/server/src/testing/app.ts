@@ -6,7 +6,11 @@ import { openTestDatabase } from './database';
 import { withDraining } from './draining';
 
 /** The real app on a throw-away database, with a mailbox that tests can read. */
-export async function startTestApp({ clock = () => new Date().toISOString(), config = {} } = {}) {
+export async function startTestApp({
+  clock = () => new Date().toISOString(),
+  config = {},
+  database = undefined,
+} = {}) {
   const mails = [];
   const services = {
     config: {
@@ -17,7 +21,7 @@ export async function startTestApp({ clock = () => new Date().toISOString(), con
       trustedProxies: [],
       ...config,
     },
-    database: withDraining(await openTestDatabase()),
+    database: withDraining(database ?? (await openTestDatabase())),
     mailer: { delivery: 'mail', send: async (mail) => void mails.push(mail) },
     clock,
     log: pino({ level: 'error' }),

@@ -1,0 +1,50 @@
+import { createReadStream } from 'node:fs';
+import { createGunzip } from 'node:zlib';
+
+import { beforeAll, describe, expect, it } from 'vitest';
+
+import { fromLines, loadSnapshot, planLoad } from './db/snapshot';
+import { startTestApp } from './testing/app';
+import { clientFor } from './testing/client';
+import { openBlankDatabase } from './testing/database';
+import {
+  IDS,
+  recordingOf,
+  RELEASES,
+  repliesTo,
+  withIntendedChanges,
+  withoutNewFields,
+} from './testing/releases';
+import { brokenPromises } from './testing/releases/openapi';
+import { rebuilds } from './upgrade';
+
+describe.each(RELEASES)('a backup of release $version', ({ version }) => {
+  const { backup, now, openapi, readers } = recordingOf(version);
+  const released = Object.values(readers).map(({ replies }) => replies);
+  const idsIn = (replies) => new Set(JSON.stringify(Object.values(replies)).match(IDS));
+
+  let server;
+  beforeAll(async () => {
+    const database = await openBlankDatabase();
+    const read = () => fromLines(createReadStream(backup).pipe(createGunzip()));
+    await loadSnapshot(database, await planLoad(read()), read(), rebuilds);
+    server = await startTestApp({ clock: () => now, database });
+    return server.stop;
+  });
+
+  it.each(Object.entries(readers))('shows %s what it did, and no more', async (_name, reader) => {
+    const today = await repliesTo(server.send, reader.token, Object.keys(reader.replies));
+    const comparable = withoutNewFields(today, released);
+    for (const [path, reply] of Object.entries(withIntendedChanges(reader.replies))) {
+      expect.soft(comparable[path], path).toEqual(reply);
+    }
+
+    // Nor may a new field name a thing that only colleagues were shown.
+    const [own, everyones] = [idsIn(reader.replies), idsIn(released)];
+    expect([...idsIn(today)].filter((id) => everyones.has(id) && !own.has(id))).toEqual([]);
+  });
+
+  it('is served by an API that keeps every route and field of that release', async () => {
+    expect(brokenPromises(openapi, await clientFor(server.send).get('/openapi.json'))).toEqual([]);
+  });
+});
