@@ -199,6 +199,7 @@ const TABLE = [
   ['DELETE /topics/{topic}', ADMIN],
   ['PUT /topics/{topic}/attention', MEMBERS, { attention: 'muted' }],
   ['PUT /topics/{topic}/read', MEMBERS, { number: 1 }],
+  ['PUT /topics/{topic}/unread', MEMBERS, { number: 1 }],
   ['GET /topics/{topic}/posts', MEMBERS],
   ['GET /topics/{topic}/posts/mentionable', MEMBERS],
   ['POST /topics/{topic}/posts', MEMBERS, { text: 'New' }],

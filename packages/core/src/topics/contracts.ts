@@ -69,6 +69,8 @@ export const Topic = TopicSummary.extend({
   /** I have read the posts up to this number. */
   readNumber: z.int(),
   firstUnreadNumber: z.int().nullable(),
+  /** I followed it when I muted it. */
+  followedBefore: z.boolean(),
   version: z.int(),
   can: z.object({ rename: z.boolean(), changeAudience: z.boolean(), moderate: z.boolean() }),
 });
@@ -116,6 +118,15 @@ export const TopicEdit = z
   .partial();
 export type TopicEdit = z.infer<typeof TopicEdit>;
 
+export const ReadPosts = z.object({
+  number: EntryNumber,
+  /** The first post that was seen. Mentions of me and replies to me before it stay unread. */
+  from: EntryNumber.optional(),
+  /** Only the notices of the posts that were seen are read, and my place in the topic stays. */
+  keepPlace: z.boolean().optional(),
+});
+export type ReadPosts = z.infer<typeof ReadPosts>;
+
 export const topicsApi = {
   list: {
     method: 'get',
@@ -158,6 +169,12 @@ export const topicsApi = {
     method: 'put',
     path: '/topics/:id/read',
     summary: 'Mark a topic’s posts as read, up to a number',
+    body: ReadPosts,
+  },
+  markUnread: {
+    method: 'put',
+    path: '/topics/:id/unread',
+    summary: 'Mark a topic’s posts as unread, from a number on',
     body: z.object({ number: EntryNumber }),
   },
 } as const satisfies Record<string, Endpoint>;

@@ -1,4 +1,4 @@
-import { and, eq, inArray, isNull, lte, type SQL } from 'drizzle-orm';
+import { and, eq, gte, inArray, isNull, lte, notInArray, or, type SQL } from 'drizzle-orm';
 
 import type { Db } from '../../db/database';
 import type { MemberContext } from '../../http/context';
@@ -38,11 +38,19 @@ export async function markNoticesRead(
   if (marked) publishToMembers(db, [caller.memberId], { kind: 'notice', id: marked.id });
 }
 
-/** Having read a thread up to an entry, the caller needs no telling of those entries. */
+/**
+ * Marks as read the notices of the entries that the caller has seen, from one number to another.
+ * If they are `caughtUp`, so are the earlier ones, except those that were meant for them alone.
+ */
 export function markEntryNoticesRead(
   context: MemberContext,
   subject: NoticeSubject,
-  upToNumber: number,
+  { from, to, caughtUp }: { from: number; to: number; caughtUp: boolean },
 ): Promise<void> {
-  return markNoticesRead(context, and(about(subject), lte(notices.entryNumber, upToNumber)));
+  const wasSeen = gte(notices.entryNumber, from);
+  const isGeneral = notInArray(notices.kind, ['mention', 'reply']);
+  return markNoticesRead(
+    context,
+    and(about(subject), lte(notices.entryNumber, to), caughtUp ? or(wasSeen, isGeneral) : wasSeen),
+  );
 }

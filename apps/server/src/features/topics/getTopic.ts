@@ -54,6 +54,7 @@ const selectTopic = prepared((db, slots: Slots<Viewer & { id: string }>) =>
       author: personOf(topics.authorId),
       lastNumber: topics.lastNumber,
       readNumber,
+      followedBefore: sql<boolean>`${readers.followedBefore} is true`,
       firstUnreadNumber: subquery<number | null>(
         sql`select min(${posts.number}) from ${posts} where ${pastReadMark} and not ${posts.deleted}`,
       ),

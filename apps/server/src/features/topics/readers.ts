@@ -1,5 +1,5 @@
 import type { Audience } from '@office/core/audiences';
-import type { Attention, Topic } from '@office/core/topics';
+import type { Attention, ReadPosts, Topic } from '@office/core/topics';
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 
 import { keepRow } from '../../db/locks';
@@ -35,31 +35,50 @@ const raiseReadMark = prepared(
       }),
 );
 
-async function moveReadMark(
+async function storeReading(
   context: MemberContext,
   topicId: string,
-  readNumber: number,
+  { number, from = 1, keepPlace = false }: ReadPosts,
 ): Promise<void> {
   const { db, caller } = context;
-  db.enqueue(raiseReadMark(db, { topicId, memberId: caller.memberId, readNumber }));
-  await markEntryNoticesRead(context, { subjectKind: 'topic', subjectId: topicId }, readNumber);
-  publishReading(context, topicId);
+  if (!keepPlace) {
+    db.enqueue(raiseReadMark(db, { topicId, memberId: caller.memberId, readNumber: number }));
+    publishReading(context, topicId);
+  }
+  await markEntryNoticesRead(
+    context,
+    { subjectKind: 'topic', subjectId: topicId },
+    { from, to: number, caughtUp: !keepPlace },
+  );
 }
 
-export async function markRead(context: MemberContext, id: string, number: number): Promise<void> {
+export async function markRead(context: MemberContext, id: string, read: ReadPosts): Promise<void> {
   const { lastNumber } = await lockTopic(context, id, keepRow);
-  await moveReadMark(context, id, Math.min(number, lastNumber));
+  await storeReading(context, id, { ...read, number: Math.min(read.number, lastNumber) });
+}
+
+export async function markUnread(context: MemberContext, id: string, from: number): Promise<void> {
+  const { db, caller } = context;
+  await lockTopic(context, id, keepRow);
+  await db
+    .update(readers)
+    .set({ readNumber: sql`least(${readers.readNumber}, ${from - 1})` })
+    .where(and(eq(readers.memberId, caller.memberId), eq(readers.topicId, id)));
+  publishReading(context, id);
 }
 
 async function storeAttention(
   { db, caller }: MemberContext,
-  topicId: string,
+  topic: Topic,
   attention: Attention,
-): Promise<void> {
+): Promise<Topic> {
+  const followedBefore =
+    attention === 'muted' && (topic.attention === 'following' || topic.followedBefore);
   await db
     .insert(readers)
-    .values({ topicId, memberId: caller.memberId, attention })
-    .onConflictDoUpdate({ target, set: { attention } });
+    .values({ topicId: topic.id, memberId: caller.memberId, attention, followedBefore })
+    .onConflictDoUpdate({ target, set: { attention, followedBefore } });
+  return { ...topic, attention, followedBefore };
 }
 
 export async function attend(
@@ -68,9 +87,8 @@ export async function attend(
   attention: Attention,
 ): Promise<Topic> {
   const topic = await lockTopic(context, id, keepRow);
-  await storeAttention(context, id, attention);
   publishReading(context, id);
-  return { ...topic, attention };
+  return storeAttention(context, topic, attention);
 }
 
 /** Whoever a topic names follows it, unless they have chosen otherwise. */
@@ -90,11 +108,11 @@ export async function addFollowers(
 /** Whoever posts has caught up, and follows the topic from then on unless they muted it. */
 export async function joinIn(
   context: MemberContext,
-  { id, attention }: Topic,
+  topic: Topic,
   postNumber: number,
 ): Promise<void> {
-  if (attention === 'normal') await storeAttention(context, id, 'following');
-  await moveReadMark(context, id, postNumber);
+  if (topic.attention === 'normal') await storeAttention(context, topic, 'following');
+  await storeReading(context, topic.id, { from: postNumber, number: postNumber });
 }
 
 /** Topics and posts stay, under "Former member". What a member read and followed was theirs alone. */

@@ -4,7 +4,7 @@ import { route, type Route } from '../../http/route';
 import { openConversation } from './conversations';
 import { getTopic } from './getTopic';
 import { listTopics } from './listTopics';
-import { attend, markRead } from './readers';
+import { attend, markRead, markUnread } from './readers';
 import { deleteTopic, editTopic, startTopic } from './topics';
 
 export const topicRoutes: Route[] = [
@@ -17,7 +17,8 @@ export const topicRoutes: Route[] = [
   route(topicsApi.attend, (context, { params, body }) =>
     attend(context, params.id, body.attention),
   ),
-  route(topicsApi.markRead, (context, { params, body }) =>
-    markRead(context, params.id, body.number),
+  route(topicsApi.markRead, (context, { params, body }) => markRead(context, params.id, body)),
+  route(topicsApi.markUnread, (context, { params, body }) =>
+    markUnread(context, params.id, body.number),
   ),
 ];

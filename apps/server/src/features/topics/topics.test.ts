@@ -150,6 +150,34 @@ describe('reading', () => {
     expect((await gia.get('/topics?view=unread')).items).toMatchObject([{ unreadCount: 1 }]);
   });
 
+  it('keeps a mention unread until its post is seen, and a place until it is given up', async () => {
+    const topic = await start('Lunch');
+    const path = `/topics/${topic.id}`;
+    await gia.put(`${path}/attention`, { attention: 'following' });
+    for (const text of [`<@${gia.id}>`, 'Three', `<@${gia.id}>`, 'Five'])
+      await say(olu, topic, text);
+    const unreadNotices = async () =>
+      (await gia.get('/inbox?unread=true')).items.map(({ entryNumber }) => entryNumber);
+
+    await gia.put(`${path}/read`, { from: 4, number: 4, keepPlace: true });
+    expect([(await gia.get(path)).unreadCount, await unreadNotices()]).toEqual([5, [5, 3, 2]]);
+
+    await say(gia, topic, 'Six');
+    expect([(await gia.get(path)).unreadCount, await unreadNotices()]).toEqual([0, [2]]);
+
+    await gia.put(`${path}/unread`, { number: 3 });
+    await gia.put(`${path}/unread`, { number: 5 });
+    expect(await gia.get(path)).toMatchObject({ unreadCount: 4, firstUnreadNumber: 3 });
+  });
+
+  it('remembers, while a topic is muted, that it was followed', async () => {
+    const path = `/topics/${(await start('Lunch')).id}/attention`;
+    await olu.put(path, { attention: 'muted' });
+
+    expect((await olu.put(path, { attention: 'muted' })).followedBefore).toBe(true);
+    expect((await gia.put(path, { attention: 'muted' })).followedBefore).toBe(false);
+  });
+
   it('pages from any post', async () => {
     const topic = await start('Counting', '1');
     for (const text of '234567') await say(olu, topic, text);
