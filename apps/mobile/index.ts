@@ -1,3 +1,4 @@
+import './src/platform/escapeKey';
 import './src/platform/noEval';
 import './src/platform/serviceWorker';
 import './src/platform/timeZones';

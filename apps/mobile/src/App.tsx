@@ -10,7 +10,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { onWriteFailure, queryClient } from '@/api/queryClient';
 import { restoreFromDevice } from '@/api/restore';
 import { onSessionEnd, useSession } from '@/api/session';
-import { hideToast, showFailure, TopLayer, useQuestion } from '@/components';
+import { hideToast, OverlayHost, showFailure, useQuestion } from '@/components';
 import { GestureRoot } from '@/shell/GestureRoot';
 import { Navigation } from '@/shell/Navigation';
 import { colors, fontFiles } from '@/theme';
@@ -32,12 +32,13 @@ export function App(): ReactElement {
     <QueryClientProvider client={queryClient}>
       <SafeAreaProvider style={styles.app}>
         <StatusBar style="light" />
-        {restored && (fontsLoaded || fontFailure) ? (
-          <GestureRoot>
-            <Navigation />
-          </GestureRoot>
-        ) : null}
-        <TopLayer />
+        <OverlayHost>
+          {restored && (fontsLoaded || fontFailure) ? (
+            <GestureRoot>
+              <Navigation />
+            </GestureRoot>
+          ) : null}
+        </OverlayHost>
       </SafeAreaProvider>
     </QueryClientProvider>
   );

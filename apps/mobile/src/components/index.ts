@@ -1,4 +1,5 @@
 export * from './basics/Icon';
+export * from './basics/Input';
 export * from './basics/LinkedText';
 export * from './basics/Mark';
 export * from './basics/MarkedText';
@@ -30,6 +31,6 @@ export * from './lists/PagedList';
 export * from './overlays/ActionMenu';
 export * from './overlays/Dialog';
 export * from './overlays/OptionSheet';
+export * from './overlays/OverlayHost';
 export * from './overlays/questions';
 export * from './overlays/toasts';
-export * from './overlays/TopLayer';

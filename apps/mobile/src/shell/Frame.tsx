@@ -5,7 +5,7 @@ import {
   type Route,
 } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { useOnline } from '@/api/connection';
@@ -48,26 +48,24 @@ export function Frame({ route, dispatch, children }: FrameProps): ReactElement {
 
   return (
     <MembershipProvider membership={membership}>
-      <KeyboardAvoidingView behavior="padding" style={layout.fill}>
-        <SafeAreaView edges={['top', 'left', 'right']} style={styles.frame}>
-          {membership && <TopBar open={open} />}
-          {!online && <OfflineBar />}
-          <View style={styles.body}>
-            {membership && isWide && (
-              <TabBar
-                rail
-                current={tab}
-                onChoose={(screen) => dispatch(StackActions.popTo('Tabs', { screen }))}
-              >
-                <RailLinks current={route?.name} onChoose={open} />
-              </TabBar>
-            )}
-            <View role="main" style={layout.fill}>
-              <CurrentTab value={tab}>{children}</CurrentTab>
-            </View>
+      <SafeAreaView edges={['top', 'left', 'right']} style={styles.frame}>
+        {membership && <TopBar open={open} />}
+        {!online && <OfflineBar />}
+        <View style={styles.body}>
+          {membership && isWide && (
+            <TabBar
+              rail
+              current={tab}
+              onChoose={(screen) => dispatch(StackActions.popTo('Tabs', { screen }))}
+            >
+              <RailLinks current={route?.name} onChoose={open} />
+            </TabBar>
+          )}
+          <View role="main" style={layout.fill}>
+            <CurrentTab value={tab}>{children}</CurrentTab>
           </View>
-        </SafeAreaView>
-      </KeyboardAvoidingView>
+        </View>
+      </SafeAreaView>
     </MembershipProvider>
   );
 }

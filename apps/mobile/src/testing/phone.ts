@@ -25,6 +25,7 @@ export const phone = {
     phone.lastTap = { notification: { request } };
     tapListeners.forEach((listener) => listener(phone.lastTap));
   },
+  pressBack: () => require('react-native').DeviceEventEmitter.emit('hardwareBackPress'),
   runBackgroundTasks: () => Promise.all([...phone.tasks].map((name) => definedTasks.get(name)())),
 };
 

@@ -1,12 +1,13 @@
 import { SEARCH_LIMIT } from '@office/core/common';
 import type { ReactElement, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { StyleSheet, View, type TextInput } from 'react-native';
 
 import type { Search } from '@/hooks/useSearch';
 import { colors, radius, size, space, tint, typography } from '@/theme';
 
 import { Icon } from '../basics/Icon';
+import { Input } from '../basics/Input';
 import { Row } from '../basics/Stack';
 import { Tappable } from '../basics/Tappable';
 import { Text } from '../basics/Text';
@@ -57,7 +58,7 @@ export function SearchBox({
   return (
     <Row>
       <View style={styles.box}>
-        <TextInput
+        <Input
           ref={ref}
           role="searchbox"
           aria-label={label}

@@ -1,15 +1,14 @@
 import { lengthOf } from '@office/core/common';
-import { use, type ReactElement, type Ref } from 'react';
+import { use, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { Text, Waiting } from '@/components';
+import { Input, Text, Waiting, type InputProps } from '@/components';
 import { colors, space, typography } from '@/theme';
 
 import { fieldStyles } from './Field';
 
-export interface TextBoxProps extends TextInputProps {
-  ref?: Ref<TextInput>;
+export interface TextBoxProps extends InputProps {
   label: string;
   /** Shows a count against it. Longer text is refused by the schema, never cut. */
   limit?: number;
@@ -22,7 +21,7 @@ export function TextBox({ label, limit, invalid, style, ...input }: TextBoxProps
   const length = lengthOf(input.value ?? '');
   return (
     <View style={[styles.frame, isWaiting && fieldStyles.waiting]}>
-      <TextInput
+      <Input
         aria-label={label}
         aria-invalid={invalid}
         readOnly={isWaiting}

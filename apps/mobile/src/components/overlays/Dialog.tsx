@@ -1,14 +1,120 @@
-import type { ReactElement } from 'react';
+import { useId, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Overlay, type OverlayProps } from './Overlay';
-import { TopLayer } from './TopLayer';
+import { announceHeading, ModalLayer } from '@/platform/modalLayer';
+import { colors, layout, radius, size, space, useIsWide } from '@/theme';
+
+import { Row, Stack } from '../basics/Stack';
+import { Text } from '../basics/Text';
+import { IconButton } from '../controls/IconButton';
+import { useIsCovered } from './layers';
+import { Portal } from './Portal';
+import { ToastView } from './ToastView';
+
+interface DialogProps {
+  title: string;
+  onClose: () => void;
+  children: ReactNode;
+  /** Stays in view under the content. */
+  footer?: ReactNode;
+  /** For content that scrolls itself, such as a list: it gets a fixed height and no padding. */
+  tall?: boolean;
+}
+
+function Overlay({
+  title,
+  onClose,
+  children,
+  footer,
+  tall,
+  docked,
+}: DialogProps & { docked?: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const id = useId();
+  const covered = useIsCovered(id);
+  const { top, bottom, left, right } = useSafeAreaInsets();
+  const safeArea = { paddingTop: top, paddingLeft: left, paddingRight: right };
+
+  return (
+    <Portal id={id}>
+      <ModalLayer title={title} onClose={onClose} covered={covered}>
+        <View style={[styles.scrim, safeArea, docked ? styles.dock : { paddingBottom: bottom }]}>
+          <View
+            aria-hidden
+            style={StyleSheet.absoluteFill}
+            onStartShouldSetResponder={() => true}
+            onResponderRelease={onClose}
+          />
+          <View
+            style={[
+              styles.panel,
+              tall && styles.tall,
+              docked && [styles.sheet, { paddingBottom: bottom }],
+            ]}
+          >
+            <Row style={[styles.head, tall && styles.tallHead]}>
+              <Text
+                ref={announceHeading}
+                variant="dialogTitle"
+                role="heading"
+                aria-level={2}
+                style={layout.fill}
+              >
+                {title}
+              </Text>
+              <IconButton icon="close" color="text" label={t('close')} onPress={onClose} />
+            </Row>
+            {tall ? (
+              <View style={layout.fill}>{children}</View>
+            ) : (
+              <ScrollView
+                contentContainerStyle={styles.content}
+                keyboardShouldPersistTaps="handled"
+              >
+                {children}
+              </ScrollView>
+            )}
+            {footer ? (
+              <Stack gap="small" style={tall ? styles.tallFooter : styles.footer}>
+                {footer}
+              </Stack>
+            ) : null}
+          </View>
+        </View>
+        {/* Outside the top layer, the Tab key and screen readers could not reach it. */}
+        {!covered && <ToastView />}
+      </ModalLayer>
+    </Portal>
+  );
+}
 
 /** Open for as long as it is mounted. */
-export function Dialog(props: OverlayProps): ReactElement {
-  return <Overlay {...props} place="centre" above={<TopLayer />} />;
+export function Dialog(props: DialogProps): ReactElement {
+  return <Overlay {...props} />;
 }
 
 /** A picker: at the bottom of a phone, and centred on a wide screen. Open while mounted. */
-export function Sheet(props: OverlayProps): ReactElement {
-  return <Overlay {...props} place="bottom" above={<TopLayer />} />;
+export function Sheet(props: DialogProps): ReactElement {
+  return <Overlay {...props} docked={!useIsWide()} />;
 }
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1, alignItems: 'center', justifyContent: 'center', backgroundColor: colors.scrim },
+  dock: { justifyContent: 'flex-end' },
+  panel: {
+    width: '90%',
+    maxWidth: size.dialog,
+    maxHeight: '90%',
+    borderRadius: radius.dialog,
+    backgroundColor: colors.card,
+  },
+  sheet: { width: '100%', maxWidth: '100%', borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
+  tall: { height: '85%' },
+  head: { padding: space.medium, paddingLeft: space.large, paddingBottom: space.tiny },
+  tallHead: { paddingLeft: space.medium, paddingRight: space.tiny },
+  content: { gap: space.medium, padding: space.large, paddingTop: space.tiny },
+  footer: { padding: space.large, paddingTop: 0 },
+  tallFooter: { padding: space.medium },
+});

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Stack } from '../basics/Stack';
 import { Text } from '../basics/Text';
 import { Button } from '../controls/Button';
-import { Overlay } from './Overlay';
+import { Dialog } from './Dialog';
 import { useQuestion } from './questions';
 
 export function QuestionView(): ReactElement | null {
@@ -14,7 +14,7 @@ export function QuestionView(): ReactElement | null {
 
   const dismiss = (): void => question.settle(undefined);
   return (
-    <Overlay place="centre" title={question.title} onClose={dismiss}>
+    <Dialog title={question.title} onClose={dismiss}>
       {question.message ? (
         <Text variant="label" color="body">
           {question.message}
@@ -31,6 +31,6 @@ export function QuestionView(): ReactElement | null {
         ))}
         <Button kind="secondary" label={question.cancelLabel ?? t('cancel')} onPress={dismiss} />
       </Stack>
-    </Overlay>
+    </Dialog>
   );
 }

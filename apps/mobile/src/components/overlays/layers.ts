@@ -1,16 +1,18 @@
-import { useEffect, useId } from 'react';
+import type { ReactNode } from 'react';
 import { create } from 'zustand';
 
-/** Makes a hook that tells a component whether it was mounted last, of all those that use it. */
-export function createLayers(): () => boolean {
-  const useLayers = create<{ ids: string[] }>(() => ({ ids: [] }));
+/** What the host draws for each open dialog, sheet and question, from the lowest to the topmost. */
+export const useLayers = create<Map<string, ReactNode>>(() => new Map());
 
-  return function useIsOnTop() {
-    const id = useId();
-    useEffect(() => {
-      useLayers.setState(({ ids }) => ({ ids: [...ids, id] }));
-      return () => useLayers.setState(({ ids }) => ({ ids: ids.filter((other) => other !== id) }));
-    }, [id]);
-    return useLayers(({ ids }) => ids.at(-1) === id);
-  };
+/** A layer that is already open keeps its place. */
+export function showLayer(id: string, content: ReactNode): void {
+  useLayers.setState((layers) => new Map(layers).set(id, content), true);
+}
+
+export function removeLayer(id: string): void {
+  useLayers.setState((layers) => new Map([...layers].filter(([other]) => other !== id)), true);
+}
+
+export function useIsCovered(id: string): boolean {
+  return useLayers((layers) => layers.has(id) && [...layers.keys()].at(-1) !== id);
 }

@@ -113,7 +113,8 @@ export function BoardColumns({
 }
 
 const styles = StyleSheet.create({
-  stage: { flexGrow: 1, flexBasis: 280, overflow: 'hidden' },
+  // Not `flexBasis`, which Yoga ignores inside a ScrollView: the columns would be as tall as their cards.
+  stage: { flexGrow: 1, height: 280, overflow: 'hidden' },
   columns: { gap: COLUMN_GAP, paddingHorizontal: space.medium, paddingBottom: space.medium },
   inAir: { position: 'absolute', pointerEvents: 'none' },
 });

@@ -1,0 +1,28 @@
+import { useLayoutEffect, useState, type ReactElement, type Ref } from 'react';
+import { TextInput, type TextInputProps } from 'react-native';
+
+export interface InputProps extends TextInputProps {
+  ref?: Ref<TextInput>;
+}
+
+/**
+ * The base of every text box. A value that is kept outside a dialog reaches it one commit late. A
+ * phone would put the old text back meanwhile, which moves the caret and ends a composition, so
+ * this holds what was typed for that one commit.
+ */
+export function Input({ value, onChangeText, ...input }: InputProps): ReactElement {
+  const [justTyped, setJustTyped] = useState<string>();
+  // eslint-disable-next-line react-hooks/set-state-in-effect -- the extra commit is the point
+  useLayoutEffect(() => setJustTyped(undefined), [justTyped]);
+
+  return (
+    <TextInput
+      {...input}
+      value={justTyped ?? value}
+      onChangeText={(typed) => {
+        setJustTyped(typed);
+        onChangeText?.(typed);
+      }}
+    />
+  );
+}
