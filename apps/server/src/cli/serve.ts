@@ -3,7 +3,6 @@ import { setFlagsFromString } from 'node:v8';
 import { pino } from 'pino';
 
 import { createApp } from '../app';
-import { migrate } from '../db/migrate';
 import { openDatabase } from '../db/open';
 import { listen } from '../http/listen';
 import { createSite } from '../http/site';
@@ -11,6 +10,7 @@ import { startJobs } from '../jobs';
 import { startMail } from '../mail/start';
 import { WEB_FOLDER } from '../paths';
 import type { Services } from '../services';
+import { upgrade } from '../upgrade';
 import { offerSnapshots } from './backupSocket';
 import { recordMove } from './movedAway';
 import { describeLocation, type Settings } from './settings';
@@ -42,7 +42,7 @@ export async function serve(settings: Settings): Promise<void> {
   console.log(describeLocation(settings));
   const opened = await openServices(settings);
   const { database } = opened;
-  await migrate(database);
+  await upgrade(database);
   await recordMove(settings);
 
   const { mailer, stop: stopMail } = await startMail(settings.smtp, opened);

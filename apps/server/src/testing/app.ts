@@ -1,6 +1,7 @@
 import { pino } from 'pino';
 
 import { createApp } from '../app';
+import { DEFAULT_MAIL_LIMITS } from '../mail/mailer';
 import { heldToContracts } from './contracts';
 import { openTestDatabase } from './database';
 import { withDraining } from './draining';
@@ -19,6 +20,7 @@ export async function startTestApp({
       passkeyAppOrigins: [],
       rateLimitPerMinute: 1_000_000,
       trustedProxies: [],
+      mailLimits: DEFAULT_MAIL_LIMITS,
       ...config,
     },
     database: withDraining(database ?? (await openTestDatabase())),
