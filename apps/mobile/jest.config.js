@@ -14,7 +14,7 @@ function project(platform) {
       '^axios$': require.resolve('axios'),
     },
     transformIgnorePatterns: [
-      '/node_modules/(?!(@?react-native|@?expo|@react-navigation|standard-navigation|@shopify|@formatjs|fractional-indexing))',
+      '/node_modules/(?!(@?react-native|@?expo|@react-navigation|standard-navigation|@shopify|@formatjs|fractional-indexing|markdown-it-cjk-friendly|get-east-asian-width))',
       '/node_modules/(react-native-reanimated/plugin|@react-native/babel-preset)/',
     ],
   };

@@ -28,6 +28,8 @@ export const NOTICE_HEADLINES = {
   seat_taken_away: '{{actor}} took you off an activity',
   announcement: '{{actor}} published an announcement',
   confirmation_reminder: '{{actor}} asks you to confirm an announcement',
+  announcement_revised: '{{actor}} asks you to confirm a changed announcement',
+  article_handed_over: '{{actor}} handed an unpublished article over to you',
   comment: '{{actor}} wrote a comment',
   topic_post: '{{actor}} posted in a topic',
   message: '{{actor}} sent you a message',

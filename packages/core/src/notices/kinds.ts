@@ -25,6 +25,8 @@ export const NoticeKind = z.enum([
   'seat_taken_away',
   'announcement',
   'confirmation_reminder',
+  'announcement_revised',
+  'article_handed_over',
   'comment',
   'topic_post',
   'message',

@@ -62,6 +62,8 @@ export const strings = {
     seat_taken_away: 'My seat is taken away',
     announcement: 'There is a new announcement',
     confirmation_reminder: 'I am reminded to confirm one',
+    announcement_revised: 'I am asked to confirm one again',
+    article_handed_over: 'An article is handed over to me',
     comment: 'A comment on my article, or on a task that I watch',
     topic_post: 'A post in a topic that I follow',
     message: 'A message to me',

@@ -34,6 +34,8 @@ const GROUP_OF: Record<NoticeKind, keyof typeof strings.groups> = {
   seat_taken_away: 'activities',
   announcement: 'articles',
   confirmation_reminder: 'articles',
+  announcement_revised: 'articles',
+  article_handed_over: 'articles',
   comment: 'threads',
   topic_post: 'threads',
   message: 'threads',
