@@ -92,6 +92,53 @@ const importDirections = [
   },
 ];
 
+const NOT_IN_HERMES = 'Hermes lacks this, so it would fail on a phone.';
+
+/** By object. Tests run on Node, which has all of these. */
+const MISSING_FROM_HERMES = {
+  Array: ['fromAsync'],
+  Object: ['groupBy'],
+  Map: ['groupBy'],
+  RegExp: ['escape'],
+  Uint8Array: ['fromBase64', 'fromHex'],
+  Intl: [
+    ...['Segmenter', 'PluralRules', 'RelativeTimeFormat', 'ListFormat', 'DurationFormat'],
+    ...['DisplayNames', 'Locale', 'supportedValuesOf'],
+  ],
+};
+const METHODS_MISSING_FROM_HERMES = ['toSorted', 'formatRange', 'formatRangeToParts', 'toBase64'];
+const GLOBALS_MISSING_FROM_HERMES = ['Iterator', 'FinalizationRegistry', 'Temporal'];
+
+const phoneLimits = {
+  files: ['{apps/mobile,packages/core}/src/**/*.{ts,tsx}'],
+  ignores: [...TESTS, '**/*.web.{ts,tsx}'],
+  rules: {
+    'no-restricted-properties': [
+      'error',
+      ...Object.entries(MISSING_FROM_HERMES).flatMap(([object, properties]) =>
+        properties.map((property) => ({ object, property, message: NOT_IN_HERMES })),
+      ),
+      ...METHODS_MISSING_FROM_HERMES.map((property) => ({ property, message: NOT_IN_HERMES })),
+    ],
+    'no-restricted-globals': [
+      'error',
+      ...GLOBALS_MISSING_FROM_HERMES.map((name) => ({ name, message: NOT_IN_HERMES })),
+    ],
+    'no-restricted-syntax': [
+      'error',
+      {
+        selector:
+          'MemberExpression[property.name!=next][object.callee.object.name!=Object][object.callee.property.name=/^(keys|values|entries|matchAll)$/]',
+        message: 'Hermes lacks iterator helpers. Spread the iterator into an array first.',
+      },
+      {
+        selector: 'JSXOpeningElement[name.name=Modal]',
+        message: 'Use Dialog or Sheet. Native modals that close together can freeze iOS.',
+      },
+    ],
+  },
+};
+
 export default defineConfig(
   globalIgnores(['**/dist/', '**/.expo/', 'data/', 'test-results/', 'apps/mobile/{ios,android}/']),
   {
@@ -137,4 +184,5 @@ export default defineConfig(
     ),
   },
   importDirections,
+  phoneLimits,
 );
