@@ -8,6 +8,7 @@ export default defineConfig({
     reporters: ['default', './apps/server/src/testing/operationsReporter.ts'],
     projects: [
       { extends: true, test: { name: 'rules', include: ['packages/core/src/**/*.test.ts'] } },
+      { extends: true, test: { name: 'native', include: ['apps/mobile/*.test.ts'] } },
       // Files share a worker, so that each compiles PGlite once. They share no database.
       {
         extends: true,

@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { withAppBuildGradle } from 'expo/config-plugins';
 
 import { version } from '../../package.json';
 
@@ -42,10 +43,12 @@ const config: ExpoConfig = {
   },
   web: { output: 'single', favicon: './assets/favicon.png' },
   plugins: [
+    // iOS ends an app at launch that was built with Xcode 27 and has no scene life cycle.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 200, backgroundColor: PAGE }],
     ['expo-notifications', { icon: './assets/notification.png', color: ACCENT }],
     'expo-background-task',
-    ['expo-secure-store', { faceIDPermission: false }],
+    ['expo-secure-store', { faceIDPermission: 'Sign in with a passkey.' }],
     [
       'expo-image-picker',
       {
@@ -58,4 +61,9 @@ const config: ExpoConfig = {
   extra: { passkeyDomain },
 };
 
-export default config;
+// Expo's template signs a release with its debug key, which is public: anyone could sign an update.
+export default withAppBuildGradle(config, (project) => {
+  const gradle = project.modResults;
+  gradle.contents = gradle.contents.replace(/(release \{)[^}]*?signingConfigs\.debug/, '$1');
+  return project;
+});
