@@ -1,6 +1,6 @@
 import { execFile } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
-import { chown, mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { appendFile, chown, mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir, userInfo } from 'node:os';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
@@ -21,6 +21,12 @@ export interface Cluster {
   dispose: () => Promise<void>;
 }
 
+export interface ClusterOptions {
+  tls?: { key: string; cert: string };
+  /** Starts as a copy of this cluster, and follows it. */
+  standbyOf?: Cluster;
+}
+
 /** PostgreSQL refuses to run as root. */
 async function clusterOwner(): Promise<{ uid: number; gid: number }> {
   const { uid, gid } = userInfo();
@@ -32,11 +38,11 @@ async function clusterOwner(): Promise<{ uid: number; gid: number }> {
 }
 
 /** A throw-away PostgreSQL cluster on loopback, from the installation that `pg_config` names. */
-export async function startCluster(): Promise<Cluster> {
+export async function startCluster({ tls, standbyOf }: ClusterOptions = {}): Promise<Cluster> {
   const programs = await outputOf('pg_config', '--bindir');
   const owner = await clusterOwner();
   const folder = await mkdtemp(join(tmpdir(), 'office-postgres-'));
-  const password = randomUUID();
+  const password = standbyOf ? new URL(standbyOf.url).password : randomUUID();
   const port = await freePort();
   const url = `postgres://postgres:${password}@127.0.0.1:${port}/postgres`;
   let isRunning = false;
@@ -44,6 +50,11 @@ export async function startCluster(): Promise<Cluster> {
   async function tool(name: string, ...args: string[]): Promise<void> {
     const env = { PGDATA: join(folder, 'data'), LC_ALL: 'C.UTF-8' };
     await run(join(programs, name), args, { ...owner, cwd: folder, env });
+  }
+
+  async function writeSecret(name: string, text: string): Promise<void> {
+    await writeFile(join(folder, name), text, { mode: 0o600 });
+    await chown(join(folder, name), owner.uid, owner.gid);
   }
 
   const cluster: Cluster = {
@@ -67,9 +78,16 @@ export async function startCluster(): Promise<Cluster> {
     },
   };
 
-  await writeFile(join(folder, 'password'), password);
-  for (const path of [folder, join(folder, 'password')]) await chown(path, owner.uid, owner.gid);
-  await tool('initdb', '--username=postgres', '--pwfile=password', '--auth=scram-sha-256', '-N');
+  await chown(folder, owner.uid, owner.gid);
+  await writeSecret('password', password);
+  await (standbyOf
+    ? tool('pg_basebackup', '-d', standbyOf.url, '-D', 'data', '--checkpoint=fast', '-RN')
+    : tool('initdb', '--username=postgres', '--pwfile=password', '--auth=scram-sha-256', '-N'));
+  if (tls) {
+    await writeSecret('data/server.key', tls.key);
+    await writeSecret('data/server.crt', tls.cert);
+    await appendFile(join(folder, 'data/postgresql.conf'), 'ssl = on\n');
+  }
   await cluster.start();
   return cluster;
 }
