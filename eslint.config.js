@@ -1,5 +1,4 @@
 import expo from 'eslint-config-expo/flat.js';
-import imports from 'eslint-plugin-import';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
 import typescript from 'typescript-eslint';
@@ -80,16 +79,6 @@ const importDirections = [
       { regex: `^@/(shell/|features/${above}$)`, message: DOWNWARD },
     ),
   })),
-  {
-    files: ['{apps,packages}/*/src/**/*.{ts,tsx}'],
-    ignores: TESTS,
-    plugins: imports.flatConfigs.recommended.plugins,
-    settings: {
-      'import/parsers': { '@typescript-eslint/parser': ['.ts', '.tsx'] },
-      'import/resolver': { typescript: { project: 'apps/mobile/tsconfig.json' } },
-    },
-    rules: { 'import/no-cycle': ['error', { ignoreExternal: true, disableScc: true }] },
-  },
 ];
 
 const NOT_IN_HERMES = 'Hermes lacks this, so it would fail on a phone.';
