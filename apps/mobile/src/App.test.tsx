@@ -4,7 +4,8 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import { http } from '@/api/http';
-import { queryClient, refreshEverything } from '@/api/queryClient';
+import { queryClient } from '@/api/queryClient';
+import { refresh } from '@/api/refresh';
 import { closeApp, fill, foundCompany, openApp, press, standIn } from '@/testing/app';
 import { androidDialog } from '@/testing/phone';
 
@@ -29,7 +30,7 @@ async function signIn({ email }) {
 
 async function saveAgainst(person, fault) {
   await fill('Title', 'Budget review');
-  await refreshEverything();
+  await refresh(['organization']);
   await standIn.switchTo(person, fault);
   await press('Save');
 }
@@ -152,7 +153,7 @@ it('refetches only what a burst of changes affects, and not once for each', asyn
   await screen.findByText(REVIEW.description);
   await admin.patch(`/schedule/${id}`, { title: 'Live' });
   await screen.findByText('Live');
-  await refreshEverything();
+  await refresh(['organization']);
   const request = jest.spyOn(http, 'request');
 
   const edits = Array.from({ length: 30 }, (_, room) => ({ location: `Room ${room}` }));
@@ -169,7 +170,7 @@ it('refetches only what a burst of changes affects, and not once for each', asyn
 it('outlives a screen that fails to draw, and draws it again', async () => {
   await openApp(admin, 'organization/roles');
   await screen.findByText('Editor');
-  await refreshEverything();
+  await refresh(['organization']);
   const report = jest.spyOn(console, 'error').mockImplementation(() => undefined);
 
   queryClient.setQueryData(['roles'], [null]);

@@ -1,17 +1,18 @@
 import { MINUTE } from '@office/core/common';
-import type { Change } from '@office/core/live';
-import { useEffect, useLayoutEffect } from 'react';
+import type { Change, LiveEvent } from '@office/core/live';
+import { useEffect, useLayoutEffect, useRef } from 'react';
 
 import { pushGateway } from '@/platform/push';
 
 import { beginCatchUp } from './catchUp';
 import { readChanges } from './changeStream';
 import { useInForeground, useOnline } from './connection';
-import { refresh, refreshEverything } from './queryClient';
+import { forget } from './forget';
+import { whenAnswered } from './ownWrites';
 import { checkConnection } from './recovery';
+import { refreshLive, type Moment } from './refresh';
 import { backoff, pause } from './waiting';
 
-const BURST_MS = 120;
 const NOTICE_POLL_MS = MINUTE;
 const FULL_POLL_MS = 5 * MINUTE;
 const FIRST_RETRY_MS = 200;
@@ -19,30 +20,26 @@ const LONGEST_RETRY_MS = 15_000;
 /** A stream that lasted this long was sound, and its end does not count as a failure. */
 const SOUND_MS = 2000;
 
-/** Refreshes at once for a lone change. Those that come meanwhile are refreshed together. */
-function mergingBursts(): (change: Change) => void {
-  const waiting: Change[] = [];
-  let busy = false;
+function apply(changes: Change[], moment?: Moment): void {
+  forget(changes.filter(({ accessChanged }) => accessChanged).map(({ id }) => id));
+  void refreshLive(changes, moment);
+}
 
-  async function drain(): Promise<void> {
-    busy = true;
-    while (waiting.length > 0) await Promise.all([refresh(waiting.splice(0)), pause(BURST_MS)]);
-    busy = false;
+/** The events of my own write wait for its reply, and refetch only what that has not brought. */
+function onEvents(events: LiveEvent[]): void {
+  for (const writeId of new Set(events.map((event) => event.writeId))) {
+    const changes = events.filter((event) => event.writeId === writeId);
+    if (writeId) void whenAnswered(writeId).then((moment) => apply(changes, moment));
+    else apply(changes);
   }
-
-  return (change) => {
-    waiting.push(change);
-    if (!busy) void drain();
-  };
 }
 
 async function follow(stop: AbortSignal): Promise<void> {
-  const onChange = mergingBursts();
   let failures = 0;
   while (!stop.aborted) {
     const startedAt = Date.now();
     const { finish, abandon } = beginCatchUp();
-    await readChanges({ onAnswer: finish, onChange }, stop)
+    await readChanges({ onAnswer: finish, onEvents }, stop)
       .finally(abandon)
       .catch(() => stop.aborted || checkConnection());
     if (Date.now() - startedAt > SOUND_MS) failures = 0;
@@ -50,23 +47,32 @@ async function follow(stop: AbortSignal): Promise<void> {
   }
 }
 
-function poll(): () => void {
+function poll(wasOffline: boolean): () => void {
+  const refreshAll = (): void => void refreshLive(['organization']);
   const timers = [
-    setInterval(() => void refresh(['notice']), NOTICE_POLL_MS),
-    setInterval(() => void refreshEverything(), FULL_POLL_MS),
+    setInterval(() => void refreshLive(['notice']), NOTICE_POLL_MS),
+    setInterval(refreshAll, FULL_POLL_MS),
   ];
-  return () => timers.forEach((timer) => clearInterval(timer));
+  // Most of a company's tabs are hidden, and after a restart they all come back together.
+  const catchUp = wasOffline ? setTimeout(refreshAll, Math.random() * NOTICE_POLL_MS) : undefined;
+  return () => {
+    timers.forEach((timer) => clearInterval(timer));
+    clearTimeout(catchUp);
+  };
 }
 
 /** Keeps queries current. Out of sight it polls: a browser's tabs share only six connections. */
 export function useLiveUpdates(): void {
   const online = useOnline();
   const inForeground = useInForeground();
+  const wasOnline = useRef(online);
 
   // A layout effect runs before the screens' queries start.
   useLayoutEffect(() => {
+    const wasOffline = !wasOnline.current;
+    wasOnline.current = online;
     if (!online) return;
-    if (!inForeground) return poll();
+    if (!inForeground) return poll(wasOffline);
     const following = new AbortController();
     void follow(following.signal);
     return () => following.abort();
@@ -74,6 +80,6 @@ export function useLiveUpdates(): void {
 
   useEffect(() => {
     void pushGateway.register();
-    return pushGateway.onMessage(mergingBursts());
+    return pushGateway.onMessage((change) => apply([change]));
   }, []);
 }

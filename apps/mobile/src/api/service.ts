@@ -1,6 +1,7 @@
 import { fillPath, type Endpoint, type ReplyOf, type RequestOf } from '@office/core/common';
 
 import { http } from './http';
+import { sendNamed } from './ownWrites';
 
 type Call<E extends Endpoint> =
   unknown extends RequestOf<E>
@@ -32,8 +33,9 @@ async function call(
 ): Promise<unknown> {
   if (method === 'get') await hold;
   const url = fillPath(path, (name) => encodeURIComponent(params?.[name] ?? ''));
-  const response = await http.request<unknown>({ method, url, params: query, data: body });
-  return response.data;
+  const send = async (headers?: Record<string, string>): Promise<unknown> =>
+    (await http.request<unknown>({ method, url, headers, params: query, data: body })).data;
+  return method === 'get' ? send() : sendNamed(send);
 }
 
 /** One typed function for each endpoint of a contract. */

@@ -1,6 +1,7 @@
 import { MINUTE, type Page } from '@office/core/common';
 import { partialMatchKey, useInfiniteQuery, type QueryKey } from '@tanstack/react-query';
 
+import { useOnline } from '@/api/connection';
 import type { PagedQuery } from '@/api/paging';
 import type { ChangePattern } from '@/api/watches';
 
@@ -18,14 +19,16 @@ export function usePagedList<Filter extends { q?: string }, Item>({
   fetchPage,
   watches,
 }: PagedListOptions<Filter, Item>): PagedQuery<Item> {
+  const online = useOnline();
   const query: Partial<Filter> = filter ?? {};
   return useInfiniteQuery({
     queryKey: [...key, query],
     queryFn: ({ pageParam: cursor }) => fetchPage({ ...query, cursor }),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.nextCursor,
+    // Offline no answer is coming, and the last list would pass for it.
     placeholderData: (shown, last) =>
-      last && partialMatchKey(last.queryKey, key) ? shown : undefined,
+      online && last && partialMatchKey(last.queryKey, key) ? shown : undefined,
     // Kept, the results of every pause in typing would crowd out what is needed offline.
     ...(query.q && { gcTime: MINUTE }),
     meta: { watches },

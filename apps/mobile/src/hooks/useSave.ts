@@ -1,9 +1,11 @@
 import { useMutation, type QueryKey } from '@tanstack/react-query';
 
+import { queryCache } from '@/api/queryCache';
 import { queryClient, type Mutation } from '@/api/queryClient';
+import { thisMoment, trustReply } from '@/api/refresh';
 import type { ChangePattern } from '@/api/watches';
 
-/** A write whose reply is the whole thing, which then shows without waiting for a refetch. */
+/** A write whose reply is the whole thing, just as reading it gives. It shows with no refetch. */
 export function useSave<Input, Thing extends { id: string }>(
   keyOf: (id: string) => QueryKey,
   changes: ChangePattern[],
@@ -11,7 +13,12 @@ export function useSave<Input, Thing extends { id: string }>(
 ): Mutation<Input, Thing> {
   return useMutation({
     mutationFn: send,
-    onSuccess: (thing) => void queryClient.setQueryData(keyOf(thing.id), thing),
+    onMutate: thisMoment,
+    onSuccess(thing, _input, sentAt) {
+      const queryKey = keyOf(thing.id);
+      queryClient.setQueryData(queryKey, thing);
+      for (const query of queryCache.findAll({ queryKey, exact: true })) trustReply(query, sentAt);
+    },
     meta: { changes },
   });
 }

@@ -17,7 +17,7 @@ import { colors } from '@/theme';
 import type { FeatureRoutes, Routes, ScreenProps } from '@/navigation/routes';
 import { Frame } from './Frame';
 import { linking } from './linking';
-import { ScreenBoundary } from './ScreenBoundary';
+import { ScreenLayout } from './ScreenLayout';
 import { featureScreens } from './screens';
 import { SessionEffects } from './SessionEffects';
 import { Tabs } from './Tabs';
@@ -82,7 +82,7 @@ export function Navigation(): ReactElement {
       <Root.Navigator
         UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
         screenOptions={{ headerShown: false }}
-        screenLayout={({ children }) => <ScreenBoundary>{children}</ScreenBoundary>}
+        screenLayout={({ children }) => <ScreenLayout>{children}</ScreenLayout>}
         layout={({ state, navigation, children }) => (
           <Frame
             route={state.routes[state.index]}

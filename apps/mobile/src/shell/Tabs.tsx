@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useIsWide } from '@/theme';
 
 import type { TabRoutes } from '@/navigation/routes';
-import { ScreenBoundary } from './ScreenBoundary';
+import { ScreenLayout } from './ScreenLayout';
 import { tabs } from './screens';
 import { TabBar } from './TabBar';
 
@@ -16,7 +16,7 @@ export function Tabs(): ReactElement {
     <Tab.Navigator
       backBehavior="history"
       screenOptions={{ headerShown: false }}
-      screenLayout={({ children }) => <ScreenBoundary>{children}</ScreenBoundary>}
+      screenLayout={({ children }) => <ScreenLayout>{children}</ScreenLayout>}
       tabBar={({ state, navigation }) =>
         !isWide && (
           <TabBar

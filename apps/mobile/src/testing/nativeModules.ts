@@ -32,6 +32,8 @@ jest.mock('expo/fetch', () => ({
       const answer = (reply) =>
         resolve({
           ok: reply.statusCode === 200,
+          status: reply.statusCode,
+          headers: { get: (name) => reply.headers[name] ?? null },
           body: require('node:stream').Readable.toWeb(reply),
         });
       require('node:http')

@@ -1,3 +1,5 @@
+import { Id } from '@office/core/common';
+import { WRITE_ID_HEADER } from '@office/core/live';
 import type { Env, Handler, HonoRequest } from 'hono';
 import { RateLimiterMemory } from 'rate-limiter-flexible';
 
@@ -9,8 +11,11 @@ import type { Context, Identify, Identity } from './context';
 import { loggable } from './failures';
 import { checkInput } from './input';
 import { networkReader } from './network';
+import { origins } from './origin';
 import { invalid, Refusal, tooMany, unauthenticated } from './refusal';
 import type { Route } from './route';
+
+const WriteId = Id.optional();
 
 function refuseCutOff(): never {
   throw invalid({ body: 'The request body was cut off.' });
@@ -61,11 +66,20 @@ export function createDispatcher(
     const body = endpoint.body ? await http.req.text().catch(refuseCutOff) : '';
     const outbox: Mail[] = [];
     const network = networkOf(http);
+    const writeId = WriteId.safeParse(http.req.header(WRITE_ID_HEADER)).data;
 
     const work = async (db: Db): Promise<unknown> => {
       const context = { db, now: clock(), config, network, mailDelivery: mailer.delivery, outbox };
       const identity = endpoint.access === 'public' ? null : await admit(context, route, http.req);
-      return route.handle({ ...context, ...identity }, checkInput(endpoint, http.req, body));
+      if (identity && writeId) origins.set(db, { sessionId: identity.sessionId, writeId });
+      try {
+        return await route.handle(
+          { ...context, ...identity },
+          checkInput(endpoint, http.req, body),
+        );
+      } finally {
+        origins.delete(db);
+      }
     };
     const outcome = await (endpoint.method === 'get'
       ? database.connection(work)

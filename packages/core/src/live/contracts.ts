@@ -4,6 +4,9 @@ import { Id, type Endpoint } from '../common';
 
 export const ChangeKind = z.enum([
   'scheduleItem',
+  'absence',
+  'room',
+  'roomBookings',
   'board',
   'task',
   'activity',
@@ -29,8 +32,24 @@ export const Change = z.object({
   id: Id,
   /** The board of a task; the article, task or topic of a comment or a post. */
   parentId: Id.optional(),
+  /** It was deleted, or I have lost or gained it. Nothing that a device kept of it may stay. */
+  accessChanged: z.boolean().optional(),
+  /** Colleagues signed up, confirmed or voted, and the thing itself is as it was. */
+  countsOnly: z.boolean().optional(),
 });
 export type Change = z.infer<typeof Change>;
+
+/** A write may name itself in this request header, with an id that its sender makes up. */
+export const WRITE_ID_HEADER = 'x-write-id';
+
+export const LiveEvent = Change.extend({
+  /** The write that caused it, told only to the session that sent that write. */
+  writeId: Id.optional(),
+});
+export type LiveEvent = z.infer<typeof LiveEvent>;
+
+/** When many streams open together, each is told how many milliseconds to wait before refetching. */
+export const CATCH_UP_HEADER = 'x-catch-up-after';
 
 /** A stream opens with a comment line and sends one this often, so silence means it is dead. */
 export const HEARTBEAT_MS = 20_000;
@@ -40,7 +59,7 @@ export const liveApi = {
     method: 'get',
     path: '/events',
     summary: 'Follow changes as server-sent events',
-    reply: Change,
+    reply: LiveEvent,
     replyType: 'text/event-stream',
   },
 } as const satisfies Record<string, Endpoint>;

@@ -39,7 +39,7 @@ describe('signing up', () => {
     await expect.poll(() => mine.changes).toContainEqual({ kind: 'scheduleItem', id: items[0].id });
     await expect
       .poll(() => colleagues.changes)
-      .toContainEqual({ kind: 'activity', id: activity.id });
+      .toContainEqual({ kind: 'activity', id: activity.id, countsOnly: true });
     expect(colleagues.changes.map(({ kind }) => kind)).not.toContain('scheduleItem');
     expect(await server.noticesTo(ann, activity.id)).toEqual(['activity_created']);
 

@@ -2,7 +2,7 @@ import { hasStarted, signupState, type ActivityDetail } from '@office/core/activ
 
 import type { MemberContext } from '../../http/context';
 import { conflict } from '../../http/refusal';
-import { publishChange } from '../live';
+import { publishCount } from '../live';
 import { getActivity, lockActivity } from './getActivity';
 import { fillSeats, joinWaitingList, withdraw } from './seats';
 import { activitySubject } from './subject';
@@ -26,7 +26,7 @@ export async function signUp(
   }
   db.enqueue(joinWaitingList(db, { activityId: id, memberId: caller.memberId, now }));
   await fillSeats(context, [activity]);
-  publishChange(context, activitySubject, { id });
+  publishCount(context, activitySubject.audienceOf(activity), { kind: 'activity', id });
   return getActivity(context, id);
 }
 
@@ -37,6 +37,6 @@ export async function cancelSignup(context: MemberContext, id: string): Promise<
     throw conflict('closed', 'This activity has started, so your sign-up can’t be cancelled.');
   }
   await withdraw(context, [id], [context.caller.memberId]);
-  publishChange(context, activitySubject, { id });
+  publishCount(context, activitySubject.audienceOf(activity), { kind: 'activity', id });
   return getActivity(context, id);
 }

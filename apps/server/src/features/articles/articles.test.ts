@@ -191,7 +191,9 @@ describe('a draft', () => {
     expect(await admin.refusal('GET', `/articles/${id}`)).toMatchObject({ status: 404 });
     expect(await titlesSeenBy(editor, 'status=draft')).toContain('Retracted');
     expect(await inbox()).not.toContain(id);
-    await expect.poll(() => stream.changes).toContainEqual({ kind: 'article', id });
+    await expect
+      .poll(() => stream.changes)
+      .toContainEqual({ kind: 'article', id, accessChanged: true });
   });
 
   it('is erased with its author’s account, while what they published stays', async () => {

@@ -13,7 +13,7 @@ import { eq } from 'drizzle-orm';
 import type { MemberContext } from '../../http/context';
 import { assertValid, forbidden } from '../../http/refusal';
 import { createOnce, freshChanges } from '../../http/writes';
-import { publishChange } from '../live';
+import { publishChange, publishDeletion } from '../live';
 import { assertDepartments, requirePermission } from '../organization';
 import { replaceTags } from './articleTags';
 import { articleTextColumns, pinRankOf } from './computedColumns';
@@ -130,5 +130,5 @@ export async function deleteArticle(context: MemberContext, id: string): Promise
   const article = await lockArticle(context, id);
   if (!article.can.delete) throw forbidden();
   await eraseArticles(context, eq(articles.id, id));
-  publishChange(context, articleSubject, article);
+  publishDeletion(context, articleSubject, article);
 }

@@ -74,7 +74,9 @@ describe('a must-read announcement', () => {
         code: 'not_asked',
       });
     }
-    await expect.poll(() => stream.changes).toContainEqual({ kind: 'article', id });
+    await expect
+      .poll(() => stream.changes)
+      .toContainEqual({ kind: 'article', id, countsOnly: true });
   });
 
   it('shows editors who has confirmed, by department, without former members', async () => {

@@ -1,5 +1,4 @@
 import type { Article, Confirmations, ReaderQuery } from '@office/core/articles';
-import { withMembers } from '@office/core/audiences';
 import { HOUR, shiftInstant, type Page } from '@office/core/common';
 import type { Member } from '@office/core/organization';
 import { and, count, eq, isNull, not, sql, type SQL } from 'drizzle-orm';
@@ -7,7 +6,7 @@ import { and, count, eq, isNull, not, sql, type SQL } from 'drizzle-orm';
 import { keepRow } from '../../db/locks';
 import type { MemberContext } from '../../http/context';
 import { conflict } from '../../http/refusal';
-import { publish, publishToMembers } from '../live';
+import { publish, publishCount, publishToMembers } from '../live';
 import { markNoticesRead, notices, notify } from '../notices';
 import {
   activeColleague,
@@ -60,7 +59,7 @@ export async function confirm(context: MemberContext, id: string): Promise<Artic
     .onConflictDoNothing();
   await markArticleNoticesRead(context, id);
   const editors = await holdersOf(context, 'publish_article');
-  publish(context, withMembers(editors, [caller.memberId]), { kind: 'article', id });
+  publishCount(context, editors, { kind: 'article', id });
   return { ...article, read: true, awaitsConfirmation: false, confirmedAt: now };
 }
 

@@ -152,7 +152,9 @@ describe('sharing', () => {
     expect(assignees).toMatchObject([{ member: { id: sam.id }, hasAccess: false }]);
     expect(await lead.get(board.cards.A.path)).toHaveProperty('assignee.hasAccess', false);
     expect((await sam.get('/tasks')).items.map(({ boardId }) => boardId)).not.toContain(board.id);
-    await expect.poll(() => stream.changes).toContainEqual({ kind: 'board', id: board.id });
+    await expect
+      .poll(() => stream.changes)
+      .toContainEqual({ kind: 'board', id: board.id, accessChanged: true });
   });
 
   it('refuses a stale form, so that a department that was removed stays out', async () => {

@@ -7,7 +7,7 @@ import { isAnyOf } from '../../db/sql';
 import type { Context, MemberContext } from '../../http/context';
 import type { Job } from '../../services';
 import { deleteSubjects } from '../deletion';
-import { publishChange } from '../live';
+import { publishDeletion } from '../live';
 import { lockBoard } from './outline';
 import { assertOwner } from './policy';
 import { boardSubject, taskSubject } from './subject';
@@ -41,7 +41,7 @@ export async function deleteBoard(context: MemberContext, id: string): Promise<v
   const board = await lockBoard(context, id);
   assertOwner(board, context.caller);
   await deleteBoards(context, eq(boards.id, id));
-  publishChange(context, boardSubject, board);
+  publishDeletion(context, boardSubject, board);
 }
 
 export const clearDeletedBoards: Job = async ({ database }, stopping) => {

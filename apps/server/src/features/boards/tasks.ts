@@ -7,7 +7,7 @@ import { eq } from 'drizzle-orm';
 import type { MemberContext } from '../../http/context';
 import { createOnce } from '../../http/writes';
 import { deleteSubjects } from '../deletion';
-import { publishChange } from '../live';
+import { publishChange, publishDeletion } from '../live';
 import { notify } from '../notices';
 import { doneAtIn, findEnd, keyIn, type Gap } from './cardOrder';
 import { adjustCounts } from './counts';
@@ -103,5 +103,5 @@ export async function deleteTask(context: MemberContext, id: string): Promise<vo
   assertManageable(task.board, context.caller);
   await deleteSubjects(context.db, taskSubject, eq(tasks.id, id));
   adjustCounts(context, task.boardId, [task], []);
-  publishChange(context, taskSubject, task);
+  publishDeletion(context, taskSubject, task);
 }

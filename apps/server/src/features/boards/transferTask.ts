@@ -138,7 +138,7 @@ export async function transferTask(
   if (lost) recordHistory(context, [{ taskId: id, change: 'labelsRemoved', from: lost }]);
   adjustCounts(context, task.boardId, [task], []);
   adjustCounts(context, boardId, [], [task]);
-  publishChange(context, taskSubject, task);
+  publishChange(context, taskSubject, task, { ...task, board: target });
 
   const owner = (await losesOwner(context, task, target)) && { assigneeId: null, assignerId: null };
   const moves = await movedToEnd(context, await selectCards(context, eq(tasks.id, id)), column);

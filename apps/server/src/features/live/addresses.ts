@@ -2,13 +2,20 @@ import { addressesOf, groupsOf, type Audience } from '@office/core/audiences';
 import type { Change } from '@office/core/live';
 
 import type { Viewer } from '../../http/context';
+import type { Origin } from '../../http/origin';
 
 export const CHANNEL = 'changes';
 
-/** What travels through NOTIFY. Without a change, it closes the streams at its addresses. */
+/** Without a change, it closes the streams at its addresses. */
 export interface Message {
   to: string[];
   change?: Change;
+}
+
+/** What travels through NOTIFY. */
+export interface Payload {
+  origin: Origin | null;
+  messages: Message[];
 }
 
 const organizationAddress = (orgId: string): string => `o:${orgId}`;

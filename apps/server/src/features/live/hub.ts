@@ -1,29 +1,28 @@
 import { addressesOf } from '@office/core/audiences';
-import type { Change } from '@office/core/live';
 
 import { DatabaseUnavailable } from '../../db/database';
 import type { Services } from '../../services';
-import { CHANNEL, type Message } from './addresses';
+import { CHANNEL, type Payload } from './addresses';
+import { deliver, RELOAD_WEIGHT, type Delivery, type Subscriber } from './delivery';
+import { createPacer, spread } from './pacing';
 
 const RELISTEN_MS = 1000;
-
-export interface Subscriber {
-  addresses: string[];
-  send(change: Change): void;
-  close(): void;
-}
 
 export interface Hub {
   /** Returns the function that unsubscribes. */
   subscribe(subscriber: Subscriber): () => void;
   /** How many of this process's streams a member holds. */
   countOf(memberId: string): number;
+  /** How long an app whose stream opens now is to wait before it reloads what it shows. */
+  catchUpWait(orgId: string): number;
   stop: () => void;
 }
 
 /** Hands the database's notifications to this process's streams, matching them in memory. */
 export async function startHub({ database, log }: Services): Promise<Hub> {
   const byAddress = new Map<string, Set<Subscriber>>();
+  const arrived: Payload[] = [];
+  const pace = createPacer();
   let state: 'listening' | 'deaf' | 'stopped' = 'deaf';
 
   const subscribersAt = (addresses: string[]): Set<Subscriber> =>
@@ -33,15 +32,25 @@ export async function startHub({ database, log }: Services): Promise<Hub> {
     for (const subscriber of subscribersAt([...byAddress.keys()])) subscriber.close();
   }
 
-  function deliver({ to, change }: Message): void {
-    for (const subscriber of subscribersAt(to)) {
-      if (change) subscriber.send(change);
-      else subscriber.close();
+  function handOver(): void {
+    const messages = arrived
+      .splice(0)
+      .flatMap(({ origin, messages }) => messages.map((message) => ({ ...message, origin })));
+    const deliveries: Delivery[] = [];
+    for (const { to, change, origin } of messages) {
+      if (change) {
+        deliveries.push({ to: subscribersAt(to), change, origin });
+      } else {
+        deliver(pace, deliveries.splice(0));
+        for (const subscriber of subscribersAt(to)) subscriber.close();
+      }
     }
+    deliver(pace, deliveries);
   }
 
+  // One write's payloads arrive one after the other, and are handed over together.
   function onMessage(payload: string): void {
-    for (const line of payload.split('\n')) deliver(JSON.parse(line) as Message);
+    if (arrived.push(JSON.parse(payload) as Payload) === 1) process.nextTick(handOver);
   }
 
   function onDrop(): void {
@@ -73,6 +82,7 @@ export async function startHub({ database, log }: Services): Promise<Hub> {
       };
     },
     countOf: (memberId) => subscribersAt(addressesOf({ memberIds: [memberId] })).size,
+    catchUpWait: (orgId) => spread(pace(`opening ${orgId}`, 2 * RELOAD_WEIGHT)),
     stop() {
       state = 'stopped';
       closeAll();

@@ -4,6 +4,8 @@ export {
   closeStreams,
   publish,
   publishChange,
+  publishCount,
+  publishDeletion,
   publishEach,
   publishToMembers,
 } from './publish';

@@ -1,15 +1,24 @@
-import { addressesOf, type Audience, type LimitedAudience } from '@office/core/audiences';
+import { isDeepStrictEqual } from 'node:util';
+
+import {
+  addressesOf,
+  EVERYONE,
+  limitedTo,
+  type Audience,
+  type LimitedAudience,
+} from '@office/core/audiences';
 import type { Change } from '@office/core/live';
 import { sql } from 'drizzle-orm';
 
 import type { Db } from '../../db/database';
 import { prepared, type Slots } from '../../db/prepared';
 import type { MemberContext } from '../../http/context';
+import { origins } from '../../http/origin';
 import type { Identified, Subject } from '../subjects';
 import { audienceAddresses, CHANNEL, sessionAddress, type Message } from './addresses';
 
 // Both keep a payload under NOTIFY's 8,000 bytes.
-const PAYLOAD_LIMIT = 7900;
+const MESSAGES_LIMIT = 7700;
 const ADDRESSES_PER_MESSAGE = 150;
 
 const sendPayloads = prepared((db, { payloads }: Slots<{ payloads: string[] }>) =>
@@ -28,13 +37,15 @@ function messagesFor(to: string[], change?: Change): string[] {
   return messages;
 }
 
-/** A payload holds as many messages as fit, one on each line. */
+/** Each payload holds as many messages as fit. */
 function send(db: Db, messages: string[]): void {
-  const payloads: string[] = [];
-  for (const message of messages) {
-    const fits = (payloads.at(-1)?.length ?? Infinity) + message.length < PAYLOAD_LIMIT;
-    payloads.push(fits ? `${payloads.pop()}\n${message}` : message);
+  const lists: string[] = [];
+  for (const message of new Set(messages)) {
+    const fits = (lists.at(-1)?.length ?? Infinity) + message.length < MESSAGES_LIMIT;
+    lists.push(fits ? `${lists.pop()},${message}` : message);
   }
+  const origin = JSON.stringify(origins.get(db) ?? null);
+  const payloads = lists.map((list) => `{"origin":${origin},"messages":[${list}]}`);
   if (payloads.length > 0) db.enqueue(sendPayloads(db, { payloads }));
 }
 
@@ -51,29 +62,75 @@ export function publishEach(
   const messages = events.flatMap(({ audience, change }) =>
     messagesFor(audienceAddresses(audience, caller.orgId), change),
   );
-  send(db, [...new Set(messages)]);
+  send(db, messages);
 }
 
 export function publishToMembers(db: Db, memberIds: string[], change: Change): void {
   send(db, messagesFor(addressesOf({ memberIds }), change));
 }
 
+type Published<Thing extends Identified> = Pick<Subject<Thing>, 'kind' | 'audienceOf' | 'parentOf'>;
+
+function changeOf<Thing extends Identified>(subject: Published<Thing>, thing: Thing): Change {
+  return { kind: subject.kind, id: thing.id, parentId: subject.parentOf?.(thing) };
+}
+
+/** The addresses that every one of these audiences takes in. */
+function sharedAddresses(audiences: Audience[], orgId: string): string[] {
+  const [first = EVERYONE, ...others] = audiences.filter((audience) => audience !== EVERYONE);
+  const otherAddresses = others.map((audience) => new Set(addressesOf(audience)));
+  return audienceAddresses(first, orgId).filter((address) =>
+    otherAddresses.every((addresses) => addresses.has(address)),
+  );
+}
+
 /**
- * Tells whoever sees these things that they were made, changed or deleted. When an audience
- * changes, pass the thing as it was and as it is, so that those who lose it hear of that too.
+ * Tells whoever sees these things that they were made or changed. When an audience changes, pass
+ * the thing as it was and as it is, in either order: those who lose it then erase it at once.
  */
 export function publishChange<Thing extends Identified>(
+  { db, caller: { orgId } }: MemberContext,
+  subject: Published<Thing>,
+  ...things: NoInfer<Thing>[]
+): void {
+  const audiences = new Map<string, Audience[]>(things.map(({ id }) => [id, []]));
+  for (const thing of things) audiences.get(thing.id)?.push(subject.audienceOf(thing));
+
+  const toAll: string[] = [];
+  const toThoseStaying: string[] = [];
+  for (const thing of things) {
+    const change = changeOf(subject, thing);
+    const addresses = audienceAddresses(subject.audienceOf(thing), orgId);
+    const staying = sharedAddresses(audiences.get(thing.id) ?? [], orgId);
+    const isSame = isDeepStrictEqual(new Set(addresses), new Set(staying));
+    toAll.push(...messagesFor(addresses, isSame ? change : { ...change, accessChanged: true }));
+    if (!isSame) toThoseStaying.push(...messagesFor(staying, { ...change, accessChanged: false }));
+  }
+  // A stream that gets both merges them, and the later one counts.
+  send(db, [...toAll, ...toThoseStaying]);
+}
+
+/** Tells whoever saw these things that they are gone, so that their devices erase them at once. */
+export function publishDeletion<Thing extends Identified>(
   context: MemberContext,
-  subject: Pick<Subject<Thing>, 'kind' | 'audienceOf' | 'parentOf'>,
+  subject: Published<Thing>,
   ...things: NoInfer<Thing>[]
 ): void {
   publishEach(
     context,
     things.map((thing) => ({
       audience: subject.audienceOf(thing),
-      change: { kind: subject.kind, id: thing.id, parentId: subject.parentOf?.(thing) },
+      change: { ...changeOf(subject, thing), accessChanged: true },
     })),
   );
+}
+
+/** For what a whole company may do at once, as signing up: to the others, only a count changes. */
+export function publishCount(context: MemberContext, audience: Audience, change: Change): void {
+  publishEach(context, [
+    { audience, change: { ...change, countsOnly: true } },
+    { audience: limitedTo({ memberIds: [context.caller.memberId] }), change },
+  ]);
 }
 
 /** For people whose access changed: their apps reconnect as who they now are, and refetch. */

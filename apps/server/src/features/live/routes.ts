@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 
-import { liveApi } from '@office/core/live';
+import { CATCH_UP_HEADER, liveApi } from '@office/core/live';
 
 import type { Identify } from '../../http/context';
 import { conflict, tooMany } from '../../http/refusal';
@@ -34,7 +34,8 @@ export function liveRoutes(hub: Hub, identify: Identify): Route[] {
         await stream.cancel();
         throw error;
       }
-      return new Response(stream, { headers: STREAM_HEADERS });
+      const wait = String(hub.catchUpWait(caller.orgId));
+      return new Response(stream, { headers: { ...STREAM_HEADERS, [CATCH_UP_HEADER]: wait } });
     }),
   ];
 }

@@ -3,7 +3,7 @@ import type { Assignment, Member, MemberDetail, MemberEdit } from '@office/core/
 
 import { isAnyOf } from '../../db/sql';
 import type { MemberContext } from '../../http/context';
-import { closeStreams, publish } from '../live';
+import { closeStreams, publishEach } from '../live';
 import { requireAdministrator } from './administrators';
 import { logChanges, type NewLogRecord } from './changeLog';
 import { assertDepartments } from './departments';
@@ -57,9 +57,12 @@ export async function assignMembers(
 
   await requireAdministrator(context);
   await logChanges(context, ...moves);
-  // One event stands for them all: whatever shows members refreshes on a change to any.
-  publish(context, EVERYONE, { kind: 'member', id: moves[0].memberId });
-  closeStreams(db, { memberIds: moves.map(({ memberId }) => memberId) });
+  const movedIds = moves.map(({ memberId }) => memberId);
+  publishEach(
+    context,
+    movedIds.map((id) => ({ audience: EVERYONE, change: { kind: 'member', id } })),
+  );
+  closeStreams(db, { memberIds: movedIds });
 }
 
 export async function editMember(

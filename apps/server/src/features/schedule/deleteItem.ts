@@ -13,7 +13,7 @@ import type { MemberContext } from '../../http/context';
 import { conflict, type Refusal } from '../../http/refusal';
 import type { Job } from '../../services';
 import { deleteSubjects } from '../deletion';
-import { publishChange } from '../live';
+import { publishChange, publishDeletion } from '../live';
 import { notifyEach } from '../notices';
 import { getItem, lockItem, participantIds } from './getItem';
 import { notifyOfItem } from './notices';
@@ -51,7 +51,7 @@ async function discard(
       .map((recipientId) => ({ recipientId, subjectId: meeting.id })),
   );
   await notifyEach(context, 'meeting_cancelled', 'scheduleItem', unaware);
-  publishChange(context, scheduleItemSubject, ...cancelled);
+  publishDeletion(context, scheduleItemSubject, ...cancelled);
 }
 
 function isAlreadyDeleted(item: ScheduleItemDetail, { occurrence, extent }: SeriesPart): boolean {

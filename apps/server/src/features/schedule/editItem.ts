@@ -85,8 +85,8 @@ async function applyChanges(
   else if (!isEmpty(personal)) await db.update(items).set(personal).where(eq(items.id, stored.id));
   else return stored;
 
-  const participantIds = [...stored.participantIds, ...(content.participantIds ?? [])];
-  publishChange(context, scheduleItemSubject, { ...stored, participantIds });
+  const participantIds = content.participantIds ?? stored.participantIds;
+  publishChange(context, scheduleItemSubject, stored, { ...stored, participantIds });
   if ('done' in personal && stored.sourceActivityId) {
     await publishPreparation(context, stored.sourceActivityId);
   }

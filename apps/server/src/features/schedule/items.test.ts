@@ -268,7 +268,9 @@ describe('a participant', () => {
     const stream = await server.follow(guest);
     await owner.patch(`/schedule/${id}`, { participantIds: [] });
 
-    await expect.poll(() => stream.changes).toContainEqual({ kind: 'scheduleItem', id });
+    await expect
+      .poll(() => stream.changes)
+      .toContainEqual({ kind: 'scheduleItem', id, accessChanged: true });
     expect(await listed(guest, id)).toBeUndefined();
   });
 

@@ -112,6 +112,7 @@ export async function followEdit(
   publishChange(
     context,
     scheduleItemSubject,
+    ...occurrences,
     ...occurrences.map((own) => ({
       ...own,
       participantIds: [...own.participantIds, ...before.participantIds],

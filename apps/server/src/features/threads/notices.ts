@@ -1,3 +1,4 @@
+import type { Change } from '@office/core/live';
 import type { Entry } from '@office/core/threads';
 import { and, inArray, notInArray, type SQL, type SQLWrapper } from 'drizzle-orm';
 
@@ -12,12 +13,8 @@ function causeOf({ kind, subjectId }: Thread, { number }: Entry): NoticeEntry {
   return { subjectKind: kind.subjectKind, subjectId, entryNumber: number };
 }
 
-function publishEntry(context: MemberContext, thread: Thread, { id }: Entry): void {
-  publish(context, thread.audience, {
-    kind: thread.kind.entryKind,
-    id,
-    parentId: thread.subjectId,
-  });
+function changeOf({ kind, subjectId }: Thread, { id }: Entry): Change {
+  return { kind: kind.entryKind, id, parentId: subjectId };
 }
 
 /** A member gets one notice of an entry, so the most personal kind is written first. */
@@ -47,7 +44,7 @@ export async function notifyOfNewEntry(
   }
   const kind = thread.noticeKind ?? 'comment';
   await notify(context, stillSeeing(thread.followers), { ...cause, kind });
-  publishEntry(context, thread, entry);
+  publish(context, thread.audience, changeOf(thread, entry));
 }
 
 export async function notifyOfEdit(
@@ -61,7 +58,7 @@ export async function notifyOfEdit(
     await withdrawNotices(context, cause, newlyMentioned);
     await notify(context, newlyMentioned, { ...cause, kind: 'mention' });
   }
-  publishEntry(context, thread, entry);
+  publish(context, thread.audience, changeOf(thread, entry));
 }
 
 export async function notifyOfRemoval(
@@ -70,5 +67,5 @@ export async function notifyOfRemoval(
   entry: Entry,
 ): Promise<void> {
   await withdrawNotices(context, causeOf(thread, entry));
-  publishEntry(context, thread, entry);
+  publish(context, thread.audience, { ...changeOf(thread, entry), accessChanged: true });
 }

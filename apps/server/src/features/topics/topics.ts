@@ -8,7 +8,7 @@ import { eq } from 'drizzle-orm';
 import type { MemberContext } from '../../http/context';
 import { createOnce, freshChanges } from '../../http/writes';
 import { deleteSubjects } from '../deletion';
-import { publishChange } from '../live';
+import { publishChange, publishDeletion } from '../live';
 import { assertAudience, requirePermission } from '../organization';
 import { notifyOfWidening } from '../sharing';
 import { addEntry } from '../threads';
@@ -76,5 +76,5 @@ export async function deleteTopic(context: MemberContext, id: string): Promise<v
   const topic = await lockTopic(context, id);
   requirePermission(context.caller, 'moderate');
   await deleteSubjects(context.db, topicSubject, eq(topics.id, id));
-  publishChange(context, topicSubject, topic);
+  publishDeletion(context, topicSubject, topic);
 }

@@ -9,6 +9,7 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import type { PagedQuery } from '@/api/paging';
 import type { Mutation } from '@/api/queryClient';
+import { PEOPLE_SHOWN } from '@/api/watches';
 import { usePagedList } from '@/hooks/usePagedList';
 import { useSave } from '@/hooks/useSave';
 
@@ -21,7 +22,7 @@ export function useActivities(view: ActivityView, q = ''): PagedQuery<Activity> 
     key: ['activities', 'list', view],
     filter: { q },
     fetchPage: (query) => activitiesService.list({ query: { view, ...query } }),
-    watches: ['activity', 'member'],
+    watches: ['activity', PEOPLE_SHOWN],
   });
 }
 
@@ -29,7 +30,7 @@ export function useActivity(id: string): UseQueryResult<ActivityDetail> {
   return useQuery({
     queryKey: activityKey(id),
     queryFn: () => activitiesService.get({ params: { id } }),
-    meta: { watches: [{ kind: 'activity', id }, 'scheduleItem', 'member'] },
+    meta: { watches: [{ kind: 'activity', id }, 'scheduleItem', PEOPLE_SHOWN] },
   });
 }
 

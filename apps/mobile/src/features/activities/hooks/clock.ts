@@ -2,7 +2,7 @@ import { statusAt, type Activity } from '@office/core/activities';
 import { MINUTE, type Instant } from '@office/core/common';
 import { useEffect } from 'react';
 
-import { refresh } from '@/api/queryClient';
+import { refresh } from '@/api/refresh';
 import { useNow } from '@/hooks/useNow';
 
 /** An activity, and the moment at which to show it. */

@@ -24,7 +24,7 @@ export function useArticles(filter: ArticleFilter): PagedQuery<ArticleSummary> {
     key: ['articles', 'list'],
     filter,
     fetchPage: (query) => articlesService.list({ query }),
-    watches: ['article', 'tag', 'comment'],
+    watches: [{ kind: 'article', countsOnly: false }, 'tag', 'comment'],
   });
 }
 
@@ -32,7 +32,7 @@ export function useArticle(id: string | undefined): UseQueryResult<Article> {
   return useQuery({
     queryKey: articleKey(id),
     queryFn: id ? () => articlesService.get({ params: { id } }) : skipToken,
-    meta: { watches: [{ kind: 'article', id }, 'tag'] },
+    meta: { watches: [{ kind: 'article', id, countsOnly: false }, 'tag'] },
   });
 }
 

@@ -12,7 +12,7 @@ export function useTags(filter: Pick<TagQuery, 'q' | 'counted'>): PagedQuery<Tag
     key: ['tags'],
     filter,
     fetchPage: (query) => tagsService.list({ query }),
-    watches: ['tag', 'article'],
+    watches: ['tag', { kind: 'article', countsOnly: false }],
   });
 }
 

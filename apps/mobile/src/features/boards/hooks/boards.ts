@@ -12,7 +12,7 @@ import { useMutation, useQuery, type UseQueryResult } from '@tanstack/react-quer
 
 import type { PagedQuery } from '@/api/paging';
 import type { Mutation } from '@/api/queryClient';
-import type { ChangePattern } from '@/api/watches';
+import { PEOPLE_SHOWN, type ChangePattern } from '@/api/watches';
 import { usePagedList } from '@/hooks/usePagedList';
 import { useSave } from '@/hooks/useSave';
 import { deviceZone, firstDayOfWeek } from '@/i18n/dates';
@@ -35,7 +35,7 @@ export function useBoards(filter: BoardFilter): PagedQuery<Board> {
     key: ['boards', 'list'],
     filter,
     fetchPage: (query) => boardsService.list({ query }),
-    watches: ['board', 'task', 'member'],
+    watches: ['board', 'task', PEOPLE_SHOWN],
   });
 }
 
@@ -43,7 +43,7 @@ export function useBoard(id: string): UseQueryResult<BoardDetail> {
   return useQuery({
     queryKey: boardKey(id),
     queryFn: () => boardsService.get({ params: { id } }),
-    meta: { watches: [...changesOn(id), 'member', 'department'] },
+    meta: { watches: [...changesOn(id), PEOPLE_SHOWN, 'department'] },
   });
 }
 

@@ -3,7 +3,7 @@ import { useMutation, useQuery, type UseQueryResult } from '@tanstack/react-quer
 
 import type { PagedQuery } from '@/api/paging';
 import { queryClient, type Mutation } from '@/api/queryClient';
-import type { ChangePattern } from '@/api/watches';
+import { PEOPLE_SHOWN, type ChangePattern } from '@/api/watches';
 import { usePagedList } from '@/hooks/usePagedList';
 
 import { tasksService } from '../services/boards';
@@ -11,7 +11,7 @@ import { tasksService } from '../services/boards';
 export const taskKey = (id: string): string[] => ['tasks', 'task', id];
 
 // A change to a column or to the sharing alters tasks, and is told as a change to their board.
-const changesTo = (id: string): ChangePattern[] => [{ kind: 'task', id }, 'board', 'member'];
+const changesTo = (id: string): ChangePattern[] => [{ kind: 'task', id }, 'board', PEOPLE_SHOWN];
 
 export function useMyTasks(q: string): PagedQuery<ListedTask> {
   return usePagedList({

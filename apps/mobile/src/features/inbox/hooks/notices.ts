@@ -4,29 +4,32 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 
 import type { PagedQuery } from '@/api/paging';
 import { queryClient, type Mutation } from '@/api/queryClient';
+import type { ChangePattern } from '@/api/watches';
 import { usePagedList } from '@/hooks/usePagedList';
 
 import { inboxService } from '../services/inbox';
 
 const UNREAD_KEY = ['inbox', 'unread'];
+/** A task goes out of sight with its board, which no notice names. */
+const LOST_BOARDS: ChangePattern = { kind: 'board', accessChanged: true };
+const RENAMES = SubjectKind.options.map((kind) => ({ kind, ifShown: true, countsOnly: false }));
 
 export function useNotices(): PagedQuery<Notice> {
   return usePagedList({
     key: ['inbox', 'list'],
     fetchPage: (query) => inboxService.list({ query }),
-    watches: ['notice', ...SubjectKind.options],
+    watches: ['notice', ...RENAMES, LOST_BOARDS],
   });
 }
 
-/** Every member always has this query, so it watches only what could change its answer. */
+/** Every app always has this query, so it moves only for my notices, and when I lose their subject. */
 export function useUnreadCount(): number {
   const subjects = queryClient.getQueryData<Unread>(UNREAD_KEY)?.subjects ?? [];
-  // A task also goes out of sight with its board.
-  const boards = subjects.some(({ kind }) => kind === 'task') ? (['board'] as const) : [];
+  const boards = subjects.some(({ kind }) => kind === 'task') ? [LOST_BOARDS] : [];
   const { data } = useQuery({
     queryKey: UNREAD_KEY,
     queryFn: () => inboxService.unread(),
-    meta: { watches: ['notice', ...subjects, ...boards] },
+    meta: { watches: ['notice', ...boards] },
   });
   return data?.count ?? 0;
 }

@@ -8,6 +8,7 @@ import type {
 } from '@office/core/organization';
 import { useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
+import { forgetAll } from '@/api/forget';
 import { queryClient, type Mutation } from '@/api/queryClient';
 import { useSession } from '@/api/session';
 
@@ -19,14 +20,25 @@ export interface Membership extends Me {
 }
 
 const meKey = ['me'];
+const MY_PLACE = (['member', 'role', 'department'] as const).map((kind) => ({
+  kind,
+  ifShown: true,
+}));
+
+/** With another department or role I may have lost anything, and no event says what. */
+async function fetchMe(): Promise<Me> {
+  const me = await membershipService.me();
+  const [was, is] = [queryClient.getQueryData<Me>(meKey)?.member, me.member];
+  if (was && (was.departmentId !== is?.departmentId || was.roleId !== is.roleId)) forgetAll();
+  return me;
+}
 
 export function useMe(): UseQueryResult<Me> {
-  const id = queryClient.getQueryData<Me>(meKey)?.member?.id;
   return useQuery({
     queryKey: meKey,
-    queryFn: () => membershipService.me(),
+    queryFn: fetchMe,
     enabled: useSession(({ token }) => token !== null),
-    meta: { watches: [{ kind: 'member', id }, 'role', 'department'] },
+    meta: { watches: MY_PLACE, urgent: true },
   });
 }
 

@@ -4,7 +4,7 @@ import { focusManager } from '@tanstack/react-query';
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { http } from '@/api/http';
-import { refreshEverything } from '@/api/queryClient';
+import { refresh } from '@/api/refresh';
 import { deviceZone } from '@/i18n/dates';
 import { tokenStore } from '@/platform/tokenStore';
 import { closeApp, foundCompany, openApp, press, standIn } from '@/testing/app';
@@ -89,7 +89,7 @@ it('has one reminder pending after six syncs, two of them at once', async () => 
   await Promise.all([phone.runBackgroundTasks(), phone.runBackgroundTasks()]);
   expect(pendingTimes()).toEqual([at(3, '09:45')]);
   await openApp(admin);
-  for (let sync = 3; sync <= 6; sync++) await refreshEverything();
+  for (let sync = 3; sync <= 6; sync++) await refresh(['organization']);
 
   expect(pendingTimes()).toEqual([at(3, '09:45')]);
 });
@@ -152,7 +152,7 @@ it.each(['open', 'closed'])(
 it('asks for permission at the first reminder, and shows the banner when refused', async () => {
   Object.assign(phone, { permission: 'undetermined', answer: 'denied' });
   await openApp(admin);
-  await refreshEverything();
+  await refresh(['organization']);
   expect(phone.permission).toBe('undetermined');
 
   await plan(admin);
@@ -181,7 +181,7 @@ it('learns of a meeting in the background, and tells of it once, unless opted ou
 it('syncs on a push message while it is out of sight', async () => {
   focusManager.setFocused(false);
   await openApp(admin);
-  await refreshEverything();
+  await refresh(['organization']);
   const { id } = await plan(admin);
 
   fakePushGateway.emit({ kind: 'scheduleItem', id });

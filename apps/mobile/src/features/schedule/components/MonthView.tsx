@@ -2,7 +2,7 @@ import type { Instant, PlainDate } from '@office/core/common';
 import { useState, type ReactElement } from 'react';
 import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 
-import { refresh } from '@/api/queryClient';
+import { refresh } from '@/api/refresh';
 import { localDateOf } from '@/i18n/dates';
 import { layout, space, useIsWide } from '@/theme';
 

@@ -17,6 +17,7 @@ import {
 
 import type { PagedQuery } from '@/api/paging';
 import type { Mutation } from '@/api/queryClient';
+import { PEOPLE_SHOWN } from '@/api/watches';
 import { usePagedList } from '@/hooks/usePagedList';
 import { useSave } from '@/hooks/useSave';
 
@@ -38,7 +39,7 @@ export function useItem(id: string): UseQueryResult<ScheduleItemDetail> {
   return useQuery({
     queryKey: itemKey(id),
     queryFn: () => scheduleService.get({ params: { id } }),
-    meta: { watches: [{ kind: 'scheduleItem', id }, 'member'] },
+    meta: { watches: [{ kind: 'scheduleItem', id }, PEOPLE_SHOWN] },
   });
 }
 

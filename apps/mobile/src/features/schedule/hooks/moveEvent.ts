@@ -1,7 +1,7 @@
 import type { ScheduleItemDetail } from '@office/core/schedule';
 import { useTranslation } from 'react-i18next';
 
-import { refresh } from '@/api/queryClient';
+import { refresh } from '@/api/refresh';
 import { confirmed, showSuccess } from '@/components';
 
 import type { CalendarEvent } from '../calendarEvents';

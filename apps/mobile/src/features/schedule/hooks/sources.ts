@@ -30,7 +30,7 @@ export function activitiesIn(range: TimeRange): UseQueryOptions<Activity[]> {
   return {
     queryKey: ['schedule', 'activities', range],
     queryFn: () => everyItem((page) => sourcesService.activities({ query: { ...page, ...range } })),
-    meta: { watches: ['activity'] },
+    meta: { watches: [{ kind: 'activity', countsOnly: false }, 'scheduleItem'] },
   };
 }
 
@@ -38,7 +38,7 @@ export function useSourceActivity(id: string): UseQueryResult<ActivityDetail> {
   return useQuery({
     queryKey: ['schedule', 'activity', id],
     queryFn: () => sourcesService.activity({ params: { id } }),
-    meta: { watches: [{ kind: 'activity', id }] },
+    meta: { watches: [{ kind: 'activity', id, countsOnly: false }] },
   });
 }
 

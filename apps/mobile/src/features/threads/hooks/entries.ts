@@ -10,7 +10,7 @@ import {
 
 import { itemsOf } from '@/api/paging';
 import { queryClient, type Mutation } from '@/api/queryClient';
-import type { ChangePattern } from '@/api/watches';
+import { PEOPLE_SHOWN, type ChangePattern } from '@/api/watches';
 
 import { threadService } from '../services/threads';
 
@@ -55,8 +55,8 @@ export function useEntries(thread: ThreadRef, enabled: boolean): EntriesQuery {
     meta: {
       watches: [
         changesIn(thread),
-        { kind: thread.kind.subjectKind, id: thread.subjectId },
-        'member',
+        { kind: thread.kind.subjectKind, id: thread.subjectId, countsOnly: false },
+        PEOPLE_SHOWN,
       ],
     },
   });

@@ -10,39 +10,29 @@ import { useMutation, useQuery, type UseQueryResult } from '@tanstack/react-quer
 
 import type { PagedQuery } from '@/api/paging';
 import { queryClient, type Mutation } from '@/api/queryClient';
+import { PEOPLE_SHOWN } from '@/api/watches';
 import { usePagedList } from '@/hooks/usePagedList';
 import { useSave } from '@/hooks/useSave';
 
 import { topicsService } from '../services/topics';
 
-const LISTS_KEY = ['topics', 'list'];
 const topicKey = (id: string): string[] => ['topics', 'one', id];
 
 export function useTopics(
   filter: Pick<TopicQuery, 'q' | 'view' | 'forMyDepartment'>,
 ): PagedQuery<ListedTopic> {
   return usePagedList({
-    key: LISTS_KEY,
+    key: ['topics', 'list'],
     filter,
     fetchPage: (query) => topicsService.list({ query }),
-    watches: ['topic', 'post', 'topicReading', 'member'],
+    watches: ['topic', 'post', 'topicReading', PEOPLE_SHOWN],
   });
-}
-
-/** A list that is not on screen may still preview a post that has been removed. */
-async function fetchTopic(id: string): Promise<Topic> {
-  const removedIn = (topic?: Topic): number => (topic ? topic.lastNumber - topic.postCount : 0);
-  const topic = await topicsService.get({ params: { id } });
-  if (removedIn(topic) > removedIn(queryClient.getQueryData(topicKey(id)))) {
-    queryClient.removeQueries({ queryKey: LISTS_KEY, type: 'inactive', stale: true });
-  }
-  return topic;
 }
 
 export function useTopic(id: string): UseQueryResult<Topic> {
   return useQuery({
     queryKey: topicKey(id),
-    queryFn: () => fetchTopic(id),
+    queryFn: () => topicsService.get({ params: { id } }),
     meta: {
       watches: [
         { kind: 'topic', id },

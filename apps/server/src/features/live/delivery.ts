@@ -1,0 +1,66 @@
+import type { Change, LiveEvent } from '@office/core/live';
+
+import type { Origin } from '../../http/origin';
+import { sessionAddress } from './addresses';
+import { merge, type Merged } from './merging';
+import { spread, type Pacer } from './pacing';
+
+/** After a change to the organization an app reloads all that it shows, not just a query or two. */
+export const RELOAD_WEIGHT = 10;
+
+export interface Subscriber {
+  addresses: string[];
+  send(events: LiveEvent[]): void;
+  /** If events about this thing are waiting already, it leaves with them. */
+  sendLater(thing: string, event: LiveEvent, waitMs: number): void;
+  close(): void;
+}
+
+export interface Delivery {
+  to: Set<Subscriber>;
+  change: Change;
+  origin: Origin | null;
+}
+
+/** A topic's posts and notices are paced with the topic, and a board's tasks with the board. */
+const thingOf = ({ id, parentId }: Change): string => parentId ?? id;
+
+function eventsBySubscriber(deliveries: Delivery[]): Map<Subscriber, LiveEvent[]> {
+  const merged = new Map<Subscriber, Merged>();
+  for (const { to, change, origin } of deliveries) {
+    const sender = origin && sessionAddress(origin.sessionId);
+    for (const subscriber of to) {
+      const events = merged.get(subscriber) ?? new Map<string, LiveEvent>();
+      const isOwn = sender && subscriber.addresses.includes(sender);
+      merge(events, isOwn ? { ...change, writeId: origin.writeId } : change);
+      merged.set(subscriber, events);
+    }
+  }
+  return new Map([...merged].map(([subscriber, events]) => [subscriber, [...events.values()]]));
+}
+
+/** A stream counts once for a thing, however many events about it one write has caused. */
+function waitsFor(pace: Pacer, streams: Iterable<LiveEvent[]>): Map<string, number> {
+  const counts = new Map<string, number>();
+  for (const events of streams) {
+    for (const [thing, kind] of new Map(events.map((event) => [thingOf(event), event.kind]))) {
+      counts.set(thing, (counts.get(thing) ?? 0) + (kind === 'organization' ? RELOAD_WEIGHT : 1));
+    }
+  }
+  return new Map([...counts].map(([thing, count]) => [thing, pace(thing, count)]));
+}
+
+/** Hands over changes that arrived together. Loss of access and one's own write never wait. */
+export function deliver(pace: Pacer, deliveries: Delivery[]): void {
+  const bySubscriber = eventsBySubscriber(deliveries);
+  const waits = waitsFor(pace, bySubscriber.values());
+  for (const [subscriber, events] of bySubscriber) {
+    const atOnce: LiveEvent[] = [];
+    for (const event of events) {
+      const waitMs = waits.get(thingOf(event));
+      if (!waitMs || event.accessChanged || event.writeId) atOnce.push(event);
+      else subscriber.sendLater(thingOf(event), event, spread(waitMs));
+    }
+    if (atOnce.length > 0) subscriber.send(atOnce);
+  }
+}

@@ -1,0 +1,15 @@
+import type { LiveEvent } from '@office/core/live';
+
+/** Events on their way to one stream, with one for each thing that changed. */
+export type Merged = Map<string, LiveEvent>;
+
+export function merge(events: Merged, event: LiveEvent): void {
+  const key = `${event.kind} ${event.id} ${event.parentId} ${event.writeId}`;
+  const earlier = events.get(key);
+  if (!earlier) return void events.set(key, event);
+  events.set(key, {
+    ...event,
+    countsOnly: earlier.countsOnly && event.countsOnly,
+    accessChanged: event.accessChanged ?? earlier.accessChanged,
+  });
+}
