@@ -2,3 +2,4 @@ export * from './LoadedScreen';
 export * from './OnboardingScreen';
 export * from './Screen';
 export * from './Scroll';
+export * from './scrollToView';

@@ -1,3 +1,4 @@
+export { copy } from './clipboard';
 export { AdministrationRows } from './components/AdministrationRows';
 export { AdministrationScreen } from './components/AdministrationScreen';
 export { AudienceField } from './components/AudienceField';

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, NotLoaded, OrderedCell, Row, Stack, Text } from '@/components';
+import { ScrollToView } from '@/components/screen';
 import { colors, layout, size, space } from '@/theme';
 
 import type { Place, Stretch } from '../hooks/place';
@@ -56,7 +57,11 @@ export function EntryList({
   const list = useRef<FlashListRef<Entry>>(null);
   // The list places its entries by the header's height, which it measures only as it renders.
   const [headerHeight, setHeaderHeight] = useState(0);
-  const { initialScrollIndex, inputHandlers } = useScrolling(list, place, headerHeight);
+  const { initialScrollIndex, inputHandlers, headerRef, scrollToPart } = useScrolling(
+    list,
+    place,
+    headerHeight,
+  );
 
   return (
     <FlashList
@@ -84,11 +89,12 @@ export function EntryList({
         </Stack>
       )}
       ListHeaderComponent={
-        <Stack
-          style={[layout.readable, layout.gutter]}
+        <View
+          ref={headerRef}
+          style={[layout.readable, layout.gutter, styles.header]}
           onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}
         >
-          {header}
+          <ScrollToView value={scrollToPart}>{header}</ScrollToView>
           <Row style={styles.heading}>
             <Text variant="overline" role="heading" aria-level={2} style={layout.fill}>
               {t(`${entryKind}.heading`)}
@@ -103,7 +109,7 @@ export function EntryList({
               />
             )}
           </Row>
-        </Stack>
+        </View>
       }
       ListEmptyComponent={
         <View style={[layout.readable, layout.gutter]}>
@@ -131,6 +137,7 @@ export function EntryList({
 }
 
 const styles = StyleSheet.create({
+  header: { gap: space.medium },
   heading: { minHeight: size.touch },
   entry: { paddingBottom: space.small },
   // Room for the buttons that float over the list.

@@ -1,6 +1,7 @@
 import type { Entry } from '@office/core/threads';
 import type { FlashListRef } from '@shopify/flash-list';
-import { useEffect, useEffectEvent, useRef, useState, type RefObject } from 'react';
+import { useCallback, useEffect, useEffectEvent, useRef, useState, type RefObject } from 'react';
+import type { View } from 'react-native';
 
 import type { Jump, Place } from './place';
 
@@ -8,6 +9,10 @@ interface Scrolling {
   initialScrollIndex: number | undefined;
   /** For the list: they notice when the reader takes over. */
   inputHandlers: object;
+  /** For the view that holds the header. */
+  headerRef: RefObject<View | null>;
+  /** Scrolls to a part of the header, such as a heading, and holds it as it does an entry. */
+  scrollToPart: (part: View) => void;
 }
 
 /** Nothing for the thread's start, which is its header and not its first entry. */
@@ -28,6 +33,19 @@ export function useScrolling(
 ): Scrolling {
   const [opening] = useState({ jump, index: indexFor(jump, entries) });
   const isHeld = useRef(opening.index !== undefined);
+  const headerRef = useRef<View>(null);
+  const heldPart = useRef<View>(undefined);
+
+  const scrollToPart = useCallback(
+    (part: View) => {
+      heldPart.current = part;
+      if (!headerRef.current) return;
+      part.measureLayout(headerRef.current, (_left, offset) =>
+        list.current?.scrollToOffset({ offset, animated: false }),
+      );
+    },
+    [list],
+  );
 
   const scrollToJump = useEffectEvent(() => {
     const index = indexFor(jump, entries);
@@ -35,14 +53,23 @@ export function useScrolling(
     else void list.current?.scrollToIndex({ index });
   });
   useEffect(() => {
-    if (jump !== opening.jump) scrollToJump();
+    if (jump === opening.jump) return;
+    heldPart.current = undefined;
+    scrollToJump();
   }, [jump, opening]);
   useEffect(() => {
-    if (isHeld.current && headerHeight > 0) scrollToJump();
-  }, [headerHeight]);
+    if (heldPart.current) scrollToPart(heldPart.current);
+    else if (isHeld.current && headerHeight > 0) scrollToJump();
+  }, [headerHeight, scrollToPart]);
 
-  const release = (): void => void (isHeld.current = false);
+  function release(): void {
+    isHeld.current = false;
+    heldPart.current = undefined;
+  }
+
   return {
+    headerRef,
+    scrollToPart,
     initialScrollIndex: opening.index,
     inputHandlers: {
       onTouchStart: release,
