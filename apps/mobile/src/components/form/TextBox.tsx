@@ -15,17 +15,24 @@ export interface TextBoxProps extends InputProps {
   invalid?: boolean;
 }
 
+/** Long text is written on the card colour: so much white would glare in a dark app. */
+const INKS = {
+  short: { hint: 'inputHint', excess: 'destructive' },
+  long: { hint: 'muted', excess: 'overdueText' },
+} as const;
+
 export function TextBox({ label, limit, invalid, style, ...input }: TextBoxProps): ReactElement {
   const { t } = useTranslation();
   const isWaiting = use(Waiting);
   const length = lengthOf(input.value ?? '');
+  const inks = INKS[input.multiline ? 'long' : 'short'];
   return (
     <View style={[styles.frame, isWaiting && fieldStyles.waiting]}>
       <Input
         aria-label={label}
         aria-invalid={invalid}
         readOnly={isWaiting}
-        placeholderTextColor={colors.inputHint}
+        placeholderTextColor={colors[inks.hint]}
         style={[
           typography.label,
           fieldStyles.box,
@@ -40,7 +47,7 @@ export function TextBox({ label, limit, invalid, style, ...input }: TextBoxProps
         <Text
           aria-hidden
           variant="meta"
-          color={length > limit ? 'destructive' : 'inputHint'}
+          color={length > limit ? inks.excess : inks.hint}
           style={[styles.count, input.multiline && styles.countBelow]}
         >
           {t('lengthOf', { length, limit })}
@@ -54,8 +61,21 @@ const styles = StyleSheet.create({
   frame: { justifyContent: 'center' },
   input: { color: colors.inputText },
   counted: { paddingRight: 72 },
-  multiline: { minHeight: 110, paddingTop: 10, paddingBottom: space.large, verticalAlign: 'top' },
+  multiline: {
+    minHeight: 110,
+    paddingTop: 10,
+    paddingBottom: space.large,
+    verticalAlign: 'top',
+    color: colors.text,
+    backgroundColor: colors.card,
+  },
   count: { position: 'absolute', right: 12, backgroundColor: colors.input, pointerEvents: 'none' },
   // A strip of its own, which a long text scrolls behind.
-  countBelow: { left: 12, bottom: 1, paddingVertical: 3, textAlign: 'right' },
+  countBelow: {
+    left: 12,
+    bottom: 1,
+    paddingVertical: 3,
+    textAlign: 'right',
+    backgroundColor: colors.card,
+  },
 });
