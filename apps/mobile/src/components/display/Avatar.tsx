@@ -1,6 +1,6 @@
 import { fillPath } from '@office/core/common';
 import { membersApi, type Person } from '@office/core/organization';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { i18n } from '@/i18n';
@@ -28,23 +28,33 @@ function photoPath(id: string, photoId: string): string {
   return fillPath(membersApi.photo.path, (name) => (name === 'id' ? id : photoId));
 }
 
+function Initials({ person, size }: { person: Person; size: number }): ReactElement {
+  if (person.status === 'removed') return <Icon name="person" color="body" size={size / 2} />;
+  return (
+    <Text
+      variant="strong"
+      allowFontScaling={false}
+      style={{ fontSize: size * 0.38, lineHeight: size }}
+    >
+      {initialsOf(person.displayName)}
+    </Text>
+  );
+}
+
 /** Decoration: the name stands beside it, or in the label of whatever holds it. */
 export function Avatar({ person, size = 32 }: { person: Person; size?: number }): ReactElement {
+  const { id, photoId } = person;
+  // The initials stand in until the photo has loaded, and would then show through a clear one.
+  const [loadedId, setLoadedId] = useState<string>();
   return (
     <View aria-hidden style={[styles.circle, { width: size, height: size }]}>
-      {person.status === 'removed' ? (
-        <Icon name="person" color="body" size={size / 2} />
-      ) : (
-        <Text
-          variant="strong"
-          allowFontScaling={false}
-          style={{ fontSize: size * 0.38, lineHeight: size }}
-        >
-          {initialsOf(person.displayName)}
-        </Text>
-      )}
-      {person.photoId ? (
-        <Picture path={photoPath(person.id, person.photoId)} style={StyleSheet.absoluteFill} />
+      {photoId !== loadedId && <Initials person={person} size={size} />}
+      {photoId ? (
+        <Picture
+          path={photoPath(id, photoId)}
+          style={StyleSheet.absoluteFill}
+          onLoad={() => setLoadedId(photoId)}
+        />
       ) : null}
     </View>
   );
