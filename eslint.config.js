@@ -10,7 +10,7 @@ const SERVER_FEATURES = [
   ['offboarding', 'inbox', 'settings', 'health'],
   ['boards', 'activities', 'articles', 'topics'],
   ['schedule'],
-  ['sharing', 'deletion'],
+  ['sharing', 'deletion', 'rooms'],
   ['threads'],
   ['organization'],
   ['auth'],

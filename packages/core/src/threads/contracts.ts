@@ -37,9 +37,10 @@ export const Quote = z.object({
 });
 export type Quote = z.infer<typeof Quote>;
 
-/** A comment or a post. It has one of `articleId`, `taskId` and `topicId`. */
+/** A comment or a post. It has one of `articleId`, `scheduleItemId`, `taskId` and `topicId`. */
 export const Entry = Quote.extend({
   articleId: Id.optional(),
+  scheduleItemId: Id.optional(),
   taskId: Id.optional(),
   topicId: Id.optional(),
   authorId: Id,

@@ -5,6 +5,7 @@ export { AudienceField } from './components/AudienceField';
 export { AudienceLine } from './components/AudienceLine';
 export { ChosenChips } from './components/ChosenChips';
 export { DepartmentsField } from './components/DepartmentsField';
+export { DepartmentSheet } from './components/DepartmentSheet';
 export { FirstSteps } from './components/FirstSteps';
 export { MembersField } from './components/MembersField';
 export { ColleagueSheet, MemberSheet } from './components/MemberSheet';
@@ -15,6 +16,6 @@ export {
 } from './components/MembershipProvider';
 export { MyDepartmentChip } from './components/MyDepartmentChip';
 export { UnplacedBanner } from './components/UnplacedBanner';
-export { useDepartments } from './hooks/departments';
-export { useMember } from './hooks/members';
+export { useDepartments, useStructure } from './hooks/departments';
+export { useMember, useMembersById } from './hooks/members';
 export { useMe, useMembershipIfAny } from './hooks/membership';
