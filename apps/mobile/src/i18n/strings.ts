@@ -74,6 +74,7 @@ export const strings = {
     mine: 'Your version',
     theirs: 'Their version',
     save: 'Keep what I chose',
+    overtaken: 'Someone else has just changed this, so your change was not made.',
     otherField: 'Details',
     blank: '(empty)',
     removed: '(removed)',
@@ -81,7 +82,8 @@ export const strings = {
     off: 'Off',
   },
   lines: {
-    add: 'Add',
+    add_one: 'Add',
+    add_other: 'Add {{count}}',
     adding: 'Adding',
     notAdded: 'Not added yet',
     drop: 'Don’t add {{text}}',

@@ -1,5 +1,5 @@
 import { changedFields, isEmpty } from '@office/core/common';
-import { and, eq, getTableColumns, type Column, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns, sql, type Column, type SQL } from 'drizzle-orm';
 
 import type { KeyedTable } from '../db/columns';
 import type { Db } from '../db/database';
@@ -47,4 +47,9 @@ export function freshChanges<Edit extends { version?: number }>(
     throw conflict('conflict', 'Someone else changed this while you were editing.');
   }
   return changes;
+}
+
+/** For a statement that edits many rows, or one that it has not read. */
+export function nextVersion({ version }: { version: Column }): SQL {
+  return sql`${version} + 1`;
 }

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { taskSpan, timingOfCopy } from './timing';
+import { earlyDeadline, movedDeadline, taskSpan, timingOfCopy } from './timing';
 
 const timeZone = 'Europe/Berlin';
 
@@ -34,4 +34,20 @@ describe('a copy', () => {
       '2027-03-17T09:00:00.000Z',
     );
   });
+});
+
+it.each([
+  ['2027-03-01T09:00:00.000Z', '2027-03-27T14:00:00.000Z'],
+  ['2027-03-28T08:00:00.000Z', '2027-03-28T12:00:00.000Z'],
+  ['2027-03-28T12:50:00.000Z', '2027-03-28T13:00:00.000Z'],
+])('at %s offers a deadline that is still to come', (now, deadline) => {
+  expect(earlyDeadline('2027-03-28T13:00:00.000Z', timeZone, now)).toBe(deadline);
+});
+
+it('keeps a deadline’s hour when only the start moves past a clock change', () => {
+  const start = { from: '2027-03-22T14:00:00.000Z', to: '2027-03-29T13:00:00.000Z' };
+
+  expect(movedDeadline('2027-03-19T11:00:00.000Z', start, timeZone)).toBe(
+    '2027-03-26T11:00:00.000Z',
+  );
 });

@@ -1,8 +1,10 @@
 import {
   DAY,
+  HOUR,
   instantAt,
   MINUTE,
   shiftDate,
+  shiftInstant,
   wallClockAt,
   type FieldErrors,
   type Instant,
@@ -32,6 +34,26 @@ export function activityTimingErrors(timing: ActivityTiming): FieldErrors {
 function shiftDays(instant: Instant, days: number, timeZone: string): Instant {
   const { date, time } = wallClockAt(instant, timeZone);
   return instantAt({ date: shiftDate(date, days), time }, timeZone);
+}
+
+/** The deadline on offer: the day before, or later for an activity that is too close for that. */
+export function earlyDeadline(startAt: Instant, timeZone: string, now: Instant): Instant {
+  const offers = [
+    shiftDays(startAt, -1, timeZone),
+    ...[HOUR, 15 * MINUTE].map((lead) => shiftInstant(startAt, -lead)),
+  ];
+  return offers.find((offer) => offer > now) ?? startAt;
+}
+
+/** A deadline moves as far as its start on the wall clock, whatever clock change lies between. */
+export function movedDeadline(
+  deadline: Instant,
+  start: { from: Instant; to: Instant },
+  timeZone: string,
+): Instant {
+  const onWall = (instant: Instant): Instant => instantAt(wallClockAt(instant, timeZone), 'UTC');
+  const distance = Date.parse(onWall(start.to)) - Date.parse(onWall(start.from));
+  return instantAt(wallClockAt(shiftInstant(onWall(deadline), distance), 'UTC'), timeZone);
 }
 
 export function taskSpan(

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { Id, pageOf, text, wholeNumber, type Endpoint } from '../common';
+import { Id, pageOf, text, Version, wholeNumber, type Endpoint } from '../common';
 import { NAME_LIMIT, Permission, Permissions } from './roles';
 
 export const Department = z.object({
@@ -11,6 +11,7 @@ export const Department = z.object({
   permissions: z.array(Permission),
   /** Its own active members, without those of its sub-departments. */
   memberCount: z.int(),
+  version: z.int(),
 });
 export type Department = z.infer<typeof Department>;
 
@@ -35,6 +36,7 @@ export type NewDepartment = z.infer<typeof NewDepartment>;
 export const DepartmentEdit = DepartmentFields.extend({
   /** The place to take among its siblings, from 0. */
   sortOrder: wholeNumber(0, 1_000_000),
+  version: Version,
 }).partial();
 export type DepartmentEdit = z.infer<typeof DepartmentEdit>;
 

@@ -1,17 +1,17 @@
 import { z } from 'zod';
 
-import { Id, Instant, text, TimeZone, type Endpoint } from '../common';
+import { Id, Instant, text, tidyCode, TimeZone, Version, type Endpoint } from '../common';
 import { MemberDetail } from './members';
 import { NAME_LIMIT, Permission } from './roles';
 
 export const INVITE_CODE_LENGTH = 8;
 
-/** People type a code in any case, and with spaces or dashes. */
-export function tidyInviteCode(typed: string): string {
-  return typed.replace(/[\s\u2010-\u2015-]/g, '').toUpperCase();
-}
-
-export const Organization = z.object({ id: Id, name: z.string(), createdAt: Instant });
+export const Organization = z.object({
+  id: Id,
+  name: z.string(),
+  createdAt: Instant,
+  version: z.int(),
+});
 export type Organization = z.infer<typeof Organization>;
 
 export const Me = z.object({
@@ -25,16 +25,18 @@ export type Me = z.infer<typeof Me>;
 const Newcomer = z.object({ displayName: text(1, NAME_LIMIT), timeZone: TimeZone.default('UTC') });
 export type Newcomer = z.infer<typeof Newcomer>;
 
-export const OrganizationEdit = z.object({ name: text(2, NAME_LIMIT) });
+const OrganizationName = text(2, NAME_LIMIT);
+
+export const OrganizationEdit = z.object({ name: OrganizationName, version: Version }).partial();
 export type OrganizationEdit = z.infer<typeof OrganizationEdit>;
 
-export const NewOrganization = Newcomer.extend({ id: Id.optional(), ...OrganizationEdit.shape });
+export const NewOrganization = Newcomer.extend({ id: Id.optional(), name: OrganizationName });
 export type NewOrganization = z.infer<typeof NewOrganization>;
 
 export const JoinRequest = Newcomer.extend({
   inviteCode: z
     .string('Enter the invite code.')
-    .overwrite(tidyInviteCode)
+    .overwrite(tidyCode)
     .regex(
       new RegExp(`^[A-Z0-9]{${INVITE_CODE_LENGTH}}$`),
       `Enter the ${INVITE_CODE_LENGTH} letters and digits of the code.`,

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { Id, pageOf, text, type Endpoint } from '../common';
+import { Id, pageOf, text, Version, type Endpoint } from '../common';
 
 export const NAME_LIMIT = 60;
 
@@ -22,6 +22,7 @@ export const Role = z.object({
   /** Whoever joins is given it. */
   forJoiners: z.boolean(),
   memberCount: z.int(),
+  version: z.int(),
 });
 export type Role = z.infer<typeof Role>;
 
@@ -30,7 +31,7 @@ const RoleFields = z.object({ name: text(1, NAME_LIMIT), permissions: Permission
 export const NewRole = RoleFields.extend({ id: Id.optional() });
 export type NewRole = z.infer<typeof NewRole>;
 
-export const RoleEdit = RoleFields.partial();
+export const RoleEdit = RoleFields.extend({ version: Version }).partial();
 export type RoleEdit = z.infer<typeof RoleEdit>;
 
 export const rolesApi = {

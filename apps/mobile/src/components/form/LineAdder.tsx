@@ -1,16 +1,17 @@
-import { lengthOf, text, tidy } from '@office/core/common';
+import { lengthOf, refineWith, text, type FieldErrors } from '@office/core/common';
 import { useRef, useState, type ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, Platform } from 'react-native';
+import { ActivityIndicator, Platform, StyleSheet, type TextInputKeyPressEvent } from 'react-native';
 import { z } from 'zod';
 
 import { Banner, Button, IconButton, Row, Stack, Text, Waiting } from '@/components';
-import { colors, layout } from '@/theme';
+import { colors, layout, size } from '@/theme';
 
 import { InPlaceForm } from './InPlaceForm';
 import { TextField } from './TextField';
 import { useCheckedForm } from './useCheckedForm';
-import { useLineQueue, type Line } from './useLineQueue';
+import { typedLines, useLineQueue, type Line } from './useLineQueue';
 
 interface LineBoxProps {
   /** Names where the lines go, so that each place keeps its own unsent ones. */
@@ -19,6 +20,19 @@ interface LineBoxProps {
   limit: number;
 }
 
+function linesUpTo(limit: number): z.ZodType<unknown, { line: string }> {
+  return z.object({ line: z.string() }).superRefine(
+    refineWith(({ line }): FieldErrors => {
+      const [first = '', ...others] = typedLines(line);
+      const complaint = text(1, limit)
+        .array()
+        .safeParse([first, ...others]).error?.issues[0];
+      return complaint ? { line: complaint.message } : {};
+    }),
+  );
+}
+
+/** It holds several lines only when they are pasted, and then adds each by itself. */
 function LineBox({
   placeId,
   fieldLabel,
@@ -31,16 +45,24 @@ function LineBox({
   const leaving = useRef<{ line: string; shown: string }>(undefined);
   const form = useCheckedForm({
     unsentKey: `line:${placeId}`,
-    schema: z.object({ line: text(1, limit) }),
+    schema: linesUpTo(limit),
     initial: { line: '' },
     send({ line }) {
-      onEnter(tidy(line));
+      for (const each of typedLines(line)) onEnter(each);
       form.reset({ line: '' });
       const shown = leaving.current?.shown ?? line;
       if (Platform.OS !== 'web') leaving.current = { line: shown, shown };
       return Promise.resolve();
     },
   });
+  const count = Math.max(1, typedLines(useWatch({ control: form.control, name: 'line' })).length);
+
+  /** In a browser, Enter would start a new line. */
+  function addOnEnter(event: TextInputKeyPressEvent): void {
+    if (event.nativeEvent.key !== 'Enter') return;
+    event.preventDefault();
+    void form.submit();
+  }
 
   /** A phone doesn't empty a box in which a key was pressed meanwhile: the old line is still there. */
   function change(shown: string): void {
@@ -53,17 +75,26 @@ function LineBox({
   }
 
   return (
-    <InPlaceForm form={form} submitLabel={t('lines.add')} closeLabel={t('close')} onClose={onClose}>
+    <InPlaceForm
+      form={form}
+      submitLabel={t('lines.add', { count })}
+      closeLabel={t('close')}
+      onClose={onClose}
+    >
       <Waiting value={false}>
         <TextField
           form={form}
           name="line"
           label={fieldLabel}
-          limit={limit}
+          limit={count === 1 ? limit : undefined}
+          multiline
           autoFocus
-          blurOnSubmit={false}
+          submitBehavior="submit"
           enterKeyHint="next"
           onChangeText={change}
+          onSubmitEditing={() => void form.submit()}
+          onKeyPress={Platform.OS === 'web' ? addOnEnter : undefined}
+          style={styles.box}
         />
       </Waiting>
     </InPlaceForm>
@@ -124,3 +155,11 @@ export function LineAdder({ label, compact, add, isListed, ...box }: LineAdderPr
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({
+  box: {
+    minHeight: size.field,
+    maxHeight: 4 * size.field,
+    ...Platform.select({ web: { fieldSizing: 'content' } }),
+  },
+});

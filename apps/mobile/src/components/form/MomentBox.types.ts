@@ -3,6 +3,7 @@ export interface MomentBoxProps {
   label: string;
   /** `YYYY-MM-DD` or `HH:MM`; blank when there is none. */
   value: string;
-  onChange: (value: string) => void;
+  /** The value is blank too while the box holds something that is no date, such as 30 February. */
+  onChange: (value: string, isMistyped?: boolean) => void;
   invalid?: boolean;
 }

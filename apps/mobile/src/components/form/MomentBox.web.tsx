@@ -1,4 +1,4 @@
-import { use, type CSSProperties, type ReactElement } from 'react';
+import { use, type CSSProperties, type ReactElement, type SyntheticEvent } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Waiting } from '@/components';
@@ -23,6 +23,12 @@ const INPUT: CSSProperties = {
 
 export function MomentBox({ mode, label, value, onChange, invalid }: MomentBoxProps): ReactElement {
   const isWaiting = use(Waiting);
+
+  // A browser reports no change between an empty box and a mistyped one, so each key is checked.
+  function report({ currentTarget: box }: SyntheticEvent<HTMLInputElement>): void {
+    if (box.value !== value || box.value === '') onChange(box.value, box.validity.badInput);
+  }
+
   return (
     <View
       style={[
@@ -40,7 +46,8 @@ export function MomentBox({ mode, label, value, onChange, invalid }: MomentBoxPr
         max={mode === 'date' ? '2999-12-31' : undefined}
         readOnly={isWaiting}
         value={value}
-        onChange={(event) => onChange(event.target.value)}
+        onChange={report}
+        onKeyUp={report}
         style={INPUT}
       />
     </View>

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -21,7 +21,7 @@ function inWords(mode: MomentBoxProps['mode'], moment: string): string {
   return mode === 'date' ? formatDay(moment) : formatTime(momentOfClockTime(moment));
 }
 
-/** A plain date or a time on the clock. The form holds null while it is blank. */
+/** A plain date or a time on the clock. The form holds null if it is empty, a blank if mistyped. */
 export function MomentField<Values extends FieldValues>({
   form,
   name,
@@ -35,25 +35,33 @@ export function MomentField<Values extends FieldValues>({
     moment ? inWords(mode, moment) : undefined,
   );
   const value = String(field.value ?? '');
+  // Only a new box lets go of mistyped digits.
+  const [timesCleared, setTimesCleared] = useState(0);
+
+  function clear(): void {
+    field.onChange(null);
+    setTimesCleared(timesCleared + 1);
+  }
 
   return (
     <Field label={label} hint={hint} error={fieldState.error?.message}>
       <Row gap="tiny">
         <View style={layout.fill}>
           <MomentBox
+            key={timesCleared}
             mode={mode}
             label={label}
             value={value}
             invalid={fieldState.invalid}
-            onChange={(chosen) => field.onChange(chosen || null)}
+            onChange={(chosen, isMistyped) => field.onChange(chosen || (isMistyped ? '' : null))}
           />
         </View>
-        {clearable && value !== '' && (
+        {clearable && typeof field.value === 'string' && (
           <IconButton
             icon="close-circle"
             color="muted"
             label={t('clear', { what: label })}
-            onPress={() => field.onChange(null)}
+            onPress={clear}
           />
         )}
       </Row>

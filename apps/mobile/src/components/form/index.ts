@@ -23,4 +23,5 @@ export * from './useBoundField';
 export * from './useCheckedForm';
 export * from './useEditor';
 export * from './useLineQueue';
+export * from './useQuickEdit';
 export * from './ZoneField';

@@ -1,3 +1,4 @@
+import { tidy } from '@office/core/common';
 import { randomUUID } from 'expo-crypto';
 import { useEffect, useEffectEvent } from 'react';
 import { create } from 'zustand';
@@ -5,7 +6,7 @@ import { create } from 'zustand';
 import { useOnline } from '@/api/connection';
 import { RequestFailure } from '@/api/failure';
 import { useUnsent } from '@/api/unsent';
-import { useUnsentSlot } from '@/hooks/useUnsentText';
+import { useUnsentSlot, useUnsentText } from '@/hooks/useUnsentText';
 
 /** Every try at adding it uses the same id, so it is stored once. */
 export interface Line {
@@ -26,6 +27,10 @@ interface LineQueue {
 const useSending = create<Partial<Record<string, boolean>>>(() => ({}));
 
 const linesIn = (kept: string): Line[] => (kept ? (JSON.parse(kept) as Line[]) : []);
+
+export function typedLines(typed: string): string[] {
+  return typed.split(/[\n\r\u2028\u2029]/).flatMap((line) => tidy(line) || []);
+}
 
 /** Sends lines one at a time, in the order of their entry. One that fails holds up the rest. */
 export function useLineQueue(placeId: string, add: (line: Line) => Promise<unknown>): LineQueue {
@@ -64,5 +69,16 @@ export function useLineQueue(placeId: string, add: (line: Line) => Promise<unkno
     },
     remove,
     retry: sendAll,
+  };
+}
+
+/** All that was entered or typed for a place and is not added, for when that place is gone. */
+export function useUnsentLines(placeId: string): { texts: string[]; forget: () => void } {
+  const [entered, setEntered] = useUnsentText(`lines:${placeId}`);
+  const [box, setBox] = useUnsentText(`form:line:${placeId}`);
+  const typed = box && (JSON.parse(box) as { values: { line: string } }).values.line;
+  return {
+    texts: [...linesIn(entered).map(({ text }) => text), ...typedLines(typed)],
+    forget: () => [setEntered, setBox].forEach((set) => set('')),
   };
 }

@@ -91,6 +91,17 @@ export const strings = {
   editor: {
     new: 'New activity',
     signup: 'Sign-up',
+    notAllowed: {
+      title: 'For organizers only',
+      new: 'Ask an administrator if you need to organize activities.',
+      edit: 'Only its organizer or an administrator can change an activity, and only until it ends.',
+    },
+    past: {
+      title: 'Save it in the past?',
+      message:
+        'It would end on {{when}}. Nobody could sign up, and participants would be asked for feedback.',
+      action: 'Save in the past',
+    },
     reach_one: 'Your changes reach the schedule of {{count}} participant.',
     reach_other: 'Your changes reach the schedules of {{count}} participants.',
   },

@@ -19,7 +19,7 @@ import { idArray, isAnyOf } from '../../db/sql';
 import type { MemberContext, Viewer } from '../../http/context';
 import { wholePage } from '../../http/paging';
 import { conflict, found, invalid } from '../../http/refusal';
-import { createOnce } from '../../http/writes';
+import { createOnce, freshChanges } from '../../http/writes';
 import { closeStreams, publish } from '../live';
 import { dropFromAudiences, type Subject } from '../subjects';
 import { logChanges, recordsOfEdit } from './changeLog';
@@ -38,6 +38,7 @@ const selectDepartments = prepared((db, { orgId }: Slots<Viewer>) =>
       name: departments.name,
       sortOrder: departments.sortOrder,
       permissions: departments.permissions,
+      version: departments.version,
     })
     .from(departments)
     .where(eq(departments.orgId, orgId))
@@ -151,13 +152,14 @@ export async function createDepartment(
 export async function editDepartment(
   context: MemberContext,
   id: string,
-  edit: DepartmentEdit,
+  { sortOrder, ...edit }: DepartmentEdit,
 ): Promise<Department> {
   const { db, caller } = context;
   const existing = await listDepartments(context);
   const stored = pick(existing, id);
   requirePermission(caller, 'manage_org');
-  const changes = changedFields(stored, edit);
+  const edited = freshChanges(stored, edit);
+  const changes = { ...edited, ...changedFields(stored, { sortOrder }) };
   if (isEmpty(changes)) return stored;
 
   const department = { ...stored, ...changes };
@@ -167,15 +169,14 @@ export async function editDepartment(
     records.push({ kind: 'department_moved', name: department.name, to: parent?.name ?? null });
     await renumber(db, siblingIds(existing, stored));
   }
+  // A move among its siblings is not an edit.
+  const version = stored.version + (isEmpty(edited) ? 0 : 1);
   await db
     .update(departments)
-    .set({ ...changes, searchText: fold(department.name) })
+    .set({ ...changes, version, searchText: fold(department.name) })
     .where(eq(departments.id, id));
   if ('parentId' in changes || 'sortOrder' in changes) {
-    await renumber(
-      db,
-      siblingIds(existing, department).toSpliced(edit.sortOrder ?? Infinity, 0, id),
-    );
+    await renumber(db, siblingIds(existing, department).toSpliced(sortOrder ?? Infinity, 0, id));
   }
   await logChanges(context, ...records);
   publish(context, EVERYONE, { kind: 'department', id });

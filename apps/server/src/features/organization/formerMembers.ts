@@ -7,6 +7,7 @@ import { holdsEveryWord } from '../../db/sql';
 import type { MemberContext } from '../../http/context';
 import { toPage } from '../../http/paging';
 import { conflict, found } from '../../http/refusal';
+import { nextVersion } from '../../http/writes';
 import { accounts } from '../auth';
 import { publish } from '../live';
 import { logChanges } from './changeLog';
@@ -67,7 +68,7 @@ export async function reinstateMember(context: MemberContext, id: string): Promi
   const role = await roleForJoiners(db, orgId);
   await db
     .update(members)
-    .set({ status: 'active', removedAt: null, roleId: role.id })
+    .set({ status: 'active', removedAt: null, roleId: role.id, version: nextVersion(members) })
     .where(eq(members.id, id));
   await logChanges(context, { kind: 'member_reinstated', memberId: id });
   publish(context, EVERYONE, { kind: 'organization', id: orgId });

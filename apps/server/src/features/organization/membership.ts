@@ -14,6 +14,7 @@ import { prepared, type Slots } from '../../db/prepared';
 import { onlyRow } from '../../db/sql';
 import type { AccountContext, MemberContext } from '../../http/context';
 import { conflict, invalid, unauthenticated, type Refusal } from '../../http/refusal';
+import { freshChanges } from '../../http/writes';
 import { idTaken } from '../../http/writes';
 import { assertUnderLimit, countAttempt, type AttemptLimit } from '../auth';
 import { publish } from '../live';
@@ -37,6 +38,7 @@ const organizationFields = {
   id: organizations.id,
   name: organizations.name,
   createdAt: organizations.createdAt,
+  version: organizations.version,
 };
 
 const selectOrganizationOf = prepared((db, account: Slots<{ id: string }>) =>
@@ -119,18 +121,20 @@ export async function foundOrganization(
 
 export async function renameOrganization(
   context: AccountContext & MemberContext,
-  { name }: OrganizationEdit,
+  edit: OrganizationEdit,
 ): Promise<Organization> {
   const { db, account, caller } = context;
   const { orgId } = caller;
   requirePermission(caller, 'manage_org');
   const stored = onlyRow(await selectOrganizationOf(db, account));
-  if (name === stored.name) return stored;
+  const { name } = freshChanges(stored, edit);
+  if (!name) return stored;
 
-  await db.update(organizations).set({ name }).where(eq(organizations.id, orgId));
+  const version = stored.version + 1;
+  await db.update(organizations).set({ name, version }).where(eq(organizations.id, orgId));
   await logChanges(context, { kind: 'organization_renamed', from: stored.name, to: name });
   publish(context, EVERYONE, { kind: 'organization', id: orgId });
-  return { ...stored, name };
+  return { ...stored, name, version };
 }
 
 /** Locked before the code is read for good, since a removal may be replacing it. */

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { EVERYONE } from '@office/core/audiences';
-import { changedFields, fold, isEmpty, type Page } from '@office/core/common';
+import { fold, isEmpty, type Page } from '@office/core/common';
 import { Permission, type NewRole, type Role, type RoleEdit } from '@office/core/organization';
 import { and, eq, ne, sql } from 'drizzle-orm';
 
@@ -10,7 +10,7 @@ import { countOf } from '../../db/sql';
 import type { MemberContext } from '../../http/context';
 import { wholePage } from '../../http/paging';
 import { conflict, found, invalid } from '../../http/refusal';
-import { createOnce } from '../../http/writes';
+import { createOnce, freshChanges, nextVersion } from '../../http/writes';
 import { closeStreams, publish } from '../live';
 import { dropFromAudiences, type Subject } from '../subjects';
 import { requireAdministrator } from './administrators';
@@ -32,6 +32,7 @@ const roleFields = {
   permissions: roles.permissions,
   forJoiners: isForJoiners,
   memberCount: countOf(members, and(eq(members.roleId, roles.id), isActive)),
+  version: roles.version,
 };
 
 /** Returns the id of the Administrator role. */
@@ -125,12 +126,15 @@ export async function editRole(context: MemberContext, id: string, edit: RoleEdi
   const { db, caller } = context;
   const stored = found(await selectRole(context, id));
   requirePermission(caller, 'manage_org');
-  const changes = changedFields(stored, edit);
+  const changes = freshChanges(stored, edit);
   if (isEmpty(changes)) return stored;
 
   const role = { ...stored, ...changes };
   if (changes.name) await assertNameFree(context, role);
-  await db.update(roles).set(changes).where(eq(roles.id, id));
+  await db
+    .update(roles)
+    .set({ ...changes, version: stored.version + 1 })
+    .where(eq(roles.id, id));
   await requireAdministrator(context);
   await logChanges(context, ...recordsOfEdit('role', stored, role));
   publish(context, EVERYONE, { kind: 'role', id });
@@ -167,7 +171,7 @@ export async function deleteRole(
   // Without a replacement only removed members are left, and reinstating gives those a new role.
   await db
     .update(members)
-    .set({ roleId: replacement?.id ?? caller.roleId })
+    .set({ roleId: replacement?.id ?? caller.roleId, version: nextVersion(members) })
     .where(eq(members.roleId, id));
   await db.delete(roles).where(eq(roles.id, id));
   await dropFromAudiences(db, subjects, 'roleIds', id);

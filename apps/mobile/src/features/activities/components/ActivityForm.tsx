@@ -1,33 +1,48 @@
-import { NewActivity, type ActivityDetail } from '@office/core/activities';
-import { DAY, shiftInstant } from '@office/core/common';
+import {
+  earlyDeadline,
+  movedDeadline,
+  NewActivity,
+  type ActivityDetail,
+} from '@office/core/activities';
+import { shiftInstant } from '@office/core/common';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, Choice, Section } from '@/components';
+import { Banner, Choice, confirmed, NothingHere, Section } from '@/components';
 import {
   FormScreen,
   InstantField,
+  NotSent,
   TextField,
+  useCaption,
   useEditor,
   type CheckedForm,
 } from '@/components/form';
+import { StackScreen } from '@/components/screen';
+import { useMembership } from '@/features/organization';
 import { DescriptionField, LocationField, SpanFields, TitleField } from '@/features/schedule';
+import { deviceZone, formatDayAndTime } from '@/i18n/dates';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { useGoBack } from '@/navigation/useGoBack';
 
 import { valuesOfActivity } from '../activityValues';
 import { useCreateActivity, useEditActivity } from '../hooks/activities';
+import { activitiesService } from '../services/activities';
 import { TemplateFields } from './TemplateFields';
 
 function SignupFields({ form }: { form: CheckedForm<NewActivity> }): ReactElement {
   const { t } = useTranslation('activities');
   const closesEarly = useWatch({ control: form.control, name: 'signupDeadline' }) !== null;
+  useCaption(form, 'signupDeadline', {
+    label: t('fields.deadline'),
+    describe: (deadline: string | null) => (deadline ? formatDayAndTime(deadline) : undefined),
+  });
 
   function closeEarly(wanted: boolean): void {
     const startAt = form.getValues('startAt');
-    const dayBefore = startAt && shiftInstant(startAt, -DAY);
-    form.setValue('signupDeadline', wanted ? dayBefore : null, { shouldDirty: true });
+    const offered = startAt && earlyDeadline(startAt, deviceZone, new Date().toISOString());
+    form.setValue('signupDeadline', wanted ? offered : null, { shouldDirty: true });
     form.clearErrors('signupDeadline');
   }
 
@@ -59,25 +74,40 @@ interface ActivityFormProps {
   stored?: ActivityDetail;
 }
 
-export function ActivityForm({ title, initial, stored }: ActivityFormProps): ReactElement {
+function Editor({ title, initial, stored }: ActivityFormProps): ReactElement {
   const { t } = useTranslation('activities');
   const navigation = useAppNavigation();
   const goBack = useGoBack();
+  const createActivity = useCreateActivity();
+  const editActivity = useEditActivity();
+
+  /** A mistyped year would end the activity at once. */
+  async function askIfPast({ endAt }: Partial<NewActivity>): Promise<void> {
+    if (!endAt || Date.parse(endAt) > Date.now()) return;
+    const isMeant = await confirmed({
+      title: t('editor.past.title'),
+      message: t('editor.past.message', { when: formatDayAndTime(endAt) }),
+      action: t('editor.past.action'),
+    });
+    if (!isMeant) throw new NotSent();
+  }
+
   const form = useEditor({
     schema: NewActivity,
     initial,
     stored,
     valuesOf: valuesOfActivity,
-    create: useCreateActivity().mutateAsync,
-    edit: useEditActivity().mutateAsync,
+    create: (values) => askIfPast(values).then(() => createActivity.mutateAsync(values)),
+    find: (id) => activitiesService.get({ params: { id } }),
+    edit: (changes) => askIfPast(changes).then(() => editActivity.mutateAsync(changes)),
     onDone: ({ id }) => (stored ? goBack() : navigation.replace('Activity', { id })),
   });
 
   function moveDeadline(distance: number): void {
-    const deadline = form.getValues('signupDeadline');
-    if (deadline) {
-      form.setValue('signupDeadline', shiftInstant(deadline, distance), { shouldDirty: true });
-    }
+    const [deadline, to] = form.getValues(['signupDeadline', 'startAt']);
+    if (!deadline) return;
+    const moved = movedDeadline(deadline, { from: shiftInstant(to, -distance), to }, deviceZone);
+    form.setValue('signupDeadline', moved, { shouldDirty: true });
   }
 
   return (
@@ -92,5 +122,24 @@ export function ActivityForm({ title, initial, stored }: ActivityFormProps): Rea
       <SignupFields form={form} />
       <TemplateFields form={form} />
     </FormScreen>
+  );
+}
+
+/** Whoever reaches the form by its URL, and may not use it, is told why. */
+export function ActivityForm(props: ActivityFormProps): ReactElement {
+  const { t } = useTranslation('activities');
+  const { permissions } = useMembership();
+  const { stored } = props;
+  if (stored ? stored.can.edit : permissions.includes('organize_activity')) {
+    return <Editor {...props} />;
+  }
+  return (
+    <StackScreen>
+      <NothingHere
+        icon="lock-closed-outline"
+        title={t('editor.notAllowed.title')}
+        hint={t(stored ? 'editor.notAllowed.edit' : 'editor.notAllowed.new')}
+      />
+    </StackScreen>
   );
 }

@@ -7,11 +7,17 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Button, Card, IconButton, Row, Section, Stack, Text } from '@/components';
-import { TextField, type CheckedForm } from '@/components/form';
+import { TextField, useCaption, type CheckedForm } from '@/components/form';
 
 export function TemplateFields({ form }: { form: CheckedForm<NewActivity> }): ReactElement {
   const { t } = useTranslation('activities');
-  const { fields, append, remove } = useFieldArray({ control: form.control, name: 'templates' });
+  const { fields, append, remove } = useFieldArray({
+    control: form.control,
+    name: 'templates',
+    // Rows keep their own ids as keys, so a colleague's change does not take the focus from one.
+    keyName: 'key',
+  });
+  useCaption(form, 'templates', { label: t('tasks.title') });
 
   return (
     <Section title={t('tasks.title')}>

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow, Section } from '@/components';
-import { FormDialog, TextField, useCheckedForm } from '@/components/form';
+import { FormDialog, TextField, useEditor } from '@/components/form';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 
 import { useRenameOrganization } from '../hooks/membership';
@@ -19,10 +19,13 @@ const SCREENS = [
 
 function RenameDialog({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation('organization');
-  const form = useCheckedForm({
+  const { organization } = useMembership();
+  const form = useEditor({
     schema: OrganizationEdit,
-    initial: { name: useMembership().organization.name },
-    send: useRenameOrganization().mutateAsync,
+    initial: { name: organization.name },
+    stored: organization,
+    valuesOf: ({ name }) => ({ name }),
+    edit: useRenameOrganization().mutateAsync,
     onDone: onClose,
   });
   return (

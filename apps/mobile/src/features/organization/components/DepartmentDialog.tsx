@@ -1,6 +1,5 @@
 import { NAME_LIMIT, NewDepartment, Permission, type Department } from '@office/core/organization';
 import { useState, type ReactElement } from 'react';
-import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -8,11 +7,17 @@ import {
   FormDialog,
   PickerBox,
   TextField,
+  useBoundField,
   useEditor,
   type CheckedForm,
 } from '@/components/form';
 
-import { useCreateDepartment, useDepartments, useEditDepartment } from '../hooks/departments';
+import {
+  findDepartment,
+  useCreateDepartment,
+  useDepartments,
+  useEditDepartment,
+} from '../hooks/departments';
 import { pathName } from '../wording';
 import { DepartmentSheet } from './DepartmentSheet';
 import { PermissionsField } from './PermissionSwitches';
@@ -32,16 +37,18 @@ function ParentField({
 }): ReactElement {
   const { t } = useTranslation('organization');
   const [open, setOpen] = useState(false);
-  const { field, fieldState } = useController({ control: form.control, name: 'parentId' });
   const tree = useDepartments().data ?? [];
-  const parentId = field.value ?? null;
   const label = t('departments.parent');
+  const placeName = (id?: string | null): string =>
+    id ? pathName(tree, id) : t('departments.topLevel');
+  const { field, fieldState } = useBoundField({ form, name: 'parentId', label }, placeName);
+  const parentId = field.value ?? null;
 
   return (
     <Field label={label} error={fieldState.error?.message}>
       <PickerBox
         label={label}
-        value={parentId ? pathName(tree, parentId) : t('departments.topLevel')}
+        value={placeName(parentId)}
         invalid={fieldState.invalid}
         onPress={() => setOpen(true)}
       />
@@ -78,6 +85,7 @@ export function DepartmentDialog({
     stored,
     valuesOf,
     create: useCreateDepartment().mutateAsync,
+    find: findDepartment,
     edit: useEditDepartment().mutateAsync,
     onDone: onClose,
   });

@@ -1,9 +1,9 @@
+import { tidyCode } from '@office/core/common';
 import {
   INVITE_CODE_LENGTH,
   JoinRequest,
   NAME_LIMIT,
   NewOrganization,
-  tidyInviteCode,
 } from '@office/core/organization';
 import { randomUUID } from 'expo-crypto';
 import { useState, type ReactElement } from 'react';
@@ -25,7 +25,7 @@ export function JoinForm({ code = '' }: { code?: string }): ReactElement {
   const found = useFoundOrganization();
   const form = useCheckedForm({
     schema: way === 'join' ? JoinRequest : NewOrganization,
-    initial: { id: randomUUID(), name: '', inviteCode: tidyInviteCode(code), displayName: '' },
+    initial: { id: randomUUID(), name: '', inviteCode: tidyCode(code), displayName: '' },
     send: ({ id, name, inviteCode, displayName }) =>
       way === 'join'
         ? join.mutateAsync({ inviteCode, displayName, timeZone: deviceZone })

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionMenu, Card, confirmed, Fact, Pill, Row, Stack, Text } from '@/components';
+import { useQuickEdit } from '@/components/form';
 
 import { useDeleteRole, useEditRole } from '../hooks/roles';
 import { AssignDialog } from './AssignDialog';
@@ -64,8 +65,11 @@ function RoleMenu({ role }: { role: Role }): ReactElement {
 export function RoleCard({ role }: { role: Role }): ReactElement {
   const { t } = useTranslation('organization');
   const isMine = useMembership().member.roleId === role.id;
-  const editRole = useEditRole();
-  const unsaved = editRole.isPending ? editRole.variables.permissions : undefined;
+  const { values, change } = useQuickEdit({
+    stored: role,
+    valuesOf: ({ permissions }) => ({ permissions }),
+    edit: useEditRole().mutateAsync,
+  });
 
   /** A stray tap must neither make administrators nor lock this one out. */
   async function isMeant(permissions: Permission[]): Promise<boolean> {
@@ -79,7 +83,7 @@ export function RoleCard({ role }: { role: Role }): ReactElement {
   }
 
   async function save(permissions: Permission[]): Promise<void> {
-    if (await isMeant(permissions)) editRole.mutate({ id: role.id, permissions });
+    if (await isMeant(permissions)) await change({ permissions });
   }
 
   return (
@@ -99,7 +103,7 @@ export function RoleCard({ role }: { role: Role }): ReactElement {
       <PermissionSwitches
         writes
         label={role.name}
-        value={unsaved ?? role.permissions}
+        value={values.permissions}
         onChange={(permissions) => void save(permissions)}
       />
     </Card>

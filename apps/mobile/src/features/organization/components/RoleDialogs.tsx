@@ -7,7 +7,7 @@ import { Button, Choice, confirmed, Dialog, Loaded, Text, type ButtonProps } fro
 import { FormDialog, TextField, useEditor } from '@/components/form';
 import { i18n } from '@/i18n';
 
-import { useCreateRole, useEditRole, useRoles } from '../hooks/roles';
+import { findRole, useCreateRole, useEditRole, useRoles } from '../hooks/roles';
 import { permissionNames } from '../wording';
 import { PermissionsField } from './PermissionSwitches';
 
@@ -40,6 +40,7 @@ export function RoleDialog({
     stored,
     valuesOf,
     create: useCreateRole().mutateAsync,
+    find: findRole,
     edit: useEditRole().mutateAsync,
     onDone: onClose,
   });

@@ -40,6 +40,10 @@ export function useStructure(): UseQueryResult<Structure> {
   return useQuery({ ...departmentsQuery, select: structureOf });
 }
 
+export async function findDepartment(id: string): Promise<Department | undefined> {
+  return (await departmentsService.list()).items.find((department) => department.id === id);
+}
+
 export function useCreateDepartment(): Mutation<NewDepartment, Department> {
   return useMutation({
     mutationFn: (body) => departmentsService.create({ body }),

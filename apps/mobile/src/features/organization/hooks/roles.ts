@@ -21,6 +21,10 @@ export function useRoles(): UseQueryResult<Role[]> {
   });
 }
 
+export async function findRole(id: string): Promise<Role | undefined> {
+  return (await rolesService.list()).items.find((role) => role.id === id);
+}
+
 export function useCreateRole(): Mutation<NewRole, Role> {
   return useMutation({
     mutationFn: (body) => rolesService.create({ body }),
@@ -32,8 +36,6 @@ export function useEditRole(): Mutation<RoleEdit & { id: string }, Role> {
   return useMutation({
     mutationFn: ({ id, ...body }) => rolesService.edit({ params: { id }, body }),
     onSuccess: remember,
-    // Switches flipped in quick succession must reach the server in that order.
-    scope: { id: 'roles' },
     meta: { changes: ['role'] },
   });
 }

@@ -98,10 +98,13 @@ export function DepartmentsScreen(): ReactElement {
   const { t } = useTranslation('organization');
   const [dialog, setDialog] = useState<OpenDialog | null>(null);
   const close = (): void => setDialog(null);
+  const departments = useDepartments();
+  const latest = (branch: Branch): Branch =>
+    departments.data?.find(({ id }) => id === branch.id) ?? branch;
 
   return (
     <AdministrationScreen title={t('departments.title')}>
-      <Loaded query={useDepartments()}>
+      <Loaded query={departments}>
         {(tree) => (
           <FlashList
             data={tree}
@@ -131,7 +134,9 @@ export function DepartmentsScreen(): ReactElement {
       </Loaded>
       <FloatingAdd label={t('departments.new')} onPress={() => setDialog({ kind: 'new' })} />
       {dialog?.kind === 'new' && <DepartmentDialog parentId={dialog.parentId} onClose={close} />}
-      {dialog?.kind === 'edit' && <DepartmentDialog stored={dialog.branch} onClose={close} />}
+      {dialog?.kind === 'edit' && (
+        <DepartmentDialog stored={latest(dialog.branch)} onClose={close} />
+      )}
       {dialog?.kind === 'assign' && (
         <AssignDialog
           to={{ departmentId: dialog.branch.id }}
