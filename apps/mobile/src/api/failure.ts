@@ -10,12 +10,22 @@ export class RequestFailure extends Error {
   readonly code: string;
   readonly fields: FieldErrors;
 
-  constructor({ response }: AxiosError) {
+  constructor({ response }: Pick<AxiosError, 'response'>) {
     const refusal = Failure.safeParse(response?.data).data?.error;
     super(refusal ? translateMessage(refusal.message) : i18n.t('offline.failure'));
     this.status = response?.status ?? 0;
     this.code = refusal?.code ?? 'unreachable';
     this.fields = refusal?.fields ?? {};
+  }
+}
+
+/** An answer that does not fit its contract, as from a server of a very different release. */
+export class UnreadableReply extends RequestFailure {
+  override readonly code = 'unreadable';
+
+  constructor() {
+    super({});
+    this.message = i18n.t('unreadableReply');
   }
 }
 
@@ -25,5 +35,5 @@ export function failedWith(error: unknown, ...codes: string[]): boolean {
 
 /** Whether a write failed in a way that leaves open if it was stored. */
 export function isUnanswered(error: unknown): boolean {
-  return failedWith(error, 'unreachable', 'unavailable', 'internal');
+  return failedWith(error, 'unreachable', 'unreadable', 'unavailable', 'internal');
 }

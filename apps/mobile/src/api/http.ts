@@ -1,5 +1,5 @@
 import { onlineManager } from '@tanstack/react-query';
-import { create, isAxiosError, isCancel } from 'axios';
+import { create, isAxiosError, isCancel, type AxiosError, type AxiosResponse } from 'axios';
 
 import { RequestFailure } from './failure';
 import { expireSession, useSession } from './session';
@@ -20,22 +20,33 @@ http.interceptors.request.use(
   { synchronous: true },
 );
 
+async function fail(outcome: Pick<AxiosError, 'config' | 'response'>): Promise<never> {
+  const failure = new RequestFailure(outcome);
+  // What becomes of an earlier session's request says nothing about the present one.
+  const { token } = useSession.getState();
+  if (outcome.config?.headers.Authorization === (token ? `Bearer ${token}` : undefined)) {
+    onlineManager.setOnline(failure.code !== 'unreachable');
+    if (token && failure.status === 401) {
+      await expireSession(failure.code === 'removed' ? 'removal' : 'server');
+    }
+  }
+  throw failure;
+}
+
+/** Whether something else has answered in the server's place, as a hotel's network does. */
+function isForeign({ status, headers, data, config }: AxiosResponse<unknown>): boolean {
+  if (config.responseType) return String(headers['content-type']).startsWith('text/html');
+  return status !== 204 && typeof data === 'string';
+}
+
 http.interceptors.response.use(
   (response) => {
+    if (isForeign(response)) return fail({ config: response.config });
     onlineManager.setOnline(true);
     return response;
   },
-  async (error: unknown) => {
+  (error: unknown) => {
     if (!isAxiosError(error) || isCancel(error as unknown)) throw error;
-    const failure = new RequestFailure(error);
-    // What becomes of an earlier session's request says nothing about the present one.
-    const { token } = useSession.getState();
-    if (error.config?.headers.Authorization === (token ? `Bearer ${token}` : undefined)) {
-      onlineManager.setOnline(failure.code !== 'unreachable');
-      if (token && failure.status === 401) {
-        await expireSession(failure.code === 'removed' ? 'removal' : 'server');
-      }
-    }
-    throw failure;
+    return fail(error);
   },
 );

@@ -71,7 +71,7 @@ function clear(): Promise<void> {
 export async function restoreOfflineCache(): Promise<void> {
   const { token } = useSession.getState();
   if (!token) return clear();
-  await persisterFor(token).restoreQueries(queryClient);
+  await persisterFor(token).restoreQueries(queryClient).catch(clear);
   await queryClient.invalidateQueries({ refetchType: 'none' });
 }
 

@@ -20,7 +20,9 @@ export { firstDayOfWeek } from '@/platform/weekStart';
 /** Formats in the device's locale. Call it once for a format: Intl's formatters are slow to make. */
 export function formatter(options: Intl.DateTimeFormatOptions): (moment: Moment) => string {
   const hourCycle = uses24hourClock === null ? undefined : uses24hourClock ? 'h23' : 'h12';
-  const intl = new Intl.DateTimeFormat(languageTag, { hourCycle, ...options });
+  // The calendar's grid and the date fields are Gregorian, whatever the locale prefers.
+  const system = { calendar: 'gregory', numberingSystem: 'latn' };
+  const intl = new Intl.DateTimeFormat(languageTag, { hourCycle, ...system, ...options });
   return (moment) => intl.format(parseISO(moment));
 }
 

@@ -29,6 +29,7 @@ export const strings = {
   formerMember: 'Former member',
   justNow: 'just now',
   unreadablePicture: 'This picture can’t be used. Choose a JPEG or a PNG.',
+  unreadableReply: 'The server’s answer could not be read. If it keeps happening, update the app.',
   percent: '{{percent}}%',
   lengthOf: '{{length, number}} / {{limit, number}}',
   stars_one: '{{count}} star',

@@ -2,6 +2,7 @@ import { createContext, use } from 'react';
 
 import type { TabName } from './screenTable';
 import { useAppNavigation } from './useAppNavigation';
+import { useWhenInView } from './useWhenInView';
 
 export const CurrentTab = createContext<TabName>('Schedule');
 
@@ -9,6 +10,10 @@ export const CurrentTab = createContext<TabName>('Schedule');
 export function useGoBack(): () => void {
   const navigation = useAppNavigation();
   const tab = use(CurrentTab);
+  const whenInView = useWhenInView();
+  // From a screen that is covered or gone, going back would close another one.
   return () =>
-    navigation.canGoBack() ? navigation.goBack() : navigation.replace('Tabs', { screen: tab });
+    void whenInView(() =>
+      navigation.canGoBack() ? navigation.goBack() : navigation.replace('Tabs', { screen: tab }),
+    );
 }

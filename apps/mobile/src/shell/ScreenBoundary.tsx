@@ -1,33 +1,52 @@
-import { Component, type ReactNode } from 'react';
+import { onlineManager } from '@tanstack/react-query';
+import { Component, type ComponentType, type ReactNode } from 'react';
 
+import { queryClient } from '@/api/queryClient';
 import { Button, NothingHere } from '@/components';
 import { StackScreen } from '@/components/screen';
 import { i18n } from '@/i18n';
 
-/** Keeps a screen that fails to draw from taking the whole app with it. */
-export class ScreenBoundary extends Component<{ children: ReactNode }, { failed: boolean }> {
+interface ScreenBoundaryProps {
+  /** Holds the message. By default it is a screen with a way back. */
+  frame?: ComponentType<{ children: ReactNode }>;
+  children: ReactNode;
+}
+
+/**
+ * Keeps a screen that fails to draw from taking the whole app with it. Cached data may be the
+ * cause, and would be at every launch, so the screen first gets one more try with fresh data.
+ */
+export class ScreenBoundary extends Component<ScreenBoundaryProps, { failed: boolean }> {
   override state = { failed: false };
+  private hasRetried = false;
 
   static getDerivedStateFromError(): { failed: boolean } {
     return { failed: true };
   }
 
+  override componentDidCatch(): void {
+    if (!this.hasRetried) this.retry();
+  }
+
+  private retry(): void {
+    this.hasRetried = true;
+    if (onlineManager.isOnline()) queryClient.removeQueries({ type: 'inactive' });
+    this.setState({ failed: false });
+  }
+
   override render(): ReactNode {
-    if (!this.state.failed) return this.props.children;
+    const { frame: Frame = StackScreen, children } = this.props;
+    if (!this.state.failed) return children;
     return (
-      <StackScreen>
+      <Frame>
         <NothingHere
           icon="alert-circle-outline"
           title={i18n.t('broken.title')}
           hint={i18n.t('broken.hint')}
         >
-          <Button
-            kind="secondary"
-            label={i18n.t('retry')}
-            onPress={() => this.setState({ failed: false })}
-          />
+          <Button kind="secondary" label={i18n.t('retry')} onPress={() => this.retry()} />
         </NothingHere>
-      </StackScreen>
+      </Frame>
     );
   }
 }

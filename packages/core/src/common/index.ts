@@ -7,6 +7,7 @@ export * from './merge';
 export * from './paging';
 export * from './percent';
 export * from './range';
+export * from './reply';
 export * from './search';
 export * from './tidy';
 export * from './time';

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 
-import { excerptOf, markMatches, passageOf } from './matches';
+import { differingParts, excerptOf, markMatches, passageOf } from './matches';
 import { fold } from './search';
 
 const bracketed = (text, query) =>
@@ -49,4 +49,14 @@ it('shows and marks any word of any text, and breaks no character', () => {
     }),
     { seed: 7 },
   );
+});
+
+it('shows two long texts only where they differ, and short ones whole', () => {
+  const [before, after] = ['a'.repeat(500), 'z'.repeat(500)];
+
+  expect(differingParts(`${before} May ${after}`, `${before} June ${after}`)).toEqual({
+    mine: `…${before.slice(-29)} May ${after.slice(-29)}…`,
+    theirs: `…${before.slice(-29)} June ${after.slice(-29)}…`,
+  });
+  expect(differingParts('In May.', 'In June.')).toEqual({ mine: 'In May.', theirs: 'In June.' });
 });

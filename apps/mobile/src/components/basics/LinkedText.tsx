@@ -5,15 +5,19 @@ import { Platform, StyleSheet } from 'react-native';
 
 import { Text, type TextProps } from './Text';
 
+/** No space need follow these, so they end an address themselves. */
+const PUNCTUATION = /([、。，．：；！？（）［］「」『』【】〈〉《》“”…،؛؟])/;
+
 export function isSafeLink(url: string): boolean {
   return /^(https?|mailto|tel):/i.test(url);
 }
 
 /** Plain text in which addresses open. */
 export function LinkedText({ children, ...rest }: TextProps & { children: string }): ReactElement {
+  const tokens = children.split(PUNCTUATION).flatMap((part) => tokenize(part));
   return (
     <Text selectable {...rest}>
-      {tokenize(children).map((token, index) => {
+      {tokens.map((token, index) => {
         const url = token.toHref('https');
         return token.isLink && isSafeLink(url) ? (
           <Text

@@ -1,11 +1,13 @@
-import type { ReactElement, ReactNode } from 'react';
+import { use, useEffect, useEffectEvent, useRef, type ReactElement, type ReactNode } from 'react';
 import type { FieldValues, Path } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { Stack, Text } from '@/components';
+import { Text } from '@/components';
 import { translateMessage } from '@/i18n';
 import { colors, radius, size, space } from '@/theme';
 
+import { Reveal } from '../layout/Scroller';
+import { SubmitCount } from './Fields';
 import type { CheckedForm } from './useCheckedForm';
 
 /** What every field that is bound to a form takes. */
@@ -25,8 +27,17 @@ interface FieldProps {
 
 /** A label above a control, and its error or its hint beneath. */
 export function Field({ label, hint, error, children }: FieldProps): ReactElement {
+  const view = useRef<View>(null);
+  const reveal = use(Reveal);
+  const submitCount = use(SubmitCount);
+  // Save would seem dead if the reason for its refusal were scrolled out of sight.
+  const onSubmitted = useEffectEvent(() => {
+    if (error && view.current) reveal(view.current);
+  });
+  useEffect(() => onSubmitted(), [submitCount]);
+
   return (
-    <Stack gap="tiny">
+    <View ref={view} collapsable={false} style={styles.field}>
       <Text variant="label">{label}</Text>
       {children}
       {error ? (
@@ -35,9 +46,11 @@ export function Field({ label, hint, error, children }: FieldProps): ReactElemen
         </Text>
       ) : null}
       {hint && !error ? <Text color="muted">{hint}</Text> : null}
-    </Stack>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ field: { gap: space.tiny } });
 
 export const fieldStyles = StyleSheet.create({
   box: {

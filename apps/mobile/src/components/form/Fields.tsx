@@ -1,9 +1,12 @@
-import type { ReactElement, ReactNode } from 'react';
+import { createContext, type ReactElement, type ReactNode } from 'react';
 import { useFormState, type FieldValues } from 'react-hook-form';
 
 import { Waiting } from '@/components';
 
 import type { CheckedForm } from './useCheckedForm';
+
+/** How often the form around a field has been submitted. */
+export const SubmitCount = createContext(0);
 
 /** The fields of a form that closes once saved. They wait meanwhile, so no late typing is lost. */
 export function Fields<Values extends FieldValues>({
@@ -13,6 +16,10 @@ export function Fields<Values extends FieldValues>({
   form: CheckedForm<Values>;
   children: ReactNode;
 }): ReactElement {
-  const { isSubmitting } = useFormState({ control: form.control });
-  return <Waiting value={isSubmitting}>{children}</Waiting>;
+  const { isSubmitting, submitCount } = useFormState({ control: form.control });
+  return (
+    <Waiting value={isSubmitting}>
+      <SubmitCount value={submitCount}>{children}</SubmitCount>
+    </Waiting>
+  );
 }

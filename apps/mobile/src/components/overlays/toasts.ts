@@ -1,6 +1,9 @@
 import { AccessibilityInfo } from 'react-native';
 import { create } from 'zustand';
 
+import { queryClient } from '@/api/queryClient';
+
+const GLANCE_MS = 1500;
 const BRIEF_MS = 3000;
 const LONG_MS = 8000;
 
@@ -13,10 +16,16 @@ export interface Toast {
 export const useToast = create<{ toast: Toast | null }>(() => ({ toast: null }));
 
 let expiry: ReturnType<typeof setTimeout> | undefined;
+let shownAt = 0;
+
+function hideIn(milliseconds: number): void {
+  clearTimeout(expiry);
+  expiry = setTimeout(hideToast, Math.max(0, milliseconds));
+}
 
 function show(toast: Toast): void {
-  clearTimeout(expiry);
-  expiry = setTimeout(hideToast, toast.kind === 'failure' || toast.action ? LONG_MS : BRIEF_MS);
+  shownAt = Date.now();
+  hideIn(toast.kind === 'failure' || toast.action ? LONG_MS : BRIEF_MS);
   useToast.setState({ toast });
   AccessibilityInfo.announceForAccessibility(toast.message);
 }
@@ -38,3 +47,11 @@ export function hideToast(): void {
 export function hideFailure(): void {
   if (useToast.getState().toast?.kind === 'failure') hideToast();
 }
+
+// A later write that succeeds ends a failure's toast, once there has been time to see that.
+queryClient.getMutationCache().subscribe((event) => {
+  if (event.type !== 'updated' || event.action.type !== 'success') return;
+  if (useToast.getState().toast?.kind === 'failure' && event.mutation.state.submittedAt > shownAt) {
+    hideIn(shownAt + GLANCE_MS - Date.now());
+  }
+});

@@ -1,17 +1,19 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Stack } from '@/components';
 import { colors, layout, space } from '@/theme';
 
+import { Scroller } from '../layout/Scroller';
+
 /** A screen's scrolling content, at a readable width. */
 export function Scroll({ children }: { children: ReactNode }): ReactElement {
   return (
-    <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled">
+    <Scroller tabIndex={0}>
       <Stack style={[layout.readable, layout.gutter, layout.scrollEnd, styles.content]}>
         {children}
       </Stack>
-    </ScrollView>
+    </Scroller>
   );
 }
 

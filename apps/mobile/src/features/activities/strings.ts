@@ -94,7 +94,7 @@ export const strings = {
     notAllowed: {
       title: 'For organizers only',
       new: 'Ask an administrator if you need to organize activities.',
-      edit: 'Only its organizer or an administrator can change an activity, and only until it ends.',
+      edit: 'Only its organizer or an administrator can change an activity, and not once it is cancelled.',
     },
     past: {
       title: 'Save it in the past?',

@@ -8,11 +8,11 @@ import {
 } from '@office/core/audiences';
 import type { SubjectRef } from '@office/core/subjects';
 import { useState, type ReactElement } from 'react';
-import { useController, type FieldValues } from 'react-hook-form';
+import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { confirmed } from '@/components';
-import { Field, PickerBox, type BoundFieldProps } from '@/components/form';
+import { Field, PickerBox, useBoundField, type BoundFieldProps } from '@/components/form';
 import { inOneLine } from '@/i18n/lines';
 
 import { useAudienceSize, useNamed, usePreviewAudience } from '../hooks/audiences';
@@ -34,6 +34,19 @@ function NamedChips({ audience, onChange }: NamedChipsProps): ReactElement {
       }
     />
   );
+}
+
+/** Gives a way to put any of these audiences into words. */
+function useAudienceWords(audiences: (Audience | undefined)[]): (audience: Audience) => string {
+  const { t } = useTranslation('organization');
+  const named = useNamed(
+    buildAudience((part) => [...new Set(audiences.flatMap((each) => each?.[part] ?? []))]),
+  );
+  return (audience) => {
+    if (!audience) return t('audience.everyone');
+    const names = named.flatMap(({ part, id, name }) => (audience[part].includes(id) ? name : []));
+    return names.join(', ') || t('audience.nobody');
+  };
 }
 
 /** Asks before an audience shows what colleagues wrote under a thing to people who could not see it. */
@@ -81,7 +94,9 @@ export function AudienceField<Values extends FieldValues>(
   const { member } = useMembership();
   const { form, name, hint, limitedOnly, subject } = props;
   const { label = t('audience.label'), parts = AUDIENCE_PARTS, ownerId = member.id } = props;
-  const { field, fieldState } = useController({ control: form.control, name });
+  const disputed = form.conflicts?.listFor(form.getValues()).find(({ path }) => path === name);
+  const describe = useAudienceWords([disputed?.mine, disputed?.theirs] as (Audience | undefined)[]);
+  const { field, fieldState } = useBoundField({ form, name, label }, describe);
   const audience: Audience = field.value ?? null;
   const [open, setOpen] = useState(false);
   const size = useAudienceSize({ audience, ownerId });
