@@ -15,6 +15,7 @@ import {
   text,
   TimeZone,
   TITLE_LIMIT,
+  Version,
   wholeNumber,
   type Endpoint,
 } from '../common';
@@ -74,6 +75,8 @@ export const Member = Person.extend({
   workPhone: z.string().nullable(),
   timeZone: z.string(),
   workingHours: WorkingHours,
+  /** Of their profile and their place together. */
+  version: z.int(),
   /** The address that they sign in with. Only administrators are sent it. */
   email: z.string().optional(),
 });
@@ -105,10 +108,12 @@ export const MemberQuery = MemberSearch.extend({
 });
 export type MemberQuery = z.infer<typeof MemberQuery>;
 
-export const MemberEdit = z.object({ roleId: Id, departmentId: Id.nullable() }).partial();
+const Placement = z.object({ roleId: Id, departmentId: Id.nullable() }).partial();
+
+export const MemberEdit = Placement.extend({ version: Version.optional() });
 export type MemberEdit = z.infer<typeof MemberEdit>;
 
-export const Assignment = MemberEdit.extend({
+export const Assignment = Placement.extend({
   memberIds: idList(ASSIGNMENT_LIMIT).refine(
     (ids) => ids.length > 0,
     'Choose at least one person.',
@@ -123,6 +128,7 @@ export const ProfileEdit = z
     workPhone: WorkPhone,
     timeZone: TimeZone,
     workingHours: WorkingHours,
+    version: Version,
   })
   .partial();
 export type ProfileEdit = z.infer<typeof ProfileEdit>;

@@ -34,6 +34,7 @@ const memberFields = {
   workPhone: members.workPhone,
   timeZone: members.timeZone,
   workingHours: members.workingHours,
+  version: members.version,
   email: subquery<string>(
     sql`select ${accounts.email} from ${accounts} where ${accounts.id} = ${members.userId}`,
   ),

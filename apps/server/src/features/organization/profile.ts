@@ -1,11 +1,12 @@
 import { EVERYONE } from '@office/core/audiences';
-import { changedFields, isEmpty } from '@office/core/common';
+import { isEmpty } from '@office/core/common';
 import type { MemberDetail, ProfileEdit } from '@office/core/organization';
 import type { PictureUpload } from '@office/core/pictures';
 import { eq, ne } from 'drizzle-orm';
 
 import { lockRow } from '../../db/locks';
 import type { MemberContext } from '../../http/context';
+import { freshChanges } from '../../http/writes';
 import { publish } from '../live';
 import { erasePictures, pictures, servePicture, storePicture } from '../pictures';
 import { foldedNames, getMember } from './members';
@@ -23,14 +24,14 @@ export async function editProfile(
 ): Promise<MemberDetail> {
   const { db } = context;
   const stored = await lockProfile(context);
-  const changes = changedFields(stored, edit);
+  const changes = freshChanges(stored, edit);
   if (isEmpty(changes)) return stored;
 
-  const member = { ...stored, ...changes };
-  const { id, orgId, displayName, title } = member;
+  const member = { ...stored, ...changes, version: stored.version + 1 };
+  const { id, orgId, displayName, title, version } = member;
   await db
     .update(members)
-    .set({ ...changes, ...foldedNames(displayName, title) })
+    .set({ ...changes, version, ...foldedNames(displayName, title) })
     .where(eq(members.id, id));
   publish(context, EVERYONE, { kind: 'member', id });
   return member;

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, FactTile, FactTiles } from '@/components';
+import { useQuickEdit } from '@/components/form';
 
 import { useDepartments } from '../hooks/departments';
 import { useEditMember } from '../hooks/members';
@@ -15,14 +16,18 @@ export function Placement({ member }: { member: MemberDetail }): ReactElement {
   const { t } = useTranslation(['organization', 'common']);
   const [choosing, setChoosing] = useState<'department' | 'role' | null>(null);
   const tree = useDepartments().data ?? [];
-  const editMember = useEditMember(member.id);
+  const { change, isSaving } = useQuickEdit({
+    stored: member,
+    valuesOf: ({ roleId, departmentId }) => ({ roleId, departmentId }),
+    edit: useEditMember(member.id).mutateAsync,
+  });
   const { departmentId, departmentName, can } = member;
   const close = (): void => setChoosing(null);
 
   async function giveRole({ id, permissions }: Role): Promise<void> {
     const stepsDown = can.editProfile && !permissions.includes('manage_org');
     if (stepsDown && !(await confirmedSteppingDown())) return;
-    editMember.mutate({ roleId: id }, { onSuccess: close });
+    if (await change({ roleId: id })) close();
   }
 
   return (
@@ -53,7 +58,7 @@ export function Placement({ member }: { member: MemberDetail }): ReactElement {
           title={t('profile.department')}
           noneLabel={t('noDepartment')}
           chosenIds={[departmentId]}
-          onChoose={(branch) => editMember.mutate({ departmentId: branch?.id ?? null })}
+          onChoose={(branch) => void change({ departmentId: branch?.id ?? null })}
           onClose={close}
         />
       )}
@@ -61,7 +66,7 @@ export function Placement({ member }: { member: MemberDetail }): ReactElement {
         <RoleChoiceDialog
           title={t('profile.roleOf', { name: member.displayName })}
           initialId={member.roleId}
-          action={{ label: t('common:save'), busy: editMember.isPending }}
+          action={{ label: t('common:save'), busy: isSaving }}
           onConfirm={giveRole}
           onClose={close}
         />

@@ -1,5 +1,5 @@
 import { shiftDate, wallClockAt } from '@office/core/common';
-import type { Member, ProfileEdit } from '@office/core/organization';
+import type { Member } from '@office/core/organization';
 import { useState, type ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -18,6 +18,8 @@ import {
 import { Field, MomentField, type CheckedForm } from '@/components/form';
 import { useNow } from '@/hooks/useNow';
 import { firstDayOfWeek, formatTime, formatWeekday, formatZone } from '@/i18n/dates';
+
+import type { ProfileValues } from '../profileValues';
 
 const A_SUNDAY = '2001-01-14';
 const WEEK = Array.from({ length: 7 }, (_, offset) => (firstDayOfWeek + offset) % 7);
@@ -62,7 +64,7 @@ export function WorkingTime({ member }: { member: Member }): ReactElement {
 }
 
 interface ProfileFormProps {
-  form: CheckedForm<Required<ProfileEdit>>;
+  form: CheckedForm<ProfileValues>;
 }
 
 function WorkingDaysField({ form }: ProfileFormProps): ReactElement {

@@ -1,59 +1,75 @@
 import { TITLE_LIMIT } from '@office/core/common';
 import { NAME_LIMIT, ProfileEdit, type Member } from '@office/core/organization';
+import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
+import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Avatar, Button, Row } from '@/components';
-import { choosePicture, FormScreen, TextField, useEditor, ZoneField } from '@/components/form';
+import {
+  choosePicture,
+  FormScreen,
+  TextField,
+  useEditor,
+  ZoneField,
+  type CheckedForm,
+} from '@/components/form';
 import { useGoBack } from '@/navigation/useGoBack';
+import { radius } from '@/theme';
 
 import { useMembership } from '../components/MembershipProvider';
 import { WorkingHoursFields } from '../components/WorkingTime';
 import { useEditProfile, useSetPhoto } from '../hooks/members';
+import { valuesOfProfile, type ProfileValues } from '../profileValues';
 
+const PHOTO_SIZE = 80;
 const PHOTO_SHAPE = { side: 320, square: true };
 
-function valuesOf({
-  displayName,
-  title,
-  workPhone,
-  timeZone,
-  workingHours,
-}: Member): Required<ProfileEdit> {
-  return { displayName, title, workPhone: workPhone ?? '', timeZone, workingHours };
+interface PhotoFieldProps {
+  form: CheckedForm<ProfileValues>;
+  member: Member;
 }
 
-/** A photo is saved as soon as it is chosen, apart from the form. */
-function PhotoControls({ member }: { member: Member }): ReactElement {
+function PhotoField({ form, member }: PhotoFieldProps): ReactElement {
   const { t } = useTranslation('organization');
-  const setPhoto = useSetPhoto();
+  const { field } = useController({ control: form.control, name: 'photo' });
+  const chosen = field.value;
+  const photoId = chosen === undefined ? member.photoId : null;
+  const hasPhoto = Boolean(chosen ?? photoId);
 
   async function choose(): Promise<void> {
     const picture = await choosePicture(PHOTO_SHAPE);
-    if (picture) setPhoto.mutate(picture);
+    if (picture) field.onChange(picture);
   }
 
   return (
     <Row gap="medium">
-      <Avatar person={member} size={80} />
+      {chosen ? (
+        <Image
+          source={`data:image/jpeg;base64,${chosen.data}`}
+          accessibilityLabel=""
+          cachePolicy="none"
+          style={styles.photo}
+        />
+      ) : (
+        <Avatar person={{ ...member, photoId }} size={PHOTO_SIZE} />
+      )}
       <Row wrap fill gap="medium">
         <Button
           compact
-          writes
           kind="secondary"
-          label={t(member.photoId ? 'profile.changePhoto' : 'profile.addPhoto')}
-          busy={setPhoto.isPending}
+          label={t(hasPhoto ? 'profile.changePhoto' : 'profile.addPhoto')}
           onPress={choose}
         />
-        {member.photoId ? (
+        {hasPhoto && (
           <Button
             compact
-            writes
             kind="quiet"
             label={t('profile.removePhoto')}
-            onPress={() => setPhoto.mutate(null)}
+            onPress={() => field.onChange(null)}
           />
-        ) : null}
+        )}
       </Row>
     </Row>
   );
@@ -62,18 +78,23 @@ function PhotoControls({ member }: { member: Member }): ReactElement {
 export function ProfileEditorScreen(): ReactElement {
   const { t } = useTranslation('organization');
   const { member } = useMembership();
+  const editProfile = useEditProfile();
+  const setPhoto = useSetPhoto();
   const form = useEditor({
     schema: ProfileEdit,
-    initial: valuesOf(member),
+    initial: valuesOfProfile(member),
     stored: member,
-    valuesOf,
-    edit: useEditProfile().mutateAsync,
+    valuesOf: valuesOfProfile,
+    async edit({ photo, ...changes }) {
+      const saved = await editProfile.mutateAsync(changes);
+      return photo === undefined ? saved : setPhoto.mutateAsync(photo);
+    },
     onDone: useGoBack(),
   });
 
   return (
     <FormScreen form={form} title={t('profile.edit')}>
-      <PhotoControls member={member} />
+      <PhotoField form={form} member={member} />
       <TextField
         form={form}
         name="displayName"
@@ -94,3 +115,7 @@ export function ProfileEditorScreen(): ReactElement {
     </FormScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  photo: { width: PHOTO_SIZE, height: PHOTO_SIZE, borderRadius: radius.round },
+});
