@@ -5,7 +5,7 @@ import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 
 import { onWriteFailure, queryClient } from '@/api/queryClient';
 import { restoreFromDevice } from '@/api/restore';
@@ -13,6 +13,7 @@ import { onSessionEnd, useSession } from '@/api/session';
 import { hideToast, OverlayHost, showFailure, useQuestion } from '@/components';
 import { GestureRoot } from '@/shell/GestureRoot';
 import { Navigation } from '@/shell/Navigation';
+import { ScreenBoundary } from '@/shell/ScreenBoundary';
 import { colors, fontFiles } from '@/theme';
 
 onWriteFailure((error) => showFailure(error.message));
@@ -35,7 +36,9 @@ export function App(): ReactElement {
         <OverlayHost>
           {restored && (fontsLoaded || fontFailure) ? (
             <GestureRoot>
-              <Navigation />
+              <ScreenBoundary frame={SafeAreaView}>
+                <Navigation />
+              </ScreenBoundary>
             </GestureRoot>
           ) : null}
         </OverlayHost>

@@ -43,7 +43,7 @@ describe('what is stored changes only with its version', () => {
   const versionOf = (name) => rebuilds.find((rebuild) => rebuild.name === name).version;
 
   it.each([
-    ['folded text', FOLD_VERSION, fold(CHARACTERS), { 1: 'b8c5d3a0' }],
+    ['folded text', FOLD_VERSION, fold(CHARACTERS), { 1: 'b8c5d3a0', 2: '62fe583e' }],
     [
       'an article’s columns',
       versionOf('articles'),

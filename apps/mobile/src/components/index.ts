@@ -22,6 +22,7 @@ export * from './display/ProgressBar';
 export * from './layout/Card';
 export * from './layout/Loaded';
 export * from './layout/NothingHere';
+export * from './layout/Scroller';
 export * from './layout/Section';
 export * from './layout/slots';
 export * from './lists/ListCell';

@@ -10,7 +10,7 @@ const applied = sql.identifier(REBUILDS_TABLE);
 const BATCH_ROWS = 200;
 
 /** Raise it when `fold` changes. Nearly all that is computed is folded, so every rebuild runs. */
-export const FOLD_VERSION = 1;
+export const FOLD_VERSION = 2;
 
 /**
  * Computes anew what JavaScript stores beside the data, which a migration's SQL can't. It also runs

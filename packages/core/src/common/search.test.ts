@@ -10,6 +10,15 @@ it.each([
   ['Ｒｏｏｍ ４', 'room 4'],
   ['Ada’s desk', "ada's"],
   ['100% done', '0%'],
+  ['Bud\u200bget hand\u00adover', 'budget handover'],
+  ['Budget', '\u202dbudget\u202c'],
+  ['أحمد', 'احمد'],
+  ['مُحَمَّـد', 'محمد'],
+  ['علي', 'علی'],
+  ['می\u200cخواهم', 'میخواهم'],
+  ['غرفة ١٢', '12'],
+  ['שָׁלוֹם', 'שלום'],
+  ['I ❤️ Mondays', '❤'],
   ['Anything', '  '],
 ])('finds “%s” by “%s”', (value, query) => {
   expect(matchesSearch(value, query)).toBe(true);

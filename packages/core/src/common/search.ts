@@ -1,10 +1,12 @@
 import { text } from './fields';
+import { plainForm } from './tidy';
 
 export const SEARCH_LIMIT = 200;
 export const SearchText = text(0, SEARCH_LIMIT);
 
-// Latin, Greek and Cyrillic accents only: in other scripts a mark makes a different word.
-const ACCENTS = /[\u0300-\u036f]/g;
+// Accents, Hebrew points, and Arabic vowel signs, hamzas and stretching, all of which people leave
+// out as they type. In other scripts a mark makes a different word.
+const ACCENTS = /[\u0300-\u036f\u0591-\u05bd\u05bf\u05c1\u05c2\u05c7\u064b-\u065f\u0670\u0640]/g;
 const UNDECOMPOSED: Record<string, string> = {
   ß: 'ss',
   æ: 'ae',
@@ -16,13 +18,19 @@ const UNDECOMPOSED: Record<string, string> = {
   ı: 'i',
   ς: 'σ',
   '’': "'",
+  // Arabic and Persian keyboards type these letters differently.
+  '\u0671': '\u0627',
+  '\u0649': '\u064a',
+  '\u06cc': '\u064a',
+  '\u06a9': '\u0643',
+  '\u0629': '\u0647',
 };
 const UNDECOMPOSED_LETTERS = new RegExp(`[${Object.keys(UNDECOMPOSED).join('')}]`, 'g');
 
-/** The form in which text is compared: without case or accents. */
+/** The form in which text is compared: without case, accents or anything invisible. */
 export function fold(value: string): string {
-  return value
-    .normalize('NFKD')
+  return plainForm(value)
+    .normalize('NFD')
     .toLowerCase()
     .replace(ACCENTS, '')
     .replace(UNDECOMPOSED_LETTERS, (letter) => UNDECOMPOSED[letter] ?? letter)

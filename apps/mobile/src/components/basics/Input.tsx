@@ -1,6 +1,8 @@
 import { useLayoutEffect, useState, type ReactElement, type Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 
+import { isComposing } from '@/platform/inputMethod';
+
 export interface InputProps extends TextInputProps {
   ref?: Ref<TextInput>;
 }
@@ -10,7 +12,7 @@ export interface InputProps extends TextInputProps {
  * phone would put the old text back meanwhile, which moves the caret and ends a composition, so
  * this holds what was typed for that one commit.
  */
-export function Input({ value, onChangeText, ...input }: InputProps): ReactElement {
+export function Input({ value, onChangeText, onKeyPress, ...input }: InputProps): ReactElement {
   const [justTyped, setJustTyped] = useState<string>();
   // eslint-disable-next-line react-hooks/set-state-in-effect -- the extra commit is the point
   useLayoutEffect(() => setJustTyped(undefined), [justTyped]);
@@ -23,6 +25,7 @@ export function Input({ value, onChangeText, ...input }: InputProps): ReactEleme
         setJustTyped(typed);
         onChangeText?.(typed);
       }}
+      onKeyPress={onKeyPress && ((event) => isComposing(event.nativeEvent) || onKeyPress(event))}
     />
   );
 }

@@ -2,11 +2,10 @@ import { use, useEffect, useEffectEvent, useRef, type ReactElement, type ReactNo
 import type { FieldValues, Path } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
-import { Text } from '@/components';
+import { Reveal, Text } from '@/components';
 import { translateMessage } from '@/i18n';
 import { colors, radius, size, space } from '@/theme';
 
-import { Reveal } from '../layout/Scroller';
 import { SubmitCount } from './Fields';
 import type { CheckedForm } from './useCheckedForm';
 

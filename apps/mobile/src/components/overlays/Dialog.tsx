@@ -1,6 +1,6 @@
 import { useId, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { announceHeading, ModalLayer } from '@/platform/modalLayer';
@@ -9,6 +9,7 @@ import { colors, layout, radius, size, space, useIsWide } from '@/theme';
 import { Row, Stack } from '../basics/Stack';
 import { Text } from '../basics/Text';
 import { IconButton } from '../controls/IconButton';
+import { Scroller } from '../layout/Scroller';
 import { useIsCovered } from './layers';
 import { Portal } from './Portal';
 import { ToastView } from './ToastView';
@@ -69,12 +70,7 @@ function Overlay({
             {tall ? (
               <View style={layout.fill}>{children}</View>
             ) : (
-              <ScrollView
-                contentContainerStyle={styles.content}
-                keyboardShouldPersistTaps="handled"
-              >
-                {children}
-              </ScrollView>
+              <Scroller contentContainerStyle={styles.content}>{children}</Scroller>
             )}
             {footer ? (
               <Stack gap="small" style={tall ? styles.tallFooter : styles.footer}>

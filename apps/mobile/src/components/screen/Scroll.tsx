@@ -1,10 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Stack } from '@/components';
+import { Scroller, Stack } from '@/components';
 import { colors, layout, space } from '@/theme';
-
-import { Scroller } from '../layout/Scroller';
 
 /** A screen's scrolling content, at a readable width. */
 export function Scroll({ children }: { children: ReactNode }): ReactElement {

@@ -1,13 +1,12 @@
 // Dialogs and forms close as Escape comes up. They must not hear of one that did another job as it
 // went down: ending an input method's composition, or closing a list of suggestions.
 
-/** Safari ends a composition before it sends the key, and marks that key only by this code. */
-const INPUT_METHOD_KEY_CODE = 229;
+import { isComposing } from '../inputMethod';
 
 let lastDown: KeyboardEvent | undefined;
 
-function isSpent({ isComposing, keyCode, defaultPrevented }: KeyboardEvent): boolean {
-  return isComposing || keyCode === INPUT_METHOD_KEY_CODE || defaultPrevented;
+function isSpent(down: KeyboardEvent): boolean {
+  return isComposing(down) || down.defaultPrevented;
 }
 
 function withholdSpentEscape(up: KeyboardEvent): void {
