@@ -21,6 +21,8 @@ export interface Listener {
  * connection while it holds one, which would hang the embedded database.
  */
 export interface Database {
+  /** How many it can lend at once. */
+  connections: number;
   /** Lends a connection outside any transaction: each statement commits by itself. */
   connection: <T>(work: (db: Db) => Promise<T>) => Promise<T>;
   /** Commits when `work` returns, and rolls back when it throws. */

@@ -42,6 +42,7 @@ export function openPostgres(connectionString: string, options: ConnectorOptions
   }
 
   return {
+    connections: pool.options.max,
     connection: (work) => lend(({ connection }) => connection(work)),
     transaction: (work) => lend(({ transaction }) => transaction(work)),
     async listen(channel, { onMessage, onDrop }) {

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { sql } from 'drizzle-orm';
 import { pino } from 'pino';
-import { describe, expect, it, onTestFinished } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 
 import { createApp } from '../app';
 import { DatabaseUnavailable } from '../db/database';
@@ -71,6 +71,26 @@ describe('a request', () => {
     const { send } = await serveWith({ database, log: pino({ level: 'silent' }) });
 
     expect(await clientFor(send).refusal('GET', '/health')).toMatchObject({ status: 503, code });
+  });
+
+  it('gets 503 busy, and is not run, when it has waited too long for the database', async () => {
+    const { admin } = await foundCompany(server);
+    const connection = vi.fn(() => new Promise(() => undefined));
+    const database = { ...server.services.database, connections: 1, connection };
+    const { send } = await serveWith({ database, log: pino({ level: 'silent' }) });
+    const headers = { authorization: `Bearer ${admin.token}` };
+    void send('/api/me', { headers });
+    await vi.waitFor(() => expect(connection).toHaveBeenCalled());
+
+    let now = performance.now();
+    const racing = vi.spyOn(performance, 'now').mockImplementation(() => (now += 6000));
+    const body = JSON.stringify({ name: 'Sales' });
+    const reply = await send('/api/departments', { method: 'POST', headers, body });
+    racing.mockRestore();
+
+    expect([reply.status, reply.headers.get('retry-after')]).toEqual([503, '1']);
+    expect(await reply.json()).toMatchObject({ error: { code: 'busy' } });
+    expect((await admin.get('/departments')).items).toEqual([]);
   });
 
   it('is answered with a reply that no cache may keep', async () => {

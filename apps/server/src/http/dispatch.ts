@@ -12,6 +12,7 @@ import { loggable } from './failures';
 import { checkInput } from './input';
 import { networkReader } from './network';
 import { origins } from './origin';
+import { createQueue } from './queue';
 import { invalid, Refusal, tooMany, unauthenticated } from './refusal';
 import type { Route } from './route';
 
@@ -28,6 +29,7 @@ export function createDispatcher(
 ): (route: Route) => Handler<Env, '/'> {
   const { config, database, mailer, clock, log } = services;
   const requests = new RateLimiterMemory({ points: config.rateLimitPerMinute, duration: 60 });
+  const inTurn = createQueue(database.connections);
   const networkOf = networkReader(config.trustedProxies);
 
   async function admit(
@@ -81,9 +83,10 @@ export function createDispatcher(
         origins.delete(db);
       }
     };
-    const outcome = await (endpoint.method === 'get'
-      ? database.connection(work)
-      : database.transaction(work));
+    const lend = endpoint.method === 'get' ? database.connection : database.transaction;
+    // The health check goes with the writes, or a monitor would restart a server for being busy.
+    const kind = endpoint.method === 'get' && endpoint.access !== 'public' ? 'read' : 'write';
+    const outcome = await inTurn(kind, http.req.raw, () => lend(work));
 
     if (outcome instanceof Refusal) throw outcome;
     for (const mail of outbox) await send(mail);

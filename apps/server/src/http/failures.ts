@@ -2,6 +2,7 @@ import type { Failure } from '@office/core/common';
 import type { ErrorHandler } from 'hono';
 
 import { DatabaseUnavailable, driverError } from '../db/database';
+import { BUSY, RETRY_AFTER_SECONDS } from './queue';
 import { Refusal } from './refusal';
 
 const DISK_FULL_STATE = '53100';
@@ -29,7 +30,10 @@ export function loggable(error: Error): object {
 }
 
 export const answerFailure: ErrorHandler = (error, http) => {
-  if (error instanceof Refusal) return http.json(error.toJSON(), error.status);
+  if (error instanceof Refusal) {
+    if (error.code === BUSY) http.header('retry-after', String(RETRY_AFTER_SECONDS));
+    return http.json(error.toJSON(), error.status);
+  }
   if (error instanceof DatabaseUnavailable) return http.json(UNAVAILABLE, 503);
   if (driverError(error).code === DISK_FULL_STATE) return http.json(DISK_FULL, 503);
   return http.json(INTERNAL, 500);

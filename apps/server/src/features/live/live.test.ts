@@ -1,14 +1,14 @@
 import { randomUUID } from 'node:crypto';
 
 import { EVERYONE } from '@office/core/audiences';
-import { HEARTBEAT_MS } from '@office/core/live';
+import { CATCH_UP_HEADER, HEARTBEAT_MS, WRITE_ID_HEADER } from '@office/core/live';
 import { sql } from 'drizzle-orm';
 import { beforeAll, describe, expect, it, onTestFinished, vi } from 'vitest';
 
 import { foundCompany, signIn } from '../../testing/company';
 import { onPostgres } from '../../testing/database';
 import { serveForTests } from '../../testing/server';
-import { publish, publishEach, publishToMembers } from './publish';
+import { publish, publishChange, publishCount, publishEach, publishToMembers } from './publish';
 
 const server = serveForTests();
 const newChange = () => ({ kind: 'board', id: randomUUID() });
@@ -67,6 +67,49 @@ describe('a change', () => {
     );
 
     expect(heard).toEqual(counts.map((count) => Array(count).fill(change)));
+  });
+
+  const inSales = () => ({ departmentIds: [sales.id] });
+  const both = () => ({ memberIds: [admin.id, seller.id] });
+
+  it.each([
+    ['stays as it is', () => [EVERYONE, EVERYONE], [false, false]],
+    ['is narrowed', () => [EVERYONE, inSales()], [true, false]],
+    ['is given in the other order', () => [inSales(), EVERYONE], [true, false]],
+    ['loses a member', () => [both(), { memberIds: [admin.id] }], [false, true]],
+  ])('says whose access changed, when its audience %s', async (_case, audiences, flags) => {
+    const change = newChange();
+    const subject = { kind: 'board', audienceOf: ({ audience }) => audience };
+    const versions = audiences().map((audience) => ({ id: change.id, audience }));
+    const heard = await heardBy([admin, seller], () =>
+      commit((db) => publishChange({ db, caller: { orgId } }, subject, ...versions)),
+    );
+
+    expect(heard).toEqual(flags.map((flag) => [{ ...change, accessChanged: flag || undefined }]));
+  });
+
+  it('of a count is more than that to whoever made it', async () => {
+    const change = newChange();
+    const caller = { orgId, memberId: admin.id };
+    const heard = await heardBy([admin, seller], () =>
+      commit((db) => publishCount({ db, caller }, EVERYONE, change)),
+    );
+
+    expect(heard).toEqual([[change], [{ ...change, countsOnly: true }]]);
+  });
+
+  it('carries the id that its request gave itself, unless that is no id', async () => {
+    const stream = await server.follow(admin);
+    const writeId = randomUUID();
+    for (const name of [writeId, 'Words for colleagues']) {
+      const headers = { authorization: `Bearer ${admin.token}`, [WRITE_ID_HEADER]: name };
+      const body = JSON.stringify({ name });
+      await server.send('/api/departments', { method: 'POST', headers, body });
+    }
+
+    await expect
+      .poll(() => stream.changes.map((each) => each.writeId))
+      .toEqual([writeId, undefined]);
   });
 
   it('that is rolled back reaches nobody', async () => {
@@ -131,6 +174,9 @@ describe('a stream', () => {
     const open = replies.filter(({ status }) => status === 200);
     expect(replies.filter(({ status }) => status === 429)).toHaveLength(1);
     expect((await server.follow(admin)).status).toBe(200);
+    // So many at once, as after a restart, are told to catch up at different times.
+    const waits = open.map(({ headers }) => Number(headers.get(CATCH_UP_HEADER)));
+    expect(new Set(waits).size).toBeGreaterThan(5);
 
     await open.pop().body.cancel();
     expect((await server.follow(outsider)).status).toBe(200);

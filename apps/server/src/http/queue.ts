@@ -1,0 +1,113 @@
+import { setImmediate as nextLoop } from 'node:timers/promises';
+
+import { Refusal } from './refusal';
+
+/** Long enough to absorb a burst, and well within the app's own timeout. */
+const LONGEST_WAIT_MS = 5000;
+/** Once the longest wait has run out, this bound holds until the line is empty. */
+const SHORT_WAIT_MS = 500;
+/** Writes go first, but never so many in a row that nobody can open a screen. */
+const WRITES_PER_READ = 4;
+/** Writes can all be waiting for one lock, so some connections are kept from them. */
+const WRITES_SHARE = 0.7;
+const MOST_LOOPS_BETWEEN_TURNS = 100;
+
+export const BUSY = 'busy';
+export const RETRY_AFTER_SECONDS = 1;
+
+type Kind = 'read' | 'write';
+
+interface Waiter {
+  since: number;
+  client: Pick<Request, 'signal'>;
+  start: () => void;
+  refuse: (refusal: Refusal) => void;
+}
+
+interface Line {
+  /** Oldest first. */
+  waiters: Waiter[];
+  running: number;
+  isOverloaded: boolean;
+}
+
+/** Runs a request's work when a connection is free. Past the bound, it refuses without running it. */
+export type Queue = <T>(kind: Kind, client: Waiter['client'], work: () => Promise<T>) => Promise<T>;
+
+function refuseOverdue(line: Line, now: number): void {
+  const bound = (): number => (line.isOverloaded ? SHORT_WAIT_MS : LONGEST_WAIT_MS);
+  while (line.waiters[0] && now - line.waiters[0].since > bound()) {
+    line.waiters.shift()?.refuse(new Refusal(503, BUSY, 'The server is busy. Try again shortly.'));
+    line.isOverloaded = true;
+  }
+  if (line.waiters.length === 0) line.isOverloaded = false;
+}
+
+export function createQueue(connections: number, clock = (): number => performance.now()): Queue {
+  const reads: Line = { waiters: [], running: 0, isOverloaded: false };
+  const writes: Line = { waiters: [], running: 0, isOverloaded: false };
+  let writesInARow = 0;
+  let arrivals = 0;
+  let isServing = false;
+  let overdueCheck: NodeJS.Timeout | undefined;
+
+  function nextLine(): Line | undefined {
+    if (reads.running + writes.running >= connections) return undefined;
+    const mayWrite = writes.waiters.length > 0 && writes.running < connections * WRITES_SHARE;
+    if (reads.waiters.length === 0) return mayWrite ? writes : undefined;
+    return mayWrite && writesInARow < WRITES_PER_READ ? writes : reads;
+  }
+
+  function startOne(line: Line, now: number): void {
+    // Behind a backlog the newest read goes first, so that reading is quick as soon as a rush ends.
+    const isBehind = line === reads && now - (line.waiters[0]?.since ?? now) > SHORT_WAIT_MS;
+    const waiter = isBehind ? line.waiters.pop() : line.waiters.shift();
+    if (waiter?.client.signal.aborted) {
+      return waiter.refuse(new Refusal(400, 'abandoned', 'The client has gone.'));
+    }
+    line.running += 1;
+    writesInARow = line === writes ? writesInARow + 1 : 0;
+    waiter?.start();
+  }
+
+  /**
+   * The embedded database works on this thread, and Node accepts one connection in each loop.
+   * Requests left in the system's own queue would wait without a bound, so they are let in first.
+   */
+  async function takeInArrivals(): Promise<void> {
+    for (let loop = 0, seen = -1; seen < arrivals && loop < MOST_LOOPS_BETWEEN_TURNS; loop += 1) {
+      seen = arrivals;
+      await nextLoop();
+    }
+  }
+
+  async function serve(): Promise<void> {
+    if (isServing) return;
+    isServing = true;
+    await takeInArrivals();
+    isServing = false;
+
+    const now = clock();
+    for (const line of [reads, writes]) refuseOverdue(line, now);
+    for (let line = nextLine(); line; line = nextLine()) startOne(line, now);
+    clearTimeout(overdueCheck);
+    if (reads.waiters.length + writes.waiters.length > 0) {
+      overdueCheck = setTimeout(() => void serve(), SHORT_WAIT_MS);
+    }
+  }
+
+  return async (kind, client, work) => {
+    const line = kind === 'read' ? reads : writes;
+    await new Promise<void>((start, refuse) => {
+      line.waiters.push({ since: clock(), client, start, refuse });
+      arrivals += 1;
+      void serve();
+    });
+    try {
+      return await work();
+    } finally {
+      line.running -= 1;
+      void serve();
+    }
+  };
+}
