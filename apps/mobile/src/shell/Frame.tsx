@@ -10,6 +10,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { useOnline } from '@/api/connection';
 import { MembershipProvider, useMembershipIfAny } from '@/features/organization';
+import { PageNotifications } from '@/features/reminders';
 import { colors, layout, useIsWide } from '@/theme';
 
 import type { FeatureRoutes } from '@/navigation/routes';
@@ -51,6 +52,7 @@ export function Frame({ route, dispatch, children }: FrameProps): ReactElement {
       <SafeAreaView edges={['top', 'left', 'right']} style={styles.frame}>
         {membership && <TopBar open={open} />}
         {!online && <OfflineBar />}
+        <PageNotifications />
         <View style={styles.body}>
           {membership && isWide && (
             <TabBar

@@ -1,3 +1,4 @@
+export { PageNotifications } from './components/PageNotifications';
 export { ReminderBanner } from './components/ReminderBanner';
 export { RemindersNote } from './components/RemindersNote';
 export { askToNotify } from './hooks/access';

@@ -2,6 +2,8 @@ export const strings = {
   channels: { reminders: 'Reminders', notices: 'Inbox' },
   due: 'Due today',
   open: 'Open',
+  dismiss: 'Put away {{title}}',
+  unsupported: 'This browser has no notifications, so reminders show only on this page.',
   unasked: 'Allow notifications to get your reminders.',
   allow: 'Allow',
   decline: 'Hide this offer',

@@ -20,7 +20,7 @@ let pending: TimedNotification[] = [];
 let timer: ReturnType<typeof setTimeout> | undefined;
 
 function access(): NotificationAccess {
-  if (!('Notification' in window)) return 'denied';
+  if (!('Notification' in window)) return 'unsupported';
   return Notification.permission === 'default' ? 'unasked' : Notification.permission;
 }
 

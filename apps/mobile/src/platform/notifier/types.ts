@@ -1,6 +1,6 @@
 import type { Instant } from '@office/core/common';
 
-export type NotificationAccess = 'granted' | 'denied' | 'unasked';
+export type NotificationAccess = 'granted' | 'denied' | 'unasked' | 'unsupported';
 
 export interface DeviceNotification {
   /** Two with one key are the same notification. */

@@ -22,6 +22,12 @@ export function ReminderBanner({ always }: { always?: boolean }): ReactElement |
       </Banner>
     );
   }
+  if (access === 'unsupported') {
+    // There is nothing to do about it, so only Settings says so.
+    return always ? (
+      <Banner tone="info" icon="notifications-off-outline" message={t('unsupported')} />
+    ) : null;
+  }
   if (Platform.OS === 'web') {
     return <Banner icon="notifications-off-outline" message={t('deniedInBrowser')} />;
   }
