@@ -53,7 +53,63 @@ test('a passkey is offered after a code, is tried first from then on, and can be
   await expect(page.getByText(/^Added /)).toBeHidden();
   await button(page, 'Sign out').click();
   await button(page, 'Sign in with a passkey').click();
-  await expect(page.getByRole('alert')).toContainText('This passkey is not known here');
+  await expect(page.getByText(/^This passkey was removed/)).toBeVisible();
+});
+
+test('a device that has no passkey points to a code', async ({ open }) => {
+  const page = await open(null);
+  await addAuthenticator(page);
+  await button(page, 'Sign in with a passkey').click();
+
+  await expect(page.getByText(/^No passkey was used/)).toBeVisible();
+});
+
+test('the code step outlasts a reload, until it is left', async ({ open, company, product }) => {
+  const { email } = company.admin;
+  const page = await open(null, '/settings');
+  async function askFor(address) {
+    await field(page, 'E-mail address').fill(address);
+    await page.keyboard.press('Enter');
+    await expect(field(page, 'Code')).toBeVisible();
+  }
+
+  await askFor('mistyped@acme.test');
+  await button(page, 'Use another address').click();
+  await page.reload();
+  await askFor(email);
+  await page.reload();
+  await field(page, 'Code').fill(await product.codeFor(email));
+
+  await expect(button(page, 'Sign out everywhere')).toBeVisible();
+});
+
+test('a removed member is told so', async ({ open, company }) => {
+  const rae = await company.hire('Rae Removed');
+  const page = await open(rae);
+  await expect(button(page, 'New item')).toBeVisible();
+
+  await company.admin.delete(`/members/${rae.id}`);
+
+  await expect(page.getByText(/^An administrator removed you/)).toBeVisible();
+});
+
+test('signing out offline ends the session once the server can be reached', async ({
+  open,
+  company: { admin },
+}) => {
+  const sessionStatus = async () => (await admin.request('GET', '/me')).status;
+  const page = await open(admin, '/settings');
+  await expect(button(page, 'Sign out')).toBeVisible();
+  await page.context().setOffline(true);
+  await button(page, 'Sign out').click();
+  await expect(field(page, 'E-mail address')).toBeVisible();
+  expect(JSON.stringify(await storageOf(page))).not.toContain(admin.token);
+  expect(await sessionStatus()).toBe(200);
+
+  await page.context().setOffline(false);
+
+  await expect.poll(sessionStatus).toBe(401);
+  await expect.poll(() => storageOf(page)).toEqual({});
 });
 
 test('an ended session returns to Sign-in, and then to the unsent text', async ({

@@ -47,8 +47,10 @@ const UNKNOWN_PASSKEY = {
 // prettier-ignore
 const TABLE = [
   ['GET /health', anybody(OK)],
+  ['GET /health/mail', ADMIN],
   ['POST /auth/email-code', anybody(OK), { email: 'new@acme.test' }],
   ['POST /auth/email-code/verify', anybody(400), { email: 'new@acme.test', code: '000000' }],
+  ['POST /auth/email-link/verify', anybody(400), { email: 'new@acme.test', secret: 'A'.repeat(43) }],
   ['POST /auth/passkey/challenge', anybody(OK)],
   ['POST /auth/passkey/verify', anybody(400), UNKNOWN_PASSKEY],
   ['POST /auth/passkeys/challenge', withAccount(OK)],
@@ -56,6 +58,7 @@ const TABLE = [
   ['GET /auth/passkeys', withAccount(OK)],
   ['DELETE /auth/passkeys/{owner}', withAccount(404)],
   ['DELETE /auth/session', withAccount(OK)],
+  ['POST /auth/session/revoke', anybody(OK), { tokenHash: '0'.repeat(64) }],
   ['DELETE /auth/sessions', withAccount(OK)],
   ['GET /events', MEMBERS],
 

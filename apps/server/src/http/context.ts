@@ -3,7 +3,7 @@ import type { Instant } from '@office/core/common';
 import type { Permission } from '@office/core/organization';
 
 import type { Db } from '../db/database';
-import type { Mail, Mailer } from '../mail/mailer';
+import type { Mailer } from '../mail/mailer';
 import type { ApiConfig } from '../services';
 
 /** What decides which things a member sees. */
@@ -39,8 +39,6 @@ export interface RequestContext extends Context {
   /** Where the request comes from: an IPv4 address, or an IPv6 network. */
   network: string;
   mailDelivery: Mailer['delivery'];
-  /** Sent once the transaction has committed, before the reply. */
-  outbox: Mail[];
 }
 
 export interface AccountContext extends RequestContext, Identity {}

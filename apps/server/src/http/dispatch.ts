@@ -4,17 +4,15 @@ import type { Env, Handler, HonoRequest } from 'hono';
 import { RateLimiterMemory } from 'rate-limiter-flexible';
 
 import type { Db } from '../db/database';
-import type { Mail } from '../mail/mailer';
 import { digest } from '../secrets';
 import type { Services } from '../services';
 import type { Context, Identify, Identity } from './context';
-import { loggable } from './failures';
 import { checkInput } from './input';
 import { networkReader } from './network';
 import { origins } from './origin';
 import { createQueue } from './queue';
 import { invalid, Refusal, tooMany, unauthenticated } from './refusal';
-import type { Route } from './route';
+import type { AfterCommit, Route } from './route';
 
 const WriteId = Id.optional();
 
@@ -27,7 +25,7 @@ export function createDispatcher(
   services: Services,
   identify: Identify,
 ): (route: Route) => Handler<Env, '/'> {
-  const { config, database, mailer, clock, log } = services;
+  const { config, database, mailer, clock } = services;
   const requests = new RateLimiterMemory({ points: config.rateLimitPerMinute, duration: 60 });
   const inTurn = createQueue(database.connections);
   const networkOf = networkReader(config.trustedProxies);
@@ -51,27 +49,15 @@ export function createDispatcher(
     return identity;
   }
 
-  async function send(mail: Mail): Promise<void> {
-    await mailer.send(mail).catch((error: Error) => {
-      log.error({ error: loggable(error) }, 'mail could not be sent');
-      throw new Refusal(
-        503,
-        'mail_failed',
-        'The e-mail could not be sent. Check the address, or tell whoever runs this server.',
-      );
-    });
-  }
-
   return (route) => async (http) => {
     const { endpoint } = route;
     // Read before a connection is taken, so that a slow sender holds up nobody else.
     const body = endpoint.body ? await http.req.text().catch(refuseCutOff) : '';
-    const outbox: Mail[] = [];
     const network = networkOf(http);
     const writeId = WriteId.safeParse(http.req.header(WRITE_ID_HEADER)).data;
 
     const work = async (db: Db): Promise<unknown> => {
-      const context = { db, now: clock(), config, network, mailDelivery: mailer.delivery, outbox };
+      const context = { db, now: clock(), config, network, mailDelivery: mailer.delivery };
       const identity = endpoint.access === 'public' ? null : await admit(context, route, http.req);
       if (identity && writeId) origins.set(db, { sessionId: identity.sessionId, writeId });
       try {
@@ -86,10 +72,11 @@ export function createDispatcher(
     const lend = endpoint.method === 'get' ? database.connection : database.transaction;
     // The health check goes with the writes, or a monitor would restart a server for being busy.
     const kind = endpoint.method === 'get' && endpoint.access !== 'public' ? 'read' : 'write';
-    const outcome = await inTurn(kind, http.req.raw, () => lend(work));
+    const result = await inTurn(kind, http.req.raw, () => lend(work));
+    const outcome =
+      typeof result === 'function' ? await (result as AfterCommit<unknown>)(services) : result;
 
     if (outcome instanceof Refusal) throw outcome;
-    for (const mail of outbox) await send(mail);
     if (outcome instanceof Response) return outcome;
     return endpoint.reply ? http.json(outcome) : http.body(null, 204);
   };

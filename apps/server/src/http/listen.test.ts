@@ -7,7 +7,7 @@ import { describe, expect, it, onTestFinished } from 'vitest';
 
 import { freePort } from '../../../../e2e/support/ports';
 import { countAttempt } from '../features/auth/attempts';
-import { NETWORK_CHALLENGES, NETWORK_CODES, NETWORK_WRONG_TRIES } from '../features/auth/limits';
+import { NETWORK_CODES, NETWORK_WRONG_TRIES } from '../features/auth/limits';
 import { freshEmail } from '../testing/company';
 import { serveForTests } from '../testing/server';
 import { listen } from './listen';
@@ -108,7 +108,6 @@ describe('a request’s network', () => {
   it.each([
     ['/email-code', NETWORK_CODES, () => ({ email: freshEmail() }), 200],
     ['/email-code/verify', NETWORK_WRONG_TRIES, wrongProof, 400],
-    ['/passkey/challenge', NETWORK_CHALLENGES, () => ({}), 200],
   ])('has a limit of its own on %s', async (path, limit, bodyFor, usual) => {
     const { post } = await listenTo(server.http);
     const statusFrom = async (from) =>

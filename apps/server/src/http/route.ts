@@ -1,5 +1,6 @@
 import type { Endpoint, InputOf, ReplyOf } from '@office/core/common';
 
+import type { Services } from '../services';
 import type { AccountContext, MemberContext, OrganizationLock, RequestContext } from './context';
 import type { Refusal } from './refusal';
 
@@ -9,11 +10,14 @@ type ContextOf<E extends Endpoint> = E extends { access: 'public' }
     ? AccountContext
     : AccountContext & MemberContext;
 
+/** The rest of a request, which runs once its transaction has committed and holds no connection. */
+export type AfterCommit<Reply> = (services: Services) => Promise<Reply>;
+
 /**
  * A `Response` is sent as it is. A `Refusal` that is returned, not thrown, lets the transaction
  * commit, which is how a wrong guess stays counted.
  */
-type Outcome<E extends Endpoint> = ReplyOf<E> | Response | Refusal;
+type Outcome<E extends Endpoint> = ReplyOf<E> | Response | Refusal | AfterCommit<ReplyOf<E>>;
 
 export interface Route {
   endpoint: Endpoint;

@@ -1,6 +1,7 @@
 import { DAY, HOUR, MINUTE } from '@office/core/common';
 import { describe, expect, it } from 'vitest';
 
+import { foundCompany } from '../testing/company';
 import { mailForTests } from '../testing/mail';
 import { serveForTests } from '../testing/server';
 import { refuse } from '../testing/smtp';
@@ -177,4 +178,20 @@ it.each([
   await mail.mailer({ publicUrl }).send(to('gia'));
 
   expect(mail.smtp.mails).toMatchObject([{ greeting }]);
+});
+
+it('tells administrators when mail is failing or held up, and not of one wrong address', async () => {
+  const { admin } = await foundCompany(server);
+  mail.smtp.admit = async (address) => address === to('typo').to && refuse(550, 'Unknown');
+  async function healthAfter(name, options?) {
+    server.advance(1000);
+    await Promise.allSettled([mail.mailer(options).send(to(name))]);
+    return Object.values(await admin.get('/health/mail'));
+  }
+
+  expect(await healthAfter('gia', wrongLogin())).toEqual(['failing', 'EAUTH 535']);
+  for (const name of ['gia', 'typo', 'typo']) expect(await healthAfter(name)).toEqual(['ok', null]);
+  expect(await healthAfter('typo')).toEqual(['failing', 'EENVELOPE 550']);
+  await Promise.all(crowd(8).map((name) => mail.mailer().send(to(name))));
+  expect(await healthAfter('gia')).toEqual(['quota_spent', null]);
 });

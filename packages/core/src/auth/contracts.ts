@@ -1,15 +1,12 @@
 import { z } from 'zod';
 
-import { Id, Instant, pageOf, text, type Endpoint } from '../common';
+import { Id, Instant, pageOf, text, tidyCode, type Endpoint } from '../common';
+import { Email } from './email';
+import { SignInLinkProof } from './signInLink';
 
 export const EMAIL_CODE_LENGTH = 6;
-
-export const Email = z
-  .string('Enter your e-mail address.')
-  .trim()
-  .toLowerCase()
-  .max(254, 'This address is too long.')
-  .check(z.email('Enter an address such as name@company.com.'));
+/** How long a code and a link work. */
+export const SIGN_IN_MINUTES = 10;
 
 export const EmailCodeRequest = z.object({ email: Email });
 export type EmailCodeRequest = z.infer<typeof EmailCodeRequest>;
@@ -18,12 +15,16 @@ export const EmailCodeProof = z.object({
   email: Email,
   code: z
     .string('Enter the code.')
-    .overwrite((code) => code.replace(/[\s-]/g, ''))
+    .overwrite(tidyCode)
     .regex(new RegExp(`^\\d{${EMAIL_CODE_LENGTH}}$`), `Enter the ${EMAIL_CODE_LENGTH} digits.`),
 });
 export type EmailCodeProof = z.infer<typeof EmailCodeProof>;
 
-export const CodeDelivery = z.object({ delivery: z.enum(['mail', 'console']) });
+export const CodeDelivery = z.object({
+  delivery: z.enum(['mail', 'console']),
+  /** The mail server has not accepted the mail yet, and sending goes on. */
+  delayed: z.boolean().optional(),
+});
 export type CodeDelivery = z.infer<typeof CodeDelivery>;
 
 export const Session = z.object({ token: z.string(), expiresAt: Instant });
@@ -77,6 +78,14 @@ export const authApi = {
     body: EmailCodeProof,
     reply: Session,
   },
+  verifyLink: {
+    method: 'post',
+    path: '/auth/email-link/verify',
+    access: 'public',
+    summary: 'Sign in with the link that came with a code',
+    body: SignInLinkProof,
+    reply: Session,
+  },
   passkeyChallenge: {
     method: 'post',
     path: '/auth/passkey/challenge',
@@ -125,6 +134,13 @@ export const authApi = {
     path: '/auth/session',
     access: 'account',
     summary: 'End this session',
+  },
+  revokeSession: {
+    method: 'post',
+    path: '/auth/session/revoke',
+    access: 'public',
+    summary: 'End a session, given the SHA-256 of its token in hexadecimal',
+    body: z.object({ tokenHash: z.string().regex(/^[\da-f]{64}$/, 'This is not a SHA-256.') }),
   },
   signOutEverywhere: {
     method: 'delete',

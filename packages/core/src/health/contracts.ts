@@ -17,4 +17,10 @@ export const healthApi = {
     summary: 'Check that the server can write to its database (503 when it can’t)',
     reply: z.object({ status: z.literal('ok') }),
   },
+  mail: {
+    method: 'get',
+    path: '/health/mail',
+    summary: 'Check that e-mail is going out, as an administrator',
+    reply: MailHealth,
+  },
 } as const satisfies Record<string, Endpoint>;

@@ -1,6 +1,8 @@
 import { shiftInstant } from '@office/core/common';
 import { and, eq, gt, sql } from 'drizzle-orm';
 
+import type { Db } from '../../db/database';
+import { onlyRow } from '../../db/sql';
 import type { Context } from '../../http/context';
 import { tooMany } from '../../http/refusal';
 import { digest } from '../../secrets';
@@ -17,34 +19,48 @@ function keyOf(limit: AttemptLimit, subject: string): string {
   return digest(`${limit.name} ${subject}`);
 }
 
-/** Holds a lock until the transaction ends, so that tries made at once are counted one by one. */
-export async function assertUnderLimit(
-  { db, now }: Context,
-  limit: AttemptLimit,
-  subject: string,
-): Promise<void> {
-  const key = keyOf(limit, subject);
+async function lock(db: Db, key: string): Promise<void> {
   await db.execute(sql`select pg_advisory_xact_lock(hashtextextended(${key}, 0))`);
-  const made = await db.$count(attempts, and(eq(attempts.key, key), gt(attempts.expiresAt, now)));
-  if (made >= limit.most) throw tooMany(limit.message);
 }
 
-export async function countAttempt(
+/** Makes whatever issues or spends an address's codes and links take turns. */
+export function lockAddress({ db }: Context, email: string): Promise<void> {
+  return lock(db, digest(email));
+}
+
+/** Holds a lock until the transaction ends, so that tries made at once are counted one by one. */
+export async function isAtLimit(
   { db, now }: Context,
   limit: AttemptLimit,
   subject: string,
-): Promise<void> {
-  await db
-    .insert(attempts)
-    .values({ key: keyOf(limit, subject), expiresAt: shiftInstant(now, limit.windowMs) });
+): Promise<boolean> {
+  const key = keyOf(limit, subject);
+  await lock(db, key);
+  const made = await db.$count(attempts, and(eq(attempts.key, key), gt(attempts.expiresAt, now)));
+  return made >= limit.most;
 }
 
-/** For a limit that every try counts against, whatever comes of it. */
-export async function spendAttempt(
+export async function assertUnderLimit(
   context: Context,
   limit: AttemptLimit,
   subject: string,
 ): Promise<void> {
-  await assertUnderLimit(context, limit, subject);
-  await countAttempt(context, limit, subject);
+  if (await isAtLimit(context, limit, subject)) throw tooMany(limit.message);
+}
+
+/** Gives the attempt's id. */
+export async function countAttempt(
+  { db, now }: Context,
+  limit: AttemptLimit,
+  subject: string,
+): Promise<string> {
+  const counted = await db
+    .insert(attempts)
+    .values({ key: keyOf(limit, subject), expiresAt: shiftInstant(now, limit.windowMs) })
+    .returning({ id: attempts.id });
+  return onlyRow(counted).id;
+}
+
+export async function refundAttempt(db: Db, id: string): Promise<void> {
+  await db.delete(attempts).where(eq(attempts.id, id));
 }

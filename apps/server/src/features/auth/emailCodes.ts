@@ -1,51 +1,36 @@
 import {
   EMAIL_CODE_LENGTH,
-  type CodeDelivery,
+  SIGN_IN_MINUTES,
   type EmailCodeProof,
   type Session,
 } from '@office/core/auth';
 import { MINUTE, shiftInstant } from '@office/core/common';
 import { and, eq, gt, lt } from 'drizzle-orm';
 
-import { onlyRow } from '../../db/sql';
-import type { RequestContext } from '../../http/context';
+import type { Context, RequestContext } from '../../http/context';
 import { invalid, type Refusal } from '../../http/refusal';
 import { digest, randomCode } from '../../secrets';
-import { assertUnderLimit, countAttempt, spendAttempt } from './attempts';
-import { CODES, NETWORK_CODES, NETWORK_WRONG_TRIES, WRONG_TRIES } from './limits';
-import { assertAllowedAddress } from './policy';
-import { startSession } from './sessions';
-import { accounts, emailCodes } from './tables';
+import { assertUnderLimit, countAttempt, lockAddress } from './attempts';
+import { NETWORK_WRONG_TRIES, WRONG_TRIES } from './limits';
+import { signInAs } from './signIn';
+import { emailCodes } from './tables';
 
-const CODE_MINUTES = 10;
 const TRIES_PER_CODE = 5;
 const WRONG_CODE = { code: 'This code is wrong or has expired. Check it, or ask for a new one.' };
 
-export async function requestCode(context: RequestContext, email: string): Promise<CodeDelivery> {
-  assertAllowedAddress(context.config, email);
-  await spendAttempt(context, NETWORK_CODES, context.network);
-  await spendAttempt(context, CODES, email);
-
+/** Replaces the address's last code. */
+export async function issueCode({ db, now }: Context, email: string): Promise<string> {
   const code = randomCode('0123456789', EMAIL_CODE_LENGTH);
   const fresh = {
     codeHash: digest(`${email} ${code}`),
     wrongTries: 0,
-    expiresAt: shiftInstant(context.now, CODE_MINUTES * MINUTE),
+    expiresAt: shiftInstant(now, SIGN_IN_MINUTES * MINUTE),
   };
-  await context.db
+  await db
     .insert(emailCodes)
     .values({ emailHash: digest(email), ...fresh })
     .onConflictDoUpdate({ target: emailCodes.emailHash, set: fresh });
-
-  context.outbox.push({
-    to: email,
-    subject: 'Your sign-in code',
-    text: [
-      `Sign-in code for ${email}: ${code}`,
-      `It works once, for ${CODE_MINUTES} minutes. If you did not ask for it, ignore it.`,
-    ].join('\n'),
-  });
-  return { delivery: context.mailDelivery };
+  return code;
 }
 
 export async function verifyCode(
@@ -54,14 +39,16 @@ export async function verifyCode(
 ): Promise<Session | Refusal> {
   const { db, now, network } = context;
   await assertUnderLimit(context, NETWORK_WRONG_TRIES, network);
+  await lockAddress(context, email);
   await assertUnderLimit(context, WRONG_TRIES, email);
 
   const ofAddress = eq(emailCodes.emailHash, digest(email));
   const [pending] = await db
     .select()
     .from(emailCodes)
-    .where(and(ofAddress, gt(emailCodes.expiresAt, now), lt(emailCodes.wrongTries, TRIES_PER_CODE)))
-    .for('update');
+    .where(
+      and(ofAddress, gt(emailCodes.expiresAt, now), lt(emailCodes.wrongTries, TRIES_PER_CODE)),
+    );
   if (!pending) throw invalid(WRONG_CODE);
   if (pending.codeHash !== digest(`${email} ${code}`)) {
     await db
@@ -72,13 +59,5 @@ export async function verifyCode(
     await countAttempt(context, WRONG_TRIES, email);
     return invalid(WRONG_CODE);
   }
-
-  await db.delete(emailCodes).where(ofAddress);
-  const account = await db
-    .insert(accounts)
-    .values({ email, createdAt: now })
-    .onConflictDoUpdate({ target: accounts.email, set: { email } })
-    .returning({ id: accounts.id })
-    .then(onlyRow);
-  return startSession(context, account.id);
+  return signInAs(context, email);
 }

@@ -7,6 +7,7 @@ import { signIn } from '../../testing/company';
 import { serveForTests, START } from '../../testing/server';
 import { countAttempt } from './attempts';
 import { WRONG_TRIES } from './limits';
+import { attempts } from './tables';
 
 const ANDROID = 'android:apk-key-hash:abc';
 const server = serveForTests({ passkeyAppOrigins: [ANDROID] });
@@ -50,6 +51,14 @@ describe('signing in with a passkey', () => {
 
     await expect(signIn(server, person.email)).rejects.toThrow('429');
     expect((await verify(device.get(await challenge()))).status).toBe(200);
+  });
+
+  it('counts against no limit that somebody else could use up', async () => {
+    const counted = () => server.services.database.connection((db) => db.$count(attempts));
+    const before = await counted();
+    await verify(createAuthenticator().get(await challenge()));
+
+    expect(await counted()).toBe(before);
   });
 
   it('can’t be replayed', async () => {
@@ -98,6 +107,9 @@ describe('managing passkeys', () => {
     expect((await other.request('DELETE', `/auth/passkeys/${passkey.id}`)).status).toBe(404);
 
     await person.delete(`/auth/passkeys/${passkey.id}`);
-    expect((await verify(device.get(await challenge()))).status).toBe(400);
+    expect(await verify(device.get(await challenge()))).toMatchObject({
+      status: 400,
+      body: { error: { fields: { id: expect.stringContaining('was removed') } } },
+    });
   });
 });

@@ -13,13 +13,17 @@ import type { AccountContext, Context, RequestContext } from '../../http/context
 import { wholePage } from '../../http/paging';
 import { conflict, found, invalid } from '../../http/refusal';
 import { digest } from '../../secrets';
-import { spendAttempt } from './attempts';
-import { NETWORK_CHALLENGES } from './limits';
+import { addressOf, canonicalAddress } from './addresses';
 import { startSession } from './sessions';
+import { endCodesAndLinks } from './signIn';
 import { passkeyChallenges, passkeys } from './tables';
 
 const CHALLENGE_MS = 5 * MINUTE;
 const SIGNING_IN = 'signing in';
+const NOT_CHECKED = 'This passkey could not be checked. Try again.';
+const UNKNOWN_PASSKEY = {
+  id: 'This passkey was removed from its account. Sign in with a code, then add a new one.',
+};
 
 const passkeyFields = {
   id: passkeys.id,
@@ -67,8 +71,8 @@ function expectations(context: RequestContext, purpose: string): Expectations {
   };
 }
 
+/** Has no limit, since a colleague on the same network could use it up. */
 export async function challengeForSignIn(context: RequestContext): Promise<PasskeyOptions> {
-  await spendAttempt(context, NETWORK_CHALLENGES, context.network);
   const { generateAuthenticationOptions } = await loadWebAuthn();
   const options = await generateAuthenticationOptions({
     rpID: relyingParty(context),
@@ -87,26 +91,24 @@ export async function verifyPasskey(
     .from(passkeys)
     .where(eq(passkeys.credentialId, assertion.id))
     .for('update');
+  if (!passkey) throw invalid(UNKNOWN_PASSKEY);
   const { verifyAuthenticationResponse } = await loadWebAuthn();
-  const result =
-    passkey &&
-    (await verifyAuthenticationResponse({
-      ...expectations(context, SIGNING_IN),
-      response: { ...assertion, clientExtensionResults: {} },
-      credential: {
-        id: passkey.credentialId,
-        publicKey: Buffer.from(passkey.publicKey, 'base64url'),
-        counter: passkey.counter,
-      },
-    }).catch(() => undefined));
-  if (!passkey || !result?.verified) {
-    throw invalid({ response: 'This passkey is not known here. Sign in with an e-mail code.' });
-  }
+  const result = await verifyAuthenticationResponse({
+    ...expectations(context, SIGNING_IN),
+    response: { ...assertion, clientExtensionResults: {} },
+    credential: {
+      id: passkey.credentialId,
+      publicKey: Buffer.from(passkey.publicKey, 'base64url'),
+      counter: passkey.counter,
+    },
+  }).catch(() => undefined);
+  if (!result?.verified) throw invalid({ response: NOT_CHECKED });
 
   await db
     .update(passkeys)
     .set({ counter: result.authenticationInfo.newCounter, lastUsedAt: now })
     .where(eq(passkeys.id, passkey.id));
+  await endCodesAndLinks(context, canonicalAddress(await addressOf(db, passkey.accountId)));
   return startSession(context, passkey.accountId);
 }
 
@@ -140,7 +142,7 @@ export async function addPasskey(
     response: { ...credential, clientExtensionResults: {} },
   }).catch(() => undefined);
   if (!result?.verified) {
-    throw invalid({ credential: 'This passkey could not be checked. Try again.' });
+    throw invalid({ credential: NOT_CHECKED });
   }
 
   const { id, publicKey, counter } = result.registrationInfo.credential;

@@ -1,11 +1,13 @@
+import { createHash } from 'node:crypto';
+
 import { DAY, shiftInstant } from '@office/core/common';
 import { describe, expect, it } from 'vitest';
 
 import { startJobs } from '../../jobs';
 import { clientFor } from '../../testing/client';
-import { freshEmail, signIn } from '../../testing/company';
+import { foundCompany, freshEmail, signIn } from '../../testing/company';
 import { serveForTests, START } from '../../testing/server';
-import { attempts, emailCodes, passkeyChallenges, sessions } from './tables';
+import { attempts, emailCodes, passkeyChallenges, sessions, signInLinks } from './tables';
 
 const server = serveForTests();
 const statusesOf = (...people) =>
@@ -50,12 +52,32 @@ describe('a session', () => {
 
     expect(await statusesOf(here, elsewhere, colleague)).toEqual(statuses);
   });
+
+  it('ends given its token’s hash, which is good for nothing else', async () => {
+    const here = await signIn(server);
+    const elsewhere = await signIn(server, here.email);
+    const tokenHash = createHash('sha256').update(here.token).digest('hex');
+    expect(await statusesOf(clientFor(server.send, tokenHash))).toEqual([401]);
+
+    await clientFor(server.send).post('/auth/session/revoke', { tokenHash });
+    expect(await statusesOf(here, elsewhere)).toEqual([401, 200]);
+  });
+
+  it('says so when it ended because its member was removed', async () => {
+    const { admin, hire } = await foundCompany(server);
+    const [removed, leaver] = [await hire('Rae Removed'), await hire('Lee Leaver')];
+    await admin.delete(`/members/${removed.id}`);
+    await leaver.delete('/me');
+
+    expect(await removed.refusal('GET', '/me')).toMatchObject({ status: 401, code: 'removed' });
+    expect(await leaver.refusal('GET', '/me')).toMatchObject({ code: 'unauthenticated' });
+  });
 });
 
-it('clears codes, attempts, challenges and sessions, once they have expired', async () => {
+it('clears codes, links, attempts, challenges and sessions, once they have expired', async () => {
   async function rowsAfterJobs() {
     await startJobs(server.services)();
-    const tables = [emailCodes, attempts, passkeyChallenges, sessions];
+    const tables = [emailCodes, signInLinks, attempts, passkeyChallenges, sessions];
     return server.services.database.connection((db) =>
       Promise.all(tables.map((table) => db.$count(table))),
     );
@@ -66,5 +88,5 @@ it('clears codes, attempts, challenges and sessions, once they have expired', as
 
   expect(await rowsAfterJobs()).not.toContain(0);
   server.advance(100 * DAY);
-  expect(await rowsAfterJobs()).toEqual([0, 0, 0, 0]);
+  expect(await rowsAfterJobs()).toEqual([0, 0, 0, 0, 0]);
 });

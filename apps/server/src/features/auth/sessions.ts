@@ -40,6 +40,11 @@ export function endSession(db: Db, id: string): Promise<void> {
   return endWhere(db, eq(sessions.id, id));
 }
 
+/** For a device that has already forgotten its token, and kept only this. */
+export function revokeSession(db: Db, tokenHash: string): Promise<void> {
+  return endSession(db, Buffer.from(tokenHash, 'hex').toString('base64url'));
+}
+
 export function endSessions(db: Db, accountId: string): Promise<void> {
   return endWhere(db, eq(sessions.accountId, accountId));
 }

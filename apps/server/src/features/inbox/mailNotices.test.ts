@@ -2,7 +2,6 @@ import { MINUTE } from '@office/core/common';
 import { beforeEach, expect, it } from 'vitest';
 
 import { consoleMailer } from '../../mail/console';
-import { DEFAULT_MAIL_LIMITS } from '../../mail/mailer';
 import { subjects } from '../../subjects';
 import { foundCompany } from '../../testing/company';
 import { mailForTests } from '../../testing/mail';
@@ -10,7 +9,7 @@ import { serveForTests } from '../../testing/server';
 import { startSmtp } from '../../testing/smtp';
 import { mailUnreadNotices } from './mailNotices';
 
-const server = serveForTests({ mailLimits: DEFAULT_MAIL_LIMITS });
+const server = serveForTests();
 const mail = mailForTests(server);
 const { recipients } = mail;
 

@@ -1,9 +1,4 @@
-import {
-  EMAIL_CODE_LENGTH,
-  EmailCodeProof,
-  type CodeDelivery,
-  type EmailCodeRequest,
-} from '@office/core/auth';
+import { EMAIL_CODE_LENGTH, EmailCodeProof } from '@office/core/auth';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -11,21 +6,27 @@ import { Button, showSuccess } from '@/components';
 import { CodeField, SubmitButton, useCheckedForm } from '@/components/form';
 import { OnboardingScreen } from '@/components/screen';
 
-import { useRequestCode, useVerifyCode } from '../hooks/session';
+import { useRequestCode, useVerifyCode, type OnLimit } from '../hooks/session';
+import type { SentCode } from '../services/sentCode';
 
-export type SentCode = EmailCodeRequest & CodeDelivery;
+interface CodeStepProps extends SentCode {
+  onLimit: OnLimit;
+  onBack: () => void;
+}
 
 export function CodeStep({
   email,
   delivery,
+  delayed,
+  onLimit,
   onBack,
-}: SentCode & { onBack: () => void }): ReactElement {
+}: CodeStepProps): ReactElement {
   const { t } = useTranslation('auth');
-  const requestCode = useRequestCode();
+  const requestCode = useRequestCode(onLimit);
   const form = useCheckedForm({
     schema: EmailCodeProof,
     initial: { email, code: '' },
-    send: useVerifyCode().mutateAsync,
+    send: useVerifyCode(onLimit).mutateAsync,
   });
 
   function resend(): void {
@@ -34,7 +35,10 @@ export function CodeStep({
   }
 
   return (
-    <OnboardingScreen title={t('codeTitle')} lead={t(`sent.${delivery}`, { email })}>
+    <OnboardingScreen
+      title={t('codeTitle')}
+      lead={t(`sent.${delayed ? 'delayed' : delivery}`, { email })}
+    >
       <CodeField
         form={form}
         name="code"

@@ -13,6 +13,7 @@ import {
   isPasskeyUsedHere,
   listPasskeys,
   signInWithPasskey,
+  type PasskeyMiss,
 } from '../services/passkeys';
 import { signInService } from '../services/signIn';
 
@@ -59,8 +60,13 @@ export function useOfferPasskey(): () => Promise<void> {
   };
 }
 
-/** Where a passkey has been used, it `comesFirst`, and is tried unless the member just signed out. */
-export function usePasskeySignIn(): { signIn: Mutation; comesFirst: boolean } {
+interface PasskeySignIn {
+  signIn: Mutation<void, PasskeyMiss | null>;
+  comesFirst: boolean;
+}
+
+/** Where a passkey has been used, it `comesFirst`, and is tried unless the member has just left. */
+export function usePasskeySignIn(mayTryAtOnce: boolean): PasskeySignIn {
   const signIn = useMutation({ mutationFn: signInWithPasskey });
   const [comesFirst, setComesFirst] = useState(false);
   const { mutate } = signIn;
@@ -69,9 +75,11 @@ export function usePasskeySignIn(): { signIn: Mutation; comesFirst: boolean } {
     if (!passkeyDevice.authenticator) return;
     void isPasskeyUsedHere().then((used) => {
       setComesFirst(used);
-      if (used && focusManager.isFocused() && useSession.getState().endedBy !== 'member') mutate();
+      const { endedBy } = useSession.getState();
+      const hasLeft = endedBy === 'member' || endedBy === 'removal';
+      if (used && mayTryAtOnce && !hasLeft && focusManager.isFocused()) mutate();
     });
-  }, [mutate]);
+  }, [mayTryAtOnce, mutate]);
 
-  return { signIn, comesFirst };
+  return { signIn, comesFirst: comesFirst && !signIn.data };
 }

@@ -1,35 +1,48 @@
-import type { CodeDelivery, EmailCodeProof, EmailCodeRequest, Session } from '@office/core/auth';
+import type { EmailCodeProof, EmailCodeRequest, Session, SignInLinkProof } from '@office/core/auth';
 import { useMutation } from '@tanstack/react-query';
 
+import { failedWith } from '@/api/failure';
 import type { Mutation } from '@/api/queryClient';
-import { beginSession, endSession } from '@/api/session';
+import { endSession } from '@/api/session';
 
-import { signInService } from '../services/signIn';
+import type { SentCode } from '../services/sentCode';
+import { finishSignIn, requestCode, signInService } from '../services/signIn';
+import { signOut } from '../services/signOut';
 import { useOfferPasskey } from './passkeys';
 
-export function useRequestCode(): Mutation<EmailCodeRequest, CodeDelivery> {
-  return useMutation({ mutationFn: (body) => signInService.requestCode({ body }) });
+/** Called when an address may ask for or try no more codes, which leaves its link. */
+export type OnLimit = (email: string) => void;
+
+function noticingLimit(onLimit?: OnLimit): (error: Error, request: EmailCodeRequest) => void {
+  return (error, { email }) => failedWith(error, 'too_many') && onLimit?.(email);
 }
 
-export function useVerifyCode(): Mutation<EmailCodeProof, Session> {
+export function useRequestCode(onLimit: OnLimit): Mutation<EmailCodeRequest, SentCode> {
+  return useMutation({ mutationFn: requestCode, onError: noticingLimit(onLimit) });
+}
+
+function useSignInByMail<Proof extends EmailCodeRequest>(
+  verify: (request: { body: Proof }) => Promise<Session>,
+  onLimit?: OnLimit,
+): Mutation<Proof> {
   const offerPasskey = useOfferPasskey();
   return useMutation({
-    mutationFn: (body) => signInService.verifyCode({ body }),
-    async onSuccess({ token }) {
-      await beginSession(token);
-      void offerPasskey();
-    },
+    mutationFn: (body: Proof) => verify({ body }).then(finishSignIn),
+    onSuccess: () => void offerPasskey(),
+    onError: noticingLimit(onLimit),
   });
+}
+
+export function useVerifyCode(onLimit: OnLimit): Mutation<EmailCodeProof> {
+  return useSignInByMail(signInService.verifyCode, onLimit);
+}
+
+export function useVerifyLink(): Mutation<SignInLinkProof> {
+  return useSignInByMail(signInService.verifyLink);
 }
 
 export function useSignOut(): Mutation {
-  return useMutation({
-    mutationFn() {
-      // The device forgets the session at once, whether or not the server can be told.
-      signInService.signOut().catch(() => undefined);
-      return endSession();
-    },
-  });
+  return useMutation({ mutationFn: signOut });
 }
 
 export function useSignOutEverywhere(): Mutation {

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { fixedServer, useSession } from '@/api/session';
 import { Button } from '@/components';
 
-import { AccountStep } from '../components/AccountStep';
+import { AccountSteps } from '../components/AccountSteps';
 import { ServerStep } from '../components/ServerStep';
 
 export function SignInScreen(): ReactElement {
@@ -16,7 +16,7 @@ export function SignInScreen(): ReactElement {
     return <ServerStep current={server} onClose={() => setChanging(false)} />;
   }
   return (
-    <AccountStep>
+    <AccountSteps>
       {!fixedServer && (
         <Button
           kind="link"
@@ -24,6 +24,6 @@ export function SignInScreen(): ReactElement {
           onPress={() => setChanging(true)}
         />
       )}
-    </AccountStep>
+    </AccountSteps>
   );
 }

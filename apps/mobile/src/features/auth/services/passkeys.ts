@@ -1,10 +1,11 @@
 import type { Passkey, PasskeyOptions } from '@office/core/auth';
 
-import { beginSession, deviceStorage } from '@/api/session';
+import { RequestFailure } from '@/api/failure';
+import { deviceStorage } from '@/api/session';
 import { i18n } from '@/i18n';
 import { passkeyDevice } from '@/platform/passkeys';
 
-import { signInService } from './signIn';
+import { finishSignIn, signInService } from './signIn';
 
 const NAME_LENGTH = 60;
 const USED_HERE = 'passkey';
@@ -30,13 +31,23 @@ async function askDevice<Request, Credential>(
   }
 }
 
-export async function signInWithPasskey(): Promise<void> {
+/** A device does not say whether its dialog was closed or it has no passkey: both are `unused`. */
+export type PasskeyMiss = 'unused' | 'removed';
+
+export async function signInWithPasskey(): Promise<PasskeyMiss | null> {
   const options = await signInService.passkeyChallenge();
   const body = await askDevice(passkeyDevice.authenticator?.get, options);
-  if (!body) return;
-  const { token } = await signInService.verifyPasskey({ body });
-  await deviceStorage.write(USED_HERE, 'yes');
-  await beginSession(token);
+  if (!body) return 'unused';
+  try {
+    const session = await signInService.verifyPasskey({ body });
+    await deviceStorage.write(USED_HERE, 'yes');
+    await finishSignIn(session);
+    return null;
+  } catch (error) {
+    if (!(error instanceof RequestFailure && error.fields.id)) throw error;
+    await deviceStorage.remove(USED_HERE);
+    return 'removed';
+  }
 }
 
 export async function addPasskey(): Promise<Passkey | null> {

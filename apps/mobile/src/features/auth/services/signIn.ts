@@ -1,5 +1,19 @@
-import { authApi } from '@office/core/auth';
+import { authApi, Email, type EmailCodeRequest, type Session } from '@office/core/auth';
 
 import { serviceFor } from '@/api/service';
+import { beginSession } from '@/api/session';
+
+import { forgetSentCode, keepSentCode, type SentCode } from './sentCode';
 
 export const signInService = serviceFor(authApi);
+
+export async function requestCode(body: EmailCodeRequest): Promise<SentCode> {
+  const sent = { ...(await signInService.requestCode({ body })), email: Email.parse(body.email) };
+  await keepSentCode(sent);
+  return sent;
+}
+
+export async function finishSignIn({ token }: Session): Promise<void> {
+  await forgetSentCode();
+  await beginSession(token);
+}

@@ -4,16 +4,18 @@ import { StyleSheet } from 'react-native';
 
 import { Avatar, ListRow, Section, Stack, Text } from '@/components';
 import { Scroll } from '@/components/screen';
-import { AdministrationRows, useMembership } from '@/features/organization';
+import { AdministrationRows, useIsAdministrator, useMembership } from '@/features/organization';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { space } from '@/theme';
 
+import { MailWarning } from '../components/MailWarning';
 import { SignOutRow } from '../components/SignOutRows';
 
 export function MoreScreen(): ReactElement {
   const { t } = useTranslation('settings');
   const navigation = useAppNavigation();
   const { member, account } = useMembership();
+  const isAdministrator = useIsAdministrator();
 
   return (
     <Scroll>
@@ -26,6 +28,7 @@ export function MoreScreen(): ReactElement {
           {account.email}
         </Text>
       </Stack>
+      {isAdministrator && <MailWarning />}
       <Section title={t('company')}>
         <ListRow
           lead="chatbubbles-outline"

@@ -1,38 +1,45 @@
-import { Email, EmailCodeRequest } from '@office/core/auth';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { EmailCodeRequest } from '@office/core/auth';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useSession } from '@/api/session';
-import { Button } from '@/components';
+import { Banner, Button } from '@/components';
 import { SubmitButton, TextField, useCheckedForm } from '@/components/form';
 import { OnboardingScreen } from '@/components/screen';
 import { passkeyDevice } from '@/platform/passkeys';
 import { useIsWide } from '@/theme';
 
 import { usePasskeySignIn } from '../hooks/passkeys';
-import { useRequestCode } from '../hooks/session';
-import { CodeStep, type SentCode } from './CodeStep';
+import { useRequestCode, type OnLimit } from '../hooks/session';
+import type { SentCode } from '../services/sentCode';
 
 const LEADS = { member: 'lead', server: 'expired', removal: 'removed' } as const;
 
-export function AccountStep({ children }: { children: ReactNode }): ReactElement {
+interface AddressStepProps {
+  /** Not one that was come back to, so a passkey may be asked for at once. */
+  isFirst: boolean;
+  onSent: (sent: SentCode) => void;
+  onLimit: OnLimit;
+  children: ReactNode;
+}
+
+export function AddressStep({
+  isFirst,
+  onSent,
+  onLimit,
+  children,
+}: AddressStepProps): ReactElement {
   const { t } = useTranslation(['auth', 'common']);
   const isWide = useIsWide();
   const lead = useSession(({ endedBy }) => LEADS[endedBy ?? 'member']);
-  const [sent, setSent] = useState<SentCode | null>(null);
-  const { signIn, comesFirst } = usePasskeySignIn();
-  const requestCode = useRequestCode();
+  const { signIn, comesFirst } = usePasskeySignIn(isFirst);
   const form = useCheckedForm({
     schema: EmailCodeRequest,
     initial: { email: '' },
-    send: async ({ email }) => ({
-      ...(await requestCode.mutateAsync({ email })),
-      email: Email.parse(email),
-    }),
-    onDone: setSent,
+    send: useRequestCode(onLimit).mutateAsync,
+    onDone: onSent,
   });
 
-  if (sent) return <CodeStep {...sent} onBack={() => setSent(null)} />;
   const passkeyButton = passkeyDevice.authenticator && (
     <Button
       writes
@@ -45,6 +52,7 @@ export function AccountStep({ children }: { children: ReactNode }): ReactElement
   );
   return (
     <OnboardingScreen title={t('common:appName')} lead={t(lead)}>
+      {signIn.data && <Banner icon="key-outline" message={t(`passkey.${signIn.data}`)} />}
       {comesFirst && passkeyButton}
       <TextField
         form={form}
