@@ -12,8 +12,13 @@ export function clusterIn(dataDir: string): string {
   return join(dataDir, 'database');
 }
 
+/** Where a cluster that was converted for a new engine waits to take the original's place. */
+export function convertedIn(dataDir: string): string {
+  return `${clusterIn(dataDir)}.converted`;
+}
+
 export function holdsDatabase(dataDir: string): boolean {
-  return existsSync(clusterIn(dataDir));
+  return existsSync(clusterIn(dataDir)) || existsSync(convertedIn(dataDir));
 }
 
 /**
