@@ -3,7 +3,7 @@ import { migrate, readMigrations } from './db/migrate';
 import type { Rebuild } from './db/rebuild';
 import { activityRebuilds } from './features/activities';
 import { articleRebuilds } from './features/articles';
-import { boardRebuilds } from './features/boards/rebuilds';
+import { boardRebuilds } from './features/boards';
 import { organizationRebuilds } from './features/organization';
 import { scheduleRebuilds } from './features/schedule';
 import { topicRebuilds } from './features/topics';
