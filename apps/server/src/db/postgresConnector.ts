@@ -59,7 +59,7 @@ export function connectorTo(connectionString: string, { onlyReads }: ConnectorOp
     ...settings,
     ssl: preferredTls(connectionString),
     idleTimeoutMillis: 0,
-    // eslint-disable-next-line @typescript-eslint/no-misused-promises -- the pool awaits it
+    // oxlint-disable-next-line typescript/no-misused-promises -- the pool awaits it
     onConnect: setUp,
   });
   // The pool drops a broken connection by itself; unheard, this event would end the process.
