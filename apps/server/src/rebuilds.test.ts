@@ -48,9 +48,14 @@ describe('what is stored changes only with its version', () => {
       'an article’s columns',
       versionOf('articles'),
       articleTextColumns({ title: 'Café', body }),
-      { 1: 'f736e088' },
+      { 1: 'f736e088', 2: '7b210203' },
     ],
-    ['a tag’s key', versionOf('tags'), tagKey(' #Café  how-to_2, C++ & 年会! '), { 1: 'ad7019ac' }],
+    [
+      'a tag’s key',
+      versionOf('tags'),
+      tagKey(' #Café  how-to_2, C++ & 年会! '),
+      { 1: 'ad7019ac', 2: 'fa5f4860' },
+    ],
   ])('%s, at version %i', (_name, version, value, digests) => {
     expect(digestOf(value)).toBe(digests[version]);
   });

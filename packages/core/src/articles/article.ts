@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { Audience, ChosenAudience } from '../audiences';
 import {
   Id,
   idList,
@@ -35,6 +36,8 @@ export const ArticleSummary = z.object({
   type: ArticleType,
   status: ArticleStatus,
   pinned: z.boolean(),
+  /** Who sees it once it is published, besides its author. */
+  audience: Audience,
   publishedAt: Instant.nullable(),
   /** A draft's last save, or the last change to the title or the body since publishing. */
   updatedAt: Instant.nullable(),
@@ -51,13 +54,24 @@ export type ArticleSummary = z.infer<typeof ArticleSummary>;
 
 export const Article = ArticleSummary.extend({
   orgId: Id,
+  /** Who has it among their drafts, since its author has left. */
+  holderId: Id.nullable(),
   body: z.string(),
+  /** The number of its latest revision, or 0 if it was never published. */
+  revision: z.int(),
   departmentIds: z.array(Id),
   mustRead: z.boolean(),
-  /** When the caller confirmed it. */
+  /** When the caller confirmed it, unless they have been asked again since. */
   confirmedAt: Instant.nullable(),
+  /** The latest revision that the caller has confirmed. */
+  confirmedRevision: z.int().nullable(),
   version: Version,
-  can: z.object({ edit: z.boolean(), delete: z.boolean(), seeConfirmations: z.boolean() }),
+  can: z.object({
+    edit: z.boolean(),
+    unpublish: z.boolean(),
+    delete: z.boolean(),
+    seeConfirmations: z.boolean(),
+  }),
 });
 export type Article = z.infer<typeof Article>;
 
@@ -68,7 +82,8 @@ export const ArticleFields = z.object({
   status: ArticleStatus,
   tags: TagNames.optional(),
   pinned: z.boolean().optional(),
-  /** The departments that are told of an announcement; none means everyone. */
+  audience: ChosenAudience.optional(),
+  /** The departments that are told of an announcement; none means its whole audience. */
   departmentIds: idList(DEPARTMENT_LIMIT).optional(),
   /** Whether an announcement asks them to confirm that they have read it. */
   mustRead: z.boolean().optional(),
@@ -85,5 +100,18 @@ export const NewArticle = ArticleFields.extend({ id: Id.optional() }).superRefin
 );
 export type NewArticle = z.infer<typeof NewArticle>;
 
-export const ArticleEdit = ArticleFields.extend({ version: Version }).partial();
+export const ArticleEdit = ArticleFields.extend({
+  /** Asks those who confirmed an earlier revision to confirm again. */
+  askAgain: z.boolean(),
+  version: Version,
+}).partial();
 export type ArticleEdit = z.infer<typeof ArticleEdit>;
+
+/** What waits for one member among the articles. */
+export const ArticleOverview = z.object({
+  toConfirmCount: z.int(),
+  /** The first of those in the list. */
+  nextToConfirm: ArticleSummary.pick({ id: true, title: true }).nullable(),
+  draftCount: z.int(),
+});
+export type ArticleOverview = z.infer<typeof ArticleOverview>;

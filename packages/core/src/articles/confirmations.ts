@@ -1,7 +1,13 @@
 import { z } from 'zod';
 
-import { Id, Instant, QueryFlag } from '../common';
+import { Id, Instant, QueryFlag, Version } from '../common';
 import { MemberQuery } from '../organization';
+
+export const NewConfirmation = z.object({
+  /** The revision that was read. The present one when left out. */
+  revision: Version.optional(),
+});
+export type NewConfirmation = z.infer<typeof NewConfirmation>;
 
 const Tally = z.object({ asked: z.int(), confirmed: z.int() });
 
@@ -9,6 +15,8 @@ const Tally = z.object({ asked: z.int(), confirmed: z.int() });
 const DepartmentTally = Tally.extend({ id: Id.nullable(), name: z.string().nullable() });
 
 export const Confirmations = Tally.extend({
+  /** Those of the confirmed who read an earlier revision than the present one. */
+  outdated: z.int(),
   remindedAt: Instant.nullable(),
   departments: z.array(DepartmentTally),
 });

@@ -1,5 +1,6 @@
-import { z } from 'zod';
+import type { z } from 'zod';
 
+import { AudienceFilter } from '../audiences';
 import { PageQuery, pageOf, QueryFlag, repeatable, SearchText, type Endpoint } from '../common';
 import { Member } from '../organization';
 import { pictureReply, PictureUpload, StoredPicture } from '../pictures';
@@ -7,17 +8,19 @@ import type { ThreadKind } from '../threads';
 import {
   Article,
   ArticleEdit,
+  ArticleOverview,
   ArticleStatus,
   ArticleSummary,
   ArticleType,
   NewArticle,
 } from './article';
-import { Confirmations, ReaderQuery } from './confirmations';
+import { Confirmations, NewConfirmation, ReaderQuery } from './confirmations';
+import { CountedRevision, Revision } from './revisions';
 import { TagName } from './tags';
 
 const FILTER_TAG_LIMIT = 100;
 
-const ArticleFilter = z.object({
+const ArticleFilter = AudienceFilter.extend({
   /** Published ones when left out. */
   status: ArticleStatus.optional(),
   type: ArticleType.optional(),
@@ -48,6 +51,12 @@ export const articlesApi = {
     query: ArticleQuery,
     reply: pageOf(ArticleSummary),
   },
+  overview: {
+    method: 'get',
+    path: '/articles/overview',
+    summary: 'Count the announcements that I have yet to confirm, and my drafts',
+    reply: ArticleOverview,
+  },
   create: {
     method: 'post',
     path: '/articles',
@@ -64,6 +73,13 @@ export const articlesApi = {
     reply: Article,
   },
   remove: { method: 'delete', path: '/articles/:id', summary: 'Delete an article' },
+  revisions: {
+    method: 'get',
+    path: '/articles/:id/revisions',
+    summary: 'List what an article has said, newest first. A page of long texts holds fewer',
+    query: PageQuery,
+    reply: pageOf(CountedRevision),
+  },
   addPicture: {
     method: 'post',
     path: '/articles/:id/pictures',
@@ -82,7 +98,14 @@ export const articlesApi = {
     method: 'put',
     path: '/articles/:id/confirmation',
     summary: 'Confirm that I have read an announcement',
+    body: NewConfirmation,
     reply: Article,
+  },
+  confirmedRevision: {
+    method: 'get',
+    path: '/articles/:id/confirmation/revision',
+    summary: 'Get an announcement as it was when I last confirmed it',
+    reply: Revision,
   },
   confirmations: {
     method: 'get',

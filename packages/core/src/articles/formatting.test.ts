@@ -3,6 +3,8 @@ import { expect, it } from 'vitest';
 import { pictureIdIn } from '../pictures';
 import {
   addPicture,
+  continueList,
+  removePicture,
   replaceWithLink,
   toggleCode,
   toggleEmphasis,
@@ -17,6 +19,7 @@ const TOOLS = {
   heading: (selection) => toggleLineStyle(selection, 'heading'),
   numbers: (selection) => toggleLineStyle(selection, 'numbers'),
   link: (selection) => replaceWithLink(selection, 'https://a.test/b (c)', 'see [1]'),
+  enter: (selection) => continueList(selection) ?? selection,
   picture: (selection) => addPicture(selection, ID, 'Plan'),
 };
 
@@ -39,6 +42,12 @@ it.each([
   ['heading', '«»\nMore', '## «»\nMore'],
   ['numbers', '«- one\n\ntwo\n»three', '«1. one\n\n2. two»\nthree'],
   ['link', 'Please «look».', 'Please [see \\[1\\]](https://a.test/b%20\\(c\\))«».'],
+  ['enter', '- one\n«»', '- one\n- «»'],
+  ['enter', '  9. ni\n«»ne', '  9. ni\n  10. «»ne'],
+  ['enter', '- one\n- \n«»\nMore', '- one\n\n«»\nMore'],
+  ['enter', '- \n«»one', '- \n- «»one'],
+  ['enter', '```\n- one\n«»', '```\n- one\n«»'],
+  ['enter', '-5 degrees\n«»', '-5 degrees\n«»'],
   ['picture', 'O«ne» line\nNext', `One line\n\n![Plan](picture:${ID})\n\n«»Next`],
 ])('%s turns %j into %j', (tool, before, after) => {
   const { text, start, end } = TOOLS[tool]({
@@ -54,4 +63,8 @@ it('takes only an id for the address of an article’s own picture', () => {
   expect(pictureIdIn(`picture:${ID}`)).toBe(ID);
   expect(pictureIdIn('picture:../../me')).toBeUndefined();
   expect(pictureIdIn(`https://a.test/${ID}`)).toBeUndefined();
+});
+
+it('takes a picture out of a text', () => {
+  expect(removePicture(`One\n\n![My plan](picture:${ID})\n\nTwo`, ID)).toBe('One\n\nTwo');
 });

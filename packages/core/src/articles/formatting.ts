@@ -15,6 +15,7 @@ const LINE_STYLES = {
 };
 type LineStyle = keyof typeof LINE_STYLES;
 
+const ITEM_MARKER = /^ *([-*+>]|\d{1,9}[.)]) +/;
 // ASCII punctuation may be Markdown's own, as a link's brackets are.
 const NOT_WIDE_PUNCTUATION = /[\P{P}!-~]/u;
 
@@ -107,6 +108,19 @@ export function toggleLineStyle({ text, start, end }: Selected, style: LineStyle
   return lines.length > 1 ? replace(whole, '', restyled) : replace(whole, restyled, '');
 }
 
+/** For a caret that Enter has just put on a new line: starts the next item, or ends an empty one. */
+export function continueList({ text, end }: Selected): Selected | undefined {
+  const lineStart = text.slice(0, end - 1).lastIndexOf('\n') + 1;
+  const line = text.slice(lineStart, end - 1);
+  const marker = ITEM_MARKER.exec(line)?.[0];
+  const isInCode = (text.slice(0, end).match(/^```/gm)?.length ?? 0) % 2 === 1;
+  if (!marker || isInCode) return undefined;
+  const isEmpty = line === marker && /^\n?$/.test(text.charAt(end));
+  if (isEmpty) return replace({ text, start: lineStart, end }, '\n', '');
+  const next = marker.replace(/\d+/, (count) => String(Number(count) + 1));
+  return replace({ text, start: end, end }, next, '');
+}
+
 /** Puts a block in place of the selection, between blank lines, and the caret after it. */
 function replaceWithBlock({ text, start, end }: Selected, block: string): Selected {
   const above = text.slice(0, start).trimEnd();
@@ -129,8 +143,12 @@ export function toggleCode(selection: Selected, sample: string): Selected {
     : toggleMark(selection, '`', sample);
 }
 
+/** A backslash in the label stays as typed, so a space keeps it from escaping a bracket. */
 function linkTo(address: string, label: string): string {
-  const shown = label.replace(/[[\]\\]/g, '\\$&').replace(/\s+/g, ' ');
+  const shown = label
+    .replace(/\\(?=[[\]]|$)/g, '\\ ')
+    .replace(/[[\]]/g, '\\$&')
+    .replace(/\s+/g, ' ');
   return `[${shown}](${address.replace(/[()]/g, '\\$&').replace(/\s/g, '%20')})`;
 }
 
@@ -140,4 +158,9 @@ export function replaceWithLink(selection: Selected, address: string, label: str
 
 export function addPicture(selection: Selected, pictureId: string, label: string): Selected {
   return addBlock(selection, `!${linkTo(pictureAddress(pictureId), label)}`);
+}
+
+export function removePicture(text: string, pictureId: string): string {
+  const picture = String.raw`!\[[^\]\n]*\]\(${pictureAddress(pictureId)}\)\n{0,2}`;
+  return text.replace(new RegExp(picture, 'g'), '');
 }

@@ -1,21 +1,36 @@
 import { dequal } from 'dequal/lite';
 import { z } from 'zod';
 
-import { fold, Id, PageQuery, pageOf, QueryFlag, SearchText, text, type Endpoint } from '../common';
+import {
+  fold,
+  Id,
+  PageQuery,
+  pageOf,
+  QueryFlag,
+  SearchText,
+  text,
+  tidy,
+  Version,
+  type Endpoint,
+} from '../common';
 
 export const TAG_NAME_LIMIT = 40;
 export const TAG_LIMIT = 20;
 
-function singleSpaced(name: string): string {
-  return name.trim().replace(/\s+/g, ' ');
+const COMMA = /[,，、،]/;
+const LEADING_HASHES = /^[#＃]+(?=[^#＃])/;
+
+/** A name as it is stored. The app puts a `#` before it, so one that was typed is dropped. */
+export function tagSpelling(name: string): string {
+  return tidy(tidy(name).replace(LEADING_HASHES, '')).replace(/\s+/g, ' ');
 }
 
 /** Names with the same key are one tag. */
 export function tagKey(name: string): string {
-  return singleSpaced(fold(name));
+  return tagSpelling(fold(name));
 }
 
-export const TagName = text(1, TAG_NAME_LIMIT).overwrite(singleSpaced);
+export const TagName = text(1, TAG_NAME_LIMIT).overwrite(tagSpelling);
 
 export function includesTag(names: string[], name: string): boolean {
   return names.map(tagKey).includes(tagKey(name));
@@ -35,14 +50,26 @@ export function sameTags(some: string[], others: string[]): boolean {
   return dequal(some.map(tagKey).sort(), others.map(tagKey).sort());
 }
 
-export const TagNames = z
-  .array(TagName, 'List the tags by name.')
-  .max(TAG_LIMIT, `Use at most ${TAG_LIMIT} tags.`)
+/** `one, two` is two names. What holds none stays as it is, to be refused. */
+function splitAtCommas(typed: string): string[] {
+  const names = typed.split(COMMA).filter((name) => tidy(name) !== '');
+  return names.length > 0 ? names : [''];
+}
+
+const namesUpToLimit = z
+  .array(z.string('Enter text.'), 'List the tags by name.')
+  .max(TAG_LIMIT, `Use at most ${TAG_LIMIT} tags.`);
+
+export const TagNames = namesUpToLimit
+  .transform((typed) => typed.flatMap(splitAtCommas))
+  .pipe(namesUpToLimit)
+  .pipe(z.array(TagName))
   .transform(distinctTags);
 
 export const Tag = z.object({
   id: Id,
   name: z.string(),
+  version: Version,
   /** Of the articles that the caller sees. Only a list that is asked to be `counted` gives it. */
   articleCount: z.int().optional(),
 });
@@ -54,7 +81,10 @@ export const TagQuery = PageQuery.extend({
 });
 export type TagQuery = z.infer<typeof TagQuery>;
 
-export const TagEdit = z.object({ name: TagName });
+export const TagEdit = z.object({
+  name: TagName.refine((name) => !COMMA.test(name), 'Leave out the comma, which parts two tags.'),
+  version: Version.optional(),
+});
 export type TagEdit = z.infer<typeof TagEdit>;
 
 export const tagsApi = {

@@ -5,7 +5,9 @@ import { Id } from '../common';
 const PICTURE_LIMIT_KB = 750;
 /** The length of the largest picture in base64, which fits in a request body. */
 export const PICTURE_DATA_LIMIT = (PICTURE_LIMIT_KB * 1024 * 4) / 3;
-export const PICTURE_SIDE_LIMIT = 4096;
+/** A long screenshot fits, and no picture takes a reader's device more than 64 MB to draw. */
+export const PICTURE_SIDE_LIMIT = 16_000;
+export const PICTURE_PIXEL_LIMIT = 4096 * 4096;
 
 export const PictureUpload = z.object({
   id: Id.optional(),

@@ -1,8 +1,12 @@
 import { tagKey } from '@office/core/articles';
-import { and, eq, inArray, not, sql, type SQL } from 'drizzle-orm';
+import { searchWords } from '@office/core/common';
+import { and, eq, inArray, not, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 
-import { isAnyOf, jsonList, subquery } from '../../db/sql';
+import type { Db } from '../../db/database';
+import { prepared, type Slots } from '../../db/prepared';
+import { idArray, isAnyOf, jsonList, subquery } from '../../db/sql';
 import type { MemberContext, Viewer } from '../../http/context';
+import { visibleArticle } from './policy';
 import { articles, articleTags, tags } from './tables';
 
 /** The names of the tags of the article in the outer query. */
@@ -24,7 +28,46 @@ export function hasAnyTag(viewer: Viewer, names: string[]): SQL {
     where ${articleTags.articleId} = ${articles.id} and ${linksToAny(viewer, names)})`;
 }
 
-/** Without it, one write could drop a tag as unused while another puts it on an article. */
+export function hasTagAmong(articleId: SQLWrapper, tagIds: string[]): SQL {
+  return sql`exists (select from ${articleTags}
+    where ${articleTags.articleId} = ${articleId} and ${isAnyOf(articleTags.tagId, tagIds)})`;
+}
+
+/** From `from` on, a query for the articles that have the outer query's tag and that a member sees. */
+export function usesSeenBy(viewer: Viewer): SQL {
+  return sql`from ${articleTags} join ${articles} on ${articles.id} = ${articleTags.articleId}
+    where ${articleTags.tagId} = ${tags.id} and ${visibleArticle(viewer)}`;
+}
+
+export interface SearchWord {
+  word: string;
+  /** The tags whose names hold it. */
+  tagIds: string[];
+}
+
+const selectTagsHolding = prepared((db, slots: Slots<{ orgId: string; parts: string[] }>) =>
+  db
+    .select({ id: tags.id, key: tags.key })
+    .from(tags)
+    .where(
+      sql`${tags.orgId} = ${slots.orgId} and exists (
+        select from unnest(${slots.parts}::text[]) as part where strpos(${tags.key}, part) > 0)`,
+    ),
+);
+
+export async function tagsMatching(db: Db, { orgId }: Viewer, q: string): Promise<SearchWord[]> {
+  const words = searchWords(q);
+  const matches = await selectTagsHolding(db, { orgId, parts: words.map(tagKey) });
+  return words.map((word) => {
+    const part = tagKey(word);
+    return { word, tagIds: matches.filter(({ key }) => key.includes(part)).map(({ id }) => id) };
+  });
+}
+
+/**
+ * Without it, one write could drop a tag as unused while another puts it on an article. Take it
+ * before an article's own lock, since a change to a tag goes on to lock the articles that have it.
+ */
 export async function lockTags({ db, caller }: MemberContext): Promise<void> {
   await db.execute(sql`select pg_advisory_xact_lock(hashtext('tags'), hashtext(${caller.orgId}))`);
 }
@@ -46,7 +89,26 @@ export async function untag(
   await db.delete(tags).where(and(isAnyOf(tags.id, takenOff), isUnused));
 }
 
-/** A tag that exists keeps its spelling. */
+function newTags({ orgId }: Viewer, names: string[]): (typeof tags.$inferInsert)[] {
+  return names.map((name) => ({ orgId, name, key: tagKey(name) }));
+}
+
+/** Puts tags on articles, and makes those that are new. One that exists keeps its spelling. */
+export async function addTags(
+  { db, caller }: MemberContext,
+  articleIds: string[],
+  names: string[],
+): Promise<void> {
+  if (articleIds.length === 0 || names.length === 0) return;
+  await db.insert(tags).values(newTags(caller, names)).onConflictDoNothing();
+  await db
+    .insert(articleTags)
+    .select(
+      sql`select unnest(${idArray(articleIds)}), ${tags.id} from ${tags} where ${tagsNamed(caller, names)}`,
+    )
+    .onConflictDoNothing();
+}
+
 export async function replaceTags(
   context: MemberContext,
   articleId: string,
@@ -55,12 +117,14 @@ export async function replaceTags(
   const { db, caller } = context;
   await untag(context, [articleId], names);
   if (names.length === 0) return;
+  // A tag that the caller does not see takes their spelling, since its own would give it away.
   await db
     .insert(tags)
-    .values(names.map((name) => ({ orgId: caller.orgId, name, key: tagKey(name) })))
-    .onConflictDoNothing();
-  await db
-    .insert(articleTags)
-    .select(sql`select ${articleId}, ${tags.id} from ${tags} where ${tagsNamed(caller, names)}`)
-    .onConflictDoNothing();
+    .values(newTags(caller, names))
+    .onConflictDoUpdate({
+      target: [tags.orgId, tags.key],
+      set: { name: sql`excluded.name` },
+      setWhere: sql`${tags.name} <> excluded.name and not exists (select ${usesSeenBy(caller)})`,
+    });
+  await addTags(context, [articleId], names);
 }

@@ -18,6 +18,7 @@ export const summaryFields = {
   type: articles.type,
   status: articles.status,
   pinned: articles.pinned,
+  audience: articles.audience,
   publishedAt: articles.publishedAt,
   updatedAt: articles.updatedAt,
   tags: tagNames,

@@ -1,5 +1,5 @@
 import type { Article } from '@office/core/articles';
-import { excerptOf, fold } from '@office/core/common';
+import { excerptOf, fold, type Instant } from '@office/core/common';
 import { plainTextOf } from '@office/core/markdown';
 
 import { signatureOf } from './searchSignature';
@@ -31,4 +31,14 @@ export function pinRankOf({
 }: Pick<Article, 'status' | 'pinned' | 'type'>): number {
   if (status === 'draft' || !pinned) return 0;
   return type === 'announcement' ? 2 : 1;
+}
+
+/** The dates of a draft that is being saved, or of an article that is being published. */
+export function freshDates(
+  { status }: Pick<Article, 'status'>,
+  now: Instant,
+): Pick<Article, 'publishedAt' | 'updatedAt'> {
+  return status === 'draft'
+    ? { publishedAt: null, updatedAt: now }
+    : { publishedAt: now, updatedAt: null };
 }

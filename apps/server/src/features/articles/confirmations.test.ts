@@ -102,6 +102,44 @@ describe('a must-read announcement', () => {
     expect(await names(`confirmed=false&departmentId=${sales.id}`)).toEqual(['Sue Sales']);
   });
 
+  it('keeps asking whoever was asked, wherever they move', async () => {
+    const { admin, editor, department, hire, write } = await foundNewsroom(server);
+    const [sales, north] = [await department('Sales'), await department('North')];
+    const early = await hire('Ela Early', { department: sales });
+    const { id } = await write({ type: 'announcement', mustRead: true, departmentIds: [sales.id] });
+    const late = await hire('Lou Late', { department: sales });
+    const tally = () => editor.get(`/articles/${id}/confirmations`);
+    await early.put(`/articles/${id}/confirmation`);
+    for (const person of [early, late, admin]) {
+      await admin.patch(`/members/${person.id}`, { departmentId: north.id });
+    }
+    await admin.delete(`/departments/${sales.id}`);
+
+    expect(await tally()).toMatchObject({ asked: 2, confirmed: 1 });
+    expect(await late.get(`/articles/${id}`)).toMatchObject({ awaitsConfirmation: true });
+
+    await editor.patch(`/articles/${id}`, { departmentIds: [(await department('South')).id] });
+    expect(await tally()).toMatchObject({ asked: 0 });
+  });
+
+  it('is counted with all the others that wait, past a page of them', async () => {
+    const { editor, reader, write } = await foundNewsroom(server);
+    const mustRead = { type: 'announcement', mustRead: true };
+    const { id } = await write({ ...mustRead, title: 'First', pinned: true });
+    for (let count = 1; count < 32; count += 1) await write(mustRead);
+    await write({ ...mustRead, status: 'draft' });
+
+    expect(await reader.get('/articles/overview')).toEqual({
+      toConfirmCount: 32,
+      nextToConfirm: { id, title: 'First' },
+      draftCount: 0,
+    });
+    expect(await editor.get('/articles/overview')).toMatchObject({
+      toConfirmCount: 0,
+      draftCount: 1,
+    });
+  });
+
   it('reminds only the rest, and at most once an hour', async () => {
     const { id } = await announce({ departmentIds: [sales.id], mustRead: true });
     const remind = async () => (await editor.request('POST', `/articles/${id}/reminder`)).status;

@@ -8,7 +8,14 @@ import type { MemberContext, Viewer } from '../../http/context';
 import { found } from '../../http/refusal';
 import { idsIn, requirePermission } from '../organization';
 import { personalFields, summaryFields } from './cardFields';
-import { abilitiesOn, asksForConfirmation, confirmedAt, visibleArticle } from './policy';
+import {
+  abilitiesOn,
+  asksForConfirmation,
+  confirmedAt,
+  confirmedRevision,
+  visibleArticle,
+} from './policy';
+import { isLastResortOf } from './readers';
 import { articles, articleTexts } from './tables';
 
 type OneArticle = Slots<Viewer & { id: string }>;
@@ -19,10 +26,13 @@ const selectArticle = prepared((db, slots: OneArticle) =>
       ...summaryFields,
       ...personalFields(slots),
       orgId: articles.orgId,
+      holderId: articles.holderId,
       body: articleTexts.body,
+      revision: articles.revision,
       departmentIds: idsIn(articles.announcedTo, 'departmentIds'),
       mustRead: articles.mustRead,
       confirmedAt: instantText(confirmedAt(slots)),
+      confirmedRevision: confirmedRevision(slots),
       version: articles.version,
       asksForConfirmation,
     })
@@ -36,7 +46,10 @@ const selectState = prepared((db, slots: OneArticle) =>
     .select({
       id: articles.id,
       authorId: articles.authorId,
+      holderId: articles.holderId,
       status: articles.status,
+      audience: articles.audience,
+      publishedTo: articles.publishedTo,
       remindedAt: articles.remindedAt,
     })
     .from(articles)
@@ -44,9 +57,12 @@ const selectState = prepared((db, slots: OneArticle) =>
 );
 export type ArticleState = Awaited<ReturnType<typeof selectState>>[number];
 
-export async function getArticle({ db, caller }: MemberContext, id: string): Promise<Article> {
+export async function getArticle(context: MemberContext, id: string): Promise<Article> {
+  const { db, caller } = context;
   const { asksForConfirmation, ...article } = found(await selectArticle(db, { ...caller, id }));
-  return { ...article, can: abilitiesOn({ ...article, asksForConfirmation }, caller) };
+  const isLastResort = await isLastResortOf(context, article);
+  const can = abilitiesOn({ ...article, asksForConfirmation, isLastResort }, caller);
+  return { ...article, can };
 }
 
 /** 404 unless the caller sees the article. It leaves the text unread. */

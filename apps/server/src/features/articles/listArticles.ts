@@ -8,17 +8,18 @@ import {
   wholeNumber,
   type Page,
 } from '@office/core/common';
-import { and, eq, sql, type SQL } from 'drizzle-orm';
+import { and, eq, or, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { z } from 'zod';
 
 import { preparedList, type Bound, type PreparedList, type Slots } from '../../db/prepared';
 import { holdsEveryWord, subquery } from '../../db/sql';
 import type { MemberContext, Viewer } from '../../http/context';
 import { keyset, toPage, type Keyset } from '../../http/paging';
-import { hasAnyTag } from './articleTags';
+import { audienceFilter } from '../organization';
+import { hasAnyTag, hasTagAmong, tagsMatching, type SearchWord } from './articleTags';
 import { personalFields, summaryFields } from './cardFields';
 import { pinRankOf } from './computedColumns';
-import { awaitsConfirmation, isDraft, isPublished, visibleArticle } from './policy';
+import { awaitsConfirmation, draftOf, publishedFor } from './policy';
 import { mayHoldEveryWord } from './searchSignature';
 import { articles, articleTexts as texts } from './tables';
 
@@ -39,11 +40,8 @@ function placeOf(article: ArticleSummary): unknown[] {
   return [pinRankOf(article), article.publishedAt ?? article.updatedAt, article.id];
 }
 
-function onShelf(viewer: Bound<Viewer>, status: ArticleQuery['status']): SQL | undefined {
-  // Naming the author again lets the drafts be found by index.
-  const shelf =
-    status === 'draft' ? [isDraft, eq(articles.authorId, viewer.memberId)] : [isPublished];
-  return and(visibleArticle(viewer), ...shelf);
+function listedAs(viewer: Bound<Viewer>, status: ArticleQuery['status']): SQL {
+  return status === 'draft' ? draftOf(viewer) : publishedFor(viewer);
 }
 
 const plainText = subquery<string>(
@@ -63,39 +61,53 @@ function summaryList(
         excerpt: q ? plainText : articles.excerpt,
       })
       .from(articles)
-      .where(and(onShelf(viewer, status), narrowing))
+      .where(and(listedAs(viewer, status), narrowing))
       .orderBy(...orderOf({ status, q }).order),
   );
 }
 
-const SHELVES = { published: summaryList('published'), draft: summaryList('draft') };
+const LISTS = { published: summaryList('published'), draft: summaryList('draft') };
 
 function narrowingOf(viewer: Viewer, query: ArticleQuery): SQL | undefined {
   const { type, tag, toConfirm, cursor } = query;
   return and(
     type && eq(articles.type, type),
     tag && hasAnyTag(viewer, tag),
+    audienceFilter(articles.audience, query, viewer),
     toConfirm ? awaitsConfirmation(viewer) : undefined,
     orderOf(query).after(cursor),
   );
+}
+
+/** Whether each word of a search is in an article's text, or in the name of one of its tags. */
+function inTextOrTags(
+  words: SearchWord[],
+  articleId: SQLWrapper,
+  inText: (words: string) => SQL | undefined,
+): SQL | undefined {
+  const untagged = words.filter(({ tagIds }) => tagIds.length === 0).map(({ word }) => word);
+  const tagged = words
+    .filter(({ tagIds }) => tagIds.length > 0)
+    .map(({ word, tagIds }) => or(inText(word), hasTagAmong(articleId, tagIds)));
+  return and(inText(untagged.join(' ')), ...tagged);
 }
 
 /**
  * Sorts the articles whose signatures agree, and only then reads their texts, until it has enough.
  * `offset 0` keeps the planner from reading the texts first.
  */
-function firstMatches(viewer: Viewer, query: ArticleQuery, q: string): SQL {
+function firstMatches(viewer: Viewer, query: ArticleQuery, words: SearchWord[]): SQL {
   const candidates = and(
-    onShelf(viewer, query.status),
+    listedAs(viewer, query.status),
     narrowingOf(viewer, query),
-    mayHoldEveryWord(articles.signature, q),
+    inTextOrTags(words, articles.id, (q) => mayHoldEveryWord(articles.signature, q)),
   );
+  const isMatch = inTextOrTags(words, texts.articleId, (q) => holdsEveryWord(texts.searchText, q));
   return sql`${articles.id} = any(array(
     select id from (
       select ${articles.id} from ${articles} where ${candidates}
       order by ${sql.join(orderOf(query).order, sql`, `)} offset 0) as candidate
-    where (select ${holdsEveryWord(texts.searchText, q)} from ${texts}
-      where ${texts.articleId} = candidate.id)
+    where (select ${isMatch} from ${texts} where ${texts.articleId} = candidate.id)
     limit ${query.limit + 1}))`;
 }
 
@@ -105,7 +117,8 @@ async function searchArticles(
   q: string,
 ): Promise<Page<ArticleSummary>> {
   const { status, limit } = query;
-  const rows = await summaryList(status, q)(db, caller, limit + 1, firstMatches(caller, query, q));
+  const matching = firstMatches(caller, query, await tagsMatching(db, caller, q));
+  const rows = await summaryList(status, q)(db, caller, limit + 1, matching);
   const matches = rows.map((row) => ({ ...row, excerpt: passageOf(row.excerpt, q) }));
   return toPage(matches, limit, (last) => [matchesSearch(last.title, q), ...placeOf(last)]);
 }
@@ -117,6 +130,6 @@ export async function listArticles(
   const { db, caller } = context;
   const { q = '', status = 'published', limit } = query;
   if (searchWords(q).length > 0) return searchArticles(context, query, q);
-  const rows = await SHELVES[status](db, caller, limit + 1, narrowingOf(caller, query));
+  const rows = await LISTS[status](db, caller, limit + 1, narrowingOf(caller, query));
   return toPage(rows, limit, placeOf);
 }

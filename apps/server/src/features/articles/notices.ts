@@ -1,15 +1,18 @@
 import type { Article } from '@office/core/articles';
+import type { Audience } from '@office/core/audiences';
 import { and, not, type SQL } from 'drizzle-orm';
 
 import type { MemberContext } from '../../http/context';
 import { notify } from '../notices';
 import { members, membersIn } from '../organization';
-import { announcedTo } from './policy';
+import { notifyOfWidening } from '../sharing';
+import { announcedTo, audienceOf } from './policy';
+import { articleSubject } from './subject';
 
 /** The members whom an article is announced to; nothing unless it is a published announcement. */
 function addressees(article: Article): SQL | undefined {
   if (article.type !== 'announcement' || article.status !== 'published') return undefined;
-  return membersIn(announcedTo(article), article);
+  return and(membersIn(announcedTo(article), article), membersIn(audienceOf(article), article));
 }
 
 /** Tells those whom the article is announced to, and was not `before`. */
@@ -31,4 +34,14 @@ export async function announce(
     subjectKind: 'article',
     subjectId: article.id,
   });
+}
+
+/** Tells those who commented while the article was `publishedTo` fewer people than it is now. */
+export async function notifyCommenters(
+  context: MemberContext,
+  article: Article,
+  publishedTo: Audience,
+): Promise<void> {
+  if (article.status !== 'published') return;
+  await notifyOfWidening(context, articleSubject, { ...article, audience: publishedTo }, article);
 }

@@ -1,21 +1,36 @@
 import { ARTICLE_PICTURE_LIMIT, type Article } from '@office/core/articles';
 import { DAY, shiftInstant } from '@office/core/common';
-import type { PictureUpload, StoredPicture } from '@office/core/pictures';
-import { and, lt, sql } from 'drizzle-orm';
+import { pictureIdsIn, type PictureUpload, type StoredPicture } from '@office/core/pictures';
+import { and, isNull, lt, not, or, sql, type SQL } from 'drizzle-orm';
 
+import { isAnyOf } from '../../db/sql';
 import type { MemberContext } from '../../http/context';
-import { conflict } from '../../http/refusal';
+import { conflict, notFound } from '../../http/refusal';
 import { erasePictures, pictures, picturesOf, servePicture, storePicture } from '../pictures';
 import { getArticleState, lockAsEditor } from './getArticle';
+import { isOnlyInUnseenRevisions } from './revisions';
+import { articleRevisions as revisions } from './tables';
 
-/** A new picture is spared: it may belong to an edit that is not saved yet. */
-export function eraseUnusedPictures(
+/** For so long, a picture that was cut from the text can be pasted back. */
+const UNUSED_PICTURE_MS = 7 * DAY;
+
+function isInRevisionOf(articleId: string): SQL {
+  return sql`${pictures.id} in (
+    select unnest(${revisions.pictureIds}) from ${revisions} where ${revisions.articleId} = ${articleId})`;
+}
+
+/** Notes which pictures a new body leaves out, and erases those that nothing has shown for long. */
+export async function trackUnusedPictures(
   { db, now }: MemberContext,
-  { id, body }: Article,
+  { id, body }: Pick<Article, 'id' | 'body'>,
 ): Promise<void> {
-  const isOld = lt(pictures.createdAt, shiftInstant(now, -7 * DAY));
-  const isUnused = sql`strpos(${body}, ${pictures.id}::text) = 0`;
-  return erasePictures(db, 'article', [id], and(isOld, isUnused));
+  const isUsed = isAnyOf(pictures.id, pictureIdsIn(body));
+  await db
+    .update(pictures)
+    .set({ unusedSince: sql`case when not ${isUsed} then ${now}::timestamptz end` })
+    .where(and(picturesOf('article', [id]), sql`(${isUsed}) <> (${isNull(pictures.unusedSince)})`));
+  const isLongUnused = lt(pictures.unusedSince, shiftInstant(now, -UNUSED_PICTURE_MS));
+  await erasePictures(db, 'article', [id], and(isLongUnused, not(isInRevisionOf(id))));
 }
 
 export async function addArticlePicture(
@@ -25,7 +40,10 @@ export async function addArticlePicture(
 ): Promise<StoredPicture> {
   await lockAsEditor(context, id);
   const picture = await storePicture(context, { kind: 'article', id }, upload);
-  if ((await context.db.$count(pictures, picturesOf('article', [id]))) > ARTICLE_PICTURE_LIMIT) {
+  // Those that are kept only for earlier revisions don't count, since nobody can remove them.
+  const counts = or(isNull(pictures.unusedSince), not(isInRevisionOf(id)));
+  const count = await context.db.$count(pictures, and(picturesOf('article', [id]), counts));
+  if (count > ARTICLE_PICTURE_LIMIT) {
     throw conflict(
       'too_many_pictures',
       `An article holds at most ${ARTICLE_PICTURE_LIMIT} pictures.`,
@@ -40,5 +58,6 @@ export async function getArticlePicture(
   pictureId: string,
 ): Promise<Response> {
   await getArticleState(context, id);
+  if (await isOnlyInUnseenRevisions(context, id, pictureId)) throw notFound();
   return servePicture(context.db, { kind: 'article', id }, pictureId);
 }

@@ -1,4 +1,4 @@
-import { tagKey } from '@office/core/articles';
+import { tagKey, tagSpelling } from '@office/core/articles';
 import { desc, eq } from 'drizzle-orm';
 
 import type { Db } from '../../db/database';
@@ -23,20 +23,22 @@ async function rekeyTags(db: Db, orgId: string): Promise<void> {
     else kept.set(tagKey(tag.name), tag);
   }
 
-  const outdated = [...kept].filter(([key, tag]) => key !== tag.key);
+  const outdated = [...kept].filter(
+    ([key, tag]) => key !== tag.key || tagSpelling(tag.name) !== tag.name,
+  );
   // One tag's new key may be another's old one, so all first move to keys that no name can have.
   for (const prefix of ['\n', '']) {
-    for (const [key, { id }] of outdated) {
+    for (const [key, { id, name }] of outdated) {
       await db
         .update(tags)
-        .set({ key: prefix + key })
+        .set({ key: prefix + key, name: tagSpelling(name) })
         .where(eq(tags.id, id));
     }
   }
 }
 
 export const articleRebuilds: Rebuild[] = [
-  rebuildOf(articles, 1, async ({ id, title }, db) => {
+  rebuildOf(articles, 2, async ({ id, title }, db) => {
     const own = eq(articleTexts.articleId, id);
     const { body } = onlyRow(await db.select().from(articleTexts).where(own));
     const { article, texts } = articleTextColumns({ title, body });
@@ -46,7 +48,7 @@ export const articleRebuilds: Rebuild[] = [
   entriesRebuild(articleComments),
   {
     name: 'tags',
-    version: 1,
+    version: 2,
     async run(db) {
       const owners = await db.selectDistinct({ orgId: tags.orgId }).from(tags);
       for (const { orgId } of owners) await rekeyTags(db, orgId);

@@ -3,8 +3,9 @@ import { articleThread } from '@office/core/articles';
 import { conflict } from '../../http/refusal';
 import type { ThreadedSubject } from '../threads';
 import { getArticleState, type ArticleState } from './getArticle';
+import { rememberWhoWasAsked } from './movedReaders';
 import { audienceOf, visibleArticle } from './policy';
-import { articleComments, articles } from './tables';
+import { articleComments, articleRevisions, articles } from './tables';
 
 export const articleSubject = {
   kind: 'article',
@@ -13,7 +14,8 @@ export const articleSubject = {
   visibleTo: visibleArticle,
   get: getArticleState,
   audienceOf,
-  audienceColumns: [articles.audience],
+  audienceColumns: [articles.audience, articles.publishedTo, articleRevisions.audience],
+  beforeDepartmentChange: rememberWhoWasAsked,
   refusalToAdd: ({ status }) =>
     status === 'draft' ? conflict('draft', 'Comments open once this is published.') : undefined,
   thread: {

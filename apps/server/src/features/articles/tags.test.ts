@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
 
 import { serveForTests } from '../../testing/server';
-import { foundNewsroom } from './testing/newsroom';
+import { foundNewsroom, titlesSeenBy } from './testing/newsroom';
 
 const server = serveForTests();
 
@@ -83,6 +83,7 @@ it('gives a colleague’s draft away neither by a rename nor by a merge', async 
   expect(await admin.patch(`/tags/${Plans.id}`, { name: 'MERGER' })).toEqual({
     id: Plans.id,
     name: 'MERGER',
+    version: 2,
   });
   expect((await editor.get(`/articles/${draft.id}`)).tags).toEqual(['MERGER']);
 });
@@ -101,5 +102,52 @@ it('refuses changes to a reader, and hides tags from another organization', asyn
   ]) {
     expect((await reader.request(method, path, body)).status).toBe(403);
     expect((await outsider.request(method, path, body)).status).toBe(404);
+  }
+});
+
+it('takes tags as people type them', async () => {
+  const { editor, reader, write } = await foundNewsroom(server);
+  await write({ tags: ['#HR'] });
+
+  expect((await write({ tags: ['HR\u200b', 'h\u200br', 'one, #two,', 'C#'] })).tags).toEqual([
+    'C#',
+    'HR',
+    'one',
+    'two',
+  ]);
+  const { HR, ...others } = await tagsSeenBy(reader);
+  expect(Object.keys(others)).toEqual(['C#', 'one', 'two']);
+  expect(await editor.refusal('PATCH', `/tags/${HR.id}`, { name: 'a, b' })).toMatchObject({
+    status: 400,
+  });
+});
+
+it('finds articles by their tags’ names, together with words of their texts', async () => {
+  const { reader, write } = await foundNewsroom(server);
+  await write({ title: 'Leave', body: 'Thirty days.', tags: ['People team'] });
+  await write({ title: 'Pay', tags: ['People team'] });
+  await write({ title: 'Lifts', body: 'Six people at most.' });
+
+  expect(await titlesSeenBy(reader, 'q=people')).toEqual(['Lifts', 'Pay', 'Leave']);
+  expect(await titlesSeenBy(reader, 'q=%23people')).toEqual(['Pay', 'Leave']);
+  expect(await titlesSeenBy(reader, 'q=team+days')).toEqual(['Leave']);
+});
+
+it('lets no form that was opened earlier undo a change to a tag', async () => {
+  const { admin, editor, write } = await foundNewsroom(server);
+  const { id, version } = await write({ tags: ['HR'] });
+  const { HR } = await tagsSeenBy(editor);
+  const rename = { name: 'People', version: HR.version };
+  const renamed = await admin.patch(`/tags/${HR.id}`, rename);
+
+  expect(await admin.patch(`/tags/${HR.id}`, rename)).toEqual(renamed);
+  for (const [path, edit] of [
+    [`/tags/${HR.id}`, { ...rename, name: 'Staff' }],
+    [`/articles/${id}`, { tags: ['HR', 'Pay'], version }],
+  ]) {
+    expect(await editor.refusal('PATCH', path, edit)).toMatchObject({
+      status: 409,
+      code: 'conflict',
+    });
   }
 });

@@ -4,6 +4,7 @@ import type { Assignment, Member, MemberDetail, MemberEdit } from '@office/core/
 import { isAnyOf } from '../../db/sql';
 import type { MemberContext } from '../../http/context';
 import { closeStreams, publishEach } from '../live';
+import type { Subject } from '../subjects';
 import { requireAdministrator } from './administrators';
 import { logChanges, type NewLogRecord } from './changeLog';
 import { assertDepartments } from './departments';
@@ -35,6 +36,7 @@ function movesBetween(before: Placement, after: Placement = before): Move[] {
 
 export async function assignMembers(
   context: MemberContext,
+  subjects: Subject[],
   { memberIds, roleId, departmentId }: Assignment,
 ): Promise<void> {
   const { db, caller } = context;
@@ -44,6 +46,9 @@ export async function assignMembers(
   if (departmentId) await assertDepartments(context, [departmentId], 'departmentId');
   if (roleId === undefined && departmentId === undefined) return;
 
+  if (departmentId !== undefined) {
+    for (const subject of subjects) await subject.beforeDepartmentChange?.(db, memberIds);
+  }
   const isChosen = isAnyOf(members.id, memberIds);
   const before = await db.select(placementFields).from(members).where(isChosen);
   const updated = await db
@@ -67,10 +72,11 @@ export async function assignMembers(
 
 export async function editMember(
   context: MemberContext,
+  subjects: Subject[],
   id: string,
   edit: MemberEdit,
 ): Promise<MemberDetail> {
   const member = await getMember(context, id);
-  await assignMembers(context, { ...edit, memberIds: [member.id] });
+  await assignMembers(context, subjects, { ...edit, memberIds: [member.id] });
   return getMember(context, id);
 }

@@ -50,8 +50,10 @@ export const organizationRoutes = (subjects: Subject[]): Route[] => [
     route(departmentsApi.remove, (context, { params }) =>
       deleteDepartment(context, subjects, params.id),
     ),
-    route(membersApi.assign, (context, { body }) => assignMembers(context, body)),
-    route(membersApi.edit, (context, { params, body }) => editMember(context, params.id, body)),
+    route(membersApi.assign, (context, { body }) => assignMembers(context, subjects, body)),
+    route(membersApi.edit, (context, { params, body }) =>
+      editMember(context, subjects, params.id, body),
+    ),
     route(membersApi.reinstate, (context, { params }) => reinstateMember(context, params.id)),
   ]),
 ];

@@ -1,4 +1,4 @@
-import { PICTURE_SIDE_LIMIT } from '@office/core/pictures';
+import { PICTURE_PIXEL_LIMIT, PICTURE_SIDE_LIMIT } from '@office/core/pictures';
 import { disableTypes, imageSize, types } from 'image-size';
 
 import { invalid } from '../../http/refusal';
@@ -26,6 +26,9 @@ export function checkedMediaType(content: Uint8Array): string {
   if (!mediaType || !width || !height) throw invalid({ data: 'Use a JPEG, PNG or WebP picture.' });
   if (Math.max(width, height) > PICTURE_SIDE_LIMIT) {
     throw invalid({ data: `Use a picture of at most ${PICTURE_SIDE_LIMIT} pixels a side.` });
+  }
+  if (width * height > PICTURE_PIXEL_LIMIT) {
+    throw invalid({ data: 'Use a picture of at most 16 megapixels.' });
   }
   return mediaType;
 }

@@ -4,6 +4,7 @@ import type { SQL, SQLWrapper } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 
 import type { KeyedTable } from '../../db/columns';
+import type { Db } from '../../db/database';
 import type { Bound } from '../../db/prepared';
 import type { Caller, MemberContext, Viewer } from '../../http/context';
 import { found, type Refusal } from '../../http/refusal';
@@ -25,8 +26,10 @@ export interface Subject<Thing extends Identified = Identified> {
   get(context: MemberContext, id: string): Promise<Thing>;
   /** Those for whom `visibleTo` holds. They get its live events, and only they can be mentioned. */
   audienceOf(thing: Thing): Audience;
-  /** The columns of `table` that hold an audience, which a deleted department or role leaves. */
+  /** The columns that hold its audiences, which a deleted department or role leaves. */
   audienceColumns?: PgColumn[];
+  /** Runs just before members move to another department, for what must outlast the move. */
+  beforeDepartmentChange?(db: Db, memberIds: string[]): Promise<void>;
   /** Why the caller, who sees it, may not add to it. */
   refusalToAdd?(thing: Thing, caller: Caller): Refusal | undefined;
   /** The id of the subject that it belongs to. */

@@ -18,3 +18,9 @@ export async function foundNewsroom(server) {
 export async function titlesSeenBy(person, query = '') {
   return (await person.get(`/articles?${query}`)).items.map(({ title }) => title);
 }
+
+export function downloadPicture(server, person, articleId, pictureId) {
+  return server.send(`/api/articles/${articleId}/pictures/${pictureId}`, {
+    headers: { authorization: `Bearer ${person.token}` },
+  });
+}

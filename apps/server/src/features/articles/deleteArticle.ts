@@ -1,9 +1,12 @@
-import type { SQL } from 'drizzle-orm';
+import { eq, type SQL } from 'drizzle-orm';
 
 import { isAnyOf } from '../../db/sql';
 import type { MemberContext } from '../../http/context';
+import { forbidden } from '../../http/refusal';
 import { deleteSubjects } from '../deletion';
-import { untag } from './articleTags';
+import { publishDeletion } from '../live';
+import { lockTags, untag } from './articleTags';
+import { lockArticle } from './getArticle';
 import { articleSubject } from './subject';
 import { articles } from './tables';
 
@@ -14,4 +17,12 @@ export async function eraseArticles(context: MemberContext, which: SQL | undefin
   const ids = rows.map(({ id }) => id);
   await untag(context, ids);
   await deleteSubjects(db, articleSubject, isAnyOf(articles.id, ids));
+}
+
+export async function deleteArticle(context: MemberContext, id: string): Promise<void> {
+  await lockTags(context);
+  const article = await lockArticle(context, id);
+  if (!article.can.delete) throw forbidden();
+  await eraseArticles(context, eq(articles.id, id));
+  publishDeletion(context, articleSubject, article);
 }

@@ -1,0 +1,108 @@
+import type { Confirmations, ReaderQuery } from '@office/core/articles';
+import { HOUR, shiftInstant, type Page } from '@office/core/common';
+import type { NoticeKind } from '@office/core/notices';
+import type { Member } from '@office/core/organization';
+import { and, count, eq, isNotNull, isNull, sql, type SQL } from 'drizzle-orm';
+
+import type { MemberContext } from '../../http/context';
+import { conflict } from '../../http/refusal';
+import { publish } from '../live';
+import { notify } from '../notices';
+import {
+  activeColleague,
+  departments,
+  eachMember,
+  listMembers,
+  members,
+  requirePermission,
+} from '../organization';
+import { getArticleState, lockAsEditor } from './getArticle';
+import { confirmedAt, isAskedToConfirm } from './policy';
+import { editorsOf } from './readers';
+import { articleConfirmations as confirmations, articles } from './tables';
+
+export async function getConfirmations(context: MemberContext, id: string): Promise<Confirmations> {
+  const { db, caller } = context;
+  const { remindedAt } = await getArticleState(context, id);
+  requirePermission(caller, 'publish_article');
+  const latest = db
+    .select({
+      memberId: confirmations.memberId,
+      revision: sql`max(${confirmations.revision})`.as('confirmed_revision'),
+    })
+    .from(confirmations)
+    .where(eq(confirmations.articleId, id))
+    .groupBy(confirmations.memberId)
+    .as('latest');
+  const rows = await db
+    .select({
+      id: departments.id,
+      name: departments.name,
+      asked: count(),
+      confirmed: count(latest.memberId),
+      outdated: count(sql`nullif(${latest.revision}, ${articles.revision})`),
+    })
+    .from(members)
+    .innerJoin(articles, and(eq(articles.id, id), isAskedToConfirm(eachMember)))
+    .leftJoin(
+      latest,
+      sql`${latest.memberId} = ${members.id} and ${latest.revision} >= ${articles.askedRevision}`,
+    )
+    .leftJoin(departments, eq(departments.id, members.departmentId))
+    .where(activeColleague(caller))
+    .groupBy(departments.id)
+    .orderBy(departments.name, departments.id);
+  const total = (field: 'asked' | 'confirmed' | 'outdated'): number =>
+    rows.reduce((sum, row) => sum + row[field], 0);
+  return {
+    asked: total('asked'),
+    confirmed: total('confirmed'),
+    outdated: total('outdated'),
+    remindedAt,
+    departments: rows.map(({ id, name, asked, confirmed }) => ({ id, name, asked, confirmed })),
+  };
+}
+
+/** The members who are asked to confirm an article and have done so, or have not. */
+function askedMembers(id: string, confirmed: boolean): SQL {
+  const answer = (confirmed ? isNotNull : isNull)(confirmedAt(eachMember));
+  return sql`(select ${isAskedToConfirm(eachMember)} and ${answer}
+    from ${articles} where ${articles.id} = ${id})`;
+}
+
+export async function listReaders(
+  context: MemberContext,
+  id: string,
+  { confirmed, ...query }: ReaderQuery,
+): Promise<Page<Member>> {
+  await getArticleState(context, id);
+  requirePermission(context.caller, 'publish_article');
+  return listMembers(context, query, askedMembers(id, confirmed));
+}
+
+export function notifyUnconfirmed(
+  context: MemberContext,
+  id: string,
+  kind: NoticeKind,
+): Promise<void> {
+  const unconfirmed = context.db
+    .select({ id: members.id })
+    .from(members)
+    .where(and(activeColleague(context.caller), askedMembers(id, false)));
+  return notify(context, unconfirmed, { kind, subjectKind: 'article', subjectId: id });
+}
+
+export async function remind(context: MemberContext, id: string): Promise<Confirmations> {
+  const { db, now } = context;
+  const article = await lockAsEditor(context, id);
+  const report = await getConfirmations(context, id);
+  const { asked, confirmed, remindedAt } = report;
+  if (confirmed === asked) throw conflict('nobody_to_remind', 'There is nobody left to remind.');
+  if (remindedAt && now < shiftInstant(remindedAt, HOUR)) {
+    throw conflict('just_reminded', 'They were reminded less than an hour ago.');
+  }
+  await notifyUnconfirmed(context, id, 'confirmation_reminder');
+  await db.update(articles).set({ remindedAt: now }).where(eq(articles.id, id));
+  publish(context, await editorsOf(context, article), { kind: 'article', id });
+  return { ...report, remindedAt: now };
+}
