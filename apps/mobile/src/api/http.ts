@@ -5,6 +5,8 @@ import { RequestFailure } from './failure';
 import { expireSession, useSession } from './session';
 
 export const TIMEOUT_MS = 10_000;
+/** A large body, such as a picture, gets the time that it takes at 80 kbit/s on top. */
+const SLOWEST_BYTES_PER_MS = 10;
 
 export const http = create({ timeout: TIMEOUT_MS, paramsSerializer: { indexes: null } });
 
@@ -13,6 +15,8 @@ http.interceptors.request.use(
     const { server, token } = useSession.getState();
     request.baseURL ??= `${server}/api`;
     if (token) request.headers.setAuthorization(`Bearer ${token}`);
+    const bytes = JSON.stringify(request.data ?? '').length;
+    if (request.timeout) request.timeout += Math.floor(bytes / SLOWEST_BYTES_PER_MS);
     return request;
   },
   null,

@@ -30,6 +30,7 @@ export const strings = {
   justNow: 'just now',
   unreadablePicture: 'This picture can’t be used. Choose a JPEG or a PNG.',
   unreadableReply: 'The server’s answer could not be read. If it keeps happening, update the app.',
+  markdown: { contents: 'Contents', copyLink: 'Copy the link to “{{heading}}”' },
   percent: '{{percent}}%',
   lengthOf: '{{length, number}} / {{limit, number}}',
   stars_one: '{{count}} star',

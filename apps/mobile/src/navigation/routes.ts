@@ -34,8 +34,10 @@ export type ActivityRoutes = {
 export type ArticleRoutes = {
   /** It gains an `id` when the draft is first saved, so that a reload finds it. */
   NewArticle: { id?: string } | undefined;
-  Article: { id: string; entry?: string };
+  /** `heading` is the anchor of a heading to open at. */
+  Article: { id: string; entry?: string; heading?: string };
   EditArticle: { id: string };
+  Revisions: { id: string };
   Confirmations: { id: string };
   Tags: undefined;
 };

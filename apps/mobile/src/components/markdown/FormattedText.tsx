@@ -1,17 +1,30 @@
 import { markdown } from '@office/core/markdown';
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import MarkdownDisplay from 'react-native-markdown-display';
 
+import { Contents, contentsOf } from './Contents';
+import { HeadingsContext, useHeadings } from './headings';
 import { PicturePaths } from './MarkdownPicture';
 import { renderRules } from './renderRules';
 import type { MarkdownProps } from './types';
 
-export default function FormattedText({ text, picturePathOf }: MarkdownProps): ReactElement {
+export default function FormattedText({
+  text,
+  picturePathOf,
+  handbook,
+}: MarkdownProps): ReactElement {
+  const isHandbook = handbook !== undefined;
+  const contents = useMemo(() => (isHandbook ? contentsOf(text) : []), [isHandbook, text]);
+  const headings = useHeadings(handbook, contents.length > 0);
+
   return (
-    <PicturePaths value={picturePathOf}>
-      <MarkdownDisplay markdownit={markdown} rules={renderRules}>
-        {text}
-      </MarkdownDisplay>
-    </PicturePaths>
+    <HeadingsContext value={headings}>
+      <PicturePaths value={picturePathOf}>
+        {contents.length > 0 && <Contents headings={contents} onOpen={headings.scrollTo} />}
+        <MarkdownDisplay markdownit={markdown} rules={renderRules}>
+          {text}
+        </MarkdownDisplay>
+      </PicturePaths>
+    </HeadingsContext>
   );
 }

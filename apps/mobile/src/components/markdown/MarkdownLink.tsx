@@ -1,8 +1,10 @@
-import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, Text as Span } from 'react-native';
+import { use, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, Text as Span, type GestureResponderEvent } from 'react-native';
 
 import { isSafeLink, linkProps } from '@/components';
 import { colors } from '@/theme';
+
+import { HeadingsContext } from './headings';
 
 /** Stands inside a text. An address that is not safe to open leaves its words plain. */
 export function MarkdownLink({
@@ -12,6 +14,20 @@ export function MarkdownLink({
   url: string;
   children: ReactNode;
 }): ReactElement {
+  const headings = use(HeadingsContext);
+  const anchor = headings?.anchorIn(url);
+  if (anchor) {
+    const jump = (event: GestureResponderEvent): void => {
+      event.preventDefault();
+      headings?.scrollTo(anchor);
+    };
+    // In a browser, `href` makes it a link that the keyboard can follow.
+    return (
+      <Span role="link" style={styles.link} {...{ href: url }} onPress={jump}>
+        {children}
+      </Span>
+    );
+  }
   return isSafeLink(url) ? (
     <Span role="link" style={styles.link} {...linkProps(url)}>
       {children}

@@ -23,18 +23,21 @@ export function MarkdownPicture({ url, label }: { url: string; label: string }):
       </Text>
     );
   }
+  const path = pathOf(pictureId);
   return (
     <View style={[styles.frame, shape ?? styles.unloaded]}>
       {!shape && <Fact icon="image-outline" text={label} />}
-      <Picture
-        path={pathOf(pictureId)}
-        label={label}
-        contentFit="contain"
-        style={StyleSheet.absoluteFill}
-        onLoad={({ source: { width, height } }) =>
-          setShape({ maxWidth: width, aspectRatio: width / height })
-        }
-      />
+      {path && (
+        <Picture
+          path={path}
+          label={label}
+          contentFit="contain"
+          style={StyleSheet.absoluteFill}
+          onLoad={({ source: { width, height } }) =>
+            setShape({ maxWidth: width, aspectRatio: width / height })
+          }
+        />
+      )}
     </View>
   );
 }

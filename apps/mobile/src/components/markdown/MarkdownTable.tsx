@@ -4,6 +4,8 @@ import type { ASTNode } from 'react-native-markdown-display';
 
 import { colors, radius, space } from '@/theme';
 
+import { textOf } from './nodes';
+
 const LETTER_WIDTH = 9;
 const CELL_PADDING = 12;
 const COLUMN_LETTERS = { least: 4, most: 26 };
@@ -13,10 +15,6 @@ const ColumnWidths = createContext<number[]>([]);
 interface NodeProps {
   node: ASTNode;
   children: ReactNode;
-}
-
-function textOf({ content, children }: ASTNode): string {
-  return (content || '') + children.map(textOf).join('');
 }
 
 /** A cell wraps onto a second line, between words, before its table scrolls. */

@@ -1,1 +1,2 @@
 export { Markdown } from './Markdown';
+export type { Handbook } from './types';

@@ -18,14 +18,18 @@ import {
 import { Text } from '@/components';
 import { colors, fonts, italic, layout, space, typography } from '@/theme';
 
+import { MarkdownHeading } from './MarkdownHeading';
 import { MarkdownLink } from './MarkdownLink';
 import { MarkdownPicture } from './MarkdownPicture';
 import { MarkdownCell, MarkdownTable, WideBlock } from './MarkdownTable';
+import { attribute, isRightToLeft } from './nodes';
+
+/** Puts a number's full stop on its left. */
+const RIGHT_TO_LEFT_MARK = '\u200f';
 
 const styles = StyleSheet.create({
   body: { gap: space.medium },
   prose: { ...typography.label, lineHeight: 25 },
-  heading: { paddingTop: space.small },
   bright: { color: colors.text },
   strong: { fontFamily: fonts.bold, fontWeight: typography.strong.fontWeight },
   struck: { textDecorationLine: 'line-through' },
@@ -40,7 +44,15 @@ const styles = StyleSheet.create({
   rule: { height: 1, marginVertical: space.small, backgroundColor: colors.secondary },
   list: { gap: space.tiny },
   row: { flexDirection: 'row' },
-  marker: { minWidth: space.large, paddingRight: space.tiny },
+  item: { flexDirection: 'row', gap: space.tiny },
+  marker: { minWidth: space.large - space.tiny },
+});
+
+/** What differs in a block that is written from right to left. */
+const mirrored = StyleSheet.create({
+  words: { textAlign: 'right', writingDirection: 'rtl' },
+  row: { flexDirection: 'row-reverse' },
+  quote: { paddingLeft: 0, paddingRight: space.medium, borderLeftWidth: 0, borderRightWidth: 3 },
 });
 
 /** How words look in the blocks that set them apart from prose. */
@@ -60,15 +72,15 @@ const ALIGNMENTS: Record<string, TextStyle> = {
   'text-align:right': { textAlign: 'right' },
 };
 
-function attribute(node: ASTNode | undefined, name: string): string {
-  return String(node?.attributes[name] ?? '');
-}
-
 // Keys are places, not the parser's one-off ids, so that a preview is updated and not rebuilt.
-function block(style?: ViewStyle, role?: Role): RenderFunction {
-  return function draw(node, children) {
+function block(style?: ViewStyle, role?: Role, whenMirrored?: ViewStyle): RenderFunction {
+  return function draw(node, children, parents) {
     return (
-      <View key={node.index} role={role} style={style}>
+      <View
+        key={node.index}
+        role={role}
+        style={[style, whenMirrored && isRightToLeft(node, parents) && whenMirrored]}
+      >
         {children}
       </View>
     );
@@ -85,8 +97,13 @@ function span(style: TextStyle): RenderFunction {
   };
 }
 
-function words(node: ASTNode, children: ReactNode, [parent]: ASTNode[] = []): ReactNode {
-  const look = [TEXT_STYLES[parent?.type ?? ''], ALIGNMENTS[attribute(parent, 'style')]];
+function words(node: ASTNode, children: ReactNode, parents: ASTNode[]): ReactNode {
+  const [parent] = parents;
+  const look = [
+    isRightToLeft(node, parents) && mirrored.words,
+    TEXT_STYLES[parent?.type ?? ''],
+    ALIGNMENTS[attribute(parent, 'style')],
+  ];
   return (
     <Text key={node.index} selectable style={[styles.prose, look]}>
       {children}
@@ -94,29 +111,26 @@ function words(node: ASTNode, children: ReactNode, [parent]: ASTNode[] = []): Re
   );
 }
 
-/** The screen's title is the first level, so the text's own headings start at the second. */
 const heading: RenderFunction = (node, children) => (
-  <View
-    key={node.index}
-    accessible
-    role="heading"
-    aria-level={Math.min(Number(node.type.slice(-1)) + 1, 6)}
-    style={styles.heading}
-  >
+  <MarkdownHeading key={node.index} node={node}>
     {children}
-  </View>
+  </MarkdownHeading>
 );
 
-const listItem: RenderFunction = (node, children, [list]) => (
-  <View key={node.index} role="listitem" style={styles.row}>
-    <Text color="accentText" style={[styles.prose, styles.marker]}>
-      {list?.type === 'ordered_list'
-        ? `${Number(attribute(list, 'start') || 1) + node.index}.`
-        : '•'}
-    </Text>
-    <View style={[layout.fill, styles.list]}>{children}</View>
-  </View>
-);
+const listItem: RenderFunction = (node, children, parents) => {
+  const [list] = parents;
+  const isMirrored = isRightToLeft(node, parents);
+  return (
+    <View key={node.index} role="listitem" style={[styles.item, isMirrored && mirrored.row]}>
+      <Text color="accentText" style={[styles.prose, styles.marker, isMirrored && mirrored.words]}>
+        {list?.type === 'ordered_list'
+          ? `${isMirrored ? RIGHT_TO_LEFT_MARK : ''}${Number(attribute(list, 'start') || 1) + node.index}.`
+          : '•'}
+      </Text>
+      <View style={[layout.fill, styles.list]}>{children}</View>
+    </View>
+  );
+};
 
 const code: RenderFunction = (node) => (
   <WideBlock key={node.index}>
@@ -133,12 +147,12 @@ const cell: RenderFunction = (node, children) => (
 );
 
 /** A link around a picture shows its address beneath it. */
-const blockLink: RenderFunction = (node, children) => {
+const blockLink: RenderFunction = (node, children, parents) => {
   const url = attribute(node, 'href');
   return (
     <View key={node.index}>
       {children}
-      {words(node, <MarkdownLink url={url}>{url}</MarkdownLink>)}
+      {words(node, <MarkdownLink url={url}>{url}</MarkdownLink>, parents)}
     </View>
   );
 };
@@ -146,8 +160,8 @@ const blockLink: RenderFunction = (node, children) => {
 export const renderRules: RenderRules = {
   body: block(styles.body),
   paragraph: block(),
-  plain_block: (node) => words(node, node.content),
-  blockquote: block(styles.quote),
+  plain_block: (node) => words(node, node.content, []),
+  blockquote: block(styles.quote, undefined, mirrored.quote),
   hr: block(styles.rule, 'separator'),
   ...Object.fromEntries([1, 2, 3, 4, 5, 6].map((level) => [`heading${level}`, heading])),
 
@@ -165,7 +179,7 @@ export const renderRules: RenderRules = {
   ),
   thead: block(undefined, 'rowgroup'),
   tbody: block(undefined, 'rowgroup'),
-  tr: block(styles.row, 'row'),
+  tr: block(styles.row, 'row', mirrored.row),
   th: cell,
   td: cell,
 

@@ -1,5 +1,16 @@
+/** What lets readers find their way in a long text. */
+export interface Handbook {
+  /** The anchor of the heading to scroll to. */
+  openAt?: string;
+  /** The address that opens the text at a heading. It ends with the anchor. */
+  linkTo: (anchor: string) => string;
+  onCopyLink: (link: string) => unknown;
+}
+
 export interface MarkdownProps {
   text: string;
-  /** Where under `/api` the picture in `![label](picture:<id>)` is. Without it, none loads. */
-  picturePathOf?: (pictureId: string) => string;
+  /** Where under `/api` the picture in `![label](picture:<id>)` is, once it is there. */
+  picturePathOf?: (pictureId: string) => string | undefined;
+  /** With it, a long text gets contents, and a link beside each heading. */
+  handbook?: Handbook;
 }

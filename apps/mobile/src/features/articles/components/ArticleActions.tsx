@@ -18,7 +18,6 @@ export function ArticleActions({ article }: { article: Article }): ReactElement 
   const deletion = useDeletion(goBack);
   const { id, version, author, status, pinned, can } = article;
   const isMine = useMembership().member.id === author.id;
-  const isLive = can.edit && status === 'published';
 
   async function unpublish(): Promise<void> {
     const whose = isMine ? 'mine' : author.status;
@@ -47,13 +46,20 @@ export function ArticleActions({ article }: { article: Article }): ReactElement 
       <ActionMenu
         label={t('actions.title')}
         actions={[
-          isLive && {
-            icon: 'pin-outline',
-            label: t(pinned ? 'actions.unpin' : 'actions.pin'),
-            writes: true,
-            onPress: () => editArticle.mutate({ id, version, pinned: !pinned }),
-          },
-          isLive && {
+          can.edit &&
+            status === 'published' && {
+              icon: 'pin-outline',
+              label: t(pinned ? 'actions.unpin' : 'actions.pin'),
+              writes: true,
+              onPress: () => editArticle.mutate({ id, version, pinned: !pinned }),
+            },
+          can.edit &&
+            article.revision > 0 && {
+              icon: 'time-outline',
+              label: t('revisions.title'),
+              onPress: () => navigation.navigate('Revisions', { id }),
+            },
+          can.unpublish && {
             icon: 'eye-off-outline',
             label: t('actions.unpublish'),
             writes: true,

@@ -4,11 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Avatar, Card, Fact, MarkedText, nameOf, Pill, Row, Text } from '@/components';
+import { AudienceLine } from '@/features/organization';
 import { formatDate } from '@/i18n/dates';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { layout } from '@/theme';
 
 import { ArticlePills, TagLine } from './ArticleLabels';
+import { useIsEditor } from './ForEditors';
 
 interface ArticleCardProps {
   article: ArticleSummary;
@@ -23,12 +25,11 @@ export const ArticleCard = memo(function ArticleCard({
   const { t } = useTranslation('articles');
   const navigation = useAppNavigation();
   const { id, status, title, excerpt, tags, author, commentCount, read } = article;
+  const opensEditor = useIsEditor() && status === 'draft';
   const date = article.publishedAt ?? article.updatedAt;
 
   return (
-    <Card
-      onPress={() => navigation.navigate(status === 'draft' ? 'EditArticle' : 'Article', { id })}
-    >
+    <Card onPress={() => navigation.navigate(opensEditor ? 'EditArticle' : 'Article', { id })}>
       <Row style={styles.head}>
         <View style={layout.fill}>
           <ArticlePills article={article} />
@@ -43,6 +44,7 @@ export const ArticleCard = memo(function ArticleCard({
           {excerpt}
         </MarkedText>
       ) : null}
+      <AudienceLine audience={article.audience} on="card" />
       <TagLine tags={tags} />
       <Row gap="medium">
         {date && <Fact icon="calendar-outline" text={formatDate(date)} />}

@@ -11,6 +11,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { itemsOf } from '@/api/paging';
 import { Chip, Row, SearchBox } from '@/components';
+import { MyDepartmentChip } from '@/features/organization';
 import type { Search } from '@/hooks/useSearch';
 import { layout, space, useIsWide } from '@/theme';
 
@@ -20,7 +21,7 @@ import { TagSheet } from './TagSheet';
 /** The others are behind the Filter button. */
 const TAGS_AT_HAND = 8;
 
-export interface Filters extends Pick<ArticleFilter, 'type'> {
+export interface Filters extends Pick<ArticleFilter, 'type' | 'forMyDepartment'> {
   tag: string[];
 }
 
@@ -42,9 +43,18 @@ export function ArticleFilters({ search, filters, onChange }: ArticleFiltersProp
       key={name}
       label={t('tags.shown', { name })}
       selected={includesTag(tag, name)}
-      onPress={() => onChange({ type, tag: toggleTag(tag, name) })}
+      onPress={() => onChange({ ...filters, tag: toggleTag(tag, name) })}
     />
   ));
+  const moreChips = (
+    <>
+      <MyDepartmentChip
+        selected={filters.forMyDepartment === true}
+        onChange={(selected) => onChange({ ...filters, forMyDepartment: selected || undefined })}
+      />
+      {tagChips}
+    </>
+  );
 
   return (
     <>
@@ -60,10 +70,10 @@ export function ArticleFilters({ search, filters, onChange }: ArticleFiltersProp
               key={each}
               label={t(`types.${each}.many`)}
               selected={each === type}
-              onPress={() => onChange({ tag, type: each === type ? undefined : each })}
+              onPress={() => onChange({ ...filters, type: each === type ? undefined : each })}
             />
           ))}
-          {isWide && tagChips}
+          {isWide && moreChips}
         </Row>
         {!isWide && (
           <ScrollView
@@ -72,7 +82,7 @@ export function ArticleFilters({ search, filters, onChange }: ArticleFiltersProp
             keyboardShouldPersistTaps="handled"
             style={styles.edgeToEdge}
           >
-            <Row style={layout.gutter}>{tagChips}</Row>
+            <Row style={layout.gutter}>{moreChips}</Row>
           </ScrollView>
         )}
       </View>
@@ -80,7 +90,7 @@ export function ArticleFilters({ search, filters, onChange }: ArticleFiltersProp
         <TagSheet
           title={t('tags.filter')}
           names={tag}
-          onChange={(names) => onChange({ type, tag: names })}
+          onChange={(names) => onChange({ ...filters, tag: names })}
           onClose={() => setOpen(false)}
         />
       )}

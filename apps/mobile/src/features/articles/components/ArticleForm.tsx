@@ -1,86 +1,44 @@
-import { ArticleType, type Article } from '@office/core/articles';
+import type { Article, ArticleStatus } from '@office/core/articles';
 import { TITLE_LIMIT } from '@office/core/common';
-import { useDeferredValue, useState, type ReactElement } from 'react';
-import { useFormState, useWatch } from 'react-hook-form';
+import { useState, type ReactElement } from 'react';
+import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { IconButton, Segments } from '@/components';
-import { SelectField, SwitchField, TextField } from '@/components/form';
-import { DetailTitle, Footer, Scroll, StackScreen } from '@/components/screen';
-import { DepartmentsField } from '@/features/organization';
+import { Banner, IconButton, Segments, showSuccess, Waiting } from '@/components';
+import { ConflictNotice, TextField } from '@/components/form';
+import { Footer, Scroll, StackScreen } from '@/components/screen';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { useGoBack } from '@/navigation/useGoBack';
 import { colors, layout, space, useIsWide } from '@/theme';
 
 import { useDeletion } from '../hooks/deletion';
 import { useDraft } from '../hooks/draft';
-import { useArticleEditor, type ArticleEditor } from '../hooks/editor';
-import { ArticleBody } from './ArticleBody';
+import { useArticleEditor } from '../hooks/editor';
+import { useUploads } from '../hooks/uploads';
+import { ArticlePreview } from './ArticlePreview';
+import { ArticleSettings, AskAgainSwitch } from './ArticleSettings';
 import { BodyField } from './BodyField';
 import { DraftButtons, SaveButton } from './EditorButtons';
-import { TagsField } from './TagsField';
 
 const PANES = ['write', 'preview'] as const;
 
-type FormProps = Pick<ArticleEditor, 'form'>;
-
-function Settings({ form }: FormProps): ReactElement {
-  const { t } = useTranslation('articles');
-  const type = useWatch({ control: form.control, name: 'type' });
-  return (
-    <>
-      <SelectField
-        form={form}
-        name="type"
-        label={t('fields.type')}
-        options={ArticleType.options.map((value) => ({
-          value,
-          label: t(`types.${value}.one`),
-          detail: t(`types.${value}.hint`),
-        }))}
-      />
-      {type === 'announcement' && (
-        <>
-          <DepartmentsField
-            form={form}
-            name="departmentIds"
-            label={t('fields.departments')}
-            placeholder={t('everyone')}
-            hint={t('fields.departmentsHint')}
-          />
-          <SwitchField
-            form={form}
-            name="mustRead"
-            label={t('fields.mustRead')}
-            hint={t('fields.mustReadHint')}
-          />
-        </>
-      )}
-      <TagsField form={form} />
-      <SwitchField form={form} name="pinned" label={t('fields.pinned')} />
-    </>
-  );
-}
-
-function Preview({ form, articleId }: FormProps & { articleId?: string }): ReactElement {
-  const { t } = useTranslation('articles');
-  const [title, body] = useWatch({ control: form.control, name: ['title', 'body'] });
-  const shownBody = useDeferredValue(body);
-  return (
-    <Scroll>
-      <DetailTitle>{title.trim() || t('editor.untitled')}</DetailTitle>
-      <ArticleBody articleId={articleId} body={shownBody.trim() || t('editor.nothingYet')} />
-    </Scroll>
-  );
+interface ArticleFormProps {
+  stored?: Article;
+  /** The server no longer shows the article to this member. */
+  isGone: boolean;
 }
 
 /** The fields and the preview: side by side when there is room, and otherwise one at a time. */
-export function ArticleForm({ stored }: { stored?: Article }): ReactElement {
+export function ArticleForm({ stored, isGone }: ArticleFormProps): ReactElement {
   const { t } = useTranslation('articles');
   const navigation = useAppNavigation();
+  const goBack = useGoBack();
   const isWide = useIsWide();
-  const [openedAsDraft] = useState(stored?.status !== 'published');
-  const isDraft = openedAsDraft && stored?.status !== 'published';
+  const status = stored?.status ?? 'draft';
+  const isDraft = status === 'draft';
+  const [openedAs] = useState(status);
+  const [savingAs, setSavingAs] = useState<ArticleStatus>();
   const editor = useArticleEditor(stored);
   const { form } = editor;
   const deletion = useDeletion(() => {
@@ -88,9 +46,20 @@ export function ArticleForm({ stored }: { stored?: Article }): ReactElement {
     navigation.popTo('Tabs', { screen: 'Articles' });
   });
   const draft = useDraft(editor, isDraft && !deletion.hasBegun);
+  const uploads = useUploads(editor, async () => stored ?? draft.save('draft'));
   const { errors } = useFormState({ control: form.control });
   const [chosenPane, setPane] = useState<(typeof PANES)[number]>('write');
   const pane = errors.title || errors.body ? 'write' : chosenPane;
+  const meanwhile = isGone ? 'gone' : status !== openedAs && status !== savingAs && status;
+
+  async function saveByHand(as: ArticleStatus): Promise<void> {
+    setSavingAs(as);
+    const saved = (await uploads.finish()) && (await draft.save(as));
+    setSavingAs(undefined);
+    if (!saved || as === 'published') return;
+    showSuccess(t('editor.inDrafts'));
+    goBack();
+  }
 
   return (
     <StackScreen
@@ -123,17 +92,19 @@ export function ArticleForm({ stored }: { stored?: Article }): ReactElement {
       <View style={styles.panes}>
         <View style={[layout.fill, !isWide && pane !== 'write' && styles.hidden]}>
           <Scroll>
-            <TextField
-              form={form}
-              name="title"
-              label={t('fields.title')}
-              limit={TITLE_LIMIT}
-              autoFocus={!stored}
-              enterKeyHint="next"
-              onSubmitEditing={() => form.setFocus('body')}
-            />
-            <BodyField form={form} storeArticle={async () => stored ?? draft.save('draft')} />
-            <Settings form={form} />
+            <Waiting value={savingAs !== undefined}>
+              <TextField
+                form={form}
+                name="title"
+                label={t('fields.title')}
+                limit={TITLE_LIMIT}
+                autoFocus={!stored}
+                enterKeyHint="next"
+                onSubmitEditing={() => form.setFocus('body')}
+              />
+              <BodyField form={form} uploads={uploads} />
+              <ArticleSettings form={form} stored={stored} />
+            </Waiting>
           </Scroll>
         </View>
         {(isWide || pane === 'preview') && (
@@ -142,15 +113,21 @@ export function ArticleForm({ stored }: { stored?: Article }): ReactElement {
             aria-label={t('editor.preview')}
             style={[layout.fill, isWide && styles.beside]}
           >
-            <Preview form={form} articleId={stored?.id} />
+            <ArticlePreview form={form} articleId={stored?.id} pendingIds={uploads.pendingIds} />
           </View>
         )}
       </View>
       <Footer>
-        {isDraft ? (
-          <DraftButtons form={form} draft={draft} isStored={stored !== undefined} />
-        ) : (
-          <SaveButton form={form} />
+        {meanwhile && <Banner icon="alert-circle-outline" message={t(`meanwhile.${meanwhile}`)} />}
+        <ConflictNotice form={form} />
+        {stored && <AskAgainSwitch form={form} stored={stored} />}
+        {!isDraft && <SaveButton form={form} savingAs={savingAs} onSave={saveByHand} />}
+        {isDraft && !deletion.hasBegun && (
+          <DraftButtons
+            {...{ draft, uploads, savingAs }}
+            isStored={stored !== undefined}
+            onSave={saveByHand}
+          />
         )}
       </Footer>
     </StackScreen>

@@ -1,41 +1,50 @@
 import {
   addPicture,
   BODY_LIMIT,
+  continueList,
   replaceWithLink,
   selectedText,
-  type Article,
+  toggleEmphasis,
   type Selected,
 } from '@office/core/articles';
-import { useRef, useState, type ReactElement } from 'react';
+import { randomUUID } from 'expo-crypto';
+import { use, useImperativeHandle, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
+import { useWindowDimensions, type TextInput, type TextInputKeyPressEvent } from 'react-native';
 
-import { choosePicture, TextField } from '@/components/form';
+import { Waiting } from '@/components';
+import { chooseLocalPicture, Field, TextBox, useBoundField } from '@/components/form';
+import type { LocalPicture } from '@/platform/picturePicker';
+import { shortcutOf, typeInto, useIncomingPictures } from '@/platform/textEditing';
 import { useIsWide } from '@/theme';
 
-import { useAddPicture } from '../hooks/articles';
 import type { ArticleEditor } from '../hooks/editor';
+import type { Uploads } from '../hooks/uploads';
 import { LinkDialog } from './LinkDialog';
 import { Toolbar, type Formatting } from './Toolbar';
-
-const PICTURE_SIDE = 1600;
 
 type Range = Omit<Selected, 'text'>;
 
 interface BodyFieldProps extends Pick<ArticleEditor, 'form'> {
-  /** Gives the article, saving it first if it is new: a picture needs one to belong to. */
-  storeArticle: () => Promise<Article | undefined>;
+  uploads: Uploads;
 }
 
-export function BodyField({ form, storeArticle }: BodyFieldProps): ReactElement {
+export function BodyField({ form, uploads }: BodyFieldProps): ReactElement {
   const { t } = useTranslation('articles');
   const isWide = useIsWide();
+  const isWaiting = use(Waiting);
   const { height: windowHeight } = useWindowDimensions();
-  const upload = useAddPicture();
+  const label = t('fields.body');
+  const { field, fieldState } = useBoundField({ form, name: 'body', label });
+  const { ref, value, onChange, onBlur } = field;
+  const box = useRef<TextInput>(null);
   const range = useRef<Range>({ start: Infinity, end: Infinity });
+  // iOS reports the new selection before the new text, so the old one is noted at the key press.
+  const caretAtKey = useRef(-1);
   // Set only until the writer moves on: a box whose selection is always given fights the keyboard.
   const [imposed, setImposed] = useState<Range>();
   const [linkLabel, setLinkLabel] = useState<string>();
+  useImperativeHandle(ref, () => box.current, []);
 
   function selected(): Selected {
     const text = form.getValues('body');
@@ -43,54 +52,77 @@ export function BodyField({ form, storeArticle }: BodyFieldProps): ReactElement 
     return { text, start: Math.min(start, text.length), end: Math.min(end, text.length) };
   }
 
-  function apply(formatting: Formatting): void {
-    const { text, ...next } = formatting(selected());
-    form.setValue('body', text, { shouldDirty: true, shouldValidate: true });
+  function show({ text, ...next }: Selected): void {
+    box.current?.focus();
+    if (!box.current || !typeInto(box.current, text)) onChange(text);
     range.current = next;
     setImposed(next);
-    form.setFocus('body');
   }
 
-  async function insertPicture(): Promise<void> {
-    const body = await choosePicture({ side: PICTURE_SIDE });
-    const article = body && (await storeArticle());
-    if (!article) return;
-    upload.mutate(
-      { id: article.id, body },
-      { onSuccess: ({ id }) => apply((at) => addPicture(at, id, t('tools.picture'))) },
+  const apply = (formatting: Formatting): void => show(formatting(selected()));
+  const openLinkDialog = (): void => setLinkLabel(selectedText(selected()));
+
+  async function insertPicture(picture: LocalPicture | undefined): Promise<void> {
+    if (!picture || isWaiting) return;
+    const id = randomUUID();
+    apply((at) => addPicture(at, id, t('tools.picture')));
+    await uploads.add(id, picture);
+  }
+  useIncomingPictures(box, insertPicture);
+
+  function onKeyPress(event: TextInputKeyPressEvent): void {
+    caretAtKey.current = range.current.end;
+    const action = {
+      b: () => apply((at) => toggleEmphasis(at, '**', t('samples.text'))),
+      i: () => apply((at) => toggleEmphasis(at, '*', t('samples.text'))),
+      k: openLinkDialog,
+    }[shortcutOf(event)];
+    if (!action) return;
+    event.preventDefault();
+    action();
+  }
+
+  function onChangeText(text: string): void {
+    const { text: old, end } = selected();
+    const brokenAt = [caretAtKey.current, end].find(
+      (at) => text[at] === '\n' && text === `${old.slice(0, at)}\n${old.slice(at)}`,
     );
+    onChange(text);
+    if (brokenAt === undefined) return;
+    const continued = continueList({ text, start: brokenAt + 1, end: brokenAt + 1 });
+    // A browser takes no typing while it is still reporting the last.
+    if (continued) queueMicrotask(() => show(continued));
   }
 
   return (
-    <>
-      <TextField
+    <Field label={label} error={fieldState.error?.message}>
+      <Toolbar
+        onFormat={apply}
+        onLink={openLinkDialog}
+        onPicture={() => void chooseLocalPicture().then(insertPicture)}
+        isUploading={uploads.pendingIds.length > 0}
+      />
+      <TextBox
         multiline
-        form={form}
-        name="body"
-        label={t('fields.body')}
+        ref={box}
+        label={label}
         limit={BODY_LIMIT}
+        invalid={fieldState.invalid}
         style={{ height: windowHeight * (isWide ? 0.5 : 0.35) }}
         selection={imposed}
         onSelectionChange={({ nativeEvent }) => {
           range.current = nativeEvent.selection;
           setImposed(undefined);
         }}
-        above={
-          <Toolbar
-            onFormat={apply}
-            onLink={() => setLinkLabel(selectedText(selected()))}
-            onPicture={insertPicture}
-            isUploading={upload.isPending}
-          />
-        }
+        {...{ value, onBlur, onKeyPress, onChangeText }}
       />
       {linkLabel !== undefined && (
         <LinkDialog
           label={linkLabel}
-          onAdd={(address, label) => apply((at) => replaceWithLink(at, address, label))}
+          onAdd={(address, words) => apply((at) => replaceWithLink(at, address, words))}
           onClose={() => setLinkLabel(undefined)}
         />
       )}
-    </>
+    </Field>
   );
 }

@@ -8,6 +8,8 @@ import { useAppNavigation } from '@/navigation/useAppNavigation';
 
 import { useConfirmArticle } from '../hooks/articles';
 import { useConfirmations } from '../hooks/confirmations';
+import { useConfirmedRevision } from '../hooks/revisions';
+import { Changes } from './Changes';
 
 /** For an editor: how far the confirmations have come. */
 export function ConfirmationsRow({ id }: { id: string }): ReactElement {
@@ -24,11 +26,26 @@ export function ConfirmationsRow({ id }: { id: string }): ReactElement {
   );
 }
 
+/** For a reader who is asked again. */
+export function ChangesSinceConfirming({ article }: { article: Article }): ReactElement | null {
+  const { t } = useTranslation('articles');
+  const { data: confirmed } = useConfirmedRevision(article);
+  if (!confirmed) return null;
+  return (
+    <Card>
+      <Text variant="strong" role="heading" aria-level={2}>
+        {t('confirming.changes')}
+      </Text>
+      <Changes plain before={confirmed} after={article} />
+    </Card>
+  );
+}
+
 /** For a reader who is asked to confirm. It stands under the text, where they finish reading. */
 export function ConfirmationPanel({ article }: { article: Article }): ReactElement | null {
   const { t } = useTranslation('articles');
   const confirm = useConfirmArticle();
-  const { id, confirmedAt, awaitsConfirmation } = article;
+  const { id, revision, confirmedAt, awaitsConfirmation } = article;
 
   if (confirmedAt) {
     const message = t('confirming.done', { when: formatDayAndTime(confirmedAt) });
@@ -44,7 +61,7 @@ export function ConfirmationPanel({ article }: { article: Article }): ReactEleme
         icon="checkmark"
         label={t('confirming.action')}
         busy={confirm.isPending}
-        onPress={() => confirm.mutate(id)}
+        onPress={() => confirm.mutate({ id, revision })}
       />
     </Card>
   );

@@ -1,44 +1,59 @@
+import type { ArticleStatus } from '@office/core/articles';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Fact, Row, showSuccess, Stack } from '@/components';
-import { ConflictNotice, SubmitButton, useDiscardGuard } from '@/components/form';
-import { useGoBack } from '@/navigation/useGoBack';
+import { Button, Fact, Row, Stack } from '@/components';
+import { useDiscardGuard } from '@/components/form';
 
 import type { Draft } from '../hooks/draft';
 import type { ArticleEditor } from '../hooks/editor';
+import { useSaveOnLeaving } from '../hooks/leaving';
+import type { Uploads } from '../hooks/uploads';
+
+interface ButtonsProps {
+  /** The status that the save under way is giving the article. */
+  savingAs: ArticleStatus | undefined;
+  onSave: (status: ArticleStatus) => Promise<void>;
+}
 
 /** For a published article, whose readers see nothing of an edit until it is saved. */
-export function SaveButton({ form }: Pick<ArticleEditor, 'form'>): ReactElement {
+export function SaveButton({
+  form,
+  savingAs,
+  onSave,
+}: ButtonsProps & Pick<ArticleEditor, 'form'>): ReactElement {
+  const { t } = useTranslation();
   useDiscardGuard(form);
   return (
-    <>
-      <ConflictNotice form={form} />
-      <SubmitButton form={form} />
-    </>
+    <Button
+      writes
+      label={t('save')}
+      busy={savingAs !== undefined}
+      onPress={() => onSave('published')}
+    />
   );
 }
 
-interface DraftButtonsProps extends Pick<ArticleEditor, 'form'> {
+interface DraftButtonsProps extends ButtonsProps {
   draft: Draft;
+  uploads: Uploads;
   isStored: boolean;
 }
 
-export function DraftButtons({ form, draft, isStored }: DraftButtonsProps): ReactElement {
+export function DraftButtons({
+  draft,
+  uploads,
+  isStored,
+  savingAs,
+  onSave,
+}: DraftButtonsProps): ReactElement {
   const { t } = useTranslation('articles');
-  const goBack = useGoBack();
-  const { isSaved, savingAs, save } = draft;
+  const isSaved = draft.isSaved && uploads.pendingIds.length === 0;
   const restingState = isStored ? 'editor.saved' : 'editor.savesItself';
-
-  async function saveAndClose(): Promise<void> {
-    if (!(await save('draft'))) return;
-    showSuccess(t('editor.inDrafts'));
-    goBack();
-  }
+  useSaveOnLeaving(draft, uploads, savingAs === 'published');
 
   return (
     <>
-      <ConflictNotice form={form} />
       <Fact
         icon={isSaved ? 'cloud-done-outline' : 'cloud-upload-outline'}
         text={t(isSaved ? restingState : 'editor.unsaved')}
@@ -51,7 +66,7 @@ export function DraftButtons({ form, draft, isStored }: DraftButtonsProps): Reac
             label={t('editor.saveDraft')}
             busy={savingAs === 'draft'}
             disabled={savingAs !== undefined}
-            onPress={saveAndClose}
+            onPress={() => onSave('draft')}
           />
         </Stack>
         <Stack fill>
@@ -60,7 +75,7 @@ export function DraftButtons({ form, draft, isStored }: DraftButtonsProps): Reac
             label={t('editor.publish')}
             busy={savingAs === 'published'}
             disabled={savingAs !== undefined}
-            onPress={() => save('published')}
+            onPress={() => onSave('published')}
           />
         </Stack>
       </Row>

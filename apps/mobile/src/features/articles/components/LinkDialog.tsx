@@ -1,3 +1,4 @@
+import { tidy } from '@office/core/common';
 import { find } from 'linkifyjs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,19 +8,20 @@ import { Button, Dialog, isSafeLink } from '@/components';
 import { TextField, useCheckedForm } from '@/components/form';
 import { i18n } from '@/i18n';
 
+/** `#leave` points at a heading of the same text. */
+const isUsable = (address: string): boolean => isSafeLink(address) || /^#\S+$/.test(address);
+
 /** People leave out `https://` and `mailto:`. */
 function wholeAddress(typed: string): string {
-  const address = typed.trim();
-  return isSafeLink(address)
-    ? address
-    : (find(address, { defaultProtocol: 'https' })[0]?.href ?? '');
+  const address = tidy(typed);
+  return isUsable(address) ? address : (find(address, { defaultProtocol: 'https' })[0]?.href ?? '');
 }
 
 const Link = z.object({
   address: z
     .string()
     .overwrite(wholeAddress)
-    .refine(isSafeLink, { error: () => i18n.t('articles:link.unusable') }),
+    .refine(isUsable, { error: () => i18n.t('articles:link.unusable') }),
   label: z.string(),
 });
 

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Choice, confirmed, PagedList, SearchBox, Sheet } from '@/components';
-import { FormDialog, TextField, useCheckedForm } from '@/components/form';
+import { FormDialog, TextField, useEditor } from '@/components/form';
 import { useSearch } from '@/hooks/useSearch';
 
 import { useMergeTag, useRenameTag, useTags } from '../hooks/tags';
@@ -15,10 +15,13 @@ interface TagDialogProps {
 
 export function RenameTagDialog({ tag, onClose }: TagDialogProps): ReactElement {
   const { t } = useTranslation('articles');
-  const form = useCheckedForm({
+  const renameTag = useRenameTag();
+  const form = useEditor({
     schema: TagEdit,
     initial: { name: tag.name },
-    send: useRenameTag(tag.id).mutateAsync,
+    stored: tag,
+    valuesOf: ({ name }) => ({ name }),
+    edit: ({ name = tag.name, ...which }) => renameTag.mutateAsync({ ...which, name }),
     onDone: onClose,
   });
   return (

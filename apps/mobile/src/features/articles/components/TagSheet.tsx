@@ -3,10 +3,11 @@ import {
   includesTag,
   TAG_LIMIT,
   tagKey,
-  TagName,
+  TagNames,
   toggleTag,
   type Tag,
 } from '@office/core/articles';
+import { tidy } from '@office/core/common';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -37,12 +38,13 @@ export function TagSheet({
   const search = useSearch();
   const tags = useTags({ q: search.query });
   const isFull = names.length >= TAG_LIMIT;
-  const typed = creates && search.typed.trim() ? TagName.safeParse(search.typed) : undefined;
-  const existing = itemsOf(tags.data).find(({ name }) => tagKey(name) === tagKey(search.typed));
+  const typed = creates && tidy(search.typed) ? TagNames.safeParse([search.typed]) : undefined;
+  const listedAs = (typedName: string): string | undefined =>
+    itemsOf(tags.data).find(({ name }) => tagKey(name) === tagKey(typedName))?.name;
 
   function addTyped(): void {
     if (!typed?.data || isFull) return;
-    onChange(distinctTags([...names, existing?.name ?? typed.data]));
+    onChange(distinctTags([...names, ...typed.data.map((name) => listedAs(name) ?? name)]));
     search.setTyped('');
   }
 
@@ -85,12 +87,12 @@ export function TagSheet({
           {translateMessage(message)}
         </Text>
       ))}
-      {typed?.success && !existing && !isFull && (
+      {typed?.success && !listedAs(search.typed) && !isFull && (
         <Button
           compact
           kind="quiet"
           icon="add"
-          label={t('tags.add', { name: typed.data })}
+          label={t('tags.add', { name: typed.data.join(', '), count: typed.data.length })}
           onPress={addTyped}
         />
       )}

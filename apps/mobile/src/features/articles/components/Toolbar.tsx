@@ -62,7 +62,7 @@ export function Toolbar({ onFormat, onLink, onPicture, isUploading }: ToolbarPro
     formats('code', icon('code-slash'), (at) => toggleCode(at, sample)),
     formats('table', icon('grid-outline'), (at) => addBlock(at, t('samples.table'))),
     { name: 'link', face: icon('link'), onPress: onLink },
-    { name: 'picture', face: pictureFace, onPress: onPicture, writes: true, disabled: isUploading },
+    { name: 'picture', face: pictureFace, onPress: onPicture, writes: true },
   ];
 
   return (

@@ -2,6 +2,7 @@ import type {
   Article,
   ArticleEdit,
   ArticleFilter,
+  ArticleOverview,
   ArticleSummary,
   NewArticle,
 } from '@office/core/articles';
@@ -11,7 +12,7 @@ import { useEffect } from 'react';
 
 import { useOnline } from '@/api/connection';
 import type { PagedQuery } from '@/api/paging';
-import type { Mutation } from '@/api/queryClient';
+import { queryClient, type Mutation } from '@/api/queryClient';
 import { usePagedList } from '@/hooks/usePagedList';
 import { useSave } from '@/hooks/useSave';
 
@@ -26,6 +27,19 @@ export function useArticles(filter: ArticleFilter): PagedQuery<ArticleSummary> {
     fetchPage: (query) => articlesService.list({ query }),
     watches: [{ kind: 'article', countsOnly: false }, 'tag', 'comment'],
   });
+}
+
+export function useOverview(): ArticleOverview | undefined {
+  return useQuery({
+    queryKey: ['articles', 'overview'],
+    queryFn: () => articlesService.overview(),
+    meta: { watches: [{ kind: 'article', countsOnly: false }] },
+  }).data;
+}
+
+/** The latest that the server has said of an article, which a screen may not have drawn yet. */
+export function knownArticle(id: string): Article | undefined {
+  return queryClient.getQueryData(articleKey(id));
 }
 
 export function useArticle(id: string | undefined): UseQueryResult<Article> {
@@ -59,9 +73,9 @@ export function useAddPicture(): Mutation<{ id: string; body: PictureUpload }, S
   });
 }
 
-export function useConfirmArticle(): Mutation<string, Article> {
-  return useSave(articleKey, ['article', 'notice'], (id) =>
-    articlesService.confirm({ params: { id } }),
+export function useConfirmArticle(): Mutation<Pick<Article, 'id' | 'revision'>, Article> {
+  return useSave(articleKey, ['article', 'notice'], ({ id, revision }) =>
+    articlesService.confirm({ params: { id }, body: { revision } }),
   );
 }
 

@@ -1,22 +1,21 @@
 import type { Article, ArticleStatus } from '@office/core/articles';
-import { changedFields, isEmpty } from '@office/core/common';
-import { usePreventRemove } from '@react-navigation/native';
-import { onlineManager } from '@tanstack/react-query';
+import { isSame } from '@office/core/common';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { useWatch } from 'react-hook-form';
+import { useFormState, useWatch } from 'react-hook-form';
 
 import { useOnline } from '@/api/connection';
-import { confirmedDiscard } from '@/components/form';
-import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { failedWith, isUnanswered } from '@/api/failure';
+import { hideFailure } from '@/components';
 
 import type { ArticleEditor } from './editor';
 
 const PAUSE_MS = 1000;
+const LONGEST_PAUSE_MS = 30_000;
 
 export interface Draft {
   isSaved: boolean;
-  /** The status that a save by hand is giving the article. */
-  savingAs: ArticleStatus | undefined;
+  /** Whether a save has a chance: there is a connection, and no refusal or conflict. */
+  isDue: boolean;
   /** Saves as soon as no other save is under way. Gives the article if it was stored. */
   save: (status: ArticleStatus) => Promise<Article | undefined>;
 }
@@ -26,50 +25,48 @@ interface Order {
   settle: (article: Article | undefined) => void;
 }
 
-function isSameContent(one: object, other: object): boolean {
-  return isEmpty(changedFields(one, { ...other, status: undefined }));
+function isSameContent(one: object | undefined, other: object): boolean {
+  return isSame({ ...one, status: undefined }, { ...other, status: undefined });
 }
 
-/** While the article `isDraft`, saves it at each pause in typing and as its screen is left. */
-export function useDraft({ form, send }: ArticleEditor, isDraft: boolean): Draft {
-  const navigation = useAppNavigation();
+/** While the article `isDraft`, saves it at each pause in typing, and again if that fails. */
+export function useDraft({ form, saveAs }: ArticleEditor, isDraft: boolean): Draft {
   const online = useOnline();
   const values = useWatch({ control: form.control });
-  const [saved, setSaved] = useState<object>(values);
-  const [refused, setRefused] = useState<object>({});
-  const [order, setOrder] = useState<Order>();
+  const { defaultValues: storedValues } = useFormState({ control: form.control });
+  const [refused, setRefused] = useState<object>();
+  const [failures, setFailures] = useState(0);
+  const [[order], setOrders] = useState<Order[]>([]);
   const [isBusy, setBusy] = useState(false);
 
-  const isSaved = isSameContent(saved, values);
+  const isSaved = isSameContent(storedValues, values);
   // A refusal would only come again, and a conflict is for the writer to settle.
   const isDue = isDraft && !isSaved && online && !form.conflicts && !isSameContent(refused, values);
 
   const saveNow = useEffectEvent(async () => {
     setBusy(true);
-    form.setValue('status', order?.status ?? 'draft');
+    const status = order?.status ?? 'draft';
+    form.setValue('status', status);
     // Submitting moves the focus to a field in error, which only a save by hand may do.
-    const article = order || (await form.trigger()) ? await send() : undefined;
-    if (article) setSaved(values);
-    else if (!order && onlineManager.isOnline()) setRefused(values);
-    if (order) setOrder(undefined);
+    const { article, failure } = order || (await form.trigger()) ? await saveAs(status) : {};
+    const mayPass = !article && (isUnanswered(failure) || failedWith(failure, 'busy', 'too_many'));
+    setFailures(mayPass ? failures + 1 : 0);
+    if (!order && mayPass) hideFailure();
+    if (!order && !mayPass && !article) setRefused(values);
+    setOrders((orders) => orders.filter((each) => each !== order));
     order?.settle(article);
     setBusy(false);
   });
 
   useEffect(() => {
     if (isBusy || !(order || isDue)) return;
-    const timer = setTimeout(() => void saveNow(), order ? 0 : PAUSE_MS);
+    const pause = order ? 0 : Math.min(PAUSE_MS * 2 ** failures, LONGEST_PAUSE_MS);
+    const timer = setTimeout(() => void saveNow(), pause);
     return () => clearTimeout(timer);
-  }, [isBusy, order, isDue, values]);
+  }, [isBusy, order, isDue, failures, values]);
 
-  const save: Draft['save'] = (status) => new Promise((settle) => setOrder({ status, settle }));
+  const save: Draft['save'] = (status) =>
+    new Promise((settle) => setOrders((orders) => [...orders, { status, settle }]));
 
-  usePreventRemove(isDraft && !isSaved && !order, ({ data }) => {
-    void (async () => {
-      const isKept = isDue && (await save('draft'));
-      if (isKept || (await confirmedDiscard(form))) navigation.dispatch(data.action);
-    })();
-  });
-
-  return { isSaved, savingAs: order?.status, save };
+  return { isSaved, isDue, save };
 }

@@ -1,20 +1,34 @@
-import { NewArticle, type Article, type ArticleFields } from '@office/core/articles';
+import {
+  NewArticle,
+  type Article,
+  type ArticleFields,
+  type ArticleStatus,
+} from '@office/core/articles';
+import { EVERYONE } from '@office/core/audiences';
+import { tidy } from '@office/core/common';
 import { useRef } from 'react';
 import { z } from 'zod';
 
 import { showSuccess } from '@/components';
-import { useEditor, type CheckedForm } from '@/components/form';
+import { NotSent, useEditor, type CheckedForm } from '@/components/form';
 import { i18n } from '@/i18n';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 
-import { useCreateArticle, useEditArticle } from './articles';
+import { articlesService } from '../services/articles';
+import { knownArticle, useCreateArticle, useEditArticle } from './articles';
 
-export type ArticleValues = Required<ArticleFields>;
+export type ArticleValues = Required<ArticleFields> & { askAgain: boolean };
+
+/** The article if it was stored, or the failure if a request was made in vain. */
+interface Outcome {
+  article?: Article;
+  failure?: unknown;
+}
 
 export interface ArticleEditor {
   form: CheckedForm<ArticleValues>;
-  /** Submits the form, and gives the article if it was stored. */
-  send: () => Promise<Article | undefined>;
+  /** Submits the form, to keep a draft or to publish. */
+  saveAs: (status: ArticleStatus) => Promise<Outcome>;
 }
 
 const BLANK: ArticleValues = {
@@ -24,21 +38,36 @@ const BLANK: ArticleValues = {
   status: 'draft',
   tags: [],
   pinned: false,
+  audience: EVERYONE,
   departmentIds: [],
   mustRead: false,
+  askAgain: false,
 };
 
 const standInTitle = (): string => i18n.t('articles:editor.untitled');
 
 /** A draft is saved before it has a title, under one that the form never shows. */
 function titled<Values extends { title?: string }>(values: Values): Values {
-  return values.title?.trim() === '' ? { ...values, title: standInTitle() } : values;
+  return values.title !== undefined && tidy(values.title) === ''
+    ? { ...values, title: standInTitle() }
+    : values;
 }
 
 function valuesOf(article: Article): ArticleValues {
-  const { type, body, status, tags, pinned, departmentIds, mustRead } = article;
+  const { type, body, status, tags, pinned, audience, departmentIds, mustRead } = article;
   const title = status === 'draft' && article.title === standInTitle() ? '' : article.title;
-  return { title, type, body, status, tags, pinned, departmentIds, mustRead };
+  return {
+    title,
+    type,
+    body,
+    status,
+    tags,
+    pinned,
+    audience,
+    departmentIds,
+    mustRead,
+    askAgain: false,
+  };
 }
 
 const FormValues = z.preprocess(
@@ -51,7 +80,12 @@ export function useArticleEditor(stored: Article | undefined): ArticleEditor {
   const navigation = useAppNavigation();
   const createArticle = useCreateArticle();
   const editArticle = useEditArticle();
-  const outcome = useRef<Article>(undefined);
+  const attempt = useRef<Outcome & { status?: ArticleStatus }>({});
+
+  function noteFailure(failure: unknown): never {
+    attempt.current.failure = failure;
+    throw failure;
+  }
 
   const form = useEditor({
     schema: FormValues,
@@ -59,22 +93,34 @@ export function useArticleEditor(stored: Article | undefined): ArticleEditor {
     unsentKey: `article:${stored?.id ?? 'new'}`,
     stored,
     valuesOf,
-    create: (values) => createArticle.mutateAsync(titled(values)),
-    edit: (changes) => editArticle.mutateAsync(titled(changes)),
+    create: (values) => createArticle.mutateAsync(titled(values)).catch(noteFailure),
+    find: (id) => articlesService.get({ params: { id } }),
+    staysOpenOn: () => true,
+    async edit(changes) {
+      // Saving a draft must neither change nor unpublish what has been published meanwhile.
+      const isPublished = knownArticle(changes.id)?.status === 'published';
+      if (isPublished && attempt.current.status === 'draft') throw new NotSent();
+      return editArticle.mutateAsync(titled(changes)).catch(noteFailure);
+    },
     onDone(article) {
-      const { id, status } = article;
-      outcome.current = article;
+      const { id, status, can } = article;
+      attempt.current.article = article;
       if (status === 'draft') return navigation.setParams({ id });
       if (stored?.status !== 'published') showSuccess(i18n.t('articles:editor.published'));
-      if (navigation.isFocused()) navigation.popTo('Article', { id });
+      if (can.edit) return navigation.popTo('Article', { id });
+      showSuccess(i18n.t('articles:editor.shutOut'));
+      navigation.popTo('Tabs', { screen: 'Articles' });
     },
   });
 
-  async function send(): Promise<Article | undefined> {
-    outcome.current = undefined;
+  async function saveAs(status: ArticleStatus): Promise<Outcome> {
+    const outcome: typeof attempt.current = { status };
+    attempt.current = outcome;
+    form.setValue('status', status);
     await form.submit();
-    return outcome.current;
+    attempt.current = {};
+    return outcome;
   }
 
-  return { form, send };
+  return { form, saveAs };
 }

@@ -16,9 +16,9 @@ export function useTags(filter: Pick<TagQuery, 'q' | 'counted'>): PagedQuery<Tag
   });
 }
 
-export function useRenameTag(id: string): Mutation<TagEdit, Tag> {
+export function useRenameTag(): Mutation<TagEdit & { id: string }, Tag> {
   return useMutation({
-    mutationFn: (body) => tagsService.rename({ params: { id }, body }),
+    mutationFn: ({ id, ...body }) => tagsService.rename({ params: { id }, body }),
     meta: { changes: ['tag'] },
   });
 }

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
+import { failedWith } from '@/api/failure';
 import { NotLoaded } from '@/components';
 import { StackScreen } from '@/components/screen';
 import type { ScreenProps } from '@/navigation/routes';
@@ -22,7 +23,7 @@ export function ArticleEditorScreen({ route }: ScreenProps<'NewArticle'>): React
           <NotLoaded query={query} />
         </StackScreen>
       ) : (
-        <ArticleForm stored={stored} />
+        <ArticleForm stored={stored} isGone={failedWith(query.error, 'not_found')} />
       )}
     </ForEditors>
   );

@@ -1,19 +1,27 @@
 import { articleThread, type Article } from '@office/core/articles';
-import type { ReactElement } from 'react';
+import { subjectPath } from '@office/core/subjects';
+import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useSession } from '@/api/session';
 import { Avatar, nameOf, Row, Text } from '@/components';
+import type { Handbook } from '@/components/markdown';
 import { DetailTitle, LoadedScreen } from '@/components/screen';
+import { AudienceLine, copy } from '@/features/organization';
 import { ThreadScreen } from '@/features/threads';
 import { formatDayAndTime } from '@/i18n/dates';
-import type { ScreenProps } from '@/navigation/routes';
+import type { ArticleRoutes, ScreenProps } from '@/navigation/routes';
 import { layout } from '@/theme';
 
 import { ArticleActions } from '../components/ArticleActions';
 import { ArticleBody } from '../components/ArticleBody';
 import { ArticlePills, TagLine } from '../components/ArticleLabels';
-import { ConfirmationPanel, ConfirmationsRow } from '../components/ConfirmationPanel';
+import {
+  ChangesSinceConfirming,
+  ConfirmationPanel,
+  ConfirmationsRow,
+} from '../components/ConfirmationPanel';
 import { useArticle, useMarkRead } from '../hooks/articles';
 
 function Byline({ article }: { article: Article }): ReactElement {
@@ -33,8 +41,20 @@ function Byline({ article }: { article: Article }): ReactElement {
   );
 }
 
-function ArticleDetail({ article, entry }: { article: Article; entry?: string }): ReactElement {
+function useHandbook(id: string, openAt: string | undefined): Handbook {
+  const server = useSession((session) => session.server);
+  return useMemo(() => {
+    const address = `${server}${subjectPath({ kind: 'article', id })}`;
+    const linkTo = (anchor: string): string => `${address}?heading=${encodeURIComponent(anchor)}`;
+    return { openAt, linkTo, onCopyLink: copy };
+  }, [server, id, openAt]);
+}
+
+type ArticleDetailProps = { article: Article } & Omit<ArticleRoutes['Article'], 'id'>;
+
+function ArticleDetail({ article, entry, heading }: ArticleDetailProps): ReactElement {
   const { id, title, body, tags, can } = article;
+  const handbook = useHandbook(id, heading);
   useMarkRead(article);
   return (
     <ThreadScreen
@@ -48,8 +68,12 @@ function ArticleDetail({ article, entry }: { article: Article; entry?: string })
           <ArticlePills article={article} />
           <DetailTitle>{title}</DetailTitle>
           <Byline article={article} />
+          <AudienceLine audience={article.audience} on="page" />
           {can.seeConfirmations && <ConfirmationsRow id={id} />}
-          <ArticleBody articleId={id} body={body} />
+          {article.awaitsConfirmation && article.confirmedRevision !== null && (
+            <ChangesSinceConfirming article={article} />
+          )}
+          <ArticleBody articleId={id} body={body} handbook={handbook} />
           <TagLine tags={tags} />
           <ConfirmationPanel article={article} />
         </>
@@ -59,10 +83,10 @@ function ArticleDetail({ article, entry }: { article: Article; entry?: string })
 }
 
 export function ArticleScreen({ route }: ScreenProps<'Article'>): ReactElement {
-  const { id, entry } = route.params;
+  const { id, entry, heading } = route.params;
   return (
     <LoadedScreen query={useArticle(id)}>
-      {(article) => <ArticleDetail article={article} entry={entry} />}
+      {(article) => <ArticleDetail article={article} entry={entry} heading={heading} />}
     </LoadedScreen>
   );
 }

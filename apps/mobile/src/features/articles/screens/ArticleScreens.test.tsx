@@ -23,7 +23,9 @@ function offerPhoto() {
     resize: jest.fn(() => editing),
     renderAsync: async () => ({ width: 4000, height: 3000, saveAsync }),
   };
-  launchImageLibraryAsync.mockResolvedValue({ assets: [{ uri: 'file:///photo.jpg' }] });
+  launchImageLibraryAsync.mockResolvedValue({
+    assets: [{ uri: 'file:///photo.jpg', mimeType: 'image/jpeg' }],
+  });
   ImageManipulator.manipulate.mockReturnValue(editing);
   return editing;
 }

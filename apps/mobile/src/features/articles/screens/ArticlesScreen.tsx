@@ -1,8 +1,7 @@
-import type { ArticleStatus } from '@office/core/articles';
+import type { ArticleOverview, ArticleStatus } from '@office/core/articles';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { itemsOf } from '@/api/paging';
 import { FloatingAdd, IconButton, ListRow, PagedList, Segments } from '@/components';
 import { TabScreen } from '@/components/screen';
 import { useSearch } from '@/hooks/useSearch';
@@ -11,22 +10,20 @@ import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { ArticleCard } from '../components/ArticleCard';
 import { ArticleFilters, type Filters } from '../components/ArticleFilters';
 import { useIsEditor } from '../components/ForEditors';
-import { useArticles } from '../hooks/articles';
+import { useArticles, useOverview } from '../hooks/articles';
 
-const SHELVES: ArticleStatus[] = ['published', 'draft'];
+const STATUSES: ArticleStatus[] = ['published', 'draft'];
 
 /** Keeps what awaits my confirmation in sight, however far down the list it has gone. */
-function AwaitedRow(): ReactElement | null {
+function AwaitedRow({ toConfirmCount, nextToConfirm: next }: ArticleOverview): ReactElement | null {
   const { t } = useTranslation('articles');
   const navigation = useAppNavigation();
-  const awaited = itemsOf(useArticles({ toConfirm: true }).data);
-  const [next] = awaited;
   if (!next) return null;
   return (
     <ListRow
       tone="toDo"
       lead="alert-circle"
-      title={t('confirming.awaited', { count: awaited.length })}
+      title={t('confirming.awaited', { count: toConfirmCount })}
       detail={next.title}
       onPress={() => navigation.navigate('Article', { id: next.id })}
     />
@@ -40,9 +37,13 @@ export function ArticlesScreen(): ReactElement {
   const search = useSearch();
   const [filters, setFilters] = useState<Filters>({ tag: [] });
   const [chosenStatus, setChosenStatus] = useState<ArticleStatus>('published');
-  const status = isEditor ? chosenStatus : 'published';
+  const overview = useOverview();
+  // Someone who is no editor may still hold drafts, to read or to delete.
+  const hasDrafts = isEditor || Boolean(overview?.draftCount);
+  const status = hasDrafts ? chosenStatus : 'published';
   const articles = useArticles({ ...filters, status, q: search.query });
-  const isNarrowed = Boolean(search.query || filters.type) || filters.tag.length > 0;
+  const isNarrowed =
+    Boolean(search.query || filters.type || filters.forMyDepartment) || filters.tag.length > 0;
   const emptyList = isEditor ? status : 'reader';
   const empty = isNarrowed ? 'search' : emptyList;
 
@@ -63,15 +64,15 @@ export function ArticlesScreen(): ReactElement {
         query={articles}
         header={
           <>
-            {isEditor && (
+            {hasDrafts && (
               <Segments
-                options={SHELVES.map((value) => ({ value, label: t(`shelves.${value}`) }))}
+                options={STATUSES.map((value) => ({ value, label: t(`statuses.${value}`) }))}
                 value={status}
                 onChange={setChosenStatus}
               />
             )}
             <ArticleFilters search={search} filters={filters} onChange={setFilters} />
-            {status === 'published' && !isNarrowed && <AwaitedRow />}
+            {status === 'published' && !isNarrowed && overview && <AwaitedRow {...overview} />}
           </>
         }
         renderItem={(article) => <ArticleCard article={article} query={search.query} />}

@@ -4,8 +4,10 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
+  Banner,
   Button,
   Card,
+  confirmed as isConfirmed,
   Loaded,
   NothingHere,
   ProgressBar,
@@ -22,7 +24,7 @@ import type { ScreenProps } from '@/navigation/routes';
 import { layout } from '@/theme';
 
 import { ReadersSheet, type ReaderGroup } from '../components/ReadersSheet';
-import { useArticle } from '../hooks/articles';
+import { useArticle, useEditArticle } from '../hooks/articles';
 import { useConfirmations, useRemind } from '../hooks/confirmations';
 
 interface TallyProps {
@@ -67,6 +69,35 @@ function Total({ id, confirmations, onOpen }: TallyProps & { id: string }): Reac
         )}
       </Stack>
     </Card>
+  );
+}
+
+/** For a change that was saved without asking again, and turns out to matter. */
+function OutdatedBanner({ id, count }: { id: string; count: number }): ReactElement {
+  const { t } = useTranslation('articles');
+  const editArticle = useEditArticle();
+
+  async function askAgain(): Promise<void> {
+    const question = {
+      title: t('askingAgain.title'),
+      message: t('askingAgain.message', { count }),
+    };
+    if (await isConfirmed({ ...question, action: t('askingAgain.action') })) {
+      editArticle.mutate({ id, askAgain: true });
+    }
+  }
+
+  return (
+    <Banner tone="info" icon="time-outline" message={t('confirmations.outdated', { count })}>
+      <Button
+        compact
+        writes
+        kind="link"
+        label={t('askingAgain.action')}
+        busy={editArticle.isPending}
+        onPress={askAgain}
+      />
+    </Banner>
   );
 }
 
@@ -116,6 +147,9 @@ export function ConfirmationsScreen({ route }: ScreenProps<'Confirmations'>): Re
                   {article?.title}
                 </Text>
                 <Total id={id} confirmations={confirmations} onOpen={setGroup} />
+                {confirmations.outdated > 0 && (
+                  <OutdatedBanner id={id} count={confirmations.outdated} />
+                )}
                 <ByDepartment confirmations={confirmations} onOpen={setGroup} />
               </>
             )

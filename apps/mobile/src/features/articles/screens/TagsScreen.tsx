@@ -2,6 +2,7 @@ import type { Tag } from '@office/core/articles';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { itemsOf } from '@/api/paging';
 import {
   ActionMenu,
   confirmed,
@@ -61,7 +62,12 @@ export function TagsScreen(): ReactElement {
           )}
           empty={{ icon: 'pricetags-outline', title: t('tags.none'), hint: t('tags.noneHint') }}
         />
-        {renaming && <RenameTagDialog tag={renaming} onClose={() => setRenaming(undefined)} />}
+        {renaming && (
+          <RenameTagDialog
+            tag={itemsOf(tags.data).find(({ id }) => id === renaming.id) ?? renaming}
+            onClose={() => setRenaming(undefined)}
+          />
+        )}
         {merging && <MergeTagSheet tag={merging} onClose={() => setMerging(undefined)} />}
       </StackScreen>
     </ForEditors>

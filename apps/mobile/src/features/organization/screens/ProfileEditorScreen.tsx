@@ -24,7 +24,7 @@ import { useEditProfile, useSetPhoto } from '../hooks/members';
 import { valuesOfProfile, type ProfileValues } from '../profileValues';
 
 const PHOTO_SIZE = 80;
-const PHOTO_SHAPE = { side: 320, square: true };
+const PHOTO_SHAPE = { width: 320, square: true };
 
 interface PhotoFieldProps {
   form: CheckedForm<ProfileValues>;
