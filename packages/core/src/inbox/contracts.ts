@@ -32,8 +32,9 @@ export type InboxQuery = z.infer<typeof InboxQuery>;
 
 export const Unread = z.object({
   count: z.int(),
-  /** What the counted notices are about. A change to one of these can make its notices vanish. */
+  /** What the counted notices are about. Losing one of these makes its notices vanish. */
   subjects: z.array(z.object({ kind: SubjectKind, id: Id })),
+  newestAt: Instant.nullable(),
 });
 export type Unread = z.infer<typeof Unread>;
 

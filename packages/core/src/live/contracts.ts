@@ -9,8 +9,11 @@ export const ChangeKind = z.enum([
   'roomBookings',
   'board',
   'task',
+  // A task that is or was mine. My schedule and reminders need not hear of a whole board's.
+  'myTask',
   'activity',
   'article',
+  'articleReading',
   'tag',
   'topic',
   'topicReading',

@@ -2,10 +2,21 @@ import { hasStarted, signupState, type ActivityDetail } from '@office/core/activ
 
 import type { MemberContext } from '../../http/context';
 import { conflict } from '../../http/refusal';
-import { publishCount } from '../live';
+import { publishChange, publishCount } from '../live';
 import { getActivity, lockActivity } from './getActivity';
 import { fillSeats, joinWaitingList, withdraw } from './seats';
 import { activitySubject } from './subject';
+
+/** To colleagues it is a mere count, unless the activity has become full or has a seat again. */
+async function publishSignup(context: MemberContext, was: ActivityDetail): Promise<ActivityDetail> {
+  const activity = await getActivity(context, was.id);
+  if (signupState(was, context.now) === signupState(activity, context.now)) {
+    publishCount(context, activitySubject.audienceOf(activity), { kind: 'activity', id: was.id });
+  } else {
+    publishChange(context, activitySubject, activity);
+  }
+  return activity;
+}
 
 /** Everyone joins the line. Nobody is in it while a seat is free, so they are then seated at once. */
 export async function signUp(
@@ -26,8 +37,7 @@ export async function signUp(
   }
   db.enqueue(joinWaitingList(db, { activityId: id, memberId: caller.memberId, now }));
   await fillSeats(context, [activity]);
-  publishCount(context, activitySubject.audienceOf(activity), { kind: 'activity', id });
-  return getActivity(context, id);
+  return publishSignup(context, activity);
 }
 
 export async function cancelSignup(context: MemberContext, id: string): Promise<ActivityDetail> {
@@ -37,6 +47,5 @@ export async function cancelSignup(context: MemberContext, id: string): Promise<
     throw conflict('closed', 'This activity has started, so your sign-up can’t be cancelled.');
   }
   await withdraw(context, [id], [context.caller.memberId]);
-  publishCount(context, activitySubject.audienceOf(activity), { kind: 'activity', id });
-  return getActivity(context, id);
+  return publishSignup(context, activity);
 }

@@ -2,7 +2,7 @@ import type { BoardOutline } from '@office/core/boards';
 import { changedFields } from '@office/core/common';
 
 import type { MemberContext } from '../../http/context';
-import { publishChange } from '../live';
+import { publishChange, publishToMembers } from '../live';
 import { adjustCounts } from './counts';
 import { eventsOf, recordHistory } from './history';
 import { notifyOfChanges } from './notices';
@@ -44,6 +44,10 @@ export async function followUp(
   const [only, ...others] = changes;
   if (only && others.length === 0) publishChange(context, taskSubject, { ...only.after, board });
   else publishChange(context, boardSubject, board);
+  const ownerIds = changes.flatMap(({ before, after }) =>
+    [before, after].flatMap(({ assigneeId }) => assigneeId ?? []),
+  );
+  if (only) publishToMembers(context.db, ownerIds, { kind: 'myTask', id: only.after.id });
   await notifyOfChanges(context, board, changes);
 }
 

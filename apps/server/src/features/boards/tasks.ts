@@ -7,7 +7,7 @@ import { eq } from 'drizzle-orm';
 import type { MemberContext } from '../../http/context';
 import { createOnce } from '../../http/writes';
 import { deleteSubjects } from '../deletion';
-import { publishChange, publishDeletion } from '../live';
+import { publishChange, publishDeletion, publishToMembers } from '../live';
 import { notify } from '../notices';
 import { doneAtIn, findEnd, keyIn, type Gap } from './cardOrder';
 import { adjustCounts } from './counts';
@@ -89,6 +89,7 @@ export async function createTask(
   adjustCounts(context, boardId, [], [task]);
   publishChange(context, taskSubject, task);
   if (assigneeId) {
+    publishToMembers(db, [assigneeId], { kind: 'myTask', id });
     await notify(context, [assigneeId], {
       kind: 'task_assigned',
       subjectKind: 'task',

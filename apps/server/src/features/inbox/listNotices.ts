@@ -19,7 +19,10 @@ const isUnread = isNull(notices.readAt);
 /** The statements that read a member's notices, about any of the subjects. */
 export interface Inbox {
   selectNotices: PreparedList<Viewer, Notice>;
-  selectUnreadSubjects: (db: Db, viewer: Viewer) => Promise<Unread['subjects']>;
+  selectUnreadSubjects: (
+    db: Db,
+    viewer: Viewer,
+  ) => Promise<(Unread['subjects'][number] & Pick<Notice, 'createdAt'>)[]>;
 }
 
 export function inboxOf(subjects: Subject[]): Inbox {
@@ -46,7 +49,7 @@ export function inboxOf(subjects: Subject[]): Inbox {
 
   const selectUnreadSubjects = prepared((db, viewer: Slots<Viewer>) =>
     db
-      .select({ kind: notices.subjectKind, id: notices.subjectId })
+      .select({ kind: notices.subjectKind, id: notices.subjectId, createdAt: notices.createdAt })
       .from(notices)
       .where(and(visibleNotice(subjects, viewer), isUnread))
       .orderBy(...newestFirst.order)
@@ -70,8 +73,9 @@ export async function countUnread(
   { db, caller }: MemberContext,
   { selectUnreadSubjects }: Inbox,
 ): Promise<Unread> {
-  const subjects = await selectUnreadSubjects(db, caller);
-  return { count: subjects.length, subjects };
+  const rows = await selectUnreadSubjects(db, caller);
+  const subjects = rows.map(({ kind, id }) => ({ kind, id }));
+  return { count: rows.length, subjects, newestAt: rows[0]?.createdAt ?? null };
 }
 
 export async function markNoticeRead(

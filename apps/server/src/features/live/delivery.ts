@@ -22,8 +22,13 @@ export interface Delivery {
   origin: Origin | null;
 }
 
-/** A topic's posts and notices are paced with the topic, and a board's tasks with the board. */
-const thingOf = ({ id, parentId }: Change): string => parentId ?? id;
+/**
+ * A topic's posts and notices are paced with the topic, and a board's tasks with the board. Counts
+ * go by themselves, so that a rush of sign-ups does not hold back word of a cancellation.
+ */
+function thingOf({ id, parentId = id, countsOnly }: Change): string {
+  return countsOnly ? `counts ${parentId}` : parentId;
+}
 
 function eventsBySubscriber(deliveries: Delivery[]): Map<Subscriber, LiveEvent[]> {
   const merged = new Map<Subscriber, Merged>();

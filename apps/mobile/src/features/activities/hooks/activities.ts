@@ -22,7 +22,11 @@ export function useActivities(view: ActivityView, q = ''): PagedQuery<Activity> 
     key: ['activities', 'list', view],
     filter: { q },
     fetchPage: (query) => activitiesService.list({ query: { view, ...query } }),
-    watches: ['activity', PEOPLE_SHOWN],
+    // Those that wait for my feedback show no count.
+    watches: [
+      view === 'unrated' ? { kind: 'activity', countsOnly: false } : 'activity',
+      PEOPLE_SHOWN,
+    ],
   });
 }
 

@@ -1,10 +1,13 @@
 import type { Notice, Unread } from '@office/core/inbox';
 import { SubjectKind } from '@office/core/subjects';
 import { useMutation, useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
 
+import { useInForeground } from '@/api/connection';
 import type { PagedQuery } from '@/api/paging';
 import { queryClient, type Mutation } from '@/api/queryClient';
 import type { ChangePattern } from '@/api/watches';
+import { markNoticesSeen } from '@/features/reminders';
 import { usePagedList } from '@/hooks/usePagedList';
 
 import { inboxService } from '../services/inbox';
@@ -31,6 +34,10 @@ export function useUnreadCount(): number {
     queryFn: () => inboxService.unread(),
     meta: { watches: ['notice', ...boards] },
   });
+  const seenAt = useInForeground() && data?.newestAt;
+  useEffect(() => {
+    if (seenAt) void markNoticesSeen(seenAt);
+  }, [seenAt]);
   return data?.count ?? 0;
 }
 

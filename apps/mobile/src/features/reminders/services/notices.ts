@@ -1,3 +1,4 @@
+import type { Instant } from '@office/core/common';
 import { noticePath, noticeTitle } from '@office/core/inbox';
 
 import { queryClient } from '@/api/queryClient';
@@ -12,6 +13,11 @@ import { sources } from './sources';
 const known = storageArea('notices');
 
 export const forgetNotices = known.clear;
+
+/** Notices that the bell has shown are not announced when the app goes out of sight. */
+export async function markNoticesSeen(newestAt: Instant): Promise<void> {
+  if (newestAt > ((await known.read('newest')) ?? '')) await known.write('newest', newestAt);
+}
 
 /** Raises a notification for each unread notice that is new to the device, unless the bell is seen. */
 export async function announceNotices({ bellInSight }: { bellInSight: boolean }): Promise<void> {

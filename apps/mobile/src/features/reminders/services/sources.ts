@@ -3,7 +3,7 @@ import type { TimeRange } from '@office/core/common';
 import { inboxApi } from '@office/core/inbox';
 import { isFullMonth, reminderRanges, scheduleApi, type ScheduleItem } from '@office/core/schedule';
 import { settingsApi } from '@office/core/settings';
-import { queryOptions } from '@tanstack/react-query';
+import { focusManager, queryOptions } from '@tanstack/react-query';
 
 import { serviceFor } from '@/api/service';
 import { deviceZone, localDateOf } from '@/i18n/dates';
@@ -33,9 +33,12 @@ export const sources = {
   }),
   items: queryOptions({
     queryKey: ['reminders', 'items'],
-    async queryFn() {
+    async queryFn({ client, queryKey }): Promise<ScheduleItem[]> {
       const now = new Date().toISOString();
       const { month, year } = reminderRanges(now);
+      const last = client.getQueryData<ScheduleItem[]>(queryKey);
+      // A calendar that was sparse most likely still is, and then needs the year anyway.
+      if (last && !isFullMonth(last, now, deviceZone)) return loadItems(year);
       const items = await loadItems(month);
       return isFullMonth(items, now, deviceZone) ? items : loadItems(year);
     },
@@ -47,13 +50,15 @@ export const sources = {
       const dueFrom = localDateOf(new Date().toISOString());
       return (await service.tasks({ query: { dueFrom, done: false, limit: TASK_LIMIT } })).items;
     },
-    meta: { watches: ['task', 'board'] },
+    meta: { watches: ['myTask', 'board'] },
   }),
   notices: queryOptions({
     queryKey: ['reminders', 'notices'],
     async queryFn() {
       return (await service.notices({ query: { unread: true, limit: NOTICE_LIMIT } })).items;
     },
+    // While the bell is in sight, nothing is announced.
+    enabled: () => !focusManager.isFocused(),
     meta: { watches: ['notice'] },
   }),
 };

@@ -22,7 +22,7 @@ export function tasksDueIn({
     queryKey: ['schedule', 'dueTasks', dueFrom, dueTo],
     queryFn: () =>
       everyItem((page) => sourcesService.dueTasks({ query: { ...page, dueFrom, dueTo } })),
-    meta: { watches: ['task', 'board'] },
+    meta: { watches: ['myTask', 'board'] },
   };
 }
 
