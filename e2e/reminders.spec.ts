@@ -92,3 +92,38 @@ test('a reminder fires once across tabs, and opens its item', async ({ open, com
   await expect(text(notified, 'Bring the figures')).toBeVisible();
   expect((await shown()).flat()).toHaveLength(1);
 });
+
+test('a browser without notifications keeps every reminder on the page, and asks for nothing', async ({
+  open,
+  company,
+}) => {
+  const startAt = shiftInstant(new Date().toISOString(), 10 * MINUTE);
+  for (const title of ['Audit', 'Budget', 'Call']) {
+    await company.admin.post('/schedule', {
+      title,
+      startAt,
+      endAt: shiftInstant(startAt, HOUR),
+      reminderMinutes: 5,
+    });
+  }
+  const page = await open(company.admin, 'about:blank');
+  await page.clock.install();
+  await page.addInitScript(() => delete window.Notification);
+  await page.goto('/settings');
+  await expect(text(page, /^This browser has no notifications/)).toBeVisible();
+  await expect
+    .poll(() =>
+      page.evaluate(() =>
+        Object.keys(localStorage)
+          .join()
+          .match(/"reminders"/g),
+      ),
+    )
+    .toHaveLength(4);
+
+  await page.clock.fastForward(6 * MINUTE);
+  await page.clock.fastForward(MINUTE);
+  await button(page, 'Put away Audit').click();
+  await expect(page.getByRole('button', { name: /^Put away/ })).toHaveCount(2);
+  await expectAccessible(page);
+});

@@ -6,7 +6,8 @@ import { healthRoutes } from './features/health';
 import { inboxRoutes } from './features/inbox';
 import { offboardingRoutes } from './features/offboarding';
 import { organizationRoutes } from './features/organization';
-import { scheduleRoutes } from './features/schedule';
+import { roomRoutes } from './features/rooms';
+import { itemBooker, scheduleRoutes } from './features/schedule';
 import { settingsRoutes } from './features/settings';
 import { sharingRoutes } from './features/sharing';
 import { threadRoutes } from './features/threads';
@@ -19,6 +20,7 @@ export const featureRoutes: Route[] = [
   ...authRoutes,
   ...organizationRoutes(subjects),
   ...scheduleRoutes,
+  ...roomRoutes([itemBooker]),
   ...boardRoutes,
   ...activityRoutes,
   ...articleRoutes,

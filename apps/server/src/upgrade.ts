@@ -5,12 +5,14 @@ import { activityRebuilds } from './features/activities';
 import { articleRebuilds } from './features/articles';
 import { boardRebuilds } from './features/boards';
 import { organizationRebuilds } from './features/organization';
+import { roomRebuilds } from './features/rooms';
 import { scheduleRebuilds } from './features/schedule';
 import { topicRebuilds } from './features/topics';
 
 /** They run in this order, after all migrations. */
 export const rebuilds: Rebuild[] = [
   ...organizationRebuilds,
+  ...roomRebuilds,
   ...scheduleRebuilds,
   ...boardRebuilds,
   ...activityRebuilds,

@@ -50,15 +50,22 @@ export async function buildWorld(server) {
     endAt: shiftInstant(server.now, (from + 1) * HOUR),
   });
   const participantIds = Object.values(colleagues).map(({ id }) => id);
+  await make('room', '/rooms', { name: 'Room' }, admin);
   const series = await make('item', '/schedule', {
     title: 'Meeting',
     ...hour(48),
     participantIds,
+    roomId: ids.room,
     repeatRule: 'weekly',
   });
   const one = `occurrence=${series.startAt.slice(0, 10)}&extent=one`;
   ids.occurrence = (await owner.patch(`/schedule/${ids.item}?${one}`, { title: 'Just once' })).id;
-  await make('privateItem', '/schedule', { title: 'Dentist', ...hour(50) });
+  await make('itemComment', `/schedule/${ids.item}/comments`, { text: 'Agenda' });
+  const { items: booked } = await owner.get(
+    `/room-bookings?from=${series.startAt}&to=${series.endAt}`,
+  );
+  ids.booking = booked[0].bookingId;
+  await make('privateItem', '/schedule', { title: 'Dentist', ...hour(50), roomId: ids.room });
 
   const { columns } = await make('board', '/boards', { name: 'Shared', kind: 'team' });
   [ids.column, , ids.doneColumn] = columns.map(({ id }) => id);

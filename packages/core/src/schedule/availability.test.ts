@@ -37,6 +37,21 @@ it.each([
   expect(presenceAt(diaryIn('UTC', [onFriday(10)]), onFriday(hour))).toBe(presence);
 });
 
+it.each([
+  [4, 'free'],
+  [6, 'offHours'],
+  [12, 'free'],
+  [23, 'offHours'],
+])('finds a night worker with a short Friday, %d hours into it, %s', (hour, presence) => {
+  const nights = {
+    days: [4, 5],
+    start: '22:00',
+    end: '06:00',
+    otherHours: [{ day: 5, start: '12:00', end: '14:00' }],
+  };
+  expect(presenceAt({ ...diaryIn('UTC'), workingHours: nights }, onFriday(hour))).toBe(presence);
+});
+
 it('offers only times at which everyone is free', () => {
   const meeting = fc
     .tuple(fc.nat(7 * 24 * 60), fc.integer({ min: 5, max: 600 }))

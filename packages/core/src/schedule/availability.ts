@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { AUDIENCE_LIMIT } from '../audiences';
 import {
   DAY,
   Id,
@@ -7,21 +8,38 @@ import {
   Instant,
   instantAt,
   MINUTE,
+  PlainDate,
   shiftDate,
   shiftInstant,
   TimeRange,
+  TimeZone,
+  wholeNumber,
+  type FieldErrors,
 } from '../common';
-import { Person, type Member } from '../organization';
+import { MemberQuery, Person, WorkingHours, type Member } from '../organization';
 import { eachDate, weekdayOf } from './calendar';
 import { attends, PARTICIPANT_LIMIT, type ScheduleItem } from './item';
-import { occurrencesIn, type Series } from './repeats';
-import { byStart, datesOf, overlaps, roundUp, spanFrom, wholeDays, type Span } from './spans';
+import { timesIn, type Occurrence, type Series } from './repeats';
+import { byStart, datesOf, durationOf, overlaps, roundUp, spanFrom, type Span } from './spans';
 
 export const SLOT_SEARCH_DAYS = 14;
 const SLOTS_OFFERED = 4;
 const SLOT_GRID = 15 * MINUTE;
 const SLOT_SPACING = 60 * MINUTE;
 export const AVAILABILITY_LIMIT = 100;
+/** The most occurrences that the server works out for one request. */
+export const OCCURRENCE_LIMIT = 20_000;
+
+/** The most people for whom a time is looked for: an owner and a full list of participants. */
+export const COMPARED_LIMIT = PARTICIPANT_LIMIT + 1;
+
+/** Refuses a request by the counts of its items' occurrences, before any is worked out. */
+export function occurrenceErrors(counts: number[], limit = OCCURRENCE_LIMIT): FieldErrors {
+  const total = counts.reduce((sum, count) => sum + count, 0);
+  return total > limit
+    ? { to: `This holds more than ${limit} occurrences. Ask for fewer days or people.` }
+    : {};
+}
 
 const Times = z.object({ startAt: Instant, endAt: Instant });
 
@@ -37,9 +55,32 @@ export type AvailabilityQuery = z.infer<typeof AvailabilityQuery>;
 export const Availability = z.object({ memberId: Id, busy: z.array(Times) });
 export type Availability = z.infer<typeof Availability>;
 
+export const TeamQuery = TimeRange.safeExtend(MemberQuery.shape);
+export type TeamQuery = z.infer<typeof TeamQuery>;
+
+export const BusyTime = Times.extend({
+  away: z.boolean().optional(),
+  /** Only for those who see the item. `occurrence` is its date in a series. */
+  item: z.object({ id: Id, title: z.string(), occurrence: PlainDate.optional() }).optional(),
+});
+export type BusyTime = z.infer<typeof BusyTime>;
+
+export const TeamRow = z.object({
+  member: Person,
+  timeZone: z.string(),
+  workingHours: WorkingHours,
+  busy: z.array(BusyTime),
+});
+export type TeamRow = z.infer<typeof TeamRow>;
+
 /** A time at which the caller would like to meet these colleagues. */
 export const ProposedTime = TimeRange.safeExtend({
   participantIds: idList(PARTICIPANT_LIMIT),
+  departmentIds: idList(AUDIENCE_LIMIT).optional(),
+  /** A time is offered only if one of these is free then, and with the first of them that is. */
+  roomIds: z.array(Id).max(AUDIENCE_LIMIT).optional(),
+  /** For a series that keeps to these weekdays, from 1 for Monday, in its zone. */
+  weekdays: z.object({ days: z.array(wholeNumber(1, 7)).max(7), timeZone: TimeZone }).optional(),
   /** The caller's own item that is being moved, and so is in nobody's way. */
   itemId: Id.optional(),
 });
@@ -51,7 +92,7 @@ export type Presence = z.infer<typeof Presence>;
 export const TimeCheck = z.object({
   people: z.array(z.object({ member: Person, timeZone: z.string(), presence: Presence })),
   /** The next times of the same length at which everyone is free and at work. */
-  slots: z.array(Times),
+  slots: z.array(Times.extend({ roomId: Id.optional() })),
 });
 export type TimeCheck = z.infer<typeof TimeCheck>;
 
@@ -62,30 +103,32 @@ export interface Diary extends Pick<Member, 'timeZone' | 'workingHours'> {
   busy: Span[];
 }
 
-/** Wide enough to hold the all-day items that touch a range in any zone. */
-export function withMargin({ from, to }: TimeRange): TimeRange {
-  return { from: shiftInstant(from, -DAY), to: shiftInstant(to, DAY) };
+/** When an item keeps a member busy. Someone who is away is so for whole days in their own zone. */
+export function busyTimes(item: Commitment, range: TimeRange, zone: string): Occurrence[] {
+  if (item.sourceTemplateId !== null || (item.allDay && !item.away)) return [];
+  return timesIn(item, range, zone).filter(({ date }) => attends(item, date));
 }
 
-/** When an item keeps a member busy. Someone who is away is so for whole days in their own zone. */
-export function busyTimes(item: Commitment, range: TimeRange, now: Instant, zone: string): Span[] {
-  if (item.sourceTemplateId !== null || (item.allDay && !item.away)) return [];
-  return occurrencesIn(item, withMargin(range), now)
-    .filter(({ date }) => attends(item, date))
-    .map(({ startAt, endAt }) => ({ startAt, endAt }))
-    .map((span) => (item.allDay ? wholeDays(datesOf(span, 'UTC'), zone) : span))
-    .filter((span) => overlaps(span, { startAt: range.from, endAt: range.to }));
+/** Hours that end before they start run into the next day. */
+function shiftOn(date: PlainDate, { timeZone, workingHours }: Omit<Diary, 'busy'>): Span[] {
+  const weekday = weekdayOf(date);
+  if (!workingHours.days.includes(weekday)) return [];
+  const { start, end } =
+    workingHours.otherHours?.find(({ day }) => day === weekday) ?? workingHours;
+  return [
+    {
+      startAt: instantAt({ date, time: start }, timeZone),
+      endAt: instantAt({ date: end > start ? date : shiftDate(date, 1), time: end }, timeZone),
+    },
+  ];
 }
 
 /** The times between a member's shifts, from the start of a span until after its end. */
-function timeOff({ timeZone, workingHours: { days, start, end } }: Diary, span: Span): Span[] {
-  const { firstDate, lastDate } = datesOf(span, timeZone);
-  const shifts = eachDate({ firstDate: shiftDate(firstDate, -1), lastDate })
-    .filter((date) => days.includes(weekdayOf(date)))
-    .map((date) => ({
-      startAt: instantAt({ date, time: start }, timeZone),
-      endAt: instantAt({ date: end > start ? date : shiftDate(date, 1), time: end }, timeZone),
-    }));
+export function timeOff(member: Omit<Diary, 'busy'>, span: Span): Span[] {
+  const { firstDate, lastDate } = datesOf(span, member.timeZone);
+  const shifts = eachDate({ firstDate: shiftDate(firstDate, -1), lastDate }).flatMap((date) =>
+    shiftOn(date, member),
+  );
   return [span.startAt, ...shifts.map(({ endAt }) => endAt)]
     .map((startAt, index) => ({ startAt, endAt: shifts[index]?.startAt ?? span.endAt }))
     .filter(({ startAt, endAt }) => startAt < endAt);
@@ -94,19 +137,27 @@ function timeOff({ timeZone, workingHours: { days, start, end } }: Diary, span: 
 export function presenceAt(diary: Diary, span: Span): Presence {
   const isInTheWay = (other: Span): boolean => overlaps(other, span);
   if (diary.busy.some(isInTheWay)) return 'busy';
-  return timeOff(diary, span).some(isInTheWay) ? 'offHours' : 'free';
+  // Working hours are the same every week.
+  const week = spanFrom(span.startAt, Math.min(durationOf(span), 7 * DAY));
+  return timeOff(diary, week).some(isInTheWay) ? 'offHours' : 'free';
 }
 
 /** The first few times within a span at which everyone is free and within their working hours. */
-export function freeSlots(diaries: Diary[], within: Span, duration: number): Span[] {
-  const obstacles = diaries.flatMap((diary) => [...diary.busy, ...timeOff(diary, within)]);
+export function freeSlots(
+  diaries: Diary[],
+  within: Span,
+  duration: number,
+  suits: (slot: Span) => boolean = () => true,
+): Span[] {
+  const obstacles = new Set(diaries.flatMap((diary) => [...diary.busy, ...timeOff(diary, within)]));
   const slots: Span[] = [];
   let slot = spanFrom(roundUp(within.startAt, SLOT_GRID), duration);
 
   for (const { startAt, endAt } of [...obstacles, spanFrom(within.endAt, 0)].sort(byStart)) {
     while (slot.endAt <= startAt && slot.endAt <= within.endAt) {
-      if (slots.push(slot) === SLOTS_OFFERED) return slots;
-      slot = spanFrom(shiftInstant(slot.startAt, SLOT_SPACING), duration);
+      const isOffered = suits(slot);
+      if (isOffered && slots.push(slot) === SLOTS_OFFERED) return slots;
+      slot = spanFrom(shiftInstant(slot.startAt, isOffered ? SLOT_SPACING : SLOT_GRID), duration);
     }
     if (endAt > slot.startAt) slot = spanFrom(roundUp(endAt, SLOT_GRID), duration);
   }

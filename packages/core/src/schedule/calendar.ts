@@ -1,3 +1,10 @@
+import { addMonths } from 'date-fns/addMonths';
+import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths';
+import { formatISO } from 'date-fns/formatISO';
+import { getDaysInMonth } from 'date-fns/getDaysInMonth';
+import { parseISO } from 'date-fns/parseISO';
+import { setDate } from 'date-fns/setDate';
+
 import {
   daysBetween,
   instantAt,
@@ -8,14 +15,39 @@ import {
   type Instant,
   type PlainDate,
 } from '../common';
-import { shiftMonths } from './repeats';
 import type { DateSpan } from './spans';
 
 export const MINUTES_IN_A_DAY = 24 * 60;
+export const MONDAY = 1;
 
 /** From 0 for Sunday to 6 for Saturday. */
 export function weekdayOf(date: PlainDate): number {
   return new Date(date).getUTCDay();
+}
+
+/** From 1 for Monday to 7 for Sunday. */
+export function isoWeekdayOf(date: PlainDate): number {
+  return weekdayOf(date) || 7;
+}
+
+export function dayOfMonth(date: PlainDate): number {
+  return Number(date.slice(8));
+}
+
+/** Falls on the last day of a month that is too short. */
+export function shiftMonths(
+  date: PlainDate,
+  months: number,
+  monthDay = dayOfMonth(date),
+): PlainDate {
+  const month = addMonths(parseISO(date), months);
+  return formatISO(setDate(month, Math.min(monthDay, getDaysInMonth(month))), {
+    representation: 'date',
+  });
+}
+
+export function monthsBetween(from: PlainDate, to: PlainDate): number {
+  return differenceInCalendarMonths(parseISO(to), parseISO(from));
 }
 
 export function eachDate({ firstDate, lastDate }: DateSpan): PlainDate[] {

@@ -34,7 +34,7 @@ it('does not count the item being edited against those who attend it', () => {
     participants: [{ member: { id: 'bea' }, answer: 'yes', skippedDates: ['2027-03-08'] }],
   };
   const otherwise = (memberId, ...days) =>
-    withoutItem({ memberId, busy: days.map(tenOClock) }, item, YEAR, NOW).busy;
+    withoutItem({ memberId, busy: days.map(tenOClock) }, item, YEAR).busy;
 
   expect(otherwise('ada', '08', '15', '15')).toEqual([tenOClock('15')]);
   expect(otherwise('bea', '08', '15')).toEqual([tenOClock('08')]);

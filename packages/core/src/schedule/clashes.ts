@@ -4,6 +4,7 @@ import type { ScheduleItemDetail } from './item';
 import { occurrencesIn, type Occurrence, type Series } from './repeats';
 import { nearestOccurrence } from './series';
 import { overlaps, rangeOf, spanFrom, type Span } from './spans';
+import { invitesGroups } from './storedItem';
 
 const MOST_DAYS = 365;
 const FEWEST_DAYS = 35;
@@ -25,7 +26,7 @@ export function lookAhead(startAt: Instant, headCount: number): TimeRange {
 /** The occurrences in a range that come after the next one. */
 export function laterRepeats(series: Series, range: TimeRange, now: Instant): Occurrence[] {
   const next = nearestOccurrence(series, now);
-  return occurrencesIn(series, range, now).filter(({ date }) => date > next.date);
+  return occurrencesIn(series, range).filter(({ date }) => date > next.date);
 }
 
 /** Takes out the times that an item itself accounts for. Another item at the same time stays. */
@@ -33,27 +34,29 @@ export function withoutItem(
   { memberId, busy }: Availability,
   item: ScheduleItemDetail,
   range: TimeRange,
-  now: Instant,
 ): Availability {
   const share = item.participants.find(({ member }) => member.id === memberId);
-  if (!share && memberId !== item.ownerId) return { memberId, busy };
+  if (!share && memberId !== item.ownerId && !invitesGroups(item)) return { memberId, busy };
   const keyOf = ({ startAt, endAt }: Span): string => startAt + endAt;
-  const own = new Set(busyTimes({ ...item, ...share }, range, now, item.timeZone).map(keyOf));
+  const own = new Set(busyTimes({ ...item, ...share }, range, item.timeZone).map(keyOf));
   return { memberId, busy: busy.filter((span) => !own.delete(keyOf(span))) };
 }
 
-/** Both lists are in the order of their starts, so one pass over each is enough. */
-function busyDates(occurrences: Occurrence[], busy: Span[]): PlainDate[] {
+/** The occurrences that meet a busy time. Both lists are in order, so one pass over each is enough. */
+export function clashing(occurrences: Occurrence[], busy: Span[]): Occurrence[] {
   const coming = busy.values();
   let next = coming.next().value;
-  return occurrences.flatMap((occurrence) => {
+  return occurrences.filter((occurrence) => {
     while (next && next.endAt <= occurrence.startAt) next = coming.next().value;
-    return next && overlaps(next, occurrence) ? occurrence.date : [];
+    return next && overlaps(next, occurrence);
   });
 }
 
 export function clashesOf(occurrences: Occurrence[], people: Availability[]): Clash[] {
   return people
-    .map(({ memberId, busy }) => ({ memberId, dates: busyDates(occurrences, busy) }))
+    .map(({ memberId, busy }) => ({
+      memberId,
+      dates: clashing(occurrences, busy).map(({ date }) => date),
+    }))
     .filter(({ dates }) => dates.length > 0);
 }

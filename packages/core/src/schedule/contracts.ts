@@ -1,8 +1,18 @@
 import { z } from 'zod';
 
 import { pageOf, PageQuery, SearchText, TimeRange, type Endpoint } from '../common';
-import { Availability, AvailabilityQuery, ProposedTime, TimeCheck } from './availability';
+import type { ThreadKind } from '../threads';
+import { Absence, AbsenceQuery, Declines } from './absences';
 import {
+  Availability,
+  AvailabilityQuery,
+  ProposedTime,
+  TeamQuery,
+  TeamRow,
+  TimeCheck,
+} from './availability';
+import {
+  ListedOccurrence,
   NewScheduleItem,
   ParticipationEdit,
   ScheduleItem,
@@ -21,6 +31,13 @@ export const scheduleApi = {
     summary: 'List my items that can fall in a range, with series not expanded',
     query: TimeRange,
     reply: pageOf(ScheduleItem),
+  },
+  occurrences: {
+    method: 'get',
+    path: '/schedule/occurrences',
+    summary: 'List my calendar in a range, with series expanded',
+    query: TimeRange,
+    reply: pageOf(ListedOccurrence),
   },
   search: {
     method: 'get',
@@ -70,7 +87,22 @@ export const scheduleApi = {
     body: ParticipationEdit,
     reply: ScheduleItemDetail,
   },
+  decline: {
+    method: 'post',
+    path: '/schedule/declines',
+    summary: 'As a participant: decline or skip many meetings, all or none',
+    body: Declines,
+  },
 } as const satisfies Record<string, Endpoint>;
+
+/** A meeting's agenda and notes. */
+export const meetingThread: ThreadKind = {
+  subjectKind: 'scheduleItem',
+  entryKind: 'comment',
+  listPath: '/schedule/:id/comments',
+  entryPath: '/schedule-comments/:id',
+  limit: 2000,
+};
 
 export const availabilityApi = {
   list: {
@@ -79,6 +111,20 @@ export const availabilityApi = {
     summary: 'Get the times at which colleagues are busy, and nothing else of their items',
     query: AvailabilityQuery,
     reply: pageOf(Availability),
+  },
+  team: {
+    method: 'get',
+    path: '/availability/team',
+    summary: 'List colleagues with their working hours and busy times, and the titles that I see',
+    query: TeamQuery,
+    reply: pageOf(TeamRow),
+  },
+  absences: {
+    method: 'get',
+    path: '/absences',
+    summary: 'List who is away on a date, until when, and who stands in',
+    query: AbsenceQuery,
+    reply: pageOf(Absence),
   },
   // It changes nothing, but 500 ids don't fit in a URL.
   check: {

@@ -1,9 +1,12 @@
 import { z } from 'zod';
 
+import { AUDIENCE_LIMIT } from '../audiences';
 import {
   clearableText,
+  ClockTime,
   DAY,
   DESCRIPTION_LIMIT,
+  HOUR,
   Id,
   idList,
   Instant,
@@ -15,14 +18,17 @@ import {
   Version,
   type FieldErrors,
 } from '../common';
-import { Person } from '../organization';
-import { firstDateOf, RepeatRule } from './repeats';
-import { Extent } from './series';
+import { Person, type Permission } from '../organization';
+import { anchorOf, patternOf, sinceMidnight, type Series } from './repeats';
+import { NO_REPEAT, Repeat, RepeatEdit, repeatErrors } from './rule';
+import { editSeries, Extent, newSeries } from './series';
 import { durationOf } from './spans';
 
-export const LOCATION_LIMIT = 300;
+export const LOCATION_LIMIT = 2000;
 export const PARTICIPANT_LIMIT = 500;
 const REPEATING_LIMIT_DAYS = 31;
+/** By how much two editions of the zone rules may disagree about a time. */
+const ZONE_RULES_SLACK = 2 * HOUR;
 export const REMINDER_OFFSETS = [0, 5, 15, 30, 60, 1440] as const;
 
 export const ReminderMinutes = z.literal(
@@ -47,19 +53,25 @@ export const ScheduleItem = z.object({
   ownerId: Id,
   title: z.string(),
   location: z.string().nullable(),
+  roomId: Id.nullable(),
+  roomName: z.string().nullable(),
   startAt: Instant,
   endAt: Instant,
   timeZone: z.string(),
   allDay: z.boolean(),
   /** Makes an all-day item busy time. */
   away: z.boolean(),
+  standInId: Id.nullable(),
   reminderMinutes: ReminderMinutes.nullable(),
-  repeatRule: RepeatRule,
-  repeatUntil: PlainDate.nullable(),
+  ...Repeat.shape,
   seriesExceptions: z.array(PlainDate),
   wallTime: z.string(),
   monthDay: z.int(),
+  /** Those who are invited by name. */
   participantIds: z.array(Id),
+  /** Whoever is in one of these at the moment is invited too. */
+  departmentIds: z.array(Id),
+  everyone: z.boolean(),
   answer: Answer.nullable(),
   skippedDates: z.array(PlainDate),
   /** Set on the items that a sign-up made. */
@@ -77,52 +89,96 @@ export const ScheduleItemDetail = ScheduleItem.extend({
   /** Of an occurrence that was edited alone: its series, and the date that it stands in for. */
   seriesId: Id.nullable(),
   seriesDate: PlainDate.nullable(),
+  /** Of a series: the items that stand in for its dates, as far as the member sees them. */
+  editedDates: z.array(z.object({ date: PlainDate, itemId: Id })),
+  /** The series that goes on where this one was split, if the member sees it. */
+  nextSeriesId: Id.nullable(),
+  /** The series that it was split or taken from, if that has comments and the member sees it. */
+  originId: Id.nullable(),
   owner: Person,
+  standIn: Person.nullable(),
+  /** Those who are invited by name, and those others who have answered. */
   participants: z.array(Participant),
 });
 export type ScheduleItemDetail = z.infer<typeof ScheduleItemDetail>;
 
-const ItemFields = z.object({
-  title: text(1, TITLE_LIMIT),
+/** One occurrence in a member's calendar. */
+export const ListedOccurrence = z.object({
+  itemId: Id,
+  title: z.string(),
+  startAt: Instant,
+  endAt: Instant,
+  allDay: z.boolean(),
+  date: PlainDate,
+  /** False if the member declined or skips it. */
+  attends: z.boolean(),
+});
+export type ListedOccurrence = z.infer<typeof ListedOccurrence>;
+
+export const TimingFields = RepeatEdit.extend({
   startAt: Instant,
   endAt: Instant,
   timeZone: TimeZone.optional(),
   allDay: z.boolean().optional(),
+  localTime: ClockTime.optional().meta({
+    description:
+      'What the start reads in `timeZone` by the client’s zone rules. A series keeps this time of day.',
+  }),
+});
+export type TimingFields = z.infer<typeof TimingFields>;
+
+const ItemFields = TimingFields.extend({
+  title: text(1, TITLE_LIMIT),
   away: z.boolean().optional(),
+  standInId: Id.nullish(),
   description: clearableText(DESCRIPTION_LIMIT).optional(),
   location: clearableText(LOCATION_LIMIT).optional(),
+  roomId: Id.nullish(),
   participantIds: idList(PARTICIPANT_LIMIT).optional(),
+  departmentIds: idList(AUDIENCE_LIMIT).optional(),
+  everyone: z.boolean().optional(),
   reminderMinutes: ReminderMinutes.nullish(),
-  repeatRule: RepeatRule.optional(),
-  repeatUntil: PlainDate.nullish(),
+  leaveOutTaken: z.boolean().optional().meta({
+    description: 'Deletes the dates on which the room is taken, in place of refusing the series.',
+  }),
 });
+export type ItemFields = z.infer<typeof ItemFields>;
 
-type Timing = Pick<
-  z.infer<typeof ItemFields>,
-  'startAt' | 'endAt' | 'timeZone' | 'allDay' | 'repeatRule' | 'repeatUntil'
->;
-
-export function timingErrors(timing: Timing): FieldErrors {
-  const { startAt, endAt, timeZone, allDay = false, repeatRule = 'none', repeatUntil } = timing;
+function seriesErrors(series: Series, localTime?: string): FieldErrors {
   const errors: FieldErrors = {};
   for (const field of ['startAt', 'endAt'] as const) {
-    if (allDay && !timing[field].endsWith('T00:00:00.000Z')) {
+    if (series.allDay && !series[field].endsWith('T00:00:00.000Z')) {
       errors[field] = 'An all-day item starts and ends at midnight UTC.';
     }
   }
-  if (endAt <= startAt) errors.endAt = 'The end must be after the start.';
-  if (repeatRule !== 'none' && durationOf(timing) > REPEATING_LIMIT_DAYS * DAY) {
+  if (series.endAt <= series.startAt) errors.endAt = 'The end must be after the start.';
+  if (series.repeatRule !== 'none' && durationOf(series) > REPEATING_LIMIT_DAYS * DAY) {
     errors.endAt = `An item that repeats can last at most ${REPEATING_LIMIT_DAYS} days.`;
   }
-  if (
-    repeatRule !== 'none' &&
-    repeatUntil &&
-    timeZone &&
-    repeatUntil <= firstDateOf({ startAt, timeZone, allDay })
-  ) {
-    errors.repeatUntil = 'Choose a date after the start.';
+  if (patternOf(series).length === 0) errors.repeatUntil = 'Choose a date after the first one.';
+
+  const gap = Math.abs(sinceMidnight(series.wallTime) - sinceMidnight(anchorOf(series).wallTime));
+  if (localTime && Math.min(gap, DAY - gap) > ZONE_RULES_SLACK) {
+    errors.localTime = 'This is not the time of the start in its zone.';
   }
   return errors;
+}
+
+/** What is wrong with the times of a new item. Without a zone, its dates can't be judged yet. */
+export function timingErrors({ timeZone, allDay = false, ...timing }: TimingFields): FieldErrors {
+  const repeatUntil = timeZone ? timing.repeatUntil : null;
+  // A refinement also runs on fields that have failed their own checks.
+  const rule = RepeatEdit.safeParse(timing).success ? { repeatUntil } : NO_REPEAT;
+  const series = newSeries({ ...timing, ...rule, allDay, timeZone: timeZone ?? 'UTC' });
+  return { ...seriesErrors(series, timeZone && timing.localTime), ...repeatErrors(timing) };
+}
+
+/** The same, for an edit of a stored one. */
+export function editErrors(before: Series, edit: Partial<TimingFields>): FieldErrors {
+  return {
+    ...seriesErrors(editSeries(before, edit), edit.localTime),
+    ...repeatErrors(edit, before),
+  };
 }
 
 export const NewScheduleItem = ItemFields.extend({ id: Id.optional() }).superRefine(
@@ -162,4 +218,15 @@ export function attends(
   date: PlainDate,
 ): boolean {
   return answer !== 'no' && !skippedDates.includes(date);
+}
+
+export function mayInviteEveryone(permissions: Permission[]): boolean {
+  return permissions.includes('manage_org') || permissions.includes('organize_activity');
+}
+
+/** Whether anybody but its owner is invited. */
+export function isMeeting(
+  item: Pick<ScheduleItem, 'participantIds' | 'departmentIds' | 'everyone'>,
+): boolean {
+  return item.everyone || item.participantIds.length + item.departmentIds.length > 0;
 }

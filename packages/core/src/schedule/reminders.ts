@@ -9,6 +9,7 @@ import {
   type TimeRange,
 } from '../common';
 import { attends, type ScheduleItem } from './item';
+import { placeOf } from './location';
 import { occurrencesIn } from './repeats';
 import { earliestFirst } from './spans';
 
@@ -48,9 +49,10 @@ export function reminderRanges(now: Instant): { month: TimeRange; year: TimeRang
 }
 
 function itemReminders(item: ScheduleItem, now: Instant, until: Instant, zone: string): Reminder[] {
-  const { id, title, location, allDay, reminderMinutes } = item;
+  const { id, title, allDay, reminderMinutes } = item;
   if (reminderMinutes === null || item.done) return [];
-  return occurrencesIn(item, { from: now, to: shiftInstant(until, LEAD_DAYS * DAY) }, now)
+  const location = placeOf(item);
+  return occurrencesIn(item, { from: now, to: shiftInstant(until, LEAD_DAYS * DAY) })
     .filter(({ date }) => attends(item, date))
     .map(({ date, ...occurrence }) => {
       const startAt = allDay ? instantAt({ date, time: MORNING }, zone) : occurrence.startAt;

@@ -1,13 +1,15 @@
 import { describe, expect, it, vi } from 'vitest';
 
 import { itemAt, onEveryDevice } from '../testing/schedule';
-import { occurrenceOn, occurrencesIn } from './repeats';
+import { occurrenceOn, occurrencesIn, shownOccurrences } from './repeats';
 // Their expected starts were computed with python-dateutil and the IANA zone data.
 import cases from './repeats.cases.json';
+import ruleCases from './rules.cases.json';
+import { newSeries } from './series';
 import { datesOf } from './spans';
 
 const NOW = '2027-01-01T00:00:00.000Z';
-const YEARS = { from: NOW, to: '2030-01-01T00:00:00.000Z' };
+const YEARS = { from: '2024-01-01T00:00:00.000Z', to: '2030-01-01T00:00:00.000Z' };
 
 onEveryDevice('a series', (zone) => {
   it('runs with the device really set to that zone', () => {
@@ -16,8 +18,12 @@ onEveryDevice('a series', (zone) => {
     );
   });
 
-  it.each(cases)('$name', ({ item, expectedStarts }) => {
-    const occurrences = occurrencesIn(itemAt(item.startAt, item), YEARS, NOW);
+  it.each([...cases, ...ruleCases])('$name', ({ item, expectedStarts }) => {
+    const series = {
+      ...newSeries({ ...item, allDay: false }),
+      seriesExceptions: item.seriesExceptions,
+    };
+    const occurrences = occurrencesIn(series, YEARS);
     expect(occurrences.map(({ startAt }) => startAt)).toEqual(expectedStarts);
   });
 
@@ -29,7 +35,7 @@ onEveryDevice('a series', (zone) => {
       repeatRule: 'weekly',
       repeatUntil: '2027-03-31',
     });
-    const seen = occurrencesIn(item, YEARS, NOW).map((one) => datesOf({ ...item, ...one }, zone));
+    const seen = occurrencesIn(item, YEARS).map((one) => datesOf({ ...item, ...one }, zone));
 
     expect(seen).toEqual(
       ['2027-03-10', '2027-03-17', '2027-03-24'].map((date) => ({
@@ -45,14 +51,14 @@ describe('expanding', () => {
 
   it('shows an endless series for 12 months from today, however old it is', () => {
     const item = itemAt('1999-01-01T09:00Z', { repeatRule: 'daily' });
-    expect(occurrencesIn(item, YEARS, NOW).at(-1).date).toBe('2027-12-31');
+    expect(shownOccurrences(item, YEARS, NOW).at(-1).date).toBe('2027-12-31');
   });
 
   it('does the same work for a series a century old as for a new one', () => {
     const datesMadeFor = (startAt) => {
       const item = itemAt(startAt, { repeatRule: 'daily' });
       const made = vi.spyOn(Date.prototype, 'toISOString');
-      expect(occurrencesIn(item, may, NOW)).toHaveLength(7);
+      expect(occurrencesIn(item, may)).toHaveLength(7);
       const { length } = made.mock.calls;
       made.mockRestore();
       return length;
@@ -65,12 +71,9 @@ describe('expanding', () => {
       endAt: '2027-04-27T00:00:00.000Z',
       repeatRule: 'weekly',
     });
-    expect(occurrencesIn(long, may, NOW).map(({ date }) => date)).toEqual([
-      '2027-05-01',
-      '2027-05-08',
-    ]);
-    expect(occurrencesIn(itemAt('2027-05-02T23:00Z'), may, NOW)).toEqual([]);
-    expect(occurrencesIn(itemAt(may.to), may, NOW)).toEqual([]);
+    expect(occurrencesIn(long, may).map(({ date }) => date)).toEqual(['2027-05-01', '2027-05-08']);
+    expect(occurrencesIn(itemAt('2027-05-02T23:00Z'), may)).toEqual([]);
+    expect(occurrencesIn(itemAt(may.to), may)).toEqual([]);
   });
 
   it('finds an occurrence only on a date that has one', () => {

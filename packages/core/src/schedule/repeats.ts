@@ -1,14 +1,5 @@
-import { addMonths } from 'date-fns/addMonths';
-import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths';
-import { formatISO } from 'date-fns/formatISO';
-import { getDaysInMonth } from 'date-fns/getDaysInMonth';
-import { parseISO } from 'date-fns/parseISO';
-import { setDate } from 'date-fns/setDate';
-import { z } from 'zod';
-
 import {
   DAY,
-  daysBetween,
   instantAt,
   shiftDate,
   shiftInstant,
@@ -17,10 +8,10 @@ import {
   type PlainDate,
   type TimeRange,
 } from '../common';
-import { durationOf, overlaps, spanFrom, type Span } from './spans';
-
-export const RepeatRule = z.enum(['none', 'daily', 'weekly', 'monthly'], 'Choose how it repeats.');
-export type RepeatRule = z.infer<typeof RepeatRule>;
+import { dayOfMonth, shiftMonths } from './calendar';
+import { datesBetween, patternFrom, type Pattern } from './pattern';
+import { isEndless, repeatOf, type Repeat } from './rule';
+import { datesOf, durationOf, overlaps, spanFrom, wholeDays, type Span } from './spans';
 
 /** Stored beside the start, which can't tell them after a clock change or in a short month. */
 export interface Anchor {
@@ -28,16 +19,13 @@ export interface Anchor {
   monthDay: number;
 }
 
-interface Start {
+export interface Start {
   startAt: Instant;
   timeZone: string;
   allDay: boolean;
 }
 
-export interface Series extends Span, Start, Anchor {
-  repeatRule: RepeatRule;
-  /** Not included. */
-  repeatUntil: PlainDate | null;
+export interface Series extends Span, Start, Anchor, Repeat {
   seriesExceptions: PlainDate[];
 }
 
@@ -46,102 +34,117 @@ export interface Occurrence extends Span {
   date: PlainDate;
 }
 
-/** The dates of a rule, numbered from 0, without regard to its end or its exceptions. */
-interface Pattern {
-  dateAt: (index: number) => PlainDate;
-  /** The number of the first date on or after this one. */
-  indexFrom: (date: PlainDate) => number;
-}
-
 const HORIZON_MONTHS = 12;
+
+/** Just the times of anything that has them. */
+export function timesOf(item: Series): Series {
+  const { startAt, endAt, timeZone, allDay, wallTime, monthDay, seriesExceptions } = item;
+  return {
+    startAt,
+    endAt,
+    timeZone,
+    allDay,
+    wallTime,
+    monthDay,
+    seriesExceptions,
+    ...repeatOf(item),
+  };
+}
 
 function zoneOf({ allDay, timeZone }: Start): string {
   return allDay ? 'UTC' : timeZone;
 }
 
-export function dayOfMonth(date: PlainDate): number {
-  return Number(date.slice(8));
+export function sinceMidnight(time: string): number {
+  return Date.parse(`1970-01-01T${time}Z`);
 }
 
+/**
+ * The date on which the wall time is nearest to the start. The two differ where a clock change
+ * skipped that time, or where the start was worked out from other zone rules than are known here.
+ */
 export function firstDateOf(start: Start & Partial<Anchor>): PlainDate {
   const { date, time } = wallClockAt(start.startAt, zoneOf(start));
-  // A clock change late in the evening pushes an occurrence past midnight.
-  return time < (start.wallTime ?? time) ? shiftDate(date, -1) : date;
+  const { wallTime = time } = start;
+  if (wallTime === time) return date;
+  return shiftDate(date, Math.round((sinceMidnight(time) - sinceMidnight(wallTime)) / DAY));
 }
 
-export function anchorOf(start: Start): Anchor {
-  const { date, time } = wallClockAt(start.startAt, zoneOf(start));
-  return { wallTime: time, monthDay: dayOfMonth(date) };
+/** `localTime`, as `HH:MM`, is what the start read on the device on which it was entered. */
+export function anchorOf(start: Start, localTime?: string): Anchor {
+  const { time } = wallClockAt(start.startAt, zoneOf(start));
+  const wallTime = localTime && !start.allDay ? localTime + time.slice(localTime.length) : time;
+  return { wallTime, monthDay: dayOfMonth(firstDateOf({ ...start, wallTime })) };
 }
 
-/** Falls on the last day of a month that is too short. */
-export function shiftMonths(
-  date: PlainDate,
-  months: number,
-  monthDay = dayOfMonth(date),
-): PlainDate {
-  const month = addMonths(parseISO(date), months);
-  return formatISO(setDate(month, Math.min(monthDay, getDaysInMonth(month))), {
-    representation: 'date',
-  });
-}
-
-/** The first date on which an endless series is no longer shown. */
-export function repeatHorizon(now: Instant): PlainDate {
-  return shiftMonths(now.slice(0, 10), HORIZON_MONTHS);
-}
-
-/** Both directions are arithmetic, so that an old series costs no more than a new one. */
 export function patternOf(series: Series): Pattern {
-  const first = firstDateOf(series);
-  if (series.repeatRule === 'monthly') {
-    const dateAt = (index: number): PlainDate => shiftMonths(first, index, series.monthDay);
-    return {
-      dateAt,
-      indexFrom(date) {
-        const index = Math.max(0, differenceInCalendarMonths(parseISO(date), parseISO(first)));
-        return dateAt(index) < date ? index + 1 : index;
-      },
-    };
-  }
-  const step = series.repeatRule === 'weekly' ? 7 : 1;
-  return {
-    dateAt: (index) => shiftDate(first, index * step),
-    indexFrom: (date) => Math.max(0, Math.ceil(daysBetween(first, date) / step)),
-  };
+  return patternFrom(series, firstDateOf(series), series.monthDay);
 }
 
-/** The occurrences whose dates are from `first` up to, and not including, `limit`. */
-function occurrencesDated(series: Series, first: PlainDate, limit: PlainDate): Occurrence[] {
-  const { dateAt, indexFrom } = patternOf(series);
-  const { repeatUntil, seriesExceptions, wallTime: time } = series;
-  const end = indexFrom(repeatUntil && repeatUntil < limit ? repeatUntil : limit);
-  const hidden = new Set(seriesExceptions);
-  const duration = durationOf(series);
+/** The times that a series has on a date, whether or not it occurs then. */
+export function occurrenceAt(series: Series, date: PlainDate): Occurrence {
+  const startAt = instantAt({ date, time: series.wallTime }, zoneOf(series));
+  return { date, ...spanFrom(startAt, durationOf(series)) };
+}
 
-  const occurrences: Occurrence[] = [];
-  for (let index = indexFrom(first); index < end; index += 1) {
-    const date = dateAt(index);
-    if (hidden.has(date)) continue;
-    occurrences.push({ date, ...spanFrom(instantAt({ date, time }, zoneOf(series)), duration) });
-  }
-  return occurrences;
+function occurrencesDated(series: Series, first: PlainDate, limit: PlainDate): Occurrence[] {
+  const hidden = new Set(series.seriesExceptions);
+  return datesBetween(patternOf(series), first, limit)
+    .filter((date) => !hidden.has(date))
+    .map((date) => occurrenceAt(series, date));
 }
 
 export function firstOccurrence(series: Series): Occurrence {
   return { date: firstDateOf(series), startAt: series.startAt, endAt: series.endAt };
 }
 
-/** The occurrences that overlap a range. The calendar, reminders and availability all use this. */
-export function occurrencesIn(series: Series, { from, to }: TimeRange, now: Instant): Occurrence[] {
-  const isInRange = (span: Span): boolean => overlaps(span, { startAt: from, endAt: to });
-  if (series.repeatRule === 'none') return isInRange(series) ? [firstOccurrence(series)] : [];
+/** A day to spare at both ends covers every zone's distance from UTC. */
+function datesAround(series: Series, { from, to }: TimeRange): [PlainDate, PlainDate] {
+  return [
+    shiftInstant(from, -durationOf(series) - DAY).slice(0, 10),
+    shiftInstant(to, 2 * DAY).slice(0, 10),
+  ];
+}
 
-  // A day to spare at both ends covers every zone's distance from UTC.
-  const first = shiftInstant(from, -durationOf(series) - DAY).slice(0, 10);
-  const limit = shiftInstant(to, 2 * DAY).slice(0, 10);
-  const horizon = series.repeatUntil ?? repeatHorizon(now);
-  return occurrencesDated(series, first, horizon < limit ? horizon : limit).filter(isInRange);
+/** The occurrences that overlap a range. The calendar, reminders, busy times and rooms all use this. */
+export function occurrencesIn(series: Series, range: TimeRange): Occurrence[] {
+  const isInRange = (span: Span): boolean =>
+    overlaps(span, { startAt: range.from, endAt: range.to });
+  if (series.repeatRule === 'none') return isInRange(series) ? [firstOccurrence(series)] : [];
+  return occurrencesDated(series, ...datesAround(series, range)).filter(isInRange);
+}
+
+/** About how many occurrences `occurrencesIn` would work out, found without working them out. */
+export function countIn(series: Series, range: TimeRange): number {
+  if (series.repeatRule === 'none') return 1;
+  const { indexFrom, length } = patternOf(series);
+  const [first, limit] = datesAround(series, range);
+  return Math.max(0, Math.min(indexFrom(limit), length) - indexFrom(first));
+}
+
+/** Wide enough to hold the all-day items that touch a range in any zone. */
+export function withMargin({ from, to }: TimeRange): TimeRange {
+  return { from: shiftInstant(from, -DAY), to: shiftInstant(to, DAY) };
+}
+
+/** As `occurrencesIn`, with an all-day item lasting from midnight to midnight in a zone. */
+export function timesIn(series: Series, range: TimeRange, zone = series.timeZone): Occurrence[] {
+  if (!series.allDay) return occurrencesIn(series, range);
+  return occurrencesIn(series, withMargin(range))
+    .map((occurrence) => ({ ...occurrence, ...wholeDays(datesOf(occurrence, 'UTC'), zone) }))
+    .filter((span) => overlaps(span, { startAt: range.from, endAt: range.to }));
+}
+
+/** The first date on which the calendar no longer shows an endless series. */
+export function repeatHorizon(now: Instant): PlainDate {
+  return shiftMonths(now.slice(0, 10), HORIZON_MONTHS);
+}
+
+export function shownOccurrences(series: Series, range: TimeRange, now: Instant): Occurrence[] {
+  const occurrences = occurrencesIn(series, range);
+  if (!isEndless(series)) return occurrences;
+  const horizon = repeatHorizon(now);
+  return occurrences.filter(({ date }) => date < horizon);
 }
 
 export function occurrenceOn(series: Series, date: PlainDate): Occurrence | undefined {

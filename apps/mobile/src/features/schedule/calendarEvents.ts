@@ -3,6 +3,7 @@ import type { ListedTask } from '@office/core/boards';
 import type { Instant, PlainDate } from '@office/core/common';
 import {
   datesOf,
+  placeOf,
   wholeDays,
   type DateSpan,
   type Occurrence,
@@ -62,7 +63,9 @@ function stateOf(item: ScheduleItem, date: PlainDate): CalendarEvent['state'] {
   if (item.done) return 'done';
   if (item.answer === 'no') return 'declined';
   if (item.skippedDates.includes(date)) return 'skipped';
-  if (item.can.answer && item.answer !== 'yes') return item.answer ?? 'unanswered';
+  if (item.answer === 'maybe') return 'maybe';
+  // A holiday asks for no answer.
+  if (item.can.answer && !item.answer && !(item.everyone && item.allDay)) return 'unanswered';
   return item.allDay && item.away ? 'away' : undefined;
 }
 
@@ -75,7 +78,7 @@ export function eventOfItem(
     kind: kindOf(item),
     id: item.id,
     title: item.title,
-    place: item.location,
+    place: placeOf(item),
     state: stateOf(item, date),
     item,
     occurrence: item.repeatRule === 'none' ? undefined : date,

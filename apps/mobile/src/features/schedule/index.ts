@@ -1,5 +1,8 @@
 export { ClashWarning } from './components/ClashWarning';
+export { RepeatFields } from './components/RepeatFields';
+export { RoomField } from './components/RoomField';
 export { SpanFields } from './components/SpanFields';
 export { DescriptionField, LocationField, TitleField } from './components/TextFields';
 export { WhenTile } from './components/WhenTile';
 export { useTickItem } from './hooks/items';
+export { describeRepeat } from './repeatWording';

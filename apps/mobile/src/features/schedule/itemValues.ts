@@ -1,4 +1,16 @@
-import type { NewScheduleItem, ScheduleItemDetail, Span } from '@office/core/schedule';
+import {
+  editSeries,
+  newSeries,
+  NO_REPEAT,
+  repeatOf,
+  timesOf,
+  type ItemFields,
+  type Repeat,
+  type ScheduleItemDetail,
+  type Series,
+  type Span,
+  type Timing,
+} from '@office/core/schedule';
 
 import type { CheckedForm } from '@/components/form';
 import { deviceZone } from '@/i18n/dates';
@@ -6,21 +18,25 @@ import { deviceZone } from '@/i18n/dates';
 const TIMING_FIELDS = ['startAt', 'endAt', 'repeatUntil'] as const;
 
 /** What the editor holds. A start or an end is blank while it is being typed. */
-export type ItemValues = Required<Omit<NewScheduleItem, 'id'>>;
+export type ItemValues = Required<Omit<ItemFields, 'localTime' | 'leaveOutTaken' | keyof Repeat>> &
+  Repeat;
 
-export function blankItem(span: Span, participantIds: string[]): ItemValues {
+export function blankItem(span: Span): ItemValues {
   return {
     title: '',
     ...span,
     timeZone: deviceZone,
     allDay: false,
     away: false,
+    standInId: null,
     description: '',
     location: '',
-    participantIds,
+    roomId: null,
+    participantIds: [],
+    departmentIds: [],
+    everyone: false,
     reminderMinutes: 15,
-    repeatRule: 'none',
-    repeatUntil: null,
+    ...NO_REPEAT,
   };
 }
 
@@ -32,13 +48,21 @@ export function valuesOfItem(item: ScheduleItemDetail): ItemValues {
     timeZone: item.timeZone,
     allDay: item.allDay,
     away: item.away,
+    standInId: item.standInId,
     description: item.description ?? '',
     location: item.location ?? '',
+    roomId: item.roomId,
     participantIds: item.participantIds,
+    departmentIds: item.departmentIds,
+    everyone: item.everyone,
     reminderMinutes: item.reminderMinutes,
-    repeatRule: item.repeatRule,
-    repeatUntil: item.repeatUntil,
+    ...repeatOf(item),
   };
+}
+
+/** The series that these times would be saved as. */
+export function seriesOf(timing: Timing, stored?: Series): Series {
+  return stored ? editSeries(timesOf(stored), timing) : newSeries(timing);
 }
 
 /** The times are judged together, so a change to one may mend the error of another. */

@@ -1,22 +1,15 @@
 import type { Instant } from '@office/core/common';
-import {
-  firstDateOf,
-  REMINDER_OFFSETS,
-  tallyUntil,
-  type ReminderMinutes,
-  type Series,
-} from '@office/core/schedule';
+import type { Room } from '@office/core/rooms';
+import { REMINDER_OFFSETS, type ReminderMinutes, type ScheduleItem } from '@office/core/schedule';
 
 import type { Option } from '@/components';
 import { i18n } from '@/i18n';
-import { formatDay, formatSpan, formatter, formatTime, formatZone } from '@/i18n/dates';
+import { formatDate, formatDay, formatSpan, formatter, formatTime, formatZone } from '@/i18n/dates';
+import { inOneLine } from '@/i18n/lines';
 
 import type { CalendarEvent, DatedTiming } from './calendarEvents';
 
-const SHORTEST_MONTH = 28;
-
 const t = i18n.getFixedT(null, 'schedule');
-const formatLongWeekday = formatter({ weekday: 'long' });
 const zoneClocks = new Map<string, (instant: Instant) => string>();
 
 export const formatLongDay = formatter({ weekday: 'long', day: 'numeric', month: 'long' });
@@ -38,21 +31,39 @@ export function describeEvent(event: CalendarEvent): string {
   return [event.title, describeWhen(event), state].filter(Boolean).join(', ');
 }
 
+export function cityOf(timeZone: string): string {
+  return formatZone(timeZone.replace(/.*\//, ''));
+}
+
 export function describeTimeIn(instant: Instant, timeZone: string): string {
   const clock =
     zoneClocks.get(timeZone) ??
     formatter({ weekday: 'short', hour: 'numeric', minute: '2-digit', timeZone });
   zoneClocks.set(timeZone, clock);
-  return t('timeIn', { time: clock(instant), place: formatZone(timeZone.replace(/.*\//, '')) });
+  return t('timeIn', { time: clock(instant), place: cityOf(timeZone) });
 }
 
-export function describeRule(series: Series): string {
-  const { repeatRule, repeatUntil, monthDay: day } = series;
-  const name = repeatRule === 'monthly' && day > SHORTEST_MONTH ? 'monthEnd' : repeatRule;
-  const rule = t(`rule.${name}`, { day, weekday: formatLongWeekday(firstDateOf(series)) });
-  if (!repeatUntil) return t('rule.endless', { rule });
-  const { count, last } = tallyUntil(series, repeatUntil);
-  return t('rule.counted', { rule, count, last: last ? formatDay(last.date) : '' });
+export function describeInvitees({
+  everyone,
+  departmentIds,
+  participantIds,
+}: ScheduleItem): string {
+  if (everyone) return t('groups.everyone');
+  if (departmentIds.length === 0) return t('people', { count: participantIds.length + 1 });
+  const count = participantIds.length;
+  return inOneLine(
+    t('groups.count', { count: departmentIds.length }),
+    count > 0 && t('people', { count }),
+  );
+}
+
+export function describeSeats({ seats }: Room): string | undefined {
+  return seats === null ? undefined : t('rooms.seats', { count: seats });
+}
+
+/** For the server's messages, which write a date as `YYYY-MM-DD`. */
+export function withDatesInWords(message: string): string {
+  return message.replace(/\d{4}-\d\d-\d\d/g, (date) => formatDate(date));
 }
 
 export function describeReminder(minutes: ReminderMinutes | null): string {

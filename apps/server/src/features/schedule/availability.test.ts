@@ -67,6 +67,47 @@ describe('availability', () => {
     expect(await busyOf(berlin)).toEqual([times]);
   });
 
+  it('knows no end of an endless series', async () => {
+    await plan(berlin, span('02T09', '02T10'), { repeatRule: 'daily' });
+    const { people } = await newYork.post('/availability/check', {
+      from: '2028-04-04T08:00:00Z',
+      to: '2028-04-04T09:00:00Z',
+      participantIds: [berlin.id],
+    });
+
+    expect(people[0]).toMatchObject({ member: { id: berlin.id }, presence: 'busy' });
+  });
+
+  it('refuses a range that holds too many occurrences, and answers a shorter one', async () => {
+    const daily = () => plan(berlin, span('01T09', '01T10'), { repeatRule: 'daily' });
+    await Promise.all(Array.from({ length: 55 }, daily));
+    const longRange = 'from=2027-03-01T00:00:00Z&to=2028-04-01T00:00:00Z';
+
+    for (const path of [`/availability?memberIds=${berlin.id}&`, '/schedule/occurrences?']) {
+      expect(await berlin.refusal('GET', path + longRange)).toMatchObject({
+        status: 400,
+        fields: { to: expect.any(String) },
+      });
+    }
+    expect(await busyOf(berlin)).toHaveLength(55 * 5);
+  });
+
+  it('gives the team view the titles only of what the viewer sees', async () => {
+    const shared = await plan(berlin, span('02T09', '02T10'), { participantIds: [newYork.id] });
+    await plan(berlin, span('03T09', '03T10'));
+    await plan(berlin, span('05T00', '06T00'), { allDay: true, away: true });
+    const { items } = await newYork.get(
+      `/availability/team?id=${berlin.id}&from=2027-03-01T00:00:00Z&to=2027-03-06T00:00:00Z`,
+    );
+
+    expect(items).toMatchObject([{ member: { id: berlin.id }, timeZone: 'Europe/Berlin' }]);
+    expect(items[0].busy).toEqual([
+      { ...span('02T09', '02T10'), item: { id: shared.id, title: 'Secret' } },
+      span('03T09', '03T10'),
+      { ...span('04T23', '05T23'), away: true },
+    ]);
+  });
+
   it('takes no more statements for more people', async () => {
     await plan(berlin, span('02T09', '02T10'), { participantIds: [newYork.id] });
     const costOf = (...ids) => countStatements(() => berlin.get(availabilityOf(...ids)));

@@ -1,114 +1,122 @@
-import { DAY, MINUTE, shiftInstant, type Page, type TimeRange } from '@office/core/common';
-import type { Person } from '@office/core/organization';
+import { limitedTo } from '@office/core/audiences';
+import { DAY, MINUTE, shiftInstant, wallClockAt, type Page } from '@office/core/common';
 import {
-  busyTimes,
-  byStart,
+  COMPARED_LIMIT,
   durationOf,
   freeSlots,
+  isoWeekdayOf,
+  OCCURRENCE_LIMIT,
+  overlaps,
   presenceAt,
   rangeOf,
   SLOT_SEARCH_DAYS,
   spanFrom,
-  withMargin,
   type Availability,
   type AvailabilityQuery,
-  type Commitment,
-  type Diary,
   type ProposedTime,
+  type Span,
+  type TeamQuery,
+  type TeamRow,
   type TimeCheck,
 } from '@office/core/schedule';
-import { and, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 
-import { instantText, isAnyOf, jsonRows } from '../../db/sql';
 import type { MemberContext } from '../../http/context';
 import { wholePage } from '../../http/paging';
-import { activeColleague, assertActiveMembers, members, personOf } from '../organization';
-import { mayFallIn } from './policy';
-import { scheduleItems as items, scheduleParticipants as participants } from './tables';
+import { invalid } from '../../http/refusal';
+import {
+  assertActiveMembers,
+  assertDepartments,
+  listMembers,
+  members,
+  membersIn,
+  personOf,
+} from '../organization';
+import { takenTimesOf } from '../rooms';
+import { busyTimesOf, isOwnItem } from './busyTimes';
+import { scheduleItems as items } from './tables';
 
-const commitmentFields = {
-  startAt: instantText(items.startAt),
-  endAt: instantText(items.endAt),
-  timeZone: items.timeZone,
-  allDay: items.allDay,
-  away: items.away,
-  repeatRule: items.repeatRule,
-  repeatUntil: items.repeatUntil,
-  seriesExceptions: items.seriesExceptions,
-  wallTime: items.wallTime,
-  monthDay: items.monthDay,
-  sourceTemplateId: items.sourceTemplateId,
-  answer: sql`share.answer`,
-  skippedDates: sql`share.skipped_dates`,
-};
-
-/** Reads the times of colleagues' items, and nothing else of them. */
-async function readDiaries(
-  { db, now, caller }: MemberContext,
-  memberIds: string[],
-  range: TimeRange,
-  ownItemToIgnore: string | null = null,
-): Promise<(Diary & { member: Person })[]> {
-  const around = withMargin(range);
-  const rows = await db
-    .select({
-      member: personOf(members.id),
-      timeZone: members.timeZone,
-      workingHours: members.workingHours,
-      commitments: jsonRows<Commitment>(
-        commitmentFields,
-        sql`from (
-            select ${participants.itemId}, ${participants.answer}, ${participants.skippedDates}
-            from ${participants}
-            where ${participants.memberId} = ${members.id} and ${mayFallIn(participants, around)}
-          union all
-            select ${items.id}, null, '{}' from ${items}
-            where ${items.ownerId} = ${members.id} and ${mayFallIn(items, around)}
-        ) as share join ${items} on ${items.id} = share.item_id
-        where ${items.cancelledAt} is null
-          and (${items.id} = ${ownItemToIgnore} and ${items.ownerId} = ${caller.memberId}) is not true`,
-      ),
-    })
-    .from(members)
-    .where(and(isAnyOf(members.id, memberIds), activeColleague(caller)))
-    .orderBy(members.sortName, members.id);
-
-  return rows.map(({ commitments, ...person }) => ({
-    ...person,
-    busy: commitments.flatMap((item) => busyTimes(item, range, now, person.timeZone)).sort(byStart),
-  }));
-}
+/** A check sends no busy times, so it can afford more of them than a list can. */
+const CHECKED_TIMES_LIMIT = 5 * OCCURRENCE_LIMIT;
 
 export async function listAvailability(
   context: MemberContext,
   { memberIds, ...range }: AvailabilityQuery,
 ): Promise<Page<Availability>> {
-  await assertActiveMembers(context, memberIds, 'memberIds');
-  const diaries = await readDiaries(context, memberIds, range);
-  const busyOf = new Map(diaries.map(({ member, busy }) => [member.id, busy]));
-  return wholePage(memberIds.map((memberId) => ({ memberId, busy: busyOf.get(memberId) ?? [] })));
+  const { db, caller } = context;
+  const [colleagues] = await Promise.all([
+    db
+      .select({ id: members.id, timeZone: members.timeZone })
+      .from(members)
+      .where(membersIn(limitedTo({ memberIds }), caller)),
+    assertActiveMembers(context, memberIds, 'memberIds'),
+  ]);
+  const busyOf = await busyTimesOf(context, colleagues, range);
+  return wholePage(
+    memberIds.map((memberId) => ({
+      memberId,
+      busy: busyOf.get(memberId)?.map(({ startAt, endAt }) => ({ startAt, endAt })) ?? [],
+    })),
+  );
 }
 
-export async function checkTime(
+export async function listTeam(
   context: MemberContext,
-  { participantIds, itemId, from, to }: ProposedTime,
-): Promise<TimeCheck> {
-  const { now, caller } = context;
-  await assertActiveMembers(context, participantIds, 'participantIds');
-  const everyone = [caller.memberId, ...participantIds];
+  { from, to, ...query }: TeamQuery,
+): Promise<Page<TeamRow>> {
+  const page = await listMembers(context, query);
+  const busyOf = await busyTimesOf(context, page.items, { from, to }, { withTitles: true });
+  const rows = page.items.map(({ id, displayName, photoId, status, timeZone, workingHours }) => ({
+    member: { id, displayName, photoId, status },
+    timeZone,
+    workingHours,
+    busy: busyOf.get(id) ?? [],
+  }));
+  return { ...page, items: rows };
+}
+
+export async function checkTime(context: MemberContext, wish: ProposedTime): Promise<TimeCheck> {
+  const { db, now, caller } = context;
+  const { participantIds, departmentIds = [], roomIds, weekdays, itemId, from, to } = wish;
+  const invited = limitedTo({ memberIds: [caller.memberId, ...participantIds], departmentIds });
+  const { id, timeZone, workingHours } = members;
+  const [people] = await Promise.all([
+    db
+      .select({ id, timeZone, workingHours, member: personOf(id) })
+      .from(members)
+      .where(membersIn(invited, caller))
+      .orderBy(members.sortName, id)
+      .limit(COMPARED_LIMIT + 1),
+    assertActiveMembers(context, participantIds, 'participantIds'),
+    assertDepartments(context, departmentIds, 'departmentIds'),
+  ]);
+  if (people.length > COMPARED_LIMIT) {
+    throw invalid({ departmentIds: `At most ${COMPARED_LIMIT} people can be compared.` });
+  }
+
   const proposed = { startAt: from, endAt: to };
   const later = spanFrom(shiftInstant(from > now ? from : now, MINUTE), SLOT_SEARCH_DAYS * DAY);
-
-  const [then, afterwards] = await Promise.all([
-    readDiaries(context, everyone, { from, to }, itemId),
-    readDiaries(context, everyone, rangeOf(later), itemId),
+  const options = { ignoredId: itemId, limit: CHECKED_TIMES_LIMIT };
+  const ownItem = sql`select ${items.id} from ${items} where ${items.id} = ${itemId ?? null} and ${isOwnItem(caller, items.id)}`;
+  const [busyThen, busyLater, rooms] = await Promise.all([
+    busyTimesOf(context, people, { from, to }, options),
+    busyTimesOf(context, people, rangeOf(later), options),
+    roomIds && takenTimesOf(context, roomIds, rangeOf(later), (id) => sql`${id} in (${ownItem})`),
   ]);
+
+  const freeRoomAt = (slot: Span): string | undefined =>
+    rooms?.find(({ taken }) => !taken.some((span) => overlaps(span, slot)))?.roomId;
+  const diaries = people.map((person) => ({ ...person, busy: busyLater.get(person.id) ?? [] }));
+  const isOnWeekday = ({ startAt }: Span): boolean =>
+    !weekdays || weekdays.days.includes(isoWeekdayOf(wallClockAt(startAt, weekdays.timeZone).date));
+  const suits = (slot: Span): boolean => isOnWeekday(slot) && (!rooms || !!freeRoomAt(slot));
+  const slots = freeSlots(diaries, later, durationOf(proposed), suits);
   return {
-    people: then.map((diary) => ({
-      member: diary.member,
-      timeZone: diary.timeZone,
-      presence: presenceAt(diary, proposed),
+    people: people.map((person) => ({
+      member: person.member,
+      timeZone: person.timeZone,
+      presence: presenceAt({ ...person, busy: busyThen.get(person.id) ?? [] }, proposed),
     })),
-    slots: freeSlots(afterwards, later, durationOf(proposed)),
+    slots: slots.map((slot) => ({ ...slot, roomId: freeRoomAt(slot) })),
   };
 }

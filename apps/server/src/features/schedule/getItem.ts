@@ -1,57 +1,84 @@
-import type { TimeRange } from '@office/core/common';
-import type { Participant, ScheduleItem, ScheduleItemDetail } from '@office/core/schedule';
+import type { Participant, ScheduleItem, ScheduleItemDetail, Series } from '@office/core/schedule';
 import { and, eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import type { PgColumn } from 'drizzle-orm/pg-core';
 
-import { rowLock } from '../../db/locks';
 import { prepared, type Bound, type Slots } from '../../db/prepared';
-import { instantText, jsonList, jsonObject, jsonRows, onlyRow, subquery } from '../../db/sql';
+import { instantText, jsonObject, jsonRows, subquery } from '../../db/sql';
 import type { MemberContext, Viewer } from '../../http/context';
 import { found } from '../../http/refusal';
-import { jsonReply } from '../../http/route';
-import { personOf } from '../organization';
-import { abilitiesOf, mayFallIn, visibleItem } from './policy';
-import { scheduleItems as items, scheduleParticipants as participants } from './tables';
+import { activeColleague, members, personOf } from '../organization';
+import { roomNameOf } from '../rooms';
+import { abilitiesOf, groupInvitationsOf, only, visibleItem } from './policy';
+import {
+  scheduleComments as comments,
+  scheduleInvitations as invitations,
+  scheduleItems as items,
+  scheduleParticipants as participants,
+} from './tables';
+
+/** Of a meeting for thousands, the detail lists everyone who is named, and this many in all. */
+const PARTICIPANTS_LISTED = 1000;
 
 export const ofThisItem = sql`from ${participants} where ${participants.itemId} = ${items.id}`;
+const invitedToThisItem = sql`from ${invitations} where ${invitations.itemId} = ${items.id}`;
 
-export const participantIds = subquery<string[]>(
-  sql`to_json(array(select ${participants.memberId} ${ofThisItem} order by 1))`,
-);
+export const seriesFields = {
+  startAt: instantText(items.startAt),
+  endAt: instantText(items.endAt),
+  timeZone: items.timeZone,
+  allDay: items.allDay,
+  repeatRule: items.repeatRule,
+  repeatEvery: items.repeatEvery,
+  repeatWeekdays: items.repeatWeekdays,
+  repeatWeek: items.repeatWeek,
+  repeatUntil: items.repeatUntil,
+  repeatCount: items.repeatCount,
+  seriesExceptions: items.seriesExceptions,
+  wallTime: items.wallTime,
+  monthDay: items.monthDay,
+} satisfies Record<keyof Series, SQLWrapper>;
 
-const participant = jsonObject<Participant>({
-  member: personOf(participants.memberId),
-  answer: participants.answer,
-  skippedDates: participants.skippedDates,
-});
+/** What decides who sees an item. */
+export const audienceFields = {
+  id: items.id,
+  ownerId: items.ownerId,
+  participantIds: subquery<string[]>(
+    sql`to_json(array(select ${participants.memberId} ${ofThisItem} and ${participants.named} order by 1))`,
+  ),
+  departmentIds: subquery<string[]>(sql`to_json(array(select ${invitations.departmentId}
+    ${invitedToThisItem} and ${invitations.departmentId} is not null order by 1))`),
+  everyone: subquery<boolean>(
+    sql`coalesce((select true ${invitedToThisItem} and ${invitations.departmentId} is null), false)`,
+  ),
+};
+
+/** The fields that are the same for everyone who sees an item. */
+export const commonFields = {
+  id: items.id,
+  ownerId: items.ownerId,
+  title: items.title,
+  location: items.location,
+  roomId: items.roomId,
+  away: items.away,
+  standInId: items.standInId,
+  ...seriesFields,
+  departmentIds: audienceFields.departmentIds,
+  everyone: audienceFields.everyone,
+};
 
 export function itemFields(viewer: Bound<Viewer>): Record<keyof ScheduleItem, SQLWrapper> {
-  const own = (asOwner: SQLWrapper, asParticipant: SQLWrapper): SQL =>
-    sql`case when ${items.ownerId} = ${viewer.memberId} then ${asOwner} else
-      (select ${asParticipant} ${ofThisItem} and ${participants.memberId} = ${viewer.memberId}) end`;
+  const asParticipant = (column: PgColumn): SQL =>
+    sql`case when ${items.ownerId} <> ${viewer.memberId} then
+      (select ${column} ${ofThisItem} and ${participants.memberId} = ${viewer.memberId}) end`;
 
   return {
-    id: items.id,
-    ownerId: items.ownerId,
-    title: items.title,
-    location: items.location,
-    startAt: instantText(items.startAt),
-    endAt: instantText(items.endAt),
-    timeZone: items.timeZone,
-    allDay: items.allDay,
-    away: items.away,
-    reminderMinutes: own(
-      items.reminderMinutes,
-      sql`case when ${participants.hasOwnReminder}
-        then ${participants.reminderMinutes} else ${items.reminderMinutes} end`,
-    ),
-    repeatRule: items.repeatRule,
-    repeatUntil: items.repeatUntil,
-    seriesExceptions: items.seriesExceptions,
-    wallTime: items.wallTime,
-    monthDay: items.monthDay,
-    participantIds,
-    answer: own(sql`null`, participants.answer),
-    skippedDates: own(sql`'{}'`, participants.skippedDates),
+    ...commonFields,
+    roomName: roomNameOf(items.roomId),
+    participantIds: audienceFields.participantIds,
+    reminderMinutes: sql`case when ${asParticipant(participants.hasOwnReminder)}
+      then ${asParticipant(participants.reminderMinutes)} else ${items.reminderMinutes} end`,
+    answer: asParticipant(participants.answer),
+    skippedDates: sql`coalesce(${asParticipant(participants.skippedDates)}, '{}')`,
     sourceActivityId: items.sourceActivityId,
     sourceTemplateId: items.sourceTemplateId,
     done: items.done,
@@ -60,55 +87,54 @@ export function itemFields(viewer: Bound<Viewer>): Record<keyof ScheduleItem, SQ
   };
 }
 
-const selectRange = prepared((db, slots: Slots<Viewer & TimeRange>) =>
-  db.select({ list: sql<string>`list::text` }).from(
-    sql`${jsonRows<ScheduleItem>(
-      itemFields(slots),
-      sql`from ${items}
-        where ${visibleItem(slots, mayFallIn(participants, slots))} and ${mayFallIn(items, slots)}
-        order by ${items.startAt}, ${items.id}`,
-    )} as found (list)`,
-  ),
-);
+/** The other items, as far as the viewer sees them, whose `column` holds this item's `value`. */
+function related(viewer: Bound<Viewer>, column: PgColumn, value: PgColumn): SQL {
+  // The first subquery reads the outer row, before the join gives the table's name to the inner one.
+  return sql`from (select ${value}) as this (value) join ${items} on ${column} = this.value
+    where ${visibleItem(viewer, only(items.id))}`;
+}
 
-const selectItem = prepared((db, slots: Slots<Viewer & { id: string }>) =>
-  db
+function participantsOf(viewer: Bound<Viewer>): SQL<Participant[]> {
+  const { memberId, named, answer, skippedDates } = participants;
+  const isInGroup = sql`(select exists (${groupInvitationsOf(members, only(items.id))})
+    from ${members} where ${members.id} = ${memberId} and ${activeColleague(viewer)})`;
+  return jsonRows<Participant>(
+    { member: personOf(memberId), answer, skippedDates },
+    sql`${ofThisItem} and (${named} or ((${answer} is not null or ${skippedDates} <> '{}') and ${isInGroup}))
+      order by ${named} desc, ${memberId} limit ${sql.raw(String(PARTICIPANTS_LISTED))}`,
+  );
+}
+
+const selectItem = prepared((db, slots: Slots<Viewer & { id: string }>) => {
+  const idOf = (column: PgColumn, value: PgColumn, condition = sql`true`): SQL =>
+    subquery(sql`select ${items.id} ${related(slots, column, value)} and ${condition} limit 1`);
+  const hasComments = sql`exists (select from ${comments} where ${comments.subjectId} = ${items.id})`;
+  return db
     .select({
       item: jsonObject<ScheduleItemDetail>({
         ...itemFields(slots),
         description: items.description,
         seriesId: items.seriesId,
         seriesDate: items.seriesDate,
-        owner: personOf(items.ownerId),
-        participants: subquery(
-          sql`select ${jsonList(participant, participants.memberId)} ${ofThisItem}`,
+        editedDates: jsonRows(
+          { date: items.seriesDate, itemId: items.id },
+          sql`${related(slots, items.seriesId, items.id)} and ${items.seriesDate} is not null order by 1`,
         ),
+        nextSeriesId: idOf(items.id, items.nextSeriesId),
+        originId: sql`coalesce(${idOf(items.id, items.seriesId, hasComments)},
+          ${idOf(items.nextSeriesId, items.id, hasComments)})`,
+        owner: personOf(items.ownerId),
+        standIn: personOf(items.standInId),
+        participants: participantsOf(slots),
       }),
     })
     .from(items)
-    .where(and(eq(items.id, slots.id), visibleItem(slots, eq(participants.itemId, slots.id)))),
-);
-
-// An item's times are part of the key that its participants refer to.
-const lockWithKey = rowLock('update');
-
-export async function listItems(
-  { db, caller }: MemberContext,
-  range: TimeRange,
-): Promise<Response> {
-  const { list } = onlyRow(await selectRange(db, { ...caller, ...range }));
-  return jsonReply(`{"items":${list},"nextCursor":null}`);
-}
+    .where(and(eq(items.id, slots.id), visibleItem(slots, only(slots.id))));
+});
 
 export async function getItem(
   { db, caller }: MemberContext,
   id: string,
 ): Promise<ScheduleItemDetail> {
   return found(await selectItem(db, { ...caller, id })).item;
-}
-
-/** Read after the lock is held, so that its participants are as current as its row. */
-export function lockItem(context: MemberContext, id: string): Promise<ScheduleItemDetail> {
-  lockWithKey(context.db, items, id);
-  return getItem(context, id);
 }

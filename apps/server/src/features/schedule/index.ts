@@ -7,5 +7,6 @@ export {
 export { clearCancelledMeetings } from './deleteItem';
 export { scheduleOffboarding } from './offboarding';
 export { scheduleRebuilds } from './rebuilds';
+export { itemBooker } from './rooms';
 export { scheduleRoutes } from './routes';
 export { scheduleItemSubject } from './subject';

@@ -60,6 +60,19 @@ describe('creating an item', () => {
       () => ({ timeZone: 'Mars/Olympus', repeatRule: 'daily', repeatUntil: '2027-04-01' }),
     ],
     ['repeatUntil', () => ({ repeatRule: 'daily', repeatUntil: '2027-03-02' })],
+    [
+      'repeatUntil',
+      () => ({ repeatRule: 'weekly', repeatWeekdays: [5], repeatUntil: '2027-03-04' }),
+    ],
+    ['repeatWeekdays', () => ({ repeatRule: 'weekly', repeatWeekdays: [] })],
+    ['repeatWeekdays', () => ({ repeatRule: 'weekly', repeatWeekdays: [0] })],
+    ['repeatWeekdays', () => ({ repeatRule: 'daily', repeatWeekdays: [1] })],
+    ['repeatWeek', () => ({ repeatRule: 'monthly', repeatWeek: 5 })],
+    ['repeatEvery', () => ({ repeatRule: 'monthly', repeatEvery: 0, repeatCount: 2 })],
+    ['repeatEvery', () => ({ repeatRule: 'daily', repeatEvery: 121 })],
+    ['repeatCount', () => ({ repeatRule: 'daily', repeatCount: 0 })],
+    ['repeatCount', () => ({ repeatRule: 'daily', repeatCount: 1000 })],
+    ['repeatCount', () => ({ repeatRule: 'daily', repeatCount: 3, repeatUntil: '2027-04-01' })],
     ['participantIds', () => ({ participantIds: [outsider.id] })],
   ])('names a bad %s and stores nothing, in a partial edit too', async (field, bad) => {
     const id = randomUUID();

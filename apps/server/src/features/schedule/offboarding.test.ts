@@ -40,6 +40,7 @@ it('passes a removed member’s coming meetings only to people who are in them',
     participantIds: [senior.id],
   });
   expect(await seen(without)).toMatchObject({ can: { edit: true }, participantIds: [junior.id] });
+  expect(await server.noticesTo(senior, without.id)).toContain('meeting_handed_over');
   expect(await admin.refusal('GET', `/schedule/${without.id}`)).toMatchObject({ status: 404 });
   expect((await seen(past)).owner.displayName).toBe('Former member');
   expect((await seen(invitation)).participants).toEqual([]);

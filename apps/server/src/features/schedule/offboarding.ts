@@ -1,20 +1,30 @@
-import { and, eq, gt, isNull, sql, type SQL } from 'drizzle-orm';
+import { and, eq, gt, isNotNull, isNull, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 
 import { isAnyOf, subquery } from '../../db/sql';
 import type { MemberContext } from '../../http/context';
 import { deleteSubjects } from '../deletion';
 import { publishChange } from '../live';
+import { notifyEach } from '../notices';
 import { activeColleague, members, type OffboardingStep } from '../organization';
-import { participantIds } from './getItem';
+import { deleteBookings } from '../rooms';
+import { audienceFields, ofThisItem } from './getItem';
 import { scheduleItemSubject } from './subject';
-import { scheduleItems as items, scheduleParticipants as participants } from './tables';
+import {
+  scheduleInvitations as invitations,
+  scheduleItems as items,
+  scheduleParticipants as participants,
+} from './tables';
 
 const series = alias(items, 'series');
 
 function remainingParticipants({ caller }: MemberContext): SQL {
-  return sql`from ${participants} join ${members} on ${members.id} = ${participants.memberId}
-    where ${participants.itemId} = ${items.id} and ${activeColleague(caller)}`;
+  return sql`from ${members} where ${activeColleague(caller)} and ${members.id} = any(array(
+    select ${participants.memberId} ${ofThisItem} and ${participants.named}
+    union all
+    select ${members.id} from ${invitations} join ${members} on ${members.orgId} = ${invitations.orgId}
+      and (${invitations.departmentId} is null or ${members.departmentId} = ${invitations.departmentId})
+    where ${invitations.itemId} = ${items.id}))`;
 }
 
 function comingMeetingsOf(context: MemberContext, memberId: string): SQL | undefined {
@@ -37,7 +47,7 @@ async function passOnMeetings(
     order by ${members.id} = ${successorId} desc, ${members.joinedAt}, ${members.id} limit 1`);
   const passed = await db
     .update(items)
-    .set({ ownerId: heir, version: sql`${items.version} + 1` })
+    .set({ ownerId: heir, standInId: null, version: sql`${items.version} + 1` })
     .where(comingMeetingsOf(context, memberId))
     .returning({ id: items.id });
   const ids = passed.map(({ id }) => id);
@@ -50,7 +60,26 @@ async function passOnMeetings(
     from ${items} as ${series}
     where ${series.id} = ${items.seriesId} and ${series.ownerId} <> ${items.ownerId}
       and (${isAnyOf(items.id, ids)} or ${isAnyOf(items.seriesId, ids)})`);
+
+  const heirs = await db
+    .select({ recipientId: items.ownerId, subjectId: items.id })
+    .from(items)
+    .where(and(isAnyOf(items.id, ids), isNull(items.seriesId)));
+  await notifyEach(context, 'meeting_handed_over', 'scheduleItem', heirs);
   return ids;
+}
+
+async function freeRooms(context: MemberContext, which: SQL | undefined): Promise<void> {
+  const freed = await context.db
+    .update(items)
+    .set({ roomId: null })
+    .where(and(which, isNotNull(items.roomId)))
+    .returning({ id: items.id });
+  await deleteBookings(
+    context,
+    'scheduleItem',
+    freed.map(({ id }) => id),
+  );
 }
 
 export const scheduleOffboarding: OffboardingStep = {
@@ -63,18 +92,26 @@ export const scheduleOffboarding: OffboardingStep = {
       .delete(participants)
       .where(and(eq(participants.memberId, memberId), gt(participants.endsBy, now)))
       .returning({ id: participants.itemId });
+    const uncovered = await db
+      .update(items)
+      .set({ standInId: null })
+      .where(and(items.away, gt(items.endsBy, now), eq(items.standInId, memberId)))
+      .returning({ id: items.id });
+    await freeRooms(context, and(eq(items.ownerId, memberId), gt(items.endsBy, now)));
     const changed = await db
-      .select({ id: items.id, ownerId: items.ownerId, participantIds })
+      .select(audienceFields)
       .from(items)
-      .where(isAnyOf(items.id, [...passedIds, ...left.map(({ id }) => id)]));
+      .where(isAnyOf(items.id, [...passedIds, ...[...left, ...uncovered].map(({ id }) => id)]));
     publishChange(context, scheduleItemSubject, ...changed);
   },
 
   async erase(context, memberId) {
-    await deleteSubjects(
-      context.db,
-      scheduleItemSubject,
-      and(eq(items.ownerId, memberId), sql`not exists (select ${remainingParticipants(context)})`),
+    const { db } = context;
+    const isUnseen = and(
+      eq(items.ownerId, memberId),
+      sql`not exists (select ${remainingParticipants(context)})`,
     );
+    await freeRooms(context, isUnseen);
+    await deleteSubjects(db, scheduleItemSubject, isUnseen);
   },
 };

@@ -1,31 +1,82 @@
-import type { TimeRange } from '@office/core/common';
-import type { ScheduleItem } from '@office/core/schedule';
-import { and, eq, sql, type SQL } from 'drizzle-orm';
+import { EVERYONE, limitedTo, type Audience } from '@office/core/audiences';
+import type { PlainDate, TimeRange } from '@office/core/common';
+import {
+  mayInviteEveryone,
+  occurrenceOn,
+  splitSeries,
+  type Cut,
+  type Occurrence,
+  type ScheduleItem,
+  type Series,
+} from '@office/core/schedule';
+import { and, eq, isNull, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 
 import type { Bound } from '../../db/prepared';
 import { jsonObject } from '../../db/sql';
-import type { Viewer } from '../../http/context';
-import { conflict, forbidden } from '../../http/refusal';
-import { scheduleItems as items, scheduleParticipants as participants } from './tables';
+import type { Caller, Viewer } from '../../http/context';
+import { conflict, forbidden, invalid } from '../../http/refusal';
+import {
+  scheduleInvitations as invitations,
+  scheduleItems as items,
+  scheduleParticipants as participants,
+} from './tables';
 
-/** Whether an item, or a part in one, can fall in a range. */
+export type Invitees = Pick<
+  ScheduleItem,
+  'ownerId' | 'participantIds' | 'departmentIds' | 'everyone'
+>;
+
+/** Spares reading a member's invitations to items that the query leaves out anyway. */
+type Among = (table: typeof participants | typeof invitations) => SQL;
+
+/** Whether an item, or an invitation to one, can fall in a range. */
 export function mayFallIn(
-  { startAt, endsBy }: typeof items | typeof participants,
+  { startAt, endsBy }: Record<'startAt' | 'endsBy', SQLWrapper>,
   { from, to }: Bound<TimeRange>,
 ): SQL {
   return sql`(${endsBy} > ${from} and ${startAt} < ${to})`;
 }
 
-/** `among` spares reading the member's parts in items that the query leaves out anyway. */
-export function involves({ memberId }: Bound<Viewer>, among?: SQL): SQL {
-  // `any(array(…))` lets both halves use an index, where `in (…)` would scan the table.
-  return sql`(${items.ownerId} = ${memberId} or ${items.id} = any(array(
-    select ${participants.itemId} from ${participants}
-    where ${and(eq(participants.memberId, memberId), among)})))`;
+export function within(range: Bound<TimeRange>): Among {
+  return (table) => mayFallIn(table, range);
 }
 
-export function visibleItem(viewer: Bound<Viewer>, among?: SQL): SQL {
+export function only(id: SQLWrapper): Among {
+  return ({ itemId }) => eq(itemId, id);
+}
+
+/** A select of the items to which a member is invited with their department, or with everyone. */
+export function groupInvitationsOf(
+  { orgId, departmentId }: Record<'orgId' | 'departmentId', SQLWrapper | string | null>,
+  among?: Among,
+): SQL {
+  const where = (...conditions: SQL[]): SQL =>
+    sql`select ${invitations.itemId} from ${invitations} where ${and(...conditions, among?.(invitations))}`;
+  return sql`${where(sql`${invitations.departmentId} = ${departmentId}`)}
+    union all ${where(sql`${invitations.orgId} = ${orgId}`, isNull(invitations.departmentId))}`;
+}
+
+export function involves(viewer: Bound<Viewer>, among?: Among): SQL {
+  const isNamed = and(eq(participants.memberId, viewer.memberId), participants.named);
+  // `any(array(…))` lets both halves use an index, where `in (…)` would scan the table.
+  return sql`(${items.ownerId} = ${viewer.memberId} or ${items.id} = any(array(
+    select ${participants.itemId} from ${participants} where ${and(isNamed, among?.(participants))}
+    union all ${groupInvitationsOf(viewer, among)})))`;
+}
+
+export function visibleItem(viewer: Bound<Viewer>, among?: Among): SQL {
   return sql`(${involves(viewer, among)} and ${items.cancelledAt} is null)`;
+}
+
+export function audienceOf({
+  ownerId,
+  participantIds,
+  departmentIds,
+  everyone,
+}: Invitees): Audience {
+  return everyone
+    ? EVERYONE
+    : limitedTo({ memberIds: [ownerId, ...participantIds], departmentIds });
 }
 
 export function abilitiesOf({ memberId }: Bound<Viewer>): SQL<ScheduleItem['can']> {
@@ -59,4 +110,21 @@ export function assertTickable(item: ScheduleItem, viewer: Viewer): void {
 
 export function assertParticipant(item: ScheduleItem): void {
   if (!item.can.answer) throw forbidden('Only its participants answer an item.');
+}
+
+export function assertInvitesEveryone(caller: Caller): void {
+  if (!mayInviteEveryone(caller.permissions)) {
+    throw forbidden('Only administrators and organizers invite everyone.');
+  }
+}
+
+export function requireOccurrence(series: Series, date: PlainDate): Occurrence {
+  const occurrence = occurrenceOn(series, date);
+  if (!occurrence) throw invalid({ occurrence: 'This item does not occur on that date.' });
+  return occurrence;
+}
+
+/** The part of a series that a request names, as it would stand alone. */
+export function partOf<Item extends Series>(series: Item, { date, extent }: Cut): Item {
+  return splitSeries(series, requireOccurrence(series, date), extent).part;
 }

@@ -1,22 +1,44 @@
-import { limitedTo } from '@office/core/audiences';
-import type { ScheduleItem } from '@office/core/schedule';
-import { eq } from 'drizzle-orm';
+import { meetingThread, type ScheduleItemDetail } from '@office/core/schedule';
+import { sql, type SQL } from 'drizzle-orm';
 
-import type { Subject } from '../subjects';
-import { getItem } from './getItem';
-import { involves, visibleItem } from './policy';
-import { scheduleItems as items, scheduleParticipants as participants } from './tables';
+import type { Bound } from '../../db/prepared';
+import type { Viewer } from '../../http/context';
+import type { ThreadedSubject } from '../threads';
+import { getItem, ofThisItem } from './getItem';
+import { audienceOf, involves, only, visibleItem, type Invitees } from './policy';
+import {
+  scheduleComments as comments,
+  scheduleItems as items,
+  scheduleParticipants as participants,
+} from './tables';
 
-type Involved = Pick<ScheduleItem, 'id' | 'ownerId' | 'participantIds'>;
+function lastTitleFor({ memberId }: Bound<Viewer>): SQL {
+  return sql`(select ${participants.lastTitle} ${ofThisItem} and ${participants.memberId} = ${memberId})`;
+}
 
-export const scheduleItemSubject: Subject<Involved> = {
+/** The owner, those who wrote, and those who come. Of a department, that is who said so. */
+function followersOf({ id, ownerId }: Pick<ScheduleItemDetail, 'id' | 'ownerId'>): SQL {
+  const { itemId, memberId, named, answer } = participants;
+  return sql`(select ${ownerId}::uuid
+    union select ${comments.authorId} from ${comments} where ${comments.subjectId} = ${id}
+    union select ${memberId} from ${participants}
+      where ${itemId} = ${id} and coalesce(${answer} <> 'no', ${named}))`;
+}
+
+export const scheduleItemSubject: ThreadedSubject<Invitees & { id: string }> = {
   kind: 'scheduleItem',
   table: items,
-  title: () => items.title,
-  visibleTo: (viewer, id) => visibleItem(viewer, eq(participants.itemId, id)),
-  // The notice that a meeting was cancelled needs its title.
-  knownTo: (viewer, id) => involves(viewer, eq(participants.itemId, id)),
+  title: (viewer) => sql`case when ${involves(viewer, only(items.id))}
+    then ${items.title} else ${lastTitleFor(viewer)} end`,
+  visibleTo: (viewer, id) => visibleItem(viewer, only(id)),
+  // The notices that a meeting was cancelled, or that someone was taken off it, need its title.
+  knownTo: (viewer, id) =>
+    sql`(${involves(viewer, only(id))} or ${lastTitleFor(viewer)} is not null)`,
   get: getItem,
-  audienceOf: ({ ownerId, participantIds }) =>
-    limitedTo({ memberIds: [ownerId, ...participantIds] }),
+  audienceOf,
+  thread: {
+    kind: meetingThread,
+    entries: comments,
+    rulesFor: (item) => ({ followers: followersOf(item) }),
+  },
 };

@@ -1,4 +1,11 @@
-import type { Answer, ReminderMinutes, RepeatRule } from '@office/core/schedule';
+import type {
+  Answer,
+  OwnField,
+  ReminderMinutes,
+  RepeatRule,
+  RepeatWeek,
+  Share,
+} from '@office/core/schedule';
 import { sql } from 'drizzle-orm';
 import {
   boolean,
@@ -39,7 +46,7 @@ export const scheduleItems = pgTable(
     repeatRule: text().$type<RepeatRule>().notNull().default('none'),
     repeatEvery: integer().notNull().default(1),
     repeatWeekdays: integer().array(),
-    repeatWeek: integer(),
+    repeatWeek: integer().$type<RepeatWeek>(),
     repeatUntil: date(),
     repeatCount: integer(),
     seriesExceptions: date().array().notNull().default([]),
@@ -48,7 +55,8 @@ export const scheduleItems = pgTable(
     /** Of an occurrence that was edited alone: its series, and the date that it stands in for. */
     seriesId: uuid().references((): AnyPgColumn => scheduleItems.id, { onDelete: 'set null' }),
     seriesDate: date(),
-    ownFields: text().array().notNull().default([]),
+    ownFields: text().array().$type<OwnField[]>().notNull().default([]),
+    /** The series that goes on where this one was split. */
     nextSeriesId: uuid().references((): AnyPgColumn => scheduleItems.id, { onDelete: 'set null' }),
     /** No occurrence ends after this, so a range query can pass over what is past. */
     endsBy: instant().notNull(),
@@ -85,6 +93,7 @@ export const scheduleItems = pgTable(
   ],
 );
 
+/** A member's `Share` in an item. Those in an invited department have a row once they answer. */
 export const scheduleParticipants = pgTable(
   'schedule_participants',
   {
@@ -95,10 +104,9 @@ export const scheduleParticipants = pgTable(
     endsBy: instant().notNull(),
     named: boolean().notNull().default(true),
     answer: text().$type<Answer>(),
-    ownAnswer: text(),
-    formerAnswer: jsonb(),
+    ownAnswer: text().$type<Answer>(),
+    formerAnswer: jsonb().$type<Share['formerAnswer']>(),
     skippedDates: date().array().notNull().default([]),
-    /** Until a participant chooses a reminder, or none, the item's applies. */
     hasOwnReminder: boolean().notNull().default(false),
     reminderMinutes: integer().$type<ReminderMinutes>(),
     /** For someone who was taken off the item: its title at that moment, which their notice shows. */

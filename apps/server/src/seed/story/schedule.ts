@@ -1,5 +1,12 @@
 import { MINUTE, shiftInstant } from '@office/core/common';
-import { scheduleApi, type Answer, type NewScheduleItem } from '@office/core/schedule';
+import { roomsApi, type NewRoom } from '@office/core/rooms';
+import {
+  meetingThread,
+  scheduleApi,
+  type Answer,
+  type NewScheduleItem,
+} from '@office/core/schedule';
+import { threadApi } from '@office/core/threads';
 
 import type { Name } from '../cast';
 import type { Stage } from '../stage';
@@ -16,6 +23,13 @@ type Meeting = [
   more?: Partial<NewScheduleItem>,
 ];
 
+const ROOMS: NewRoom[] = [
+  { name: 'Boardroom', seats: 12, note: 'Screen and conference phone' },
+  { name: 'Room Alder', seats: 4 },
+  { name: 'Room Birch', seats: 6, note: 'Whiteboard' },
+  { name: 'Studio', seats: 10 },
+  { name: 'Pool car', note: 'The key is at reception' },
+];
 const WEEKLY = { repeatRule: 'weekly' } as const;
 const ANSWERS: (Answer | undefined)[] = ['yes', 'yes', 'maybe', 'yes', undefined, 'no'];
 
@@ -26,7 +40,7 @@ const MEETINGS: Meeting[] = [
   ['Emma', -53, '14:00', 60, 'Design critique', 'Studio', ['Kavya', 'Diego', 'Hiro'], WEEKLY],
   ['Farid', -54, '11:00', 30, 'Pipeline review', 'https://meet.acme.example/sales', ['Li', 'Ada', 'Diego'], WEEKLY],
   ['Chloe', -52, '16:00', 45, 'Friday demos', 'Kitchen', ['Ada', 'Ben', 'Diego', 'Emma', 'Hiro', 'Ines'], WEEKLY],
-  ['Grace', -60, '13:00', 90, 'Monthly numbers', 'Boardroom', ['Ada', 'Farid'], { repeatRule: 'monthly' }],
+  ['Grace', -60, '13:00', 90, 'Monthly numbers', 'Boardroom', ['Ada', 'Farid'], { repeatRule: 'monthly', repeatWeek: -1 }],
   ['Ben', 0, '13:00', 30, 'One-to-one with Hiro', 'Room Alder', ['Hiro']],
   ['Emma', 0, '11:00', 120, 'Focus: checkout flow', '', []],
   ['Ada', 1, '14:00', 60, 'Interview: support engineer', 'Room Alder', ['Ines', 'Chloe']],
@@ -42,15 +56,17 @@ const MEETINGS: Meeting[] = [
   ['Ada', 16, '10:00', 120, 'Quarterly planning', 'Boardroom', ['Ben', 'Chloe', 'Diego', 'Emma', 'Farid']],
 ];
 
-export async function stageSchedule({ as, ids, at, day, today, travelTo }: Stage): Promise<void> {
-  const monday = -((new Date(today).getUTCDay() + 6) % 7);
+async function stageMeetings({ as, ids, at, travelTo }: Stage, monday: number): Promise<void> {
+  const roomIds = new Map<string, string>();
+  for (const body of ROOMS) roomIds.set(body.name, (await as.Ada(roomsApi.create, { body })).id);
+
   for (const [owner, days, time, minutes, title, location, guests, more] of MEETINGS) {
     travelTo(Math.min(monday + days - 7, -1));
     const startAt = at(monday + days, time);
     const { id } = await as[owner](scheduleApi.create, {
       body: {
         title,
-        location,
+        ...(roomIds.has(location) ? { roomId: roomIds.get(location) } : { location }),
         startAt,
         endAt: shiftInstant(startAt, minutes * MINUTE),
         participantIds: guests.map((guest) => ids[guest]),
@@ -61,16 +77,49 @@ export async function stageSchedule({ as, ids, at, day, today, travelTo }: Stage
       const answer = ANSWERS[index];
       if (answer) await as[guest](scheduleApi.participate, { params: { id }, body: { answer } });
     }
+    if (more?.description) {
+      const text = 'Agenda: open risks, support cover, and the date.';
+      await as[owner](threadApi(meetingThread).add, { params: { id }, body: { text } });
+    }
   }
+}
 
+export async function stageSchedule(stage: Stage): Promise<void> {
+  const { as, ids, at, day, today } = stage;
+  const monday = -((new Date(today).getUTCDay() + 6) % 7);
+  const days = (
+    first: number,
+    last: number,
+  ): Pick<NewScheduleItem, 'allDay' | 'startAt' | 'endAt'> => ({
+    allDay: true,
+    startAt: `${day(first)}T00:00:00Z`,
+    endAt: `${day(last + 1)}T00:00:00Z`,
+  });
+  await stageMeetings(stage, monday);
+
+  await as.Ben(scheduleApi.create, {
+    body: {
+      title: 'Stand-up',
+      location: 'https://meet.acme.example/stand-up',
+      startAt: at(monday - 28, '09:00'),
+      endAt: at(monday - 28, '09:15'),
+      repeatRule: 'weekly',
+      repeatWeekdays: [1, 2, 3, 4, 5],
+      departmentIds: [ids.Engineering, ids.Platform],
+    },
+  });
+  await as.Chloe(scheduleApi.create, {
+    body: { title: 'Company day', ...days(monday + 18, monday + 18), everyone: true },
+  });
+  await as.Jonas(scheduleApi.create, {
+    body: { title: 'Skiing', ...days(0, 2), away: true, standInId: ids.Hiro },
+  });
   await as.Farid(scheduleApi.create, {
     body: {
       title: 'Trade fair',
       location: 'Lisbon',
-      allDay: true,
+      ...days(monday + 10, monday + 11),
       away: true,
-      startAt: `${day(monday + 10)}T00:00:00Z`,
-      endAt: `${day(monday + 12)}T00:00:00Z`,
       participantIds: [ids.Ada, ids.Diego, ids.Li],
     },
   });

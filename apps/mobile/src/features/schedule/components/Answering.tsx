@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Card, Choice, Icon, Row, Tappable, Text } from '@/components';
-import { Footer } from '@/components/screen';
 import { formatDay } from '@/i18n/dates';
 import { colors, radius, size, space } from '@/theme';
 
@@ -12,13 +11,19 @@ import type { CalendarEvent } from '../calendarEvents';
 import { useParticipate } from '../hooks/items';
 
 /** A participant's answer, which holds for a whole series. */
-export function AnswerBar({ item }: { item: ScheduleItem }): ReactElement {
+export function AnswerCard({
+  item,
+  event,
+}: {
+  item: ScheduleItem;
+  event: CalendarEvent;
+}): ReactElement {
   const { t } = useTranslation('schedule');
   const { mutate } = useParticipate();
   const question = t(item.repeatRule === 'none' ? 'answering.single' : 'answering.series');
 
   return (
-    <Footer>
+    <Card>
       <Text variant="strong">{question}</Text>
       <Row role="radiogroup" aria-label={question}>
         {Answer.options.map((answer) => {
@@ -41,28 +46,27 @@ export function AnswerBar({ item }: { item: ScheduleItem }): ReactElement {
           );
         })}
       </Row>
-    </Footer>
+      <SkipSwitch event={event} />
+    </Card>
   );
 }
 
 /** Leaves out one occurrence of a series in which the member takes part. */
-export function SkipSwitch({ event }: { event: CalendarEvent }): ReactElement | null {
+function SkipSwitch({ event }: { event: CalendarEvent }): ReactElement | null {
   const { t } = useTranslation('schedule');
   const { mutate } = useParticipate();
   const { id, state, occurrence: date } = event;
   if (!date || state === 'declined') return null;
 
   return (
-    <Card>
-      <Choice
-        writes
-        role="switch"
-        label={t('answering.skip')}
-        detail={formatDay(event.firstDate)}
-        checked={state === 'skipped'}
-        onChange={(skipped) => mutate({ id, occurrence: { date, skipped } })}
-      />
-    </Card>
+    <Choice
+      writes
+      role="switch"
+      label={t('answering.skip')}
+      detail={formatDay(event.firstDate)}
+      checked={state === 'skipped'}
+      onChange={(skipped) => mutate({ id, occurrence: { date, skipped } })}
+    />
   );
 }
 

@@ -7,7 +7,7 @@ import { Button, Dialog, Icon, IconButton, Row, Segments, Tappable, Text } from 
 import { Field, MomentBox } from '@/components/form';
 import { layout, radius, size, space } from '@/theme';
 
-import { CALENDAR_VIEWS, showView, useShowDate, type CalendarView } from '../hooks/calendarState';
+import { useShowDate, type CalendarView } from '../hooks/calendarState';
 import { PERIODS } from '../periods';
 import type { OnPage } from './Swipe';
 
@@ -43,25 +43,35 @@ function JumpDialog({ date, onClose }: { date: PlainDate; onClose: () => void })
   );
 }
 
-interface CalendarBarProps {
-  view: CalendarView;
+interface CalendarBarProps<Shown> {
+  views: readonly Shown[];
+  view: Shown;
   date: PlainDate;
+  onView: (view: Shown) => void;
   onPage: OnPage;
 }
 
-export function CalendarBar({ view, date, onPage }: CalendarBarProps): ReactElement {
+export function CalendarBar<Shown extends CalendarView>({
+  views,
+  view,
+  date,
+  onView,
+  onPage,
+}: CalendarBarProps<Shown>): ReactElement {
   const { t } = useTranslation('schedule');
   const showDate = useShowDate();
   const [jumping, setJumping] = useState(false);
+  const nameOf = (shown: CalendarView): string => t(`views.${shown}`);
+  const unit: CalendarView = view;
   const period = PERIODS[view].name(date);
 
   return (
     <View style={styles.bar}>
       <View style={styles.views}>
         <Segments
-          options={CALENDAR_VIEWS.map((value) => ({ value, label: t(`views.${value}`) }))}
+          options={views.map((value) => ({ value, label: nameOf(value) }))}
           value={view}
-          onChange={showView}
+          onChange={onView}
         />
       </View>
       <Row gap="tiny" style={styles.paging}>
@@ -77,11 +87,11 @@ export function CalendarBar({ view, date, onPage }: CalendarBarProps): ReactElem
             <Icon name="caret-down" size={14} />
           </Tappable>
         </View>
-        <IconButton icon="chevron-back" label={t(`previous.${view}`)} onPress={() => onPage(-1)} />
+        <IconButton icon="chevron-back" label={t(`previous.${unit}`)} onPress={() => onPage(-1)} />
         <View>
           <Button compact kind="quiet" label={t('today')} onPress={() => showDate()} />
         </View>
-        <IconButton icon="chevron-forward" label={t(`next.${view}`)} onPress={() => onPage(1)} />
+        <IconButton icon="chevron-forward" label={t(`next.${unit}`)} onPress={() => onPage(1)} />
       </Row>
       {jumping && <JumpDialog date={date} onClose={() => setJumping(false)} />}
     </View>

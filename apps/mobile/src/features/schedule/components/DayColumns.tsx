@@ -10,6 +10,7 @@ import {
 } from '@office/core/schedule';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { DragSurface, type Point } from '@/components/drag';
 import { deviceZone } from '@/i18n/dates';
@@ -19,7 +20,11 @@ import { layout } from '@/theme';
 import { dated, eventsOn, type CalendarEvent } from '../calendarEvents';
 import { SNAP_MINUTES, useEventDrag, withHeld, type Hold } from '../hooks/dragEvent';
 import { useMoveEvent } from '../hooks/moveEvent';
-import { BAR_HEIGHT, EventBlock, RESIZE_EDGE } from './EventBlock';
+import { BAR_HEIGHT, EventBlock, resizeEdgeOf } from './EventBlock';
+import { MoreEvents } from './MoreEvents';
+
+/** A narrower block shows too little of its title. */
+const READABLE_WIDTH = 70;
 
 /** One day's piece of an event. `start` and `end` count minutes; `left` and `right`, columns. */
 interface Block extends Stretch {
@@ -36,17 +41,50 @@ function stretchOn(date: PlainDate, event: CalendarEvent): Stretch & { event: Ca
   return { event, start, end: Math.max(ends, start + BAR_HEIGHT) };
 }
 
-function blocksOf(events: CalendarEvent[], dates: PlainDate[]): Block[] {
+/** Events that overlap stand side by side, as many as there is `room` for. One in hand always shows. */
+function blocksOf(
+  events: CalendarEvent[],
+  dates: PlainDate[],
+  room: number,
+  held?: CalendarEvent,
+): Block[] {
   return dates.flatMap((date, column) =>
-    inLanes(eventsOn(events, date).map((event) => stretchOn(date, event))).map(
-      ({ lane, lanes, ...stretch }) => ({
-        ...stretch,
-        date,
-        left: column + lane / lanes,
-        right: column + (lane + 1) / lanes,
+    inLanes(eventsOn(events, date).map((event) => stretchOn(date, event)))
+      .filter(({ lane, event }) => lane < room || event === held)
+      .map((stretch) => {
+        const [lane, lanes] = [Math.min(stretch.lane, room - 1), Math.min(stretch.lanes, room)];
+        return {
+          ...stretch,
+          date,
+          left: column + lane / lanes,
+          right: column + (lane + 1) / lanes,
+        };
       }),
-    ),
   );
+}
+
+/** A time at which `count` events found no room, with `all` that take place in it. */
+interface Crowd extends Stretch {
+  count: number;
+  all: CalendarEvent[];
+}
+
+function crowdsOn(date: PlainDate, events: CalendarEvent[], blocks: Block[]): Crowd[] {
+  const shown = new Set(blocks.flatMap((block) => (block.date === date ? block.event.key : [])));
+  const stretches = eventsOn(events, date).map((event) => stretchOn(date, event));
+  const crowds: Omit<Crowd, 'all'>[] = [];
+  for (const { start, end } of stretches.filter(({ event }) => !shown.has(event.key))) {
+    const last = crowds.at(-1);
+    if (last && start < last.end)
+      Object.assign(last, { end: Math.max(last.end, end), count: last.count + 1 });
+    else crowds.push({ start, end, count: 1 });
+  }
+  return crowds.map((crowd) => ({
+    ...crowd,
+    all: stretches.flatMap(({ start, end, event }) =>
+      start < crowd.end && end > crowd.start ? event : [],
+    ),
+  }));
 }
 
 function isResizable({ event, date }: Block): boolean {
@@ -71,15 +109,17 @@ export function DayColumns({ dates, events, children }: DayColumnsProps): ReactE
   const { t } = useTranslation('schedule');
   const navigation = useAppNavigation();
   const move = useMoveEvent();
+  // The grid takes nearly all of the window.
+  const room = Math.max(1, Math.floor(useWindowDimensions().width / dates.length / READABLE_WIDTH));
 
   function holdAt({ x, y }: Point): Hold | undefined {
     const date = dates[Math.floor(x)];
-    const block = blocksOf(events, dates).find(
+    const block = blocksOf(events, dates, room).find(
       ({ left, right, start, end }) => x >= left && x < right && y >= start && y < end,
     );
     if (!block) return date ? { event: draftAt(date, y, t('newItem')), changes: 'end' } : undefined;
     if (!block.event.item?.can.edit) return undefined;
-    const isOnEdge = isResizable(block) && y >= block.end - RESIZE_EDGE;
+    const isOnEdge = isResizable(block) && y >= block.end - resizeEdgeOf(block.end - block.start);
     return { event: block.event, changes: isOnEdge ? 'end' : 'start' };
   }
 
@@ -95,10 +135,12 @@ export function DayColumns({ dates, events, children }: DayColumnsProps): ReactE
     onDrop: (before, after) => (after.item ? move(before, after) : create(after)),
   });
 
+  const blocks = blocksOf(withHeld(events, held), dates, room, held);
+
   return (
     <DragSurface {...surface} style={layout.fill}>
       {children}
-      {blocksOf(withHeld(events, held), dates).map((block) => {
+      {blocks.map((block) => {
         const { event, date, start, end, left, right } = block;
         return (
           <EventBlock
@@ -111,6 +153,17 @@ export function DayColumns({ dates, events, children }: DayColumnsProps): ReactE
           />
         );
       })}
+      {dates.flatMap((date, column) =>
+        crowdsOn(date, events, blocks).map(({ start, end, count, all }) => (
+          <MoreEvents
+            key={`${date} ${start}`}
+            date={date}
+            count={count}
+            events={all}
+            place={{ top: start, height: end - start, to: (column + 1) / dates.length }}
+          />
+        )),
+      )}
     </DragSurface>
   );
 }

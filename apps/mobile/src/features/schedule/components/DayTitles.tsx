@@ -1,7 +1,9 @@
+import type { PlainDate } from '@office/core/common';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, Text } from 'react-native';
 
+import { formatTime } from '@/i18n/dates';
 import { colors, space, typography } from '@/theme';
 
 import type { CalendarEvent } from '../calendarEvents';
@@ -11,16 +13,17 @@ import { KindMark } from './KindMark';
 const LINE_HEIGHT = 20;
 
 interface DayTitlesProps {
+  date: PlainDate;
   events: CalendarEvent[];
   height: number;
   onOpen: (event: CalendarEvent) => void;
 }
 
 /**
- * The titles that fit in a month's cell. Paging redraws a hundred, so each is one bare text.
- * The keyboard and screen readers pass over them: the agenda beside the month has the same events.
+ * The times and titles that fit in a month's cell. Paging redraws a hundred, so each is one bare text.
+ * The keyboard and screen readers pass over them: the day's agenda has the same events.
  */
-export function DayTitles({ events, height, onOpen }: DayTitlesProps): ReactElement | null {
+export function DayTitles({ date, events, height, onOpen }: DayTitlesProps): ReactElement | null {
   const { t } = useTranslation('schedule');
   const lines = Math.floor(height / LINE_HEIGHT);
   if (lines < 1) return null;
@@ -36,7 +39,9 @@ export function DayTitles({ events, height, onOpen }: DayTitlesProps): ReactElem
           style={[eventStyle(event), titleStyle(event), styles.title]}
         >
           <KindMark kind={event.kind} />
-          {event.title}
+          {event.allDay || event.firstDate !== date
+            ? event.title
+            : `${formatTime(event.startAt)} ${event.title}`}
         </Text>
       ))}
       {shown !== events && (

@@ -12,13 +12,16 @@ import { KindMark } from './KindMark';
 
 /** The height of a block of one line. */
 export const BAR_HEIGHT = 24;
-export const RESIZE_EDGE = 7;
 const TEXT_SCALE_LIMIT = 1.3;
-// The widths from which a block has room for a title, and for more than that.
-const TITLE_FROM = 20;
+/** The width from which a block has room for more than its title. */
 const DETAILS_FROM = 70;
 // React Native's types know only the cursors that phones have.
 const RESIZE_CURSOR: object = { cursor: 'ns-resize' };
+
+/** How much of a block's lower end changes its length, leaving the rest to move it by. */
+export function resizeEdgeOf(height: number): number {
+  return Math.min(BAR_HEIGHT, height * 0.4);
+}
 
 interface EventBlockProps {
   event: CalendarEvent;
@@ -90,9 +93,11 @@ export function EventBlock({
       ]}
     >
       <View style={[eventStyle(event), layout.fill, !roomy && styles.cramped, held && styles.held]}>
-        {width >= TITLE_FROM && <Caption event={event} lines={lines} roomy={roomy} />}
+        <Caption event={event} lines={lines} roomy={roomy} />
       </View>
-      {resizable && Platform.OS === 'web' && <View style={[styles.edge, RESIZE_CURSOR]} />}
+      {resizable && Platform.OS === 'web' && (
+        <View style={[styles.edge, RESIZE_CURSOR, { height: resizeEdgeOf(height) }]} />
+      )}
     </Tappable>
   );
 }
@@ -100,7 +105,7 @@ export function EventBlock({
 const styles = StyleSheet.create({
   target: { position: 'absolute', padding: 1, borderRadius: 6, backgroundColor: colors.page },
   held: { boxShadow: `0 0 0 2px ${colors.text}` },
-  edge: { position: 'absolute', left: 0, right: 0, bottom: 0, height: RESIZE_EDGE },
+  edge: { position: 'absolute', left: 0, right: 0, bottom: 0 },
   cramped: { paddingLeft: 2, borderLeftWidth: 1 },
   title: { marginTop: 2 },
   small: { ...typography.meta, fontSize: 11 },

@@ -1,4 +1,5 @@
 import type { Instant } from '@office/core/common';
+import { isMeeting } from '@office/core/schedule';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -8,6 +9,8 @@ import { colors, space } from '@/theme';
 
 import { isDimmed, type CalendarEvent } from '../calendarEvents';
 import { useOpenEvent } from '../hooks/calendarEvents';
+import { describeRule } from '../repeatWording';
+import { describeInvitees } from '../wording';
 import { EventPills } from './EventPills';
 
 interface EventCardProps {
@@ -37,15 +40,8 @@ export function EventCard({ event, now, when }: EventCardProps): ReactElement {
         <View style={styles.facts}>
           <Fact icon="time-outline" color={dimmed ? 'muted' : 'text'} text={when} />
           {place ? <Fact icon="location-outline" text={place} /> : null}
-          {item && item.participantIds.length > 0 && (
-            <Fact
-              icon="people-outline"
-              text={t('people', { count: item.participantIds.length + 1 })}
-            />
-          )}
-          {item && item.repeatRule !== 'none' && (
-            <Fact icon="repeat" text={t(`repeat.${item.repeatRule}`)} />
-          )}
+          {item && isMeeting(item) && <Fact icon="people-outline" text={describeInvitees(item)} />}
+          {item && item.repeatRule !== 'none' && <Fact icon="repeat" text={describeRule(item)} />}
         </View>
       )}
       <EventPills event={event} now={now} />

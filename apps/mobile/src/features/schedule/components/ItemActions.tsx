@@ -1,5 +1,5 @@
 import type { PlainDate } from '@office/core/common';
-import { Extent, takesAll, type ScheduleItemDetail } from '@office/core/schedule';
+import { Extent, isMeeting, takesAll, type ScheduleItemDetail } from '@office/core/schedule';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -44,14 +44,15 @@ export function ItemActions({ item, occurrence }: ItemActionsProps): ReactElemen
   async function remove(): Promise<void> {
     const chosen = await ask<ExtentAnswer['value']>({
       title: t('deleting.title', { title }),
-      message: item.participantIds.length > 0 ? t('deleting.told') : undefined,
+      message: isMeeting(item) ? t('deleting.told') : undefined,
       destructive: true,
       answers: occurrence ? extentsFrom(occurrence) : [{ label: t('deleting.action'), value: {} }],
     });
     if (!chosen) return;
-    deleteItem.mutate(
-      { id, ...(chosen.extent && { occurrence, ...chosen }) },
-      { onSuccess: goBack },
+    // The live event may come first and replace these buttons, which would drop an `onSuccess`.
+    await deleteItem.mutateAsync({ id, ...(chosen.extent && { occurrence, ...chosen }) }).then(
+      () => navigation.isFocused() && goBack(),
+      () => undefined,
     );
   }
 

@@ -1,14 +1,60 @@
-import type { ScheduleItemDetail } from '@office/core/schedule';
+import { splitLocation, type ScheduleItem, type ScheduleItemDetail } from '@office/core/schedule';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Linking } from 'react-native';
 
-import { FactTile, FactTiles, OptionSheet } from '@/components';
+import {
+  Button,
+  FactTile,
+  FactTiles,
+  IconButton,
+  nameOf,
+  OptionSheet,
+  Row,
+  Stack,
+} from '@/components';
+import { copy } from '@/features/organization';
 import { deviceZone, formatZone } from '@/i18n/dates';
+import { inOneLine } from '@/i18n/lines';
 
 import type { CalendarEvent } from '../calendarEvents';
 import { useEditItem, useParticipate } from '../hooks/items';
-import { describeReminder, describeRule, describeTimeIn, reminderOptions } from '../wording';
+import { describeEnd, describeRule } from '../repeatWording';
+import { describeReminder, describeTimeIn, reminderOptions } from '../wording';
 import { WhenTile } from './WhenTile';
+
+interface FactsProps<Item = ScheduleItemDetail> {
+  item: Item;
+  event: CalendarEvent;
+}
+
+export function WhenAndWhere({ item, event }: FactsProps<ScheduleItem>): ReactElement {
+  const { t } = useTranslation('schedule');
+  const { words, link, host } = splitLocation(item.location ?? '');
+  const [first, ...more] = [item.roomName, words].filter(Boolean);
+  return (
+    <>
+      <FactTiles>
+        <WhenTile event={event} />
+        {(first ?? link) ? (
+          <FactTile
+            label={t('where')}
+            value={first ?? t('link.online')}
+            detail={inOneLine(...more, host)}
+          />
+        ) : null}
+      </FactTiles>
+      {link ? (
+        <Row>
+          <Stack fill>
+            <Button icon="videocam" label={t('link.join')} onPress={() => Linking.openURL(link)} />
+          </Stack>
+          <IconButton icon="copy-outline" label={t('link.copy')} onPress={() => copy(link)} />
+        </Row>
+      ) : null}
+    </>
+  );
+}
 
 function ReminderTile({ item }: { item: ScheduleItemDetail }): ReactElement {
   const { t } = useTranslation('schedule');
@@ -28,7 +74,7 @@ function ReminderTile({ item }: { item: ScheduleItemDetail }): ReactElement {
       {open && (
         <OptionSheet
           writes
-          title={t('fields.reminder')}
+          title={t(item.repeatRule === 'none' ? 'fields.reminder' : 'reminder.forSeries')}
           options={reminderOptions()}
           value={item.reminderMinutes}
           onChoose={(reminderMinutes) => mutate({ id: item.id, reminderMinutes })}
@@ -39,23 +85,17 @@ function ReminderTile({ item }: { item: ScheduleItemDetail }): ReactElement {
   );
 }
 
-export function ItemFacts({
-  item,
-  event,
-}: {
-  item: ScheduleItemDetail;
-  event: CalendarEvent;
-}): ReactElement {
+/** What matters less than when, where and who. */
+export function OtherFacts({ item, event }: FactsProps): ReactElement {
   const { t } = useTranslation('schedule');
   return (
     <FactTiles>
-      <WhenTile event={event} />
-      {item.location ? <FactTile label={t('fields.location')} value={item.location} /> : null}
+      {item.standIn && <FactTile label={t('fields.standIn')} value={nameOf(item.standIn)} />}
       {item.repeatRule !== 'none' && (
         <FactTile
           label={t('fields.repeat')}
-          value={t(`repeat.${item.repeatRule}`)}
-          detail={describeRule(item)}
+          value={describeRule(item)}
+          detail={describeEnd(item)}
         />
       )}
       {!item.allDay && item.timeZone !== deviceZone && (

@@ -1,74 +1,69 @@
 import type { Person } from '@office/core/organization';
-import {
-  NewScheduleItem,
-  PARTICIPANT_LIMIT,
-  type ScheduleItemDetail,
-  type SeriesPart,
-} from '@office/core/schedule';
-import { randomUUID } from 'expo-crypto';
-import { useState, type ReactElement } from 'react';
+import { isMeeting, type ScheduleItemDetail } from '@office/core/schedule';
+import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { FormScreen, SelectField, useEditor } from '@/components/form';
-import { MembersField, useMembership } from '@/features/organization';
+import { FormScreen, SelectField, type CheckedForm } from '@/components/form';
 
-import { useCreateItem, useEditItem } from '../hooks/items';
-import { valuesOfItem, type ItemValues } from '../itemValues';
+import { useEnteredSeries } from '../hooks/enteredTiming';
+import { useHeadCount } from '../hooks/headCount';
+import { useItemEditor, type ItemEditorOptions } from '../hooks/itemEditor';
+import type { ItemValues } from '../itemValues';
 import { reminderOptions } from '../wording';
 import { FindTime } from './FindTime';
-import { RepeatFields } from './RepeatFields';
+import { InviteeFields } from './InviteeFields';
+import { RoomField } from './RoomField';
+import { SeriesFields } from './SeriesFields';
+import { StandInField } from './StandInField';
 import { DescriptionField, LocationField, TitleField } from './TextFields';
 import { TimingFields } from './TimingFields';
 
-interface ItemFormProps {
-  title: string;
-  initial: ItemValues;
-  /** The item being edited, or the part of a series as it would stand alone. */
+interface ItemRoomFieldProps {
+  form: CheckedForm<ItemValues>;
   stored?: ScheduleItemDetail;
-  part?: SeriesPart;
-  /** The participants that it starts with. */
-  known?: Person[];
-  onDone: (item: ScheduleItemDetail) => void;
 }
 
-export function ItemForm({
-  title,
-  initial,
-  stored,
-  part,
-  known = stored?.participants.map(({ member }) => member),
-  onDone,
-}: ItemFormProps): ReactElement {
+function ItemRoomField({ form, stored }: ItemRoomFieldProps): ReactElement {
+  const series = useEnteredSeries(form, stored);
+  const exceptIds = stored && [stored.id, ...stored.editedDates.map(({ itemId }) => itemId)];
+  return (
+    <RoomField
+      form={form}
+      name="roomId"
+      wanted={series && { ...series, exceptIds }}
+      headCount={useHeadCount(form)}
+    />
+  );
+}
+
+interface ItemFormProps extends ItemEditorOptions {
+  title: string;
+  /** The participants that it starts with. */
+  known?: Person[];
+}
+
+export function ItemForm({ title, known, ...options }: ItemFormProps): ReactElement {
   const { t } = useTranslation('schedule');
-  const { member } = useMembership();
-  const [partId] = useState(() => randomUUID());
-  const editItem = useEditItem();
-  const form = useEditor({
-    schema: NewScheduleItem,
-    initial,
-    stored,
-    valuesOf: valuesOfItem,
-    create: useCreateItem().mutateAsync,
-    edit: (changes) => editItem.mutateAsync({ ...changes, ...(part && { ...part, partId }) }),
-    onDone,
+  const { stored, part } = options;
+  const form = useItemEditor(options);
+  const [allDay, away, roomId] = useWatch({
+    control: form.control,
+    name: ['allDay', 'away', 'roomId'],
   });
-  const allDay = useWatch({ control: form.control, name: 'allDay' });
 
   return (
     <FormScreen form={form} title={title}>
       <TitleField form={form} name="title" />
       <TimingFields form={form} />
-      {part?.extent !== 'one' && <RepeatFields form={form} stored={stored} />}
+      {away && <StandInField form={form} />}
+      {part?.extent !== 'one' && <SeriesFields form={form} stored={stored} />}
       <LocationField form={form} name="location" label={t('fields.location')} />
-      <MembersField
+      {(!away || roomId !== null) && <ItemRoomField form={form} stored={stored} />}
+      <InviteeFields
         form={form}
-        name="participantIds"
-        label={t('fields.participants')}
-        hint={stored?.participantIds.length ? t('editing.asksAgain') : undefined}
-        known={known}
-        without={[member.id]}
-        limit={PARTICIPANT_LIMIT}
+        known={known ?? stored?.participants.map(({ member }) => member)}
+        hint={stored && isMeeting(stored) ? t('editing.asksAgain') : undefined}
       />
       <FindTime form={form} stored={stored} />
       <SelectField

@@ -1,14 +1,16 @@
 import type { PlainDate } from '@office/core/common';
-import type { Person } from '@office/core/organization';
+import { headCountOf, type Person } from '@office/core/organization';
 import type { Participant, ScheduleItemDetail } from '@office/core/schedule';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, nameOf, PersonRow, Pill, Section, Text } from '@/components';
+import { Button, ListRow, nameOf, PersonRow, Pill, Section, Text } from '@/components';
+import { useDepartments } from '@/features/organization';
 import { inOneLine } from '@/i18n/lines';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 
-const SHOWN_AT_FIRST = 20;
+/** Few enough that the notes beneath stay within reach. */
+const SHOWN_AT_FIRST = 3;
 const REPLIES = [
   { reply: 'yes', tone: 'done' },
   { reply: 'maybe', tone: 'inProgress' },
@@ -22,6 +24,19 @@ function replyFor(
   { answer, skippedDates }: Participant,
 ): (typeof REPLIES)[number]['reply'] {
   return answer !== 'no' && skippedDates.includes(date) ? 'skips' : (answer ?? 'none');
+}
+
+function InvitedDepartments({ ids }: { ids: string[] }): ReactElement | null {
+  const { t } = useTranslation('schedule');
+  const invited = useDepartments().data?.filter(({ id }) => ids.includes(id));
+  if (!invited) return null;
+  return (
+    <ListRow
+      lead="git-network-outline"
+      title={invited.map(({ name }) => name).join(', ')}
+      detail={t('people', { count: headCountOf(invited) })}
+    />
+  );
 }
 
 /** The owner, then the participants by what they answered for one date. */
@@ -52,14 +67,18 @@ export function ItemPeople({
 
   return (
     <Section title={t('fields.participants')}>
-      <Text color="muted">
-        {inOneLine(
-          ...groups.map(({ answer, people }) => t('tally', { answer, count: people.length })),
-        )}
-      </Text>
+      {groups.length > 0 && (
+        <Text color="muted">
+          {inOneLine(
+            ...groups.map(({ answer, people }) => t('tally', { answer, count: people.length })),
+          )}
+        </Text>
+      )}
       <PersonRow person={item.owner} onPress={opener(item.owner)}>
         <Pill label={t('owner')} tone="accent" />
       </PersonRow>
+      {item.everyone && <ListRow lead="business-outline" title={t('groups.everyone')} />}
+      {item.departmentIds.length > 0 && <InvitedDepartments ids={item.departmentIds} />}
       {rows.slice(0, limit).map(({ person, answer, tone }) => (
         <PersonRow key={person.id} person={person} onPress={opener(person)}>
           <Pill label={answer} tone={tone} />

@@ -5,8 +5,8 @@ import { View } from 'react-native';
 import { Choice, FilterToggle, Icon, Sheet } from '@/components';
 import { tones } from '@/theme';
 
-import { EVENT_KINDS, KIND_LOOKS, type EventKind } from '../calendarEvents';
-import { useCalendarChoices } from '../hooks/calendarState';
+import { EVENT_KINDS, KIND_LOOKS } from '../calendarEvents';
+import { showKind, useCalendarChoices } from '../hooks/calendarState';
 
 export function KindFilter(): ReactElement {
   const { t } = useTranslation('schedule');
@@ -16,11 +16,6 @@ export function KindFilter(): ReactElement {
   const changed = EVENT_KINDS.filter(
     (kind) => hidden.includes(kind) !== usuallyHidden.includes(kind),
   );
-
-  function show(kind: EventKind, shown: boolean): void {
-    const hiddenKinds = shown ? hidden.filter((other) => other !== kind) : [...hidden, kind];
-    useCalendarChoices.setState({ hiddenKinds });
-  }
 
   return (
     <>
@@ -37,7 +32,7 @@ export function KindFilter(): ReactElement {
                   lead={<Icon name={icon} color={tones[tone].fill} size={18} />}
                   label={t(`kinds.${kind}`)}
                   checked={!hidden.includes(kind)}
-                  onChange={(shown) => show(kind, shown)}
+                  onChange={(shown) => showKind(kind, shown)}
                 />
               );
             })}

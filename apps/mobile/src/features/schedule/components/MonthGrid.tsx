@@ -9,7 +9,7 @@ import { colors, layout, radius, size, space, tones } from '@/theme';
 
 import { eventsOn, isDimmed, KIND_LOOKS, type CalendarEvent } from '../calendarEvents';
 import { useOpenEvent } from '../hooks/calendarEvents';
-import { useShowDate } from '../hooks/calendarState';
+import { showAgenda, useShowDate } from '../hooks/calendarState';
 import { formatLongDay } from '../wording';
 import { DAY_NUMBER_SIZE, DayNumber } from './DayNumber';
 import { DayTitles } from './DayTitles';
@@ -53,7 +53,10 @@ export function MonthGrid({ dates, chosen, today, events, roomy }: MonthGridProp
       <Tappable
         key={column}
         aria-label={t('day', { day: formatLongDay(date), count: own.length })}
-        onPress={() => showDate(date)}
+        onPress={() => {
+          showDate(date);
+          if (roomy) showAgenda();
+        }}
         style={[styles.day, roomy && styles.ruled, roomy && date === chosen && styles.chosen]}
       >
         <DayNumber
@@ -63,7 +66,7 @@ export function MonthGrid({ dates, chosen, today, events, roomy }: MonthGridProp
           faint={date.slice(0, 7) !== chosen.slice(0, 7)}
         />
         {roomy ? (
-          <DayTitles events={own} height={titlesHeight} onOpen={open} />
+          <DayTitles date={date} events={own} height={titlesHeight} onOpen={open} />
         ) : (
           <Dots events={own} />
         )}

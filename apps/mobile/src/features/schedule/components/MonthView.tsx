@@ -1,12 +1,15 @@
 import type { Instant, PlainDate } from '@office/core/common';
 import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 
 import { refresh } from '@/api/refresh';
+import { IconButton } from '@/components';
 import { localDateOf } from '@/i18n/dates';
 import { layout, space, useIsWide } from '@/theme';
 
 import { eventsOn, type CalendarEvent } from '../calendarEvents';
+import { showAgenda, useCalendarChoices } from '../hooks/calendarState';
 import { Agenda } from './Agenda';
 import { MonthGrid } from './MonthGrid';
 import { MonthSwipe } from './MonthSwipe';
@@ -22,7 +25,7 @@ export interface CalendarViewProps {
   onPage: OnPage;
 }
 
-/** The month with the chosen day's agenda: beneath it on a phone, beside it on a wide screen. */
+/** The month with the chosen day's agenda: beneath it on a phone, beside a wide one once a day is tapped. */
 export function MonthView({
   dates,
   chosen,
@@ -31,7 +34,11 @@ export function MonthView({
   notLoaded,
   onPage,
 }: CalendarViewProps): ReactElement {
+  const { t } = useTranslation('schedule');
   const isWide = useIsWide();
+  // Beside an empty month, the agenda says why it is empty and what to do next.
+  const isClosable = isWide && events.length > 0 && !notLoaded;
+  const hasAgenda = useCalendarChoices(({ showsAgenda }) => showsAgenda) || !isClosable;
   const [pulled, setPulled] = useState(false);
   const grid = (
     <MonthSwipe onPage={onPage} style={isWide ? styles.wideGrid : styles.narrowGrid}>
@@ -53,23 +60,41 @@ export function MonthView({
   return (
     <View style={styles.view}>
       {isWide && grid}
-      <View style={isWide ? styles.aside : layout.fill}>
-        <ScrollView
-          tabIndex={0}
-          contentContainerStyle={layout.scrollEnd}
-          refreshControl={<RefreshControl refreshing={pulled} onRefresh={reload} />}
-        >
-          {!isWide && grid}
-          {notLoaded ?? <Agenda date={chosen} now={now} events={eventsOn(events, chosen)} />}
-        </ScrollView>
-      </View>
+      {hasAgenda && (
+        <View style={isWide ? styles.aside : layout.fill}>
+          <ScrollView
+            tabIndex={0}
+            contentContainerStyle={layout.scrollEnd}
+            refreshControl={<RefreshControl refreshing={pulled} onRefresh={reload} />}
+          >
+            {!isWide && grid}
+            {notLoaded ?? (
+              <Agenda
+                date={chosen}
+                now={now}
+                events={eventsOn(events, chosen)}
+                action={
+                  isClosable && (
+                    <IconButton
+                      icon="close"
+                      color="text"
+                      label={t('closeAgenda')}
+                      onPress={() => showAgenda(false)}
+                    />
+                  )
+                }
+              />
+            )}
+          </ScrollView>
+        </View>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   view: { flex: 1, flexDirection: 'row' },
-  wideGrid: { flex: 1, paddingLeft: space.medium, paddingBottom: space.medium },
+  wideGrid: { flex: 1, paddingHorizontal: space.medium, paddingBottom: space.medium },
   narrowGrid: { paddingHorizontal: space.tiny },
-  aside: { width: '28%', maxWidth: 380 },
+  aside: { width: '28%', maxWidth: 380, marginLeft: -space.medium },
 });

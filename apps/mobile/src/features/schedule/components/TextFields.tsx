@@ -11,6 +11,14 @@ import { TextField, type BoundFieldProps } from '@/components/form';
 import { useLocations } from '../hooks/items';
 
 const SUGGESTIONS = 3;
+const CHIP_LENGTH = 36;
+
+function shortened(location: string): string {
+  const letters = Array.from(location.replace(/https?:\/\//i, ''));
+  return letters.length > CHIP_LENGTH
+    ? `${letters.slice(0, CHIP_LENGTH).join('')}…`
+    : letters.join('');
+}
 
 type Unlabelled<Values extends FieldValues> = Omit<BoundFieldProps<Values>, 'label'>;
 
@@ -47,8 +55,8 @@ export function LocationField<Values extends FieldValues>(
         {matches.slice(0, SUGGESTIONS).map((location) => (
           <Chip
             key={location}
-            label={location}
-            aria-label={t('fields.useLocation', { location })}
+            label={shortened(location)}
+            aria-label={t('fields.useLocation', { location: shortened(location) })}
             onPress={() => field.onChange(location)}
           />
         ))}

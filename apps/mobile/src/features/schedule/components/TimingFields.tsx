@@ -1,4 +1,4 @@
-import { HOUR, instantAt, wallClockAt } from '@office/core/common';
+import { HOUR, instantAt, shiftDate, wallClockAt } from '@office/core/common';
 import { datesOf, durationOf, spanFrom, wholeDays } from '@office/core/schedule';
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -22,17 +22,23 @@ export function TimingFields({ form }: { form: CheckedForm<ItemValues> }): React
   });
   const span = useLastWhole({ startAt, endAt });
   const duration = durationOf(span);
-  const [clock, setClock] = useState({ time: workingHours.start, duration: HOUR });
+  const [clock, setClock] = useState({ start: workingHours.start, end: workingHours.end });
 
   function makeAllDay(): void {
     const timed = spanFrom(span.startAt, duration > 0 ? duration : HOUR);
-    setClock({ time: wallClockAt(timed.startAt, deviceZone).time, duration: durationOf(timed) });
+    const timeOf = (instant: string): string => wallClockAt(instant, deviceZone).time;
+    setClock({ start: timeOf(timed.startAt), end: timeOf(timed.endAt) });
     enter(form, { allDay: true, ...wholeDays(datesOf(timed, deviceZone)) });
   }
 
   function makeTimed(): void {
-    const start = instantAt({ date: span.startAt.slice(0, 10), time: clock.time }, deviceZone);
-    enter(form, { allDay: false, away: false, ...spanFrom(start, clock.duration) });
+    const { firstDate, lastDate } = datesOf(span, 'UTC');
+    const start = instantAt({ date: firstDate, time: clock.start }, deviceZone);
+    // An end at midnight belongs to the day before it.
+    const endDate = clock.end.startsWith('00:00') ? shiftDate(lastDate, 1) : lastDate;
+    const end = instantAt({ date: endDate, time: clock.end }, deviceZone);
+    const timed = end > start ? { startAt: start, endAt: end } : spanFrom(start, HOUR);
+    enter(form, { allDay: false, away: false, ...timed });
   }
 
   return (

@@ -3,25 +3,36 @@ import {
   AVAILABILITY_LIMIT,
   clashesOf,
   editSeries,
+  editTowards,
   laterRepeats,
   lookAhead,
   occurrencesIn,
-  startingFor,
   withoutItem,
   type Availability,
   type Clash,
   type Occurrence,
   type ProposedTime,
+  type Repeat,
   type ScheduleItemDetail,
   type Series,
   type Span,
+  type TeamQuery,
+  type TeamRow,
   type TimeCheck,
 } from '@office/core/schedule';
-import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 
+import type { PagedQuery } from '@/api/paging';
 import { queryClient } from '@/api/queryClient';
 
 import { availabilityService } from '../services/schedule';
+
+const TEAM_PAGE = 50;
 
 export interface Plan {
   /** The next occurrence of the series. */
@@ -31,8 +42,9 @@ export interface Plan {
 }
 
 interface Slot extends Span {
-  /** Where the series starts if this is its next occurrence. */
-  first: Span;
+  roomId?: string;
+  /** What makes this the series' next occurrence. */
+  edit: Span & Repeat;
   clashes: Clash[];
 }
 
@@ -65,17 +77,18 @@ async function loadOutlook({ proposed, series, stored }: Plan): Promise<Outlook>
   const range = lookAhead(proposed.from, people.length);
   const ids = series.repeatRule === 'none' ? [] : people.map(({ member }) => member.id);
   const busy = (await loadBusyTimes(ids, range)).map((one) =>
-    stored ? withoutItem(one, stored, range, now) : one,
+    stored ? withoutItem(one, stored, range) : one,
   );
   const repeats = laterRepeats(series, range, now);
   return {
     people,
     clashes: clashesOf(repeats, busy),
     lastChecked: repeats.at(-1),
-    slots: slots.map((slot) => {
-      const first = startingFor(series, slot, now);
-      const coming = occurrencesIn(editSeries(series, first), { ...range, from: now }, now);
-      return { ...slot, first, clashes: clashesOf(coming, busy) };
+    slots: slots.flatMap((slot) => {
+      const edit = editTowards(series, slot, now);
+      if (!edit) return [];
+      const coming = occurrencesIn(editSeries(series, edit), { ...range, from: now });
+      return { ...slot, edit, clashes: clashesOf(coming, busy) };
     }),
   };
 }
@@ -89,5 +102,24 @@ export function useOutlook(plan: Plan): UseQueryResult<Outlook> {
     gcTime: 0,
     refetchInterval: MINUTE,
     meta: { watches: ['scheduleItem', 'member'] },
+  });
+}
+
+/** A department with its sub-departments, some people by id, or with neither, everyone. */
+export type Team = Pick<TeamQuery, 'departmentId' | 'id'>;
+
+export function useTeam(team: Team, range: TimeRange): PagedQuery<TeamRow & { id: string }> {
+  const query = { ...team, ...range, nested: true, limit: TEAM_PAGE };
+  return useInfiniteQuery({
+    queryKey: ['schedule', 'team', query],
+    async queryFn({ pageParam: cursor }) {
+      const page = await availabilityService.team({ query: { ...query, cursor } });
+      return { ...page, items: page.items.map((row) => ({ ...row, id: row.member.id })) };
+    },
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: (page) => page.nextCursor,
+    gcTime: 5 * MINUTE,
+    refetchInterval: MINUTE,
+    meta: { watches: ['scheduleItem', 'absence', 'member'] },
   });
 }

@@ -1,9 +1,9 @@
 import type { Instant, PlainDate, TimeRange } from '@office/core/common';
 import {
   byStart,
-  occurrencesIn,
   rangeOf,
   shiftMonths,
+  shownOccurrences,
   wholeDays,
   type ScheduleItem,
 } from '@office/core/schedule';
@@ -33,7 +33,7 @@ function expand(items: ScheduleItem[], range: TimeRange, today: PlainDate): Cale
   const known = expansions.get(items);
   if (known?.today === today) return known.events;
   const events = items
-    .flatMap((item) => occurrencesIn(item, range, today).map((one) => eventOfItem(item, one)))
+    .flatMap((item) => shownOccurrences(item, range, today).map((one) => eventOfItem(item, one)))
     .sort(inAgendaOrder);
   expansions.set(items, { today, events });
   return events;

@@ -1,11 +1,18 @@
-import { Instant, PlainDate } from '@office/core/common';
-import { anchorOf, editSeries, type Series, type Span } from '@office/core/schedule';
+import { Repeat, TimingFields, type Series, type Span } from '@office/core/schedule';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import type { CheckedForm } from '@/components/form';
 
-import type { ItemValues } from '../itemValues';
+import { seriesOf, type ItemValues } from '../itemValues';
+
+const TIMING_FIELDS = [
+  'startAt',
+  'endAt',
+  'allDay',
+  'timeZone',
+  ...Repeat.keyof().options,
+] as const;
 
 /** The start and the end as they last were, since each is blank while it is being typed. */
 export function useLastWhole(entered: Span): Span {
@@ -21,14 +28,7 @@ export function useEnteredSeries(
   form: CheckedForm<ItemValues>,
   stored?: Series,
 ): Series | undefined {
-  const [startAt, endAt, allDay, timeZone, repeatRule, until] = useWatch({
-    control: form.control,
-    name: ['startAt', 'endAt', 'allDay', 'timeZone', 'repeatRule', 'repeatUntil'],
-  });
-  if (![startAt, endAt].every((instant) => Instant.safeParse(instant).success)) return undefined;
-  const repeatUntil = PlainDate.safeParse(until).data ?? null;
-  const timing = { startAt, endAt, allDay, timeZone, repeatRule, repeatUntil };
-  return stored
-    ? editSeries(stored, timing)
-    : { ...timing, ...anchorOf(timing), seriesExceptions: [] };
+  useWatch({ control: form.control, name: TIMING_FIELDS });
+  const values = form.getValues();
+  return TimingFields.safeParse(values).success ? seriesOf(values, stored) : undefined;
 }

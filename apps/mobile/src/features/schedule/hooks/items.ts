@@ -16,7 +16,7 @@ import {
 } from '@tanstack/react-query';
 
 import type { PagedQuery } from '@/api/paging';
-import type { Mutation } from '@/api/queryClient';
+import { queryClient, type Mutation } from '@/api/queryClient';
 import { PEOPLE_SHOWN } from '@/api/watches';
 import { usePagedList } from '@/hooks/usePagedList';
 import { useSave } from '@/hooks/useSave';
@@ -25,21 +25,40 @@ import { scheduleService } from '../services/schedule';
 
 type OfItem<Input> = Input & { id: string };
 
+const ROOMS_SHOWN = { kind: 'room', ifShown: true } as const;
+
 const itemKey = (id: string): string[] => ['schedule', 'item', id];
 
 export function itemsIn(range: TimeRange): UseQueryOptions<ScheduleItem[]> {
   return {
     queryKey: ['schedule', 'range', range],
     queryFn: async () => (await scheduleService.list({ query: range })).items,
-    meta: { watches: ['scheduleItem'] },
+    meta: { watches: ['scheduleItem', ROOMS_SHOWN] },
   };
+}
+
+/** An item as the calendar last loaded it, which is enough to say when and where it is. */
+export function listedItem(id: string): ScheduleItem | undefined {
+  return queryClient
+    .getQueryCache()
+    .findAll({ queryKey: ['schedule', 'range'] })
+    .sort((one, other) => other.state.dataUpdatedAt - one.state.dataUpdatedAt)
+    .flatMap(({ state }) => (state.data ?? []) as ScheduleItem[])
+    .find((item) => item.id === id);
 }
 
 export function useItem(id: string): UseQueryResult<ScheduleItemDetail> {
   return useQuery({
     queryKey: itemKey(id),
     queryFn: () => scheduleService.get({ params: { id } }),
-    meta: { watches: [{ kind: 'scheduleItem', id }, PEOPLE_SHOWN] },
+    meta: {
+      watches: [
+        { kind: 'scheduleItem', id },
+        { kind: 'scheduleItem', ifShown: true },
+        PEOPLE_SHOWN,
+        ROOMS_SHOWN,
+      ],
+    },
   });
 }
 

@@ -1,4 +1,4 @@
-import type { ScheduleItemDetail } from '@office/core/schedule';
+import { isMeeting, type ScheduleItemDetail } from '@office/core/schedule';
 import { useTranslation } from 'react-i18next';
 
 import { refresh } from '@/api/refresh';
@@ -27,7 +27,7 @@ export function useMoveEvent(): (before: CalendarEvent, after: CalendarEvent) =>
     if (!item || (startAt === before.startAt && endAt === before.endAt)) return;
     const when = describeWhen(after);
     const isWanted =
-      item.participantIds.length === 0 ||
+      !isMeeting(item) ||
       (await confirmed({
         title: t('moving.title', { title }),
         message: t('moving.message', { when }),

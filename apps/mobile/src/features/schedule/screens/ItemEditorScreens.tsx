@@ -2,6 +2,7 @@ import {
   ClockTime,
   HOUR,
   Id,
+  idList,
   instantAt,
   MINUTE,
   PlainDate,
@@ -10,13 +11,17 @@ import {
 import {
   datesOf,
   Extent,
+  mayInviteEveryone,
   MINUTES_IN_A_DAY,
   nearestOccurrence,
+  occurrenceAround,
+  PARTICIPANT_LIMIT,
   roundUp,
   spanFrom,
   splitSeries,
   type ScheduleItemDetail,
 } from '@office/core/schedule';
+import { hashKey } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -29,6 +34,7 @@ import type { ScreenProps } from '@/navigation/routes';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 
 import { ItemForm } from '../components/ItemForm';
+import { showKind } from '../hooks/calendarState';
 import { useItem } from '../hooks/items';
 import { blankItem, valuesOfItem } from '../itemValues';
 import { namedOccurrence } from './occurrenceParam';
@@ -48,20 +54,26 @@ export function NewItemScreen({
   const time = ClockTime.safeParse(params.time).data;
   const soon = roundUp(now, HOUR / 2);
   const startAt =
-    !time && localDateOf(soon) === date
+    !time && localDateOf(now) === date
       ? soon
       : instantAt({ date, time: time ?? member.workingHours.start }, deviceZone);
-  const guest = Id.safeParse(params.participantId).data;
+  const guestIds = idList(PARTICIPANT_LIMIT).safeParse(params.participantId?.split(',')).data ?? [];
+  // A draft that was kept belongs to what was tapped for it, and must not replace another choice.
+  const tapped = { ...params, date: !time && date === localDateOf(now) ? undefined : date };
 
   return (
     <ItemForm
       title={t('newItem')}
-      initial={blankItem(
-        spanFrom(startAt, Minutes.parse(Number(params.minutes)) * MINUTE),
-        guest && guest !== member.id ? [guest] : [],
-      )}
+      {...(Object.values(tapped).some(Boolean) && {
+        unsentKey: hashKey(['NewScheduleItem', tapped]),
+      })}
+      initial={{
+        ...blankItem(spanFrom(startAt, Minutes.parse(Number(params.minutes)) * MINUTE)),
+        participantIds: guestIds.filter((id) => id !== member.id),
+      }}
       onDone={(item) => {
         const { firstDate } = datesOf(item, deviceZone);
+        showKind('own');
         navigation.popTo('Tabs', { screen: 'Schedule', params: { date: firstDate } });
       }}
     />
@@ -102,7 +114,11 @@ function ItemEditor({ item, ...params }: ItemProps): ReactElement {
       initial={valuesOfItem(stored)}
       stored={stored}
       part={extent && { occurrence: params.occurrence, extent }}
-      onDone={({ id }) => navigation.popTo('ScheduleItem', { id, occurrence: params.occurrence })}
+      onDone={(saved) => {
+        const date = PlainDate.safeParse(params.occurrence).data;
+        const place = { id: saved.id, occurrence: date && occurrenceAround(saved, date)?.date };
+        navigation.popTo('ScheduleItem', place);
+      }}
     />
   );
 }
@@ -120,11 +136,12 @@ export function EditItemScreen({ route }: ScreenProps<'EditScheduleItem'>): Reac
 function ItemCopier({ item, occurrence }: ItemProps): ReactElement {
   const { t } = useTranslation('schedule');
   const navigation = useAppNavigation();
-  const { member: me } = useMembership();
+  const { member: me, permissions } = useMembership();
   const now = useNow();
   const { startAt, endAt } = namedOccurrence(item, occurrence) ?? nearestOccurrence(item, now);
   const guests = [item.owner, ...item.participants.map(({ member }) => member)].filter(
-    ({ id, status }) => id !== me.id && status === 'active',
+    ({ id, status }) =>
+      id !== me.id && status === 'active' && [item.ownerId, ...item.participantIds].includes(id),
   );
 
   return (
@@ -135,6 +152,8 @@ function ItemCopier({ item, occurrence }: ItemProps): ReactElement {
         startAt,
         endAt,
         participantIds: guests.map(({ id }) => id).sort(),
+        everyone: item.everyone && mayInviteEveryone(permissions),
+        standInId: item.ownerId === me.id ? item.standInId : null,
       }}
       known={guests}
       onDone={({ id }) => navigation.popTo('ScheduleItem', { id })}

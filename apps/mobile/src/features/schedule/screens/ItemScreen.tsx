@@ -1,82 +1,120 @@
-import type { PlainDate } from '@office/core/common';
-import { nearestOccurrence, type ScheduleItemDetail } from '@office/core/schedule';
-import type { ReactElement } from 'react';
+import { PlainDate } from '@office/core/common';
+import {
+  hasDates,
+  nearestOccurrence,
+  occurrenceAround,
+  patternOf,
+  type ScheduleItem,
+  type ScheduleItemDetail,
+} from '@office/core/schedule';
+import { useNavigation, type NavigationProp } from '@react-navigation/native';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, Button, confirmed, LinkedText } from '@/components';
-import { DetailTitle, LoadedScreen, Scroll, StackScreen } from '@/components/screen';
+import { Button, isGone, NothingHere, NotLoaded, Spinner } from '@/components';
+import { DetailTitle, Scroll, StackScreen } from '@/components/screen';
 import { useNow } from '@/hooks/useNow';
-import type { ScreenProps } from '@/navigation/routes';
-import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { formatDay } from '@/i18n/dates';
+import type { Routes, ScreenProps } from '@/navigation/routes';
 
-import { eventOfItem, isDimmed } from '../calendarEvents';
-import { AnswerBar, SkipSwitch } from '../components/Answering';
-import { ClashWarning } from '../components/ClashWarning';
-import { EventPills } from '../components/EventPills';
-import { ItemActions } from '../components/ItemActions';
-import { ItemFacts } from '../components/ItemFacts';
-import { ItemPeople } from '../components/ItemPeople';
-import { SignupActions } from '../components/SignupActions';
-import { useItem, useRevertItem } from '../hooks/items';
+import { eventOfItem } from '../calendarEvents';
+import { ItemDetail } from '../components/ItemDetail';
+import { WhenAndWhere } from '../components/ItemFacts';
+import { listedItem, useItem } from '../hooks/items';
 import { namedOccurrence } from './occurrenceParam';
 
-function EditedAlone({ id, occurrence }: { id: string; occurrence: PlainDate }): ReactElement {
-  const { t } = useTranslation('schedule');
-  const navigation = useAppNavigation();
-  const revertItem = useRevertItem();
+type Place = Routes['ScheduleItem'];
 
-  async function revert(): Promise<void> {
-    const isWanted = await confirmed({
-      title: t('reverting.title'),
-      message: t('reverting.message'),
-      action: t('reverting.confirm'),
-      destructive: true,
-    });
-    if (!isWanted) return;
-    revertItem.mutate(id, {
-      onSuccess: (series) => navigation.replace('ScheduleItem', { id: series.id, occurrence }),
-    });
-  }
-
-  return (
-    <Banner tone="neutral" icon="repeat" message={t('reverting.banner')}>
-      <Button compact writes kind="secondary" label={t('reverting.action')} onPress={revert} />
-    </Banner>
-  );
+function useItemNavigation(): NavigationProp<Routes, 'ScheduleItem'> {
+  return useNavigation<NavigationProp<Routes, 'ScheduleItem'>>();
 }
 
-function ItemDetail({ item, named }: { item: ScheduleItemDetail; named?: string }): ReactElement {
-  const now = useNow();
-  const occurrence = namedOccurrence(item, named) ?? nearestOccurrence(item, now);
-  const event = eventOfItem(item, occurrence);
-
+function Redirect({ id, occurrence }: Place): ReactElement {
+  const navigation = useItemNavigation();
+  useEffect(() => navigation.setParams({ id, occurrence }), [navigation, id, occurrence]);
   return (
-    <StackScreen actions={<ItemActions item={item} occurrence={event.occurrence} />}>
-      <Scroll>
-        <DetailTitle>{item.title}</DetailTitle>
-        {!item.can.answer && <EventPills event={event} now={now} />}
-        {item.can.answer && !isDimmed(event) && event.endAt > now && <ClashWarning event={event} />}
-        {item.description ? <LinkedText>{item.description}</LinkedText> : null}
-        <ItemFacts item={item} event={event} />
-        {item.can.answer && <SkipSwitch event={event} />}
-        {item.can.edit && item.seriesId && item.seriesDate ? (
-          <EditedAlone id={item.id} occurrence={item.seriesDate} />
-        ) : null}
-        {item.sourceActivityId ? (
-          <SignupActions item={item} activityId={item.sourceActivityId} now={now} />
-        ) : null}
-        {item.participants.length > 0 && <ItemPeople item={item} date={occurrence.date} />}
-      </Scroll>
-      {item.can.answer && <AnswerBar item={item} />}
+    <StackScreen>
+      <Spinner />
     </StackScreen>
   );
 }
 
-export function ItemScreen({ route }: ScreenProps<'ScheduleItem'>): ReactElement {
-  const { id, occurrence } = route.params;
+/** The item that has taken a date over from a series: one edited alone, or the other half of a split. */
+function successorOf(series: ScheduleItemDetail, date: PlainDate | undefined): Place | undefined {
+  const { editedDates, nextSeriesId } = series;
+  const edited = editedDates.find((other) => (date ? other.date === date : !hasDates(series)));
+  if (edited) return { id: edited.itemId };
+  if (!date || !nextSeriesId) return undefined;
+  const { indexFrom, length } = patternOf(series);
+  return indexFrom(date) >= length ? { id: nextSeriesId, occurrence: date } : undefined;
+}
+
+function CancelledDate({ item, date }: { item: ScheduleItem; date: PlainDate }): ReactElement {
+  const { t } = useTranslation('schedule');
+  const navigation = useItemNavigation();
   return (
-    <LoadedScreen query={useItem(id)}>
-      {(item) => <ItemDetail item={item} named={occurrence} />}
-    </LoadedScreen>
+    <StackScreen>
+      <NothingHere
+        icon="calendar-clear-outline"
+        title={t('occurrence.cancelled')}
+        hint={t('occurrence.cancelledHint', { title: item.title, date: formatDay(date) })}
+      >
+        <Button
+          kind="secondary"
+          label={t('occurrence.showSeries')}
+          onPress={() => navigation.setParams({ occurrence: undefined })}
+        />
+      </NothingHere>
+    </StackScreen>
   );
+}
+
+/** What a list on the device knows of an item, for while its detail is not there. */
+function ListedFacts({ id, occurrence }: Place): ReactElement | null {
+  const now = useNow();
+  const item = listedItem(id);
+  const shown =
+    item && (occurrence ? namedOccurrence(item, occurrence) : nearestOccurrence(item, now));
+  if (!shown) return null;
+  return (
+    <>
+      <DetailTitle>{item.title}</DetailTitle>
+      <WhenAndWhere item={item} event={eventOfItem(item, shown)} />
+    </>
+  );
+}
+
+/** Stays with one occurrence, whatever its owner does to the series meanwhile. */
+export function ItemScreen({ route: { params } }: ScreenProps<'ScheduleItem'>): ReactElement {
+  const now = useNow();
+  const query = useItem(params.id);
+  const item = isGone(query) ? undefined : query.data;
+  const date = PlainDate.safeParse(params.occurrence).data;
+  const [lastSeen, setLastSeen] = useState(item);
+  if (item && item !== lastSeen) setLastSeen(item);
+
+  if (!item) {
+    // A date edited alone is gone when it was reverted, too. Its series knows which it is.
+    const { seriesId, seriesDate } =
+      (isGone(query) && lastSeen?.id === params.id && lastSeen) || {};
+    if (seriesId && seriesDate) return <Redirect id={seriesId} occurrence={seriesDate} />;
+    return (
+      <StackScreen>
+        <Scroll>
+          {!isGone(query) && <ListedFacts {...params} />}
+          <NotLoaded query={query} />
+        </Scroll>
+      </StackScreen>
+    );
+  }
+
+  const successor = successorOf(item, date);
+  // What the device kept of the series may point at an item that is gone by now.
+  if (successor) return <Redirect {...(query.isFetching ? params : successor)} />;
+  if (!date) return <ItemDetail item={item} occurrence={nearestOccurrence(item, now)} />;
+
+  const occurrence = occurrenceAround(item, date);
+  if (!occurrence) return <CancelledDate item={item} date={date} />;
+  const movedFrom = occurrence.date === date || item.repeatRule === 'none' ? undefined : date;
+  return <ItemDetail item={item} occurrence={occurrence} movedFrom={movedFrom} />;
 }

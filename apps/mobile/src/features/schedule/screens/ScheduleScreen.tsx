@@ -1,5 +1,5 @@
 import { PlainDate } from '@office/core/common';
-import { eachDate, repeatHorizon } from '@office/core/schedule';
+import { eachDate, isEndless, repeatHorizon } from '@office/core/schedule';
 import { useRoute, type RouteProp } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -21,7 +21,7 @@ import { MonthView } from '../components/MonthView';
 import type { OnPage } from '../components/Swipe';
 import { TimeGridSlot } from '../components/TimeGridSlot';
 import { useEventsAround } from '../hooks/calendarEvents';
-import { useCalendarChoices, useShowDate } from '../hooks/calendarState';
+import { CALENDAR_VIEWS, showView, useCalendarChoices, useShowDate } from '../hooks/calendarState';
 import { PERIODS } from '../periods';
 
 export function ScheduleScreen(): ReactElement {
@@ -37,9 +37,7 @@ export function ScheduleScreen(): ReactElement {
   const period = PERIODS[view].around(date);
   const page: OnPage = (pages) => showDate(PERIODS[view].step(date, pages));
   const horizon = repeatHorizon(now);
-  const hidesRepeats =
-    period.lastDate >= horizon &&
-    query.data?.some(({ repeatRule, repeatUntil }) => repeatRule !== 'none' && !repeatUntil);
+  const hidesRepeats = period.lastDate >= horizon && query.data?.some(isEndless);
   const Calendar = view === 'month' ? MonthView : TimeGridSlot.View;
 
   return (
@@ -60,7 +58,13 @@ export function ScheduleScreen(): ReactElement {
     >
       <Stack gap="small" style={[layout.gutter, styles.top]}>
         <ReminderBanner />
-        <CalendarBar view={view} date={date} onPage={page} />
+        <CalendarBar
+          views={CALENDAR_VIEWS}
+          view={view}
+          date={date}
+          onView={showView}
+          onPage={page}
+        />
         {hidesRepeats && (
           <Banner tone="info" message={t('pastHorizon', { date: formatDate(horizon) })} />
         )}

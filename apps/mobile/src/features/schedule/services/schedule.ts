@@ -1,15 +1,18 @@
 import { activitiesApi } from '@office/core/activities';
 import { tasksApi } from '@office/core/boards';
+import { roomsApi } from '@office/core/rooms';
 import { availabilityApi, scheduleApi } from '@office/core/schedule';
 
 import { serviceFor } from '@/api/service';
 
 export const scheduleService = serviceFor(scheduleApi);
 export const availabilityService = serviceFor(availabilityApi);
+export const roomsService = serviceFor(roomsApi);
 
 /** What the calendar gathers from boards and activities. */
 export const sourcesService = serviceFor({
   dueTasks: tasksApi.mine,
+  editTask: tasksApi.edit,
   activities: activitiesApi.list,
   activity: activitiesApi.get,
   cancelSignup: activitiesApi.cancelSignup,

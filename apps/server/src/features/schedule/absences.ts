@@ -1,0 +1,62 @@
+import { DAY, shiftInstant, type Page, type PlainDate, type TimeRange } from '@office/core/common';
+import type { Person } from '@office/core/organization';
+import { datesOf, occurrencesIn, spellOn, type Absence, type Series } from '@office/core/schedule';
+import { sql } from 'drizzle-orm';
+
+import { prepared, type Slots } from '../../db/prepared';
+import { jsonList, jsonObject } from '../../db/sql';
+import type { MemberContext, Viewer } from '../../http/context';
+import { wholePage } from '../../http/paging';
+import { activeColleague, members, personOf } from '../organization';
+import { ofThisItem, seriesFields } from './getItem';
+import { mayFallIn } from './policy';
+import { scheduleItems as items, scheduleParticipants as participants } from './tables';
+
+/** How far ahead one absence is looked for that carries on from another. */
+const FOLLOWED_FOR = 90 * DAY;
+
+type AwayItem = Series & { standIn: Person | null; skippedDates: PlainDate[] };
+
+// A holiday for a department or for everyone is nobody's own absence, so only the named count.
+const selectAwayItems = prepared((db, slots: Slots<Viewer & TimeRange>) => {
+  const item = jsonObject<AwayItem>({
+    ...seriesFields,
+    standIn: sql`case ${items.ownerId} when ${members.id} then ${personOf(items.standInId)} end`,
+    skippedDates: sql`going.skipped_dates`,
+  });
+  return db
+    .select({ memberId: sql<string>`going.member_id`, away: jsonList(item, items.startAt) })
+    .from(
+      sql`${items} cross join lateral (
+          select ${items.ownerId} as member_id, '{}'::date[] as skipped_dates
+          union all
+          select ${participants.memberId}, ${participants.skippedDates} ${ofThisItem}
+            and ${participants.named} and ${participants.answer} is distinct from 'no'
+        ) as going join ${members} on ${members.id} = going.member_id`,
+    )
+    .where(
+      sql`${items.away} and ${items.allDay} and ${items.cancelledAt} is null
+        and ${mayFallIn(items, slots)} and ${activeColleague(slots)}`,
+    )
+    .groupBy(sql`going.member_id`)
+    .having(sql`min(${items.startAt}) <= ${slots.from}`);
+});
+
+export async function listAbsences(
+  { db, caller }: MemberContext,
+  date: PlainDate,
+): Promise<Page<Absence>> {
+  const range = { from: shiftInstant(date, 0), to: shiftInstant(date, FOLLOWED_FOR) };
+  const rows = await selectAwayItems(db, { ...caller, ...range });
+  return wholePage(
+    rows.flatMap(({ memberId, away }) => {
+      const spells = away.flatMap(({ standIn, skippedDates, ...series }) =>
+        occurrencesIn(series, range)
+          .filter((occurrence) => !skippedDates.includes(occurrence.date))
+          .map((occurrence) => ({ ...datesOf(occurrence, 'UTC'), standIn })),
+      );
+      const spell = spellOn(spells, date);
+      return spell ? { memberId, lastDate: spell.lastDate, standIn: spell.standIn } : [];
+    }),
+  );
+}

@@ -1,0 +1,156 @@
+import type { PlainDate, TimeRange } from '@office/core/common';
+import {
+  byStart,
+  countIn,
+  OCCURRENCE_LIMIT,
+  occurrenceErrors,
+  overlaps,
+  timesIn,
+  withMargin,
+  type BusyTime,
+  type Series,
+  type Span,
+} from '@office/core/schedule';
+import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+
+import { prepared, type Bound, type Slots } from '../../db/prepared';
+import { isAnyOf, jsonObject, jsonRows, onlyRow } from '../../db/sql';
+import type { MemberContext, Viewer } from '../../http/context';
+import { assertValid } from '../../http/refusal';
+import { members } from '../organization';
+import { seriesFields } from './getItem';
+import { groupInvitationsOf, involves, mayFallIn, within } from './policy';
+import { scheduleItems as items, scheduleParticipants as participants } from './tables';
+
+interface Search extends Viewer, TimeRange {
+  memberIds: string[];
+  ignoredId: string | null;
+  withTitles: boolean;
+}
+
+/** An item, and who of those asked about goes to it. */
+interface Attended extends Span {
+  memberIds: string[];
+  /** Null for an item at one fixed time, which most are. */
+  series: Series | null;
+  skippedBy: Record<string, PlainDate[]> | null;
+  /** Null unless titles are asked for, and the caller sees the item. */
+  seen: { id: string; title: string } | null;
+}
+
+interface Options {
+  /** One of the caller's own items, which is being moved and so is in nobody's way. */
+  ignoredId?: string;
+  withTitles?: boolean;
+  /** The most busy times of all the members together. */
+  limit?: number;
+}
+
+export function isOwnItem(viewer: Bound<Viewer>, id: SQLWrapper | string | null): SQL {
+  return sql`coalesce(${items.id} = ${id} and ${items.ownerId} = ${viewer.memberId}, false)`;
+}
+
+/** Pairs each member with the items that they own, or are invited to and have not declined. */
+function attendances(search: Slots<Search>): SQL {
+  const { memberId, itemId, named, answer, skippedDates } = participants;
+  return sql`
+    select ${items.ownerId} as member_id, ${items.id} as item_id, null::date[] as skipped_dates
+    from ${items} where ${isAnyOf(items.ownerId, search.memberIds)} and ${mayFallIn(items, search)}
+    union all
+    select ${memberId}, ${itemId}, ${skippedDates} from ${participants}
+    where ${isAnyOf(memberId, search.memberIds)} and ${mayFallIn(participants, search)}
+      and ${named} and ${answer} is distinct from 'no'
+    union all
+    select ${members.id}, invited.item_id, ${skippedDates}
+    from ${members} cross join lateral (${groupInvitationsOf(members, within(search))}) as invited
+    left join ${participants} on ${itemId} = invited.item_id and ${memberId} = ${members.id}
+    where ${isAnyOf(members.id, search.memberIds)} and ${answer} is distinct from 'no'`;
+}
+
+const selectAttended = prepared((db, search: Slots<Search>) => {
+  const isSeen = sql`${search.withTitles}::boolean and ${involves(search, within(search))}`;
+  const attended = jsonRows<Attended>(
+    {
+      startAt: seriesFields.startAt,
+      endAt: seriesFields.endAt,
+      memberIds: sql`going.member_ids`,
+      series: sql`case when ${items.repeatRule} <> 'none' or ${items.allDay}
+        then ${jsonObject<Series>(seriesFields)} end`,
+      skippedBy: sql`going.skipped_by`,
+      seen: sql`case when ${isSeen} then ${jsonObject({ id: items.id, title: items.title })} end`,
+    },
+    sql`from (
+        select item_id, array_agg(member_id) as member_ids,
+          json_object_agg(member_id, skipped_dates) filter (where skipped_dates <> '{}') as skipped_by
+        from (${attendances(search)}) as attendance group by item_id
+      ) as going join ${items} on ${items.id} = going.item_id
+      where ${items.cancelledAt} is null and ${items.sourceTemplateId} is null
+        and (${items.away} or not ${items.allDay}) and not ${isOwnItem(search, search.ignoredId)}
+      limit ${sql.raw(String(OCCURRENCE_LIMIT + 1))}`,
+  );
+  return db
+    .select({ attended: sql<Attended[]>`attended` })
+    .from(sql`${attended} as found (attended)`);
+});
+
+interface DatedTime {
+  date?: PlainDate;
+  time: BusyTime;
+}
+
+function timesOf(
+  { startAt, endAt, series, seen }: Attended,
+  range: TimeRange,
+  zone: string,
+): DatedTime[] {
+  if (!series) {
+    const time = seen ? { startAt, endAt, item: seen } : { startAt, endAt };
+    return overlaps(time, { startAt: range.from, endAt: range.to }) ? [{ time }] : [];
+  }
+  return timesIn(series, range, zone).map(({ date, ...span }) => {
+    const occurrence = series.repeatRule === 'none' ? undefined : date;
+    const away = series.allDay || undefined;
+    return { date, time: { ...span, away, item: seen ? { ...seen, occurrence } : undefined } };
+  });
+}
+
+/** When colleagues are busy, by their ids. An item that several of them share is expanded once. */
+export async function busyTimesOf(
+  { db, caller }: MemberContext,
+  colleagues: { id: string; timeZone: string }[],
+  range: TimeRange,
+  { ignoredId, withTitles = false, limit }: Options = {},
+): Promise<Map<string, BusyTime[]>> {
+  const zones = new Map(colleagues.map(({ id, timeZone }) => [id, timeZone]));
+  const search = { memberIds: [...zones.keys()], ignoredId: ignoredId ?? null, withTitles };
+  const { attended } = onlyRow(
+    await selectAttended(db, { ...caller, ...withMargin(range), ...search }),
+  );
+
+  const counted = attended.map(({ series, memberIds }) => ({
+    dates: series ? countIn(series, range) : 1,
+    people: memberIds.length,
+  }));
+  assertValid(occurrenceErrors(counted.map(({ dates }) => dates)));
+  assertValid(
+    occurrenceErrors(
+      counted.map(({ dates, people }) => dates * people),
+      limit,
+    ),
+  );
+
+  const busy = new Map(colleagues.map(({ id }) => [id, [] as BusyTime[]]));
+  for (const item of attended) {
+    const byZone = new Map<string, DatedTime[]>();
+    // Someone who is named, or who owns it, may be in an invited department as well.
+    for (const memberId of new Set(item.memberIds)) {
+      const zone = (item.series?.allDay && zones.get(memberId)) || 'UTC';
+      const times = byZone.get(zone) ?? timesOf(item, range, zone);
+      byZone.set(zone, times);
+      const skipped = new Set<PlainDate | undefined>(item.skippedBy?.[memberId]);
+      for (const { date, time } of times) if (!skipped.has(date)) busy.get(memberId)?.push(time);
+    }
+  }
+  for (const times of busy.values()) times.sort(byStart);
+  return busy;
+}

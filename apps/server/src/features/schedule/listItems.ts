@@ -1,0 +1,58 @@
+import type { Page, TimeRange } from '@office/core/common';
+import {
+  attends,
+  byStart,
+  countIn,
+  occurrenceErrors,
+  occurrencesIn,
+  type ListedOccurrence,
+  type ScheduleItem,
+} from '@office/core/schedule';
+import { sql } from 'drizzle-orm';
+
+import { prepared, type Slots } from '../../db/prepared';
+import { jsonRows, onlyRow } from '../../db/sql';
+import type { MemberContext, Viewer } from '../../http/context';
+import { wholePage } from '../../http/paging';
+import { assertValid } from '../../http/refusal';
+import { jsonReply } from '../../http/route';
+import { itemFields } from './getItem';
+import { mayFallIn, visibleItem, within } from './policy';
+import { scheduleItems as items } from './tables';
+
+const selectRange = prepared((db, slots: Slots<Viewer & TimeRange>) =>
+  db.select({ list: sql<string>`list::text` }).from(
+    sql`${jsonRows<ScheduleItem>(
+      itemFields(slots),
+      sql`from ${items}
+        where ${visibleItem(slots, within(slots))} and ${mayFallIn(items, slots)}
+        order by ${items.startAt}, ${items.id}`,
+    )} as found (list)`,
+  ),
+);
+
+async function itemsAsJson({ db, caller }: MemberContext, range: TimeRange): Promise<string> {
+  return onlyRow(await selectRange(db, { ...caller, ...range })).list;
+}
+
+export async function listItems(context: MemberContext, range: TimeRange): Promise<Response> {
+  return jsonReply(`{"items":${await itemsAsJson(context, range)},"nextCursor":null}`);
+}
+
+export async function listOccurrences(
+  context: MemberContext,
+  range: TimeRange,
+): Promise<Page<ListedOccurrence>> {
+  const found = JSON.parse(await itemsAsJson(context, range)) as ScheduleItem[];
+  assertValid(occurrenceErrors(found.map((item) => countIn(item, range))));
+  const occurrences = found.flatMap((item) =>
+    occurrencesIn(item, range).map((occurrence) => ({
+      itemId: item.id,
+      title: item.title,
+      ...occurrence,
+      allDay: item.allDay,
+      attends: attends(item, occurrence.date),
+    })),
+  );
+  return wholePage(occurrences.sort(byStart));
+}

@@ -1,0 +1,38 @@
+import { z } from 'zod';
+
+import { Id, PlainDate, shiftDate } from '../common';
+import { Person } from '../organization';
+import type { DateSpan } from './spans';
+
+/** The most dates that are declined in one request. */
+export const DECLINE_LIMIT = 500;
+
+/** All that colleagues learn of an Away item. */
+export const Absence = z.object({
+  memberId: Id,
+  /** The last day on which they are away. */
+  lastDate: PlainDate,
+  standIn: Person.nullable(),
+});
+export type Absence = z.infer<typeof Absence>;
+
+export const AbsenceQuery = z.object({ date: PlainDate });
+
+export const Declines = z.object({
+  /** With a date, that occurrence is skipped. Without one, the whole item is declined. */
+  meetings: z
+    .array(z.object({ itemId: Id, date: PlainDate.optional() }))
+    .max(DECLINE_LIMIT, `Decline at most ${DECLINE_LIMIT} at once.`),
+});
+export type Declines = z.infer<typeof Declines>;
+
+/** The spell that holds a date, lengthened by those that follow it without a day between. */
+export function spellOn<Spell extends DateSpan>(
+  spells: Spell[],
+  date: PlainDate,
+): Spell | undefined {
+  const current = spells.find(({ firstDate, lastDate }) => firstDate <= date && lastDate >= date);
+  if (!current) return undefined;
+  const { lastDate } = spellOn(spells, shiftDate(current.lastDate, 1)) ?? current;
+  return { ...current, lastDate };
+}
