@@ -1,4 +1,5 @@
 export { copy } from './clipboard';
+export { AbsenceWarning } from './components/AbsenceBanners';
 export { AdministrationRows } from './components/AdministrationRows';
 export { AdministrationScreen } from './components/AdministrationScreen';
 export { AudienceField } from './components/AudienceField';

@@ -105,6 +105,12 @@ export const strings = {
       allows: 'Delete anyone’s comments and posts, and look after topics.',
     },
   },
+  away: {
+    until: 'Away until {{until}}',
+    ask: 'Away until {{until}}, ask {{name}}',
+    whenDue: '{{name}} is away when this is due. {{note}}.',
+  },
+  rooms: 'Rooms',
   profile: {
     edit: 'Edit profile',
     message: 'Message',

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { PagedQuery } from '@/api/paging';
 import { Avatar, Choice, PagedList } from '@/components';
 
+import { useAbsenceNotes } from '../hooks/absences';
 import { placeOf } from '../wording';
 
 export interface MemberChoicesProps {
@@ -22,6 +23,7 @@ export function MemberChoices({
   onChoose,
 }: MemberChoicesProps): ReactElement {
   const { t } = useTranslation('organization');
+  const awayNoteOf = useAbsenceNotes();
   return (
     <PagedList
       query={members}
@@ -32,7 +34,7 @@ export function MemberChoices({
           role={multiple ? 'checkbox' : 'radio'}
           lead={<Avatar person={member} size={40} />}
           label={member.displayName}
-          detail={placeOf(member)}
+          detail={[placeOf(member), awayNoteOf(member.id)].filter(Boolean).join('\n')}
           checked={chosenIds.includes(member.id)}
           onChange={() => onChoose(member)}
         />

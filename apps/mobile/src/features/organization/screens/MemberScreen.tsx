@@ -19,6 +19,7 @@ import type { ScreenProps } from '@/navigation/routes';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 
 import { copy } from '../clipboard';
+import { AbsenceBanner } from '../components/AbsenceBanners';
 import { Placement } from '../components/Placement';
 import { WorkingTime } from '../components/WorkingTime';
 import { useMember } from '../hooks/members';
@@ -96,6 +97,7 @@ function Profile({ member }: { member: MemberDetail }): ReactElement {
             ) : null}
           </Stack>
         </Row>
+        <AbsenceBanner member={member} />
         {can.editProfile ? (
           <Button
             icon="pencil"

@@ -7,6 +7,7 @@ import {
   membershipApi,
   rolesApi,
 } from '@office/core/organization';
+import { availabilityApi } from '@office/core/schedule';
 
 import { serviceFor } from '@/api/service';
 
@@ -17,3 +18,4 @@ export const departmentsService = serviceFor(departmentsApi);
 export const rolesService = serviceFor(rolesApi);
 export const audiencesService = serviceFor(audiencesApi);
 export const logService = serviceFor(logApi);
+export const absencesService = serviceFor({ list: availabilityApi.absences });
