@@ -1,35 +1,54 @@
-import { MINUTE, wallClockAt, type Instant, type PlainDate } from '@office/core/common';
+import { isTimeZone, MINUTE, wallClockAt, type Instant, type PlainDate } from '@office/core/common';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
-import { isSameDay } from 'date-fns/isSameDay';
-import { isThisYear } from 'date-fns/isThisYear';
-import { parseISO } from 'date-fns/parseISO';
-import { getCalendars, getLocales } from 'expo-localization';
+import { getLocales } from 'expo-localization';
 
 import { i18n } from '.';
+import { deviceZone, useClock } from './clock';
 
-/** An instant is shown in the device's zone; a plain date is the same everywhere. */
+/** An instant is shown in the device's zone; a plain date or a wall time is the same everywhere. */
 type Moment = string;
 
 const [{ languageTag }] = getLocales();
-const [{ uses24hourClock, timeZone }] = getCalendars();
 
-export const deviceZone: string = timeZone ?? 'UTC';
+// The calendar's grid and the date fields are Gregorian, whatever the locale prefers.
+const GREGORIAN = { calendar: 'gregory', numberingSystem: 'latn' };
 
 export { firstDayOfWeek } from '@/platform/weekStart';
+export { deviceZone } from './clock';
+
+function isInstant(moment: Moment): boolean {
+  return /T.+[Z+-]/.test(moment);
+}
 
 /** Formats in the device's locale. Call it once for a format: Intl's formatters are slow to make. */
 export function formatter(options: Intl.DateTimeFormatOptions): (moment: Moment) => string {
-  const hourCycle = uses24hourClock === null ? undefined : uses24hourClock ? 'h23' : 'h12';
-  // The calendar's grid and the date fields are Gregorian, whatever the locale prefers.
-  const system = { calendar: 'gregory', numberingSystem: 'latn' };
-  const intl = new Intl.DateTimeFormat(languageTag, { hourCycle, ...system, ...options });
-  return (moment) => intl.format(parseISO(moment));
+  const made = new Map<string, Intl.DateTimeFormat>();
+
+  function formatIn(zone: string, instant: Instant): string {
+    const { hourCycle } = useClock.getState();
+    const timeZone = isTimeZone(zone) ? zone : undefined;
+    const key = `${zone} ${hourCycle}`;
+    const intl =
+      made.get(key) ??
+      new Intl.DateTimeFormat(languageTag, { hourCycle, timeZone, ...GREGORIAN, ...options });
+    made.set(key, intl);
+    return intl.format(Date.parse(instant));
+  }
+
+  return (moment) => {
+    if (isInstant(moment)) return formatIn(deviceZone, moment);
+    return formatIn('UTC', moment.includes('T') ? `${moment}Z` : moment);
+  };
+}
+
+function yearOf(moment: Moment): string {
+  return (isInstant(moment) ? localDateOf(moment) : moment).slice(0, 4);
 }
 
 function withYearIfOther(options: Intl.DateTimeFormatOptions): (moment: Moment) => string {
   const short = formatter(options);
   const long = formatter({ ...options, year: 'numeric' });
-  return (moment) => (isThisYear(parseISO(moment)) ? short : long)(moment);
+  return (moment) => (yearOf(moment) === yearOf(new Date().toISOString()) ? short : long)(moment);
 }
 
 const formatClock = formatter({ hour: 'numeric', minute: '2-digit' });
@@ -53,7 +72,8 @@ export function formatDayAndTime(instant: Instant): string {
 }
 
 export function formatSpan(startAt: Instant, endAt: Instant): string {
-  return `${formatDayAndTime(startAt)} – ${(isSameDay(startAt, endAt) ? formatTime : formatDayAndTime)(endAt)}`;
+  const isOneDay = localDateOf(startAt) === localDateOf(endAt);
+  return `${formatDayAndTime(startAt)} – ${(isOneDay ? formatTime : formatDayAndTime)(endAt)}`;
 }
 
 export function formatZone(zone: string): string {

@@ -6,6 +6,7 @@ import { Platform } from 'react-native';
 import { notifier } from '../services/notifier';
 import { useInForeground } from '@/api/connection';
 import { onSessionEnd } from '@/api/session';
+import { useClock } from '@/i18n/clock';
 import { askToNotify, readNotificationAccess, useNotificationAccess } from './access';
 
 import { backgroundSync } from '../services/backgroundSync';
@@ -26,9 +27,10 @@ export function useNotifications(): void {
   const noticesAt = useQuery(sources.notices).dataUpdatedAt;
   const { access, needed } = useNotificationAccess();
   const inForeground = useInForeground();
+  const clock = useClock();
   const linkTo = useLinkTo();
 
-  useEffect(() => void rescheduleReminders(), [settingsAt, itemsAt, tasksAt, access]);
+  useEffect(() => void rescheduleReminders(), [settingsAt, itemsAt, tasksAt, access, clock]);
   useEffect(() => {
     void announceNotices({ bellInSight: focusManager.isFocused() });
   }, [settingsAt, noticesAt]);

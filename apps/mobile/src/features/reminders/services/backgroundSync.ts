@@ -1,6 +1,7 @@
 import { queryClient } from '@/api/queryClient';
 import { restoreFromDevice } from '@/api/restore';
 import { useSession } from '@/api/session';
+import { rereadClock } from '@/i18n/clock';
 import { defineBackgroundTask } from '@/platform/backgroundTask';
 
 import { announceNotices } from './notices';
@@ -13,6 +14,7 @@ const ONE_TRY = { staleTime: 0, networkMode: 'always', retry: false } as const;
 export const backgroundSync = defineBackgroundTask('sync', async () => {
   await restoreFromDevice();
   if (!useSession.getState().token) return;
+  rereadClock();
   await queryClient.cancelQueries({ queryKey: ['reminders'] });
   await Promise.all([
     queryClient.prefetchQuery({ ...sources.settings, ...ONE_TRY }),

@@ -22,10 +22,11 @@ const HOURS_WIDTH = 56;
 const MORNING = 7.5 * HOUR_HEIGHT;
 const KEPT_ABOVE_NOW = 4 * HOUR_HEIGHT;
 
-const HOURS = Array.from({ length: 24 }, (_, hour) => {
-  const time = `${String(hour).padStart(2, '0')}:00`;
-  return { time, label: formatTime(momentOfClockTime(time)) };
-});
+const HOURS = Array.from({ length: 24 }, (_, hour) => `${String(hour).padStart(2, '0')}:00`);
+
+function formatHour(time: string): string {
+  return formatTime(momentOfClockTime(time));
+}
 
 function isDayLong(event: CalendarEvent): boolean {
   return durationOf(event) >= DAY;
@@ -38,11 +39,11 @@ const EmptySlots = memo(function EmptySlots({ date }: { date: PlainDate }): Reac
   const day = formatDay(date);
   return (
     <View style={styles.column}>
-      {HOURS.map(({ time, label }) => (
+      {HOURS.map((time) => (
         <Tappable
           key={time}
           tabIndex={-1}
-          aria-label={t('newItemAt', { day, time: label })}
+          aria-label={t('newItemAt', { day, time: formatHour(time) })}
           style={styles.slot}
           onPress={() => navigation.navigate('NewScheduleItem', { date, time })}
         />
@@ -105,9 +106,9 @@ export function TimeGrid({
         >
           <Swipe onPage={onPage} style={styles.body}>
             <View aria-hidden style={styles.hours}>
-              {HOURS.slice(1).map(({ time, label }) => (
+              {HOURS.slice(1).map((time) => (
                 <Text key={time} variant="meta" allowFontScaling={false} style={styles.hour}>
-                  {label}
+                  {formatHour(time)}
                 </Text>
               ))}
             </View>
