@@ -1,6 +1,7 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
+import { storageArea } from '../storage';
 import type {
   Channel,
   DeviceNotification,
@@ -33,8 +34,16 @@ async function channel(id: Channel): Promise<{ channelId: string }> {
   return { channelId: id };
 }
 
-function accessOf({ status }: Notifications.NotificationPermissionsStatus): NotificationAccess {
-  return status === Notifications.PermissionStatus.UNDETERMINED ? 'unasked' : status;
+const memory = storageArea('notifier');
+
+async function accessOf({
+  status,
+  canAskAgain,
+}: Notifications.NotificationPermissionsStatus): Promise<NotificationAccess> {
+  if (status === Notifications.PermissionStatus.GRANTED) return 'granted';
+  if (status === Notifications.PermissionStatus.UNDETERMINED) return 'unasked';
+  // From version 13, Android reports the same before its question as after a first refusal.
+  return canAskAgain && (await memory.read('asked')) === null ? 'unasked' : 'denied';
 }
 
 async function request(
@@ -80,7 +89,9 @@ export const notifier: Notifier = {
   async ask() {
     // Android shows its question only once the app has a channel.
     await channel('reminders');
-    return accessOf(await Notifications.requestPermissionsAsync());
+    const answer = await Notifications.requestPermissionsAsync();
+    await memory.write('asked', 'yes');
+    return accessOf(answer);
   },
 
   show: (notification) => inTurn(async () => request(notification, await channel('notices'))),

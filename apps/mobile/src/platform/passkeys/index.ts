@@ -1,5 +1,6 @@
 import { requireOptionalNativeModule } from 'expo';
 import Constants from 'expo-constants';
+import { canUseBiometricAuthentication } from 'expo-secure-store';
 import { Platform } from 'react-native';
 import type * as Library from 'react-native-passkeys';
 
@@ -10,14 +11,18 @@ function loadLibrary(): typeof Library | null {
   const hasDomain = Boolean(Constants.expoConfig?.extra?.passkeyDomain);
   if (!hasDomain || !requireOptionalNativeModule('ReactNativePasskeys')) return null;
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- importing it throws in Expo Go
-  const library = require('react-native-passkeys') as typeof Library;
-  return library.isSupported() ? library : null;
+  const passkeys = require('react-native-passkeys') as typeof Library;
+  return passkeys.isSupported() ? passkeys : null;
 }
 
-const authenticator = loadLibrary();
+const library = loadLibrary();
 
 export const passkeyDevice: PasskeyDevice = {
-  authenticator,
-  holdsPasskeys: () => Promise.resolve(authenticator !== null),
+  // `isSupported` goes by the system's version alone. On iOS the library also needs Face or Touch ID.
+  get authenticator() {
+    return Platform.OS === 'ios' && !canUseBiometricAuthentication() ? null : library;
+  },
+  // Android needs a screen lock, and of that the app can see only a fingerprint or a face.
+  holdsPasskeys: () => Promise.resolve(library !== null && canUseBiometricAuthentication()),
   name: Constants.deviceName || Platform.OS,
 };

@@ -1,13 +1,19 @@
 const NodeFormat = Intl.DateTimeFormat;
-const ZONES = [...Intl.supportedValuesOf('timeZone'), 'Asia/Kolkata', 'Europe/Kyiv', 'US/Eastern'];
+const KNOWN = new Set(require('@vvo/tzdb/raw-time-zones.json').map(({ name }) => name));
+const OLD_NAMES = ['US/Eastern', 'Canada/Pacific', 'Canada/Mountain', 'Cuba'];
+const ZONES = [...Intl.supportedValuesOf('timeZone'), ...OLD_NAMES, 'Etc/GMT+5', 'UTC'].filter(
+  (zone) => !KNOWN.has(zone),
+);
 
-// Hermes at its worst: it refuses every zone, and has none of the newer parts of Intl.
+// As in Hermes's `PlatformIntlApple.mm`: only the names on a list, and no newer parts of Intl.
 globalThis.Intl = {
   Collator: Intl.Collator,
   NumberFormat: Intl.NumberFormat,
   getCanonicalLocales: Intl.getCanonicalLocales,
   DateTimeFormat: function (locales, options) {
-    if (options?.timeZone) throw new RangeError('Incorrect timeZone information provided');
+    if (options?.timeZone && !KNOWN.has(options.timeZone)) {
+      throw new RangeError('Incorrect timeZone information provided');
+    }
     return new NodeFormat(locales, options);
   },
 };
@@ -15,7 +21,7 @@ require('.');
 const { isTimeZone, wallClockAt } = require('@office/core/common');
 
 it.each(['2025-01-15T12:00:00.000Z', '2025-07-15T12:00:00.000Z'])(
-  'tells the time at %s in every zone that the system refuses',
+  'tells the time at %s by the system’s rules, in every zone whose name it refuses',
   (instant) => {
     const wrong = ZONES.filter((timeZone) => {
       const { date, time } = wallClockAt(instant, timeZone);
@@ -33,6 +39,10 @@ it('still refuses a name that is no zone', () => {
 });
 
 it('leaves dates in the device’s locale to the system', () => {
-  const format = new Intl.DateTimeFormat('de-DE', { day: 'numeric', month: 'long' });
-  expect(format.format(new Date(2027, 2, 5))).toBe('5. März');
+  const format = new Intl.DateTimeFormat('de-DE', {
+    day: 'numeric',
+    month: 'long',
+    timeZone: 'Asia/Saigon',
+  });
+  expect(format.format(new Date('2027-03-04T20:00Z'))).toBe('5. März');
 });
