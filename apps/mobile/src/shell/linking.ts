@@ -1,6 +1,6 @@
 import { getPathFromState, type LinkingOptions } from '@react-navigation/native';
 import { createURL } from 'expo-linking';
-import { Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
 
 import { useSession } from '@/api/session';
 
@@ -15,6 +15,8 @@ function keepsAddress(screen: string | undefined): boolean {
 
 export const linking: LinkingOptions<Routes> = {
   prefixes: [createURL('/')],
+  // By default, the link that started the app is dropped unless the phone names it within 150 ms.
+  getInitialURL: () => Linking.getInitialURL(),
   getPathFromState: (state, config) =>
     keepsAddress(state.routes[0]?.name)
       ? window.location.pathname + window.location.search

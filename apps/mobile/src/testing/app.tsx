@@ -6,8 +6,10 @@ import { Linking } from 'react-native';
 
 import { queryClient } from '@/api/queryClient';
 import { endSession, useSession } from '@/api/session';
+import { pause } from '@/api/waiting';
 import { App } from '@/App';
 import { hideToast } from '@/components';
+import { rereadClock } from '@/i18n/clock';
 import { tokenStore } from '@/platform/tokenStore';
 
 import { foundCompany as foundCompanyOn } from '../../../server/src/testing/company';
@@ -38,10 +40,11 @@ export const standIn = {
 export const foundCompany = (name?) => foundCompanyOn(standIn, name);
 
 /** Starts the whole app at a link, signed in as `person` unless that is null. */
-export async function openApp(person, path = '', { server = url } = {}) {
+export async function openApp(person, path = '', { server = url, linkDelay = 0 } = {}) {
   if (person) await tokenStore.write(person.token);
   useSession.setState({ restored: false, server });
-  jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(`officecollab://${path}`);
+  const link = () => pause(linkDelay).then(() => `officecollab://${path}`);
+  jest.spyOn(Linking, 'getInitialURL').mockImplementation(link);
   render(<App />);
   await (person?.id ? screen.findByLabelText('My profile') : screen.findAllByRole('heading'));
 }
@@ -78,4 +81,5 @@ afterEach(async () => {
   hideToast();
   await AsyncStorage.clear();
   phone.reset();
+  rereadClock();
 });

@@ -4,24 +4,32 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock'),
 );
-jest.mock(
-  'react-native-safe-area-context',
-  () => require('react-native-safe-area-context/jest/mock').default,
-);
-jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
+jest.mock('react-native-safe-area-context', () => ({
+  ...require('react-native-safe-area-context/jest/mock').default,
+  useSafeAreaInsets: require('./phone/display').useSafeAreaInsets,
+}));
+jest.mock('expo-crypto', () => ({
+  CryptoDigestAlgorithm: { SHA256: 'SHA-256' },
+  digestStringAsync: async (algorithm, text) =>
+    require('node:crypto').createHash(algorithm).update(text).digest('hex'),
+  randomUUID: () => require('node:crypto').randomUUID(),
+}));
 jest.mock('expo-linking', () => ({
   createURL: () => 'officecollab://',
   openURL: jest.fn(async () => true),
 }));
-jest.mock('expo-notifications', () => require('./phone').notifications);
-jest.mock('expo-task-manager', () => require('./phone').taskManager);
-jest.mock('expo-background-task', () => require('./phone').backgroundTask);
-jest.mock('@/platform/push', () => ({ pushGateway: require('./phone').fakePushGateway }));
+jest.mock('expo-localization', () => require('./phone/localization').localization);
+jest.mock('expo-secure-store', () => require('./phone/secureStore').secureStore);
+jest.mock('expo-notifications', () => require('./phone/notifications').notifications);
+jest.mock('expo-task-manager', () => require('./phone/backgroundTask').taskManager);
+jest.mock('expo-background-task', () => require('./phone/backgroundTask').backgroundTask);
+jest.mock('@/platform/push', () => ({ pushGateway: require('./phone/push').fakePushGateway }));
 
 for (const dialog of ['Date', 'Time', 'MaterialDate', 'MaterialTime']) {
-  jest.doMock(
-    `@react-native-community/datetimepicker/src/specs/NativeModule${dialog}Picker`,
-    () => require('./phone').androidDialog,
+  jest.doMock(`@react-native-community/datetimepicker/src/specs/NativeModule${dialog}Picker`, () =>
+    require('./phone/dateDialog').dateDialog(
+      dialog.endsWith('Date') ? 'dateSetAction' : 'timeSetAction',
+    ),
   );
 }
 
@@ -42,29 +50,7 @@ jest.mock('expo/fetch', () => ({
     }),
 }));
 
-jest.mock('expo-localization', () => ({
-  getLocales: () => [{ languageTag: 'en-GB' }],
-  getCalendars: () => [
-    {
-      timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
-      uses24hourClock: true,
-      firstWeekday: 2,
-    },
-  ],
-}));
-
-jest.mock('expo-secure-store', () => {
-  const secrets = new Map();
-  return {
-    getItemAsync: async (key) => secrets.get(key) ?? null,
-    setItemAsync: async (key, value) => void secrets.set(key, value),
-    deleteItemAsync: async (key) => void secrets.delete(key),
-  };
-});
-
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
-  measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 800 }),
-  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 800 }),
-  measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 60 }),
+  ...require('./phone/display').listMeasures,
 }));

@@ -1,67 +1,103 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
-import { lightFormat } from 'date-fns/lightFormat';
-import { parseISO } from 'date-fns/parseISO';
-import { useState, type ReactElement } from 'react';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { instantAt, wallClockAt } from '@office/core/common';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
 import { Button, Sheet } from '@/components';
-import { formatDay, formatTime, momentOfClockTime } from '@/i18n/dates';
+import { deviceZone, formatDay, formatTime, momentOfClockTime } from '@/i18n/dates';
 import { colors } from '@/theme';
 
 import type { MomentBoxProps } from './MomentBox.types';
 import { PickerBox } from './PickerBox';
 
 const MODES = {
-  date: { pattern: 'yyyy-MM-dd', show: formatDay, icon: 'calendar-outline', display: 'inline' },
-  time: { pattern: 'HH:mm', show: formatTime, icon: 'time-outline', display: 'spinner' },
+  date: { icon: 'calendar-outline', display: 'inline' },
+  time: { icon: 'time-outline', display: 'spinner' },
 } as const;
 
-export function MomentBox({ mode, label, value, onChange, invalid }: MomentBoxProps): ReactElement {
-  const { t } = useTranslation();
-  const [picked, setPicked] = useState<Date | null>(null);
-  const { pattern, show, icon, display } = MODES[mode];
-  const current = mode === 'time' ? momentOfClockTime(value) : value;
+/** A picker shows an instant. This gives it the half that is not picked, far from any clock change. */
+const ORDINARY = { date: '2001-01-15', time: '12:00' };
 
-  const close = (): void => setPicked(null);
-  const choose = (moment: Date): void => {
+interface PickerProps extends Pick<MomentBoxProps, 'mode' | 'label'> {
+  initial: Date;
+  onChoose: (moment: Date) => void;
+  onClose: () => void;
+}
+
+function IosPicker({ mode, label, initial, onChoose, onClose }: PickerProps): ReactElement {
+  const { t } = useTranslation();
+  const [picked, setPicked] = useState(initial);
+  return (
+    <Sheet
+      title={label}
+      onClose={onClose}
+      footer={<Button label={t('done')} onPress={() => onChoose(picked)} />}
+    >
+      <DateTimePicker
+        mode={mode}
+        display={MODES[mode].display}
+        themeVariant="dark"
+        accentColor={colors.accent}
+        style={styles.picker}
+        value={picked}
+        onValueChange={(_event, moment) => setPicked(moment)}
+      />
+    </Sheet>
+  );
+}
+
+/** Opens the dialog once. The library's component opens it at every render, which resets it. */
+function AndroidPicker({ mode, initial, onChoose, onClose }: PickerProps): null {
+  const settle = useEffectEvent((moment?: Date) => (moment ? onChoose(moment) : onClose()));
+  useEffect(() => {
+    DateTimePickerAndroid.open({
+      mode,
+      value: initial,
+      onValueChange: (_event, moment) => settle(moment),
+      onDismiss: () => settle(),
+    });
+    return () => void DateTimePickerAndroid.dismiss(mode);
+  }, [mode, initial]);
+  return null;
+}
+
+const Picker = Platform.OS === 'ios' ? IosPicker : AndroidPicker;
+
+export function MomentBox({ mode, label, value, onChange, invalid }: MomentBoxProps): ReactElement {
+  const [initial, setInitial] = useState<Date | null>(null);
+  const close = (): void => setInitial(null);
+
+  function open(): void {
+    setInitial(
+      value ? new Date(instantAt({ ...ORDINARY, [mode]: value }, deviceZone)) : new Date(),
+    );
+  }
+
+  function choose(moment: Date): void {
+    const { date, time } = wallClockAt(moment.toISOString(), deviceZone);
     close();
-    onChange(lightFormat(moment, pattern));
-  };
+    onChange(mode === 'date' ? date : time.slice(0, 5));
+  }
+
+  const shown = (): string =>
+    mode === 'date' ? formatDay(value) : formatTime(momentOfClockTime(value));
 
   return (
     <>
       <PickerBox
         label={label}
-        value={value ? show(current) : undefined}
-        icon={icon}
+        value={value ? shown() : undefined}
+        icon={MODES[mode].icon}
         invalid={invalid}
-        onPress={() => setPicked(value ? parseISO(current) : new Date())}
+        onPress={open}
       />
-      {picked && Platform.OS === 'android' && (
-        <DateTimePicker
-          mode={mode}
-          value={picked}
-          onValueChange={(_event, moment) => choose(moment)}
-          onDismiss={close}
-        />
-      )}
-      {picked && Platform.OS === 'ios' && (
-        <Sheet
-          title={label}
-          onClose={close}
-          footer={<Button label={t('done')} onPress={() => choose(picked)} />}
-        >
-          <DateTimePicker
-            mode={mode}
-            display={display}
-            themeVariant="dark"
-            accentColor={colors.accent}
-            value={picked}
-            onValueChange={(_event, moment) => setPicked(moment)}
-          />
-        </Sheet>
+      {initial && (
+        <Picker mode={mode} label={label} initial={initial} onChoose={choose} onClose={close} />
       )}
     </>
   );
 }
+
+// The picker has a width of its own, which on a small phone is more than the sheet's padding leaves.
+const styles = StyleSheet.create({ picker: { alignSelf: 'center' } });

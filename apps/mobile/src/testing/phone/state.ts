@@ -1,0 +1,20 @@
+export const untouched = () => ({
+  /** What the member has said about notifications: 'granted', 'denied' or 'undetermined'. */
+  permission: 'granted',
+  /** What they will say to the system's question, and how often it was shown. */
+  answer: 'granted',
+  questions: 0,
+  channels: new Set(),
+  pending: [],
+  shown: [],
+  lastTap: null,
+  tasks: new Set(),
+  locked: false,
+  biometrics: true,
+  timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
+  uses24hourClock: true,
+  /** Android's date or time dialog, while it is open. */
+  dialog: null,
+});
+
+export const state = untouched();
