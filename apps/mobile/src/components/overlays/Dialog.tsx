@@ -1,6 +1,6 @@
 import { useId, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { announceHeading, ModalLayer } from '@/platform/modalLayer';
@@ -13,6 +13,9 @@ import { Scroller } from '../layout/Scroller';
 import { useIsCovered } from './layers';
 import { Portal } from './Portal';
 import { ToastView } from './ToastView';
+
+/** A tall panel's share of the window. Above a keyboard, it takes all the room that is left. */
+const TALL_SHARE = 0.85;
 
 interface DialogProps {
   title: string;
@@ -35,6 +38,7 @@ function Overlay({
   const { t } = useTranslation();
   const id = useId();
   const covered = useIsCovered(id);
+  const { height } = useWindowDimensions();
   const { top, bottom, left, right } = useSafeAreaInsets();
   const safeArea = { paddingTop: top, paddingLeft: left, paddingRight: right };
 
@@ -51,7 +55,7 @@ function Overlay({
           <View
             style={[
               styles.panel,
-              tall && styles.tall,
+              tall ? [layout.shrink, { height: TALL_SHARE * height }] : styles.fitted,
               docked && [styles.sheet, { paddingBottom: bottom }],
             ]}
           >
@@ -102,12 +106,11 @@ const styles = StyleSheet.create({
   panel: {
     width: '90%',
     maxWidth: size.dialog,
-    maxHeight: '90%',
     borderRadius: radius.dialog,
     backgroundColor: colors.card,
   },
   sheet: { width: '100%', maxWidth: '100%', borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
-  tall: { height: '85%' },
+  fitted: { maxHeight: '90%' },
   head: { padding: space.medium, paddingLeft: space.large, paddingBottom: space.tiny },
   tallHead: { paddingLeft: space.medium, paddingRight: space.tiny },
   content: { gap: space.medium, padding: space.large, paddingTop: space.tiny },

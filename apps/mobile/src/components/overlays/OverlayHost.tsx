@@ -1,6 +1,7 @@
 import { FiberProvider } from 'its-fine';
 import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, Platform, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { layout } from '@/theme';
 
@@ -27,9 +28,11 @@ function LayerStack({ children }: { children: ReactNode }): ReactElement {
 
 /** Shows every dialog, sheet, question and toast over the app, all clear of the keyboard. */
 export function OverlayHost({ children }: { children: ReactNode }): ReactElement {
+  // Everything leaves room for the home bar, and the keyboard may cover that room.
+  const { bottom } = useSafeAreaInsets();
   return (
     <FiberProvider>
-      <KeyboardAvoidingView behavior="padding" style={layout.fill}>
+      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={layout.fill}>
         <LayerStack>{children}</LayerStack>
       </KeyboardAvoidingView>
       <QuestionView />
