@@ -37,7 +37,7 @@ export function EditEntryDialog({ thread, entry, onClose }: EditEntryDialogProps
     initial: writingOf(entry),
     stored: entry,
     valuesOf: writingOf,
-    edit: ({ id, text = entry.text }) => editEntry.mutateAsync({ id, text }),
+    edit: ({ id, version, text = entry.text }) => editEntry.mutateAsync({ id, version, text }),
     onDone: onClose,
   });
 

@@ -3,7 +3,17 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ActionMenu, Avatar, Card, Fact, IconButton, nameOf, Row, Text } from '@/components';
+import {
+  ActionMenu,
+  Avatar,
+  Card,
+  Fact,
+  IconButton,
+  nameOf,
+  Row,
+  Text,
+  type MenuAction,
+} from '@/components';
 import { formatDayAndTime } from '@/i18n/dates';
 import { colors, layout, radius, size, space } from '@/theme';
 
@@ -16,6 +26,8 @@ export interface EntryActions {
   edit: (entry: Entry) => void;
   remove: (entry: Entry) => unknown;
   show: (quote: Quote) => void;
+  /** What the thread's subject adds to an entry's menu. */
+  more?: (entry: Entry) => (MenuAction | false)[];
 }
 
 interface EntryCardProps {
@@ -28,7 +40,7 @@ interface EntryCardProps {
 export function EntryCard({ entry, entryKind, marked, actions }: EntryCardProps): ReactElement {
   const { t } = useTranslation('threads');
   const { author, quote, can } = entry;
-  const { reply, edit, remove, show } = actions;
+  const { reply, edit, remove, show, more } = actions;
   if (entry.deleted) {
     return (
       <View style={[styles.removed, marked && styles.marked]}>
@@ -60,6 +72,7 @@ export function EntryCard({ entry, entryKind, marked, actions }: EntryCardProps)
             key={entry.id}
             label={t(`${entryKind}.by`, { name })}
             actions={[
+              ...(more?.(entry) ?? []),
               can.edit && {
                 icon: 'pencil',
                 label: t('edit'),

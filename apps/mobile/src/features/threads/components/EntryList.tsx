@@ -1,5 +1,5 @@
 import type { Entry, ThreadKind } from '@office/core/threads';
-import { FlashList, type FlashListRef, type ViewToken } from '@shopify/flash-list';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -8,7 +8,8 @@ import { Button, NotLoaded, OrderedCell, Row, Stack, Text } from '@/components';
 import { ScrollToView } from '@/components/screen';
 import { colors, layout, size, space } from '@/theme';
 
-import type { Place, Stretch } from '../hooks/place';
+import { useEntriesInView } from '../hooks/entriesInView';
+import type { Place } from '../hooks/place';
 import { useScrolling } from '../hooks/scrolling';
 import { EntryCard, type EntryActions } from './EntryCard';
 
@@ -22,13 +23,6 @@ interface EntryListProps {
   unreadFrom?: number | null;
   actions: EntryActions;
   onTitleHidden: (hidden: boolean) => void;
-}
-
-function stretchOf(tokens: ViewToken<Entry | undefined>[]): Stretch | undefined {
-  const numbers = tokens.flatMap(({ item }) => item?.number ?? []);
-  return numbers.length > 0
-    ? { first: Math.min(...numbers), last: Math.max(...numbers) }
-    : undefined;
 }
 
 function UnreadLine(): ReactElement {
@@ -62,6 +56,7 @@ export function EntryList({
     place,
     headerHeight,
   );
+  const reportView = useEntriesInView(list, setInView);
 
   return (
     <FlashList
@@ -72,8 +67,11 @@ export function EntryList({
       CellRendererComponent={OrderedCell}
       keyExtractor={({ id }) => id}
       initialScrollIndex={initialScrollIndex}
-      onViewableItemsChanged={({ viewableItems }) => setInView(stretchOf(viewableItems))}
-      onScroll={({ nativeEvent }) => onTitleHidden(nativeEvent.contentOffset.y > TITLE_DEPTH)}
+      onViewableItemsChanged={({ viewableItems }) => reportView(viewableItems)}
+      onScroll={({ nativeEvent }) => {
+        onTitleHidden(nativeEvent.contentOffset.y > TITLE_DEPTH);
+        reportView();
+      }}
       onLoad={() => initialScrollIndex === undefined && onTitleHidden(false)}
       keyboardShouldPersistTaps="handled"
       tabIndex={0}

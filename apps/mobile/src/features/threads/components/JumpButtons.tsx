@@ -23,6 +23,7 @@ export function JumpButtons({ place, entryKind }: JumpButtonsProps): ReactElemen
   const [known, setKnown] = useState(lastNumber);
   if (inView && inView.last > known) setKnown(inView.last);
   const count = lastNumber - known;
+  const isAboveTheNew = count > 0 && inView !== undefined && inView.last < known;
 
   return (
     <Row aria-live="polite" style={styles.row}>
@@ -37,7 +38,7 @@ export function JumpButtons({ place, entryKind }: JumpButtonsProps): ReactElemen
         <Chip
           icon="arrow-down"
           label={count > 0 ? t(`${entryKind}.unseen`, { count }) : t('toLatest')}
-          onPress={() => jumpTo({ number: count > 0 ? known + 1 : lastNumber })}
+          onPress={() => jumpTo({ number: isAboveTheNew ? known + 1 : lastNumber })}
         />
       )}
     </Row>

@@ -25,6 +25,7 @@ interface ThreadProps extends ThreadRef {
   /** A line marks the entries from this one as unread. */
   unreadFrom?: number | null;
   onView?: (inView: Stretch | undefined) => void;
+  entryActions?: EntryActions['more'];
   /** Says whether the top of the header is scrolled out of view. */
   onTitleHidden: (hidden: boolean) => void;
 }
@@ -37,6 +38,7 @@ function Thread({
   resumeAt,
   unreadFrom,
   onView,
+  entryActions,
   onTitleHidden,
 }: ThreadProps): ReactElement {
   const { t } = useTranslation('threads');
@@ -54,6 +56,7 @@ function Thread({
   const actions: EntryActions = {
     reply: closed ? undefined : (entry) => composer.current?.replyTo(entry),
     edit: setEditing,
+    more: entryActions,
     show: ({ number }) => jumpTo({ number, marked: true }),
     async remove({ id }) {
       const question = { title: t(`${entryKind}.deleting`), message: t('deletingHint') };

@@ -62,6 +62,10 @@ export function useEntries(thread: ThreadRef, enabled: boolean): EntriesQuery {
   });
 }
 
+export function isLoadedFromStart(thread: ThreadRef): boolean {
+  return (queryClient.getQueryData<Pages>(entriesKey(thread))?.pageParams[0] ?? 1) === 1;
+}
+
 async function fetchAround(thread: ThreadRef, number: number): Promise<Pages> {
   const pageParams = [...new Set([number - SURROUNDINGS, number + SURROUNDINGS].map(pageHolding))];
   const pages = await Promise.all(pageParams.map((from) => fetchPage(thread, from)));

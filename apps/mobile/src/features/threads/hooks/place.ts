@@ -4,6 +4,7 @@ import { useCallback, useEffect, useMemo, useState } from 'react';
 import { itemsOf } from '@/api/paging';
 
 import {
+  isLoadedFromStart,
   keepPagesWithin,
   useEntries,
   useLoadAround,
@@ -18,6 +19,8 @@ const KEEP_AROUND = 60;
 export interface Stretch {
   first: number;
   last: number;
+  /** The last one whose end is in view, which is as far as anyone can have read. */
+  lastWhole: number;
 }
 
 /** An entry to bring into view. Each jump is a new object, also to the same entry. */
@@ -83,7 +86,10 @@ function usePagingAround(
 }
 
 /** Where the reader is in a thread, and the entries around there. */
-export function usePlace(thread: ThreadRef, { number, marked }: Partial<Jump>): Place {
+export function usePlace(thread: ThreadRef, opening: Partial<Jump>): Place {
+  // An earlier visit may have left only the middle of the thread loaded.
+  const [start] = useState(() => (isLoadedFromStart(thread) ? undefined : 1));
+  const { number = start, marked } = opening;
   const [jump, setJump] = useState<Jump>();
   const [generation, setGeneration] = useState(0);
   const [inView, setInView] = useState<Stretch>();

@@ -20,7 +20,8 @@ export function TopicActions({ topic }: { topic: Topic }): ReactElement {
   const closeDialog = (): void => setDialog(undefined);
 
   function toggle(wanted: Attention): void {
-    const next = attention === wanted ? 'normal' : wanted;
+    const earlier = topic.followedBefore ? 'following' : 'normal';
+    const next = attention === wanted ? earlier : wanted;
     attend.mutate(next, { onSuccess: () => showSuccess(t(`attention.${next}`)) });
   }
 

@@ -2,6 +2,7 @@ import type {
   Attention,
   ListedTopic,
   NewTopic,
+  ReadPosts,
   Topic,
   TopicEdit,
   TopicQuery,
@@ -25,7 +26,12 @@ export function useTopics(
     key: ['topics', 'list'],
     filter,
     fetchPage: (query) => topicsService.list({ query }),
-    watches: ['topic', 'post', 'topicReading', PEOPLE_SHOWN],
+    watches: [
+      { kind: 'topic', countsOnly: false },
+      { kind: 'post', countsOnly: false },
+      'topicReading',
+      PEOPLE_SHOWN,
+    ],
   });
 }
 
@@ -37,7 +43,8 @@ export function useTopic(id: string): UseQueryResult<Topic> {
       watches: [
         { kind: 'topic', id },
         { kind: 'topicReading', id },
-        { kind: 'post', parentId: id },
+        { kind: 'post', parentId: id, countsOnly: false },
+        PEOPLE_SHOWN,
       ],
     },
   });
@@ -80,9 +87,16 @@ export function useAttend(id: string): Mutation<Attention, Topic> {
   );
 }
 
-export function useMarkRead(id: string): Mutation<number> {
+export function useMarkRead(id: string): Mutation<ReadPosts> {
   return useMutation({
-    mutationFn: (number) => topicsService.markRead({ params: { id }, body: { number } }),
+    mutationFn: (body) => topicsService.markRead({ params: { id }, body }),
+    meta: { changes: [{ kind: 'topicReading', id }] },
+  });
+}
+
+export function useMarkUnread(id: string): Mutation<number> {
+  return useMutation({
+    mutationFn: (number) => topicsService.markUnread({ params: { id }, body: { number } }),
     meta: { changes: [{ kind: 'topicReading', id }] },
   });
 }

@@ -7,12 +7,13 @@ import { DetailTitle, LoadedScreen } from '@/components/screen';
 import { ThreadScreen, type Stretch } from '@/features/threads';
 import { formatDate } from '@/i18n/dates';
 import type { ScreenProps } from '@/navigation/routes';
+import { useGoBack } from '@/navigation/useGoBack';
 
 import { TopicActions } from '../components/TopicActions';
 import { TopicAudience } from '../components/TopicAudience';
 import { TopicPills } from '../components/TopicPills';
 import { useReadMark } from '../hooks/readMark';
-import { useTopic } from '../hooks/topics';
+import { useMarkUnread, useTopic } from '../hooks/topics';
 
 interface DiscussionProps {
   topic: Topic;
@@ -28,7 +29,15 @@ function Discussion({ topic, provisional, openAt }: DiscussionProps): ReactEleme
   const [arrival, setArrival] = useState({ topic, provisional });
   if (arrival.provisional && !provisional) setArrival({ topic, provisional });
   const { firstUnreadNumber, lastNumber, readNumber } = arrival.topic;
-  useReadMark(topic, provisional ? undefined : inView?.last);
+  const goBack = useGoBack();
+  const markUnread = useMarkUnread(topic.id);
+  const isLeaving = markUnread.isPending || markUnread.isSuccess;
+  const flushReadMark = useReadMark(topic, provisional || isLeaving ? undefined : inView, openAt);
+
+  function leaveUnreadFrom(number: number): void {
+    flushReadMark();
+    markUnread.mutate(number, { onSuccess: goBack });
+  }
 
   return (
     <ThreadScreen
@@ -40,6 +49,14 @@ function Discussion({ topic, provisional, openAt }: DiscussionProps): ReactEleme
       resumeAt={firstUnreadNumber ?? lastNumber}
       unreadFrom={readNumber > 0 ? firstUnreadNumber : null}
       onView={setInView}
+      entryActions={({ number }) => [
+        {
+          icon: 'mail-unread-outline',
+          label: t('actions.markUnread'),
+          writes: true,
+          onPress: () => leaveUnreadFrom(number),
+        },
+      ]}
       header={
         <>
           <DetailTitle>{topic.title}</DetailTitle>
