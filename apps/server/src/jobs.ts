@@ -10,7 +10,7 @@ import { repeat } from './repeat';
 import type { Job, Services } from './services';
 import { subjects } from './subjects';
 
-const JOBS: Record<string, Job> = {
+export const JOBS: Record<string, Job> = {
   clearExpired,
   clearCancelledMeetings,
   clearDeletedBoards,

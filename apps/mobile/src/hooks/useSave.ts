@@ -1,4 +1,4 @@
-import { useMutation, type QueryKey } from '@tanstack/react-query';
+import { useMutation, type MutationScope, type QueryKey } from '@tanstack/react-query';
 
 import { queryCache } from '@/api/queryCache';
 import { queryClient, type Mutation } from '@/api/queryClient';
@@ -10,9 +10,11 @@ export function useSave<Input, Thing extends { id: string }>(
   keyOf: (id: string) => QueryKey,
   changes: ChangePattern[],
   send: (input: Input) => Promise<Thing>,
+  scope?: MutationScope,
 ): Mutation<Input, Thing> {
   return useMutation({
     mutationFn: send,
+    scope,
     onMutate: thisMoment,
     onSuccess(thing, _input, sentAt) {
       const queryKey = keyOf(thing.id);

@@ -13,8 +13,9 @@ import {
   Version,
   type Endpoint,
 } from '../common';
-import { Person } from '../organization';
+import { Member, Person } from '../organization';
 import { EntryNumber, entryText, Quote, type ThreadKind } from '../threads';
+import { Poll, PollSettings, Vote, VoterQuery } from './poll';
 
 export const topicThread: ThreadKind = {
   subjectKind: 'topic',
@@ -53,6 +54,8 @@ const TopicSummary = z.object({
   locked: z.boolean(),
   attention: Attention,
   unreadCount: z.int(),
+  /** The post that is marked as its answer or decision. */
+  outcome: Quote.nullable(),
 });
 
 export const ListedTopic = TopicSummary.extend({
@@ -60,6 +63,7 @@ export const ListedTopic = TopicSummary.extend({
   lastPost: Quote.nullable(),
   /** In a search, the post that matches best. */
   matchingPost: Quote.nullable(),
+  hasPoll: z.boolean(),
 });
 export type ListedTopic = z.infer<typeof ListedTopic>;
 
@@ -71,8 +75,15 @@ export const Topic = TopicSummary.extend({
   firstUnreadNumber: z.int().nullable(),
   /** I followed it when I muted it. */
   followedBefore: z.boolean(),
+  poll: Poll.nullable(),
   version: z.int(),
-  can: z.object({ rename: z.boolean(), changeAudience: z.boolean(), moderate: z.boolean() }),
+  can: z.object({
+    rename: z.boolean(),
+    changeAudience: z.boolean(),
+    changePoll: z.boolean(),
+    markOutcome: z.boolean(),
+    moderate: z.boolean(),
+  }),
 });
 export type Topic = z.infer<typeof Topic>;
 
@@ -96,6 +107,7 @@ export const NewTopic = z.object({
   title: Title,
   text: entryText(topicThread.limit),
   audience: ChosenAudience.optional(),
+  poll: PollSettings.nullish(),
 });
 export type NewTopic = z.infer<typeof NewTopic>;
 
@@ -113,6 +125,7 @@ export const TopicEdit = z
     pinned: z.boolean(),
     locked: z.boolean(),
     audience: ChosenAudience,
+    poll: PollSettings.nullable(),
     version: Version,
   })
   .partial();
@@ -153,11 +166,38 @@ export const topicsApi = {
   edit: {
     method: 'patch',
     path: '/topics/:id',
-    summary: 'Rename, pin or lock a topic, or change who sees it',
+    summary: 'Rename, pin or lock a topic, or change its audience or its poll',
     body: TopicEdit,
     reply: Topic,
   },
   remove: { method: 'delete', path: '/topics/:id', summary: 'Delete a topic and its posts' },
+  vote: {
+    method: 'put',
+    path: '/topics/:id/vote',
+    summary: 'Vote in a topic’s poll, or change my vote',
+    body: Vote,
+    reply: Topic,
+  },
+  voters: {
+    method: 'get',
+    path: '/topics/:id/voters',
+    summary: 'List who voted for one choice of a poll that is not secret',
+    query: VoterQuery,
+    reply: pageOf(Member),
+  },
+  endPoll: {
+    method: 'post',
+    path: '/topics/:id/poll/end',
+    summary: 'End a topic’s poll for good',
+    reply: Topic,
+  },
+  markOutcome: {
+    method: 'put',
+    path: '/topics/:id/outcome',
+    summary: 'Mark one post as the topic’s answer or decision, or none',
+    body: z.object({ postId: Id.nullable() }),
+    reply: Topic,
+  },
   attend: {
     method: 'put',
     path: '/topics/:id/attention',

@@ -1,4 +1,5 @@
-import type { Attention, Topic } from '@office/core/topics';
+import type { Instant } from '@office/core/common';
+import type { Attention, Poll, Topic } from '@office/core/topics';
 import { and, eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 
 import { lockRow } from '../../db/locks';
@@ -7,8 +8,15 @@ import { countOf, subquery } from '../../db/sql';
 import type { MemberContext, Viewer } from '../../http/context';
 import { found } from '../../http/refusal';
 import { personOf } from '../organization';
+import { quoteOf } from '../threads';
 import { abilitiesOn, visibleTopic } from './policy';
-import { topicPosts as posts, topicReaders as readers, topics } from './tables';
+import {
+  topicPosts as posts,
+  topicReaders as readers,
+  topics,
+  topicVotes as votes,
+  type StoredPoll,
+} from './tables';
 import { otherPeople, shownTitle } from './titles';
 
 export const inThisTopic = eq(posts.subjectId, topics.id);
@@ -31,6 +39,7 @@ export const summaryFields = {
   locked: topics.locked,
   attention,
   unreadCount,
+  outcome: quoteOf(posts, topics.outcomeId),
 };
 
 export function readBy({ memberId }: Bound<Viewer>): SQL | undefined {
@@ -50,6 +59,9 @@ const selectTopic = prepared((db, slots: Slots<Viewer & { id: string }>) =>
       ...summaryFields,
       title: shownTitle(slots),
       people: otherPeople(slots),
+      poll: topics.poll,
+      myChoices: subquery<number[] | null>(sql`select ${votes.choices} from ${votes}
+        where ${votes.topicId} = ${topics.id} and ${votes.memberId} = ${slots.memberId}`),
       version: topics.version,
       author: personOf(topics.authorId),
       lastNumber: topics.lastNumber,
@@ -64,9 +76,19 @@ const selectTopic = prepared((db, slots: Slots<Viewer & { id: string }>) =>
     .where(and(eq(topics.id, slots.id), visibleTopic(slots))),
 );
 
-export async function getTopic({ db, caller }: MemberContext, id: string): Promise<Topic> {
-  const topic = found(await selectTopic(db, { ...caller, id }));
-  return { ...topic, can: abilitiesOn(topic, caller) };
+function presentPoll(poll: StoredPoll, myChoices: number[], now: Instant): Poll {
+  const ended = poll.endsAt !== null && poll.endsAt <= now;
+  const hidden = poll.secret && !ended && { counts: null, voterCount: null };
+  return { ...poll, ended, myChoices, ...hidden };
+}
+
+export async function getTopic({ db, now, caller }: MemberContext, id: string): Promise<Topic> {
+  const { poll, myChoices, ...topic } = found(await selectTopic(db, { ...caller, id }));
+  return {
+    ...topic,
+    poll: poll && presentPoll(poll, myChoices ?? [], now),
+    can: abilitiesOn(topic, caller),
+  };
 }
 
 export function lockTopic(context: MemberContext, id: string, lock = lockRow): Promise<Topic> {

@@ -58,6 +58,7 @@ function topicList(words: string[]): PreparedList<Viewer, ListedTopic> {
         people: otherPeople(viewer),
         lastPost: quoteOf(posts, ofLastPost(posts.id)),
         matchingPost: bestMatch(words),
+        hasPoll: sql<boolean>`${topics.poll} is not null`,
       })
       .from(topics)
       .leftJoin(readers, readBy(viewer))

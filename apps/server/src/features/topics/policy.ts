@@ -4,7 +4,7 @@ import { sql, type SQL } from 'drizzle-orm';
 
 import type { Bound } from '../../db/prepared';
 import type { Caller, Viewer } from '../../http/context';
-import { conflict, forbidden } from '../../http/refusal';
+import { conflict, forbidden, type Refusal } from '../../http/refusal';
 import { holds, inAudience, requirePermission } from '../organization';
 import { topics } from './tables';
 
@@ -27,7 +27,15 @@ export function abilitiesOn(
     moderate,
     rename: !conversation && (moderate || isInCharge),
     changeAudience: !conversation && isInCharge,
+    changePoll: !conversation && isInCharge,
+    markOutcome: !conversation && (moderate || isInCharge),
   };
+}
+
+export function lockRefusal({ locked }: Topic): Refusal | undefined {
+  return locked
+    ? conflict('locked', 'This topic is locked, and takes no new posts or edits.')
+    : undefined;
 }
 
 export function assertMayEdit(topic: Topic, edit: TopicEdit, caller: Caller): void {

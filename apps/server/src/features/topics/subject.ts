@@ -2,10 +2,9 @@ import { topicThread, type Topic } from '@office/core/topics';
 import { eq, sql } from 'drizzle-orm';
 
 import { prepared, type Slots } from '../../db/prepared';
-import { conflict } from '../../http/refusal';
 import type { ThreadedSubject } from '../threads';
 import { getTopic, ofLastPost } from './getTopic';
-import { audienceOf, visibleTopic } from './policy';
+import { audienceOf, lockRefusal, visibleTopic } from './policy';
 import { joinIn, readersWith } from './readers';
 import { topicPosts, topics } from './tables';
 import { shownTitle } from './titles';
@@ -17,6 +16,9 @@ const recount = prepared(
       .set({
         postCount: sql`${topics.postCount} + ${by}`,
         lastNumber: sql`greatest(${topics.lastNumber}, ${postNumber})`,
+        // A post that is removed stops being the outcome.
+        outcomeId: sql`(select ${topicPosts.id} from ${topicPosts}
+          where ${topicPosts.id} = ${topics.outcomeId} and not ${topicPosts.deleted})`,
         lastPostAt: sql`coalesce(${ofLastPost(topicPosts.createdAt)}, ${topics.createdAt})`,
       })
       .where(eq(topics.id, id)),
@@ -30,10 +32,7 @@ export const topicSubject: ThreadedSubject<Topic> = {
   get: getTopic,
   audienceOf,
   audienceColumns: [topics.audience],
-  refusalToAdd: ({ locked }) =>
-    locked
-      ? conflict('locked', 'This topic is locked, and takes no new posts or edits.')
-      : undefined,
+  refusalToAdd: lockRefusal,
   thread: {
     kind: topicThread,
     entries: topicPosts,

@@ -1,18 +1,26 @@
-import type { Attention } from '@office/core/topics';
+import type { Attention, PollSettings } from '@office/core/topics';
 import { sql } from 'drizzle-orm';
 import {
   boolean,
   index,
   integer,
+  jsonb,
   pgTable,
   primaryKey,
   text,
   uniqueIndex,
+  uuid,
 } from 'drizzle-orm/pg-core';
 
 import { audience, belongsTo, instant, primaryId, version } from '../../db/columns';
 import { members, organizations } from '../organization/tables';
 import { entriesTable } from '../threads/tables';
+
+/** The counts are kept with each vote, so that reading a poll reads no votes. */
+export interface StoredPoll extends PollSettings {
+  counts: number[];
+  voterCount: number;
+}
 
 export const topics = pgTable(
   'topics',
@@ -33,6 +41,9 @@ export const topics = pgTable(
     lastNumber: integer().notNull().default(0),
     /** Of the latest post that is not removed; with none, when the topic was started. */
     lastPostAt: instant().notNull(),
+    poll: jsonb().$type<StoredPoll>(),
+    /** One of its posts. */
+    outcomeId: uuid(),
     pinned: boolean().notNull().default(false),
     locked: boolean().notNull().default(false),
     createdAt: instant().notNull(),
@@ -68,5 +79,19 @@ export const topicReaders = pgTable(
   (table) => [
     primaryKey({ columns: [table.memberId, table.topicId] }),
     index('topic_readers_attention').on(table.topicId, table.attention),
+  ],
+);
+
+/** A vote that is taken back keeps its row, with no choices. */
+export const topicVotes = pgTable(
+  'topic_votes',
+  {
+    topicId: belongsTo(topics),
+    memberId: belongsTo(members),
+    choices: integer().array().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.topicId, table.memberId] }),
+    index('topic_votes_member').on(table.memberId),
   ],
 );

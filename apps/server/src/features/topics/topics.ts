@@ -2,25 +2,27 @@ import { randomUUID } from 'node:crypto';
 
 import { EVERYONE } from '@office/core/audiences';
 import { fold, isEmpty } from '@office/core/common';
-import type { NewTopic, Topic, TopicEdit } from '@office/core/topics';
-import { eq } from 'drizzle-orm';
+import { settingsOf, type NewTopic, type Topic, type TopicEdit } from '@office/core/topics';
+import { and, eq } from 'drizzle-orm';
 
 import type { MemberContext } from '../../http/context';
+import { forbidden, invalid } from '../../http/refusal';
 import { createOnce, freshChanges } from '../../http/writes';
 import { deleteSubjects } from '../deletion';
 import { publishChange, publishDeletion } from '../live';
 import { assertAudience, requirePermission } from '../organization';
 import { notifyOfWidening } from '../sharing';
-import { addEntry } from '../threads';
+import { addEntry, remainingEntries } from '../threads';
 import { getTopic, lockTopic } from './getTopic';
 import { assertMayEdit } from './policy';
+import { changePoll, newPoll } from './polls';
 import { addFollowers } from './readers';
 import { topicSubject } from './subject';
-import { topics } from './tables';
+import { topicPosts, topics } from './tables';
 
 export async function startTopic(
   context: MemberContext,
-  { id = randomUUID(), title, text, audience = EVERYONE }: NewTopic,
+  { id = randomUUID(), title, text, audience = EVERYONE, poll }: NewTopic,
 ): Promise<Topic> {
   const { db, now, caller } = context;
   await assertAudience(context, audience, 'audience');
@@ -29,6 +31,7 @@ export async function startTopic(
     orgId: caller.orgId,
     authorId: caller.memberId,
     audience,
+    poll: poll && newPoll(poll, now),
     title,
     searchText: fold(title),
     createdAt: now,
@@ -51,8 +54,10 @@ export async function editTopic(
   const { db, caller } = context;
   const stored = await lockTopic(context, id);
   assertMayEdit(stored, edit, caller);
-  const changes = freshChanges(stored, edit);
-  if (isEmpty(changes)) return stored;
+  const fresh = freshChanges({ ...stored, poll: stored.poll && settingsOf(stored.poll) }, edit);
+  if (isEmpty(fresh)) return stored;
+  const { poll, ...changes } = fresh;
+  if (poll !== undefined) await changePoll(context, stored, poll);
   await assertAudience(context, changes.audience, 'audience', stored.audience);
 
   await db
@@ -70,6 +75,26 @@ export async function editTopic(
   }
   publishChange(context, topicSubject, stored, topic);
   return topic;
+}
+
+export async function markOutcome(
+  context: MemberContext,
+  id: string,
+  postId: string | null,
+): Promise<Topic> {
+  const { db } = context;
+  const topic = await lockTopic(context, id);
+  if (!topic.can.markOutcome)
+    throw forbidden('Only its author or a moderator can mark a topic’s outcome.');
+  if (
+    postId &&
+    !(await db.$count(topicPosts, and(remainingEntries(topicPosts, id), eq(topicPosts.id, postId))))
+  ) {
+    throw invalid({ postId: 'Choose a post of this topic.' });
+  }
+  await db.update(topics).set({ outcomeId: postId }).where(eq(topics.id, id));
+  publishChange(context, topicSubject, topic);
+  return getTopic(context, id);
 }
 
 export async function deleteTopic(context: MemberContext, id: string): Promise<void> {

@@ -15,7 +15,12 @@ import { confirmed } from '@/components';
 import { Field, PickerBox, useBoundField, type BoundFieldProps } from '@/components/form';
 import { inOneLine } from '@/i18n/lines';
 
-import { useAudienceSize, useNamed, usePreviewAudience } from '../hooks/audiences';
+import {
+  useAudienceSize,
+  useAudienceWords,
+  useNames,
+  usePreviewAudience,
+} from '../hooks/audiences';
 import { AudienceSheet } from './AudienceSheet';
 import { ChosenChips } from './ChosenChips';
 import { useMembership } from './MembershipProvider';
@@ -28,25 +33,12 @@ interface NamedChipsProps {
 function NamedChips({ audience, onChange }: NamedChipsProps): ReactElement {
   return (
     <ChosenChips
-      chosen={useNamed(audience)}
+      chosen={useNames(audience.memberIds)(audience)}
       onRemove={(ids) =>
         onChange(buildAudience((part) => audience[part].filter((id) => !ids.includes(id))))
       }
     />
   );
-}
-
-/** Gives a way to put any of these audiences into words. */
-function useAudienceWords(audiences: (Audience | undefined)[]): (audience: Audience) => string {
-  const { t } = useTranslation('organization');
-  const named = useNamed(
-    buildAudience((part) => [...new Set(audiences.flatMap((each) => each?.[part] ?? []))]),
-  );
-  return (audience) => {
-    if (!audience) return t('audience.everyone');
-    const names = named.flatMap(({ part, id, name }) => (audience[part].includes(id) ? name : []));
-    return names.join(', ') || t('audience.nobody');
-  };
 }
 
 /** Asks before an audience shows what colleagues wrote under a thing to people who could not see it. */
@@ -95,7 +87,11 @@ export function AudienceField<Values extends FieldValues>(
   const { form, name, hint, limitedOnly, subject } = props;
   const { label = t('audience.label'), parts = AUDIENCE_PARTS, ownerId = member.id } = props;
   const disputed = form.conflicts?.listFor(form.getValues()).find(({ path }) => path === name);
-  const describe = useAudienceWords([disputed?.mine, disputed?.theirs] as (Audience | undefined)[]);
+  const sides = [disputed?.mine, disputed?.theirs] as (Audience | undefined)[];
+  const describe = useAudienceWords(
+    Infinity,
+    sides.flatMap((side) => side?.memberIds ?? []),
+  );
   const { field, fieldState } = useBoundField({ form, name, label }, describe);
   const audience: Audience = field.value ?? null;
   const [open, setOpen] = useState(false);

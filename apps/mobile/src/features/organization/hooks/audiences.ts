@@ -1,5 +1,6 @@
 import {
   AUDIENCE_PARTS,
+  type Audience,
   type AudiencePart,
   type AudiencePreview,
   type AudienceProposal,
@@ -16,31 +17,54 @@ import { useDepartments } from './departments';
 import { useMembersById } from './members';
 import { useRoles } from './roles';
 
-export interface Named {
+interface Named {
   part: AudiencePart;
   id: string;
   name: string;
 }
 
-/** The departments, roles and members that an audience names, in that order and each by name. */
-export function useNamed(audience: LimitedAudience): Named[] {
+/** Gives a function that lists what an audience names. Of people it knows only `memberIds`. */
+export function useNames(memberIds: string[]): (audience: LimitedAudience) => Named[] {
   const { t } = useTranslation('organization');
   const known = {
     departmentIds: useDepartments().data,
     roleIds: useRoles().data,
-    memberIds: useMembersById(audience.memberIds).map(({ id, displayName: name }) => ({
+    memberIds: useMembersById(memberIds).map(({ id, displayName: name }) => ({
       id,
       name,
     })),
   };
-  return AUDIENCE_PARTS.flatMap((part) =>
-    audience[part]
-      .map((id) => {
-        const name = known[part]?.find((each) => each.id === id)?.name;
-        return { part, id, name: name ?? t(`audience.unnamed.${part}`) };
-      })
-      .sort((one, other) => one.name.localeCompare(other.name)),
-  );
+  return (audience) =>
+    AUDIENCE_PARTS.flatMap((part) =>
+      audience[part]
+        .map((id) => {
+          const name = known[part]?.find((each) => each.id === id)?.name;
+          return { part, id, name: name ?? t(`audience.unnamed.${part}`) };
+        })
+        .sort((one, other) => one.name.localeCompare(other.name)),
+    );
+}
+
+/** Gives a function that says an audience in words. It counts people, unless it is told whom to look up. */
+export function useAudienceWords(
+  mostNames: number,
+  memberIds?: string[],
+): (audience: Audience) => string {
+  const { t } = useTranslation('organization');
+  const namedIn = useNames(memberIds ?? []);
+  return (audience) => {
+    if (!audience) return t('audience.everyone');
+    const counted = memberIds ? 0 : audience.memberIds.length;
+    const names = namedIn(memberIds ? audience : { ...audience, memberIds: [] }).map(
+      ({ name }) => name,
+    );
+    const words = names.slice(0, mostNames);
+    if (names.length > mostNames) words.push(t('picker.more', { count: names.length - mostNames }));
+    if (counted > 0) words.push(t('people', { count: counted }));
+    return words.length > 0
+      ? t('audience.only', { names: words.join(', ') })
+      : t('audience.private');
+  };
 }
 
 export function useAudienceSize(body: Omit<AudienceProposal, 'subject'>): number | undefined {

@@ -3,7 +3,7 @@ import { useRef, type ReactElement } from 'react';
 import { useController, type Path } from 'react-hook-form';
 import { StyleSheet, type TextInput } from 'react-native';
 
-import { Field, type BoundFieldProps } from '@/components/form';
+import { Field, useBoundField, type BoundFieldProps } from '@/components/form';
 
 import type { ThreadRef } from '../hooks/entries';
 import { WritingBox } from './WritingBox';
@@ -25,7 +25,7 @@ export function WritingField<Values extends Writing>({
 }: WritingFieldProps<Values>): ReactElement {
   const inputRef = useRef<TextInput>(null);
   const { control } = form;
-  const { field: text, fieldState } = useController({ control, name: 'text' as Path<Values> });
+  const { field: text, fieldState } = useBoundField({ form, name: 'text' as Path<Values>, label });
   const { field: labels } = useController({ control, name: 'labels' as Path<Values> });
 
   return (

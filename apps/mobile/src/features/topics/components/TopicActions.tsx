@@ -7,7 +7,10 @@ import { useAppNavigation } from '@/navigation/useAppNavigation';
 
 import { useAttend, useDeleteTopic, useEditTopic } from '../hooks/topics';
 import { AudienceDialog } from './AudienceDialog';
+import { PollDialog } from './PollDialog';
 import { RenameDialog } from './RenameDialog';
+
+const DIALOGS = { rename: RenameDialog, audience: AudienceDialog, poll: PollDialog };
 
 export function TopicActions({ topic }: { topic: Topic }): ReactElement {
   const { t } = useTranslation('topics');
@@ -16,8 +19,8 @@ export function TopicActions({ topic }: { topic: Topic }): ReactElement {
   const attend = useAttend(id);
   const editTopic = useEditTopic();
   const deleteTopic = useDeleteTopic(id);
-  const [dialog, setDialog] = useState<'rename' | 'audience'>();
-  const closeDialog = (): void => setDialog(undefined);
+  const [dialog, setDialog] = useState<keyof typeof DIALOGS>();
+  const OpenDialog = dialog && DIALOGS[dialog];
 
   function toggle(wanted: Attention): void {
     const earlier = topic.followedBefore ? 'following' : 'normal';
@@ -61,6 +64,13 @@ export function TopicActions({ topic }: { topic: Topic }): ReactElement {
             writes: true,
             onPress: () => setDialog('audience'),
           },
+          can.changePoll &&
+            !topic.poll?.ended && {
+              icon: 'stats-chart-outline',
+              label: t(topic.poll ? 'actions.poll' : 'poll.add'),
+              writes: true,
+              onPress: () => setDialog('poll'),
+            },
           can.moderate && {
             icon: 'pin-outline',
             label: t(pinned ? 'actions.unpin' : 'actions.pin'),
@@ -82,8 +92,7 @@ export function TopicActions({ topic }: { topic: Topic }): ReactElement {
           },
         ]}
       />
-      {dialog === 'rename' && <RenameDialog topic={topic} onClose={closeDialog} />}
-      {dialog === 'audience' && <AudienceDialog topic={topic} onClose={closeDialog} />}
+      {OpenDialog && <OpenDialog topic={topic} onClose={() => setDialog(undefined)} />}
     </>
   );
 }

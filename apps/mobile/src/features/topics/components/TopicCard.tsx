@@ -8,6 +8,7 @@ import { plainTextOf } from '@/features/threads';
 import { formatAgo } from '@/i18n/dates';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 
+import { Outcome } from './Outcome';
 import { TopicAudience } from './TopicAudience';
 import { TopicPills } from './TopicPills';
 
@@ -22,7 +23,7 @@ export function TopicCard({ topic, query, now }: TopicCardProps): ReactElement {
   const { t } = useTranslation('topics');
   const navigation = useAppNavigation();
   const { id, lastPost, matchingPost } = topic;
-  const shown = matchingPost ?? lastPost;
+  const shown = matchingPost ?? (topic.outcome ? null : lastPost);
 
   return (
     <Card
@@ -37,6 +38,7 @@ export function TopicCard({ topic, query, now }: TopicCardProps): ReactElement {
         {topic.title}
       </MarkedText>
       <TopicPills topic={topic} unreadCount={topic.unreadCount} />
+      {topic.outcome && <Outcome post={topic.outcome} lines={2} />}
       {shown && (
         <Text numberOfLines={2}>
           <Text variant="bodyStrong">{t('said', { name: nameOf(shown.author) })}</Text>
@@ -47,6 +49,7 @@ export function TopicCard({ topic, query, now }: TopicCardProps): ReactElement {
         <Row fill wrap gap="medium">
           <Fact icon="chatbubbles-outline" text={t('posts', { count: topic.postCount })} />
           <Fact icon="time-outline" text={formatAgo(topic.lastPostAt, now)} />
+          {topic.hasPoll && <Fact icon="stats-chart-outline" text={t('poll.title')} />}
           <TopicAudience topic={topic} on="card" />
         </Row>
         {topic.conversation ? (

@@ -17,7 +17,7 @@ import { useSave } from '@/hooks/useSave';
 
 import { topicsService } from '../services/topics';
 
-const topicKey = (id: string): string[] => ['topics', 'one', id];
+export const topicKey = (id: string): string[] => ['topics', 'one', id];
 
 export function useTopics(
   filter: Pick<TopicQuery, 'q' | 'view' | 'forMyDepartment'>,
@@ -35,10 +35,12 @@ export function useTopics(
   });
 }
 
+export const fetchTopic = (id: string): Promise<Topic> => topicsService.get({ params: { id } });
+
 export function useTopic(id: string): UseQueryResult<Topic> {
   return useQuery({
     queryKey: topicKey(id),
-    queryFn: () => topicsService.get({ params: { id } }),
+    queryFn: () => fetchTopic(id),
     meta: {
       watches: [
         { kind: 'topic', id },
@@ -71,6 +73,12 @@ export function useStartTopic(): Mutation<NewTopic, Topic> {
 export function useEditTopic(): Mutation<TopicEdit & { id: string }, Topic> {
   return useSave(topicKey, ['topic'], ({ id, ...body }) =>
     topicsService.edit({ params: { id }, body }),
+  );
+}
+
+export function useMarkOutcome(id: string): Mutation<string | null, Topic> {
+  return useSave(topicKey, [{ kind: 'topic', id }], (postId) =>
+    topicsService.markOutcome({ params: { id }, body: { postId } }),
   );
 }
 

@@ -1,7 +1,7 @@
 import { EVERYONE } from '@office/core/audiences';
 import { TITLE_LIMIT } from '@office/core/common';
 import type { Writing } from '@office/core/threads';
-import { NewTopic, topicThread, type Topic } from '@office/core/topics';
+import { NewTopic, settingsOf, topicThread, type Topic } from '@office/core/topics';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -10,13 +10,15 @@ import { AudienceField } from '@/features/organization';
 import { useEditEntry, WritingField } from '@/features/threads';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 
-import { useEditTopic, useStartTopic } from '../hooks/topics';
+import { PollFields, type PollValues } from '../components/PollFields';
+import { fetchTopic, useEditTopic, useStartTopic } from '../hooks/topics';
 
-const BLANK: Writing & Pick<Topic, 'title' | 'audience'> = {
+const BLANK: Writing & Pick<Topic, 'title' | 'audience'> & PollValues = {
   title: '',
   text: '',
   labels: [],
   audience: EVERYONE,
+  poll: null,
 };
 
 export function NewTopicScreen(): ReactElement {
@@ -28,13 +30,19 @@ export function NewTopicScreen(): ReactElement {
   const form = useEditor({
     schema: NewTopic,
     initial: BLANK,
-    valuesOf: ({ title, audience }: Topic) => ({ ...BLANK, title, audience }),
-    create: ({ id, title, text, audience }) =>
-      startTopic.mutateAsync({ id, title, text, audience }),
-    async edit({ id, title, text, audience }) {
+    valuesOf: ({ title, audience, poll }: Topic) => ({
+      ...BLANK,
+      title,
+      audience,
+      poll: poll && settingsOf(poll),
+    }),
+    create: ({ id, title, text, audience, poll }) =>
+      startTopic.mutateAsync({ id, title, text, audience, poll }),
+    find: fetchTopic,
+    async edit({ id, title, text, audience, poll }) {
       // The first post has its topic's id.
       if (text !== undefined) await editPost.mutateAsync({ id, text });
-      return editTopic.mutateAsync({ id, title, audience });
+      return editTopic.mutateAsync({ id, title, audience, poll });
     },
     onDone: ({ id }) => navigation.replace('Topic', { id }),
   });
@@ -49,6 +57,7 @@ export function NewTopicScreen(): ReactElement {
         limit={topicThread.limit}
       />
       <AudienceField form={form} name="audience" />
+      <PollFields form={form} />
     </FormScreen>
   );
 }

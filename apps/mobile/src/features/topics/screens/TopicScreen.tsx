@@ -2,18 +2,20 @@ import { topicThread, type Topic } from '@office/core/topics';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Fact, nameOf, Row } from '@/components';
+import { Fact, nameOf, Row, showSuccess } from '@/components';
 import { DetailTitle, LoadedScreen } from '@/components/screen';
 import { ThreadScreen, type Stretch } from '@/features/threads';
 import { formatDate } from '@/i18n/dates';
 import type { ScreenProps } from '@/navigation/routes';
 import { useGoBack } from '@/navigation/useGoBack';
 
+import { Outcome } from '../components/Outcome';
+import { PollCard } from '../components/PollCard';
 import { TopicActions } from '../components/TopicActions';
 import { TopicAudience } from '../components/TopicAudience';
 import { TopicPills } from '../components/TopicPills';
 import { useReadMark } from '../hooks/readMark';
-import { useMarkUnread, useTopic } from '../hooks/topics';
+import { useMarkOutcome, useMarkUnread, useTopic } from '../hooks/topics';
 
 interface DiscussionProps {
   topic: Topic;
@@ -28,11 +30,20 @@ function Discussion({ topic, provisional, openAt }: DiscussionProps): ReactEleme
   // What was unread on arrival decides where the topic opens, and stays marked while it is read.
   const [arrival, setArrival] = useState({ topic, provisional });
   if (arrival.provisional && !provisional) setArrival({ topic, provisional });
-  const { firstUnreadNumber, lastNumber, readNumber } = arrival.topic;
+  const { firstUnreadNumber, lastNumber, readNumber, outcome, poll } = arrival.topic;
+  // With nothing new to read, an outcome or a running poll matters more than the last post.
+  const leadMatters = outcome !== null || poll?.ended === false;
   const goBack = useGoBack();
   const markUnread = useMarkUnread(topic.id);
+  const markOutcome = useMarkOutcome(topic.id);
   const isLeaving = markUnread.isPending || markUnread.isSuccess;
   const flushReadMark = useReadMark(topic, provisional || isLeaving ? undefined : inView, openAt);
+
+  function toggleOutcome(postId: string): void {
+    markOutcome.mutate(postId === topic.outcome?.id ? null : postId, {
+      onSuccess: ({ outcome }) => outcome && showSuccess(t('outcome.marked')),
+    });
+  }
 
   function leaveUnreadFrom(number: number): void {
     flushReadMark();
@@ -46,10 +57,16 @@ function Discussion({ topic, provisional, openAt }: DiscussionProps): ReactEleme
       kind={topicThread}
       subjectId={topic.id}
       openAt={openAt}
-      resumeAt={firstUnreadNumber ?? lastNumber}
+      resumeAt={firstUnreadNumber ?? (leadMatters ? 1 : Math.max(lastNumber, 1))}
       unreadFrom={readNumber > 0 ? firstUnreadNumber : null}
       onView={setInView}
-      entryActions={({ number }) => [
+      entryActions={({ id, number }) => [
+        topic.can.markOutcome && {
+          icon: 'checkmark-circle-outline',
+          label: t(id === topic.outcome?.id ? 'outcome.unmark' : 'outcome.mark'),
+          writes: true,
+          onPress: () => toggleOutcome(id),
+        },
         {
           icon: 'mail-unread-outline',
           label: t('actions.markUnread'),
@@ -74,6 +91,8 @@ function Discussion({ topic, provisional, openAt }: DiscussionProps): ReactEleme
             <TopicAudience topic={topic} on="page" />
           </Row>
           <TopicPills topic={topic} />
+          {topic.outcome && <Outcome post={topic.outcome} />}
+          {topic.poll && <PollCard topic={topic} poll={topic.poll} />}
         </>
       }
     />

@@ -1,0 +1,116 @@
+import { expect, test, WIDE } from './support/fixtures';
+import { button, expectAccessible, field, tab, text } from './support/page';
+
+const card = (page, title) => page.getByRole('button', { name: title });
+const tick = (page, name) => page.getByRole('checkbox', { name }).click();
+
+async function send(page, words) {
+  await field(page, 'Write a reply').fill(words);
+  await button(page, 'Send').click();
+  await expect(field(page, 'Write a reply')).toHaveValue('');
+}
+
+test('a team talks among itself, and is told when more people are let in', async ({
+  open,
+  company,
+}) => {
+  const sales = await company.department('Sales');
+  const olu = await open(await company.hire('Olu Owner'), '/topics');
+  const seller = await company.hire('Sam Seller', { department: sales });
+  const sam = await open(seller, '/topics', WIDE);
+
+  await button(olu, 'New topic').click();
+  await field(olu, 'Title').fill('Price list');
+  await field(olu, 'First post').fill('Shall we raise it?');
+  await button(olu, 'Who can see it: Everyone · 3 people').click();
+  await tick(olu, 'Sales');
+  await expectAccessible(olu);
+  await button(olu, 'Done').click();
+  await expect(button(olu, 'Who can see it: Only those chosen · 2 people')).toBeVisible();
+  await button(olu, 'Start topic').click();
+
+  await tick(sam, 'For Sales');
+  await expect(card(sam, 'Price list')).toContainText('Only Sales');
+  await card(sam, 'Price list').click();
+  await send(sam, 'By a tenth');
+  expect((await company.admin.get('/topics')).items).toEqual([]);
+
+  await button(olu, 'Topic options').click();
+  await button(olu, 'Change who sees it').click();
+  await olu.getByRole('button', { name: 'Who can see it:' }).click();
+  await tab(olu, 'Roles').click();
+  await tick(olu, 'Administrator');
+  await button(olu, 'Done').click();
+  await expect(
+    text(olu, 'They will see its 2 posts. Those who wrote them will be told.'),
+  ).toBeVisible();
+  await button(olu, 'Show it to them').click();
+  await button(olu, 'Save').click();
+  await expect(text(sam, 'Only Sales, Administrator')).toBeVisible();
+  expect((await seller.get('/inbox')).items).toMatchObject([{ kind: 'audience_widened' }]);
+});
+
+test('Message leads two colleagues to one conversation, and a few to another', async ({
+  open,
+  company,
+}) => {
+  const guest = await company.hire('Gia Guest');
+  await company.hire('Sam Seller');
+  const ada = await open(company.admin, `/members/${guest.id}`);
+  const gia = await open(guest, '/topics');
+
+  await button(ada, 'Message').click();
+  await send(ada, 'Got a minute?');
+  await expect(card(gia, 'Got a minute?')).toContainText('Private conversation');
+
+  await button(gia, 'New message').click();
+  await tick(gia, 'Ada Admin');
+  await button(gia, 'Write').click();
+  await expect(gia.getByRole('article')).toContainText('Got a minute?');
+  await send(gia, 'Sure');
+  await expect(text(ada, 'Sure')).toBeVisible();
+
+  await button(gia, 'Back').click();
+  await button(gia, 'New message').click();
+  await tick(gia, 'Ada Admin');
+  await tick(gia, 'Sam Seller');
+  await button(gia, 'Write').click();
+  await expect(gia.getByRole('heading', { name: 'Ada Admin, Sam Seller' })).toBeVisible();
+  await expect(text(gia, 'No posts yet')).toBeVisible();
+});
+
+test('a poll runs through to its outcome', async ({ open, company }) => {
+  const ada = await open(company.admin, '/topics/new');
+  const gia = await open(await company.hire('Gia Guest'), '/topics', WIDE);
+
+  await field(ada, 'Title').fill('Summer outing');
+  await field(ada, 'First post').fill('Where shall we go?');
+  await button(ada, 'Add a poll').click();
+  await field(ada, 'Choice 1').fill('The lake');
+  await button(ada, 'Start topic').click();
+  await expect(text(ada, 'Offer at least two choices.')).toBeVisible();
+  await button(ada, 'Add a choice').click();
+  await field(ada, 'Choice 3').fill('The hills');
+  await button(ada, 'Start topic').click();
+
+  await card(gia, 'Summer outing').click();
+  await gia.getByRole('radio', { name: 'The lake' }).click();
+  await gia.getByRole('radio', { name: 'The hills' }).click();
+  await expect(ada.getByRole('radio', { name: 'The hills' })).toContainText('1 vote');
+  await expect(ada.getByRole('radio', { name: 'The lake' })).toContainText('0 votes');
+  await expectAccessible(ada);
+  await button(ada, 'Who voted').click();
+  await tick(ada, 'The hills');
+  await expect(text(ada, 'Gia Guest')).toBeVisible();
+  await button(ada, 'Close').click();
+
+  await button(ada, 'End the poll').click();
+  await ada.getByRole('dialog').getByRole('button', { name: 'End the poll' }).click();
+  await expect(text(gia, '1 vote · Your choice')).toBeVisible();
+  await send(gia, 'The hills, then');
+  await button(ada, 'Post by Gia Guest').click();
+  await button(ada, 'Mark as the outcome').click();
+  await expect(text(gia, 'Outcome, from Gia Guest')).toBeVisible();
+  await button(gia, 'Back').click();
+  await expect(card(gia, 'Summer outing')).toContainText('Outcome, from Gia GuestThe hills, then');
+});
