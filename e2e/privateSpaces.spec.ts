@@ -50,6 +50,44 @@ test('a team talks among itself, and is told when more people are let in', async
   expect((await seller.get('/inbox')).items).toMatchObject([{ kind: 'audience_widened' }]);
 });
 
+test('access that is lost is gone from an open screen and from the offline cache', async ({
+  open,
+  company,
+}) => {
+  const { admin } = company;
+  const sales = await company.department('Sales');
+  const seller = await company.hire('Sam Seller', { department: sales });
+  const title = 'Project Xanadu';
+  const topic = await admin.post('/topics', {
+    title,
+    text: title,
+    audience: { memberIds: [seller.id] },
+  });
+  await admin.post('/articles', {
+    title,
+    body: title,
+    type: 'news',
+    status: 'published',
+    audience: { departmentIds: [sales.id] },
+  });
+  const sam = await open(seller);
+  const stored = () => sam.evaluate(() => JSON.stringify(localStorage));
+
+  for (const [list, shutOut] of [
+    ['/topics', () => admin.patch(`/topics/${topic.id}`, { audience: {} })],
+    ['/articles', () => admin.patch(`/members/${seller.id}`, { departmentId: null })],
+  ]) {
+    await sam.goto(list);
+    await card(sam, title).click();
+    await expect(sam.getByRole('heading', { name: title })).toBeVisible();
+    await expect.poll(stored).toContain(title);
+
+    await shutOut();
+    await expect(sam.getByText(title)).toHaveCount(0);
+    await expect.poll(stored).not.toContain(title);
+  }
+});
+
 test('Message leads two colleagues to one conversation, and a few to another', async ({
   open,
   company,
@@ -108,6 +146,10 @@ test('a poll runs through to its outcome', async ({ open, company }) => {
   await ada.getByRole('dialog').getByRole('button', { name: 'End the poll' }).click();
   await expect(text(gia, '1 vote · Your choice')).toBeVisible();
   await send(gia, 'The hills, then');
+  await button(ada, 'Post by Gia Guest').click();
+  await tick(ada, 'Celebrate');
+  await tick(gia, 'Celebrate, 1 person');
+  await expect(text(ada, '🎉 2')).toBeVisible();
   await button(ada, 'Post by Gia Guest').click();
   await button(ada, 'Mark as the outcome').click();
   await expect(text(gia, 'Outcome, from Gia Guest')).toBeVisible();

@@ -1,10 +1,10 @@
 import type { z } from 'zod';
 
 import { AudienceFilter } from '../audiences';
-import { PageQuery, pageOf, QueryFlag, repeatable, SearchText, type Endpoint } from '../common';
+import { pageOf, PageQuery, QueryFlag, repeatable, SearchText, type Endpoint } from '../common';
 import { Member } from '../organization';
 import { pictureReply, PictureUpload, StoredPicture } from '../pictures';
-import type { ThreadKind } from '../threads';
+import { ReactionChange, Reactions, type ThreadKind } from '../threads';
 import {
   Article,
   ArticleEdit,
@@ -92,6 +92,19 @@ export const articlesApi = {
     path: '/articles/:id/pictures/:pictureId',
     summary: 'Get a picture of an article',
     ...pictureReply,
+  },
+  reactions: {
+    method: 'get',
+    path: '/articles/:id/reactions',
+    summary: 'Count an article’s reactions',
+    reply: Reactions,
+  },
+  react: {
+    method: 'put',
+    path: '/articles/:id/reactions',
+    summary: 'Give an article a reaction, or take mine back',
+    body: ReactionChange,
+    reply: Reactions,
   },
   markRead: { method: 'put', path: '/articles/:id/read', summary: 'Mark an article as read' },
   confirm: {

@@ -19,6 +19,7 @@ export const ChangeKind = z.enum([
   'topicReading',
   'comment',
   'post',
+  'reaction',
   'organization',
   'department',
   'role',

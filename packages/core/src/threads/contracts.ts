@@ -4,6 +4,7 @@ import { Id, Instant, pageOf, PageQuery, text, Version, type Endpoint } from '..
 import { Member, MemberQuery, Person } from '../organization';
 import type { SubjectKind } from '../subjects';
 import { entryLength, mentionsIn } from './mentions';
+import { ReactionChange, Reactions } from './reactions';
 
 const MENTION_LIMIT = 50;
 const MOST_ENTRIES = 2_000_000_000;
@@ -48,6 +49,7 @@ export const Entry = Quote.extend({
   quote: Quote.nullable(),
   createdAt: Instant,
   editedAt: Instant.nullable(),
+  ...Reactions.shape,
   version: z.int(),
   can: z.object({ edit: z.boolean(), delete: z.boolean() }),
 });
@@ -94,6 +96,11 @@ export type ThreadApi = {
   add: OnThread & { body: typeof NewEntry; reply: typeof Entry };
   mentionable: OnThread & { query: typeof MemberQuery; reply: typeof MemberPage };
   edit: OnEntry & { body: typeof EntryEdit; reply: typeof Entry };
+  react: Omit<Endpoint, 'path'> & {
+    path: `${ThreadKind['entryPath']}/reactions`;
+    body: typeof ReactionChange;
+    reply: typeof Reactions;
+  };
   remove: OnEntry;
 };
 
@@ -133,6 +140,13 @@ export function threadApi({
       summary: `Edit my ${entryKind}`,
       body: EntryEdit.extend(limited),
       reply: Entry,
+    },
+    react: {
+      method: 'put',
+      path: `${entryPath}/reactions`,
+      summary: `Give a ${entryKind} a reaction, or take mine back`,
+      body: ReactionChange,
+      reply: Reactions,
     },
     remove: {
       method: 'delete',

@@ -210,6 +210,7 @@ export const topicsApi = {
     path: '/topics/:id/read',
     summary: 'Mark a topic’s posts as read, up to a number',
     body: ReadPosts,
+    reply: Topic,
   },
   markUnread: {
     method: 'put',

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { layout, radius, size, space } from '@/theme';
@@ -19,10 +19,12 @@ interface ActionMenuProps {
   label: string;
   /** `false` stands for an action that the member may not take. */
   actions: (MenuAction | false)[];
+  /** Stands above the actions. */
+  header?: (close: () => void) => ReactNode;
 }
 
 /** A "…" button that opens a sheet of actions. */
-export function ActionMenu({ label, actions }: ActionMenuProps): ReactElement | null {
+export function ActionMenu({ label, actions, header }: ActionMenuProps): ReactElement | null {
   const [open, setOpen] = useState(false);
   const chosen = useRef<MenuAction['onPress']>(null);
 
@@ -33,13 +35,14 @@ export function ActionMenu({ label, actions }: ActionMenuProps): ReactElement | 
   }, [open]);
 
   const offered = actions.filter((action) => action !== false);
-  if (offered.length === 0) return null;
+  if (offered.length === 0 && !header) return null;
 
   return (
     <>
       <IconButton icon="ellipsis-horizontal" label={label} onPress={() => setOpen(true)} />
       {open && (
         <Sheet title={label} onClose={() => setOpen(false)}>
+          {header?.(() => setOpen(false))}
           <View>
             {offered.map(({ icon, label: name, destructive, onPress, ...action }) => (
               <Tappable

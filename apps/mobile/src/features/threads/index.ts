@@ -1,4 +1,5 @@
 export { plainTextOf } from './components/EntryText';
+export { SubjectReactions } from './components/Reactions';
 export { ThreadScreen } from './components/ThreadScreen';
 export { WritingField } from './components/WritingField';
 export { useEditEntry } from './hooks/entries';

@@ -1,6 +1,7 @@
 import { articlesApi, tagsApi } from '@office/core/articles';
 
 import { route, type Route } from '../../http/route';
+import { getReactions, lockThread, openThread, react } from '../threads';
 import { getConfirmations, listReaders, remind } from './confirmationReport';
 import { confirm, markRead } from './confirmations';
 import { createArticle } from './createArticle';
@@ -11,6 +12,7 @@ import { listArticles } from './listArticles';
 import { getOverview } from './overview';
 import { addArticlePicture, getArticlePicture } from './pictures';
 import { getConfirmedRevision, listRevisions } from './revisions';
+import { articleSubject } from './subject';
 import { deleteTag, listTags, mergeTag, renameTag } from './tags';
 
 export const articleRoutes: Route[] = [
@@ -28,6 +30,12 @@ export const articleRoutes: Route[] = [
   ),
   route(articlesApi.picture, (context, { params }) =>
     getArticlePicture(context, params.id, params.pictureId),
+  ),
+  route(articlesApi.reactions, async (context, { params }) =>
+    getReactions(context, await openThread(context, articleSubject, params.id)),
+  ),
+  route(articlesApi.react, async (context, { params, body }) =>
+    react(context, await lockThread(context, articleSubject, params.id), body),
   ),
   route(articlesApi.markRead, (context, { params }) => markRead(context, params.id)),
   route(articlesApi.confirm, (context, { params, body }) => confirm(context, params.id, body)),

@@ -4,10 +4,11 @@ import type { Db } from '../../db/database';
 import { deleteNoticesAbout } from '../notices';
 import { erasePictures } from '../pictures';
 import type { Subject } from '../subjects';
+import { deleteReactions } from '../threads';
 
 /**
  * Deletes the things of one kind that meet a condition, and all that points at them. Notices and
- * pictures can point at any kind, so no foreign key takes those along.
+ * the like can point at any kind, so no foreign key takes those along.
  */
 export async function deleteSubjects(
   db: Db,
@@ -21,5 +22,9 @@ export async function deleteSubjects(
   const deleted = await db.delete(table).where(which).returning({ id: table.id });
   const ids = deleted.map(({ id }) => id as string);
   if (ids.length === 0) return;
-  await Promise.all([deleteNoticesAbout(db, kind, ids), erasePictures(db, kind, ids)]);
+  await Promise.all([
+    deleteNoticesAbout(db, kind, ids),
+    deleteReactions(db, kind, ids),
+    erasePictures(db, kind, ids),
+  ]);
 }

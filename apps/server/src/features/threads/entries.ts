@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { isEmpty } from '@office/core/common';
-import type { Entry, EntryEdit, NewEntry } from '@office/core/threads';
+import type { Entry, EntryEdit, NewEntry, ReactionChange, Reactions } from '@office/core/threads';
 import { and, eq, lt } from 'drizzle-orm';
 
 import { isAnyOf } from '../../db/sql';
@@ -13,6 +13,7 @@ import { entryTextColumns } from './computedColumns';
 import { getEntry, lastNumberIn } from './listEntries';
 import { notifyOfEdit, notifyOfNewEntry, notifyOfRemoval } from './notices';
 import { isAuthor, mayRemove, seesThread } from './policy';
+import { deleteEntryReactions, react } from './reactions';
 import { lockThread, type Thread, type ThreadedSubject } from './thread';
 
 interface Addition {
@@ -87,6 +88,10 @@ async function lockEntry(
   return [thread, await getEntry(context, thread, id)];
 }
 
+function assertNotRemoved({ kind }: Thread, { deleted }: Entry): void {
+  if (deleted) throw conflict('removed', `This ${kind.entryKind} was removed.`);
+}
+
 export async function editEntry(
   context: MemberContext,
   subject: ThreadedSubject,
@@ -97,7 +102,7 @@ export async function editEntry(
   const { entries, kind } = subject.thread;
   const [thread, stored] = await lockEntry(context, subject, id);
   if (!isAuthor(stored, caller)) throw forbidden(`Only its author can edit a ${kind.entryKind}.`);
-  if (stored.deleted) throw conflict('removed', `This ${kind.entryKind} was removed.`);
+  assertNotRemoved(thread, stored);
   const changes = freshChanges(stored, edit);
   if (isEmpty(changes)) return stored;
 
@@ -112,6 +117,17 @@ export async function editEntry(
     .where(eq(entries.id, id));
   await notifyOfEdit(context, thread, stored, mentionIds);
   return getEntry(context, thread, id);
+}
+
+export async function reactToEntry(
+  context: MemberContext,
+  subject: ThreadedSubject,
+  id: string,
+  change: ReactionChange,
+): Promise<Reactions> {
+  const [thread, entry] = await lockEntry(context, subject, id);
+  assertNotRemoved(thread, entry);
+  return react(context, thread, change, entry.number);
 }
 
 export async function removeEntry(
@@ -130,6 +146,7 @@ export async function removeEntry(
     .update(entries)
     .set({ ...entryTextColumns(''), quotedId: null, editedAt: null, deleted: true })
     .where(eq(entries.id, id));
+  await deleteEntryReactions(context.db, thread, entry.number);
   await thread.onCountChange?.(-1, entry.number);
   await notifyOfRemoval(context, thread, entry);
 }

@@ -1,5 +1,6 @@
 export { addEntry } from './entries';
 export { entryCountOf, quoteOf, remainingEntries } from './listEntries';
+export { deleteReactions, getReactions, react } from './reactions';
 export { entriesRebuild } from './rebuilds';
 export { threadRoutes } from './routes';
-export { hasThread, type ThreadedSubject } from './thread';
+export { hasThread, lockThread, openThread, type ThreadedSubject } from './thread';

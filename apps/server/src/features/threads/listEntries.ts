@@ -15,6 +15,7 @@ import { readCursor, toPage } from '../../http/paging';
 import { found } from '../../http/refusal';
 import { peopleOf, personOf } from '../organization';
 import { abilitiesOn } from './policy';
+import { reactionsTo } from './reactions';
 import type { EntriesTable } from './tables';
 import type { Thread } from './thread';
 
@@ -46,6 +47,12 @@ export function quoteOf(entries: EntriesTable, entryId: SQLWrapper): SQL<Quote |
   );
 }
 
+const reader = {
+  subjectKind: sql.placeholder('subjectKind'),
+  subjectId: sql.placeholder('subjectId'),
+  memberId: sql.placeholder('memberId'),
+};
+
 /** A reader of those entries of a thread that `which` picks. */
 function entryReader<Values extends object>(
   which: (entries: EntriesTable, slots: Slots<Values>) => SQL,
@@ -64,16 +71,28 @@ function entryReader<Values extends object>(
         createdAt: entries.createdAt,
         editedAt: entries.editedAt,
         deleted: entries.deleted,
+        reactions: reactionsTo(
+          {
+            subjectKind: reader.subjectKind,
+            subjectId: entries.subjectId,
+            entryNumber: entries.number,
+          },
+          reader.memberId,
+        ),
         version: entries.version,
       })
       .from(entries)
-      .where(and(eq(entries.subjectId, sql.placeholder('subjectId')), which(entries, slots)))
+      .where(and(eq(entries.subjectId, reader.subjectId), which(entries, slots)))
       .orderBy(entries.number),
   );
 
   return async ({ db, caller }, thread, values) => {
     const { entries, kind, subjectId } = thread;
-    const rows = await select(db, { ...values, subjectId }, entries);
+    const rows = await select(
+      db,
+      { ...values, ...kind, subjectId, memberId: caller.memberId },
+      entries,
+    );
     return rows.map((row) => ({
       ...row,
       [`${kind.subjectKind}Id`]: subjectId,

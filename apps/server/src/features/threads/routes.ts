@@ -3,7 +3,7 @@ import { threadApi } from '@office/core/threads';
 import { route, type Route } from '../../http/route';
 import { listMembers } from '../organization';
 import type { Subject } from '../subjects';
-import { addEntry, editEntry, removeEntry } from './entries';
+import { addEntry, editEntry, reactToEntry, removeEntry } from './entries';
 import { listEntries } from './listEntries';
 import { seesThread } from './policy';
 import { hasThread, openThread, type ThreadedSubject } from './thread';
@@ -23,6 +23,9 @@ function routesOf(subject: ThreadedSubject): Route[] {
     ),
     route(api.add, (context, { params, body }) => addEntry(context, subject, params.id, body)),
     route(api.edit, (context, { params, body }) => editEntry(context, subject, params.id, body)),
+    route(api.react, (context, { params, body }) =>
+      reactToEntry(context, subject, params.id, body),
+    ),
     route(api.remove, (context, { params }) => removeEntry(context, subject, params.id)),
   ];
 }

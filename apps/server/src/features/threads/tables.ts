@@ -1,3 +1,5 @@
+import type { SubjectKind } from '@office/core/subjects';
+import type { Reaction } from '@office/core/threads';
 import type { BuildColumns, BuildExtraConfigColumns } from 'drizzle-orm';
 import {
   boolean,
@@ -5,6 +7,7 @@ import {
   index,
   integer,
   pgTable,
+  primaryKey,
   text,
   uniqueIndex,
   uuid,
@@ -59,3 +62,29 @@ export function entriesTable(
     ...moreIndexes(table),
   ]);
 }
+
+export const reactions = pgTable(
+  'reactions',
+  {
+    subjectKind: text().$type<SubjectKind>().notNull(),
+    subjectId: uuid().notNull(),
+    /** 0 stands for the subject itself. */
+    entryNumber: integer().notNull(),
+    reaction: text().$type<Reaction>().notNull(),
+    memberId: belongsTo(members),
+    createdAt: instant().notNull(),
+  },
+  (table) => [
+    primaryKey({
+      name: 'reactions_once_each',
+      columns: [
+        table.subjectId,
+        table.entryNumber,
+        table.subjectKind,
+        table.reaction,
+        table.memberId,
+      ],
+    }),
+    index('reactions_member').on(table.memberId),
+  ],
+);

@@ -8,7 +8,7 @@ import type { Context, MemberContext } from '../../http/context';
 import { publishToMembers } from '../live';
 import { markEntryNoticesRead } from '../notices';
 import type { OffboardingStep } from '../organization';
-import { lockTopic } from './getTopic';
+import { getTopic, lockTopic } from './getTopic';
 import { topicReaders as readers } from './tables';
 
 const target = [readers.memberId, readers.topicId];
@@ -52,9 +52,14 @@ async function storeReading(
   );
 }
 
-export async function markRead(context: MemberContext, id: string, read: ReadPosts): Promise<void> {
+export async function markRead(
+  context: MemberContext,
+  id: string,
+  read: ReadPosts,
+): Promise<Topic> {
   const { lastNumber } = await lockTopic(context, id, keepRow);
   await storeReading(context, id, { ...read, number: Math.min(read.number, lastNumber) });
+  return getTopic(context, id);
 }
 
 export async function markUnread(context: MemberContext, id: string, from: number): Promise<void> {

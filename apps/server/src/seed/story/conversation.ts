@@ -6,12 +6,13 @@ import type { Stage } from '../stage';
 /** `@Name` in the text becomes a mention. */
 export type Line = [speaker: Name, text: string, quotesTheLast?: 'quoting'];
 
+/** Gives the id of the last entry. */
 export async function converse(
   { as, ids }: Stage,
   thread: ThreadKind,
   id: string,
   lines: Line[],
-): Promise<void> {
+): Promise<string | undefined> {
   let lastId: string | undefined;
   for (const [speaker, words, quoting] of lines) {
     const text = words.replace(/@(\w+)/g, (_mention, name: Name) => mentionOf(ids[name]));
@@ -21,4 +22,5 @@ export async function converse(
     });
     lastId = entry.id;
   }
+  return lastId;
 }

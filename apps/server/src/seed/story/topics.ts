@@ -1,3 +1,4 @@
+import { threadApi } from '@office/core/threads';
 import { topicsApi, topicThread } from '@office/core/topics';
 
 import type { Stage } from '../stage';
@@ -22,16 +23,63 @@ const DISCUSSIONS: Discussion[] = [
     ['Emma', 'There is a food market on Thursdays.'],
   ],
   [3, 'Who has a spare monitor arm?', ['Grace', 'Mine gave up this morning.']],
-  [
-    1,
-    'Should Wednesdays be free of meetings?',
-    ['Kavya', 'Several of you asked for longer stretches of quiet. Shall we try it for a month?'],
-    ['Emma', 'Yes, please. Even the afternoon alone would help.'],
-    ['Farid', 'Customers will still want calls on Wednesdays.'],
-    ['Kavya', 'Internal meetings only, then. @Ada what do you think?', 'quoting'],
-    ['Ada', 'Let us start next month, and look at it again after four weeks.'],
-  ],
 ];
+
+async function stageDecision(stage: Stage): Promise<void> {
+  const { as } = stage;
+  stage.travelTo(-1, '11:20');
+  const { id } = await as.Kavya(topicsApi.create, {
+    body: {
+      title: 'Should Wednesdays be free of meetings?',
+      text: 'Several of you asked for longer stretches of quiet. Shall we try it for a month?',
+      poll: { choices: ['All day', 'The afternoon', 'No, thanks'] },
+    },
+  });
+  const votes = [
+    ['Emma', 0],
+    ['Hiro', 0],
+    ['Jonas', 0],
+    ['Ines', 1],
+    ['Farid', 2],
+  ] as const;
+  for (const [voter, choice] of votes) {
+    await as[voter](topicsApi.vote, { params: { id }, body: { choices: [choice] } });
+  }
+  const postId =
+    (await converse(stage, topicThread, id, [
+      ['Emma', 'Yes, please. Even the afternoon alone would help.'],
+      ['Farid', 'Customers will still want calls on Wednesdays.'],
+      ['Kavya', 'Internal meetings only, then. @Ada what do you think?', 'quoting'],
+      ['Ada', 'Let us start next month, and look at it again after four weeks.'],
+    ])) ?? id;
+  await as.Kavya(topicsApi.markOutcome, { params: { id }, body: { postId } });
+  for (const name of ['Emma', 'Hiro', 'Kavya'] as const) {
+    await as[name](threadApi(topicThread).react, {
+      params: { id: postId },
+      body: { reaction: 'celebrate' },
+    });
+  }
+}
+
+async function stagePrivateTalk(stage: Stage): Promise<void> {
+  const { as, ids } = stage;
+  stage.travelTo(-2, '15:05');
+  const limited = await as.Chloe(topicsApi.create, {
+    body: {
+      title: 'Next year’s training budget',
+      text: 'Please tell me by Friday what your teams will need.',
+      audience: { memberIds: [ids.Ada, ids.Farid, ids.Kavya] },
+    },
+  });
+  await converse(stage, topicThread, limited.id, [
+    ['Farid', 'Two places on the negotiation course.'],
+  ]);
+  const { id } = await as.Jonas(topicsApi.openConversation, { body: { memberIds: [ids.Ada] } });
+  await converse(stage, topicThread, id, [
+    ['Jonas', 'May I take the servers down for ten minutes on Saturday?'],
+    ['Ada', 'Go ahead. Thank you for asking.'],
+  ]);
+}
 
 export async function stageTopics(stage: Stage): Promise<void> {
   for (const [daysAgo, title, [author, text], ...replies] of DISCUSSIONS) {
@@ -39,4 +87,6 @@ export async function stageTopics(stage: Stage): Promise<void> {
     const { id } = await stage.as[author](topicsApi.create, { body: { title, text } });
     await converse(stage, topicThread, id, replies);
   }
+  await stagePrivateTalk(stage);
+  await stageDecision(stage);
 }

@@ -9,7 +9,7 @@ import { Avatar, nameOf, Row, Text } from '@/components';
 import type { Handbook } from '@/components/markdown';
 import { DetailTitle, LoadedScreen } from '@/components/screen';
 import { AudienceLine, copy } from '@/features/organization';
-import { ThreadScreen } from '@/features/threads';
+import { SubjectReactions, ThreadScreen } from '@/features/threads';
 import { formatDayAndTime } from '@/i18n/dates';
 import type { ArticleRoutes, ScreenProps } from '@/navigation/routes';
 import { layout } from '@/theme';
@@ -23,6 +23,7 @@ import {
   ConfirmationsRow,
 } from '../components/ConfirmationPanel';
 import { useArticle, useMarkRead } from '../hooks/articles';
+import { useReact, useReactions } from '../hooks/reactions';
 
 function Byline({ article }: { article: Article }): ReactElement {
   const { t } = useTranslation('articles');
@@ -39,6 +40,10 @@ function Byline({ article }: { article: Article }): ReactElement {
       </View>
     </Row>
   );
+}
+
+function ArticleReactions({ id }: { id: string }): ReactElement {
+  return <SubjectReactions reactions={useReactions(id)} onReact={useReact(id).mutate} />;
 }
 
 function useHandbook(id: string, openAt: string | undefined): Handbook {
@@ -76,6 +81,7 @@ function ArticleDetail({ article, entry, heading }: ArticleDetailProps): ReactEl
           <ArticleBody articleId={id} body={body} handbook={handbook} />
           <TagLine tags={tags} />
           <ConfirmationPanel article={article} />
+          {article.status === 'published' && <ArticleReactions id={id} />}
         </>
       }
     />

@@ -1,4 +1,4 @@
-import type { Entry, Quote, ThreadKind } from '@office/core/threads';
+import type { Entry, Quote, ReactionChange, ThreadKind } from '@office/core/threads';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -19,10 +19,12 @@ import { colors, layout, radius, size, space } from '@/theme';
 
 import { EntryText, plainTextOf } from './EntryText';
 import { QuoteBlock } from './QuoteBlock';
+import { ReactionBar, ReactionPicker } from './Reactions';
 
 export interface EntryActions {
-  /** Left out while the thread is closed. */
+  /** These two are left out while the thread is closed. */
   reply?: (entry: Entry) => void;
+  react?: (entry: Entry, change: ReactionChange) => void;
   edit: (entry: Entry) => void;
   remove: (entry: Entry) => unknown;
   show: (quote: Quote) => void;
@@ -39,8 +41,8 @@ interface EntryCardProps {
 
 export function EntryCard({ entry, entryKind, marked, actions }: EntryCardProps): ReactElement {
   const { t } = useTranslation('threads');
-  const { author, quote, can } = entry;
-  const { reply, edit, remove, show, more } = actions;
+  const { author, quote, reactions, can } = entry;
+  const { reply, react, edit, remove, show, more } = actions;
   if (entry.deleted) {
     return (
       <View style={[styles.removed, marked && styles.marked]}>
@@ -71,6 +73,18 @@ export function EntryCard({ entry, entryKind, marked, actions }: EntryCardProps)
             // The list reuses cards, and an open menu must not pass to another entry.
             key={entry.id}
             label={t(`${entryKind}.by`, { name })}
+            header={
+              react &&
+              ((close) => (
+                <ReactionPicker
+                  reactions={reactions}
+                  onReact={(change) => {
+                    close();
+                    react(entry, change);
+                  }}
+                />
+              ))
+            }
             actions={[
               ...(more?.(entry) ?? []),
               can.edit && {
@@ -98,6 +112,9 @@ export function EntryCard({ entry, entryKind, marked, actions }: EntryCardProps)
         />
       )}
       <EntryText text={entry.text} mentions={entry.mentions} />
+      {reactions.length > 0 && (
+        <ReactionBar reactions={reactions} onReact={react && ((change) => react(entry, change))} />
+      )}
     </Card>
   );
 }

@@ -19,9 +19,11 @@ interface JumpButtonsProps {
 /** Float over the list. What arrives below the reader is announced here, and moves nothing. */
 export function JumpButtons({ place, entryKind }: JumpButtonsProps): ReactElement {
   const { t } = useTranslation('threads');
-  const { inView, lastNumber, jumpTo } = place;
+  const { inView, lastNumber, jump, jumpTo } = place;
   const [known, setKnown] = useState(lastNumber);
-  if (inView && inView.last > known) setKnown(inView.last);
+  // An entry that the list is on its way to, such as my own, is no news.
+  const reached = Math.min(Math.max(inView?.last ?? 0, jump?.number ?? 0), lastNumber);
+  if (reached > known) setKnown(reached);
   const count = lastNumber - known;
   const isAboveTheNew = count > 0 && inView !== undefined && inView.last < known;
 

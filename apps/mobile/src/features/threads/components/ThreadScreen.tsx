@@ -7,7 +7,7 @@ import { confirmed, Spinner } from '@/components';
 import { StackScreen } from '@/components/screen';
 import { layout } from '@/theme';
 
-import { useDeleteEntry, type ThreadRef } from '../hooks/entries';
+import { useDeleteEntry, useReactToEntry, type ThreadRef } from '../hooks/entries';
 import { usePlace, type Stretch } from '../hooks/place';
 import { Composer, type ComposerHandle } from './Composer';
 import { EditEntryDialog } from './EditEntryDialog';
@@ -50,11 +50,13 @@ function Thread({
   const closed = query.data?.pages[0]?.closed ?? null;
   const composer = useRef<ComposerHandle>(null);
   const [editing, setEditing] = useState<Entry>();
+  const reactToEntry = useReactToEntry(thread);
   const deleteEntry = useDeleteEntry(thread);
   useEffect(() => onView?.(inView), [onView, inView]);
 
   const actions: EntryActions = {
     reply: closed ? undefined : (entry) => composer.current?.replyTo(entry),
+    react: closed ? undefined : ({ id }, change) => reactToEntry.mutate({ id, ...change }),
     edit: setEditing,
     more: entryActions,
     show: ({ number }) => jumpTo({ number, marked: true }),

@@ -1,5 +1,12 @@
 import { changedFields, isEmpty } from '@office/core/common';
-import type { Entry, EntryEdit, EntryPage, ThreadKind } from '@office/core/threads';
+import type {
+  Entry,
+  EntryEdit,
+  EntryPage,
+  ReactionChange,
+  Reactions,
+  ThreadKind,
+} from '@office/core/threads';
 import {
   onlineManager,
   useInfiniteQuery,
@@ -56,6 +63,7 @@ export function useEntries(thread: ThreadRef, enabled: boolean): EntriesQuery {
       watches: [
         changesIn(thread),
         { kind: thread.kind.subjectKind, id: thread.subjectId, countsOnly: false },
+        { kind: 'reaction', id: thread.subjectId },
         PEOPLE_SHOWN,
       ],
     },
@@ -131,6 +139,16 @@ export function useEditEntry(kind: ThreadKind): Mutation<EntryEdit & { id: strin
   return useMutation({
     mutationFn: ({ id, ...body }) => threadService(kind).edit({ params: { id }, body }),
     meta: { changes: [kind.entryKind] },
+  });
+}
+
+export function useReactToEntry({
+  kind,
+  subjectId,
+}: ThreadRef): Mutation<ReactionChange & { id: string }, Reactions> {
+  return useMutation({
+    mutationFn: ({ id, ...body }) => threadService(kind).react({ params: { id }, body }),
+    meta: { changes: [{ kind: 'reaction', id: subjectId }] },
   });
 }
 

@@ -75,7 +75,7 @@ export function PollCard({ topic, poll }: PollCardProps): ReactElement {
           endsAt && t(ended ? 'poll.ended' : 'poll.ends', { when: formatDayAndTime(endsAt) }),
         )}
       </Text>
-      <Row wrap>
+      <Row wrap gap="large">
         {!secret && Boolean(voterCount) && (
           <Button
             compact

@@ -26,12 +26,7 @@ export function useTopics(
     key: ['topics', 'list'],
     filter,
     fetchPage: (query) => topicsService.list({ query }),
-    watches: [
-      { kind: 'topic', countsOnly: false },
-      { kind: 'post', countsOnly: false },
-      'topicReading',
-      PEOPLE_SHOWN,
-    ],
+    watches: [{ kind: 'topic', countsOnly: false }, 'post', 'topicReading', PEOPLE_SHOWN],
   });
 }
 
@@ -45,7 +40,7 @@ export function useTopic(id: string): UseQueryResult<Topic> {
       watches: [
         { kind: 'topic', id },
         { kind: 'topicReading', id },
-        { kind: 'post', parentId: id, countsOnly: false },
+        { kind: 'post', parentId: id },
         PEOPLE_SHOWN,
       ],
     },
@@ -95,11 +90,10 @@ export function useAttend(id: string): Mutation<Attention, Topic> {
   );
 }
 
-export function useMarkRead(id: string): Mutation<ReadPosts> {
-  return useMutation({
-    mutationFn: (body) => topicsService.markRead({ params: { id }, body }),
-    meta: { changes: [{ kind: 'topicReading', id }] },
-  });
+export function useMarkRead(id: string): Mutation<ReadPosts, Topic> {
+  return useSave(topicKey, [{ kind: 'topicReading', id }], (body) =>
+    topicsService.markRead({ params: { id }, body }),
+  );
 }
 
 export function useMarkUnread(id: string): Mutation<number> {
