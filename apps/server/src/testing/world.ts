@@ -103,7 +103,11 @@ export async function buildWorld(server) {
   });
   [ids.tag, ids.otherTag] = (await owner.get('/tags')).items.map(({ id }) => id);
 
-  await make('topic', '/topics', { title: 'Topic', text: 'First' });
+  await make('topic', '/topics', {
+    title: 'Topic',
+    text: 'First',
+    poll: { choices: ['Yes', 'No'] },
+  });
   await make('post', `/topics/${ids.topic}/posts`, { text: 'Second' });
   await admin.post(`/topics/${ids.topic}/posts`, { text: 'Third' });
   ids.privateNotice = (await owner.get('/inbox')).items[0].id;
