@@ -102,11 +102,12 @@ test('check 8: the feedback form appears at the end, and the average with the th
   await expect(button(participant, 'Cancel sign-up')).toBeVisible();
   await expect(button(organizer, 'Sign up')).toBeVisible();
 
-  await company.admin.patch(path, { startAt: fromNow(1000), endAt: fromNow(6000) });
+  await company.admin.patch(path, { startAt: fromNow(1000), endAt: fromNow(HOUR) });
   await expect(button(organizer, 'Closed')).toBeDisabled();
   await expect(text(participant, 'Happening now')).toBeVisible();
   await expect(text(participant, 'Your feedback')).toBeHidden();
 
+  await company.admin.patch(path, { endAt: fromNow(1000) });
   await participant.getByRole('radio', { name: '4 stars' }).click();
   await button(participant, 'Send feedback').click();
   await bob.put(`${path}/feedback`, { score: 5 });

@@ -10,7 +10,9 @@ import { tokenStore } from '@/platform/tokenStore';
 import { closeApp, foundCompany, openApp, press, standIn } from '@/testing/app';
 import { fakePushGateway, phone } from '@/testing/phone';
 
-const dateIn = (days) => shiftDate(new Date().toISOString().slice(0, 10), days);
+// Read once, so that midnight can't move a test's dates.
+const TODAY = new Date().toISOString().slice(0, 10);
+const dateIn = (days) => shiftDate(TODAY, days);
 const at = (days, time) => instantAt({ date: dateIn(days), time }, deviceZone);
 const hourFrom = (days, hour) => ({
   startAt: at(days, `${hour}:00`),
