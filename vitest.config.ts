@@ -12,7 +12,13 @@ export default defineConfig({
       // Files share a worker, so that each compiles PGlite once. They share no database.
       {
         extends: true,
-        test: { name: 'api', include: ['apps/server/src/**/*.test.ts'], isolate: false },
+        test: {
+          name: 'api',
+          include: ['apps/server/src/**/*.test.ts'],
+          // These use no other database, so a run on PostgreSQL would only repeat them.
+          exclude: process.env.TEST_DATABASE_URL ? ['**/db/embedded/**'] : [],
+          isolate: false,
+        },
       },
     ],
   },

@@ -1,7 +1,7 @@
 import { test as base, expect } from '@playwright/test';
 
 import { foundCompany } from '../../apps/server/src/testing/company';
-import { startProduct } from './product';
+import { BUILT, startProduct } from './product';
 
 export { expect };
 
@@ -13,7 +13,8 @@ const NETWORK_NOISE = /^Failed to load resource/;
 export const test = base.extend({
   product: [
     async ({}, provide) => {
-      const product = await startProduct();
+      // Optimising the database's WebAssembly costs more than these few queries would gain.
+      const product = await startProduct({}, BUILT.toSpliced(1, 0, '--liftoff-only'));
       await provide(product);
       await product.dispose();
     },
