@@ -12,8 +12,8 @@ import { phone } from '@/testing/phone';
 const REVIEW = {
   title: 'Review',
   description: 'Bring the figures',
-  startAt: '2027-03-01T09:00:00.000Z',
-  endAt: '2027-03-01T10:00:00.000Z',
+  startAt: '2091-03-01T09:00:00.000Z',
+  endAt: '2091-03-01T10:00:00.000Z',
   timeZone: 'UTC',
 };
 
@@ -195,7 +195,7 @@ it('picks a date and a time with the system’s picker', async () => {
       await press('Done');
     }
   }
-  const [start, end] = [new Date(2031, 4, 6, 14, 30), new Date(2031, 4, 7, 8, 15)];
+  const [start, end] = [new Date(2091, 4, 6, 14, 30), new Date(2091, 4, 7, 8, 15)];
   await openApp(admin, 'schedule/new');
 
   await fill('Title', 'Night shift');
