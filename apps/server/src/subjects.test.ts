@@ -71,13 +71,18 @@ async function askEach(person, chosen, values, pathIds = []) {
 const namesAThing = ({ path, query }) =>
   path.includes('{') || query.some(({ name, required }) => name === 'id' && required);
 
+/** Colleagues do see when somebody is busy, so long as that is all that they see. */
+const withoutBusyTimes = (name, value) =>
+  name === 'busy' ? value.filter((time) => String(Object.keys(time)) !== 'startAt,endAt') : value;
+
 /** Every list, count and search that a person can read without naming a thing. */
-function browse(person) {
+async function browse(person) {
   const lists = operations.filter(
     (operation) =>
       operation.method === 'GET' && operation.path !== '/events' && !namesAThing(operation),
   );
-  return askEach(person, lists, { q: SECRET, tag: SECRET });
+  const replies = await askEach(person, lists, { q: SECRET, tag: SECRET });
+  return JSON.parse(JSON.stringify(replies, withoutBusyTimes));
 }
 
 /** What a person is told when they name these ids to every route that takes one. */
