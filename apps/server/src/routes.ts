@@ -1,4 +1,4 @@
-import { activityRoutes } from './features/activities';
+import { activityBooker, activityRoutes } from './features/activities';
 import { articleRoutes } from './features/articles';
 import { authRoutes } from './features/auth';
 import { boardRoutes } from './features/boards';
@@ -20,7 +20,7 @@ export const featureRoutes: Route[] = [
   ...authRoutes,
   ...organizationRoutes(subjects),
   ...scheduleRoutes,
-  ...roomRoutes([itemBooker]),
+  ...roomRoutes([itemBooker, activityBooker]),
   ...boardRoutes,
   ...activityRoutes,
   ...articleRoutes,

@@ -46,6 +46,8 @@ export const Activity = z.object({
   /** The start of the description. */
   excerpt: z.string(),
   place: z.string(),
+  roomId: Id.nullable(),
+  roomName: z.string().nullable(),
   startAt: Instant,
   endAt: Instant,
   timeZone: z.string(),
@@ -101,6 +103,7 @@ const ActivityFields = z.object({
   title: text(1, TITLE_LIMIT),
   description: blankableText(DESCRIPTION_LIMIT).optional(),
   place: blankableText(LOCATION_LIMIT).optional(),
+  roomId: Id.nullish(),
   startAt: Instant,
   endAt: Instant,
   timeZone: TimeZone.optional(),

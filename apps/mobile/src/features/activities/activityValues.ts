@@ -10,6 +10,7 @@ export function blankActivity(now: Instant): NewActivity {
     title: '',
     description: '',
     place: '',
+    roomId: null,
     startAt: instantAt({ date, time: '15:00' }, deviceZone),
     endAt: instantAt({ date, time: '17:00' }, deviceZone),
     timeZone: deviceZone,

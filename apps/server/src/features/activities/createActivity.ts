@@ -9,13 +9,14 @@ import { activeColleague, members, requirePermission } from '../organization';
 import { searchTextOf } from './computedColumns';
 import { getActivity } from './getActivity';
 import { notifyOfActivity } from './notices';
+import { bookRoom } from './rooms';
 import { activitySubject } from './subject';
 import { activities } from './tables';
 import { replaceTemplates, withIds } from './templates';
 
 export async function createActivity(
   context: MemberContext,
-  { id = randomUUID(), templates = [], ...fields }: NewActivity,
+  { id = randomUUID(), templates = [], roomId, ...fields }: NewActivity,
 ): Promise<ActivityDetail> {
   const { db, now, caller } = context;
   requirePermission(caller, 'organize_activity');
@@ -30,6 +31,7 @@ export async function createActivity(
     searchText: searchTextOf(activity),
   });
   if (isNew) {
+    await bookRoom(context, { ...activity, id, roomId });
     await replaceTemplates(db, id, withIds(templates, []));
     const everyone = db.select({ id: members.id }).from(members).where(activeColleague(caller));
     if (activity.endAt > now) await notifyOfActivity(context, everyone, 'activity_created', id);

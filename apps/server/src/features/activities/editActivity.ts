@@ -18,6 +18,7 @@ import { searchTextOf } from './computedColumns';
 import { getActivity, lockActivity } from './getActivity';
 import { notifyOfActivity } from './notices';
 import { assertInCharge, assertNotCancelled, assertNotEnded } from './policy';
+import { bookRoom } from './rooms';
 import { planOf } from './schedulePlan';
 import { fillSeats, withdraw } from './seats';
 import { activitySubject } from './subject';
@@ -35,6 +36,7 @@ const PLANNED_FIELDS: (keyof ActivityEdit)[] = [
   'title',
   'description',
   'place',
+  'roomId',
   'startAt',
   'endAt',
   'timeZone',
@@ -130,12 +132,13 @@ export async function editActivity(
   });
   if (isEmpty(changes)) return stored;
   await assertAllowed(context, stored, changes);
+  await bookRoom(context, { ...stored, ...changes }, stored);
 
   const { templates, ...fields } = changes;
   const searchText = searchTextOf({ ...stored, ...fields });
   await db
     .update(activities)
-    .set({ ...fields, searchText, version: stored.version + 1 })
+    .set({ ...fields, roomId: undefined, searchText, version: stored.version + 1 })
     .where(eq(activities.id, id));
   if (templates) await replaceTemplates(db, id, templates);
 

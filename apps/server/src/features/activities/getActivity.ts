@@ -15,6 +15,7 @@ import { countOf, isAnyOf, jsonList, jsonObject, subquery } from '../../db/sql';
 import type { MemberContext, Viewer } from '../../http/context';
 import { found } from '../../http/refusal';
 import { personOf } from '../organization';
+import { roomNameOf } from '../rooms';
 import { activityTasksOf } from '../schedule';
 import { abilitiesOn, isOrganizer, visibleActivity } from './policy';
 import { activities, activityTemplates as templates, feedback, signups } from './tables';
@@ -41,6 +42,8 @@ export const activityFields = {
   title: activities.title,
   excerpt: sql<string>`left(${activities.description}, ${EXCERPT_LENGTH})`,
   place: activities.place,
+  roomId: activities.roomId,
+  roomName: roomNameOf(activities.roomId),
   startAt: activities.startAt,
   endAt: activities.endAt,
   timeZone: activities.timeZone,

@@ -1,4 +1,5 @@
 export { activitiesOffboarding } from './offboarding';
 export { activityRebuilds } from './rebuilds';
+export { activityBooker } from './rooms';
 export { activityRoutes } from './routes';
 export { activitySubject } from './subject';

@@ -3,16 +3,18 @@ import { taskSpan, type ActivityDetail } from '@office/core/activities';
 import type { PlannedItem } from '../schedule';
 import type { Wording } from './computedColumns';
 
-type Source = Wording & Pick<ActivityDetail, 'startAt' | 'endAt' | 'timeZone' | 'templates'>;
+type Source = Wording &
+  Pick<ActivityDetail, 'startAt' | 'endAt' | 'timeZone' | 'roomId' | 'templates'>;
 
 /** What a seat puts into its holder's schedule. */
 export function planOf(activity: Source): PlannedItem[] {
-  const { title, description, place, startAt, endAt, timeZone } = activity;
+  const { title, description, place, roomId, startAt, endAt, timeZone } = activity;
   const event: PlannedItem = {
     sourceTemplateId: null,
     title,
     description: description || null,
     location: place || null,
+    roomId,
     startAt,
     endAt,
     timeZone,
@@ -23,6 +25,7 @@ export function planOf(activity: Source): PlannedItem[] {
     title: template.title,
     description: title,
     location: null,
+    roomId: null,
     ...taskSpan(activity, template.daysBefore),
     timeZone,
     reminderMinutes: 1440,

@@ -19,6 +19,7 @@ export type PlannedItem = Pick<
   | 'title'
   | 'description'
   | 'location'
+  | 'roomId'
   | 'startAt'
   | 'endAt'
   | 'timeZone'
@@ -40,13 +41,12 @@ interface Reconciliation {
   rows: string;
 }
 
-const ONE_OFF = { allDay: false, repeatRule: 'none', repeatUntil: null } as const;
-
 /** The columns that follow the plan. An item's tick and reminder are its owner's. */
 const FOLLOWING = [
   'title',
   'description',
   'location',
+  'room_id',
   'start_at',
   'end_at',
   'time_zone',
@@ -101,7 +101,7 @@ const reconcile = prepared((db, { activityIds, ownerIds, rows }: Slots<Reconcili
 
 /** Keyed by column name, for `json_populate_recordset`. */
 function rowOf(sourceActivityId: string, item: PlannedItem): object {
-  const fields = { ...item, ...computedColumns({ ...item, ...ONE_OFF }), sourceActivityId };
+  const fields = { ...item, ...computedColumns({ ...item, allDay: false }), sourceActivityId };
   return Object.fromEntries(
     Object.entries(fields).map(([field, value]) => [toSnakeCase(field), value]),
   );
@@ -122,6 +122,23 @@ export async function reconcileActivityItems(
       allotments.flatMap(({ activityId, plan }) => plan.map((item) => rowOf(activityId, item))),
     ),
   });
+  publishToOwners(context, touched);
+}
+
+/** Participants' items only show the room. It is the activity that books it. */
+export async function takeRoomFromActivityItems(
+  context: MemberContext,
+  activityId: string,
+): Promise<void> {
+  const touched = await context.db
+    .update(items)
+    .set({ roomId: null })
+    .where(and(eq(items.sourceActivityId, activityId), isNotNull(items.roomId)))
+    .returning({ id: items.id, ownerId: items.ownerId });
+  publishToOwners(context, touched);
+}
+
+function publishToOwners(context: MemberContext, touched: { id: string; ownerId: string }[]): void {
   publishEach(
     context,
     touched.map(({ id, ownerId }) => ({

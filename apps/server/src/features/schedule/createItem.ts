@@ -6,6 +6,7 @@ import {
   type NewScheduleItem,
   type ScheduleItemDetail,
 } from '@office/core/schedule';
+import { eq } from 'drizzle-orm';
 
 import type { MemberContext } from '../../http/context';
 import { assertValid } from '../../http/refusal';
@@ -14,7 +15,7 @@ import { getItem } from './getItem';
 import { assertInvitees } from './invitees';
 import { notifyOfNewItem } from './notices';
 import { withRoomsFree } from './rooms';
-import { rowOf, storeItems, storeRelations } from './storeItems';
+import { rowOf, storeRelations } from './storeItems';
 import { scheduleItems as items } from './tables';
 
 export async function createItem(
@@ -25,14 +26,14 @@ export async function createItem(
   const fields = { timeZone: caller.timeZone, ...entered };
   assertValid(timingErrors(fields));
   const item = newItem(id, caller.memberId, fields);
+  // The room is booked once the row is known to be new, so that a retry can't clash with itself.
+  const roomless = { ...item, roomId: null };
 
-  // The checks follow the row, so that a retry is not refused for clashing with itself.
-  if (await createOnce(db, items, ['ownerId'], rowOf(item))) {
+  if (await createOnce(db, items, ['ownerId'], rowOf(roomless))) {
     await assertInvitees(context, fields);
-    const whole = [item];
-    const free = await withRoomsFree(context, [], whole, { ...fields, id });
-    await storeRelations(context, [], whole);
-    if (free !== whole) await storeItems(context, whole, free);
+    const [booked = item] = await withRoomsFree(context, [], [item], { ...fields, id });
+    if (booked.roomId) await db.update(items).set(rowOf(booked)).where(eq(items.id, id));
+    await storeRelations(context, [], [booked]);
     await notifyOfNewItem(context, item);
   }
   return getItem(context, id);

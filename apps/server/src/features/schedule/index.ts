@@ -2,6 +2,7 @@ export {
   activityTasksDoneBy,
   activityTasksOf,
   reconcileActivityItems,
+  takeRoomFromActivityItems,
   type PlannedItem,
 } from './activityItems';
 export { clearCancelledMeetings } from './deleteItem';

@@ -37,7 +37,7 @@ export async function addActivity(
     endAt: shiftInstant(startAt, 2 * HOUR),
     timeZone: 'UTC',
   };
-  const plan = planOf({ ...activity, templates }).map((item) => ({
+  const plan = planOf({ ...activity, roomId: null, templates }).map((item) => ({
     ...item,
     ...computedColumns({ ...item, ...ONCE }),
     sourceActivityId: activityId,

@@ -1,5 +1,5 @@
 import { signupState, statusAt, type Activity } from '@office/core/activities';
-import { dayOfMonth } from '@office/core/schedule';
+import { dayOfMonth, placeOf } from '@office/core/schedule';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -32,7 +32,8 @@ export function ActivityCard({ activity }: { activity: Activity }): ReactElement
   const { t } = useTranslation('activities');
   const navigation = useAppNavigation();
   const now = useActivityClock(activity);
-  const { id, title, excerpt, place, signupCount, rating } = activity;
+  const { id, title, excerpt, roomName, signupCount, rating } = activity;
+  const place = placeOf({ roomName, location: activity.place });
   const takesSignups = signupState(activity, now) !== 'closed';
   const seats = inOneLine(
     t('seats.taken', { signupCount }),

@@ -5,13 +5,15 @@ import { useTranslation } from 'react-i18next';
 import { FactTile, FactTiles } from '@/components';
 import { WhenTile } from '@/features/schedule';
 import { formatDay, formatTime } from '@/i18n/dates';
+import { inOneLine } from '@/i18n/lines';
 
 import type { Timed } from '../hooks/clock';
 import { describeSeatsLeft } from '../wording';
 
 export function ActivityFacts({ activity, now }: Timed<ActivityDetail>): ReactElement {
   const { t } = useTranslation('activities');
-  const { signupDeadline, place, capacity, signupCount, waitingCount } = activity;
+  const { signupDeadline, capacity, signupCount, waitingCount } = activity;
+  const place = inOneLine(activity.roomName, activity.place);
   const coming = isComing(activity, now);
   const outlook =
     waitingCount > 0 ? t('seats.waiting', { waitingCount }) : describeSeatsLeft(activity);

@@ -21,7 +21,13 @@ import {
 } from '@/components/form';
 import { StackScreen } from '@/components/screen';
 import { useMembership } from '@/features/organization';
-import { DescriptionField, LocationField, SpanFields, TitleField } from '@/features/schedule';
+import {
+  DescriptionField,
+  LocationField,
+  RoomField,
+  SpanFields,
+  TitleField,
+} from '@/features/schedule';
 import { deviceZone, formatDayAndTime } from '@/i18n/dates';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { useGoBack } from '@/navigation/useGoBack';
@@ -66,6 +72,21 @@ function SignupFields({ form }: { form: CheckedForm<NewActivity> }): ReactElemen
       )}
     </Section>
   );
+}
+
+function ActivityRoomField({
+  form,
+  id,
+}: {
+  form: CheckedForm<NewActivity>;
+  id?: string;
+}): ReactElement {
+  const [startAt, endAt, capacity] = useWatch({
+    control: form.control,
+    name: ['startAt', 'endAt', 'capacity'],
+  });
+  const wanted = { startAt, endAt, timeZone: deviceZone, exceptIds: id ? [id] : [] };
+  return <RoomField form={form} name="roomId" wanted={wanted} headCount={Number(capacity) || 1} />;
 }
 
 interface ActivityFormProps {
@@ -118,6 +139,7 @@ function Editor({ title, initial, stored }: ActivityFormProps): ReactElement {
       <TitleField form={form} name="title" />
       <SpanFields form={form} start="startAt" end="endAt" onMove={moveDeadline} />
       <LocationField form={form} name="place" label={t('fields.place')} />
+      <ActivityRoomField form={form} id={stored?.id} />
       <DescriptionField form={form} name="description" />
       <SignupFields form={form} />
       <TemplateFields form={form} />
