@@ -39,8 +39,19 @@ export interface WallClock {
   time: string;
 }
 
+/** How many minutes a zone is ahead of UTC at a moment, where these rules know better than Intl. */
+type ZoneRules = (timeZone: string, epoch: number) => number | undefined;
+
+let newerRules: ZoneRules | undefined;
+
+export function preferZoneRules(rules: ZoneRules): void {
+  newerRules = rules;
+  offsetsByDay.clear();
+}
+
 function lookUpOffset(epoch: number, timeZone: string): number {
-  return Math.round(tzOffset(timeZone, new Date(epoch)) * MINUTE);
+  const minutes = newerRules?.(timeZone, epoch) ?? tzOffset(timeZone, new Date(epoch));
+  return Math.round(minutes * MINUTE);
 }
 
 const REMEMBERED_OFFSETS = 20_000;

@@ -99,6 +99,7 @@ export function ItemDetail({ item, occurrence, movedFrom, entry }: ItemDetailPro
       subjectId={id}
       openAt={entry}
       header={body}
+      heading={t('notes.title')}
     />
   ) : (
     <StackScreen actions={actions}>

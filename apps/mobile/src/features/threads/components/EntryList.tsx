@@ -20,6 +20,7 @@ interface EntryListProps {
   place: Place;
   entryKind: ThreadKind['entryKind'];
   header: ReactNode;
+  heading?: string;
   unreadFrom?: number | null;
   actions: EntryActions;
   onTitleHidden: (hidden: boolean) => void;
@@ -42,6 +43,7 @@ export function EntryList({
   place,
   entryKind,
   header,
+  heading,
   unreadFrom,
   actions,
   onTitleHidden,
@@ -95,7 +97,7 @@ export function EntryList({
           <ScrollToView value={scrollToPart}>{header}</ScrollToView>
           <Row style={styles.heading}>
             <Text variant="overline" role="heading" aria-level={2} style={layout.fill}>
-              {t(`${entryKind}.heading`)}
+              {heading ?? t(`${entryKind}.heading`)}
             </Text>
             {query.hasPreviousPage && (
               <Button

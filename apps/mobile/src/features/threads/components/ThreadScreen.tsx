@@ -18,6 +18,8 @@ import { JumpButtons } from './JumpButtons';
 interface ThreadProps extends ThreadRef {
   /** The subject's detail, which scrolls with the entries. */
   header: ReactNode;
+  /** Stands over the entries, in place of the name of their kind. */
+  heading?: string;
   /** The number of an entry to open at and outline, as a link gives it. */
   openAt?: string;
   /** The entry to open at without such a link. */
@@ -34,6 +36,7 @@ function Thread({
   kind,
   subjectId,
   header,
+  heading,
   openAt,
   resumeAt,
   unreadFrom,
@@ -79,6 +82,7 @@ function Thread({
             place={place}
             entryKind={entryKind}
             header={header}
+            heading={heading}
             unreadFrom={unreadFrom}
             actions={actions}
             onTitleHidden={onTitleHidden}
