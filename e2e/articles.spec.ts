@@ -5,6 +5,7 @@ import {
   choose,
   expectAccessible,
   field,
+  keepVersion,
   pressByKeyboard,
   tab,
   text,
@@ -168,7 +169,7 @@ test('no word of an article is lost to a slow network, a lost one or a colleague
   await expect(field(page, 'Text')).toHaveValue('Use level three.');
   await button(page, 'Save').click();
   await expect(text(page, 'Come by bike.')).toBeVisible();
-  await button(page, 'Save').click();
+  await keepVersion(page, 'Your version');
 
   await button(page, 'Article actions').click();
   await button(page, 'Unpublish').click();

@@ -2,7 +2,7 @@ import { shiftDate } from '@office/core/common';
 
 import { card, column, expectProgress, test, titlesIn } from './support/boards';
 import { expect, WIDE } from './support/fixtures';
-import { button, expectAccessible, field, tab, text } from './support/page';
+import { button, expectAccessible, field, keepVersion, tab, text } from './support/page';
 
 const tile = (page, label) => page.getByRole('button', { name: new RegExp(`^${label} `) });
 const checkbox = (page, name) => page.getByRole('checkbox', { name });
@@ -166,8 +166,10 @@ test('two people edit one description, and the second sees both texts', async ({
   await expect(text(second, 'Start in May.')).toBeVisible();
   await expect(field(second, 'Description')).toHaveValue('Start in June.');
 
+  await second.keyboard.press('Escape');
   await field(second, 'Description').fill('Start in May or June.');
   await button(second, 'Save').click();
+  await keepVersion(second, 'Your version');
   await expect(text(first, 'Start in May or June.')).toBeVisible();
 });
 

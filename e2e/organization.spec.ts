@@ -130,6 +130,7 @@ test('a member edits their profile and photo, and a colleague sees both at once'
   await expect(page.getByRole('alert')).toContainText('picture');
   await upload(pngOf(800, 600));
   await expect(button(page, 'Remove photo')).toBeVisible();
+  expect(await me.get('/me')).toMatchObject({ member: { photoId: null } });
 
   await field(page, 'Name').fill('Mo Salah');
   await field(page, 'Work phone').fill('ask reception');

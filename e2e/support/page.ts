@@ -33,3 +33,9 @@ export async function pressByKeyboard(control) {
   }).toPass({ intervals: [0], timeout: 20_000 });
   await keyboard.press('Space');
 }
+
+/** Takes one side in the open comparison of a field that two people changed. */
+export async function keepVersion(page, name) {
+  await page.getByRole('radio', { name }).click();
+  await button(page, 'Keep what I chose').click();
+}

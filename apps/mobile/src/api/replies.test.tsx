@@ -26,6 +26,10 @@ it.each(['get', 'remove'])('takes a web page in answer to %s for being offline',
   expect(onlineManager.isOnline()).toBe(false);
 });
 
+it('gives no reply that does not fit its contract', async () => {
+  expect(await failureWith('{"title":7}', schedule.get)).toMatchObject({ code: 'unreadable' });
+});
+
 it.each([
   ['the whole app', '["me"]'],
   ['one screen', '["roles"]'],

@@ -1,5 +1,12 @@
-import { fillPath, type Endpoint, type ReplyOf, type RequestOf } from '@office/core/common';
+import {
+  fillPath,
+  fitsContract,
+  type Endpoint,
+  type ReplyOf,
+  type RequestOf,
+} from '@office/core/common';
 
+import { UnreadableReply } from './failure';
 import { http } from './http';
 import { sendNamed } from './ownWrites';
 
@@ -28,13 +35,23 @@ export function holdReads(): () => void {
 }
 
 async function call(
-  { method, path }: Endpoint,
+  endpoint: Endpoint,
   { params, query, body }: AnyRequest = {},
 ): Promise<unknown> {
+  const { method, path } = endpoint;
   if (method === 'get') await hold;
   const url = fillPath(path, (name) => encodeURIComponent(params?.[name] ?? ''));
-  const send = async (headers?: Record<string, string>): Promise<unknown> =>
-    (await http.request<unknown>({ method, url, headers, params: query, data: body })).data;
+  const send = async (headers?: Record<string, string>): Promise<unknown> => {
+    const { data } = await http.request<unknown>({
+      method,
+      url,
+      headers,
+      params: query,
+      data: body,
+    });
+    if (!fitsContract(endpoint, data)) throw new UnreadableReply();
+    return data;
+  };
   return method === 'get' ? send() : sendNamed(send);
 }
 

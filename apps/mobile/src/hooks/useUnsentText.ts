@@ -24,6 +24,15 @@ export function useUnsentSlot(key: string): UnsentSlot {
   );
 }
 
+/** Gives a way to list the keys that hold text and start with `prefix`, each without it. */
+export function useUnsentKeys(prefix: string): () => string[] {
+  const start = `${use(UnsentAuthor)}:${prefix}`;
+  return () =>
+    Object.entries(useUnsent.getState()).flatMap(([key, text]) =>
+      text && key.startsWith(start) ? key.slice(start.length) : [],
+    );
+}
+
 /** Text that outlives a reload and an expired session, for its author only. Blank it once sent. */
 export function useUnsentText(key: string): [text: string, setText: (text: string) => void] {
   const { read, write } = useUnsentSlot(key);

@@ -50,10 +50,10 @@ export function changesSince<Values extends FieldValues>(
 export function isFromEarlierTry<Values extends FieldValues>(
   { unanswered }: Origin<Values>,
   values: Values,
-  stored: Values,
+  stored: Partial<Values>,
 ): boolean {
   const retyped = Object.keys(changedFromAny(unanswered, values));
-  return retyped.some((name) => !isSame(values[name], stored[name]));
+  return retyped.some((name) => name in stored && !isSame(values[name], stored[name]));
 }
 
 /** What my change to a field began from: an unanswered try, if what is stored holds its change. */
@@ -69,7 +69,7 @@ function baseOf({ values, unanswered }: Origin<Fields>, name: string, theirs: un
 export function rebase<Values extends FieldValues>(
   origin: Origin<Values>,
   mine: Values,
-  stored: Pick<Origin<Values>, 'version' | 'values'> = {
+  stored: { version?: number; values: Partial<Values> } = {
     version: origin.version,
     values: { ...origin.values, ...origin.theirs },
   },

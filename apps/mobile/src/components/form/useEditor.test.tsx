@@ -190,11 +190,12 @@ it('edits twice from a form that stays open', async () => {
   expect(editor.saved).toMatchObject([{ title: 'First' }, { title: 'Second' }]);
 });
 
-it('opens the unsent values that release 0.1.0 kept', async () => {
+it('opens the unsent values that release 0.1.0 kept, for a form with fewer fields', async () => {
   const item = await existing();
-  const key = JSON.stringify([null, Object.keys(BLANK).sort(), [item.id, {}]]);
-  const companion = { version: item.version, values: valuesOf(item), unanswered: [] };
-  const kept = { values: { ...valuesOf(item), title: 'Unsent' }, companion };
+  const key = `[null,["timeZone","title"],["${item.id}",{}]]`;
+  const values = { title: 'Review', timeZone: 'UTC' };
+  const companion = { version: item.version, values, unanswered: [] };
+  const kept = { values: { ...values, title: 'Unsent' }, companion };
   useUnsent.setState({ [`undefined:form:${key}`]: JSON.stringify(kept) });
 
   const editor = openEditor(await editElsewhere(item, { location: 'Roof' }));

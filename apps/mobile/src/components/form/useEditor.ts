@@ -1,8 +1,6 @@
 import { changedFields, isSame, type Side } from '@office/core/common';
-import { NavigationRouteContext } from '@react-navigation/native';
-import { hashKey } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
-import { use, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { FieldValues, Path, PathValue } from 'react-hook-form';
 import { createStore, useStore } from 'zustand';
 
@@ -18,6 +16,7 @@ import {
   type CheckedForm,
   type CheckedFormOptions,
 } from './useCheckedForm';
+import { useEditorKey } from './useEditorKey';
 import { useNewerVersion, type Stored } from './useNewerVersion';
 
 interface Named extends Stored {
@@ -31,10 +30,10 @@ interface EditorOptions<Values extends FieldValues, Thing extends Named> extends
 > {
   /** The thing being edited, as its query has it now. Leave it out to create one. */
   stored?: Thing;
-  /** The form's values for a stored thing. */
-  valuesOf: (thing: Thing) => Values;
+  /** The form's values for a stored thing. It leaves out those that only the form has. */
+  valuesOf: (thing: Thing) => Partial<NoInfer<Values>>;
   create?: (values: Values & { id: string }) => Promise<Thing>;
-  /** Asks the server for the thing that `create` may have made, when its reply was lost. */
+  /** After a lost reply: asks for what `create` may have made, with all that `valuesOf` reads. */
   find?: (id: string) => Promise<Thing | undefined>;
   edit: (changes: Partial<Values> & Stored) => Promise<Thing>;
   /** Whether the form goes on editing a thing that it has created, as it does a draft. */
@@ -42,15 +41,6 @@ interface EditorOptions<Values extends FieldValues, Thing extends Named> extends
 }
 
 const nameOf = ({ title, name }: Named): { name: string } => ({ name: name ?? title ?? '' });
-
-/** An editor is known by its screen, its fields and its thing; a new thing, by what it goes into. */
-function useEditorKey(stored: Stored | undefined, initial: FieldValues): string {
-  const route = use(NavigationRouteContext);
-  const params: { id?: string } = { ...route?.params };
-  const subject = stored ? [stored.id, params] : params.id;
-  const [key] = useState(() => hashKey([route?.name, Object.keys(initial).sort(), subject]));
-  return key;
-}
 
 function askAboutEarlier(thing: Named): Promise<'change' | 'add' | undefined> {
   return ask({
@@ -154,7 +144,10 @@ export function useEditor<Values extends FieldValues, Thing extends Named>({
   async function saveNew(send: NonNullable<typeof create>): Promise<Thing> {
     const before = origin();
     const id = before.id ?? randomUUID();
-    const thing = await tryOnce(id, (values) => send({ ...values, id }));
+    const thing = await tryOnce(id, async (values) => {
+      const reply = await send({ ...values, id });
+      return (before.id && (await find?.(id))) || reply;
+    });
     if (!isFromEarlierTry(before, origin().values, valuesOf(thing))) return thing;
 
     startFrom(before);
@@ -189,7 +182,7 @@ export function useEditor<Values extends FieldValues, Thing extends Named>({
     if ((thing.version ?? 0) < (before.version ?? 0)) return;
     follow(thing);
     const isAnswered = isSubmitted && origin().unanswered.length < before.unanswered.length;
-    if (!isAnswered || !isSame(form.getValues(), valuesOf(thing))) return;
+    if (!isAnswered || !isSame(form.getValues(), { ...initial, ...valuesOf(thing) })) return;
     showSuccess(i18n.t('saved'));
     void finishWith(thing);
   });

@@ -4,3 +4,4 @@ export { ThreadScreen } from './components/ThreadScreen';
 export { WritingField } from './components/WritingField';
 export { useEditEntry } from './hooks/entries';
 export type { Stretch } from './hooks/place';
+export { threadService } from './services/threads';

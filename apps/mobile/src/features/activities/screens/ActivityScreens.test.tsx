@@ -77,3 +77,10 @@ it('keeps feedback that was refused, and shows it to organizers once it is sent'
 
   expect(await screen.findByText('More clay')).toBeVisible();
 });
+
+it.each(['edit', 'copy'])('opens the %s form only for those who may use it', async (form) => {
+  const { ann, path } = await fullActivity();
+  await openApp(ann, `${path}/${form}`);
+
+  expect(await screen.findByText('For organizers only')).toBeOnTheScreen();
+});

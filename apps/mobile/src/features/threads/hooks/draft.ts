@@ -1,3 +1,4 @@
+import { tidy } from '@office/core/common';
 import { entryText, type Entry, type Writing } from '@office/core/threads';
 import { randomUUID } from 'expo-crypto';
 import { useEffect, useState } from 'react';
@@ -53,10 +54,11 @@ export function useDraft(
   const { text, quoted, tried } = draft;
 
   // The thread may show the entry although the answer to its request was lost.
+  const sent = tried && text.startsWith(tried.text) ? tried.text : text;
   const isStored =
     tried !== undefined &&
     (add.data?.id === tried.id ||
-      entries.some((entry) => entry.id === tried.id && entry.text === text.trim()));
+      entries.some((entry) => entry.id === tried.id && entry.text === tidy(sent)));
   useEffect(() => {
     if (isStored) keep(toKept(leftOver(fromKept(kept))));
   }, [isStored, kept, keep]);

@@ -1,17 +1,19 @@
-import type {
-  Attention,
-  ListedTopic,
-  NewTopic,
-  ReadPosts,
-  Topic,
-  TopicEdit,
-  TopicQuery,
+import {
+  topicThread,
+  type Attention,
+  type ListedTopic,
+  type NewTopic,
+  type ReadPosts,
+  type Topic,
+  type TopicEdit,
+  type TopicQuery,
 } from '@office/core/topics';
 import { useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import type { PagedQuery } from '@/api/paging';
 import { queryClient, type Mutation } from '@/api/queryClient';
 import { PEOPLE_SHOWN } from '@/api/watches';
+import { threadService } from '@/features/threads';
 import { usePagedList } from '@/hooks/usePagedList';
 import { useSave } from '@/hooks/useSave';
 
@@ -59,6 +61,14 @@ export function useConversationId(memberIds: string[]): UseQueryResult<string> {
     staleTime: 0,
     meta: { watches: [] },
   });
+}
+
+export async function fetchWithFirstPost(id: string): Promise<Topic & { text?: string }> {
+  const [topic, posts] = await Promise.all([
+    fetchTopic(id),
+    threadService(topicThread).list({ params: { id }, query: { limit: 1 } }),
+  ]);
+  return { ...topic, text: posts.items[0]?.text };
 }
 
 export function useStartTopic(): Mutation<NewTopic, Topic> {

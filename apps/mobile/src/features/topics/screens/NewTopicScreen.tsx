@@ -11,7 +11,7 @@ import { useEditEntry, WritingField } from '@/features/threads';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 
 import { PollFields, type PollValues } from '../components/PollFields';
-import { fetchTopic, useEditTopic, useStartTopic } from '../hooks/topics';
+import { fetchWithFirstPost, useEditTopic, useStartTopic } from '../hooks/topics';
 
 const BLANK: Writing & Pick<Topic, 'title' | 'audience'> & PollValues = {
   title: '',
@@ -30,15 +30,15 @@ export function NewTopicScreen(): ReactElement {
   const form = useEditor({
     schema: NewTopic,
     initial: BLANK,
-    valuesOf: ({ title, audience, poll }: Topic) => ({
-      ...BLANK,
+    valuesOf: ({ title, text = '', audience, poll }: Topic & { text?: string }) => ({
       title,
+      text,
       audience,
       poll: poll && settingsOf(poll),
     }),
     create: ({ id, title, text, audience, poll }) =>
       startTopic.mutateAsync({ id, title, text, audience, poll }),
-    find: fetchTopic,
+    find: fetchWithFirstPost,
     async edit({ id, title, text, audience, poll }) {
       // The first post has its topic's id.
       if (text !== undefined) await editPost.mutateAsync({ id, text });
