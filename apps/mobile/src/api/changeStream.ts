@@ -3,6 +3,7 @@ import { createParser } from 'eventsource-parser';
 import { fetch } from 'expo/fetch';
 
 import { useSession } from './session';
+import { pause } from './waiting';
 
 const LONGEST_SILENCE_MS = 1.5 * HEARTBEAT_MS;
 
@@ -38,6 +39,8 @@ export async function readChanges(
       headers: { accept: liveApi.stream.replyType, authorization: `Bearer ${token}` },
       signal: connection.signal,
     });
+    const busyFor = Number(response.headers.get('retry-after'));
+    if (busyFor > 0 && response.status === 503) return await pause(busyFor * 1000);
     if (response.status >= 500) throw new Error('The server can’t open a stream for now');
     onAnswer(Number(response.headers.get(CATCH_UP_HEADER)) || 0);
     if (!response.ok || !response.body) return;

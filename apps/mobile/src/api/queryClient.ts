@@ -27,7 +27,8 @@ export const queryClient: QueryClient = new QueryClient({
       // Live updates catch up on both occasions, at a pace that the server sets.
       refetchOnReconnect: ({ meta }) => meta?.urgent === true,
       refetchOnWindowFocus: ({ meta }) => meta?.urgent === true,
-      retry: (failures, error) => failures < 2 && failedWith(error, 'unreachable', 'unavailable'),
+      retry: (failures, error) =>
+        failures < 2 && failedWith(error, 'unreachable', 'unavailable', 'busy'),
     },
     // A save fails in plain sight; it is never queued to happen later.
     mutations: { networkMode: 'always', gcTime: 0 },
