@@ -106,7 +106,12 @@ export const articlesApi = {
     body: ReactionChange,
     reply: Reactions,
   },
-  markRead: { method: 'put', path: '/articles/:id/read', summary: 'Mark an article as read' },
+  markRead: {
+    method: 'put',
+    path: '/articles/:id/read',
+    summary: 'Mark an article as read',
+    reply: Article,
+  },
   confirm: {
     method: 'put',
     path: '/articles/:id/confirmation',

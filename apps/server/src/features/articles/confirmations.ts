@@ -4,7 +4,7 @@ import { and, eq, isNull, lt } from 'drizzle-orm';
 import { keepRow } from '../../db/locks';
 import type { MemberContext } from '../../http/context';
 import { conflict } from '../../http/refusal';
-import { publishChange, publishCount, publishToMembers } from '../live';
+import { publish, publishChange, publishToMembers } from '../live';
 import { markNoticesRead, notices } from '../notices';
 import { notifyUnconfirmed } from './confirmationReport';
 import { getArticle, getArticleState } from './getArticle';
@@ -22,12 +22,13 @@ async function recordReading(context: MemberContext, id: string): Promise<void> 
   await markNoticesRead(context, and(about, isNull(notices.entryNumber)));
 }
 
-export async function markRead(context: MemberContext, id: string): Promise<void> {
+export async function markRead(context: MemberContext, id: string): Promise<Article> {
   const { db, caller } = context;
   keepRow(db, articles, id);
-  await getArticleState(context, id);
+  const article = await getArticle(context, id);
   await recordReading(context, id);
-  publishToMembers(db, [caller.memberId], { kind: 'article', id });
+  publishToMembers(db, [caller.memberId], { kind: 'articleReading', id });
+  return { ...article, read: true };
 }
 
 export async function confirm(
@@ -51,7 +52,8 @@ export async function confirm(
     .values({ articleId: id, memberId: caller.memberId, revision, confirmedAt: now })
     .onConflictDoNothing();
   await recordReading(context, id);
-  publishCount(context, await editorsOf(context, article), { kind: 'article', id });
+  publish(context, await editorsOf(context, article), { kind: 'article', id, countsOnly: true });
+  publishToMembers(db, [caller.memberId], { kind: 'articleReading', id });
   const confirmed = { awaitsConfirmation: false, confirmedAt: now, confirmedRevision: revision };
   return { ...article, ...confirmed, read: true };
 }

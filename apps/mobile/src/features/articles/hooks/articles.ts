@@ -25,7 +25,7 @@ export function useArticles(filter: ArticleFilter): PagedQuery<ArticleSummary> {
     key: ['articles', 'list'],
     filter,
     fetchPage: (query) => articlesService.list({ query }),
-    watches: [{ kind: 'article', countsOnly: false }, 'tag', 'comment'],
+    watches: [{ kind: 'article', countsOnly: false }, 'articleReading', 'tag', 'comment'],
   });
 }
 
@@ -33,7 +33,7 @@ export function useOverview(): ArticleOverview | undefined {
   return useQuery({
     queryKey: ['articles', 'overview'],
     queryFn: () => articlesService.overview(),
-    meta: { watches: [{ kind: 'article', countsOnly: false }] },
+    meta: { watches: [{ kind: 'article', countsOnly: false }, 'articleReading'] },
   }).data;
 }
 
@@ -46,7 +46,9 @@ export function useArticle(id: string | undefined): UseQueryResult<Article> {
   return useQuery({
     queryKey: articleKey(id),
     queryFn: id ? () => articlesService.get({ params: { id } }) : skipToken,
-    meta: { watches: [{ kind: 'article', id, countsOnly: false }, 'tag'] },
+    meta: {
+      watches: [{ kind: 'article', id, countsOnly: false }, { kind: 'articleReading', id }, 'tag'],
+    },
   });
 }
 
@@ -74,7 +76,7 @@ export function useAddPicture(): Mutation<{ id: string; body: PictureUpload }, S
 }
 
 export function useConfirmArticle(): Mutation<Pick<Article, 'id' | 'revision'>, Article> {
-  return useSave(articleKey, ['article', 'notice'], ({ id, revision }) =>
+  return useSave(articleKey, ['articleReading'], ({ id, revision }) =>
     articlesService.confirm({ params: { id }, body: { revision } }),
   );
 }
@@ -82,10 +84,9 @@ export function useConfirmArticle(): Mutation<Pick<Article, 'id' | 'revision'>, 
 /** Marks the article on screen as read, as soon as the server can be told. */
 export function useMarkRead({ id, read }: Article): void {
   const online = useOnline();
-  const { mutate } = useMutation({
-    mutationFn: (params: { id: string }) => articlesService.markRead({ params }),
-    meta: { changes: [{ kind: 'article', id }, 'notice'] },
-  });
+  const { mutate } = useSave(articleKey, ['articleReading'], (params: { id: string }) =>
+    articlesService.markRead({ params }),
+  );
   useEffect(() => {
     if (online && !read) mutate({ id });
   }, [id, read, online, mutate]);
