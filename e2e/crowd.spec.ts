@@ -176,13 +176,14 @@ test('offline, a search does not pass the whole list off as its result', async (
   open,
   company,
 }) => {
+  await company.admin.post('/articles', { ...RULES, type: 'article', title: 'Handbook' });
   const { page } = await meetEverything({ open, company });
   await page.context().setOffline(true);
   await expect(text(page, 'Offline')).toBeVisible();
 
   for (const [name, row] of [
     ['Activities', 'Party'],
-    ['Articles', 'Rules'],
+    ['Articles', 'Handbook'],
     ['Boards', 'Launch'],
   ]) {
     await openTab(page, name, row);

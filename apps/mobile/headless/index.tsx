@@ -1,0 +1,84 @@
+import { onlineManager, QueryClientProvider } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { create as createRoot } from 'react-test-renderer';
+import { create } from 'zustand';
+
+import { http } from '@/api/http';
+import { useLiveUpdates } from '@/api/live';
+import { OnScreen } from '@/api/OnScreen';
+import { queryClient } from '@/api/queryClient';
+import { useRecovery } from '@/api/recovery';
+import { useSession } from '@/api/session';
+import { useUnreadCount } from '@/features/inbox/hooks/notices';
+import { useMe } from '@/features/organization/hooks/membership';
+import { useNotifications } from '@/features/reminders/hooks/notifications';
+
+import { OnView, screens } from './screens';
+import type { HeadlessApp, Launch, ScreenName, View } from './types';
+
+// The app with all of its queries and live updates, and nothing drawn, so that the drills can run
+// thousands in one process. `bench/crowd/launcher.ts` gives each its own copy of these modules.
+
+interface OpenScreen {
+  name: ScreenName;
+  id: string;
+  onView: (view: View) => void;
+}
+
+const useStack = create<{ stack: OpenScreen[] }>(() => ({ stack: [] }));
+
+function App(): ReactNode {
+  const { stack } = useStack();
+  useLiveUpdates();
+  useRecovery();
+  useMe();
+  useUnreadCount();
+  useNotifications();
+  return stack.map(({ name, id, onView }, depth) => {
+    const Screen = screens[name];
+    return (
+      <OnScreen key={depth} shown={depth === stack.length - 1}>
+        <OnView value={onView}>
+          <Screen id={id} />
+        </OnView>
+      </OnScreen>
+    );
+  });
+}
+
+export function launch({ server, token, onRequest }: Launch): HeadlessApp {
+  const views: (View | undefined)[] = [];
+  useSession.setState({ server, token });
+  Object.assign(http.defaults, { proxy: false, maxRedirects: 0 });
+  http.interceptors.request.use(
+    (request) => {
+      onRequest(request.method ?? '', request.url ?? '');
+      return request;
+    },
+    null,
+    { synchronous: true },
+  );
+
+  function open(name: ScreenName, id = ''): void {
+    const depth = views.push(undefined) - 1;
+    const onView = (view: View): void => void (views[depth] = view.data ? view : undefined);
+    useStack.setState(({ stack }) => ({ stack: [...stack, { name, id, onView }] }));
+  }
+
+  open('Schedule');
+  const root = createRoot(
+    <QueryClientProvider client={queryClient}>
+      <App />
+    </QueryClientProvider>,
+  );
+  return {
+    open,
+    view: () => views.at(-1),
+    isIdle: () => queryClient.isFetching() + queryClient.isMutating() === 0,
+    isOnline: () => onlineManager.isOnline(),
+    close() {
+      root.unmount();
+      queryClient.clear();
+    },
+  };
+}

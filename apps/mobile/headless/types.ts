@@ -1,0 +1,23 @@
+export type ScreenName =
+  'Schedule' | 'Activities' | 'Activity' | 'Articles' | 'Article' | 'Board' | 'Topics' | 'Topic';
+
+/** What the screen in front has loaded, and its main action. */
+export interface View {
+  data: unknown;
+  act?: (text: string) => Promise<unknown>;
+}
+
+export interface HeadlessApp {
+  /** Puts a screen in front. Those behind it stay mounted, as in the app. */
+  open: (screen: ScreenName, id?: string) => void;
+  view: () => View | undefined;
+  isIdle: () => boolean;
+  isOnline: () => boolean;
+  close: () => void;
+}
+
+export interface Launch {
+  server: string;
+  token: string;
+  onRequest: (method: string, path: string) => void;
+}
