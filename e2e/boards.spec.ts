@@ -1,12 +1,15 @@
-import { shiftDate } from '@office/core/common';
-
-import { card, column, expectProgress, test, titlesIn } from './support/boards';
+import {
+  card,
+  checkbox,
+  column,
+  expectProgress,
+  inDays,
+  test,
+  tile,
+  titlesIn,
+} from './support/boards';
 import { expect, WIDE } from './support/fixtures';
 import { button, expectAccessible, field, keepVersion, tab, text } from './support/page';
-
-const tile = (page, label) => page.getByRole('button', { name: new RegExp(`^${label} `) });
-const checkbox = (page, name) => page.getByRole('checkbox', { name });
-const inDays = (days) => shiftDate(new Date().toISOString(), days);
 
 test('check 4: a board shared with Sales is seen in Sales and not in Finance', async ({
   open,
@@ -28,7 +31,7 @@ test('check 4: a board shared with Sales is seen in Sales and not in Finance', a
 
   await button(page, 'Board menu').click();
   await button(page, 'Share board').click();
-  await page.getByRole('button', { name: 'Departments:' }).click();
+  await page.getByRole('button', { name: 'Who works on it:' }).click();
   await checkbox(page, 'Sales').click();
   await button(page, 'Done').click();
   await expectAccessible(page);
@@ -248,8 +251,9 @@ test('my tasks, the filter and the report show who has what to do by when', asyn
   await add('Late', { dueDate: inDays(-3) });
   await add('Distant', { dueDate: inDays(30) });
   await add('Finished', { columnId: board.done.id });
-  await add('Orphan', { assigneeId: fin.id });
+  await add('Orphan', { assigneeId: fin.id, dueDate: inDays(-2) });
   await share([]);
+  await lead.post(`/tasks/${(await add('Filed', { columnId: board.done.id })).id}/archive`);
 
   const page = await open(sam, '/boards', WIDE);
   await tab(page, 'My tasks').click();
@@ -269,11 +273,16 @@ test('my tasks, the filter and the report show who has what to do by when', asyn
   await expect.poll(() => titlesIn(page, 'To do')).toEqual(['Distant']);
 
   await button(page, 'Report').click();
-  await expectProgress(page, 25);
+  await expectProgress(page, 40);
+  await page.setViewportSize({ width: 320, height: 700 });
   const chart = (name) => page.getByRole('img', { name });
-  await expect(chart('To do: 3, In progress: 0, Done: 1')).toContainText('In progress');
+  await expect(chart('To do: 3, In progress: 0, Done: 1, Done and archived: 1')).toContainText(
+    'In progress',
+  );
   await expect(chart('Sam Sales: 2, No owner: 1')).toBeVisible();
   await expect(chart(/^Tasks done by week\..*: 1/)).toBeVisible();
-  await expect(text(page, '1 task is overdue')).toBeVisible();
+  await expect(page.getByText(/^Week of /)).toHaveCount(8);
+  await expect(text(page, '2 tasks are overdue')).toBeVisible();
+  await expect(tile(page, 'Orphan')).toContainText('Needs an owner');
   await expectAccessible(page);
 });

@@ -1,3 +1,5 @@
+import { shiftDate } from '@office/core/common';
+
 import { foundTeam, layoutOf } from '../../apps/server/src/features/boards/testing/team';
 import { expect, test as base } from './fixtures';
 import { pointOn } from './pointers';
@@ -6,6 +8,10 @@ export const test = base.extend({
   team: async ({ company }, provide) => provide(await foundTeam(company)),
 });
 
+export const inDays = (days) => shiftDate(new Date().toISOString(), days);
+
+export const tile = (page, label) => page.getByRole('button', { name: new RegExp(`^${label} `) });
+export const checkbox = (page, name) => page.getByRole('checkbox', { name });
 export const column = (page, name) => page.getByRole('group', { name, exact: true });
 export const card = (scope, title) =>
   scope.getByRole('button', { name: new RegExp(`^${title} \\d+%`) });

@@ -97,8 +97,10 @@ export const screens: Record<ScreenName, (props: { id: string }) => ReactNode> =
     return data && <ArticleShown article={data} />;
   },
   Board({ id }) {
-    const { mutateAsync } = useAddTask(id);
-    return useView(useBoard(id).data, (title) => mutateAsync({ id: randomUUID(), title }));
+    const { mutateAsync } = useAddTask();
+    return useView(useBoard(id).data, (title) =>
+      mutateAsync({ id: randomUUID(), boardId: id, title }),
+    );
   },
   Topics: () => useView(useTopics({ view: 'all' }).data),
   Topic({ id }) {

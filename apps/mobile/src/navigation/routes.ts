@@ -13,7 +13,8 @@ export type ScheduleRoutes = {
 };
 
 export type BoardRoutes = {
-  Board: { id: string };
+  /** The others are its filter, each a list separated by commas. */
+  Board: { id: string; owner?: string; label?: string; due?: string };
   BoardSettings: { id: string };
   BoardReport: { id: string };
   BoardArchive: { id: string };

@@ -33,6 +33,19 @@ export const colors = {
 
 export type ColorName = keyof typeof colors;
 
+/** Fills for the labels of tasks, whose names are written on them in `onAccent`. */
+export const labelColors = {
+  blue: '#85B8FF',
+  green: '#7ED6A0',
+  orange: '#FFAA6B',
+  purple: '#C3A6FF',
+  red: '#FF8F85',
+  teal: '#6FD3DC',
+  yellow: '#EBD35F',
+  pink: '#F5A3D3',
+  grey: '#B8BEC6',
+} as const;
+
 /** A status: its colour for marks and fills, and one for text that stays readable on its tint. */
 export const tones = {
   neutral: { fill: 'muted', text: 'body' },

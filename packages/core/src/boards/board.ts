@@ -96,9 +96,12 @@ export const Board = BoardIdentity.extend({
 });
 export type Board = z.infer<typeof Board>;
 
+export function isViewOnly({ can, archivedAt }: Board): boolean {
+  return !can.work && archivedAt === null;
+}
+
 export const BoardDetail = Board.extend({
   ...BoardOutline.shape,
-  /** Those in `memberIds` and in `viewers.memberIds`. */
   namedMembers: z.array(Person),
   assignees: z.array(Assignee),
   tasks: z.array(BoardCard),

@@ -62,7 +62,7 @@ export function StackScreen({
         <IconButton icon="arrow-back" label={t('back')} onPress={goBack} />
         <View style={layout.fill}>
           {title ? (
-            <Text variant="dialogTitle" role="heading">
+            <Text variant="dialogTitle" role="heading" numberOfLines={2}>
               {title}
             </Text>
           ) : null}

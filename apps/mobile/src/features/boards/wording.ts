@@ -1,4 +1,4 @@
-import type { Board, GroupHeading, TaskChange, TaskEvent } from '@office/core/boards';
+import type { BatchEdit, Board, GroupHeading, TaskChange, TaskEvent } from '@office/core/boards';
 import type { Person } from '@office/core/organization';
 
 import { nameOf } from '@/components';
@@ -20,6 +20,13 @@ export function groupName(heading: GroupHeading): string {
     case 'due':
       return i18n.t(`boards:due.${heading.due}`);
   }
+}
+
+export function batchInWords(edit: BatchEdit, count: number): string {
+  const t = i18n.getFixedT(null, 'boards', 'batch.made');
+  if (edit.archived) return t('archived', { count });
+  if (edit.done !== undefined) return t(edit.done ? 'done' : 'reopened', { count });
+  return t(edit.columnId ? 'moved' : 'changed', { count });
 }
 
 function valueInWords(change: TaskChange, value: string | null, person: Person | null): string {

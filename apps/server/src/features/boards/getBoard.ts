@@ -7,7 +7,7 @@ import { jsonList, jsonRows, subquery } from '../../db/sql';
 import type { Caller, MemberContext, Viewer } from '../../http/context';
 import { found } from '../../http/refusal';
 import { jsonReply } from '../../http/route';
-import { idsIn, peopleOf, personOf } from '../organization';
+import { peopleOf, personOf } from '../organization';
 import { cardFields, cardsIn, cardsOn } from './getTask';
 import { assigneeOf } from './members';
 import { identityFields, outlineFields } from './outline';
@@ -50,15 +50,12 @@ const cardsInOrder = jsonRows<BoardCard>(
     order by ${boardColumns.position}, ${tasks.sortKey}`,
 );
 
-const namedIds = sql`array(
-  select distinct unnest(${outlineFields.memberIds} || ${idsIn(boards.viewers, 'memberIds')}))`;
-
 const selectBoard = prepared((db, slots: Slots<Viewer & { id: string }>) =>
   db
     .select({
       ...boardFields,
       ...outlineFields,
-      namedMembers: peopleOf(namedIds),
+      namedMembers: peopleOf(outlineFields.memberIds),
       assignees: subquery<Assignee[]>(sql`
         select ${jsonList(assigneeOf(sql`assignee.id`), sql`assignee.id`)} from (
           select distinct ${tasks.assigneeId} as id from ${tasks}

@@ -1,7 +1,7 @@
 import { taskThread, type BoardOutline, type Task } from '@office/core/boards';
 import { sql } from 'drizzle-orm';
 
-import { publish } from '../live';
+import { publishCount } from '../live';
 import type { Subject } from '../subjects';
 import type { ThreadedSubject } from '../threads';
 import { getTask } from './getTask';
@@ -29,7 +29,7 @@ export const taskSubject = {
       followers: selectWatchers(context, id),
       async onCountChange(by) {
         await countComment(context, id, by);
-        publish(context, audienceOf(board), { kind: 'task', id, parentId: board.id });
+        publishCount(context, audienceOf(board), { kind: 'task', id, parentId: board.id });
       },
     }),
   },

@@ -1,8 +1,18 @@
 import { limitedTo } from '@office/core/audiences';
+import { LabelColor } from '@office/core/boards';
 import { fold } from '@office/core/common';
+import { eq } from 'drizzle-orm';
 import { generateNKeysBetween } from 'fractional-indexing';
 
-import { boardColumns, boards, taskEvents, tasks } from '../../features/boards/tables';
+import {
+  boardColumns,
+  boardLabels,
+  boards,
+  taskComments,
+  taskEvents,
+  tasks,
+  taskSteps,
+} from '../../features/boards/tables';
 import type { Bulk, Colleague } from './bulk';
 
 /** Shared with its owner's department, whose members own its tasks. Gives its id. */
@@ -73,4 +83,35 @@ export async function addBoard(
     })),
   );
   return boardId;
+}
+
+/** Gives every card of a board two labels, a checklist and a comment. */
+export async function addCardDetails(
+  { db, now, faker, insert }: Bulk,
+  boardId: string,
+): Promise<void> {
+  const labels = LabelColor.options
+    .slice(0, 2)
+    .map((color) => ({ id: faker.string.uuid(), boardId, name: color, color }));
+  const labelIds = labels.map(({ id }) => id).sort();
+  const ticks = [true, true, false];
+  const text = faker.lorem.sentence();
+
+  await insert(boardLabels, labels);
+  const cards = await db
+    .update(tasks)
+    .set({ labelIds, stepCount: ticks.length, doneStepCount: 2, commentCount: 1 })
+    .where(eq(tasks.boardId, boardId))
+    .returning({ id: tasks.id, authorId: tasks.creatorId });
+  await insert(
+    taskSteps,
+    cards.flatMap(({ id }) =>
+      ticks.map((done, position) => ({ taskId: id, text, done, position })),
+    ),
+  );
+  const comment = { number: 1, text, searchText: fold(text), createdAt: now };
+  await insert(
+    taskComments,
+    cards.map(({ id, authorId }) => ({ ...comment, subjectId: id, authorId })),
+  );
 }

@@ -1,5 +1,14 @@
-import { boardsApi, checklistApi, tasksApi, taskThread, type BoardKind } from '@office/core/boards';
+import {
+  batchApi,
+  boardsApi,
+  checklistApi,
+  labelsApi,
+  tasksApi,
+  taskThread,
+  type BoardKind,
+} from '@office/core/boards';
 
+import type { Actor } from '../actor';
 import { DEPARTMENTS, type DepartmentName, type Name } from '../cast';
 import type { Stage } from '../stage';
 import { converse } from './conversation';
@@ -12,6 +21,9 @@ interface Project {
   kind: BoardKind;
   owner: Name;
   sharedWith: DepartmentName[];
+  viewedBy?: DepartmentName[];
+  /** Each label goes on the tasks whose titles match. */
+  labels?: Record<string, RegExp>;
   work: Work[];
 }
 
@@ -31,6 +43,12 @@ const PROJECTS: Project[] = [
       'Marketing',
       'Support',
     ],
+    viewedBy: ['Sales'],
+    labels: {
+      Engineering: /invoice|servers|Load-test|accounts/,
+      Design: /Interview|checkout|contrast|tour/,
+      'Blocks the launch': /Load-test|accounts|terms/,
+    },
     work: [
       ['Agree on the scope', 'Kavya', -35, 100],
       ['Interview eight customers', 'Emma', -27, 100],
@@ -94,7 +112,7 @@ async function discuss(stage: Stage, id: string): Promise<void> {
     params: { id },
     body: {
       description:
-        'One page instead of four. Half of the people we watched gave up at the address step.',
+        '**One page instead of four.** Of the people we watched:\n\n- half gave up at the address step\n- nobody found the voucher box',
     },
   });
   for (const [index, text] of [
@@ -112,16 +130,29 @@ async function discuss(stage: Stage, id: string): Promise<void> {
   ]);
 }
 
+async function addLabels(as: Actor, id: string, labels: Record<string, RegExp>): Promise<void> {
+  const params = { id };
+  const { tasks } = await as(boardsApi.get, { params });
+  for (const [name, titles] of Object.entries(labels)) {
+    const label = await as(labelsApi.create, { params, body: { name } });
+    const taskIds = tasks.filter(({ title }) => titles.test(title)).map((task) => task.id);
+    await as(batchApi.edit, { params, body: { taskIds, addLabelIds: [label.id] } });
+  }
+}
+
 export async function stageBoards(stage: Stage): Promise<void> {
   const { as, ids, day, travelTo } = stage;
-  for (const { name, kind, owner, sharedWith, work } of PROJECTS) {
+  for (const { name, kind, owner, sharedWith, viewedBy = [], labels = {}, work } of PROJECTS) {
     travelTo(-45);
     const { id: boardId } = await as[owner](boardsApi.create, { body: { name, kind } });
     const params = { id: boardId };
     if (sharedWith.length > 0) {
       await as[owner](boardsApi.share, {
         params,
-        body: { departmentIds: sharedWith.map((department) => ids[department]) },
+        body: {
+          departmentIds: sharedWith.map((department) => ids[department]),
+          viewers: { departmentIds: viewedBy.map((department) => ids[department]) },
+        },
       });
     }
     const {
@@ -145,5 +176,7 @@ export async function stageBoards(stage: Stage): Promise<void> {
       }
       if (title === DISCUSSED) await discuss(stage, id);
     }
+    travelTo(-1, '16:30');
+    await addLabels(as[owner], boardId, labels);
   }
 }

@@ -6,6 +6,7 @@ import { ActionMenu, IconButton, type MenuAction } from '@/components';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { useIsWide } from '@/theme';
 
+import { CopyDialog } from './CopyDialog';
 import { canShare, ShareDialog } from './ShareDialog';
 
 const PLACES = [
@@ -18,19 +19,26 @@ export function BoardActions({ board }: { board: BoardDetail }): ReactElement {
   const { t } = useTranslation('boards');
   const navigation = useAppNavigation();
   const isWide = useIsWide();
-  const [sharing, setSharing] = useState(false);
+  const [dialog, setDialog] = useState<'share' | 'copy'>();
+  const close = (): void => setDialog(undefined);
   const share: MenuAction = {
     icon: 'share-social-outline',
     label: t('sharing.dialog'),
     writes: true,
-    onPress: () => setSharing(true),
+    onPress: () => setDialog('share'),
+  };
+  const copy: MenuAction = {
+    icon: 'copy-outline',
+    label: t('copy.title'),
+    writes: true,
+    onPress: () => setDialog('copy'),
   };
   const places = PLACES.map(({ screen, icon, name }) => ({
     icon,
     label: t(name),
     onPress: () => navigation.navigate(screen, { id: board.id }),
   }));
-  const actions = canShare(board) ? [share, ...places] : places;
+  const actions = canShare(board) ? [share, copy, ...places] : [copy, ...places];
 
   return (
     <>
@@ -39,7 +47,8 @@ export function BoardActions({ board }: { board: BoardDetail }): ReactElement {
       ) : (
         <ActionMenu label={t('board.menu')} actions={actions} />
       )}
-      {sharing && <ShareDialog board={board} onClose={() => setSharing(false)} />}
+      {dialog === 'share' && <ShareDialog board={board} onClose={close} />}
+      {dialog === 'copy' && <CopyDialog board={board} onClose={close} />}
     </>
   );
 }

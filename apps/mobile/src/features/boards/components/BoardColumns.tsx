@@ -1,4 +1,4 @@
-import type { BoardDetail, CardMove, ShownCard } from '@office/core/boards';
+import type { BoardDetail, ShownCard } from '@office/core/boards';
 import type { PlainDate } from '@office/core/common';
 import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -9,6 +9,8 @@ import { space } from '@/theme';
 
 import { CardDragger, type Lifted } from '../dragging/CardDragger';
 import { COLUMN_GAP, columnWidthFor } from '../dragging/geometry';
+import type { MoveCard } from '../hooks/cards';
+import type { Selection } from '../hooks/selection';
 import { CardFace } from './CardFace';
 import { ColumnView } from './ColumnView';
 
@@ -43,7 +45,8 @@ interface BoardColumnsProps {
   /** Those that pass the filter. */
   cards: ShownCard[];
   today: PlainDate;
-  onMove: (move: CardMove) => void;
+  selection?: Selection;
+  onMove: MoveCard;
   onAdded: (id: string) => void;
 }
 
@@ -51,6 +54,7 @@ export function BoardColumns({
   board,
   cards,
   today,
+  selection,
   onMove,
   onAdded,
 }: BoardColumnsProps): ReactElement {
@@ -100,6 +104,7 @@ export function BoardColumns({
               today={today}
               dragger={dragger}
               lifted={lifted}
+              selection={selection}
               onMove={onMove}
               onAdded={onAdded}
             />

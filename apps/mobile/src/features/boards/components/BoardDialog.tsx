@@ -1,12 +1,12 @@
-import { BoardKind, NewBoard, type BoardDetail } from '@office/core/boards';
+import { NewBoard, type BoardDetail } from '@office/core/boards';
 import { TITLE_LIMIT } from '@office/core/common';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FormDialog, SelectField, TextField, useEditor } from '@/components/form';
-import { useMembership } from '@/features/organization';
+import { FormDialog, TextField, useEditor } from '@/components/form';
 
-import { useCreateBoard, useEditBoard } from '../hooks/boards';
+import { fetchBoard, useCreateBoard, useEditBoard } from '../hooks/boards';
+import { KindField, useMayShareBoards } from './KindField';
 
 interface BoardDialogProps {
   stored?: BoardDetail;
@@ -18,15 +18,14 @@ const valuesOf = ({ name, kind }: BoardDetail): NewBoard => ({ name, kind });
 
 export function BoardDialog({ stored, onSaved, onClose }: BoardDialogProps): ReactElement {
   const { t } = useTranslation('boards');
-  const { permissions } = useMembership();
-  const mayShare = permissions.includes('create_board') || (stored && stored.kind !== 'personal');
-  const kinds = BoardKind.options.filter((kind) => mayShare || kind === 'personal');
+  const mayShare = useMayShareBoards() || (stored !== undefined && stored.kind !== 'personal');
   const form = useEditor<NewBoard, BoardDetail>({
     schema: NewBoard,
     initial: stored ? valuesOf(stored) : { name: '', kind: mayShare ? 'project' : 'personal' },
     stored,
     valuesOf,
     create: useCreateBoard().mutateAsync,
+    find: fetchBoard,
     edit: useEditBoard().mutateAsync,
     onDone(board) {
       onClose();
@@ -42,17 +41,7 @@ export function BoardDialog({ stored, onSaved, onClose }: BoardDialogProps): Rea
       onClose={onClose}
     >
       <TextField form={form} name="name" label={t('name')} limit={TITLE_LIMIT} autoFocus />
-      <SelectField
-        form={form}
-        name="kind"
-        label={t('board.kind')}
-        hint={mayShare ? undefined : t('board.onlyPersonal')}
-        options={kinds.map((value) => ({
-          value,
-          label: t(`kinds.${value}`),
-          detail: t(`kindHints.${value}`),
-        }))}
-      />
+      <KindField form={form} name="kind" mayShare={mayShare} />
     </FormDialog>
   );
 }

@@ -1,4 +1,4 @@
-import type { Board } from '@office/core/boards';
+import { isViewOnly, type Board } from '@office/core/boards';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -37,6 +37,7 @@ function BoardSummary({ board, onPress }: { board: Board; onPress: () => void })
         <Row wrap style={layout.fill}>
           <KindPill kind={board.kind} />
           {board.archivedAt ? <Pill icon="archive-outline" label={t('archive.mark')} /> : null}
+          {isViewOnly(board) && <Pill icon="eye-outline" label={t('sharing.viewOnly')} />}
           <Fact icon="checkbox-outline" text={tallyInWords(board)} />
         </Row>
         <AvatarRow people={[board.owner]} />

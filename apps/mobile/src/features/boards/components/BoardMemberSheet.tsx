@@ -8,6 +8,8 @@ import { useBoardMembers } from '../hooks/boards';
 
 interface BoardMemberSheetProps {
   boardId: string;
+  /** Leaves out those who only view it. */
+  working?: boolean;
   title: string;
   chosenId: string | null;
   onChoose: (member: Member) => void;
@@ -18,11 +20,12 @@ interface BoardMemberSheetProps {
 /** Picks one of the people who see a board. */
 export function BoardMemberSheet({
   boardId,
+  working,
   chosenId,
   ...sheet
 }: BoardMemberSheetProps): ReactElement {
   const search = useSearch();
-  const members = useBoardMembers(boardId, search.query);
+  const members = useBoardMembers(boardId, search.query, working);
   return (
     <MemberSheet
       {...sheet}

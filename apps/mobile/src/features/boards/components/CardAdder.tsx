@@ -1,4 +1,4 @@
-import type { BoardColumn } from '@office/core/boards';
+import type { BoardColumn, BoardDetail } from '@office/core/boards';
 import { TITLE_LIMIT } from '@office/core/common';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,13 +10,14 @@ import { space } from '@/theme';
 import { useAddTask } from '../hooks/tasks';
 
 interface CardAdderProps {
+  board: BoardDetail;
   column: BoardColumn;
   onAdded: (id: string) => void;
 }
 
-export function CardAdder({ column, onAdded }: CardAdderProps): ReactElement {
+export function CardAdder({ board, column, onAdded }: CardAdderProps): ReactElement {
   const { t } = useTranslation('boards');
-  const addTask = useAddTask(column.boardId);
+  const addTask = useAddTask();
   return (
     <View style={styles.foot}>
       <LineAdder
@@ -25,9 +26,10 @@ export function CardAdder({ column, onAdded }: CardAdderProps): ReactElement {
         fieldLabel={t('task.new')}
         limit={TITLE_LIMIT}
         add={async ({ id, text }) => {
-          await addTask.mutateAsync({ id, title: text, columnId: column.id });
+          await addTask.mutateAsync({ id, title: text, boardId: board.id, columnId: column.id });
           onAdded(id);
         }}
+        isListed={(id) => board.tasks.some((card) => card.id === id)}
       />
     </View>
   );

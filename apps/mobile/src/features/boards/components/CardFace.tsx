@@ -1,13 +1,15 @@
-import { needsOwner, type ShownCard } from '@office/core/boards';
+import type { ShownCard } from '@office/core/boards';
 import { changedFields, isEmpty, type PlainDate } from '@office/core/common';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AvatarRow, Fact, Icon, Pill, Row, Tappable, Text } from '@/components';
+import { Icon, Row, Tappable, Text } from '@/components';
 import { colors, layout, radius, size, space, tint } from '@/theme';
 
-import { DueMark } from './marks';
+import type { Selection } from '../hooks/selection';
+import { CountMarks, DueMark, LabelPills, NeedsOwnerMark, OwnerMark, ProgressMark } from './marks';
+import { SelectionMark } from './ticks';
 
 interface CardFaceProps {
   card: ShownCard;
@@ -15,43 +17,54 @@ interface CardFaceProps {
   /** Without it, the card is in the air. */
   onOpen?: (id: string) => void;
   onAskMove?: (id: string) => void;
+  /** Both are given while cards are being selected, and a tap then selects. */
+  selected?: boolean;
+  onSelect?: Selection['select'];
 }
 
-function Face({ card, today, onOpen, onAskMove }: CardFaceProps): ReactElement {
-  const { t } = useTranslation(['boards', 'common']);
-  const { id, title, assignee, progress, done } = card;
+function Face({ card, today, onOpen, onAskMove, selected, onSelect }: CardFaceProps): ReactElement {
+  const { t } = useTranslation('boards');
+  const { id, title } = card;
   const content = (
     <>
-      <Text variant="strong" style={styles.title}>
-        {title}
-      </Text>
+      <Row style={styles.head}>
+        <Text variant="strong" style={[layout.fill, !onSelect && styles.besideMove]}>
+          {title}
+        </Text>
+        {selected !== undefined && <SelectionMark selected={selected} />}
+      </Row>
       <Row style={styles.foot}>
         <Row wrap style={layout.fill}>
-          <Fact
-            icon={done ? 'checkmark-circle' : 'speedometer-outline'}
-            color={done ? 'doneText' : 'muted'}
-            text={t('common:percent', { percent: progress })}
-          />
+          <ProgressMark card={card} />
           <DueMark task={card} today={today} />
-          {needsOwner(card) && (
-            <Pill tone="overdue" icon="person-remove" label={t('task.needsOwner')} />
-          )}
+          <NeedsOwnerMark card={card} />
         </Row>
-        {assignee && !needsOwner(card) && <AvatarRow people={[assignee.member]} />}
+        <OwnerMark card={card} />
       </Row>
+      {card.stepCount + card.commentCount + card.labels.length > 0 && (
+        <Row wrap>
+          <CountMarks card={card} />
+          <LabelPills labels={card.labels} />
+        </Row>
+      )}
     </>
   );
 
   return (
     <View style={styles.place}>
       {onOpen ? (
-        <Tappable onPress={() => onOpen(id)} style={styles.card}>
+        <Tappable
+          role={onSelect ? 'checkbox' : 'button'}
+          aria-checked={selected}
+          onPress={() => (onSelect ? onSelect([id], !selected) : onOpen(id))}
+          style={[styles.card, selected && styles.selected]}
+        >
           {content}
         </Tappable>
       ) : (
         <View style={[styles.card, styles.inAir]}>{content}</View>
       )}
-      {onAskMove && (
+      {onAskMove && !onSelect && (
         <Tappable
           // The list reuses cards, and the focus must not come back to another card's button.
           key={id}
@@ -70,7 +83,7 @@ function Face({ card, today, onOpen, onAskMove }: CardFaceProps): ReactElement {
 /** Compared by value, so that a drop or a refresh draws only the cards that it changed. */
 export const CardFace = memo(
   Face,
-  (before, after) => before.onAskMove === after.onAskMove && isEmpty(changedFields(before, after)),
+  (before, after) => isEmpty(changedFields(before, after)) && isEmpty(changedFields(after, before)),
 );
 
 export function CardGap({ height }: { height: number }): ReactElement {
@@ -93,7 +106,9 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
   },
   inAir: { borderColor: colors.accent, boxShadow: `0 8px 20px ${colors.scrim}` },
-  title: { paddingRight: space.large },
+  selected: { borderColor: colors.accent },
+  head: { alignItems: 'flex-start' },
+  besideMove: { paddingRight: space.large },
   foot: { minHeight: 28 },
   move: {
     position: 'absolute',

@@ -1,4 +1,4 @@
-import type { BoardColumn, BoardDetail } from '@office/core/boards';
+import type { BoardColumn, BoardDetail, ShownCard } from '@office/core/boards';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -7,15 +7,24 @@ import { confirmed, Icon, IconButton, Pill, Row, showSuccess, Text } from '@/com
 import { layout, size, space, tones } from '@/theme';
 
 import { useArchiveDone } from '../hooks/archive';
+import type { Selection } from '../hooks/selection';
 import { lookOf } from './marks';
+import { SelectAll } from './ticks';
 
 interface ColumnHeadingProps {
   board: BoardDetail;
   column: BoardColumn;
-  shownCount: number;
+  /** Those that pass the filter. */
+  cards: ShownCard[];
+  selection: Selection | undefined;
 }
 
-export function ColumnHeading({ board, column, shownCount }: ColumnHeadingProps): ReactElement {
+export function ColumnHeading({
+  board,
+  column,
+  cards,
+  selection,
+}: ColumnHeadingProps): ReactElement {
   const { t } = useTranslation('boards');
   const archiveDone = useArchiveDone(column);
   const { icon, tone } = lookOf(column);
@@ -25,7 +34,7 @@ export function ColumnHeading({ board, column, shownCount }: ColumnHeadingProps)
     const question = { title: t('archive.allQuestion', { count }), message: t('archive.allHint') };
     if (!(await confirmed({ ...question, action: t('archive.action') }))) return;
     archiveDone.mutate(undefined, {
-      onSuccess: (result) => showSuccess(t('archive.done', result)),
+      onSuccess: (result) => showSuccess(t('batch.made.archived', result)),
     });
   }
 
@@ -35,7 +44,8 @@ export function ColumnHeading({ board, column, shownCount }: ColumnHeadingProps)
       <Text variant="strong" role="heading" aria-level={2} style={layout.fill}>
         {column.name}
       </Text>
-      {column.isDone && board.can.work && shownCount > 0 && (
+      {selection && <SelectAll name={column.name} cards={cards} selection={selection} />}
+      {column.isDone && board.can.work && cards.length > 0 && !selection && (
         <IconButton
           icon="archive-outline"
           color="muted"
@@ -44,7 +54,7 @@ export function ColumnHeading({ board, column, shownCount }: ColumnHeadingProps)
           onPress={tidy}
         />
       )}
-      <Pill tone={tone} label={String(shownCount)} />
+      <Pill tone={tone} label={String(cards.length)} />
     </Row>
   );
 }

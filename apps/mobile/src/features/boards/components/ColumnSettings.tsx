@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { ActionMenu, ask, Button, IconButton, ListRow, Section } from '@/components';
 import { FormDialog, SwitchField, TextField, useEditor } from '@/components/form';
 
+import { fetchBoard } from '../hooks/boards';
 import { useCreateColumn, useDeleteColumn, useEditColumn } from '../hooks/columns';
 import { lookOf } from './marks';
 
@@ -25,6 +26,7 @@ function ColumnDialog({ boardId, stored, onClose }: ColumnDialogProps): ReactEle
     stored,
     valuesOf,
     create: useCreateColumn(boardId).mutateAsync,
+    find: async (id) => (await fetchBoard(boardId)).columns.find((column) => column.id === id),
     edit: useEditColumn(boardId).mutateAsync,
     onDone: onClose,
   });

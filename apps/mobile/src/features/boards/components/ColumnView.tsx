@@ -12,6 +12,8 @@ import { colors, layout, radius } from '@/theme';
 
 import type { CardDragger, Lifted } from '../dragging/CardDragger';
 import { isGap, type ColumnRow } from '../dragging/geometry';
+import type { MoveCard } from '../hooks/cards';
+import type { Selection } from '../hooks/selection';
 import { CardAdder } from './CardAdder';
 import { CardFace, CardGap } from './CardFace';
 import { ColumnHeading } from './ColumnHeading';
@@ -25,7 +27,8 @@ interface ColumnViewProps {
   today: PlainDate;
   dragger: CardDragger;
   lifted: Lifted | undefined;
-  onMove: (move: CardMove) => void;
+  selection: Selection | undefined;
+  onMove: MoveCard;
   onAdded: (id: string) => void;
 }
 
@@ -46,6 +49,7 @@ export function ColumnView({
   today,
   dragger,
   lifted,
+  selection,
   onMove,
   onAdded,
 }: ColumnViewProps): ReactElement {
@@ -74,8 +78,8 @@ export function ColumnView({
     if (departure) frame.current?.focus();
   }, [departure]);
 
-  function moveBySheet(move: CardMove): void {
-    onMove(move);
+  function moveBySheet(move: CardMove, onStored?: () => void): void {
+    onMove(move, onStored);
     if (move.columnId !== column.id) setDeparture(move);
   }
 
@@ -100,9 +104,11 @@ export function ColumnView({
           today={today}
           onOpen={open}
           onAskMove={canWork ? setMovingId : undefined}
+          selected={selection?.ids.has(item.id)}
+          onSelect={selection?.select}
         />
       ),
-    [today, open, canWork],
+    [today, open, canWork, selection],
   );
 
   return (
@@ -113,11 +119,11 @@ export function ColumnView({
       aria-label={column.name}
       style={[styles.column, { width }]}
     >
-      <ColumnHeading board={board} column={column} shownCount={cards.length} />
+      <ColumnHeading board={board} column={column} cards={cards} selection={selection} />
       <View style={layout.fill} onLayout={enlist}>
         <DragSurface
           style={layout.fill}
-          disabled={!canWork || !online}
+          disabled={!canWork || !online || selection !== undefined}
           travel={dragger.travel}
           onLift={(at) => dragger.lift(column.id, at)}
           onRelease={(dropped) => dragger.release(dropped)}
@@ -135,7 +141,7 @@ export function ColumnView({
           />
         </DragSurface>
       </View>
-      {canWork && <CardAdder column={column} onAdded={reveal} />}
+      {canWork && !selection && <CardAdder board={board} column={column} onAdded={reveal} />}
       {moving && (
         <MoveSheet
           card={moving}

@@ -1,9 +1,9 @@
 import { TaskEdit, type Task } from '@office/core/boards';
-import { DESCRIPTION_LIMIT, shiftDate, TITLE_LIMIT } from '@office/core/common';
+import { DESCRIPTION_LIMIT, TITLE_LIMIT } from '@office/core/common';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Chip, Row, type Option } from '@/components';
+import { Chip, Row } from '@/components';
 import {
   FormDialog,
   InPlaceForm,
@@ -15,7 +15,7 @@ import {
 } from '@/components/form';
 
 import { useEditTask } from '../hooks/tasks';
-import { useToday } from '../hooks/today';
+import { UsualDates } from './pickers';
 
 export const TYPED_FIELDS = ['title', 'description', 'dueDate', 'progress'] as const;
 export type TypedField = (typeof TYPED_FIELDS)[number];
@@ -34,72 +34,52 @@ export interface Editing {
 }
 
 const QUARTERS = [0, 25, 50, 75, 100];
-const DAYS_AHEAD = [
-  { name: 'today', days: 0 },
-  { name: 'tomorrow', days: 1 },
-  { name: 'inAWeek', days: 7 },
-] as const;
 
-interface InputProps {
-  form: CheckedForm<TaskEdit>;
-  name: TypedField;
-}
+function Input({ form, name }: { form: CheckedForm<TaskEdit>; name: TypedField }): ReactElement {
+  const { t } = useTranslation(['boards', 'common']);
+  const field = { form, name, label: t(`task.${name}`) };
 
-/** The usual values of a field, each saved by one tap. */
-function Shortcuts({
-  form,
-  name,
-  options,
-}: InputProps & { options: Option<string | number>[] }): ReactElement {
+  /** The usual values of a field are each saved by one tap. */
   function save(value: string | number): Promise<void> {
     form.setValue(name, value, { shouldDirty: true });
     return form.submit();
   }
 
-  return (
-    <Row wrap gap="tiny">
-      {options.map(({ value, label }) => (
-        <Chip key={value} writes label={label} onPress={() => save(value)} />
-      ))}
-    </Row>
-  );
-}
-
-function Input({ form, name }: InputProps): ReactElement {
-  const { t } = useTranslation(['boards', 'common']);
-  const today = useToday().date;
-  const field = { form, name, label: t(`task.${name}`) };
   switch (name) {
     case 'title':
       return <TextField {...field} limit={TITLE_LIMIT} autoFocus />;
     case 'description':
       return (
-        <TextField {...field} limit={DESCRIPTION_LIMIT} multiline numberOfLines={8} autoFocus />
+        <TextField
+          {...field}
+          hint={t('task.descriptionHint')}
+          limit={DESCRIPTION_LIMIT}
+          multiline
+          numberOfLines={8}
+          autoFocus
+        />
       );
     case 'dueDate':
       return (
         <>
           <MomentField {...field} mode="date" clearable />
-          <Shortcuts
-            {...field}
-            options={DAYS_AHEAD.map((day) => ({
-              value: shiftDate(today, day.days),
-              label: t(`due.${day.name}`),
-            }))}
-          />
+          <UsualDates onChoose={save} />
         </>
       );
     case 'progress':
       return (
         <>
           <TextField {...field} numeric autoFocus selectTextOnFocus />
-          <Shortcuts
-            {...field}
-            options={QUARTERS.map((percent) => ({
-              value: percent,
-              label: t('common:percent', { percent }),
-            }))}
-          />
+          <Row wrap gap="tiny">
+            {QUARTERS.map((percent) => (
+              <Chip
+                key={percent}
+                writes
+                label={t('common:percent', { percent })}
+                onPress={() => save(percent)}
+              />
+            ))}
+          </Row>
         </>
       );
   }

@@ -1,4 +1,10 @@
-import { BoardKind, DUE_GROUPS, UNOWNED, type Assignee } from '@office/core/boards';
+import {
+  BoardKind,
+  DUE_GROUPS,
+  headingsOf,
+  type BoardDetail,
+  type Grouping,
+} from '@office/core/boards';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,10 +12,11 @@ import { Button, Chip, Choice, Dialog, Row, Section, type Option } from '@/compo
 import { useMembership } from '@/features/organization';
 
 import type { BoardFilter } from '../hooks/boards';
-import type { CardChoices } from '../hooks/cards';
+import type { CardChoices } from '../hooks/views';
+import { groupName } from '../wording';
 
 export const EVERY_BOARD: BoardFilter = { archived: false };
-export const EVERY_CARD: CardChoices = { ownerKeys: [], labelKeys: [], dueGroups: [] };
+const EVERY_CARD: CardChoices = { ownerKeys: [], labelKeys: [], dueGroups: [] };
 
 interface FilterProps<Filter> {
   filter: Filter;
@@ -97,17 +104,15 @@ export function BoardFilterDialog({
 }
 
 export function CardFilterDialog({
-  assignees,
+  board,
   filter,
   onChange,
   onClose,
-}: FilterProps<CardChoices> & { assignees: Assignee[] }): ReactElement {
+}: FilterProps<CardChoices> & { board: BoardDetail }): ReactElement {
   const { t } = useTranslation('boards');
   const myId = useMembership().member.id;
-  const colleagues = assignees
-    .filter(({ member, hasAccess }) => hasAccess && member.id !== myId)
-    .map(({ member }) => ({ value: member.id, label: member.displayName }))
-    .sort((one, other) => one.label.localeCompare(other.label));
+  const optionsBy = (by: Grouping): Option<string>[] =>
+    headingsOf(by, board).map((heading) => ({ value: heading.key, label: groupName(heading) }));
 
   return (
     <Frame onClear={() => onChange(EVERY_CARD)} onClose={onClose}>
@@ -117,12 +122,19 @@ export function CardFilterDialog({
         chosen={filter.dueGroups}
         onChange={(dueGroups) => onChange({ ...filter, dueGroups })}
       />
+      {board.labels.length > 0 && (
+        <Chips
+          title={t('labels.title')}
+          options={optionsBy('label')}
+          chosen={filter.labelKeys}
+          onChange={(labelKeys) => onChange({ ...filter, labelKeys })}
+        />
+      )}
       <Chips
         title={t('task.owner')}
         options={[
           { value: myId, label: t('filter.me') },
-          { value: UNOWNED, label: t('task.noOwner') },
-          ...colleagues,
+          ...optionsBy('owner').filter(({ value }) => value !== myId),
         ]}
         chosen={filter.ownerKeys}
         onChange={(ownerKeys) => onChange({ ...filter, ownerKeys })}

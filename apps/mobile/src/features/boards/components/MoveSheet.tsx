@@ -1,15 +1,17 @@
-import type { BoardColumn, CardMove, ShownCard } from '@office/core/boards';
+import type { BoardColumn, ShownCard } from '@office/core/boards';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Chip, Choice, Row, Section, Sheet, showSuccess, Text } from '@/components';
 
+import type { MoveCard } from '../hooks/cards';
+
 interface MoveSheetProps {
   card: ShownCard;
   inColumn: ShownCard[];
   columns: BoardColumn[];
-  onMove: (move: CardMove) => void;
+  onMove: MoveCard;
   onClose: () => void;
 }
 
@@ -35,8 +37,9 @@ export function MoveSheet({
   function moveTo(column: BoardColumn): void {
     onClose();
     if (column.id === columnId) return;
-    onMove({ id, columnId: column.id, beforeTaskId: null });
-    showSuccess(t('move.done', { name: column.name }));
+    onMove({ id, columnId: column.id, beforeTaskId: null }, () =>
+      showSuccess(t('move.done', { name: column.name })),
+    );
   }
 
   return (

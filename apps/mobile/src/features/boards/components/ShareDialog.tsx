@@ -1,12 +1,28 @@
-import { BoardShares, type BoardDetail } from '@office/core/boards';
+import { LimitedAudience, limitedTo } from '@office/core/audiences';
+import type { BoardDetail, SharedWith } from '@office/core/boards';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
 
 import { showSuccess } from '@/components';
-import { FormDialog, useCheckedForm } from '@/components/form';
-import { DepartmentsField, MembersField } from '@/features/organization';
+import { FormDialog, useEditor, type CheckedForm } from '@/components/form';
+import { AudienceField } from '@/features/organization';
 
 import { useShareBoard } from '../hooks/boards';
+
+const Sharing = z.object({ workers: LimitedAudience, viewers: LimitedAudience });
+type Sharing = z.infer<typeof Sharing>;
+
+export const WAYS_IN = Sharing.keyof().options;
+const PARTS = ['departmentIds', 'memberIds'] as const;
+
+export function sharingOf(board: BoardDetail): Sharing {
+  return { workers: limitedTo(board), viewers: limitedTo(board.viewers) };
+}
+
+function withoutRoles({ departmentIds, memberIds }: LimitedAudience): SharedWith {
+  return { departmentIds, memberIds };
+}
 
 export function canShare({ can, kind }: BoardDetail): boolean {
   return can.manage && kind !== 'personal';
@@ -19,10 +35,16 @@ interface ShareDialogProps {
 
 export function ShareDialog({ board, onClose }: ShareDialogProps): ReactElement {
   const { t } = useTranslation('boards');
-  const form = useCheckedForm<BoardShares, BoardDetail>({
-    schema: BoardShares,
-    initial: { departmentIds: board.departmentIds, memberIds: board.memberIds },
-    send: useShareBoard(board.id).mutateAsync,
+  const share = useShareBoard(board.id).mutateAsync;
+  const form: CheckedForm<Sharing> = useEditor({
+    schema: Sharing,
+    initial: sharingOf(board),
+    stored: board,
+    valuesOf: sharingOf,
+    edit({ version }) {
+      const { workers, viewers } = form.getValues();
+      return share({ ...withoutRoles(workers), viewers: withoutRoles(viewers), version });
+    },
     onDone() {
       onClose();
       showSuccess(t('sharing.saved'));
@@ -30,19 +52,17 @@ export function ShareDialog({ board, onClose }: ShareDialogProps): ReactElement 
   });
   return (
     <FormDialog form={form} title={t('sharing.dialog')} onClose={onClose}>
-      <DepartmentsField
-        form={form}
-        name="departmentIds"
-        label={t('sharing.departments')}
-        hint={t('sharing.departmentsHint')}
-      />
-      <MembersField
-        form={form}
-        name="memberIds"
-        label={t('sharing.people')}
-        known={board.namedMembers}
-        without={[board.ownerId]}
-      />
+      {WAYS_IN.map((name) => (
+        <AudienceField
+          key={name}
+          limitedOnly
+          form={form}
+          name={name}
+          parts={PARTS}
+          label={t(`sharing.${name}.label`)}
+          hint={t(`sharing.${name}.hint`)}
+        />
+      ))}
     </FormDialog>
   );
 }

@@ -1,16 +1,16 @@
-import { isShared, type BoardDetail } from '@office/core/boards';
+import { isShared, namesAnyone, type BoardDetail } from '@office/core/boards';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, nameOf, Pill, Row, Section, Text } from '@/components';
-import { useDepartments } from '@/features/organization';
+import { Button, Section, Stack, Text } from '@/components';
+import { AudienceLine } from '@/features/organization';
 
-import { canShare, ShareDialog } from './ShareDialog';
+import { canShare, ShareDialog, sharingOf, WAYS_IN } from './ShareDialog';
 
 export function SharingSettings({ board }: { board: BoardDetail }): ReactElement {
   const { t } = useTranslation('boards');
   const [sharing, setSharing] = useState(false);
-  const departments = useDepartments().data?.filter(({ id }) => board.departmentIds.includes(id));
+  const shares = sharingOf(board);
   const isPersonal = board.kind === 'personal';
 
   return (
@@ -30,14 +30,12 @@ export function SharingSettings({ board }: { board: BoardDetail }): ReactElement
       }
     >
       {isShared(board) ? (
-        <Row wrap>
-          {departments?.map(({ id, name }) => (
-            <Pill key={id} tone="info" icon="people-outline" label={name} />
-          ))}
-          {board.namedMembers.map((member) => (
-            <Pill key={member.id} icon="person-outline" label={nameOf(member)} />
-          ))}
-        </Row>
+        WAYS_IN.filter((way) => namesAnyone(shares[way])).map((way) => (
+          <Stack key={way} gap="tiny">
+            <Text variant="bodyStrong">{t(`sharing.${way}.label`)}</Text>
+            <AudienceLine on="page" audience={shares[way]} />
+          </Stack>
+        ))
       ) : (
         <Text color="muted">{t(isPersonal ? 'sharing.personal' : 'sharing.none')}</Text>
       )}

@@ -1,27 +1,41 @@
-import type { Task } from '@office/core/boards';
-import type { ReactElement } from 'react';
+import type { Board, Task } from '@office/core/boards';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { confirmed, IconButton, showSuccess } from '@/components';
+import { ActionMenu, confirmed, IconButton, showSuccess } from '@/components';
 import { useGoBack } from '@/navigation/useGoBack';
+import { useWhenInView } from '@/navigation/useWhenInView';
 
-import { useSetArchived } from '../hooks/archive';
-import { useDeleteTask } from '../hooks/tasks';
+import { useEditTasks } from '../hooks/batch';
+import { useDeleteTask, useSetWatching } from '../hooks/tasks';
+import { BoardSheet } from './pickers';
+import { TransferSheet } from './TransferSheet';
+
+function WatchButton({ task: { id, watching } }: { task: Task }): ReactElement {
+  const { t } = useTranslation('boards');
+  const setWatching = useSetWatching(id);
+  const wish = watching ? 'stop' : 'start';
+  const onSuccess = (): void => showSuccess(t(`watch.${wish}.done`));
+  return (
+    <IconButton
+      writes
+      icon={watching ? 'eye' : 'eye-off-outline'}
+      color={watching ? 'accent' : 'muted'}
+      label={t(`watch.${wish}.action`)}
+      onPress={() => setWatching.mutate(!watching, { onSuccess })}
+    />
+  );
+}
 
 export function TaskActions({ task }: { task: Task }): ReactElement {
   const { t } = useTranslation('boards');
   const goBack = useGoBack();
-  const setArchived = useSetArchived(task);
+  const whenInView = useWhenInView();
+  const editTasks = useEditTasks(task.boardId);
   const deleteTask = useDeleteTask(task);
-
-  function archive(): void {
-    const undo = { label: t('undo'), onPress: () => setArchived.mutate(false) };
-    const onSuccess = (): void => {
-      goBack();
-      showSuccess(t('archive.done', { count: 1 }), undo);
-    };
-    setArchived.mutate(true, { onSuccess });
-  }
+  const [picking, setPicking] = useState(false);
+  const [target, setTarget] = useState<Board>();
+  const leaving = { onSuccess: () => void whenInView(goBack) };
 
   async function remove(): Promise<void> {
     const question = {
@@ -29,18 +43,49 @@ export function TaskActions({ task }: { task: Task }): ReactElement {
       message: t('task.deleteHint'),
     };
     if (await confirmed({ ...question, action: t('deleteForGood'), destructive: true })) {
-      deleteTask.mutate(undefined, { onSuccess: goBack });
+      deleteTask.mutate(undefined, leaving);
     }
   }
 
   return (
     <>
+      <WatchButton task={task} />
       {task.can.edit && (
-        <IconButton writes icon="archive-outline" label={t('archive.task')} onPress={archive} />
+        <IconButton
+          writes
+          icon="archive-outline"
+          label={t('archive.task')}
+          onPress={() => editTasks.mutate({ taskIds: [task.id], archived: true }, leaving)}
+        />
       )}
       {task.can.remove && (
-        <IconButton writes icon="trash-outline" label={t('task.delete')} onPress={remove} />
+        <ActionMenu
+          label={t('task.menu')}
+          actions={[
+            task.can.edit && {
+              icon: 'arrow-redo-outline',
+              label: t('transfer.title'),
+              writes: true,
+              onPress: () => setPicking(true),
+            },
+            {
+              icon: 'trash-outline',
+              label: t('task.delete'),
+              destructive: true,
+              writes: true,
+              onPress: remove,
+            },
+          ]}
+        />
       )}
+      {picking && (
+        <BoardSheet
+          chosenId={task.boardId}
+          onChoose={(board) => board.id !== task.boardId && setTarget(board)}
+          onClose={() => setPicking(false)}
+        />
+      )}
+      {target && <TransferSheet task={task} target={target} onClose={() => setTarget(undefined)} />}
     </>
   );
 }

@@ -3,79 +3,33 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useOnline } from '@/api/connection';
-import { Chip, FactTile, FactTiles, nameOf, OptionSheet, Row } from '@/components';
-import { useMembership } from '@/features/organization';
+import { FactTile, FactTiles, nameOf } from '@/components';
+import { useQuickEdit } from '@/components/form';
 import { formatDay } from '@/i18n/dates';
 import { tones } from '@/theme';
 
 import { useEditTask } from '../hooks/tasks';
 import { useToday } from '../hooks/today';
-import { BoardMemberSheet } from './BoardMemberSheet';
 import { FieldEditor, isTiled, type Editing } from './FieldEditor';
 import { lookOf } from './marks';
+import { ColumnSheet, OwnerSheet } from './pickers';
 
 const URGENCY_COLORS = { overdue: 'overdueText', near: 'toDo', none: undefined } as const;
 
-interface PickerProps {
-  task: Task;
-  onEdit: (edit: TaskEdit) => void;
-  onClose: () => void;
-}
-
-function ColumnPicker({ task, onEdit, onClose }: PickerProps): ReactElement {
-  const { t } = useTranslation('boards');
-  return (
-    <OptionSheet
-      writes
-      title={t('move.title')}
-      options={task.board.columns.map(({ id, name }) => ({ value: id, label: name }))}
-      value={task.columnId}
-      onChoose={(columnId) => columnId !== task.columnId && onEdit({ columnId })}
-      onClose={onClose}
-    />
-  );
-}
-
-function OwnerPicker({ task, onEdit, onClose }: PickerProps): ReactElement {
-  const { t } = useTranslation('boards');
-  const { member } = useMembership();
-
-  function assign(assigneeId: string | null): void {
-    onClose();
-    onEdit({ assigneeId, version: task.version });
-  }
-
-  return (
-    <BoardMemberSheet
-      boardId={task.boardId}
-      title={t('task.owner')}
-      chosenId={task.assigneeId}
-      onChoose={({ id }) => assign(id)}
-      onClose={onClose}
-    >
-      <Row wrap>
-        <Chip writes label={t('task.takeIt')} onPress={() => assign(member.id)} />
-        <Chip writes label={t('task.noOwner')} onPress={() => assign(null)} />
-      </Row>
-    </BoardMemberSheet>
-  );
-}
+const valuesOf = ({ assigneeId }: Task): TaskEdit => ({ assigneeId });
 
 export function TaskFacts({ task, editing }: { task: Task; editing: Editing }): ReactElement {
   const { t } = useTranslation(['boards', 'common']);
   const [picking, setPicking] = useState<'column' | 'owner'>();
   const editTask = useEditTask(task.boardId);
+  const owner = useQuickEdit({ stored: task, valuesOf, edit: editTask.mutateAsync });
   const isFree = useOnline() && editing.open && !editTask.isPending;
   const ifFree = (action: () => void): (() => void) | undefined => (isFree ? action : undefined);
 
   const state = { ...task, done: task.doneAt !== null };
   const urgency = urgencyOf(state, useToday().date);
   const column = task.board.columns.find(({ id }) => id === task.columnId);
-  const picker: PickerProps = {
-    task,
-    onEdit: (edit) => editTask.mutate({ ...edit, id: task.id }),
-    onClose: () => setPicking(undefined),
-  };
+  const sheet = { board: task.board, onClose: () => setPicking(undefined) };
 
   return (
     <>
@@ -110,8 +64,22 @@ export function TaskFacts({ task, editing }: { task: Task; editing: Editing }): 
       {isTiled(editing.field) && (
         <FieldEditor task={task} name={editing.field} onClose={editing.close} />
       )}
-      {picking === 'column' && <ColumnPicker {...picker} />}
-      {picking === 'owner' && <OwnerPicker {...picker} />}
+      {picking === 'column' && (
+        <ColumnSheet
+          {...sheet}
+          chosenId={task.columnId}
+          onChoose={(columnId) =>
+            columnId !== task.columnId && editTask.mutate({ id: task.id, columnId })
+          }
+        />
+      )}
+      {picking === 'owner' && (
+        <OwnerSheet
+          {...sheet}
+          chosenId={task.assigneeId}
+          onChoose={(assigneeId) => void owner.change({ assigneeId })}
+        />
+      )}
     </>
   );
 }

@@ -1,9 +1,10 @@
-import type { Task } from '@office/core/boards';
+import type { DescriptionFormat, Task } from '@office/core/boards';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, IconButton, LinkedText, Row } from '@/components';
+import { Markdown } from '@/components/markdown';
 import { DetailTitle } from '@/components/screen';
 import { size } from '@/theme';
 
@@ -37,15 +38,19 @@ function Editable({ task, editing, name, children }: EditableProps): ReactNode {
   );
 }
 
+function Description({ text, format }: { text: string; format: DescriptionFormat }): ReactElement {
+  return format === 'plain' ? <LinkedText>{text}</LinkedText> : <Markdown text={text} />;
+}
+
 export function TaskText(props: TaskTextProps): ReactElement {
-  const { title, description } = props.task;
+  const { title, description, descriptionFormat } = props.task;
   return (
     <>
       <Editable {...props} name="title">
         <DetailTitle>{title}</DetailTitle>
       </Editable>
       <Editable {...props} name="description">
-        {description ? <LinkedText>{description}</LinkedText> : null}
+        {description ? <Description text={description} format={descriptionFormat} /> : null}
       </Editable>
     </>
   );

@@ -1,11 +1,19 @@
-import { urgencyOf, type BoardColumn, type BoardKind, type ShownCard } from '@office/core/boards';
+import {
+  needsOwner,
+  urgencyOf,
+  type BoardColumn,
+  type BoardKind,
+  type Label,
+  type ShownCard,
+} from '@office/core/boards';
 import type { PlainDate } from '@office/core/common';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
-import { Fact, Pill, type IconName } from '@/components';
+import { AvatarRow, Fact, Pill, Text, type IconName } from '@/components';
 import { formatDate } from '@/i18n/dates';
-import type { Tone } from '@/theme';
+import { labelColors, radius, space, type Tone } from '@/theme';
 
 const KIND_ICONS = {
   project: 'flag-outline',
@@ -59,3 +67,70 @@ export function DueMark({ task, today }: DueMarkProps): ReactElement | null {
       return <Fact icon="calendar-outline" text={date} />;
   }
 }
+
+export function ProgressMark({ card: { done, progress } }: { card: ShownCard }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Fact
+      icon={done ? 'checkmark-circle' : 'speedometer-outline'}
+      color={done ? 'doneText' : 'muted'}
+      text={t('percent', { percent: progress })}
+    />
+  );
+}
+
+export function OwnerMark({ card }: { card: ShownCard }): ReactElement | null {
+  return card.assignee && !needsOwner(card) ? <AvatarRow people={[card.assignee.member]} /> : null;
+}
+
+export function NeedsOwnerMark({ card }: { card: ShownCard }): ReactElement | null {
+  const { t } = useTranslation('boards');
+  if (!needsOwner(card)) return null;
+  return <Pill tone="overdue" icon="person-remove" label={t('task.needsOwner')} />;
+}
+
+interface CountMarksProps {
+  card: Pick<ShownCard, 'stepCount' | 'doneStepCount' | 'commentCount'>;
+}
+
+export function CountMarks({ card }: CountMarksProps): ReactElement {
+  const { t } = useTranslation('boards');
+  const { stepCount: count, doneStepCount: doneCount, commentCount } = card;
+  return (
+    <>
+      {count > 0 && (
+        <View role="img" aria-label={t('checklist.onCard', { doneCount, count })}>
+          <Fact
+            icon="checkbox-outline"
+            color={doneCount === count ? 'doneText' : 'muted'}
+            text={`${doneCount}/${count}`}
+          />
+        </View>
+      )}
+      {commentCount > 0 && (
+        <View role="img" aria-label={t('task.comments', { count: commentCount })}>
+          <Fact icon="chatbubble-outline" text={String(commentCount)} />
+        </View>
+      )}
+    </>
+  );
+}
+
+export function LabelPills({ labels }: { labels: Label[] }): ReactElement[] {
+  return labels.map(({ id, name, color }) => (
+    <View key={id} style={[styles.label, { backgroundColor: labelColors[color] }]}>
+      <Text variant="metaStrong" color="onAccent">
+        {name}
+      </Text>
+    </View>
+  ));
+}
+
+export function LabelDot({ color }: Pick<Label, 'color'>): ReactElement {
+  return <View style={[styles.dot, { backgroundColor: labelColors[color] }]} />;
+}
+
+const styles = StyleSheet.create({
+  label: { maxWidth: '100%', paddingHorizontal: 6, borderRadius: space.tiny },
+  dot: { width: 18, height: 18, borderRadius: radius.round },
+});

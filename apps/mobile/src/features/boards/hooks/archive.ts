@@ -18,13 +18,11 @@ export function useArchive(id: string): PagedQuery<ListedTask> {
   });
 }
 
-export function useSetArchived({
+export function useRestoreTask({
   id,
   boardId,
-}: Pick<Task, 'id' | 'boardId'>): Mutation<boolean, Task> {
-  return useSave(taskKey, [{ kind: 'task', id, parentId: boardId }], (archived) =>
-    archiveService[archived ? 'archive' : 'restore']({ params: { id } }),
-  );
+}: Pick<Task, 'id' | 'boardId'>): Mutation<void, Task> {
+  return useSave(taskKey, changesOn(boardId), () => archiveService.restore({ params: { id } }));
 }
 
 export function useArchiveDone({

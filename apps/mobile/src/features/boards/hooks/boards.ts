@@ -1,5 +1,6 @@
 import type {
   Board,
+  BoardCopy,
   BoardDetail,
   BoardEdit,
   BoardQuery,
@@ -39,18 +40,22 @@ export function useBoards(filter: BoardFilter): PagedQuery<Board> {
   });
 }
 
+export function fetchBoard(id: string): Promise<BoardDetail> {
+  return boardsService.get({ params: { id } });
+}
+
 export function useBoard(id: string): UseQueryResult<BoardDetail> {
   return useQuery({
     queryKey: boardKey(id),
-    queryFn: () => boardsService.get({ params: { id } }),
+    queryFn: () => fetchBoard(id),
     meta: { watches: [...changesOn(id), PEOPLE_SHOWN, 'department'] },
   });
 }
 
-export function useBoardMembers(id: string, q = ''): PagedQuery<Member> {
+export function useBoardMembers(id: string, q = '', working = false): PagedQuery<Member> {
   return usePagedList({
     key: ['boards', 'members', id],
-    filter: { q },
+    filter: { q, working },
     fetchPage: (query) => boardsService.members({ params: { id }, query }),
     watches: [{ kind: 'board', id }, 'member', 'department'],
   });
@@ -67,6 +72,10 @@ export function useDoneByWeek(id: string): UseQueryResult<DoneInWeek[]> {
 
 export function useCreateBoard(): Mutation<NewBoard, BoardDetail> {
   return useSave(boardKey, ['board'], (body) => boardsService.create({ body }));
+}
+
+export function useCopyBoard(id: string): Mutation<BoardCopy, BoardDetail> {
+  return useSave(boardKey, ['board'], (body) => boardsService.copy({ params: { id }, body }));
 }
 
 export function useEditBoard(): Mutation<BoardEdit & { id: string }, BoardDetail> {

@@ -3,7 +3,6 @@ import {
   shownCards,
   withMove,
   type BoardDetail,
-  type CardFilter,
   type CardMove,
   type ShownCard,
 } from '@office/core/boards';
@@ -14,17 +13,19 @@ import { queryClient } from '@/api/queryClient';
 import { boardKey } from './boards';
 import { useEditTask } from './tasks';
 import { useToday } from './today';
+import type { CardChoices } from './views';
 
-export type CardChoices = Pick<CardFilter, 'ownerKeys' | 'labelKeys' | 'dueGroups'>;
+/** `onStored` runs once the server has taken the move. */
+export type MoveCard = (move: CardMove, onStored?: () => void) => void;
 
 /** A board's cards. A move shows at once, and is taken back if the server refuses it. */
-export function useCards(board: BoardDetail): [cards: ShownCard[], move: (move: CardMove) => void] {
+export function useCards(board: BoardDetail): [cards: ShownCard[], move: MoveCard] {
   const { id } = board;
   const [unconfirmed, setUnconfirmed] = useState<CardMove[]>([]);
   const { mutateAsync: send } = useEditTask(id);
 
-  const move = useCallback(
-    (made: CardMove) => {
+  const move = useCallback<MoveCard>(
+    (made, onStored) => {
       const withdraw = (): void =>
         setUnconfirmed((moves) => moves.filter((other) => other !== made));
       const confirm = (): void => {
@@ -33,6 +34,7 @@ export function useCards(board: BoardDetail): [cards: ShownCard[], move: (move: 
           (stored) => stored && { ...stored, tasks: withMove(stored.tasks, made) },
         );
         withdraw();
+        onStored?.();
       };
       setUnconfirmed((moves) => [...moves, made]);
       send(made).then(confirm, withdraw);

@@ -37,3 +37,12 @@ export function useRemoveStep(taskId: string): Mutation<string> {
     meta: { changes: [{ kind: 'task', id: taskId }] },
   });
 }
+
+/** The step's row is gone by the time of the reply, so `onSuccess` can't be given to `mutate`. */
+export function useMakeTask({ id, boardId }: Task, onSuccess: () => void): Mutation<string, Task> {
+  return useMutation({
+    mutationFn: (stepId) => checklistService.makeTask({ params: { id, stepId } }),
+    onSuccess,
+    meta: { changes: [{ kind: 'task', parentId: boardId }] },
+  });
+}

@@ -1,4 +1,4 @@
-import type { ListedTask } from '@office/core/boards';
+import type { ListedTask, Task } from '@office/core/boards';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,7 +8,7 @@ import { formatDate } from '@/i18n/dates';
 import type { ScreenProps } from '@/navigation/routes';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 
-import { useArchive, useSetArchived } from '../hooks/archive';
+import { useArchive, useRestoreTask } from '../hooks/archive';
 import { useBoard } from '../hooks/boards';
 
 function ArchivedTask({
@@ -20,9 +20,13 @@ function ArchivedTask({
 }): ReactElement {
   const { t } = useTranslation('boards');
   const navigation = useAppNavigation();
-  const setArchived = useSetArchived(task);
+  const restoreTask = useRestoreTask(task);
   const { id, title, column, archivedAt } = task;
-  const onSuccess = (): void => showSuccess(t('archive.restored', { name: column.name }));
+
+  function onSuccess({ board, columnId }: Task): void {
+    const { name } = board.columns.find((each) => each.id === columnId) ?? column;
+    showSuccess(t('archive.restored', { name }));
+  }
 
   return (
     <ListRow
@@ -38,7 +42,7 @@ function ArchivedTask({
           writes
           icon="arrow-undo-outline"
           label={t('archive.restoreTask', { title })}
-          onPress={() => setArchived.mutate(false, { onSuccess })}
+          onPress={() => restoreTask.mutate(undefined, { onSuccess })}
         />
       )}
     </ListRow>

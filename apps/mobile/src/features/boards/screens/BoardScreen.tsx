@@ -1,34 +1,57 @@
-import type { BoardDetail } from '@office/core/boards';
+import { isViewOnly, type BoardDetail } from '@office/core/boards';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { ProgressBar, Row, SearchBox, Stack, Text } from '@/components';
+import { Banner, IconButton, ProgressBar, Row, SearchBox, Stack, Text } from '@/components';
 import { LoadedScreen, StackScreen } from '@/components/screen';
 import { useSearch } from '@/hooks/useSearch';
-import type { ScreenProps } from '@/navigation/routes';
+import type { BoardRoutes, ScreenProps } from '@/navigation/routes';
 import { layout, space } from '@/theme';
 
 import { ArchivedBanner } from '../components/ArchivedBanner';
 import { BoardActions } from '../components/BoardActions';
 import { BoardColumnsSlot } from '../components/BoardColumnsSlot';
-import { CardFilterDialog, EVERY_CARD } from '../components/FilterDialogs';
+import { CardList } from '../components/CardList';
+import { CardFilterDialog } from '../components/FilterDialogs';
+import { SelectionBar } from '../components/SelectionBar';
+import { StrandedTitles } from '../components/StrandedTitles';
 import { useBoard, useEditBoard } from '../hooks/boards';
 import { useCards, useFilteredCards } from '../hooks/cards';
+import { useSelection } from '../hooks/selection';
 import { useToday } from '../hooks/today';
+import { changeView, useBoardView, useCardFilter } from '../hooks/views';
 import { tallyInWords } from '../wording';
 
-function OpenBoard({ board }: { board: BoardDetail }): ReactElement {
+function WhyReadOnly({ board }: { board: BoardDetail }): ReactElement {
+  const { t } = useTranslation('boards');
+  const editBoard = useEditBoard();
+  const restore = (): void => editBoard.mutate({ id: board.id, archived: false });
+  return isViewOnly(board) ? (
+    <Banner tone="neutral" icon="eye-outline" message={t('sharing.viewOnlyHint')} />
+  ) : (
+    <ArchivedBanner of="board" onRestore={board.can.manage ? restore : undefined} />
+  );
+}
+
+interface OpenBoardProps {
+  board: BoardDetail;
+  params: BoardRoutes['Board'];
+}
+
+function OpenBoard({ board, params }: OpenBoardProps): ReactElement {
   const { t } = useTranslation('boards');
   const today = useToday();
   const search = useSearch();
-  const editBoard = useEditBoard();
-  const [filter, setFilter] = useState(EVERY_CARD);
+  const isList = useBoardView(board.id).layout === 'list';
+  const [filter, setFilter] = useCardFilter(board, params);
   const [filtering, setFiltering] = useState(false);
+  const [selection, setSelecting] = useSelection();
   const [cards, move] = useCards(board);
   const [shown, keepShown] = useFilteredCards(cards, filter, search.query);
-  const filterCount = filter.ownerKeys.length + filter.dueGroups.length;
-  const restore = (): void => editBoard.mutate({ id: board.id, archived: false });
+  const filterCount = Object.values(filter).flat().length;
+  const content = { board, cards: shown, selection, onAdded: keepShown };
+  if (selection && !board.can.work) setSelecting(false);
 
   return (
     <StackScreen fullWidth title={board.name} actions={<BoardActions board={board} />}>
@@ -39,18 +62,30 @@ function OpenBoard({ board }: { board: BoardDetail }): ReactElement {
         contentContainerStyle={styles.page}
       >
         <Stack gap="small" style={[layout.gutter, styles.head]}>
-          {board.archivedAt !== null && (
-            <ArchivedBanner of="board" onRestore={board.can.manage ? restore : undefined} />
-          )}
-          <Row wrap gap="medium">
-            <View style={styles.tool}>
-              <Text variant="meta" aria-live="polite">
-                {shown.length < cards.length
-                  ? t('filter.showing', { shown: shown.length, count: cards.length })
-                  : tallyInWords(board)}
-              </Text>
-              <ProgressBar percent={board.progress} label={t('board.progress')} />
-            </View>
+          {board.can.work ? <StrandedTitles board={board} /> : <WhyReadOnly board={board} />}
+          <Row wrap>
+            <Row gap="tiny" style={styles.tool}>
+              <View style={layout.fill}>
+                <Text variant="meta" aria-live="polite">
+                  {shown.length < cards.length
+                    ? t('filter.showing', { shown: shown.length, count: cards.length })
+                    : tallyInWords(board)}
+                </Text>
+                <ProgressBar percent={board.progress} label={t('board.progress')} />
+              </View>
+              <IconButton
+                icon={isList ? 'grid-outline' : 'list'}
+                label={t(isList ? 'list.leave' : 'list.show')}
+                onPress={() => changeView(board.id, { layout: isList ? 'columns' : 'list' })}
+              />
+              {board.can.work && (
+                <IconButton
+                  icon={selection ? 'checkbox' : 'checkbox-outline'}
+                  label={t('batch.start')}
+                  onPress={() => setSelecting(!selection)}
+                />
+              )}
+            </Row>
             <View style={styles.tool}>
               <SearchBox
                 label={t('task.search')}
@@ -60,17 +95,22 @@ function OpenBoard({ board }: { board: BoardDetail }): ReactElement {
             </View>
           </Row>
         </Stack>
-        <BoardColumnsSlot.View
-          board={board}
-          cards={shown}
-          today={today.date}
-          onMove={move}
-          onAdded={keepShown}
-        />
+        {isList ? (
+          <CardList {...content} />
+        ) : (
+          <BoardColumnsSlot.View {...content} today={today.date} onMove={move} />
+        )}
       </ScrollView>
+      {selection && (
+        <SelectionBar
+          board={board}
+          cards={shown.filter(({ id }) => selection.ids.has(id))}
+          onClose={() => setSelecting(false)}
+        />
+      )}
       {filtering && (
         <CardFilterDialog
-          assignees={board.assignees}
+          board={board}
           filter={filter}
           onChange={setFilter}
           onClose={() => setFiltering(false)}
@@ -80,16 +120,16 @@ function OpenBoard({ board }: { board: BoardDetail }): ReactElement {
   );
 }
 
-export function BoardScreen({ route }: ScreenProps<'Board'>): ReactElement {
+export function BoardScreen({ route: { params } }: ScreenProps<'Board'>): ReactElement {
   return (
-    <LoadedScreen query={useBoard(route.params.id)}>
-      {(board) => <OpenBoard key={board.id} board={board} />}
+    <LoadedScreen query={useBoard(params.id)}>
+      {(board) => <OpenBoard key={board.id} board={board} params={params} />}
     </LoadedScreen>
   );
 }
 
 const styles = StyleSheet.create({
-  head: { paddingBottom: space.medium },
+  head: { paddingBottom: space.small },
   page: { flexGrow: 1 },
   tool: { flexGrow: 1, flexShrink: 1, flexBasis: 300 },
 });

@@ -5,11 +5,13 @@ import { useTranslation } from 'react-i18next';
 
 import { ListRow, PagedList, PersonRow, Section } from '@/components';
 import { LoadedScreen, StackScreen } from '@/components/screen';
+import { inOneLine } from '@/i18n/lines';
 import type { ScreenProps } from '@/navigation/routes';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 
 import { BoardDialog } from '../components/BoardDialog';
 import { ColumnSettings } from '../components/ColumnSettings';
+import { LabelSettings } from '../components/LabelSettings';
 import { OwnerSettings } from '../components/OwnerSettings';
 import { SharingSettings } from '../components/SharingSettings';
 import { useBoard, useBoardMembers } from '../hooks/boards';
@@ -21,11 +23,13 @@ function BoardSettings({ board }: { board: BoardDetail }): ReactElement {
   const members = useBoardMembers(board.id);
   const canChange = board.can.manage && board.can.work;
 
-  function whyTheySeeIt({ id, departmentName }: Member): string {
+  function whyTheySeeIt({ id, departmentId, departmentName }: Member): string {
     if (id === board.ownerId) return t('sharing.asOwner');
-    return board.memberIds.includes(id)
+    const works = board.memberIds.includes(id) || board.departmentIds.includes(departmentId ?? '');
+    const way = (works ? board : board.viewers).memberIds.includes(id)
       ? t('sharing.byName')
       : t('sharing.byDepartment', { name: departmentName ?? '' });
+    return inOneLine(way, !works && t('sharing.viewOnly'));
   }
 
   return (
@@ -43,6 +47,7 @@ function BoardSettings({ board }: { board: BoardDetail }): ReactElement {
             />
             <SharingSettings board={board} />
             {canChange && <ColumnSettings board={board} />}
+            {canChange && <LabelSettings board={board} />}
             {board.can.manage && <OwnerSettings board={board} />}
             <Section title={t('sharing.access')} />
           </>

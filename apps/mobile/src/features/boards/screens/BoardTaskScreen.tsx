@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Icon, Stack, Tappable, Text } from '@/components';
+import { Button, Icon, Stack, Tappable, Text } from '@/components';
 import { LoadedScreen } from '@/components/screen';
 import { ThreadScreen } from '@/features/threads';
 import type { ScreenProps } from '@/navigation/routes';
@@ -16,8 +16,10 @@ import { isTiled, TYPED_FIELDS, type Editing } from '../components/FieldEditor';
 import { LatestHistory } from '../components/History';
 import { TaskActions } from '../components/TaskActions';
 import { TaskFacts } from '../components/TaskFacts';
+import { TaskLabels } from '../components/TaskLabels';
 import { TaskText } from '../components/TaskText';
-import { useSetArchived } from '../hooks/archive';
+import { useRestoreTask } from '../hooks/archive';
+import { useEditTasks } from '../hooks/batch';
 import { useTask } from '../hooks/tasks';
 
 function BoardLink({ board: { id, name } }: Pick<Task, 'board'>): ReactElement {
@@ -37,9 +39,25 @@ function BoardLink({ board: { id, name } }: Pick<Task, 'board'>): ReactElement {
   );
 }
 
+function DoneButton({ task: { id, boardId, doneAt } }: { task: Task }): ReactElement {
+  const { t } = useTranslation('boards');
+  const editTasks = useEditTasks(boardId);
+  return (
+    <Button
+      compact
+      writes
+      kind={doneAt ? 'secondary' : 'main'}
+      icon={doneAt ? 'arrow-undo-outline' : 'checkmark'}
+      label={t(doneAt ? 'task.reopen' : 'task.finish')}
+      busy={editTasks.isPending}
+      onPress={() => editTasks.mutate({ taskIds: [id], done: !doneAt })}
+    />
+  );
+}
+
 function TaskBody({ task, edit }: { task: Task; edit?: string }): ReactElement {
   const navigation = useAppNavigation();
-  const setArchived = useSetArchived(task);
+  const restoreTask = useRestoreTask(task);
   // The open field is part of the URL, so that a reload comes back to what was being typed.
   const field = TYPED_FIELDS.find((name) => name === edit);
   const isFree = !field || isTiled(field);
@@ -52,11 +70,13 @@ function TaskBody({ task, edit }: { task: Task; edit?: string }): ReactElement {
   return (
     <>
       {task.board.archivedAt ? <ArchivedBanner of="board" /> : null}
-      {task.can.restore && <ArchivedBanner of="task" onRestore={() => setArchived.mutate(false)} />}
+      {task.can.restore && <ArchivedBanner of="task" onRestore={() => restoreTask.mutate()} />}
       <Stack gap="tiny">
         <BoardLink board={task.board} />
         <TaskText task={task} editing={editing} />
+        <TaskLabels task={task} />
       </Stack>
+      {task.can.edit && <DoneButton task={task} />}
       <TaskFacts task={task} editing={editing} />
       <Checklist task={task} />
       <LatestHistory taskId={task.id} />

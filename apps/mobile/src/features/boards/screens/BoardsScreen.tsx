@@ -22,7 +22,10 @@ export function BoardsScreen(): ReactElement {
   const { t } = useTranslation(['boards', 'common']);
   const navigation = useNavigation<NavigationProp<TabRoutes, 'Boards'>>();
   const { params } = useRoute<RouteProp<TabRoutes, 'Boards'>>();
-  const view = params?.view === 'tasks' ? 'tasks' : 'boards';
+  const given = params?.view === 'given';
+  const view = given || params?.view === 'tasks' ? 'tasks' : 'boards';
+  const showGiven = (isOn: boolean): void =>
+    navigation.setParams({ view: isOn ? 'given' : 'tasks' });
   return (
     <TabScreen title={t('common:tabs.Boards')}>
       <View style={[layout.readable, layout.gutter, styles.views]}>
@@ -32,7 +35,7 @@ export function BoardsScreen(): ReactElement {
           onChange={(chosen) => navigation.setParams({ view: chosen })}
         />
       </View>
-      {view === 'boards' ? <BoardList /> : <MyTasks />}
+      {view === 'boards' ? <BoardList /> : <MyTasks given={given} onShowGiven={showGiven} />}
     </TabScreen>
   );
 }

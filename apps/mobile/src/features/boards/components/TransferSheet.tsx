@@ -1,0 +1,76 @@
+import type { Board, SomePeople, Task, TransferPreview } from '@office/core/boards';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Banner, Button, Loaded, nameOf, Sheet, showSuccess, Text } from '@/components';
+
+import { useTransferPreview, useTransferTask } from '../hooks/tasks';
+
+function Consequences({ task, preview }: { task: Task; preview: TransferPreview }): ReactElement {
+  const { t } = useTranslation('boards');
+  const { gainSight, loseSight, losesOwner, lostLabels } = preview;
+  const named = ({ count, first }: SomePeople): { names: string } => ({
+    names: t('transfer.people', {
+      names: first.map(nameOf).join(', '),
+      count: count - first.length,
+    }),
+  });
+  const labelNames = lostLabels.map(({ name }) => name).join(', ');
+
+  return (
+    <>
+      {losesOwner && task.assignee && (
+        <Banner
+          icon="person-remove-outline"
+          message={t('transfer.losesOwner', { name: nameOf(task.assignee.member) })}
+        />
+      )}
+      {gainSight.count > 0 && (
+        <Banner tone="info" icon="eye-outline" message={t('transfer.gain', named(gainSight))} />
+      )}
+      {loseSight.count > 0 && (
+        <Banner tone="info" icon="eye-off-outline" message={t('transfer.lose', named(loseSight))} />
+      )}
+      {gainSight.count + loseSight.count === 0 && <Text>{t('transfer.samePeople')}</Text>}
+      {labelNames ? <Text>{t('transfer.lostLabels', { names: labelNames })}</Text> : null}
+    </>
+  );
+}
+
+interface TransferSheetProps {
+  task: Task;
+  target: Board;
+  onClose: () => void;
+}
+
+/** Says what moving a task to another board would do, and then does it. */
+export function TransferSheet({ task, target, onClose }: TransferSheetProps): ReactElement {
+  const { t } = useTranslation('boards');
+  const { id: boardId, name } = target;
+  const preview = useTransferPreview(task.id, boardId);
+  const transfer = useTransferTask(task.id);
+
+  function onSuccess(): void {
+    onClose();
+    showSuccess(t('move.done', { name }));
+  }
+
+  return (
+    <Sheet
+      title={t('transfer.question', { name })}
+      onClose={onClose}
+      footer={
+        <Button
+          writes
+          label={t('transfer.action')}
+          disabled={!preview.data}
+          busy={transfer.isPending}
+          onPress={() => transfer.mutate(boardId, { onSuccess })}
+        />
+      }
+    >
+      <Text>{t('transfer.hint')}</Text>
+      <Loaded query={preview}>{(data) => <Consequences task={task} preview={data} />}</Loaded>
+    </Sheet>
+  );
+}

@@ -1,0 +1,37 @@
+import type { BatchEdit, BatchResult } from '@office/core/boards';
+import { useMutation } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+
+import type { Mutation } from '@/api/queryClient';
+import { showSuccess } from '@/components';
+
+import { batchService } from '../services/boards';
+import { batchInWords } from '../wording';
+
+/** Changes some tasks of a board. Once the server has answered, a toast says so and offers Undo. */
+export function useEditTasks(boardId: string): Mutation<BatchEdit, BatchResult> {
+  const { t } = useTranslation('boards');
+  const params = { id: boardId };
+  const onTheBoard = {
+    scope: params,
+    meta: { changes: [{ kind: 'task' as const, parentId: boardId }] },
+  };
+  const undo = useMutation({
+    ...onTheBoard,
+    mutationFn: ({ changeId }: { changeId: string; count: number }) =>
+      batchService.undo({ params, body: { changeId } }),
+    onSuccess: (undone, made) =>
+      showSuccess(t('batch.undone', { count: made.count - undone.count })),
+  });
+  return useMutation({
+    ...onTheBoard,
+    mutationFn: (body) => batchService.edit({ params, body }),
+    onSuccess({ count, changeId }, edit) {
+      if (!changeId) return showSuccess(t('batch.idle'));
+      showSuccess(batchInWords(edit, count), {
+        label: t('undo'),
+        onPress: () => undo.mutate({ changeId, count }),
+      });
+    },
+  });
+}
