@@ -48,6 +48,7 @@ it.each([
   ['enter', '- \n«»one', '- \n- «»one'],
   ['enter', '```\n- one\n«»', '```\n- one\n«»'],
   ['enter', '-5 degrees\n«»', '-5 degrees\n«»'],
+  ['picture', 'One\n«»Next', `One\n\n![Plan](picture:${ID})\n\n«»Next`],
   ['picture', 'O«ne» line\nNext', `One line\n\n![Plan](picture:${ID})\n\n«»Next`],
 ])('%s turns %j into %j', (tool, before, after) => {
   const { text, start, end } = TOOLS[tool]({

@@ -129,10 +129,10 @@ function replaceWithBlock({ text, start, end }: Selected, block: string): Select
   return replace(gap, `${above && '\n\n'}${block}\n\n`, '');
 }
 
-/** Adds a block below the line where the selection ends. */
+/** Adds a block where the selection ends or, if that is within a line, below that line. */
 export function addBlock({ text, end }: Selected, block: string): Selected {
-  const lineEnd = `${text}\n`.indexOf('\n', Math.min(end, text.length));
-  return replaceWithBlock({ text, start: lineEnd, end: lineEnd }, block);
+  const place = `\n${text}`[end] === '\n' ? end : `${text}\n`.indexOf('\n', end);
+  return replaceWithBlock({ text, start: place, end: place }, block);
 }
 
 /** Several lines become a block of code; less stays within its line. */

@@ -1,5 +1,5 @@
 import { plainForm } from '@office/core/common';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
 
 import { Field, type BoundFieldProps } from './Field';
@@ -9,8 +9,6 @@ import { useBoundField } from './useBoundField';
 interface TextFieldProps<Values extends FieldValues> extends BoundFieldProps<Values>, TextBoxProps {
   /** The form holds a whole number, or null while the field is blank. */
   numeric?: boolean;
-  /** Stands between the label and the box, as a toolbar does. */
-  above?: ReactNode;
 }
 
 /** Anything else stays as it was typed, for the schema to refuse. */
@@ -25,7 +23,6 @@ export function TextField<Values extends FieldValues>({
   name,
   hint,
   numeric,
-  above,
   ...box
 }: TextFieldProps<Values>): ReactElement {
   const { field, fieldState } = useBoundField({ form, name, label: box.label });
@@ -33,7 +30,6 @@ export function TextField<Values extends FieldValues>({
 
   return (
     <Field label={box.label} hint={hint} error={fieldState.error?.message}>
-      {above}
       <TextBox
         ref={ref}
         value={String(value ?? '')}

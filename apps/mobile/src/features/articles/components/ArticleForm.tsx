@@ -38,6 +38,8 @@ export function ArticleForm({ stored, isGone }: ArticleFormProps): ReactElement 
   const status = stored?.status ?? 'draft';
   const isDraft = status === 'draft';
   const [openedAs] = useState(status);
+  const [hasStatusChanged, setStatusChanged] = useState(false);
+  if (status !== openedAs && !hasStatusChanged) setStatusChanged(true);
   const [savingAs, setSavingAs] = useState<ArticleStatus>();
   const editor = useArticleEditor(stored);
   const { form } = editor;
@@ -50,7 +52,7 @@ export function ArticleForm({ stored, isGone }: ArticleFormProps): ReactElement 
   const { errors } = useFormState({ control: form.control });
   const [chosenPane, setPane] = useState<(typeof PANES)[number]>('write');
   const pane = errors.title || errors.body ? 'write' : chosenPane;
-  const meanwhile = isGone ? 'gone' : status !== openedAs && status !== savingAs && status;
+  const meanwhile = isGone ? 'gone' : hasStatusChanged && status !== savingAs && status;
 
   async function saveByHand(as: ArticleStatus): Promise<void> {
     setSavingAs(as);

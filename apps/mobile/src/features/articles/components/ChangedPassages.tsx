@@ -1,7 +1,7 @@
 import type { Revision } from '@office/core/articles';
-import { compareTexts, type Passage } from '@office/core/comparison';
+import { compareTexts, type Passage, type Piece } from '@office/core/comparison';
 import { plainTextOf } from '@office/core/markdown';
-import { useMemo, type ReactElement } from 'react';
+import { Fragment, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, Text as Span, View } from 'react-native';
 
@@ -13,6 +13,11 @@ export interface ChangesProps extends Record<'before' | 'after', Pick<Revision, 
   plain?: boolean;
 }
 
+/** Without a gap, a removed 25 and the 30 in its place would read as 2530. */
+function runsOn(piece: Piece | undefined): boolean {
+  return piece?.kind === 'removed' && piece.text === piece.text.trimEnd();
+}
+
 function ChangedPassage({ passage }: { passage: Passage }): ReactElement {
   const { t } = useTranslation('articles');
   const spoken = passage.map(({ kind, text }) => t(`changes.${kind}`, { text })).join('');
@@ -20,9 +25,12 @@ function ChangedPassage({ passage }: { passage: Passage }): ReactElement {
     <View accessible role="group" aria-label={spoken} style={styles.passage}>
       <Text selectable variant="label" color="body">
         {passage.map(({ kind, text }, index) => (
-          <Span key={index} style={kind !== 'same' && styles[kind]}>
-            {index === passage.length - 1 ? text.trimEnd() : text}
-          </Span>
+          <Fragment key={index}>
+            {kind === 'added' && runsOn(passage[index - 1]) && ' '}
+            <Span style={kind !== 'same' && styles[kind]}>
+              {index === passage.length - 1 ? text.trimEnd() : text}
+            </Span>
+          </Fragment>
         ))}
       </Text>
     </View>
