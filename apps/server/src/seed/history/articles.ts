@@ -2,7 +2,13 @@ import type { Faker } from '@faker-js/faker';
 import { ArticleType } from '@office/core/articles';
 
 import { articleTextColumns } from '../../features/articles/computedColumns';
-import { articles, articleTags, articleTexts, tags } from '../../features/articles/tables';
+import {
+  articleRevisions,
+  articles,
+  articleTags,
+  articleTexts,
+  tags,
+} from '../../features/articles/tables';
 import { times, type Bulk } from './bulk';
 
 const BODY_LENGTH = 3000;
@@ -34,26 +40,41 @@ export async function addArticles(
     return {
       id: faker.string.uuid(),
       title,
+      authorId: someone(),
+      publishedAt: someTime(-7),
       ...articleTextColumns({ title, body: someBody(faker) }),
     };
   });
   await insert(
     articles,
-    pieces.map(({ id, title, article }) => ({
+    pieces.map(({ id, title, authorId, publishedAt, article }) => ({
       ...article,
       id,
       orgId,
       title,
-      authorId: someone(),
+      authorId,
       type: faker.helpers.arrayElement(ArticleType.options),
       status: 'published' as const,
       pinRank: 0,
-      publishedAt: someTime(-7),
+      revision: 1,
+      publishedAt,
     })),
   );
   await insert(
     articleTexts,
     pieces.map(({ id, texts }) => ({ ...texts, articleId: id })),
+  );
+  await insert(
+    articleRevisions,
+    pieces.map(({ id, title, authorId, publishedAt, texts }) => ({
+      articleId: id,
+      number: 1,
+      editorId: authorId,
+      title,
+      body: texts.body,
+      pictureIds: [],
+      createdAt: publishedAt,
+    })),
   );
   await insert(
     articleTags,

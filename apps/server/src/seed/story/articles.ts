@@ -39,6 +39,32 @@ Send receipts to [finance](mailto:finance@acme.example) by the **25th**, named l
 surname_date_amount.pdf
 \`\`\``;
 
+const HANDBOOK = `How we work together, in one place. If you only came for your holidays, see [time off](#time-off).
+
+## Hours
+
+We work 38 hours a week, and you choose when. Be reachable from 10:00 to 15:00, and keep the working hours on your profile true, so that colleagues can find a time with you.
+
+## Working from home
+
+Work from home on up to two days a week. Each team picks one day on which everyone comes in.
+
+### Abroad
+
+You may work from another country for four weeks a year. Tell Mara a month ahead, since tax and insurance depend on where you go.
+
+## Time off
+
+You have 28 days of holiday a year. Agree the dates with your lead, then mark them as away in your schedule. Up to five days carry over until the end of March.
+
+### When you are ill
+
+Tell your lead by 10:00, and stay at home. From the fourth day we need a doctor’s note. Days on which you are ill during a holiday are given back.
+
+## Equipment
+
+Your laptop is replaced every three years. Report a lost laptop, phone or badge at once, even at night: nobody has ever been in trouble for that.`;
+
 const PIECES: Piece[] = [
   {
     daysAgo: 60,
@@ -88,8 +114,50 @@ const PIECES: Piece[] = [
   },
 ];
 
+/** A policy that everyone confirmed, and that was then changed, so that they are asked again. */
+async function stageHandbook({ as, names, travelTo }: Stage): Promise<void> {
+  const readers = names.filter((name) => name !== 'Diego');
+  travelTo(-62);
+  const { id } = await as.Diego(articlesApi.create, {
+    body: {
+      status: 'published',
+      type: 'announcement',
+      title: 'Staff handbook',
+      tags: ['People'],
+      body: HANDBOOK,
+      mustRead: true,
+    },
+  });
+  const confirmation = { params: { id }, body: {} };
+  for (const name of readers) await as[name](articlesApi.confirm, confirmation);
+
+  travelTo(-6);
+  const body = HANDBOOK.replace('28 days', '30 days').replace(
+    'two days a week',
+    'three days a week',
+  );
+  await as.Diego(articlesApi.edit, { params: { id }, body: { body, askAgain: true } });
+  for (const name of readers.slice(4)) await as[name](articlesApi.confirm, confirmation);
+}
+
+async function stageLimitedArticle({ as, ids, travelTo }: Stage): Promise<void> {
+  travelTo(-8);
+  await as.Ada(articlesApi.create, {
+    body: {
+      status: 'published',
+      type: 'article',
+      title: 'How this year’s pay review runs',
+      tags: ['People'],
+      body: 'Leads send their proposals by the **15th**. We compare them across teams the week after, and nobody hears a figure before that.',
+      audience: { departmentIds: [ids.Management, ids.People], memberIds: [ids.Grace] },
+    },
+  });
+}
+
 export async function stageArticles(stage: Stage): Promise<void> {
   const { as, names, travelTo } = stage;
+  await stageHandbook(stage);
+  await stageLimitedArticle(stage);
   for (const { daysAgo, comments = [], ...fields } of PIECES) {
     travelTo(-daysAgo);
     const { id } = await as.Diego(articlesApi.create, { body: { ...fields, status: 'published' } });
