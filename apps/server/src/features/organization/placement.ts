@@ -3,6 +3,7 @@ import type { Assignment, Member, MemberDetail, MemberEdit } from '@office/core/
 
 import { isAnyOf } from '../../db/sql';
 import type { MemberContext } from '../../http/context';
+import { freshChanges, nextVersion } from '../../http/writes';
 import { closeStreams, publishEach } from '../live';
 import type { Subject } from '../subjects';
 import { requireAdministrator } from './administrators';
@@ -63,6 +64,10 @@ export async function assignMembers(
   await requireAdministrator(context);
   await logChanges(context, ...moves);
   const movedIds = moves.map(({ memberId }) => memberId);
+  await db
+    .update(members)
+    .set({ version: nextVersion(members) })
+    .where(isAnyOf(members.id, movedIds));
   publishEach(
     context,
     movedIds.map((id) => ({ audience: EVERYONE, change: { kind: 'member', id } })),
@@ -77,6 +82,7 @@ export async function editMember(
   edit: MemberEdit,
 ): Promise<MemberDetail> {
   const member = await getMember(context, id);
-  await assignMembers(context, subjects, { ...edit, memberIds: [member.id] });
+  requirePermission(context.caller, 'manage_org');
+  await assignMembers(context, subjects, { ...freshChanges(member, edit), memberIds: [member.id] });
   return getMember(context, id);
 }

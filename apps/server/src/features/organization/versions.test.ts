@@ -25,6 +25,11 @@ describe.each(
       (await admin.get('/me')).member.version,
       [{ title: 'First' }, { title: 'Second' }],
     ],
+    async 'a member’s place'({ admin, hire, roleId }) {
+      const path = `/members/${(await hire('Mo')).id}`;
+      const edits = ['Editor', 'Organizer'].map((role) => ({ roleId: roleId(role) }));
+      return [path, (await admin.get(path)).version, edits];
+    },
   }),
 )('an edit of %s', (_thing, prepare) => {
   it('is refused with a stale version, unless its values are stored already', async () => {
