@@ -2,6 +2,7 @@ import { DAY, HOUR, shiftInstant } from '@office/core/common';
 import { screen } from '@testing-library/react-native';
 
 import { fill, foundCompany, openApp, press, standIn } from '@/testing/app';
+import { layoutFaults } from '@/testing/layout';
 
 function inDays(days) {
   const startAt = shiftInstant(new Date().toISOString(), days * DAY);
@@ -83,4 +84,23 @@ it.each(['edit', 'copy'])('opens the %s form only for those who may use it', asy
   await openApp(ann, `${path}/${form}`);
 
   expect(await screen.findByText('For organizers only')).toBeOnTheScreen();
+});
+
+it('compares a title that a colleague changed too, and saves the one that is chosen', async () => {
+  const { admin, path } = await fullActivity();
+  await openApp(admin, `${path}/edit`);
+  await fill('Title', 'Pottery for beginners');
+  await admin.patch(`/${path}`, { title: 'Clay evening', capacity: 8 });
+
+  await press('Compare');
+  await screen.findByText('Clay evening');
+  expect(await layoutFaults()).toEqual([]);
+  await press('Your version', 'radio');
+  await press('Keep what I chose');
+
+  await screen.findByLabelText('Create activity');
+  expect(await admin.get(`/${path}`)).toMatchObject({
+    title: 'Pottery for beginners',
+    capacity: 8,
+  });
 });
