@@ -26,11 +26,11 @@ async function arrivedAfter(milliseconds, options?) {
   return mail.smtp.mails.length;
 }
 
-/** Keeps each message unanswered until the returned function is called. */
-function holdMessages(isHeld = (_message) => true) {
+/** Keeps each message that has a word unanswered until the returned function is called. */
+function holdMessages(word = '') {
   let release;
   const released = new Promise((resolve) => (release = resolve));
-  mail.smtp.accept = async (message) => isHeld(message) && released;
+  mail.smtp.accept = async ({ text }) => text.includes(word) && released;
   return release;
 }
 
@@ -48,7 +48,7 @@ describe('the queue', () => {
   });
 
   it('leaves a connection to sign-in, and sends one copy, while messages are slow', async () => {
-    const release = holdMessages(({ text }) => text.includes('person'));
+    const release = holdMessages('person');
     await queue(...crowd(3));
     const working = arrivedAfter(0);
     await expect.poll(() => mail.smtp.connections).toBe(2);

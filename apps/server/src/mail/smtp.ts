@@ -16,7 +16,8 @@ export interface SmtpSettings {
 /** Makes one attempt, on a connection of its own. A mail that is tried again keeps its `id`. */
 export type Transport = (mail: Mail, id: string) => Promise<MailFailure | undefined>;
 
-const CONNECT_MS = 8000;
+// It covers the greeting too, which some mail servers put off on purpose.
+const CONNECT_MS = 30_000;
 
 /** The name to greet with. The machine's own is often no domain, which Google's relay refuses. */
 function greetingName(publicUrl: string): string {

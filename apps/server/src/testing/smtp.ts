@@ -25,6 +25,10 @@ interface Message {
   greeting: string;
 }
 
+type Step<Input> = (input: Input) => Promise<unknown>;
+
+const pass: Step<unknown> = async () => undefined;
+
 interface SmtpOptions {
   login?: { username: string; password: string };
   /** With it, a login is taken only after STARTTLS. */
@@ -38,8 +42,9 @@ export async function startSmtp({ login, tls, maxClients }: SmtpOptions = {}) {
     mails: [] as Message[],
     connections: 0,
     mostConnections: 0,
-    admit: async (_address: string): Promise<unknown> => undefined,
-    accept: async (_message: Message): Promise<unknown> => undefined,
+    greet: pass as Step<void>,
+    admit: pass as Step<string>,
+    accept: pass as Step<Message>,
   };
   // A connection counts until its message is answered, since its closing is heard only later.
   const open = new Set<string>();
@@ -69,7 +74,7 @@ export async function startSmtp({ login, tls, maxClients }: SmtpOptions = {}) {
     onConnect({ id }, done) {
       open.add(id);
       count();
-      done();
+      void smtp.greet().then(() => done());
     },
     onClose: ({ id }) => open.delete(id) && count(),
     onAuth: ({ username, password }, _session, done) =>

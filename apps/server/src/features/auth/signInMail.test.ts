@@ -1,3 +1,5 @@
+import { setTimeout as pause } from 'node:timers/promises';
+
 import { proofInLink } from '@office/core/auth';
 import { MINUTE } from '@office/core/common';
 import { beforeEach, describe, expect, it, vi } from 'vitest';
@@ -81,8 +83,8 @@ describe('a colleague still signs in', () => {
     for (let round = 0; round < 12; round += 1) {
       await ask(email);
       const code = server.codeFor(email) === '000000' ? '000001' : '000000';
-      for (const _ of [1, 2])
-        await nobody.request('POST', '/auth/email-code/verify', { email, code });
+      const guess = () => nobody.request('POST', '/auth/email-code/verify', { email, code });
+      await Promise.all([guess(), guess()]);
     }
     const proof = { email, code: server.codeFor(email) };
     await expect(nobody.post('/auth/email-code/verify', proof)).rejects.toThrow('Use the link');
@@ -117,8 +119,9 @@ describe('a colleague still signs in', () => {
 describe('through a mail server', () => {
   const mail = mailForTests(server);
   beforeEach(() => {
-    const send = vi.spyOn(server.services.mailer, 'send').mockImplementation(mail.mailer().send);
-    return () => send.mockRestore();
+    vi.spyOn(server.services.log, 'error').mockReturnValue(undefined);
+    vi.spyOn(server.services.mailer, 'send').mockImplementation(mail.mailer().send);
+    return () => vi.restoreAllMocks();
   });
 
   async function accountOf(email) {
@@ -155,12 +158,16 @@ describe('through a mail server', () => {
     expect([(await ask(email)).status, (await ask(email)).status]).toEqual([200, 200]);
   });
 
-  it('a slow mail is said to be on its way, and is waited for', async () => {
-    const email = freshEmail();
-    mail.smtp.accept = () => new Promise((resolve) => setTimeout(resolve, 9000));
+  it('mail that is slow to be greeted or accepted is said to be on its way, and arrives', async () => {
+    const emails = [freshEmail(), freshEmail()].sort();
+    for (const step of ['greet', 'accept']) {
+      vi.spyOn(mail.smtp, step).mockImplementationOnce(() => pause(9000));
+    }
 
-    expect((await ask(email)).body).toEqual({ delivery: 'mail', delayed: true });
-    await server.services.mailer.send.mock.results[0].value;
-    expect(mail.recipients()).toEqual([email]);
+    for (const { body } of await Promise.all(emails.map(ask))) {
+      expect(body).toEqual({ delivery: 'mail', delayed: true });
+    }
+    await Promise.all(server.services.mailer.send.mock.results.map(({ value }) => value));
+    expect(mail.recipients()).toEqual(emails);
   });
 });
