@@ -1,7 +1,7 @@
 import { layoutOf } from '../apps/server/src/features/boards/testing/team';
 import { card, cardsIn, checkbox, inDays, test, tile, titlesIn } from './support/boards';
 import { expect, WIDE } from './support/fixtures';
-import { button, choose, expectAccessible, field, text } from './support/page';
+import { button, choose, expectAccessible, field, tab, text } from './support/page';
 
 const headings = (page) => page.getByRole('heading', { level: 2 });
 
@@ -71,6 +71,41 @@ test('several cards are assigned, dated and moved at once, with Undo', async ({ 
   await button(page, 'Undo').click();
   const changed = { columnId: board.toDo.id, assigneeId: team.sam.id, dueDate: inDays(7) };
   await expect.poll(stored).toMatchObject([changed, { assigneeId: null }, changed]);
+});
+
+test('a task of my own is added, repeated and finished wherever it shows', async ({
+  open,
+  team,
+}) => {
+  const { lead, sam } = team;
+  await sam.patch((await team.boardWith(['Approve'])).cards.Approve.path, { assigneeId: lead.id });
+  const dueDates = async () => (await sam.get('/tasks?done=false')).items.map((it) => it.dueDate);
+  const page = await open(sam, '/boards?view=tasks');
+
+  await button(page, 'New task').click();
+  await field(page, 'Title').fill('Water the plants');
+  await button(page, 'Today').click();
+  await expectAccessible(page);
+  await button(page, 'Add').click();
+  await text(page, 'Water the plants').click();
+  await tile(page, 'Due date').click();
+  await choose(page, 'Repeat', 'Every day');
+  await button(page, 'Save').click();
+  await button(page, 'Mark as done').click();
+  await expect.poll(dueDates).toEqual([inDays(1)]);
+  await button(page, 'Undo').click();
+  await expect.poll(dueDates).toEqual([inDays(0)]);
+
+  await page.goto('/');
+  await checkbox(page, 'Done: Water the plants').click();
+  await expect.poll(dueDates).toEqual([inDays(1)]);
+  await page.goto('/boards');
+  await tab(page, 'My tasks').click();
+  await checkbox(page, 'Done: Water the plants').click();
+  await expect.poll(dueDates).toEqual([inDays(2)]);
+  await checkbox(page, 'Given to others').click();
+  await expect(page.getByRole('button', { name: 'Approve' })).toContainText('Lea Lead');
+  await expectAccessible(page);
 });
 
 test('a plan is worked out in steps, copied, and a task moved to the copy', async ({

@@ -9,8 +9,10 @@ import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { useOnline } from '@/api/connection';
+import { DoneTick } from '@/features/boards/components/ticks';
 import { MembershipProvider, useMembershipIfAny } from '@/features/organization';
 import { PageNotifications } from '@/features/reminders';
+import { TaskTickSlot } from '@/features/schedule/components/TaskTickSlot';
 import { colors, layout, useIsWide } from '@/theme';
 
 import type { FeatureRoutes } from '@/navigation/routes';
@@ -64,7 +66,9 @@ export function Frame({ route, dispatch, children }: FrameProps): ReactElement {
             </TabBar>
           )}
           <View role="main" style={layout.fill}>
-            <CurrentTab value={tab}>{children}</CurrentTab>
+            <CurrentTab value={tab}>
+              <TaskTickSlot.Provider value={DoneTick}>{children}</TaskTickSlot.Provider>
+            </CurrentTab>
           </View>
         </View>
       </SafeAreaView>

@@ -6,6 +6,7 @@ export * from './due';
 export * from './groups';
 export * from './label';
 export * from './progress';
+export * from './repeats';
 export * from './report';
 export * from './step';
 export * from './task';

@@ -16,6 +16,7 @@ import {
   wholeNumber,
 } from '../common';
 import { Person } from '../organization';
+import { Repeat, RepeatEdit } from '../schedule';
 import { Assignee, BoardCard, BoardColumn, BoardOutline } from './board';
 import { Label, TASK_LABEL_LIMIT } from './label';
 import { Step } from './step';
@@ -33,6 +34,9 @@ export const Task = BoardCard.extend({
   ownProgress: z.int(),
   /** When it entered a done column; null while it is in any other. */
   doneAt: Instant.nullable(),
+  ...Repeat.shape,
+  /** The task that was made when this repeating one was finished. */
+  successorId: Id.nullable(),
   archivedAt: Instant.nullable(),
   updatedAt: Instant,
   version: Version,
@@ -77,6 +81,7 @@ const TaskFields = z.object({
   dueDate: PlainDate.nullish(),
   progress: wholeNumber(0, 100).optional(),
   labelIds: idList(TASK_LABEL_LIMIT).optional(),
+  ...RepeatEdit.shape,
 });
 
 export const NewTask = TaskFields.extend({ id: Id.optional() });
@@ -116,6 +121,7 @@ export const TaskChange = z.enum([
   'description',
   'assigneeId',
   'dueDate',
+  'repeat',
   'progress',
   'labelsAdded',
   'labelsRemoved',

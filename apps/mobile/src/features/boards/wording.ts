@@ -42,7 +42,12 @@ export function eventInWords({ actor, change, from, to, fromPerson, toPerson }: 
     from: valueInWords(change, from, fromPerson),
     to: valueInWords(change, to, toPerson),
   };
-  if (change !== 'description' && change !== 'assigneeId' && change !== 'dueDate') {
+  if (
+    change !== 'description' &&
+    change !== 'assigneeId' &&
+    change !== 'dueDate' &&
+    change !== 'repeat'
+  ) {
     return i18n.t(`boards:changes.${change}`, values);
   }
   const manner = from === null ? 'set' : to === null ? 'cleared' : 'changed';

@@ -48,6 +48,7 @@ export interface CalendarEvent extends DatedTiming {
   state?: 'unanswered' | 'maybe' | 'declined' | 'skipped' | 'done' | 'away';
   item?: ScheduleItem;
   occurrence?: PlainDate;
+  task?: ListedTask;
 }
 
 export function dated(timing: Timing): DatedTiming {
@@ -86,11 +87,12 @@ export function eventOfItem(
   };
 }
 
-export function eventsOfTask({ id, title, boardName, dueDate, done }: ListedTask): CalendarEvent[] {
+export function eventsOfTask(task: ListedTask): CalendarEvent[] {
+  const { id, title, boardName, dueDate, done } = task;
   if (!dueDate) return [];
   const day = dated({ ...wholeDays({ firstDate: dueDate, lastDate: dueDate }), allDay: true });
   const state = done ? 'done' : undefined;
-  return [{ key: id, kind: 'boardTask', id, title, place: boardName, state, ...day }];
+  return [{ key: id, kind: 'boardTask', id, title, place: boardName, state, task, ...day }];
 }
 
 /** One in which I hold a seat is on the calendar already, as an item. */

@@ -5,7 +5,7 @@ import {
   type BoardColumn,
   type BoardOutline,
 } from '@office/core/boards';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, isNotNull } from 'drizzle-orm';
 
 import { isAnyOf } from '../../db/sql';
 import type { MemberContext } from '../../http/context';
@@ -36,6 +36,15 @@ async function chosenCards(
     throw conflict('task_archived', message, { taskIds: message });
   }
   return cards.filter(({ archivedAt }) => !archivedAt);
+}
+
+async function assertNoneRepeats({ db }: MemberContext, taskIds: string[]): Promise<void> {
+  const [task] = await db
+    .select({ title: tasks.title })
+    .from(tasks)
+    .where(and(isAnyOf(tasks.id, taskIds), isNotNull(tasks.repeat)))
+    .limit(1);
+  if (task) throw invalid({ dueDate: `“${task.title}” repeats, so it needs a due date.` });
 }
 
 function firstColumn({ columns }: BoardOutline, done: boolean): BoardColumn {
@@ -95,6 +104,7 @@ export async function editBatch(
   assertLabels(board, edit.addLabelIds, 'addLabelIds');
   assertLabels(board, edit.removeLabelIds, 'removeLabelIds');
   await chosenAssignee(context, board, edit.assigneeId);
+  if (edit.dueDate === null) await assertNoneRepeats(context, edit.taskIds);
 
   const moved = new Map(
     (await moves(context, board, cards, edit)).map(({ before, after }) => [before, after]),

@@ -8,6 +8,7 @@ import { eventsOf, recordHistory } from './history';
 import { notifyOfChanges } from './notices';
 import { updateTasks, type CardChange, type StoredCard } from './storedCards';
 import { boardSubject, taskSubject } from './subject';
+import { makeSuccessors } from './successors';
 
 type Field = keyof StoredCard;
 
@@ -24,7 +25,7 @@ export function valuesOf(card: StoredCard, fields: Field[]): Partial<StoredCard>
 
 /**
  * Does all that follows from changes to a board's tasks, once they are stored: their history, the
- * board's counts, notices and the live event.
+ * board's counts, the live event, notices, and the next of a repeating task.
  */
 export async function followUp(
   context: MemberContext,
@@ -48,7 +49,10 @@ export async function followUp(
     [before, after].flatMap(({ assigneeId }) => assigneeId ?? []),
   );
   if (only) publishToMembers(context.db, ownerIds, { kind: 'myTask', id: only.after.id });
-  await notifyOfChanges(context, board, changes);
+  await Promise.all([
+    notifyOfChanges(context, board, changes),
+    makeSuccessors(context, board, changes),
+  ]);
 }
 
 /** Makes any number of changes in a fixed number of statements. Gives those that were not idle. */

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
-import type { BoardColumn, BoardCopy, BoardOutline } from '@office/core/boards';
+import type { BoardColumn, BoardCopy, BoardOutline, TaskRepeat } from '@office/core/boards';
 import { daysBetween, PlainDate, shiftDate } from '@office/core/common';
+import { repeatFrom } from '@office/core/schedule';
 import { and, eq, isNull } from 'drizzle-orm';
 import { generateNKeysBetween } from 'fractional-indexing';
 
@@ -22,14 +23,26 @@ interface Copied {
   labels: { id: string; sourceId: string }[];
 }
 
-/** How many days to add to each date, so that the earliest falls on `startDate`. */
-function shiftFor(dueDates: (PlainDate | null)[], startDate?: PlainDate | null): number {
-  const dates = dueDates.filter((date) => date !== null).sort();
-  const [first, last] = [dates.at(0), dates.at(-1)];
-  if (!startDate || !first || !last) return 0;
+interface Dates {
+  dueDate: PlainDate | null;
+  repeat: TaskRepeat | null;
+}
+
+function shifted({ dueDate, repeat }: Dates, days: number): Dates {
+  if (!dueDate || days === 0) return { dueDate, repeat };
+  const date = shiftDate(dueDate, days);
+  const repeatUntil = repeat?.repeatUntil ? shiftDate(repeat.repeatUntil, days) : null;
+  return { dueDate: date, repeat: repeat && { ...repeatFrom(repeat, date), repeatUntil } };
+}
+
+/** How many days to add to each date, so that the earliest due date falls on `startDate`. */
+function shiftFor(cards: Dates[], startDate?: PlainDate | null): number {
+  const [first] = cards.flatMap(({ dueDate }) => dueDate ?? []).sort();
+  if (!startDate || !first) return 0;
   const days = daysBetween(first, startDate);
-  if (!PlainDate.safeParse(shiftDate(last, days)).success) {
-    throw invalid({ startDate: 'Choose an earlier start: the last task would be due after 2999.' });
+  const dates = cards.flatMap(({ dueDate, repeat }) => [dueDate, repeat?.repeatUntil]);
+  if (dates.some((date) => date && !PlainDate.safeParse(shiftDate(date, days)).success)) {
+    throw invalid({ startDate: 'Choose a start that keeps every date within 1900 to 2999.' });
   }
   return days;
 }
@@ -54,6 +67,7 @@ async function copyCards(
       columnId: tasks.columnId,
       assigneeId: tasks.assigneeId,
       dueDate: tasks.dueDate,
+      repeat: tasks.repeat,
       labelIds: tasks.labelIds,
       stepCount: tasks.stepCount,
     })
@@ -63,8 +77,7 @@ async function copyCards(
     .where(and(cardsOn(source.id), isNull(tasks.successorId)))
     .orderBy(boardColumns.position, tasks.sortKey);
   const keys = generateNKeysBetween(null, null, cards.length);
-  const dueDates = cards.map(({ dueDate }) => dueDate);
-  const days = shiftFor(dueDates, startDate);
+  const days = shiftFor(cards, startDate);
 
   const copies = cards.map((card, index) => {
     const column = columnFor(copied, card.columnId);
@@ -75,7 +88,7 @@ async function copyCards(
       columnId: column.id,
       sortKey: keys[index],
       doneAt: doneAtIn(column, null, now),
-      dueDate: card.dueDate && shiftDate(card.dueDate, days),
+      ...shifted(card, days),
       labelIds: labels.map(({ id }) => id).sort(),
       creatorId: caller.memberId,
       assigneeId: card.assigneeId === caller.memberId ? caller.memberId : null,

@@ -1,5 +1,6 @@
 import type { Task, TaskEdit } from '@office/core/boards';
-import { fold, isEmpty } from '@office/core/common';
+import { fold, isEmpty, isSame } from '@office/core/common';
+import { repeatFrom } from '@office/core/schedule';
 import { eq } from 'drizzle-orm';
 
 import type { MemberContext } from '../../http/context';
@@ -13,6 +14,7 @@ import { assignerFor, chosenAssignee } from './members';
 import { moveTask } from './moveTask';
 import { assertLabels } from './outline';
 import { assertEditable } from './policy';
+import { chosenRepeat, storedRepeat } from './repeats';
 import { tasks } from './tables';
 import { lockForTransfer, transferTask } from './transferTask';
 
@@ -37,6 +39,10 @@ async function reviseTask(context: MemberContext, stored: Task, revision: Revisi
   }
   assertLabels(stored.board, labelIds, 'labelIds');
   await chosenAssignee(context, stored.board, assigneeId);
+  const rule = dueDate ? repeatFrom(stored, dueDate) : stored;
+  const repeat = storedRepeat(chosenRepeat(rule, revision, { ...stored, ...changes }.dueDate));
+  const former = storedRepeat(stored);
+  const isNewRule = !isSame(former, repeat);
 
   await db
     .update(tasks)
@@ -44,6 +50,7 @@ async function reviseTask(context: MemberContext, stored: Task, revision: Revisi
       ...(title !== undefined && { title, searchText: fold(title) }),
       ...(description !== undefined && { description, descriptionFormat: 'markdown' }),
       ...(assigneeId !== undefined && { assigneeId, assignerId: assignerFor(assigneeId, caller) }),
+      ...(isNewRule && { repeat }),
       dueDate,
       labelIds,
       ownProgress: progress,
@@ -53,6 +60,10 @@ async function reviseTask(context: MemberContext, stored: Task, revision: Revisi
     .where(eq(tasks.id, stored.id));
   const revised = await getTask(context, stored.id);
   recordHistory(context, textEvents(stored, revised));
+  if (isNewRule) {
+    const rules = { from: former?.repeatRule, to: repeat?.repeatRule };
+    recordHistory(context, [{ taskId: stored.id, change: 'repeat', ...rules }]);
+  }
   return revised;
 }
 
@@ -75,6 +86,8 @@ export async function editTask(
   assertEditable(before, context.caller);
   const moved = move && gap ? await moveTask(context, before, move, gap) : before;
   const after = await reviseTask(context, moved, revision);
-  if (after !== before) await followUp(context, before.board, [{ before, after }]);
-  return after;
+  if (after === before) return before;
+  await followUp(context, before.board, [{ before, after }]);
+  const mayHaveSuccessor = after.doneAt && after.repeatRule !== 'none';
+  return mayHaveSuccessor ? getTask(context, id) : after;
 }

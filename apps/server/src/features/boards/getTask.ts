@@ -1,4 +1,5 @@
 import type { Assignee, Step, Task } from '@office/core/boards';
+import { repeatOf } from '@office/core/schedule';
 import { and, eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 
 import { prepared, type Slots } from '../../db/prepared';
@@ -51,6 +52,8 @@ const selectTask = prepared((db, slots: Slots<Viewer & { id: string }>) =>
       descriptionFormat: tasks.descriptionFormat,
       ownProgress: tasks.ownProgress,
       doneAt: tasks.doneAt,
+      repeat: tasks.repeat,
+      successorId: tasks.successorId,
       updatedAt: tasks.updatedAt,
       version: tasks.version,
       position: subquery<number>(sql`
@@ -78,8 +81,12 @@ const lockItsBoard = prepared((db, { id }: Slots<{ id: string }>) =>
 );
 
 export async function getTask({ db, caller }: MemberContext, id: string): Promise<Task> {
-  const task = found(await selectTask(db, { ...caller, id }));
-  return { ...withKnownLabels(task, task.board), can: abilitiesOnTask(task, caller) };
+  const { repeat, ...task } = found(await selectTask(db, { ...caller, id }));
+  return {
+    ...withKnownLabels(task, task.board),
+    ...repeatOf(repeat ?? {}),
+    can: abilitiesOnTask(task, caller),
+  };
 }
 
 /** Takes the lock of the task's board, as `lockBoard` does. */

@@ -4,6 +4,7 @@ import {
   type DescriptionFormat,
   type LabelColor,
   type TaskChange,
+  type TaskRepeat,
 } from '@office/core/boards';
 import { sql } from 'drizzle-orm';
 import {
@@ -126,7 +127,7 @@ export const tasks = pgTable(
     assignerId: uuid(),
     dueDate: date(),
     /** Its repeat rule, counted from its due date. Null when it has none. */
-    repeat: jsonb(),
+    repeat: jsonb().$type<TaskRepeat>(),
     /** The task that finishing this one made. It stays set if that is deleted, so none follows. */
     successorId: uuid(),
     labelIds: uuid().array().notNull().default([]),

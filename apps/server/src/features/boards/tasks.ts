@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { progressOf, type BoardOutline, type NewTask, type Task } from '@office/core/boards';
 import { fold } from '@office/core/common';
+import { NO_REPEAT } from '@office/core/schedule';
 import { eq } from 'drizzle-orm';
 
 import type { MemberContext } from '../../http/context';
@@ -16,6 +17,7 @@ import { recordHistory } from './history';
 import { assignerFor, chosenAssignee } from './members';
 import { assertLabels, chosenColumn, lockBoard } from './outline';
 import { abilitiesOnTask, assertManageable, assertWorkable } from './policy';
+import { chosenRepeat, storedRepeat } from './repeats';
 import { taskSubject } from './subject';
 import { tasks } from './tables';
 
@@ -29,6 +31,7 @@ const UNSET = {
   stepCount: 0,
   doneStepCount: 0,
   commentCount: 0,
+  successorId: null,
   archivedAt: null,
   watching: true,
   version: 1,
@@ -49,6 +52,7 @@ async function draftTask(
   const task = {
     ...UNSET,
     ...fields,
+    ...chosenRepeat(NO_REPEAT, fields, fields.dueDate ?? null),
     id,
     board,
     boardId: board.id,
@@ -82,6 +86,7 @@ export async function createTask(
     ...task,
     sortKey: keyIn(gap),
     searchText: fold(title),
+    repeat: storedRepeat(task),
     assignerId: assignerFor(assigneeId, caller),
   });
   if (!isNew) return getTask(context, id);

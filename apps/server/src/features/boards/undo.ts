@@ -12,6 +12,7 @@ import { changeCards, fieldsChanged, valuesOf } from './changeCards';
 import { lockBoard, withKnownLabels } from './outline';
 import { assertWorkable } from './policy';
 import { selectCards, type CardChange, type StoredCard } from './storedCards';
+import { withdrawSuccessors } from './successors';
 import { boardUndos as undos, tasks } from './tables';
 
 /** By task id: the fields that a change altered, with their values on both sides of it. */
@@ -74,5 +75,6 @@ export async function undoBatch(
     return after ? [{ before, after }] : [];
   });
   const changes = await changeCards(context, board, await inFormerPlaces(context, wanted));
+  await withdrawSuccessors(context, board, changes);
   return { count: changes.length };
 }

@@ -28,6 +28,7 @@ interface Project {
 }
 
 const DISCUSSED = 'Redesign the checkout flow';
+const MONTHLY = 'Hand in travel expenses';
 
 const PROJECTS: Project[] = [
   {
@@ -167,6 +168,7 @@ export async function stageBoards(stage: Stage): Promise<void> {
           title,
           assigneeId: assignee && ids[assignee],
           dueDate: due === null ? null : day(due),
+          repeatRule: title === MONTHLY ? 'monthly' : 'none',
         },
       });
       travelTo(Math.min(due ?? 0, -3));

@@ -7,7 +7,6 @@ import { Chip, Row } from '@/components';
 import {
   FormDialog,
   InPlaceForm,
-  MomentField,
   TextField,
   useDiscardGuard,
   useEditor,
@@ -15,7 +14,6 @@ import {
 } from '@/components/form';
 
 import { useEditTask } from '../hooks/tasks';
-import { UsualDates } from './pickers';
 
 export const TYPED_FIELDS = ['title', 'description', 'dueDate', 'progress'] as const;
 export type TypedField = (typeof TYPED_FIELDS)[number];
@@ -33,15 +31,17 @@ export interface Editing {
   close: () => void;
 }
 
+/** A due date is edited together with its repeat rule, by `DueDateEditor`. */
+type LoneField = Exclude<TypedField, 'dueDate'>;
+
 const QUARTERS = [0, 25, 50, 75, 100];
 
-function Input({ form, name }: { form: CheckedForm<TaskEdit>; name: TypedField }): ReactElement {
+function Input({ form, name }: { form: CheckedForm<TaskEdit>; name: LoneField }): ReactElement {
   const { t } = useTranslation(['boards', 'common']);
   const field = { form, name, label: t(`task.${name}`) };
 
-  /** The usual values of a field are each saved by one tap. */
-  function save(value: string | number): Promise<void> {
-    form.setValue(name, value, { shouldDirty: true });
+  function saveProgress(percent: number): Promise<void> {
+    form.setValue('progress', percent, { shouldDirty: true });
     return form.submit();
   }
 
@@ -59,13 +59,6 @@ function Input({ form, name }: { form: CheckedForm<TaskEdit>; name: TypedField }
           autoFocus
         />
       );
-    case 'dueDate':
-      return (
-        <>
-          <MomentField {...field} mode="date" clearable />
-          <UsualDates onChoose={save} />
-        </>
-      );
     case 'progress':
       return (
         <>
@@ -76,7 +69,7 @@ function Input({ form, name }: { form: CheckedForm<TaskEdit>; name: TypedField }
                 key={percent}
                 writes
                 label={t('common:percent', { percent })}
-                onPress={() => save(percent)}
+                onPress={() => saveProgress(percent)}
               />
             ))}
           </Row>
@@ -87,7 +80,7 @@ function Input({ form, name }: { form: CheckedForm<TaskEdit>; name: TypedField }
 
 interface FieldEditorProps {
   task: Task;
-  name: TypedField;
+  name: LoneField;
   onClose: () => void;
 }
 

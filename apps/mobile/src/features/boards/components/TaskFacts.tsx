@@ -5,12 +5,15 @@ import { useTranslation } from 'react-i18next';
 import { useOnline } from '@/api/connection';
 import { FactTile, FactTiles, nameOf } from '@/components';
 import { useQuickEdit } from '@/components/form';
+import { describeRepeat } from '@/features/schedule';
 import { formatDay } from '@/i18n/dates';
+import { inOneLine } from '@/i18n/lines';
 import { tones } from '@/theme';
 
 import { useEditTask } from '../hooks/tasks';
 import { useToday } from '../hooks/today';
-import { FieldEditor, isTiled, type Editing } from './FieldEditor';
+import { DueDateEditor } from './DueDateEditor';
+import { FieldEditor, type Editing } from './FieldEditor';
 import { lookOf } from './marks';
 import { ColumnSheet, OwnerSheet } from './pickers';
 
@@ -29,6 +32,7 @@ export function TaskFacts({ task, editing }: { task: Task; editing: Editing }): 
   const state = { ...task, done: task.doneAt !== null };
   const urgency = urgencyOf(state, useToday().date);
   const column = task.board.columns.find(({ id }) => id === task.columnId);
+  const repeats = task.repeatRule !== 'none' && !task.successorId;
   const sheet = { board: task.board, onClose: () => setPicking(undefined) };
 
   return (
@@ -51,7 +55,10 @@ export function TaskFacts({ task, editing }: { task: Task; editing: Editing }): 
         <FactTile
           label={t('task.dueDate')}
           value={task.dueDate ? formatDay(task.dueDate) : t('due.undated')}
-          detail={urgency === 'none' ? undefined : t(`due.${urgency}`)}
+          detail={inOneLine(
+            urgency !== 'none' && t(`due.${urgency}`),
+            repeats && task.dueDate && describeRepeat(task, task.dueDate),
+          )}
           color={URGENCY_COLORS[urgency]}
           onEdit={ifFree(() => editing.open?.('dueDate'))}
         />
@@ -61,8 +68,9 @@ export function TaskFacts({ task, editing }: { task: Task; editing: Editing }): 
           onEdit={state.done ? undefined : ifFree(() => editing.open?.('progress'))}
         />
       </FactTiles>
-      {isTiled(editing.field) && (
-        <FieldEditor task={task} name={editing.field} onClose={editing.close} />
+      {editing.field === 'dueDate' && <DueDateEditor task={task} onClose={editing.close} />}
+      {editing.field === 'progress' && (
+        <FieldEditor task={task} name="progress" onClose={editing.close} />
       )}
       {picking === 'column' && (
         <ColumnSheet

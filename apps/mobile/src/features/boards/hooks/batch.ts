@@ -7,6 +7,7 @@ import { showSuccess } from '@/components';
 
 import { batchService } from '../services/boards';
 import { batchInWords } from '../wording';
+import { taskChanges } from './tasks';
 
 /** Changes some tasks of a board. Once the server has answered, a toast says so and offers Undo. */
 export function useEditTasks(boardId: string): Mutation<BatchEdit, BatchResult> {
@@ -14,7 +15,7 @@ export function useEditTasks(boardId: string): Mutation<BatchEdit, BatchResult> 
   const params = { id: boardId };
   const onTheBoard = {
     scope: params,
-    meta: { changes: [{ kind: 'task' as const, parentId: boardId }] },
+    meta: { changes: taskChanges(boardId) },
   };
   const undo = useMutation({
     ...onTheBoard,

@@ -21,6 +21,11 @@ export const taskKey = (id: string): string[] => ['tasks', 'task', id];
 // A change to a column or to the sharing alters tasks, and is told as a change to their board.
 const changesTo = (id: string): ChangePattern[] => [{ kind: 'task', id }, 'board', PEOPLE_SHOWN];
 
+/** What a write to some of a board's tasks changes. They may be mine, and so on my calendar. */
+export function taskChanges(boardId?: string): ChangePattern[] {
+  return [{ kind: 'task', parentId: boardId }, 'myTask'];
+}
+
 export function useMyTasks(q: string, given: boolean): PagedQuery<ListedTask> {
   return usePagedList({
     key: ['tasks', given ? 'given' : 'mine'],
@@ -53,7 +58,7 @@ export function useHistory(id: string): PagedQuery<TaskEvent> {
 export function useAddTask(): Mutation<NewTask & { boardId: string }, Task> {
   return useMutation({
     mutationFn: ({ boardId, ...body }) => tasksService.create({ params: { id: boardId }, body }),
-    meta: { changes: ['task'] },
+    meta: { changes: taskChanges() },
   });
 }
 
@@ -63,7 +68,7 @@ export function useEditTask(boardId?: string): Mutation<TaskEdit & { id: string 
     // One after the other, since a move may name a card that the move before it put there.
     scope: boardId ? { id: boardId } : undefined,
     onSuccess: (task) => void queryClient.setQueryData(taskKey(task.id), task),
-    meta: { changes: [{ kind: 'task', parentId: boardId }] },
+    meta: { changes: taskChanges(boardId) },
   });
 }
 
@@ -77,7 +82,7 @@ export function useTransferPreview(id: string, boardId: string): UseQueryResult<
 }
 
 export function useTransferTask(id: string): Mutation<string, Task> {
-  return useSave(taskKey, [{ kind: 'task', id }], (boardId) =>
+  return useSave(taskKey, taskChanges(), (boardId) =>
     tasksService.edit({ params: { id }, body: { boardId } }),
   );
 }
@@ -91,6 +96,6 @@ export function useSetWatching(id: string): Mutation<boolean, Task> {
 export function useDeleteTask({ id, boardId }: Task): Mutation {
   return useMutation({
     mutationFn: () => tasksService.remove({ params: { id } }),
-    meta: { changes: [{ kind: 'task', id, parentId: boardId }] },
+    meta: { changes: taskChanges(boardId) },
   });
 }

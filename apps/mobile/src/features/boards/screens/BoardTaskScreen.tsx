@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Button, Icon, Stack, Tappable, Text } from '@/components';
+import { Button, Icon, Row, Stack, Tappable, Text } from '@/components';
 import { LoadedScreen } from '@/components/screen';
 import { ThreadScreen } from '@/features/threads';
 import type { ScreenProps } from '@/navigation/routes';
@@ -39,19 +39,32 @@ function BoardLink({ board: { id, name } }: Pick<Task, 'board'>): ReactElement {
   );
 }
 
-function DoneButton({ task: { id, boardId, doneAt } }: { task: Task }): ReactElement {
+function Finishing({ task }: { task: Task }): ReactElement {
   const { t } = useTranslation('boards');
+  const navigation = useAppNavigation();
+  const { id, boardId, doneAt, successorId } = task;
   const editTasks = useEditTasks(boardId);
   return (
-    <Button
-      compact
-      writes
-      kind={doneAt ? 'secondary' : 'main'}
-      icon={doneAt ? 'arrow-undo-outline' : 'checkmark'}
-      label={t(doneAt ? 'task.reopen' : 'task.finish')}
-      busy={editTasks.isPending}
-      onPress={() => editTasks.mutate({ taskIds: [id], done: !doneAt })}
-    />
+    <Row wrap gap="medium">
+      <Button
+        compact
+        writes
+        kind={doneAt ? 'secondary' : 'main'}
+        icon={doneAt ? 'arrow-undo-outline' : 'checkmark'}
+        label={t(doneAt ? 'task.reopen' : 'task.finish')}
+        busy={editTasks.isPending}
+        onPress={() => editTasks.mutate({ taskIds: [id], done: !doneAt })}
+      />
+      {successorId ? (
+        <Button
+          compact
+          kind="quiet"
+          icon="repeat"
+          label={t('task.openNext')}
+          onPress={() => navigation.push('Task', { id: successorId })}
+        />
+      ) : null}
+    </Row>
   );
 }
 
@@ -76,7 +89,7 @@ function TaskBody({ task, edit }: { task: Task; edit?: string }): ReactElement {
         <TaskText task={task} editing={editing} />
         <TaskLabels task={task} />
       </Stack>
-      {task.can.edit && <DoneButton task={task} />}
+      {task.can.edit && <Finishing task={task} />}
       <TaskFacts task={task} editing={editing} />
       <Checklist task={task} />
       <LatestHistory taskId={task.id} />

@@ -5,13 +5,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Card, Fact, Text } from '@/components';
-import { colors, space } from '@/theme';
+import { colors, size, space } from '@/theme';
 
 import { isDimmed, type CalendarEvent } from '../calendarEvents';
 import { useOpenEvent } from '../hooks/calendarEvents';
 import { describeRule } from '../repeatWording';
 import { describeInvitees } from '../wording';
 import { EventPills } from './EventPills';
+import { TaskTickSlot } from './TaskTickSlot';
 
 interface EventCardProps {
   event: CalendarEvent;
@@ -22,35 +23,48 @@ interface EventCardProps {
 export function EventCard({ event, now, when }: EventCardProps): ReactElement {
   const { t } = useTranslation('schedule');
   const open = useOpenEvent();
-  const { item, place } = event;
+  const { item, task, place } = event;
   const dimmed = isDimmed(event);
-  const isTask = event.kind === 'boardTask';
 
   return (
-    <Card onPress={() => open(event)} style={dimmed && styles.dimmed}>
-      {isTask && <Text variant="overline">{place}</Text>}
-      <Text
-        variant="cardTitle"
-        color={dimmed ? 'muted' : 'accentText'}
-        style={dimmed && styles.struck}
+    <View>
+      <Card
+        onPress={() => open(event)}
+        style={[dimmed && styles.dimmed, task && styles.besideTick]}
       >
-        {event.title}
-      </Text>
-      {!isTask && (
-        <View style={styles.facts}>
-          <Fact icon="time-outline" color={dimmed ? 'muted' : 'text'} text={when} />
-          {place ? <Fact icon="location-outline" text={place} /> : null}
-          {item && isMeeting(item) && <Fact icon="people-outline" text={describeInvitees(item)} />}
-          {item && item.repeatRule !== 'none' && <Fact icon="repeat" text={describeRule(item)} />}
+        {task && <Text variant="overline">{place}</Text>}
+        <Text
+          variant="cardTitle"
+          color={dimmed ? 'muted' : 'accentText'}
+          style={dimmed && styles.struck}
+        >
+          {event.title}
+        </Text>
+        {!task && (
+          <View style={styles.facts}>
+            <Fact icon="time-outline" color={dimmed ? 'muted' : 'text'} text={when} />
+            {place ? <Fact icon="location-outline" text={place} /> : null}
+            {item && isMeeting(item) && (
+              <Fact icon="people-outline" text={describeInvitees(item)} />
+            )}
+            {item && item.repeatRule !== 'none' && <Fact icon="repeat" text={describeRule(item)} />}
+          </View>
+        )}
+        <EventPills event={event} now={now} />
+      </Card>
+      {task && (
+        <View style={styles.tick}>
+          <TaskTickSlot.View task={task} />
         </View>
       )}
-      <EventPills event={event} now={now} />
-    </Card>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   dimmed: { backgroundColor: colors.bar },
+  besideTick: { paddingRight: size.touch + space.small },
+  tick: { position: 'absolute', top: space.tiny, right: space.tiny },
   struck: { textDecorationLine: 'line-through' },
   facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.medium, rowGap: space.tiny },
 });

@@ -1,11 +1,8 @@
 import type { PlainDate } from '@office/core/common';
 import { useNavigation, type NavigationProp } from '@react-navigation/native';
-import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
 
-import { onSessionEnd } from '@/api/session';
+import { createRemembered } from '@/hooks/remembered';
 import type { TabRoutes } from '@/navigation/routes';
-import { storageArea } from '@/platform/storage';
 
 import type { EventKind } from '../calendarEvents';
 
@@ -35,19 +32,7 @@ const FIRST_CHOICES: CalendarChoices = {
   team: { view: 'day', rows: 'department', memberIds: [] },
 };
 
-const stored = storageArea('schedule');
-
-/** Remembered on this device. */
-export const useCalendarChoices = create(
-  persist(() => FIRST_CHOICES, {
-    name: 'choices',
-    storage: createJSONStorage(() => ({
-      getItem: (key) => stored.read(key),
-      setItem: (key, text) => stored.write(key, text),
-      removeItem: (key) => stored.remove(key),
-    })),
-  }),
-);
+export const useCalendarChoices = createRemembered('schedule', FIRST_CHOICES);
 
 /** The chosen date lives in the URL. Without one it is today, whichever day that becomes. */
 export function useShowDate(): (date?: PlainDate) => void {
@@ -71,8 +56,3 @@ export function showAgenda(showsAgenda = true): void {
 export function chooseForTeam(choices: Partial<TeamChoices>): void {
   useCalendarChoices.setState(({ team }) => ({ team: { ...team, ...choices } }));
 }
-
-onSessionEnd(() => {
-  useCalendarChoices.setState(useCalendarChoices.getInitialState());
-  useCalendarChoices.persist.clearStorage();
-});
