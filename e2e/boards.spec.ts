@@ -68,10 +68,14 @@ test('a task is edited in place, and its history tells of it in plain words', as
   await expectAccessible(page);
   await page.getByRole('radio', { name: 'Sam Sales' }).click();
   await tile(page, 'Due date').click();
+  // Midnight may pass meanwhile.
+  const inAWeek = new RegExp(
+    `${inDays(7)}|${shiftDate(new Date(Date.now() + 60_000).toISOString(), 7)}`,
+  );
   await button(page, 'In a week').click();
   await expect
     .poll(async () => (await team.lead.get(board.cards.Plan.path)).dueDate)
-    .toBe(inDays(7));
+    .toEqual(expect.stringMatching(inAWeek));
   await tile(page, 'Due date').click();
   await button(page, 'Clear Due date').click();
   await button(page, 'Save').click();

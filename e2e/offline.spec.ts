@@ -9,8 +9,8 @@ import { button, expectAccessible, field, tab, text } from './support/page';
 const REVIEW = {
   title: 'Budget review',
   description: 'Bring the figures',
-  startAt: '2031-03-04T09:00:00.000Z',
-  endAt: '2031-03-04T10:00:00.000Z',
+  startAt: '2091-03-04T09:00:00.000Z',
+  endAt: '2091-03-04T10:00:00.000Z',
   timeZone: 'UTC',
 };
 
