@@ -8,7 +8,7 @@ import { and, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
  * A trigram index would not do: it knows nothing of a word under three characters, which most
  * Chinese words are, and for a common word it reads every match before it can sort them.
  *
- * Signatures are stored, so a change to the hashing needs a migration that makes them anew.
+ * Signatures are stored, so a change to the hashing needs a new version in `rebuilds.ts`.
  */
 const ADDRESS_BITS = 13;
 // One kilobyte, which leaves an article's row small enough to be stored in one piece.
