@@ -3,8 +3,7 @@
 logs=$(mktemp -d)
 touch "$logs/results"
 trap 'wait; rm -r "$logs"' EXIT
-# Most steps keep more than one core busy.
-at_once=$(($(nproc) > 3 ? 3 : 2))
+at_once=$(nproc)
 
 # Runs a command and waits for it.
 step() {
