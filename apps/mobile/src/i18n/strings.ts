@@ -24,6 +24,7 @@ export const strings = {
   dateOf: '{{what}} date',
   timeOf: '{{what}} time',
   myProfile: 'My profile',
+  choices: { numbered: 'Choice {{number}}', add: 'Add a choice' },
   choose: 'Choose',
   loading: 'Loading',
   formerMember: 'Former member',

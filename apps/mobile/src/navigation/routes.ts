@@ -25,10 +25,11 @@ export type BoardRoutes = {
 
 export type ActivityRoutes = {
   NewActivity: undefined;
-  Activity: { id: string };
+  Activity: { id: string; entry?: string };
   EditActivity: { id: string };
   CopyActivity: { id: string };
   ActivityParticipants: { id: string };
+  ActivityCheckIn: { id: string };
   ActivityFeedback: { id: string };
 };
 

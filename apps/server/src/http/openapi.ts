@@ -34,7 +34,7 @@ function operationOf(endpoint: Endpoint): object {
     summary,
     security: access === 'public' ? [] : [{ session: [] }],
     parameters: parametersOf(endpoint),
-    requestBody: body && { required: true, content: contentOf(body) },
+    requestBody: body && { required: !body.safeParse({}).success, content: contentOf(body) },
     responses: {
       [reply ? 200 : 204]: {
         description: 'Success',

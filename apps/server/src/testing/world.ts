@@ -81,6 +81,7 @@ export async function buildWorld(server) {
   await make('privateComment', `/tasks/${ids.privateTask}/comments`, { text: 'Own' });
 
   await make('activity', '/activities', { title: 'Coming', ...hour(72) });
+  await make('activityComment', `/activities/${ids.activity}/comments`, { text: 'Comment' });
   await make('pastActivity', '/activities', { title: 'Past', ...hour(1) });
   for (const id of [ids.activity, ids.pastActivity]) {
     await colleagues.member.post(`/activities/${id}/signup`);

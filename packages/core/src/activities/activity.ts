@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { Audience, ChosenAudience } from '../audiences';
 import {
   clearableText,
   DESCRIPTION_LIMIT,
@@ -15,6 +16,7 @@ import {
 import { Person } from '../organization';
 import { LOCATION_LIMIT } from '../schedule';
 import { Feedback, Rating } from './feedback';
+import { Answers, NewQuestion, Question, QUESTION_LIMIT } from './questions';
 import { ActivityStatus, Standing } from './state';
 import { activityTimingErrors } from './timing';
 
@@ -42,6 +44,7 @@ export const Activity = z.object({
   orgId: Id,
   organizerId: Id,
   organizer: Person,
+  audience: Audience,
   title: z.string(),
   /** The start of the description. */
   excerpt: z.string(),
@@ -71,9 +74,19 @@ export const ActivityDetail = Activity.extend({
   cancelReason: z.string().nullable(),
   templates: z.array(Template),
   myTasks: z.array(ActivityTask),
+  questions: z.array(Question),
+  /** Null unless the caller has signed up, or has answered since being enrolled. */
+  myAnswers: Answers.nullable(),
+  /** Only for those who may read its participants. */
+  checkedInCount: z.int().nullable(),
   waitingCount: z.int(),
-  /** `review` is reading its participants and feedback. */
-  can: z.object({ edit: z.boolean(), review: z.boolean(), copy: z.boolean() }),
+  /** `review` is reading its feedback and the participants' answers. */
+  can: z.object({
+    edit: z.boolean(),
+    seeParticipants: z.boolean(),
+    review: z.boolean(),
+    copy: z.boolean(),
+  }),
 });
 export type ActivityDetail = z.infer<typeof ActivityDetail>;
 
@@ -84,14 +97,17 @@ export const Signup = z.object({
   departmentName: z.string().nullable(),
   waitingPlace: z.int().nullable(),
   tasksDone: z.int(),
+  /** Null if they have given none yet, or the caller may not read them. */
+  answers: Answers.nullable(),
+  checkedIn: z.boolean(),
   /** Rises in the order in which people signed up. */
   turn: z.int(),
   createdAt: Instant,
 });
 export type Signup = z.infer<typeof Signup>;
 
-function hasNoRepeatedId(templates: NewTemplate[]): boolean {
-  const ids = templates.flatMap(({ id }) => id ?? []);
+function hasNoRepeatedId(things: { id?: string }[]): boolean {
+  const ids = things.flatMap(({ id }) => id ?? []);
   return new Set(ids).size === ids.length;
 }
 
@@ -109,6 +125,12 @@ const ActivityFields = z.object({
   timeZone: TimeZone.optional(),
   signupDeadline: Instant.nullish(),
   capacity: wholeNumber(1, CAPACITY_LIMIT).nullish(),
+  audience: ChosenAudience.optional(),
+  questions: z
+    .array(NewQuestion, 'Give a list of questions.')
+    .max(QUESTION_LIMIT, `An activity may ask at most ${QUESTION_LIMIT} questions.`)
+    .refine(hasNoRepeatedId, 'Give each question an id of its own.')
+    .optional(),
   templates: z
     .array(NewTemplate, 'Give a list of tasks.')
     .max(TEMPLATE_LIMIT, `An activity may have at most ${TEMPLATE_LIMIT} tasks.`)
@@ -126,6 +148,8 @@ export const Cancellation = z.object({ cancelReason: text(1, CANCEL_REASON_LIMIT
 export const ActivityEdit = ActivityFields.extend({
   ...Cancellation.shape,
   status: ActivityStatus.exclude(['ended'], 'Choose open, closed or cancelled.'),
+  /** Refuses, with 409 `has_answers`, a change to the questions that would erase any answer. */
+  keepAnswers: z.boolean(),
   version: Version,
 }).partial();
 export type ActivityEdit = z.infer<typeof ActivityEdit>;

@@ -1,9 +1,22 @@
 import { z } from 'zod';
 
-import { Instant, PageQuery, pageOf, SearchText, type Endpoint } from '../common';
+import { AudienceFilter } from '../audiences';
+import { Id, idList, Instant, pageOf, PageQuery, SearchText, type Endpoint } from '../common';
+import { Entry, entryText, type ThreadKind } from '../threads';
 import { Activity, ActivityDetail, ActivityEdit, NewActivity, Signup } from './activity';
 import { Feedback, FeedbackReport, NewFeedback } from './feedback';
+import { AnswerTotal, SignupAnswers } from './questions';
 import { Standing } from './state';
+
+export const ENROLMENT_LIMIT = 500;
+
+export const activityThread: ThreadKind = {
+  subjectKind: 'activity',
+  entryKind: 'comment',
+  listPath: '/activities/:id/comments',
+  entryPath: '/activity-comments/:id',
+  limit: 1000,
+};
 
 /** `unrated` holds those that ended lately and still lack the caller's feedback. */
 export const ActivityView = z.enum(
@@ -13,6 +26,7 @@ export const ActivityView = z.enum(
 export type ActivityView = z.infer<typeof ActivityView>;
 
 export const ActivityQuery = PageQuery.extend({
+  ...AudienceFilter.shape,
   view: ActivityView.default('all'),
   q: SearchText.optional(),
   /** Keeps those that end after it. */
@@ -27,6 +41,19 @@ export const SignupQuery = PageQuery.extend({
   q: SearchText.optional(),
 });
 export type SignupQuery = z.infer<typeof SignupQuery>;
+
+export const Enrolment = z.object({
+  memberIds: idList(ENROLMENT_LIMIT).refine((ids) => ids.length > 0, 'Choose at least one person.'),
+});
+export type Enrolment = z.infer<typeof Enrolment>;
+
+export const NewUpdate = z.object({
+  id: Id.optional(),
+  text: entryText(activityThread.limit),
+  /** Only those who have tasks left to do are told. */
+  onlyUnprepared: z.boolean().optional(),
+});
+export type NewUpdate = z.infer<typeof NewUpdate>;
 
 export const activitiesApi = {
   list: {
@@ -60,6 +87,7 @@ export const activitiesApi = {
     method: 'post',
     path: '/activities/:id/signup',
     summary: 'Take a seat (409 full or closed)',
+    body: SignupAnswers,
     reply: ActivityDetail,
   },
   cancelSignup: {
@@ -72,6 +100,7 @@ export const activitiesApi = {
     method: 'post',
     path: '/activities/:id/waiting-list',
     summary: 'Wait for a seat, or take one if one is free',
+    body: SignupAnswers,
     reply: ActivityDetail,
   },
   participants: {
@@ -80,6 +109,39 @@ export const activitiesApi = {
     summary: 'List who holds a seat, or who waits',
     query: SignupQuery,
     reply: pageOf(Signup),
+  },
+  answer: {
+    method: 'put',
+    path: '/activities/:id/answers',
+    summary: 'Give or replace my answers to its questions',
+    body: SignupAnswers,
+    reply: ActivityDetail,
+  },
+  answerTotals: {
+    method: 'get',
+    path: '/activities/:id/answers',
+    summary: 'Count the answers of those who hold a seat',
+    reply: pageOf(AnswerTotal),
+  },
+  enrol: {
+    method: 'post',
+    path: '/activities/:id/participants',
+    summary: 'Give seats to all of these members, or to none (409 full)',
+    body: Enrolment,
+    reply: ActivityDetail,
+  },
+  checkIn: {
+    method: 'put',
+    path: '/activities/:id/participants/:memberId/check-in',
+    summary: 'Record that a participant came, or take that back',
+    body: z.object({ checkedIn: z.boolean().default(true) }),
+  },
+  postUpdate: {
+    method: 'post',
+    path: '/activities/:id/updates',
+    summary: 'Add a comment of which the participants are told',
+    body: NewUpdate,
+    reply: Entry,
   },
   removeParticipant: {
     method: 'delete',

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import type { Instant } from '../common';
+import { hasOpenQuestions, type Answers, type Question } from './questions';
 
 export const ActivityStatus = z.enum(['open', 'closed', 'ended', 'cancelled']);
 export type ActivityStatus = z.infer<typeof ActivityStatus>;
@@ -47,4 +48,18 @@ export function seatsLeft({ capacity, signupCount }: ActivityFacts): number | nu
 export function signupState(activity: ActivityFacts, now: Instant): 'open' | 'full' | 'closed' {
   if (activity.status !== 'open' || now >= activity.signupDeadline) return 'closed';
   return seatsLeft(activity) === 0 ? 'full' : 'open';
+}
+
+/** Answers can be changed until the deadline. Open questions can be answered until the end. */
+export function mayAnswer(
+  activity: ActivityFacts & {
+    standing: Standing | null;
+    questions: Question[];
+    myAnswers: Answers | null;
+  },
+  now: Instant,
+): boolean {
+  const { standing, questions, myAnswers, signupDeadline } = activity;
+  if (standing === null || isOver(activity, now)) return false;
+  return now < signupDeadline || hasOpenQuestions(questions, myAnswers);
 }

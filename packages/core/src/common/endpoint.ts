@@ -29,10 +29,13 @@ type Params<E extends Endpoint> = [ParamNames<E['path']>] extends [never]
   ? unknown
   : { params: Record<ParamNames<E['path']>, string> };
 
+/** A body that needs no field can be left out. */
+type BodyOf<Body> = object extends Body ? { body?: Body } : { body: Body };
+
 /** What a client sends. */
 export type RequestOf<E extends Endpoint> = Params<E> &
   (E extends { query: z.ZodType } ? { query: z.input<E['query']> } : unknown) &
-  (E extends { body: z.ZodType } ? { body: z.input<E['body']> } : unknown);
+  (E extends { body: z.ZodType } ? BodyOf<z.input<E['body']>> : unknown);
 
 /** What a handler receives, once checked, trimmed and given its defaults. */
 export type InputOf<E extends Endpoint> = Params<E> &

@@ -24,6 +24,8 @@ export const NOTICE_HEADLINES = {
   activity_changed: '{{actor}} changed an activity',
   activity_cancelled: '{{actor}} cancelled an activity',
   activity_handed_over: '{{actor}} handed an activity over to you',
+  activity_update: '{{actor}} posted an update',
+  enrolled: '{{actor}} enrolled you in an activity',
   seat_given: 'You have a seat in an activity',
   seat_taken_away: '{{actor}} took you off an activity',
   announcement: '{{actor}} published an announcement',

@@ -12,6 +12,7 @@ export const ChangeKind = z.enum([
   // A task that is or was mine. My schedule and reminders need not hear of a whole board's.
   'myTask',
   'activity',
+  'preparation',
   'article',
   'articleReading',
   'tag',

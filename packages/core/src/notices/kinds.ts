@@ -21,6 +21,8 @@ export const NoticeKind = z.enum([
   'activity_changed',
   'activity_cancelled',
   'activity_handed_over',
+  'activity_update',
+  'enrolled',
   'seat_given',
   'seat_taken_away',
   'announcement',

@@ -40,6 +40,7 @@ export type Quote = z.infer<typeof Quote>;
 
 /** A comment or a post. It has one of `articleId`, `scheduleItemId`, `taskId` and `topicId`. */
 export const Entry = Quote.extend({
+  activityId: Id.optional(),
   articleId: Id.optional(),
   scheduleItemId: Id.optional(),
   taskId: Id.optional(),

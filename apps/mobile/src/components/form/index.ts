@@ -1,4 +1,5 @@
 export * from './captions';
+export * from './ChoiceListField';
 export * from './choosePicture';
 export * from './CodeField';
 export * from './ConflictNotice';

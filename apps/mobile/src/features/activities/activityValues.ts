@@ -1,4 +1,5 @@
 import { NewActivity, timingOfCopy, type ActivityDetail } from '@office/core/activities';
+import { EVERYONE } from '@office/core/audiences';
 import { instantAt, shiftDate, type Instant } from '@office/core/common';
 import { randomUUID } from 'expo-crypto';
 
@@ -16,6 +17,8 @@ export function blankActivity(now: Instant): NewActivity {
     timeZone: deviceZone,
     signupDeadline: null,
     capacity: null,
+    audience: EVERYONE,
+    questions: [],
     templates: [],
   };
 }

@@ -1,4 +1,11 @@
-import { seatsLeft, type Activity, type Rating } from '@office/core/activities';
+import {
+  partsOf,
+  seatsLeft,
+  type Activity,
+  type Answers,
+  type Question,
+  type Rating,
+} from '@office/core/activities';
 
 import { i18n } from '@/i18n';
 import { inOneLine } from '@/i18n/lines';
@@ -19,4 +26,13 @@ export function describeRating({ average, count }: Rating, signupCount: number):
     average !== null && t('report.averageOf', { average: formatAverage(average) }),
     t('report.answered', { count, signupCount }),
   );
+}
+
+/** A line for each question that was answered. */
+export function describeAnswers(questions: Question[], answers: Answers | null): string {
+  const lines = questions.flatMap(({ id, text }) => {
+    const answer = partsOf(answers?.[id]).join(', ');
+    return answer ? i18n.t('activities:answers.line', { text, answer }) : [];
+  });
+  return lines.join('\n') || i18n.t('activities:answers.none');
 }

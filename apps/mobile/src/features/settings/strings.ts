@@ -58,6 +58,8 @@ export const strings = {
     activity_changed: 'One of my activities changes',
     activity_cancelled: 'One of my activities is cancelled',
     activity_handed_over: 'An activity is handed over to me',
+    activity_update: 'An organizer posts an update',
+    enrolled: 'I am enrolled',
     seat_given: 'I am given a seat',
     seat_taken_away: 'My seat is taken away',
     announcement: 'There is a new announcement',

@@ -43,8 +43,6 @@ export const strings = {
     secretPoll: 'Secret poll',
     add: 'Add a poll',
     remove: 'Remove the poll',
-    choice: 'Choice {{number}}',
-    addChoice: 'Add a choice',
     several: 'Several can be chosen',
     secret: 'Secret',
     secretHint: 'Nobody sees who chose what, and the totals show only after the end.',

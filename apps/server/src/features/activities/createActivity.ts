@@ -1,25 +1,34 @@
 import { randomUUID } from 'node:crypto';
 
 import type { ActivityDetail, NewActivity } from '@office/core/activities';
+import { EVERYONE } from '@office/core/audiences';
 
 import type { MemberContext } from '../../http/context';
 import { createOnce } from '../../http/writes';
-import { publishChange } from '../live';
-import { activeColleague, members, requirePermission } from '../organization';
+import { assertAudience, members, membersIn, requirePermission } from '../organization';
+import { publishActivities } from './access';
 import { searchTextOf } from './computedColumns';
 import { getActivity } from './getActivity';
 import { notifyOfActivity } from './notices';
 import { bookRoom } from './rooms';
-import { activitySubject } from './subject';
 import { activities } from './tables';
-import { replaceTemplates, withIds } from './templates';
+import { replaceTemplates } from './templates';
+import { withIds } from './withIds';
 
 export async function createActivity(
   context: MemberContext,
-  { id = randomUUID(), templates = [], roomId, ...fields }: NewActivity,
+  {
+    id = randomUUID(),
+    templates = [],
+    questions = [],
+    audience = EVERYONE,
+    roomId,
+    ...fields
+  }: NewActivity,
 ): Promise<ActivityDetail> {
   const { db, now, caller } = context;
   requirePermission(caller, 'organize_activity');
+  await assertAudience(context, audience, 'audience');
   const activity = { description: '', place: '', timeZone: caller.timeZone, ...fields };
 
   const isNew = await createOnce(db, activities, ['organizerId'], {
@@ -27,15 +36,17 @@ export async function createActivity(
     id,
     orgId: caller.orgId,
     organizerId: caller.memberId,
+    audience,
+    questions: withIds(questions, [], 'text'),
     signupDeadline: activity.signupDeadline ?? activity.startAt,
     searchText: searchTextOf(activity),
   });
   if (isNew) {
     await bookRoom(context, { ...activity, id, roomId });
-    await replaceTemplates(db, id, withIds(templates, []));
-    const everyone = db.select({ id: members.id }).from(members).where(activeColleague(caller));
-    if (activity.endAt > now) await notifyOfActivity(context, everyone, 'activity_created', id);
-    publishChange(context, activitySubject, { id });
+    await replaceTemplates(db, id, withIds(templates, [], 'title'));
+    const invited = db.select({ id: members.id }).from(members).where(membersIn(audience, caller));
+    if (activity.endAt > now) await notifyOfActivity(context, invited, 'activity_created', id);
+    await publishActivities(context, [id]);
   }
   return getActivity(context, id);
 }

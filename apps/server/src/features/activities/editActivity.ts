@@ -3,6 +3,7 @@ import {
   hasStarted,
   type ActivityDetail,
   type ActivityEdit,
+  type Question,
   type Template,
 } from '@office/core/activities';
 import { isEmpty, type Instant } from '@office/core/common';
@@ -11,11 +12,13 @@ import { and, eq, isNotNull, not, type SQL } from 'drizzle-orm';
 import type { MemberContext } from '../../http/context';
 import { assertValid, conflict, invalid } from '../../http/refusal';
 import { freshChanges } from '../../http/writes';
-import { publishChange } from '../live';
-import { activeColleague, members } from '../organization';
+import { activeColleague, assertAudience, members } from '../organization';
 import { reconcileActivityItems } from '../schedule';
+import { notifyOfWidening } from '../sharing';
+import { accessTo, dropWaitingOutsiders, publishActivities } from './access';
+import { refitAnswers } from './answers';
 import { searchTextOf } from './computedColumns';
-import { getActivity, lockActivity } from './getActivity';
+import { lockActivity, reloadActivity } from './getActivity';
 import { notifyOfActivity } from './notices';
 import { assertInCharge, assertNotCancelled, assertNotEnded } from './policy';
 import { bookRoom } from './rooms';
@@ -23,12 +26,14 @@ import { planOf } from './schedulePlan';
 import { fillSeats, withdraw } from './seats';
 import { activitySubject } from './subject';
 import { activities, feedback, signups } from './tables';
-import { replaceTemplates, withIds } from './templates';
+import { replaceTemplates } from './templates';
 import { isSeated, isSignedUp } from './waitingList';
+import { withIds } from './withIds';
 
-interface SettledEdit extends ActivityEdit {
+interface ResolvedEdit extends Omit<ActivityEdit, 'keepAnswers'> {
   signupDeadline?: Instant;
   templates?: Template[];
+  questions?: Question[];
 }
 
 /** The fields that reach participants' schedules, and of whose change they are told. */
@@ -54,7 +59,7 @@ function deadlineAfter(edit: ActivityEdit, stored: ActivityDetail): Instant | un
 async function assertAllowed(
   { db, now }: MemberContext,
   stored: ActivityDetail,
-  changes: SettledEdit,
+  changes: ResolvedEdit,
 ): Promise<void> {
   assertNotCancelled(stored);
   assertValid(activityTimingErrors({ ...stored, ...changes }));
@@ -86,7 +91,7 @@ async function membersWho(
   return rows.map(({ id }) => id);
 }
 
-async function reachParticipants(context: MemberContext, activity: ActivityDetail): Promise<void> {
+async function updateParticipants(context: MemberContext, activity: ActivityDetail): Promise<void> {
   const { id, organizer } = activity;
   const isCancelled = activity.status === 'cancelled';
   // The items of a deleted account were erased, and must not come back.
@@ -120,18 +125,22 @@ async function reseat(
 export async function editActivity(
   context: MemberContext,
   id: string,
-  edit: ActivityEdit,
+  { keepAnswers = false, ...edit }: ActivityEdit,
 ): Promise<ActivityDetail> {
   const { db, caller } = context;
   const stored = await lockActivity(context, id);
   assertInCharge(stored, caller);
-  const changes = freshChanges<SettledEdit>(stored, {
+  const changes = freshChanges<ResolvedEdit>(stored, {
     ...edit,
     signupDeadline: deadlineAfter(edit, stored),
-    templates: edit.templates && withIds(edit.templates, stored.templates),
+    templates: edit.templates && withIds(edit.templates, stored.templates, 'title'),
+    questions: edit.questions && withIds(edit.questions, stored.questions, 'text'),
   });
   if (isEmpty(changes)) return stored;
   await assertAllowed(context, stored, changes);
+  await assertAudience(context, changes.audience, 'audience', stored.audience);
+  if (changes.questions) await refitAnswers(context, id, changes.questions, { keepAnswers });
+  const formerAccess = await accessTo(context, stored);
   await bookRoom(context, { ...stored, ...changes }, stored);
 
   const { templates, ...fields } = changes;
@@ -142,11 +151,20 @@ export async function editActivity(
     .where(eq(activities.id, id));
   if (templates) await replaceTemplates(db, id, templates);
 
-  const activity = await getActivity(context, id);
+  if (changes.audience) await dropWaitingOutsiders(context, id);
+  const activity = await reloadActivity(context, id);
   if (changes.status === 'cancelled' || PLANNED_FIELDS.some((field) => field in changes)) {
-    await reachParticipants(context, activity);
+    await updateParticipants(context, activity);
   }
   await reseat(context, stored, activity);
-  publishChange(context, activitySubject, { id });
-  return getActivity(context, id);
+  if ('audience' in changes) {
+    await notifyOfWidening(
+      context,
+      activitySubject,
+      formerAccess,
+      await accessTo(context, activity),
+    );
+  }
+  await publishActivities(context, [id], formerAccess);
+  return reloadActivity(context, id);
 }

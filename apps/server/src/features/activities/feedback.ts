@@ -5,14 +5,13 @@ import {
   type FeedbackReport,
   type NewFeedback,
 } from '@office/core/activities';
-import { limitedTo } from '@office/core/audiences';
 import { changedFields, isEmpty } from '@office/core/common';
 import { eq, sql } from 'drizzle-orm';
 
 import { onlyRow } from '../../db/sql';
 import type { MemberContext } from '../../http/context';
-import { publish } from '../live';
-import { holdersOf } from '../organization';
+import { publishToMembers } from '../live';
+import { publishToOrganizers } from './access';
 import { getActivity, lockActivity } from './getActivity';
 import { assertRateable, assertReviewable } from './policy';
 import { activities, feedback } from './tables';
@@ -46,8 +45,8 @@ export async function giveFeedback(
 
   // Organizers don't even learn that a score changed, while scores are hidden from them.
   const showsInReport = 'comment' in changes || count >= RESPONSES_FOR_SCORES;
-  const readers = showsInReport ? await holdersOf(context, 'organize_activity') : {};
-  publish(context, limitedTo(readers, { memberIds: [caller.memberId] }), { kind: 'activity', id });
+  if (showsInReport) await publishToOrganizers(context, activity);
+  else publishToMembers(db, [caller.memberId], { kind: 'activity', id });
   return given;
 }
 

@@ -3,11 +3,12 @@ import {
   statusAt,
   type Activity,
   type ActivityDetail,
+  type Answers,
   type Feedback,
   type Standing,
   type Template,
 } from '@office/core/activities';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, isNotNull, sql } from 'drizzle-orm';
 
 import { lockRow } from '../../db/locks';
 import { prepared, type Slots } from '../../db/prepared';
@@ -39,6 +40,7 @@ export const activityFields = {
   orgId: activities.orgId,
   organizerId: activities.organizerId,
   organizer: personOf(activities.organizerId),
+  audience: activities.audience,
   title: activities.title,
   excerpt: sql<string>`left(${activities.description}, ${EXCERPT_LENGTH})`,
   place: activities.place,
@@ -74,35 +76,60 @@ export function present(
   };
 }
 
-const selectActivities = prepared((db, slots: Slots<Viewer & { ids: string[] }>) =>
-  db
-    .select({
-      row: activityFields,
-      description: activities.description,
-      cancelReason: activities.cancelReason,
-      templates: subquery<Template[]>(sql`select ${jsonList(template, templates.position)}
+const selectActivities = prepared(
+  (db, slots: Slots<Viewer & { ids: string[]; evenUnseen: boolean }>) =>
+    db
+      .select({
+        row: activityFields,
+        description: activities.description,
+        cancelReason: activities.cancelReason,
+        templates: subquery<Template[]>(sql`select ${jsonList(template, templates.position)}
         from ${templates} where ${templates.activityId} = ${activities.id}`),
-      myTasks: activityTasksOf(activities.id, me),
-      waitingCount: countOf(signups, and(eq(signups.activityId, activities.id), isWaiting)),
-    })
-    .from(activities)
-    .where(and(isAnyOf(activities.id, slots.ids), visibleActivity(slots))),
+        questions: activities.questions,
+        myAnswers: subquery<Answers | null>(sql`select ${signups.answers} ${fromMySignup}`),
+        checkedInCount: countOf(
+          signups,
+          and(eq(signups.activityId, activities.id), isNotNull(signups.checkedInAt)),
+        ),
+        myTasks: activityTasksOf(activities.id, me),
+        waitingCount: countOf(signups, and(eq(signups.activityId, activities.id), isWaiting)),
+      })
+      .from(activities)
+      .where(
+        and(
+          isAnyOf(activities.id, slots.ids),
+          sql`(${slots.evenUnseen} or ${visibleActivity(slots)})`,
+        ),
+      ),
 );
 
-export async function getActivities(
+async function readActivities(
   context: MemberContext,
   ids: string[],
+  { evenUnseen }: { evenUnseen: boolean },
 ): Promise<ActivityDetail[]> {
   const { db, caller } = context;
-  const rows = await selectActivities(db, { ...caller, ids });
+  const rows = await selectActivities(db, { ...caller, ids, evenUnseen });
   return rows.map(({ row, ...details }) => {
     const activity = present(context, row);
-    return { ...activity, ...details, can: abilitiesOn(activity, caller) };
+    const can = abilitiesOn(activity, caller);
+    const checkedInCount = can.seeParticipants ? details.checkedInCount : null;
+    return { ...activity, ...details, checkedInCount, can };
   });
 }
 
 export function getActivity(context: MemberContext, id: string): Promise<ActivityDetail> {
-  return getActivities(context, [id]).then(found);
+  return readActivities(context, [id], { evenUnseen: false }).then(found);
+}
+
+/** Also those that the caller doesn't see, as when a removal frees seats in them. */
+export function loadActivities(context: MemberContext, ids: string[]): Promise<ActivityDetail[]> {
+  return readActivities(context, ids, { evenUnseen: true });
+}
+
+/** After the caller's own write, which may have put the activity out of their sight. */
+export function reloadActivity(context: MemberContext, id: string): Promise<ActivityDetail> {
+  return loadActivities(context, [id]).then(found);
 }
 
 /** Read after the lock is held, so that its seats and its line are as current as its row. */

@@ -3,10 +3,11 @@ import { Id, Instant, type Page } from '@office/core/common';
 import { and, eq, gt, lt, lte, ne, not, or, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 
-import { preparedList } from '../../db/prepared';
+import { preparedList, type Slots } from '../../db/prepared';
 import { holdsEveryWord } from '../../db/sql';
-import type { MemberContext } from '../../http/context';
+import type { MemberContext, Viewer } from '../../http/context';
 import { keyset, toPage, type Keyset } from '../../http/paging';
+import { audienceFilter } from '../organization';
 import { activityFields, me, present } from './getActivity';
 import { visibleActivity } from './policy';
 import { activities, signups } from './tables';
@@ -15,7 +16,6 @@ import { isSeated, isWaiting } from './waitingList';
 const now = sql.placeholder('now');
 const hasEnded = lte(activities.endAt, now);
 const isInScope = and(
-  visibleActivity({ orgId: sql.placeholder('orgId') }),
   gt(activities.endAt, sql.placeholder('from')),
   lt(activities.startAt, sql.placeholder('to')),
 );
@@ -61,17 +61,21 @@ const nearestFirst: Order = {
 type List = (context: MemberContext, query: ActivityQuery) => Promise<Page<Activity>>;
 
 function listOf(condition: SQL | undefined, sorting: Order): List {
-  const select = preparedList((db, _slots: object, narrowing) =>
+  const select = preparedList((db, viewer: Slots<Viewer>, narrowing) =>
     db
       .select(activityFields)
       .from(activities)
-      .where(and(isInScope, condition, narrowing))
+      .where(and(visibleActivity(viewer), isInScope, condition, narrowing))
       .orderBy(...sorting.order),
   );
 
-  return async (context, { q, cursor, limit, from = '-infinity', to = 'infinity' }) => {
+  return async (context, { q, cursor, limit, from = '-infinity', to = 'infinity', ...filter }) => {
     const values = { ...context.caller, now: context.now, from, to };
-    const narrowing = and(holdsEveryWord(activities.searchText, q), sorting.after(cursor));
+    const narrowing = and(
+      audienceFilter(activities.audience, filter, context.caller),
+      holdsEveryWord(activities.searchText, q),
+      sorting.after(cursor),
+    );
     const rows = await select(context.db, values, limit + 1, narrowing);
     return toPage(
       rows.map((row) => present(context, row)),

@@ -1,12 +1,20 @@
 import type { Instant } from '@office/core/common';
-import { and, eq, gt, ne, type SQL } from 'drizzle-orm';
+import { and, eq, gt, isNotNull, ne, sql, type SQL } from 'drizzle-orm';
 
 import type { MemberContext } from '../../http/context';
-import { publishChange } from '../live';
-import type { OffboardingStep } from '../organization';
+import {
+  activeColleague,
+  eachMember,
+  holdersOf,
+  members,
+  membersIn,
+  type OffboardingStep,
+} from '../organization';
+import { deleteBookings } from '../rooms';
+import { publishActivities } from './access';
 import { notifyOfActivities } from './notices';
+import { seesActivity } from './policy';
 import { withdraw } from './seats';
-import { activitySubject } from './subject';
 import { activities, signups } from './tables';
 import { isSignedUp } from './waitingList';
 
@@ -26,7 +34,17 @@ async function freeSeats(context: MemberContext, memberId: string): Promise<void
     .where(and(eq(signups.memberId, memberId), isSignedUp, gt(activities.startAt, context.now)));
   const ids = coming.map(({ id }) => id);
   await withdraw(context, ids, [memberId]);
-  publishChange(context, activitySubject, ...coming);
+  await publishActivities(context, ids);
+}
+
+/** A limited activity goes to someone who sees it already, and to an organizer if there is one. */
+async function heirFor(context: MemberContext, successorId: string): Promise<SQL<string>> {
+  const { caller } = context;
+  const isOrganizer = membersIn(await holdersOf(context, 'organize_activity'), caller);
+  return sql`case when ${activities.audience} is null then ${successorId}::uuid else (
+    select ${members.id} from ${members} where ${activeColleague(caller)} and ${seesActivity(eachMember)}
+    order by ${isOrganizer} desc, ${members.id} <> ${successorId}, ${members.joinedAt}, ${members.id}
+    limit 1) end`;
 }
 
 async function passOn(
@@ -34,13 +52,30 @@ async function passOn(
   memberId: string,
   successorId: string,
 ): Promise<void> {
-  const passed = await context.db
+  const { db, now } = context;
+  const heir = await heirFor(context, successorId);
+  const passed = await db
     .update(activities)
-    .set({ organizerId: successorId })
-    .where(isComingAndRunBy(memberId, context.now))
+    .set({ organizerId: heir })
+    .where(and(isComingAndRunBy(memberId, now), isNotNull(heir)))
     .returning({ activityId: activities.id, memberId: activities.organizerId });
   await notifyOfActivities(context, passed, 'activity_handed_over');
-  publishChange(context, activitySubject, ...passed.map(({ activityId: id }) => ({ id })));
+  await publishActivities(
+    context,
+    passed.map(({ activityId }) => activityId),
+  );
+
+  // Nobody sees those that are left, so nobody holds a seat or needs telling.
+  const cancelled = await db
+    .update(activities)
+    .set({ status: 'cancelled', roomId: null })
+    .where(isComingAndRunBy(memberId, now))
+    .returning({ id: activities.id });
+  await deleteBookings(
+    context,
+    'activity',
+    cancelled.map(({ id }) => id),
+  );
 }
 
 export const activitiesOffboarding: OffboardingStep = {
@@ -48,5 +83,9 @@ export const activitiesOffboarding: OffboardingStep = {
   async handOver(context, memberId, successorId) {
     await passOn(context, memberId, successorId);
     await freeSeats(context, memberId);
+  },
+  // Answers can be as personal as an allergy.
+  async erase({ db }, memberId) {
+    await db.update(signups).set({ answers: null }).where(eq(signups.memberId, memberId));
   },
 };

@@ -1,22 +1,26 @@
 import type { Signup, SignupQuery } from '@office/core/activities';
 import type { Page } from '@office/core/common';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import { z } from 'zod';
 
 import { holdsEveryWord } from '../../db/sql';
 import type { MemberContext } from '../../http/context';
 import { keyset, toPage } from '../../http/paging';
 import { found } from '../../http/refusal';
-import { publishChange } from '../live';
 import { activeColleague, departments, members, personOf } from '../organization';
 import { activityTasksDoneBy } from '../schedule';
+import { accessTo, publishActivities, publishToOrganizers } from './access';
 import { getActivity, lockActivity } from './getActivity';
 import { notifyOfActivity } from './notices';
-import { assertInCharge, assertNotCancelled, assertNotEnded, assertReviewable } from './policy';
+import {
+  assertInCharge,
+  assertNotCancelled,
+  assertNotEnded,
+  assertSeesParticipants,
+} from './policy';
 import { withdraw } from './seats';
-import { activitySubject } from './subject';
 import { signups } from './tables';
-import { waitingPlace } from './waitingList';
+import { isSeated, waitingPlace } from './waitingList';
 
 const inTurn = keyset('asc', [signups.turn], z.tuple([z.int32()]));
 
@@ -26,7 +30,8 @@ export async function listParticipants(
   { standing, q, cursor, limit }: SignupQuery,
 ): Promise<Page<Signup>> {
   const { db, caller } = context;
-  assertReviewable(await getActivity(context, id));
+  const activity = await getActivity(context, id);
+  assertSeesParticipants(activity);
   // A former member is neither found by name nor placed in a department.
   const isNamed = activeColleague(caller);
   const rows = await db
@@ -36,6 +41,8 @@ export async function listParticipants(
       departmentName: departments.name,
       waitingPlace,
       tasksDone: activityTasksDoneBy(signups.activityId, signups.memberId),
+      answers: activity.can.review ? signups.answers : sql<null>`null`,
+      checkedIn: sql<boolean>`${signups.checkedInAt} is not null`,
       turn: signups.turn,
       createdAt: signups.createdAt,
     })
@@ -71,7 +78,28 @@ export async function removeParticipant(
 
   assertNotCancelled(activity);
   assertNotEnded(activity, context.now);
+  const formerAccess = await accessTo(context, activity);
   await withdraw(context, [id], [memberId]);
   await notifyOfActivity(context, [memberId], 'seat_taken_away', id);
-  publishChange(context, activitySubject, { id });
+  await publishActivities(context, [id], formerAccess);
+}
+
+/** It says what is so and toggles nothing, so two helpers who tick one person agree. */
+export async function checkIn(
+  context: MemberContext,
+  id: string,
+  memberId: string,
+  checkedIn: boolean,
+): Promise<void> {
+  const { db, now } = context;
+  const activity = await lockActivity(context, id);
+  assertSeesParticipants(activity);
+  assertNotCancelled(activity);
+  await db
+    .update(signups)
+    .set({ checkedInAt: checkedIn ? sql`coalesce(${signups.checkedInAt}, ${now})` : null })
+    .where(and(eq(signups.activityId, id), eq(signups.memberId, memberId), isSeated))
+    .returning({ memberId: signups.memberId })
+    .then(found);
+  await publishToOrganizers(context, activity);
 }

@@ -1,18 +1,37 @@
 import { statusAt, type Activity, type ActivityDetail } from '@office/core/activities';
+import { withMembers, type Audience } from '@office/core/audiences';
 import type { Instant } from '@office/core/common';
-import { eq, type SQL } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 
 import type { Bound } from '../../db/prepared';
 import type { Caller, Viewer } from '../../http/context';
 import { conflict, forbidden } from '../../http/refusal';
-import { holds } from '../organization';
-import { activities } from './tables';
+import { holds, inAudience, type AnyMember } from '../organization';
+import { activities, signups } from './tables';
+import { isSeated } from './waitingList';
 
-export function visibleActivity({ orgId }: Bound<Pick<Viewer, 'orgId'>>): SQL {
-  return eq(activities.orgId, orgId);
+/** What decides who sees an activity. */
+export interface Access extends Pick<Activity, 'id' | 'organizerId' | 'audience'> {
+  /** Those who hold a seat and have left its audience since. */
+  guestIds: string[];
 }
 
-/** Organizers create activities, and read the participants and feedback of all of them. */
+export function seesActivity(member: AnyMember): SQL {
+  const seats = sql`select ${signups.activityId} from ${signups}
+    where ${signups.memberId} = ${member.memberId} and ${isSeated}`;
+  return sql`(${inAudience(activities.audience, member)}
+    or ${activities.organizerId} = ${member.memberId} or ${activities.id} = any(array(${seats})))`;
+}
+
+export function visibleActivity(viewer: Bound<Viewer>): SQL<boolean> {
+  return sql`(${activities.orgId} = ${viewer.orgId} and ${seesActivity(viewer)})`;
+}
+
+export function audienceOf({ audience, organizerId, guestIds }: Access): Audience {
+  return withMembers(audience, [organizerId, ...guestIds]);
+}
+
+/** Organizers create activities, and read the participants and feedback of all that they see. */
 export function isOrganizer(caller: Caller): boolean {
   return holds(caller, 'organize_activity');
 }
@@ -24,6 +43,7 @@ function isInCharge({ organizerId }: Activity, caller: Caller): boolean {
 export function abilitiesOn(activity: Activity, caller: Caller): ActivityDetail['can'] {
   return {
     edit: isInCharge(activity, caller) && activity.status !== 'cancelled',
+    seeParticipants: isOrganizer(caller) || isInCharge(activity, caller),
     review: isOrganizer(caller),
     copy: isOrganizer(caller),
   };
@@ -36,7 +56,11 @@ export function assertInCharge(activity: Activity, caller: Caller): void {
 }
 
 export function assertReviewable({ can }: ActivityDetail): void {
-  if (!can.review) throw forbidden('Only organizers can read participants and feedback.');
+  if (!can.review) throw forbidden('Only organizers can read feedback and answers.');
+}
+
+export function assertSeesParticipants({ can }: ActivityDetail): void {
+  if (!can.seeParticipants) throw forbidden('Only organizers can see who takes part.');
 }
 
 export function assertNotCancelled({ status }: Activity): void {

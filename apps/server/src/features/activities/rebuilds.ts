@@ -1,7 +1,9 @@
 import { rebuildOf, type Rebuild } from '../../db/rebuild';
+import { entriesRebuild } from '../threads';
 import { searchTextOf } from './computedColumns';
-import { activities } from './tables';
+import { activities, activityComments } from './tables';
 
 export const activityRebuilds: Rebuild[] = [
   rebuildOf(activities, 1, (activity) => ({ searchText: searchTextOf(activity) })),
+  entriesRebuild(activityComments),
 ];

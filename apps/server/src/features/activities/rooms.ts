@@ -4,7 +4,6 @@ import { eq, sql } from 'drizzle-orm';
 
 import type { MemberContext } from '../../http/context';
 import { found } from '../../http/refusal';
-import { publishChange } from '../live';
 import {
   deleteBookings,
   findClashes,
@@ -14,6 +13,7 @@ import {
   type RoomUse,
 } from '../rooms';
 import { takeRoomFromActivityItems } from '../schedule';
+import { publishActivities } from './access';
 import { notifyOfActivity } from './notices';
 import { activitySubject } from './subject';
 import { activities } from './tables';
@@ -59,6 +59,6 @@ export const activityBooker: Booker = {
     await deleteBookings(context, 'activity', [id]);
     await takeRoomFromActivityItems(context, id);
     await notifyOfActivity(context, [activity.organizerId], 'room_released', id);
-    publishChange(context, activitySubject, activity);
+    await publishActivities(context, [id]);
   },
 };

@@ -1,12 +1,13 @@
-import { seatsLeft, signupState, type ActivityDetail } from '@office/core/activities';
+import { seatsLeft, signupState, type ActivityDetail, type Answers } from '@office/core/activities';
 import type { Instant } from '@office/core/common';
+import type { NoticeKind } from '@office/core/notices';
 import { and, sql } from 'drizzle-orm';
 
 import { prepared, type Slots } from '../../db/prepared';
 import { idArray, isAnyOf } from '../../db/sql';
 import type { MemberContext } from '../../http/context';
 import { reconcileActivityItems } from '../schedule';
-import { getActivities } from './getActivity';
+import { loadActivities } from './getActivity';
 import { notifyOfActivities } from './notices';
 import { planOf } from './schedulePlan';
 import { activities, signups } from './tables';
@@ -14,23 +15,31 @@ import { isSeated, isWaiting } from './waitingList';
 
 // Everything here runs under the activity's lock, or the organization's exclusive one.
 
+interface Seat {
+  activityId: string;
+  memberId: string;
+}
+
 export const joinWaitingList = prepared(
-  (
-    db,
-    { activityId, memberId, now }: Slots<{ activityId: string; memberId: string; now: Instant }>,
-  ) =>
+  (db, { activityId, memberId, answers, now }: Slots<Seat & { answers: Answers; now: Instant }>) =>
     db
       .insert(signups)
       .values({
         activityId,
         memberId,
         standing: 'waiting',
+        answers,
         createdAt: now,
         turn: sql`(select coalesce(max(turn), 0) + 1 from ${signups} where activity_id = ${activityId})`,
       })
       .onConflictDoUpdate({
         target: [signups.memberId, signups.activityId],
-        set: { standing: 'waiting', createdAt: sql`excluded.created_at`, turn: sql`excluded.turn` },
+        set: {
+          standing: 'waiting',
+          answers: sql`excluded.answers`,
+          createdAt: sql`excluded.created_at`,
+          turn: sql`excluded.turn`,
+        },
       }),
 );
 
@@ -58,7 +67,31 @@ const countSeats = prepared((db, { ids, by }: Slots<{ ids: string[]; by: 1 | -1 
     .where(isAnyOf(activities.id, ids));
 });
 
-/** The only way to a seat: while sign-up is open, the free ones go to the first in line. */
+/** Counts new seats, puts them into their holders' schedules, and tells those. */
+export async function confirmSeats(
+  context: MemberContext,
+  inActivities: ActivityDetail[],
+  seated: Seat[],
+  notice: NoticeKind,
+): Promise<void> {
+  const { db } = context;
+  if (seated.length === 0) return;
+
+  const seatedIn = (id: string): string[] =>
+    seated.filter(({ activityId }) => activityId === id).map(({ memberId }) => memberId);
+  db.enqueue(countSeats(db, { ids: seated.map(({ activityId }) => activityId), by: 1 }));
+  await reconcileActivityItems(
+    context,
+    inActivities.map((activity) => ({
+      activityId: activity.id,
+      ownerIds: seatedIn(activity.id),
+      plan: planOf(activity),
+    })),
+  );
+  await notifyOfActivities(context, seated, notice);
+}
+
+/** While sign-up is open, the free ones go to the first in line. */
 export async function fillSeats(
   context: MemberContext,
   candidates: ActivityDetail[],
@@ -69,20 +102,7 @@ export async function fillSeats(
     ids: open.map(({ id }) => id),
     seats: open.map(seatsLeft),
   });
-  if (seated.length === 0) return;
-
-  const seatedIn = (id: string): string[] =>
-    seated.filter(({ activityId }) => activityId === id).map(({ memberId }) => memberId);
-  db.enqueue(countSeats(db, { ids: seated.map(({ activityId }) => activityId), by: 1 }));
-  await reconcileActivityItems(
-    context,
-    open.map((activity) => ({
-      activityId: activity.id,
-      ownerIds: seatedIn(activity.id),
-      plan: planOf(activity),
-    })),
-  );
-  await notifyOfActivities(context, seated, 'seat_given');
+  await confirmSeats(context, open, seated, 'seat_given');
 }
 
 /** Takes members off activities and their waiting lists, and passes their seats on. */
@@ -100,11 +120,14 @@ export async function withdraw(
     .select({ id: signups.activityId })
     .from(signups)
     .where(and(theirs, isSeated));
-  await db.update(signups).set({ standing: 'cancelled' }).where(theirs);
+  await db
+    .update(signups)
+    .set({ standing: 'cancelled', answers: null, checkedInAt: null })
+    .where(theirs);
   db.enqueue(countSeats(db, { ids: freed.map(({ id }) => id), by: -1 }));
   await reconcileActivityItems(
     context,
     activityIds.map((activityId) => ({ activityId, ownerIds: memberIds, plan: [] })),
   );
-  await fillSeats(context, await getActivities(context, activityIds));
+  await fillSeats(context, await loadActivities(context, activityIds));
 }

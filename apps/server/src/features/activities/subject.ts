@@ -1,16 +1,22 @@
-import { EVERYONE } from '@office/core/audiences';
+import { activityThread } from '@office/core/activities';
 
-import type { Subject } from '../subjects';
-import { getActivity } from './getActivity';
-import { visibleActivity } from './policy';
-import { activities } from './tables';
+import type { ThreadedSubject } from '../threads';
+import { dropWaitingOutsiders, getAccess } from './access';
+import { audienceOf, visibleActivity, type Access } from './policy';
+import { activities, activityComments } from './tables';
 
-export const activitySubject: Subject = {
+export const activitySubject: ThreadedSubject<Access> = {
   kind: 'activity',
   table: activities,
   title: () => activities.title,
   visibleTo: visibleActivity,
-  get: getActivity,
-  audienceOf: () => EVERYONE,
+  get: getAccess,
+  audienceOf,
   audienceColumns: [activities.audience],
+  afterPlacementChange: dropWaitingOutsiders,
+  thread: {
+    kind: activityThread,
+    entries: activityComments,
+    rulesFor: ({ organizerId }) => ({ followers: [organizerId] }),
+  },
 };

@@ -1,9 +1,10 @@
-import type { ActivityStatus, Standing } from '@office/core/activities';
+import type { ActivityStatus, Answers, Question, Standing } from '@office/core/activities';
 import { sql } from 'drizzle-orm';
 import {
   check,
   index,
   integer,
+  jsonb,
   pgTable,
   primaryKey,
   text,
@@ -14,6 +15,7 @@ import {
 import { audience, belongsTo, instant, primaryId, version } from '../../db/columns';
 import { members, organizations } from '../organization/tables';
 import { rooms } from '../rooms/tables';
+import { entriesTable } from '../threads/tables';
 
 export const activities = pgTable(
   'activities',
@@ -34,6 +36,7 @@ export const activities = pgTable(
     capacity: integer(),
     status: text().$type<Exclude<ActivityStatus, 'ended'>>().notNull().default('open'),
     cancelReason: text(),
+    questions: jsonb().$type<Question[]>().notNull().default([]),
     // Three tallies, kept under the row's lock so that a list counts nothing.
     signupCount: integer().notNull().default(0),
     feedbackCount: integer().notNull().default(0),
@@ -78,10 +81,16 @@ export const signups = pgTable(
     standing: text().$type<Standing | 'cancelled'>().notNull(),
     /** The order of the line. The clock can't give it: two people may sign up in one millisecond. */
     turn: integer().notNull(),
+    /** Null for someone who was enrolled, until they answer. */
+    answers: jsonb().$type<Answers>(),
+    checkedInAt: instant(),
   },
   (table) => [
     primaryKey({ columns: [table.memberId, table.activityId] }),
     uniqueIndex('signups_in_turn').on(table.activityId, table.turn),
+    index('signups_checked_in')
+      .on(table.activityId)
+      .where(sql`checked_in_at is not null`),
     index('signups_waiting')
       .on(table.activityId, table.turn)
       .where(sql`standing = 'waiting'`),
@@ -96,3 +105,5 @@ export const feedback = pgTable(
     index('feedback_activity').on(table.activityId),
   ],
 );
+
+export const activityComments = entriesTable('activity_comments', activities);

@@ -1,22 +1,9 @@
-import { randomUUID } from 'node:crypto';
-
-import type { NewTemplate, Template } from '@office/core/activities';
+import type { Template } from '@office/core/activities';
 import { eq } from 'drizzle-orm';
 
 import type { Db } from '../../db/database';
 import { invalid } from '../../http/refusal';
 import { activityTemplates } from './tables';
-
-/** A template sent without an id is the stored one of its title, if any, so its ticks are kept. */
-export function withIds(sent: NewTemplate[], stored: Template[]): Template[] {
-  const claimed = new Set(sent.map(({ id }) => id));
-  return sent.map((template) => {
-    const namesake = stored.find(({ id, title }) => title === template.title && !claimed.has(id));
-    const id = template.id ?? namesake?.id ?? randomUUID();
-    claimed.add(id);
-    return { ...template, id };
-  });
-}
 
 export async function replaceTemplates(
   db: Db,

@@ -1,22 +1,15 @@
 import type { Article } from '@office/core/articles';
-import { EVERYONE, limitedTo, type Audience } from '@office/core/audiences';
+import { EVERYONE, type Audience } from '@office/core/audiences';
 import { and, desc, sql } from 'drizzle-orm';
 
 import { idArray } from '../../db/sql';
 import type { MemberContext } from '../../http/context';
-import { holdersOf, holds, members, membersIn } from '../organization';
+import { holdersIn, holdersOf, holds, members, membersIn } from '../organization';
 import { audienceOf, type Access } from './policy';
 
 /** The editors who see a published article. */
-export async function editorsOf(context: MemberContext, article: Access): Promise<Audience> {
-  const { db, caller } = context;
-  const editors = await holdersOf(context, 'publish_article');
-  if (article.audience === EVERYONE) return editors;
-  const rows = await db
-    .select({ id: members.id })
-    .from(members)
-    .where(and(membersIn(editors, caller), membersIn(audienceOf(article), caller)));
-  return limitedTo({ memberIds: rows.map(({ id }) => id) });
+export function editorsOf(context: MemberContext, article: Access): Promise<Audience> {
+  return holdersIn(context, article.audience && audienceOf(article), 'publish_article');
 }
 
 /**

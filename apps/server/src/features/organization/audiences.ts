@@ -111,3 +111,19 @@ export async function holdersOf(
   );
   return limitedTo({ roleIds, departmentIds });
 }
+
+/** Those in an audience who hold a permission. */
+export async function holdersIn(
+  context: MemberContext,
+  audience: Audience,
+  permission: Permission,
+): Promise<LimitedAudience> {
+  const { db, caller } = context;
+  const holders = await holdersOf(context, permission);
+  if (!audience) return holders;
+  const rows = await db
+    .select({ id: members.id })
+    .from(members)
+    .where(and(membersIn(holders, caller), membersIn(audience, caller)));
+  return limitedTo({ memberIds: rows.map(({ id }) => id) });
+}

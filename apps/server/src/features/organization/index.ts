@@ -3,6 +3,7 @@ export {
   assertAudience,
   audienceFilter,
   eachMember,
+  holdersIn,
   holdersOf,
   idsIn,
   inAudience,

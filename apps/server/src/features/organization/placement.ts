@@ -62,6 +62,7 @@ export async function assignMembers(
   if (!moves[0]) return;
 
   await requireAdministrator(context);
+  for (const subject of subjects) await subject.afterPlacementChange?.(context);
   await logChanges(context, ...moves);
   const movedIds = moves.map(({ memberId }) => memberId);
   await db

@@ -175,6 +175,7 @@ export async function deleteRole(
     .where(eq(members.roleId, id));
   await db.delete(roles).where(eq(roles.id, id));
   await dropFromAudiences(db, subjects, 'roleIds', id);
+  for (const subject of subjects) await subject.afterPlacementChange?.(context);
   await requireAdministrator(context);
   await logChanges(context, {
     kind: replacement ? 'role_replaced' : 'role_deleted',

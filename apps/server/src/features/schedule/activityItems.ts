@@ -171,11 +171,8 @@ export function activityTasksDoneBy(activityId: SQLWrapper, ownerId: SQLWrapper)
   return countOf(items, and(isTaskOf(activityId, ownerId), items.done));
 }
 
-/** Organizers follow how far each participant is with the preparation. */
-export async function publishPreparation(
-  context: MemberContext,
-  activityId: string,
-): Promise<void> {
+/** Organizers follow the preparation. The event names no activity, since some may not see it. */
+export async function publishPreparation(context: MemberContext): Promise<void> {
   const organizers = await holdersOf(context, 'organize_activity');
-  publish(context, organizers, { kind: 'activity', id: activityId });
+  publish(context, organizers, { kind: 'preparation', id: context.caller.orgId });
 }

@@ -59,7 +59,7 @@ async function tick(
   assertTickable(item, context.caller);
   await context.db.update(items).set({ done }).where(eq(items.id, item.id));
   publishChange(context, scheduleItemSubject, item);
-  if (item.sourceActivityId) await publishPreparation(context, item.sourceActivityId);
+  if (item.sourceActivityId) await publishPreparation(context);
 }
 
 /** Gives the id of the item that holds the changes. */

@@ -30,6 +30,8 @@ export interface Subject<Thing extends Identified = Identified> {
   audienceColumns?: PgColumn[];
   /** Runs just before members move to another department, for what must outlast the move. */
   beforeDepartmentChange?(db: Db, memberIds: string[]): Promise<void>;
+  /** Runs once members have changed department or role, and so may have left an audience. */
+  afterPlacementChange?(context: MemberContext): Promise<void>;
   /** Why the caller, who sees it, may not add to it. */
   refusalToAdd?(thing: Thing, caller: Caller): Refusal | undefined;
   /** The id of the subject that it belongs to. */

@@ -5,7 +5,7 @@ import type { Stage } from '../stage';
 
 interface Outing extends Pick<
   NewActivity,
-  'title' | 'description' | 'place' | 'capacity' | 'templates'
+  'title' | 'description' | 'place' | 'capacity' | 'templates' | 'questions'
 > {
   when: [day: number, from: string, to: string];
   /** Which of the cast come, by their place in it. */
@@ -61,8 +61,17 @@ const OUTINGS: Outing[] = [
     place: 'Boathouse, North Shore',
     capacity: 30,
     templates: [
-      { title: 'Choose your lunch', daysBefore: 7 },
+      { title: 'Arrange a lift', daysBefore: 7 },
       { title: 'Pack walking shoes', daysBefore: 1 },
+    ],
+    questions: [
+      { text: 'Lunch', kind: 'one', choices: ['Trout', 'Risotto', 'Lentil salad'], required: true },
+      {
+        text: 'Anything that the kitchen should know?',
+        kind: 'text',
+        choices: [],
+        required: false,
+      },
     ],
     when: [15, '09:30', '17:00'],
     guests: [0, 19],
@@ -77,7 +86,7 @@ const OUTINGS: Outing[] = [
   },
 ];
 
-export async function stageActivities({ as, at, names, travelTo }: Stage): Promise<void> {
+export async function stageActivities({ as, at, ids, names, travelTo }: Stage): Promise<void> {
   for (const {
     when: [day, from, to],
     guests,
@@ -85,15 +94,26 @@ export async function stageActivities({ as, at, names, travelTo }: Stage): Promi
     ...fields
   } of OUTINGS) {
     travelTo(Math.min(day - 21, -1));
-    const { id } = await as.Chloe(activitiesApi.create, {
+    const { id, questions } = await as.Chloe(activitiesApi.create, {
       body: { ...fields, startAt: at(day, from), endAt: at(day, to) },
     });
     const coming: Name[] = names.slice(...guests);
-    for (const name of coming) await as[name](activitiesApi.joinWaitingList, { params: { id } });
+    for (const [index, name] of coming.entries()) {
+      const chosen = questions.map(
+        ({ id, choices }) => [id, choices[index % choices.length] ?? ''] as const,
+      );
+      await as[name](activitiesApi.joinWaitingList, {
+        params: { id },
+        body: { answers: Object.fromEntries(chosen) },
+      });
+    }
 
     travelTo(day + 1);
     for (const [index, name] of coming.entries()) {
       const [score, comment] = feedback[index] ?? [];
+      if (day < 0 && index < coming.length - 2) {
+        await as.Chloe(activitiesApi.checkIn, { params: { id, memberId: ids[name] } });
+      }
       if (score) {
         await as[name](activitiesApi.giveFeedback, { params: { id }, body: { score, comment } });
       }

@@ -1,4 +1,4 @@
-import { isComing, type ActivityDetail } from '@office/core/activities';
+import { isComing, type Activity, type ActivityDetail } from '@office/core/activities';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -10,9 +10,12 @@ import { inOneLine } from '@/i18n/lines';
 import type { Timed } from '../hooks/clock';
 import { describeSeatsLeft } from '../wording';
 
-export function ActivityFacts({ activity, now }: Timed<ActivityDetail>): ReactElement {
+export function ActivityFacts({
+  activity,
+  now,
+}: Timed<Activity & Partial<ActivityDetail>>): ReactElement {
   const { t } = useTranslation('activities');
-  const { signupDeadline, capacity, signupCount, waitingCount } = activity;
+  const { signupDeadline, capacity, signupCount, waitingCount = 0 } = activity;
   const place = inOneLine(activity.roomName, activity.place);
   const coming = isComing(activity, now);
   const outlook =

@@ -9,7 +9,8 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, Choice, confirmed, NothingHere, Section } from '@/components';
+import { failedWith } from '@/api/failure';
+import { Banner, Choice, confirmed, hideFailure, NothingHere, Section } from '@/components';
 import {
   FormScreen,
   InstantField,
@@ -20,7 +21,7 @@ import {
   type CheckedForm,
 } from '@/components/form';
 import { StackScreen } from '@/components/screen';
-import { useMembership } from '@/features/organization';
+import { AudienceField, useMembership } from '@/features/organization';
 import {
   DescriptionField,
   LocationField,
@@ -35,6 +36,7 @@ import { useGoBack } from '@/navigation/useGoBack';
 import { valuesOfActivity } from '../activityValues';
 import { useCreateActivity, useEditActivity } from '../hooks/activities';
 import { activitiesService } from '../services/activities';
+import { QuestionFields } from './QuestionFields';
 import { TemplateFields } from './TemplateFields';
 
 function SignupFields({ form }: { form: CheckedForm<NewActivity> }): ReactElement {
@@ -113,6 +115,26 @@ function Editor({ title, initial, stored }: ActivityFormProps): ReactElement {
     if (!isMeant) throw new NotSent();
   }
 
+  /** Only the server knows of an answer that has just come in, so it says when to ask. */
+  async function saveChanges(
+    changes: Partial<NewActivity> & { id: string },
+  ): Promise<ActivityDetail> {
+    try {
+      return await editActivity.mutateAsync({ ...changes, keepAnswers: true });
+    } catch (error) {
+      if (!failedWith(error, 'has_answers')) throw error;
+      hideFailure();
+      const isMeant = await confirmed({
+        title: t('questions.erasing.title'),
+        message: (error as Error).message,
+        action: t('questions.erasing.action'),
+        destructive: true,
+      });
+      if (!isMeant) throw new NotSent();
+      return editActivity.mutateAsync(changes);
+    }
+  }
+
   const form = useEditor({
     schema: NewActivity,
     initial,
@@ -120,7 +142,7 @@ function Editor({ title, initial, stored }: ActivityFormProps): ReactElement {
     valuesOf: valuesOfActivity,
     create: (values) => askIfPast(values).then(() => createActivity.mutateAsync(values)),
     find: (id) => activitiesService.get({ params: { id } }),
-    edit: (changes) => askIfPast(changes).then(() => editActivity.mutateAsync(changes)),
+    edit: (changes) => askIfPast(changes).then(() => saveChanges(changes)),
     onDone: ({ id }) => (stored ? goBack() : navigation.replace('Activity', { id })),
   });
 
@@ -141,7 +163,14 @@ function Editor({ title, initial, stored }: ActivityFormProps): ReactElement {
       <LocationField form={form} name="place" label={t('fields.place')} />
       <ActivityRoomField form={form} id={stored?.id} />
       <DescriptionField form={form} name="description" />
+      <AudienceField
+        form={form}
+        name="audience"
+        ownerId={stored?.organizerId}
+        subject={stored && { kind: 'activity', id: stored.id }}
+      />
       <SignupFields form={form} />
+      <QuestionFields form={form} />
       <TemplateFields form={form} />
     </FormScreen>
   );

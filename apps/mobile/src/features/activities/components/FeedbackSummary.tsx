@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Card, Icon, Row, Section, Stack, Text } from '@/components';
+import { Card, Icon, ProgressBar, Row, Section, Stack, Text } from '@/components';
 import { BarChart, ProgressRing } from '@/components/charts';
 
 import { formatAverage } from '../wording';
@@ -30,9 +30,11 @@ function Average({ average }: { average: number | null }): ReactElement {
 export function FeedbackSummary({
   report,
   signupCount,
+  checkedInCount,
 }: {
   report: FeedbackReport;
   signupCount: number;
+  checkedInCount: number;
 }): ReactElement {
   const { t } = useTranslation(['activities', 'common']);
   const { count, average, scoreCounts, comments } = report;
@@ -52,6 +54,17 @@ export function FeedbackSummary({
           </Stack>
           <Average average={average} />
         </Row>
+        {checkedInCount > 0 && (
+          <>
+            <Text variant="strong">
+              {t('checkIn.attended', { count: checkedInCount, signupCount })}
+            </Text>
+            <ProgressBar
+              percent={percentOf(checkedInCount, signupCount)}
+              label={t('checkIn.attendance')}
+            />
+          </>
+        )}
       </Card>
       {bars && (
         <Section title={t('report.scores')}>

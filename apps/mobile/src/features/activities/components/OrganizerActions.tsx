@@ -15,8 +15,16 @@ import { useAppNavigation } from '@/navigation/useAppNavigation';
 
 import { useEditActivity } from '../hooks/activities';
 import type { Timed } from '../hooks/clock';
+import { EnrolDialog } from './EnrolDialog';
+import { UpdateDialog } from './UpdateDialog';
 
-function CancelDialog({ id, onClose }: { id: string; onClose: () => void }): ReactElement {
+function CancelDialog({
+  activity: { id },
+  onClose,
+}: {
+  activity: ActivityDetail;
+  onClose: () => void;
+}): ReactElement {
   const { t } = useTranslation('activities');
   const edit = useEditActivity();
   const form = useCheckedForm({
@@ -69,11 +77,14 @@ function useCloseOrReopen({ activity, now }: Timed<ActivityDetail>): MenuAction 
   };
 }
 
+const DIALOGS = { update: UpdateDialog, enrol: EnrolDialog, cancel: CancelDialog };
+
 export function OrganizerActions({ activity, now }: Timed<ActivityDetail>): ReactElement {
   const { t } = useTranslation('activities');
   const navigation = useAppNavigation();
   const closeOrReopen = useCloseOrReopen({ activity, now });
-  const [cancelling, setCancelling] = useState(false);
+  const [dialog, setDialog] = useState<keyof typeof DIALOGS>();
+  const OpenDialog = dialog && DIALOGS[dialog];
   const { id, can } = activity;
 
   return (
@@ -88,6 +99,19 @@ export function OrganizerActions({ activity, now }: Timed<ActivityDetail>): Reac
       <ActionMenu
         label={t('organizing.menu')}
         actions={[
+          can.edit && {
+            icon: 'megaphone-outline',
+            label: t('update.title'),
+            writes: true,
+            onPress: () => setDialog('update'),
+          },
+          can.edit &&
+            !isOver(activity, now) && {
+              icon: 'person-add-outline',
+              label: t('enrolling.title'),
+              writes: true,
+              onPress: () => setDialog('enrol'),
+            },
           can.edit && !hasStarted(activity, now) && closeOrReopen,
           can.copy && {
             icon: 'copy-outline',
@@ -100,11 +124,11 @@ export function OrganizerActions({ activity, now }: Timed<ActivityDetail>): Reac
               label: t('organizing.cancel'),
               destructive: true,
               writes: true,
-              onPress: () => setCancelling(true),
+              onPress: () => setDialog('cancel'),
             },
         ]}
       />
-      {cancelling && <CancelDialog id={id} onClose={() => setCancelling(false)} />}
+      {OpenDialog && <OpenDialog activity={activity} onClose={() => setDialog(undefined)} />}
     </>
   );
 }

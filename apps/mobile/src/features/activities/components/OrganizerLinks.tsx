@@ -24,6 +24,14 @@ export function OrganizerLinks({ activity, now }: Timed<ActivityDetail>): ReactE
         )}
         onPress={() => navigation.navigate('ActivityParticipants', { id })}
       />
+      {signupCount > 0 && activity.status !== 'cancelled' && (
+        <ListRow
+          lead="checkmark-done-outline"
+          title={t('checkIn.title')}
+          detail={t('checkIn.count', { count: activity.checkedInCount ?? 0, signupCount })}
+          onPress={() => navigation.navigate('ActivityCheckIn', { id })}
+        />
+      )}
       {rating && statusAt(activity, now) === 'ended' && (
         <ListRow
           lead="stats-chart-outline"

@@ -8,6 +8,7 @@ import { useAppNavigation } from '@/navigation/useAppNavigation';
 
 import type { Timed } from '../hooks/clock';
 import { useRemoveParticipant } from '../hooks/participants';
+import { describeAnswers } from '../wording';
 
 export function ParticipantRow({
   activity,
@@ -24,6 +25,12 @@ export function ParticipantRow({
     ? t('standing.waiting', { place })
     : total > 0 && t('participants.tasksDone', { done, count: total });
 
+  const { questions, can } = activity;
+  const lines = [
+    inOneLine(departmentName, progress, signup.checkedIn && t('checkIn.done')),
+    can.review && questions.length > 0 && describeAnswers(questions, signup.answers),
+  ];
+
   async function remove(): Promise<void> {
     const sure = await confirmed({
       title: t('participants.removing.title', { name }),
@@ -37,7 +44,7 @@ export function ParticipantRow({
   return (
     <PersonRow
       person={member}
-      detail={inOneLine(departmentName, progress)}
+      detail={lines.filter(Boolean).join('\n')}
       onPress={member.status === 'active' ? () => navigation.navigate('Member', { id }) : undefined}
     >
       {activity.can.edit && !isOver(activity, now) && (

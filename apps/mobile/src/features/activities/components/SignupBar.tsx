@@ -5,24 +5,28 @@ import {
   type ActivityDetail,
   type Standing,
 } from '@office/core/activities';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, confirmed, Row, showSuccess, Text, type ButtonProps } from '@/components';
-import { Footer } from '@/components/screen';
 
 import { useSignupStep } from '../hooks/activities';
 import type { Timed } from '../hooks/clock';
+import { AnswersDialog } from './AnswersDialog';
 
 /** The one thing that the member can do about their sign-up now, if there is one. */
-function useSignupAction({ activity, now }: Timed<ActivityDetail>): ButtonProps | null {
+function useSignupAction(
+  { activity, now }: Timed<ActivityDetail>,
+  askQuestions: () => void,
+): ButtonProps | null {
   const { t } = useTranslation('activities');
   const { mutate, isPending: busy } = useSignupStep(activity.id);
   const { standing } = activity;
   const state = signupState(activity, now);
 
   function enter(): void {
+    if (activity.questions.length > 0) return askQuestions();
     mutate(state === 'open' ? 'signUp' : 'joinWaitingList', {
       onSuccess: (entered) => entered.standing === 'seated' && showSuccess(t('signup.done')),
     });
@@ -53,14 +57,15 @@ function useSignupAction({ activity, now }: Timed<ActivityDetail>): ButtonProps 
 
 export function SignupBar({ activity, now }: Timed<ActivityDetail>): ReactElement | null {
   const { t } = useTranslation('activities');
-  const action = useSignupAction({ activity, now });
+  const [answering, setAnswering] = useState(false);
+  const action = useSignupAction({ activity, now }, () => setAnswering(true));
   const { standing, waitingPlace: place } = activity;
   const state = signupState(activity, now);
   const isShutOut = standing !== 'seated' && state !== 'open';
   if (isOver(activity, now) || !(action || isShutOut)) return null;
 
   return (
-    <Footer>
+    <>
       {action && place !== null && (
         <Text role="status" centered>
           {t('signup.waiting', { place })}
@@ -83,7 +88,14 @@ export function SignupBar({ activity, now }: Timed<ActivityDetail>): ReactElemen
           </View>
         )}
       </Row>
-    </Footer>
+      {answering && (
+        <AnswersDialog
+          activity={activity}
+          step={state === 'full' ? 'joinWaitingList' : 'signUp'}
+          onClose={() => setAnswering(false)}
+        />
+      )}
+    </>
   );
 }
 

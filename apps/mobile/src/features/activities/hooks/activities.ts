@@ -2,8 +2,11 @@ import type {
   Activity,
   ActivityDetail,
   ActivityEdit,
+  ActivityQuery,
   ActivityView,
+  Enrolment,
   NewActivity,
+  SignupAnswers,
 } from '@office/core/activities';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
@@ -17,10 +20,13 @@ import { activitiesService } from '../services/activities';
 
 const activityKey = (id: string): string[] => ['activities', 'activity', id];
 
-export function useActivities(view: ActivityView, q = ''): PagedQuery<Activity> {
+export function useActivities(
+  view: ActivityView,
+  filter: Pick<ActivityQuery, 'q' | 'forMyDepartment'> = {},
+): PagedQuery<Activity> {
   return usePagedList({
     key: ['activities', 'list', view],
-    filter: { q },
+    filter,
     fetchPage: (query) => activitiesService.list({ query: { view, ...query } }),
     // Those that wait for my feedback show no count.
     watches: [
@@ -56,4 +62,18 @@ type SignupStep = 'signUp' | 'joinWaitingList' | 'cancelSignup';
 
 export function useSignupStep(id: string): Mutation<SignupStep, ActivityDetail> {
   return useActivityWrite((step) => activitiesService[step]({ params: { id } }));
+}
+
+/** The steps that take answers to an activity's questions. */
+export type AnsweringStep = 'signUp' | 'joinWaitingList' | 'answer';
+
+export function useAnsweringStep(
+  id: string,
+  step: AnsweringStep,
+): Mutation<SignupAnswers, ActivityDetail> {
+  return useActivityWrite((body) => activitiesService[step]({ params: { id }, body }));
+}
+
+export function useEnrol(id: string): Mutation<Enrolment, ActivityDetail> {
+  return useActivityWrite((body) => activitiesService.enrol({ params: { id }, body }));
 }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { itemsOf } from '@/api/paging';
 import { FloatingAdd, PagedList, SearchBox, Segments } from '@/components';
 import { TabScreen } from '@/components/screen';
-import { useMembership } from '@/features/organization';
+import { MyDepartmentChip, useMembership } from '@/features/organization';
 import { useSearch } from '@/hooks/useSearch';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 
@@ -21,9 +21,10 @@ export function ActivitiesScreen(): ReactElement {
   const isOrganizer = useMembership().permissions.includes('organize_activity');
   const [view, setView] = useState<(typeof VIEWS)[number]>('upcoming');
   const search = useSearch();
-  const activities = useActivities(view, search.query);
+  const [forMyDepartment, setForMyDepartment] = useState(false);
+  const activities = useActivities(view, { q: search.query, forMyDepartment });
   const emptyView = view === 'upcoming' && isOrganizer ? 'organizer' : view;
-  const empty = search.query ? 'search' : emptyView;
+  const empty = search.query || forMyDepartment ? 'search' : emptyView;
 
   return (
     <TabScreen title={t('title')}>
@@ -37,6 +38,7 @@ export function ActivitiesScreen(): ReactElement {
               onChange={setView}
             />
             <SearchBox label={t('search')} search={search} />
+            <MyDepartmentChip selected={forMyDepartment} onChange={setForMyDepartment} />
             {view !== 'past' && !search.query && <FeedbackPrompts />}
             {view === 'past' && <AverageScores activities={itemsOf(activities.data)} />}
           </>

@@ -15,12 +15,18 @@ export function FeedbackScreen({ route }: ScreenProps<'ActivityFeedback'>): Reac
   const feedback = useFeedbackReport(id);
   return (
     <LoadedScreen query={useActivity(id)}>
-      {({ title, signupCount }) => (
+      {({ title, signupCount, checkedInCount }) => (
         <StackScreen title={t('report.title')}>
           <Scroll>
             <Text variant="overline">{title}</Text>
             <Loaded query={feedback}>
-              {(report) => <FeedbackSummary report={report} signupCount={signupCount} />}
+              {(report) => (
+                <FeedbackSummary
+                  report={report}
+                  signupCount={signupCount}
+                  checkedInCount={checkedInCount ?? 0}
+                />
+              )}
             </Loaded>
           </Scroll>
         </StackScreen>

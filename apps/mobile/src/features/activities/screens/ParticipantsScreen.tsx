@@ -7,6 +7,7 @@ import { LoadedScreen, StackScreen } from '@/components/screen';
 import { useSearch } from '@/hooks/useSearch';
 import type { ScreenProps } from '@/navigation/routes';
 
+import { AnswerTotals } from '../components/AnswerTotals';
 import { ParticipantRow } from '../components/ParticipantRow';
 import { useActivity } from '../hooks/activities';
 import { useActivityClock } from '../hooks/clock';
@@ -29,6 +30,9 @@ function Participants({ activity }: { activity: ActivityDetail }): ReactElement 
         header={
           <>
             <Text variant="overline">{activity.title}</Text>
+            {activity.can.review && activity.questions.length > 0 && (
+              <AnswerTotals activity={activity} />
+            )}
             <Segments
               options={Standing.options.map((value) => ({
                 value,

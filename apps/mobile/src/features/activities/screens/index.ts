@@ -3,6 +3,7 @@ import type { ScreenTable } from '@/navigation/screenTable';
 
 import { CopyActivityScreen, EditActivityScreen, NewActivityScreen } from './ActivityEditorScreens';
 import { ActivityScreen } from './ActivityScreen';
+import { CheckInScreen } from './CheckInScreen';
 import { FeedbackScreen } from './FeedbackScreen';
 import { ParticipantsScreen } from './ParticipantsScreen';
 
@@ -16,5 +17,6 @@ export const activityScreens: ScreenTable<ActivityRoutes> = {
   EditActivity: { path: 'activities/:id/edit', tab, component: EditActivityScreen },
   CopyActivity: { path: 'activities/:id/copy', tab, component: CopyActivityScreen },
   ActivityParticipants: { path: 'activities/:id/participants', tab, component: ParticipantsScreen },
+  ActivityCheckIn: { path: 'activities/:id/check-in', tab, component: CheckInScreen },
   ActivityFeedback: { path: 'activities/:id/feedback', tab, component: FeedbackScreen },
 };

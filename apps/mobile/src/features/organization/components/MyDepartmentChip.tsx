@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Chip } from '@/components';
+import { Chip, Row } from '@/components';
 
 import { useMembership } from './MembershipProvider';
 
@@ -19,10 +19,12 @@ export function MyDepartmentChip({
   const { departmentName: name } = useMembership().member;
   if (name === null) return null;
   return (
-    <Chip
-      label={t('audience.for', { name })}
-      selected={selected}
-      onPress={() => onChange(!selected)}
-    />
+    <Row>
+      <Chip
+        label={t('audience.for', { name })}
+        selected={selected}
+        onPress={() => onChange(!selected)}
+      />
+    </Row>
   );
 }

@@ -30,6 +30,8 @@ const GROUP_OF: Record<NoticeKind, keyof typeof strings.groups> = {
   activity_changed: 'activities',
   activity_cancelled: 'activities',
   activity_handed_over: 'activities',
+  activity_update: 'activities',
+  enrolled: 'activities',
   seat_given: 'activities',
   seat_taken_away: 'activities',
   announcement: 'articles',

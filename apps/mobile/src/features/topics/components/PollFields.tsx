@@ -1,18 +1,17 @@
-import { DAY, HOUR, shiftInstant, TITLE_LIMIT, type Instant } from '@office/core/common';
+import { DAY, HOUR, shiftInstant, type Instant } from '@office/core/common';
 import { CHOICE_LIMIT, type PollSettings } from '@office/core/topics';
 import type { ReactElement } from 'react';
-import { useFormState, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Card, Choice, IconButton, Row, Text } from '@/components';
 import {
+  ChoiceListField,
   InstantField,
   SwitchField,
-  TextField,
   useBoundField,
   type CheckedForm,
 } from '@/components/form';
-import { translateMessage } from '@/i18n';
 import { layout } from '@/theme';
 
 export interface PollValues {
@@ -34,8 +33,6 @@ export function PollFields<Values extends PollValues>(props: {
   const { t } = useTranslation('topics');
   const { field } = useBoundField({ form, name: 'poll', label: t('poll.title') });
   const poll = useWatch({ control: form.control, name: 'poll' });
-  const { choices: refusal } = useFormState({ control: form.control }).errors.poll ?? {};
-  const error = refusal?.root?.message ?? refusal?.message;
 
   if (!poll) {
     return (
@@ -59,28 +56,7 @@ export function PollFields<Values extends PollValues>(props: {
           onPress={() => field.onChange(null)}
         />
       </Row>
-      {poll.choices.map((_choice, index) => (
-        <TextField
-          key={index}
-          form={form}
-          name={`poll.choices.${index}`}
-          label={t('poll.choice', { number: index + 1 })}
-          limit={TITLE_LIMIT}
-          onSubmitEditing={() => form.setFocus(`poll.choices.${index + 1}`)}
-        />
-      ))}
-      {error ? (
-        <Text role="alert" color="overdueText">
-          {translateMessage(error)}
-        </Text>
-      ) : null}
-      <Button
-        kind="secondary"
-        icon="add"
-        label={t('poll.addChoice')}
-        disabled={poll.choices.length >= CHOICE_LIMIT}
-        onPress={() => field.onChange({ ...poll, choices: [...poll.choices, ''] })}
-      />
+      <ChoiceListField form={form} name="poll.choices" limit={CHOICE_LIMIT} />
       <SwitchField form={form} name="poll.several" label={t('poll.several')} />
       <SwitchField
         form={form}

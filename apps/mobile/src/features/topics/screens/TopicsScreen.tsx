@@ -2,7 +2,7 @@ import { TopicView } from '@office/core/topics';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FloatingAdd, IconButton, PagedList, Row, SearchBox, Segments } from '@/components';
+import { FloatingAdd, IconButton, PagedList, SearchBox, Segments } from '@/components';
 import { StackScreen } from '@/components/screen';
 import { MyDepartmentChip } from '@/features/organization';
 import { useNow } from '@/hooks/useNow';
@@ -46,9 +46,8 @@ export function TopicsScreen(): ReactElement {
               onChange={setView}
             />
             <SearchBox label={t('search')} search={search} />
-            <Row wrap>
-              <MyDepartmentChip selected={forMyDepartment} onChange={setForMyDepartment} />
-            </Row>
+
+            <MyDepartmentChip selected={forMyDepartment} onChange={setForMyDepartment} />
           </>
         }
         empty={{
