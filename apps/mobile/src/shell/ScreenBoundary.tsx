@@ -25,7 +25,8 @@ export class ScreenBoundary extends Component<ScreenBoundaryProps, { failed: boo
   }
 
   override componentDidCatch(): void {
-    if (!this.hasRetried) this.retry();
+    // The failed screen lets go of its queries only after this has returned.
+    if (!this.hasRetried) setTimeout(() => this.retry());
   }
 
   private retry(): void {
@@ -37,6 +38,7 @@ export class ScreenBoundary extends Component<ScreenBoundaryProps, { failed: boo
   override render(): ReactNode {
     const { frame: Frame = StackScreen, children } = this.props;
     if (!this.state.failed) return children;
+    if (!this.hasRetried) return null;
     return (
       <Frame>
         <NothingHere

@@ -22,7 +22,7 @@ interface SideChoiceProps {
 function SideChoice({ label, words, chosen, onChoose }: SideChoiceProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <Stack gap="small" role="radiogroup" aria-label={label}>
+    <Stack gap="small" role="radiogroup" aria-label={t('conflict.versionsOf', { label })}>
       <Text variant="strong">{label}</Text>
       {SIDES.map((side) => (
         <View key={side} style={[styles.side, side === chosen && styles.chosen]}>

@@ -13,6 +13,9 @@ import { TextField } from './TextField';
 import { useCheckedForm } from './useCheckedForm';
 import { typedLines, useLineQueue, type Line } from './useLineQueue';
 
+/** More would push the box out of a board's column. */
+const SHOWN_LINES = 3;
+
 interface LineBoxProps {
   /** Names where the lines go, so that each place keeps its own unsent ones. */
   placeId: string;
@@ -119,7 +122,7 @@ export function LineAdder({ label, compact, add, isListed, ...box }: LineAdderPr
 
   return (
     <Stack gap="small">
-      {waiting.map((line) => (
+      {waiting.slice(0, SHOWN_LINES).map((line) => (
         <Row key={line.id}>
           <Text selectable variant="label" color="muted" style={layout.fill}>
             {line.text}
@@ -135,6 +138,9 @@ export function LineAdder({ label, compact, add, isListed, ...box }: LineAdderPr
           )}
         </Row>
       ))}
+      {waiting.length > SHOWN_LINES && (
+        <Text color="muted">{t('lines.more', { count: waiting.length - SHOWN_LINES })}</Text>
+      )}
       {waiting.length > 0 && !isSending && (
         <Banner icon="alert-circle-outline" message={t('lines.notAdded')}>
           <Button compact writes kind="link" label={t('retry')} onPress={retry} />
