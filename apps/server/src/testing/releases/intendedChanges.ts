@@ -21,8 +21,9 @@ export function withIntendedChanges(replies: Replies): Replies {
   const changed = { ...replies };
   for (const [paths, change] of CHANGES) {
     for (const [path, reply] of Object.entries(changed)) {
-      if (paths.test(path) && typeof reply === 'object')
+      if (paths.test(path) && typeof reply === 'object') {
         changed[path] = change(reply as never, replies);
+      }
     }
   }
   return changed;
