@@ -16,6 +16,8 @@ import { EntryCard, type EntryActions } from './EntryCard';
 /** About how far down a header its title ends. */
 const TITLE_DEPTH = 70;
 
+const NO_ENTRIES: Entry[] = [];
+
 interface EntryListProps {
   place: Place;
   entryKind: ThreadKind['entryKind'];
@@ -64,7 +66,8 @@ export function EntryList({
     <FlashList
       {...inputHandlers}
       ref={list}
-      data={entries}
+      // FlashList reads its data a moment after a row leaves the view, and fails if there is none.
+      data={entries ?? NO_ENTRIES}
       extraData={headerHeight}
       CellRendererComponent={OrderedCell}
       keyExtractor={({ id }) => id}
