@@ -86,7 +86,7 @@ test('offline, an item that was never opened still shows when and where it is', 
   open,
   company: { admin },
 }) => {
-  await admin.post('/schedule', { ...weekly, location: 'Roof' });
+  await admin.post('/schedule', { ...weekly, repeatCount: 2, location: 'Roof' });
   const page = await open(admin, MONDAY);
   await expect(text(page, 'Sync')).toBeVisible();
   await page.context().setOffline(true);

@@ -4,12 +4,17 @@ import type { TabName } from './screenTable';
 
 export type ScheduleRoutes = {
   ScheduleSearch: undefined;
+  TeamSchedule: { date?: string } | undefined;
+  /** `participantId` may hold several ids, separated by commas. */
   NewScheduleItem:
-    { date?: string; time?: string; minutes?: string; participantId?: string } | undefined;
-  ScheduleItem: { id: string; occurrence?: string };
+    | { date?: string; time?: string; minutes?: string; participantId?: string; roomId?: string }
+    | undefined;
+  ScheduleItem: { id: string; occurrence?: string; entry?: string };
   /** Without an extent it edits the whole item, and only returns to the occurrence. */
   EditScheduleItem: { id: string; occurrence?: string; extent?: string };
   DuplicateScheduleItem: { id: string; occurrence?: string };
+  Absence: { id: string; occurrence?: string };
+  Rooms: undefined;
 };
 
 export type BoardRoutes = {

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useOnline } from '@/api/connection';
 import { FactTile, FactTiles, nameOf } from '@/components';
 import { useQuickEdit } from '@/components/form';
+import { AbsenceWarning } from '@/features/organization';
 import { describeRepeat } from '@/features/schedule';
 import { formatDay } from '@/i18n/dates';
 import { inOneLine } from '@/i18n/lines';
@@ -68,6 +69,9 @@ export function TaskFacts({ task, editing }: { task: Task; editing: Editing }): 
           onEdit={state.done ? undefined : ifFree(() => editing.open?.('progress'))}
         />
       </FactTiles>
+      {task.assignee && !state.done && (
+        <AbsenceWarning member={task.assignee.member} dueDate={task.dueDate} />
+      )}
       {editing.field === 'dueDate' && <DueDateEditor task={task} onClose={editing.close} />}
       {editing.field === 'progress' && (
         <FieldEditor task={task} name="progress" onClose={editing.close} />

@@ -13,6 +13,7 @@ import { useIsAdministrator, useMembership } from './MembershipProvider';
 const SCREENS = [
   { route: 'Departments', icon: 'git-network-outline', title: 'departments.title' },
   { route: 'Roles', icon: 'shield-checkmark-outline', title: 'roles.title' },
+  { route: 'Rooms', icon: 'easel-outline', title: 'rooms' },
   { route: 'FormerMembers', icon: 'person-remove-outline', title: 'former.title' },
   { route: 'ChangeLog', icon: 'time-outline', title: 'log.title' },
 ] as const;

@@ -77,6 +77,13 @@ export function ItemDetail({ item, occurrence, movedFrom, entry }: ItemDetailPro
       {isMeeting(item) && <ItemPeople item={item} date={occurrence.date} />}
       {item.description ? <LinkedText>{item.description}</LinkedText> : null}
       <OtherFacts item={item} event={event} />
+      {can.edit && event.state === 'away' && isComing && (
+        <ListRow
+          lead="airplane-outline"
+          title={t('absence.title')}
+          onPress={() => navigation.navigate('Absence', { id, occurrence: event.occurrence })}
+        />
+      )}
       {can.edit && item.seriesId && item.seriesDate ? <EditedAlone item={item} /> : null}
       {item.sourceActivityId ? (
         <SignupActions item={item} activityId={item.sourceActivityId} now={now} />
@@ -85,7 +92,7 @@ export function ItemDetail({ item, occurrence, movedFrom, entry }: ItemDetailPro
         <ListRow
           lead="document-text-outline"
           title={t(item.seriesId ? 'notes.ofSeries' : 'notes.earlier')}
-          onPress={() => navigation.push('ScheduleItem', { id: originId })}
+          onPress={() => navigation.push('ScheduleItem', { id: originId, entry: '1' })}
         />
       ) : null}
     </>

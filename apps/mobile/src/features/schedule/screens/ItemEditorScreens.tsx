@@ -19,6 +19,7 @@ import {
   roundUp,
   spanFrom,
   splitSeries,
+  timingKey,
   type ScheduleItemDetail,
 } from '@office/core/schedule';
 import { hashKey } from '@tanstack/react-query';
@@ -49,6 +50,7 @@ export function NewItemScreen({
   const { member } = useMembership();
   const navigation = useAppNavigation();
   const now = useNow();
+  const isFromTeam = navigation.getState().routes.at(-2)?.name === 'TeamSchedule';
 
   const date = PlainDate.safeParse(params.date).data ?? localDateOf(now);
   const time = ClockTime.safeParse(params.time).data;
@@ -70,11 +72,14 @@ export function NewItemScreen({
       initial={{
         ...blankItem(spanFrom(startAt, Minutes.parse(Number(params.minutes)) * MINUTE)),
         participantIds: guestIds.filter((id) => id !== member.id),
+        roomId: Id.safeParse(params.roomId).data ?? null,
       }}
       onDone={(item) => {
         const { firstDate } = datesOf(item, deviceZone);
         showKind('own');
-        navigation.popTo('Tabs', { screen: 'Schedule', params: { date: firstDate } });
+        if (isFromTeam) navigation.goBack();
+        else navigation.popTo('Tabs', { screen: 'Schedule', params: { date: firstDate } });
+        if (item.away) navigation.navigate('Absence', { id: item.id });
       }}
     />
   );
@@ -118,6 +123,8 @@ function ItemEditor({ item, ...params }: ItemProps): ReactElement {
         const date = PlainDate.safeParse(params.occurrence).data;
         const place = { id: saved.id, occurrence: date && occurrenceAround(saved, date)?.date };
         navigation.popTo('ScheduleItem', place);
+        const coversOtherDays = !opened?.away || timingKey(saved) !== timingKey(opened);
+        if (saved.away && coversOtherDays) navigation.navigate('Absence', place);
       }}
     />
   );

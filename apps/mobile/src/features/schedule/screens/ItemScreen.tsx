@@ -31,7 +31,10 @@ function useItemNavigation(): NavigationProp<Routes, 'ScheduleItem'> {
 
 function Redirect({ id, occurrence }: Place): ReactElement {
   const navigation = useItemNavigation();
-  useEffect(() => navigation.setParams({ id, occurrence }), [navigation, id, occurrence]);
+  useEffect(
+    () => navigation.setParams({ id, occurrence, entry: undefined }),
+    [navigation, id, occurrence],
+  );
   return (
     <StackScreen>
       <Spinner />
@@ -111,10 +114,15 @@ export function ItemScreen({ route: { params } }: ScreenProps<'ScheduleItem'>): 
   const successor = successorOf(item, date);
   // What the device kept of the series may point at an item that is gone by now.
   if (successor) return <Redirect {...(query.isFetching ? params : successor)} />;
-  if (!date) return <ItemDetail item={item} occurrence={nearestOccurrence(item, now)} />;
+  if (!date)
+    return (
+      <ItemDetail item={item} occurrence={nearestOccurrence(item, now)} entry={params.entry} />
+    );
 
   const occurrence = occurrenceAround(item, date);
   if (!occurrence) return <CancelledDate item={item} date={date} />;
   const movedFrom = occurrence.date === date || item.repeatRule === 'none' ? undefined : date;
-  return <ItemDetail item={item} occurrence={occurrence} movedFrom={movedFrom} />;
+  return (
+    <ItemDetail item={item} occurrence={occurrence} movedFrom={movedFrom} entry={params.entry} />
+  );
 }

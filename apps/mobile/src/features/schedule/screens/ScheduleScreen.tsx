@@ -47,6 +47,12 @@ export function ScheduleScreen(): ReactElement {
       actions={
         <>
           <IconButton
+            icon="people-outline"
+            color="text"
+            label={t('team.title')}
+            onPress={() => navigation.navigate('TeamSchedule', { date })}
+          />
+          <IconButton
             icon="search"
             color="text"
             label={t('search.open')}
