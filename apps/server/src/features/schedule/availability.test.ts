@@ -78,6 +78,22 @@ describe('availability', () => {
     expect(people[0]).toMatchObject({ member: { id: berlin.id }, presence: 'busy' });
   });
 
+  it.each([
+    ['America/Vancouver', '16'],
+    ['America/Edmonton', '15'],
+  ])('knows that %s no longer changes its clocks, whatever Node knows', async (timeZone, hour) => {
+    const nine = (day) => ({
+      startAt: `2027-${day}T${hour}:00:00.000Z`,
+      endAt: `2027-${day}T${hour}:30:00.000Z`,
+    });
+    await plan(berlin, nine('10-04'), { repeatRule: 'weekly', timeZone });
+    const { items } = await berlin.get(
+      `/availability?memberIds=${berlin.id}&from=2027-12-06T00:00:00Z&to=2027-12-07T00:00:00Z`,
+    );
+
+    expect(items[0].busy).toEqual([nine('12-06')]);
+  });
+
   it('refuses a range that holds too many occurrences, and answers a shorter one', async () => {
     const daily = () => plan(berlin, span('01T09', '01T10'), { repeatRule: 'daily' });
     await Promise.all(Array.from({ length: 55 }, daily));

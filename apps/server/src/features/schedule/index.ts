@@ -1,3 +1,5 @@
+import './zoneRules';
+
 export {
   activityTasksDoneBy,
   activityTasksOf,
