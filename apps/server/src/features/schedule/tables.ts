@@ -154,3 +154,11 @@ export const scheduleInvitations = pgTable(
 );
 
 export const scheduleComments = entriesTable('schedule_comments', scheduleItems);
+
+/** Members whose items of an activity have yet to follow a change that was too large for one go. */
+export const pendingActivityItems = pgTable('pending_activity_items', {
+  id: primaryId(),
+  activityId: uuid().notNull(),
+  ownerIds: uuid().array().notNull(),
+  plan: jsonb().notNull(),
+});
