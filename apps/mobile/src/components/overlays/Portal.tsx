@@ -34,14 +34,12 @@ export function Portal({ id, children }: { id: string; children: ReactNode }): R
     return () => removeLayer(id);
   }, [id]);
 
-  useLayoutEffect(() => {
-    showLayer(
-      id,
-      <ErrorRelay key={id} onError={setError}>
-        <ContextBridge>{children}</ContextBridge>
-      </ErrorRelay>,
-    );
-  });
+  const content = (
+    <ErrorRelay key={id} onError={setError}>
+      <ContextBridge>{children}</ContextBridge>
+    </ErrorRelay>
+  );
+  useLayoutEffect(() => showLayer(id, content));
 
   if (error) throw error;
   return null;

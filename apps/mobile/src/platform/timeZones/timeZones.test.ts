@@ -20,7 +20,7 @@ globalThis.Intl = {
 require('.');
 const { isTimeZone, wallClockAt } = require('@office/core/common');
 
-it.each(['2025-01-15T12:00:00.000Z', '2025-07-15T12:00:00.000Z'])(
+it.each(['2027-01-15T12:00:00.000Z', '2027-07-15T12:00:00.000Z'])(
   'tells the time at %s by the system’s rules, in every zone whose name it refuses',
   (instant) => {
     const wrong = ZONES.filter((timeZone) => {

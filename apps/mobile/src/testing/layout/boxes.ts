@@ -31,10 +31,12 @@ const hostsIn = (element) =>
 function nativeStyle({ type, props }, parent, { insets }) {
   const along = ({ horizontal }) => ({ flexDirection: horizontal ? 'row' : 'column' });
   // These two follow react-native's `ScrollView.js`.
-  if (isScroller({ type }))
+  if (isScroller({ type })) {
     return { flexGrow: 1, flexShrink: 1, overflow: 'scroll', ...along(props) };
-  if (parent && isScroller(parent))
+  }
+  if (parent && isScroller(parent)) {
     return [along(parent.props), parent.props.contentContainerStyle];
+  }
   if (type === 'RCTSwitch') return { width: 63, height: 28 };
   if (type === 'ActivityIndicator') return { width: 20, height: 20 };
   if (type !== 'RNCSafeAreaView') return null;

@@ -24,8 +24,9 @@ function scrollingFault(content, axis, device) {
   const length = content.parent[axis.length];
   const area = `The scrolling area of ${nameOf(content.parent)}`;
   const measure = `its ${axis.length} is ${Math.round(length)}`;
-  if (length > device[axis.length] + ROUNDING)
+  if (length > device[axis.length] + ROUNDING) {
     return `${area} is larger than the window: ${measure}`;
+  }
   const least = Math.min(size.touch, content[axis.length]) - ROUNDING;
   return length < least && `${area} is collapsed: ${measure}`;
 }
