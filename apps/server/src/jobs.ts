@@ -3,7 +3,7 @@ import { MINUTE } from '@office/core/common';
 import { clearExpired } from './features/auth';
 import { clearDeletedBoards } from './features/boards';
 import { clearOldNotices, mailUnreadNotices } from './features/inbox';
-import { clearCancelledMeetings } from './features/schedule';
+import { applyPendingActivityItems, clearCancelledMeetings } from './features/schedule';
 import { loggable } from './http/failures';
 import { clearOldMail } from './mail/queue';
 import { repeat } from './repeat';
@@ -11,6 +11,7 @@ import type { Job, Services } from './services';
 import { subjects } from './subjects';
 
 export const JOBS: Record<string, Job> = {
+  applyPendingActivityItems,
   clearExpired,
   clearCancelledMeetings,
   clearDeletedBoards,

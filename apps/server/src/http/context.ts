@@ -4,7 +4,7 @@ import type { Permission } from '@office/core/organization';
 
 import type { Db } from '../db/database';
 import type { Mailer } from '../mail/mailer';
-import type { ApiConfig } from '../services';
+import type { ApiConfig, Job } from '../services';
 
 /** What decides which things a member sees. */
 export interface Viewer extends Placed {
@@ -28,6 +28,11 @@ export interface Identity {
 export interface Context {
   db: Db;
   now: Instant;
+  /**
+   * Runs a job between the commit and the reply. It is given only on the embedded database, where
+   * nobody else is answered during a transaction, so that a huge write can go on in short ones.
+   */
+  beforeReplying?: (job: Job) => void;
 }
 
 export interface MemberContext extends Context {

@@ -5,7 +5,7 @@ import { RateLimiterMemory } from 'rate-limiter-flexible';
 
 import type { Db } from '../db/database';
 import { digest } from '../secrets';
-import type { Services } from '../services';
+import type { Job, Services } from '../services';
 import type { Context, Identify, Identity } from './context';
 import { checkInput } from './input';
 import { networkReader } from './network';
@@ -55,9 +55,19 @@ export function createDispatcher(
     const body = endpoint.body ? await http.req.text().catch(refuseCutOff) : '';
     const network = networkOf(http);
     const writeId = WriteId.safeParse(http.req.header(WRITE_ID_HEADER)).data;
+    const jobs = new Set<Job>();
+    const beforeReplying =
+      database.connections === 1 ? (job: Job) => void jobs.add(job) : undefined;
 
     const work = async (db: Db): Promise<unknown> => {
-      const context = { db, now: clock(), config, network, mailDelivery: mailer.delivery };
+      const context = {
+        db,
+        now: clock(),
+        config,
+        network,
+        mailDelivery: mailer.delivery,
+        beforeReplying,
+      };
       const identity = endpoint.access === 'public' ? null : await admit(context, route, http.req);
       if (identity && writeId) origins.set(db, { sessionId: identity.sessionId, writeId });
       try {
@@ -73,6 +83,7 @@ export function createDispatcher(
     // The health check goes with the writes, or a monitor would restart a server for being busy.
     const kind = endpoint.method === 'get' && endpoint.access !== 'public' ? 'read' : 'write';
     const result = await inTurn(kind, http.req.raw, () => lend(work));
+    for (const job of jobs) await job(services);
     const outcome =
       typeof result === 'function' ? await (result as AfterCommit<unknown>)(services) : result;
 

@@ -1,12 +1,15 @@
 import { randomUUID } from 'node:crypto';
 
 import { and, eq, gt } from 'drizzle-orm';
-import { expect, it } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 
+import { DatabaseUnavailable } from '../../db/database';
+import { JOBS } from '../../jobs';
+import { onPostgres } from '../../testing/database';
 import { countStatements } from '../../testing/statements';
 import { accounts } from '../auth';
 import { members } from '../organization';
-import { scheduleItems as items } from '../schedule/tables';
+import { pendingActivityItems, scheduleItems as items } from '../schedule/tables';
 import { signups } from './tables';
 import { officeForTests } from './testing/office';
 
@@ -37,16 +40,54 @@ async function attendedBy(headcount) {
   return activity;
 }
 
-it('moves an activity of 1,000 participants in as many statements as one of 2', async () => {
-  const [small, large] = [await attendedBy(2), await attendedBy(1000)];
+const countItems = ({ id }, condition?) =>
+  server.services.database.connection((db) =>
+    db.$count(items, and(eq(items.sourceActivityId, id), condition)),
+  );
+const isMoved = gt(items.startAt, '2027-04-01');
+
+it('moves an activity of a whole company in as many statements as one of 60', async () => {
+  const headcount = onPostgres ? 1000 : 500;
+  const [small, large] = [await attendedBy(60), await attendedBy(headcount)];
   const move = ({ path }) => countStatements(() => office.organizer.patch(path, inApril));
 
   const statements = await move(small);
   expect(statements).toBeGreaterThan(0);
   expect(await move(large)).toBe(statements);
-  expect(
-    await server.services.database.connection((db) =>
-      db.$count(items, and(eq(items.sourceActivityId, large.id), gt(items.startAt, '2027-04-01'))),
-    ),
-  ).toBe(6000);
+  expect(await countItems(large, isMoved)).toBe(6 * headcount);
+});
+
+describe.skipIf(onPostgres)('on the embedded database, a change to over 3,000 items', () => {
+  it('goes on in short transactions, and is whole by the time of the reply', async () => {
+    const activity = await attendedBy(510);
+    expect(await countItems(activity)).toBe(3060);
+
+    const transactions = vi.spyOn(server.services.database, 'transaction');
+    onTestFinished(() => transactions.mockRestore());
+    await office.organizer.patch(activity.path, { status: 'cancelled' });
+
+    expect(transactions.mock.calls.length).toBeGreaterThan(1);
+    expect(await countItems(activity)).toBe(0);
+  });
+
+  it('is finished after a crash, without undoing what has happened since', async () => {
+    const activity = await attendedBy(510);
+    const { database } = server.services;
+    const { transaction } = database;
+    const crashing = vi
+      .spyOn(database, 'transaction')
+      .mockImplementationOnce(transaction)
+      .mockRejectedValueOnce(new DatabaseUnavailable('crashed'));
+    await office.organizer.refusal('PATCH', activity.path, inApril);
+    crashing.mockRestore();
+    expect(await countItems(activity, isMoved)).toBe(3000);
+
+    const [{ ownerIds }] = await database.connection((db) =>
+      db.select().from(pendingActivityItems),
+    );
+    await office.organizer.delete(`${activity.path}/participants/${ownerIds[0]}`);
+    await JOBS.applyPendingActivityItems(server.services);
+
+    expect([await countItems(activity), await countItems(activity, isMoved)]).toEqual([3054, 3054]);
+  });
 });

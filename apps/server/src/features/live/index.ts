@@ -7,6 +7,7 @@ export {
   publishCount,
   publishDeletion,
   publishEach,
+  publishToEach,
   publishToMembers,
 } from './publish';
 export { liveRoutes } from './routes';

@@ -69,6 +69,16 @@ export function publishToMembers(db: Db, memberIds: string[], change: Change): v
   send(db, messagesFor(addressesOf({ memberIds }), change));
 }
 
+/** Tells each member of a change of their own, in one statement. */
+export function publishToEach(db: Db, events: { memberId: string; change: Change }[]): void {
+  send(
+    db,
+    events.flatMap(({ memberId, change }) =>
+      messagesFor(addressesOf({ memberIds: [memberId] }), change),
+    ),
+  );
+}
+
 type Published<Thing extends Identified> = Pick<Subject<Thing>, 'kind' | 'audienceOf' | 'parentOf'>;
 
 function changeOf<Thing extends Identified>(subject: Published<Thing>, thing: Thing): Change {

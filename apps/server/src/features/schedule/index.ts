@@ -3,10 +3,11 @@ import './zoneRules';
 export {
   activityTasksDoneBy,
   activityTasksOf,
+  applyPendingActivityItems,
   reconcileActivityItems,
   takeRoomFromActivityItems,
-  type PlannedItem,
 } from './activityItems';
+export type { PlannedItem } from './allotments';
 export { clearCancelledMeetings } from './deleteItem';
 export { scheduleOffboarding } from './offboarding';
 export { scheduleRebuilds } from './rebuilds';
