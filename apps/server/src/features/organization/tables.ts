@@ -26,6 +26,8 @@ export const organizations = pgTable('organizations', {
   inviteCode: text().unique('organizations_invite_code'),
   inviteExpiresAt: instant(),
   createdAt: instant().notNull(),
+  /** From its founding until an administrator puts the list away. */
+  showsFirstSteps: boolean().notNull().default(false),
   version: version(),
 });
 
@@ -52,6 +54,7 @@ export const departments = pgTable(
     orgId: belongsTo(organizations),
     parentId: uuid().references((): AnyPgColumn => departments.id),
     name: text().notNull(),
+    headId: uuid().references((): AnyPgColumn => members.id, { onDelete: 'set null' }),
     /** Its place among the departments with the same parent. */
     sortOrder: integer().notNull(),
     permissions: text().array().$type<Permission[]>().notNull().default([]),
@@ -64,6 +67,7 @@ export const departments = pgTable(
   (table) => [
     index('departments_organization').on(table.orgId),
     index('departments_parent').on(table.parentId),
+    index('departments_head').on(table.headId),
   ],
 );
 
@@ -75,7 +79,10 @@ export const members = pgTable(
     orgId: belongsTo(organizations),
     userId: uuid().references(() => accounts.id, { onDelete: 'set null' }),
     displayName: text().notNull(),
+    /** Another name that colleagues know them by, such as the one in their own script. */
+    secondName: text().notNull().default(''),
     title: text().notNull().default(''),
+    office: text().notNull().default(''),
     departmentId: uuid().references(() => departments.id, { onDelete: 'set null' }),
     roleId: uuid()
       .notNull()
@@ -91,10 +98,12 @@ export const members = pgTable(
     status: text().$type<MemberStatus>().notNull().default('active'),
     /** The folded name. */
     sortName: sortableText().notNull(),
-    /** The folded name and title. */
+    /** The folded names, title and office. */
     searchText: text().notNull(),
     joinedAt: instant().notNull(),
     removedAt: instant(),
+    /** They went of their own accord, so they return by joining and not by being reinstated. */
+    hasLeft: boolean().notNull().default(false),
     version: version(),
   },
   (table) => [
@@ -109,6 +118,42 @@ export const members = pgTable(
     index('members_search').using('gin', table.searchText.op('gin_trgm_ops')),
     index('members_department').on(table.departmentId),
     index('members_role').on(table.roleId, table.status),
+  ],
+);
+
+/** The profile and the place that wait for whoever signs in with an address, until they accept. */
+export const invitations = pgTable(
+  'invitations',
+  {
+    id: primaryId(),
+    orgId: belongsTo(organizations),
+    email: sortableText().notNull(),
+    displayName: text().notNull(),
+    secondName: text().notNull(),
+    title: text().notNull(),
+    office: text().notNull(),
+    workPhone: text(),
+    departmentId: uuid().references(() => departments.id, { onDelete: 'set null' }),
+    /** Null stands for the role for joiners. */
+    roleId: uuid().references(() => roles.id, { onDelete: 'set null' }),
+    /** The folded address, names, title and office. */
+    searchText: text().notNull(),
+    /** Whoever sent or renewed it last. */
+    senderId: uuid().notNull(),
+    sentAt: instant().notNull(),
+    /** Its e-mail has yet to be put in the mail queue. */
+    awaitsMail: boolean().notNull(),
+    /** Its latest e-mail, which may still be in the queue. */
+    mailId: uuid(),
+  },
+  (table) => [
+    uniqueIndex('invitations_by_address').on(table.orgId, table.email),
+    index('invitations_address').on(table.email),
+    index('invitations_department').on(table.departmentId),
+    index('invitations_role').on(table.roleId),
+    index('invitations_to_mail')
+      .on(table.sentAt)
+      .where(sql`awaits_mail`),
   ],
 );
 
