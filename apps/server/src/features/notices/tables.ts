@@ -62,5 +62,6 @@ export const noticePreferences = pgTable('notice_preferences', {
   /** A kind that is left out is on. */
   kinds: jsonb().$type<Partial<Record<NoticeKind, boolean>>>().notNull().default({}),
   noticeEmails: boolean().notNull().default(true),
+  morningEmails: boolean().notNull().default(true),
   reminders: boolean().notNull().default(true),
 });
