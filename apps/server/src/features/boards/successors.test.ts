@@ -67,6 +67,12 @@ describe('a repeating task', () => {
     expect(await openDates()).toEqual(['2027-02-28']);
   });
 
+  it('is followed in a column that stays, when deleting its own finishes it', async () => {
+    const { board, openCards } = await monthlyTask();
+    await lead.delete(`${board.path}/columns/${board.toDo.id}?replacementId=${board.done.id}`);
+    expect(await openCards()).toMatchObject([{ columnId: board.doing.id, dueDate: '2027-02-28' }]);
+  });
+
   it('takes its successor back when finishing is undone, unless that was touched', async () => {
     const { board, path, openDates, finish } = await monthlyTask();
     await sam.post(`${board.path}/undo`, await finish());

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { successorOf, type BoardOutline } from '@office/core/boards';
+import { successorOf, type BoardColumn, type BoardOutline } from '@office/core/boards';
 import { and, eq, gt, isNotNull, isNull, notExists } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { generateNKeysBetween } from 'fractional-indexing';
@@ -13,6 +13,7 @@ import { publishChange } from '../live';
 import { findEnd } from './cardOrder';
 import { copyTasks } from './copyTasks';
 import { adjustCounts } from './counts';
+import { getOutline } from './outline';
 import { updateTasks, type CardChange } from './storedCards';
 import { boardSubject, taskSubject } from './subject';
 import { taskEvents as events, tasks } from './tables';
@@ -36,6 +37,14 @@ function idsThatBecome(done: boolean, changes: CardChange[]): string[] {
     .map(({ after }) => after.id);
 }
 
+/** Read anew, since tasks are also finished by the deletion of their column. */
+async function firstOpenColumn(
+  context: MemberContext,
+  boardId: string,
+): Promise<BoardColumn | undefined> {
+  return (await getOutline(context, boardId)).columns.find(({ isDone }) => !isDone);
+}
+
 /** Makes the next of each repeating task that these changes finish for the first time. */
 export async function makeSuccessors(
   context: MemberContext,
@@ -43,9 +52,10 @@ export async function makeSuccessors(
   changes: CardChange[],
 ): Promise<void> {
   const ids = idsThatBecome(true, changes);
-  const column = board.columns.find(({ isDone }) => !isDone);
-  if (ids.length === 0 || !column) return;
-  const successors = (await selectRepeating(context.db, { ids })).flatMap((task) => {
+  const finished = ids.length > 0 ? await selectRepeating(context.db, { ids }) : [];
+  const column = finished.length > 0 && (await firstOpenColumn(context, board.id));
+  if (!column) return;
+  const successors = finished.flatMap((task) => {
     const { dueDate, repeat } = task;
     const next = dueDate && repeat && successorOf({ dueDate, repeat });
     return next ? [{ ...task, ...next, id: randomUUID(), columnId: column.id, doneAt: null }] : [];
