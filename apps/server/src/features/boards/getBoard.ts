@@ -1,9 +1,10 @@
 import type { Assignee, Board, BoardCard } from '@office/core/boards';
 import { percentOf } from '@office/core/common';
 import { and, eq, sql } from 'drizzle-orm';
+import { LRUCache } from 'lru-cache';
 
 import { prepared, type Slots } from '../../db/prepared';
-import { jsonList, jsonRows, subquery } from '../../db/sql';
+import { fingerprintOf, jsonList, jsonRows, subquery } from '../../db/sql';
 import type { Caller, MemberContext, Viewer } from '../../http/context';
 import { found } from '../../http/refusal';
 import { jsonReply } from '../../http/route';
@@ -50,7 +51,23 @@ const cardsInOrder = jsonRows<BoardCard>(
     order by ${boardColumns.position}, ${tasks.sortKey}`,
 );
 
-const selectBoard = prepared((db, slots: Slots<Viewer & { id: string }>) =>
+/** The fingerprint of all that a board's cards are built from. `offset` has it worked out once. */
+const sources = sql`lateral (select ${fingerprintOf(tasks, cardsOn(boards.id))} || ' ' ||
+  ${fingerprintOf(boardColumns, eq(boardColumns.boardId, boards.id))} as fingerprint offset 0) as sources`;
+
+interface BuiltCards {
+  json: string;
+  fingerprint: string;
+}
+
+/** By board id. Building the cards takes most of a read, and many people read between two changes. */
+const builtCards = new LRUCache<string, BuiltCards>({
+  max: 1000,
+  maxSize: 8_000_000,
+  sizeCalculation: ({ json }) => json.length,
+});
+
+const selectBoard = prepared((db, slots: Slots<Viewer & { id: string; known: string }>) =>
   db
     .select({
       ...boardFields,
@@ -61,15 +78,23 @@ const selectBoard = prepared((db, slots: Slots<Viewer & { id: string }>) =>
           select distinct ${tasks.assigneeId} as id from ${tasks}
           where ${cardsOn(boards.id)}) as assignee
         where assignee.id is not null`),
-      cards: sql<string>`${cardsInOrder}::text`,
+      fingerprint: sql<string>`sources.fingerprint`,
+      cards: sql<
+        string | null
+      >`case when sources.fingerprint <> ${slots.known} then ${cardsInOrder}::text end`,
     })
     .from(boards)
+    .crossJoin(sources)
     .where(and(eq(boards.id, slots.id), visibleBoard(slots))),
 );
 
 /** A `BoardDetail`, in one statement. Its cards pass through as text, unparsed. */
 export async function getBoard({ db, caller }: MemberContext, id: string): Promise<Response> {
-  const { cards, ...board } = found(await selectBoard(db, { ...caller, id }));
+  const built = builtCards.get(id);
+  const { cards, fingerprint, ...board } = found(
+    await selectBoard(db, { ...caller, id, known: built?.fingerprint ?? '' }),
+  );
+  if (cards) builtCards.set(id, { json: cards, fingerprint });
   const head = JSON.stringify(present(board, worksOn(board, caller), caller)).slice(0, -1);
-  return jsonReply(`${head},"tasks":${cards}}`);
+  return jsonReply(`${head},"tasks":${cards ?? built?.json}}`);
 }
