@@ -15,6 +15,7 @@ import { LoadedScreen, Scroll, StackScreen } from '@/components/screen';
 import { formatDate, formatter } from '@/i18n/dates';
 import type { ScreenProps } from '@/navigation/routes';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { useIsWide } from '@/theme';
 
 import { useBoard, useDoneByWeek } from '../hooks/boards';
 import { useToday } from '../hooks/today';
@@ -124,6 +125,8 @@ function Breakdown({ bars, color, ...panel }: BreakdownProps): ReactElement {
 
 function Weeks({ board }: { board: BoardDetail }): ReactElement {
   const { t } = useTranslation('boards');
+  // Upright bars on a phone have no room for a label each.
+  const isWide = useIsWide();
   const weeks = useDoneByWeek(board.id);
   const recent = weeks.data?.reduce((sum, { doneCount }) => sum + doneCount, 0) ?? board.doneCount;
   const earlier = Math.max(0, board.doneCount - recent);
@@ -132,11 +135,13 @@ function Weeks({ board }: { board: BoardDetail }): ReactElement {
       <Loaded query={weeks}>
         {(counts) => (
           <BarChart
-            horizontal
+            horizontal={!isWide}
             color="done"
             label={t('report.byWeek')}
             bars={counts.map(({ startDate, doneCount }) => ({
-              label: t('report.weekOf', { date: formatWeek(startDate) }),
+              label: isWide
+                ? formatWeek(startDate)
+                : t('report.weekOf', { date: formatWeek(startDate) }),
               value: doneCount,
             }))}
           />
