@@ -31,7 +31,8 @@ export function InPlaceForm<Values extends FieldValues>({
   const close = useGuardedClose(form, onClose);
   const keyboard = {
     onKeyUp(event: KeyboardEvent): void {
-      if (event.key !== 'Escape') return;
+      // Keys also arrive from a dialog that the form has opened, whose Escape is its own.
+      if (event.key !== 'Escape' || !event.currentTarget.contains(event.target as Node)) return;
       // The same key would go on to dismiss the question.
       event.stopPropagation();
       close();

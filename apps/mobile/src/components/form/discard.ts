@@ -25,9 +25,9 @@ export function useGuardedClose<Values extends FieldValues>(
 ): () => void {
   const { isDirty, isSubmitting } = useFormState({ control: form.control });
   return () => {
-    if (isDirty && !isSubmitting)
+    if (isDirty && !isSubmitting) {
       void confirmedDiscard(form).then((discard) => discard && onClose());
-    else onClose();
+    } else onClose();
   };
 }
 

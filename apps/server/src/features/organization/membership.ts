@@ -160,7 +160,7 @@ async function lockInviting(
 
 async function announceJoiner(context: MemberContext): Promise<void> {
   const { db, caller } = context;
-  const { orgId, memberId } = caller;
+  const { memberId } = caller;
   const administrators = db
     .select({ id: members.id })
     .from(members)

@@ -28,7 +28,7 @@ export async function editProfile(
   if (isEmpty(changes)) return stored;
 
   const member = { ...stored, ...changes, version: stored.version + 1 };
-  const { id, orgId, displayName, title, version } = member;
+  const { id, displayName, title, version } = member;
   await db
     .update(members)
     .set({ ...changes, version, ...foldedNames(displayName, title) })
@@ -44,7 +44,7 @@ export async function setPhoto(
 ): Promise<MemberDetail> {
   const { db } = context;
   const member = await lockProfile(context);
-  const { id, orgId } = member;
+  const { id } = member;
   const photoId = upload && (await storePicture(context, { kind: 'member', id }, upload)).id;
   await erasePictures(db, 'member', [id], photoId ? ne(pictures.id, photoId) : undefined);
   await db.update(members).set({ photoId }).where(eq(members.id, id));
