@@ -1,6 +1,7 @@
-import type { ActivityDetail } from '@office/core/activities';
+import { activityThread, type ActivityDetail } from '@office/core/activities';
 import { articleThread, type Article } from '@office/core/articles';
 import { rangeOf } from '@office/core/schedule';
+import type { ThreadKind } from '@office/core/threads';
 import { topicThread, type Topic } from '@office/core/topics';
 import { randomUUID } from 'expo-crypto';
 import { createContext, use, useEffect, useMemo, useState, type ReactNode } from 'react';
@@ -19,7 +20,7 @@ import { useBoard } from '@/features/boards/hooks/boards';
 import { useAddTask } from '@/features/boards/hooks/tasks';
 import { useEventsAround } from '@/features/schedule/hooks/calendarEvents';
 import { useClashingItems } from '@/features/schedule/hooks/clashes';
-import { useAddEntry } from '@/features/threads/hooks/entries';
+import { useAddEntry, type ThreadRef } from '@/features/threads/hooks/entries';
 import { usePlace } from '@/features/threads/hooks/place';
 import { useReadMark } from '@/features/topics/hooks/readMark';
 import { useTopic, useTopics } from '@/features/topics/hooks/topics';
@@ -39,8 +40,13 @@ function useView(data: unknown, act?: View['act']): null {
   return null;
 }
 
+function useThread(kind: ThreadKind, subjectId: string): ThreadRef {
+  return useMemo(() => ({ kind, subjectId }), [kind, subjectId]);
+}
+
 function ActivityShown({ activity }: { activity: ActivityDetail }): ReactNode {
   const { mutateAsync } = useSignupStep(activity.id);
+  usePlace(useThread(activityThread, activity.id), {});
   useClashingItems(rangeOf(activity));
   return useView(activity, () => mutateAsync('signUp'));
 }
@@ -53,16 +59,15 @@ function ConfirmationsShown({ id }: { id: string }): ReactNode {
 function ArticleShown({ article }: { article: Article }): ReactNode {
   const { id } = article;
   const { mutateAsync } = useConfirmArticle();
-  const thread = useMemo(() => ({ kind: articleThread, subjectId: id }), [id]);
   useMarkRead(article);
-  usePlace(thread, {});
+  usePlace(useThread(articleThread, id), {});
   useView(article, () => mutateAsync(article));
   return article.can.seeConfirmations && <ConfirmationsShown id={id} />;
 }
 
 /** Its reader stays at the end, and so reads each post as it comes. */
 function TopicShown({ topic }: { topic: Topic }): ReactNode {
-  const thread = useMemo(() => ({ kind: topicThread, subjectId: topic.id }), [topic.id]);
+  const thread = useThread(topicThread, topic.id);
   const [number] = useState(topic.lastNumber);
   const { entries, inView, setInView } = usePlace(thread, { number });
   const { mutateAsync } = useAddEntry(thread);

@@ -39,7 +39,7 @@ export const Change = z.object({
   parentId: Id.optional(),
   /** It was deleted, or I have lost or gained it. Nothing that a device kept of it may stay. */
   accessChanged: z.boolean().optional(),
-  /** Colleagues signed up, confirmed or voted, and the thing itself is as it was. */
+  /** Someone signed up, confirmed or voted, and the thing itself is as it was. */
   countsOnly: z.boolean().optional(),
 });
 export type Change = z.infer<typeof Change>;

@@ -7,6 +7,8 @@ import { spread, type Pacer } from './pacing';
 
 /** After a change to the organization an app reloads all that it shows, not just a query or two. */
 export const RELOAD_WEIGHT = 10;
+/** Nobody needs a count to the second, so counts begin to wait sooner than other changes. */
+const COUNT_WEIGHT = 5;
 
 export interface Subscriber {
   addresses: string[];
@@ -30,6 +32,11 @@ function thingOf({ id, parentId = id, countsOnly }: Change): string {
   return countsOnly ? `counts ${parentId}` : parentId;
 }
 
+function weightOf({ kind, countsOnly }: Change): number {
+  if (kind === 'organization') return RELOAD_WEIGHT;
+  return countsOnly ? COUNT_WEIGHT : 1;
+}
+
 function eventsBySubscriber(deliveries: Delivery[]): Map<Subscriber, LiveEvent[]> {
   const merged = new Map<Subscriber, Merged>();
   for (const { to, change, origin } of deliveries) {
@@ -48,8 +55,8 @@ function eventsBySubscriber(deliveries: Delivery[]): Map<Subscriber, LiveEvent[]
 function waitsFor(pace: Pacer, streams: Iterable<LiveEvent[]>): Map<string, number> {
   const counts = new Map<string, number>();
   for (const events of streams) {
-    for (const [thing, kind] of new Map(events.map((event) => [thingOf(event), event.kind]))) {
-      counts.set(thing, (counts.get(thing) ?? 0) + (kind === 'organization' ? RELOAD_WEIGHT : 1));
+    for (const [thing, event] of new Map(events.map((each) => [thingOf(each), each]))) {
+      counts.set(thing, (counts.get(thing) ?? 0) + weightOf(event));
     }
   }
   return new Map([...counts].map(([thing, count]) => [thing, pace(thing, count)]));

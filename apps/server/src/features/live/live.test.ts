@@ -88,14 +88,14 @@ describe('a change', () => {
     expect(heard).toEqual(flags.map((flag) => [{ ...change, accessChanged: flag || undefined }]));
   });
 
-  it('of a count is more than that to whoever made it', async () => {
+  it('of a count says so, and reaches whoever made it too', async () => {
     const change = newChange();
     const caller = { orgId, memberId: admin.id };
     const heard = await heardBy([admin, seller], () =>
-      commit((db) => publishCount({ db, caller }, EVERYONE, change)),
+      commit((db) => publishCount({ db, caller }, inSales(), change)),
     );
 
-    expect(heard).toEqual([[change], [{ ...change, countsOnly: true }]]);
+    expect(heard).toEqual(Array(2).fill([{ ...change, countsOnly: true }]));
   });
 
   it('carries the id that its request gave itself, unless that is no id', async () => {

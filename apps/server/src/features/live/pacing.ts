@@ -1,7 +1,7 @@
 /** Deliveries that cost no wait: a change a second on a board of ten, or one change to a hundred. */
 const FREE_DELIVERIES = 100;
 const MS_PER_DELIVERY = 2;
-export const LONGEST_WAIT_MS = 60_000;
+const LONGEST_WAIT_MS = 120_000;
 /** After this long, a delivery counts for about a third. */
 const FADING_MS = 10_000;
 const FORGOTTEN_MS = 6 * FADING_MS;

@@ -3,7 +3,7 @@ import { isDeepStrictEqual } from 'node:util';
 import {
   addressesOf,
   EVERYONE,
-  limitedTo,
+  withMembers,
   type Audience,
   type LimitedAudience,
 } from '@office/core/audiences';
@@ -135,12 +135,12 @@ export function publishDeletion<Thing extends Identified>(
   );
 }
 
-/** For what a whole company may do at once, as signing up: to the others, only a count changes. */
+/** For what a whole company may do at once, as signing up or voting. The caller is told too. */
 export function publishCount(context: MemberContext, audience: Audience, change: Change): void {
-  publishEach(context, [
-    { audience, change: { ...change, countsOnly: true } },
-    { audience: limitedTo({ memberIds: [context.caller.memberId] }), change },
-  ]);
+  publish(context, withMembers(audience, [context.caller.memberId]), {
+    ...change,
+    countsOnly: true,
+  });
 }
 
 /** For people whose access changed: their apps reconnect as who they now are, and refetch. */

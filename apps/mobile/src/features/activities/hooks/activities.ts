@@ -46,8 +46,9 @@ export function useActivity(id: string): UseQueryResult<ActivityDetail> {
 
 function useActivityWrite<Input>(
   send: (input: Input) => Promise<ActivityDetail>,
+  { countsOnly = false } = {},
 ): Mutation<Input, ActivityDetail> {
-  return useSave(activityKey, ['activity', 'scheduleItem'], send);
+  return useSave(activityKey, [{ kind: 'activity', countsOnly }, 'scheduleItem'], send);
 }
 
 export function useCreateActivity(): Mutation<NewActivity, ActivityDetail> {
@@ -61,7 +62,9 @@ export function useEditActivity(): Mutation<ActivityEdit & { id: string }, Activ
 type SignupStep = 'signUp' | 'joinWaitingList' | 'cancelSignup';
 
 export function useSignupStep(id: string): Mutation<SignupStep, ActivityDetail> {
-  return useActivityWrite((step) => activitiesService[step]({ params: { id } }));
+  return useActivityWrite((step) => activitiesService[step]({ params: { id } }), {
+    countsOnly: true,
+  });
 }
 
 /** The steps that take answers to an activity's questions. */
@@ -71,7 +74,9 @@ export function useAnsweringStep(
   id: string,
   step: AnsweringStep,
 ): Mutation<SignupAnswers, ActivityDetail> {
-  return useActivityWrite((body) => activitiesService[step]({ params: { id }, body }));
+  return useActivityWrite((body) => activitiesService[step]({ params: { id }, body }), {
+    countsOnly: true,
+  });
 }
 
 export function useEnrol(id: string): Mutation<Enrolment, ActivityDetail> {
