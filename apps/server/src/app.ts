@@ -28,8 +28,13 @@ export async function createApp(services: Services): Promise<App> {
   const dispatch = createDispatcher(services, identify);
   const api = new Hono().basePath('/api').onError(answerFailure);
 
-  api.use(logRequests(services.log), forbidCaching, limitBody);
-  for (const route of routes) api.on(route.endpoint.method, route.endpoint.path, dispatch(route));
+  api.use(logRequests(services.log), forbidCaching);
+  for (const route of routes) {
+    const { method, path, upload } = route.endpoint;
+    // An upload has a limit of its own.
+    if (!upload && method !== 'get') api.on(method, path, limitBody);
+    api.on(method, path, dispatch(route));
+  }
 
   let document: object | undefined;
   api.get('/openapi.json', (http) => {

@@ -8,7 +8,7 @@ import { backoff } from './waiting';
 
 export const TIMEOUT_MS = 10_000;
 /** A large body, such as a picture, gets the time that it takes at 80 kbit/s on top. */
-const SLOWEST_BYTES_PER_MS = 10;
+export const SLOWEST_BYTES_PER_MS = 10;
 const BUSY_RETRIES = { count: 6, firstMs: 500, longestMs: 8000 };
 
 export const http = create({ timeout: TIMEOUT_MS, paramsSerializer: { indexes: null } });

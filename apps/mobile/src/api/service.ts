@@ -9,17 +9,19 @@ import {
 import { UnreadableReply } from './failure';
 import { http } from './http';
 import { sendNamed } from './ownWrites';
+import { uploadConfig, type UploadRequest } from './upload';
+
+type Sent<E extends Endpoint> = RequestOf<E> &
+  (E extends { upload: true } ? UploadRequest : unknown);
 
 type Call<E extends Endpoint> =
-  unknown extends RequestOf<E>
-    ? () => Promise<ReplyOf<E>>
-    : (request: RequestOf<E>) => Promise<ReplyOf<E>>;
+  unknown extends Sent<E> ? () => Promise<ReplyOf<E>> : (request: Sent<E>) => Promise<ReplyOf<E>>;
 
 export type Service<Api extends Record<string, Endpoint>> = {
   [Name in keyof Api]: Call<Api[Name]>;
 };
 
-interface AnyRequest {
+interface AnyRequest extends Partial<UploadRequest> {
   params?: Record<string, string>;
   query?: object;
   body?: unknown;
@@ -36,7 +38,7 @@ export function holdReads(): () => void {
 
 async function call(
   endpoint: Endpoint,
-  { params, query, body }: AnyRequest = {},
+  { params, query, body, file, ...upload }: AnyRequest = {},
 ): Promise<unknown> {
   const { method, path } = endpoint;
   if (method === 'get') await hold;
@@ -48,6 +50,7 @@ async function call(
       headers,
       params: query,
       data: body,
+      ...(file && uploadConfig({ ...upload, file })),
     });
     if (!fitsContract(endpoint, data)) throw new UnreadableReply();
     return data;

@@ -6,19 +6,16 @@ import { RateLimiterMemory } from 'rate-limiter-flexible';
 import type { Db } from '../db/database';
 import { digest } from '../secrets';
 import type { Job, Services } from '../services';
-import type { Context, Identify, Identity } from './context';
+import type { Context, Identify, Identity, RequestContext } from './context';
 import { checkInput } from './input';
 import { networkReader } from './network';
 import { origins } from './origin';
 import { createQueue } from './queue';
-import { invalid, Refusal, tooMany, unauthenticated } from './refusal';
-import type { AfterCommit, Route } from './route';
+import { Refusal, tooMany, unauthenticated } from './refusal';
+import type { AfterCommit, Route, Transact } from './route';
+import { refuseCutOff } from './upload';
 
 const WriteId = Id.optional();
-
-function refuseCutOff(): never {
-  throw invalid({ body: 'The request body was cut off.' });
-}
 
 /** Gives every route the same life: identify, check the input, run in a transaction, reply. */
 export function createDispatcher(
@@ -32,7 +29,7 @@ export function createDispatcher(
 
   async function admit(
     context: Context,
-    { endpoint, lock }: Route,
+    { endpoint, lock }: Pick<Route, 'endpoint' | 'lock'>,
     request: HonoRequest,
   ): Promise<Identity> {
     const token = /^Bearer +(\S+)$/i.exec(request.header('authorization') ?? '')?.[1];
@@ -55,37 +52,43 @@ export function createDispatcher(
     const body = endpoint.body ? await http.req.text().catch(refuseCutOff) : '';
     const network = networkOf(http);
     const writeId = WriteId.safeParse(http.req.header(WRITE_ID_HEADER)).data;
-    const jobs = new Set<Job>();
-    const beforeReplying =
-      database.connections === 1 ? (job: Job) => void jobs.add(job) : undefined;
-
-    const work = async (db: Db): Promise<unknown> => {
-      const context = {
-        db,
-        now: clock(),
-        config,
-        network,
-        mailDelivery: mailer.delivery,
-        beforeReplying,
-      };
-      const identity = endpoint.access === 'public' ? null : await admit(context, route, http.req);
-      if (identity && writeId) origins.set(db, { sessionId: identity.sessionId, writeId });
-      try {
-        return await route.handle(
-          { ...context, ...identity },
-          checkInput(endpoint, http.req, body),
-        );
-      } finally {
-        origins.delete(db);
-      }
-    };
     const lend = endpoint.method === 'get' ? database.connection : database.transaction;
     // The health check goes with the writes, or a monitor would restart a server for being busy.
     const kind = endpoint.method === 'get' && endpoint.access !== 'public' ? 'read' : 'write';
-    const result = await inTurn(kind, http.req.raw, () => lend(work));
-    for (const job of jobs) await job(services);
+
+    async function run<Result>(
+      work: (context: RequestContext) => Promise<Result>,
+      lock = route.lock,
+    ): Promise<Result> {
+      const jobs = new Set<Job>();
+      const beforeReplying =
+        database.connections === 1 ? (job: Job) => void jobs.add(job) : undefined;
+
+      async function asCaller(db: Db): Promise<Result> {
+        const mailDelivery = mailer.delivery;
+        const context = { db, now: clock(), config, network, mailDelivery, beforeReplying };
+        const identity =
+          endpoint.access === 'public' ? null : await admit(context, { endpoint, lock }, http.req);
+        if (identity && writeId) origins.set(db, { sessionId: identity.sessionId, writeId });
+        try {
+          return await work({ ...context, ...identity });
+        } finally {
+          origins.delete(db);
+        }
+      }
+
+      const result = await inTurn(kind, http.req.raw, () => lend(asCaller));
+      for (const job of jobs) await job(services);
+      return result;
+    }
+
+    const result = await run((context) =>
+      route.handle(context, checkInput(endpoint, http.req, body)),
+    );
     const outcome =
-      typeof result === 'function' ? await (result as AfterCommit<unknown>)(services) : result;
+      typeof result === 'function'
+        ? await (result as AfterCommit<unknown>)(services, run as Transact)
+        : result;
 
     if (outcome instanceof Refusal) throw outcome;
     if (outcome instanceof Response) return outcome;

@@ -8,7 +8,7 @@ const BODY_LIMIT_BYTES = 1024 * 1024;
 
 // Measuring a body builds a web stream around it, which is too slow to do for every request.
 function isPlainlySmall({ req }: Context): boolean {
-  return req.method === 'GET' || Number(req.header('content-length')) <= BODY_LIMIT_BYTES;
+  return Number(req.header('content-length')) <= BODY_LIMIT_BYTES;
 }
 
 export const limitBody = except(

@@ -3,6 +3,7 @@ import type { HonoRequest } from 'hono';
 import { z } from 'zod';
 
 import { invalid, notFound } from './refusal';
+import { uploadOf } from './upload';
 
 const Params = z.record(z.string(), Id);
 
@@ -39,5 +40,6 @@ export function checkInput(endpoint: Endpoint, request: HonoRequest, body: strin
     params: params.data,
     query: endpoint.query && check(endpoint.query, queryOf(request)),
     body: endpoint.body && check(endpoint.body, parseJson(body)),
+    upload: endpoint.upload && uploadOf(request),
   };
 }

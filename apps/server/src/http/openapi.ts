@@ -28,13 +28,18 @@ function parametersOf({ path, query }: Endpoint): object[] {
   ];
 }
 
+function requestBodyOf({ body, upload }: Endpoint): object | undefined {
+  if (upload) return { required: true, content: { 'application/octet-stream': {} } };
+  return body && { required: !body.safeParse({}).success, content: contentOf(body) };
+}
+
 function operationOf(endpoint: Endpoint): object {
-  const { summary, access, body, reply, replyType } = endpoint;
+  const { summary, access, reply, replyType } = endpoint;
   return {
     summary,
     security: access === 'public' ? [] : [{ session: [] }],
     parameters: parametersOf(endpoint),
-    requestBody: body && { required: !body.safeParse({}).success, content: contentOf(body) },
+    requestBody: requestBodyOf(endpoint),
     responses: {
       [reply ? 200 : 204]: {
         description: 'Success',

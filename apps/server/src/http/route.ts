@@ -3,6 +3,7 @@ import type { Endpoint, InputOf, ReplyOf } from '@office/core/common';
 import type { Services } from '../services';
 import type { AccountContext, MemberContext, OrganizationLock, RequestContext } from './context';
 import type { Refusal } from './refusal';
+import type { Upload } from './upload';
 
 type ContextOf<E extends Endpoint> = E extends { access: 'public' }
   ? RequestContext
@@ -10,8 +11,17 @@ type ContextOf<E extends Endpoint> = E extends { access: 'public' }
     ? AccountContext
     : AccountContext & MemberContext;
 
+type Input<E extends Endpoint> = InputOf<E> &
+  (E extends { upload: true } ? { upload: Upload } : unknown);
+
+/** Opens another transaction for a member's request, in which they are identified anew. */
+export type Transact = <Result>(
+  work: (context: AccountContext & MemberContext) => Promise<Result>,
+  lock?: OrganizationLock,
+) => Promise<Result>;
+
 /** The rest of a request, which runs once its transaction has committed and holds no connection. */
-export type AfterCommit<Reply> = (services: Services) => Promise<Reply>;
+export type AfterCommit<Reply> = (services: Services, transact: Transact) => Promise<Reply>;
 
 /**
  * A `Response` is sent as it is. A `Refusal` that is returned, not thrown, lets the transaction
@@ -27,7 +37,7 @@ export interface Route {
 
 export function route<E extends Endpoint>(
   endpoint: E,
-  handle: (context: ContextOf<E>, input: InputOf<E>) => Promise<Outcome<E>>,
+  handle: (context: ContextOf<E>, input: Input<E>) => Promise<Outcome<E>>,
 ): Route {
   return { endpoint, handle, lock: 'shared' };
 }

@@ -1,13 +1,15 @@
 /** Calls the API as one person. `send` is `fetch` for paths under the server's origin. */
 export function clientFor(send, token?) {
+  /** A body of bytes is sent as a file. */
   async function request(method, path, body?) {
+    const isFile = ArrayBuffer.isView(body);
     const response = await send(`/api${path}`, {
       method,
       headers: {
-        'content-type': 'application/json',
+        'content-type': isFile ? 'application/octet-stream' : 'application/json',
         ...(token && { authorization: `Bearer ${token}` }),
       },
-      body: body === undefined ? undefined : JSON.stringify(body),
+      body: isFile ? body : JSON.stringify(body),
     });
     const text = await response.text();
     return { status: response.status, body: text ? JSON.parse(text) : undefined };

@@ -164,7 +164,8 @@ function pathsOf(path, ids, holder?) {
 
 /** `{url, body}` for one operation of the OpenAPI document. `world` is `{path, ids, now}`. */
 export function requestsFor({ parameters, requestBody }, world) {
-  const body = requestBody?.content['application/json'].schema;
+  const body =
+    requestBody && (requestBody.content['application/json']?.schema ?? { type: 'string' });
   return fc
     .tuple(
       pathsOf(world.path, world.ids),

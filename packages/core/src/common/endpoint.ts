@@ -13,6 +13,8 @@ export interface Endpoint {
   access?: Access;
   query?: z.ZodObject;
   body?: z.ZodType;
+  /** Its body is the bytes of a file, in place of JSON. */
+  upload?: true;
   /** An endpoint without one answers 204. */
   reply?: z.ZodType;
   /** The reply's media type, when it is not JSON. */
