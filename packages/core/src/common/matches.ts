@@ -4,6 +4,8 @@ const EXCERPT_LENGTH = 180;
 /** How much of an excerpt comes before a match: little enough that a phone's card shows both. */
 const LEAD_IN = 30;
 const LONGEST_CUT_WORD = 15;
+/** A long line is crossed in steps of this length, so that it is folded once and not many times. */
+const STRIDE = 1000;
 /** A heading or a list item, which has no full stop to part it from the next line. */
 const OPEN_LINE_END = /([^\s.,:;!?…。，：；！？])\n+(?=.)/g;
 
@@ -17,6 +19,12 @@ interface TextPiece {
  * grows and a loose accent vanishes), so a place in the folded text has to be searched for.
  */
 function unfoldedLength(text: string, foldedLength: number): number {
+  if (text.length > STRIDE) {
+    const stride = text.slice(0, boundaryAt(text, STRIDE));
+    const left = foldedLength - fold(stride).length;
+    if (left < 0) return unfoldedLength(stride, foldedLength);
+    return stride.length + unfoldedLength(text.slice(stride.length), left);
+  }
   let [low, high] = [0, text.length];
   while (low < high) {
     const middle = Math.ceil((low + high) / 2);

@@ -7,7 +7,13 @@ export const PIECE_LIMIT = 10_000;
 /** How often a line without its `>` may be tried as part of the quote above it. */
 const LAZY_LINE_LIMIT = 10_000;
 /** These take more to draw than a word does, and so count as several pieces. */
-const WEIGHTS: Record<string, number> = { image: 40, table_open: 10, fence: 10, code_block: 10 };
+const WEIGHTS: Record<string, number> = {
+  image: 40,
+  heading_open: 10,
+  table_open: 10,
+  fence: 10,
+  code_block: 10,
+};
 
 /** Keeps a line that is nested too deeply as text. The parser's own limit would drop it. */
 function flattenDeepLine(state: StateBlock, line: number): boolean {
