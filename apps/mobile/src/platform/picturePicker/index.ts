@@ -47,8 +47,9 @@ export async function shrinkPicture(picture: LocalPicture, shape: Shape): Promis
   for (const step of SHRINK_STEPS) {
     const scaled = (length: number): number =>
       Math.max(1, Math.floor((length * fittingWidth * step) / width));
-    if (fittingWidth * step < width)
+    if (fittingWidth * step < width) {
       editing.resize({ width: scaled(width), height: scaled(height) });
+    }
     const shrunk = await editing.renderAsync();
     for (const encoding of encodingsFor(picture)) {
       // Safari can't write WebP, so there a PNG is shrunk until it fits.

@@ -25,6 +25,15 @@ export const typeInto: TypeInto = (box, text) => {
   return document.execCommand('insertText', false, next.slice(head, next.length - tail).join(''));
 };
 
+/** Word and Excel copy a picture of the text beside the text itself. */
+function isText({ clipboardData }: ClipboardEvent): boolean {
+  return ['text/plain', 'text/html'].every((type) => clipboardData?.types.includes(type));
+}
+
+function welcomeFiles(event: DragEvent): void {
+  if (event.dataTransfer?.types.includes('Files')) event.preventDefault();
+}
+
 export const useIncomingPictures: UseIncomingPictures = (box, onPicture) => {
   const take = useEffectEvent((event: Event, transfer: DataTransfer | null) => {
     for (const file of transfer?.files ?? []) {
@@ -36,15 +45,15 @@ export const useIncomingPictures: UseIncomingPictures = (box, onPicture) => {
 
   useEffect(() => {
     const area = box.current as unknown as HTMLTextAreaElement;
-    area.onpaste = (event) => {
-      // Word and Excel copy a picture of the text beside the text itself.
-      const types = event.clipboardData?.types ?? [];
-      const isText = types.includes('text/plain') && types.includes('text/html');
-      if (!isText) take(event, event.clipboardData);
-    };
-    area.ondragover = (event) => {
-      if (event.dataTransfer?.types.includes('Files')) event.preventDefault();
-    };
-    area.ondrop = (event) => take(event, event.dataTransfer);
+    const listening = new AbortController();
+    const options = { signal: listening.signal };
+    area.addEventListener(
+      'paste',
+      (event) => isText(event) || take(event, event.clipboardData),
+      options,
+    );
+    area.addEventListener('dragover', welcomeFiles, options);
+    area.addEventListener('drop', (event) => take(event, event.dataTransfer), options);
+    return () => listening.abort();
   }, [box]);
 };

@@ -7,7 +7,7 @@ import { conflict } from '../../http/refusal';
 import { publish, publishChange, publishToMembers } from '../live';
 import { markNoticesRead, notices } from '../notices';
 import { notifyUnconfirmed } from './confirmationReport';
-import { getArticle, getArticleState } from './getArticle';
+import { getArticle } from './getArticle';
 import { asksForConfirmation } from './policy';
 import { editorsOf } from './readers';
 import { isConfirmable } from './revisions';

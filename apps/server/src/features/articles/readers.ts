@@ -1,6 +1,6 @@
 import type { Article } from '@office/core/articles';
 import { EVERYONE, type Audience } from '@office/core/audiences';
-import { and, desc, sql } from 'drizzle-orm';
+import { desc, sql } from 'drizzle-orm';
 
 import { idArray } from '../../db/sql';
 import type { MemberContext } from '../../http/context';

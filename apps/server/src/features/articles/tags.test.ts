@@ -1,6 +1,9 @@
+import { eq } from 'drizzle-orm';
 import { expect, it } from 'vitest';
 
 import { serveForTests } from '../../testing/server';
+import { articleRebuilds } from './rebuilds';
+import { tags } from './tables';
 import { foundNewsroom, titlesSeenBy } from './testing/newsroom';
 
 const server = serveForTests();
@@ -150,4 +153,15 @@ it('lets no form that was opened earlier undo a change to a tag', async () => {
       code: 'conflict',
     });
   }
+});
+
+it('drops the # from a tag that was stored with one', async () => {
+  const { reader, write } = await foundNewsroom(server);
+  await write({ tags: ['Hashed'] });
+  await server.services.database.transaction(async (db) => {
+    await db.update(tags).set({ name: '#Hashed', key: '#hashed' }).where(eq(tags.key, 'hashed'));
+    await articleRebuilds.find(({ name }) => name === 'tags').run(db);
+  });
+
+  expect((await reader.get('/articles?tag=hashed')).items).toMatchObject([{ tags: ['Hashed'] }]);
 });

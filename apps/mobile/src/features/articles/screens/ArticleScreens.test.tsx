@@ -98,3 +98,18 @@ it('deletes a tag once that is confirmed', async () => {
 
   expect(await screen.findByText('No tags found')).toBeOnTheScreen();
 });
+
+it('continues a list, though iOS reports the new caret before the new text', async () => {
+  await openApp((await foundCompany()).admin, 'articles/new');
+  await fill('Text', '- one\nThe end');
+  const box = screen.getByLabelText('Text');
+  const moveCaret = (end) =>
+    fireEvent(box, 'selectionChange', { nativeEvent: { selection: { start: end, end } } });
+
+  moveCaret(5);
+  fireEvent(box, 'keyPress', { nativeEvent: { key: 'Enter' } });
+  moveCaret(6);
+  await fill('Text', '- one\n\nThe end');
+
+  expect(await screen.findByDisplayValue('- one\n- \nThe end')).toBeOnTheScreen();
+});

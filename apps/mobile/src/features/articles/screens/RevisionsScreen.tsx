@@ -43,8 +43,8 @@ function RestoreButton({
       navigation.popTo('Article', { id });
       showSuccess(t('restoring.done', { number }));
     };
-    if (askAgain !== undefined)
-      editArticle.mutate({ id, version, title, body, askAgain }, { onSuccess });
+    if (askAgain === undefined) return;
+    editArticle.mutate({ id, version, title, body, askAgain }, { onSuccess });
   }
 
   return (

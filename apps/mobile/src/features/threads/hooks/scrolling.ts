@@ -1,6 +1,6 @@
 import type { Entry } from '@office/core/threads';
 import type { FlashListRef } from '@shopify/flash-list';
-import { useCallback, useEffect, useEffectEvent, useRef, useState, type RefObject } from 'react';
+import { useEffect, useEffectEvent, useRef, useState, type RefObject } from 'react';
 import type { View } from 'react-native';
 
 import type { Jump, Place } from './place';
@@ -36,16 +36,13 @@ export function useScrolling(
   const headerRef = useRef<View>(null);
   const heldPart = useRef<View>(undefined);
 
-  const scrollToPart = useCallback(
-    (part: View) => {
-      heldPart.current = part;
-      if (!headerRef.current) return;
-      part.measureLayout(headerRef.current, (_left, offset) =>
-        list.current?.scrollToOffset({ offset, animated: false }),
-      );
-    },
-    [list],
-  );
+  function scrollToPart(part: View): void {
+    heldPart.current = part;
+    if (!headerRef.current) return;
+    part.measureLayout(headerRef.current, (_left, offset) =>
+      list.current?.scrollToOffset({ offset, animated: false }),
+    );
+  }
 
   const scrollToJump = useEffectEvent(() => {
     const index = indexFor(jump, entries);
@@ -57,10 +54,11 @@ export function useScrolling(
     heldPart.current = undefined;
     scrollToJump();
   }, [jump, opening]);
-  useEffect(() => {
+  const holdInView = useEffectEvent(() => {
     if (heldPart.current) scrollToPart(heldPart.current);
     else if (isHeld.current && headerHeight > 0) scrollToJump();
-  }, [headerHeight, scrollToPart]);
+  });
+  useEffect(() => holdInView(), [headerHeight]);
 
   function release(): void {
     isHeld.current = false;
