@@ -33,10 +33,15 @@ export const OCCURRENCE_LIMIT = 20_000;
 /** The most people for whom a time is looked for: an owner and a full list of participants. */
 export const COMPARED_LIMIT = PARTICIPANT_LIMIT + 1;
 
-/** Refuses a request by the counts of its items' occurrences, before any is worked out. */
-export function occurrenceErrors(counts: number[], limit = OCCURRENCE_LIMIT): FieldErrors {
-  const total = counts.reduce((sum, count) => sum + count, 0);
-  return total > limit
+/** As `flatMap`, but it stops once past the limit, so that such a request is refused in little time. */
+export function expandUpToLimit<Item, Time>(items: Item[], expand: (item: Item) => Time[]): Time[] {
+  const times: Time[] = [];
+  for (const item of items) if (times.push(...expand(item)) > OCCURRENCE_LIMIT) break;
+  return times;
+}
+
+export function occurrenceErrors(count: number, limit = OCCURRENCE_LIMIT): FieldErrors {
+  return count > limit
     ? { to: `This holds more than ${limit} occurrences. Ask for fewer days or people.` }
     : {};
 }

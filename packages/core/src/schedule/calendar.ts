@@ -1,5 +1,4 @@
 import { addMonths } from 'date-fns/addMonths';
-import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths';
 import { formatISO } from 'date-fns/formatISO';
 import { getDaysInMonth } from 'date-fns/getDaysInMonth';
 import { parseISO } from 'date-fns/parseISO';
@@ -44,10 +43,6 @@ export function shiftMonths(
   return formatISO(setDate(month, Math.min(monthDay, getDaysInMonth(month))), {
     representation: 'date',
   });
-}
-
-export function monthsBetween(from: PlainDate, to: PlainDate): number {
-  return differenceInCalendarMonths(parseISO(to), parseISO(from));
 }
 
 export function eachDate({ firstDate, lastDate }: DateSpan): PlainDate[] {

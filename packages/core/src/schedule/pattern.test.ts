@@ -4,7 +4,7 @@ import { expect, it } from 'vitest';
 import { daysBetween, shiftDate } from '../common';
 import { anyRule, SEEDED } from '../testing/schedule';
 import { dayOfMonth, isoWeekdayOf } from './calendar';
-import { datesBetween, patternFrom, repeatFrom, weeksNaming } from './pattern';
+import { dayNumber, patternFrom, repeatFrom, weeksNaming } from './pattern';
 import { repeatAfter, repeatOf } from './rule';
 
 const monthOf = (date) => 12 * Number(date.slice(0, 4)) + Number(date.slice(5, 7));
@@ -37,9 +37,9 @@ it('gives the dates that a walk through the calendar finds, from any day on', ()
         const start = shiftDate('2027-01-01', startDay);
         const days = Array.from({ length: 130 }, (_, day) => shiftDate(start, lead + day));
 
-        expect(datesBetween(patternFrom(rule, start), days[0], shiftDate(days.at(-1), 1))).toEqual(
-          days.filter((date) => date >= start && gives(rule, start, date)),
-        );
+        expect(
+          patternFrom(rule, start).datesBetween(dayNumber(days[0]), dayNumber(days.at(-1)) + 1),
+        ).toEqual(days.filter((date) => date >= start && gives(rule, start, date)));
       },
     ),
     SEEDED,

@@ -1,67 +1,96 @@
-import { daysBetween, shiftDate, type PlainDate } from '../common';
-import { dayOfMonth, isoWeekdayOf, monthsBetween, shiftMonths } from './calendar';
+import { addMonths } from 'date-fns/addMonths';
+import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths';
+import { getDaysInMonth } from 'date-fns/getDaysInMonth';
+
+import { DAY, type PlainDate } from '../common';
+import { dayOfMonth } from './calendar';
 import { LAST_WEEK, RepeatWeek, type Repeat } from './rule';
 
-/** No date that the product takes is later, though 999 times every ten years would be. */
-const END_OF_TIME: PlainDate = '3000-01-01';
+/** Days since 1970. A team's week works out thousands of dates, and writing one as text is slow. */
+export type Day = number;
 
-/** Dates numbered from 0. Both directions are arithmetic, so an old series costs what a new one does. */
+export const dayNumber = (moment: string): Day => Math.floor(Date.parse(moment) / DAY);
+const dateOf = (day: Day): PlainDate => new Date(day * DAY).toISOString().slice(0, 10);
+
+/** From 0 to 6. Day 0 was a Thursday. */
+const sinceMonday = (day: Day): number => (((day + 3) % 7) + 7) % 7;
+
+/** No date that the product takes is later, though 999 times every ten years would be. */
+const END_OF_TIME = dayNumber('3000-01-01');
+
+/** Days numbered from 0. Both directions are arithmetic, so an old series costs what a new one does. */
 interface Numbering {
-  dateAt: (index: number) => PlainDate;
-  /** The number of the first date on or after this one. */
-  indexFrom: (date: PlainDate) => number;
+  dayAt: (index: number) => Day;
+  /** The number of the first day on or after this one. */
+  indexFrom: (day: Day) => number;
 }
 
 /** The dates of a rule, without regard to exceptions. The numbering runs on past the rule's end. */
-export interface Pattern extends Numbering {
+export interface Pattern {
+  dateAt: (index: number) => PlainDate;
+  /** The number of the first date on or after this one. */
+  indexFrom: (date: PlainDate) => number;
   /** How many dates come before the rule's end. */
   length: number;
+  /** Those from `first` up to, and not including, `limit` or the rule's end. */
+  datesBetween: (first: Day, limit: Day) => PlainDate[];
 }
 
-function daily({ repeatEvery }: Repeat, start: PlainDate): Numbering {
+function daily({ repeatEvery }: Repeat, start: Day): Numbering {
   return {
-    dateAt: (index) => shiftDate(start, index * repeatEvery),
-    indexFrom: (date) => Math.max(0, Math.ceil(daysBetween(start, date) / repeatEvery)),
+    dayAt: (index) => start + index * repeatEvery,
+    indexFrom: (day) => Math.max(0, Math.ceil((day - start) / repeatEvery)),
   };
 }
 
-function weekly({ repeatEvery, repeatWeekdays }: Repeat, start: PlainDate): Numbering {
-  const sinceMonday = isoWeekdayOf(start) - 1;
-  const offsets = repeatWeekdays?.map((weekday) => weekday - 1) ?? [sinceMonday];
+function weekly({ repeatEvery, repeatWeekdays }: Repeat, start: Day): Numbering {
+  const monday = start - sinceMonday(start);
+  const offsets = repeatWeekdays?.map((weekday) => weekday - 1) ?? [start - monday];
   const cycle = 7 * repeatEvery;
   const countBefore = (days: number): number =>
     Math.floor(days / cycle) * offsets.length + offsets.filter((day) => day < days % cycle).length;
-  const passed = countBefore(sinceMonday);
+  const passed = countBefore(start - monday);
   return {
-    dateAt(index) {
+    dayAt(index) {
       const cycles = Math.floor((index + passed) / offsets.length);
-      const offset = offsets.at((index + passed) % offsets.length) ?? 0;
-      return shiftDate(start, cycles * cycle + offset - sinceMonday);
+      return monday + cycles * cycle + (offsets.at((index + passed) % offsets.length) ?? 0);
     },
-    indexFrom: (date) => countBefore(Math.max(0, daysBetween(start, date)) + sinceMonday) - passed,
+    indexFrom: (day) => countBefore(Math.max(start, day) - monday) - passed,
   };
 }
 
-/** The date in a month on which a weekday comes for the first to fourth, or the last, time. */
-function weekdayIn(month: PlainDate, week: RepeatWeek, weekday: number): PlainDate {
-  const earliest =
-    week === LAST_WEEK
-      ? shiftDate(shiftMonths(month, 1, 1), -7)
-      : shiftDate(month, 7 * (week - 1) + 1 - dayOfMonth(month));
-  return shiftDate(earliest, (weekday - isoWeekdayOf(earliest) + 7) % 7);
+/** A day's month as date-fns takes it: a local time, far from any clock change at its ends. */
+function monthOf(day: Day): Date {
+  const date = new Date(day * DAY);
+  return new Date(date.getUTCFullYear(), date.getUTCMonth(), 15);
 }
 
-function monthly({ repeatEvery, repeatWeek }: Repeat, start: PlainDate, day: number): Numbering {
-  function dateIn(cycle: number): PlainDate {
-    const date = shiftMonths(start, cycle * repeatEvery, day);
-    return repeatWeek ? weekdayIn(date, repeatWeek, isoWeekdayOf(start)) : date;
+/** Falls on the last day of a month that is too short. */
+function dayIn(month: Date, monthDay: number): Day {
+  const day = Math.min(monthDay, getDaysInMonth(month));
+  return Date.UTC(month.getFullYear(), month.getMonth(), day) / DAY;
+}
+
+/** The day of a month on which the weekday of `like` comes for the first to fourth, or the last, time. */
+function weekdayIn(month: Date, week: RepeatWeek, like: Day): Day {
+  const latest = dayIn(month, week === LAST_WEEK ? 31 : 7 * week);
+  return latest - ((sinceMonday(latest) - sinceMonday(like) + 7) % 7);
+}
+
+function monthly({ repeatEvery, repeatWeek }: Repeat, start: Day, monthDay: number): Numbering {
+  const firstMonth = monthOf(start);
+  function dayOfCycle(cycle: number): Day {
+    const month = addMonths(firstMonth, cycle * repeatEvery);
+    return repeatWeek ? weekdayIn(month, repeatWeek, start) : dayIn(month, monthDay);
   }
-  const passed = repeatWeek && dateIn(0) < start ? 1 : 0;
+  const passed = repeatWeek && dayOfCycle(0) < start ? 1 : 0;
   return {
-    dateAt: (index) => dateIn(index + passed),
-    indexFrom(date) {
-      const cycle = Math.max(passed, Math.ceil(monthsBetween(start, date) / repeatEvery));
-      return (dateIn(cycle) < date ? cycle + 1 : cycle) - passed;
+    dayAt: (index) => dayOfCycle(index + passed),
+    indexFrom(day) {
+      const months = differenceInCalendarMonths(monthOf(day), firstMonth);
+      const cycle = Math.max(passed, Math.ceil(months / repeatEvery));
+      const isPassed = cycle * repeatEvery === months && dayOfCycle(cycle) < day;
+      return (isPassed ? cycle + 1 : cycle) - passed;
     },
   };
 }
@@ -75,28 +104,29 @@ export function patternFrom(
   monthDay = dayOfMonth(start),
 ): Pattern {
   const { repeatRule, repeatUntil, repeatCount } = repeat;
-  const { dateAt, indexFrom } = NUMBERINGS[repeatRule](repeat, start, monthDay);
+  const { dayAt, indexFrom } = NUMBERINGS[repeatRule](repeat, dayNumber(start), monthDay);
   let length = Infinity;
   if (repeatRule === 'none') length = 1;
-  else if (repeatUntil) length = indexFrom(repeatUntil);
+  else if (repeatUntil) length = indexFrom(dayNumber(repeatUntil));
   else if (repeatCount) length = Math.min(repeatCount, indexFrom(END_OF_TIME));
-  return { dateAt, indexFrom, length };
-}
 
-/** The dates of a pattern from `first` up to, and not including, `limit`. */
-export function datesBetween(pattern: Pattern, first: PlainDate, limit: PlainDate): PlainDate[] {
-  const start = pattern.indexFrom(first);
-  const end = Math.min(pattern.indexFrom(limit), pattern.length);
-  const dates: PlainDate[] = [];
-  for (let index = start; index < end; index += 1) dates.push(pattern.dateAt(index));
-  return dates;
+  return {
+    dateAt: (index) => dateOf(dayAt(index)),
+    indexFrom: (date) => indexFrom(dayNumber(date)),
+    length,
+    datesBetween(first, limit) {
+      const end = Math.min(indexFrom(limit), length);
+      const dates: PlainDate[] = [];
+      for (let index = indexFrom(first); index < end; index += 1) dates.push(dateOf(dayAt(index)));
+      return dates;
+    },
+  };
 }
 
 /** What a monthly rule may call a date's week. A fourth Friday can be the last one too. */
 export function weeksNaming(date: PlainDate): RepeatWeek[] {
-  return [...RepeatWeek.values].filter(
-    (week) => weekdayIn(date, week, isoWeekdayOf(date)) === date,
-  );
+  const day = dayNumber(date);
+  return [...RepeatWeek.values].filter((week) => weekdayIn(monthOf(day), week, day) === day);
 }
 
 /** A rule that is worded from its start, such as "the second Tuesday", worded from another start. */

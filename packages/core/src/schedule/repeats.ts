@@ -9,7 +9,7 @@ import {
   type TimeRange,
 } from '../common';
 import { dayOfMonth, shiftMonths } from './calendar';
-import { datesBetween, patternFrom, type Pattern } from './pattern';
+import { dayNumber, patternFrom, type Day, type Pattern } from './pattern';
 import { isEndless, repeatOf, type Repeat } from './rule';
 import { datesOf, durationOf, overlaps, spanFrom, wholeDays, type Span } from './spans';
 
@@ -87,9 +87,10 @@ export function occurrenceAt(series: Series, date: PlainDate): Occurrence {
   return { date, ...spanFrom(startAt, durationOf(series)) };
 }
 
-function occurrencesDated(series: Series, first: PlainDate, limit: PlainDate): Occurrence[] {
+function occurrencesDated(series: Series, first: Day, limit: Day): Occurrence[] {
   const hidden = new Set(series.seriesExceptions);
-  return datesBetween(patternOf(series), first, limit)
+  return patternOf(series)
+    .datesBetween(first, limit)
     .filter((date) => !hidden.has(date))
     .map((date) => occurrenceAt(series, date));
 }
@@ -98,28 +99,15 @@ export function firstOccurrence(series: Series): Occurrence {
   return { date: firstDateOf(series), startAt: series.startAt, endAt: series.endAt };
 }
 
-/** A day to spare at both ends covers every zone's distance from UTC. */
-function datesAround(series: Series, { from, to }: TimeRange): [PlainDate, PlainDate] {
-  return [
-    shiftInstant(from, -durationOf(series) - DAY).slice(0, 10),
-    shiftInstant(to, 2 * DAY).slice(0, 10),
-  ];
-}
-
 /** The occurrences that overlap a range. The calendar, reminders, busy times and rooms all use this. */
 export function occurrencesIn(series: Series, range: TimeRange): Occurrence[] {
   const isInRange = (span: Span): boolean =>
     overlaps(span, { startAt: range.from, endAt: range.to });
   if (series.repeatRule === 'none') return isInRange(series) ? [firstOccurrence(series)] : [];
-  return occurrencesDated(series, ...datesAround(series, range)).filter(isInRange);
-}
 
-/** About how many occurrences `occurrencesIn` would work out, found without working them out. */
-export function countIn(series: Series, range: TimeRange): number {
-  if (series.repeatRule === 'none') return 1;
-  const { indexFrom, length } = patternOf(series);
-  const [first, limit] = datesAround(series, range);
-  return Math.max(0, Math.min(indexFrom(limit), length) - indexFrom(first));
+  // A day to spare at both ends covers every zone's distance from UTC.
+  const first = Math.floor((Date.parse(range.from) - durationOf(series)) / DAY) - 1;
+  return occurrencesDated(series, first, dayNumber(range.to) + 2).filter(isInRange);
 }
 
 /** Wide enough to hold the all-day items that touch a range in any zone. */
@@ -148,6 +136,7 @@ export function shownOccurrences(series: Series, range: TimeRange, now: Instant)
 }
 
 export function occurrenceOn(series: Series, date: PlainDate): Occurrence | undefined {
-  if (series.repeatRule !== 'none') return occurrencesDated(series, date, shiftDate(date, 1))[0];
+  const day = dayNumber(date);
+  if (series.repeatRule !== 'none') return occurrencesDated(series, day, day + 1)[0];
   return firstDateOf(series) === date ? firstOccurrence(series) : undefined;
 }

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { DAY, daysBetween, shiftDate, shiftInstant, type Instant, type PlainDate } from '../common';
 import { MONDAY, shiftMonths, weekAround } from './calendar';
-import { datesBetween, repeatFrom } from './pattern';
+import { dayNumber, repeatFrom } from './pattern';
 import {
   anchorOf,
   firstDateOf,
@@ -89,7 +89,7 @@ export function takesAll(series: Series, date: PlainDate, extent: Extent): boole
 function datesInPeriod(series: Series, date: PlainDate, isMonth: boolean): PlainDate[] {
   const first = isMonth ? shiftMonths(date, 0, 1) : weekAround(date, MONDAY).firstDate;
   const limit = isMonth ? shiftMonths(first, 1) : shiftDate(first, 7);
-  return datesBetween(patternOf(series), first, limit);
+  return patternOf(series).datesBetween(dayNumber(first), dayNumber(limit));
 }
 
 function nearest(dates: PlainDate[], to: PlainDate): PlainDate | undefined {

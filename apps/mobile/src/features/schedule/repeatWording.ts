@@ -89,7 +89,7 @@ export function describeRule(series: Series): string {
   );
 }
 
-export function dayOf({ date, startAt }: Occurrence, { allDay }: Pick<Series, 'allDay'>): string {
+function dayOf({ date, startAt }: Occurrence, { allDay }: Pick<Series, 'allDay'>): string {
   return formatDay(allDay ? date : startAt);
 }
 

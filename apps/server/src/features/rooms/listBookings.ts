@@ -2,7 +2,7 @@ import type { Page, PlainDate, TimeRange } from '@office/core/common';
 import { bookedTimes, type BookedTime, type Booking } from '@office/core/rooms';
 import {
   byStart,
-  countIn,
+  expandUpToLimit,
   OCCURRENCE_LIMIT,
   occurrenceErrors,
   type Span,
@@ -34,8 +34,16 @@ function fallsIn({ caller }: MemberContext, { from, to }: TimeRange): SQL | unde
   return and(visibleRoom(caller), gt(bookings.endsBy, from), lt(bookings.startAt, to));
 }
 
-function assertExpandable(rows: Booking[], range: TimeRange): void {
-  assertValid(occurrenceErrors(rows.map(({ series }) => (series ? countIn(series, range) : 1))));
+/** Each time of each booking, with that booking's row. The rows are read up to one past the limit. */
+function expand<Row extends Booking>(
+  rows: Row[],
+  range: TimeRange,
+): (Span & { date?: PlainDate; row: Row })[] {
+  const times = expandUpToLimit(rows, (row) =>
+    bookedTimes(row, range).map((time) => ({ ...time, row })),
+  );
+  assertValid(occurrenceErrors(Math.max(rows.length, times.length)));
+  return times;
 }
 
 /** A value from the row of whatever a booking is for. */
@@ -72,19 +80,12 @@ export async function listBookings(
     .innerJoin(rooms, eq(rooms.id, bookings.roomId))
     .where(fallsIn(context, range))
     .limit(OCCURRENCE_LIMIT + 1);
-  assertExpandable(rows, range);
 
-  const times = rows.flatMap(({ bookingId, roomId, owner, kind, id, title, ...booking }) =>
-    bookedTimes(booking, range).map(({ startAt, endAt, date = null }) => ({
-      bookingId,
-      roomId,
-      startAt,
-      endAt,
-      occurrence: date,
-      owner,
-      subject: title === null ? null : { kind, id, title },
-    })),
-  );
+  const times = expand(rows, range).map(({ startAt, endAt, date = null, row }) => {
+    const { bookingId, roomId, owner, kind, id, title } = row;
+    const subject = title === null ? null : { kind, id, title };
+    return { bookingId, roomId, startAt, endAt, occurrence: date, owner, subject };
+  });
   return wholePage(times.sort(byStart));
 }
 
@@ -108,10 +109,10 @@ export async function takenTimesOf(
   if (known < new Set(roomIds).size) {
     throw invalid({ roomIds: 'Choose from the rooms of your organization.' });
   }
-  assertExpandable(rows, range);
+  const times = expand(rows, range);
   return roomIds.map((roomId) => ({
     roomId,
-    taken: rows.filter((row) => row.roomId === roomId).flatMap((row) => bookedTimes(row, range)),
+    taken: times.filter(({ row }) => row.roomId === roomId),
   }));
 }
 

@@ -1,15 +1,12 @@
 import type { PlainDate, TimeRange } from '@office/core/common';
 import {
   byStart,
-  countIn,
   OCCURRENCE_LIMIT,
   occurrenceErrors,
-  overlaps,
   timesIn,
   withMargin,
   type BusyTime,
   type Series,
-  type Span,
 } from '@office/core/schedule';
 import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 
@@ -29,10 +26,8 @@ interface Search extends Viewer, TimeRange {
 }
 
 /** An item, and who of those asked about goes to it. */
-interface Attended extends Span {
+interface Attended extends Series {
   memberIds: string[];
-  /** Null for an item at one fixed time, which most are. */
-  series: Series | null;
   skippedBy: Record<string, PlainDate[]> | null;
   /** Null unless titles are asked for, and the caller sees the item. */
   seen: { id: string; title: string } | null;
@@ -71,11 +66,8 @@ const selectAttended = prepared((db, search: Slots<Search>) => {
   const isSeen = sql`${search.withTitles}::boolean and ${involves(search, within(search))}`;
   const attended = jsonRows<Attended>(
     {
-      startAt: seriesFields.startAt,
-      endAt: seriesFields.endAt,
+      ...seriesFields,
       memberIds: sql`going.member_ids`,
-      series: sql`case when ${items.repeatRule} <> 'none' or ${items.allDay}
-        then ${jsonObject<Series>(seriesFields)} end`,
       skippedBy: sql`going.skipped_by`,
       seen: sql`case when ${isSeen} then ${jsonObject({ id: items.id, title: items.title })} end`,
     },
@@ -94,23 +86,15 @@ const selectAttended = prepared((db, search: Slots<Search>) => {
 });
 
 interface DatedTime {
-  date?: PlainDate;
+  date: PlainDate;
   time: BusyTime;
 }
 
-function timesOf(
-  { startAt, endAt, series, seen }: Attended,
-  range: TimeRange,
-  zone: string,
-): DatedTime[] {
-  if (!series) {
-    const time = seen ? { startAt, endAt, item: seen } : { startAt, endAt };
-    return overlaps(time, { startAt: range.from, endAt: range.to }) ? [{ time }] : [];
-  }
-  return timesIn(series, range, zone).map(({ date, ...span }) => {
-    const occurrence = series.repeatRule === 'none' ? undefined : date;
-    const away = series.allDay || undefined;
-    return { date, time: { ...span, away, item: seen ? { ...seen, occurrence } : undefined } };
+function timesOf(item: Attended, range: TimeRange, zone: string): DatedTime[] {
+  const { seen, allDay, repeatRule } = item;
+  return timesIn(item, range, zone).map(({ date, startAt, endAt }) => {
+    const shown = seen && { ...seen, occurrence: repeatRule === 'none' ? undefined : date };
+    return { date, time: { startAt, endAt, away: allDay || undefined, item: shown ?? undefined } };
   });
 }
 
@@ -126,30 +110,27 @@ export async function busyTimesOf(
   const { attended } = onlyRow(
     await selectAttended(db, { ...caller, ...withMargin(range), ...search }),
   );
+  assertValid(occurrenceErrors(attended.length));
 
-  const counted = attended.map(({ series, memberIds }) => ({
-    dates: series ? countIn(series, range) : 1,
-    people: memberIds.length,
-  }));
-  assertValid(occurrenceErrors(counted.map(({ dates }) => dates)));
-  assertValid(
-    occurrenceErrors(
-      counted.map(({ dates, people }) => dates * people),
-      limit,
-    ),
-  );
-
+  const counts = { expanded: 0, listed: 0 };
   const busy = new Map(colleagues.map(({ id }) => [id, [] as BusyTime[]]));
   for (const item of attended) {
     const byZone = new Map<string, DatedTime[]>();
     // Someone who is named, or who owns it, may be in an invited department as well.
     for (const memberId of new Set(item.memberIds)) {
-      const zone = (item.series?.allDay && zones.get(memberId)) || 'UTC';
+      const zone = (item.allDay && zones.get(memberId)) || 'UTC';
       const times = byZone.get(zone) ?? timesOf(item, range, zone);
+      counts.expanded += byZone.has(zone) ? 0 : times.length;
+      counts.listed += times.length;
       byZone.set(zone, times);
-      const skipped = new Set<PlainDate | undefined>(item.skippedBy?.[memberId]);
-      for (const { date, time } of times) if (!skipped.has(date)) busy.get(memberId)?.push(time);
+      const skipped = item.skippedBy?.[memberId];
+      for (const { date, time } of times)
+        if (!skipped?.includes(date)) busy.get(memberId)?.push(time);
     }
+    assertValid({
+      ...occurrenceErrors(counts.listed, limit),
+      ...occurrenceErrors(counts.expanded),
+    });
   }
   for (const times of busy.values()) times.sort(byStart);
   return busy;

@@ -5,7 +5,6 @@ import {
   occurrenceOn,
   patternOf,
   seriesIn,
-  takesAll,
   type Cut,
   type ScheduleItemDetail,
   type Series,
@@ -49,13 +48,11 @@ export async function deleteItem(
   const was = named ? partOf(stored, named) : stored;
   const after = applyChange(before, { type: 'delete', itemId, cut: named });
   await storeItems(context, before, after);
-  const isPart = named && !takesAll(item, named.date, extent);
-  await notifyOfChange(
-    context,
-    isPart ? { was, cut: named } : revisionOf(stored, after),
-    before,
-    after,
-  );
+
+  // With its last date the series as a whole is cancelled, and the notice says so.
+  const whole = { was: seriesIn(before, stored) ?? stored };
+  const part = named && !stored.seriesId ? { was, cut: named } : revisionOf(stored, after);
+  await notifyOfChange(context, after.length === 0 ? whole : part, before, after);
 }
 
 /** Deletes a date that was edited alone, and shows the one that it stood in for again. */

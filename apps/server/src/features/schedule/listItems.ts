@@ -2,7 +2,7 @@ import type { Page, TimeRange } from '@office/core/common';
 import {
   attends,
   byStart,
-  countIn,
+  expandUpToLimit,
   occurrenceErrors,
   occurrencesIn,
   type ListedOccurrence,
@@ -44,8 +44,7 @@ export async function listOccurrences(
   range: TimeRange,
 ): Promise<Page<ListedOccurrence>> {
   const found = JSON.parse(await itemsAsJson(context, range)) as ScheduleItem[];
-  assertValid(occurrenceErrors(found.map((item) => countIn(item, range))));
-  const occurrences = found.flatMap((item) =>
+  const occurrences = expandUpToLimit(found, (item) =>
     occurrencesIn(item, range).map((occurrence) => ({
       itemId: item.id,
       title: item.title,
@@ -54,5 +53,6 @@ export async function listOccurrences(
       attends: attends(item, occurrence.date),
     })),
   );
+  assertValid(occurrenceErrors(occurrences.length));
   return wholePage(occurrences.sort(byStart));
 }

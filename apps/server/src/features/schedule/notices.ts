@@ -96,15 +96,16 @@ async function notifyOfRevision(
   const dates = cut && datesOfCut(cut);
   const those = (each: StoredItem[], none: StoredItem[] = []): SQLWrapper =>
     whoSees(context, each, [...none, ...told]);
+  // What they were told before would now lead nowhere, or say that they are off it.
+  const takeBack = (each: StoredItem[], none: StoredItem[]): Promise<void> =>
+    deleteNoticesAbout(db, 'scheduleItem', [id], whoSees(context, each, none));
 
   if (!is) {
-    // What they were told of it before would now lead nowhere.
-    if (!remains) await deleteNoticesAbout(db, 'scheduleItem', [id], whoSees(context, [was], []));
+    if (!remains) await takeBack([was], []);
     return notifyOfItem(context, those([was]), 'meeting_cancelled', id, dates);
   }
   if (!dequal(audienceOfStored(was), audienceOfStored(is))) {
-    await deleteNoticesAbout(db, 'scheduleItem', [id], whoSees(context, [was], [is]));
-    await deleteNoticesAbout(db, 'scheduleItem', [id], whoSees(context, [is], [was]));
+    if (was.id === id) await Promise.all([takeBack([was], [is]), takeBack([is], [was])]);
     await keepTitleFor(db, those([was], [is]), { id, title: was.title });
     await notifyOfItem(context, those([was], [is]), 'meeting_removed', id, dates);
     await notifyOfItem(context, those([is], [was]), 'meeting_added', id, dates);
@@ -135,6 +136,8 @@ export async function notifyOfChange(
   const told = [aimedAt.was, aimedAt.is ?? aimedAt.was];
   const singles = before.filter(({ id, seriesId }) => seriesId && id !== aimedAt.was.id);
   for (const revision of singles.map((single) => revisionOf(single, after))) {
+    const audiences = revision.is && [revision.was, revision.is].map(audienceOfStored);
+    if (dequal(audiences, told.map(audienceOfStored))) continue;
     await notifyOfRevision(context, revision, remains(revision), told);
   }
 }

@@ -27,7 +27,7 @@ function inTextsOrNames(viewer: Viewer, word: string): SQL | undefined {
   return or(
     holdsEveryWord(items.searchText, word),
     sql`exists (${named}) and (${items.ownerId} in (${named})
-      or (select bool_or(${participants.memberId} in (${named})) ${ofThisItem}))`,
+      or (select bool_or(${participants.memberId} in (${named})) ${ofThisItem} and ${participants.named}))`,
   );
 }
 

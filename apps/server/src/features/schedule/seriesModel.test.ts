@@ -195,7 +195,7 @@ it('keeps each participant’s calendar equal to a plain list, through random ch
 
   await fc.assert(fc.asyncProperty(fc.array(anyStep, { minLength: 14, maxLength: 14 }), play), {
     seed: 2027,
-    numRuns: Number(process.env.RUNS ?? 25),
+    numRuns: 25,
     endOnFailure: true,
   });
 }, 120_000);

@@ -22,7 +22,13 @@ export function rowOf(item: StoredItem): typeof items.$inferInsert & { id: strin
 
 /** What an edit from a stale form could undo. Answers and reminders need no version. */
 function versioned(item: StoredItem): object {
-  return { ...item, shares: namedIds(item.shares), reminderMinutes: null, ownFields: null };
+  return {
+    ...item,
+    shares: namedIds(item.shares),
+    reminderMinutes: null,
+    ownFields: null,
+    monthDay: null,
+  };
 }
 
 async function updateRow(db: Db, before: StoredItem, after: StoredItem): Promise<void> {
@@ -88,7 +94,7 @@ export async function storeRelations(
 
 /**
  * Writes the difference between locked items and what they are to become. With nothing before, it
- * adds any number of items in a few statements. It checks nothing, and notifies nobody.
+ * adds up to a thousand items in a few statements. It checks nothing, and notifies nobody.
  */
 export async function storeItems(
   context: MemberContext,

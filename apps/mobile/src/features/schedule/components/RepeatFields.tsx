@@ -11,6 +11,7 @@ import {
 import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Chip, OptionSheet, Row, Stack } from '@/components';
 import {
@@ -82,7 +83,7 @@ function CustomFields({ form, start }: PartProps): ReactElement {
   const unit = useWatch({ control: form.control, name: 'repeatRule' });
   return (
     <>
-      <Row style={{ alignItems: 'flex-start' }}>
+      <Row style={styles.pair}>
         <Stack fill>
           <TextField form={form} name="repeatEvery" label={t('custom.every')} numeric />
         </Stack>
@@ -219,3 +220,5 @@ export function RepeatFields<Values extends Repeat>({
     </>
   );
 }
+
+const styles = StyleSheet.create({ pair: { alignItems: 'flex-start' } });

@@ -12,6 +12,8 @@ import { clockTimeOf, cutEvery, gapsBetween, stretchesOn, type TimelineEntry } f
 
 /** The width from which a block has room for a few letters. */
 const LABEL_FROM = 26;
+/** A narrower one would break its words over the lines. */
+const TWO_LINES_FROM = 85;
 
 /** How a day is drawn: which of its minutes, how wide, and how many of them make one gap to tap. */
 export interface DayScale {
@@ -77,7 +79,7 @@ export function TimelineDay({ entry, date, scale, onGap }: TimelineDayProps): Re
             <Text
               variant="meta"
               color="text"
-              numberOfLines={lanes > 1 ? 1 : 2}
+              numberOfLines={lanes > 1 || place.width < TWO_LINES_FROM ? 1 : 2}
               allowFontScaling={false}
               style={styles.label}
             >

@@ -11,6 +11,7 @@ import {
 import {
   datesOf,
   Extent,
+  invitesGroups,
   mayInviteEveryone,
   MINUTES_IN_A_DAY,
   nearestOccurrence,
@@ -79,7 +80,7 @@ export function NewItemScreen({
         showKind('own');
         if (isFromTeam) navigation.goBack();
         else navigation.popTo('Tabs', { screen: 'Schedule', params: { date: firstDate } });
-        if (item.away) navigation.navigate('Absence', { id: item.id });
+        if (item.away && !invitesGroups(item)) navigation.navigate('Absence', { id: item.id });
       }}
     />
   );
@@ -124,7 +125,8 @@ function ItemEditor({ item, ...params }: ItemProps): ReactElement {
         const place = { id: saved.id, occurrence: date && occurrenceAround(saved, date)?.date };
         navigation.popTo('ScheduleItem', place);
         const coversOtherDays = !opened?.away || timingKey(saved) !== timingKey(opened);
-        if (saved.away && coversOtherDays) navigation.navigate('Absence', place);
+        if (saved.away && !invitesGroups(saved) && coversOtherDays)
+          navigation.navigate('Absence', place);
       }}
     />
   );
