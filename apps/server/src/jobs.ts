@@ -2,7 +2,7 @@ import { MINUTE } from '@office/core/common';
 
 import { clearExpired } from './features/auth';
 import { clearDeletedBoards } from './features/boards';
-import { clearOldNotices, mailUnreadNotices } from './features/inbox';
+import { clearOldNotices, mailMornings, mailUnreadNotices } from './features/inbox';
 import { applyPendingActivityItems, clearCancelledMeetings } from './features/schedule';
 import { loggable } from './http/failures';
 import { clearOldMail } from './mail/queue';
@@ -18,6 +18,7 @@ export const JOBS: Record<string, Job> = {
   clearOldNotices,
   clearOldMail,
   mailUnreadNotices: mailUnreadNotices(subjects),
+  mailMornings: mailMornings(subjects),
 };
 
 /** Runs the jobs in turn, now and each minute. Returns the function that stops them. */

@@ -193,6 +193,7 @@ const TABLE = [
   ['PUT /activity-comments/{activityComment}/reactions', MEMBERS, { reaction: 'like' }],
   ['DELETE /activity-comments/{activityComment}', OWNER_OR_ADMIN],
   ['PUT /activities/{pastActivity}/feedback', only(['member']), { score: 4 }],
+  ['DELETE /activities/{pastActivity}/feedback', MEMBERS],
   ['GET /activities/{pastActivity}/feedback', ORGANIZERS],
 
   ['GET /articles', MEMBERS],
@@ -215,6 +216,7 @@ const TABLE = [
   ['PUT /articles/{article}/read', MEMBERS],
   ['PUT /articles/{article}/confirmation', { ...MEMBERS, owner: 409 }],
   ['GET /articles/{privateArticle}/confirmation/revision', only([], 404)],
+  ['DELETE /articles/{article}/confirmation', MEMBERS],
   ['GET /articles/{article}/confirmations', EDITORS],
   ['GET /articles/{article}/confirmations/members', EDITORS],
   ['POST /articles/{article}/reminder', EDITORS],
@@ -251,6 +253,9 @@ const TABLE = [
   ['DELETE /posts/{post}', OWNER_OR_ADMIN],
 
   ['GET /inbox', MEMBERS],
+  ['GET /inbox/needs', MEMBERS],
+  ['GET /inbox/subjects', MEMBERS],
+  ['PUT /inbox/subjects/{topic}/read', { ...MEMBERS, outsider: OK }],
   ['GET /inbox/unread', MEMBERS],
   ['PUT /inbox/read', MEMBERS],
   ['PUT /inbox/{privateNotice}/read', PRIVATE],

@@ -15,7 +15,7 @@ import { pngOf } from './testing/pictures';
 import { SECRET, SECRET_THINGS } from './testing/secrets';
 import { serveForTests } from './testing/server';
 
-const server = serveForTests({ mailLimits: DEFAULT_MAIL_LIMITS });
+const server = serveForTests({ mailLimits: { ...DEFAULT_MAIL_LIMITS, perMinute: 1000 } });
 const mail = mailForTests(server);
 
 const RANGE = { from: '2027-03-01T00:00:00Z', to: '2027-03-15T00:00:00Z' };

@@ -3,10 +3,12 @@ import type { SubjectKind } from '@office/core/subjects';
 
 import type { FeatureRoutes } from './routes';
 
-interface SubjectView {
+export interface SubjectView {
   icon: keyof typeof Ionicons.glyphMap;
   /** The screen that shows one, given its id. */
   route: keyof FeatureRoutes;
+  /** That screen marks the notice of each entry as read when the entry is seen. */
+  marksEntriesRead?: boolean;
 }
 
 export const subjects = {
@@ -15,6 +17,6 @@ export const subjects = {
   task: { icon: 'checkbox-outline', route: 'Task' },
   activity: { icon: 'ticket-outline', route: 'Activity' },
   article: { icon: 'newspaper-outline', route: 'Article' },
-  topic: { icon: 'chatbubbles-outline', route: 'Topic' },
+  topic: { icon: 'chatbubbles-outline', route: 'Topic', marksEntriesRead: true },
   member: { icon: 'person-outline', route: 'Member' },
 } as const satisfies Record<SubjectKind, SubjectView>;

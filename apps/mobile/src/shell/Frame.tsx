@@ -10,6 +10,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { useOnline } from '@/api/connection';
 import { DoneTick } from '@/features/boards/components/ticks';
+import { NoticeReader } from '@/features/inbox';
 import { MembershipProvider, useMembershipIfAny } from '@/features/organization';
 import { PageNotifications } from '@/features/reminders';
 import { TaskTickSlot } from '@/features/schedule/components/TaskTickSlot';
@@ -53,6 +54,7 @@ export function Frame({ route, dispatch, children }: FrameProps): ReactElement {
     <MembershipProvider membership={membership}>
       <SafeAreaView edges={['top', 'left', 'right']} style={styles.frame}>
         {membership && <TopBar open={open} />}
+        {membership && <NoticeReader route={route} />}
         {!online && <OfflineBar />}
         <PageNotifications />
         <View style={styles.body}>

@@ -4,15 +4,17 @@ import { boardScreens, BoardsScreen } from '@/features/boards/screens';
 import { inboxScreens } from '@/features/inbox/screens';
 import { offboardingScreens } from '@/features/offboarding/screens';
 import { organizationScreens } from '@/features/organization/screens';
-import { ScheduleScreen, scheduleScreens } from '@/features/schedule/screens';
+import { scheduleScreens } from '@/features/schedule/screens';
 import { MoreScreen, settingsScreens } from '@/features/settings/screens';
 import { topicScreens } from '@/features/topics/screens';
 
 import type { FeatureRoutes } from '@/navigation/routes';
 import type { ScreenTable } from '@/navigation/screenTable';
 
+import { ScheduleTab } from './ScheduleTab';
+
 export const tabs = [
-  { name: 'Schedule', path: '', icon: 'calendar', component: ScheduleScreen },
+  { name: 'Schedule', path: '', icon: 'calendar', component: ScheduleTab },
   { name: 'Boards', path: 'boards', icon: 'albums', component: BoardsScreen },
   { name: 'Activities', path: 'activities', icon: 'ticket', component: ActivitiesScreen },
   { name: 'Articles', path: 'articles', icon: 'newspaper', component: ArticlesScreen },

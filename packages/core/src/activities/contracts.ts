@@ -38,6 +38,7 @@ export type ActivityQuery = z.infer<typeof ActivityQuery>;
 
 export const SignupQuery = PageQuery.extend({
   standing: Standing.default('seated'),
+  order: z.enum(['signup', 'name'], 'Choose signup or name.').default('signup'),
   q: SearchText.optional(),
 });
 export type SignupQuery = z.infer<typeof SignupQuery>;
@@ -154,6 +155,11 @@ export const activitiesApi = {
     summary: 'Give or replace my feedback',
     body: NewFeedback,
     reply: Feedback,
+  },
+  withdrawFeedback: {
+    method: 'delete',
+    path: '/activities/:id/feedback',
+    summary: 'Take back feedback that I first gave in the last minute',
   },
   feedback: {
     method: 'get',

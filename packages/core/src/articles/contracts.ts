@@ -119,6 +119,11 @@ export const articlesApi = {
     body: NewConfirmation,
     reply: Article,
   },
+  withdrawConfirmation: {
+    method: 'delete',
+    path: '/articles/:id/confirmation',
+    summary: 'Take back a confirmation that I gave in the last minute',
+  },
   confirmedRevision: {
     method: 'get',
     path: '/articles/:id/confirmation/revision',

@@ -4,6 +4,7 @@ import { Id, Instant, pageOf, PageQuery, PlainDate, QueryFlag, type Endpoint } f
 import { NoticeKind } from '../notices';
 import { Person } from '../organization';
 import { SubjectKind } from '../subjects';
+import { NeedPage } from './needs';
 
 /** Unread notices are counted up to here. */
 export const UNREAD_COUNT_LIMIT = 100;
@@ -30,10 +31,29 @@ export type Notice = z.infer<typeof Notice>;
 export const InboxQuery = PageQuery.extend({ unread: QueryFlag.optional() });
 export type InboxQuery = z.infer<typeof InboxQuery>;
 
+/** My notices about one subject: the unread ones, or else the latest. Its own fields are the latest's. */
+export const NoticeGroup = Notice.extend({
+  /** What happened, the latest first, each with its latest actor. */
+  happenings: z.array(z.object({ kind: NoticeKind, actor: Person, otherActorCount: z.int() })),
+  /** The first comment or post that they are about. */
+  firstEntryNumber: z.int().nullable(),
+  unreadCount: z.int(),
+});
+export type NoticeGroup = z.infer<typeof NoticeGroup>;
+
+export const NoticeGroupQuery = PageQuery.extend({ mentions: QueryFlag.optional() });
+export type NoticeGroupQuery = z.infer<typeof NoticeGroupQuery>;
+
+export const SubjectReading = z.object({
+  /** The notices of its comments or posts stay unread. */
+  keepEntries: z.boolean().optional(),
+});
+export type SubjectReading = z.infer<typeof SubjectReading>;
+
 export const Unread = z.object({
   count: z.int(),
   /** What the counted notices are about. Losing one of these makes its notices vanish. */
-  subjects: z.array(z.object({ kind: SubjectKind, id: Id })),
+  subjects: z.array(z.object({ kind: SubjectKind, id: Id, entryNumber: z.int().nullable() })),
   newestAt: Instant.nullable(),
 });
 export type Unread = z.infer<typeof Unread>;
@@ -45,6 +65,26 @@ export const inboxApi = {
     summary: 'List my notices, newest first',
     query: InboxQuery,
     reply: pageOf(Notice),
+  },
+  groups: {
+    method: 'get',
+    path: '/inbox/subjects',
+    summary: 'List my notices with one item for each subject, newest first',
+    query: NoticeGroupQuery,
+    reply: pageOf(NoticeGroup),
+  },
+  markSubjectRead: {
+    method: 'put',
+    path: '/inbox/subjects/:id/read',
+    summary: 'Mark my notices about one subject as read',
+    body: SubjectReading,
+  },
+  needs: {
+    method: 'get',
+    path: '/inbox/needs',
+    summary: 'List what waits for me',
+    query: PageQuery,
+    reply: NeedPage,
   },
   unread: {
     method: 'get',

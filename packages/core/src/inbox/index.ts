@@ -1,3 +1,4 @@
 export * from './contracts';
+export * from './needs';
 export * from './noticeTitle';
 export * from './wording';

@@ -115,7 +115,7 @@ export function busyTimes(item: Commitment, range: TimeRange, zone: string): Occ
 }
 
 /** Hours that end before they start run into the next day. */
-function shiftOn(date: PlainDate, { timeZone, workingHours }: Omit<Diary, 'busy'>): Span[] {
+export function shiftOn(date: PlainDate, { timeZone, workingHours }: Omit<Diary, 'busy'>): Span[] {
   const weekday = weekdayOf(date);
   if (!workingHours.days.includes(weekday)) return [];
   const { start, end } =

@@ -125,7 +125,8 @@ function participate(
   const seriesReminder = shareIn(target)?.reminderMinutes;
 
   function inTarget(share: Share): Share {
-    const said = answer && (seriesIn(family, target) ? { ownAnswer: answer } : { answer });
+    const said =
+      answer !== undefined && (seriesIn(family, target) ? { ownAnswer: answer } : { answer });
     const edited = { ...share, ...said, ...reminder };
     return occurrence ? withSkip(edited, occurrence.date, occurrence.skipped) : edited;
   }

@@ -205,7 +205,7 @@ export type SeriesPart = z.infer<typeof SeriesPart>;
 
 export const ParticipationEdit = z
   .object({
-    answer: Answer,
+    answer: Answer.nullable(),
     reminderMinutes: ReminderMinutes.nullable(),
     occurrence: z.object({ date: PlainDate, skipped: z.boolean() }),
   })

@@ -11,6 +11,8 @@ export const Settings = z.object({
   reminders: Switch,
   /** Unread notices by e-mail. */
   noticeEmails: Switch,
+  /** The day's meetings and what waits for me, before my working day starts. */
+  morningEmails: Switch,
   /** Notices as device notifications. */
   pushOptIn: Switch,
   notices: z.record(NoticeKind, Switch),

@@ -1,1 +1,3 @@
 export { Bell } from './components/Bell';
+export { NeedsLine } from './components/NeedsLine';
+export { NoticeReader } from './components/NoticeReader';

@@ -1,4 +1,4 @@
-import { NOTICE_HEADLINES } from '@office/core/inbox';
+import { NEED_HEADLINES, NOTICE_HEADLINES } from '@office/core/inbox';
 
 export const strings = {
   title: 'Inbox',
@@ -9,6 +9,33 @@ export const strings = {
   empty: {
     title: 'No notices',
     hint: 'Meetings, tasks, replies and announcements that concern you will appear here.',
+  },
+  noMentions: {
+    title: 'No mentions',
+    hint: 'When a colleague writes @ and your name, it appears here.',
+  },
+  views: { all: 'All notices', mentions: 'Mentions' },
+  actors_zero: '{{name}}',
+  actors_one: '{{name}} and {{count}} other',
+  actors_other: '{{name}} and {{count}} others',
+  needs: {
+    title: 'Needs you ({{count}})',
+    count_one: '{{count}} thing needs you',
+    count_other: '{{count, number}} things need you',
+    more: 'Show more',
+    following: '{{count, number}} more will follow as you deal with these.',
+    headlines: NEED_HEADLINES,
+    answers: { yes: 'Yes', maybe: 'Maybe', no: 'No' },
+    answered: { yes: 'You said yes.', maybe: 'You said maybe.', no: 'You said no.' },
+    done: 'Done',
+    prepared: 'Ticked off.',
+    answer: 'Answer',
+    read: 'Read it',
+    confirm: 'I have read this',
+    confirmed: 'Confirmed.',
+    score: 'Your score for {{title}}',
+    rated: 'Thank you. You can add a comment on its page.',
+    undo: 'Undo',
   },
   headlines: NOTICE_HEADLINES,
 } as const;

@@ -27,6 +27,9 @@ export const strings = {
     pushOptInHint: 'Shown by your device while the app is in the background',
     noticeEmails: 'Notices by e-mail',
     noticeEmailsHint: 'What is still unread after five minutes goes to {{email}}',
+    morningEmails: 'Morning e-mail',
+    morningEmailsHint: 'Today’s meetings and what needs you, before your working day starts',
+    needsMail: 'Sent once this server can send e-mail',
     noMail: 'This server is not set up to send e-mail',
   },
   groups: {

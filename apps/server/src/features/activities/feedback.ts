@@ -5,16 +5,38 @@ import {
   type FeedbackReport,
   type NewFeedback,
 } from '@office/core/activities';
-import { changedFields, isEmpty } from '@office/core/common';
-import { eq, sql } from 'drizzle-orm';
+import { changedFields, isEmpty, shiftInstant } from '@office/core/common';
+import { UNDO_MS } from '@office/core/inbox';
+import { and, eq, gt, sql } from 'drizzle-orm';
 
+import type { Db } from '../../db/database';
 import { onlyRow } from '../../db/sql';
 import type { MemberContext } from '../../http/context';
+import { conflict } from '../../http/refusal';
 import { publishToMembers } from '../live';
 import { publishToOrganizers } from './access';
 import { getActivity, lockActivity } from './getActivity';
 import { assertRateable, assertReviewable } from './policy';
 import { activities, feedback } from './tables';
+
+/** Gives the new number of responses. */
+async function adjustTallies(
+  db: Db,
+  id: string,
+  responses: number,
+  score: number,
+): Promise<number> {
+  const { count } = await db
+    .update(activities)
+    .set({
+      feedbackCount: sql`${activities.feedbackCount} + ${responses}`,
+      scoreTotal: sql`${activities.scoreTotal} + ${score}`,
+    })
+    .where(eq(activities.id, id))
+    .returning({ count: activities.feedbackCount })
+    .then(onlyRow);
+  return count;
+}
 
 export async function giveFeedback(
   context: MemberContext,
@@ -33,21 +55,33 @@ export async function giveFeedback(
     .insert(feedback)
     .values({ ...given, activityId: id, memberId: caller.memberId, createdAt: now })
     .onConflictDoUpdate({ target: [feedback.memberId, feedback.activityId], set: given });
-  const { count } = await db
-    .update(activities)
-    .set({
-      feedbackCount: sql`${activities.feedbackCount} + ${before ? 0 : 1}`,
-      scoreTotal: sql`${activities.scoreTotal} + ${score - (before?.score ?? 0)}`,
-    })
-    .where(eq(activities.id, id))
-    .returning({ count: activities.feedbackCount })
-    .then(onlyRow);
+  const count = await adjustTallies(db, id, before ? 0 : 1, score - (before?.score ?? 0));
 
   // Organizers don't even learn that a score changed, while scores are hidden from them.
   const showsInReport = 'comment' in changes || count >= RESPONSES_FOR_SCORES;
   if (showsInReport) await publishToOrganizers(context, activity);
   else publishToMembers(db, [caller.memberId], { kind: 'activity', id });
   return given;
+}
+
+/** Only for a slip of the finger: later, the change in the average would give the score away. */
+export async function withdrawFeedback(context: MemberContext, id: string): Promise<void> {
+  const { db, now, caller } = context;
+  const activity = await lockActivity(context, id);
+  if (!activity.myFeedback) return;
+  const [withdrawn] = await db
+    .delete(feedback)
+    .where(
+      and(
+        eq(feedback.activityId, id),
+        eq(feedback.memberId, caller.memberId),
+        gt(feedback.createdAt, shiftInstant(now, -UNDO_MS)),
+      ),
+    )
+    .returning({ score: feedback.score });
+  if (!withdrawn) throw conflict('too_late', 'Feedback can be changed, but no longer taken back.');
+  await adjustTallies(db, id, -1, -withdrawn.score);
+  await publishToOrganizers(context, activity);
 }
 
 export async function readFeedback(context: MemberContext, id: string): Promise<FeedbackReport> {

@@ -20,7 +20,7 @@ const isInScope = and(
   lt(activities.startAt, sql.placeholder('to')),
 );
 
-function whereI(standing: SQL): SQL {
+export function whereI(standing: SQL): SQL {
   return sql`${activities.id} = any(array(
     select ${signups.activityId} from ${signups} where ${signups.memberId} = ${me} and ${standing}))`;
 }
@@ -31,7 +31,7 @@ const isMine = or(
   and(whereI(isWaiting), not(hasEnded)),
 );
 
-const lacksMyFeedback = and(
+export const lacksMyFeedback = and(
   hasEnded,
   sql`${activities.endAt} > ${now}::timestamptz - interval '30 days'`,
   ne(activities.status, 'cancelled'),

@@ -1,5 +1,5 @@
 import type { Signup, SignupQuery } from '@office/core/activities';
-import type { Page } from '@office/core/common';
+import { Id, text, type Page } from '@office/core/common';
 import { and, eq, sql } from 'drizzle-orm';
 import { z } from 'zod';
 
@@ -23,17 +23,20 @@ import { signups } from './tables';
 import { isSeated, waitingPlace } from './waitingList';
 
 const inTurn = keyset('asc', [signups.turn], z.tuple([z.int32()]));
+const sortName = sql<string>`coalesce(${members.sortName}, '')`;
+const byName = keyset('asc', [sortName, signups.memberId], z.tuple([text(0, 2000), Id]));
 
 export async function listParticipants(
   context: MemberContext,
   id: string,
-  { standing, q, cursor, limit }: SignupQuery,
+  { standing, order, q, cursor, limit }: SignupQuery,
 ): Promise<Page<Signup>> {
   const { db, caller } = context;
   const activity = await getActivity(context, id);
   assertSeesParticipants(activity);
   // A former member is neither found by name nor placed in a department.
   const isNamed = activeColleague(caller);
+  const sorting = order === 'name' ? byName : inTurn;
   const rows = await db
     .select({
       id: signups.memberId,
@@ -43,6 +46,7 @@ export async function listParticipants(
       tasksDone: activityTasksDoneBy(signups.activityId, signups.memberId),
       answers: activity.can.review ? signups.answers : sql<null>`null`,
       checkedIn: sql<boolean>`${signups.checkedInAt} is not null`,
+      sortName,
       turn: signups.turn,
       createdAt: signups.createdAt,
     })
@@ -54,12 +58,15 @@ export async function listParticipants(
         eq(signups.activityId, id),
         eq(signups.standing, standing),
         holdsEveryWord(members.sortName, q),
-        inTurn.after(cursor),
+        sorting.after(cursor),
       ),
     )
-    .orderBy(...inTurn.order)
+    .orderBy(...sorting.order)
     .limit(limit + 1);
-  return toPage(rows, limit, ({ turn }) => [turn]);
+  const page = toPage(rows, limit, (row) =>
+    order === 'name' ? [row.sortName, row.id] : [row.turn],
+  );
+  return { ...page, items: page.items.map((row) => ({ ...row, sortName: undefined })) };
 }
 
 export async function removeParticipant(

@@ -5,7 +5,7 @@ import { countAnswers, giveAnswers } from './answers';
 import { createActivity } from './createActivity';
 import { editActivity } from './editActivity';
 import { enrol } from './enrol';
-import { giveFeedback, readFeedback } from './feedback';
+import { giveFeedback, readFeedback, withdrawFeedback } from './feedback';
 import { getActivity } from './getActivity';
 import { listActivities } from './listActivities';
 import { checkIn, listParticipants, removeParticipant } from './participants';
@@ -43,6 +43,9 @@ export const activityRoutes: Route[] = [
   ),
   route(activitiesApi.giveFeedback, (context, { params, body }) =>
     giveFeedback(context, params.id, body),
+  ),
+  route(activitiesApi.withdrawFeedback, (context, { params }) =>
+    withdrawFeedback(context, params.id),
   ),
   route(activitiesApi.feedback, (context, { params }) => readFeedback(context, params.id)),
 ];

@@ -2,6 +2,7 @@ import { activityThread } from '@office/core/activities';
 
 import type { ThreadedSubject } from '../threads';
 import { dropWaitingOutsiders, getAccess } from './access';
+import { activityNeeds } from './needs';
 import { audienceOf, visibleActivity, type Access } from './policy';
 import { activities, activityComments } from './tables';
 
@@ -14,6 +15,7 @@ export const activitySubject: ThreadedSubject<Access> = {
   audienceOf,
   audienceColumns: [activities.audience],
   afterPlacementChange: dropWaitingOutsiders,
+  needsOf: activityNeeds,
   thread: {
     kind: activityThread,
     entries: activityComments,

@@ -3,6 +3,7 @@ import type { Audience } from '@office/core/audiences';
 import { and, not, type SQL } from 'drizzle-orm';
 
 import type { MemberContext } from '../../http/context';
+import { publish } from '../live';
 import { notify } from '../notices';
 import { members, membersIn } from '../organization';
 import { notifyOfWidening } from '../sharing';
@@ -23,6 +24,10 @@ export async function announce(
 ): Promise<void> {
   const addressed = addressees(article);
   if (!addressed) return;
+  if (article.mustRead) {
+    const asked = article.audience ? audienceOf(article) : announcedTo(article);
+    publish(context, asked, { kind: 'articleReading', id: article.id });
+  }
   // Being asked to confirm is news also to those who were told.
   const told = before && (before.mustRead || !article.mustRead) ? addressees(before) : undefined;
   const recipients = context.db

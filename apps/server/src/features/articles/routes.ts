@@ -14,6 +14,7 @@ import { addArticlePicture, getArticlePicture } from './pictures';
 import { getConfirmedRevision, listRevisions } from './revisions';
 import { articleSubject } from './subject';
 import { deleteTag, listTags, mergeTag, renameTag } from './tags';
+import { withdrawConfirmation } from './withdrawConfirmation';
 
 export const articleRoutes: Route[] = [
   route(articlesApi.list, (context, { query }) => listArticles(context, query)),
@@ -39,6 +40,9 @@ export const articleRoutes: Route[] = [
   ),
   route(articlesApi.markRead, (context, { params }) => markRead(context, params.id)),
   route(articlesApi.confirm, (context, { params, body }) => confirm(context, params.id, body)),
+  route(articlesApi.withdrawConfirmation, (context, { params }) =>
+    withdrawConfirmation(context, params.id),
+  ),
   route(articlesApi.confirmedRevision, (context, { params }) =>
     getConfirmedRevision(context, params.id),
   ),

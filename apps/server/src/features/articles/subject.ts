@@ -4,6 +4,7 @@ import { conflict } from '../../http/refusal';
 import type { ThreadedSubject } from '../threads';
 import { getArticleState, type ArticleState } from './getArticle';
 import { rememberWhoWasAsked } from './movedReaders';
+import { articleNeeds } from './needs';
 import { audienceOf, visibleArticle } from './policy';
 import { articleComments, articleRevisions, articles } from './tables';
 
@@ -18,6 +19,7 @@ export const articleSubject = {
   beforeDepartmentChange: rememberWhoWasAsked,
   refusalToAdd: ({ status }) =>
     status === 'draft' ? conflict('draft', 'Comments open once this is published.') : undefined,
+  needsOf: articleNeeds,
   thread: {
     kind: articleThread,
     entries: articleComments,

@@ -5,6 +5,7 @@ import { publishCount } from '../live';
 import type { Subject } from '../subjects';
 import type { ThreadedSubject } from '../threads';
 import { getTask } from './getTask';
+import { taskNeeds } from './needs';
 import { getOutline } from './outline';
 import { archiveRefusal, audienceOf, visibleBoard } from './policy';
 import { boards, taskComments, tasks } from './tables';
@@ -22,6 +23,7 @@ export const taskSubject = {
   audienceOf: ({ board }: OnBoard) => audienceOf(board),
   refusalToAdd: (task) => archiveRefusal(task.board, task),
   parentOf: ({ board }: OnBoard) => board.id,
+  needsOf: taskNeeds,
   thread: {
     kind: taskThread,
     entries: taskComments,

@@ -13,7 +13,21 @@ import { personOf } from '../organization';
 import type { Subject } from '../subjects';
 import { subjectTitle, visibleNotice } from './policy';
 
-const newestFirst = keyset('desc', [notices.createdAt, notices.id], z.tuple([Instant, Id]));
+export const noticeFields = {
+  id: notices.id,
+  kind: notices.kind,
+  subjectKind: notices.subjectKind,
+  subjectId: notices.subjectId,
+  entryNumber: notices.entryNumber,
+  firstDate: notices.firstDate,
+  lastDate: notices.lastDate,
+  actorId: notices.actorId,
+  actor: personOf(notices.actorId),
+  createdAt: notices.createdAt,
+  readAt: notices.readAt,
+};
+
+export const newestFirst = keyset('desc', [notices.createdAt, notices.id], z.tuple([Instant, Id]));
 const isUnread = isNull(notices.readAt);
 
 /** The statements that read a member's notices, about any of the subjects. */
@@ -28,20 +42,7 @@ export interface Inbox {
 export function inboxOf(subjects: Subject[]): Inbox {
   const selectNotices = preparedList((db, viewer: Slots<Viewer>, narrowing) =>
     db
-      .select({
-        id: notices.id,
-        kind: notices.kind,
-        subjectKind: notices.subjectKind,
-        subjectId: notices.subjectId,
-        title: subjectTitle(subjects, viewer),
-        entryNumber: notices.entryNumber,
-        firstDate: notices.firstDate,
-        lastDate: notices.lastDate,
-        actorId: notices.actorId,
-        actor: personOf(notices.actorId),
-        createdAt: notices.createdAt,
-        readAt: notices.readAt,
-      })
+      .select({ ...noticeFields, title: subjectTitle(subjects, viewer) })
       .from(notices)
       .where(and(visibleNotice(subjects, viewer), narrowing))
       .orderBy(...newestFirst.order),
@@ -49,7 +50,12 @@ export function inboxOf(subjects: Subject[]): Inbox {
 
   const selectUnreadSubjects = prepared((db, viewer: Slots<Viewer>) =>
     db
-      .select({ kind: notices.subjectKind, id: notices.subjectId, createdAt: notices.createdAt })
+      .select({
+        kind: notices.subjectKind,
+        id: notices.subjectId,
+        entryNumber: notices.entryNumber,
+        createdAt: notices.createdAt,
+      })
       .from(notices)
       .where(and(visibleNotice(subjects, viewer), isUnread))
       .orderBy(...newestFirst.order)
@@ -74,7 +80,7 @@ export async function countUnread(
   { selectUnreadSubjects }: Inbox,
 ): Promise<Unread> {
   const rows = await selectUnreadSubjects(db, caller);
-  const subjects = rows.map(({ kind, id }) => ({ kind, id }));
+  const subjects = rows.map(({ kind, id, entryNumber }) => ({ kind, id, entryNumber }));
   return { count: rows.length, subjects, newestAt: rows[0]?.createdAt ?? null };
 }
 

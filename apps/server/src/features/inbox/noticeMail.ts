@@ -4,18 +4,18 @@ import type { Mail } from '../../mail/mailer';
 
 const MOST_LISTED = 50;
 
-function oneLine(words: string): string {
+export function oneLine(words: string): string {
   return words.replace(/\s+/g, ' ');
 }
 
-function inWords(date: string): string {
+export function dateInWords(date: string): string {
   return new Date(date).toLocaleDateString('en-GB', { dateStyle: 'long', timeZone: 'UTC' });
 }
 
 function sentenceOf(notice: Notice): string {
   const { kind, actor } = notice;
   const headline = NOTICE_HEADLINES[kind].replace('{{actor}}', () => actor.displayName);
-  return oneLine(`${headline}: ${noticeTitle(notice, inWords)}`);
+  return oneLine(`${headline}: ${noticeTitle(notice, dateInWords)}`);
 }
 
 /** One plain e-mail for a member's notices. Nothing when there are none. */

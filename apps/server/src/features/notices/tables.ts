@@ -47,9 +47,9 @@ export const notices = pgTable(
     // Nulls never clash, so only a comment or a post is held to one notice for each member.
     uniqueIndex('notices_subject').on(
       table.subjectId,
+      table.recipientId,
       table.entryNumber,
       table.subjectKind,
-      table.recipientId,
     ),
   ],
 );

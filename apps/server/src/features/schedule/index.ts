@@ -9,6 +9,7 @@ export {
 } from './activityItems';
 export type { PlannedItem } from './allotments';
 export { clearCancelledMeetings } from './deleteItem';
+export { itemsIn } from './listItems';
 export { scheduleOffboarding } from './offboarding';
 export { scheduleRebuilds } from './rebuilds';
 export { itemBooker } from './rooms';

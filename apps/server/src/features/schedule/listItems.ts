@@ -10,6 +10,7 @@ import {
 } from '@office/core/schedule';
 import { sql } from 'drizzle-orm';
 
+import type { Db } from '../../db/database';
 import { prepared, type Slots } from '../../db/prepared';
 import { jsonRows, onlyRow } from '../../db/sql';
 import type { MemberContext, Viewer } from '../../http/context';
@@ -31,19 +32,25 @@ const selectRange = prepared((db, slots: Slots<Viewer & TimeRange>) =>
   ),
 );
 
-async function itemsAsJson({ db, caller }: MemberContext, range: TimeRange): Promise<string> {
-  return onlyRow(await selectRange(db, { ...caller, ...range })).list;
+async function itemsAsJson(db: Db, viewer: Viewer, range: TimeRange): Promise<string> {
+  return onlyRow(await selectRange(db, { ...viewer, ...range })).list;
 }
 
 export async function listItems(context: MemberContext, range: TimeRange): Promise<Response> {
-  return jsonReply(`{"items":${await itemsAsJson(context, range)},"nextCursor":null}`);
+  return jsonReply(
+    `{"items":${await itemsAsJson(context.db, context.caller, range)},"nextCursor":null}`,
+  );
+}
+
+export async function itemsIn(db: Db, viewer: Viewer, range: TimeRange): Promise<ScheduleItem[]> {
+  return JSON.parse(await itemsAsJson(db, viewer, range)) as ScheduleItem[];
 }
 
 export async function listOccurrences(
   context: MemberContext,
   range: TimeRange,
 ): Promise<Page<ListedOccurrence>> {
-  const found = JSON.parse(await itemsAsJson(context, range)) as ScheduleItem[];
+  const found = await itemsIn(context.db, context.caller, range);
   const occurrences = expandUpToLimit(found, (item) =>
     occurrencesIn(item, range).map((occurrence) => ({
       itemId: item.id,

@@ -5,6 +5,7 @@ import type { Bound } from '../../db/prepared';
 import type { Viewer } from '../../http/context';
 import type { ThreadedSubject } from '../threads';
 import { getItem, ofThisItem } from './getItem';
+import { itemNeeds } from './needs';
 import { audienceOf, involves, only, visibleItem, type Invitees } from './policy';
 import {
   scheduleComments as comments,
@@ -36,6 +37,7 @@ export const scheduleItemSubject: ThreadedSubject<Invitees & { id: string }> = {
     sql`(${involves(viewer, only(id))} or ${lastTitleFor(viewer)} is not null)`,
   get: getItem,
   audienceOf,
+  needsOf: itemNeeds,
   thread: {
     kind: meetingThread,
     entries: comments,

@@ -8,6 +8,7 @@ const server = serveForTests();
 const ALL_ON = {
   reminders: true,
   noticeEmails: true,
+  morningEmails: true,
   pushOptIn: true,
   notices: Object.fromEntries(NoticeKind.options.map((kind) => [kind, true])),
   can: { email: true },

@@ -25,6 +25,7 @@ export async function getSettings({
   return {
     reminders: chosen?.reminders ?? true,
     noticeEmails: chosen?.noticeEmails ?? true,
+    morningEmails: chosen?.morningEmails ?? true,
     pushOptIn,
     notices: Object.fromEntries(kinds) as Settings['notices'],
     can: { email: mailDelivery === 'mail' },

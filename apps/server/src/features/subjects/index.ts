@@ -1,3 +1,4 @@
 export { dropFromAudiences } from './audiences';
+export type { NeedRows, ViewerToday } from './needs';
 export { subjectOf, type Identified, type Subject } from './subject';
 export { titleOf } from './titles';

@@ -8,6 +8,7 @@ import type { Db } from '../../db/database';
 import type { Bound } from '../../db/prepared';
 import type { Caller, MemberContext, Viewer } from '../../http/context';
 import { found, type Refusal } from '../../http/refusal';
+import type { NeedRows, ViewerToday } from './needs';
 
 export interface Identified {
   id: string;
@@ -34,6 +35,8 @@ export interface Subject<Thing extends Identified = Identified> {
   afterPlacementChange?(context: MemberContext): Promise<void>;
   /** Why the caller, who sees it, may not add to it. */
   refusalToAdd?(thing: Thing, caller: Caller): Refusal | undefined;
+  /** The ways in which things of this kind can wait for a member. */
+  needsOf?(member: Bound<ViewerToday>): NeedRows[];
   /** The id of the subject that it belongs to. */
   parentOf?(thing: Thing): string;
   /** The subjects that are deleted with it, each with the column that points at it. */

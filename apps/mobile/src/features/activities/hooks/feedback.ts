@@ -19,3 +19,10 @@ export function useGiveFeedback(id: string): Mutation<NewFeedback, Feedback> {
     meta: { changes: [{ kind: 'activity', id }] },
   });
 }
+
+export function useWithdrawFeedback(id: string): Mutation {
+  return useMutation({
+    mutationFn: () => activitiesService.withdrawFeedback({ params: { id } }),
+    meta: { changes: [{ kind: 'activity', id }] },
+  });
+}

@@ -1,4 +1,10 @@
-import type { AnswerTotal, NewUpdate, Signup, Standing } from '@office/core/activities';
+import type {
+  AnswerTotal,
+  NewUpdate,
+  Signup,
+  SignupQuery,
+  Standing,
+} from '@office/core/activities';
 import type { Entry } from '@office/core/threads';
 import { useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
@@ -9,12 +15,17 @@ import { usePagedList } from '@/hooks/usePagedList';
 
 import { activitiesService } from '../services/activities';
 
-export function useParticipants(id: string, standing: Standing, q: string): PagedQuery<Signup> {
+export function useParticipants(
+  id: string,
+  standing: Standing,
+  q: string,
+  order: SignupQuery['order'] = 'signup',
+): PagedQuery<Signup> {
   return usePagedList({
-    key: ['activities', 'participants', id, standing],
+    key: ['activities', 'participants', id, standing, order],
     filter: { q },
     fetchPage: (query) =>
-      activitiesService.participants({ params: { id }, query: { standing, ...query } }),
+      activitiesService.participants({ params: { id }, query: { standing, order, ...query } }),
     watches: [{ kind: 'activity', id }, 'preparation', 'member', 'department'],
   });
 }

@@ -36,7 +36,7 @@ function CheckIn({ activity }: { activity: ActivityDetail }): ReactElement {
   return (
     <StackScreen title={t('checkIn.title')}>
       <PagedList
-        query={useParticipants(id, 'seated', search.query)}
+        query={useParticipants(id, 'seated', search.query, 'name')}
         gap="small"
         header={
           <>

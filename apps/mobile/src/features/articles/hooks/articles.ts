@@ -81,6 +81,13 @@ export function useConfirmArticle(): Mutation<Pick<Article, 'id' | 'revision'>, 
   );
 }
 
+export function useWithdrawConfirmation(id: string): Mutation {
+  return useMutation({
+    mutationFn: () => articlesService.withdrawConfirmation({ params: { id } }),
+    meta: { changes: [{ kind: 'articleReading', id }] },
+  });
+}
+
 /** Marks the article on screen as read, as soon as the server can be told. */
 export function useMarkRead({ id, read }: Article): void {
   const online = useOnline();

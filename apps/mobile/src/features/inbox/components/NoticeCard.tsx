@@ -1,5 +1,5 @@
 import type { Instant } from '@office/core/common';
-import { noticeTitle, type Notice } from '@office/core/inbox';
+import { noticeTitle, type NoticeGroup } from '@office/core/inbox';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -10,22 +10,24 @@ import { subjects } from '@/navigation/subjects';
 import { colors, radius } from '@/theme';
 
 interface NoticeCardProps {
-  notice: Notice;
+  notice: NoticeGroup;
   now: Instant;
   onPress: () => void;
 }
 
 export function NoticeCard({ notice, now, onPress }: NoticeCardProps): ReactElement {
   const { t } = useTranslation('inbox');
-  const isUnread = notice.readAt === null;
+  const isUnread = notice.unreadCount > 0;
   return (
     <Card onPress={onPress}>
       <Row gap="medium">
         <Avatar person={notice.actor} size={45} />
         <Stack fill gap="tiny">
-          <Text color={isUnread ? 'body' : 'muted'}>
-            {t(`headlines.${notice.kind}`, { actor: nameOf(notice.actor) })}
-          </Text>
+          {notice.happenings.map(({ kind, actor, otherActorCount: count }) => (
+            <Text key={kind} color={isUnread ? 'body' : 'muted'}>
+              {t(`headlines.${kind}`, { actor: t('actors', { name: nameOf(actor), count }) })}
+            </Text>
+          ))}
           <Text variant={isUnread ? 'strong' : 'label'} color={isUnread ? 'accentText' : 'body'}>
             {noticeTitle(notice, formatDay)}
           </Text>

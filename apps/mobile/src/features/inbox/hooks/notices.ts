@@ -1,14 +1,16 @@
-import type { Notice, Unread } from '@office/core/inbox';
+import type { NoticeGroup, SubjectReading, Unread } from '@office/core/inbox';
 import { SubjectKind } from '@office/core/subjects';
+import type { Route } from '@react-navigation/native';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import { useInForeground } from '@/api/connection';
+import { useInForeground, useOnline } from '@/api/connection';
 import type { PagedQuery } from '@/api/paging';
 import { queryClient, type Mutation } from '@/api/queryClient';
 import type { ChangePattern } from '@/api/watches';
 import { markNoticesSeen } from '@/features/reminders';
 import { usePagedList } from '@/hooks/usePagedList';
+import { subjects as subjectViews, type SubjectView } from '@/navigation/subjects';
 
 import { inboxService } from '../services/inbox';
 
@@ -17,23 +19,27 @@ const UNREAD_KEY = ['inbox', 'unread'];
 const LOST_BOARDS: ChangePattern = { kind: 'board', accessChanged: true };
 const RENAMES = SubjectKind.options.map((kind) => ({ kind, ifShown: true, countsOnly: false }));
 
-export function useNotices(): PagedQuery<Notice> {
+export function useNoticeGroups(mentions: boolean): PagedQuery<NoticeGroup> {
   return usePagedList({
-    key: ['inbox', 'list'],
-    fetchPage: (query) => inboxService.list({ query }),
+    key: ['inbox', 'groups', mentions],
+    fetchPage: (query) => inboxService.groups({ query: { ...query, mentions } }),
     watches: ['notice', ...RENAMES, LOST_BOARDS],
   });
 }
 
 /** Every app always has this query, so it moves only for my notices, and when I lose their subject. */
-export function useUnreadCount(): number {
+function useUnread(): Unread | undefined {
   const subjects = queryClient.getQueryData<Unread>(UNREAD_KEY)?.subjects ?? [];
   const boards = subjects.some(({ kind }) => kind === 'task') ? [LOST_BOARDS] : [];
-  const { data } = useQuery({
+  return useQuery({
     queryKey: UNREAD_KEY,
     queryFn: () => inboxService.unread(),
     meta: { watches: ['notice', ...boards] },
-  });
+  }).data;
+}
+
+export function useUnreadCount(): number {
+  const data = useUnread();
   const seenAt = useInForeground() && data?.newestAt;
   useEffect(() => {
     if (seenAt) void markNoticesSeen(seenAt);
@@ -41,11 +47,31 @@ export function useUnreadCount(): number {
   return data?.count ?? 0;
 }
 
-export function useMarkNoticeRead(): Mutation<string> {
+export function useMarkSubjectRead(): Mutation<SubjectReading & { id: string }> {
   return useMutation({
-    mutationFn: (id) => inboxService.markRead({ params: { id } }),
+    mutationFn: ({ id, ...body }) => inboxService.markSubjectRead({ params: { id }, body }),
     meta: { changes: ['notice'] },
   });
+}
+
+/** Marks the notices about the subject on screen as read, however it was reached. */
+export function useReadOnOpening(route: Route<string> | undefined): void {
+  const { id }: { id?: string } = { ...route?.params };
+  const view: SubjectView | undefined = Object.values(subjectViews).find(
+    (each) => each.route === route?.name,
+  );
+  const keepEntries = view?.marksEntriesRead;
+  const { mutate: markRead } = useMarkSubjectRead();
+  const online = useOnline();
+  const isLooking = useInForeground() && online && view !== undefined;
+  const unread = useUnread()?.subjects ?? [];
+  const count = unread.filter(
+    (about) => about.id === id && !(keepEntries && about.entryNumber),
+  ).length;
+
+  useEffect(() => {
+    if (id && isLooking && count > 0) markRead({ id, keepEntries });
+  }, [id, isLooking, count, keepEntries, markRead]);
 }
 
 export function useMarkAllRead(): Mutation {

@@ -1,17 +1,23 @@
-import { noticePath, type Notice } from '@office/core/inbox';
+import { noticePath, type NoticeGroup } from '@office/core/inbox';
 import { useLinkTo } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useOnline } from '@/api/connection';
-import { Button, PagedList } from '@/components';
+import { Button, PagedList, Segments } from '@/components';
 import { StackScreen } from '@/components/screen';
 import { useNow } from '@/hooks/useNow';
 import { space } from '@/theme';
 
+import { NeedsSection } from '../components/NeedsSection';
 import { NoticeCard } from '../components/NoticeCard';
-import { useMarkAllRead, useMarkNoticeRead, useNotices, useUnreadCount } from '../hooks/notices';
+import {
+  useMarkAllRead,
+  useMarkSubjectRead,
+  useNoticeGroups,
+  useUnreadCount,
+} from '../hooks/notices';
 
 function MarkAllRead(): ReactElement {
   const { t } = useTranslation('inbox');
@@ -36,13 +42,15 @@ export function InboxScreen(): ReactElement {
   const linkTo = useLinkTo();
   const now = useNow();
   const online = useOnline();
-  const notices = useNotices();
+  const [mentions, setMentions] = useState(false);
+  const notices = useNoticeGroups(mentions);
+  const empty = mentions ? 'noMentions' : 'empty';
   const unreadCount = useUnreadCount();
-  const markRead = useMarkNoticeRead();
+  const markRead = useMarkSubjectRead();
 
-  function open(notice: Notice): void {
-    if (online && notice.readAt === null) markRead.mutate(notice.id);
-    linkTo(noticePath(notice));
+  function open(notice: NoticeGroup): void {
+    if (online && notice.unreadCount > 0) markRead.mutate({ id: notice.subjectId });
+    linkTo(noticePath({ ...notice, entryNumber: notice.firstEntryNumber }));
   }
 
   return (
@@ -50,7 +58,24 @@ export function InboxScreen(): ReactElement {
       <PagedList
         query={notices}
         gap="small"
-        empty={{ icon: 'notifications-outline', title: t('empty.title'), hint: t('empty.hint') }}
+        header={
+          <>
+            <NeedsSection />
+            <Segments
+              options={[
+                { value: false, label: t('views.all') },
+                { value: true, label: t('views.mentions') },
+              ]}
+              value={mentions}
+              onChange={setMentions}
+            />
+          </>
+        }
+        empty={{
+          icon: 'notifications-outline',
+          title: t(`${empty}.title`),
+          hint: t(`${empty}.hint`),
+        }}
         renderItem={(notice) => (
           <NoticeCard notice={notice} now={now} onPress={() => open(notice)} />
         )}

@@ -1,7 +1,7 @@
 import { PlainDate } from '@office/core/common';
 import { eachDate, isEndless, repeatHorizon } from '@office/core/schedule';
 import { useRoute, type RouteProp } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -24,7 +24,8 @@ import { useEventsAround } from '../hooks/calendarEvents';
 import { CALENDAR_VIEWS, showView, useCalendarChoices, useShowDate } from '../hooks/calendarState';
 import { PERIODS } from '../periods';
 
-export function ScheduleScreen(): ReactElement {
+/** `lead` stands above the calendar. */
+export function ScheduleScreen({ lead }: { lead?: ReactNode }): ReactElement {
   const { t } = useTranslation('schedule');
   const navigation = useAppNavigation();
   const { params } = useRoute<RouteProp<TabRoutes, 'Schedule'>>();
@@ -63,6 +64,7 @@ export function ScheduleScreen(): ReactElement {
       }
     >
       <Stack gap="small" style={[layout.gutter, styles.top]}>
+        {lead}
         <ReminderBanner />
         <CalendarBar
           views={CALENDAR_VIEWS}

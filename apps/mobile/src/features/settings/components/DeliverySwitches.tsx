@@ -36,6 +36,12 @@ export function DeliverySwitches({ settings }: { settings: Settings }): ReactEle
           stored={settings.noticeEmails}
           editFor={(noticeEmails) => ({ noticeEmails })}
         />
+        <SettingSwitch
+          label={t('switches.morningEmails')}
+          detail={t(settings.can.email ? 'switches.morningEmailsHint' : 'switches.needsMail')}
+          stored={settings.morningEmails}
+          editFor={(morningEmails) => ({ morningEmails })}
+        />
       </Card>
       <RemindersNote />
     </Section>

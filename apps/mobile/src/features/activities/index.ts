@@ -1,0 +1,3 @@
+export { AnswersDialog } from './components/AnswersDialog';
+export { useActivity } from './hooks/activities';
+export { useGiveFeedback, useWithdrawFeedback } from './hooks/feedback';

@@ -1,0 +1,2 @@
+export { ArticleBody } from './components/ArticleBody';
+export { useConfirmArticle, useWithdrawConfirmation } from './hooks/articles';

@@ -1,0 +1,1 @@
+export { useEditTasks } from './hooks/batch';

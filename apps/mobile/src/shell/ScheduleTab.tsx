@@ -1,0 +1,8 @@
+import type { ReactElement } from 'react';
+
+import { NeedsLine } from '@/features/inbox';
+import { ScheduleScreen } from '@/features/schedule/screens';
+
+export function ScheduleTab(): ReactElement {
+  return <ScheduleScreen lead={<NeedsLine />} />;
+}
