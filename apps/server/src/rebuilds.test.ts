@@ -48,7 +48,7 @@ describe('what is stored changes only with its version', () => {
       'an article’s columns',
       versionOf('articles'),
       articleTextColumns({ title: 'Café', body }),
-      { 1: 'f736e088', 2: '7b210203' },
+      { 1: 'f736e088', 2: '7b210203', 3: 'df4ac20d' },
     ],
     [
       'a tag’s key',
@@ -66,7 +66,7 @@ it('gives every computed column the value that the API wrote', async () => {
   const columns = await query(`
     select table_name as table, column_name as column, data_type as type
     from information_schema.columns
-    where table_schema = 'public' and column_name ~ '^(search_.*|sort_name|plain_text|excerpt|signature)$'
+    where table_schema = 'public' and column_name ~ '^(search_.*|sort_name|plain_text|excerpt)$'
        or (table_name, column_name) = ('tags', 'key')`);
   const contents = () =>
     Promise.all(

@@ -4,7 +4,7 @@ import { expect, it, onTestFinished } from 'vitest';
 
 import { openTestDatabase } from '../testing/database';
 import { blankForTest, migration, rowsOf } from '../testing/migrations';
-import { migrate } from './migrate';
+import { migrate, readMigrations } from './migrate';
 
 const { generateDrizzleJson, generateMigration } = createRequire(import.meta.url)(
   'drizzle-kit/api',
@@ -28,7 +28,11 @@ it('are the same whether made by the migrations or from the code', async () => {
   const statements = await generateMigration(describe([]), describe(files.flatMap(Object.values)));
   const [fromCode, migrated] = [await blankForTest(), await openTestDatabase()];
   onTestFinished(migrated.close);
-  await migrate(fromCode, [migration('0000_all', ...statements)]);
+  // Drizzle can't describe a function, so the migrations are its only home.
+  const functions = readMigrations()
+    .flatMap((each) => each.statements)
+    .filter((statement) => /^\s*CREATE FUNCTION/.test(statement));
+  await migrate(fromCode, [migration('0000_all', ...functions, ...statements)]);
   await migrate(migrated);
 
   expect(await rowsOf(migrated, SCHEMA)).toEqual(await rowsOf(fromCode, SCHEMA));

@@ -13,6 +13,7 @@ import {
 } from 'drizzle-orm/pg-core';
 
 import { audience, belongsTo, instant, primaryId, version } from '../../db/columns';
+import { searchIndex, titleLine } from '../../db/searchIndex';
 import { members, organizations } from '../organization/tables';
 import { rooms } from '../rooms/tables';
 import { entriesTable } from '../threads/tables';
@@ -51,7 +52,8 @@ export const activities = pgTable(
     index('activities_room')
       .on(table.roomId)
       .where(sql`room_id is not null`),
-    index('activities_search').using('gin', table.searchText.op('gin_trgm_ops')),
+    searchIndex('activities_keys', table.searchText),
+    searchIndex('activities_title_keys', titleLine(table.searchText)),
     check('activities_within_capacity', sql`signup_count <= capacity`),
   ],
 );

@@ -2,11 +2,10 @@ import type { Article } from '@office/core/articles';
 import { excerptOf, fold, type Instant } from '@office/core/common';
 import { plainTextOf } from '@office/core/markdown';
 
-import { signatureOf } from './searchSignature';
 import type { articles, articleTexts } from './tables';
 
 interface TextColumns {
-  article: Pick<typeof articles.$inferInsert, 'excerpt' | 'searchTitle' | 'signature'>;
+  article: Pick<typeof articles.$inferInsert, 'excerpt' | 'searchTitle'>;
   texts: Omit<typeof articleTexts.$inferInsert, 'articleId'>;
 }
 
@@ -15,11 +14,7 @@ export function articleTextColumns({ title, body }: Pick<Article, 'title' | 'bod
   const plainText = plainTextOf(body);
   const searched = `${title}\n${plainText}`;
   return {
-    article: {
-      excerpt: excerptOf(plainText),
-      searchTitle: fold(title),
-      signature: signatureOf(searched),
-    },
+    article: { excerpt: excerptOf(plainText), searchTitle: fold(title) },
     texts: { body, plainText, searchText: fold(searched) },
   };
 }

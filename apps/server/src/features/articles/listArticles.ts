@@ -20,7 +20,6 @@ import { hasAnyTag, hasTagAmong, tagsMatching, type SearchWord } from './article
 import { personalFields, summaryFields } from './cardFields';
 import { pinRankOf } from './computedColumns';
 import { awaitsConfirmation, draftOf, publishedFor } from './policy';
-import { mayHoldEveryWord } from './searchSignature';
 import { articles, articleTexts as texts } from './tables';
 
 const Place = z.tuple([wholeNumber(0, 2), Instant, Id]);
@@ -93,15 +92,11 @@ function inTextOrTags(
 }
 
 /**
- * Sorts the articles whose signatures agree, and only then reads their texts, until it has enough.
+ * Sorts the articles, and only then reads their texts, until it has enough.
  * `offset 0` keeps the planner from reading the texts first.
  */
 function firstMatches(viewer: Viewer, query: ArticleQuery, words: SearchWord[]): SQL {
-  const candidates = and(
-    listedAs(viewer, query.status),
-    narrowingOf(viewer, query),
-    inTextOrTags(words, articles.id, (q) => mayHoldEveryWord(articles.signature, q)),
-  );
+  const candidates = and(listedAs(viewer, query.status), narrowingOf(viewer, query));
   const isMatch = inTextOrTags(words, texts.articleId, (q) => holdsEveryWord(texts.searchText, q));
   return sql`${articles.id} = any(array(
     select id from (

@@ -38,7 +38,7 @@ async function rekeyTags(db: Db, orgId: string): Promise<void> {
 }
 
 export const articleRebuilds: Rebuild[] = [
-  rebuildOf(articles, 2, async ({ id, title }, db) => {
+  rebuildOf(articles, 3, async ({ id, title }, db) => {
     const own = eq(articleTexts.articleId, id);
     const { body } = onlyRow(await db.select().from(articleTexts).where(own));
     const { article, texts } = articleTextColumns({ title, body });

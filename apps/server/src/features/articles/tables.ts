@@ -11,15 +11,8 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 
-import {
-  audience,
-  belongsTo,
-  bytes,
-  instant,
-  primaryId,
-  sortableText,
-  version,
-} from '../../db/columns';
+import { audience, belongsTo, instant, primaryId, sortableText, version } from '../../db/columns';
+import { searchIndex } from '../../db/searchIndex';
 import { members, organizations } from '../organization/tables';
 import { entriesTable } from '../threads/tables';
 
@@ -58,8 +51,6 @@ export const articles = pgTable(
     excerpt: text().notNull(),
     /** The folded title. */
     searchTitle: text().notNull(),
-    /** Sums up the search text, so that a search can pass over most texts unread. */
-    signature: bytes().notNull(),
     version: version(),
   },
   (table) => [
@@ -70,6 +61,8 @@ export const articles = pgTable(
       table.publishedAt,
       table.id,
     ),
+    index('articles_by_date').on(table.orgId, sql`coalesce(published_at, updated_at)`, table.id),
+    searchIndex('articles_title_keys', table.searchTitle),
     index('articles_author').on(table.authorId, table.status),
     index('articles_holder')
       .on(table.holderId)
@@ -80,16 +73,20 @@ export const articles = pgTable(
   ],
 );
 
-export const articleTexts = pgTable('article_texts', {
-  articleId: uuid()
-    .primaryKey()
-    .references(() => articles.id, { onDelete: 'cascade' }),
-  body: text().notNull(),
-  /** The body without its Markdown, a line for each block. */
-  plainText: text().notNull(),
-  /** The folded title and plain text. */
-  searchText: text().notNull(),
-});
+export const articleTexts = pgTable(
+  'article_texts',
+  {
+    articleId: uuid()
+      .primaryKey()
+      .references(() => articles.id, { onDelete: 'cascade' }),
+    body: text().notNull(),
+    /** The body without its Markdown, a line for each block. */
+    plainText: text().notNull(),
+    /** The folded title and plain text. */
+    searchText: text().notNull(),
+  },
+  (table) => [searchIndex('article_texts_keys', table.searchText)],
+);
 
 /** Each title and text that an article has been published with. */
 export const articleRevisions = pgTable(

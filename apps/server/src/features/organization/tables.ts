@@ -18,6 +18,7 @@ import {
 } from 'drizzle-orm/pg-core';
 
 import { belongsTo, instant, primaryId, sortableText, version } from '../../db/columns';
+import { searchIndex, titleLine } from '../../db/searchIndex';
 import { accounts } from '../auth/tables';
 
 export const organizations = pgTable('organizations', {
@@ -115,7 +116,8 @@ export const members = pgTable(
     index('members_by_department')
       .on(table.orgId, table.departmentId, table.sortName, table.id)
       .where(sql`status = 'active'`),
-    index('members_search').using('gin', table.searchText.op('gin_trgm_ops')),
+    searchIndex('members_keys', table.searchText),
+    searchIndex('members_title_keys', titleLine(table.searchText)),
     index('members_department').on(table.departmentId),
     index('members_role').on(table.roleId, table.status),
   ],

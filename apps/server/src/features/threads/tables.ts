@@ -16,6 +16,7 @@ import {
 } from 'drizzle-orm/pg-core';
 
 import { belongsTo, instant, primaryId, version, type KeyedTable } from '../../db/columns';
+import { searchIndex } from '../../db/searchIndex';
 import { members } from '../organization/tables';
 
 const columns = {
@@ -59,6 +60,7 @@ export function entriesTable(
     }).onDelete('cascade'),
     uniqueIndex(`${name}_in_order`).on(table.subjectId, table.number),
     index(`${name}_author`).on(table.authorId),
+    searchIndex(`${name}_keys`, table.searchText),
     ...moreIndexes(table),
   ]);
 }

@@ -13,6 +13,7 @@ import {
 } from 'drizzle-orm/pg-core';
 
 import { audience, belongsTo, instant, primaryId, version } from '../../db/columns';
+import { searchIndex } from '../../db/searchIndex';
 import { members, organizations } from '../organization/tables';
 import { entriesTable } from '../threads/tables';
 
@@ -51,7 +52,13 @@ export const topics = pgTable(
   },
   (table) => [
     index('topics_in_order').on(table.orgId, table.pinned, table.lastPostAt, table.id),
+    index('topics_by_date').on(table.orgId, table.lastPostAt, table.id),
+    searchIndex('topics_title_keys', table.searchText),
     index('topics_author').on(table.authorId),
+    index('topics_conversations')
+      .using('gin', table.audience)
+      .with({ fastupdate: false })
+      .where(sql`conversation`),
     uniqueIndex('topics_one_conversation')
       .on(table.audience)
       .where(sql`conversation`),
@@ -59,7 +66,6 @@ export const topics = pgTable(
 );
 
 export const topicPosts = entriesTable('topic_posts', topics, (table) => [
-  index('topic_posts_search').using('gin', table.searchText.op('gin_trgm_ops')),
   index('topic_posts_removed')
     .on(table.subjectId, table.number)
     .where(sql`deleted`),

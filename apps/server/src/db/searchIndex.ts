@@ -1,0 +1,23 @@
+import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { index, type IndexBuilder } from 'drizzle-orm/pg-core';
+
+/**
+ * Numbers for the runs of `shortest` to three characters in the words of a folded text. A text that
+ * holds a word has all of that word's keys. The function is in the migrations.
+ *
+ * Trigrams alone would know nothing of a word of two characters, which most Chinese words are.
+ */
+export function searchKeys(folded: SQLWrapper, shortest: SQLWrapper = sql`1`): SQL {
+  return sql`search_keys(${folded}, ${shortest})`;
+}
+
+/** The database keeps it with the text itself, so no write can forget it. */
+export function searchIndex(name: string, folded: SQLWrapper): IndexBuilder {
+  // Every search reads the keys that wait to be merged in, so they are held to a megabyte.
+  return index(name).using('gin', searchKeys(folded)).with({ gin_pending_list_limit: 1024 });
+}
+
+/** The title in a `searchTextOf`. */
+export function titleLine(searchText: SQLWrapper): SQL<string> {
+  return sql`split_part(${searchText}, chr(10), 1)`;
+}
