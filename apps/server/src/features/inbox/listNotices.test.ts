@@ -65,8 +65,8 @@ it('shows notices of every module, newest first, until their subjects go out of 
   await ada.patch(`/articles/${article.id}`, { status: 'draft' });
   await ada.delete(`/topics/${topic.id}`);
 
-  expect(await inbox()).toMatchObject([{ title: 'Hike' }]);
-  expect(await unreadCount()).toBe(1);
+  expect(await inbox()).toMatchObject([{ kind: 'meeting_removed' }, { title: 'Hike' }]);
+  expect(await unreadCount()).toBe(2);
 });
 
 it('pages without a repeat while notices arrive', async () => {
