@@ -108,6 +108,14 @@ export const boardUndos = pgTable(
   (table) => [primaryKey({ columns: [table.boardId, table.memberId] })],
 );
 
+/** What a board was imported from, so that no card of it is imported twice. */
+export const boardImports = pgTable('board_imports', {
+  boardId: belongsTo(boards).primaryKey(),
+  /** The id of a Trello board. Null for a spreadsheet. */
+  sourceId: text(),
+  cardKeys: text().array().notNull(),
+});
+
 export const tasks = pgTable(
   'tasks',
   {

@@ -27,6 +27,26 @@ import { departments, members, organizations } from '../organization/tables';
 import { rooms } from '../rooms/tables';
 import { entriesTable } from '../threads/tables';
 
+/** A calendar file that a member brought in. */
+export const scheduleImports = pgTable(
+  'schedule_imports',
+  {
+    id: primaryId(),
+    ownerId: belongsTo(members),
+    name: text().notNull(),
+    eventCount: integer().notNull(),
+    createdAt: instant().notNull(),
+    /** Hides its items, while they are being stored and once it is taken back. */
+    deletedAt: instant(),
+  },
+  (table) => [
+    index('schedule_imports_owner').on(table.ownerId, table.createdAt, table.id),
+    index('schedule_imports_deleted')
+      .on(table.deletedAt)
+      .where(sql`deleted_at is not null`),
+  ],
+);
+
 export const scheduleItems = pgTable(
   'schedule_items',
   {
@@ -65,6 +85,9 @@ export const scheduleItems = pgTable(
     sourceActivityId: uuid(),
     sourceTemplateId: uuid(),
     done: boolean().notNull().default(false),
+    importId: uuid().references(() => scheduleImports.id, { onDelete: 'set null' }),
+    /** Names the event of a calendar file that it was made from. */
+    importKey: text(),
     /** A deleted meeting's row stays a while, for the notice that tells of it. */
     cancelledAt: instant(),
     version: version(),
@@ -87,6 +110,12 @@ export const scheduleItems = pgTable(
     index('schedule_items_away')
       .on(table.endsBy, table.startAt)
       .where(sql`away`),
+    index('schedule_items_import')
+      .on(table.importId)
+      .where(sql`import_id is not null`),
+    index('schedule_items_import_key')
+      .on(table.ownerId, table.importKey)
+      .where(sql`import_key is not null`),
     index('schedule_items_cancelled')
       .on(table.cancelledAt)
       .where(sql`cancelled_at is not null`),
