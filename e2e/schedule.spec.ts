@@ -287,8 +287,9 @@ test('a narrow week gives one of several overlapping items the column, and lists
   open,
   company: { admin },
 }) => {
-  for (const title of ['Audit', 'Budget', 'Call'])
+  for (const title of ['Audit', 'Budget', 'Call']) {
     await admin.post('/schedule', { title, ...at('06', '09:00', '10:00') });
+  }
   const page = await open(admin, MONDAY);
   await tab(page, 'Week').click();
   expect((await named(page, /, Tue.*9:00 – 10:00/).boundingBox()).width).toBeGreaterThan(40);

@@ -27,11 +27,11 @@ export function TabScreen({
   usePageTitle(title);
   return (
     <View style={layout.fill}>
-      <Row gap="tiny" style={[styles.top, layout.gutter, !fullWidth && layout.readable]}>
-        <Text variant="screenTitle" role="heading" style={layout.fill}>
+      <Row wrap gap="tiny" style={[styles.top, layout.gutter, !fullWidth && layout.readable]}>
+        <Text variant="screenTitle" role="heading" style={styles.tabTitle}>
           {title}
         </Text>
-        {actions}
+        <Row gap="tiny">{actions}</Row>
       </Row>
       {children}
     </View>
@@ -90,5 +90,7 @@ export function DetailTitle({ children }: { children: string }): ReactElement {
 
 const styles = StyleSheet.create({
   top: { minHeight: size.touch + 20, paddingVertical: 10 },
+  // With large text the actions move to a line of their own, and the title stays in one piece.
+  tabTitle: { flexGrow: 1, flexShrink: 1 },
   stackTop: { paddingHorizontal: space.tiny },
 });

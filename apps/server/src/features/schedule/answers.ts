@@ -88,8 +88,9 @@ export async function declineMeetings(
       sql`${isAnyOf(items.id, ids)} and ${visibleItem(caller, ({ itemId }) => isAnyOf(itemId, ids))}`,
     )
     .orderBy(sql`coalesce(${items.seriesId}, ${items.id})`);
-  if (seen.length < ids.length)
+  if (seen.length < ids.length) {
     throw invalid({ meetings: 'One of these is not in your schedule.' });
+  }
 
   for (const { id } of seen) {
     const edits = meetings

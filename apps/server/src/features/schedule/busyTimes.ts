@@ -124,8 +124,9 @@ export async function busyTimesOf(
       counts.listed += times.length;
       byZone.set(zone, times);
       const skipped = item.skippedBy?.[memberId];
-      for (const { date, time } of times)
+      for (const { date, time } of times) {
         if (!skipped?.includes(date)) busy.get(memberId)?.push(time);
+      }
     }
     assertValid({
       ...occurrenceErrors(counts.listed, limit),

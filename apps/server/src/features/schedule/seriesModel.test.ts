@@ -77,8 +77,9 @@ const STEPS = {
     const { series, week } = entry;
     const { id } = await owner.patch(pathOf(entry, 'following'), { title });
     const tail = { ...series, id, title, answers: [...series.answers] };
-    for (const other of list)
+    for (const other of list) {
       if (other.series === series && other.week >= week) other.series = tail;
+    }
   },
 
   async moveOne(_list, entry, { fresh }) {

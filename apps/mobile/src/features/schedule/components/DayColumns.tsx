@@ -75,9 +75,11 @@ function crowdsOn(date: PlainDate, events: CalendarEvent[], blocks: Block[]): Cr
   const crowds: Omit<Crowd, 'all'>[] = [];
   for (const { start, end } of stretches.filter(({ event }) => !shown.has(event.key))) {
     const last = crowds.at(-1);
-    if (last && start < last.end)
+    if (last && start < last.end) {
       Object.assign(last, { end: Math.max(last.end, end), count: last.count + 1 });
-    else crowds.push({ start, end, count: 1 });
+    } else {
+      crowds.push({ start, end, count: 1 });
+    }
   }
   return crowds.map((crowd) => ({
     ...crowd,

@@ -1,7 +1,6 @@
 import type { Instant } from '@office/core/common';
 import { isMeeting } from '@office/core/schedule';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Card, Fact, Text } from '@/components';
@@ -21,7 +20,6 @@ interface EventCardProps {
 }
 
 export function EventCard({ event, now, when }: EventCardProps): ReactElement {
-  const { t } = useTranslation('schedule');
   const open = useOpenEvent();
   const { item, task, place } = event;
   const dimmed = isDimmed(event);

@@ -118,8 +118,9 @@ function useAgreement({ form, start }: PartProps): void {
     const values = form.getValues();
     if (name === 'repeatRule') enterRepeat(form, repeatOf(values));
     if (name === 'repeatUntil' && values.repeatUntil) enterRepeat(form, { repeatCount: null });
-    if (name === 'repeatCount' && values.repeatCount !== null)
+    if (name === 'repeatCount' && values.repeatCount !== null) {
       enterRepeat(form, { repeatUntil: null });
+    }
   });
   const { subscribe } = form;
   useEffect(

@@ -42,8 +42,9 @@ export function RoomField<Values extends FieldValues>({
 
   function obstacleOf({ id, seats }: Room): string | undefined {
     const clash = taken?.find(({ roomId }) => roomId === id);
-    if (clash)
+    if (clash) {
       return t('rooms.taken', { count: clash.dateCount, date: formatDay(clash.firstDate) });
+    }
     return seats !== null && seats < headCount ? t('rooms.tooSmall', { headCount }) : undefined;
   }
 

@@ -112,8 +112,9 @@ function Commitments({ meetings, tasks, standIn }: CommitmentsProps): ReactEleme
   );
 
   function onSuccess(count: number): void {
-    if (count > 0)
+    if (count > 0) {
       return showFailure(t('absence.notHandedOver', { count, name: heir ? nameOf(heir) : '' }));
+    }
     showSuccess(t('absence.cleared'));
     goBack();
   }

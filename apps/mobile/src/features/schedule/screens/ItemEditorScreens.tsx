@@ -125,8 +125,9 @@ function ItemEditor({ item, ...params }: ItemProps): ReactElement {
         const place = { id: saved.id, occurrence: date && occurrenceAround(saved, date)?.date };
         navigation.popTo('ScheduleItem', place);
         const coversOtherDays = !opened?.away || timingKey(saved) !== timingKey(opened);
-        if (saved.away && !invitesGroups(saved) && coversOtherDays)
+        if (saved.away && !invitesGroups(saved) && coversOtherDays) {
           navigation.navigate('Absence', place);
+        }
       }}
     />
   );

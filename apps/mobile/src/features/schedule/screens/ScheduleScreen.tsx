@@ -3,19 +3,18 @@ import { eachDate, isEndless, repeatHorizon } from '@office/core/schedule';
 import { useRoute, type RouteProp } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
-import { Banner, FloatingAdd, IconButton, NotLoaded, Stack } from '@/components';
+import { Banner, FloatingAdd, IconButton, NotLoaded } from '@/components';
 import { TabScreen } from '@/components/screen';
 import { ReminderBanner } from '@/features/reminders';
 import { useNow } from '@/hooks/useNow';
 import { formatDate, localDateOf } from '@/i18n/dates';
 import type { TabRoutes } from '@/navigation/routes';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
-import { layout, space } from '@/theme';
 
 import { eventsOn } from '../calendarEvents';
 import { CalendarBar } from '../components/CalendarBar';
+import { CalendarLayout } from '../components/CalendarLayout';
 import { KindFilter } from '../components/KindFilter';
 import { MonthView } from '../components/MonthView';
 import type { OnPage } from '../components/Swipe';
@@ -63,28 +62,33 @@ export function ScheduleScreen({ lead }: { lead?: ReactNode }): ReactElement {
         </>
       }
     >
-      <Stack gap="small" style={[layout.gutter, styles.top]}>
-        {lead}
-        <ReminderBanner />
-        <CalendarBar
-          views={CALENDAR_VIEWS}
-          view={view}
-          date={date}
-          onView={showView}
+      <CalendarLayout
+        top={
+          <>
+            {lead}
+            <ReminderBanner />
+            <CalendarBar
+              views={CALENDAR_VIEWS}
+              view={view}
+              date={date}
+              onView={showView}
+              onPage={page}
+            />
+            {hidesRepeats && (
+              <Banner tone="info" message={t('pastHorizon', { date: formatDate(horizon) })} />
+            )}
+          </>
+        }
+      >
+        <Calendar
+          dates={eachDate(period)}
+          chosen={date}
+          now={now}
+          events={eventsOn(events, period.firstDate, period.lastDate)}
+          notLoaded={query.data ? undefined : <NotLoaded query={query} />}
           onPage={page}
         />
-        {hidesRepeats && (
-          <Banner tone="info" message={t('pastHorizon', { date: formatDate(horizon) })} />
-        )}
-      </Stack>
-      <Calendar
-        dates={eachDate(period)}
-        chosen={date}
-        now={now}
-        events={eventsOn(events, period.firstDate, period.lastDate)}
-        notLoaded={query.data ? undefined : <NotLoaded query={query} />}
-        onPage={page}
-      />
+      </CalendarLayout>
       <FloatingAdd
         label={t('newItem')}
         onPress={() => navigation.navigate('NewScheduleItem', { date })}
@@ -92,5 +96,3 @@ export function ScheduleScreen({ lead }: { lead?: ReactNode }): ReactElement {
     </TabScreen>
   );
 }
-
-const styles = StyleSheet.create({ top: { paddingBottom: space.small } });

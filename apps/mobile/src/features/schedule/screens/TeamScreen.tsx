@@ -3,7 +3,7 @@ import { useNavigation, type NavigationProp } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Chip, Row, Stack } from '@/components';
+import { Chip, Row } from '@/components';
 import { StackScreen } from '@/components/screen';
 import {
   ColleagueSheet,
@@ -14,9 +14,9 @@ import {
 import { useNow } from '@/hooks/useNow';
 import { localDateOf } from '@/i18n/dates';
 import type { Routes, ScreenProps } from '@/navigation/routes';
-import { layout } from '@/theme';
 
 import { CalendarBar } from '../components/CalendarBar';
+import { CalendarLayout } from '../components/CalendarLayout';
 import { PeopleTimeline, RoomTimeline } from '../components/TeamTimelines';
 import { chooseForTeam, useCalendarChoices } from '../hooks/calendarState';
 import { PERIODS } from '../periods';
@@ -65,44 +65,51 @@ export function TeamScreen({ route: { params } }: ScreenProps<'TeamSchedule'>): 
 
   return (
     <StackScreen fullWidth title={t('team.title')}>
-      <Stack gap="small" style={layout.gutter}>
-        <Row wrap gap="tiny">
-          <Chip
-            label={department?.name ?? t('groups.everyone')}
-            icon="chevron-down"
-            selected={rows === 'department'}
-            onPress={() => show('department')}
+      <CalendarLayout
+        top={
+          <>
+            <Row wrap gap="tiny">
+              <Chip
+                label={department?.name ?? t('groups.everyone')}
+                icon="chevron-down"
+                selected={rows === 'department'}
+                onPress={() => show('department')}
+              />
+              <Chip
+                label={t('team.people', { count: memberIds.length })}
+                icon="chevron-down"
+                selected={rows === 'people'}
+                onPress={() => show('people')}
+              />
+              <Chip
+                label={t('rooms.title')}
+                selected={rows === 'rooms'}
+                onPress={() => show('rooms')}
+              />
+            </Row>
+            <CalendarBar
+              views={TEAM_VIEWS}
+              view={view}
+              date={date}
+              onView={(chosen) => chooseForTeam({ view: chosen })}
+              onPage={(pages) => navigation.setParams({ date: PERIODS[view].step(date, pages) })}
+            />
+          </>
+        }
+      >
+        {rows === 'rooms' ? (
+          <RoomTimeline {...period} />
+        ) : (
+          <PeopleTimeline
+            {...period}
+            team={
+              rows === 'people'
+                ? { id: [me.id, ...memberIds] }
+                : { departmentId: shownDepartmentId }
+            }
           />
-          <Chip
-            label={t('team.people', { count: memberIds.length })}
-            icon="chevron-down"
-            selected={rows === 'people'}
-            onPress={() => show('people')}
-          />
-          <Chip
-            label={t('rooms.title')}
-            selected={rows === 'rooms'}
-            onPress={() => show('rooms')}
-          />
-        </Row>
-        <CalendarBar
-          views={TEAM_VIEWS}
-          view={view}
-          date={date}
-          onView={(chosen) => chooseForTeam({ view: chosen })}
-          onPage={(pages) => navigation.setParams({ date: PERIODS[view].step(date, pages) })}
-        />
-      </Stack>
-      {rows === 'rooms' ? (
-        <RoomTimeline {...period} />
-      ) : (
-        <PeopleTimeline
-          {...period}
-          team={
-            rows === 'people' ? { id: [me.id, ...memberIds] } : { departmentId: shownDepartmentId }
-          }
-        />
-      )}
+        )}
+      </CalendarLayout>
       {sheet === 'department' && (
         <DepartmentSheet
           title={t('team.department')}
