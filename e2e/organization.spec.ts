@@ -183,7 +183,6 @@ test('an administrator reshapes departments and roles, and the log tells of it',
   const switchOf = (role, name) =>
     page.getByRole('group', { name: role, exact: true }).getByRole('switch', { name });
   await switchOf('Administrator', 'Manage the organization').click();
-  await button(page, 'Stop managing').click();
   await expect(page.getByRole('alert')).toContainText('nobody to manage');
   await expect(switchOf('Administrator', 'Manage the organization')).toBeChecked();
   await expectAccessible(page);
@@ -249,12 +248,15 @@ test('a removed member lands on Sign-in at once, and colleagues see "Former memb
   await expect(admin.getByText(/^The invite code changes/)).toBeVisible();
   await choose(admin, 'Hand over to', 'Cal Colleague');
   await expectAccessible(admin);
-  await button(admin, 'Remove member').click();
+  const removals = [];
+  admin.on('request', (request) => request.method() === 'DELETE' && removals.push(request));
+  await button(admin, 'Remove member').dblclick();
 
   await expect(field(leaver, 'E-mail address')).toBeVisible();
   await expect(text(colleague, 'Former member')).toBeVisible();
   await expect(colleague.getByText('Lena Leaver')).toBeHidden();
   await expect(button(admin, 'No department, 2 people')).toBeVisible();
+  expect(removals).toHaveLength(1);
   expect(await cal.get(`/activities/${activity.id}`)).toMatchObject({ organizerId: cal.id });
 
   await admin.goto('/organization/former');

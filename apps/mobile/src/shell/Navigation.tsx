@@ -7,8 +7,8 @@ import { useRecovery } from '@/api/recovery';
 import { useSession } from '@/api/session';
 import { NotLoaded } from '@/components';
 import { SignInScreen } from '@/features/auth/screens';
-import { DeleteAccountRow } from '@/features/offboarding';
-import { useMe } from '@/features/organization';
+import { DeleteAccountRow, InvitedElsewhere } from '@/features/offboarding';
+import { useInviteLinks, useMe } from '@/features/organization';
 import { JoinScreen } from '@/features/organization/screens';
 import { UnsentAuthor } from '@/hooks/useUnsentText';
 import { inOneLine } from '@/i18n/lines';
@@ -69,6 +69,7 @@ export function Navigation(): ReactElement {
   const screens = useScreens();
   const { data: me } = useMe();
   useRecovery();
+  useInviteLinks();
 
   return (
     <NavigationContainer
@@ -89,6 +90,7 @@ export function Navigation(): ReactElement {
             dispatch={(action) => navigation.dispatch(action)}
           >
             <UnsentAuthor value={me?.account.id}>{children}</UnsentAuthor>
+            {me?.member && <InvitedElsewhere />}
           </Frame>
         )}
       >

@@ -77,7 +77,7 @@ it(
       const name = `${method} ${path}`;
       const collection = path.split('/').findLast((segment) => !segment.startsWith('{'));
       // These end the session or the account of whoever calls them.
-      const isFinal = method === 'DELETE' && /^\/(me|auth\/sessions?)$/.test(path);
+      const isFinal = /^(DELETE \/(me|auth\/sessions?)|POST \/me\/departure)$/.test(name);
       const callers = isFinal
         ? [(await foundCompany(server)).admin]
         : colleagues.flatMap((colleague) => [admin, admin, colleague]);

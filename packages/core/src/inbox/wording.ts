@@ -39,12 +39,15 @@ export const NOTICE_HEADLINES = {
   mention: '{{actor}} mentioned you',
   audience_widened: '{{actor}} let more people see what you wrote',
   member_joined: 'A new member joined',
+  member_left: 'Someone left the organization',
+  account_deleted: 'Someone deleted their account',
 } as const satisfies Record<NoticeKind, string>;
 
 /** The path of the screen that a notice opens. A meeting that is gone has none, so it opens the schedule. */
 export function noticePath(notice: Notice): string {
   const { kind, subjectKind, subjectId, entryNumber, firstDate } = notice;
   if (kind === 'meeting_cancelled' || kind === 'meeting_removed') return '/';
+  if (kind === 'member_left' || kind === 'account_deleted') return '/organization/log';
   const path = subjectPath({ kind: subjectKind, id: subjectId });
   if (firstDate) return `${path}?occurrence=${firstDate}`;
   return entryNumber ? `${path}?entry=${entryNumber}` : path;

@@ -36,5 +36,7 @@ export const NoticeKind = z.enum([
   'mention',
   'audience_widened',
   'member_joined',
+  'member_left',
+  'account_deleted',
 ]);
 export type NoticeKind = z.infer<typeof NoticeKind>;

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { Session } from '../auth';
 import { Id, type Endpoint } from '../common';
 import { Person } from '../organization';
 
@@ -7,7 +8,7 @@ import { Person } from '../organization';
 export const Handover = z.object({ meetings: z.int(), boards: z.int(), activities: z.int() });
 export type Handover = z.infer<typeof Handover>;
 
-/** What deleting my account would do. */
+/** What leaving, or deleting my account, would do. */
 export const Departure = z.discriminatedUnion('outcome', [
   z.object({ outcome: z.enum(['no_organization', 'only_member', 'last_administrator']) }),
   z.object({ outcome: z.literal('handover'), successor: Person, handover: Handover }),
@@ -31,8 +32,14 @@ export const offboardingApi = {
     method: 'get',
     path: '/me/departure',
     access: 'account',
-    summary: 'Tell what deleting my account would do',
+    summary: 'Tell what leaving, or deleting my account, would do',
     reply: Departure,
+  },
+  leave: {
+    method: 'post',
+    path: '/me/departure',
+    summary: 'Leave my organization and keep my account. All my sessions end, and a new one begins',
+    reply: Session,
   },
   deleteAccount: { method: 'delete', path: '/me', access: 'account', summary: 'Delete my account' },
 } as const satisfies Record<string, Endpoint>;

@@ -15,6 +15,8 @@ export const LoggedChange = z.object({
     'member_removed',
     'member_left',
     'member_reinstated',
+    'profile_corrected',
+    'email_changed',
     'role_assigned',
     'role_created',
     'role_renamed',
@@ -26,6 +28,8 @@ export const LoggedChange = z.object({
     'department_created',
     'department_renamed',
     'department_moved',
+    'head_named',
+    'head_cleared',
     'department_allowed',
     'department_disallowed',
     'department_deleted',
@@ -38,6 +42,7 @@ export const LoggedChange = z.object({
 });
 export type LoggedChange = z.infer<typeof LoggedChange>;
 
+/** It names former members, until they delete their account. */
 export const LogRecord = z.object({
   id: Id,
   number: z.int(),

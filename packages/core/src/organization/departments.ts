@@ -1,12 +1,15 @@
 import { z } from 'zod';
 
 import { Id, pageOf, text, Version, wholeNumber, type Endpoint } from '../common';
+import { Person } from './members';
 import { NAME_LIMIT, Permission, Permissions } from './roles';
 
 export const Department = z.object({
   id: Id,
   parentId: Id.nullable(),
   name: z.string(),
+  headId: Id.nullable(),
+  head: Person.nullable(),
   sortOrder: z.int(),
   permissions: z.array(Permission),
   /** Its own active members, without those of its sub-departments. */
@@ -24,6 +27,7 @@ export type DepartmentList = z.infer<typeof DepartmentList>;
 const DepartmentFields = z.object({
   name: text(1, NAME_LIMIT),
   parentId: Id.nullish(),
+  headId: Id.nullish(),
   permissions: Permissions.refine(
     (permissions) => !permissions.includes('manage_org'),
     'Only a role can allow managing the organization.',
@@ -57,7 +61,7 @@ export const departmentsApi = {
   edit: {
     method: 'patch',
     path: '/departments/:id',
-    summary: 'Rename, move or reorder a department, or change its permissions',
+    summary: 'Rename, move or reorder a department, or change its head or its permissions',
     body: DepartmentEdit,
     reply: Department,
   },

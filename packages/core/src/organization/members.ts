@@ -3,6 +3,7 @@ import { z } from 'zod';
 import {
   clearableText,
   ClockTime,
+  fold,
   Id,
   idList,
   Instant,
@@ -24,6 +25,7 @@ import { WorkPhone } from './phone';
 import { NAME_LIMIT, Permission } from './roles';
 
 export const ASSIGNMENT_LIMIT = 500;
+export const FORMER_MEMBER = 'Former member';
 
 export const MemberStatus = z.enum(['active', 'removed']);
 export type MemberStatus = z.infer<typeof MemberStatus>;
@@ -67,7 +69,10 @@ export type WorkingHours = z.infer<typeof WorkingHours>;
 
 export const Member = Person.extend({
   orgId: Id,
+  /** Another name that colleagues know them by, such as the one in their own script. */
+  secondName: z.string(),
   title: z.string(),
+  office: z.string(),
   departmentId: Id.nullable(),
   departmentName: z.string().nullable(),
   roleId: Id,
@@ -94,6 +99,8 @@ export const FormerMember = z.object({
   displayName: z.string(),
   email: z.string(),
   removedAt: Instant.nullable(),
+  /** They went of their own accord, so they can be invited again and can't be reinstated. */
+  hasLeft: z.boolean(),
 });
 export type FormerMember = z.infer<typeof FormerMember>;
 
@@ -105,12 +112,34 @@ export const MemberQuery = MemberSearch.extend({
   departmentId: z.union([Id, z.literal('none')], 'Give a department’s id, or none.').optional(),
   /** Takes in the department's sub-departments. */
   nested: QueryFlag.optional(),
+  roleId: Id.optional(),
 });
 export type MemberQuery = z.infer<typeof MemberQuery>;
 
+const lettersOf = (name: string): string => fold(name).replace(/[^\p{L}\p{N}]/gu, '');
+
+export const DisplayName = text(1, NAME_LIMIT).refine(
+  (name) => lettersOf(name) !== lettersOf(FORMER_MEMBER),
+  'This name stands for people who have left. Choose another.',
+);
+
+function optionalText(max: number): z.ZodType<string, string | null> {
+  return clearableText(max).transform((value) => value ?? '');
+}
+
+/** What the company knows of a person. Administrators write it too. */
+export const Profile = z.object({
+  displayName: DisplayName,
+  secondName: optionalText(NAME_LIMIT),
+  title: optionalText(TITLE_LIMIT),
+  office: optionalText(TITLE_LIMIT),
+  workPhone: WorkPhone,
+});
+export type Profile = z.infer<typeof Profile>;
+
 const Placement = z.object({ roleId: Id, departmentId: Id.nullable() }).partial();
 
-export const MemberEdit = Placement.extend({ version: Version.optional() });
+export const MemberEdit = Placement.extend({ ...Profile.shape, version: Version }).partial();
 export type MemberEdit = z.infer<typeof MemberEdit>;
 
 export const Assignment = Placement.extend({
@@ -121,23 +150,18 @@ export const Assignment = Placement.extend({
 });
 export type Assignment = z.infer<typeof Assignment>;
 
-export const ProfileEdit = z
-  .object({
-    displayName: text(1, NAME_LIMIT),
-    title: clearableText(TITLE_LIMIT).transform((title) => title ?? ''),
-    workPhone: WorkPhone,
-    timeZone: TimeZone,
-    workingHours: WorkingHours,
-    version: Version,
-  })
-  .partial();
+export const ProfileEdit = Profile.extend({
+  timeZone: TimeZone,
+  workingHours: WorkingHours,
+  version: Version,
+}).partial();
 export type ProfileEdit = z.infer<typeof ProfileEdit>;
 
 export const membersApi = {
   list: {
     method: 'get',
     path: '/members',
-    summary: 'Find active members by name, title or department',
+    summary: 'Find active members by name, title, office or department',
     query: MemberQuery,
     reply: pageOf(Member),
   },
@@ -156,7 +180,7 @@ export const membersApi = {
   edit: {
     method: 'patch',
     path: '/members/:id',
-    summary: 'Give a member a role or a department',
+    summary: 'Give a member a role or a department, or correct their profile',
     body: MemberEdit,
     reply: MemberDetail,
   },
@@ -189,7 +213,7 @@ export const membersApi = {
   listFormer: {
     method: 'get',
     path: '/former-members',
-    summary: 'List the removed members who still have an account',
+    summary: 'List the former members who still have an account',
     query: MemberSearch,
     reply: pageOf(FormerMember),
   },

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 
+import { CodeDelivery, EmailCodeProof, EmailCodeRequest } from '../auth';
 import { Id, Instant, text, tidyCode, TimeZone, Version, type Endpoint } from '../common';
-import { MemberDetail } from './members';
+import { DisplayName, MemberDetail } from './members';
 import { NAME_LIMIT, Permission } from './roles';
 
 export const INVITE_CODE_LENGTH = 8;
@@ -22,7 +23,7 @@ export const Me = z.object({
 });
 export type Me = z.infer<typeof Me>;
 
-const Newcomer = z.object({ displayName: text(1, NAME_LIMIT), timeZone: TimeZone.default('UTC') });
+const Newcomer = z.object({ displayName: DisplayName, timeZone: TimeZone.default('UTC') });
 export type Newcomer = z.infer<typeof Newcomer>;
 
 const OrganizationName = text(2, NAME_LIMIT);
@@ -33,15 +34,23 @@ export type OrganizationEdit = z.infer<typeof OrganizationEdit>;
 export const NewOrganization = Newcomer.extend({ id: Id.optional(), name: OrganizationName });
 export type NewOrganization = z.infer<typeof NewOrganization>;
 
-export const JoinRequest = Newcomer.extend({
-  inviteCode: z
-    .string('Enter the invite code.')
-    .overwrite(tidyCode)
-    .regex(
-      new RegExp(`^[A-Z0-9]{${INVITE_CODE_LENGTH}}$`),
-      `Enter the ${INVITE_CODE_LENGTH} letters and digits of the code.`,
-    ),
-});
+/** The code in what somebody typed or pasted, which may be a whole invite link. */
+export function inviteCodeIn(typed: string): string {
+  return tidyCode(/[?&]code=([\w-]+)/i.exec(typed)?.[1] ?? typed);
+}
+
+const InviteCode = z
+  .string('Enter the invite code.')
+  .overwrite(inviteCodeIn)
+  .regex(
+    new RegExp(`^[A-Z0-9]{${INVITE_CODE_LENGTH}}$`),
+    `Enter the ${INVITE_CODE_LENGTH} letters and digits of the code.`,
+  );
+
+export const Inviter = Organization.pick({ id: true, name: true });
+export type Inviter = z.infer<typeof Inviter>;
+
+export const JoinRequest = Newcomer.extend({ inviteCode: InviteCode });
 export type JoinRequest = z.infer<typeof JoinRequest>;
 
 export const Invite = z.object({
@@ -59,6 +68,19 @@ export const membershipApi = {
     access: 'account',
     summary: 'Get my account, member, organization and permissions',
     reply: Me,
+  },
+  requestEmailChange: {
+    method: 'post',
+    path: '/me/email-code',
+    summary: 'Send a code to the address that I want to sign in with',
+    body: EmailCodeRequest,
+    reply: CodeDelivery,
+  },
+  changeEmail: {
+    method: 'put',
+    path: '/me/email',
+    summary: 'Change my address, with the code that was sent to the new one',
+    body: EmailCodeProof,
   },
   found: {
     method: 'post',
@@ -97,6 +119,14 @@ export const inviteApi = {
     path: '/organization/invite-code',
     summary: 'Create an invite code, replacing the last',
     reply: Invite,
+  },
+  check: {
+    method: 'post',
+    path: '/organization/invite-code/check',
+    access: 'account',
+    summary: 'Tell which organization an invite code is for',
+    body: z.object({ inviteCode: InviteCode }),
+    reply: Inviter,
   },
   end: {
     method: 'delete',

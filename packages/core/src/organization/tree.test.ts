@@ -1,7 +1,14 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
-import { DEPARTMENT_DEPTH_LIMIT, departmentTree, nestingFault, pathTo, subtreeOf } from './tree';
+import {
+  DEPARTMENT_DEPTH_LIMIT,
+  departmentTree,
+  nestingFault,
+  pathTo,
+  reportsTo,
+  subtreeOf,
+} from './tree';
 
 const department = (id, parentId, memberCount = 0, sortOrder = 0) => ({
   id,
@@ -67,4 +74,17 @@ describe('the department tree', () => {
     );
     expect(seen.size).toBe(3);
   });
+});
+
+it('has everyone report to the nearest head who is not themselves', () => {
+  const tree = departmentTree([
+    { ...department('sales', null), head: { id: 'sam' } },
+    department('europe', 'sales'),
+    { ...department('berlin', 'europe'), head: { id: 'bea' } },
+  ]);
+  const headOf = (id, departmentId) => reportsTo(tree, { id, departmentId })?.id;
+
+  expect([headOf('mo', 'berlin'), headOf('bea', 'berlin')]).toEqual(['bea', 'sam']);
+  expect([headOf('sam', 'sales'), headOf('mo', null)]).toEqual([undefined, undefined]);
+  expect(headOf('sam', 'berlin')).toBeUndefined();
 });

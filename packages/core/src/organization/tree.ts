@@ -1,4 +1,5 @@
 import type { Department } from './departments';
+import type { Member, Person } from './members';
 
 export const DEPARTMENT_DEPTH_LIMIT = 20;
 
@@ -41,6 +42,16 @@ export function subtreeOf(tree: Branch[], id: string): Branch[] {
 export function pathTo(tree: Branch[], id: string | null): Branch[] {
   const path = tree.find((branch) => branch.id === id)?.path ?? [];
   return tree.filter((branch) => path.includes(branch.id));
+}
+
+/** The nearest head from a member's department upward, above any department that they head. */
+export function reportsTo(
+  tree: Branch[],
+  { id, departmentId }: Pick<Member, 'id' | 'departmentId'>,
+): Person | undefined {
+  const heads = pathTo(tree, departmentId).flatMap(({ head }) => head ?? []);
+  const own = heads.findIndex((head) => head.id === id);
+  return own < 0 ? heads.at(-1) : heads[own - 1];
 }
 
 /** Why a department, stored or new, can't sit under a parent. Null when it can. */

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { colors, layout, radius, size, space, tint, type ColorName } from '@/theme';
@@ -33,15 +33,27 @@ export function Button({
   busy,
   compact,
   disabled,
+  onPress,
   ...action
 }: ButtonProps): ReactElement {
   const { fill, ink } = KINDS[kind];
+  const isJustPressed = useRef(false);
+
+  /** `busy` arrives a moment after the press, and a double click must not slip in before it. */
+  function pressOnce(): void {
+    if (isJustPressed.current) return;
+    isJustPressed.current = true;
+    onPress();
+    setTimeout(() => (isJustPressed.current = false));
+  }
+
   return (
     <Tappable
       {...action}
       aria-label={label}
       aria-busy={busy}
       disabled={disabled || busy}
+      onPress={busy === undefined ? onPress : pressOnce}
       style={[
         styles.button,
         { backgroundColor: fill },

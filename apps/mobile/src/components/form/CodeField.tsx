@@ -9,10 +9,15 @@ import { colors, space } from '@/theme';
 
 import { Field, fieldStyles, type BoundFieldProps } from './Field';
 
+/** Room for the spaces and dashes of a pasted code, and for a link around it. */
+const LONGEST_PASTE = 1000;
+
 interface CodeFieldProps<Values extends FieldValues> extends BoundFieldProps<Values> {
   length: number;
   digitsOnly?: boolean;
   autoFocus?: boolean;
+  /** Finds the code in what was typed or pasted. */
+  read?: (typed: string) => string;
   onFilled?: () => unknown;
 }
 
@@ -24,6 +29,7 @@ export function CodeField<Values extends FieldValues>({
   length,
   digitsOnly,
   autoFocus,
+  read = tidyCode,
   onFilled,
 }: CodeFieldProps<Values>): ReactElement {
   const { field, fieldState } = useController({ control: form.control, name });
@@ -32,7 +38,7 @@ export function CodeField<Values extends FieldValues>({
   function change(typed: string): void {
     // Typing after a refused code starts a new one.
     const startsAnew = fieldState.invalid && value.length === length && typed.startsWith(value);
-    const code = tidyCode(typed.slice(startsAnew ? length : 0))
+    const code = read(typed.slice(startsAnew ? length : 0))
       .replace(digitsOnly ? /\D/g : /[^A-Z\d]/g, '')
       .slice(0, length);
     field.onChange(code);
@@ -46,8 +52,7 @@ export function CodeField<Values extends FieldValues>({
         value={value}
         onChangeText={change}
         cellCount={length}
-        // Room for the spaces and dashes of a pasted code.
-        maxLength={length * 3}
+        maxLength={LONGEST_PASTE}
         autoFocus={autoFocus}
         autoCapitalize="characters"
         autoComplete={digitsOnly ? 'one-time-code' : 'off'}

@@ -1,64 +1,14 @@
-import { isTimeZone, matchesSearch } from '@office/core/common';
-import { FlashList } from '@shopify/flash-list';
-import zoneNames from '@vvo/tzdb/time-zones-names.json';
-import { useState, type ReactElement } from 'react';
+import { lazy, Suspense, useState, type ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
-import { Choice, ListCell, NothingHere, SearchBox, Sheet } from '@/components';
-import { useSearch } from '@/hooks/useSearch';
-import { deviceZone, formatZone } from '@/i18n/dates';
-import { layout, space } from '@/theme';
+import { formatZone } from '@/i18n/dates';
 
 import { Field, type BoundFieldProps } from './Field';
 import { PickerBox } from './PickerBox';
 import { useBoundField } from './useBoundField';
 
-interface ZoneSheetProps {
-  title: string;
-  value: string;
-  onChoose: (zone: string) => void;
-  onClose: () => void;
-}
-
-function ZoneSheet({ title, value, onChoose, onClose }: ZoneSheetProps): ReactElement {
-  const { t } = useTranslation();
-  const search = useSearch();
-  const zones = [...new Set([value, deviceZone, 'UTC', ...zoneNames])];
-
-  return (
-    <Sheet tall title={title} onClose={onClose}>
-      <FlashList
-        data={zones.filter((zone) => matchesSearch(zone, search.typed))}
-        keyExtractor={(zone) => zone}
-        CellRendererComponent={ListCell}
-        renderItem={({ item: zone }) => (
-          <Choice
-            role="radio"
-            label={formatZone(zone)}
-            detail={zone === deviceZone ? t('zones.device') : undefined}
-            checked={zone === value}
-            // The list may be newer than the device's own.
-            disabled={!isTimeZone(zone)}
-            onChange={() => {
-              onClose();
-              onChoose(zone);
-            }}
-          />
-        )}
-        ListHeaderComponent={<SearchBox label={t('zones.search')} search={search} />}
-        ListHeaderComponentStyle={styles.header}
-        ListEmptyComponent={
-          <NothingHere icon="globe-outline" title={t('zones.none')} hint={t('zones.noneHint')} />
-        }
-        contentContainerStyle={layout.gutter}
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
-      />
-    </Sheet>
-  );
-}
+// The web build loads the zones' countries and cities only for whoever looks through them.
+const ZoneSheet = lazy(() => import('./ZoneSheet'));
 
 /** The form holds an IANA zone name. */
 export function ZoneField<Values extends FieldValues>({
@@ -78,15 +28,15 @@ export function ZoneField<Values extends FieldValues>({
         onPress={() => setOpen(true)}
       />
       {open && (
-        <ZoneSheet
-          title={label}
-          value={field.value}
-          onChoose={field.onChange}
-          onClose={() => setOpen(false)}
-        />
+        <Suspense>
+          <ZoneSheet
+            title={label}
+            value={field.value}
+            onChoose={field.onChange}
+            onClose={() => setOpen(false)}
+          />
+        </Suspense>
       )}
     </Field>
   );
 }
-
-const styles = StyleSheet.create({ header: { paddingVertical: space.tiny } });

@@ -1,1 +1,2 @@
-export { DeleteAccountRow } from './components/AccountDeletion';
+export { DeleteAccountRow, LeaveRow } from './components/DepartureRows';
+export { InvitedElsewhere } from './components/InvitedElsewhere';

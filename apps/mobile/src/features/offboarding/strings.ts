@@ -27,12 +27,27 @@ export const strings = {
     erased: 'Erased for good',
     account: 'Your e-mail address, passkeys, profile and photo.',
     private: 'Your drafts, and the boards and schedule items that nobody else sees.',
+    action: 'Delete my account',
+  },
+  leaving: {
+    open: 'Leave the organization',
+    title: 'Leave the organization?',
+    lead: 'You lose access at once, and can return only if you are invited again. Your account stays, to join or create another organization.',
+    action: 'Leave',
+  },
+  departure: {
     stays: 'What stays',
     shared: 'Articles, comments, posts and shared work, under the name “Former member”.',
     onlyMember:
-      'You are the organization’s only member, so it and all that it holds are erased too.',
+      'You are the organization’s only member, so it and all that it holds are erased for good.',
     lastAdministrator:
       'You are the only administrator. Make someone else one first, from their profile.',
-    action: 'Delete my account',
+  },
+  elsewhere: {
+    title: 'Join {{other}}?',
+    message:
+      '{{email}} already belongs to {{own}}, and an address belongs to one organization at a time.',
+    otherAddress: 'Sign in with another address',
+    stay: 'Stay in {{own}}',
   },
 } as const;

@@ -8,6 +8,7 @@ export { ChosenChips } from './components/ChosenChips';
 export { DepartmentsField } from './components/DepartmentsField';
 export { DepartmentSheet } from './components/DepartmentSheet';
 export { FirstSteps } from './components/FirstSteps';
+export { MemberField } from './components/MemberField';
 export { MembersField } from './components/MembersField';
 export { ColleagueSheet, MemberSheet } from './components/MemberSheet';
 export {
@@ -18,5 +19,6 @@ export {
 export { MyDepartmentChip } from './components/MyDepartmentChip';
 export { UnplacedBanner } from './components/UnplacedBanner';
 export { useDepartments, useStructure } from './hooks/departments';
+export { forgetInviteLink, useInviteLinks, useOtherInviter } from './hooks/inviteLink';
 export { useMember, useMembersById } from './hooks/members';
 export { useMe, useMembershipIfAny } from './hooks/membership';

@@ -1,4 +1,4 @@
-import type { Member, ProfileEdit } from '@office/core/organization';
+import type { Member, Profile, ProfileEdit } from '@office/core/organization';
 import type { PictureUpload } from '@office/core/pictures';
 
 export interface ProfileValues extends Required<Omit<ProfileEdit, 'version'>> {
@@ -6,7 +6,11 @@ export interface ProfileValues extends Required<Omit<ProfileEdit, 'version'>> {
   photo?: PictureUpload | null;
 }
 
+export function profileOf({ displayName, secondName, title, office, workPhone }: Member): Profile {
+  return { displayName, secondName, title, office, workPhone: workPhone ?? '' };
+}
+
 export function valuesOfProfile(member: Member): ProfileValues {
-  const { displayName, title, workPhone, timeZone, workingHours } = member;
-  return { displayName, title, workPhone: workPhone ?? '', timeZone, workingHours };
+  const { timeZone, workingHours } = member;
+  return { ...profileOf(member), timeZone, workingHours };
 }

@@ -1,7 +1,7 @@
 import type { Branch } from '@office/core/organization';
 
 /** A department, or the group of those who have none. */
-export type Group = Pick<Branch, 'id' | 'name' | 'path' | 'headCount' | 'memberCount'>;
+export type Group = Pick<Branch, 'id' | 'name' | 'head' | 'path' | 'headCount' | 'memberCount'>;
 
 interface TreeRow {
   kind: 'heading' | 'members';

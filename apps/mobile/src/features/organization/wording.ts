@@ -4,8 +4,12 @@ import { i18n } from '@/i18n';
 import { inOneLine } from '@/i18n/lines';
 
 /** The line under a member's name, which tells namesakes apart. */
-export function placeOf({ title, departmentName }: Member): string {
-  return inOneLine(title, departmentName);
+export function placeOf({ secondName, title, departmentName, office }: Member): string {
+  return inOneLine(secondName, title, departmentName, office);
+}
+
+export function headLine({ head }: Pick<Branch, 'head'>): string {
+  return head ? i18n.t('organization:departments.headedBy', { name: head.displayName }) : '';
 }
 
 export function pathName(tree: Branch[], id: string | null): string {

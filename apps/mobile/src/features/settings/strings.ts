@@ -13,6 +13,20 @@ export const strings = {
     title: 'Sign out everywhere?',
     message: 'You are signed out on every phone and in every browser, this one too.',
   },
+  email: {
+    title: 'Change e-mail address',
+    address: 'New address',
+    addressHint: 'A code goes to it, to show that it is yours.',
+    send: 'Send a code',
+    code: 'Code',
+    sent: {
+      mail: 'We sent a 6-digit code to {{email}}.',
+      console: 'This server sends no e-mail. Ask whoever runs it for the code on its console.',
+    },
+    action: 'Change my address',
+    again: 'Send another code, or use another address',
+    done: 'You now sign in as {{email}}',
+  },
   mail: {
     failing:
       'E-mail is not going out ({{reason}}), so colleagues may get no sign-in codes. Tell whoever runs this server.',
@@ -76,5 +90,7 @@ export const strings = {
     mention: 'I am mentioned',
     audience_widened: 'More people can see what I wrote',
     member_joined: 'A new member joins',
+    member_left: 'A member leaves',
+    account_deleted: 'A member deletes their account',
   } satisfies Record<NoticeKind, string>,
 } as const;

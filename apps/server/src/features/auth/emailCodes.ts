@@ -18,8 +18,17 @@ import { emailCodes } from './tables';
 const TRIES_PER_CODE = 5;
 const WRONG_CODE = { code: 'This code is wrong or has expired. Check it, or ask for a new one.' };
 
+/** A code that makes an address an account's own can't sign in, and leaves the sign-in code alone. */
+function keyOf(email: string, accountId?: string): string {
+  return digest(accountId ? `${accountId} ${email}` : email);
+}
+
 /** Replaces the address's last code. */
-export async function issueCode({ db, now }: Context, email: string): Promise<string> {
+export async function issueCode(
+  { db, now }: Context,
+  email: string,
+  accountId?: string,
+): Promise<string> {
   const code = randomCode('0123456789', EMAIL_CODE_LENGTH);
   const fresh = {
     codeHash: digest(`${email} ${code}`),
@@ -28,21 +37,23 @@ export async function issueCode({ db, now }: Context, email: string): Promise<st
   };
   await db
     .insert(emailCodes)
-    .values({ emailHash: digest(email), ...fresh })
+    .values({ emailHash: keyOf(email, accountId), ...fresh })
     .onConflictDoUpdate({ target: emailCodes.emailHash, set: fresh });
   return code;
 }
 
-export async function verifyCode(
+/** Gives the refusal of a wrong code, which has then been counted. */
+export async function checkCode(
   context: RequestContext,
   { email, code }: EmailCodeProof,
-): Promise<Session | Refusal> {
+  accountId?: string,
+): Promise<Refusal | undefined> {
   const { db, now, network } = context;
   await assertUnderLimit(context, NETWORK_WRONG_TRIES, network);
   await lockAddress(context, email);
   await assertUnderLimit(context, WRONG_TRIES, email);
 
-  const ofAddress = eq(emailCodes.emailHash, digest(email));
+  const ofAddress = eq(emailCodes.emailHash, keyOf(email, accountId));
   const [pending] = await db
     .select()
     .from(emailCodes)
@@ -59,5 +70,13 @@ export async function verifyCode(
     await countAttempt(context, WRONG_TRIES, email);
     return invalid(WRONG_CODE);
   }
-  return signInAs(context, email);
+  await db.delete(emailCodes).where(ofAddress);
+  return undefined;
+}
+
+export async function verifyCode(
+  context: RequestContext,
+  proof: EmailCodeProof,
+): Promise<Session | Refusal> {
+  return (await checkCode(context, proof)) ?? signInAs(context, proof.email);
 }

@@ -1,3 +1,5 @@
+export { changeAddress, requestAddressChange } from './addressChange';
+export { canonicalAddress } from './addresses';
 export { assertUnderLimit, countAttempt, type AttemptLimit } from './attempts';
 export { clearExpired } from './expiry';
 export { assertNotRemoved, shutOut } from './removal';

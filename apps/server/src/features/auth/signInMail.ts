@@ -53,6 +53,16 @@ function send({ mailer, database }: Services, { mail, withdraw }: SignInMail): P
   });
 }
 
+export function deliver(mail: SignInMail): AfterCommit<CodeDelivery> {
+  return (services) => {
+    const { delivery } = services.mailer;
+    return Promise.race([
+      send(services, mail).then(() => ({ delivery })),
+      pause(REPLY_WAIT_MS, { delivery, delayed: true }, { ref: false }),
+    ]);
+  };
+}
+
 /**
  * A network past its limit can mail no more strangers, while those with an account still get a
  * link. The reply is the same for both, and waits for no mail, so it does not say who has one.
@@ -71,7 +81,7 @@ export async function requestSignInMail(
   context: RequestContext,
   email: string,
 ): Promise<AfterCommit<CodeDelivery>> {
-  const { config, network, mailDelivery: delivery } = context;
+  const { config, network } = context;
   assertAllowedAddress(config, email);
   const isNetworkAtLimit = await isAtLimit(context, NETWORK_CODES, network);
   await lockAddress(context, email);
@@ -81,10 +91,5 @@ export async function requestSignInMail(
   }
 
   await countAttempt(context, NETWORK_CODES, network);
-  const mail = await issueMail(context, email);
-  return (services) =>
-    Promise.race([
-      send(services, mail).then(() => ({ delivery })),
-      pause(REPLY_WAIT_MS, { delivery, delayed: true }, { ref: false }),
-    ]);
+  return deliver(await issueMail(context, email));
 }

@@ -1,27 +1,16 @@
-import type { Departure } from '@office/core/offboarding';
-import { and, eq, ne } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 
 import type { AccountContext, MemberContext } from '../../http/context';
 import { accounts, endSessions } from '../auth';
 import {
-  activeColleague,
   deleteOrganization,
   eraseProfile,
   lockMemberships,
-  longestStandingAdministrator,
-  members,
+  notifyAdministrators,
 } from '../organization';
-import { countHandover, eraseBelongings } from './handover';
+import { eraseBelongings } from './handover';
+import { isOnlyMember } from './leave';
 import { letGo } from './removeMember';
-
-async function isOnlyMember({ db, caller }: MemberContext): Promise<boolean> {
-  const [colleague] = await db
-    .select({ id: members.id })
-    .from(members)
-    .where(and(activeColleague(caller), ne(members.id, caller.memberId)))
-    .limit(1);
-  return !colleague;
-}
 
 async function eraseMember(context: MemberContext): Promise<void> {
   await eraseBelongings(context);
@@ -31,24 +20,11 @@ async function eraseMember(context: MemberContext): Promise<void> {
 async function leave(context: MemberContext): Promise<void> {
   if (await isOnlyMember(context)) return deleteOrganization(context);
   await letGo(context, context.caller.memberId);
+  await notifyAdministrators(context, 'account_deleted');
   await eraseMember(context);
 }
 
-export async function previewDeletion({ db, now, caller }: AccountContext): Promise<Departure> {
-  if (!caller) return { outcome: 'no_organization' };
-  const context = { db, now, caller };
-  const successor = await longestStandingAdministrator(context, caller.memberId);
-  if (!successor) {
-    return { outcome: (await isOnlyMember(context)) ? 'only_member' : 'last_administrator' };
-  }
-  return {
-    outcome: 'handover',
-    successor,
-    handover: await countHandover(context, caller.memberId),
-  };
-}
-
-/** Also erases what the account left in organizations that removed it earlier. */
+/** Also erases what the account left in organizations that it was part of earlier. */
 export async function deleteAccount(context: AccountContext): Promise<void> {
   const { db, now, account } = context;
   for (const caller of await lockMemberships(context)) {

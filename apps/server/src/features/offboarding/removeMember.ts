@@ -5,6 +5,7 @@ import {
   assertActiveMembers,
   endMembership,
   getMember,
+  notifyAdministrators,
   requireAdministrator,
   requirePermission,
 } from '../organization';
@@ -25,6 +26,7 @@ export async function letGo(
   const administrator = await requireAdministrator(context);
   if (successorId) await assertActiveMembers(context, [successorId], 'successorId');
   await handOver(context, memberId, successorId ?? administrator.id);
+  if (memberId === context.caller.memberId) await notifyAdministrators(context, 'member_left');
 }
 
 export async function previewRemoval(context: MemberContext, memberId: string): Promise<Handover> {

@@ -1,8 +1,12 @@
+import type { Change } from '@office/core/live';
+import type { NoticeKind } from '@office/core/notices';
 import type { Person } from '@office/core/organization';
 import { and, ne } from 'drizzle-orm';
 
 import type { MemberContext } from '../../http/context';
 import { conflict } from '../../http/refusal';
+import { publishToMembers } from '../live';
+import { deleteNoticesAbout, notify } from '../notices';
 import { personOf } from './people';
 import { activeAdministrator } from './policy';
 import { members } from './tables';
@@ -28,4 +32,30 @@ export async function requireAdministrator(context: MemberContext): Promise<Pers
     'last_administrator',
     'This would leave nobody to manage the organization. Make someone else an administrator first.',
   );
+}
+
+async function administratorIds({ db, caller }: MemberContext): Promise<string[]> {
+  const rows = await db.select({ id: members.id }).from(members).where(activeAdministrator(caller));
+  return rows.map(({ id }) => id);
+}
+
+export async function publishToAdministrators(
+  context: MemberContext,
+  change: Change,
+): Promise<void> {
+  publishToMembers(context.db, await administratorIds(context), change);
+}
+
+/** Tells them that the caller has come or gone, in place of what they were told before. */
+export async function notifyAdministrators(
+  context: MemberContext,
+  kind: NoticeKind,
+): Promise<void> {
+  const { memberId } = context.caller;
+  await deleteNoticesAbout(context.db, 'member', [memberId]);
+  await notify(context, await administratorIds(context), {
+    kind,
+    subjectKind: 'member',
+    subjectId: memberId,
+  });
 }

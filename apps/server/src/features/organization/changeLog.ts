@@ -6,7 +6,7 @@ import { z } from 'zod';
 import { onlyRow } from '../../db/sql';
 import type { MemberContext } from '../../http/context';
 import { keyset, toPage } from '../../http/paging';
-import { personOf } from './people';
+import { loggedPersonOf } from './people';
 import { requirePermission } from './policy';
 import { changeLog } from './tables';
 
@@ -69,8 +69,8 @@ export async function listLog(
     .select({
       id: changeLog.id,
       number: changeLog.number,
-      actor: personOf(changeLog.actorId),
-      member: personOf<LogRecord['member']>(changeLog.memberId),
+      actor: loggedPersonOf(changeLog.actorId),
+      member: loggedPersonOf<LogRecord['member']>(changeLog.memberId),
       change: changeLog.change,
       at: changeLog.at,
     })

@@ -143,3 +143,28 @@ it('is forbidden to members, and unknown to other organizations', async () => {
   expect(await statuses(outsider)).toEqual([400, 404, 404]);
   expect(await outline()).toBe('Sales');
 });
+
+it('keeps two departments in one place from having one name', async () => {
+  const TAKEN = { status: 409, code: 'name_taken', fields: { name: expect.any(String) } };
+  const [sales, finance] = [await company.department('Sales'), await company.department('Finance')];
+  const below = await company.department('Sales', { parentId: finance.id });
+
+  expect(await admin.refusal('POST', '/departments', { name: 'SALES\u200b' })).toMatchObject(TAKEN);
+  expect(await edit(finance, { name: 'sales' })).toMatchObject(TAKEN);
+  expect(await edit(below, { parentId: null })).toMatchObject(TAKEN);
+  expect(await edit(sales, { name: 'SALES' })).toEqual({ status: 200 });
+  await company.department('Finance', { id: finance.id });
+  expect(await outline()).toBe('SALES Finance >Sales');
+});
+
+it('has a head, who must be a colleague, until they leave', async () => {
+  const head = await company.hire('Hal Head');
+  const sales = await company.department('Sales', { headId: head.id });
+  const outsider = (await foundCompany(server, 'Elsewhere')).admin;
+
+  expect(sales.head.displayName).toBe('Hal Head');
+  expect(await edit(sales, { headId: outsider.id })).toMatchObject({ status: 400 });
+  await admin.delete(`/members/${head.id}`);
+  expect((await admin.get('/departments')).items).toMatchObject([{ headId: null, head: null }]);
+  expect(await edit(sales, { headId: head.id })).toMatchObject({ status: 400 });
+});

@@ -22,11 +22,13 @@ import { conflict, found, invalid } from '../../http/refusal';
 import { createOnce, freshChanges } from '../../http/writes';
 import { closeStreams, publish } from '../live';
 import { dropFromAudiences, type Subject } from '../subjects';
-import { logChanges, recordsOfEdit } from './changeLog';
+import { logChanges, recordsOfEdit, type NewLogRecord } from './changeLog';
+import { assertActiveMembers, personOf } from './people';
 import { activeColleague, requirePermission } from './policy';
 import { departments, members } from './tables';
 
 const NOT_OURS = 'Choose from the departments of your organization.';
+const NAME_TAKEN = 'Another department in this place has this name. Choose a different one.';
 const UNDER_ITSELF =
   'A department can’t sit under itself or one of its own sub-departments. Choose another place.';
 
@@ -36,6 +38,8 @@ const selectDepartments = prepared((db, { orgId }: Slots<Viewer>) =>
       id: departments.id,
       parentId: departments.parentId,
       name: departments.name,
+      headId: departments.headId,
+      head: personOf<Department['head']>(departments.headId),
       sortOrder: departments.sortOrder,
       permissions: departments.permissions,
       version: departments.version,
@@ -113,6 +117,26 @@ function siblingIds(
     .map((sibling) => sibling.id);
 }
 
+function assertNameFree(
+  { items }: DepartmentList,
+  { id, parentId, name }: Pick<Department, 'id' | 'parentId' | 'name'>,
+): void {
+  const isTaken = items.some(
+    (other) => other.parentId === parentId && other.id !== id && fold(other.name) === fold(name),
+  );
+  if (isTaken) throw conflict('name_taken', NAME_TAKEN, { name: NAME_TAKEN });
+}
+
+/** Checks a department's new head, and gives the record of the change. */
+async function recordOfHead(
+  context: MemberContext,
+  { name, headId }: Pick<Department, 'name' | 'headId'>,
+): Promise<NewLogRecord> {
+  if (!headId) return { kind: 'head_cleared', name };
+  await assertActiveMembers(context, [headId], 'headId');
+  return { kind: 'head_named', name, memberId: headId };
+}
+
 /** Keeps siblings numbered without gaps, so that a `sortOrder` is a place. */
 async function renumber(db: Db, ids: string[]): Promise<void> {
   await db
@@ -123,27 +147,30 @@ async function renumber(db: Db, ids: string[]): Promise<void> {
 
 export async function createDepartment(
   context: MemberContext,
-  { id = randomUUID(), name, parentId = null, permissions = [] }: NewDepartment,
+  { id = randomUUID(), name, parentId = null, headId = null, permissions = [] }: NewDepartment,
 ): Promise<Department> {
   const { db, caller } = context;
   const { orgId, memberId: creatorId } = caller;
   requirePermission(caller, 'manage_org');
   const existing = await listDepartments(context);
   checkedParent(existing, id, parentId);
+  const headed = headId ? [await recordOfHead(context, { name, headId })] : [];
 
   const isNew = await createOnce(db, departments, ['creatorId'], {
     id,
     orgId,
     name,
     parentId,
+    headId,
     permissions,
     creatorId,
     searchText: fold(name),
     sortOrder: siblingIds(existing, { id, parentId }).length,
   });
   if (isNew) {
+    assertNameFree(existing, { id, parentId, name });
     const granted = recordsOfEdit('department', { name, permissions: [] }, { name, permissions });
-    await logChanges(context, { kind: 'department_created', name }, ...granted);
+    await logChanges(context, { kind: 'department_created', name }, ...granted, ...headed);
     publish(context, EVERYONE, { kind: 'department', id });
   }
   return pick(await listDepartments(context), id);
@@ -164,6 +191,8 @@ export async function editDepartment(
 
   const department = { ...stored, ...changes };
   const records = recordsOfEdit('department', stored, department);
+  if ('name' in changes || 'parentId' in changes) assertNameFree(existing, department);
+  if ('headId' in changes) records.push(await recordOfHead(context, department));
   if ('parentId' in changes) {
     const parent = checkedParent(existing, id, department.parentId);
     records.push({ kind: 'department_moved', name: department.name, to: parent?.name ?? null });

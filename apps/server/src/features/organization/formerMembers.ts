@@ -17,7 +17,7 @@ import { isActive, requirePermission } from './policy';
 import { roleForJoiners } from './roles';
 import { members } from './tables';
 
-/** The one place where a removed member's name and address are still sent. */
+/** The one place where a former member's address is still sent. */
 export async function listFormerMembers(
   { db, caller }: MemberContext,
   { q, cursor, limit }: MemberSearch,
@@ -29,6 +29,7 @@ export async function listFormerMembers(
       displayName: members.displayName,
       email: accounts.email,
       removedAt: members.removedAt,
+      hasLeft: members.hasLeft,
     })
     .from(members)
     .innerJoin(accounts, eq(accounts.id, members.userId))
@@ -48,8 +49,8 @@ export async function listFormerMembers(
 export async function reinstateMember(context: MemberContext, id: string): Promise<MemberDetail> {
   const { db, caller } = context;
   const { orgId } = caller;
-  const { status, userId } = await db
-    .select({ status: members.status, userId: members.userId })
+  const { status, userId, hasLeft } = await db
+    .select({ status: members.status, userId: members.userId, hasLeft: members.hasLeft })
     .from(members)
     .where(and(eq(members.id, id), eq(members.orgId, orgId)))
     .then(found);
@@ -59,6 +60,7 @@ export async function reinstateMember(context: MemberContext, id: string): Promi
   if (!userId || !(await lockAccount(db, userId))) {
     throw conflict('account_deleted', 'This person has deleted their account. Invite them again.');
   }
+  if (hasLeft) throw conflict('left', 'This person left of their own accord. Invite them again.');
   if ((await db.$count(members, and(eq(members.userId, userId), isActive))) > 0) {
     throw conflict(
       'joined_elsewhere',

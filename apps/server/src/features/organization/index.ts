@@ -1,4 +1,8 @@
-export { longestStandingAdministrator, requireAdministrator } from './administrators';
+export {
+  longestStandingAdministrator,
+  notifyAdministrators,
+  requireAdministrator,
+} from './administrators';
 export {
   assertAudience,
   audienceFilter,

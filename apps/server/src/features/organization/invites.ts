@@ -4,10 +4,10 @@ import { and, eq, gt } from 'drizzle-orm';
 
 import type { MemberContext, RequestContext } from '../../http/context';
 import { randomCode } from '../../secrets';
-import { publishToMembers } from '../live';
+import { publishToAdministrators } from './administrators';
 import { logChanges } from './changeLog';
-import { activeAdministrator, requirePermission } from './policy';
-import { members, organizations } from './tables';
+import { requirePermission } from './policy';
+import { organizations } from './tables';
 
 // No 0, O, 1, I or L: people copy these codes by eye.
 const INVITE_ALPHABET = 'ABCDEFGHJKMNPQRSTUVWXYZ23456789';
@@ -39,15 +39,7 @@ async function storeCode(context: MemberContext, code: Code | null): Promise<voi
     .set(code ?? { inviteCode: null, inviteExpiresAt: null })
     .where(eq(organizations.id, caller.orgId));
   await logChanges(context, { kind: code ? 'invite_created' : 'invite_ended' });
-  const administrators = await db
-    .select({ id: members.id })
-    .from(members)
-    .where(activeAdministrator(caller));
-  publishToMembers(
-    db,
-    administrators.map(({ id }) => id),
-    { kind: 'invite', id: caller.orgId },
-  );
+  await publishToAdministrators(context, { kind: 'invite', id: caller.orgId });
 }
 
 export async function getInvite(context: InviteContext): Promise<{ invite: Invite | null }> {

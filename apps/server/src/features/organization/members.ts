@@ -1,5 +1,5 @@
 import { fold, Id, searchWords, text, type Page } from '@office/core/common';
-import type { Member, MemberDetail, MemberQuery } from '@office/core/organization';
+import type { Member, MemberDetail, MemberQuery, Profile } from '@office/core/organization';
 import { and, eq, isNull, or, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 
@@ -30,7 +30,9 @@ const memberFields = {
   displayName: members.displayName,
   photoId: members.photoId,
   status: members.status,
+  secondName: members.secondName,
   title: members.title,
+  office: members.office,
   workPhone: members.workPhone,
   timeZone: members.timeZone,
   workingHours: members.workingHours,
@@ -55,16 +57,19 @@ const selectMember = prepared((db, slots: Slots<Viewer & { id: string }>) =>
     .where(and(eq(members.id, slots.id), activeColleague(slots))),
 );
 
-/** The columns that follow from a member's name and title. */
-export function foldedNames(
-  displayName: string,
-  title = '',
-): { sortName: string; searchText: string } {
-  return { sortName: fold(displayName).trim(), searchText: fold(`${displayName}\n${title}`) };
+type Searched = Pick<Profile, 'displayName'> & Partial<Profile>;
+
+/** The columns that follow from a member's profile. */
+export function foldedNames(profile: Searched): { sortName: string; searchText: string } {
+  const { displayName, secondName, title, office } = profile;
+  return {
+    sortName: fold(displayName).trim(),
+    searchText: fold([displayName, secondName, title, office].filter(Boolean).join('\n')),
+  };
 }
 
 export function nameKey({ displayName, id }: Pick<Member, 'displayName' | 'id'>): string[] {
-  return [foldedNames(displayName).sortName, id];
+  return [foldedNames({ displayName }).sortName, id];
 }
 
 function shownTo(caller: Caller, { email, ...member }: Member): Member {
@@ -83,7 +88,7 @@ function inDepartment({ departmentId: id, nested }: MemberQuery): SQL | undefine
     select id from subtree))`;
 }
 
-/** Each word may be in the member's name, their title or their department's name. */
+/** Each word may be in the member's names, title or office, or in their department's name. */
 function matches({ orgId }: Viewer, query = ''): SQL | undefined {
   const holdsWord = (word: string): SQL | undefined =>
     or(
@@ -101,7 +106,7 @@ export async function listMembers(
   query: MemberQuery,
   among?: SQL,
 ): Promise<Page<Member>> {
-  const { id: ids, q, cursor, limit } = query;
+  const { id: ids, roleId, q, cursor, limit } = query;
   const rows = await db
     .select(memberFields)
     .from(members)
@@ -110,6 +115,7 @@ export async function listMembers(
         activeColleague(caller),
         among,
         ids && isAnyOf(members.id, ids),
+        roleId ? eq(members.roleId, roleId) : undefined,
         inDepartment(query),
         matches(caller, q),
         byName.after(cursor),

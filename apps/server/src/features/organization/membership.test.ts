@@ -218,3 +218,21 @@ describe('joining', () => {
     expect(await joiner(company)).toMatchObject({ member: { roleName: 'Member 2' } });
   });
 });
+
+describe('an invite link', () => {
+  it('stands in for its code', async () => {
+    const { link } = await (await foundCompany(server)).admin.post(INVITE);
+
+    expect(await join(await signIn(server), `Join us: ${link}.`)).toEqual({ status: 200 });
+  });
+
+  it('tells a member of another organization whose it is, and guesses count as when joining', async () => {
+    const { inviteCode } = await (await foundCompany(server, 'Beta')).admin.post(INVITE);
+    const { admin } = await foundCompany(server);
+    const check = (code) => admin.request('POST', `${INVITE}/check`, { inviteCode: code });
+
+    expect((await check(inviteCode)).body.name).toBe('Beta');
+    for (let tries = 0; tries < 10; tries++) await check('AAAAAAAA');
+    expect((await check(inviteCode)).status).toBe(429);
+  });
+});

@@ -4,6 +4,7 @@ import { eq, sql } from 'drizzle-orm';
 import { onlyRow } from '../../db/sql';
 import type { AccountContext, Caller, MemberContext } from '../../http/context';
 import { conflict } from '../../http/refusal';
+import { nextVersion } from '../../http/writes';
 import { shutOut } from '../auth';
 import { publish } from '../live';
 import { erasePictures } from '../pictures';
@@ -12,7 +13,7 @@ import { callerFields } from './identify';
 import { replaceLiveInvite } from './invites';
 import { lockAccount, organizationLock } from './lock';
 import { foldedNames } from './members';
-import { members, organizations } from './tables';
+import { departments, members, organizations } from './tables';
 
 /** A feature's part when a member leaves. It runs under the organization's exclusive lock. */
 export interface OffboardingStep {
@@ -28,19 +29,20 @@ export interface OffboardingStep {
 export async function endMembership(context: MemberContext, memberId: string): Promise<void> {
   const { db, now, caller } = context;
   const { orgId } = caller;
+  const hasLeft = memberId === caller.memberId;
   const { userId } = await db
     .update(members)
-    .set({ status: 'removed', removedAt: now })
+    .set({ status: 'removed', removedAt: now, hasLeft })
     .where(eq(members.id, memberId))
     .returning({ userId: members.userId })
     .then(onlyRow);
-  const wasRemoved = memberId !== caller.memberId;
-  if (userId) await shutOut(db, userId, { wasRemoved });
+  if (userId) await shutOut(db, userId, { wasRemoved: !hasLeft });
+  await db
+    .update(departments)
+    .set({ headId: null, version: nextVersion(departments) })
+    .where(eq(departments.headId, memberId));
   await replaceLiveInvite(context);
-  await logChanges(context, {
-    kind: wasRemoved ? 'member_removed' : 'member_left',
-    memberId,
-  });
+  await logChanges(context, { kind: hasLeft ? 'member_left' : 'member_removed', memberId });
   publish(context, EVERYONE, { kind: 'member', id: memberId });
   publish(context, EVERYONE, { kind: 'organization', id: orgId });
 }
@@ -69,8 +71,10 @@ export async function eraseProfile({ db, caller }: MemberContext): Promise<void>
     .update(members)
     .set({
       displayName: '',
+      secondName: '',
       title: '',
-      ...foldedNames(''),
+      office: '',
+      ...foldedNames({ displayName: '' }),
       workPhone: null,
       photoId: null,
       departmentId: null,

@@ -1,4 +1,4 @@
-import type { Person } from '@office/core/organization';
+import { FORMER_MEMBER, type Person } from '@office/core/organization';
 import { and, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 
@@ -9,18 +9,36 @@ import { activeColleague } from './policy';
 import { members } from './tables';
 
 const named = alias(members, 'named_member');
-const person = jsonObject<Person>({
-  id: named.id,
-  displayName: sql`case ${named.status} when 'active' then ${named.displayName} else 'Former member' end`,
-  photoId: sql`case ${named.status} when 'active' then ${named.photoId} end`,
-  status: named.status,
-});
 
-/** The one way that replies name a member, so that a removed member's name never leaves. */
-export function personOf<T extends Person | null = Person>(memberId: SQLWrapper): SQL<NoInfer<T>> {
+/** A member's name where `isKnown` holds, and otherwise what stands for anyone who has gone. */
+export function nameIf(isKnown: SQL, name: SQLWrapper): SQL<string> {
+  return sql`case when ${isKnown} then ${name} else ${sql.raw(`'${FORMER_MEMBER}'`)} end`;
+}
+
+const isStillHere = sql`${named.status} = 'active'`;
+
+function selectPerson<T>(memberId: SQLWrapper, isKnown: SQL): SQL<T> {
+  const person = jsonObject<Person>({
+    id: named.id,
+    displayName: nameIf(isKnown, named.displayName),
+    photoId: sql`case when ${isStillHere} then ${named.photoId} end`,
+    status: named.status,
+  });
   return subquery(
     sql`select ${person} from ${members} as ${named} where ${named.id} = ${memberId}`,
   );
+}
+
+/** The one way that replies name a member, so that a removed member's name never leaves. */
+export function personOf<T extends Person | null = Person>(memberId: SQLWrapper): SQL<NoInfer<T>> {
+  return selectPerson(memberId, isStillHere);
+}
+
+/** For the change log, in which a former member keeps their name until their account is deleted. */
+export function loggedPersonOf<T extends Person | null = Person>(
+  memberId: SQLWrapper,
+): SQL<NoInfer<T>> {
+  return selectPerson(memberId, sql`${named.userId} is not null`);
 }
 
 export function peopleOf(memberIds: SQLWrapper): SQL<Person[]> {

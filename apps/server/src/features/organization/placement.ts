@@ -1,4 +1,5 @@
 import { EVERYONE } from '@office/core/audiences';
+import { isEmpty } from '@office/core/common';
 import type { Assignment, Member, MemberDetail, MemberEdit } from '@office/core/organization';
 
 import { isAnyOf } from '../../db/sql';
@@ -12,6 +13,7 @@ import { assertDepartments } from './departments';
 import { getMember, placementFields } from './members';
 import { assertActiveMembers } from './people';
 import { requirePermission } from './policy';
+import { correctProfile } from './profile';
 import { chosenRole } from './roles';
 import { members } from './tables';
 
@@ -84,6 +86,8 @@ export async function editMember(
 ): Promise<MemberDetail> {
   const member = await getMember(context, id);
   requirePermission(context.caller, 'manage_org');
-  await assignMembers(context, subjects, { ...freshChanges(member, edit), memberIds: [member.id] });
+  const { roleId, departmentId, ...corrections } = freshChanges(member, edit);
+  await assignMembers(context, subjects, { roleId, departmentId, memberIds: [member.id] });
+  if (!isEmpty(corrections)) await correctProfile(context, member.id, corrections);
   return getMember(context, id);
 }

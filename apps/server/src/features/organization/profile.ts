@@ -1,19 +1,22 @@
 import { EVERYONE } from '@office/core/audiences';
+import type { EmailCodeProof } from '@office/core/auth';
 import { isEmpty } from '@office/core/common';
-import type { MemberDetail, ProfileEdit } from '@office/core/organization';
+import type { MemberDetail, Profile, ProfileEdit } from '@office/core/organization';
 import type { PictureUpload } from '@office/core/pictures';
-import { eq, ne } from 'drizzle-orm';
+import { eq, ne, sql } from 'drizzle-orm';
 
 import { lockRow } from '../../db/locks';
-import type { MemberContext } from '../../http/context';
+import type { AccountContext, MemberContext } from '../../http/context';
+import type { Refusal } from '../../http/refusal';
 import { freshChanges } from '../../http/writes';
+import { accounts, canonicalAddress, changeAddress } from '../auth';
 import { publish } from '../live';
 import { erasePictures, pictures, servePicture, storePicture } from '../pictures';
+import { logChanges } from './changeLog';
 import { foldedNames, getMember } from './members';
 import { members } from './tables';
 
-function lockProfile(context: MemberContext): Promise<MemberDetail> {
-  const { memberId } = context.caller;
+function lockProfile(context: MemberContext, memberId: string): Promise<MemberDetail> {
   lockRow(context.db, members, memberId);
   return getMember(context, memberId);
 }
@@ -21,20 +24,45 @@ function lockProfile(context: MemberContext): Promise<MemberDetail> {
 export async function editProfile(
   context: MemberContext,
   edit: ProfileEdit,
+  memberId = context.caller.memberId,
 ): Promise<MemberDetail> {
   const { db } = context;
-  const stored = await lockProfile(context);
+  const stored = await lockProfile(context, memberId);
   const changes = freshChanges(stored, edit);
   if (isEmpty(changes)) return stored;
 
   const member = { ...stored, ...changes, version: stored.version + 1 };
-  const { id, displayName, title, version } = member;
+  const { id, version } = member;
   await db
     .update(members)
-    .set({ ...changes, version, ...foldedNames(displayName, title) })
+    .set({ ...changes, version, ...foldedNames(member) })
     .where(eq(members.id, id));
   publish(context, EVERYONE, { kind: 'member', id });
   return member;
+}
+
+/** An administrator's edit of a profile, which unlike one's own is logged. */
+export async function correctProfile(
+  context: MemberContext,
+  memberId: string,
+  corrections: Partial<Profile>,
+): Promise<void> {
+  await editProfile(context, corrections, memberId);
+  await logChanges(context, { kind: 'profile_corrected', memberId });
+}
+
+export async function changeEmail(
+  context: AccountContext & MemberContext,
+  proof: EmailCodeProof,
+): Promise<Refusal | void> {
+  const { memberId } = context.caller;
+  const email = canonicalAddress(proof.email);
+  if (email === context.account.email) return;
+  const neverJoined = sql`not exists (select from ${members} where ${members.userId} = ${accounts.id})`;
+  const refusal = await changeAddress(context, { ...proof, email }, neverJoined);
+  if (refusal) return refusal;
+  await logChanges(context, { kind: 'email_changed', memberId });
+  publish(context, EVERYONE, { kind: 'member', id: memberId });
 }
 
 /** Replaces the caller's photo, or with null removes it. The one before is erased. */
@@ -43,7 +71,7 @@ export async function setPhoto(
   upload: PictureUpload | null,
 ): Promise<MemberDetail> {
   const { db } = context;
-  const member = await lockProfile(context);
+  const member = await lockProfile(context, context.caller.memberId);
   const { id } = member;
   const photoId = upload && (await storePicture(context, { kind: 'member', id }, upload)).id;
   await erasePictures(db, 'member', [id], photoId ? ne(pictures.id, photoId) : undefined);

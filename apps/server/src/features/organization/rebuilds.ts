@@ -6,5 +6,5 @@ import { departments, members } from './tables';
 
 export const organizationRebuilds: Rebuild[] = [
   rebuildOf(departments, 1, ({ name }) => ({ searchText: fold(name) })),
-  rebuildOf(members, 1, ({ displayName, title }) => foldedNames(displayName, title)),
+  rebuildOf(members, 2, foldedNames),
 ];

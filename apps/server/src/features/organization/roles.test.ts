@@ -194,7 +194,7 @@ describe('the log', () => {
     ]);
     expect(first.items[0]).toMatchObject({
       actor: { displayName: 'Ada Admin' },
-      member: { id: member.id, displayName: 'Former member' },
+      member: { id: member.id, displayName: 'Mo' },
       at: server.now,
     });
   });

@@ -8,22 +8,28 @@ import {
 } from '@office/core/organization';
 
 import { exclusively, route, type Route } from '../../http/route';
+import { requestAddressChange } from '../auth';
 import type { Subject } from '../subjects';
 import { listLog } from './changeLog';
 import { createDepartment, deleteDepartment, editDepartment, listDepartments } from './departments';
 import { listFormerMembers, reinstateMember } from './formerMembers';
 import { createInvite, endInvite, getInvite } from './invites';
+import { checkInviteCode, joinOrganization } from './joining';
 import { getMember, listMembers } from './members';
-import { foundOrganization, getMe, joinOrganization, renameOrganization } from './membership';
+import { foundOrganization, getMe, renameOrganization } from './membership';
 import { assignMembers, editMember } from './placement';
-import { editProfile, servePhoto, setPhoto } from './profile';
+import { changeEmail, editProfile, servePhoto, setPhoto } from './profile';
 import { createRole, deleteRole, editRole, listRoles } from './roles';
 
 export const organizationRoutes = (subjects: Subject[]): Route[] => [
   route(membershipApi.me, getMe),
   route(membershipApi.found, (context, { body }) => foundOrganization(context, body)),
   route(membershipApi.join, (context, { body }) => joinOrganization(context, body)),
+  route(membershipApi.requestEmailChange, (context, { body }) =>
+    requestAddressChange(context, body.email),
+  ),
   route(inviteApi.get, getInvite),
+  route(inviteApi.check, (context, { body }) => checkInviteCode(context, body.inviteCode)),
   route(logApi.list, (context, { query }) => listLog(context, query)),
   route(rolesApi.list, listRoles),
   route(departmentsApi.list, listDepartments),
@@ -36,6 +42,7 @@ export const organizationRoutes = (subjects: Subject[]): Route[] => [
   route(membersApi.photo, (context, { params }) => servePhoto(context, params.id, params.photoId)),
   ...exclusively([
     route(membershipApi.rename, (context, { body }) => renameOrganization(context, body)),
+    route(membershipApi.changeEmail, (context, { body }) => changeEmail(context, body)),
     route(inviteApi.create, createInvite),
     route(inviteApi.end, endInvite),
     route(rolesApi.create, (context, { body }) => createRole(context, body)),

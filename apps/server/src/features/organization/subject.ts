@@ -1,15 +1,19 @@
 import { EVERYONE } from '@office/core/audiences';
+import { sql } from 'drizzle-orm';
 
 import type { Subject } from '../subjects';
 import { getMember } from './members';
-import { activeColleague } from './policy';
+import { nameIf } from './people';
+import { activeColleague, isActive } from './policy';
 import { members } from './tables';
 
 export const memberSubject: Subject = {
   kind: 'member',
   table: members,
-  title: () => members.displayName,
+  title: () => nameIf(isActive, members.displayName),
   visibleTo: activeColleague,
+  knownTo: ({ orgId }) =>
+    sql`(${members.orgId} = ${orgId} and (${isActive} or ${members.hasLeft}))`,
   get: getMember,
   audienceOf: () => EVERYONE,
 };

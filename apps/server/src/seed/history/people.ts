@@ -47,7 +47,7 @@ export async function addPeople(
       departmentId: departmentIds[Math.floor(index / DEPARTMENT_SIZE)] ?? null,
       displayName,
       title,
-      ...foldedNames(displayName, title),
+      ...foldedNames({ displayName, title }),
       timeZone: 'UTC',
       joinedAt: now,
     };

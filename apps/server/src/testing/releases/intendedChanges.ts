@@ -1,4 +1,5 @@
-import type { Me } from '@office/core/organization';
+import type { Page } from '@office/core/common';
+import type { FormerMember, LogRecord, Me, Person } from '@office/core/organization';
 
 import type { Replies } from './replies';
 
@@ -14,6 +15,26 @@ const CHANGES: [paths: RegExp, change: (reply: never, all: Replies) => unknown][
       (all['/me'] as Me).member?.id === ZOE
         ? { ...reply, handover: { ...reply.handover, boards: 1 } }
         : reply,
+  ],
+  // The change log now names former members who still have an account.
+  [
+    /^\/organization\/log/,
+    (reply: Page<LogRecord>, all) => {
+      const former = Object.entries(all).flatMap(([path, page]) =>
+        path.startsWith('/former-members') ? ((page as Page<FormerMember>).items ?? []) : [],
+      );
+      const named = (person: Person | null): Person | null =>
+        person && {
+          ...person,
+          displayName: (former.find(({ id }) => id === person.id) ?? person).displayName,
+        };
+      const items = reply.items.map((record) => ({
+        ...record,
+        actor: named(record.actor),
+        member: named(record.member),
+      }));
+      return { ...reply, items };
+    },
   ],
 ];
 

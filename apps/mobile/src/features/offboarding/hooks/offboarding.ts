@@ -1,8 +1,9 @@
 import type { Departure, Handover } from '@office/core/offboarding';
 import { useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
+import { failedWith } from '@/api/failure';
 import type { Mutation } from '@/api/queryClient';
-import { endSession } from '@/api/session';
+import { beginSession, endSession } from '@/api/session';
 
 import { offboardingService } from '../services/offboarding';
 
@@ -15,10 +16,13 @@ export function useHandover(id: string): UseQueryResult<Handover> {
   });
 }
 
+/** Somebody who is gone already, by an earlier try or by another administrator, counts as removed. */
 export function useRemoveMember(id: string): Mutation<string> {
   return useMutation({
     mutationFn: (successorId) =>
-      offboardingService.removeMember({ params: { id }, query: { successorId } }),
+      offboardingService.removeMember({ params: { id }, query: { successorId } }).catch((error) => {
+        if (!failedWith(error, 'not_found')) throw error;
+      }),
     meta: { changes: ['organization'] },
   });
 }
@@ -27,7 +31,8 @@ export function useDeparture(): UseQueryResult<Departure> {
   return useQuery({
     queryKey: ['offboarding', 'departure'],
     queryFn: () => offboardingService.departure(),
-    staleTime: 0,
+    // An earlier answer could promise a handover where the organization would now be erased.
+    gcTime: 0,
     meta: { watches: ['member', 'role'] },
   });
 }
@@ -36,5 +41,15 @@ export function useDeleteAccount(): Mutation {
   return useMutation({
     mutationFn: () => offboardingService.deleteAccount(),
     onSuccess: () => endSession(),
+  });
+}
+
+export function useLeave(): Mutation {
+  return useMutation({
+    async mutationFn() {
+      const { token } = await offboardingService.leave();
+      await endSession();
+      await beginSession(token);
+    },
   });
 }

@@ -114,7 +114,13 @@ export function RemoveMemberScreen({ route }: ScreenProps<'RemoveMember'>): Reac
   return (
     <AdministrationScreen>
       <Loaded query={useMember(id)}>
-        {(leaver) => <Removal leaver={leaver} busy={removeMember.isPending} onRemove={remove} />}
+        {(leaver) => (
+          <Removal
+            leaver={leaver}
+            busy={removeMember.isPending || removeMember.isSuccess}
+            onRemove={remove}
+          />
+        )}
       </Loaded>
     </AdministrationScreen>
   );

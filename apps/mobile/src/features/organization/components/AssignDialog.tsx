@@ -1,27 +1,33 @@
-import { Assignment, type MemberEdit } from '@office/core/organization';
+import { Assignment } from '@office/core/organization';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { showSuccess } from '@/components';
-import { FormDialog, useCheckedForm } from '@/components/form';
+import { FormDialog, NotSent, useCheckedForm } from '@/components/form';
 
 import { useAssignMembers } from '../hooks/members';
 import { MembersField } from './MembersField';
 
 interface AssignDialogProps {
   /** The role or the department to give, and its name. */
-  to: MemberEdit;
+  to: Omit<Assignment, 'memberIds'>;
   name: string;
+  /** Asked before anything is sent. */
+  isMeant?: (memberIds: string[]) => Promise<boolean>;
   onClose: () => void;
 }
 
-export function AssignDialog({ to, name, onClose }: AssignDialogProps): ReactElement {
+export function AssignDialog({ to, name, isMeant, onClose }: AssignDialogProps): ReactElement {
   const { t } = useTranslation('organization');
   const what = to.roleId ? 'role' : 'department';
+  const assign = useAssignMembers();
   const form = useCheckedForm<Assignment, void>({
     schema: Assignment,
     initial: { ...to, memberIds: [] },
-    send: useAssignMembers().mutateAsync,
+    async send(assignment) {
+      if (isMeant && !(await isMeant(assignment.memberIds))) throw new NotSent();
+      await assign.mutateAsync(assignment);
+    },
     onDone() {
       onClose();
       showSuccess(t('assign.done', { name }));

@@ -1,69 +1,18 @@
 import { NAME_LIMIT, NewDepartment, Permission, type Department } from '@office/core/organization';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  Field,
-  FormDialog,
-  PickerBox,
-  TextField,
-  useBoundField,
-  useEditor,
-  type CheckedForm,
-} from '@/components/form';
+import { FormDialog, TextField, useEditor } from '@/components/form';
 
-import {
-  findDepartment,
-  useCreateDepartment,
-  useDepartments,
-  useEditDepartment,
-} from '../hooks/departments';
-import { pathName } from '../wording';
-import { DepartmentSheet } from './DepartmentSheet';
+import { findDepartment, useCreateDepartment, useEditDepartment } from '../hooks/departments';
+import { DepartmentField } from './DepartmentField';
+import { MemberField } from './MemberField';
 import { PermissionsField } from './PermissionSwitches';
 
 const GRANTABLE = Permission.exclude(['manage_org']).options;
 
-function valuesOf({ name, parentId, permissions }: Department): NewDepartment {
-  return { name, parentId, permissions };
-}
-
-function ParentField({
-  form,
-  ownId,
-}: {
-  form: CheckedForm<NewDepartment>;
-  ownId?: string;
-}): ReactElement {
-  const { t } = useTranslation('organization');
-  const [open, setOpen] = useState(false);
-  const tree = useDepartments().data ?? [];
-  const label = t('departments.parent');
-  const placeName = (id?: string | null): string =>
-    id ? pathName(tree, id) : t('departments.topLevel');
-  const { field, fieldState } = useBoundField({ form, name: 'parentId', label }, placeName);
-  const parentId = field.value ?? null;
-
-  return (
-    <Field label={label} error={fieldState.error?.message}>
-      <PickerBox
-        label={label}
-        value={placeName(parentId)}
-        invalid={fieldState.invalid}
-        onPress={() => setOpen(true)}
-      />
-      {open && (
-        <DepartmentSheet
-          title={label}
-          noneLabel={t('departments.topLevel')}
-          chosenIds={[parentId]}
-          isOffered={({ path }) => !ownId || !path.includes(ownId)}
-          onChoose={(parent) => field.onChange(parent?.id ?? null)}
-          onClose={() => setOpen(false)}
-        />
-      )}
-    </Field>
-  );
+function valuesOf({ name, parentId, headId, permissions }: Department): NewDepartment {
+  return { name, parentId, headId, permissions };
 }
 
 interface DepartmentDialogProps {
@@ -81,7 +30,7 @@ export function DepartmentDialog({
   const { t } = useTranslation('organization');
   const form = useEditor({
     schema: NewDepartment,
-    initial: stored ? valuesOf(stored) : { name: '', parentId, permissions: [] },
+    initial: stored ? valuesOf(stored) : { name: '', parentId, headId: null, permissions: [] },
     stored,
     valuesOf,
     create: useCreateDepartment().mutateAsync,
@@ -97,7 +46,19 @@ export function DepartmentDialog({
       onClose={onClose}
     >
       <TextField form={form} name="name" label={t('name')} limit={NAME_LIMIT} autoFocus={!stored} />
-      <ParentField form={form} ownId={stored?.id} />
+      <DepartmentField
+        form={form}
+        name="parentId"
+        label={t('departments.parent')}
+        noneLabel={t('departments.topLevel')}
+        isOffered={({ path }) => !stored || !path.includes(stored.id)}
+      />
+      <MemberField
+        form={form}
+        name="headId"
+        label={t('departments.head')}
+        storedId={stored?.headId}
+      />
       <PermissionsField
         form={form}
         name="permissions"

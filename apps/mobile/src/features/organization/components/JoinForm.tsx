@@ -1,6 +1,7 @@
 import { tidyCode } from '@office/core/common';
 import {
   INVITE_CODE_LENGTH,
+  inviteCodeIn,
   JoinRequest,
   NAME_LIMIT,
   NewOrganization,
@@ -18,7 +19,7 @@ import { useFoundOrganization, useJoinOrganization } from '../hooks/membership';
 const WAYS = ['join', 'create'] as const;
 
 /** Joins an organization or creates one. What was typed outlasts a change of mind. */
-export function JoinForm({ code = '' }: { code?: string }): ReactElement {
+export function JoinForm({ code }: { code: string }): ReactElement {
   const { t } = useTranslation('organization');
   const [way, setWay] = useState<(typeof WAYS)[number]>('join');
   const join = useJoinOrganization();
@@ -46,6 +47,7 @@ export function JoinForm({ code = '' }: { code?: string }): ReactElement {
           label={t('join.inviteCode')}
           hint={code ? undefined : t('join.inviteHint')}
           length={INVITE_CODE_LENGTH}
+          read={inviteCodeIn}
         />
       ) : (
         <TextField form={form} name="name" label={t('join.organizationName')} limit={NAME_LIMIT} />

@@ -1,33 +1,38 @@
-import type { MemberDetail, Role } from '@office/core/organization';
+import { reportsTo, type MemberDetail, type Role } from '@office/core/organization';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, FactTile, FactTiles } from '@/components';
+import { Button, FactTile, FactTiles, PersonRow, Section } from '@/components';
 import { useQuickEdit } from '@/components/form';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
 
+import { useAdministrationCheck } from '../hooks/administrators';
 import { useDepartments } from '../hooks/departments';
 import { useEditMember } from '../hooks/members';
 import { pathName } from '../wording';
 import { DepartmentSheet } from './DepartmentSheet';
-import { confirmedSteppingDown, RoleChoiceDialog } from './RoleDialogs';
+import { RoleChoiceDialog } from './RoleDialogs';
 
 /** A member's department and role, which an administrator changes in place. */
 export function Placement({ member }: { member: MemberDetail }): ReactElement {
   const { t } = useTranslation(['organization', 'common']);
   const [choosing, setChoosing] = useState<'department' | 'role' | null>(null);
   const tree = useDepartments().data ?? [];
+  const navigation = useAppNavigation();
+  const isMeant = useAdministrationCheck();
   const { change, isSaving } = useQuickEdit({
     stored: member,
     valuesOf: ({ roleId, departmentId }) => ({ roleId, departmentId }),
     edit: useEditMember(member.id).mutateAsync,
   });
   const { departmentId, departmentName, can } = member;
+  const head = reportsTo(tree, member);
+  const headed = tree.filter(({ headId }) => headId === member.id).map(({ name }) => name);
   const close = (): void => setChoosing(null);
 
-  async function giveRole({ id, permissions }: Role): Promise<void> {
-    const stepsDown = can.editProfile && !permissions.includes('manage_org');
-    if (stepsDown && !(await confirmedSteppingDown())) return;
-    if (await change({ roleId: id })) close();
+  async function giveRole(after: Role): Promise<void> {
+    if (!(await isMeant({ affected: { memberIds: [member.id] }, after }))) return;
+    if (await change({ roleId: after.id })) close();
   }
 
   return (
@@ -51,7 +56,14 @@ export function Placement({ member }: { member: MemberDetail }): ReactElement {
           value={member.roleName}
           onEdit={can.manage ? () => setChoosing('role') : undefined}
         />
+        {headed.length > 0 && <FactTile label={t('profile.headOf')} value={headed.join(', ')} />}
+        {member.office ? <FactTile label={t('profile.office')} value={member.office} /> : null}
       </FactTiles>
+      {head && (
+        <Section title={t('profile.reportsTo')}>
+          <PersonRow person={head} onPress={() => navigation.push('Member', { id: head.id })} />
+        </Section>
+      )}
       {choosing === 'department' && (
         <DepartmentSheet
           writes

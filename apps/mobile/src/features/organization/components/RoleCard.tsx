@@ -5,16 +5,17 @@ import { useTranslation } from 'react-i18next';
 import { ActionMenu, Card, confirmed, Fact, Pill, Row, Stack, Text } from '@/components';
 import { useQuickEdit } from '@/components/form';
 
+import { administers, useAdministrationCheck } from '../hooks/administrators';
 import { useDeleteRole, useEditRole } from '../hooks/roles';
 import { AssignDialog } from './AssignDialog';
-import { useMembership } from './MembershipProvider';
 import { PermissionSwitches } from './PermissionSwitches';
-import { confirmedSteppingDown, RoleChoiceDialog, RoleDialog } from './RoleDialogs';
+import { RoleChoiceDialog, RoleDialog } from './RoleDialogs';
 
 function RoleMenu({ role }: { role: Role }): ReactElement {
   const { t } = useTranslation('organization');
   const [dialog, setDialog] = useState<'assign' | 'rename' | 'delete' | null>(null);
   const deleteRole = useDeleteRole();
+  const isMeant = useAdministrationCheck();
   const { id, name, memberCount } = role;
   const close = (): void => setDialog(null);
 
@@ -26,6 +27,11 @@ function RoleMenu({ role }: { role: Role }): ReactElement {
       destructive: true,
     };
     if (await confirmed(question)) deleteRole.mutate({ id });
+  }
+
+  async function replaceWith(after: Role): Promise<void> {
+    if (!(await isMeant({ affected: { roleId: id }, after }))) return;
+    deleteRole.mutate({ id, replacementId: after.id }, { onSuccess: close });
   }
 
   return (
@@ -44,7 +50,14 @@ function RoleMenu({ role }: { role: Role }): ReactElement {
           },
         ]}
       />
-      {dialog === 'assign' && <AssignDialog to={{ roleId: id }} name={name} onClose={close} />}
+      {dialog === 'assign' && (
+        <AssignDialog
+          to={{ roleId: id }}
+          name={name}
+          isMeant={(memberIds) => isMeant({ affected: { memberIds }, after: role })}
+          onClose={close}
+        />
+      )}
       {dialog === 'rename' && <RoleDialog stored={role} onClose={close} />}
       {dialog === 'delete' && (
         <RoleChoiceDialog
@@ -52,9 +65,7 @@ function RoleMenu({ role }: { role: Role }): ReactElement {
           message={t('roles.replacement', { count: memberCount })}
           withoutId={id}
           action={{ label: t('roles.delete'), kind: 'destructive', busy: deleteRole.isPending }}
-          onConfirm={(replacement) =>
-            deleteRole.mutate({ id, replacementId: replacement.id }, { onSuccess: close })
-          }
+          onConfirm={replaceWith}
           onClose={close}
         />
       )}
@@ -64,26 +75,18 @@ function RoleMenu({ role }: { role: Role }): ReactElement {
 
 export function RoleCard({ role }: { role: Role }): ReactElement {
   const { t } = useTranslation('organization');
-  const isMine = useMembership().member.roleId === role.id;
+  const isMeant = useAdministrationCheck();
   const { values, change } = useQuickEdit({
     stored: role,
     valuesOf: ({ permissions }) => ({ permissions }),
     edit: useEditRole().mutateAsync,
   });
 
-  /** A stray tap must neither make administrators nor lock this one out. */
-  async function isMeant(permissions: Permission[]): Promise<boolean> {
-    if (!permissions.includes('manage_org')) return !isMine || confirmedSteppingDown();
-    if (role.permissions.includes('manage_org') || role.memberCount === 0) return true;
-    return confirmed({
-      title: t('roles.promoting', { count: role.memberCount }),
-      message: t('roles.promotingMessage'),
-      action: t('roles.promote'),
-    });
-  }
-
   async function save(permissions: Permission[]): Promise<void> {
-    if (await isMeant(permissions)) await change({ permissions });
+    const after = { permissions };
+    const staysAsItIs = administers(after) === administers(values);
+    if (staysAsItIs || (await isMeant({ affected: { roleId: role.id }, after })))
+      await change(after);
   }
 
   return (

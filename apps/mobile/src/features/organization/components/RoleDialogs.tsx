@@ -3,9 +3,8 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, Choice, confirmed, Dialog, Loaded, Text, type ButtonProps } from '@/components';
+import { Button, Choice, Dialog, Loaded, Text, type ButtonProps } from '@/components';
 import { FormDialog, TextField, useEditor } from '@/components/form';
-import { i18n } from '@/i18n';
 
 import { findRole, useCreateRole, useEditRole, useRoles } from '../hooks/roles';
 import { permissionNames } from '../wording';
@@ -13,16 +12,6 @@ import { PermissionsField } from './PermissionSwitches';
 
 function valuesOf({ name, permissions }: Role): NewRole {
   return { name, permissions };
-}
-
-/** Asked before an administrator gives up managing, which they can't undo themselves. */
-export function confirmedSteppingDown(): Promise<boolean> {
-  return confirmed({
-    title: i18n.t('organization:steppingDown.title'),
-    message: i18n.t('organization:steppingDown.message'),
-    action: i18n.t('organization:steppingDown.action'),
-    destructive: true,
-  });
 }
 
 /** Creates a role, or renames the `stored` one. */

@@ -1,15 +1,17 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { itemsOf } from '@/api/paging';
 import { Button, Icon, ListCell, Loaded, Stack, Tappable, Text } from '@/components';
+import { inOneLine } from '@/i18n/lines';
 import { colors, layout, radius, size, space } from '@/theme';
 
 import type { Structure } from '../hooks/departments';
 import { UNPLACED, useMembers } from '../hooks/members';
 import { treeRows, type Group } from '../treeRows';
+import { headLine } from '../wording';
 import { Indent } from './Indent';
 import { MemberRow } from './MemberRow';
 import { useMembership } from './MembershipProvider';
@@ -26,17 +28,21 @@ interface GroupHeadingProps {
 function GroupHeading({ group, open, onToggle }: GroupHeadingProps): ReactElement {
   const { t } = useTranslation('organization');
   const people = t('people', { count: group.headCount });
+  const head = headLine(group);
   return (
     <Tappable
-      aria-label={`${group.name}, ${people}`}
+      aria-label={[group.name, people, head].filter(Boolean).join(', ')}
       aria-expanded={open}
       onPress={onToggle}
       style={styles.heading}
     >
       <Icon name={open ? 'chevron-down' : 'chevron-forward'} color="accent" size={18} />
-      <Text variant="strong" color={open ? 'accentText' : 'text'} style={layout.fill}>
-        {group.name}
-      </Text>
+      <View style={layout.fill}>
+        <Text variant="strong" color={open ? 'accentText' : 'text'}>
+          {group.name}
+        </Text>
+        {head ? <Text variant="meta">{head}</Text> : null}
+      </View>
       <Text variant="meta">{people}</Text>
     </Tappable>
   );
@@ -53,7 +59,11 @@ function GroupMembers({ id }: { id: string }): ReactElement {
       <Loaded query={others}>
         {(pages) =>
           [...first, ...itemsOf(pages)].map((member) => (
-            <MemberRow key={member.id} member={member} detail={member.title || member.roleName} />
+            <MemberRow
+              key={member.id}
+              member={member}
+              detail={inOneLine(member.secondName, member.title || member.roleName)}
+            />
           ))
         }
       </Loaded>
@@ -76,6 +86,7 @@ export function Tree({ tree, unplacedCount }: Structure): ReactElement {
   const unplaced = {
     id: UNPLACED,
     name: t('noDepartment'),
+    head: null,
     path: [UNPLACED],
     headCount: unplacedCount,
     memberCount: unplacedCount,

@@ -63,7 +63,7 @@ export function useWholeDepartment(
   });
 }
 
-async function membersWith(ids: string[]): Promise<Member[]> {
+export async function membersWith(ids: string[]): Promise<Member[]> {
   if (ids.length === 0) return [];
   const { items } = await membersService.list({
     query: { id: ids.slice(0, PAGE_LIMIT), limit: PAGE_LIMIT },

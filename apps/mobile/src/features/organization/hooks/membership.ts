@@ -13,6 +13,7 @@ import { queryClient, type Mutation } from '@/api/queryClient';
 import { useSession } from '@/api/session';
 
 import { membershipService } from '../services/organization';
+import { forgetInviteLink } from './inviteLink';
 
 export interface Membership extends Me {
   member: Member;
@@ -50,6 +51,7 @@ export function useMembershipIfAny(): Membership | null {
 export function useFoundOrganization(): Mutation<NewOrganization, Organization> {
   return useMutation({
     mutationFn: (body) => membershipService.found({ body }),
+    onSuccess: forgetInviteLink,
     meta: { changes: ['organization'] },
   });
 }
@@ -57,6 +59,7 @@ export function useFoundOrganization(): Mutation<NewOrganization, Organization> 
 export function useJoinOrganization(): Mutation<JoinRequest, Organization> {
   return useMutation({
     mutationFn: (body) => membershipService.join({ body }),
+    onSuccess: forgetInviteLink,
     meta: { changes: ['organization'] },
   });
 }

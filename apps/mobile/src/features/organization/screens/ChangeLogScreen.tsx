@@ -2,7 +2,7 @@ import type { LogRecord } from '@office/core/organization';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Avatar, Card, nameOf, PagedList, Row, Stack, Text } from '@/components';
+import { Avatar, Card, PagedList, Row, Stack, Text } from '@/components';
 import { formatDayAndTime } from '@/i18n/dates';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 
@@ -13,7 +13,7 @@ import { useLog } from '../hooks/changeLog';
 function Entry({ actor, member, change, at }: LogRecord): ReactElement {
   const { t } = useTranslation('organization');
   const navigation = useAppNavigation();
-  const { id, status } = member ?? actor;
+  const { id, displayName, status } = member ?? actor;
   const { kind, name = '', from, to, permission } = change;
   const none = t(kind === 'department_moved' ? 'departments.topLevel' : 'noDepartment');
 
@@ -24,8 +24,8 @@ function Entry({ actor, member, change, at }: LogRecord): ReactElement {
         <Stack gap="tiny" fill>
           <Text color="text">
             {t(`log.records.${kind}`, {
-              actor: nameOf(actor),
-              member: nameOf(member ?? actor),
+              actor: actor.displayName,
+              member: displayName,
               name,
               from: from ?? none,
               to: to ?? none,

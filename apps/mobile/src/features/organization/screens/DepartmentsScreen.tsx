@@ -21,7 +21,7 @@ import { AssignDialog } from '../components/AssignDialog';
 import { DepartmentDialog } from '../components/DepartmentDialog';
 import { Indent } from '../components/Indent';
 import { useDeleteDepartment, useDepartments, useEditDepartment } from '../hooks/departments';
-import { permissionNames } from '../wording';
+import { headLine, permissionNames } from '../wording';
 
 type OpenDialog = { kind: 'new'; parentId?: string } | { kind: 'edit' | 'assign'; branch: Branch };
 
@@ -62,7 +62,11 @@ function DepartmentRow({ branch, siblings, onOpen }: DepartmentRowProps): ReactE
   return (
     <ListRow
       title={name}
-      detail={inOneLine(t('people', { count: headCount }), permissionNames(permissions))}
+      detail={inOneLine(
+        t('people', { count: headCount }),
+        headLine(branch),
+        permissionNames(permissions),
+      )}
       onPress={edit}
     >
       <ActionMenu

@@ -42,16 +42,20 @@ function FormerMembers(): ReactElement {
           {former.removedAt ? (
             <Fact
               icon="calendar-outline"
-              text={t('former.removed', { date: formatDate(former.removedAt) })}
+              text={t(former.hasLeft ? 'former.left' : 'former.removed', {
+                date: formatDate(former.removedAt),
+              })}
             />
           ) : null}
-          <Button
-            compact
-            writes
-            kind="secondary"
-            label={t('former.reinstate')}
-            onPress={() => reinstate(former)}
-          />
+          {!former.hasLeft && (
+            <Button
+              compact
+              writes
+              kind="secondary"
+              label={t('former.reinstate')}
+              onPress={() => reinstate(former)}
+            />
+          )}
         </Card>
       )}
     />

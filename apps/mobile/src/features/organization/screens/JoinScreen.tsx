@@ -8,6 +8,7 @@ import { useSignOut } from '@/features/auth';
 import type { ScreenProps } from '@/navigation/routes';
 
 import { JoinForm } from '../components/JoinForm';
+import { useOpenedLink } from '../hooks/inviteLink';
 import { useMe } from '../hooks/membership';
 
 export function JoinScreen({
@@ -15,7 +16,8 @@ export function JoinScreen({
   footer,
 }: ScreenProps<'Join'> & { footer: ReactElement }): ReactElement {
   const { t } = useTranslation('organization');
-  const code = route.params?.code;
+  const keptCode = useOpenedLink(({ link }) => link?.code);
+  const code = route.params?.code ?? keptCode ?? '';
   const email = useMe().data?.account.email ?? '';
   const signOut = useSignOut();
   return (

@@ -20,6 +20,7 @@ import { useAppNavigation } from '@/navigation/useAppNavigation';
 
 import { copy } from '../clipboard';
 import { AbsenceBanner } from '../components/AbsenceBanners';
+import { CorrectProfileButton } from '../components/CorrectProfileButton';
 import { Placement } from '../components/Placement';
 import { WorkingTime } from '../components/WorkingTime';
 import { useMember } from '../hooks/members';
@@ -81,15 +82,17 @@ function Grants({ member }: { member: MemberDetail }): ReactElement | null {
 function Profile({ member }: { member: MemberDetail }): ReactElement {
   const { t } = useTranslation('organization');
   const navigation = useAppNavigation();
-  const { id, title, workPhone, email, can } = member;
+  const { id, secondName, title, workPhone, email, can } = member;
+  const isManaged = can.manage && !can.editProfile;
 
   return (
-    <StackScreen>
+    <StackScreen actions={isManaged && <CorrectProfileButton member={member} />}>
       <Scroll>
         <Row gap="medium">
           <Avatar person={member} size={80} />
           <Stack gap="tiny" fill>
             <DetailTitle>{member.displayName}</DetailTitle>
+            {secondName ? <Text variant="strong">{secondName}</Text> : null}
             {title ? (
               <Text variant="label" color="body">
                 {title}
@@ -138,7 +141,7 @@ function Profile({ member }: { member: MemberDetail }): ReactElement {
           />
         ) : null}
         <Grants member={member} />
-        {can.manage && !can.editProfile && (
+        {isManaged && (
           <Button
             kind="caution"
             icon="person-remove-outline"

@@ -2,9 +2,10 @@ import { fireEvent, screen, waitFor, within } from '@testing-library/react-nativ
 import { setStringAsync } from 'expo-clipboard';
 import { openURL } from 'expo-linking';
 
+import { http } from '@/api/http';
 import { fill, foundCompany, openApp, press, standIn } from '@/testing/app';
 
-import { signIn } from '../../../../../server/src/testing/company';
+import { freshEmail, signIn } from '../../../../../server/src/testing/company';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 
@@ -119,4 +120,61 @@ it('tells a member that a removal is for administrators', async () => {
   await openApp(await company.hire('Mo Member'), `members/${company.admin.id}/remove`);
 
   expect(await screen.findByText('For administrators')).toBeVisible();
+});
+
+it('removes a member once when Remove is pressed twice', async () => {
+  const company = await foundCompany();
+  const lena = await company.hire('Lena Leaver');
+  await openApp(company.admin, `members/${lena.id}/remove`);
+  const sent = jest.spyOn(http, 'request');
+
+  const remove = await screen.findByRole('button', { name: 'Remove member', disabled: false });
+  fireEvent.press(remove);
+  fireEvent.press(remove);
+
+  expect(await screen.findByText('Lena Leaver was removed')).toBeVisible();
+  expect(sent.mock.calls.filter(([{ method }]) => method === 'delete')).toHaveLength(1);
+  sent.mockRestore();
+});
+
+it('shows a department’s head in the tree and on a profile, which an administrator corrects', async () => {
+  const company = await foundCompany();
+  const department = await company.department('Sales');
+  await company.hire('Hal Head');
+  await company.hire('Mo Membr', { department });
+  await openApp(company.admin, 'more');
+
+  await press('Departments');
+  await press(/^Sales/);
+  await press(/^Head:/);
+  await press(/Hal Head/, 'radio');
+  await press('Save');
+  await screen.findByText('1 person · Head: Hal Head');
+  await press('Back');
+  await press('Organization');
+  await press('Sales, 1 person, Head: Hal Head');
+  await press(/Mo Membr/);
+  await press('Correct profile');
+  await fill('Name', 'Mo Member');
+  await fill('Office', 'Berlin');
+  await press('Save');
+
+  expect(await screen.findByRole('heading', { name: 'Mo Member' })).toBeVisible();
+  for (const words of ['Berlin', 'Reports to', 'Hal Head']) {
+    expect(screen.getByText(words)).toBeVisible();
+  }
+});
+
+it('changes my e-mail address with a code sent to the new one', async () => {
+  const { admin } = await foundCompany();
+  const email = freshEmail();
+  await openApp(admin, 'settings');
+
+  await press(/^Change e-mail address/);
+  await fill('New address', email);
+  await press('Send a code');
+  await screen.findByLabelText('Code');
+  await fill('Code', await standIn.codeFor(email));
+
+  expect(await screen.findByText(email)).toBeVisible();
 });

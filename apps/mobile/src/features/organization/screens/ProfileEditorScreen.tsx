@@ -1,5 +1,4 @@
-import { TITLE_LIMIT } from '@office/core/common';
-import { NAME_LIMIT, ProfileEdit, type Member } from '@office/core/organization';
+import { ProfileEdit, type Member } from '@office/core/organization';
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
@@ -10,7 +9,6 @@ import { Avatar, Button, Row } from '@/components';
 import {
   choosePicture,
   FormScreen,
-  TextField,
   useEditor,
   ZoneField,
   type CheckedForm,
@@ -19,6 +17,7 @@ import { useGoBack } from '@/navigation/useGoBack';
 import { radius } from '@/theme';
 
 import { useMembership } from '../components/MembershipProvider';
+import { ProfileFields } from '../components/ProfileFields';
 import { WorkingHoursFields } from '../components/WorkingTime';
 import { useEditProfile, useSetPhoto } from '../hooks/members';
 import { valuesOfProfile, type ProfileValues } from '../profileValues';
@@ -95,21 +94,7 @@ export function ProfileEditorScreen(): ReactElement {
   return (
     <FormScreen form={form} title={t('profile.edit')}>
       <PhotoField form={form} member={member} />
-      <TextField
-        form={form}
-        name="displayName"
-        label={t('name')}
-        limit={NAME_LIMIT}
-        autoComplete="name"
-      />
-      <TextField form={form} name="title" label={t('profile.jobTitle')} limit={TITLE_LIMIT} />
-      <TextField
-        form={form}
-        name="workPhone"
-        label={t('profile.phone')}
-        inputMode="tel"
-        autoComplete="tel"
-      />
+      <ProfileFields form={form} isOwn />
       <ZoneField form={form} name="timeZone" label={t('profile.zone')} />
       <WorkingHoursFields form={form} />
     </FormScreen>

@@ -45,6 +45,8 @@ const GROUP_OF: Record<NoticeKind, keyof typeof strings.groups> = {
   mention: 'threads',
   audience_widened: 'threads',
   member_joined: 'organization',
+  member_left: 'organization',
+  account_deleted: 'organization',
 };
 const GROUPS = [...new Set(Object.values(GROUP_OF))];
 

@@ -4,8 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { Loaded, Section } from '@/components';
 import { Scroll, StackScreen } from '@/components/screen';
 import { PasskeysSection } from '@/features/auth';
-import { DeleteAccountRow } from '@/features/offboarding';
+import { DeleteAccountRow, LeaveRow } from '@/features/offboarding';
 
+import { ChangeEmailRow } from '../components/ChangeEmailRow';
 import { DeliverySwitches } from '../components/DeliverySwitches';
 import { NoticeSwitches } from '../components/NoticeSwitches';
 import { SignOutEverywhereRow, SignOutRow } from '../components/SignOutRows';
@@ -26,8 +27,10 @@ export function SettingsScreen(): ReactElement {
         </Loaded>
         <PasskeysSection />
         <Section title={t('account')}>
+          <ChangeEmailRow />
           <SignOutRow />
           <SignOutEverywhereRow />
+          <LeaveRow />
           <DeleteAccountRow />
         </Section>
       </Scroll>
