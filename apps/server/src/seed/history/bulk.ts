@@ -1,9 +1,8 @@
 import { base, en, Faker } from '@faker-js/faker';
 import { DAY, MINUTE, shiftInstant, type Instant } from '@office/core/common';
-import { getTableColumns, sql, type Column } from 'drizzle-orm';
-import { toSnakeCase } from 'drizzle-orm/casing';
 import type { PgTable } from 'drizzle-orm/pg-core';
 
+import { insertRows } from '../../db/insertRows';
 import { onlyRow } from '../../db/sql';
 import { members } from '../../features/organization';
 import type { Context } from '../../http/context';
@@ -48,30 +47,8 @@ export async function openBulk({ db, now }: Context, seed: number): Promise<Bulk
         days * DAY + faker.number.int({ min: 16, max: 34 }) * 30 * MINUTE,
       );
     },
-    // As one JSON parameter, which is many times faster than a parameter for each value.
-    async insert(table, rows) {
-      const given = Object.entries(getTableColumns(table))
-        .filter(([key]) => rows.some((row) => key in row))
-        .map(([key, column]) => [key, toSnakeCase(column.name), column] as const);
-      if (given.length === 0) return;
-      const records = rows.map((row: Record<string, unknown>) =>
-        Object.fromEntries(
-          given.map(([key, name, column]) => [name, jsonValueOf(row[key], column)]),
-        ),
-      );
-      const names = sql.join(
-        given.map(([, name]) => sql.identifier(name)),
-        sql`, `,
-      );
-      await db.execute(sql`insert into ${table} (${names}) select ${names}
-        from json_populate_recordset(null::${table}, ${JSON.stringify(records)}::text::json)`);
-    },
+    insert: (table, rows) => insertRows(db, table, rows),
   };
-}
-
-function jsonValueOf(given: unknown, column: Column): unknown {
-  const value = column.dataType === 'custom' ? column.mapToDriverValue(given) : given;
-  return value instanceof Uint8Array ? `\\x${Buffer.from(value).toString('hex')}` : value;
 }
 
 export function times<T>(count: number, make: (index: number) => T): T[] {
