@@ -32,6 +32,12 @@ export const strings = {
   unreadablePicture: 'This picture can’t be used. Choose a JPEG or a PNG.',
   unreadableReply: 'The server’s answer could not be read. If it keeps happening, update the app.',
   markdown: { contents: 'Contents', copyLink: 'Copy the link to “{{heading}}”' },
+  changes: {
+    same: '{{text}}',
+    added: ' (added: {{text}}) ',
+    removed: ' (removed: {{text}}) ',
+    none: 'The words are the same.',
+  },
   percent: '{{percent}}%',
   lengthOf: '{{length, number}} / {{limit, number}}',
   stars_one: '{{count}} star',

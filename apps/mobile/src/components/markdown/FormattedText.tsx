@@ -8,11 +8,7 @@ import { PicturePaths } from './MarkdownPicture';
 import { renderRules } from './renderRules';
 import type { MarkdownProps } from './types';
 
-export default function FormattedText({
-  text,
-  picturePathOf,
-  handbook,
-}: MarkdownProps): ReactElement {
+export function FormattedText({ text, picturePathOf, handbook }: MarkdownProps): ReactElement {
   const isHandbook = handbook !== undefined;
   const contents = useMemo(() => (isHandbook ? contentsOf(text) : []), [isHandbook, text]);
   const headings = useHeadings(handbook, contents.length > 0);

@@ -10,7 +10,10 @@ function UnformattedText({ text }: MarkdownProps): ReactElement {
 
 // The parser is large, so the web build loads it on demand. If that fails, the words still show.
 const FormattedText = lazy(() =>
-  import('./FormattedText').catch(() => ({ default: UnformattedText })),
+  import('./parsingViews').then(
+    (views) => ({ default: views.FormattedText }),
+    () => ({ default: UnformattedText }),
+  ),
 );
 
 /** A text in Markdown, as its readers see it. It loads nothing from another host. */

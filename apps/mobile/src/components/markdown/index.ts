@@ -1,2 +1,3 @@
+export { Changes } from './Changes';
 export { Markdown } from './Markdown';
 export type { Handbook } from './types';

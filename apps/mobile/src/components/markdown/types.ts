@@ -14,3 +14,8 @@ export interface MarkdownProps {
   /** With it, a long text gets contents, and a link beside each heading. */
   handbook?: Handbook;
 }
+
+export interface ChangesProps extends Record<'before' | 'after', { title: string; body: string }> {
+  /** Compares the words that readers see, unless only the Markdown differs. */
+  plain?: boolean;
+}

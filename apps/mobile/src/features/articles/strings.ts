@@ -181,12 +181,6 @@ export const strings = {
     andAskAgain: 'Restore and ask to confirm again',
     done: 'Revision {{number}} restored',
   },
-  changes: {
-    same: '{{text}}',
-    added: ' (added: {{text}}) ',
-    removed: ' (removed: {{text}}) ',
-    none: 'The words are the same.',
-  },
   readers: {
     waiting: {
       label: 'Not yet',

@@ -3,13 +3,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner, Button, Card, ListRow, Text } from '@/components';
+import { Changes } from '@/components/markdown';
 import { formatDayAndTime } from '@/i18n/dates';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 
 import { useConfirmArticle } from '../hooks/articles';
 import { useConfirmations } from '../hooks/confirmations';
 import { useConfirmedRevision } from '../hooks/revisions';
-import { Changes } from './Changes';
 
 /** For an editor: how far the confirmations have come. */
 export function ConfirmationsRow({ id }: { id: string }): ReactElement {

@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 
 import { itemsOf } from '@/api/paging';
 import { ask, Button, Loaded, NothingHere, Segments, showSuccess } from '@/components';
+import { Changes } from '@/components/markdown';
 import { DetailTitle, Footer, LoadedScreen, Scroll, StackScreen } from '@/components/screen';
 import type { ScreenProps } from '@/navigation/routes';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 
 import { ArticleBody } from '../components/ArticleBody';
-import { Changes } from '../components/Changes';
 import { ForEditors } from '../components/ForEditors';
 import { RevisionField } from '../components/RevisionField';
 import { useArticle, useEditArticle } from '../hooks/articles';

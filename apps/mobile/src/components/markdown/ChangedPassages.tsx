@@ -1,4 +1,3 @@
-import type { Revision } from '@office/core/articles';
 import { compareTexts, type Passage, type Piece } from '@office/core/comparison';
 import { plainTextOf } from '@office/core/markdown';
 import { Fragment, useMemo, type ReactElement } from 'react';
@@ -8,10 +7,7 @@ import { StyleSheet, Text as Span, View } from 'react-native';
 import { Stack, Text } from '@/components';
 import { colors, space, tint } from '@/theme';
 
-export interface ChangesProps extends Record<'before' | 'after', Pick<Revision, 'title' | 'body'>> {
-  /** Compares the words that readers see, unless only the Markdown differs. */
-  plain?: boolean;
-}
+import type { ChangesProps } from './types';
 
 /** Without a gap, a removed 25 and the 30 in its place would read as 2530. */
 function runsOn(piece: Piece | undefined): boolean {
@@ -19,7 +15,7 @@ function runsOn(piece: Piece | undefined): boolean {
 }
 
 function ChangedPassage({ passage }: { passage: Passage }): ReactElement {
-  const { t } = useTranslation('articles');
+  const { t } = useTranslation();
   const spoken = passage.map(({ kind, text }) => t(`changes.${kind}`, { text })).join('');
   return (
     <View accessible role="group" aria-label={spoken} style={styles.passage}>
@@ -37,8 +33,8 @@ function ChangedPassage({ passage }: { passage: Passage }): ReactElement {
   );
 }
 
-export default function ChangedPassages({ before, after, plain }: ChangesProps): ReactElement {
-  const { t } = useTranslation('articles');
+export function ChangedPassages({ before, after, plain }: ChangesProps): ReactElement {
+  const { t } = useTranslation();
   const passages = useMemo(() => {
     const inWords = plain ? compareTexts(plainTextOf(before.body), plainTextOf(after.body)) : [];
     const inBody = inWords.length > 0 ? inWords : compareTexts(before.body, after.body);

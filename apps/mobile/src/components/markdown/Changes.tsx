@@ -2,12 +2,13 @@ import { lazy, Suspense, type ReactElement } from 'react';
 
 import { Spinner } from '@/components';
 
-import type { ChangesProps } from './ChangedPassages';
+import type { ChangesProps } from './types';
 
-// The web build loads the code that compares texts only when there is something to compare.
-const ChangedPassages = lazy(() => import('./ChangedPassages'));
+const ChangedPassages = lazy(() =>
+  import('./parsingViews').then((views) => ({ default: views.ChangedPassages })),
+);
 
-/** What differs between two revisions of an article. */
+/** What differs between two revisions of a text. */
 export function Changes(props: ChangesProps): ReactElement {
   return (
     <Suspense fallback={<Spinner />}>
