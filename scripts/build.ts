@@ -44,7 +44,10 @@ async function refresh(app: string, make: (output: string) => Promise<void>): Pr
 
 async function bundleServer(outdir: string): Promise<void> {
   await build({
-    entryPoints: { 'office-collab': 'apps/server/src/cli/main.ts' },
+    entryPoints: {
+      'office-collab': 'apps/server/src/cli/main.ts',
+      importReader: 'apps/server/src/importReader.ts',
+    },
     outdir,
     bundle: true,
     splitting: true,

@@ -123,6 +123,16 @@ export const DisplayName = text(1, NAME_LIMIT).refine(
   'This name stands for people who have left. Choose another.',
 );
 
+/** For somebody who is invited without a name: jo.smith@acme.com is Jo Smith, until they say. */
+export function nameFromAddress(email: string): string {
+  const words = email
+    .toLowerCase()
+    .replace(/[+@].*/, '')
+    .match(/[a-z\d']+/g) ?? [email];
+  const name = words.map((word) => word.charAt(0).toUpperCase() + word.slice(1)).join(' ');
+  return (DisplayName.safeParse(name).data ?? email).slice(0, NAME_LIMIT);
+}
+
 function optionalText(max: number): z.ZodType<string, string | null> {
   return clearableText(max).transform((value) => value ?? '');
 }

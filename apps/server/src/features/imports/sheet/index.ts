@@ -1,0 +1,2 @@
+export { matchColumns, type Layout, type Row, type SheetRow } from './columns';
+export { readRows } from './rows';
