@@ -12,10 +12,11 @@ const SERVER_FEATURES = [
   ['schedule'],
   ['sharing', 'deletion', 'rooms'],
   ['threads'],
+  ['files'],
   ['organization'],
   ['auth'],
   ['notices', 'pictures'],
-  ['live'],
+  ['live', 'storage'],
   ['subjects'],
 ];
 const APP_FOLDERS = [
@@ -33,6 +34,7 @@ const APP_FEATURES = [
   ['boards', 'activities', 'articles', 'topics'],
   ['schedule'],
   ['threads', 'reminders'],
+  ['files'],
   ['organization'],
   ['auth'],
 ];

@@ -2,8 +2,10 @@ import { MINUTE } from '@office/core/common';
 
 import { clearExpired } from './features/auth';
 import { clearDeletedBoards } from './features/boards';
+import { clearUnusedFiles } from './features/files';
 import { clearOldNotices, mailMornings, mailUnreadNotices } from './features/inbox';
 import { applyPendingActivityItems, clearCancelledMeetings } from './features/schedule';
+import { sweepBlobs } from './features/storage';
 import { loggable } from './http/failures';
 import { clearOldMail } from './mail/queue';
 import { repeat } from './repeat';
@@ -17,6 +19,8 @@ export const JOBS: Record<string, Job> = {
   clearDeletedBoards,
   clearOldNotices,
   clearOldMail,
+  clearUnusedFiles,
+  sweepBlobs,
   mailUnreadNotices: mailUnreadNotices(subjects),
   mailMornings: mailMornings(subjects),
 };

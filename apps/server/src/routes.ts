@@ -2,6 +2,7 @@ import { activityBooker, activityRoutes } from './features/activities';
 import { articleRoutes } from './features/articles';
 import { authRoutes } from './features/auth';
 import { boardRoutes } from './features/boards';
+import { fileRoutes } from './features/files';
 import { healthRoutes } from './features/health';
 import { inboxRoutes } from './features/inbox';
 import { offboardingRoutes } from './features/offboarding';
@@ -10,7 +11,7 @@ import { roomRoutes } from './features/rooms';
 import { itemBooker, scheduleRoutes } from './features/schedule';
 import { settingsRoutes } from './features/settings';
 import { sharingRoutes } from './features/sharing';
-import { threadRoutes } from './features/threads';
+import { assertOwnEntry, threadRoutes } from './features/threads';
 import { topicRoutes } from './features/topics';
 import type { Route } from './http/route';
 import { subjects } from './subjects';
@@ -26,6 +27,7 @@ export const featureRoutes: Route[] = [
   ...articleRoutes,
   ...topicRoutes,
   ...threadRoutes(subjects),
+  ...fileRoutes({ subjects, assertOwnEntry }),
   ...sharingRoutes(subjects),
   ...inboxRoutes(subjects),
   ...settingsRoutes,

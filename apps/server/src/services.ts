@@ -13,6 +13,9 @@ export interface ApiConfig {
   mailLimits: MailLimits;
   /** The origins, besides `publicUrl`, that phone apps present with a passkey. */
   passkeyAppOrigins: string[];
+  fileLimitMb: number;
+  /** For all the files and pictures of one organization. */
+  storageLimitGb: number;
   rateLimitPerMinute: number;
   /** The addresses and ranges whose `X-Forwarded-For` is believed. */
   trustedProxies: string[];

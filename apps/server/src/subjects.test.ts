@@ -10,6 +10,7 @@ import { DEFAULT_MAIL_LIMITS } from './mail/mailer';
 import { subjects } from './subjects';
 import { clientFor } from './testing/client';
 import { foundCompany } from './testing/company';
+import { attach } from './testing/files';
 import { mailForTests } from './testing/mail';
 import { pngOf } from './testing/pictures';
 import { SECRET, SECRET_THINGS } from './testing/secrets';
@@ -28,6 +29,7 @@ const ANY_BODY = {
   score: 3,
   attention: 'following',
   departmentIds: [],
+  fileIds: [],
   data: pngOf(1, 1).toString('base64'),
 };
 
@@ -75,11 +77,16 @@ const namesAThing = ({ path, query }) =>
 const withoutBusyTimes = (name, value) =>
   name === 'busy' ? value.filter((time) => String(Object.keys(time)) !== 'startAt,endAt') : value;
 
+/** One never ends. The other is a sum of every file's size, which administrators are meant to see. */
+const NOT_BROWSED = ['/events', '/organization/storage'];
+
 /** Every list, count and search that a person can read without naming a thing. */
 async function browse(person) {
   const lists = operations.filter(
     (operation) =>
-      operation.method === 'GET' && operation.path !== '/events' && !namesAThing(operation),
+      operation.method === 'GET' &&
+      !NOT_BROWSED.includes(operation.path) &&
+      !namesAThing(operation),
   );
   const replies = await askEach(person, lists, { q: SECRET, tag: SECRET });
   return JSON.parse(JSON.stringify(replies, withoutBusyTimes));
@@ -130,6 +137,10 @@ describe.each(subjects.filter(({ kind }) => SECRET_THINGS[kind]))('a limited $ki
     if (hasThread(subject)) {
       const entry = await owner.post(threadOf(ids[0]), { text: `${SECRET} <@${insider.id}>` });
       named.push([entry.id]);
+      for (const entryOrItself of [{ entryNumber: entry.number }, {}]) {
+        const target = { kind, id: ids[0], ...entryOrItself };
+        named.push([(await attach(owner, target, `${SECRET}.png`, pngOf(1, 1))).id]);
+      }
       for (const outsider of outsiders) {
         const quote = (quotedId) =>
           outsider.refusal('POST', `/articles/${open.id}/comments`, { text: 'Hm', quotedId });

@@ -16,7 +16,7 @@ import {
   withoutNewFields,
 } from './testing/releases';
 import { brokenPromises } from './testing/releases/openapi';
-import { rebuilds } from './upgrade';
+import { rebuildsFor } from './upgrade';
 
 describe.each(RELEASES)('a backup of release $version', ({ version }) => {
   const { backup, now, openapi, readers } = recordingOf(version);
@@ -27,7 +27,7 @@ describe.each(RELEASES)('a backup of release $version', ({ version }) => {
   beforeAll(async () => {
     const database = await openBlankDatabase();
     const read = () => fromLines(createReadStream(backup).pipe(createGunzip()));
-    await loadSnapshot(database, await planLoad(read()), read(), rebuilds);
+    await loadSnapshot(database, await planLoad(read()), read(), rebuildsFor(database));
     server = await startTestApp({ clock: () => now, database });
     return server.stop;
   });

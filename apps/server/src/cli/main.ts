@@ -9,7 +9,7 @@ const SETTINGS_HELP = `
 Settings come from the environment. docs/running.md has them all.
   HOST, PORT             where to listen (127.0.0.1, 3000)
   PUBLIC_URL             the address that people use (http://localhost:$PORT)
-  DATA_DIR               the embedded database's folder (./data)
+  DATA_DIR               the embedded database and its files (./data)
   DATABASE_URL           use PostgreSQL instead
   SMTP_URL, MAIL_FROM    send sign-in codes by mail, instead of printing them
   ALLOWED_EMAIL_DOMAINS  who may sign in; required with SMTP_URL
@@ -24,7 +24,7 @@ program
 
 program
   .command('backup <file>')
-  .description('write a snapshot of all data, whether or not the server runs')
+  .description('write a snapshot of all data and files, whether or not the server runs')
   .action(async (file: string) =>
     (await import('./backup')).backUp(readLocation(process.env), file),
   );

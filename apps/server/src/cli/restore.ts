@@ -4,7 +4,7 @@ import { createGunzip } from 'node:zlib';
 
 import { openDatabase, type DatabaseLocation } from '../db/open';
 import { fromLines, loadSnapshot, planLoad, type Snapshot } from '../db/snapshot';
-import { rebuilds } from '../upgrade';
+import { rebuildsFor } from '../upgrade';
 import { withProgress } from './progress';
 import { describeLocation } from './settings';
 
@@ -18,7 +18,8 @@ export async function restore(location: DatabaseLocation, file: string): Promise
   console.log(describeLocation(location));
   const plan = await planLoad(withProgress('Checking', read(file)));
   const database = await openDatabase(location);
-  await loadSnapshot(database, plan, withProgress('Loading', read(file)), rebuilds).finally(() =>
+  const snapshot = withProgress('Loading', read(file));
+  await loadSnapshot(database, plan, snapshot, rebuildsFor(database)).finally(() =>
     database.close(),
   );
   console.log(`Restored from ${file}`);

@@ -11,7 +11,6 @@ import { startMail } from '../mail/start';
 import { WEB_FOLDER } from '../paths';
 import type { Services } from '../services';
 import { upgrade } from '../upgrade';
-import { offerSnapshots } from './backupSocket';
 import { recordMove } from './movedAway';
 import { describeLocation, type Settings } from './settings';
 
@@ -48,9 +47,6 @@ export async function serve(settings: Settings): Promise<void> {
   const { mailer, stop: stopMail } = await startMail(settings.smtp, opened);
   const services = { ...opened, mailer };
   const app = await createApp(services);
-  const stopSnapshots = settings.databaseUrl
-    ? undefined
-    : await offerSnapshots(services, settings.dataDir);
   const stopHttp = await listen(createSite(app.http, WEB_FOLDER, settings.phoneApps), settings);
   const stopJobs = startJobs(services);
   const stopped = stopSignal();
@@ -60,6 +56,6 @@ export async function serve(settings: Settings): Promise<void> {
 
   await stopped;
   app.stop();
-  await Promise.all([stopHttp().then(stopMail), stopJobs(), stopSnapshots?.()]);
+  await Promise.all([stopHttp().then(stopMail), stopJobs()]);
   await database.close();
 }

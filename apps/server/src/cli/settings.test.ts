@@ -15,6 +15,8 @@ it('has safe defaults, and takes a blank setting as unset', () => {
       publicUrl: 'http://localhost:3000',
       allowedEmailDomains: ['*'],
       mailLimits: { connections: 3, perMinute: 30, perDay: 2000 },
+      fileLimitMb: 50,
+      storageLimitGb: 100,
       rateLimitPerMinute: 1200,
       trustedProxies: [],
     },

@@ -67,6 +67,7 @@ const Fingerprint = z
   .regex(/^([\dA-F]{2}:){31}[\dA-F]{2}$/, 'must be SHA-256 fingerprints, as keytool prints them');
 
 const Count = z.coerce.number('must be a whole number above 0').int().min(1);
+const Amount = z.coerce.number('must be a number above 0').positive();
 
 const Location = z.object({
   DATA_DIR: z.string().default('data'),
@@ -100,6 +101,8 @@ const Serving = z.object({
   MAIL_PER_MINUTE: Count.default(DEFAULT_MAIL_LIMITS.perMinute),
   MAIL_PER_DAY: Count.default(DEFAULT_MAIL_LIMITS.perDay),
   ALLOWED_EMAIL_DOMAINS: listOf(Domain).optional(),
+  FILE_LIMIT_MB: Amount.default(50),
+  STORAGE_LIMIT_GB: Amount.default(100),
   RATE_LIMIT_PER_MINUTE: Count.default(1200),
   TRUSTED_PROXIES: listOf(
     z.string().refine(isProxyRange, 'must be IP addresses or ranges, or loopback'),
@@ -164,6 +167,8 @@ export function readSettings(environment: Environment): Settings {
         perDay: values.MAIL_PER_DAY,
       },
       passkeyAppOrigins: fingerprints.map(androidOrigin),
+      fileLimitMb: values.FILE_LIMIT_MB,
+      storageLimitGb: values.STORAGE_LIMIT_GB,
       rateLimitPerMinute: values.RATE_LIMIT_PER_MINUTE,
       trustedProxies: values.TRUSTED_PROXIES,
     },

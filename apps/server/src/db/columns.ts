@@ -53,4 +53,4 @@ export const audience = customType<{ data: LimitedAudience; driverData: string[]
 /** Text that sorts by code point, whatever the database's own collation. */
 export const sortableText = customType<{ data: string }>({ dataType: () => 'text COLLATE "C"' });
 
-export const bytes = customType<{ data: Uint8Array<ArrayBuffer> }>({ dataType: () => 'bytea' });
+export const bytes = customType<{ data: Buffer }>({ dataType: () => 'bytea' });

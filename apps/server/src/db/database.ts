@@ -1,6 +1,8 @@
 import { DrizzleQueryError } from 'drizzle-orm';
 import type { NodePgDatabase } from 'drizzle-orm/node-postgres';
 
+import type { BlobStore } from './blobs/store';
+
 /** One connection. It is the same object each time it is lent, so statements stay prepared on it. */
 export interface Db extends Omit<NodePgDatabase, 'transaction'> {
   /**
@@ -28,6 +30,8 @@ export interface Database {
   /** Commits when `work` returns, and rolls back when it throws. */
   transaction: <T>(work: (db: Db) => Promise<T>) => Promise<T>;
   listen(channel: string, listener: Listener): Promise<void>;
+  /** Holds the blobs of a database that is too slow for them, as the embedded one is. */
+  blobFolder?: BlobStore;
   /** Copies the data aside, where the product holds the files. Call it while holding a connection. */
   keepCopy?(name: string): Promise<void>;
   close(): Promise<void>;

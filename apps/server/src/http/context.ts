@@ -48,6 +48,8 @@ export interface RequestContext extends Context {
 
 export interface AccountContext extends RequestContext, Identity {}
 
+export type MemberRequestContext = AccountContext & MemberContext;
+
 /** Exclusive to change members, roles or departments; shared for any other write. */
 export type OrganizationLock = 'shared' | 'exclusive';
 

@@ -5,7 +5,8 @@ import { DatabaseUnavailable, driverError } from '../db/database';
 import { BUSY, RETRY_AFTER_SECONDS } from './queue';
 import { Refusal } from './refusal';
 
-const DISK_FULL_STATE = '53100';
+/** PostgreSQL's code, and the system's. */
+const DISK_FULL_CODES = /^(53100|ENOSPC|EDQUOT)$/;
 
 const UNAVAILABLE: Failure = {
   error: {
@@ -35,6 +36,6 @@ export const answerFailure: ErrorHandler = (error, http) => {
     return http.json(error.toJSON(), error.status);
   }
   if (error instanceof DatabaseUnavailable) return http.json(UNAVAILABLE, 503);
-  if (driverError(error).code === DISK_FULL_STATE) return http.json(DISK_FULL, 503);
+  if (DISK_FULL_CODES.test(driverError(error).code ?? '')) return http.json(DISK_FULL, 503);
   return http.json(INTERNAL, 500);
 };

@@ -41,5 +41,6 @@ export function checkInput(endpoint: Endpoint, request: HonoRequest, body: strin
     query: endpoint.query && check(endpoint.query, queryOf(request)),
     body: endpoint.body && check(endpoint.body, parseJson(body)),
     upload: endpoint.upload && uploadOf(request),
+    range: endpoint.replyType && request.header('range'),
   };
 }

@@ -4,8 +4,12 @@ import { createServer, type IncomingMessage } from 'node:http';
 import { getRequestListener } from '@hono/node-server';
 import type { Hono } from 'hono';
 
+import { LONGEST_UPLOAD_MS } from './upload';
+
 // Longer than proxies keep an idle connection, so that they are always the ones to close it.
 const KEEP_ALIVE_MS = 75_000;
+/** A transfer may be slow, but one on which nothing moves for so long is cut off. */
+const STALL_MS = 120_000;
 const GRACE_MS = 20_000;
 const SWEEP_MS = 50;
 
@@ -20,14 +24,16 @@ function discardUnread(request: IncomingMessage): void {
 /** Returns the function that stops listening, once the requests in flight are answered. */
 export async function listen(
   site: Hono,
-  { host, port }: { host: string; port: number },
+  { host, port, stallMs = STALL_MS }: { host: string; port: number; stallMs?: number },
 ): Promise<() => Promise<void>> {
   const answer = getRequestListener(site.fetch, { autoCleanupIncoming: false });
-  const server = createServer({ keepAliveTimeout: KEEP_ALIVE_MS }, (request, response) => {
+  const timeouts = { keepAliveTimeout: KEEP_ALIVE_MS, requestTimeout: LONGEST_UPLOAD_MS };
+  const server = createServer(timeouts, (request, response) => {
     if (!server.listening) response.setHeader('connection', 'close');
     response.once('finish', () => discardUnread(request));
     void answer(request, response);
   });
+  server.setTimeout(stallMs);
   await once(server.listen(port, host), 'listening').catch(({ code }: NodeJS.ErrnoException) => {
     const reason = code === 'EADDRINUSE' ? 'the port is already in use' : code;
     throw new Error(`Can’t listen on HOST ${host}, PORT ${port}: ${reason}.`);

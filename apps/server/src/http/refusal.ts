@@ -3,7 +3,7 @@ import { isEmpty, type Failure, type FieldErrors } from '@office/core/common';
 /** An answer other than success. Thrown, it rolls the request's transaction back. */
 export class Refusal extends Error {
   constructor(
-    readonly status: 400 | 401 | 403 | 404 | 409 | 413 | 429 | 503,
+    readonly status: 400 | 401 | 403 | 404 | 409 | 413 | 416 | 429 | 503,
     readonly code: string,
     message: string,
     readonly fields?: FieldErrors,

@@ -1,7 +1,12 @@
 import type { Endpoint, InputOf, ReplyOf } from '@office/core/common';
 
 import type { Services } from '../services';
-import type { AccountContext, MemberContext, OrganizationLock, RequestContext } from './context';
+import type {
+  AccountContext,
+  MemberRequestContext,
+  OrganizationLock,
+  RequestContext,
+} from './context';
 import type { Refusal } from './refusal';
 import type { Upload } from './upload';
 
@@ -9,14 +14,15 @@ type ContextOf<E extends Endpoint> = E extends { access: 'public' }
   ? RequestContext
   : E extends { access: 'account' }
     ? AccountContext
-    : AccountContext & MemberContext;
+    : MemberRequestContext;
 
 type Input<E extends Endpoint> = InputOf<E> &
-  (E extends { upload: true } ? { upload: Upload } : unknown);
+  (E extends { upload: true } ? { upload: Upload } : unknown) &
+  (E extends { replyType: string } ? { range?: string } : unknown);
 
 /** Opens another transaction for a member's request, in which they are identified anew. */
 export type Transact = <Result>(
-  work: (context: AccountContext & MemberContext) => Promise<Result>,
+  work: (context: MemberRequestContext) => Promise<Result>,
   lock?: OrganizationLock,
 ) => Promise<Result>;
 
@@ -27,7 +33,8 @@ export type AfterCommit<Reply> = (services: Services, transact: Transact) => Pro
  * A `Response` is sent as it is. A `Refusal` that is returned, not thrown, lets the transaction
  * commit, which is how a wrong guess stays counted.
  */
-type Outcome<E extends Endpoint> = ReplyOf<E> | Response | Refusal | AfterCommit<ReplyOf<E>>;
+type Outcome<E extends Endpoint> =
+  ReplyOf<E> | Response | Refusal | AfterCommit<ReplyOf<E> | Response>;
 
 export interface Route {
   endpoint: Endpoint;

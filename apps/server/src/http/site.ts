@@ -1,9 +1,10 @@
-import { Hono } from 'hono';
+import { Hono, type MiddlewareHandler } from 'hono';
 import { secureHeaders } from 'hono/secure-headers';
 
 import { serveWeb } from './web';
 import { serveWellKnown, type PhoneApps } from './wellKnown';
 
+const POLICY = 'content-security-policy';
 const SELF = "'self'";
 const NONE = "'none'";
 
@@ -29,10 +30,20 @@ const securityHeaders = secureHeaders({
   xXssProtection: false,
 });
 
+/** What people upload is served under a stricter policy than the app's, which must not replace it. */
+const secure: MiddlewareHandler = async (http, next) => {
+  let ownPolicy: string | null = null;
+  await securityHeaders(http, async () => {
+    await next();
+    ownPolicy = http.res.headers.get(POLICY);
+  });
+  if (ownPolicy) http.res.headers.set(POLICY, ownPolicy);
+};
+
 /** Everything on the server's one port. */
 export function createSite(api: Hono, webFolder: string, phoneApps: PhoneApps): Hono {
   return new Hono()
-    .use(securityHeaders)
+    .use(secure)
     .route('/', api)
     .route('/.well-known', serveWellKnown(phoneApps))
     .route('/', serveWeb(webFolder));

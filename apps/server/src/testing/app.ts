@@ -18,6 +18,8 @@ export async function startTestApp({
       publicUrl: 'http://localhost:3000',
       allowedEmailDomains: ['*'],
       passkeyAppOrigins: [],
+      fileLimitMb: 50,
+      storageLimitGb: 100,
       rateLimitPerMinute: 1_000_000,
       trustedProxies: [],
       mailLimits: DEFAULT_MAIL_LIMITS,

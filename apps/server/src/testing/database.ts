@@ -1,6 +1,7 @@
 import { hash, randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
-import { mkdir, readFile, rename, writeFile } from 'node:fs/promises';
+import { mkdir, mkdtemp, readFile, rename, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
 import { PGlite } from '@electric-sql/pglite';
@@ -8,6 +9,7 @@ import { pg_trgm } from '@electric-sql/pglite/contrib/pg_trgm';
 import pg from 'pg';
 
 import { dependencies, version } from '../../../../package.json';
+import { folderStore, prepareFolderStore } from '../db/blobs/folderStore';
 import { migrate, readMigrations } from '../db/migrate';
 import { databaseOver, openPglite } from '../db/pglite';
 import { openPostgres } from '../db/postgres';
@@ -65,7 +67,14 @@ async function copyInMemory(template) {
   const file = join(CACHE, `pglite-${dependencies['@electric-sql/pglite']}-${template}.tar`);
   if (!existsSync(file)) await makePgliteTemplate(file, template);
   // Read at once, since another worker may replace the file.
-  return openPglite({ loadDataDir: new Blob([await readFile(file)]) });
+  const database = await openPglite({ loadDataDir: new Blob([await readFile(file)]) });
+  const dataDir = await mkdtemp(join(tmpdir(), 'office-test-'));
+  await prepareFolderStore(dataDir);
+  return {
+    ...database,
+    blobFolder: folderStore(dataDir),
+    close: () => database.close().then(() => rm(dataDir, { recursive: true })),
+  };
 }
 
 async function openCopyOf(template) {

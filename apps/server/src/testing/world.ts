@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { HOUR, shiftInstant } from '@office/core/common';
 
 import { foundCompany, signIn } from './company';
+import { attach } from './files';
 import { pngOf } from './pictures';
 
 /**
@@ -79,6 +80,13 @@ export async function buildWorld(server) {
   const dating = { taskIds: [ids.privateTask], dueDate: '2027-06-15' };
   ids.boardChange = (await owner.patch(`/boards/${ids.privateBoard}/tasks`, dating)).changeId;
   await make('privateComment', `/tasks/${ids.privateTask}/comments`, { text: 'Own' });
+
+  for (const [name, id] of [
+    ['file', ids.task],
+    ['privateFile', ids.privateTask],
+  ]) {
+    ids[name] = (await attach(owner, { kind: 'task', id }, 'Plan.png', pngOf(1, 1))).id;
+  }
 
   await make('activity', '/activities', { title: 'Coming', ...hour(72) });
   await make('activityComment', `/activities/${ids.activity}/comments`, { text: 'Comment' });

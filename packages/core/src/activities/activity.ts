@@ -57,6 +57,7 @@ export const Activity = z.object({
   signupDeadline: Instant,
   capacity: z.int().nullable(),
   signupCount: z.int(),
+  fileCount: z.int(),
   status: ActivityStatus,
   /** The caller's own. */
   standing: Standing.nullable(),

@@ -45,6 +45,7 @@ export const ArticleSummary = z.object({
   /** Plain text: the start of the body or, in a search, the passage that matches. */
   excerpt: z.string(),
   commentCount: z.int(),
+  fileCount: z.int(),
   /** Whether the caller has opened it, or wrote it. */
   read: z.boolean(),
   /** Whether the caller is asked to confirm it, and has not yet. */

@@ -23,6 +23,8 @@ export const AudiencePreview = z.object({
   newReaderCount: z.int(),
   /** The comments or posts that they would be shown. */
   entryCount: z.int(),
+  /** The files that they would be shown, those of comments and posts included. */
+  fileCount: z.int(),
 });
 export type AudiencePreview = z.infer<typeof AudiencePreview>;
 

@@ -52,6 +52,7 @@ export const BoardCard = z.object({
   stepCount: z.int(),
   doneStepCount: z.int(),
   commentCount: z.int(),
+  fileCount: z.int(),
   /** Its index in its column. */
   position: z.int(),
 });

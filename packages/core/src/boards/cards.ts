@@ -48,6 +48,7 @@ export function shownCards(
       stepCount: card.stepCount,
       doneStepCount: card.doneStepCount,
       commentCount: card.commentCount,
+      fileCount: card.fileCount,
       progress: done ? 100 : card.progress,
       done,
       assignee: assignees.get(card.assigneeId ?? '') ?? null,

@@ -139,6 +139,8 @@ export const TaskChange = z.enum([
   'stepMoved',
   'stepRemoved',
   'stepMadeTask',
+  'fileAdded',
+  'fileRemoved',
 ]);
 export type TaskChange = z.infer<typeof TaskChange>;
 

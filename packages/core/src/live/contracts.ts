@@ -21,6 +21,7 @@ export const ChangeKind = z.enum([
   'comment',
   'post',
   'reaction',
+  'file',
   'organization',
   'department',
   'role',
@@ -35,7 +36,7 @@ export type ChangeKind = z.infer<typeof ChangeKind>;
 export const Change = z.object({
   kind: ChangeKind,
   id: Id,
-  /** The board of a task; the article, task or topic of a comment or a post. */
+  /** The board of a task; the subject of a comment, a post or a file. */
   parentId: Id.optional(),
   /** It was deleted, or I have lost or gained it. Nothing that a device kept of it may stay. */
   accessChanged: z.boolean().optional(),

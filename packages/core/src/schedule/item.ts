@@ -79,6 +79,7 @@ export const ScheduleItem = z.object({
   /** Set on those of them that are tasks. */
   sourceTemplateId: Id.nullable(),
   done: z.boolean(),
+  fileCount: z.int(),
   version: Version,
   can: z.object({ edit: z.boolean(), answer: z.boolean(), tick: z.boolean() }),
 });
@@ -93,7 +94,7 @@ export const ScheduleItemDetail = ScheduleItem.extend({
   editedDates: z.array(z.object({ date: PlainDate, itemId: Id })),
   /** The series that goes on where this one was split, if the member sees it. */
   nextSeriesId: Id.nullable(),
-  /** The series that it was split or taken from, if that has comments and the member sees it. */
+  /** The series that it was split or taken from, if the member sees it and it has comments or files. */
   originId: Id.nullable(),
   owner: Person,
   standIn: Person.nullable(),

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { Id, Instant, pageOf, PageQuery, text, Version, type Endpoint } from '../common';
+import { StoredFile } from '../files';
 import { Member, MemberQuery, Person } from '../organization';
 import type { SubjectKind } from '../subjects';
 import { entryLength, mentionsIn } from './mentions';
@@ -51,6 +52,7 @@ export const Entry = Quote.extend({
   createdAt: Instant,
   editedAt: Instant.nullable(),
   ...Reactions.shape,
+  files: z.array(StoredFile),
   version: z.int(),
   can: z.object({ edit: z.boolean(), delete: z.boolean() }),
 });

@@ -48,6 +48,7 @@ const TopicSummary = z.object({
   people: z.array(Person),
   /** The posts that are not removed. */
   postCount: z.int(),
+  fileCount: z.int(),
   lastPostAt: Instant,
   createdAt: Instant,
   pinned: z.boolean(),

@@ -366,5 +366,7 @@ export const strings = {
     stepMoved: '{{who}} moved the step “{{to}}”',
     stepMadeTask: '{{who}} turned the step “{{from}}” into a task',
     stepRemoved: '{{who}} removed the step “{{from}}”',
+    fileAdded: '{{who}} attached “{{to}}”',
+    fileRemoved: '{{who}} removed the file “{{from}}”',
   },
 } as const;

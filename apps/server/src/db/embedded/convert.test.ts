@@ -12,7 +12,14 @@ import { openEmbedded } from './open';
 
 const root = folderForTests();
 const NAMES = [{ name: 'Café 年会' }];
-const CONVERTED = [expect.stringMatching(/^before-pglite-/), 'database', 'lock'];
+const CONVERTED = [
+  expect.stringMatching(/^before-pglite-/),
+  'checkpoints.lock',
+  'database',
+  'files',
+  'lock',
+  'removals.lock',
+];
 
 /** A folder as a server on an earlier PGlite left it when it was killed. */
 async function leftBy(engine, packageName) {

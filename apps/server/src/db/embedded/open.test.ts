@@ -1,5 +1,6 @@
 import fs from 'node:fs';
 import { join } from 'node:path';
+import { setTimeout as pause } from 'node:timers/promises';
 
 import { beforeAll, expect, it, onTestFinished, vi } from 'vitest';
 
@@ -7,6 +8,7 @@ import { folderForTests } from '../../testing/folder';
 import { migration, rowsOf } from '../../testing/migrations';
 import { migrate } from '../migrate';
 import { FolderInUse } from './folder';
+import { withLiveCopy } from './liveCopy';
 import { openEmbedded } from './open';
 import { tidyUp } from './upkeep';
 
@@ -49,7 +51,13 @@ beforeAll(async () => {
 
 it('makes a folder that only its owner can read, and leaves no draft in it', () => {
   expect(fs.statSync(original).mode & 0o777).toBe(0o700);
-  expect(fs.readdirSync(original)).toEqual(['database', 'lock']);
+  expect(fs.readdirSync(original)).toEqual([
+    'checkpoints.lock',
+    'database',
+    'files',
+    'lock',
+    'removals.lock',
+  ]);
 });
 
 it('syncs the log before a commit returns, and tables and folders at a checkpoint', async () => {
@@ -101,4 +109,22 @@ it('keeps a copy that opens, from before a migration', async () => {
 
   expect(await rowsOf(database, 'select * from notes')).toEqual([]);
   expect(await rowsOf(before.database, 'select * from notes')).toEqual([{ body: 'kept' }]);
+});
+
+it('lends another process a whole copy, while writes go on', async () => {
+  const { dataDir, database } = await open();
+  const scratch = join(root, 'scratch');
+  const count = async (of) => (await rowsOf(of, 'select count(*)::int from notes'))[0].count;
+  const addTen = () =>
+    rowsOf(database, `insert into notes select repeat('a', 1000) from generate_series(1, 10)`);
+  await addTen();
+
+  let copied;
+  const copying = withLiveCopy(dataDir, scratch, count).finally(() => (copied = true));
+  while (!copied) await addTen().then(() => pause(5));
+
+  expect(await copying).toBeGreaterThanOrEqual(10);
+  expect((await copying) % 10).toBe(0);
+  expect(await count(database)).toBeGreaterThan(await copying);
+  expect(fs.existsSync(scratch)).toBe(false);
 });

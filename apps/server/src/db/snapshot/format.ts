@@ -4,10 +4,13 @@ import { z } from 'zod';
 
 import { AppliedMigration } from '../migrate';
 
-// A snapshot is JSON lines: a header, batches of rows, and the row counts. Every value is in
-// PostgreSQL's text form, which both databases read back exactly, whatever its type.
+// A snapshot is JSON lines: a header, batches of rows, each blob in pieces, and the counts. Every
+// value of a row is in PostgreSQL's text form, which both databases read back exactly.
 
 export const FORMAT = 'office-collab/1';
+/** Stands among the tables' counts for the number of blobs. */
+export const BLOB_COUNT = 'stored files';
+const BYTE_COUNT = 'stored bytes';
 
 const Header = z.object({ migration: AppliedMigration, format: z.literal(FORMAT) });
 const Batch = z.object({
@@ -16,9 +19,11 @@ const Batch = z.object({
   rows: z.array(z.array(z.string().nullable())),
 });
 export type Batch = z.infer<typeof Batch>;
+const BlobHeading = z.object({ blob: z.guid(), size: z.int() });
+const BlobPiece = z.object({ bytes: z.string() });
 const Footer = z.object({ counts: z.record(z.string(), z.int()) });
 
-const Part = z.union([Batch, Header, Footer]);
+const Part = z.union([Batch, BlobPiece, BlobHeading, Header, Footer]);
 export type Part = z.infer<typeof Part>;
 export type Snapshot = AsyncIterable<Part>;
 
@@ -63,6 +68,11 @@ export async function* fromLines(source: Readable): Snapshot {
       : 'migration' in part;
     if (!isInPlace) throw damaged();
     if ('rows' in part) count(part.table, part.rows.length);
+    if ('blob' in part) {
+      count(BLOB_COUNT, 1);
+      count(BYTE_COUNT, -part.size);
+    }
+    if ('bytes' in part) count(BYTE_COUNT, Buffer.byteLength(part.bytes, 'base64'));
     previous = part;
     yield part;
   }

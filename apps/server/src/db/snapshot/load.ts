@@ -1,5 +1,6 @@
 import { sql } from 'drizzle-orm';
 
+import { blobStoreOf } from '../blobs';
 import type { Database, Db } from '../database';
 import {
   applyMigrations,
@@ -9,6 +10,7 @@ import {
   type Migration,
 } from '../migrate';
 import { applyRebuilds, forgetRebuilds, type Rebuild } from '../rebuild';
+import { storingBlobs } from './blobs';
 import { listTables, withoutForeignKeys, type Table } from './catalogue';
 import type { Batch, Snapshot } from './format';
 
@@ -54,22 +56,34 @@ async function insert(db: Db, tables: Table[], { table, columns, rows }: Batch):
 }
 
 /** Fills an empty database, in one transaction: a failure leaves it as it was. */
-export function loadSnapshot(
+export async function loadSnapshot(
   database: Database,
   plan: LoadPlan,
   snapshot: Snapshot,
   rebuilds: Rebuild[] = [],
 ): Promise<void> {
-  return database.transaction(async (db) => {
+  const blobIds: string[] = [];
+
+  async function load(db: Db): Promise<void> {
     await assertEmpty(db, plan);
     await applyMigrations(db, plan.before);
     const tables = await listTables(db);
     await withoutForeignKeys(db, async () => {
-      for await (const part of snapshot) if ('rows' in part) await insert(db, tables, part);
+      for await (const part of storingBlobs(snapshot, blobStoreOf(database, db))) {
+        if ('rows' in part) await insert(db, tables, part);
+        if ('blob' in part) blobIds.push(part.blob);
+      }
       for (const { name } of tables) await db.execute(sql`analyze ${sql.identifier(name)}`);
     });
     await applyMigrations(db, plan.all);
     await forgetRebuilds(db);
     await applyRebuilds(db, rebuilds);
-  });
+  }
+
+  try {
+    await database.transaction(load);
+  } catch (error) {
+    await database.blobFolder?.remove(blobIds);
+    throw error;
+  }
 }

@@ -15,6 +15,7 @@ import { prepared, type Slots } from '../../db/prepared';
 import { countOf, isAnyOf, jsonList, jsonObject, subquery } from '../../db/sql';
 import type { MemberContext, Viewer } from '../../http/context';
 import { found } from '../../http/refusal';
+import { fileCountOf } from '../files';
 import { personOf } from '../organization';
 import { roomNameOf } from '../rooms';
 import { activityTasksOf } from '../schedule';
@@ -52,6 +53,7 @@ export const activityFields = {
   signupDeadline: activities.signupDeadline,
   capacity: activities.capacity,
   signupCount: activities.signupCount,
+  fileCount: fileCountOf('activity', activities.id),
   status: activities.status,
   standing: subquery<Standing | null>(sql`select ${signups.standing} ${fromMySignup}`),
   waitingPlace: subquery<number | null>(sql`select ${waitingPlace} ${fromMySignup}`),

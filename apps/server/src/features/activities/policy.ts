@@ -5,7 +5,7 @@ import { sql, type SQL } from 'drizzle-orm';
 
 import type { Bound } from '../../db/prepared';
 import type { Caller, Viewer } from '../../http/context';
-import { conflict, forbidden } from '../../http/refusal';
+import { conflict, forbidden, type Refusal } from '../../http/refusal';
 import { holds, inAudience, type AnyMember } from '../organization';
 import { activities, signups } from './tables';
 import { isSeated } from './waitingList';
@@ -53,6 +53,14 @@ export function assertInCharge(activity: Activity, caller: Caller): void {
   if (!isInCharge(activity, caller)) {
     throw forbidden('Only its organizer or an administrator can change this activity.');
   }
+}
+
+export function attachRefusal(activity: ActivityDetail, now: Instant): Refusal | undefined {
+  const { can, standing, startAt, status } = activity;
+  const attends = standing === 'seated' && startAt <= now && status !== 'cancelled';
+  return can.edit || attends
+    ? undefined
+    : forbidden('Its organizer adds files, and its participants once it has begun.');
 }
 
 export function assertReviewable({ can }: ActivityDetail): void {

@@ -1,9 +1,11 @@
 import { activityThread } from '@office/core/activities';
+import { ACTIVITY_FILE_COUNT_LIMIT } from '@office/core/files';
 
 import type { ThreadedSubject } from '../threads';
 import { dropWaitingOutsiders, getAccess } from './access';
+import { getActivity } from './getActivity';
 import { activityNeeds } from './needs';
-import { audienceOf, visibleActivity, type Access } from './policy';
+import { attachRefusal, audienceOf, visibleActivity, type Access } from './policy';
 import { activities, activityComments } from './tables';
 
 export const activitySubject: ThreadedSubject<Access> = {
@@ -16,6 +18,12 @@ export const activitySubject: ThreadedSubject<Access> = {
   audienceColumns: [activities.audience],
   afterPlacementChange: dropWaitingOutsiders,
   needsOf: activityNeeds,
+  files: {
+    ownersOf: ({ organizerId }) => [organizerId],
+    refusalToAttach: async ({ id }, context) =>
+      attachRefusal(await getActivity(context, id), context.now),
+    limitOf: () => ACTIVITY_FILE_COUNT_LIMIT,
+  },
   thread: {
     kind: activityThread,
     entries: activityComments,

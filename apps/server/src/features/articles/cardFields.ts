@@ -3,6 +3,7 @@ import { sql, type SQL } from 'drizzle-orm';
 import type { Bound } from '../../db/prepared';
 import { subquery } from '../../db/sql';
 import type { Viewer } from '../../http/context';
+import { fileCountOf } from '../files';
 import { personOf } from '../organization';
 import { entryCountOf } from '../threads';
 import { tagNames } from './articleTags';
@@ -24,6 +25,7 @@ export const summaryFields = {
   tags: tagNames,
   excerpt: articles.excerpt,
   commentCount: entryCountOf(articleComments, articles.id),
+  fileCount: fileCountOf('article', articles.id),
 };
 
 /** What a card shows to one member. */

@@ -6,7 +6,8 @@ import { and, isNull, lt, not, or, sql, type SQL } from 'drizzle-orm';
 import { isAnyOf } from '../../db/sql';
 import type { MemberContext } from '../../http/context';
 import { conflict, notFound } from '../../http/refusal';
-import { erasePictures, pictures, picturesOf, servePicture, storePicture } from '../pictures';
+import type { AfterCommit } from '../../http/route';
+import { erasePictures, pictures, picturesOf, servePicture, withPicture } from '../pictures';
 import { getArticleState, lockAsEditor } from './getArticle';
 import { isOnlyInUnseenRevisions } from './revisions';
 import { articleRevisions as revisions } from './tables';
@@ -33,30 +34,37 @@ export async function trackUnusedPictures(
   await erasePictures(db, 'article', [id], and(isLongUnused, not(isInRevisionOf(id))));
 }
 
-export async function addArticlePicture(
-  context: MemberContext,
-  id: string,
-  upload: PictureUpload,
-): Promise<StoredPicture> {
-  await lockAsEditor(context, id);
-  const picture = await storePicture(context, { kind: 'article', id }, upload);
+async function assertWithinLimit({ db }: MemberContext, id: string): Promise<void> {
   // Those that are kept only for earlier revisions don't count, since nobody can remove them.
   const counts = or(isNull(pictures.unusedSince), not(isInRevisionOf(id)));
-  const count = await context.db.$count(pictures, and(picturesOf('article', [id]), counts));
+  const count = await db.$count(pictures, and(picturesOf('article', [id]), counts));
   if (count > ARTICLE_PICTURE_LIMIT) {
     throw conflict(
       'too_many_pictures',
       `An article holds at most ${ARTICLE_PICTURE_LIMIT} pictures.`,
     );
   }
-  return picture;
+}
+
+export async function addArticlePicture(
+  asked: MemberContext,
+  id: string,
+  upload: PictureUpload,
+): Promise<AfterCommit<StoredPicture>> {
+  await lockAsEditor(asked, id);
+  return withPicture(asked.caller, upload, async (context, store) => {
+    await lockAsEditor(context, id);
+    const picture = await store({ kind: 'article', id });
+    await assertWithinLimit(context, id);
+    return picture;
+  });
 }
 
 export async function getArticlePicture(
   context: MemberContext,
   id: string,
   pictureId: string,
-): Promise<Response> {
+): Promise<AfterCommit<Response>> {
   await getArticleState(context, id);
   if (await isOnlyInUnseenRevisions(context, id, pictureId)) throw notFound();
   return servePicture(context.db, { kind: 'article', id }, pictureId);

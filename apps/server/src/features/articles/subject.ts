@@ -1,6 +1,7 @@
 import { articleThread } from '@office/core/articles';
 
-import { conflict } from '../../http/refusal';
+import { conflict, forbidden } from '../../http/refusal';
+import { holds } from '../organization';
 import type { ThreadedSubject } from '../threads';
 import { getArticleState, type ArticleState } from './getArticle';
 import { rememberWhoWasAsked } from './movedReaders';
@@ -20,6 +21,11 @@ export const articleSubject = {
   refusalToAdd: ({ status }) =>
     status === 'draft' ? conflict('draft', 'Comments open once this is published.') : undefined,
   needsOf: articleNeeds,
+  files: {
+    ownersOf: ({ authorId, holderId }) => [authorId, holderId],
+    refusalToAttach: (_article, { caller }) =>
+      holds(caller, 'publish_article') ? undefined : forbidden('Only editors add to an article.'),
+  },
   thread: {
     kind: articleThread,
     entries: articleComments,

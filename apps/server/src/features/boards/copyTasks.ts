@@ -16,6 +16,7 @@ const NOT_BEGUN = {
   ownProgress: 0,
   doneStepCount: 0,
   commentCount: 0,
+  fileCount: 0,
   formerDoneAt: null,
   archivedAt: null,
   successorId: null,

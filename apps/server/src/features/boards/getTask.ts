@@ -32,6 +32,7 @@ export const cardFields = {
   stepCount: tasks.stepCount,
   doneStepCount: tasks.doneStepCount,
   commentCount: tasks.commentCount,
+  fileCount: tasks.fileCount,
 };
 
 export const taskFields = { ...cardFields, boardId: tasks.boardId, archivedAt: tasks.archivedAt };

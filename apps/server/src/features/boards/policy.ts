@@ -106,12 +106,20 @@ export function assertManageable(board: Governed, caller: Caller): void {
   assertInUse(board);
 }
 
+function viewOnly(): Refusal {
+  return forbidden('You can view this board, but not change it.');
+}
+
 export function assertWorkable(board: BoardOutline, caller: Caller): void {
-  if (!worksOn(board, caller)) throw forbidden('You can view this board, but not change it.');
+  if (!worksOn(board, caller)) throw viewOnly();
   assertInUse(board);
 }
 
+export function editRefusal(task: Task, caller: Caller): Refusal | undefined {
+  return worksOn(task.board, caller) ? archiveRefusal(task.board, task) : viewOnly();
+}
+
 export function assertEditable(task: Task, caller: Caller): void {
-  assertWorkable(task.board, caller);
-  assertInUse(task.board, task);
+  const refusal = editRefusal(task, caller);
+  if (refusal) throw refusal;
 }

@@ -4,10 +4,11 @@ import { sql } from 'drizzle-orm';
 import { publishCount } from '../live';
 import type { Subject } from '../subjects';
 import type { ThreadedSubject } from '../threads';
-import { getTask } from './getTask';
+import { recordFiles } from './files';
+import { getTask, lockTask } from './getTask';
 import { taskNeeds } from './needs';
 import { getOutline } from './outline';
-import { archiveRefusal, audienceOf, visibleBoard } from './policy';
+import { archiveRefusal, audienceOf, editRefusal, visibleBoard } from './policy';
 import { boards, taskComments, tasks } from './tables';
 import { countComment, selectWatchers } from './watching';
 
@@ -24,6 +25,12 @@ export const taskSubject = {
   refusalToAdd: (task) => archiveRefusal(task.board, task),
   parentOf: ({ board }: OnBoard) => board.id,
   needsOf: taskNeeds,
+  files: {
+    ownersOf: ({ assigneeId, board }) => [assigneeId, board.ownerId],
+    refusalToAttach: (task, { caller }) => editRefusal(task, caller),
+    lockParent: lockTask,
+    onChange: recordFiles,
+  },
   thread: {
     kind: taskThread,
     entries: taskComments,

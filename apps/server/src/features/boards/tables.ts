@@ -146,6 +146,7 @@ export const tasks = pgTable(
     stepCount: integer().notNull().default(0),
     doneStepCount: integer().notNull().default(0),
     commentCount: integer().notNull().default(0),
+    fileCount: integer().notNull().default(0),
     /** As last entered. A done task shows 100, and this again when it is reopened. */
     ownProgress: integer().notNull().default(0),
     /** Set while it is in a done column. An archived task keeps what it had. */

@@ -31,6 +31,7 @@ const UNSET = {
   stepCount: 0,
   doneStepCount: 0,
   commentCount: 0,
+  fileCount: 0,
   successorId: null,
   archivedAt: null,
   watching: true,

@@ -1,6 +1,7 @@
 import { inArray, type SQL } from 'drizzle-orm';
 
 import type { Db } from '../../db/database';
+import { deleteFiles } from '../files';
 import { deleteNoticesAbout } from '../notices';
 import { erasePictures } from '../pictures';
 import type { Subject } from '../subjects';
@@ -25,6 +26,7 @@ export async function deleteSubjects(
   await Promise.all([
     deleteNoticesAbout(db, kind, ids),
     deleteReactions(db, kind, ids),
+    deleteFiles(db, kind, ids),
     erasePictures(db, kind, ids),
   ]);
 }

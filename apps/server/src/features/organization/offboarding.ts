@@ -8,6 +8,7 @@ import { nextVersion } from '../../http/writes';
 import { shutOut } from '../auth';
 import { publish } from '../live';
 import { erasePictures } from '../pictures';
+import { discardEveryBlob } from '../storage';
 import { logChanges } from './changeLog';
 import { callerFields } from './identify';
 import { replaceLiveInvite } from './invites';
@@ -86,5 +87,6 @@ export async function eraseProfile({ db, caller }: MemberContext): Promise<void>
 }
 
 export async function deleteOrganization({ db, caller }: MemberContext): Promise<void> {
+  await discardEveryBlob(db, caller.orgId);
   await db.delete(organizations).where(eq(organizations.id, caller.orgId));
 }

@@ -2,16 +2,16 @@ import { EVERYONE } from '@office/core/audiences';
 import type { EmailCodeProof } from '@office/core/auth';
 import { isEmpty } from '@office/core/common';
 import type { MemberDetail, Profile, ProfileEdit } from '@office/core/organization';
-import type { PictureUpload } from '@office/core/pictures';
 import { eq, ne, sql } from 'drizzle-orm';
 
 import { lockRow } from '../../db/locks';
 import type { AccountContext, MemberContext } from '../../http/context';
 import type { Refusal } from '../../http/refusal';
+import type { AfterCommit } from '../../http/route';
 import { freshChanges } from '../../http/writes';
 import { accounts, canonicalAddress, changeAddress } from '../auth';
 import { publish } from '../live';
-import { erasePictures, pictures, servePicture, storePicture } from '../pictures';
+import { erasePictures, pictures, servePicture, type StorePicture } from '../pictures';
 import { logChanges } from './changeLog';
 import { foldedNames, getMember } from './members';
 import { members } from './tables';
@@ -68,12 +68,12 @@ export async function changeEmail(
 /** Replaces the caller's photo, or with null removes it. The one before is erased. */
 export async function setPhoto(
   context: MemberContext,
-  upload: PictureUpload | null,
+  store: StorePicture | null,
 ): Promise<MemberDetail> {
   const { db } = context;
   const member = await lockProfile(context, context.caller.memberId);
   const { id } = member;
-  const photoId = upload && (await storePicture(context, { kind: 'member', id }, upload)).id;
+  const photoId = store && (await store({ kind: 'member', id })).id;
   await erasePictures(db, 'member', [id], photoId ? ne(pictures.id, photoId) : undefined);
   await db.update(members).set({ photoId }).where(eq(members.id, id));
   publish(context, EVERYONE, { kind: 'member', id });
@@ -84,7 +84,7 @@ export async function servePhoto(
   context: MemberContext,
   memberId: string,
   photoId: string,
-): Promise<Response> {
+): Promise<AfterCommit<Response>> {
   const { id } = await getMember(context, memberId);
   return servePicture(context.db, { kind: 'member', id }, photoId);
 }

@@ -9,6 +9,7 @@ import {
 
 import { exclusively, route, type Route } from '../../http/route';
 import { requestAddressChange } from '../auth';
+import { withPicture } from '../pictures';
 import type { Subject } from '../subjects';
 import { listLog } from './changeLog';
 import { createDepartment, deleteDepartment, editDepartment, listDepartments } from './departments';
@@ -37,7 +38,7 @@ export const organizationRoutes = (subjects: Subject[]): Route[] => [
   route(membersApi.get, (context, { params }) => getMember(context, params.id)),
   route(membersApi.listFormer, (context, { query }) => listFormerMembers(context, query)),
   route(membersApi.editProfile, (context, { body }) => editProfile(context, body)),
-  route(membersApi.setPhoto, (context, { body }) => setPhoto(context, body)),
+  route(membersApi.setPhoto, async ({ caller }, { body }) => withPicture(caller, body, setPhoto)),
   route(membersApi.removePhoto, (context) => setPhoto(context, null)),
   route(membersApi.photo, (context, { params }) => servePhoto(context, params.id, params.photoId)),
   ...exclusively([

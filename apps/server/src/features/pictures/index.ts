@@ -1,2 +1,8 @@
-export { erasePictures, picturesOf, servePicture, storePicture } from './pictures';
+export {
+  erasePictures,
+  picturesOf,
+  servePicture,
+  withPicture,
+  type StorePicture,
+} from './pictures';
 export { pictures } from './tables';

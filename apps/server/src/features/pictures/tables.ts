@@ -1,7 +1,7 @@
 import type { SubjectKind } from '@office/core/subjects';
 import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 
-import { belongsTo, bytes, instant, primaryId } from '../../db/columns';
+import { belongsTo, instant, primaryId } from '../../db/columns';
 import { organizations } from '../organization/tables';
 
 export const pictures = pgTable(
@@ -12,7 +12,7 @@ export const pictures = pgTable(
     subjectKind: text().$type<SubjectKind>().notNull(),
     subjectId: uuid().notNull(),
     mediaType: text().notNull(),
-    content: bytes().notNull(),
+    blobId: uuid().notNull(),
     createdAt: instant().notNull(),
     /** When the text that it belongs to was first saved without it. */
     unusedSince: instant(),

@@ -6,6 +6,7 @@ import { prepared, type Bound, type Slots } from '../../db/prepared';
 import { instantText, jsonObject, jsonRows, subquery } from '../../db/sql';
 import type { MemberContext, Viewer } from '../../http/context';
 import { found } from '../../http/refusal';
+import { fileCountOf } from '../files';
 import { activeColleague, members, personOf } from '../organization';
 import { roomNameOf } from '../rooms';
 import { abilitiesOf, groupInvitationsOf, only, visibleItem } from './policy';
@@ -82,6 +83,7 @@ export function itemFields(viewer: Bound<Viewer>): Record<keyof ScheduleItem, SQ
     sourceActivityId: items.sourceActivityId,
     sourceTemplateId: items.sourceTemplateId,
     done: items.done,
+    fileCount: fileCountOf('scheduleItem', items.id),
     version: items.version,
     can: abilitiesOf(viewer),
   };
@@ -108,7 +110,8 @@ function participantsOf(viewer: Bound<Viewer>): SQL<Participant[]> {
 const selectItem = prepared((db, slots: Slots<Viewer & { id: string }>) => {
   const idOf = (column: PgColumn, value: PgColumn, condition = sql`true`): SQL =>
     subquery(sql`select ${items.id} ${related(slots, column, value)} and ${condition} limit 1`);
-  const hasComments = sql`exists (select from ${comments} where ${comments.subjectId} = ${items.id})`;
+  const hasNotes = sql`(${fileCountOf('scheduleItem', items.id)} > 0
+    or exists (select from ${comments} where ${comments.subjectId} = ${items.id}))`;
   return db
     .select({
       item: jsonObject<ScheduleItemDetail>({
@@ -121,8 +124,8 @@ const selectItem = prepared((db, slots: Slots<Viewer & { id: string }>) => {
           sql`${related(slots, items.seriesId, items.id)} and ${items.seriesDate} is not null order by 1`,
         ),
         nextSeriesId: idOf(items.id, items.nextSeriesId),
-        originId: sql`coalesce(${idOf(items.id, items.seriesId, hasComments)},
-          ${idOf(items.nextSeriesId, items.id, hasComments)})`,
+        originId: sql`coalesce(${idOf(items.id, items.seriesId, hasNotes)},
+          ${idOf(items.nextSeriesId, items.id, hasNotes)})`,
         owner: personOf(items.ownerId),
         standIn: personOf(items.standInId),
         participants: participantsOf(slots),

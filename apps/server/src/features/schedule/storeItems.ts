@@ -8,6 +8,7 @@ import type { Db } from '../../db/database';
 import { isAnyOf } from '../../db/sql';
 import type { MemberContext } from '../../http/context';
 import { deleteSubjects } from '../deletion';
+import { deleteFiles } from '../files';
 import { publishChange, publishDeletion, publishEach } from '../live';
 import { storeBookings } from '../rooms';
 import { computedColumns } from './computedColumns';
@@ -55,6 +56,7 @@ async function deleteRows({ db, now }: MemberContext, gone: StoredItem[]): Promi
     .set({ ...erased, cancelledAt: now, seriesId: null })
     .where(isAnyOf(items.id, meetingIds));
   await db.delete(comments).where(isAnyOf(comments.subjectId, meetingIds));
+  await deleteFiles(db, 'scheduleItem', meetingIds);
   await deleteSubjects(db, scheduleItemSubject, isAnyOf(items.id, otherIds));
 }
 

@@ -3,6 +3,8 @@ import { sql, type SQL } from 'drizzle-orm';
 
 import type { Bound } from '../../db/prepared';
 import type { Viewer } from '../../http/context';
+import { forbidden } from '../../http/refusal';
+import type { Identified } from '../subjects';
 import type { ThreadedSubject } from '../threads';
 import { getItem, ofThisItem } from './getItem';
 import { itemNeeds } from './needs';
@@ -26,7 +28,7 @@ function followersOf({ id, ownerId }: Pick<ScheduleItemDetail, 'id' | 'ownerId'>
       where ${itemId} = ${id} and coalesce(${answer} <> 'no', ${named}))`;
 }
 
-export const scheduleItemSubject: ThreadedSubject<Invitees & { id: string }> = {
+export const scheduleItemSubject = {
   kind: 'scheduleItem',
   table: items,
   title: (viewer) => sql`case when ${involves(viewer, only(items.id))}
@@ -36,11 +38,18 @@ export const scheduleItemSubject: ThreadedSubject<Invitees & { id: string }> = {
   knownTo: (viewer, id) =>
     sql`(${involves(viewer, only(id))} or ${lastTitleFor(viewer)} is not null)`,
   get: getItem,
-  audienceOf,
+  audienceOf: (item: Invitees & Identified) => audienceOf(item),
+  files: {
+    ownersOf: ({ ownerId }) => [ownerId],
+    refusalToAttach: ({ can }) =>
+      can.edit ? undefined : forbidden('You can’t change this item. Attach the file to a comment.'),
+    // A sign-up's items come and go in bulk, which would leave their files behind.
+    limitOf: ({ sourceActivityId }) => (sourceActivityId ? 0 : undefined),
+  },
   needsOf: itemNeeds,
   thread: {
     kind: meetingThread,
     entries: comments,
     rulesFor: (item) => ({ followers: followersOf(item) }),
   },
-};
+} satisfies ThreadedSubject<ScheduleItemDetail>;

@@ -14,6 +14,27 @@ export interface Identified {
   id: string;
 }
 
+/** What a subject that takes files says of them. */
+interface FileRules<Thing> {
+  /** Who may remove anybody's file. */
+  ownersOf(thing: Thing): (string | null)[];
+  /** Why the caller may not attach to the thing itself. A comment's files follow the comment. */
+  refusalToAttach(
+    thing: Thing,
+    context: MemberContext,
+  ): Refusal | undefined | Promise<Refusal | undefined>;
+  /** The most that it holds, where that is not the usual number. */
+  limitOf?(thing: Thing): number | undefined;
+  /** Takes the lock that its writers hold before that of its row. */
+  lockParent?(context: MemberContext, id: string): Promise<unknown>;
+  /** Runs once its count has changed. `ownNames` leaves out the files of comments. */
+  onChange?(
+    context: MemberContext,
+    thing: Thing,
+    change: { by: number; ownNames: string[] },
+  ): Promise<void>;
+}
+
 /** One kind of thing, as its feature describes it to those that work on any kind. */
 export interface Subject<Thing extends Identified = Identified> {
   kind: SubjectKind;
@@ -37,6 +58,7 @@ export interface Subject<Thing extends Identified = Identified> {
   refusalToAdd?(thing: Thing, caller: Caller): Refusal | undefined;
   /** The ways in which things of this kind can wait for a member. */
   needsOf?(member: Bound<ViewerToday>): NeedRows[];
+  files?: FileRules<Thing>;
   /** The id of the subject that it belongs to. */
   parentOf?(thing: Thing): string;
   /** The subjects that are deleted with it, each with the column that points at it. */

@@ -8,13 +8,14 @@ import { isAnyOf } from '../../db/sql';
 import type { MemberContext } from '../../http/context';
 import { conflict, forbidden, found, invalid } from '../../http/refusal';
 import { createOnce, freshChanges } from '../../http/writes';
+import { removeEntryFiles, type AssertOwnEntry } from '../files';
 import { members } from '../organization';
 import { entryTextColumns } from './computedColumns';
-import { getEntry, lastNumberIn } from './listEntries';
+import { getEntry, lastNumberIn, remainingEntries } from './listEntries';
 import { notifyOfEdit, notifyOfNewEntry, notifyOfRemoval } from './notices';
 import { isAuthor, mayRemove, seesThread } from './policy';
 import { deleteEntryReactions, react } from './reactions';
-import { lockThread, type Thread, type ThreadedSubject } from './thread';
+import { hasThread, lockThread, type Thread, type ThreadedSubject } from './thread';
 
 interface Addition {
   number: number;
@@ -119,6 +120,23 @@ export async function editEntry(
   return getEntry(context, thread, id);
 }
 
+export const assertOwnEntry: AssertOwnEntry = async (
+  { db, caller },
+  { subject, thing },
+  number,
+) => {
+  if (!hasThread(subject)) throw invalid({ entryNumber: `A ${subject.kind} has no comments.` });
+  const { entries, kind } = subject.thread;
+  const entry = await db
+    .select({ authorId: entries.authorId })
+    .from(entries)
+    .where(and(remainingEntries(entries, thing.id), eq(entries.number, number)))
+    .then(found);
+  if (!isAuthor(entry, caller)) throw forbidden(`Only its author can edit a ${kind.entryKind}.`);
+  const closed = subject.refusalToAdd?.(thing, caller);
+  if (closed) throw closed;
+};
+
 export async function reactToEntry(
   context: MemberContext,
   subject: ThreadedSubject,
@@ -147,6 +165,7 @@ export async function removeEntry(
     .set({ ...entryTextColumns(''), quotedId: null, editedAt: null, deleted: true })
     .where(eq(entries.id, id));
   await deleteEntryReactions(context.db, thread, entry.number);
+  await removeEntryFiles(context, thread.host, entry.number);
   await thread.onCountChange?.(-1, entry.number);
   await notifyOfRemoval(context, thread, entry);
 }

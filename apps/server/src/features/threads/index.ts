@@ -1,4 +1,4 @@
-export { addEntry } from './entries';
+export { addEntry, assertOwnEntry } from './entries';
 export { entryCountOf, quoteOf, remainingEntries } from './listEntries';
 export { deleteReactions, getReactions, react } from './reactions';
 export { entriesRebuild } from './rebuilds';

@@ -13,6 +13,7 @@ import { countOf, jsonObject, onlyRow, subquery } from '../../db/sql';
 import type { Context, MemberContext } from '../../http/context';
 import { readCursor, toPage } from '../../http/paging';
 import { found } from '../../http/refusal';
+import { filesOn, presentFile } from '../files';
 import { peopleOf, personOf } from '../organization';
 import { abilitiesOn } from './policy';
 import { reactionsTo } from './reactions';
@@ -79,6 +80,11 @@ function entryReader<Values extends object>(
           },
           reader.memberId,
         ),
+        files: filesOn({
+          kind: reader.subjectKind,
+          id: entries.subjectId,
+          entryNumber: entries.number,
+        }),
         version: entries.version,
       })
       .from(entries)
@@ -96,6 +102,7 @@ function entryReader<Values extends object>(
     return rows.map((row) => ({
       ...row,
       [`${kind.subjectKind}Id`]: subjectId,
+      files: row.files.map((file) => presentFile(file, caller, thread.host)),
       can: abilitiesOn(row, thread, caller),
     }));
   };

@@ -6,6 +6,7 @@ import type { SQLWrapper } from 'drizzle-orm';
 import { lockRow } from '../../db/locks';
 import type { MemberContext } from '../../http/context';
 import type { Refusal } from '../../http/refusal';
+import type { Host } from '../files';
 import type { Recipients } from '../notices';
 import type { Identified, Subject } from '../subjects';
 import type { EntriesTable } from './tables';
@@ -40,6 +41,8 @@ export interface Thread extends ThreadRules {
   kind: ThreadKind;
   entries: EntriesTable;
   subjectId: string;
+  /** For the files of its entries. */
+  host: Host;
   audience: Audience;
   /** Why it takes no new entries and no edits. */
   closed?: Refusal;
@@ -57,6 +60,7 @@ export async function openThread(
     kind: thread.kind,
     entries: thread.entries,
     subjectId,
+    host: { subject, thing },
     audience: subject.audienceOf(thing),
     closed: subject.refusalToAdd?.(thing, context.caller),
   };

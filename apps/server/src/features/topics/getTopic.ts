@@ -7,6 +7,7 @@ import { prepared, type Bound, type Slots } from '../../db/prepared';
 import { countOf, subquery } from '../../db/sql';
 import type { MemberContext, Viewer } from '../../http/context';
 import { found } from '../../http/refusal';
+import { fileCountOf } from '../files';
 import { personOf } from '../organization';
 import { quoteOf } from '../threads';
 import { abilitiesOn, visibleTopic } from './policy';
@@ -33,6 +34,7 @@ export const summaryFields = {
   audience: topics.audience,
   conversation: topics.conversation,
   postCount: topics.postCount,
+  fileCount: fileCountOf('topic', topics.id),
   lastPostAt: topics.lastPostAt,
   createdAt: topics.createdAt,
   pinned: topics.pinned,

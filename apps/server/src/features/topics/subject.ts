@@ -33,6 +33,11 @@ export const topicSubject: ThreadedSubject<Topic> = {
   audienceOf,
   audienceColumns: [topics.audience],
   refusalToAdd: lockRefusal,
+  files: {
+    // Whoever begins a conversation has no say over what the others send.
+    ownersOf: ({ authorId, conversation }) => (conversation ? [] : [authorId]),
+    refusalToAttach: lockRefusal,
+  },
   thread: {
     kind: topicThread,
     entries: topicPosts,

@@ -1,5 +1,5 @@
 /** What a JSON Schema says, as lines such as `body.items[].kind takes "team"`. */
-function linesOf(schema, place) {
+function linesOf(schema = {}, place) {
   const alternatives = schema.anyOf ?? schema.oneOf;
   if (alternatives) {
     const each = alternatives.map((alternative) => linesOf(alternative, place));

@@ -1,0 +1,11 @@
+export {
+  discardBlobs,
+  discardEveryBlob,
+  keepBlobs,
+  sweepBlobs,
+  withNewBlobs,
+  type StoredBlob,
+  type WriteBlob,
+} from './blobs';
+export { serveBlob } from './serveBlob';
+export { assertRoomFor, getStorageUse } from './totals';
