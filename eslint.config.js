@@ -7,16 +7,17 @@ const TESTS = ['**/*.test.{ts,tsx}', '**/testing/**', 'e2e/**'];
 
 // In each of these tables, a layer may import only those after it, types included.
 const SERVER_FEATURES = [
-  ['offboarding', 'inbox', 'settings', 'health'],
+  ['offboarding', 'inbox', 'search', 'settings', 'health'],
   ['boards', 'activities', 'articles', 'topics'],
   ['schedule'],
   ['sharing', 'deletion', 'rooms'],
+  ['links'],
   ['threads'],
   ['files'],
   ['organization'],
   ['auth'],
   ['notices', 'pictures'],
-  ['live', 'storage'],
+  ['live', 'matching', 'storage'],
   ['subjects'],
 ];
 const APP_FOLDERS = [
@@ -30,11 +31,11 @@ const APP_FOLDERS = [
 ];
 const APP_FEATURES = [
   ['settings'],
-  ['offboarding', 'inbox'],
+  ['offboarding', 'inbox', 'search'],
   ['boards', 'activities', 'articles', 'topics'],
   ['schedule'],
   ['threads', 'reminders'],
-  ['files'],
+  ['files', 'links'],
   ['organization'],
   ['auth'],
 ];

@@ -256,6 +256,12 @@ const TABLE = [
   ['PUT /posts/{post}/reactions', MEMBERS, { reaction: 'like' }],
   ['DELETE /posts/{post}', OWNER_OR_ADMIN],
 
+  ['GET /search?q=e', MEMBERS],
+  ['GET /links?kind=board&id={privateBoard}', MEMBERS],
+  ['GET /links/origins?kind=board&id={privateBoard}', { ...PRIVATE, outsider: 404 }],
+  ['GET /links/meeting?kind=board&id={privateBoard}', { ...PRIVATE, outsider: 404 }],
+  ['GET /links/new-readers?kind=topic&id={topic}&toKind=board&toId={privateBoard}', { ...PRIVATE, outsider: 404 }],
+
   ['GET /inbox', MEMBERS],
   ['GET /inbox/needs', MEMBERS],
   ['GET /inbox/subjects', MEMBERS],

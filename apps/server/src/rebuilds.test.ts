@@ -1,7 +1,7 @@
 import { hash } from 'node:crypto';
 
 import { tagKey } from '@office/core/articles';
-import { fold } from '@office/core/common';
+import { searchForm } from '@office/core/common';
 import { describe, expect, it } from 'vitest';
 
 import { applyRebuilds, FOLD_VERSION, forgetRebuilds } from './db/rebuild';
@@ -43,7 +43,12 @@ describe('what is stored changes only with its version', () => {
   const versionOf = (name) => rebuilds.find((rebuild) => rebuild.name === name).version;
 
   it.each([
-    ['folded text', FOLD_VERSION, fold(CHARACTERS), { 1: 'b8c5d3a0', 2: '62fe583e' }],
+    [
+      'folded text',
+      FOLD_VERSION,
+      searchForm(CHARACTERS),
+      { 1: 'b8c5d3a0', 2: '62fe583e', 3: 'ceac54eb' },
+    ],
     [
       'an article’s columns',
       versionOf('articles'),

@@ -5,10 +5,12 @@ import { boardRoutes } from './features/boards';
 import { fileRoutes } from './features/files';
 import { healthRoutes } from './features/health';
 import { inboxRoutes } from './features/inbox';
+import { linkRoutes } from './features/links';
 import { offboardingRoutes } from './features/offboarding';
 import { organizationRoutes } from './features/organization';
 import { roomRoutes } from './features/rooms';
 import { itemBooker, scheduleRoutes } from './features/schedule';
+import { searchRoutes } from './features/search';
 import { settingsRoutes } from './features/settings';
 import { sharingRoutes } from './features/sharing';
 import { assertOwnEntry, threadRoutes } from './features/threads';
@@ -22,13 +24,15 @@ export const featureRoutes: Route[] = [
   ...organizationRoutes(subjects),
   ...scheduleRoutes,
   ...roomRoutes([itemBooker, activityBooker]),
-  ...boardRoutes,
+  ...boardRoutes(subjects),
   ...activityRoutes,
   ...articleRoutes,
   ...topicRoutes,
   ...threadRoutes(subjects),
   ...fileRoutes({ subjects, assertOwnEntry }),
   ...sharingRoutes(subjects),
+  ...linkRoutes(subjects),
+  ...searchRoutes(subjects),
   ...inboxRoutes(subjects),
   ...settingsRoutes,
   ...offboardingRoutes,

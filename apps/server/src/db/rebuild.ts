@@ -9,8 +9,8 @@ export const REBUILDS_TABLE = 'applied_rebuilds';
 const applied = sql.identifier(REBUILDS_TABLE);
 const BATCH_ROWS = 200;
 
-/** Raise it when `fold` changes. Nearly all that is computed is folded, so every rebuild runs. */
-export const FOLD_VERSION = 2;
+/** Raise it when `fold` or `searchForm` changes. Every rebuild then runs. */
+export const FOLD_VERSION = 3;
 
 /**
  * Computes anew what JavaScript stores beside the data, which a migration's SQL can't. It also runs

@@ -17,7 +17,7 @@ export function searchIndex(name: string, folded: SQLWrapper): IndexBuilder {
   return index(name).using('gin', searchKeys(folded)).with({ gin_pending_list_limit: 1024 });
 }
 
-/** The title in a `searchTextOf`. */
+/** The title in a `titledSearchForm`. */
 export function titleLine(searchText: SQLWrapper): SQL<string> {
   return sql`split_part(${searchText}, chr(10), 1)`;
 }

@@ -54,11 +54,14 @@ export function instantText(column: SQLWrapper): SQL<Instant> {
   return sql<Instant>`to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
 }
 
+/** The pattern, for `like`, of the texts that hold a word. */
+export function patternOf(word: string): string {
+  return `%${word.replace(/[\\%_]/g, '\\$&')}%`;
+}
+
 /** Whether a column of folded text holds every word of a search. Nothing to match for a blank one. */
 export function holdsEveryWord(folded: Column | SQL, query = ''): SQL | undefined {
-  return and(
-    ...searchWords(query).map((word) => like(folded, `%${word.replace(/[\\%_]/g, '\\$&')}%`)),
-  );
+  return and(...searchWords(query).map((word) => like(folded, patternOf(word))));
 }
 
 /** The row of a statement that always gives exactly one. */

@@ -15,7 +15,8 @@ import {
   Version,
   wholeNumber,
 } from '../common';
-import { Person } from '../organization';
+import { LinkTarget } from '../links';
+import { Person, SomePeople } from '../organization';
 import { Repeat, RepeatEdit } from '../schedule';
 import { Assignee, BoardCard, BoardColumn, BoardOutline } from './board';
 import { Label, TASK_LABEL_LIMIT } from './label';
@@ -84,7 +85,11 @@ const TaskFields = z.object({
   ...RepeatEdit.shape,
 });
 
-export const NewTask = TaskFields.extend({ id: Id.optional() });
+export const NewTask = TaskFields.extend({
+  id: Id.optional(),
+  /** What it is made from, such as a post or a meeting. */
+  origin: LinkTarget.optional(),
+});
 export type NewTask = z.infer<typeof NewTask>;
 
 export const TaskEdit = TaskFields.extend({
@@ -100,9 +105,6 @@ export const TaskEdit = TaskFields.extend({
     error: 'Name the column to move the task to.',
   });
 export type TaskEdit = z.infer<typeof TaskEdit>;
-
-const SomePeople = z.object({ count: z.int(), first: z.array(Person) });
-export type SomePeople = z.infer<typeof SomePeople>;
 
 /** What moving a task to another board would do. */
 export const TransferPreview = z.object({

@@ -60,3 +60,12 @@ it('shows two long texts only where they differ, and short ones whole', () => {
   });
   expect(differingParts('In May.', 'In June.')).toEqual({ mine: 'In May.', theirs: 'In June.' });
 });
+
+it('shows and marks a word that was found by its other spelling', () => {
+  const passage = passageOf('Agenda\nAsk Jan Müller first', 'mueller');
+  expect(markMatches(passage, 'mueller')).toEqual([
+    { text: 'Ask Jan ', marked: false },
+    { text: 'Müller', marked: true },
+    { text: ' first', marked: false },
+  ]);
+});

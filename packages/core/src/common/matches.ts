@@ -1,4 +1,4 @@
-import { fold, searchWords } from './search';
+import { fold, otherSpellings, searchWords } from './search';
 
 const EXCERPT_LENGTH = 180;
 /** How much of an excerpt comes before a match: little enough that a phone's card shows both. */
@@ -39,11 +39,22 @@ function boundaryAt(text: string, index: number): number {
   return (text.codePointAt(index - 1) ?? 0) > 0xffff ? index - 1 : index;
 }
 
+/** Each word of a search, with the folded words of a text that it finds by their other spelling. */
+function wordsFoundBy(query: string, text: string): string[][] {
+  const spellings = [...otherSpellings(text)];
+  return searchWords(query).map((word) => [
+    word,
+    ...spellings
+      .filter(([typed, folded]) => typed.includes(word) && !folded.includes(word))
+      .map(([, folded]) => folded),
+  ]);
+}
+
 /** Cuts a short text into the pieces that a search matches, and those between them. */
 export function markMatches(text: string, query: string): TextPiece[] {
   const folded = fold(text);
   const isMatched = new Array<boolean>(folded.length).fill(false);
-  for (const word of searchWords(query)) {
+  for (const word of wordsFoundBy(query, text).flat()) {
     for (let at = folded.indexOf(word); at >= 0; at = folded.indexOf(word, at + 1)) {
       isMatched.fill(true, at, at + word.length);
     }
@@ -77,12 +88,14 @@ export function excerptOf(plainText: string): string {
 
 /** An excerpt from the first of the lines that hold the most words of a search. */
 export function passageOf(plainText: string, query: string): string {
-  const words = searchWords(query);
+  const words = wordsFoundBy(query, plainText);
   let best = { line: '', lineStart: 0, places: [] as number[] };
   let lineStart = 0;
   for (const line of plainText.split('\n')) {
     const folded = fold(line);
-    const places = words.map((word) => folded.indexOf(word)).filter((place) => place >= 0);
+    const places = words.flatMap(
+      (forms) => forms.map((form) => folded.indexOf(form)).find((place) => place >= 0) ?? [],
+    );
     if (places.length > best.places.length) best = { line, lineStart, places };
     if (places.length === words.length) break;
     lineStart += line.length + 1;

@@ -4,6 +4,9 @@ import { matchesSearch } from './search';
 
 it.each([
   ['Übergabe', 'ubergabe'],
+  ['Jan Müller', 'mueller'],
+  ['MU\u0308LLER', 'Muell'],
+  ['Åse Sørensen', 'aase soerensen'],
   ['Hauptstraße', 'STRASSE'],
   ['Łódź office', 'office lodz'],
   ['下周年会安排', '年会'],
@@ -26,6 +29,7 @@ it.each([
 
 it.each([
   ['Budget review', 'budget plan'],
+  ['Muller', 'mueller'],
   ['Budget', 'b_dget'],
   ['Budget', '%'],
   ['バス', 'パス'],

@@ -26,9 +26,15 @@ const UNDECOMPOSED: Record<string, string> = {
   '\u0629': '\u0647',
 };
 const UNDECOMPOSED_LETTERS = new RegExp(`[${Object.keys(UNDECOMPOSED).join('')}]`, 'g');
+const BEYOND_ASCII = /[\u0080-\uffff]/;
+
+/** What people type for these letters when their keyboard lacks them. */
+const RESPELLED: Record<string, string> = { ä: 'ae', ö: 'oe', ü: 'ue', å: 'aa', ø: 'oe' };
+const RESPELLED_LETTERS = new RegExp(`[${Object.keys(RESPELLED).join('')}]`, 'g');
 
 /** The form in which text is compared: without case, accents or anything invisible. */
 export function fold(value: string): string {
+  if (!BEYOND_ASCII.test(value)) return value.toLowerCase();
   return plainForm(value)
     .normalize('NFD')
     .toLowerCase()
@@ -37,12 +43,35 @@ export function fold(value: string): string {
     .normalize('NFC');
 }
 
+/** The words of a text that are also typed another way: `mueller` leads to `muller`, for Müller. */
+export function otherSpellings(value: string): Map<string, string> {
+  const written = value.normalize('NFC').toLowerCase();
+  const isRespelled = (part: string): boolean => part.search(RESPELLED_LETTERS) >= 0;
+  const words = isRespelled(written) ? written.split(/\s+/).filter(isRespelled) : [];
+  return new Map(
+    words.map((word) => [
+      fold(word.replace(RESPELLED_LETTERS, (letter) => RESPELLED[letter] ?? letter)),
+      fold(word),
+    ]),
+  );
+}
+
+/** What a search looks through: the folded text, and the other spellings of its words. */
+export function searchForm(value: string): string {
+  return [fold(value), ...otherSpellings(value).keys()].join(' ');
+}
+
+/** The search form of a thing. Its first line is the title's. */
+export function titledSearchForm(title: string, ...texts: (string | null | undefined)[]): string {
+  return `${searchForm(title).replaceAll('\n', ' ')}\n${searchForm(texts.join('\n'))}`;
+}
+
 export function searchWords(query: string): string[] {
   return [...new Set(fold(query).split(/\s+/).filter(Boolean))];
 }
 
 /** Whether every word of the query is somewhere in the value, inside words too. */
 export function matchesSearch(value: string, query: string): boolean {
-  const folded = fold(value);
-  return searchWords(query).every((word) => folded.includes(word));
+  const searched = searchForm(value);
+  return searchWords(query).every((word) => searched.includes(word));
 }

@@ -22,6 +22,8 @@ export const ChangeKind = z.enum([
   'post',
   'reaction',
   'file',
+  // A subject was made from another. The id is the new one's.
+  'origin',
   'organization',
   'department',
   'role',

@@ -4,4 +4,5 @@ export * from './members';
 export * from './membership';
 export * from './phone';
 export * from './roles';
+export * from './somePeople';
 export * from './tree';

@@ -1,8 +1,8 @@
 import type { ActivityDetail } from '@office/core/activities';
-import { fold } from '@office/core/common';
+import { titledSearchForm } from '@office/core/common';
 
 export type Wording = Pick<ActivityDetail, 'title' | 'place' | 'description'>;
 
 export function searchTextOf({ title, place, description }: Wording): string {
-  return fold(`${title}\n${place}\n${description}`);
+  return titledSearchForm(title, place, description);
 }

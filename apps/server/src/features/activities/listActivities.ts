@@ -4,12 +4,13 @@ import { and, eq, gt, lt, lte, ne, not, or, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 
 import { preparedList, type Slots } from '../../db/prepared';
-import { holdsEveryWord } from '../../db/sql';
 import type { MemberContext, Viewer } from '../../http/context';
 import { keyset, toPage, type Keyset } from '../../http/paging';
+import { matching } from '../matching';
 import { audienceFilter } from '../organization';
 import { activityFields, me, present } from './getActivity';
 import { visibleActivity } from './policy';
+import { activitySearch } from './search';
 import { activities, signups } from './tables';
 import { isSeated, isWaiting } from './waitingList';
 
@@ -58,6 +59,8 @@ const nearestFirst: Order = {
     endAt <= at ? [true, -Date.parse(endAt), id] : [false, Date.parse(startAt), id],
 };
 
+const matchingActivities = matching(activitySearch);
+
 type List = (context: MemberContext, query: ActivityQuery) => Promise<Page<Activity>>;
 
 function listOf(condition: SQL | undefined, sorting: Order): List {
@@ -73,7 +76,7 @@ function listOf(condition: SQL | undefined, sorting: Order): List {
     const values = { ...context.caller, now: context.now, from, to };
     const narrowing = and(
       audienceFilter(activities.audience, filter, context.caller),
-      holdsEveryWord(activities.searchText, q),
+      ...(await matchingActivities(context, q)),
       sorting.after(cursor),
     );
     const rows = await select(context.db, values, limit + 1, narrowing);

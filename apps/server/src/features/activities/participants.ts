@@ -7,7 +7,7 @@ import { holdsEveryWord } from '../../db/sql';
 import type { MemberContext } from '../../http/context';
 import { keyset, toPage } from '../../http/paging';
 import { found } from '../../http/refusal';
-import { activeColleague, departments, members, personOf } from '../organization';
+import { activeColleague, departments, members, personOf, searchedNames } from '../organization';
 import { activityTasksDoneBy } from '../schedule';
 import { accessTo, publishActivities, publishToOrganizers } from './access';
 import { getActivity, lockActivity } from './getActivity';
@@ -57,7 +57,7 @@ export async function listParticipants(
       and(
         eq(signups.activityId, id),
         eq(signups.standing, standing),
-        holdsEveryWord(members.sortName, q),
+        holdsEveryWord(searchedNames, q),
         sorting.after(cursor),
       ),
     )

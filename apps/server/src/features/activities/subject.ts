@@ -6,6 +6,7 @@ import { dropWaitingOutsiders, getAccess } from './access';
 import { getActivity } from './getActivity';
 import { activityNeeds } from './needs';
 import { attachRefusal, audienceOf, visibleActivity, type Access } from './policy';
+import { activitySearch } from './search';
 import { activities, activityComments } from './tables';
 
 export const activitySubject: ThreadedSubject<Access> = {
@@ -13,6 +14,7 @@ export const activitySubject: ThreadedSubject<Access> = {
   table: activities,
   title: () => activities.title,
   visibleTo: visibleActivity,
+  search: activitySearch,
   get: getAccess,
   audienceOf,
   audienceColumns: [activities.audience],

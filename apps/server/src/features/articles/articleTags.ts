@@ -39,12 +39,6 @@ export function usesSeenBy(viewer: Viewer): SQL {
     where ${articleTags.tagId} = ${tags.id} and ${visibleArticle(viewer)}`;
 }
 
-export interface SearchWord {
-  word: string;
-  /** The tags whose names hold it. */
-  tagIds: string[];
-}
-
 const selectTagsHolding = prepared((db, slots: Slots<{ orgId: string; parts: string[] }>) =>
   db
     .select({ id: tags.id, key: tags.key })
@@ -55,13 +49,16 @@ const selectTagsHolding = prepared((db, slots: Slots<{ orgId: string; parts: str
     ),
 );
 
-export async function tagsMatching(db: Db, { orgId }: Viewer, q: string): Promise<SearchWord[]> {
-  const words = searchWords(q);
-  const matches = await selectTagsHolding(db, { orgId, parts: words.map(tagKey) });
-  return words.map((word) => {
-    const part = tagKey(word);
-    return { word, tagIds: matches.filter(({ key }) => key.includes(part)).map(({ id }) => id) };
-  });
+/** For each word of a search that some tag's name holds: whether an article has such a tag. */
+export async function inTagNames(
+  { db, caller: { orgId } }: MemberContext,
+  q: string,
+): Promise<(word: string) => SQL | undefined> {
+  const matches = await selectTagsHolding(db, { orgId, parts: searchWords(q).map(tagKey) });
+  return (word) => {
+    const tagIds = matches.filter(({ key }) => key.includes(tagKey(word))).map(({ id }) => id);
+    return tagIds.length > 0 ? hasTagAmong(articles.id, tagIds) : undefined;
+  };
 }
 
 /**

@@ -1,5 +1,5 @@
 import type { Article } from '@office/core/articles';
-import { excerptOf, fold, type Instant } from '@office/core/common';
+import { excerptOf, searchForm, type Instant } from '@office/core/common';
 import { plainTextOf } from '@office/core/markdown';
 
 import type { articles, articleTexts } from './tables';
@@ -14,8 +14,8 @@ export function articleTextColumns({ title, body }: Pick<Article, 'title' | 'bod
   const plainText = plainTextOf(body);
   const searched = `${title}\n${plainText}`;
   return {
-    article: { excerpt: excerptOf(plainText), searchTitle: fold(title) },
-    texts: { body, plainText, searchText: fold(searched) },
+    article: { excerpt: excerptOf(plainText), searchTitle: searchForm(title) },
+    texts: { body, plainText, searchText: searchForm(searched) },
   };
 }
 

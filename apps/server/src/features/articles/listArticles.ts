@@ -8,19 +8,21 @@ import {
   wholeNumber,
   type Page,
 } from '@office/core/common';
-import { and, eq, or, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 
 import { preparedList, type Bound, type PreparedList, type Slots } from '../../db/prepared';
-import { holdsEveryWord, subquery } from '../../db/sql';
+import { holdsEveryWord } from '../../db/sql';
 import type { MemberContext, Viewer } from '../../http/context';
 import { keyset, toPage, type Keyset } from '../../http/paging';
+import { matching } from '../matching';
 import { audienceFilter } from '../organization';
-import { hasAnyTag, hasTagAmong, tagsMatching, type SearchWord } from './articleTags';
+import { hasAnyTag, inTagNames } from './articleTags';
 import { personalFields, summaryFields } from './cardFields';
 import { pinRankOf } from './computedColumns';
 import { awaitsConfirmation, draftOf, publishedFor } from './policy';
-import { articles, articleTexts as texts } from './tables';
+import { articleSearch, plainText } from './search';
+import { articles } from './tables';
 
 const Place = z.tuple([wholeNumber(0, 2), Instant, Id]);
 const PlaceInSearch = z.tuple([z.boolean(), ...Place.def.items]);
@@ -42,10 +44,6 @@ function placeOf(article: ArticleSummary): unknown[] {
 function listedAs(viewer: Bound<Viewer>, status: ArticleQuery['status']): SQL {
   return status === 'draft' ? draftOf(viewer) : publishedFor(viewer);
 }
-
-const plainText = subquery<string>(
-  sql`select ${texts.plainText} from ${texts} where ${texts.articleId} = ${articles.id}`,
-);
 
 /** In a search the excerpt is the whole text, from which the matching passage is then cut. */
 function summaryList(
@@ -78,42 +76,32 @@ function narrowingOf(viewer: Viewer, query: ArticleQuery): SQL | undefined {
   );
 }
 
-/** Whether each word of a search is in an article's text, or in the name of one of its tags. */
-function inTextOrTags(
-  words: SearchWord[],
-  articleId: SQLWrapper,
-  inText: (words: string) => SQL | undefined,
-): SQL | undefined {
-  const untagged = words.filter(({ tagIds }) => tagIds.length === 0).map(({ word }) => word);
-  const tagged = words
-    .filter(({ tagIds }) => tagIds.length > 0)
-    .map(({ word, tagIds }) => or(inText(word), hasTagAmong(articleId, tagIds)));
-  return and(inText(untagged.join(' ')), ...tagged);
-}
+const matchingArticles = matching(articleSearch);
 
 /**
  * Sorts the articles, and only then reads their texts, until it has enough.
  * `offset 0` keeps the planner from reading the texts first.
  */
-function firstMatches(viewer: Viewer, query: ArticleQuery, words: SearchWord[]): SQL {
-  const candidates = and(listedAs(viewer, query.status), narrowingOf(viewer, query));
-  const isMatch = inTextOrTags(words, texts.articleId, (q) => holdsEveryWord(texts.searchText, q));
+async function firstMatches(context: MemberContext, query: ArticleQuery, q: string): Promise<SQL> {
+  const { caller } = context;
+  const [mayMatch, matches] = await matchingArticles(context, q, await inTagNames(context, q));
+  const candidates = and(listedAs(caller, query.status), narrowingOf(caller, query), mayMatch);
   return sql`${articles.id} = any(array(
     select id from (
       select ${articles.id} from ${articles} where ${candidates}
-      order by ${sql.join(orderOf(query).order, sql`, `)} offset 0) as candidate
-    where (select ${isMatch} from ${texts} where ${texts.articleId} = candidate.id)
+      order by ${sql.join(orderOf(query).order, sql`, `)} offset 0) as ${articles}
+    where ${matches}
     limit ${query.limit + 1}))`;
 }
 
 async function searchArticles(
-  { db, caller }: MemberContext,
+  context: MemberContext,
   query: ArticleQuery,
   q: string,
 ): Promise<Page<ArticleSummary>> {
   const { status, limit } = query;
-  const matching = firstMatches(caller, query, await tagsMatching(db, caller, q));
-  const rows = await summaryList(status, q)(db, caller, limit + 1, matching);
+  const found = await firstMatches(context, query, q);
+  const rows = await summaryList(status, q)(context.db, context.caller, limit + 1, found);
   const matches = rows.map((row) => ({ ...row, excerpt: passageOf(row.excerpt, q) }));
   return toPage(matches, limit, (last) => [matchesSearch(last.title, q), ...placeOf(last)]);
 }

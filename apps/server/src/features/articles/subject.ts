@@ -7,6 +7,7 @@ import { getArticleState, type ArticleState } from './getArticle';
 import { rememberWhoWasAsked } from './movedReaders';
 import { articleNeeds } from './needs';
 import { audienceOf, visibleArticle } from './policy';
+import { articleSearch } from './search';
 import { articleComments, articleRevisions, articles } from './tables';
 
 export const articleSubject = {
@@ -14,6 +15,7 @@ export const articleSubject = {
   table: articles,
   title: () => articles.title,
   visibleTo: visibleArticle,
+  search: articleSearch,
   get: getArticleState,
   audienceOf,
   audienceColumns: [articles.audience, articles.publishedTo, articleRevisions.audience],

@@ -9,7 +9,7 @@ import {
   type NewBoard,
   type NewColumn,
 } from '@office/core/boards';
-import { fold, isEmpty } from '@office/core/common';
+import { searchForm, isEmpty } from '@office/core/common';
 import { eq } from 'drizzle-orm';
 
 import type { Caller, MemberContext } from '../../http/context';
@@ -39,7 +39,7 @@ export async function insertBoard(
   const { orgId, memberId: ownerId } = caller;
   assertMayOwn(kind, caller);
 
-  const row = { id, orgId, ownerId, name, sortName: fold(name), kind, createdAt: now };
+  const row = { id, orgId, ownerId, name, sortName: searchForm(name), kind, createdAt: now };
   if (!(await createOnce(db, boards, ['ownerId'], row))) return false;
   await db
     .insert(boardColumns)
@@ -84,7 +84,7 @@ export async function editBoard(
     .update(boards)
     .set({
       name,
-      sortName: fold(name),
+      sortName: searchForm(name),
       kind,
       archivedAt: archived ? now : null,
       version: board.version + 1,

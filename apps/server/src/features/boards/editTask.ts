@@ -1,5 +1,5 @@
 import type { Task, TaskEdit } from '@office/core/boards';
-import { fold, isEmpty, isSame } from '@office/core/common';
+import { isEmpty, isSame } from '@office/core/common';
 import { repeatFrom } from '@office/core/schedule';
 import { eq } from 'drizzle-orm';
 
@@ -15,6 +15,7 @@ import { moveTask } from './moveTask';
 import { assertLabels } from './outline';
 import { assertEditable } from './policy';
 import { chosenRepeat, storedRepeat } from './repeats';
+import { taskSearchText } from './search';
 import { tasks } from './tables';
 import { lockForTransfer, transferTask } from './transferTask';
 
@@ -43,12 +44,18 @@ async function reviseTask(context: MemberContext, stored: Task, revision: Revisi
   const repeat = storedRepeat(chosenRepeat(rule, revision, { ...stored, ...changes }.dueDate));
   const former = storedRepeat(stored);
   const isNewRule = !isSame(former, repeat);
+  const described =
+    description !== undefined && ({ description, descriptionFormat: 'markdown' } as const);
+  const isReworded = title !== undefined || description !== undefined;
 
   await db
     .update(tasks)
     .set({
-      ...(title !== undefined && { title, searchText: fold(title) }),
-      ...(description !== undefined && { description, descriptionFormat: 'markdown' }),
+      ...(isReworded && {
+        title,
+        searchText: taskSearchText({ ...stored, ...described, ...changes }),
+      }),
+      ...described,
       ...(assigneeId !== undefined && { assigneeId, assignerId: assignerFor(assigneeId, caller) }),
       ...(isNewRule && { repeat }),
       dueDate,

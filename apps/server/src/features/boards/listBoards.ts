@@ -1,5 +1,5 @@
 import type { Board, BoardQuery } from '@office/core/boards';
-import { fold, Id, text, type Page } from '@office/core/common';
+import { Id, searchForm, text, type Page } from '@office/core/common';
 import { and, eq, sql } from 'drizzle-orm';
 import { z } from 'zod';
 
@@ -42,6 +42,6 @@ export async function listBoards(
   return toPage(
     rows.map(({ works, ...row }) => present(row, works, caller)),
     limit,
-    ({ name, id }) => [fold(name), id],
+    ({ name, id }) => [searchForm(name), id],
   );
 }

@@ -5,6 +5,7 @@ import { and, eq, gte, isNotNull, isNull, lte, sql, type SQL } from 'drizzle-orm
 import { z } from 'zod';
 
 import { preparedList, type PreparedList, type Slots } from '../../db/prepared';
+import { titleLine } from '../../db/searchIndex';
 import { holdsEveryWord } from '../../db/sql';
 import type { MemberContext, Viewer } from '../../http/context';
 import { keyset, toPage, type Keyset } from '../../http/paging';
@@ -82,7 +83,7 @@ export async function listMyTasks(
   const narrowing = and(
     dueFrom ? gte(tasks.dueDate, dueFrom) : undefined,
     dueTo ? lte(tasks.dueDate, dueTo) : undefined,
-    holdsEveryWord(tasks.searchText, q),
+    holdsEveryWord(titleLine(tasks.searchText), q),
     byDueDate.after(cursor),
   );
   const select = given ? selectGiven : selectMine;

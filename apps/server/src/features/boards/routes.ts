@@ -9,6 +9,7 @@ import {
 } from '@office/core/boards';
 
 import { route, type Route } from '../../http/route';
+import type { Subject } from '../subjects';
 import { archiveDone, archiveTask, restoreTask } from './archive';
 import { editBatch } from './batch';
 import { createBoard, editBoard } from './boards';
@@ -26,12 +27,12 @@ import { listArchive, listMyTasks } from './listTasks';
 import { listBoardMembers } from './members';
 import { countDoneByWeek } from './report';
 import { shareBoard } from './shares';
-import { createTask, deleteTask } from './tasks';
+import { createTaskFrom, deleteTask } from './tasks';
 import { previewTransfer } from './transferTask';
 import { undoBatch } from './undo';
 import { setWatching } from './watching';
 
-export const boardRoutes: Route[] = [
+export const boardRoutes = (subjects: Subject[]): Route[] => [
   route(boardsApi.list, (context, { query }) => listBoards(context, query)),
   route(boardsApi.create, (context, { body }) => createBoard(context, body)),
   route(boardsApi.copy, (context, { params, body }) => copyBoard(context, params.id, body)),
@@ -57,7 +58,9 @@ export const boardRoutes: Route[] = [
   route(labelsApi.remove, (context, { params }) => deleteLabel(context, params)),
 
   route(tasksApi.mine, (context, { query }) => listMyTasks(context, query)),
-  route(tasksApi.create, (context, { params, body }) => createTask(context, params.id, body)),
+  route(tasksApi.create, (context, { params, body }) =>
+    createTaskFrom(context, subjects, params.id, body),
+  ),
   route(tasksApi.get, (context, { params }) => getTask(context, params.id)),
   route(tasksApi.edit, (context, { params, body }) => editTask(context, params.id, body)),
   route(tasksApi.remove, (context, { params }) => deleteTask(context, params.id)),

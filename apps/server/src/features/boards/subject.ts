@@ -1,6 +1,8 @@
 import { taskThread, type BoardOutline, type Task } from '@office/core/boards';
+import type { SubjectStatus } from '@office/core/subjects';
 import { sql } from 'drizzle-orm';
 
+import { jsonObject } from '../../db/sql';
 import { publishCount } from '../live';
 import type { Subject } from '../subjects';
 import type { ThreadedSubject } from '../threads';
@@ -9,7 +11,8 @@ import { getTask, lockTask } from './getTask';
 import { taskNeeds } from './needs';
 import { getOutline } from './outline';
 import { archiveRefusal, audienceOf, editRefusal, visibleBoard } from './policy';
-import { boards, taskComments, tasks } from './tables';
+import { boardSearch, taskSearch } from './search';
+import { boardColumns, boards, taskComments, tasks } from './tables';
 import { countComment, selectWatchers } from './watching';
 
 type OnBoard = Pick<Task, 'id' | 'board'>;
@@ -18,12 +21,20 @@ export const taskSubject = {
   kind: 'task',
   table: tasks,
   title: () => tasks.title,
+  status: jsonObject<SubjectStatus>({
+    name: sql`(select ${boardColumns.name} from ${boardColumns} where ${boardColumns.id} = ${tasks.columnId})`,
+    done: sql`${tasks.doneAt} is not null`,
+    archived: sql`${tasks.archivedAt} is not null`,
+  }),
   visibleTo: (viewer) =>
     sql`(select ${visibleBoard(viewer)} from ${boards} where ${boards.id} = ${tasks.boardId})`,
+  search: taskSearch,
   get: getTask,
+  peopleOf: ({ assigneeId, creatorId }) => [assigneeId ?? creatorId, creatorId],
   audienceOf: ({ board }: OnBoard) => audienceOf(board),
   refusalToAdd: (task) => archiveRefusal(task.board, task),
   parentOf: ({ board }: OnBoard) => board.id,
+  parentId: tasks.boardId,
   needsOf: taskNeeds,
   files: {
     ownersOf: ({ assigneeId, board }) => [assigneeId, board.ownerId],
@@ -49,6 +60,7 @@ export const boardSubject = {
   table: boards,
   title: () => boards.name,
   visibleTo: visibleBoard,
+  search: boardSearch,
   get: getOutline,
   audienceOf,
   audienceColumns: [boards.audience, boards.viewers],

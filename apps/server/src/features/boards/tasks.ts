@@ -1,15 +1,16 @@
 import { randomUUID } from 'node:crypto';
 
 import { progressOf, type BoardOutline, type NewTask, type Task } from '@office/core/boards';
-import { fold } from '@office/core/common';
 import { NO_REPEAT } from '@office/core/schedule';
 import { eq } from 'drizzle-orm';
 
 import type { MemberContext } from '../../http/context';
 import { createOnce } from '../../http/writes';
 import { deleteSubjects } from '../deletion';
+import { recordOrigin } from '../links';
 import { publishChange, publishDeletion, publishToMembers } from '../live';
 import { notify } from '../notices';
+import type { Subject } from '../subjects';
 import { doneAtIn, findEnd, keyIn, type Gap } from './cardOrder';
 import { adjustCounts } from './counts';
 import { getTask, lockTask } from './getTask';
@@ -18,6 +19,7 @@ import { assignerFor, chosenAssignee } from './members';
 import { assertLabels, chosenColumn, lockBoard } from './outline';
 import { abilitiesOnTask, assertManageable, assertWorkable } from './policy';
 import { chosenRepeat, storedRepeat } from './repeats';
+import { taskSearchText } from './search';
 import { taskSubject } from './subject';
 import { tasks } from './tables';
 
@@ -86,7 +88,7 @@ export async function createTask(
   const isNew = await createOnce(db, tasks, ['creatorId', 'boardId'], {
     ...task,
     sortKey: keyIn(gap),
-    searchText: fold(title),
+    searchText: taskSearchText(task),
     repeat: storedRepeat(task),
     assignerId: assignerFor(assigneeId, caller),
   });
@@ -102,6 +104,18 @@ export async function createTask(
       subjectId: id,
     });
   }
+  return task;
+}
+
+/** Creates a task, and links it to what it was made from, if anything. */
+export async function createTaskFrom(
+  context: MemberContext,
+  subjects: Subject[],
+  boardId: string,
+  { origin, ...fields }: NewTask,
+): Promise<Task> {
+  const task = await createTask(context, boardId, fields);
+  if (origin) await recordOrigin(context, subjects, { kind: 'task', id: task.id }, origin);
   return task;
 }
 

@@ -3,17 +3,16 @@ import {
   type BoardColumn,
   type BoardOutline,
   type Label,
-  type SomePeople,
   type Task,
   type TransferPreview,
 } from '@office/core/boards';
-import { and, eq, not } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 
 import { lockRow } from '../../db/locks';
 import type { MemberContext } from '../../http/context';
 import { found, invalid } from '../../http/refusal';
 import { publishChange } from '../live';
-import { members, membersIn, personOf } from '../organization';
+import { peopleOnlyIn } from '../organization';
 import { movedToEnd } from './cardOrder';
 import { changeCards } from './changeCards';
 import { adjustCounts } from './counts';
@@ -25,8 +24,6 @@ import { assertEditable, assertOwner, assertWorkable, audienceOf } from './polic
 import { selectCards } from './storedCards';
 import { taskSubject } from './subject';
 import { boards, tasks } from './tables';
-
-const PEOPLE_NAMED = 5;
 
 async function chosenTarget(
   context: MemberContext,
@@ -67,27 +64,6 @@ function likeliestColumn({ columns }: BoardOutline, task: Task): BoardColumn {
   return namesakeIn(alike, own.name) ?? found([...alike, ...columns]);
 }
 
-async function seeingOnly(
-  { db, caller }: MemberContext,
-  seen: BoardOutline,
-  unseen: BoardOutline,
-): Promise<SomePeople> {
-  const which = and(
-    membersIn(audienceOf(seen), caller),
-    not(membersIn(audienceOf(unseen), caller)),
-  );
-  const [count, first] = await Promise.all([
-    db.$count(members, which),
-    db
-      .select({ person: personOf(members.id) })
-      .from(members)
-      .where(which)
-      .orderBy(members.sortName)
-      .limit(PEOPLE_NAMED),
-  ]);
-  return { count, first: first.map(({ person }) => person) };
-}
-
 export async function previewTransfer(
   context: MemberContext,
   id: string,
@@ -95,9 +71,10 @@ export async function previewTransfer(
 ): Promise<TransferPreview> {
   const task = await getTask(context, id);
   const target = await chosenTarget(context, task, boardId);
+  const [before, after] = [audienceOf(task.board), audienceOf(target)];
   return {
-    gainSight: await seeingOnly(context, target, task.board),
-    loseSight: await seeingOnly(context, task.board, target),
+    gainSight: await peopleOnlyIn(context, after, before),
+    loseSight: await peopleOnlyIn(context, before, after),
     losesOwner: await losesOwner(context, task, target),
     lostLabels: lostLabels(task, target),
   };

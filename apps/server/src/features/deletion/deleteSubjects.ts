@@ -2,6 +2,7 @@ import { inArray, type SQL } from 'drizzle-orm';
 
 import type { Db } from '../../db/database';
 import { deleteFiles } from '../files';
+import { recordDeletion } from '../links';
 import { deleteNoticesAbout } from '../notices';
 import { erasePictures } from '../pictures';
 import type { Subject } from '../subjects';
@@ -28,5 +29,6 @@ export async function deleteSubjects(
     deleteReactions(db, kind, ids),
     deleteFiles(db, kind, ids),
     erasePictures(db, kind, ids),
+    recordDeletion(db, kind, ids),
   ]);
 }

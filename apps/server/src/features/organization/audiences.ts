@@ -8,16 +8,27 @@ import {
   type LimitedAudience,
   type Placed,
 } from '@office/core/audiences';
-import type { Permission } from '@office/core/organization';
-import { and, arrayContains, eq, sql, type Column, type SQL, type SQLWrapper } from 'drizzle-orm';
+import type { Permission, SomePeople } from '@office/core/organization';
+import {
+  and,
+  arrayContains,
+  eq,
+  not,
+  sql,
+  type Column,
+  type SQL,
+  type SQLWrapper,
+} from 'drizzle-orm';
 
 import { isAnyOf, subquery } from '../../db/sql';
 import type { MemberContext, Viewer } from '../../http/context';
 import { invalid } from '../../http/refusal';
 import { assertDepartments } from './departments';
-import { assertActiveMembers } from './people';
+import { assertActiveMembers, personOf } from './people';
 import { activeColleague } from './policy';
 import { departments, members, roles } from './tables';
+
+const PEOPLE_NAMED = 5;
 
 /** One member, or the columns of each member in turn. */
 export type AnyMember = Record<keyof Placed, SQLWrapper | string | null>;
@@ -60,6 +71,25 @@ export function membersIn(audience: Audience, organization: Pick<Viewer, 'orgId'
   return sql`(${isColleague} and (
     (${isAnyOf(members.departmentId, audience.departmentIds)} and ${members.departmentId} is not null)
     or ${isAnyOf(members.roleId, audience.roleIds)} or ${isAnyOf(members.id, audience.memberIds)}))`;
+}
+
+/** The members who are in one audience and not in the other. */
+export async function peopleOnlyIn(
+  { db, caller }: MemberContext,
+  audience: Audience,
+  other: Audience,
+): Promise<SomePeople> {
+  const which = and(membersIn(audience, caller), not(membersIn(other, caller)));
+  const [count, first] = await Promise.all([
+    db.$count(members, which),
+    db
+      .select({ person: personOf(members.id) })
+      .from(members)
+      .where(which)
+      .orderBy(members.sortName)
+      .limit(PEOPLE_NAMED),
+  ]);
+  return { count, first: first.map(({ person }) => person) };
 }
 
 /** The departments, roles or members that a column's audience names, in order of id. */

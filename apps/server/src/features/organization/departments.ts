@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { EVERYONE } from '@office/core/audiences';
-import { changedFields, fold, isEmpty } from '@office/core/common';
+import { changedFields, fold, isEmpty, searchForm } from '@office/core/common';
 import {
   DEPARTMENT_DEPTH_LIMIT,
   departmentTree,
@@ -164,7 +164,7 @@ export async function createDepartment(
     headId,
     permissions,
     creatorId,
-    searchText: fold(name),
+    searchText: searchForm(name),
     sortOrder: siblingIds(existing, { id, parentId }).length,
   });
   if (isNew) {
@@ -202,7 +202,7 @@ export async function editDepartment(
   const version = stored.version + (isEmpty(edited) ? 0 : 1);
   await db
     .update(departments)
-    .set({ ...changes, version, searchText: fold(department.name) })
+    .set({ ...changes, version, searchText: searchForm(department.name) })
     .where(eq(departments.id, id));
   if ('parentId' in changes || 'sortOrder' in changes) {
     await renumber(db, siblingIds(existing, department).toSpliced(sortOrder ?? Infinity, 0, id));

@@ -12,6 +12,7 @@ export {
   idsIn,
   inAudience,
   membersIn,
+  peopleOnlyIn,
   type AnyMember,
 } from './audiences';
 export { assertDepartments } from './departments';
@@ -28,5 +29,6 @@ export { assertActiveMembers, peopleOf, personOf } from './people';
 export { activeColleague, holds, requirePermission } from './policy';
 export { organizationRebuilds } from './rebuilds';
 export { organizationRoutes } from './routes';
+export { departmentSearch, matchingNames, searchedNames } from './search';
 export { memberSubject } from './subject';
 export { departments, members } from './tables';

@@ -1,15 +1,18 @@
-import { fold, Id, searchWords, text, type Page } from '@office/core/common';
+import { fold, Id, searchWords, text, titledSearchForm, type Page } from '@office/core/common';
 import type { Member, MemberDetail, MemberQuery, Profile } from '@office/core/organization';
-import { and, eq, isNull, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, isNull, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 
 import { prepared, type Slots } from '../../db/prepared';
-import { holdsEveryWord, isAnyOf, subquery } from '../../db/sql';
+import { isAnyOf, patternOf, subquery } from '../../db/sql';
 import type { Caller, MemberContext, Viewer } from '../../http/context';
 import { keyset, toPage } from '../../http/paging';
 import { found } from '../../http/refusal';
 import { accounts } from '../auth';
+import { matching } from '../matching';
+import { pinyinOf } from './pinyin';
 import { abilitiesOn, activeColleague, holds } from './policy';
+import { memberSearch } from './search';
 import { departments, members, roles } from './tables';
 
 export const placementFields = {
@@ -62,9 +65,10 @@ type Searched = Pick<Profile, 'displayName'> & Partial<Profile>;
 /** The columns that follow from a member's profile. */
 export function foldedNames(profile: Searched): { sortName: string; searchText: string } {
   const { displayName, secondName, title, office } = profile;
+  const names = [displayName, secondName].join(' ');
   return {
     sortName: fold(displayName).trim(),
-    searchText: fold([displayName, secondName, title, office].filter(Boolean).join('\n')),
+    searchText: titledSearchForm([names, ...pinyinOf(names)].join(' '), title, office),
   };
 }
 
@@ -88,24 +92,31 @@ function inDepartment({ departmentId: id, nested }: MemberQuery): SQL | undefine
     select id from subtree))`;
 }
 
+const matchingMembers = matching(memberSearch);
+
 /** Each word may be in the member's names, title or office, or in their department's name. */
-function matches({ orgId }: Viewer, query = ''): SQL | undefined {
-  const holdsWord = (word: string): SQL | undefined =>
-    or(
-      holdsEveryWord(members.searchText, word),
-      sql`${members.departmentId} = any(array(
-        select ${departments.id} from ${departments}
-        where ${departments.orgId} = ${orgId} and ${holdsEveryWord(departments.searchText, word)}))`,
+async function matches(context: MemberContext, query: string): Promise<SQL | undefined> {
+  const patterns = sql.param(searchWords(query).map(patternOf));
+  const named = await context.db
+    .select({ id: departments.id, searchText: departments.searchText })
+    .from(departments)
+    .where(
+      sql`${departments.orgId} = ${context.caller.orgId} and ${departments.searchText} like any(${patterns})`,
     );
-  return and(...searchWords(query).map(holdsWord));
+  const inDepartmentName = (word: string): SQL | undefined => {
+    const ids = named.filter(({ searchText }) => searchText.includes(word)).map(({ id }) => id);
+    return ids.length > 0 ? isAnyOf(members.departmentId, ids) : undefined;
+  };
+  return and(...(await matchingMembers(context, query, inDepartmentName)));
 }
 
 /** Every list and picker of colleagues. `among` narrows it with a condition on `members`. */
 export async function listMembers(
-  { db, caller }: MemberContext,
+  context: MemberContext,
   query: MemberQuery,
   among?: SQL,
 ): Promise<Page<Member>> {
+  const { db, caller } = context;
   const { id: ids, roleId, q, cursor, limit } = query;
   const rows = await db
     .select(memberFields)
@@ -117,7 +128,7 @@ export async function listMembers(
         ids && isAnyOf(members.id, ids),
         roleId ? eq(members.roleId, roleId) : undefined,
         inDepartment(query),
-        matches(caller, q),
+        q ? await matches(context, q) : undefined,
         byName.after(cursor),
       ),
     )

@@ -5,6 +5,7 @@ import type { Subject } from '../subjects';
 import { getMember } from './members';
 import { nameIf } from './people';
 import { activeColleague, isActive } from './policy';
+import { memberSearch } from './search';
 import { members } from './tables';
 
 export const memberSubject: Subject = {
@@ -15,5 +16,6 @@ export const memberSubject: Subject = {
   knownTo: ({ orgId }) =>
     sql`(${members.orgId} = ${orgId} and (${isActive} or ${members.hasLeft}))`,
   get: getMember,
+  search: memberSearch,
   audienceOf: () => EVERYONE,
 };

@@ -4,9 +4,9 @@ import { and, count, desc, gt, isNotNull, max, ne, or, sql, type SQL } from 'dri
 import { z } from 'zod';
 
 import { holdsEveryWord, jsonObject } from '../../db/sql';
-import type { MemberContext, Viewer } from '../../http/context';
+import type { MemberContext } from '../../http/context';
 import { keyset, toPage, wholePage } from '../../http/paging';
-import { activeColleague, members } from '../organization';
+import { activeColleague, matchingNames, members } from '../organization';
 import { itemFields, ofThisItem } from './getItem';
 import { visibleItem } from './policy';
 import { scheduleItems as items, scheduleParticipants as participants } from './tables';
@@ -14,14 +14,13 @@ import { scheduleItems as items, scheduleParticipants as participants } from './
 const LOCATIONS_OFFERED = 100;
 const SearchKey = z.tuple([z.boolean(), z.number(), Id]);
 
-/** A word may be in an item's title or location, or in the name of anyone else in it. */
-function inTextsOrNames(viewer: Viewer, word: string): SQL | undefined {
+/** A word may be in an item's own texts, or in the name of anyone else in it. */
+async function inTextsOrNames(context: MemberContext, word: string): Promise<SQL | undefined> {
+  const { caller } = context;
   const isNamed = and(
-    activeColleague(viewer),
-    ne(members.id, viewer.memberId),
-    holdsEveryWord(members.sortName, word),
-    // It follows from the name, but only this column has an index for search.
-    holdsEveryWord(members.searchText, word),
+    activeColleague(caller),
+    ne(members.id, caller.memberId),
+    ...(await matchingNames(context, word)),
   );
   const named = sql`select ${members.id} from ${members} where ${isNamed}`;
   return or(
@@ -32,9 +31,11 @@ function inTextsOrNames(viewer: Viewer, word: string): SQL | undefined {
 }
 
 export async function searchItems(
-  { db, now, caller }: MemberContext,
+  context: MemberContext,
   { q = '', cursor, limit }: ItemSearch,
 ): Promise<Page<ScheduleItem>> {
+  const { db, now, caller } = context;
+  const matches = await Promise.all(searchWords(q).map((word) => inTextsOrNames(context, word)));
   const isPast = sql<boolean>`(${items.endsBy} <= ${now})`;
   const remoteness = sql<number>`(case when ${isPast}
     then -date_part('epoch', ${items.endsBy}) else date_part('epoch', ${items.startAt}) end)`;
@@ -47,7 +48,7 @@ export async function searchItems(
       and(
         visibleItem(caller),
         gt(items.endsBy, items.startAt),
-        ...searchWords(q).map((word) => inTextsOrNames(caller, word)),
+        ...matches,
         nearestFirst.after(cursor),
       ),
     )

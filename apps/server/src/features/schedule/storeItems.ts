@@ -9,6 +9,7 @@ import { isAnyOf } from '../../db/sql';
 import type { MemberContext } from '../../http/context';
 import { deleteSubjects } from '../deletion';
 import { deleteFiles } from '../files';
+import { recordDeletion } from '../links';
 import { publishChange, publishDeletion, publishEach } from '../live';
 import { storeBookings } from '../rooms';
 import { computedColumns } from './computedColumns';
@@ -57,6 +58,7 @@ async function deleteRows({ db, now }: MemberContext, gone: StoredItem[]): Promi
     .where(isAnyOf(items.id, meetingIds));
   await db.delete(comments).where(isAnyOf(comments.subjectId, meetingIds));
   await deleteFiles(db, 'scheduleItem', meetingIds);
+  await recordDeletion(db, 'scheduleItem', meetingIds);
   await deleteSubjects(db, scheduleItemSubject, isAnyOf(items.id, otherIds));
 }
 

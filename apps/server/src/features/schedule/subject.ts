@@ -9,6 +9,7 @@ import type { ThreadedSubject } from '../threads';
 import { getItem, ofThisItem } from './getItem';
 import { itemNeeds } from './needs';
 import { audienceOf, involves, only, visibleItem, type Invitees } from './policy';
+import { itemSearch } from './search';
 import {
   scheduleComments as comments,
   scheduleItems as items,
@@ -37,6 +38,7 @@ export const scheduleItemSubject = {
   // The notices that a meeting was cancelled, or that someone was taken off it, need its title.
   knownTo: (viewer, id) =>
     sql`(${involves(viewer, only(id))} or ${lastTitleFor(viewer)} is not null)`,
+  search: itemSearch,
   get: getItem,
   audienceOf: (item: Invitees & Identified) => audienceOf(item),
   files: {

@@ -1,5 +1,5 @@
 import type { Audience } from '@office/core/audiences';
-import type { SubjectKind } from '@office/core/subjects';
+import type { SubjectKind, SubjectStatus } from '@office/core/subjects';
 import type { SQL, SQLWrapper } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 
@@ -9,6 +9,7 @@ import type { Bound } from '../../db/prepared';
 import type { Caller, MemberContext, Viewer } from '../../http/context';
 import { found, type Refusal } from '../../http/refusal';
 import type { NeedRows, ViewerToday } from './needs';
+import type { Search } from './search';
 
 export interface Identified {
   id: string;
@@ -40,14 +41,19 @@ export interface Subject<Thing extends Identified = Identified> {
   kind: SubjectKind;
   table: KeyedTable;
   title(viewer: Bound<Viewer>): SQLWrapper;
+  /** How far along a row of `table` is, for a kind that gets done. */
+  status?: SQL<SubjectStatus>;
   /** A condition on `table`. `id` names the one row that is asked about, to spare reading others. */
   visibleTo(viewer: Bound<Viewer>, id: SQLWrapper): SQL;
   /** Who may still read its title in a notice, where that outlasts the thing itself. */
   knownTo?(viewer: Bound<Viewer>, id: SQLWrapper): SQL;
+  search: Search;
   /** Throws 404 unless the caller sees it. */
   get(context: MemberContext, id: string): Promise<Thing>;
   /** Those for whom `visibleTo` holds. They get its live events, and only they can be mentioned. */
   audienceOf(thing: Thing): Audience;
+  /** Its own people, who are proposed for a meeting about it. */
+  peopleOf?(thing: Thing): string[];
   /** The columns that hold its audiences, which a deleted department or role leaves. */
   audienceColumns?: PgColumn[];
   /** Runs just before members move to another department, for what must outlast the move. */
@@ -61,6 +67,8 @@ export interface Subject<Thing extends Identified = Identified> {
   files?: FileRules<Thing>;
   /** The id of the subject that it belongs to. */
   parentOf?(thing: Thing): string;
+  /** The column that holds that id. */
+  parentId?: PgColumn;
   /** The subjects that are deleted with it, each with the column that points at it. */
   children?: { subject: Subject; parentId: PgColumn }[];
 }

@@ -1,4 +1,4 @@
-import { fold } from '@office/core/common';
+import { searchForm } from '@office/core/common';
 import { mentionsIn, replaceMentions } from '@office/core/threads';
 
 interface EntryTextColumns {
@@ -12,6 +12,6 @@ export function entryTextColumns(text: string): EntryTextColumns {
   return {
     text,
     mentionIds: [...new Set(mentionsIn(text))],
-    searchText: fold(replaceMentions(text, () => ' ')),
+    searchText: searchForm(replaceMentions(text, () => ' ')),
   };
 }

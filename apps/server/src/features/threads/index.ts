@@ -3,4 +3,5 @@ export { entryCountOf, quoteOf, remainingEntries } from './listEntries';
 export { deleteReactions, getReactions, react } from './reactions';
 export { entriesRebuild } from './rebuilds';
 export { threadRoutes } from './routes';
+export { searchedEntries } from './search';
 export { hasThread, lockThread, openThread, type ThreadedSubject } from './thread';

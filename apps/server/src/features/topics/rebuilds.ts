@@ -1,10 +1,10 @@
-import { fold } from '@office/core/common';
+import { searchForm } from '@office/core/common';
 
 import { rebuildOf, type Rebuild } from '../../db/rebuild';
 import { entriesRebuild } from '../threads';
 import { topicPosts, topics } from './tables';
 
 export const topicRebuilds: Rebuild[] = [
-  rebuildOf(topics, 1, ({ title }) => ({ searchText: fold(title) })),
+  rebuildOf(topics, 1, ({ title }) => ({ searchText: searchForm(title) })),
   entriesRebuild(topicPosts),
 ];

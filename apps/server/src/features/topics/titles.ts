@@ -1,10 +1,9 @@
 import type { Person } from '@office/core/organization';
-import { and, sql, type SQL } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 
 import type { Bound } from '../../db/prepared';
-import { holdsEveryWord } from '../../db/sql';
 import type { Viewer } from '../../http/context';
-import { activeColleague, idsIn, members, peopleOf } from '../organization';
+import { activeColleague, idsIn, members, peopleOf, searchedNames } from '../organization';
 import { topics } from './tables';
 
 function otherIds({ memberId }: Bound<Viewer>): SQL {
@@ -23,9 +22,9 @@ export function shownTitle(viewer: Bound<Viewer>): SQL<string> {
     from json_array_elements(${peopleOf(otherIds(viewer))}) as person) else ${topics.title} end`;
 }
 
-export function shownTitleHolds(viewer: Viewer, word: string): SQL {
-  const isNamed = and(activeColleague(viewer), holdsEveryWord(members.sortName, word));
-  return sql`case when ${topics.conversation}
-    then exists (select from ${members} where ${members.id} = any(${otherIds(viewer)}) and ${isNamed})
-    else ${holdsEveryWord(topics.searchText, word)} end`;
+/** The names by which a conversation is found. A former member's is not among them. */
+export function searchedPartners(viewer: Bound<Viewer>): SQL {
+  return sql`case when ${topics.conversation} then (
+    select string_agg(${searchedNames}, ' ') from ${members}
+    where ${members.id} = any(${otherIds(viewer)}) and ${activeColleague(viewer)}) end`;
 }

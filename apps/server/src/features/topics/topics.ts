@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { EVERYONE } from '@office/core/audiences';
-import { fold, isEmpty } from '@office/core/common';
+import { searchForm, isEmpty } from '@office/core/common';
 import { settingsOf, type NewTopic, type Topic, type TopicEdit } from '@office/core/topics';
 import { and, eq } from 'drizzle-orm';
 
@@ -33,7 +33,7 @@ export async function startTopic(
     audience,
     poll: poll && newPoll(poll, now),
     title,
-    searchText: fold(title),
+    searchText: searchForm(title),
     createdAt: now,
     lastPostAt: now,
   });
@@ -64,7 +64,7 @@ export async function editTopic(
     .update(topics)
     .set({
       ...changes,
-      searchText: changes.title && fold(changes.title),
+      searchText: changes.title && searchForm(changes.title),
       version: stored.version + 1,
     })
     .where(eq(topics.id, id));

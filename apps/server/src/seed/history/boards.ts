@@ -1,9 +1,10 @@
 import { limitedTo } from '@office/core/audiences';
 import { LabelColor } from '@office/core/boards';
-import { fold } from '@office/core/common';
+import { searchForm } from '@office/core/common';
 import { eq } from 'drizzle-orm';
 import { generateNKeysBetween } from 'fractional-indexing';
 
+import { taskSearchText } from '../../features/boards/search';
 import {
   boardColumns,
   boardLabels,
@@ -36,15 +37,14 @@ export async function addBoard(
   }));
   const cards = generateNKeysBetween(null, null, cardCount).map((sortKey) => {
     const column = faker.helpers.arrayElement(columns);
-    const title = faker.company.buzzPhrase();
+    const wording = { title: faker.company.buzzPhrase(), description: faker.lorem.sentences(2) };
     return {
       id: faker.string.uuid(),
       boardId,
       columnId: column.id,
       sortKey,
-      title,
-      searchText: fold(title),
-      description: faker.lorem.sentences(2),
+      ...wording,
+      searchText: taskSearchText(wording),
       assigneeId: faker.helpers.arrayElement(team).id,
       dueDate: someTime().slice(0, 10),
       ownProgress: faker.number.int(90),
@@ -61,7 +61,7 @@ export async function addBoard(
       orgId,
       ownerId,
       name,
-      sortName: fold(name),
+      sortName: searchForm(name),
       kind: 'project',
       audience: limitedTo({ departmentIds: departmentId ? [departmentId] : [] }),
       cardCount,
@@ -109,7 +109,7 @@ export async function addCardDetails(
       ticks.map((done, position) => ({ taskId: id, text, done, position })),
     ),
   );
-  const comment = { number: 1, text, searchText: fold(text), createdAt: now };
+  const comment = { number: 1, text, searchText: searchForm(text), createdAt: now };
   await insert(
     taskComments,
     cards.map(({ id, authorId }) => ({ ...comment, subjectId: id, authorId })),

@@ -1,4 +1,5 @@
-import type { Board, SomePeople, Task, TransferPreview } from '@office/core/boards';
+import type { Board, Task, TransferPreview } from '@office/core/boards';
+import type { SomePeople } from '@office/core/organization';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 

@@ -1,0 +1,3 @@
+export { recordDeletion } from './deletions';
+export { recordOrigin } from './origins';
+export { linkRoutes } from './routes';

@@ -1,0 +1,152 @@
+import { DAY, HOUR, shiftInstant } from '@office/core/common';
+import { beforeEach, describe, expect, it } from 'vitest';
+
+import { foundCompany } from '../../testing/company';
+import { serveForTests, START } from '../../testing/server';
+
+const server = serveForTests();
+
+let company, ada, ben;
+beforeEach(async () => {
+  company = await foundCompany(server);
+  ada = company.admin;
+  ben = await company.hire('Ben Okafor');
+});
+
+const find = async (person, q, more = {}) =>
+  (await person.get(`/search?${new URLSearchParams({ q, ...more })}`)).items;
+const titles = async (...search) => (await find(...search)).map(({ title }) => title);
+const publish = (title, body, fields = {}) =>
+  ada.post('/articles', { title, body, type: 'article', status: 'published', ...fields });
+function hourIn(days) {
+  const startAt = shiftInstant(START, days * DAY);
+  return { startAt, endAt: shiftInstant(startAt, HOUR) };
+}
+
+it('finds every kind, with its place, and narrows to one', async () => {
+  const parent = await company.department('Sales');
+  const department = await company.department('Harbour desk', { parentId: parent.id });
+  await company.hire('Hal Harbour', { department });
+  await ada.post('/schedule', { title: 'Harbour walk', location: 'Pier 4', ...hourIn(1) });
+  const board = await ada.post('/boards', { name: 'Harbour move', kind: 'project' });
+  const task = await ada.post(`/boards/${board.id}/tasks`, { title: 'Harbour keys' });
+  await ada.patch(`/boards/${board.id}/tasks`, { taskIds: [task.id], archived: true });
+  await ada.post('/activities', { title: 'Harbour party', place: 'Roof', ...hourIn(2) });
+  await publish('Harbour news', 'We move.');
+  await ada.post('/topics', { title: 'Harbour lunch', text: 'Where?' });
+
+  const found = await find(ada, 'ARBOUR');
+  expect(Object.fromEntries(found.map(({ kind, place }) => [kind, place]))).toEqual({
+    department: 'Sales',
+    member: 'Harbour desk',
+    scheduleItem: 'Pier 4',
+    board: null,
+    task: 'Harbour move',
+    activity: 'Roof',
+    article: null,
+    topic: null,
+  });
+  expect(await find(ada, 'harbour', { kind: 'task' })).toMatchObject([
+    { id: task.id, status: { name: 'To do', done: false, archived: true } },
+  ]);
+});
+
+it('ranks titles above bodies, and what is near today above what is far', async () => {
+  await publish('Old budget', 'Figures');
+  server.advance(10 * DAY);
+  await publish('New budget', 'Figures');
+  await ada.post('/schedule', { title: 'Budget soon', ...hourIn(13) });
+  await ada.post('/schedule', { title: 'Budget next year', ...hourIn(400) });
+  server.advance(HOUR);
+  await publish('Latest', 'About the budget');
+
+  expect(await titles(ada, 'budget')).toEqual([
+    'New budget',
+    'Budget soon',
+    'Old budget',
+    'Budget next year',
+    'Latest',
+  ]);
+});
+
+it('follows every edit of a task, and shows its description without the Markdown', async () => {
+  const board = await ada.post('/boards', { name: 'Plan', kind: 'personal' });
+  const fields = { title: 'Lease', description: 'First\n\nRead the **small** print' };
+  const { id } = await ada.post(`/boards/${board.id}/tasks`, fields);
+  await ada.patch(`/tasks/${id}`, { title: 'Contract' });
+  expect(await find(ada, 'contract small')).toMatchObject([{ passage: 'Read the small print' }]);
+
+  await ada.patch(`/tasks/${id}`, { description: null });
+  expect([...(await find(ada, 'lease')), ...(await find(ada, 'small'))]).toEqual([]);
+  expect(await titles(ada, 'contract')).toEqual(['Contract']);
+});
+
+it('gives a post’s topic once, to open at the post, until that is removed', async () => {
+  const topic = await ada.post('/topics', { title: 'Offsite', text: 'Ideas for the offsite?' });
+  const text = `The ferry, says <@${ada.id}>`;
+  const post = await ben.post(`/topics/${topic.id}/posts`, { text });
+
+  for (const q of ['ferry', 'offsite ferry']) {
+    expect(await find(ada, q)).toMatchObject([
+      { id: topic.id, part: 'post', entryNumber: 2, passage: 'The ferry, says @Ada Admin' },
+    ]);
+  }
+  await ben.delete(`/posts/${post.id}`);
+  expect(await find(ada, 'ferry')).toEqual([]);
+});
+
+it('keeps a draft to its author, and another company’s things to it', async () => {
+  await publish('Layoffs', 'Not yet', { status: 'draft' });
+  await publish('Canteen', 'Open');
+  const stranger = (await foundCompany(server)).admin;
+
+  expect(await titles(ada, 'layoffs')).toEqual(['Layoffs']);
+  expect(await find(ben, 'layoffs')).toEqual([]);
+  expect(await find(stranger, 'canteen')).toEqual([]);
+  expect(await find(stranger, 'okafor')).toEqual([]);
+});
+
+describe('people', () => {
+  it.each([
+    ['张伟', ['zhangwei', 'zw', 'Zhang Wei', '伟']],
+    ['曾吕 (Lucy)', ['zenglv', 'zenglu', 'zl lucy']],
+    ['Jan Müller', ['mueller', 'muller', 'MÜLLER']],
+  ])('finds %s by %j, here and in the list of members', async (name, searches) => {
+    const { id } = await company.hire(name);
+    for (const q of searches) {
+      expect(await find(ben, q), q).toMatchObject([{ kind: 'member', id, title: name }]);
+      expect((await ben.get(`/members?q=${q}`)).items, q).toMatchObject([{ id }]);
+    }
+  });
+
+  it('finds a conversation by its people’s present names, and nobody who has left', async () => {
+    const { id } = await ada.post('/conversations', { memberIds: [ben.id] });
+    await ada.post(`/topics/${id}/posts`, { text: `Hello <@${ben.id}>` });
+    await ben.patch('/me', { displayName: 'Ben Lindqvist' });
+    expect(await find(ada, 'okafor')).toEqual([]);
+    expect(await find(ada, 'lindqvist')).toMatchObject([{ id: ben.id }, { id }]);
+
+    await ada.delete(`/members/${ben.id}`);
+    expect(await find(ada, 'lindqvist')).toEqual([]);
+    expect(await find(ada, 'hello')).toMatchObject([
+      { title: 'Former member', passage: 'Hello @Former member' },
+    ]);
+  });
+});
+
+it('takes wildcards, quotes and punctuation as text, at any length that is allowed', async () => {
+  const long = 'w'.repeat(200);
+  const texts = ['100%', 'snake_case', '"quoted"', "it's", 'C:\\x', '?!', '下周年会', long];
+  for (const text of texts) await ada.post('/topics', { title: 'Odd', text });
+
+  for (const [index, q] of ['%', '_', '"', "'", '\\', '?!', '年会', long].entries()) {
+    const passage = expect.stringContaining(texts[index].slice(0, 20));
+    expect(await find(ben, q), q).toMatchObject([{ passage }]);
+  }
+  expect(await find(ben, 'q')).toHaveLength(1);
+  expect(await find(ben, ' \u200b ')).toEqual([]);
+  for (const bad of [`q=${long}w`, 'q=%00', 'kind=room', 'cursor=x']) {
+    const refusal = await ben.refusal('GET', `/search?${bad}`);
+    expect(Object.keys(refusal.fields)).toEqual([bad.split('=')[0]]);
+  }
+});
