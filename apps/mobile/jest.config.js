@@ -26,4 +26,5 @@ module.exports = {
   projects: [project('ios'), project('android')],
   globalSetup: '<rootDir>/src/testing/startStandIn.js',
   testTimeout: 120_000,
+  workerIdleMemoryLimit: '2GB',
 };
