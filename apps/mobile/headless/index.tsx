@@ -27,11 +27,9 @@ interface OpenScreen {
 
 const useStack = create<{ stack: OpenScreen[] }>(() => ({ stack: [] }));
 
-function App(): ReactNode {
+function Workspace(): ReactNode {
   const { stack } = useStack();
   useLiveUpdates();
-  useRecovery();
-  useMe();
   useUnreadCount();
   useNotifications();
   return stack.map(({ name, id, onView }, depth) => {
@@ -44,6 +42,11 @@ function App(): ReactNode {
       </OnScreen>
     );
   });
+}
+
+function App(): ReactNode {
+  useRecovery();
+  return useMe().data && <Workspace />;
 }
 
 export function launch({ server, token, onRequest }: Launch): HeadlessApp {

@@ -15,6 +15,7 @@ import {
   useOverview,
 } from '@/features/articles/hooks/articles';
 import { useConfirmations } from '@/features/articles/hooks/confirmations';
+import { useReactions } from '@/features/articles/hooks/reactions';
 import { useTags } from '@/features/articles/hooks/tags';
 import { useBoard } from '@/features/boards/hooks/boards';
 import { useAddTask } from '@/features/boards/hooks/tasks';
@@ -60,6 +61,7 @@ function ArticleShown({ article }: { article: Article }): ReactNode {
   const { id } = article;
   const { mutateAsync } = useConfirmArticle();
   useMarkRead(article);
+  useReactions(id);
   usePlace(useThread(articleThread, id), {});
   useView(article, () => mutateAsync(article));
   return article.can.seeConfirmations && <ConfirmationsShown id={id} />;
