@@ -109,6 +109,27 @@ test('my own write shows its reply, and a hidden list loads when it is shown', a
   await expect(text(page, 'Picnic')).toBeVisible();
 });
 
+test('a post reloads a long topic’s pages in one request', async ({ open, company }) => {
+  const { admin } = company;
+  const member = await company.hire('Wanda Watcher');
+  const { id } = await admin.post('/topics', { title: 'Lunch', text: 'Post 1' });
+  const post = (number) => admin.post(`/topics/${id}/posts`, { text: `Post ${number}` });
+  for (let number = 2; number <= 32; number += 1) await post(number);
+  await member.put(`/topics/${id}/read`, { number: 32 });
+  const page = await open(member, `/topics/${id}`);
+  await expect(text(page, 'Post 32')).toBeVisible();
+  const requestsOf = counterOn(page, member);
+  await expect.poll(() => requestsOf(() => undefined)).toEqual([]);
+
+  const routes = await requestsOf(() => post(33).then(() => text(page, 'Post 33').waitFor()));
+
+  expect(routes.filter((route) => route.startsWith('GET')).sort()).toEqual([
+    'GET /topics/:id',
+    'GET /topics/:id/posts',
+  ]);
+  await expect(text(page, 'Post 30')).toBeVisible();
+});
+
 /** All that the page holds: its screens, hidden ones too, and what it keeps for use offline. */
 const heldBy = (page) =>
   page.evaluate(() => document.body.innerHTML + JSON.stringify(localStorage));
@@ -187,8 +208,11 @@ test('offline, a search does not pass the whole list off as its result', async (
     ['Boards', 'Launch'],
   ]) {
     await openTab(page, name, row);
-    await field(page, `Search ${name.toLowerCase()}`).fill('zebra');
+    const search = field(page, `Search ${name.toLowerCase()}`);
+    await search.fill('zebra');
     await expect(text(page, 'Not available offline')).toBeVisible();
     await expect(text(page, row)).toBeHidden();
+    await search.clear();
+    await expect(text(page, row)).toBeVisible();
   }
 });

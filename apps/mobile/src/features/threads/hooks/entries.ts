@@ -1,4 +1,4 @@
-import { changedFields, isEmpty } from '@office/core/common';
+import { changedFields, isEmpty, PAGE_LIMIT } from '@office/core/common';
 import type {
   Entry,
   EntryEdit,
@@ -22,6 +22,7 @@ import { PEOPLE_SHOWN, type ChangePattern } from '@/api/watches';
 import { threadService } from '../services/threads';
 
 const PAGE_SIZE = 30;
+const PAGES_IN_A_REQUEST = Math.floor(PAGE_LIMIT / PAGE_SIZE);
 /** How many entries on either side are loaded with the one that is asked for. */
 const SURROUNDINGS = PAGE_SIZE / 2;
 
@@ -46,17 +47,43 @@ function pageHolding(number: number): number {
   return Math.max(0, Math.floor((number - 1) / PAGE_SIZE)) * PAGE_SIZE + 1;
 }
 
-function fetchPage({ kind, subjectId: id }: ThreadRef, from: number): Promise<EntryPage> {
-  return threadService(kind).list({ params: { id }, query: { from, limit: PAGE_SIZE } });
+function fetchPage(
+  { kind, subjectId: id }: ThreadRef,
+  from: number,
+  limit = PAGE_SIZE,
+): Promise<EntryPage> {
+  return threadService(kind).list({ params: { id }, query: { from, limit } });
+}
+
+/** What a reload, known by its signal, has fetched last: the entries before the number `end`. */
+const fetched = new WeakMap<AbortSignal, { end: number; reply: EntryPage }>();
+
+/** A reload asks for the loaded pages one by one. This answers several of them from one request. */
+async function reloadPage(
+  thread: ThreadRef,
+  from: number,
+  reload: AbortSignal,
+): Promise<EntryPage> {
+  let last = fetched.get(reload);
+  if (!last || from >= last.end) {
+    const loaded = queryClient.getQueryData<Pages>(entriesKey(thread))?.pageParams ?? [];
+    const count = loaded.includes(from) ? loaded.length - loaded.indexOf(from) : 1;
+    const limit = Math.min(count, PAGES_IN_A_REQUEST) * PAGE_SIZE;
+    last = { end: from + limit, reply: await fetchPage(thread, from, limit) };
+    fetched.set(reload, last);
+  }
+  const items = last.reply.items.filter(({ number }) => pageHolding(number) === from);
+  return { ...last.reply, items };
 }
 
 /** A thread has one query wherever it is read, so a reload leaves no deleted text in the cache. */
 export function useEntries(thread: ThreadRef, enabled: boolean): EntriesQuery {
   return useInfiniteQuery({
     queryKey: entriesKey(thread),
-    queryFn: ({ pageParam }) => fetchPage(thread, pageParam),
+    queryFn: ({ pageParam, signal }) => reloadPage(thread, pageParam, signal),
     initialPageParam: 1,
-    getNextPageParam: (page, _pages, from) => (page.nextCursor ? from + PAGE_SIZE : null),
+    getNextPageParam: (page, _pages, from) =>
+      page.lastNumber >= from + PAGE_SIZE ? from + PAGE_SIZE : null,
     getPreviousPageParam: (_page, _pages, from) => (from > 1 ? from - PAGE_SIZE : null),
     enabled,
     meta: {
