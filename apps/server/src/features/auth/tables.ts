@@ -1,3 +1,4 @@
+import type { Language } from '@office/core/languages';
 import { bigint, index, integer, pgTable, text } from 'drizzle-orm/pg-core';
 
 import { belongsTo, instant, primaryId } from '../../db/columns';
@@ -5,6 +6,8 @@ import { belongsTo, instant, primaryId } from '../../db/columns';
 export const accounts = pgTable('accounts', {
   id: primaryId(),
   email: text().notNull().unique(),
+  /** Of the e-mail that it is sent. */
+  language: text().$type<Language>().notNull().default('en'),
   createdAt: instant().notNull(),
 });
 

@@ -1,3 +1,4 @@
+import type { Language } from '@office/core/languages';
 import type {
   LoggedChange,
   MemberStatus,
@@ -143,6 +144,8 @@ export const invitations = pgTable(
     /** Whoever sent or renewed it last. */
     senderId: uuid().notNull(),
     sentAt: instant().notNull(),
+    /** Of its e-mail: the sender's, since the recipient has chosen none yet. */
+    language: text().$type<Language>().notNull().default('en'),
     /** Its e-mail has yet to be put in the mail queue. */
     awaitsMail: boolean().notNull(),
     /** Its latest e-mail, which may still be in the queue. */
