@@ -7,7 +7,7 @@ const TESTS = ['**/*.test.{ts,tsx}', '**/testing/**', 'e2e/**'];
 
 // In each of these tables, a layer may import only those after it, types included.
 const SERVER_FEATURES = [
-  ['offboarding', 'inbox', 'search', 'settings', 'health'],
+  ['offboarding', 'imports', 'inbox', 'search', 'settings', 'health'],
   ['boards', 'activities', 'articles', 'topics'],
   ['schedule'],
   ['sharing', 'deletion', 'rooms'],
@@ -31,7 +31,7 @@ const APP_FOLDERS = [
 ];
 const APP_FEATURES = [
   ['settings'],
-  ['offboarding', 'inbox', 'search'],
+  ['offboarding', 'imports', 'inbox', 'search'],
   ['boards', 'activities', 'articles', 'topics'],
   ['schedule'],
   ['threads', 'reminders'],

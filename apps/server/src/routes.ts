@@ -4,6 +4,7 @@ import { authRoutes } from './features/auth';
 import { boardRoutes } from './features/boards';
 import { fileRoutes } from './features/files';
 import { healthRoutes } from './features/health';
+import { importRoutes } from './features/imports';
 import { inboxRoutes } from './features/inbox';
 import { linkRoutes } from './features/links';
 import { offboardingRoutes } from './features/offboarding';
@@ -34,6 +35,7 @@ export const featureRoutes: Route[] = [
   ...linkRoutes(subjects),
   ...searchRoutes(subjects),
   ...inboxRoutes(subjects),
+  ...importRoutes,
   ...settingsRoutes,
   ...offboardingRoutes,
 ];

@@ -63,11 +63,16 @@ export type OrganizationRoutes = {
   EditMyProfile: undefined;
   Departments: undefined;
   Roles: undefined;
+  Invitations: undefined;
+  FirstSteps: undefined;
+  Welcome: undefined;
   FormerMembers: undefined;
   ChangeLog: undefined;
 };
 
 export type OffboardingRoutes = { RemoveMember: { id: string } };
+
+export type ImportRoutes = { ImportPeople: undefined };
 
 export type InboxRoutes = { Inbox: undefined };
 
@@ -80,6 +85,7 @@ export type FeatureRoutes = ScheduleRoutes &
   TopicRoutes &
   OrganizationRoutes &
   OffboardingRoutes &
+  ImportRoutes &
   InboxRoutes &
   SettingsRoutes;
 

@@ -5,6 +5,7 @@ import { useInForeground } from '@/api/connection';
 import { useLiveUpdates } from '@/api/live';
 import { onSessionEnd, useSession } from '@/api/session';
 import { eraseUnsentOfOthers } from '@/api/unsent';
+import { useLandingOnWelcome } from '@/features/organization';
 import { useNotifications } from '@/features/reminders';
 import { useNow } from '@/hooks/useNow';
 import { rereadClock } from '@/i18n/clock';
@@ -35,6 +36,7 @@ function useFollowingClock(): void {
 /** What runs unseen for as long as a member is signed in. */
 export function SessionEffects({ accountId }: { accountId: string }): null {
   useResuming(accountId);
+  useLandingOnWelcome();
   useFollowingClock();
   useLiveUpdates();
   useNotifications();

@@ -1,6 +1,7 @@
 import { ActivitiesScreen, activityScreens } from '@/features/activities/screens';
 import { articleScreens, ArticlesScreen } from '@/features/articles/screens';
 import { boardScreens, BoardsScreen } from '@/features/boards/screens';
+import { importScreens } from '@/features/imports/screens';
 import { inboxScreens } from '@/features/inbox/screens';
 import { offboardingScreens } from '@/features/offboarding/screens';
 import { organizationScreens } from '@/features/organization/screens';
@@ -29,6 +30,7 @@ export const featureScreens: ScreenTable<FeatureRoutes> = {
   ...topicScreens,
   ...organizationScreens,
   ...offboardingScreens,
+  ...importScreens,
   ...inboxScreens,
   ...settingsScreens,
 };

@@ -1,7 +1,8 @@
 import { DAY, HOUR, MINUTE, shiftInstant, type Instant } from '@office/core/common';
-import { and, eq, gt, lte, sql, type SQL } from 'drizzle-orm';
+import { and, eq, gt, lte, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 
 import type { Db } from '../db/database';
+import { isAnyOf } from '../db/sql';
 import type { Context } from '../http/context';
 import type { Job } from '../services';
 import type { MailFailure } from './failure';
@@ -30,13 +31,13 @@ function isDue(now: Instant): SQL | undefined {
  */
 export async function queueMail(
   { db, now }: Context,
-  mails: Mail[],
+  mails: (Mail & { id?: string })[],
   expiresAt = shiftInstant(now, KEPT_MS),
 ): Promise<void> {
   await db.execute(sql`
-    insert into ${queuedMails} (recipient, subject, text, due_at, expires_at)
-    select mail.*, ${now}::timestamptz, ${expiresAt}::timestamptz
-    from json_to_recordset(${JSON.stringify(mails)}) as mail ("to" text, subject text, text text)`);
+    insert into ${queuedMails} (id, recipient, subject, text, due_at, expires_at)
+    select coalesce(id, gen_random_uuid()), "to", subject, text, ${now}::timestamptz, ${expiresAt}::timestamptz
+    from json_to_recordset(${JSON.stringify(mails)}) as mail (id uuid, "to" text, subject text, text text)`);
 }
 
 export function countDueMail({ db, now }: Context): Promise<number> {
@@ -46,6 +47,15 @@ export function countDueMail({ db, now }: Context): Promise<number> {
 /** For somebody who may no longer read what was written for them. */
 export async function dropMailTo(db: Db, address: string): Promise<void> {
   await db.delete(queuedMails).where(eq(queuedMails.recipient, address));
+}
+
+/** For mails that were queued with an id. */
+export async function dropMail(db: Db, ids: string[]): Promise<void> {
+  await db.delete(queuedMails).where(isAnyOf(queuedMails.id, ids));
+}
+
+export function isQueued(id: SQLWrapper): SQL {
+  return sql`exists (select from ${queuedMails} where ${queuedMails.id} = ${id})`;
 }
 
 /** Takes the mail that has waited longest, if the pace allows. Unless settled, it comes due again. */

@@ -11,6 +11,9 @@ export const LoggedChange = z.object({
     'organization_renamed',
     'invite_created',
     'invite_ended',
+    'people_invited',
+    'invitations_withdrawn',
+    'invitation_accepted',
     'member_joined',
     'member_removed',
     'member_left',
@@ -26,6 +29,7 @@ export const LoggedChange = z.object({
     'role_replaced',
     'department_assigned',
     'department_created',
+    'departments_imported',
     'department_renamed',
     'department_moved',
     'head_named',
@@ -39,6 +43,7 @@ export const LoggedChange = z.object({
   from: z.string().nullish(),
   to: z.string().nullish(),
   permission: Permission.optional(),
+  count: z.int().optional(),
 });
 export type LoggedChange = z.infer<typeof LoggedChange>;
 

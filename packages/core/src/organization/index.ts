@@ -1,5 +1,6 @@
 export * from './changeLog';
 export * from './departments';
+export * from './invitations';
 export * from './members';
 export * from './membership';
 export * from './phone';

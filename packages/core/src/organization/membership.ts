@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { CodeDelivery, EmailCodeProof, EmailCodeRequest } from '../auth';
 import { Id, Instant, text, tidyCode, TimeZone, Version, type Endpoint } from '../common';
+import { ReceivedInvitation } from './invitations';
 import { DisplayName, MemberDetail } from './members';
 import { NAME_LIMIT, Permission } from './roles';
 
@@ -11,6 +12,8 @@ export const Organization = z.object({
   id: Id,
   name: z.string(),
   createdAt: Instant,
+  /** From its founding until an administrator puts the list away. */
+  showsFirstSteps: z.boolean(),
   version: z.int(),
 });
 export type Organization = z.infer<typeof Organization>;
@@ -20,6 +23,7 @@ export const Me = z.object({
   member: MemberDetail.partial({ can: true }).nullable(),
   organization: Organization.nullable(),
   permissions: z.array(Permission),
+  invitations: z.array(ReceivedInvitation),
 });
 export type Me = z.infer<typeof Me>;
 
@@ -28,7 +32,9 @@ export type Newcomer = z.infer<typeof Newcomer>;
 
 const OrganizationName = text(2, NAME_LIMIT);
 
-export const OrganizationEdit = z.object({ name: OrganizationName, version: Version }).partial();
+export const OrganizationEdit = z
+  .object({ name: OrganizationName, showsFirstSteps: z.boolean(), version: Version })
+  .partial();
 export type OrganizationEdit = z.infer<typeof OrganizationEdit>;
 
 export const NewOrganization = Newcomer.extend({ id: Id.optional(), name: OrganizationName });
@@ -50,7 +56,17 @@ const InviteCode = z
 export const Inviter = Organization.pick({ id: true, name: true });
 export type Inviter = z.infer<typeof Inviter>;
 
-export const JoinRequest = Newcomer.extend({ inviteCode: InviteCode });
+export const JoinByCode = Newcomer.extend({ inviteCode: InviteCode });
+export type JoinByCode = z.infer<typeof JoinByCode>;
+
+/** An invitation stands in for the code and the name. */
+export const JoinRequest = JoinByCode.partial({ inviteCode: true, displayName: true })
+  .extend({ invitationId: Id.optional() })
+  .superRefine((request, context) => {
+    const issues = request.invitationId ? [] : JoinByCode.safeParse(request).error?.issues;
+    for (const { path, message } of issues ?? [])
+      context.addIssue({ code: 'custom', path, message });
+  });
 export type JoinRequest = z.infer<typeof JoinRequest>;
 
 export const Invite = z.object({
@@ -66,7 +82,7 @@ export const membershipApi = {
     method: 'get',
     path: '/me',
     access: 'account',
-    summary: 'Get my account, member, organization and permissions',
+    summary: 'Get my account, member, organization, permissions and invitations',
     reply: Me,
   },
   requestEmailChange: {
@@ -94,14 +110,14 @@ export const membershipApi = {
     method: 'post',
     path: '/organization/join',
     access: 'account',
-    summary: 'Join an organization with its invite code',
+    summary: 'Join an organization with its invite code, or by accepting an invitation',
     body: JoinRequest,
     reply: Organization,
   },
-  rename: {
+  edit: {
     method: 'patch',
     path: '/organization',
-    summary: 'Rename the organization',
+    summary: 'Rename the organization, or put its first steps away',
     body: OrganizationEdit,
     reply: Organization,
   },

@@ -17,8 +17,9 @@ export {
   useMembership,
 } from './components/MembershipProvider';
 export { MyDepartmentChip } from './components/MyDepartmentChip';
+export { NoMailBanner } from './components/NoMailBanner';
 export { UnplacedBanner } from './components/UnplacedBanner';
 export { useDepartments, useStructure } from './hooks/departments';
 export { forgetInviteLink, useInviteLinks, useOtherInviter } from './hooks/inviteLink';
 export { useMember, useMembersById } from './hooks/members';
-export { useMe, useMembershipIfAny } from './hooks/membership';
+export { useLandingOnWelcome, useMe, useMembershipIfAny } from './hooks/membership';

@@ -10,7 +10,8 @@ import { loggedPersonOf } from './people';
 import { requirePermission } from './policy';
 import { changeLog } from './tables';
 
-export type NewLogRecord = LoggedChange & { memberId?: string };
+/** Its actor is the caller, unless it names another. */
+export type NewLogRecord = LoggedChange & { memberId?: string; actorId?: string };
 
 interface Grantor {
   name: string;
@@ -25,14 +26,14 @@ export async function logChanges(
   ...records: NewLogRecord[]
 ): Promise<void> {
   if (records.length === 0) return;
-  const { orgId, memberId: actorId } = caller;
+  const { orgId } = caller;
   const { last } = await db
     .select({ last: max(changeLog.number) })
     .from(changeLog)
     .where(eq(changeLog.orgId, orgId))
     .then(onlyRow);
   await db.insert(changeLog).values(
-    records.map(({ memberId, ...change }, index) => ({
+    records.map(({ memberId, actorId = caller.memberId, ...change }, index) => ({
       orgId,
       number: (last ?? 0) + index + 1,
       actorId,

@@ -1,7 +1,8 @@
 import { EVERYONE } from '@office/core/audiences';
 import type { Page } from '@office/core/common';
 import type { FormerMember, MemberDetail, MemberSearch } from '@office/core/organization';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
 
 import { holdsEveryWord } from '../../db/sql';
 import type { MemberContext } from '../../http/context';
@@ -15,7 +16,15 @@ import { lockAccount } from './lock';
 import { byName, getMember, nameKey } from './members';
 import { isActive, requirePermission } from './policy';
 import { roleForJoiners } from './roles';
-import { members } from './tables';
+import { changeLog, members } from './tables';
+
+const elsewhere = alias(members, 'elsewhere');
+/** An address that they took in another organization is none of this one's business. */
+const changedAddressElsewhere = sql`exists (
+  select from ${members} as ${elsewhere} join ${changeLog}
+    on ${changeLog.orgId} = ${elsewhere.orgId} and ${changeLog.memberId} = ${elsewhere.id}
+  where ${elsewhere.userId} = ${members.userId} and ${elsewhere.id} <> ${members.id}
+    and ${changeLog.at} >= ${members.removedAt} and ${changeLog.change} ->> 'kind' = 'email_changed')`;
 
 /** The one place where a former member's address is still sent. */
 export async function listFormerMembers(
@@ -27,7 +36,7 @@ export async function listFormerMembers(
     .select({
       id: members.id,
       displayName: members.displayName,
-      email: accounts.email,
+      email: sql<string>`case when ${changedAddressElsewhere} then '' else ${accounts.email} end`,
       removedAt: members.removedAt,
       hasLeft: members.hasLeft,
     })

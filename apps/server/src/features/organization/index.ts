@@ -15,8 +15,11 @@ export {
   peopleOnlyIn,
   type AnyMember,
 } from './audiences';
+export { readDepartmentPaths } from './departmentPaths';
 export { assertDepartments } from './departments';
 export { identify } from './identify';
+export { mailInvitations } from './invitationMail';
+export { invitePeople, OBSTACLES, readObstacles, type Invitee } from './invitePeople';
 export { getMember, listMembers } from './members';
 export {
   deleteOrganization,
@@ -28,6 +31,7 @@ export {
 export { assertActiveMembers, peopleOf, personOf } from './people';
 export { activeColleague, holds, requirePermission } from './policy';
 export { organizationRebuilds } from './rebuilds';
+export { listRoles } from './roles';
 export { organizationRoutes } from './routes';
 export { departmentSearch, matchingNames, searchedNames } from './search';
 export { memberSubject } from './subject';

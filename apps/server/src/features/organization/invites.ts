@@ -4,8 +4,8 @@ import { and, eq, gt } from 'drizzle-orm';
 
 import type { MemberContext, RequestContext } from '../../http/context';
 import { randomCode } from '../../secrets';
-import { publishToAdministrators } from './administrators';
 import { logChanges } from './changeLog';
+import { publishInvitations } from './invitations';
 import { requirePermission } from './policy';
 import { organizations } from './tables';
 
@@ -39,7 +39,7 @@ async function storeCode(context: MemberContext, code: Code | null): Promise<voi
     .set(code ?? { inviteCode: null, inviteExpiresAt: null })
     .where(eq(organizations.id, caller.orgId));
   await logChanges(context, { kind: code ? 'invite_created' : 'invite_ended' });
-  await publishToAdministrators(context, { kind: 'invite', id: caller.orgId });
+  await publishInvitations(context);
 }
 
 export async function getInvite(context: InviteContext): Promise<{ invite: Invite | null }> {

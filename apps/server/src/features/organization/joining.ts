@@ -1,12 +1,18 @@
 import { HOUR } from '@office/core/common';
-import type { Inviter, JoinRequest, Organization } from '@office/core/organization';
-import { and, eq, gt, type SQL } from 'drizzle-orm';
+import {
+  nameFromAddress,
+  type Inviter,
+  type JoinRequest,
+  type Organization,
+} from '@office/core/organization';
+import { and, eq, gt, inArray, type SQL } from 'drizzle-orm';
 
 import type { AccountContext } from '../../http/context';
 import { invalid, Refusal } from '../../http/refusal';
-import { assertUnderLimit, countAttempt, type AttemptLimit } from '../auth';
+import { assertAllowedAddress, assertUnderLimit, countAttempt, type AttemptLimit } from '../auth';
 import { notifyAdministrators } from './administrators';
 import { logChanges } from './changeLog';
+import { deleteInvitations } from './invitations';
 import { organizationLock } from './lock';
 import {
   answerRetry,
@@ -15,14 +21,24 @@ import {
   organizationFields,
   selectOrganizationOf,
 } from './membership';
+import { openInvitation } from './policy';
 import { roleForJoiners } from './roles';
-import { organizations } from './tables';
+import { invitations, organizations, roles } from './tables';
 
 const WRONG_INVITES: AttemptLimit = {
   name: 'wrong invites',
   most: 10,
   windowMs: HOUR,
   message: 'Too many wrong invite codes. Try again in an hour.',
+};
+
+const invitedProfile = {
+  displayName: invitations.displayName,
+  secondName: invitations.secondName,
+  title: invitations.title,
+  office: invitations.office,
+  workPhone: invitations.workPhone,
+  departmentId: invitations.departmentId,
 };
 
 /** Locked before `isInviting` is read for good, since an administrator may be taking that back. */
@@ -68,23 +84,69 @@ export async function checkInviteCode(
   return inviter instanceof Refusal ? inviter : { id: inviter.id, name: inviter.name };
 }
 
+function invitationTo({ now, account }: AccountContext, which: SQL): SQL | undefined {
+  return and(which, eq(invitations.email, account.email), openInvitation(now));
+}
+
+async function organizationWithInvitation(
+  context: AccountContext,
+  id: string,
+): Promise<Organization> {
+  const { db, config, account } = context;
+  assertAllowedAddress(config, account.email);
+  const inviter = db
+    .select({ id: invitations.orgId })
+    .from(invitations)
+    .where(invitationTo(context, eq(invitations.id, id)));
+  const organization = await lockInviting(context, inArray(organizations.id, inviter));
+  if (organization) return organization;
+  throw invalid({
+    invitationId: 'This invitation is no longer open. Ask an administrator for a new one.',
+  });
+}
+
+/** Whoever has an open invitation gets the place that it holds, also when they come with a code. */
 export async function joinOrganization(
   context: AccountContext,
-  { inviteCode, ...newcomer }: JoinRequest,
+  { invitationId, inviteCode = '', displayName, timeZone }: JoinRequest,
 ): Promise<Organization | Refusal> {
-  const organization = await organizationWithCode(context, inviteCode);
+  const { db, account } = context;
+  const organization = invitationId
+    ? await organizationWithInvitation(context, invitationId)
+    : await organizationWithCode(context, inviteCode);
   if (organization instanceof Refusal) return organization;
   const current = await lockMembership(context);
   if (current) return answerRetry(current, organization.id);
 
-  const role = await roleForJoiners(context.db, organization.id);
+  const orgId = organization.id;
+  const [invited] = await db
+    .select({
+      profile: invitedProfile,
+      senderId: invitations.senderId,
+      role: { id: roles.id, name: roles.name },
+    })
+    .from(invitations)
+    .leftJoin(roles, eq(roles.id, invitations.roleId))
+    .where(invitationTo(context, eq(invitations.orgId, orgId)));
+  const role = invited?.role ?? (await roleForJoiners(db, orgId));
   const asJoiner = await enrol(context, {
-    ...newcomer,
-    orgId: organization.id,
-    roleId: role.id,
     departmentId: null,
+    ...invited?.profile,
+    displayName: displayName ?? invited?.profile.displayName ?? nameFromAddress(account.email),
+    timeZone,
+    orgId,
+    roleId: role.id,
   });
-  await logChanges(asJoiner, { kind: 'member_joined', memberId: asJoiner.caller.memberId });
-  await notifyAdministrators(asJoiner, 'member_joined');
+  await deleteInvitations(asJoiner, eq(invitations.email, account.email));
+
+  const { memberId, departmentId } = asJoiner.caller;
+  await logChanges(
+    asJoiner,
+    invited
+      ? { kind: 'invitation_accepted', memberId, actorId: invited.senderId, name: role.name }
+      : { kind: 'member_joined', memberId },
+  );
+  // The notice asks for a place to be given, and a whole company's would bury the inbox.
+  if (!departmentId) await notifyAdministrators(asJoiner, 'member_joined');
   return organization;
 }

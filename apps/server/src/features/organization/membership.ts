@@ -1,4 +1,5 @@
 import { EVERYONE } from '@office/core/audiences';
+import { isEmpty } from '@office/core/common';
 import type {
   Me,
   Newcomer,
@@ -18,6 +19,7 @@ import { publish } from '../live';
 import { deleteNoticesAbout } from '../notices';
 import { logChanges } from './changeLog';
 import { callerFields } from './identify';
+import { selectReceivedInvitations } from './invitations';
 import { lockAccount } from './lock';
 import { foldedNames, getMember } from './members';
 import { isActive, requirePermission } from './policy';
@@ -28,6 +30,7 @@ export const organizationFields = {
   id: organizations.id,
   name: organizations.name,
   createdAt: organizations.createdAt,
+  showsFirstSteps: organizations.showsFirstSteps,
   version: organizations.version,
 };
 
@@ -103,15 +106,15 @@ export async function enrol(
 }
 
 export async function getMe(context: AccountContext): Promise<Me> {
-  const { db, account, caller } = context;
-  if (!caller) return { account, member: null, organization: null, permissions: [] };
-  const [member, [organization]] = await Promise.all([
-    getMember({ ...context, caller }, caller.memberId),
-    selectOrganizationOf(db, account),
+  const { db, now, account, caller } = context;
+  const [invitations, member, [organization = null]] = await Promise.all([
+    selectReceivedInvitations(db, { email: account.email, now }),
+    caller && getMember({ ...context, caller }, caller.memberId),
+    caller ? selectOrganizationOf(db, account) : [],
   ]);
   // Removed since the request began, which has ended the session too.
-  if (!organization) throw unauthenticated();
-  return { account, member, organization, permissions: caller.permissions };
+  if (caller && !organization) throw unauthenticated();
+  return { account, member, organization, permissions: caller?.permissions ?? [], invitations };
 }
 
 export async function foundOrganization(
@@ -124,7 +127,7 @@ export async function foundOrganization(
 
   const [organization] = await db
     .insert(organizations)
-    .values({ id: input.id, name: input.name, createdAt: now })
+    .values({ id: input.id, name: input.name, createdAt: now, showsFirstSteps: true })
     .onConflictDoNothing()
     .returning(organizationFields);
   if (!organization) throw idTaken();
@@ -136,7 +139,7 @@ export async function foundOrganization(
   return organization;
 }
 
-export async function renameOrganization(
+export async function editOrganization(
   context: AccountContext & MemberContext,
   edit: OrganizationEdit,
 ): Promise<Organization> {
@@ -144,12 +147,21 @@ export async function renameOrganization(
   const { orgId } = caller;
   requirePermission(caller, 'manage_org');
   const stored = onlyRow(await selectOrganizationOf(db, account));
-  const { name } = freshChanges(stored, edit);
-  if (!name) return stored;
+  const changes = freshChanges(stored, edit);
+  if (isEmpty(changes)) return stored;
 
   const version = stored.version + 1;
-  await db.update(organizations).set({ name, version }).where(eq(organizations.id, orgId));
-  await logChanges(context, { kind: 'organization_renamed', from: stored.name, to: name });
+  await db
+    .update(organizations)
+    .set({ ...changes, version })
+    .where(eq(organizations.id, orgId));
+  if (changes.name) {
+    await logChanges(context, {
+      kind: 'organization_renamed',
+      from: stored.name,
+      to: changes.name,
+    });
+  }
   publish(context, EVERYONE, { kind: 'organization', id: orgId });
-  return { ...stored, name, version };
+  return { ...stored, ...changes, version };
 }

@@ -13,8 +13,9 @@ import { accounts, canonicalAddress, changeAddress } from '../auth';
 import { publish } from '../live';
 import { erasePictures, pictures, servePicture, type StorePicture } from '../pictures';
 import { logChanges } from './changeLog';
+import { deleteInvitations } from './invitations';
 import { foldedNames, getMember } from './members';
-import { members } from './tables';
+import { invitations, members } from './tables';
 
 function lockProfile(context: MemberContext, memberId: string): Promise<MemberDetail> {
   lockRow(context.db, members, memberId);
@@ -61,6 +62,7 @@ export async function changeEmail(
   const neverJoined = sql`not exists (select from ${members} where ${members.userId} = ${accounts.id})`;
   const refusal = await changeAddress(context, { ...proof, email }, neverJoined);
   if (refusal) return refusal;
+  await deleteInvitations(context, eq(invitations.email, email));
   await logChanges(context, { kind: 'email_changed', memberId });
   publish(context, EVERYONE, { kind: 'member', id: memberId });
 }

@@ -1,5 +1,6 @@
 import {
   departmentsApi,
+  invitationsApi,
   inviteApi,
   logApi,
   membersApi,
@@ -14,10 +15,18 @@ import type { Subject } from '../subjects';
 import { listLog } from './changeLog';
 import { createDepartment, deleteDepartment, editDepartment, listDepartments } from './departments';
 import { listFormerMembers, reinstateMember } from './formerMembers';
+import {
+  listInvitations,
+  remindInvitee,
+  remindInvitees,
+  summarizeInvitations,
+  withdrawInvitations,
+} from './invitations';
+import { createInvitation } from './invitePeople';
 import { createInvite, endInvite, getInvite } from './invites';
 import { checkInviteCode, joinOrganization } from './joining';
 import { getMember, listMembers } from './members';
-import { foundOrganization, getMe, renameOrganization } from './membership';
+import { foundOrganization, getMe, editOrganization } from './membership';
 import { assignMembers, editMember } from './placement';
 import { changeEmail, editProfile, servePhoto, setPhoto } from './profile';
 import { createRole, deleteRole, editRole, listRoles } from './roles';
@@ -31,6 +40,8 @@ export const organizationRoutes = (subjects: Subject[]): Route[] => [
   ),
   route(inviteApi.get, getInvite),
   route(inviteApi.check, (context, { body }) => checkInviteCode(context, body.inviteCode)),
+  route(invitationsApi.list, (context, { query }) => listInvitations(context, query)),
+  route(invitationsApi.summary, summarizeInvitations),
   route(logApi.list, (context, { query }) => listLog(context, query)),
   route(rolesApi.list, listRoles),
   route(departmentsApi.list, listDepartments),
@@ -42,10 +53,17 @@ export const organizationRoutes = (subjects: Subject[]): Route[] => [
   route(membersApi.removePhoto, (context) => setPhoto(context, null)),
   route(membersApi.photo, (context, { params }) => servePhoto(context, params.id, params.photoId)),
   ...exclusively([
-    route(membershipApi.rename, (context, { body }) => renameOrganization(context, body)),
+    route(membershipApi.edit, (context, { body }) => editOrganization(context, body)),
     route(membershipApi.changeEmail, (context, { body }) => changeEmail(context, body)),
     route(inviteApi.create, createInvite),
     route(inviteApi.end, endInvite),
+    route(invitationsApi.create, (context, { body }) => createInvitation(context, body)),
+    route(invitationsApi.remind, (context, { params }) => remindInvitee(context, params.id)),
+    route(invitationsApi.remindAll, remindInvitees),
+    route(invitationsApi.withdraw, (context, { params }) =>
+      withdrawInvitations(context, params.id),
+    ),
+    route(invitationsApi.withdrawAll, (context) => withdrawInvitations(context)),
     route(rolesApi.create, (context, { body }) => createRole(context, body)),
     route(rolesApi.edit, (context, { params, body }) => editRole(context, params.id, body)),
     route(rolesApi.remove, (context, { params, query }) =>

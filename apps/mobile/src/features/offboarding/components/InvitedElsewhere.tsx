@@ -10,12 +10,12 @@ import { LeaveRow } from './DepartureRows';
 /** For a member who has followed another organization's link: why they can't join, and how they can. */
 export function InvitedElsewhere(): ReactElement | null {
   const { t } = useTranslation('offboarding', { keyPrefix: 'elsewhere' });
-  const { account, organization } = useMembership();
-  const other = useOtherInviter(organization.id);
+  const me = useMembership();
+  const other = useOtherInviter(me);
   const signOut = useSignOut();
   if (!other) return null;
 
-  const names = { other, own: organization.name, email: account.email };
+  const names = { other, own: me.organization.name, email: me.account.email };
   return (
     <Dialog
       title={t('title', names)}

@@ -6,7 +6,8 @@ import { ListRow, Section } from '@/components';
 import { FormDialog, TextField, useEditor } from '@/components/form';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 
-import { useRenameOrganization } from '../hooks/membership';
+import { useEditOrganization } from '../hooks/membership';
+import { FirstSteps } from './FirstSteps';
 import { InviteDialog } from './InviteDialog';
 import { useIsAdministrator, useMembership } from './MembershipProvider';
 
@@ -26,7 +27,7 @@ function RenameDialog({ onClose }: { onClose: () => void }): ReactElement {
     initial: { name: organization.name },
     stored: organization,
     valuesOf: ({ name }) => ({ name }),
-    edit: useRenameOrganization().mutateAsync,
+    edit: useEditOrganization().mutateAsync,
     onDone: onClose,
   });
   return (
@@ -45,6 +46,7 @@ export function AdministrationRows(): ReactElement | null {
 
   return (
     <Section title={t('administration.title')}>
+      <FirstSteps />
       <ListRow
         lead="person-add-outline"
         title={t('invite.title')}

@@ -1,46 +1,30 @@
-import { headCountOf } from '@office/core/organization';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Row, Text } from '@/components';
+import { ListRow } from '@/components';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 
-import { useStructure } from '../hooks/departments';
-import { InviteDialog } from './InviteDialog';
-import { useIsAdministrator } from './MembershipProvider';
+import { useFirstSteps } from '../hooks/firstDay';
+import { useIsAdministrator, useMembership } from './MembershipProvider';
 
-function Steps(): ReactElement {
-  const { t } = useTranslation('organization');
+function FirstStepsRow(): ReactElement {
+  const { t } = useTranslation('organization', { keyPrefix: 'firstSteps' });
   const navigation = useAppNavigation();
-  const [inviting, setInviting] = useState(false);
-  const { tree = [], unplacedCount = 0 } = useStructure().data ?? {};
-  const hasDepartments = tree.length > 0;
-
+  const steps = Object.values(useFirstSteps() ?? {});
+  const progress = { done: steps.filter(Boolean).length, total: steps.length };
   return (
-    <>
-      {headCountOf(tree) + unplacedCount === 1 && (
-        <Row wrap>
-          <Text variant="bodyStrong">{t('firstSteps.title')}</Text>
-          <Button
-            compact
-            kind={hasDepartments ? 'secondary' : 'main'}
-            label={t('firstSteps.departments')}
-            onPress={() => navigation.navigate('Departments')}
-          />
-          <Button
-            compact
-            kind={hasDepartments ? 'main' : 'secondary'}
-            label={t('invite.title')}
-            onPress={() => setInviting(true)}
-          />
-        </Row>
-      )}
-      {inviting && <InviteDialog onClose={() => setInviting(false)} />}
-    </>
+    <ListRow
+      lead="rocket-outline"
+      tone="accent"
+      title={t('title')}
+      detail={steps.length > 0 ? t('progress', progress) : undefined}
+      onPress={() => navigation.navigate('FirstSteps')}
+    />
   );
 }
 
-/** Points a new organization's administrator to what comes first, until a colleague joins. */
+/** Leads a new organization's administrators to their first steps, until one puts the list away. */
 export function FirstSteps(): ReactElement | null {
-  return useIsAdministrator() ? <Steps /> : null;
+  const { showsFirstSteps } = useMembership().organization;
+  return useIsAdministrator() && showsFirstSteps ? <FirstStepsRow /> : null;
 }

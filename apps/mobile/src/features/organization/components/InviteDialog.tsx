@@ -1,14 +1,17 @@
 import { INVITE_CODE_LENGTH, type Invite } from '@office/core/organization';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Button, confirmed, Dialog, Loaded, Row, Stack, Text } from '@/components';
+import { Button, confirmed, Dialog, Loaded, Row, Section, Stack, Text } from '@/components';
 import { formatDayAndTime } from '@/i18n/dates';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { colors, radius, space } from '@/theme';
 
 import { copy } from '../clipboard';
+import { useInvitationSummary } from '../hooks/invitations';
 import { useCreateInvite, useEndInvite, useInvite } from '../hooks/invite';
+import { InvitationDialog } from './InvitationDialog';
 
 const HALF = INVITE_CODE_LENGTH / 2;
 
@@ -36,7 +39,12 @@ function LiveInvite({ inviteCode, expiresAt, link }: Invite): ReactElement {
         </Text>
       </Stack>
       <Stack gap="small">
-        <Button icon="link-outline" label={t('invite.copyLink')} onPress={() => copy(link)} />
+        <Button
+          kind="secondary"
+          icon="link-outline"
+          label={t('invite.copyLink')}
+          onPress={() => copy(link)}
+        />
         <Button
           kind="secondary"
           icon="copy-outline"
@@ -61,31 +69,69 @@ function LiveInvite({ inviteCode, expiresAt, link }: Invite): ReactElement {
   );
 }
 
+function ByEmail({ onLeave }: { onLeave: () => void }): ReactElement {
+  const { t } = useTranslation('organization');
+  const navigation = useAppNavigation();
+  const [inviting, setInviting] = useState(false);
+  const count = useInvitationSummary().data?.total ?? 0;
+
+  function open(route: 'ImportPeople' | 'Invitations'): void {
+    onLeave();
+    navigation.navigate(route);
+  }
+
+  return (
+    <Section title={t('invite.byEmail')}>
+      <Button
+        icon="grid-outline"
+        label={t('invitations.import')}
+        onPress={() => open('ImportPeople')}
+      />
+      <Button
+        kind="secondary"
+        icon="mail-outline"
+        label={t('invitations.one')}
+        onPress={() => setInviting(true)}
+      />
+      {count > 0 && (
+        <Button
+          kind="quiet"
+          label={t('invitations.waiting', { count })}
+          onPress={() => open('Invitations')}
+        />
+      )}
+      {inviting && <InvitationDialog onClose={() => setInviting(false)} />}
+    </Section>
+  );
+}
+
 export function InviteDialog({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation('organization');
   const createInvite = useCreateInvite();
   return (
     <Dialog title={t('invite.title')} onClose={onClose}>
-      <Loaded query={useInvite()}>
-        {(invite) => (
-          <>
-            <Text variant="label" color="body">
-              {t(invite ? 'invite.on' : 'invite.off')}
-            </Text>
-            {invite ? (
-              <LiveInvite {...invite} />
-            ) : (
-              <Button
-                writes
-                icon="key-outline"
-                label={t('invite.create')}
-                busy={createInvite.isPending}
-                onPress={() => createInvite.mutate()}
-              />
-            )}
-          </>
-        )}
-      </Loaded>
+      <ByEmail onLeave={onClose} />
+      <Section title={t('invite.byCode')}>
+        <Loaded query={useInvite()}>
+          {(invite) => (
+            <>
+              <Text>{t(invite ? 'invite.on' : 'invite.off')}</Text>
+              {invite ? (
+                <LiveInvite {...invite} />
+              ) : (
+                <Button
+                  writes
+                  kind="secondary"
+                  icon="key-outline"
+                  label={t('invite.create')}
+                  busy={createInvite.isPending}
+                  onPress={() => createInvite.mutate()}
+                />
+              )}
+            </>
+          )}
+        </Loaded>
+      </Section>
     </Dialog>
   );
 }

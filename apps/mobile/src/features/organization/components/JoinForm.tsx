@@ -2,7 +2,7 @@ import { tidyCode } from '@office/core/common';
 import {
   INVITE_CODE_LENGTH,
   inviteCodeIn,
-  JoinRequest,
+  JoinByCode,
   NAME_LIMIT,
   NewOrganization,
 } from '@office/core/organization';
@@ -25,7 +25,7 @@ export function JoinForm({ code }: { code: string }): ReactElement {
   const join = useJoinOrganization();
   const found = useFoundOrganization();
   const form = useCheckedForm({
-    schema: way === 'join' ? JoinRequest : NewOrganization,
+    schema: way === 'join' ? JoinByCode : NewOrganization,
     initial: { id: randomUUID(), name: '', inviteCode: tidyCode(code), displayName: '' },
     send: ({ id, name, inviteCode, displayName }) =>
       way === 'join'

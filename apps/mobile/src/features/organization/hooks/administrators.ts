@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { everyItem } from '@/api/paging';
 import { confirmed, showFailure } from '@/components';
+import { i18n } from '@/i18n';
 
 import { useMembership } from '../components/MembershipProvider';
 import { membersService, rolesService } from '../services/organization';
@@ -39,6 +40,24 @@ async function lookUp({ affected, after }: Shift): Promise<{ changing: Member[];
   return { total, changing };
 }
 
+function confirmedShift(
+  how: 'gaining' | 'losing' | 'steppingDown',
+  names: string,
+  count: number,
+): Promise<boolean> {
+  return confirmed({
+    title: i18n.t(`organization:administrators.${how}.title`, { count, names }),
+    message: i18n.t(`organization:administrators.${how}.message`, { count, names }),
+    action: i18n.t(`organization:administrators.${how}.action`),
+    destructive: how !== 'gaining',
+  });
+}
+
+/** Asks only if the invitation would make an administrator. */
+export async function confirmedInvitation(email: string, role: Role | undefined): Promise<boolean> {
+  return !role || !administers(role) || confirmedShift('gaining', email, 1);
+}
+
 /**
  * Gives a function that asks before anyone gains or loses administration, and says whether to go
  * on. What would leave no administrator is refused without a question.
@@ -65,11 +84,6 @@ export function useAdministrationCheck(): (shift: Shift) => Promise<boolean> {
       showFailure(t('last'));
       return false;
     }
-    return confirmed({
-      title: t(`${how}.title`, { count, names }),
-      message: t(`${how}.message`, { count, names }),
-      action: t(`${how}.action`),
-      destructive: how !== 'gaining',
-    });
+    return confirmedShift(how, names, count);
   };
 }

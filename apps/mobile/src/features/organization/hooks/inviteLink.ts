@@ -1,5 +1,5 @@
 import { HOUR } from '@office/core/common';
-import { inviteCodeIn } from '@office/core/organization';
+import { inviteCodeIn, type Me } from '@office/core/organization';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { Linking } from 'react-native';
@@ -13,12 +13,13 @@ import { inviteService } from '../services/organization';
 // or may sign in from their e-mail, in another tab.
 
 interface OpenedLink {
+  /** Blank for the link in an invitation's e-mail. */
   code: string;
   expiresAt: number;
 }
 
 const KEY = 'invite-link';
-const JOIN_LINK = /\/join\/?(\?.*)?$/;
+const JOIN_LINK = /\/join\/?(?:(\?.*\bcode=.*)|\?.*)?$/;
 
 export const useOpenedLink = create<{ link?: OpenedLink }>(() => ({}));
 
@@ -28,14 +29,13 @@ export function forgetInviteLink(): void {
 }
 
 async function noteLink(url: string | null): Promise<void> {
-  const [isJoinLink, query = ''] = JOIN_LINK.exec(url ?? '') ?? [];
-  if (isJoinLink) {
-    const opened: OpenedLink = { code: inviteCodeIn(query), expiresAt: Date.now() + HOUR };
-    await deviceStorage.write(KEY, JSON.stringify(opened));
-  }
-  const link = JSON.parse((await deviceStorage.read(KEY)) ?? 'null') as OpenedLink | null;
-  if (link && link.expiresAt > Date.now()) useOpenedLink.setState({ link });
-  else forgetInviteLink();
+  const stored = JSON.parse((await deviceStorage.read(KEY)) ?? 'null') as OpenedLink | null;
+  const kept = stored && stored.expiresAt > Date.now() ? stored : undefined;
+  const [isJoinLink, query = kept?.code ?? ''] = JOIN_LINK.exec(url ?? '') ?? [];
+  const link = isJoinLink ? { code: inviteCodeIn(query), expiresAt: Date.now() + HOUR } : kept;
+  if (!link) return forgetInviteLink();
+  useOpenedLink.setState({ link });
+  await deviceStorage.write(KEY, JSON.stringify(link));
 }
 
 export function useInviteLinks(): void {
@@ -47,7 +47,8 @@ export function useInviteLinks(): void {
 }
 
 /** The name of the organization whose link a member has opened, unless it is their own. */
-export function useOtherInviter(ownId: string): string | undefined {
+export function useOtherInviter({ organization, invitations }: Me): string | undefined {
+  const ownId = organization?.id;
   const code = useOpenedLink(({ link }) => link?.code);
   const { mutate: check, data: inviter } = useMutation({
     mutationFn: (inviteCode: string) => inviteService.check({ body: { inviteCode } }),
@@ -57,5 +58,6 @@ export function useOtherInviter(ownId: string): string | undefined {
   useEffect(() => {
     if (code) check(code);
   }, [code, check]);
+  if (code === '') return invitations.at(-1)?.organizationName;
   return code && inviter?.id !== ownId ? inviter?.name : undefined;
 }

@@ -6,7 +6,9 @@ import type {
   Organization,
   OrganizationEdit,
 } from '@office/core/organization';
+import { NavigationContainerRefContext } from '@react-navigation/native';
 import { useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { use, useEffect } from 'react';
 
 import { forgetAll } from '@/api/forget';
 import { queryClient, type Mutation } from '@/api/queryClient';
@@ -48,9 +50,21 @@ export function useMembershipIfAny(): Membership | null {
   return me?.member ? (me as Membership) : null;
 }
 
+let isOwedWelcome = false;
+
+/** Opens the workspace on the welcome, for somebody who has just accepted an invitation. */
+export function useLandingOnWelcome(): void {
+  const navigation = use(NavigationContainerRefContext);
+  useEffect(() => {
+    if (isOwedWelcome) navigation?.resetRoot({ routes: [{ name: 'Tabs' }, { name: 'Welcome' }] });
+    isOwedWelcome = false;
+  }, [navigation]);
+}
+
 export function useFoundOrganization(): Mutation<NewOrganization, Organization> {
   return useMutation({
     mutationFn: (body) => membershipService.found({ body }),
+    onMutate: () => void (isOwedWelcome = false),
     onSuccess: forgetInviteLink,
     meta: { changes: ['organization'] },
   });
@@ -59,14 +73,16 @@ export function useFoundOrganization(): Mutation<NewOrganization, Organization> 
 export function useJoinOrganization(): Mutation<JoinRequest, Organization> {
   return useMutation({
     mutationFn: (body) => membershipService.join({ body }),
+    // Before the reply, which may be lost although they have joined.
+    onMutate: ({ invitationId }) => void (isOwedWelcome = invitationId !== undefined),
     onSuccess: forgetInviteLink,
     meta: { changes: ['organization'] },
   });
 }
 
-export function useRenameOrganization(): Mutation<OrganizationEdit, Organization> {
+export function useEditOrganization(): Mutation<OrganizationEdit, Organization> {
   return useMutation({
-    mutationFn: (body) => membershipService.rename({ body }),
+    mutationFn: (body) => membershipService.edit({ body }),
     meta: { changes: ['organization'] },
   });
 }

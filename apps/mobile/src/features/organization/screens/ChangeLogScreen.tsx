@@ -14,7 +14,7 @@ function Entry({ actor, member, change, at }: LogRecord): ReactElement {
   const { t } = useTranslation('organization');
   const navigation = useAppNavigation();
   const { id, displayName, status } = member ?? actor;
-  const { kind, name = '', from, to, permission } = change;
+  const { kind, name = '', from, to, permission, count = 0 } = change;
   const none = t(kind === 'department_moved' ? 'departments.topLevel' : 'noDepartment');
 
   return (
@@ -27,6 +27,7 @@ function Entry({ actor, member, change, at }: LogRecord): ReactElement {
               actor: actor.displayName,
               member: displayName,
               name,
+              count,
               from: from ?? none,
               to: to ?? none,
               permission: permission ? t(`permissions.${permission}.name`) : '',

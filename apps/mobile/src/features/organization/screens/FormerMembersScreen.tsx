@@ -38,7 +38,7 @@ function FormerMembers(): ReactElement {
       renderItem={(former) => (
         <Card>
           <Text variant="strong">{former.displayName}</Text>
-          <Fact icon="mail-outline" text={former.email} />
+          {former.email ? <Fact icon="mail-outline" text={former.email} /> : null}
           {former.removedAt ? (
             <Fact
               icon="calendar-outline"

@@ -1,8 +1,10 @@
+import { HOUR, shiftInstant } from '@office/core/common';
 import { screen } from '@testing-library/react-native';
 
+import { endSession } from '@/api/session';
 import { closeApp, fill, foundCompany, openApp, press, standIn } from '@/testing/app';
 
-import { signIn } from '../../../../../server/src/testing/company';
+import { freshEmail, signIn } from '../../../../../server/src/testing/company';
 
 async function inviteToBeta() {
   return (await foundCompany('Beta')).admin.post('/organization/invite-code');
@@ -47,4 +49,45 @@ it('tells a member of another organization why they can’t join, and lets them 
   await press('Leave');
 
   await expectToJoinBeta();
+});
+
+it('invites one address, whose owner joins with one tap and finds what came with their place', async () => {
+  const company = await foundCompany();
+  const { admin } = company;
+  const sales = await company.department('Sales', { headId: admin.id });
+  const board = await admin.post('/boards', { name: 'Pipeline', kind: 'team' });
+  await admin.put(`/boards/${board.id}/shares`, { departmentIds: [sales.id] });
+  const startAt = shiftInstant(new Date().toISOString(), HOUR);
+  const times = { startAt, endAt: shiftInstant(startAt, HOUR), repeatRule: 'daily' };
+  await admin.post('/schedule', { title: 'Stand-up', ...times, departmentIds: [sales.id] });
+  const policy = { title: 'Safety', body: 'Mind the step', mustRead: true };
+  await admin.post('/articles', { ...policy, type: 'announcement', status: 'published' });
+  const email = freshEmail();
+
+  await openApp(admin, 'more');
+  await screen.findByText('3 of 5 done');
+  await press('Invite people');
+  await press('Invite one person');
+  await fill('E-mail address', email);
+  await press(/^Department:/);
+  await press(/Sales/, 'radio');
+  await press('Invite');
+  await screen.findByText('1 person has not joined yet');
+  await screen.findByText('4 of 5 done', { includeHiddenElements: true });
+  await closeApp();
+  await endSession();
+
+  await openApp(await signIn(standIn, email));
+  await press('Join Acme Ops');
+
+  for (const words of [
+    'Welcome to Acme Ops',
+    'Sales',
+    'Ada Admin',
+    'Safety',
+    'Stand-up',
+    'Pipeline',
+  ]) {
+    expect(await screen.findByText(words)).toBeVisible();
+  }
 });

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -8,6 +8,7 @@ import { useSignOut } from '@/features/auth';
 import type { ScreenProps } from '@/navigation/routes';
 
 import { JoinForm } from '../components/JoinForm';
+import { ReceivedInvitations } from '../components/ReceivedInvitations';
 import { useOpenedLink } from '../hooks/inviteLink';
 import { useMe } from '../hooks/membership';
 
@@ -18,13 +19,23 @@ export function JoinScreen({
   const { t } = useTranslation('organization');
   const keptCode = useOpenedLink(({ link }) => link?.code);
   const code = route.params?.code ?? keptCode ?? '';
-  const email = useMe().data?.account.email ?? '';
+  const { account, invitations = [] } = useMe().data ?? {};
+  const [wantsForm, setWantsForm] = useState(false);
+  const isInvited = invitations.length > 0;
   const signOut = useSignOut();
   return (
-    <OnboardingScreen title={t('join.title')} lead={t('join.lead')}>
-      <JoinForm key={code} code={code} />
+    <OnboardingScreen
+      title={t(isInvited ? 'join.invited' : 'join.title')}
+      lead={t(isInvited ? 'join.invitedLead' : 'join.lead')}
+    >
+      <ReceivedInvitations invitations={invitations} />
+      {isInvited && !wantsForm ? (
+        <Button kind="link" label={t('join.otherWays')} onPress={() => setWantsForm(true)} />
+      ) : (
+        <JoinForm key={code} code={code} />
+      )}
       <Text color="muted" centered>
-        {t('join.signedInAs', { email })}
+        {t('join.signedInAs', { email: account?.email ?? '' })}
       </Text>
       <Row wrap style={styles.account}>
         <Button kind="link" label={t('join.signOut')} onPress={() => signOut.mutate()} />

@@ -1,5 +1,5 @@
 import { Email } from '@office/core/auth';
-import { fold, lengthOf, tidy, TITLE_LIMIT } from '@office/core/common';
+import { lengthOf, searchWords, text, tidy, TITLE_LIMIT } from '@office/core/common';
 import type { PeopleImportQuery, PersonField, SheetColumn } from '@office/core/imports';
 import {
   DEPARTMENT_DEPTH_LIMIT,
@@ -23,16 +23,9 @@ const ListedPerson = z.object({
   ...Profile.shape,
   /** From the top level down. */
   department: z
-    .array(
-      z
-        .string()
-        .refine(
-          (name) => lengthOf(name) <= NAME_LIMIT,
-          `Use at most ${NAME_LIMIT} characters for each name.`,
-        ),
-    )
+    .array(text(1, NAME_LIMIT))
     .max(DEPARTMENT_DEPTH_LIMIT, `Departments can be at most ${DEPARTMENT_DEPTH_LIMIT} deep.`),
-  role: z.string(),
+  role: text(0, NAME_LIMIT),
 });
 export type ListedPerson = z.infer<typeof ListedPerson> & { line: number };
 
@@ -53,25 +46,23 @@ const FIELD_NAMES: Record<string, string> = {
 
 const oneLine = (cell = ''): string => cell.replace(/\s+/g, ' ');
 
-/** A mail program's list of recipients has many people on one line. */
+/** A mail program's list of recipients has no headings, and many people on one line. */
 function onePersonEach(rows: Row[]): Row[] {
-  if (!rows.every(({ cells }) => cells.every((cell) => !cell || addressIn(cell)))) return rows;
+  const addresses = rows[0]?.cells.filter((cell) => addressIn(cell)) ?? [];
+  const isList = addresses.length * 2 > (rows[0]?.cells.length ?? 0);
+  if (!isList) return rows;
   return rows.flatMap(({ line, cells }) =>
-    cells.filter(Boolean).map((cell) => ({ line, cells: [cell] })),
+    cells.filter((cell) => addressIn(cell)).length > 1
+      ? cells.filter(Boolean).map((cell) => ({ line, cells: [cell] }))
+      : { line, cells },
   );
 }
 
 /** Beside a first name, a column headed "Name" may hold the surname alone, as in German. */
 function fullName({ displayName = '', firstName = '', lastName }: Values): string {
-  if (
-    displayName &&
-    (lastName ||
-      fold(displayName)
-        .split(/[\s,]+/)
-        .includes(fold(firstName)))
-  ) {
-    return displayName;
-  }
+  const words = searchWords(displayName);
+  const isWhole = lastName ?? searchWords(firstName).every((word) => words.includes(word));
+  if (displayName && isWhole) return displayName;
   const surname = lastName ?? displayName;
   const isChinese = /^\p{Script=Han}+$/u.test(surname + firstName);
   return isChinese ? surname + firstName : `${firstName} ${surname}`.trim();
@@ -95,6 +86,13 @@ function typedPerson(values: Values): z.input<typeof ListedPerson> {
   };
 }
 
+/** A stray quote makes one cell of everything up to the next quote. */
+function swallowedRows(values: Values): string | undefined {
+  return Object.values(values).some((cell) => cell.includes('\n') && cell.includes('@'))
+    ? 'A cell runs over several lines and holds an address. Look for a quote that is not closed.'
+    : undefined;
+}
+
 function faultOf(values: Values, { path, message }: z.core.$ZodIssue): string {
   const field = path[0] as PersonField;
   if (field === 'email' && !values.email) return 'This row has no e-mail address.';
@@ -110,7 +108,11 @@ export async function readPeople(
   const { columns, rows } = matchColumns(all, PEOPLE_LAYOUT, options.columns);
   const list: PeopleList = { columns, people: [], problems: [] };
 
-  for (const { line, values } of rows) {
+  for (const { line, values, fault = swallowedRows(values) } of rows) {
+    if (fault) {
+      list.problems.push({ line, message: fault, leftOut: true });
+      continue;
+    }
     const { data: person, error } = ListedPerson.safeParse(typedPerson(values));
     if (person) list.people.push({ ...person, line });
     if (error?.issues[0]) {

@@ -10,6 +10,8 @@ export const TOP_ROWS = 30;
 export interface Row {
   line: number;
   cells: string[];
+  /** In a text: how many cells its separators make, the empty ones at its end included. */
+  width?: number;
 }
 
 /** How one kind of spreadsheet is usually laid out. */
@@ -28,7 +30,12 @@ export interface SheetRow<Field extends string> {
   line: number;
   /** Empty cells are left out. */
   values: Partial<Record<Field, string>>;
+  /** Why its values can't be trusted. */
+  fault?: string;
 }
+
+const SHIFTED =
+  'This row has more cells than there are headings. Put quotes around a value that holds the separator.';
 
 interface Header<Field extends string> {
   index: number;
@@ -54,18 +61,18 @@ function fieldsUnder<Field extends string>(
   return fields;
 }
 
-/** One known word makes a title no header, unless it names the key. */
+/** A row with one known word may be a title. It counts if that is the key, or if keys start under it. */
 function headerOf<Field extends string>(
   rows: Row[],
   layout: Layout<Field>,
 ): Header<Field> | undefined {
-  const headers = rows.slice(0, TOP_ROWS).flatMap(({ cells }, index) => {
+  const top = rows.slice(0, TOP_ROWS);
+  const isData = top.map(({ cells }) => cells.some((cell) => layout.isKey?.(cell)));
+  const headers = top.flatMap(({ cells }, index) => {
     const fields = fieldsUnder(cells, layout);
     const matches = fields.filter((field) => field !== NO_FIELD).length;
-    const isData = cells.some((cell) => layout.isKey?.(cell));
-    return !isData && (matches > 1 || fields.includes(layout.key))
-      ? { index, fields, matches }
-      : [];
+    const isLikely = fields.includes(layout.key) || isData.indexOf(true) === index + 1;
+    return !isData[index] && matches > (isLikely ? 0 : 1) ? { index, fields, matches } : [];
   });
   return headers.toSorted((one, other) => other.matches - one.matches)[0];
 }
@@ -129,5 +136,13 @@ export function matchColumns<Field extends string>(
     }
     return values;
   };
-  return { columns, rows: rows.map(({ line, cells }) => ({ line, values: valuesOf(cells) })) };
+  const headerWidth = (header && all[header.index]?.width) ?? Infinity;
+  return {
+    columns,
+    rows: rows.map(({ line, cells }) => ({
+      line,
+      values: valuesOf(cells),
+      fault: cells.length > headerWidth ? SHIFTED : undefined,
+    })),
+  };
 }

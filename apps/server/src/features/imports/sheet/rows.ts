@@ -1,6 +1,6 @@
 import { tidy } from '@office/core/common';
 import { IMPORT_ROW_LIMIT, SHEET_COLUMN_LIMIT } from '@office/core/imports';
-import Papa from 'papaparse';
+import { CsvError, parse } from 'csv-parse/sync';
 
 import { refuseFile, textOf } from '../file';
 import { bestFitting, TOP_ROWS, type Layout, type Row } from './columns';
@@ -15,26 +15,55 @@ function rowOf(line: number, typed: string[]): Row | undefined {
   return width > 0 ? { line, cells: cells.slice(0, width) } : undefined;
 }
 
-function splitText(text: string, delimiter: string, most: number): Row[] {
+/** `endLine` is the last line that could be read, when a quote that never closes follows it. */
+function splitText(
+  text: Buffer,
+  delimiter: string,
+  most: number,
+): { rows: Row[]; endLine?: number } {
   const rows: Row[] = [];
-  let line = 1;
-  Papa.parse<string[]>(text, {
-    delimiter,
-    step({ data }, parser) {
-      const row = rowOf(line, data);
-      line += data.join('').split('\n').length;
-      if (row && rows.push(row) >= most) parser.abort();
-    },
-  });
-  return rows;
+  let endLine = 0;
+  try {
+    parse(text, {
+      delimiter,
+      ltrim: true,
+      relax_quotes: true,
+      relax_column_count: true,
+      skip_empty_lines: true,
+      skip_records_with_empty_values: true,
+      to: most,
+      on_record(record, { lines }) {
+        // Quotes that a space follows are left on.
+        const cells = record.map((cell) => cell.replace(/^"([^"]*)" +$/, '$1'));
+        const row = rowOf(lines + 1 - cells.join('').split('\n').length, cells);
+        if (row) rows.push({ ...row, width: cells.length });
+        endLine = lines;
+        return null;
+      },
+    });
+    return { rows };
+  } catch (error) {
+    if (error instanceof CsvError && error.code === 'CSV_QUOTE_NOT_CLOSED')
+      return { rows, endLine };
+    throw error;
+  }
 }
 
 function readText<Field extends string>(bytes: Uint8Array, layout: Layout<Field>): Row[] {
   const cure = 'Save it as an Excel workbook (.xlsx) or as “CSV UTF-8”, and choose it again.';
   const text = textOf(bytes, cure).replace(/\r\n?/g, '\n');
+  const lines = Buffer.from(text);
   // A title above the headings would mislead a guess that counts separators.
-  const separator = bestFitting(SEPARATORS, layout, (each) => splitText(text, each, TOP_ROWS));
-  return splitText(text, separator ?? ',', TOP_ROWS + IMPORT_ROW_LIMIT + 1);
+  const separator = bestFitting(
+    SEPARATORS,
+    layout,
+    (each) => splitText(lines, each, TOP_ROWS).rows,
+  );
+  const { rows, endLine } = splitText(lines, separator ?? ',', TOP_ROWS + IMPORT_ROW_LIMIT + 1);
+  if (endLine === undefined) return rows;
+  const line =
+    text.split('\n').findIndex((each, index) => index >= endLine && each.includes('"')) + 1;
+  return refuseFile(`A quote that opens on line ${line} never closes. Close it, or take it out.`);
 }
 
 async function readWorkbook<Field extends string>(
