@@ -52,8 +52,8 @@ const config: ExpoConfig = {
     [
       'expo-image-picker',
       {
-        photosPermission: 'Choose a picture for your profile or for an article.',
-        cameraPermission: false,
+        photosPermission: 'Choose pictures to attach, or one for your profile.',
+        cameraPermission: 'Take a photo to attach.',
         microphonePermission: false,
       },
     ],

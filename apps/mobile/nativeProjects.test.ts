@@ -51,7 +51,11 @@ describe('the iOS project', () => {
     ]);
     expect(info.NSAppTransportSecurity.NSAllowsArbitraryLoads).toBe(false);
     const asked = Object.keys(info).filter((key) => key.endsWith('UsageDescription'));
-    expect(asked.sort()).toEqual(['NSFaceIDUsageDescription', 'NSPhotoLibraryUsageDescription']);
+    expect(asked.sort()).toEqual([
+      'NSCameraUsageDescription',
+      'NSFaceIDUsageDescription',
+      'NSPhotoLibraryUsageDescription',
+    ]);
   });
 
   it('is entitled to the passkeys of the server’s domain', async () => {

@@ -31,6 +31,7 @@ export * from './lists/OrderedCell';
 export * from './lists/PagedList';
 export * from './overlays/ActionMenu';
 export * from './overlays/Dialog';
+export * from './overlays/FullScreen';
 export * from './overlays/OptionSheet';
 export * from './overlays/OverlayHost';
 export * from './overlays/questions';

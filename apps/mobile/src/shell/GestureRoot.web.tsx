@@ -4,6 +4,7 @@ import type { ReactElement, ReactNode } from 'react';
 
 import { Loaded } from '@/components';
 import { BoardColumnsSlot } from '@/features/boards/components/BoardColumnsSlot';
+import { PicturePagerSlot } from '@/features/files/components/PicturePagerSlot';
 import { TimeGridSlot } from '@/features/schedule/components/TimeGridSlot';
 
 import type * as DragViews from './dragViews';
@@ -24,6 +25,10 @@ const BoardColumns: typeof DragViews.BoardColumns = (props) => (
   <Loaded query={useDragViews()}>{(views) => <views.BoardColumns {...props} />}</Loaded>
 );
 
+const PicturePager: typeof DragViews.PicturePager = (props) => (
+  <Loaded query={useDragViews()}>{(views) => <views.PicturePager {...props} />}</Loaded>
+);
+
 const TimeGrid: typeof DragViews.TimeGrid = (props) => (
   <Loaded query={useDragViews()}>{(views) => <views.TimeGrid {...props} />}</Loaded>
 );
@@ -36,7 +41,9 @@ export function GestureRoot({ children }: { children: ReactNode }): ReactElement
   useDragViews();
   return (
     <BoardColumnsSlot.Provider value={BoardColumns}>
-      <TimeGridSlot.Provider value={TimeGrid}>{children}</TimeGridSlot.Provider>
+      <TimeGridSlot.Provider value={TimeGrid}>
+        <PicturePagerSlot.Provider value={PicturePager}>{children}</PicturePagerSlot.Provider>
+      </TimeGridSlot.Provider>
     </BoardColumnsSlot.Provider>
   );
 }

@@ -2,6 +2,7 @@ import { strings as activities } from '@/features/activities/strings';
 import { strings as articles } from '@/features/articles/strings';
 import { strings as auth } from '@/features/auth/strings';
 import { strings as boards } from '@/features/boards/strings';
+import { strings as files } from '@/features/files/strings';
 import { strings as imports } from '@/features/imports/strings';
 import { strings as inbox } from '@/features/inbox/strings';
 import { strings as offboarding } from '@/features/offboarding/strings';
@@ -20,6 +21,7 @@ const en = {
   articles,
   auth,
   boards,
+  files,
   imports,
   inbox,
   offboarding,

@@ -18,6 +18,10 @@ jest.mock('expo-linking', () => ({
   createURL: () => 'officecollab://',
   openURL: jest.fn(async () => true),
 }));
+jest.mock('expo-web-browser', () => ({
+  openBrowserAsync: jest.fn(async () => ({ type: 'opened' })),
+}));
+jest.mock('expo-document-picker', () => require('./phone/files').documentPicker);
 jest.mock('expo-localization', () => require('./phone/localization').localization);
 jest.mock('expo-secure-store', () => require('./phone/secureStore').secureStore);
 jest.mock('expo-notifications', () => require('./phone/notifications').notifications);

@@ -3,7 +3,11 @@ import { fillPath, type Endpoint, type ReplyOf, type RequestOf } from '@office/c
 type Send = (path: string, init: RequestInit) => Response | Promise<Response>;
 
 /** Calls the API as one person, and throws on a refusal. */
-export type Actor = <E extends Endpoint>(endpoint: E, request: RequestOf<E>) => Promise<ReplyOf<E>>;
+export type Actor = <E extends Endpoint>(
+  endpoint: E,
+  request: RequestOf<E>,
+  file?: Uint8Array,
+) => Promise<ReplyOf<E>>;
 
 interface AnyRequest {
   params?: Record<string, string>;
@@ -33,10 +37,11 @@ export function httpRequestOf<E extends Endpoint>(
 }
 
 export function actorOn(send: Send, token: string): Actor {
-  return async <E extends Endpoint>(endpoint: E, request: RequestOf<E>) => {
+  return async <E extends Endpoint>(endpoint: E, request: RequestOf<E>, file?: Uint8Array) => {
     const { path, ...init } = httpRequestOf(endpoint, request, token);
-    const response = await send(path, init);
+    const response = await send(path, { ...init, body: file ?? init.body });
     if (!response.ok) throw new Error(`${init.method} ${path} gave ${await response.text()}`);
+    if (endpoint.replyType) return (await response.text()) as ReplyOf<E>;
     return (endpoint.reply && (await response.json())) as ReplyOf<E>;
   };
 }

@@ -154,3 +154,11 @@ export const ActivityEdit = ActivityFields.extend({
   version: Version,
 }).partial();
 export type ActivityEdit = z.infer<typeof ActivityEdit>;
+
+/** Whoever edits an activity adds files to it, and so do its participants once it has begun. */
+export function mayAttach(
+  { can, standing, startAt, status }: ActivityDetail,
+  now: Instant,
+): boolean {
+  return can.edit || (standing === 'seated' && startAt <= now && status !== 'cancelled');
+}

@@ -15,9 +15,6 @@ export type NewFile = z.infer<typeof NewFile>;
 export const FileQuery = SubjectRef.extend(PageQuery.shape);
 export type FileQuery = z.infer<typeof FileQuery>;
 
-export const FilePage = pageOf(StoredFile).extend({ can: z.object({ add: z.boolean() }) });
-export type FilePage = z.infer<typeof FilePage>;
-
 export const FileLink = z.object({
   /** On this server. It needs no token. */
   path: z.string(),
@@ -37,7 +34,7 @@ export const filesApi = {
     path: '/files',
     summary: 'List a subject’s own files, oldest first. A comment or a post carries its own',
     query: FileQuery,
-    reply: FilePage,
+    reply: pageOf(StoredFile),
   },
   add: {
     method: 'post',

@@ -14,6 +14,8 @@ interface FormScreenProps<Values extends FieldValues> {
   title: string;
   submitLabel?: string;
   actions?: ReactNode;
+  /** Something besides its fields is unsaved, such as a file. */
+  holdsMore?: boolean;
   children: ReactNode;
 }
 
@@ -23,9 +25,10 @@ export function FormScreen<Values extends FieldValues>({
   title,
   submitLabel,
   actions,
+  holdsMore,
   children,
 }: FormScreenProps<Values>): ReactElement {
-  useDiscardGuard(form);
+  useDiscardGuard(form, holdsMore);
   return (
     <StackScreen title={title} actions={actions}>
       <Scroll>

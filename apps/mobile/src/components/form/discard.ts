@@ -32,10 +32,13 @@ export function useGuardedClose<Values extends FieldValues>(
 }
 
 /** Asks before a screen with unsaved changes is left. Leaving as a save ends needs no question. */
-export function useDiscardGuard<Values extends FieldValues>(form: CheckedForm<Values>): void {
+export function useDiscardGuard<Values extends FieldValues>(
+  form: CheckedForm<Values>,
+  holdsMore = false,
+): void {
   const navigation = useNavigation();
   const { isDirty, isSubmitting } = useFormState({ control: form.control });
-  usePreventRemove(isDirty && !isSubmitting, ({ data }) => {
+  usePreventRemove((isDirty || holdsMore) && !isSubmitting, ({ data }) => {
     void confirmedDiscard(form).then((discard) => discard && navigation.dispatch(data.action));
   });
 }

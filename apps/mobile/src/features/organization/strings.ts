@@ -76,6 +76,9 @@ export const strings = {
         'They will also see its {{count, number}} comments. Those who wrote them will be told.',
       post_one: 'They will see its post. Whoever wrote that will be told.',
       post_other: 'They will see its {{count, number}} posts. Those who wrote them will be told.',
+      file_one: 'They can open its file, and whoever added that will be told.',
+      file_other:
+        'They can open its {{count, number}} files, and those who added them will be told.',
       action: 'Show it to them',
     },
   },

@@ -8,10 +8,16 @@ export interface LocalDocument {
   content: Blob | { uri: string };
 }
 
-/** Lets the member choose a file. Nothing if they cancel. */
+/** Lets the member choose files. None if they cancel. */
+export async function pickDocuments({ multiple = true } = {}): Promise<LocalDocument[]> {
+  const { assets } = await getDocumentAsync({ base64: false, multiple });
+  return (assets ?? []).map(({ name, size = 0, file, uri }) => ({
+    name,
+    size,
+    content: file ?? { uri },
+  }));
+}
+
 export async function pickDocument(): Promise<LocalDocument | undefined> {
-  const { assets } = await getDocumentAsync({ base64: false });
-  if (!assets?.[0]) return undefined;
-  const { name, size = 0, file, uri } = assets[0];
-  return { name, size, content: file ?? { uri } };
+  return (await pickDocuments({ multiple: false }))[0];
 }

@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent } from 'react';
 
+import { isText } from '../incomingFiles/isText';
 import type { ShortcutOf, TypeInto, UseIncomingPictures } from './types';
 
 export const shortcutOf: ShortcutOf = ({ nativeEvent }) => {
@@ -25,18 +26,16 @@ export const typeInto: TypeInto = (box, text) => {
   return document.execCommand('insertText', false, next.slice(head, next.length - tail).join(''));
 };
 
-/** Word and Excel copy a picture of the text beside the text itself. */
-function isText({ clipboardData }: ClipboardEvent): boolean {
-  return ['text/plain', 'text/html'].every((type) => clipboardData?.types.includes(type));
-}
-
 function welcomeFiles(event: DragEvent): void {
   if (event.dataTransfer?.types.includes('Files')) event.preventDefault();
 }
 
 export const useIncomingPictures: UseIncomingPictures = (box, onPicture) => {
   const take = useEffectEvent((event: Event, transfer: DataTransfer | null) => {
-    for (const file of transfer?.files ?? []) {
+    const files = [...(transfer?.files ?? [])];
+    // Other files are left for the page to attach.
+    if (!files.every(({ type }) => type.startsWith('image/'))) return;
+    for (const file of files) {
       event.preventDefault();
       const uri = URL.createObjectURL(file);
       void onPicture({ uri, mimeType: file.type }).finally(() => URL.revokeObjectURL(uri));

@@ -15,6 +15,8 @@ export const untouched = () => ({
   uses24hourClock: true,
   /** Android's date or time dialog, while it is open. */
   dialog: null,
+  /** What the member will choose in the document picker: each file's content, by its name. */
+  documents: {},
 });
 
 export const state = untouched();

@@ -1,4 +1,4 @@
-import { statusAt, type Activity, type ActivityDetail } from '@office/core/activities';
+import { mayAttach, statusAt, type Activity, type ActivityDetail } from '@office/core/activities';
 import { withMembers, type Audience } from '@office/core/audiences';
 import type { Instant } from '@office/core/common';
 import { sql, type SQL } from 'drizzle-orm';
@@ -56,9 +56,7 @@ export function assertInCharge(activity: Activity, caller: Caller): void {
 }
 
 export function attachRefusal(activity: ActivityDetail, now: Instant): Refusal | undefined {
-  const { can, standing, startAt, status } = activity;
-  const attends = standing === 'seated' && startAt <= now && status !== 'cancelled';
-  return can.edit || attends
+  return mayAttach(activity, now)
     ? undefined
     : forbidden('Its organizer adds files, and its participants once it has begun.');
 }

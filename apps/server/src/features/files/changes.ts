@@ -1,5 +1,5 @@
 import type { MemberContext } from '../../http/context';
-import { publishCount, publishEach } from '../live';
+import { publishChange, publishCount, publishEach } from '../live';
 import { SUBJECT_ITSELF } from './listFiles';
 import type { FileRow, Host } from './policy';
 
@@ -22,6 +22,7 @@ export async function reportChange(
     context,
     changed.map(({ id }) => ({ audience, change: { kind: 'file', id, parentId: thing.id } })),
   );
+  if (own.length > 0) return publishChange(context, subject, thing);
   const parentId = subject.parentOf?.(thing);
   publishCount(context, audience, { kind: subject.kind, id: thing.id, parentId });
 }

@@ -1,5 +1,5 @@
-import { Id, Instant } from '@office/core/common';
-import type { FilePage, FileQuery, StoredFile } from '@office/core/files';
+import { Id, Instant, type Page } from '@office/core/common';
+import type { FileQuery, StoredFile } from '@office/core/files';
 import type { SubjectKind } from '@office/core/subjects';
 import { and, eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { z } from 'zod';
@@ -10,7 +10,7 @@ import type { Caller, MemberContext } from '../../http/context';
 import { keyset, toPage } from '../../http/paging';
 import { personOf } from '../organization';
 import type { Subject } from '../subjects';
-import { abilitiesOn, openHost, refusalToAttach, type Host } from './policy';
+import { abilitiesOn, openHost, type Host } from './policy';
 import { files } from './tables';
 
 export const SUBJECT_ITSELF = 0;
@@ -80,13 +80,10 @@ export async function listFiles(
   context: MemberContext,
   subjects: Subject[],
   query: FileQuery,
-): Promise<FilePage> {
+): Promise<Page<StoredFile>> {
   const { db, caller } = context;
   const host = await openHost(context, subjects, query);
   const rows = await selectFiles(db, query, query.limit + 1, oldestFirst.after(query.cursor));
   const listed = rows.map((file) => presentFile(file, caller, host));
-  return {
-    ...toPage(listed, query.limit, ({ createdAt, id }) => [createdAt, id]),
-    can: { add: !(await refusalToAttach(context, host)) },
-  };
+  return toPage(listed, query.limit, ({ createdAt, id }) => [createdAt, id]);
 }

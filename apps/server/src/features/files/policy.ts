@@ -5,7 +5,7 @@ import { eq } from 'drizzle-orm';
 import { lockRow } from '../../db/locks';
 import { prepared, type Slots } from '../../db/prepared';
 import type { Caller, MemberContext } from '../../http/context';
-import { found, invalid, notFound, type Refusal } from '../../http/refusal';
+import { found, invalid, notFound } from '../../http/refusal';
 import { holds } from '../organization';
 import { subjectOf, type Identified, type Subject } from '../subjects';
 import { files } from './tables';
@@ -47,14 +47,6 @@ export async function lockHost(
   return openHost(context, subjects, { kind, id });
 }
 
-export async function refusalToAttach(
-  context: MemberContext,
-  { subject, thing }: Host,
-): Promise<Refusal | undefined> {
-  if (!subject.files) return invalid({ kind: `A ${subject.kind} takes no files.` });
-  return subject.files.refusalToAttach(thing, context);
-}
-
 /** Throws unless the caller may put files there. */
 export async function lockTarget(
   context: MemberContext,
@@ -66,7 +58,9 @@ export async function lockTarget(
     await assertOwnEntry(context, host, target.entryNumber);
     return host;
   }
-  const refusal = await refusalToAttach(context, host);
+  const { subject, thing } = host;
+  if (!subject.files) throw invalid({ kind: `A ${subject.kind} takes no files.` });
+  const refusal = await subject.files.refusalToAttach(thing, context);
   if (refusal) throw refusal;
   return host;
 }

@@ -2,6 +2,7 @@ import { activitiesApi, type NewActivity } from '@office/core/activities';
 
 import type { Name } from '../cast';
 import type { Stage } from '../stage';
+import { attach, dinnerPhotos } from './files';
 
 interface Outing extends Pick<
   NewActivity,
@@ -12,6 +13,8 @@ interface Outing extends Pick<
   guests: [from: number, to: number];
   feedback?: [score: number, comment?: string][];
 }
+
+const PHOTOGRAPHED = 'Cooking evening';
 
 const OUTINGS: Outing[] = [
   {
@@ -32,7 +35,7 @@ const OUTINGS: Outing[] = [
     ],
   },
   {
-    title: 'Cooking evening',
+    title: PHOTOGRAPHED,
     description: 'We make dumplings, and then we eat them.',
     place: 'Harbour Kitchen School',
     capacity: 14,
@@ -113,6 +116,9 @@ export async function stageActivities({ as, at, ids, names, travelTo }: Stage): 
       const [score, comment] = feedback[index] ?? [];
       if (day < 0 && index < coming.length - 2) {
         await as.Chloe(activitiesApi.checkIn, { params: { id, memberId: ids[name] } });
+      }
+      if (fields.title === PHOTOGRAPHED && index === 0) {
+        await attach(as[name], { kind: 'activity', id }, await dinnerPhotos());
       }
       if (score) {
         await as[name](activitiesApi.giveFeedback, { params: { id }, body: { score, comment } });

@@ -12,6 +12,7 @@ import type { Actor } from '../actor';
 import { DEPARTMENTS, type DepartmentName, type Name } from '../cast';
 import type { Stage } from '../stage';
 import { converse } from './conversation';
+import { attach, checkoutFiles } from './files';
 
 /** At 0 a task is still to do, and at 100 it is done. */
 type Work = [title: string, owner: Name | null, dueInDays: number | null, progress: number];
@@ -125,6 +126,7 @@ async function discuss(stage: Stage, id: string): Promise<void> {
     await as.Emma(checklistApi.add, { params: { id }, body: { id: stepId, text } });
     await as.Emma(checklistApi.edit, { params: { id, stepId }, body: { done: index < 2 } });
   }
+  await attach(as.Emma, { kind: 'task', id }, await checkoutFiles());
   await converse(stage, taskThread, id, [
     ['Hiro', '@Emma can the address be filled in from the account?'],
     ['Emma', 'Yes, that is the default now. @Ben it will be ready for review tomorrow.', 'quoting'],

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AvatarRow, Card, Fact, Row, Stack, Text } from '@/components';
+import { FileCount } from '@/features/files';
 import { AudienceLine } from '@/features/organization';
 import { formatDayAndTime, formatSpan, formatter, localDateOf } from '@/i18n/dates';
 import { inOneLine } from '@/i18n/lines';
@@ -62,6 +63,7 @@ export function ActivityCard({ activity }: { activity: Activity }): ReactElement
           />
           {place ? <Fact icon="location-outline" text={place} /> : null}
           <Fact icon="people-outline" text={seats} />
+          <FileCount count={activity.fileCount} />
           <AudienceLine audience={activity.audience} on="card" />
           {takesSignups && (
             <Fact

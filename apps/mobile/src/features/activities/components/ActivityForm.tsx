@@ -21,6 +21,7 @@ import {
   type CheckedForm,
 } from '@/components/form';
 import { StackScreen } from '@/components/screen';
+import { Files, usePendingFiles } from '@/features/files';
 import { AudienceField, useMembership } from '@/features/organization';
 import {
   DescriptionField,
@@ -103,6 +104,7 @@ function Editor({ title, initial, stored }: ActivityFormProps): ReactElement {
   const goBack = useGoBack();
   const createActivity = useCreateActivity();
   const editActivity = useEditActivity();
+  const files = usePendingFiles();
 
   /** A mistyped year would end the activity at once. */
   async function askIfPast({ endAt }: Partial<NewActivity>): Promise<void> {
@@ -143,7 +145,11 @@ function Editor({ title, initial, stored }: ActivityFormProps): ReactElement {
     create: (values) => askIfPast(values).then(() => createActivity.mutateAsync(values)),
     find: (id) => activitiesService.get({ params: { id } }),
     edit: (changes) => askIfPast(changes).then(() => saveChanges(changes)),
-    onDone: ({ id }) => (stored ? goBack() : navigation.replace('Activity', { id })),
+    onDone({ id }) {
+      files.attachTo({ kind: 'activity', id });
+      if (stored) goBack();
+      else navigation.replace('Activity', { id });
+    },
   });
 
   function moveDeadline(distance: number): void {
@@ -154,7 +160,7 @@ function Editor({ title, initial, stored }: ActivityFormProps): ReactElement {
   }
 
   return (
-    <FormScreen form={form} title={title}>
+    <FormScreen form={form} title={title} holdsMore={files.count > 0}>
       {stored && stored.signupCount > 0 && (
         <Banner tone="info" message={t('editor.reach', { count: stored.signupCount })} />
       )}
@@ -163,6 +169,7 @@ function Editor({ title, initial, stored }: ActivityFormProps): ReactElement {
       <LocationField form={form} name="place" label={t('fields.place')} />
       <ActivityRoomField form={form} id={stored?.id} />
       <DescriptionField form={form} name="description" />
+      <Files kind="activity" thing={stored} pending={files} />
       <AudienceField
         form={form}
         name="audience"

@@ -2,6 +2,7 @@ import {
   Activity,
   activityThread,
   isComing,
+  mayAttach,
   statusAt,
   type ActivityDetail,
 } from '@office/core/activities';
@@ -11,6 +12,7 @@ import { useTranslation } from 'react-i18next';
 import { findInCache } from '@/api/findInCache';
 import { Banner, LinkedText, PersonRow, Section, Text } from '@/components';
 import { DetailTitle, LoadedScreen, Scroll, StackScreen } from '@/components/screen';
+import { Files } from '@/features/files';
 import { AudienceLine } from '@/features/organization';
 import { ClashWarning } from '@/features/schedule';
 import { ThreadScreen } from '@/features/threads';
@@ -67,6 +69,7 @@ function Detail({ activity, entry }: { activity: ActivityDetail; entry?: string 
           )}
           {activity.description ? <LinkedText>{activity.description}</LinkedText> : null}
           <ActivityFacts activity={activity} now={now} />
+          <Files kind="activity" thing={activity} canAdd={mayAttach(activity, now)} />
           {activity.myTasks.length > 0 && <MyPreparation activity={activity} now={now} />}
           {coming && !isSeated && activity.templates.length > 0 && (
             <PreparationPreview activity={activity} />

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Avatar, Card, Fact, MarkedText, nameOf, Pill, Row, Text } from '@/components';
+import { FileCount } from '@/features/files';
 import { AudienceLine } from '@/features/organization';
 import { formatDate } from '@/i18n/dates';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
@@ -51,6 +52,7 @@ export const ArticleCard = memo(function ArticleCard({
         {status === 'published' && (
           <Fact icon="chatbubble-outline" text={t('comments', { count: commentCount })} />
         )}
+        <FileCount count={article.fileCount} />
         <Row fill style={styles.author}>
           <Text variant="meta" numberOfLines={1} style={layout.shrink}>
             {nameOf(author)}

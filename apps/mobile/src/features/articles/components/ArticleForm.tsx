@@ -8,6 +8,7 @@ import { StyleSheet, View } from 'react-native';
 import { Banner, IconButton, Segments, showSuccess, Waiting } from '@/components';
 import { ConflictNotice, TextField } from '@/components/form';
 import { Footer, Scroll, StackScreen } from '@/components/screen';
+import { Files } from '@/features/files';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { useGoBack } from '@/navigation/useGoBack';
 import { colors, layout, space, useIsWide } from '@/theme';
@@ -42,7 +43,7 @@ export function ArticleForm({ stored, isGone }: ArticleFormProps): ReactElement 
   if (status !== openedAs && !hasStatusChanged) setStatusChanged(true);
   const [savingAs, setSavingAs] = useState<ArticleStatus>();
   const editor = useArticleEditor(stored);
-  const { form } = editor;
+  const { form, files } = editor;
   const deletion = useDeletion(() => {
     form.forget();
     navigation.popTo('Tabs', { screen: 'Articles' });
@@ -105,6 +106,7 @@ export function ArticleForm({ stored, isGone }: ArticleFormProps): ReactElement 
                 onSubmitEditing={() => form.setFocus('body')}
               />
               <BodyField form={form} uploads={uploads} />
+              <Files kind="article" thing={stored} pending={files} />
               <ArticleSettings form={form} stored={stored} />
             </Waiting>
           </Scroll>
@@ -123,7 +125,9 @@ export function ArticleForm({ stored, isGone }: ArticleFormProps): ReactElement 
         {meanwhile && <Banner icon="alert-circle-outline" message={t(`meanwhile.${meanwhile}`)} />}
         <ConflictNotice form={form} />
         {stored && <AskAgainSwitch form={form} stored={stored} />}
-        {!isDraft && <SaveButton form={form} savingAs={savingAs} onSave={saveByHand} />}
+        {!isDraft && (
+          <SaveButton form={form} files={files} savingAs={savingAs} onSave={saveByHand} />
+        )}
         {isDraft && !deletion.hasBegun && (
           <DraftButtons
             {...{ draft, uploads, savingAs }}

@@ -19,11 +19,12 @@ interface ButtonsProps {
 /** For a published article, whose readers see nothing of an edit until it is saved. */
 export function SaveButton({
   form,
+  files,
   savingAs,
   onSave,
-}: ButtonsProps & Pick<ArticleEditor, 'form'>): ReactElement {
+}: ButtonsProps & Pick<ArticleEditor, 'form' | 'files'>): ReactElement {
   const { t } = useTranslation();
-  useDiscardGuard(form);
+  useDiscardGuard(form, files.count > 0);
   return (
     <Button
       writes

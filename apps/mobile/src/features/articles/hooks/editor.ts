@@ -6,11 +6,12 @@ import {
 } from '@office/core/articles';
 import { EVERYONE } from '@office/core/audiences';
 import { tidy } from '@office/core/common';
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { z } from 'zod';
 
 import { showSuccess } from '@/components';
 import { NotSent, useEditor, type CheckedForm } from '@/components/form';
+import { usePendingFiles, type PendingFiles } from '@/features/files';
 import { i18n } from '@/i18n';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 
@@ -27,6 +28,7 @@ interface Outcome {
 
 export interface ArticleEditor {
   form: CheckedForm<ArticleValues>;
+  files: PendingFiles;
   /** Submits the form, to keep a draft or to publish. */
   saveAs: (status: ArticleStatus) => Promise<Outcome>;
 }
@@ -82,6 +84,13 @@ export function useArticleEditor(stored: Article | undefined): ArticleEditor {
   const editArticle = useEditArticle();
   const attempt = useRef<Outcome & { status?: ArticleStatus }>({});
 
+  const files = usePendingFiles();
+  // A draft has no Save for its files to wait for.
+  useEffect(() => {
+    if (files.count > 0 && stored?.status === 'draft')
+      files.attachTo({ kind: 'article', id: stored.id });
+  }, [files, stored]);
+
   function noteFailure(failure: unknown): never {
     attempt.current.failure = failure;
     throw failure;
@@ -105,6 +114,7 @@ export function useArticleEditor(stored: Article | undefined): ArticleEditor {
     onDone(article) {
       const { id, status, can } = article;
       attempt.current.article = article;
+      files.attachTo({ kind: 'article', id });
       if (status === 'draft') return navigation.setParams({ id });
       if (stored?.status !== 'published') showSuccess(i18n.t('articles:editor.published'));
       if (can.edit) return navigation.popTo('Article', { id });
@@ -122,5 +132,5 @@ export function useArticleEditor(stored: Article | undefined): ArticleEditor {
     return outcome;
   }
 
-  return { form, saveAs };
+  return { form, files, saveAs };
 }

@@ -8,6 +8,7 @@ import { useSession } from '@/api/session';
 import { Avatar, nameOf, Row, Text } from '@/components';
 import type { Handbook } from '@/components/markdown';
 import { DetailTitle, LoadedScreen } from '@/components/screen';
+import { Files } from '@/features/files';
 import { AudienceLine, copy } from '@/features/organization';
 import { SubjectReactions, ThreadScreen } from '@/features/threads';
 import { formatDayAndTime } from '@/i18n/dates';
@@ -79,6 +80,7 @@ function ArticleDetail({ article, entry, heading }: ArticleDetailProps): ReactEl
             <ChangesSinceConfirming article={article} />
           )}
           <ArticleBody articleId={id} body={body} handbook={handbook} />
+          <Files kind="article" thing={article} canAdd={can.edit} />
           <TagLine tags={tags} />
           <ConfirmationPanel article={article} />
           {article.status === 'published' && <ArticleReactions id={id} />}

@@ -41,7 +41,7 @@ function Face({ card, today, onOpen, onAskMove, selected, onSelect }: CardFacePr
         </Row>
         <OwnerMark card={card} />
       </Row>
-      {card.stepCount + card.commentCount + card.labels.length > 0 && (
+      {card.stepCount + card.commentCount + card.fileCount + card.labels.length > 0 && (
         <Row wrap>
           <CountMarks card={card} />
           <LabelPills labels={card.labels} />

@@ -12,6 +12,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AvatarRow, Fact, Pill, Text, type IconName } from '@/components';
+import { FileCount } from '@/features/files';
 import { formatDate } from '@/i18n/dates';
 import { labelColors, radius, space, type Tone } from '@/theme';
 
@@ -90,7 +91,7 @@ export function NeedsOwnerMark({ card }: { card: ShownCard }): ReactElement | nu
 }
 
 interface CountMarksProps {
-  card: Pick<ShownCard, 'stepCount' | 'doneStepCount' | 'commentCount'>;
+  card: Pick<ShownCard, 'stepCount' | 'doneStepCount' | 'commentCount' | 'fileCount'>;
 }
 
 export function CountMarks({ card }: CountMarksProps): ReactElement {
@@ -112,6 +113,7 @@ export function CountMarks({ card }: CountMarksProps): ReactElement {
           <Fact icon="chatbubble-outline" text={String(commentCount)} />
         </View>
       )}
+      <FileCount count={card.fileCount} />
     </>
   );
 }

@@ -1,5 +1,5 @@
 import { NAME_LIMIT, OrganizationEdit } from '@office/core/organization';
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow, Section } from '@/components';
@@ -38,7 +38,7 @@ function RenameDialog({ onClose }: { onClose: () => void }): ReactElement {
 }
 
 /** The More screen's section for administrators. Others get nothing. */
-export function AdministrationRows(): ReactElement | null {
+export function AdministrationRows({ children }: { children: ReactNode }): ReactElement | null {
   const { t } = useTranslation('organization');
   const navigation = useAppNavigation();
   const [dialog, setDialog] = useState<'invite' | 'rename' | null>(null);
@@ -61,6 +61,7 @@ export function AdministrationRows(): ReactElement | null {
         />
       ))}
       <ListRow lead="business-outline" title={t('rename')} onPress={() => setDialog('rename')} />
+      {children}
       {dialog === 'invite' && <InviteDialog onClose={() => setDialog(null)} />}
       {dialog === 'rename' && <RenameDialog onClose={() => setDialog(null)} />}
     </Section>

@@ -41,23 +41,27 @@ function NamedChips({ audience, onChange }: NamedChipsProps): ReactElement {
   );
 }
 
-/** Asks before an audience shows what colleagues wrote under a thing to people who could not see it. */
+/** Asks before an audience shows what colleagues added to a thing to people who could not see it. */
 function useWideningConsent(
   ownerId: string,
 ): (subject: SubjectRef, audience: Audience) => Promise<boolean> {
   const { t } = useTranslation('organization');
   const preview = usePreviewAudience();
   return async (subject, audience) => {
-    const { newReaderCount, entryCount } = await preview.mutateAsync({
+    const { newReaderCount, entryCount, fileCount } = await preview.mutateAsync({
       audience,
       ownerId,
       subject,
     });
-    if (entryCount === 0) return true;
+    if (entryCount + fileCount === 0) return true;
     const entryKind = subject.kind === 'topic' ? 'post' : 'comment';
+    const shown = [
+      entryCount > 0 && t(`audience.widening.${entryKind}`, { count: entryCount }),
+      fileCount > 0 && t('audience.widening.file', { count: fileCount }),
+    ];
     return confirmed({
       title: t('audience.widening.title', { count: newReaderCount }),
-      message: t(`audience.widening.${entryKind}`, { count: entryCount }),
+      message: shown.filter(Boolean).join(' '),
       action: t('audience.widening.action'),
     });
   };

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Card, Fact, Text } from '@/components';
+import { FileCount } from '@/features/files';
 import { colors, size, space } from '@/theme';
 
 import { isDimmed, type CalendarEvent } from '../calendarEvents';
@@ -46,6 +47,7 @@ export function EventCard({ event, now, when }: EventCardProps): ReactElement {
               <Fact icon="people-outline" text={describeInvitees(item)} />
             )}
             {item && item.repeatRule !== 'none' && <Fact icon="repeat" text={describeRule(item)} />}
+            {item && <FileCount count={item.fileCount} />}
           </View>
         )}
         <EventPills event={event} now={now} />

@@ -10,6 +10,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner, Button, confirmed, LinkedText, ListRow } from '@/components';
 import { DetailTitle, Scroll, StackScreen } from '@/components/screen';
+import { Files } from '@/features/files';
 import { ThreadScreen } from '@/features/threads';
 import { useNow } from '@/hooks/useNow';
 import { formatDay } from '@/i18n/dates';
@@ -76,6 +77,7 @@ export function ItemDetail({ item, occurrence, movedFrom, entry }: ItemDetailPro
       {can.answer && <AnswerCard item={item} event={event} />}
       {isMeeting(item) && <ItemPeople item={item} date={occurrence.date} />}
       {item.description ? <LinkedText>{item.description}</LinkedText> : null}
+      <Files kind="scheduleItem" thing={item} canAdd={can.edit} />
       <OtherFacts item={item} event={event} />
       {can.edit && event.state === 'away' && isComing && (
         <ListRow

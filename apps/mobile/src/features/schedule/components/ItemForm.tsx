@@ -5,6 +5,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FormScreen, SelectField, type CheckedForm } from '@/components/form';
+import { Files, usePendingFiles } from '@/features/files';
 
 import { useEnteredSeries } from '../hooks/enteredTiming';
 import { useHeadCount } from '../hooks/headCount';
@@ -46,14 +47,21 @@ interface ItemFormProps extends ItemEditorOptions {
 export function ItemForm({ title, known, ...options }: ItemFormProps): ReactElement {
   const { t } = useTranslation('schedule');
   const { stored, part } = options;
-  const form = useItemEditor(options);
+  const files = usePendingFiles();
+  const form = useItemEditor({
+    ...options,
+    onDone(item) {
+      files.attachTo({ kind: 'scheduleItem', id: item.id });
+      options.onDone(item);
+    },
+  });
   const [allDay, away, roomId] = useWatch({
     control: form.control,
     name: ['allDay', 'away', 'roomId'],
   });
 
   return (
-    <FormScreen form={form} title={title}>
+    <FormScreen form={form} title={title} holdsMore={files.count > 0}>
       <TitleField form={form} name="title" />
       <TimingFields form={form} />
       {away && <StandInField form={form} />}
@@ -74,6 +82,7 @@ export function ItemForm({ title, known, ...options }: ItemFormProps): ReactElem
         options={reminderOptions()}
       />
       <DescriptionField form={form} name="description" />
+      <Files kind="scheduleItem" thing={stored} pending={files} />
     </FormScreen>
   );
 }

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { Avatar, ListRow, Section, Stack, Text } from '@/components';
 import { Scroll } from '@/components/screen';
+import { StorageRow } from '@/features/files';
 import { AdministrationRows, useIsAdministrator, useMembership } from '@/features/organization';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { space } from '@/theme';
@@ -53,7 +54,9 @@ export function MoreScreen(): ReactElement {
           onPress={() => navigation.navigate('Settings')}
         />
       </Section>
-      <AdministrationRows />
+      <AdministrationRows>
+        <StorageRow />
+      </AdministrationRows>
       <SignOutRow />
     </Scroll>
   );

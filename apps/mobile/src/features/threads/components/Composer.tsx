@@ -1,12 +1,13 @@
 import type { Entry } from '@office/core/threads';
 import { useImperativeHandle, useRef, useState, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet, View, type TextInput } from 'react-native';
+import { Platform, ScrollView, StyleSheet, View, type TextInput } from 'react-native';
 
 import { Banner, IconButton, nameOf, Row, Text } from '@/components';
 import { Footer } from '@/components/screen';
+import { AttachButton, Uploads } from '@/features/files';
 import { translateMessage } from '@/i18n';
-import { layout, size } from '@/theme';
+import { layout, size, space } from '@/theme';
 
 import { useDraft } from '../hooks/draft';
 import type { ThreadRef } from '../hooks/entries';
@@ -34,8 +35,9 @@ export function Composer({ ref, thread, entries, closed, jumpTo }: ComposerProps
   const { t } = useTranslation('threads');
   const { entryKind, limit } = thread.kind;
   const inputRef = useRef<TextInput>(null);
+  const area = useRef<View>(null);
   const [textHeight, setTextHeight] = useState(0);
-  const { draft, error, sending, change, send } = useDraft(thread, entries, ({ number }) =>
+  const { draft, files, error, sending, change, send } = useDraft(thread, entries, ({ number }) =>
     jumpTo({ number }),
   );
   const { quoted } = draft;
@@ -77,33 +79,44 @@ export function Composer({ ref, thread, entries, closed, jumpTo }: ComposerProps
         </Row>
       )}
       {(!closed || draft.text !== '') && (
-        <WritingBox
-          thread={thread}
-          limit={limit}
-          inputRef={inputRef}
-          suggestions="above"
-          box={{
-            label: t(`${entryKind}.box`),
-            placeholder: t(`${entryKind}.box`),
-            invalid: error !== undefined,
-            style: [styles.box, grown],
-            onContentSizeChange: ({ nativeEvent }) => setTextHeight(nativeEvent.contentSize.height),
-          }}
-          value={draft}
-          onChange={change}
-          onSubmit={send}
-        >
-          <IconButton
-            icon="send"
-            label={t('send')}
-            writes
-            disabled={sending || closed !== null}
-            onPress={() => {
-              send();
-              inputRef.current?.focus();
+        <View ref={area}>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            style={styles.files}
+            contentContainerStyle={files.count > 0 && styles.someFiles}
+          >
+            <Uploads place={files.key} area={area} receives={!closed} />
+          </ScrollView>
+          <WritingBox
+            thread={thread}
+            limit={limit}
+            inputRef={inputRef}
+            suggestions="above"
+            box={{
+              label: t(`${entryKind}.box`),
+              placeholder: t(`${entryKind}.box`),
+              invalid: error !== undefined,
+              style: [styles.box, grown],
+              onContentSizeChange: ({ nativeEvent }) =>
+                setTextHeight(nativeEvent.contentSize.height),
             }}
-          />
-        </WritingBox>
+            value={draft}
+            onChange={change}
+            onSubmit={send}
+          >
+            {!closed && <AttachButton iconOnly place={files.key} />}
+            <IconButton
+              icon="send"
+              label={t('send')}
+              writes
+              disabled={sending || closed !== null}
+              onPress={() => {
+                send();
+                inputRef.current?.focus();
+              }}
+            />
+          </WritingBox>
+        </View>
       )}
       {error ? (
         <Text role="alert" color="overdueText">
@@ -115,6 +128,8 @@ export function Composer({ ref, thread, entries, closed, jumpTo }: ComposerProps
 }
 
 const styles = StyleSheet.create({
+  files: { flexGrow: 0, maxHeight: 2 * size.field },
+  someFiles: { gap: space.tiny, paddingBottom: space.small },
   box: {
     height: Platform.select({ web: size.field }),
     minHeight: size.field,

@@ -1,3 +1,4 @@
+import type { SubjectRef } from '@office/core/subjects';
 import type { Entry, Quote, ReactionChange, ThreadKind } from '@office/core/threads';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,6 +15,7 @@ import {
   Text,
   type MenuAction,
 } from '@/components';
+import { FileList, Uploads } from '@/features/files';
 import { formatDayAndTime } from '@/i18n/dates';
 import { colors, layout, radius, size, space } from '@/theme';
 
@@ -33,13 +35,20 @@ export interface EntryActions {
 }
 
 interface EntryCardProps {
+  subject: SubjectRef;
   entry: Entry;
   entryKind: ThreadKind['entryKind'];
   marked: boolean;
   actions: EntryActions;
 }
 
-export function EntryCard({ entry, entryKind, marked, actions }: EntryCardProps): ReactElement {
+export function EntryCard({
+  subject,
+  entry,
+  entryKind,
+  marked,
+  actions,
+}: EntryCardProps): ReactElement {
   const { t } = useTranslation('threads');
   const { author, quote, reactions, can } = entry;
   const { reply, react, edit, remove, show, more } = actions;
@@ -112,6 +121,8 @@ export function EntryCard({ entry, entryKind, marked, actions }: EntryCardProps)
         />
       )}
       <EntryText text={entry.text} mentions={entry.mentions} />
+      {entry.files.length > 0 && <FileList key={entry.id} files={entry.files} />}
+      <Uploads place={{ ...subject, entryNumber: entry.number }} />
       {reactions.length > 0 && (
         <ReactionBar reactions={reactions} onReact={react && ((change) => react(entry, change))} />
       )}

@@ -1,3 +1,4 @@
+import type { SubjectRef } from '@office/core/subjects';
 import type { Entry, ThreadKind } from '@office/core/threads';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
@@ -20,6 +21,7 @@ const NO_ENTRIES: Entry[] = [];
 
 interface EntryListProps {
   place: Place;
+  subject: SubjectRef;
   entryKind: ThreadKind['entryKind'];
   header: ReactNode;
   heading?: string;
@@ -43,6 +45,7 @@ function UnreadLine(): ReactElement {
 
 export function EntryList({
   place,
+  subject,
   entryKind,
   header,
   heading,
@@ -84,6 +87,7 @@ export function EntryList({
         <Stack role="article" gap="small" style={[layout.readable, layout.gutter, styles.entry]}>
           {item.number === unreadFrom && <UnreadLine />}
           <EntryCard
+            subject={subject}
             entry={item}
             entryKind={entryKind}
             marked={jump?.marked === true && jump.number === item.number}

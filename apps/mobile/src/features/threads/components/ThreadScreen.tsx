@@ -80,6 +80,7 @@ function Thread({
           <EntryList
             key={place.generation}
             place={place}
+            subject={{ kind: kind.subjectKind, id: subjectId }}
             entryKind={entryKind}
             header={header}
             heading={heading}

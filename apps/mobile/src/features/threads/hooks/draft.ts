@@ -1,10 +1,12 @@
 import { tidy } from '@office/core/common';
 import { entryText, type Entry, type Writing } from '@office/core/threads';
 import { randomUUID } from 'expo-crypto';
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 
 import { failedWith, RequestFailure } from '@/api/failure';
+import { usePendingFiles, type PendingFiles } from '@/features/files';
 import { useUnsentText } from '@/hooks/useUnsentText';
+import { i18n } from '@/i18n';
 
 import { useAddEntry, type ThreadRef } from './entries';
 
@@ -17,6 +19,7 @@ interface Draft extends Writing {
 
 interface DraftState {
   draft: Draft;
+  files: PendingFiles;
   error: string | undefined;
   sending: boolean;
   change: (changes: Partial<Draft>) => void;
@@ -47,7 +50,10 @@ export function useDraft(
   entries: Entry[],
   onSent: (entry: Entry) => void,
 ): DraftState {
-  const [kept, keep] = useUnsentText(`entry:${thread.kind.subjectKind}:${thread.subjectId}`);
+  const subject = { kind: thread.kind.subjectKind, id: thread.subjectId };
+  const key = `entry:${subject.kind}:${subject.id}`;
+  const [kept, keep] = useUnsentText(key);
+  const files = usePendingFiles(key);
   const [error, setError] = useState<string>();
   const add = useAddEntry(thread);
   const draft = fromKept(kept);
@@ -55,13 +61,19 @@ export function useDraft(
 
   // The thread may show the entry although the answer to its request was lost.
   const sent = tried && text.startsWith(tried.text) ? tried.text : text;
-  const isStored =
-    tried !== undefined &&
-    (add.data?.id === tried.id ||
-      entries.some((entry) => entry.id === tried.id && entry.text === tidy(sent)));
+  const stored =
+    tried &&
+    (add.data?.id === tried.id
+      ? add.data
+      : entries.find((entry) => entry.id === tried.id && entry.text === tidy(sent)));
+  const attachFiles = ({ number }: Entry): void =>
+    files.attachTo({ ...subject, entryNumber: number });
+  const onStored = useEffectEvent(attachFiles);
   useEffect(() => {
-    if (isStored) keep(toKept(leftOver(fromKept(kept))));
-  }, [isStored, kept, keep]);
+    if (!stored) return;
+    onStored(stored);
+    keep(toKept(leftOver(fromKept(kept))));
+  }, [stored, kept, keep]);
 
   function change(changes: Partial<Draft>): void {
     setError(undefined);
@@ -70,11 +82,14 @@ export function useDraft(
 
   function send(): void {
     if (add.isPending) return;
-    const checked = entryText(thread.kind.limit).safeParse(text);
+    // Quotes, previews and notices all show an entry by its text.
+    const words =
+      tidy(text) || files.count === 0 ? text : i18n.t('threads:onlyFiles', { count: files.count });
+    const checked = entryText(thread.kind.limit).safeParse(words);
     if (!checked.success) return setError(checked.error.issues[0]?.message);
     const id = tried && !failedWith(add.error, 'removed') ? tried.id : randomUUID();
-    change({ tried: { id, text } });
-    add.mutate(
+    change({ text: words, tried: { id, text: words } });
+    const adding = add.mutateAsync(
       { id, text: checked.data, quotedId: quoted?.id ?? null },
       {
         onSuccess: onSent,
@@ -82,7 +97,9 @@ export function useDraft(
           setError(failure instanceof RequestFailure ? failure.fields.text : undefined),
       },
     );
+    // Also when the screen has been left by then.
+    adding.then(attachFiles, () => undefined);
   }
 
-  return { draft, error, sending: add.isPending, change, send };
+  return { draft, files, error, sending: add.isPending, change, send };
 }

@@ -91,6 +91,7 @@ export function useEntries(thread: ThreadRef, enabled: boolean): EntriesQuery {
         changesIn(thread),
         { kind: thread.kind.subjectKind, id: thread.subjectId, countsOnly: false },
         { kind: 'reaction', id: thread.subjectId },
+        { kind: 'file', parentId: thread.subjectId },
         PEOPLE_SHOWN,
       ],
     },

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AvatarRow, Card, Fact, MarkedText, nameOf, Row, Text } from '@/components';
+import { FileCount } from '@/features/files';
 import { plainTextOf } from '@/features/threads';
 import { formatAgo } from '@/i18n/dates';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
@@ -49,6 +50,7 @@ export function TopicCard({ topic, query, now }: TopicCardProps): ReactElement {
         <Row fill wrap gap="medium">
           <Fact icon="chatbubbles-outline" text={t('posts', { count: topic.postCount })} />
           <Fact icon="time-outline" text={formatAgo(topic.lastPostAt, now)} />
+          <FileCount count={topic.fileCount} />
           {topic.hasPoll && <Fact icon="stats-chart-outline" text={t('poll.title')} />}
           <TopicAudience topic={topic} on="card" />
         </Row>

@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FormScreen, TextField, useEditor } from '@/components/form';
+import { Files, usePendingFiles } from '@/features/files';
 import { AudienceField } from '@/features/organization';
 import { useEditEntry, WritingField } from '@/features/threads';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
@@ -27,6 +28,7 @@ export function NewTopicScreen(): ReactElement {
   const startTopic = useStartTopic();
   const editTopic = useEditTopic();
   const editPost = useEditEntry(topicThread);
+  const files = usePendingFiles();
   const form = useEditor({
     schema: NewTopic,
     initial: BLANK,
@@ -44,11 +46,19 @@ export function NewTopicScreen(): ReactElement {
       if (text !== undefined) await editPost.mutateAsync({ id, text });
       return editTopic.mutateAsync({ id, title, audience, poll });
     },
-    onDone: ({ id }) => navigation.replace('Topic', { id }),
+    onDone({ id }) {
+      files.attachTo({ kind: 'topic', id, entryNumber: 1 });
+      navigation.replace('Topic', { id });
+    },
   });
 
   return (
-    <FormScreen form={form} title={t('newTopic')} submitLabel={t('start')}>
+    <FormScreen
+      form={form}
+      title={t('newTopic')}
+      submitLabel={t('start')}
+      holdsMore={files.count > 0}
+    >
       <TextField form={form} name="title" label={t('fields.title')} limit={TITLE_LIMIT} autoFocus />
       <WritingField
         form={form}
@@ -56,6 +66,7 @@ export function NewTopicScreen(): ReactElement {
         hint={t('fields.textHint')}
         limit={topicThread.limit}
       />
+      <Files kind="topic" pending={files} />
       <AudienceField form={form} name="audience" />
       <PollFields form={form} />
     </FormScreen>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Fact, nameOf, Row, showSuccess } from '@/components';
 import { DetailTitle, LoadedScreen } from '@/components/screen';
+import { Files } from '@/features/files';
 import { ThreadScreen, type Stretch } from '@/features/threads';
 import { formatDate } from '@/i18n/dates';
 import type { ScreenProps } from '@/navigation/routes';
@@ -93,6 +94,7 @@ function Discussion({ topic, provisional, openAt }: DiscussionProps): ReactEleme
           <TopicPills topic={topic} />
           {topic.outcome && <Outcome post={topic.outcome} />}
           {topic.poll && <PollCard topic={topic} poll={topic.poll} />}
+          <Files kind="topic" thing={topic} />
         </>
       }
     />

@@ -1,0 +1,75 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { openBrowserAsync } from 'expo-web-browser';
+
+import { fill, foundCompany, openApp, press, standIn } from '@/testing/app';
+import { layoutFaults } from '@/testing/layout';
+import { phone } from '@/testing/phone';
+
+import { filesPath, PDF } from '../../../../../server/src/testing/files';
+import { pngOf } from '../../../../../server/src/testing/pictures';
+
+const namesOf = (files) => files.map(({ name }) => name).sort();
+
+async function choose(documents, button = 'Attach files') {
+  phone.documents = documents;
+  await press(button);
+  await press('Choose files');
+}
+
+it('attaches files to a task, opens them, and removes one', async () => {
+  const { admin } = await foundCompany();
+  const board = await admin.post('/boards', { name: 'Plan', kind: 'team' });
+  const { id } = await admin.post(`/boards/${board.id}/tasks`, { title: 'Sign' });
+  await openApp(admin, `tasks/${id}`);
+
+  await choose({ 'Contract.pdf': PDF, 'Site.png': pngOf(40, 30) });
+  await press(/Contract\.pdf.*1 KB · Ada Admin/);
+  await waitFor(() =>
+    expect(openBrowserAsync).toHaveBeenCalledWith(
+      expect.stringMatching(`^${standIn.url}/api/files/.+/link\\?key=`),
+    ),
+  );
+  await screen.findByText(/attached “Contract\.pdf”/);
+  expect(await layoutFaults()).toEqual([]);
+
+  await press('Site.png');
+  await screen.findByRole('heading', { name: 'Site.png' });
+  expect(await layoutFaults()).toEqual([]);
+  await press('Remove Site.png');
+  await press('Remove');
+  await screen.findByText(/removed the file “Site\.png”/);
+  expect(namesOf((await admin.get(filesPath({ kind: 'task', id }))).items)).toEqual([
+    'Contract.pdf',
+  ]);
+});
+
+it('takes files for a topic that is not saved yet, with Retry and Cancel, and for a reply', async () => {
+  const { admin } = await foundCompany();
+  await openApp(admin, 'more');
+  await press('Topics');
+  await press('New topic');
+  await fill('Title', 'Lease');
+  await fill('First post', 'Please read');
+
+  await standIn.switchTo(admin, 403);
+  await choose({ 'Lease.pdf': PDF, 'Wrong.pdf': PDF });
+  await screen.findByRole('button', { name: 'Retry Wrong.pdf' });
+  await standIn.switchTo(admin, null);
+  await press('Cancel Wrong.pdf');
+  await press('Retry Lease.pdf');
+  await press('Start topic');
+  await screen.findByRole('button', { name: 'Remove Lease.pdf' });
+
+  await choose({ 'Notes.txt': Buffer.from('Agreed') }, 'Add a file to what I write');
+  await screen.findByText('Notes.txt');
+  expect(await layoutFaults()).toEqual([]);
+  await press('Send');
+  await screen.findByRole('button', { name: 'Remove Notes.txt' });
+
+  const [topic] = (await admin.get('/topics')).items;
+  const { items } = await admin.get(`/topics/${topic.id}/posts`);
+  expect(items.map(({ text, files }) => [text, ...namesOf(files)])).toEqual([
+    ['Please read', 'Lease.pdf'],
+    ['Sent a file.', 'Notes.txt'],
+  ]);
+});

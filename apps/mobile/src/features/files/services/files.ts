@@ -1,0 +1,5 @@
+import { filesApi } from '@office/core/files';
+
+import { serviceFor } from '@/api/service';
+
+export const filesService = serviceFor(filesApi);

@@ -1,0 +1,42 @@
+export const strings = {
+  title: 'Files',
+  count_one: '{{count}} file',
+  count_other: '{{count, number}} files',
+  attach: 'Attach files',
+  attachToText: 'Add a file to what I write',
+  drop: 'Drop to attach',
+  sources: {
+    camera: 'Take a photo',
+    photos: 'Choose photos',
+    documents: 'Choose files',
+  },
+  denied: 'Allow the camera for this app in your phone’s settings.',
+  unreadable: 'That could not be read. Try choosing it as a file.',
+  unopened: 'No app on this device could open it.',
+  showMore: 'Show more ({{count, number}})',
+  remove: 'Remove {{name}}',
+  removing: {
+    title: 'Remove “{{name}}”?',
+    message: 'The file is erased for everyone.',
+    action: 'Remove',
+  },
+  upload: {
+    progress: 'Uploading {{name}}',
+    cancel: 'Cancel {{name}}',
+    retry: 'Retry {{name}}',
+    failed: '“{{name}}” was not attached. {{reason}}',
+    tooLarge: 'A file may hold at most {{limit}}.',
+  },
+  viewer: {
+    previous: 'Previous picture',
+    next: 'Next picture',
+    place: '{{number, number}} of {{count, number}}',
+    save: 'Save {{name}}',
+  },
+  size: {
+    kilobytes: '{{amount, number}} KB',
+    megabytes: '{{amount, number}} MB',
+    gigabytes: '{{amount, number}} GB',
+  },
+  storage: { title: 'Space for files', used: '{{used}} of {{limit}} used' },
+} as const;

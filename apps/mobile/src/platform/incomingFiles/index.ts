@@ -1,0 +1,3 @@
+import type { UseIncomingFiles } from './types';
+
+export const useIncomingFiles: UseIncomingFiles = () => false;
