@@ -35,8 +35,9 @@ test('a founder adds a department and invites a colleague, whose link survives s
 }) => {
   const admin = await open(company.admin, '/', CLIPBOARD);
   await expect(text(admin, 'No schedule items')).toBeInViewport({ ratio: 1 });
-  await expect(button(admin, 'Add departments')).toBeInViewport({ ratio: 1 });
-  await button(admin, 'Add departments').click();
+  await expect(row(admin, 'First steps')).toBeInViewport({ ratio: 1 });
+  await row(admin, 'First steps').click();
+  await row(admin, 'Add departments').click();
   await button(admin, 'New department').click();
   await field(admin, 'Name').fill('Sales');
   await expectAccessible(admin);
@@ -44,7 +45,8 @@ test('a founder adds a department and invites a colleague, whose link survives s
   await expect(row(admin, 'Sales')).toBeVisible();
   await button(admin, 'Back').click();
 
-  await button(admin, 'Invite people').click();
+  await expect(row(admin, 'Add departments')).toContainText('Done');
+  await row(admin, 'Invite people').click();
   await button(admin, 'Create an invite code').click();
   await expect(admin.getByText(/^Works until/)).toBeVisible();
   await expectAccessible(admin);

@@ -4,6 +4,7 @@ import { clearExpired } from './features/auth';
 import { clearDeletedBoards } from './features/boards';
 import { clearUnusedFiles } from './features/files';
 import { clearOldNotices, mailMornings, mailUnreadNotices } from './features/inbox';
+import { mailInvitations } from './features/organization';
 import { applyPendingActivityItems, clearCancelledMeetings } from './features/schedule';
 import { sweepBlobs } from './features/storage';
 import { loggable } from './http/failures';
@@ -22,6 +23,7 @@ export const JOBS: Record<string, Job> = {
   clearUnusedFiles,
   sweepBlobs,
   mailUnreadNotices: mailUnreadNotices(subjects),
+  mailInvitations,
   mailMornings: mailMornings(subjects),
 };
 

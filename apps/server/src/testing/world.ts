@@ -41,6 +41,7 @@ export async function buildWorld(server) {
     { name: 'Maker', permissions: ['create_board', 'organize_activity', 'publish_article'] },
     admin,
   );
+  await make('invitation', '/invitations', { email: 'invited@acme.test' }, admin);
   await make('emptyDepartment', '/departments', { name: 'Empty' }, admin);
   await admin.patch(`/members/${owner.id}`, { roleId: ids.role });
   await admin.delete(`/members/${removed.id}`);

@@ -1,13 +1,25 @@
 import {
   departmentsApi,
+  invitationsApi,
   inviteApi,
   membersApi,
   membershipApi,
   rolesApi,
 } from '@office/core/organization';
 
-import { CAST, DEPARTMENTS, type DepartmentName } from '../cast';
+import { CAST, DEPARTMENTS, type DepartmentName, type Name } from '../cast';
 import type { Stage } from '../stage';
+
+const HEADS: Partial<Record<DepartmentName, Name>> = {
+  Management: 'Ada',
+  Product: 'Kavya',
+  Engineering: 'Ben',
+  Sales: 'Farid',
+  Support: 'Ines',
+  Finance: 'Grace',
+};
+const SECOND_NAMES: Partial<Record<Name, string>> = { Hiro: '田中 宏', Li: '李伟' };
+const OFFICES = ['London', 'London', 'Manchester', 'Remote'];
 
 export async function stageOrganization({
   as,
@@ -36,7 +48,12 @@ export async function stageOrganization({
     });
     // A range of numbers that is set aside for fiction.
     const { id } = await as[name](membersApi.editProfile, {
-      body: { title, workPhone: `+44 20 7946 0${100 + index}` },
+      body: {
+        title,
+        secondName: SECOND_NAMES[name],
+        office: OFFICES[index % OFFICES.length],
+        workPhone: `+44 20 7946 0${100 + index}`,
+      },
     });
     ids[name] = id;
     await as.Ada(membersApi.edit, {
@@ -47,6 +64,18 @@ export async function stageOrganization({
       },
     });
   }
+  for (const [department, head] of Object.entries(HEADS)) {
+    const params = { id: ids[department as DepartmentName] };
+    await as.Ada(departmentsApi.edit, { params, body: { headId: ids[head] } });
+  }
+  await as.Ada(membershipApi.edit, { body: { showsFirstSteps: false } });
+
   travelTo(-1);
   await as.Ada(inviteApi.create, {});
+  for (const [email, title, department] of [
+    ['otto.berg@acme.example', 'Engineer', 'Engineering'],
+    ['priya.nair@acme.example', 'Account executive', 'Sales'],
+  ] as const) {
+    await as.Ada(invitationsApi.create, { body: { email, title, departmentId: ids[department] } });
+  }
 }
