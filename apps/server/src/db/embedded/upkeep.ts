@@ -7,6 +7,8 @@ import type { Database, Db } from '../database';
 const CHECKPOINT_BYTES = 32 * 1024 * 1024;
 
 async function dueChores(db: Db): Promise<string[]> {
+  // Analysing holds up every request, so it samples 6,000 rows of a table and not 30,000.
+  await db.execute(sql`set default_statistics_target = 20`);
   await db.execute(sql`select pg_stat_force_next_flush()`);
   const { rows } = await db.execute<{ chore: string }>(sql`
     select format('vacuum analyze %I', relname) as chore

@@ -9,6 +9,8 @@ import { spread, type Pacer } from './pacing';
 export const RELOAD_WEIGHT = 10;
 /** Nobody needs a count to the second, so counts begin to wait sooner than other changes. */
 const COUNT_WEIGHT = 5;
+/** A team of ten with two devices each. However fast they work, only their counts wait. */
+const TEAM_STREAMS = 20;
 
 export interface Subscriber {
   addresses: string[];
@@ -66,10 +68,11 @@ function waitsFor(pace: Pacer, streams: Iterable<LiveEvent[]>): Map<string, numb
 export function deliver(pace: Pacer, deliveries: Delivery[]): void {
   const bySubscriber = eventsBySubscriber(deliveries);
   const waits = waitsFor(pace, bySubscriber.values());
+  const isTeam = bySubscriber.size <= TEAM_STREAMS;
   for (const [subscriber, events] of bySubscriber) {
     const atOnce: LiveEvent[] = [];
     for (const event of events) {
-      const waitMs = waits.get(thingOf(event));
+      const waitMs = isTeam && !event.countsOnly ? 0 : waits.get(thingOf(event));
       if (!waitMs || event.accessChanged || event.writeId) atOnce.push(event);
       else subscriber.sendLater(thingOf(event), event, spread(waitMs));
     }

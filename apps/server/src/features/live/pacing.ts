@@ -1,4 +1,4 @@
-/** Deliveries that cost no wait: a change a second on a board of ten, or one change to a hundred. */
+/** So many recent deliveries about one thing cost no wait. */
 const FREE_DELIVERIES = 100;
 const MS_PER_DELIVERY = 2;
 const LONGEST_WAIT_MS = 120_000;

@@ -12,10 +12,11 @@ import { holdersOf, members } from '../organization';
 import { applyAllotments, publishToOwners, type Allotment, type PlannedItem } from './allotments';
 import { scheduleItems as items, pendingActivityItems as pending } from './tables';
 
-/** 500 people with five tasks each. The embedded database needs about a quarter of a second for it. */
+/** 500 people with five tasks each. More would hold up the embedded database for too long. */
 const ITEMS_AT_ONCE = 3000;
+const ITEMS_IN_A_PART = 1000;
 /** For the requests that have waited meanwhile. */
-const PAUSE_BETWEEN_PARTS_MS = 100;
+const PAUSE_BETWEEN_PARTS_MS = 50;
 
 /** Gives as much of an allotment as can be applied at once, and stores the rest as pending. */
 async function firstPartOf(
@@ -25,7 +26,9 @@ async function firstPartOf(
   const { activityId, ownerIds, plan } = whole;
   if (!beforeReplying || ownerIds.length * (TEMPLATE_LIMIT + 1) <= ITEMS_AT_ONCE) return whole;
   const stored = await db.$count(items, eq(items.sourceActivityId, activityId));
-  const size = Math.ceil(ITEMS_AT_ONCE / Math.max(1, plan.length, stored / ownerIds.length));
+  const itemsEach = Math.max(plan.length, stored / ownerIds.length);
+  if (itemsEach * ownerIds.length <= ITEMS_AT_ONCE) return whole;
+  const size = Math.ceil(ITEMS_IN_A_PART / Math.min(itemsEach, TEMPLATE_LIMIT + 1));
 
   // The caller comes first, since the reply shows their own tasks.
   const line = ownerIds.toSorted(
