@@ -89,7 +89,7 @@ test('a task of my own is added, repeated and finished wherever it shows', async
   await button(page, 'Add').click();
   await text(page, 'Water the plants').click();
   await tile(page, 'Due date').click();
-  await choose(page, 'Repeat', 'Every day');
+  await choose(page, 'Repeat', 'Daily');
   await button(page, 'Save').click();
   await button(page, 'Mark as done').click();
   await expect.poll(dueDates).toEqual([inDays(1)]);

@@ -119,6 +119,21 @@ describe('undoing it', () => {
     expect(await layoutOf(sam, board)).toEqual([[...'BCDAE'], [], []]);
   });
 
+  it('gives two of its cards different places when one has since taken the other’s', async () => {
+    const board = await team.boardWith([...'ABC']);
+    const { cards, toDo, doing } = board;
+    await sam.patch(cards.B.path, { columnId: doing.id });
+    await sam.patch(cards.C.path, { columnId: doing.id });
+    const edit = { columnId: doing.id, dueDate: '2027-06-01' };
+    const result = await sam.patch(...batchOf(board, 'AB', edit));
+    await lead.patch(cards.B.path, { columnId: toDo.id });
+
+    await undo(sam, board, result);
+    const [[first, second]] = await layoutOf(sam, board);
+    await sam.patch(cards.C.path, { columnId: toDo.id, beforeTaskId: cards[second].id });
+    expect(await layoutOf(sam, board)).toEqual([[first, 'C', second], [], []]);
+  });
+
   it('spares a task in which a colleague has since changed the same field', async () => {
     const board = await team.boardWith([...'AB']);
     const { A, B } = board.cards;

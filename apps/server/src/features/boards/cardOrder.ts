@@ -128,6 +128,7 @@ export async function inFormerPlaces(
     const index = keys.indexOf(after.sortKey);
     if (keys[index + 1] !== after.sortKey) return { before, after };
     const sortKey = generateKeyBetween(keys[index - 1], after.sortKey);
+    keys[index] = sortKey;
     return { before, after: { ...after, sortKey } };
   });
 }

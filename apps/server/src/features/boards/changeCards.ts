@@ -1,5 +1,6 @@
+import { isDeepStrictEqual } from 'node:util';
+
 import type { BoardOutline } from '@office/core/boards';
-import { changedFields } from '@office/core/common';
 
 import type { MemberContext } from '../../http/context';
 import { publishChange, publishToMembers } from '../live';
@@ -16,7 +17,9 @@ type Field = keyof StoredCard;
 const EDITED: Field[] = ['assigneeId', 'dueDate', 'labelIds'];
 
 export function fieldsChanged({ before, after }: CardChange<StoredCard>): Field[] {
-  return Object.keys(changedFields(before, after)) as Field[];
+  return (Object.keys(after) as Field[]).filter(
+    (field) => !isDeepStrictEqual(before[field], after[field]),
+  );
 }
 
 export function valuesOf(card: StoredCard, fields: Field[]): Partial<StoredCard> {

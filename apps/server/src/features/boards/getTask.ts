@@ -8,7 +8,7 @@ import type { MemberContext, Viewer } from '../../http/context';
 import { conflict, found } from '../../http/refusal';
 import { assigneeOf } from './members';
 import { outlineFields, withKnownLabels } from './outline';
-import { abilitiesOnTask, visibleBoard, watchedBy } from './policy';
+import { abilitiesOnTask, visibleBoard, watchersOf } from './policy';
 import { boards, tasks, taskSteps as steps } from './tables';
 
 const shownProgress = sql<number>`case when ${tasks.doneAt} is null then ${tasks.ownProgress} else 100 end`;
@@ -65,7 +65,7 @@ const selectTask = prepared((db, slots: Slots<Viewer & { id: string }>) =>
       checklist: subquery<Step[]>(
         sql`select ${jsonList(step, steps.position)} from ${steps} where ${steps.taskId} = ${tasks.id}`,
       ),
-      watching: watchedBy(slots.memberId),
+      watching: sql<boolean>`${slots.memberId} in ${watchersOf()}`,
       board: outlineFields,
     })
     .from(tasks)

@@ -7,7 +7,7 @@ import { idArray } from '../../db/sql';
 import type { Context, MemberContext } from '../../http/context';
 import { notifyEach } from '../notices';
 import { members } from '../organization';
-import { seesBoard, watchedBy } from './policy';
+import { seesBoard, watchersOf } from './policy';
 import type { CardChange } from './storedCards';
 import { boards, tasks } from './tables';
 
@@ -17,16 +17,27 @@ interface Notice {
   subjectId: string;
 }
 
-/** `ownerIds[i]` owned `taskIds[i]` before the change, and so hears of it even on losing the task. */
-const selectWatchers = prepared(
-  (db, { taskIds, ownerIds }: Slots<{ taskIds: string[]; ownerIds: (string | null)[] }>) =>
-    db
-      .select({ recipientId: members.id, taskIds: sql<string[]>`json_agg(${tasks.id})` })
-      .from(sql`unnest(${idArray(taskIds)}, ${idArray(ownerIds)}) as changed (id, owner_id)`)
-      .innerJoin(tasks, eq(tasks.id, sql`changed.id`))
-      .innerJoin(members, watchedBy(members.id, sql`changed.owner_id`))
-      .innerJoin(boards, and(eq(boards.id, tasks.boardId), seesBoard))
-      .groupBy(members.id),
+interface Changed {
+  boardId: string;
+  taskIds: string[];
+  /** `ownerIds[i]` owned `taskIds[i]` before the change, and hears of it even on losing the task. */
+  ownerIds: (string | null)[];
+}
+
+/** Each watcher who sees the board, with the indexes of the first and the last task that they watch. */
+const selectWatchers = prepared((db, { boardId, taskIds, ownerIds }: Slots<Changed>) =>
+  db
+    .select({ recipientId: members.id, indexes: sql<number[]>`watched.indexes` })
+    .from(
+      sql`(select watcher_id, array[min(place)::int - 1, max(place)::int - 1] as indexes
+        from unnest(${idArray(taskIds)}, ${idArray(ownerIds)})
+          with ordinality as changed (id, owner_id, place)
+        join ${tasks} on ${tasks.id} = changed.id,
+        lateral ${watchersOf(sql`changed.owner_id`)} as watchers
+        group by watcher_id) as watched`,
+    )
+    .innerJoin(members, eq(members.id, sql`watched.watcher_id`))
+    .innerJoin(boards, and(eq(boards.id, boardId), seesBoard)),
 );
 
 /** Of several things that happen to a task at once, its watchers are told the weightiest. */
@@ -36,19 +47,24 @@ function kindOf({ before, after }: CardChange): NoticeKind | undefined {
   return before.dueDate === after.dueDate ? undefined : 'task_rescheduled';
 }
 
-async function toWatchers({ db }: Context, changes: CardChange[]): Promise<Notice[]> {
-  const notable = changes.filter(kindOf);
-  if (notable.length === 0) return [];
-  const kinds = new Map(notable.map((change) => [change.after.id, kindOf(change)]));
-  const watchers = await selectWatchers(db, {
-    taskIds: notable.map(({ before }) => before.id),
-    ownerIds: notable.map(({ before }) => before.assigneeId),
+/** Two notices for each watcher are enough to tell whether one task concerns them, or several. */
+async function toWatchers(
+  { db }: Context,
+  boardId: string,
+  changes: CardChange[],
+): Promise<Notice[]> {
+  const notable = changes.flatMap((change) => {
+    const kind = kindOf(change);
+    return kind ? [{ kind, subjectId: change.before.id, ownerId: change.before.assigneeId }] : [];
   });
-  return watchers.flatMap(({ recipientId, taskIds }) =>
-    taskIds.flatMap((subjectId) => {
-      const kind = kinds.get(subjectId);
-      return kind ? [{ kind, recipientId, subjectId }] : [];
-    }),
+  if (notable.length === 0) return [];
+  const watchers = await selectWatchers(db, {
+    boardId,
+    taskIds: notable.map(({ subjectId }) => subjectId),
+    ownerIds: notable.map(({ ownerId }) => ownerId),
+  });
+  return watchers.flatMap(({ recipientId, indexes }) =>
+    indexes.flatMap((index) => notable[index] ?? []).map((notice) => ({ ...notice, recipientId })),
   );
 }
 
@@ -78,7 +94,7 @@ export async function notifyOfChanges(
   board: BoardOutline,
   changes: CardChange[],
 ): Promise<void> {
-  const all = [...toNewOwners(changes), ...(await toWatchers(context, changes))];
+  const all = [...toNewOwners(changes), ...(await toWatchers(context, board.id, changes))];
   const notices = oneForEach(all, board.id);
   for (const kind of new Set(notices.map((notice) => notice.kind))) {
     const isAboutBoard = kind === 'tasks_assigned' || kind === 'tasks_changed';

@@ -37,13 +37,11 @@ const isColleague = sql`${members.orgId} = ${boards.orgId} and ${members.status}
 export const seesBoard = sql`(${isColleague} and ${visibleBoard(eachMember)})`;
 export const worksOnBoard = sql`(${isColleague} and ${workedOnBy(eachMember)})`;
 
-/** Whether a member watches a row of `tasks`. Its creator and its owner do until they stop. */
-export function watchedBy(
-  memberId: SQLWrapper,
-  ownerId: SQLWrapper = tasks.assigneeId,
-): SQL<boolean> {
-  return sql`(${memberId} = any(${tasks.watcherIds} || array_remove(array[${tasks.creatorId}, ${ownerId}], null))
-    and ${memberId} <> all(${tasks.mutedIds}))`;
+/** Selects who watches a row of `tasks`. Its creator and its owner do until they stop. */
+export function watchersOf(ownerId: SQLWrapper = tasks.assigneeId): SQL {
+  return sql`(select watcher_id
+    from unnest(${tasks.watcherIds} || array[${tasks.creatorId}, ${ownerId}]) as watcher_id
+    where watcher_id is not null and watcher_id <> all(${tasks.mutedIds}))`;
 }
 
 export function workersOf(board: SharedBoard): LimitedAudience {

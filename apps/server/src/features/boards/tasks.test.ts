@@ -134,6 +134,17 @@ describe('a task', () => {
     expect(await listed()).toMatchObject({ progress: 33 });
   });
 
+  it('keeps an older description plain until that is edited', async () => {
+    const { id, path } = (await team.boardWith(['A'])).cards.A;
+    const plain = { description: '2 * 3 * 4', descriptionFormat: 'plain' } as const;
+    await query((db) => db.update(tasks).set(plain).where(eq(tasks.id, id)));
+
+    expect(await sam.patch(path, { title: 'B' })).toMatchObject(plain);
+    expect(await sam.patch(path, { description: '*New*' })).toMatchObject({
+      descriptionFormat: 'markdown',
+    });
+  });
+
   it('keeps a checklist', async () => {
     const { A, B } = (await team.boardWith(['A', 'B'])).cards;
     const body = { id: randomUUID(), text: 'Draft' };

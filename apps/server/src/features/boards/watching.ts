@@ -3,9 +3,8 @@ import { eq, sql, type Column, type SQL, type SQLWrapper } from 'drizzle-orm';
 
 import type { MemberContext } from '../../http/context';
 import { publishToMembers } from '../live';
-import { members } from '../organization';
 import { getTask } from './getTask';
-import { watchedBy } from './policy';
+import { watchersOf } from './policy';
 import { tasks } from './tables';
 
 function without(ids: Column, memberId: string): SQL {
@@ -18,9 +17,9 @@ function including(ids: Column, memberId: string): SQL {
 
 export function selectWatchers({ db }: MemberContext, taskId: string): SQLWrapper {
   return db
-    .select({ id: members.id })
+    .select({ id: sql`watcher_id` })
     .from(tasks)
-    .innerJoin(members, watchedBy(members.id))
+    .crossJoin(sql`lateral ${watchersOf()} as watchers`)
     .where(eq(tasks.id, taskId));
 }
 

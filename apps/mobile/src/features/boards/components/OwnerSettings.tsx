@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { confirmed, ListRow, Section, showSuccess } from '@/components';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { useWhenInView } from '@/navigation/useWhenInView';
 
 import { useDeleteBoard, useEditBoard } from '../hooks/boards';
 import { BoardMemberSheet } from './BoardMemberSheet';
@@ -17,7 +18,8 @@ export function OwnerSettings({ board }: { board: BoardDetail }): ReactElement {
   const [picking, setPicking] = useState(false);
   const editBoard = useEditBoard();
   const deleteBoard = useDeleteBoard(id);
-  const leave = (): void => navigation.popTo('Tabs', { screen: 'Boards' });
+  const whenInView = useWhenInView();
+  const leave = (): void => void whenInView(() => navigation.popTo('Tabs', { screen: 'Boards' }));
 
   async function handOver({ id: ownerId, displayName }: Member): Promise<void> {
     if (ownerId === board.ownerId) return;

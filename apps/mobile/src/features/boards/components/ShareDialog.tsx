@@ -10,10 +10,10 @@ import { AudienceField } from '@/features/organization';
 
 import { useShareBoard } from '../hooks/boards';
 
-const Sharing = z.object({ workers: LimitedAudience, viewers: LimitedAudience });
-type Sharing = z.infer<typeof Sharing>;
+const schema = z.object({ workers: LimitedAudience, viewers: LimitedAudience });
+type Sharing = z.infer<typeof schema>;
 
-export const WAYS_IN = Sharing.keyof().options;
+export const WAYS_IN = schema.keyof().options;
 const PARTS = ['departmentIds', 'memberIds'] as const;
 
 export function sharingOf(board: BoardDetail): Sharing {
@@ -37,7 +37,7 @@ export function ShareDialog({ board, onClose }: ShareDialogProps): ReactElement 
   const { t } = useTranslation('boards');
   const share = useShareBoard(board.id).mutateAsync;
   const form: CheckedForm<Sharing> = useEditor({
-    schema: Sharing,
+    schema,
     initial: sharingOf(board),
     stored: board,
     valuesOf: sharingOf,

@@ -4,6 +4,7 @@ import { GestureDetector, State } from 'react-native-gesture-handler';
 import { fireGestureHandler } from 'react-native-gesture-handler/jest-utils';
 
 import { fill, foundCompany, openApp, press, standIn } from '@/testing/app';
+import { layoutFaults } from '@/testing/layout';
 
 jest.mock('expo-haptics', () => ({ impactAsync: jest.fn() }));
 
@@ -102,4 +103,18 @@ it('restores a task, adds a column and reports on the board', async () => {
   expect(
     await screen.findByLabelText(/To do: 1, In progress: 0, Done: 0, Review: 0/),
   ).toBeOnTheScreen();
+});
+
+it('labels the tasks that are selected in a list, which fits a phone', async () => {
+  const { admin, board } = await boardWithPlan();
+  await admin.post(`/boards/${board.id}/labels`, { name: 'Waiting for the customer' });
+  await openApp(admin, `boards/${board.id}`);
+  for (const name of ['Show as a list', 'Select tasks']) await press(name);
+  fireEvent.press(await screen.findByRole('checkbox', { name: 'Select all in To do' }));
+  await press('Label');
+  fireEvent.press(await screen.findByRole('checkbox', { name: 'Waiting for the customer' }));
+  await press('Done');
+
+  expect(await column('Launch').findByText('Waiting for the customer')).toBeOnTheScreen();
+  expect(await layoutFaults()).toEqual([]);
 });
