@@ -44,6 +44,27 @@ describe.each(RELEASES)('a backup of release $version', ({ version }) => {
     expect([...idsIn(today)].filter((id) => everyones.has(id) && !own.has(id))).toEqual([]);
   });
 
+  it('counts each task’s steps and comments, and keeps its description from being formatted', async () => {
+    const ada = clientFor(server.send, readers.ada.token);
+    const paths = Object.keys(readers.ada.replies).filter((path) => /^\/tasks\/[\w-]+$/.test(path));
+    const totals = { steps: 0, comments: 0, descriptions: 0 };
+    for (const path of paths) {
+      const { status, body: task } = await ada.request('GET', path);
+      if (status !== 200) continue;
+      const comments = (await ada.get(`${path}/comments`)).items.filter(({ deleted }) => !deleted);
+      expect(task).toMatchObject({
+        stepCount: task.checklist.length,
+        doneStepCount: task.checklist.filter(({ done }) => done).length,
+        commentCount: comments.length,
+        descriptionFormat: task.description ? 'plain' : 'markdown',
+      });
+      totals.steps += task.stepCount;
+      totals.comments += task.commentCount;
+      totals.descriptions += Number(task.description !== null);
+    }
+    expect(Math.min(...Object.values(totals))).toBeGreaterThan(0);
+  });
+
   it('is served by an API that keeps every route and field of that release', async () => {
     expect(brokenPromises(openapi, await clientFor(server.send).get('/openapi.json'))).toEqual([]);
   });
