@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { gunzipSync } from 'node:zlib';
 
 import { sql } from 'drizzle-orm';
 import { pino } from 'pino';
@@ -23,6 +24,21 @@ async function refusalOf(init) {
   const response = await server.send('/api/auth/email-code', { method: 'POST', ...init });
   return { status: response.status, ...(await response.json()).error };
 }
+
+it('compresses a long reply for a client that accepts that', async () => {
+  const { admin } = await foundCompany(server);
+  const body = 'Größe und 尺寸. '.repeat(1000).trim();
+  const { id } = await admin.post('/articles', { type: 'article', title: 'Sizes', body });
+  const read = (encoding) =>
+    server.send(`/api/articles/${id}`, {
+      headers: { authorization: `Bearer ${admin.token}`, 'accept-encoding': encoding },
+    });
+
+  const compressed = await read('br, gzip');
+  expect(compressed.headers.get('content-encoding')).toBe('gzip');
+  expect(JSON.parse(gunzipSync(await compressed.arrayBuffer()))).toMatchObject({ body });
+  expect(await (await read('identity')).json()).toMatchObject({ body });
+});
 
 describe('a request', () => {
   it.each(['{"email":', '[]', 'null', '"text"'])('with the body %s gets 400', async (body) => {

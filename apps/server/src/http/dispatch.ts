@@ -8,6 +8,7 @@ import { digest } from '../secrets';
 import type { Job, Services } from '../services';
 import type { Context, Identify, Identity, RequestContext } from './context';
 import { checkInput } from './input';
+import { jsonReply } from './jsonReply';
 import { networkReader } from './network';
 import { origins } from './origin';
 import { createQueue } from './queue';
@@ -92,6 +93,6 @@ export function createDispatcher(
 
     if (outcome instanceof Refusal) throw outcome;
     if (outcome instanceof Response) return outcome;
-    return endpoint.reply ? http.json(outcome) : http.body(null, 204);
+    return endpoint.reply ? jsonReply(http, outcome) : http.body(null, 204);
   };
 }

@@ -7,6 +7,7 @@ import type {
   OrganizationLock,
   RequestContext,
 } from './context';
+import type { JsonText } from './jsonReply';
 import type { Refusal } from './refusal';
 import type { Upload } from './upload';
 
@@ -34,7 +35,7 @@ export type AfterCommit<Reply> = (services: Services, transact: Transact) => Pro
  * commit, which is how a wrong guess stays counted.
  */
 type Outcome<E extends Endpoint> =
-  ReplyOf<E> | Response | Refusal | AfterCommit<ReplyOf<E> | Response>;
+  ReplyOf<E> | JsonText | Response | Refusal | AfterCommit<ReplyOf<E> | Response>;
 
 export interface Route {
   endpoint: Endpoint;
@@ -52,9 +53,4 @@ export function route<E extends Endpoint>(
 /** For routes that change members, roles or departments: no other write runs beside them. */
 export function exclusively(routes: Route[]): Route[] {
   return routes.map((shared) => ({ ...shared, lock: 'exclusive' }));
-}
-
-/** Sends JSON that the database built, without parsing it. */
-export function jsonReply(json: string): Response {
-  return new Response(json, { headers: { 'content-type': 'application/json' } });
 }

@@ -9,10 +9,11 @@ import {
   type NewBoard,
   type NewColumn,
 } from '@office/core/boards';
-import { searchForm, isEmpty } from '@office/core/common';
+import { isEmpty, searchForm } from '@office/core/common';
 import { eq } from 'drizzle-orm';
 
 import type { Caller, MemberContext } from '../../http/context';
+import type { JsonText } from '../../http/jsonReply';
 import { conflict } from '../../http/refusal';
 import { createOnce, freshChanges } from '../../http/writes';
 import { publishChange } from '../live';
@@ -51,7 +52,7 @@ export async function insertBoard(
 export async function createBoard(
   context: MemberContext,
   { id = randomUUID(), ...fields }: NewBoard,
-): Promise<Response> {
+): Promise<JsonText> {
   await insertBoard(context, { id, ...fields }, FIRST_COLUMNS);
   return getBoard(context, id);
 }
@@ -68,7 +69,7 @@ export async function editBoard(
   context: MemberContext,
   id: string,
   edit: BoardEdit,
-): Promise<Response> {
+): Promise<JsonText> {
   const { db, now, caller } = context;
   const board = await lockBoard(context, id);
   assertOwner(board, caller);

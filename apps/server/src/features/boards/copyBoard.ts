@@ -7,6 +7,7 @@ import { and, eq, isNull } from 'drizzle-orm';
 import { generateNKeysBetween } from 'fractional-indexing';
 
 import type { MemberContext } from '../../http/context';
+import type { JsonText } from '../../http/jsonReply';
 import { found, invalid } from '../../http/refusal';
 import { insertBoard } from './boards';
 import { doneAtIn } from './cardOrder';
@@ -104,7 +105,7 @@ export async function copyBoard(
   context: MemberContext,
   sourceId: string,
   { id = randomUUID(), name, kind, withTasks, startDate }: BoardCopy,
-): Promise<Response> {
+): Promise<JsonText> {
   const source = await lockBoard(context, sourceId);
   const renewed = <Part extends { id: string }>(part: Part): Part & { sourceId: string } => ({
     ...part,

@@ -6,8 +6,8 @@ import { LRUCache } from 'lru-cache';
 import { prepared, type Slots } from '../../db/prepared';
 import { fingerprintOf, jsonList, jsonRows, subquery } from '../../db/sql';
 import type { Caller, MemberContext, Viewer } from '../../http/context';
+import { JsonText } from '../../http/jsonReply';
 import { found } from '../../http/refusal';
-import { jsonReply } from '../../http/route';
 import { peopleOf, personOf } from '../organization';
 import { cardFields, cardsIn, cardsOn } from './getTask';
 import { assigneeOf } from './members';
@@ -89,12 +89,12 @@ const selectBoard = prepared((db, slots: Slots<Viewer & { id: string; known: str
 );
 
 /** A `BoardDetail`, in one statement. Its cards pass through as text, unparsed. */
-export async function getBoard({ db, caller }: MemberContext, id: string): Promise<Response> {
+export async function getBoard({ db, caller }: MemberContext, id: string): Promise<JsonText> {
   const built = builtCards.get(id);
   const { cards, fingerprint, ...board } = found(
     await selectBoard(db, { ...caller, id, known: built?.fingerprint ?? '' }),
   );
   if (cards) builtCards.set(id, { json: cards, fingerprint });
   const head = JSON.stringify(present(board, worksOn(board, caller), caller)).slice(0, -1);
-  return jsonReply(`${head},"tasks":${cards ?? built?.json}}`);
+  return new JsonText(`${head},"tasks":${cards ?? built?.json}}`);
 }

@@ -10,6 +10,7 @@ import { eq, sql } from 'drizzle-orm';
 
 import { isAnyOf } from '../../db/sql';
 import type { Context, MemberContext } from '../../http/context';
+import type { JsonText } from '../../http/jsonReply';
 import { conflict } from '../../http/refusal';
 import { freshChanges } from '../../http/writes';
 import { publishChange } from '../live';
@@ -32,7 +33,7 @@ export async function shareBoard(
   context: MemberContext,
   boardId: string,
   { version, ...shares }: BoardShares,
-): Promise<Response> {
+): Promise<JsonText> {
   const { db, caller } = context;
   const board = await lockBoard(context, boardId);
   assertOwner(board, caller);

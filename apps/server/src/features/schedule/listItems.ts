@@ -14,9 +14,9 @@ import type { Db } from '../../db/database';
 import { prepared, type Slots } from '../../db/prepared';
 import { jsonRows, onlyRow } from '../../db/sql';
 import type { MemberContext, Viewer } from '../../http/context';
+import { JsonText } from '../../http/jsonReply';
 import { wholePage } from '../../http/paging';
 import { assertValid } from '../../http/refusal';
-import { jsonReply } from '../../http/route';
 import { itemFields } from './getItem';
 import { mayFallIn, visibleItem, within } from './policy';
 import { scheduleItems as items } from './tables';
@@ -36,8 +36,8 @@ async function itemsAsJson(db: Db, viewer: Viewer, range: TimeRange): Promise<st
   return onlyRow(await selectRange(db, { ...viewer, ...range })).list;
 }
 
-export async function listItems(context: MemberContext, range: TimeRange): Promise<Response> {
-  return jsonReply(
+export async function listItems(context: MemberContext, range: TimeRange): Promise<JsonText> {
+  return new JsonText(
     `{"items":${await itemsAsJson(context.db, context.caller, range)},"nextCursor":null}`,
   );
 }
