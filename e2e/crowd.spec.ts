@@ -1,5 +1,5 @@
 import { expect, test } from './support/fixtures';
-import { button, field, tab, text } from './support/page';
+import { button, expectUnread, field, tab, text } from './support/page';
 import { recordRoutes } from './support/requests';
 
 const PARTY = {
@@ -144,7 +144,7 @@ test('what I lose leaves hidden lists, the bell and the offline cache at once', 
   await text(page, 'Topics').click();
   await text(page, 'Lunch').click();
   await expect(text(page, 'Where?')).toBeVisible();
-  await expect(button(page, 'Inbox, 2 unread')).toBeVisible();
+  await expectUnread(page, 2);
   // No list may be put right by loading it again.
   await page.context().route(/\/api\/(boards|articles|topics)(\?|$)/, () => undefined);
 
@@ -153,7 +153,7 @@ test('what I lose leaves hidden lists, the bell and the offline cache at once', 
   await admin.patch(`/topics/${topic.id}`, { audience: { memberIds: [] } });
 
   await expect(text(page, 'No longer available')).toBeVisible();
-  await expect(button(page, 'Inbox, 1 unread')).toBeVisible();
+  await expectUnread(page, 1);
   await expect
     .poll(async () => (await heldBy(page)).match(/Launch|Rules|Lunch|Where\?/g))
     .toBeNull();

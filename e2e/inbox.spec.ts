@@ -1,5 +1,5 @@
 import { expect, test } from './support/fixtures';
-import { button, expectAccessible, field, tab, text } from './support/page';
+import { button, expectAccessible, expectUnread, field, tab, text } from './support/page';
 
 const notice = (page, headline) => page.getByRole('button', { name: headline });
 const toggle = (page, name) => page.getByRole('switch', { name });
@@ -25,20 +25,21 @@ test('the bell counts notices live, and each opens its subject', async ({ open, 
     status: 'published',
   });
   const topic = await admin.post('/topics', { title: 'Oops', text: `<@${gia.id}>` });
-  await expect(button(page, 'Inbox, 4 unread')).toBeVisible();
+  await expectUnread(page, 4);
   await expect(notice(page, 'Ada Admin mentioned you')).toContainText('Oops');
   await expectAccessible(page);
 
   await admin.delete(`/topics/${topic.id}`);
-  await expect(button(page, 'Inbox, 3 unread')).toBeVisible();
+  await expectUnread(page, 3);
   await expect(notice(page, 'Ada Admin mentioned you')).toBeHidden();
 
   await notice(page, 'Ada Admin wrote a comment').press('Enter');
   await expect(text(page, 'Five hundred, please')).toBeInViewport();
-  await button(page, 'Inbox, 2 unread').click();
+  await expectUnread(page, 2);
+  await button(page, 'Back').click();
   await expect(page.getByRole('img', { name: 'Unread' })).toHaveCount(2);
   await button(page, 'Mark all read').click();
-  await expect(button(page, 'Inbox')).toBeVisible();
+  await expectUnread(page, 0);
   await expect(page.getByRole('img', { name: 'Unread' })).toHaveCount(0);
 
   await notice(page, 'Ada Admin published an announcement').click();

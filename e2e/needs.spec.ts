@@ -1,5 +1,5 @@
 import { expect, test } from './support/fixtures';
-import { button, expectAccessible, tab, text } from './support/page';
+import { button, expectAccessible, expectUnread, tab, text } from './support/page';
 
 const hoursFromNow = (hours) => new Date(Date.now() + hours * 3_600_000).toISOString();
 
@@ -57,7 +57,7 @@ test('notices about one thing share a row, which opening it anywhere clears', as
   await expect(text(page, 'Cy Cook and 1 other wrote a comment')).toBeVisible();
   await tab(page, 'Mentions').click();
   await expect(text(page, 'No mentions')).toBeVisible();
-  await expect(button(page, 'Inbox, 2 unread')).toBeVisible();
+  await expectUnread(page, 2);
 
   await page.goto(`/articles/${id}`);
   await expect.poll(async () => (await admin.get('/inbox/unread')).count).toBe(0);

@@ -60,16 +60,18 @@ test('a reminder fires once across tabs, and opens its item', async ({ open, com
   const browser = first.context();
   await browser.clock.install();
   await browser.addInitScript(() => {
+    if (location.href === 'about:blank') return;
     window.shown = [];
-    window.Notification = class extends Notification {
-      constructor(...given) {
-        window.shown.push(super(...given));
-      }
+    const { showNotification } = ServiceWorkerRegistration.prototype;
+    ServiceWorkerRegistration.prototype.showNotification = async function (title, options) {
+      await showNotification.call(this, title, options);
+      window.shown.push(title);
     };
   });
   const tabs = [first, await browser.newPage()];
   for (const tab of tabs) {
     await tab.goto('/settings');
+    await tab.evaluate(() => navigator.serviceWorker.ready);
     await expect(tab.getByText('A closed browser gives none.')).toBeVisible();
     await expect
       .poll(() =>
@@ -79,17 +81,21 @@ test('a reminder fires once across tabs, and opens its item', async ({ open, com
             .match(/"reminders"/g),
         ),
       )
-      .toHaveLength(4);
+      .toHaveLength(3);
   }
 
   await browser.clock.fastForward(6 * MINUTE);
 
-  const titlesIn = (tab) => tab.evaluate(() => window.shown.map(({ title }) => title));
-  const shown = () => Promise.all(tabs.map(titlesIn));
+  const shown = () => Promise.all(tabs.map((tab) => tab.evaluate(() => window.shown)));
   await expect.poll(async () => (await shown()).flat()).toEqual(['Budget review']);
-  const notified = tabs[(await shown()).findIndex((titles) => titles.length > 0)];
-  await notified.evaluate(() => window.shown[0].dispatchEvent(new Event('click')));
-  await expect(text(notified, 'Bring the figures')).toBeVisible();
+  await browser.serviceWorkers()[0].evaluate(async () => {
+    const [notification] = await self.registration.getNotifications();
+    // The browser lets only a real tap raise a window.
+    const waitUntil = (opening) => opening.catch(() => undefined);
+    self.dispatchEvent(Object.assign(new Event('notificationclick'), { notification, waitUntil }));
+  });
+  const opened = () => Promise.all(tabs.map((tab) => text(tab, 'Bring the figures').count()));
+  await expect.poll(async () => (await opened()).sort()).toEqual([0, 1]);
   expect((await shown()).flat()).toHaveLength(1);
 });
 
@@ -119,7 +125,7 @@ test('a browser without notifications keeps every reminder on the page, and asks
           .match(/"reminders"/g),
       ),
     )
-    .toHaveLength(4);
+    .toHaveLength(3);
 
   await page.clock.fastForward(6 * MINUTE);
   await page.clock.fastForward(MINUTE);

@@ -136,8 +136,8 @@ test('a long topic opens at the first unread post, pages both ways and holds sti
   expect(inReadingOrder).toEqual(inReadingOrder.toSorted((one, other) => one - other));
 
   const before = await topOf(numbered(page, 125));
-  await button(page, 'Inbox').click();
-  await expect(text(page, 'No notices')).toBeVisible();
+  await page.keyboard.press('/');
+  await expect(page.getByRole('searchbox')).toBeFocused();
   await button(page, 'Back').click();
   await say(201);
   await expect(button(page, '1 new post')).toBeVisible();

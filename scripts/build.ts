@@ -9,10 +9,12 @@ import { brotliCompress, constants, gzip } from 'node:zlib';
 import { build } from 'esbuild';
 
 import { dependencies } from '../package.json';
+import { writeFonts } from './fonts';
 import { writeServiceWorker } from './serviceWorker';
 
 const SHARED_SOURCES = ['package.json', 'package-lock.json', 'scripts', 'packages/core'];
-const NOT_SOURCE = /\/(node_modules|dist|testing|ios|android|\.expo)$|\.(test\.tsx?|tsbuildinfo)$/;
+const NOT_SOURCE =
+  /\/(node_modules|dist|testing|ios|android|\.expo|public\/fonts)$|\.(test\.tsx?|tsbuildinfo)$/;
 const COMPRESSIBLE = /\.(html|js|css|json|ttf|svg)$/;
 
 function filesIn(path: string, skipped?: RegExp): string[] {
@@ -66,6 +68,7 @@ async function compress(file: string): Promise<void> {
 }
 
 async function exportWeb(output: string): Promise<void> {
+  await writeFonts();
   execFileSync('npx', ['expo', 'export', '--platform', 'web'], {
     cwd: 'apps/mobile',
     stdio: ['ignore', 'ignore', 'inherit'],

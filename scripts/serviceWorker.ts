@@ -4,7 +4,7 @@ import { join, relative, sep } from 'node:path';
 
 import { build } from 'esbuild';
 
-const APP_FILE = /\.(html|js|css|ttf|woff2|png|svg|ico)$/;
+const APP_FILE = /\.(html|js|css|ttf|woff2|png|svg|ico)$|^manifest\.json$/;
 const NAMED_BY_CONTENT = /[\da-f]{32}/;
 
 /** Adds the service worker to a finished web build. It changes whenever one of the files does. */

@@ -19,3 +19,15 @@ self.addEventListener('message', async ({ source }) => {
     await self.skipWaiting();
   }
 });
+
+async function openInApp(path) {
+  const [page] = await self.clients.matchAll({ type: 'window' });
+  if (!page) return self.clients.openWindow(path);
+  page.postMessage(path);
+  return page.focus();
+}
+
+self.addEventListener('notificationclick', (event) => {
+  event.notification.close();
+  event.waitUntil(openInApp(event.notification.data));
+});

@@ -41,3 +41,7 @@ export async function keepVersion(page, name) {
   await page.getByRole('radio', { name }).click();
   await button(page, 'Keep what I chose').click();
 }
+
+/** By the tab's title, since a phone shows the bell only above its tabs. */
+export const expectUnread = (page, count) =>
+  expect(page).toHaveTitle(count > 0 ? new RegExp(`^\\(${count}\\) `) : /^[^(]/);

@@ -8,6 +8,10 @@
     />
     <meta name="color-scheme" content="dark" />
     <meta name="theme-color" content="#232323" />
+    <meta name="apple-mobile-web-app-status-bar-style" content="black" />
+    <link rel="manifest" href="/manifest.json" />
+    <link rel="apple-touch-icon" href="/icons/icon-180.png" />
+    <link rel="stylesheet" href="/fonts/inter.css" />
     <title>%WEB_TITLE%</title>
     <style>
       html,
@@ -18,11 +22,18 @@
       body {
         overflow: hidden;
         background: #191919;
-        /* Each weight of Inter is a family of its own, which must not be thickened again. */
-        font-synthesis-weight: none;
       }
       #root {
         display: flex;
+      }
+      /* Shown while the scripts load, which also has the font fetched beside them. */
+      #root:empty::before {
+        content: 'Company Office';
+        margin: auto;
+        font:
+          700 22px 'Inter Variable',
+          system-ui;
+        color: #a9a9a9;
       }
       * {
         scrollbar-width: thin;

@@ -173,10 +173,15 @@ it('outlives a screen that fails to draw, and draws it again', async () => {
   await refresh(['organization']);
   const report = jest.spyOn(console, 'error').mockImplementation(() => undefined);
 
+  // The first time, fresh data mends it unasked.
+  queryClient.setQueryData(['roles'], [null]);
+  await waitFor(() => expect(queryClient.getQueryData(['roles']).length).toBeGreaterThan(1));
+  await screen.findByText('Editor');
+
   queryClient.setQueryData(['roles'], [null]);
   await screen.findByText('This could not be shown');
   report.mockRestore();
-  expect(screen.getByText('Acme Ops')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Back')).toBeOnTheScreen();
 
   await queryClient.refetchQueries({ queryKey: ['roles'] });
   await press('Retry');

@@ -1,7 +1,6 @@
 import '@/shell/strings';
 
 import { QueryClientProvider } from '@tanstack/react-query';
-import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -14,7 +13,7 @@ import { hideToast, OverlayHost, showFailure, useQuestion } from '@/components';
 import { GestureRoot } from '@/shell/GestureRoot';
 import { Navigation } from '@/shell/Navigation';
 import { ScreenBoundary } from '@/shell/ScreenBoundary';
-import { colors, fontFiles } from '@/theme';
+import { colors, useFontsReady } from '@/theme';
 
 onWriteFailure((error) => showFailure(error.message));
 
@@ -25,7 +24,7 @@ onSessionEnd(() => {
 });
 
 export function App(): ReactElement {
-  const [fontsLoaded, fontFailure] = useFonts(fontFiles);
+  const fontsReady = useFontsReady();
   const restored = useSession((session) => session.restored);
   useEffect(() => void restoreFromDevice(), []);
 
@@ -34,7 +33,7 @@ export function App(): ReactElement {
       <SafeAreaProvider style={styles.app}>
         <StatusBar style="light" />
         <OverlayHost>
-          {restored && (fontsLoaded || fontFailure) ? (
+          {restored && fontsReady ? (
             <GestureRoot>
               <ScreenBoundary frame={SafeAreaView}>
                 <Navigation />

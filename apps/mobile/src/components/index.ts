@@ -27,6 +27,7 @@ export * from './layout/Section';
 export * from './layout/slots';
 export * from './lists/ListCell';
 export * from './lists/ListRow';
+export * from './lists/OpenMark';
 export * from './lists/OrderedCell';
 export * from './lists/PagedList';
 export * from './overlays/ActionMenu';

@@ -104,3 +104,9 @@ export type Routes = FeatureRoutes & {
 export interface ScreenProps<Name extends keyof Routes> {
   route: Pick<RouteProp<Routes, Name>, 'params'>;
 }
+
+/** The id of the thing that a screen shows, if it is about one. */
+export function idOf(route: { params?: object } | undefined): string | undefined {
+  const { id }: { id?: string } = { ...route?.params };
+  return id;
+}

@@ -1,6 +1,8 @@
 import { NavigationContext } from '@react-navigation/native';
 import { use, useEffect, useRef } from 'react';
 
+import { BesidePanel } from './panes';
+
 /**
  * For what follows a reply, such as going back. If the person has moved on meanwhile, it waits
  * until they return to this screen. Once the caller is gone it is dropped, and this gives false.
@@ -9,6 +11,10 @@ export function useWhenInView(): (action: () => void) => boolean {
   const navigation = use(NavigationContext);
   const waiting = useRef<(() => void)[] | null>([]);
 
+  const isBesidePanel = use(BesidePanel);
+  const staysInView = useRef(false);
+
+  useEffect(() => void (staysInView.current = isBesidePanel), [isBesidePanel]);
   useEffect(() => {
     waiting.current = [];
     const stop = navigation?.addListener('focus', () => {
@@ -22,7 +28,7 @@ export function useWhenInView(): (action: () => void) => boolean {
 
   return (action) => {
     if (!waiting.current) return false;
-    if (navigation?.isFocused() === false) waiting.current.push(action);
+    if (navigation?.isFocused() === false && !staysInView.current) waiting.current.push(action);
     else action();
     return true;
   };

@@ -14,7 +14,8 @@ import { NoticeReader } from '@/features/inbox';
 import { MembershipProvider, useMembershipIfAny } from '@/features/organization';
 import { PageNotifications } from '@/features/reminders';
 import { TaskTickSlot } from '@/features/schedule/components/TaskTickSlot';
-import { colors, layout, useIsWide } from '@/theme';
+import { idOf } from '@/navigation/routes';
+import { colors, layout, useIsWideWindow } from '@/theme';
 
 import type { FeatureRoutes } from '@/navigation/routes';
 import type { TabName } from '@/navigation/screenTable';
@@ -22,6 +23,7 @@ import { CurrentTab } from '@/navigation/useGoBack';
 import { OfflineBar } from './OfflineBar';
 import { RailLinks } from './RailLinks';
 import { featureScreens } from './screens';
+import { Shortcuts } from './Shortcuts';
 import { TabBar } from './TabBar';
 import { TopBar } from './TopBar';
 
@@ -37,23 +39,24 @@ function tabOf(route: Route<string> | undefined): TabName {
   return (getFocusedRouteNameFromRoute(route) ?? 'Schedule') as TabName;
 }
 
-/** What stays around every screen: the header, the offline bar and, when wide, the side rail. */
+/** What stays around every screen: the offline bar and, when wide, the header and the rail. */
 export function Frame({ route, dispatch, children }: FrameProps): ReactElement {
   const membership = useMembershipIfAny();
-  const isWide = useIsWide();
+  const isWide = useIsWideWindow();
   const online = useOnline();
   const tab = tabOf(route);
 
   /** On top of the present screen, even one of the same kind, so that Back returns to it. */
   function open(name: string, params?: { id: string }): void {
-    const { id }: { id?: string } = { ...route?.params };
-    if (name !== route?.name || params?.id !== id) dispatch(StackActions.push(name, params));
+    const isOpen = name === route?.name && params?.id === idOf(route);
+    if (!isOpen) dispatch(StackActions.push(name, params));
   }
 
   return (
     <MembershipProvider membership={membership}>
       <SafeAreaView edges={['top', 'left', 'right']} style={styles.frame}>
-        {membership && <TopBar open={open} />}
+        {membership && isWide && <TopBar open={open} />}
+        {membership && <Shortcuts />}
         {membership && <NoticeReader route={route} />}
         {!online && <OfflineBar />}
         <PageNotifications />

@@ -1,5 +1,4 @@
 import { DarkTheme, NavigationContainer, type Theme } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -12,6 +11,7 @@ import { useInviteLinks, useMe } from '@/features/organization';
 import { JoinScreen } from '@/features/organization/screens';
 import { UnsentAuthor } from '@/hooks/useUnsentText';
 import { inOneLine } from '@/i18n/lines';
+import { withBadge } from '@/platform/badge';
 import { colors } from '@/theme';
 
 import type { FeatureRoutes, Routes, ScreenProps } from '@/navigation/routes';
@@ -20,9 +20,10 @@ import { linking } from './linking';
 import { ScreenLayout } from './ScreenLayout';
 import { featureScreens } from './screens';
 import { SessionEffects } from './SessionEffects';
+import { createStack } from './stack';
 import { Tabs } from './Tabs';
 
-const Root = createNativeStackNavigator<Routes>();
+const Root = createStack<Routes>();
 
 const theme: Theme = {
   ...DarkTheme,
@@ -77,7 +78,7 @@ export function Navigation(): ReactElement {
       linking={linking}
       documentTitle={{
         formatter: (options?: { title?: string }) =>
-          inOneLine(options?.title, me?.organization?.name ?? t('appName')),
+          withBadge(inOneLine(options?.title, me?.organization?.name ?? t('appName'))),
       }}
     >
       <Root.Navigator

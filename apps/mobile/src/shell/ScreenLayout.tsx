@@ -1,8 +1,9 @@
-import { useIsFocused, useRoute } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
+import { useIsFocused, useNavigationState, useRoute } from '@react-navigation/native';
+import { use, type ReactElement, type ReactNode } from 'react';
 
 import { OnScreen } from '@/api/OnScreen';
 import { useClock } from '@/i18n/clock';
+import { BesidePanel, InView } from '@/navigation/panes';
 
 import { ScreenBoundary } from './ScreenBoundary';
 
@@ -11,10 +12,21 @@ export function ScreenLayout({ children }: { children: ReactNode }): ReactElemen
   // Screens keep what they work out from the clock, so a new one starts them afresh. Not the tabs'
   // navigator, which would forget its tab.
   const clock = useClock(({ timeZone, hourCycle }) => `${timeZone} ${hourCycle}`);
-  const key = useRoute().name === 'Tabs' ? undefined : clock;
+  const route = useRoute();
+  const isLeftTab = useNavigationState(
+    ({ type, routes, index }) => type === 'tab' && routes[index]?.key !== route.key,
+  );
+  const isBesidePanel = use(BesidePanel) && !isLeftTab;
+  const inView = useIsFocused() || isBesidePanel;
   return (
-    <OnScreen shown={useIsFocused()}>
-      <ScreenBoundary key={key}>{children}</ScreenBoundary>
+    <OnScreen shown={inView}>
+      <InView value={inView}>
+        <BesidePanel value={isBesidePanel}>
+          <ScreenBoundary key={route.name === 'Tabs' ? undefined : clock}>
+            {children}
+          </ScreenBoundary>
+        </BesidePanel>
+      </InView>
     </OnScreen>
   );
 }

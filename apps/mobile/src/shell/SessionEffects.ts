@@ -5,6 +5,7 @@ import { useInForeground } from '@/api/connection';
 import { useLiveUpdates } from '@/api/live';
 import { onSessionEnd, useSession } from '@/api/session';
 import { eraseUnsentOfOthers } from '@/api/unsent';
+import { useUnreadBadge } from '@/features/inbox';
 import { useLandingOnWelcome } from '@/features/organization';
 import { useNotifications } from '@/features/reminders';
 import { useNow } from '@/hooks/useNow';
@@ -40,5 +41,6 @@ export function SessionEffects({ accountId }: { accountId: string }): null {
   useFollowingClock();
   useLiveUpdates();
   useNotifications();
+  useUnreadBadge();
   return null;
 }

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { Avatar, Mark, Row, Tappable, Text } from '@/components';
 import { Bell } from '@/features/inbox';
 import { useMembership } from '@/features/organization';
-import { layout, radius, size, space } from '@/theme';
+import { colors, layout, radius, size, space } from '@/theme';
 
 export function TopBar({
   open,
@@ -33,7 +33,12 @@ export function TopBar({
 }
 
 const styles = StyleSheet.create({
-  bar: { minHeight: size.header, paddingLeft: space.medium, paddingRight: space.small },
+  bar: {
+    minHeight: size.header,
+    paddingLeft: space.medium,
+    paddingRight: space.small,
+    backgroundColor: colors.bar,
+  },
   profile: {
     width: size.touch,
     height: size.touch,

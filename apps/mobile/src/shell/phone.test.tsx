@@ -138,6 +138,7 @@ it('opens a long topic of tall posts at the linked one, and marks no further as 
     await admin.post(`/topics/${id}/posts`, { text: `Post ${number}` });
   }
   const reader = await hire('Rea Reader');
+  await reader.put(`/topics/${id}/read`, { number: 19 });
   const tall = jest
     .spyOn(measures, 'measureItemLayout')
     .mockReturnValue({ width: 390, height: 450 });

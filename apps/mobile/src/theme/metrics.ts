@@ -1,4 +1,4 @@
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 export const space = { tiny: 4, small: 8, medium: 15, large: 25 } as const;
 export const radius = { field: 8, row: 10, card: 15, dialog: 20, round: 999 } as const;
@@ -7,17 +7,12 @@ export const size = {
   field: 45,
   button: 48,
   floating: 60,
-  header: 70,
+  header: 56,
+  /** A list's row under a mouse. */
+  compactRow: 40,
   dialog: 460,
   readable: 760,
 } as const;
-
-const WIDE_FROM = 900;
-
-/** Whether there is room for the desktop layout. */
-export function useIsWide(): boolean {
-  return useWindowDimensions().width >= WIDE_FROM;
-}
 
 export const layout = StyleSheet.create({
   fill: { flex: 1, minWidth: 0 },

@@ -1,31 +1,10 @@
-import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
-import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
-import { Inter_800ExtraBold } from '@expo-google-fonts/inter/800ExtraBold';
-import Ionicons from '@expo/vector-icons/Ionicons';
 import { Platform, StyleSheet, type TextStyle } from 'react-native';
 
-export const fontFiles = { Inter_400Regular, Inter_700Bold, Inter_800ExtraBold, ...Ionicons.font };
+import { faces } from './fonts';
 
-// A browser would otherwise set the scripts that Inter lacks in a serif.
-function family(name: string): string {
-  return Platform.OS === 'web' ? `${name}, system-ui, sans-serif` : name;
-}
+const { regular, bold, extraBold } = faces;
 
-export const fonts = {
-  regular: family('Inter_400Regular'),
-  bold: family('Inter_700Bold'),
-  extraBold: family('Inter_800ExtraBold'),
-  mono: Platform.select({ ios: 'Menlo', default: 'monospace' }),
-};
-
-// The weight is for those scripts too. A phone would look for it within the family, and lose Inter.
-function face(fontFamily: string, fontWeight: TextStyle['fontWeight']): TextStyle {
-  return Platform.OS === 'web' ? { fontFamily, fontWeight } : { fontFamily };
-}
-
-const regular = face(fonts.regular, '400');
-const bold = face(fonts.bold, '700');
-const extraBold = face(fonts.extraBold, '800');
+export const monospace = Platform.select({ ios: 'Menlo', default: 'monospace' });
 
 export const typography = StyleSheet.create({
   figure: { ...extraBold, fontSize: 36, lineHeight: 44 },

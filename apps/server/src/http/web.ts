@@ -2,8 +2,8 @@ import { serveStatic } from '@hono/node-server/serve-static';
 import { Hono, type Context } from 'hono';
 import { except } from 'hono/combine';
 
-/** Expo names the files in these folders after their content. */
-const HASHED = /^\/(_expo\/static|assets)\//;
+/** The build names these files after their content. */
+const HASHED = /^\/(_expo\/static|assets)\/|\.woff2$/;
 
 function setCaching(_file: string, http: Context): void {
   const isHashed = HASHED.test(http.req.path);

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { BarChart } from 'react-native-chart-kit/v2';
 
-import { colors, fonts } from '@/theme';
+import { colors, faces } from '@/theme';
 
 import type { BarsProps } from './bars';
 
@@ -32,7 +32,7 @@ export default function BarPlot({
         text: colors.text,
         mutedText: colors.body,
         series: [colors[color]],
-        typography: { fontFamily: fonts.regular, axisLabelSize: 12 },
+        typography: { fontFamily: faces.regular.fontFamily, axisLabelSize: 12 },
       }}
     />
   );

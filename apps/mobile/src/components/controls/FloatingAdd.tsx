@@ -1,18 +1,32 @@
-import type { ReactElement } from 'react';
+import { createContext, use, useLayoutEffect, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { colors, radius, size, space } from '@/theme';
+import { useShortcut } from '@/navigation/useShortcut';
+import { colors, radius, size, space, useIsWide } from '@/theme';
 
 import { Icon } from '../basics/Icon';
 import { Tappable } from '../basics/Tappable';
 
-export function FloatingAdd({
-  label,
-  onPress,
-}: {
+export interface AddAction {
   label: string;
   onPress: () => void;
-}): ReactElement {
+}
+
+/** Puts the action beside the screen's title. */
+export const PlaceAdd = createContext<(add: AddAction | undefined) => void>(() => undefined);
+
+/** A screen's way to make a new thing: a round button on a phone, and a labelled one when wide. */
+export function FloatingAdd({ label, onPress }: AddAction): ReactNode {
+  const place = use(PlaceAdd);
+  const isWide = useIsWide();
+  useShortcut('c', onPress);
+  useLayoutEffect(() => {
+    if (!isWide) return undefined;
+    place({ label, onPress });
+    return () => place(undefined);
+  }, [isWide, place, label, onPress]);
+
+  if (isWide) return null;
   return (
     <Tappable aria-label={label} onPress={onPress} style={styles.button}>
       <Icon name="add" color="text" size={34} />

@@ -35,7 +35,7 @@ export function ChoiceListField<Values extends FieldValues>({
   const choices: string[] = useWatch({ control, name }) ?? [];
   const refusal = get(useFormState({ control }).errors, name) as FieldError | undefined;
   const error = refusal?.root?.message ?? refusal?.message;
-  const nameAt = (index: number): Path<Values> => `${name}.${index}` as Path<Values>;
+  const nameAt = (index: number): Path<Values> => `${name as string}.${index}` as Path<Values>;
 
   return (
     <>

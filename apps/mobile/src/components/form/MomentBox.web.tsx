@@ -2,7 +2,7 @@ import { use, type CSSProperties, type ReactElement, type SyntheticEvent } from 
 import { StyleSheet, View } from 'react-native';
 
 import { Waiting } from '@/components';
-import { colors, fonts, radius, size } from '@/theme';
+import { colors, faces, radius, size } from '@/theme';
 
 import { fieldStyles } from './Field';
 import type { MomentBoxProps } from './MomentBox.types';
@@ -17,7 +17,7 @@ const INPUT: CSSProperties = {
   background: 'none',
   color: colors.inputText,
   colorScheme: 'light',
-  fontFamily: fonts.regular,
+  fontFamily: faces.regular.fontFamily,
   fontSize: 16,
 };
 

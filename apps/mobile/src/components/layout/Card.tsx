@@ -1,21 +1,31 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { colors, radius, space } from '@/theme';
+import { rowProps } from '@/platform/keys';
+import { colors, radius, space, useIsCompact } from '@/theme';
 
 import { Tappable } from '../basics/Tappable';
+import { OpenMark } from '../lists/OpenMark';
 
 interface CardProps {
   children: ReactNode;
   /** Makes the card one button, named by all its text. */
   onPress?: () => void;
+  /** The id of what it opens, so that it is marked while that is open beside it. */
+  opens?: string;
   style?: StyleProp<ViewStyle>;
 }
 
-export function Card({ children, onPress, style }: CardProps): ReactElement {
+export function Card({ children, onPress, opens, style }: CardProps): ReactElement {
+  const isCompact = useIsCompact();
   return onPress ? (
-    <Tappable onPress={onPress} style={[styles.card, style]}>
+    <Tappable
+      {...rowProps}
+      onPress={onPress}
+      style={[styles.card, isCompact && styles.compact, style]}
+    >
       {children}
+      {opens && <OpenMark id={opens} borderRadius={radius.card} />}
     </Tappable>
   ) : (
     <View style={[styles.card, style]}>{children}</View>
@@ -29,4 +39,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
     backgroundColor: colors.card,
   },
+  compact: { gap: space.tiny, paddingVertical: 10 },
 });

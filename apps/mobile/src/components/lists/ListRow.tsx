@@ -2,13 +2,15 @@ import type { Person } from '@office/core/organization';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { colors, layout, radius, space, tint, tones, type Tone } from '@/theme';
+import { rowProps } from '@/platform/keys';
+import { colors, layout, radius, size, space, tint, tones, useIsCompact, type Tone } from '@/theme';
 
 import { Icon, type IconName } from '../basics/Icon';
 import { Row } from '../basics/Stack';
 import { Tappable, type ActionProps } from '../basics/Tappable';
 import { Text } from '../basics/Text';
 import { Avatar, nameOf } from '../display/Avatar';
+import { OpenMark } from './OpenMark';
 
 interface ListRowProps extends Partial<ActionProps> {
   title: string;
@@ -16,6 +18,8 @@ interface ListRowProps extends Partial<ActionProps> {
   /** An icon, or anything else that stands before the title. */
   lead?: IconName | ReactElement;
   tone?: Tone;
+  /** As for a `Card`. */
+  opens?: string;
   /** Pills or buttons at the end, outside the row's own button. */
   children?: ReactNode;
 }
@@ -25,11 +29,13 @@ export function ListRow({
   detail,
   lead,
   tone,
+  opens,
   children,
   onPress,
   ...action
 }: ListRowProps): ReactElement {
   const ink = tone ? tones[tone].text : 'text';
+  const contentStyle = [styles.content, useIsCompact() && styles.compact];
   const content = (
     <>
       {typeof lead === 'string' ? <Icon name={lead} color={ink} /> : lead}
@@ -44,12 +50,13 @@ export function ListRow({
   return (
     <View style={[styles.row, tone && { backgroundColor: tint(tone) }]}>
       {onPress ? (
-        <Tappable {...action} onPress={onPress} style={styles.content}>
+        <Tappable {...action} {...rowProps} onPress={onPress} style={contentStyle}>
           {content}
+          {opens && <OpenMark id={opens} borderRadius={radius.row} />}
           {!children && !tone && <Icon name="chevron-forward" size={18} />}
         </Tappable>
       ) : (
-        <View style={styles.content}>{content}</View>
+        <View style={contentStyle}>{content}</View>
       )}
       {children ? (
         <Row gap="tiny" style={styles.end}>
@@ -64,7 +71,8 @@ export function PersonRow({
   person,
   ...row
 }: Omit<ListRowProps, 'title' | 'lead'> & { person: Person }): ReactElement {
-  return <ListRow {...row} title={nameOf(person)} lead={<Avatar person={person} size={45} />} />;
+  const avatar = <Avatar person={person} size={useIsCompact() ? 32 : 45} />;
+  return <ListRow {...row} title={nameOf(person)} opens={person.id} lead={avatar} />;
 }
 
 const styles = StyleSheet.create({
@@ -79,5 +87,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.medium,
     borderRadius: radius.row,
   },
+  compact: { minHeight: size.compactRow, paddingVertical: space.tiny },
   end: { paddingRight: 10 },
 });

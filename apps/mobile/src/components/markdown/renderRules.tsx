@@ -16,7 +16,7 @@ import {
 } from 'react-native-markdown-display';
 
 import { Text } from '@/components';
-import { colors, fonts, italic, layout, space, typography } from '@/theme';
+import { colors, faces, italic, layout, monospace, space, typography } from '@/theme';
 
 import { MarkdownHeading } from './MarkdownHeading';
 import { MarkdownLink } from './MarkdownLink';
@@ -31,10 +31,10 @@ const styles = StyleSheet.create({
   body: { gap: space.medium },
   prose: { ...typography.label, lineHeight: 25 },
   bright: { color: colors.text },
-  strong: { fontFamily: fonts.bold, fontWeight: typography.strong.fontWeight },
+  strong: faces.bold,
   struck: { textDecorationLine: 'line-through' },
-  inlineCode: { fontFamily: fonts.mono, fontSize: 14, backgroundColor: colors.control },
-  code: { fontFamily: fonts.mono, padding: space.medium },
+  inlineCode: { fontFamily: monospace, fontSize: 14, backgroundColor: colors.control },
+  code: { fontFamily: monospace, padding: space.medium },
   quote: {
     gap: space.small,
     paddingLeft: space.medium,

@@ -4,7 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { announceHeading, ModalLayer } from '@/platform/modalLayer';
-import { colors, layout, radius, size, space, useIsWide } from '@/theme';
+import { colors, layout, radius, size, space, useIsWideWindow } from '@/theme';
 
 import { Row, Stack } from '../basics/Stack';
 import { Text } from '../basics/Text';
@@ -97,7 +97,7 @@ export function Dialog(props: DialogProps): ReactElement {
 
 /** A picker: at the bottom of a phone, and centred on a wide screen. Open while mounted. */
 export function Sheet(props: DialogProps): ReactElement {
-  return <Overlay {...props} docked={!useIsWide()} />;
+  return <Overlay {...props} docked={!useIsWideWindow()} />;
 }
 
 const styles = StyleSheet.create({

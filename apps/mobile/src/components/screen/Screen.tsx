@@ -1,11 +1,12 @@
-import type { ReactElement, ReactNode } from 'react';
+import { use, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { IconButton, Row, Text } from '@/components';
+import { Button, IconButton, PlaceAdd, Row, Text, type AddAction } from '@/components';
+import { ClosesPanel } from '@/navigation/panes';
 import { useGoBack } from '@/navigation/useGoBack';
-import { layout, size, space } from '@/theme';
+import { colors, layout, size, space, useIsWideWindow } from '@/theme';
 
 import { usePageTitle } from './usePageTitle';
 
@@ -17,6 +18,14 @@ interface ScreenProps {
   children: ReactNode;
 }
 
+function AddButton(add: AddAction): ReactElement {
+  return (
+    <View style={styles.add}>
+      <Button compact icon="add" {...add} />
+    </View>
+  );
+}
+
 /** The first screen of a tab. */
 export function TabScreen({
   title,
@@ -24,6 +33,7 @@ export function TabScreen({
   fullWidth,
   children,
 }: ScreenProps & { title: string }): ReactElement {
+  const [add, placeAdd] = useState<AddAction>();
   usePageTitle(title);
   return (
     <View style={layout.fill}>
@@ -31,9 +41,12 @@ export function TabScreen({
         <Text variant="screenTitle" role="heading" style={styles.tabTitle}>
           {title}
         </Text>
-        <Row gap="tiny">{actions}</Row>
+        <Row gap="tiny">
+          {actions}
+          {add && <AddButton {...add} />}
+        </Row>
       </Row>
-      {children}
+      <PlaceAdd value={placeAdd}>{children}</PlaceAdd>
     </View>
   );
 }
@@ -55,11 +68,24 @@ export function StackScreen({
   const { t } = useTranslation();
   const goBack = useGoBack();
   const { bottom } = useSafeAreaInsets();
+  const [add, placeAdd] = useState<AddAction>();
+  // On a phone, this row is the screen's only header.
+  const isHeader = !useIsWideWindow();
+  const [icon, label] = use(ClosesPanel)
+    ? (['close', t('closePanel')] as const)
+    : (['arrow-back', t('back')] as const);
   usePageTitle(title ?? caption);
   return (
     <View style={[layout.fill, { marginBottom: bottom }]}>
-      <Row gap="tiny" style={[styles.top, styles.stackTop, !fullWidth && layout.readable]}>
-        <IconButton icon="arrow-back" label={t('back')} onPress={goBack} />
+      <Row
+        gap="tiny"
+        style={[
+          styles.top,
+          styles.stackTop,
+          isHeader ? styles.header : !fullWidth && layout.readable,
+        ]}
+      >
+        <IconButton icon={icon} label={label} onPress={goBack} />
         <View style={layout.fill}>
           {title ? (
             <Text variant="dialogTitle" role="heading" numberOfLines={2}>
@@ -73,8 +99,9 @@ export function StackScreen({
           ) : null}
         </View>
         {actions}
+        {add && <AddButton {...add} />}
       </Row>
-      {children}
+      <PlaceAdd value={placeAdd}>{children}</PlaceAdd>
     </View>
   );
 }
@@ -89,8 +116,15 @@ export function DetailTitle({ children }: { children: string }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  top: { minHeight: size.touch + 20, paddingVertical: 10 },
+  top: { minHeight: size.header, paddingVertical: 6 },
   // With large text the actions move to a line of their own, and the title stays in one piece.
   tabTitle: { flexGrow: 1, flexShrink: 1 },
   stackTop: { paddingHorizontal: space.tiny },
+  header: {
+    minHeight: size.button,
+    marginBottom: space.small,
+    paddingVertical: 2,
+    backgroundColor: colors.bar,
+  },
+  add: { marginLeft: space.small },
 });

@@ -262,6 +262,7 @@ export const strings = {
     create: 'Create an invite code',
     expires: 'Works until {{when}}',
     copyLink: 'Copy link',
+    qrCode: 'QR code of the link',
     copyCode: 'Copy code',
     stopsWorking: 'The present code and its link stop working.',
     replace: { open: 'New code', title: 'Replace the invite code?', action: 'Replace the code' },

@@ -14,7 +14,6 @@ const LONGEST_WAIT_MS = MINUTE / 2;
 const LATEST_MS = 15 * MINUTE;
 
 const openers = new Set<(path: string) => void>();
-const showing = new Set<Notification>();
 let options: NotifierOptions;
 let pending: TimedNotification[] = [];
 let timer: ReturnType<typeof setTimeout> | undefined;
@@ -25,7 +24,6 @@ function access(): NotificationAccess {
 }
 
 function open(path: string): void {
-  window.focus();
   for (const opener of openers) opener(path);
 }
 
@@ -33,14 +31,11 @@ function showInPage(notification: DeviceNotification): void {
   options.showInPage(notification, () => open(notification.path));
 }
 
-function showOnDesktop({ key, title, body, path }: DeviceNotification): void {
-  const shown = new Notification(title, { body, tag: key, icon: '/favicon.ico' });
-  showing.add(shown);
-  shown.onclose = () => showing.delete(shown);
-  shown.onclick = () => {
-    open(path);
-    shown.close();
-  };
+/** Through the service worker, since a phone's browser lets no page make a notification. */
+async function showOnDevice({ key, title, body, path }: DeviceNotification): Promise<void> {
+  const worker = await navigator.serviceWorker.getRegistration();
+  if (!worker) throw new Error('There is no service worker.');
+  await worker.showNotification(title, { body, tag: key, icon: '/icons/icon-192.png', data: path });
 }
 
 /** The first tab to get there shows it, and holds its lock for as long as another might try. */
@@ -49,10 +44,9 @@ function show(notification: DeviceNotification): void {
   navigator.locks
     .request(notification.key, { ifAvailable: true }, async (lock) => {
       if (!lock) return;
-      showOnDesktop(notification);
+      await showOnDevice(notification);
       await new Promise((release) => setTimeout(release, LATEST_MS));
     })
-    // Phone browsers grant the permission, and then let no page make a notification.
     .catch(() => showInPage(notification));
 }
 
@@ -76,9 +70,16 @@ function schedule(notifications: TimedNotification[]): void {
   showDue();
 }
 
-function clear(): void {
+async function clear(): Promise<void> {
   pending = [];
-  for (const shown of showing) shown.close();
+  if (access() !== 'granted') return;
+  const worker = await navigator.serviceWorker.getRegistration();
+  for (const shown of (await worker?.getNotifications()) ?? []) shown.close();
+}
+
+// The worker passes on the path of a notification that was tapped. Only HTTPS has workers.
+if ('serviceWorker' in navigator) {
+  navigator.serviceWorker.onmessage = ({ data }: MessageEvent<string>) => open(data);
 }
 
 export const notifier: Notifier = {
@@ -87,7 +88,7 @@ export const notifier: Notifier = {
   ask: () => Notification.requestPermission().then(access),
   show: (notification) => Promise.resolve(show(notification)),
   schedule: (notifications) => Promise.resolve(schedule(notifications)),
-  clear: () => Promise.resolve(clear()),
+  clear,
   onOpen(listener) {
     openers.add(listener);
     return () => openers.delete(listener);

@@ -4,7 +4,8 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon, Row, Tappable, Text } from '@/components';
+import { Icon, OpenMark, Row, Tappable, Text } from '@/components';
+import { rowProps } from '@/platform/keys';
 import { colors, layout, radius, size, space, tint } from '@/theme';
 
 import type { Selection } from '../hooks/selection';
@@ -54,12 +55,14 @@ function Face({ card, today, onOpen, onAskMove, selected, onSelect }: CardFacePr
     <View style={styles.place}>
       {onOpen ? (
         <Tappable
+          {...rowProps}
           role={onSelect ? 'checkbox' : 'button'}
           aria-checked={selected}
           onPress={() => (onSelect ? onSelect([id], !selected) : onOpen(id))}
           style={[styles.card, selected && styles.selected]}
         >
           {content}
+          <OpenMark id={id} borderRadius={radius.row} />
         </Tappable>
       ) : (
         <View style={[styles.card, styles.inAir]}>{content}</View>

@@ -39,7 +39,7 @@ function MyTask({ task, today, given }: MyTaskProps): ReactElement {
   const navigation = useAppNavigation();
   return (
     <View>
-      <Card onPress={() => navigation.navigate('Task', { id: task.id })}>
+      <Card opens={task.id} onPress={() => navigation.navigate('Task', { id: task.id })}>
         <Stack gap="small" style={styles.besideTick}>
           <Text variant="overline">{task.boardName}</Text>
           <Text variant="cardTitle">{task.title}</Text>

@@ -19,7 +19,7 @@ export function NoticeCard({ notice, now, onPress }: NoticeCardProps): ReactElem
   const { t } = useTranslation('inbox');
   const isUnread = notice.unreadCount > 0;
   return (
-    <Card onPress={onPress}>
+    <Card opens={notice.subjectId} onPress={onPress}>
       <Row gap="medium">
         <Avatar person={notice.actor} size={45} />
         <Stack fill gap="tiny">

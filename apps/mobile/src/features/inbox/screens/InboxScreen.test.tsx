@@ -13,6 +13,8 @@ it('opens a notice’s subject from the bell, and then counts it as read', async
   await press(/Ada Admin posted in a topic/);
 
   expect(await screen.findByText('Noodles')).toBeOnTheScreen();
+  await press('Back');
+  await press('Back');
   expect(await screen.findByLabelText('Inbox')).toBeOnTheScreen();
 });
 

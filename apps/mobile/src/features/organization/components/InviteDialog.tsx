@@ -12,6 +12,7 @@ import { copy } from '../clipboard';
 import { useInvitationSummary } from '../hooks/invitations';
 import { useCreateInvite, useEndInvite, useInvite } from '../hooks/invite';
 import { InvitationDialog } from './InvitationDialog';
+import { QrCode } from './QrCode';
 
 const HALF = INVITE_CODE_LENGTH / 2;
 
@@ -31,6 +32,7 @@ function LiveInvite({ inviteCode, expiresAt, link }: Invite): ReactElement {
   return (
     <>
       <Stack gap="tiny" style={styles.code}>
+        <QrCode text={link} label={t('invite.qrCode')} />
         <Text variant="screenTitle" color="accentText" centered selectable style={styles.letters}>
           {`${inviteCode.slice(0, HALF)}-${inviteCode.slice(HALF)}`}
         </Text>

@@ -4,7 +4,7 @@ import { StyleSheet, type TextInput } from 'react-native';
 
 import { Button, SearchBox, Sheet, Stack, type ButtonProps } from '@/components';
 import type { Search } from '@/hooks/useSearch';
-import { layout, space, useIsWide } from '@/theme';
+import { layout, space, useIsWideWindow } from '@/theme';
 
 export interface PickerProps {
   title: string;
@@ -34,7 +34,7 @@ export function PickerSheet({
   children,
 }: PickerSheetProps): ReactElement {
   const { t } = useTranslation();
-  const isWide = useIsWide();
+  const isWide = useIsWideWindow();
   const searchBox = useRef<TextInput>(null);
 
   useEffect(() => {

@@ -3,9 +3,9 @@ import { useDeferredValue, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { NothingHere, Section } from '@/components';
+import { NothingHere, Section, Stack } from '@/components';
 import { FirstSteps } from '@/features/organization';
-import { layout } from '@/theme';
+import { layout, useIsShort } from '@/theme';
 
 import type { CalendarEvent } from '../calendarEvents';
 import { describeHours, formatLongDay } from '../wording';
@@ -25,12 +25,22 @@ export function Agenda({ date, now, events, action }: AgendaProps): ReactElement
   const { t } = useTranslation('schedule');
   const shown = useDeferredValue(date) === date ? events : events.slice(0, A_SCREENFUL);
 
+  const cards = shown.map((event, row) => (
+    <EventCard key={row} event={event} now={now} when={describeHours(event)} />
+  ));
+
+  // A short phone has no room to name the day that is marked just above.
+  if (useIsShort() && !action && cards.length > 0) {
+    return (
+      <Stack gap="small" style={layout.gutter}>
+        {cards}
+      </Stack>
+    );
+  }
   return (
     <View style={layout.gutter}>
       <Section title={formatLongDay(date)} action={action}>
-        {shown.map((event, row) => (
-          <EventCard key={row} event={event} now={now} when={describeHours(event)} />
-        ))}
+        {cards}
         {events.length === 0 && (
           <>
             <FirstSteps />

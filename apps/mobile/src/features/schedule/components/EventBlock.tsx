@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { Tappable, Text } from '@/components';
+import { OpenMark, Tappable, Text } from '@/components';
+import { rowProps } from '@/platform/keys';
 import { colors, layout, space, typography } from '@/theme';
 
 import { isDimmed, type CalendarEvent } from '../calendarEvents';
@@ -85,6 +86,7 @@ export function EventBlock({
 
   return (
     <Tappable
+      {...rowProps}
       aria-label={describeEvent(event)}
       onPress={() => open(event)}
       style={[
@@ -98,6 +100,7 @@ export function EventBlock({
       {resizable && Platform.OS === 'web' && (
         <View style={[styles.edge, RESIZE_CURSOR, { height: resizeEdgeOf(height) }]} />
       )}
+      <OpenMark id={event.id} borderRadius={styles.target.borderRadius} />
     </Tappable>
   );
 }

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card, Fact, Text } from '@/components';
 import { FileCount } from '@/features/files';
-import { colors, size, space } from '@/theme';
+import { colors, size, space, useIsShort } from '@/theme';
 
 import { isDimmed, type CalendarEvent } from '../calendarEvents';
 import { useOpenEvent } from '../hooks/calendarEvents';
@@ -23,13 +23,15 @@ interface EventCardProps {
 export function EventCard({ event, now, when }: EventCardProps): ReactElement {
   const open = useOpenEvent();
   const { item, task, place } = event;
+  const isShort = useIsShort();
   const dimmed = isDimmed(event);
 
   return (
     <View>
       <Card
+        opens={event.id}
         onPress={() => open(event)}
-        style={[dimmed && styles.dimmed, task && styles.besideTick]}
+        style={[isShort && styles.low, dimmed && styles.dimmed, task && styles.besideTick]}
       >
         {task && <Text variant="overline">{place}</Text>}
         <Text
@@ -62,6 +64,7 @@ export function EventCard({ event, now, when }: EventCardProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  low: { gap: 2, paddingVertical: space.small },
   dimmed: { backgroundColor: colors.bar },
   besideTick: { paddingRight: size.touch + space.small },
   tick: { position: 'absolute', top: space.tiny, right: space.tiny },

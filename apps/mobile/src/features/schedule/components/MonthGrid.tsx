@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Tappable, Text } from '@/components';
 import { formatWeekday } from '@/i18n/dates';
-import { colors, layout, radius, size, space, tones } from '@/theme';
+import { colors, layout, radius, size, space, tones, useIsShort } from '@/theme';
 
 import { eventsOn, isDimmed, KIND_LOOKS, type CalendarEvent } from '../calendarEvents';
 import { useOpenEvent } from '../hooks/calendarEvents';
@@ -42,6 +42,7 @@ export function MonthGrid({ dates, chosen, today, events, roomy }: MonthGridProp
   const { t } = useTranslation('schedule');
   const showDate = useShowDate();
   const open = useOpenEvent();
+  const isShort = useIsShort();
   const [height, setHeight] = useState(0);
   const weeks = Array.from({ length: dates.length / 7 }, (_, row) =>
     dates.slice(row * 7, row * 7 + 7),
@@ -57,7 +58,12 @@ export function MonthGrid({ dates, chosen, today, events, roomy }: MonthGridProp
           showDate(date);
           if (roomy) showAgenda();
         }}
-        style={[styles.day, roomy && styles.ruled, roomy && date === chosen && styles.chosen]}
+        style={[
+          styles.day,
+          isShort && styles.low,
+          roomy && styles.ruled,
+          roomy && date === chosen && styles.chosen,
+        ]}
       >
         <DayNumber
           date={date}
@@ -120,7 +126,8 @@ const styles = StyleSheet.create({
     paddingTop: 2,
     outlineOffset: -2,
   },
+  low: { minHeight: 0, paddingTop: 0 },
   chosen: { backgroundColor: colors.card },
-  dots: { flexDirection: 'row', gap: 2, height: 14, paddingTop: 1 },
+  dots: { flexDirection: 'row', gap: 2, height: 6, paddingTop: 1 },
   dot: { width: 5, height: 5, borderRadius: radius.round },
 });

@@ -17,7 +17,7 @@ import {
 } from '@/components';
 import { FileList, Uploads } from '@/features/files';
 import { formatDayAndTime } from '@/i18n/dates';
-import { colors, layout, radius, size, space } from '@/theme';
+import { colors, radius, size, space } from '@/theme';
 
 import { EntryText, plainTextOf } from './EntryText';
 import { QuoteBlock } from './QuoteBlock';
@@ -64,12 +64,12 @@ export function EntryCard({
   const when = formatDayAndTime(entry.createdAt);
   return (
     <Card style={[styles.card, marked && styles.marked]}>
-      <Row>
-        <Avatar person={author} size={36} />
-        <View style={layout.fill}>
+      <Row style={styles.heading}>
+        <Avatar person={author} size={28} />
+        <Row fill wrap style={styles.byline}>
           <Text variant="bodyStrong">{name}</Text>
           <Text variant="meta">{entry.editedAt ? t('edited', { when }) : when}</Text>
-        </View>
+        </Row>
         <View style={styles.actions}>
           {reply && (
             <IconButton
@@ -131,7 +131,10 @@ export function EntryCard({
 }
 
 const styles = StyleSheet.create({
-  card: { paddingTop: space.small },
+  card: { paddingTop: 0, paddingBottom: 10 },
+  // Its buttons are taller than its text, and leave room enough below.
+  heading: { marginBottom: -12 },
+  byline: { rowGap: 0 },
   marked: { boxShadow: `inset 0 0 0 2px ${colors.accent}` },
   actions: { flexDirection: 'row', minHeight: size.touch, marginRight: -space.small },
   removed: { padding: space.medium, borderRadius: radius.card, backgroundColor: colors.bar },

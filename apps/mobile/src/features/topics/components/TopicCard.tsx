@@ -28,6 +28,7 @@ export function TopicCard({ topic, query, now }: TopicCardProps): ReactElement {
 
   return (
     <Card
+      opens={id}
       onPress={() =>
         navigation.navigate(
           'Topic',
