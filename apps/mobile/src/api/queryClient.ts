@@ -1,4 +1,4 @@
-import { DAY, Id, MINUTE } from '@office/core/common';
+import { DAY, MINUTE } from '@office/core/common';
 import {
   MutationCache,
   QueryClient,

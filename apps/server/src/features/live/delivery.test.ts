@@ -50,8 +50,9 @@ describe('live events', () => {
     const { streams, hear } = audienceOf(10);
     const parentId = randomUUID();
     const times = Array.from({ length: 30 }, (_, turn) => turn * 100);
-    for (const _ of times)
+    for (let turn = 0; turn < times.length; turn += 1) {
       await hear({ kind: 'task', id: randomUUID(), parentId }, { thenMs: 100 });
+    }
 
     for (const pieces of streams) expect(pieces.map(({ at }) => at)).toEqual(times);
   });
@@ -80,8 +81,9 @@ describe('live events', () => {
     await hear(activity);
     await hear(signup, { thenMs: 250 });
 
-    for (const pieces of streams)
+    for (const pieces of streams) {
       expect(pieces.map(({ events }) => events)).toContainEqual([activity]);
+    }
   });
 
   it('never wait when they tell of lost access', async () => {
