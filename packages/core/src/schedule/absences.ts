@@ -5,7 +5,8 @@ import { Person } from '../organization';
 import type { DateSpan } from './spans';
 
 /** The most dates that are declined in one request. */
-export const DECLINE_LIMIT = 500;
+/** Each takes statements of its own, so the app sends a long absence's meetings in several requests. */
+export const DECLINE_LIMIT = 50;
 
 /** All that colleagues learn of an Away item. */
 export const Absence = z.object({
