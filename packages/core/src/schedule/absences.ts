@@ -4,8 +4,7 @@ import { Id, PlainDate, shiftDate } from '../common';
 import { Person } from '../organization';
 import type { DateSpan } from './spans';
 
-/** The most dates that are declined in one request. */
-/** Each takes statements of its own, so the app sends a long absence's meetings in several requests. */
+/** The most dates that are declined in one request, since each takes statements of its own. */
 export const DECLINE_LIMIT = 50;
 
 /** All that colleagues learn of an Away item. */
