@@ -152,6 +152,9 @@ describe.each(subjects.filter(({ kind }) => SECRET_THINGS[kind]))('a limited $ki
       }
     }
     expect(JSON.stringify(await browse(insider))).toContain(`Project ${SECRET}`);
+    for (const path of [`/search?q=${SECRET}`, `/links?kind=${kind}&id=${ids[0]}`]) {
+      expect(JSON.stringify((await insider.get(path)).items)).toContain(ids[0]);
+    }
 
     expect(await Promise.all(outsiders.map(browse))).toEqual(before);
     for (const outsider of outsiders) {

@@ -1,6 +1,7 @@
 import { createReadStream } from 'node:fs';
 import { createGunzip } from 'node:zlib';
 
+import { subjectAt } from '@office/core/links';
 import { beforeAll, describe, expect, it } from 'vitest';
 
 import { fromLines, loadSnapshot, planLoad } from './db/snapshot';
@@ -63,6 +64,25 @@ describe.each(RELEASES)('a backup of release $version', ({ version }) => {
       totals.descriptions += Number(task.description !== null);
     }
     expect(Math.min(...Object.values(totals))).toBeGreaterThan(0);
+  });
+
+  it.each(Object.entries(readers))('lets %s find what it stored', async (_name, reader) => {
+    const person = clientFor(server.send, reader.token);
+    let searchCount = 0;
+    for (const [path, reply] of Object.entries(reader.replies)) {
+      const subject = subjectAt(path.replace(/\/(comments|posts)\b.*/, ''), '');
+      const [said] = reply?.items ?? [reply];
+      if (!subject || !said || said.status === 'removed') continue;
+      const { title, name, displayName, description, text } = said;
+      for (const words of [title ?? name ?? displayName, description ?? text]) {
+        const q = words?.replace(/<@.*?>/g, '').match(/\p{L}+/u)?.[0];
+        if (!q) continue;
+        const { items } = await person.get(`/search?kind=${subject.kind}&q=${q}&limit=100`);
+        expect(items, `${path}: ${q}`).toContainEqual(expect.objectContaining(subject));
+        searchCount += 1;
+      }
+    }
+    expect(searchCount > 0).toBe(Boolean(reader.replies['/me'].member));
   });
 
   it('is served by an API that keeps every route and field of that release', async () => {

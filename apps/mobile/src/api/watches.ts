@@ -1,4 +1,5 @@
 import type { Change, ChangeKind } from '@office/core/live';
+import { SubjectKind } from '@office/core/subjects';
 import type { Query } from '@tanstack/react-query';
 
 import { mentions } from './mentions';
@@ -15,6 +16,13 @@ export type ChangePattern = ChangeKind | Pattern;
 
 /** For a query that shows some people's names and photos. A newcomer is nothing to it. */
 export const PEOPLE_SHOWN: ChangePattern = { kind: 'member', ifShown: true };
+
+/** For a query that shows the titles of some subjects, of any kind. */
+export const SUBJECTS_SHOWN: ChangePattern[] = SubjectKind.options.map((kind) => ({
+  kind,
+  ifShown: true,
+  countsOnly: false,
+}));
 
 declare module '@tanstack/react-query' {
   interface Register {

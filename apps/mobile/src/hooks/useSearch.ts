@@ -10,9 +10,9 @@ export interface Search {
   query: string;
 }
 
-export function useSearch(): Search {
-  const [typed, setTyped] = useState('');
-  const [query, setQuery] = useState('');
+export function useSearch(initial = ''): Search {
+  const [typed, setTyped] = useState(initial);
+  const [query, setQuery] = useState(tidy(initial));
   useEffect(() => {
     const timer = setTimeout(() => setQuery(tidy(typed)), PAUSE_MS);
     return () => clearTimeout(timer);

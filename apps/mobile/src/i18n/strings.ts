@@ -14,6 +14,7 @@ export const strings = {
   back: 'Back',
   cancel: 'Cancel',
   close: 'Close',
+  copyLink: 'Copy link',
   done: 'Done',
   retry: 'Retry',
   save: 'Save',

@@ -5,9 +5,17 @@ import type { TabName } from './screenTable';
 export type ScheduleRoutes = {
   ScheduleSearch: undefined;
   TeamSchedule: { date?: string } | undefined;
-  /** `participantId` may hold several ids, separated by commas. */
+  /** `participantId` may hold several ids, separated by commas. `about` names a subject to meet on. */
   NewScheduleItem:
-    | { date?: string; time?: string; minutes?: string; participantId?: string; roomId?: string }
+    | {
+        date?: string;
+        time?: string;
+        minutes?: string;
+        participantId?: string;
+        roomId?: string;
+        aboutKind?: string;
+        aboutId?: string;
+      }
     | undefined;
   ScheduleItem: { id: string; occurrence?: string; entry?: string };
   /** Without an extent it edits the whole item, and only returns to the occurrence. */
@@ -41,8 +49,8 @@ export type ActivityRoutes = {
 export type ArticleRoutes = {
   /** It gains an `id` when the draft is first saved, so that a reload finds it. */
   NewArticle: { id?: string } | undefined;
-  /** `heading` is the anchor of a heading to open at. */
-  Article: { id: string; entry?: string; heading?: string };
+  /** `heading` is the anchor of a heading to open at, and `match` a search to open at. */
+  Article: { id: string; entry?: string; heading?: string; match?: string };
   EditArticle: { id: string };
   Revisions: { id: string };
   Confirmations: { id: string };
@@ -58,7 +66,7 @@ export type TopicRoutes = {
 };
 
 export type OrganizationRoutes = {
-  Organization: undefined;
+  Organization: { department?: string } | undefined;
   Member: { id: string };
   EditMyProfile: undefined;
   Departments: undefined;
@@ -76,6 +84,8 @@ export type ImportRoutes = { ImportPeople: undefined };
 
 export type InboxRoutes = { Inbox: undefined };
 
+export type SearchRoutes = { Search: { q?: string; kind?: string } | undefined };
+
 export type SettingsRoutes = { Settings: undefined };
 
 export type FeatureRoutes = ScheduleRoutes &
@@ -87,6 +97,7 @@ export type FeatureRoutes = ScheduleRoutes &
   OffboardingRoutes &
   ImportRoutes &
   InboxRoutes &
+  SearchRoutes &
   SettingsRoutes;
 
 export type TabRoutes = Record<Exclude<TabName, 'Schedule' | 'Boards'>, undefined> & {

@@ -1,5 +1,10 @@
 import type Ionicons from '@expo/vector-icons/Ionicons';
-import type { SubjectKind } from '@office/core/subjects';
+import { Id } from '@office/core/common';
+import { linkPath, type LinkTarget } from '@office/core/links';
+import { SubjectKind, type SubjectRef } from '@office/core/subjects';
+import type { Route } from '@react-navigation/native';
+
+import { useSession } from '@/api/session';
 
 import type { FeatureRoutes } from './routes';
 
@@ -20,3 +25,15 @@ export const subjects = {
   topic: { icon: 'chatbubbles-outline', route: 'Topic', marksEntriesRead: true },
   member: { icon: 'person-outline', route: 'Member' },
 } as const satisfies Record<SubjectKind, SubjectView>;
+
+/** The subject whose own screen this is. */
+export function subjectOn(route: Route<string> | undefined): Partial<SubjectRef> {
+  const params: { id?: string } = { ...route?.params };
+  const kind = SubjectKind.options.find((each) => subjects[each].route === route?.name);
+  return kind ? { kind, id: Id.safeParse(params.id).data } : {};
+}
+
+/** The address that opens a subject, for anyone who sees it. */
+export function addressOf(target: LinkTarget): string {
+  return `${useSession.getState().server}${linkPath(target)}`;
+}

@@ -9,21 +9,22 @@ import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { useOnline } from '@/api/connection';
-import { DoneTick } from '@/features/boards/components/ticks';
 import { NoticeReader } from '@/features/inbox';
 import { MembershipProvider, useMembershipIfAny } from '@/features/organization';
 import { PageNotifications } from '@/features/reminders';
-import { TaskTickSlot } from '@/features/schedule/components/TaskTickSlot';
+import { useRememberOpened, useSearchKey } from '@/features/search';
 import { idOf } from '@/navigation/routes';
 import { colors, layout, useIsWideWindow } from '@/theme';
 
 import type { FeatureRoutes } from '@/navigation/routes';
 import type { TabName } from '@/navigation/screenTable';
+import { subjectOn } from '@/navigation/subjects';
 import { CurrentTab } from '@/navigation/useGoBack';
 import { OfflineBar } from './OfflineBar';
 import { RailLinks } from './RailLinks';
 import { featureScreens } from './screens';
 import { Shortcuts } from './Shortcuts';
+import { Slots } from './Slots';
 import { TabBar } from './TabBar';
 import { TopBar } from './TopBar';
 
@@ -45,6 +46,8 @@ export function Frame({ route, dispatch, children }: FrameProps): ReactElement {
   const isWide = useIsWideWindow();
   const online = useOnline();
   const tab = tabOf(route);
+  useRememberOpened(subjectOn(route));
+  useSearchKey(Boolean(membership) && route?.name !== 'Search', () => open('Search'));
 
   /** On top of the present screen, even one of the same kind, so that Back returns to it. */
   function open(name: string, params?: { id: string }): void {
@@ -72,7 +75,7 @@ export function Frame({ route, dispatch, children }: FrameProps): ReactElement {
           )}
           <View role="main" style={layout.fill}>
             <CurrentTab value={tab}>
-              <TaskTickSlot.Provider value={DoneTick}>{children}</TaskTickSlot.Provider>
+              <Slots>{children}</Slots>
             </CurrentTab>
           </View>
         </View>

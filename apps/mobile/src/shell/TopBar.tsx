@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { Avatar, Mark, Row, Tappable, Text } from '@/components';
 import { Bell } from '@/features/inbox';
 import { useMembership } from '@/features/organization';
+import { SearchButton } from '@/features/search';
 import { colors, layout, radius, size, space } from '@/theme';
 
 export function TopBar({
@@ -20,6 +21,7 @@ export function TopBar({
       <Text variant="cardTitle" numberOfLines={2} style={layout.fill}>
         {organization.name}
       </Text>
+      <SearchButton onPress={() => open('Search')} />
       <Bell onPress={() => open('Inbox')} />
       <Tappable
         aria-label={t('myProfile')}

@@ -6,6 +6,7 @@ import { inboxScreens } from '@/features/inbox/screens';
 import { offboardingScreens } from '@/features/offboarding/screens';
 import { organizationScreens } from '@/features/organization/screens';
 import { scheduleScreens } from '@/features/schedule/screens';
+import { searchScreens } from '@/features/search/screens';
 import { MoreScreen, settingsScreens } from '@/features/settings/screens';
 import { topicScreens } from '@/features/topics/screens';
 
@@ -32,5 +33,6 @@ export const featureScreens: ScreenTable<FeatureRoutes> = {
   ...offboardingScreens,
   ...importScreens,
   ...inboxScreens,
+  ...searchScreens,
   ...settingsScreens,
 };

@@ -75,3 +75,12 @@ export function matchesSearch(value: string, query: string): boolean {
   const searched = searchForm(value);
   return searchWords(query).every((word) => searched.includes(word));
 }
+
+/** The place of the first of the values that hold the most words of a query. -1 if none holds any. */
+export function bestMatchAmong(values: string[], query: string): number {
+  const words = searchWords(query);
+  const counts = values
+    .map(searchForm)
+    .map((form) => words.filter((word) => form.includes(word)).length);
+  return counts.indexOf(Math.max(1, ...counts));
+}

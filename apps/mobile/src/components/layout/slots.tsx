@@ -9,8 +9,10 @@ interface Slot<Props> {
 }
 
 /** Lets a screen show a component without importing it, so that its code can be loaded later. */
-export function createSlot<Props extends object>(): Slot<Props> {
-  const Provider = createContext<ComponentType<Props>>(() => <Spinner />);
+export function createSlot<Props extends object>(
+  fallback: ComponentType<Props> = () => <Spinner />,
+): Slot<Props> {
+  const Provider = createContext(fallback);
   return {
     Provider,
     View: function SlotView(props) {

@@ -4,6 +4,7 @@ import MarkdownDisplay from 'react-native-markdown-display';
 
 import { Contents, contentsOf } from './Contents';
 import { HeadingsContext, useHeadings } from './headings';
+import { MatchContext } from './MarkdownBlocks';
 import { PicturePaths } from './MarkdownPicture';
 import { renderRules } from './renderRules';
 import type { MarkdownProps } from './types';
@@ -17,9 +18,11 @@ export function FormattedText({ text, picturePathOf, handbook }: MarkdownProps):
     <HeadingsContext value={headings}>
       <PicturePaths value={picturePathOf}>
         {contents.length > 0 && <Contents headings={contents} onOpen={headings.scrollTo} />}
-        <MarkdownDisplay markdownit={markdown} rules={renderRules}>
-          {text}
-        </MarkdownDisplay>
+        <MatchContext value={handbook?.match}>
+          <MarkdownDisplay markdownit={markdown} rules={renderRules}>
+            {text}
+          </MarkdownDisplay>
+        </MatchContext>
       </PicturePaths>
     </HeadingsContext>
   );

@@ -1,19 +1,13 @@
-import { use, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, Text as Span, type GestureResponderEvent } from 'react-native';
+import { use, type ReactElement } from 'react';
+import { Text as Span, type GestureResponderEvent } from 'react-native';
 
-import { isSafeLink, linkProps } from '@/components';
-import { colors } from '@/theme';
+import { isSafeLink, linkStyles, TextLinkSlot, type TextLinkProps } from '@/components';
 
 import { HeadingsContext } from './headings';
 
 /** Stands inside a text. An address that is not safe to open leaves its words plain. */
-export function MarkdownLink({
-  url,
-  children,
-}: {
-  url: string;
-  children: ReactNode;
-}): ReactElement {
+export function MarkdownLink(link: TextLinkProps): ReactElement {
+  const { url, children } = link;
   const headings = use(HeadingsContext);
   const anchor = headings?.anchorIn(url);
   if (anchor) {
@@ -23,18 +17,10 @@ export function MarkdownLink({
     };
     // In a browser, `href` makes it a link that the keyboard can follow.
     return (
-      <Span role="link" style={styles.link} {...{ href: url }} onPress={jump}>
+      <Span role="link" style={linkStyles.link} {...{ href: url }} onPress={jump}>
         {children}
       </Span>
     );
   }
-  return isSafeLink(url) ? (
-    <Span role="link" style={styles.link} {...linkProps(url)}>
-      {children}
-    </Span>
-  ) : (
-    <Span>{children}</Span>
-  );
+  return isSafeLink(url) ? <TextLinkSlot.View {...link} /> : <Span>{children}</Span>;
 }
-
-const styles = StyleSheet.create({ link: { color: colors.link, textDecorationLine: 'underline' } });

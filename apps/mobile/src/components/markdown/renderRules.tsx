@@ -18,11 +18,12 @@ import {
 import { Text } from '@/components';
 import { colors, faces, italic, layout, monospace, space, typography } from '@/theme';
 
+import { MarkdownBlocks } from './MarkdownBlocks';
 import { MarkdownHeading } from './MarkdownHeading';
 import { MarkdownLink } from './MarkdownLink';
 import { MarkdownPicture } from './MarkdownPicture';
 import { MarkdownCell, MarkdownTable, WideBlock } from './MarkdownTable';
-import { attribute, isRightToLeft } from './nodes';
+import { attribute, isBareLink, isRightToLeft } from './nodes';
 
 /** Puts a number's full stop on its left. */
 const RIGHT_TO_LEFT_MARK = '\u200f';
@@ -158,7 +159,11 @@ const blockLink: RenderFunction = (node, children, parents) => {
 };
 
 export const renderRules: RenderRules = {
-  body: block(styles.body),
+  body: (node, children) => (
+    <View key={node.index} style={styles.body}>
+      <MarkdownBlocks node={node}>{children}</MarkdownBlocks>
+    </View>
+  ),
   paragraph: block(),
   plain_block: (node) => words(node, node.content, []),
   blockquote: block(styles.quote, undefined, mirrored.quote),
@@ -194,7 +199,7 @@ export const renderRules: RenderRules = {
   code_inline: span(styles.inlineCode),
 
   link: (node, children) => (
-    <MarkdownLink key={node.index} url={attribute(node, 'href')}>
+    <MarkdownLink key={node.index} url={attribute(node, 'href')} bare={isBareLink(node)}>
       {children}
     </MarkdownLink>
   ),

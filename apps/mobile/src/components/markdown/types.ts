@@ -2,6 +2,8 @@
 export interface Handbook {
   /** The anchor of the heading to scroll to. */
   openAt?: string;
+  /** A search, whose best passage is outlined and scrolled to. */
+  match?: string;
   /** The address that opens the text at a heading. It ends with the anchor. */
   linkTo: (anchor: string) => string;
   onCopyLink: (link: string) => unknown;

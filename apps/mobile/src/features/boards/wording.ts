@@ -1,5 +1,5 @@
 import type { BatchEdit, Board, GroupHeading, TaskChange, TaskEvent } from '@office/core/boards';
-import type { Person } from '@office/core/organization';
+import type { Person, SomePeople } from '@office/core/organization';
 
 import { nameOf } from '@/components';
 import { i18n } from '@/i18n';
@@ -7,6 +7,11 @@ import { formatDate } from '@/i18n/dates';
 
 export function tallyInWords({ doneCount, taskCount }: Board): string {
   return i18n.t('boards:board.tally', { doneCount, count: taskCount });
+}
+
+export function peopleInWords({ count, first }: SomePeople): string {
+  const names = first.map(nameOf).join(', ');
+  return i18n.t('boards:transfer.people', { names, count: count - first.length });
 }
 
 export function groupName(heading: GroupHeading): string {

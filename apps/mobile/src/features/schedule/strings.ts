@@ -5,6 +5,7 @@ export const strings = {
   editItem: 'Edit item',
   deleteItem: 'Delete item',
   duplicateItem: 'Duplicate item',
+  menu: 'Item menu',
   views: { month: 'Month', week: 'Week', day: 'Day' },
   previous: { month: 'Previous month', week: 'Previous week', day: 'Previous day' },
   next: { month: 'Next month', week: 'Next week', day: 'Next day' },

@@ -1,5 +1,5 @@
 import type { RefObject } from 'react';
-import type { TextInput, TextInputKeyPressEvent } from 'react-native';
+import type { TextInput } from 'react-native';
 
 import type { LocalPicture } from '../picturePicker';
 
@@ -7,7 +7,7 @@ import type { LocalPicture } from '../picturePicker';
 export type TypeInto = (box: TextInput, text: string) => boolean;
 
 /** The letter that is pressed together with Ctrl, or with ⌘ on a Mac. Blank for any other key. */
-export type ShortcutOf = (event: TextInputKeyPressEvent) => string;
+export type ShortcutOf = (event: { nativeEvent: object }) => string;
 
 /** Reports each picture that is pasted into a box or dropped on it. */
 export type UseIncomingPictures = (

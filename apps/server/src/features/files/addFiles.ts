@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { fold } from '@office/core/common';
+import { searchForm } from '@office/core/common';
 import {
   FILE_COUNT_LIMIT,
   type FileTarget,
@@ -119,7 +119,7 @@ export async function addFile(
       orgId,
       uploaderId,
       name,
-      searchText: fold(name),
+      searchText: searchForm(name),
       size: blob.size,
       mediaType,
       blobId: blob.id,

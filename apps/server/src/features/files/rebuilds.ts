@@ -1,6 +1,6 @@
-import { fold } from '@office/core/common';
+import { searchForm } from '@office/core/common';
 
 import { rebuildOf } from '../../db/rebuild';
 import { files } from './tables';
 
-export const fileRebuilds = [rebuildOf(files, 1, ({ name }) => ({ searchText: fold(name) }))];
+export const fileRebuilds = [rebuildOf(files, 2, ({ name }) => ({ searchText: searchForm(name) }))];

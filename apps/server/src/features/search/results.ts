@@ -1,4 +1,4 @@
-import { passageOf, searchForm, searchWords } from '@office/core/common';
+import { bestMatchAmong, passageOf } from '@office/core/common';
 import { plainTextOf } from '@office/core/markdown';
 import type { SearchResult } from '@office/core/search';
 import { replaceMentions } from '@office/core/threads';
@@ -39,13 +39,6 @@ const selectShown = preparedForEach(
   },
 );
 
-/** The one with the most words of the search. */
-function bestOf(parts: (FoundPart | null)[], query: string): FoundPart | undefined {
-  const count = ({ text }: FoundPart): number =>
-    searchWords(query).filter((word) => searchForm(text).includes(word)).length;
-  return parts.filter((part) => part !== null).sort((one, other) => count(other) - count(one))[0];
-}
-
 function withNames({ text, mentions }: FoundPart): string {
   return replaceMentions(
     text,
@@ -61,7 +54,13 @@ async function resultsOfKind(
 ): Promise<SearchResult[]> {
   const rows = await selectShown(db, wanted, searchable);
   return rows.map(({ body, isMarkdown, parts, place, ...shown }) => {
-    const found = bestOf(parts ?? [], query);
+    const found =
+      parts?.[
+        bestMatchAmong(
+          parts.map((part) => part?.text ?? ''),
+          query,
+        )
+      ];
     const ownText = isMarkdown ? plainTextOf(body ?? '') : (body ?? '');
     return {
       ...shown,

@@ -95,6 +95,24 @@ it('gives a post’s topic once, to open at the post, until that is removed', as
   expect(await find(ada, 'ferry')).toEqual([]);
 });
 
+it('gives what a file hangs on, by the file’s name, and nothing for one that is pending', async () => {
+  const topic = await ada.post('/topics', { title: 'Offsite', text: 'See this' });
+  const bytes = Buffer.from('Bytes');
+  const file = await ada.post(
+    `/files?kind=topic&id=${topic.id}&entryNumber=1&name=Fähre.pdf`,
+    bytes,
+  );
+  await ada.post('/files?name=Pending.pdf', bytes);
+
+  for (const q of ['.pdf', 'faehre']) {
+    expect(await find(ada, q)).toMatchObject([
+      { id: topic.id, part: 'file', entryNumber: 1, passage: 'Fähre.pdf' },
+    ]);
+  }
+  await ada.delete(`/files/${file.id}`);
+  expect(await find(ada, '.pdf')).toEqual([]);
+});
+
 it('keeps a draft to its author, and another company’s things to it', async () => {
   await publish('Layoffs', 'Not yet', { status: 'draft' });
   await publish('Canteen', 'Open');

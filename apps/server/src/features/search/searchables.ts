@@ -1,8 +1,9 @@
 import type { Person } from '@office/core/organization';
 import type { SearchKind, SearchResult } from '@office/core/search';
-import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 
 import { jsonObject } from '../../db/sql';
+import { files } from '../files';
 import { departments, departmentSearch, peopleOf } from '../organization';
 import type { SearchedText, Subject } from '../subjects';
 import { hasThread, searchedEntries, type ThreadedSubject } from '../threads';
@@ -35,11 +36,29 @@ function entriesOf({ thread: { kind, entries } }: ThreadedSubject): Part {
   };
 }
 
+function filesOf({ kind }: Subject): Part {
+  return {
+    subjectId: files.subjectId,
+    folded: files.searchText,
+    only: eq(files.subjectKind, kind),
+    order: files.createdAt,
+    value: jsonObject<FoundPart>({
+      part: sql`'file'`,
+      entryNumber: sql`nullif(${files.entryNumber}, 0)`,
+      text: files.name,
+      mentions: sql`'[]'::json`,
+    }),
+  };
+}
+
 export function searchablesOf(subjects: Subject[]): Searchable[] {
   return [
     ...subjects.map((subject) => ({
       ...subject,
-      parts: hasThread(subject) ? [entriesOf(subject)] : [],
+      parts: [
+        ...(hasThread(subject) ? [entriesOf(subject)] : []),
+        ...(subject.files ? [filesOf(subject)] : []),
+      ],
     })),
     { kind: 'department', title: () => departments.name, search: departmentSearch, parts: [] },
   ];

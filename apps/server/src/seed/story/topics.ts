@@ -1,3 +1,4 @@
+import { boardsApi, tasksApi } from '@office/core/boards';
 import { threadApi } from '@office/core/threads';
 import { topicsApi, topicThread } from '@office/core/topics';
 
@@ -24,6 +25,19 @@ const DISCUSSIONS: Discussion[] = [
   ],
   [3, 'Who has a spare monitor arm?', ['Grace', 'Mine gave up this morning.']],
 ];
+
+async function makeTaskFrom(stage: Stage, id: string, entryNumber: number): Promise<void> {
+  const [board] = (await stage.as.Kavya(boardsApi.list, { query: { q: 'Harbour' } })).items;
+  await stage.as.Kavya(tasksApi.create, {
+    params: { id: board?.id ?? '' },
+    body: {
+      title: 'Move our internal meetings off Wednesdays',
+      assigneeId: stage.ids.Kavya,
+      dueDate: stage.day(14),
+      origin: { kind: 'topic', id, entryNumber },
+    },
+  });
+}
 
 async function stageDecision(stage: Stage): Promise<void> {
   const { as } = stage;
@@ -53,6 +67,7 @@ async function stageDecision(stage: Stage): Promise<void> {
       ['Ada', 'Let us start next month, and look at it again after four weeks.'],
     ])) ?? id;
   await as.Kavya(topicsApi.markOutcome, { params: { id }, body: { postId } });
+  await makeTaskFrom(stage, id, 5);
   for (const name of ['Emma', 'Hiro', 'Kavya'] as const) {
     await as[name](threadApi(topicThread).react, {
       params: { id: postId },

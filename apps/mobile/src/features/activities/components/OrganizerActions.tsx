@@ -11,6 +11,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ActionMenu, IconButton, Text, type MenuAction } from '@/components';
 import { FormDialog, TextField, useCheckedForm } from '@/components/form';
+import { copyLinkAction } from '@/features/links';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 
 import { useEditActivity } from '../hooks/activities';
@@ -99,6 +100,7 @@ export function OrganizerActions({ activity, now }: Timed<ActivityDetail>): Reac
       <ActionMenu
         label={t('organizing.menu')}
         actions={[
+          copyLinkAction({ kind: 'activity', id }),
           can.edit && {
             icon: 'megaphone-outline',
             label: t('update.title'),

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionMenu, confirmed, IconButton, nameOf, showSuccess } from '@/components';
+import { copyLinkAction } from '@/features/links';
 import { useMembership } from '@/features/organization';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { useGoBack } from '@/navigation/useGoBack';
@@ -46,6 +47,7 @@ export function ArticleActions({ article }: { article: Article }): ReactElement 
       <ActionMenu
         label={t('actions.title')}
         actions={[
+          copyLinkAction({ kind: 'article', id }),
           can.edit &&
             status === 'published' && {
               icon: 'pin-outline',

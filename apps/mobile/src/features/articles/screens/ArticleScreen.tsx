@@ -1,10 +1,9 @@
 import { articleThread, type Article } from '@office/core/articles';
-import { subjectPath } from '@office/core/subjects';
+import { SearchText } from '@office/core/common';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useSession } from '@/api/session';
 import { Avatar, nameOf, Row, Text } from '@/components';
 import type { Handbook } from '@/components/markdown';
 import { DetailTitle, LoadedScreen } from '@/components/screen';
@@ -13,6 +12,7 @@ import { AudienceLine, copy } from '@/features/organization';
 import { SubjectReactions, ThreadScreen } from '@/features/threads';
 import { formatDayAndTime } from '@/i18n/dates';
 import type { ArticleRoutes, ScreenProps } from '@/navigation/routes';
+import { addressOf } from '@/navigation/subjects';
 import { layout } from '@/theme';
 
 import { ArticleActions } from '../components/ArticleActions';
@@ -47,20 +47,19 @@ function ArticleReactions({ id }: { id: string }): ReactElement {
   return <SubjectReactions reactions={useReactions(id)} onReact={useReact(id).mutate} />;
 }
 
-function useHandbook(id: string, openAt: string | undefined): Handbook {
-  const server = useSession((session) => session.server);
+function useHandbook(id: string, openAt?: string, match?: string): Handbook {
   return useMemo(() => {
-    const address = `${server}${subjectPath({ kind: 'article', id })}`;
+    const address = addressOf({ kind: 'article', id });
     const linkTo = (anchor: string): string => `${address}?heading=${encodeURIComponent(anchor)}`;
-    return { openAt, linkTo, onCopyLink: copy };
-  }, [server, id, openAt]);
+    return { openAt, match, linkTo, onCopyLink: copy };
+  }, [id, openAt, match]);
 }
 
 type ArticleDetailProps = { article: Article } & Omit<ArticleRoutes['Article'], 'id'>;
 
-function ArticleDetail({ article, entry, heading }: ArticleDetailProps): ReactElement {
+function ArticleDetail({ article, entry, heading, match }: ArticleDetailProps): ReactElement {
   const { id, title, body, tags, can } = article;
-  const handbook = useHandbook(id, heading);
+  const handbook = useHandbook(id, heading, SearchText.safeParse(match).data);
   useMarkRead(article);
   return (
     <ThreadScreen
@@ -91,10 +90,10 @@ function ArticleDetail({ article, entry, heading }: ArticleDetailProps): ReactEl
 }
 
 export function ArticleScreen({ route }: ScreenProps<'Article'>): ReactElement {
-  const { id, entry, heading } = route.params;
+  const { id, ...openAt } = route.params;
   return (
     <LoadedScreen query={useArticle(id)}>
-      {(article) => <ArticleDetail article={article} entry={entry} heading={heading} />}
+      {(article) => <ArticleDetail article={article} {...openAt} />}
     </LoadedScreen>
   );
 }

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionMenu, IconButton, type MenuAction } from '@/components';
+import { copyLinkAction } from '@/features/links';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { useIsWide } from '@/theme';
 
@@ -38,7 +39,8 @@ export function BoardActions({ board }: { board: BoardDetail }): ReactElement {
     label: t(name),
     onPress: () => navigation.navigate(screen, { id: board.id }),
   }));
-  const actions = canShare(board) ? [share, copy, ...places] : [copy, ...places];
+  const forAll = [copyLinkAction({ kind: 'board', id: board.id }), copy, ...places];
+  const actions = canShare(board) ? [share, ...forAll] : forAll;
 
   return (
     <>

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionMenu, confirmed, IconButton, showSuccess } from '@/components';
+import { copyLinkAction, useMeetingAction } from '@/features/links';
 import { useGoBack } from '@/navigation/useGoBack';
 import { useWhenInView } from '@/navigation/useWhenInView';
 
@@ -33,6 +34,7 @@ export function TaskActions({ task }: { task: Task }): ReactElement {
   const whenInView = useWhenInView();
   const editTasks = useEditTasks(task.boardId);
   const deleteTask = useDeleteTask(task);
+  const meet = useMeetingAction({ kind: 'task', id: task.id });
   const [picking, setPicking] = useState(false);
   const [target, setTarget] = useState<Board>();
   const leaving = { onSuccess: () => void whenInView(goBack) };
@@ -58,26 +60,27 @@ export function TaskActions({ task }: { task: Task }): ReactElement {
           onPress={() => editTasks.mutate({ taskIds: [task.id], archived: true }, leaving)}
         />
       )}
-      {task.can.remove && (
-        <ActionMenu
-          label={t('task.menu')}
-          actions={[
+      <ActionMenu
+        label={t('task.menu')}
+        actions={[
+          copyLinkAction({ kind: 'task', id: task.id }),
+          meet,
+          task.can.remove &&
             task.can.edit && {
               icon: 'arrow-redo-outline',
               label: t('transfer.title'),
               writes: true,
               onPress: () => setPicking(true),
             },
-            {
-              icon: 'trash-outline',
-              label: t('task.delete'),
-              destructive: true,
-              writes: true,
-              onPress: remove,
-            },
-          ]}
-        />
-      )}
+          task.can.remove && {
+            icon: 'trash-outline',
+            label: t('task.delete'),
+            destructive: true,
+            writes: true,
+            onPress: remove,
+          },
+        ]}
+      />
       {picking && (
         <BoardSheet
           chosenId={task.boardId}

@@ -1,21 +1,15 @@
 import type { Board, Task, TransferPreview } from '@office/core/boards';
-import type { SomePeople } from '@office/core/organization';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner, Button, Loaded, nameOf, Sheet, showSuccess, Text } from '@/components';
 
 import { useTransferPreview, useTransferTask } from '../hooks/tasks';
+import { peopleInWords } from '../wording';
 
 function Consequences({ task, preview }: { task: Task; preview: TransferPreview }): ReactElement {
   const { t } = useTranslation('boards');
   const { gainSight, loseSight, losesOwner, lostLabels } = preview;
-  const named = ({ count, first }: SomePeople): { names: string } => ({
-    names: t('transfer.people', {
-      names: first.map(nameOf).join(', '),
-      count: count - first.length,
-    }),
-  });
   const labelNames = lostLabels.map(({ name }) => name).join(', ');
 
   return (
@@ -27,10 +21,18 @@ function Consequences({ task, preview }: { task: Task; preview: TransferPreview 
         />
       )}
       {gainSight.count > 0 && (
-        <Banner tone="info" icon="eye-outline" message={t('transfer.gain', named(gainSight))} />
+        <Banner
+          tone="info"
+          icon="eye-outline"
+          message={t('transfer.gain', { names: peopleInWords(gainSight) })}
+        />
       )}
       {loseSight.count > 0 && (
-        <Banner tone="info" icon="eye-off-outline" message={t('transfer.lose', named(loseSight))} />
+        <Banner
+          tone="info"
+          icon="eye-off-outline"
+          message={t('transfer.lose', { names: peopleInWords(loseSight) })}
+        />
       )}
       {gainSight.count + loseSight.count === 0 && <Text>{t('transfer.samePeople')}</Text>}
       {labelNames ? <Text>{t('transfer.lostLabels', { names: labelNames })}</Text> : null}

@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import { Button, Icon, Row, Stack, Tappable, Text } from '@/components';
 import { LoadedScreen } from '@/components/screen';
 import { Files } from '@/features/files';
+import { MadeFrom } from '@/features/links';
 import { ThreadScreen } from '@/features/threads';
 import type { ScreenProps } from '@/navigation/routes';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
@@ -92,6 +93,7 @@ function TaskBody({ task, edit }: { task: Task; edit?: string }): ReactElement {
       </Stack>
       {task.can.edit && <Finishing task={task} />}
       <TaskFacts task={task} editing={editing} />
+      <MadeFrom kind="task" id={task.id} />
       <Checklist task={task} />
       <Files kind="task" thing={task} canAdd={task.can.edit} />
       <LatestHistory taskId={task.id} />

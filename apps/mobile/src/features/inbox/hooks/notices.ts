@@ -1,5 +1,4 @@
 import type { NoticeGroup, SubjectReading, Unread } from '@office/core/inbox';
-import { SubjectKind } from '@office/core/subjects';
 import type { Route } from '@react-navigation/native';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
@@ -7,23 +6,22 @@ import { useEffect } from 'react';
 import { useInForeground, useOnline } from '@/api/connection';
 import type { PagedQuery } from '@/api/paging';
 import { queryClient, type Mutation } from '@/api/queryClient';
-import type { ChangePattern } from '@/api/watches';
+import { SUBJECTS_SHOWN, type ChangePattern } from '@/api/watches';
 import { markNoticesSeen } from '@/features/reminders';
 import { usePagedList } from '@/hooks/usePagedList';
-import { subjects as subjectViews, type SubjectView } from '@/navigation/subjects';
+import { subjectOn, subjects as subjectViews, type SubjectView } from '@/navigation/subjects';
 
 import { inboxService } from '../services/inbox';
 
 const UNREAD_KEY = ['inbox', 'unread'];
 /** A task goes out of sight with its board, which no notice names. */
 const LOST_BOARDS: ChangePattern = { kind: 'board', accessChanged: true };
-const RENAMES = SubjectKind.options.map((kind) => ({ kind, ifShown: true, countsOnly: false }));
 
 export function useNoticeGroups(mentions: boolean): PagedQuery<NoticeGroup> {
   return usePagedList({
     key: ['inbox', 'groups', mentions],
     fetchPage: (query) => inboxService.groups({ query: { ...query, mentions } }),
-    watches: ['notice', ...RENAMES, LOST_BOARDS],
+    watches: ['notice', ...SUBJECTS_SHOWN, LOST_BOARDS],
   });
 }
 
@@ -56,10 +54,8 @@ export function useMarkSubjectRead(): Mutation<SubjectReading & { id: string }> 
 
 /** Marks the notices about the subject on screen as read, however it was reached. */
 export function useReadOnOpening(route: Route<string> | undefined): void {
-  const { id }: { id?: string } = { ...route?.params };
-  const view: SubjectView | undefined = Object.values(subjectViews).find(
-    (each) => each.route === route?.name,
-  );
+  const { kind, id } = subjectOn(route);
+  const view: SubjectView | undefined = kind && subjectViews[kind];
   const keepEntries = view?.marksEntriesRead;
   const { mutate: markRead } = useMarkSubjectRead();
   const online = useOnline();

@@ -16,7 +16,7 @@ import { Indent } from './Indent';
 import { MemberRow } from './MemberRow';
 import { useMembership } from './MembershipProvider';
 
-// My own department is scrolled to only when it is further down than this.
+// The department that it opens at is scrolled to only when it is further down than this.
 const ROWS_IN_VIEW = 6;
 
 interface GroupHeadingProps {
@@ -79,10 +79,15 @@ function GroupMembers({ id }: { id: string }): ReactElement {
   );
 }
 
-/** The collapsible department tree. It opens at the member's own place. */
-export function Tree({ tree, unplacedCount }: Structure): ReactElement {
+/** The collapsible department tree. It opens at a department, by default the member's own. */
+export function Tree({
+  tree,
+  unplacedCount,
+  openAt,
+}: Structure & { openAt?: string }): ReactElement {
   const { t } = useTranslation('organization');
-  const ownId = useMembership().member.departmentId ?? UNPLACED;
+  const { member } = useMembership();
+  const firstId = openAt ?? member.departmentId ?? UNPLACED;
   const unplaced = {
     id: UNPLACED,
     name: t('noDepartment'),
@@ -92,11 +97,11 @@ export function Tree({ tree, unplacedCount }: Structure): ReactElement {
     memberCount: unplacedCount,
   };
   const groups: Group[] = unplacedCount > 0 ? [...tree, unplaced] : tree;
-  const ownPath = groups.find(({ id }) => id === ownId)?.path ?? [];
+  const firstPath = groups.find(({ id }) => id === firstId)?.path ?? [];
   const [toggled, setToggled] = useState<Record<string, boolean>>({});
-  const openIds = groups.map(({ id }) => id).filter((id) => toggled[id] ?? ownPath.includes(id));
+  const openIds = groups.map(({ id }) => id).filter((id) => toggled[id] ?? firstPath.includes(id));
   const rows = treeRows(groups, openIds);
-  const [ownRow] = useState(rows.findIndex(({ group }) => group.id === ownId));
+  const [firstRow] = useState(rows.findIndex(({ group }) => group.id === firstId));
 
   function toggle(id: string): void {
     setToggled({ ...toggled, [id]: !openIds.includes(id) });
@@ -127,7 +132,7 @@ export function Tree({ tree, unplacedCount }: Structure): ReactElement {
           </Indent>
         )
       }
-      initialScrollIndex={ownRow > ROWS_IN_VIEW ? ownRow - 1 : undefined}
+      initialScrollIndex={firstRow > ROWS_IN_VIEW ? firstRow - 1 : undefined}
       contentContainerStyle={layout.scrollEnd}
       keyboardShouldPersistTaps="handled"
     />

@@ -16,6 +16,7 @@ import {
 } from '@/components';
 import { DetailTitle, LoadedScreen, Scroll, StackScreen } from '@/components/screen';
 import type { ScreenProps } from '@/navigation/routes';
+import { addressOf } from '@/navigation/subjects';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 
 import { copy } from '../clipboard';
@@ -80,13 +81,24 @@ function Grants({ member }: { member: MemberDetail }): ReactElement | null {
 }
 
 function Profile({ member }: { member: MemberDetail }): ReactElement {
-  const { t } = useTranslation('organization');
+  const { t } = useTranslation(['organization', 'common']);
   const navigation = useAppNavigation();
   const { id, secondName, title, workPhone, email, can } = member;
   const isManaged = can.manage && !can.editProfile;
 
   return (
-    <StackScreen actions={isManaged && <CorrectProfileButton member={member} />}>
+    <StackScreen
+      actions={
+        <>
+          {isManaged && <CorrectProfileButton member={member} />}
+          <IconButton
+            icon="link-outline"
+            label={t('common:copyLink')}
+            onPress={() => copy(addressOf({ kind: 'member', id }))}
+          />
+        </>
+      }
+    >
       <Scroll>
         <Row gap="medium">
           <Avatar person={member} size={80} />

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Loaded, PagedList, SearchBox, Stack } from '@/components';
 import { StackScreen } from '@/components/screen';
 import { useSearch } from '@/hooks/useSearch';
+import type { ScreenProps } from '@/navigation/routes';
 import { layout } from '@/theme';
 
 import { InviteButton } from '../components/InviteButton';
@@ -26,7 +27,7 @@ function Matches({ q }: { q: string }): ReactElement {
   );
 }
 
-export function OrganizationScreen(): ReactElement {
+export function OrganizationScreen({ route }: ScreenProps<'Organization'>): ReactElement {
   const { t } = useTranslation('organization');
   const search = useSearch();
   const structure = useStructure();
@@ -39,7 +40,9 @@ export function OrganizationScreen(): ReactElement {
         {search.query ? (
           <Matches q={search.query} />
         ) : (
-          <Loaded query={structure}>{(loaded) => <Tree {...loaded} />}</Loaded>
+          <Loaded query={structure}>
+            {(loaded) => <Tree {...loaded} openAt={route.params?.department} />}
+          </Loaded>
         )}
       </Stack>
     </StackScreen>

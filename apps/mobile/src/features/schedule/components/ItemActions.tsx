@@ -3,7 +3,8 @@ import { Extent, isMeeting, takesAll, type ScheduleItemDetail } from '@office/co
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ask, IconButton } from '@/components';
+import { ActionMenu, ask, IconButton } from '@/components';
+import { copyLinkAction, useMakeTask } from '@/features/links';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { useGoBack } from '@/navigation/useGoBack';
 
@@ -25,7 +26,9 @@ export function ItemActions({ item, occurrence }: ItemActionsProps): ReactElemen
   const navigation = useAppNavigation();
   const goBack = useGoBack();
   const deleteItem = useDeleteItem();
+  const makeTask = useMakeTask();
   const { id, title } = item;
+  const subject = { kind: 'scheduleItem', id } as const;
 
   function extentsFrom(date: PlainDate): ExtentAnswer[] {
     const parts = Extent.options
@@ -69,6 +72,14 @@ export function ItemActions({ item, occurrence }: ItemActionsProps): ReactElemen
       {item.can.edit && (
         <IconButton icon="trash-outline" label={t('deleteItem')} writes onPress={remove} />
       )}
+      <ActionMenu
+        label={t('menu')}
+        actions={[
+          copyLinkAction(subject),
+          isMeeting(item) && makeTask.actionFor({ origin: subject, text: title }),
+        ]}
+      />
+      {makeTask.dialog}
     </>
   );
 }

@@ -8,6 +8,8 @@ import {
   PlainDate,
   wholeNumber,
 } from '@office/core/common';
+import { titleFrom } from '@office/core/links';
+import type { Person } from '@office/core/organization';
 import {
   datesOf,
   Extent,
@@ -23,30 +25,37 @@ import {
   timingKey,
   type ScheduleItemDetail,
 } from '@office/core/schedule';
+import { SubjectRef } from '@office/core/subjects';
 import { hashKey } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { NothingHere } from '@/components';
 import { LoadedScreen, StackScreen } from '@/components/screen';
+import { useMeetingProposal } from '@/features/links';
 import { useMembership } from '@/features/organization';
 import { useNow } from '@/hooks/useNow';
 import { deviceZone, localDateOf } from '@/i18n/dates';
-import type { ScreenProps } from '@/navigation/routes';
+import type { Routes, ScreenProps } from '@/navigation/routes';
+import { addressOf } from '@/navigation/subjects';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 
 import { ItemForm } from '../components/ItemForm';
 import { showKind } from '../hooks/calendarState';
 import { useItem } from '../hooks/items';
-import { blankItem, valuesOfItem } from '../itemValues';
+import { blankItem, valuesOfItem, type ItemValues } from '../itemValues';
 import { namedOccurrence } from './occurrenceParam';
 
 const Minutes = wholeNumber(1, MINUTES_IN_A_DAY).catch(60);
 
+interface NewItemProps {
+  params: NonNullable<Routes['NewScheduleItem']>;
+  /** What a meeting about something starts with. */
+  about?: { values: Partial<ItemValues>; people: Person[] };
+}
+
 /** Without a time, an item starts at the next half hour today, or as work starts on another day. */
-export function NewItemScreen({
-  route: { params = {} },
-}: ScreenProps<'NewScheduleItem'>): ReactElement {
+function NewItem({ params, about }: NewItemProps): ReactElement {
   const { t } = useTranslation('schedule');
   const { member } = useMembership();
   const navigation = useAppNavigation();
@@ -74,16 +83,41 @@ export function NewItemScreen({
         ...blankItem(spanFrom(startAt, Minutes.parse(Number(params.minutes)) * MINUTE)),
         participantIds: guestIds.filter((id) => id !== member.id),
         roomId: Id.safeParse(params.roomId).data ?? null,
+        ...about?.values,
       }}
+      known={about?.people}
       onDone={(item) => {
         const { firstDate } = datesOf(item, deviceZone);
         showKind('own');
-        if (isFromTeam) navigation.goBack();
+        if (about) navigation.replace('ScheduleItem', { id: item.id });
+        else if (isFromTeam) navigation.goBack();
         else navigation.popTo('Tabs', { screen: 'Schedule', params: { date: firstDate } });
         if (item.away && !invitesGroups(item)) navigation.navigate('Absence', { id: item.id });
       }}
     />
   );
+}
+
+function NewMeeting({ params, subject }: NewItemProps & { subject: SubjectRef }): ReactElement {
+  return (
+    <LoadedScreen query={useMeetingProposal(subject)}>
+      {({ title, people }) => {
+        const values = {
+          title: titleFrom(title),
+          description: addressOf(subject),
+          participantIds: people.map(({ id }) => id).sort(),
+        };
+        return <NewItem params={params} about={{ values, people }} />;
+      }}
+    </LoadedScreen>
+  );
+}
+
+export function NewItemScreen({
+  route: { params = {} },
+}: ScreenProps<'NewScheduleItem'>): ReactElement {
+  const subject = SubjectRef.safeParse({ kind: params.aboutKind, id: params.aboutId }).data;
+  return subject ? <NewMeeting params={params} subject={subject} /> : <NewItem params={params} />;
 }
 
 interface ItemProps {

@@ -1,4 +1,5 @@
 import type { SubjectRef } from '@office/core/subjects';
+import type { OriginLink } from '@office/core/links';
 import type { Entry, ThreadKind } from '@office/core/threads';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
@@ -7,6 +8,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button, NotLoaded, OrderedCell, Row, Stack, Text } from '@/components';
 import { ScrollToView } from '@/components/screen';
+import { SubjectRow } from '@/features/links';
 import { colors, layout, size, space } from '@/theme';
 
 import { useEntriesInView } from '../hooks/entriesInView';
@@ -26,6 +28,8 @@ interface EntryListProps {
   header: ReactNode;
   heading?: string;
   unreadFrom?: number | null;
+  /** What was made from its entries. */
+  made: OriginLink[];
   actions: EntryActions;
   onTitleHidden: (hidden: boolean) => void;
 }
@@ -50,6 +54,7 @@ export function EntryList({
   header,
   heading,
   unreadFrom,
+  made,
   actions,
   onTitleHidden,
 }: EntryListProps): ReactElement {
@@ -93,6 +98,13 @@ export function EntryList({
             marked={jump?.marked === true && jump.number === item.number}
             actions={actions}
           />
+          {made
+            .filter(({ entryNumber }) => entryNumber === item.number)
+            .map((link) => (
+              <View key={link.id} style={styles.made}>
+                <SubjectRow link={link} />
+              </View>
+            ))}
         </Stack>
       )}
       ListHeaderComponent={
@@ -147,6 +159,7 @@ const styles = StyleSheet.create({
   header: { gap: space.medium },
   heading: { minHeight: size.touch },
   entry: { paddingBottom: space.small },
+  made: { paddingLeft: space.large },
   // Room for the buttons that float over the list.
   end: { paddingBottom: size.touch },
   line: { flex: 1, height: 1, backgroundColor: colors.accent },

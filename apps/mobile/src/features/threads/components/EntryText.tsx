@@ -12,12 +12,16 @@ function mentionLabel(person: Person | undefined): string {
   return `@${person ? nameOf(person) : ''}`;
 }
 
-/** On one line and with names for its mentions, for a quote or a preview. */
-export function plainTextOf({ text, mentions }: Said): string {
-  const named = replaceMentions(text, (memberId) =>
+/** With names for its mentions. */
+export function wordsOf({ text, mentions }: Said): string {
+  return replaceMentions(text, (memberId) =>
     mentionLabel(mentions.find(({ id }) => id === memberId)),
   );
-  return named.replace(/\s+/g, ' ');
+}
+
+/** On one line, for a quote or a preview. */
+export function plainTextOf(said: Said): string {
+  return wordsOf(said).replace(/\s+/g, ' ');
 }
 
 function MentionLink({ person }: { person: Person }): ReactElement {

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { confirmed, Spinner } from '@/components';
 import { StackScreen } from '@/components/screen';
+import { copyLinkAction, MadeFromThis, useMakeTask, useOrigins } from '@/features/links';
 import { layout } from '@/theme';
 
 import { useDeleteEntry, useReactToEntry, type ThreadRef } from '../hooks/entries';
@@ -13,6 +14,7 @@ import { Composer, type ComposerHandle } from './Composer';
 import { EditEntryDialog } from './EditEntryDialog';
 import type { EntryActions } from './EntryCard';
 import { EntryList } from './EntryList';
+import { wordsOf } from './EntryText';
 import { JumpButtons } from './JumpButtons';
 
 interface ThreadProps extends ThreadRef {
@@ -55,13 +57,20 @@ function Thread({
   const [editing, setEditing] = useState<Entry>();
   const reactToEntry = useReactToEntry(thread);
   const deleteEntry = useDeleteEntry(thread);
+  const subject = { kind: kind.subjectKind, id: subjectId };
+  const { made } = useOrigins(subject);
+  const makeTask = useMakeTask();
   useEffect(() => onView?.(inView), [onView, inView]);
 
   const actions: EntryActions = {
     reply: closed ? undefined : (entry) => composer.current?.replyTo(entry),
     react: closed ? undefined : ({ id }, change) => reactToEntry.mutate({ id, ...change }),
     edit: setEditing,
-    more: entryActions,
+    more(entry) {
+      const origin = { ...subject, entryNumber: entry.number };
+      const task = makeTask.actionFor({ origin, text: wordsOf(entry) });
+      return [task, copyLinkAction(origin), ...(entryActions?.(entry) ?? [])];
+    },
     show: ({ number }) => jumpTo({ number, marked: true }),
     async remove({ id }) {
       const question = { title: t(`${entryKind}.deleting`), message: t('deletingHint') };
@@ -80,9 +89,15 @@ function Thread({
           <EntryList
             key={place.generation}
             place={place}
-            subject={{ kind: kind.subjectKind, id: subjectId }}
+            subject={subject}
             entryKind={entryKind}
-            header={header}
+            header={
+              <>
+                {header}
+                <MadeFromThis links={made.filter(({ entryNumber }) => entryNumber === null)} />
+              </>
+            }
+            made={made}
             heading={heading}
             unreadFrom={unreadFrom}
             actions={actions}
@@ -98,6 +113,7 @@ function Thread({
         closed={closed}
         jumpTo={jumpTo}
       />
+      {makeTask.dialog}
       {editing && (
         <EditEntryDialog thread={thread} entry={editing} onClose={() => setEditing(undefined)} />
       )}

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionMenu, confirmed, IconButton, showSuccess } from '@/components';
+import { copyLinkAction, useMeetingAction } from '@/features/links';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 
 import { useAttend, useDeleteTopic, useEditTopic } from '../hooks/topics';
@@ -19,6 +20,7 @@ export function TopicActions({ topic }: { topic: Topic }): ReactElement {
   const attend = useAttend(id);
   const editTopic = useEditTopic();
   const deleteTopic = useDeleteTopic(id);
+  const meet = useMeetingAction({ kind: 'topic', id });
   const [dialog, setDialog] = useState<keyof typeof DIALOGS>();
   const OpenDialog = dialog && DIALOGS[dialog];
 
@@ -46,6 +48,8 @@ export function TopicActions({ topic }: { topic: Topic }): ReactElement {
       <ActionMenu
         label={t('menu')}
         actions={[
+          copyLinkAction({ kind: 'topic', id }),
+          meet,
           {
             icon: attention === 'muted' ? 'notifications-outline' : 'notifications-off-outline',
             label: t(attention === 'muted' ? 'actions.unmute' : 'actions.mute'),

@@ -1,0 +1,22 @@
+export const strings = {
+  kinds: {
+    scheduleItem: 'Schedule item',
+    board: 'Board',
+    task: 'Task',
+    activity: 'Activity',
+    article: 'Article',
+    topic: 'Topic',
+    member: 'Person',
+    department: 'Department',
+  },
+  done: 'Done',
+  archived: 'Archived',
+  deleted: 'deleted',
+  origin: 'Made from',
+  made: 'Made from this',
+  makeTask: 'Make a task',
+  meet: 'Schedule a meeting',
+  newReaders: 'This comes from a limited place. Newly seen by: {{names}}',
+  taskMade: 'Added to “{{name}}”',
+  open: 'Open',
+} as const;

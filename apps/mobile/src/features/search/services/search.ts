@@ -1,0 +1,5 @@
+import { searchApi } from '@office/core/search';
+
+import { serviceFor } from '@/api/service';
+
+export const searchService = serviceFor(searchApi);

@@ -1,0 +1,18 @@
+import type { ReactElement, ReactNode } from 'react';
+
+import { TextLinkSlot } from '@/components';
+import { NewTaskDialog } from '@/features/boards/components/NewTaskDialog';
+import { DoneTick } from '@/features/boards/components/ticks';
+import { MakeTaskSlot, NamedLink } from '@/features/links';
+import { TaskTickSlot } from '@/features/schedule/components/TaskTickSlot';
+
+/** Gives the lower layers the components of higher ones, which they may not import. */
+export function Slots({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <TextLinkSlot.Provider value={NamedLink}>
+      <MakeTaskSlot.Provider value={NewTaskDialog}>
+        <TaskTickSlot.Provider value={DoneTick}>{children}</TaskTickSlot.Provider>
+      </MakeTaskSlot.Provider>
+    </TextLinkSlot.Provider>
+  );
+}
