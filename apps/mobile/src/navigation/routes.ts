@@ -1,6 +1,9 @@
 import type { NavigatorScreenParams, RouteProp } from '@react-navigation/native';
+import type { ComponentType } from 'react';
 
-import type { TabName } from './screenTable';
+export type TabName = 'Schedule' | 'Boards' | 'Activities' | 'Articles' | 'More';
+
+// Parameters are strings, since they live in the URL.
 
 export type ScheduleRoutes = {
   ScheduleSearch: undefined;
@@ -110,6 +113,11 @@ export type Routes = FeatureRoutes & {
   Opening: undefined;
   Join: { code?: string } | undefined;
   Tabs: NavigatorScreenParams<TabRoutes>;
+};
+
+/** A feature's screens by route name. */
+export type ScreenTable<Params> = {
+  [Name in keyof Params]: ComponentType<{ route: { params: Params[Name] } }>;
 };
 
 export interface ScreenProps<Name extends keyof Routes> {

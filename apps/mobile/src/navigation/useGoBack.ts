@@ -1,7 +1,7 @@
 import { useRoute } from '@react-navigation/native';
 import { createContext, use } from 'react';
 
-import type { TabName } from './screenTable';
+import type { TabName } from './routes';
 import { useAppNavigation } from './useAppNavigation';
 import { useWhenInView } from './useWhenInView';
 

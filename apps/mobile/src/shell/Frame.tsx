@@ -16,13 +16,12 @@ import { useRememberOpened, useSearchKey } from '@/features/search';
 import { idOf } from '@/navigation/routes';
 import { colors, layout, useIsWideWindow } from '@/theme';
 
-import type { FeatureRoutes } from '@/navigation/routes';
-import type { TabName } from '@/navigation/screenTable';
+import type { FeatureRoutes, TabName } from '@/navigation/routes';
 import { subjectOn } from '@/navigation/subjects';
 import { CurrentTab } from '@/navigation/useGoBack';
 import { OfflineBar } from './OfflineBar';
+import { paths } from './paths';
 import { RailLinks } from './RailLinks';
-import { featureScreens } from './screens';
 import { Shortcuts } from './Shortcuts';
 import { Slots } from './Slots';
 import { TabBar } from './TabBar';
@@ -36,7 +35,7 @@ interface FrameProps {
 
 function tabOf(route: Route<string> | undefined): TabName {
   if (!route) return 'Schedule';
-  if (route.name in featureScreens) return featureScreens[route.name as keyof FeatureRoutes].tab;
+  if (route.name in paths) return paths[route.name as keyof FeatureRoutes].tab;
   return (getFocusedRouteNameFromRoute(route) ?? 'Schedule') as TabName;
 }
 

@@ -1,5 +1,3 @@
-import { DAY } from '@office/core/common';
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
 
 import { Loaded } from '@/components';
@@ -8,29 +6,18 @@ import { PicturePagerSlot } from '@/features/files/components/PicturePagerSlot';
 import { TimeGridSlot } from '@/features/schedule/components/TimeGridSlot';
 
 import type * as DragViews from './dragViews';
-
-/** Not `lazy`, which holds a view back for 300 ms even when its code has already arrived. */
-function useDragViews(): UseQueryResult<typeof DragViews> {
-  return useQuery({
-    queryKey: ['dragViews'],
-    queryFn: () => import('./dragViews'),
-    // Offline, the service worker has the file.
-    networkMode: 'always',
-    staleTime: 'static',
-    gcTime: DAY,
-  });
-}
+import { useLaterCode } from './useLaterCode';
 
 const BoardColumns: typeof DragViews.BoardColumns = (props) => (
-  <Loaded query={useDragViews()}>{(views) => <views.BoardColumns {...props} />}</Loaded>
+  <Loaded query={useLaterCode('dragViews')}>{(views) => <views.BoardColumns {...props} />}</Loaded>
 );
 
 const PicturePager: typeof DragViews.PicturePager = (props) => (
-  <Loaded query={useDragViews()}>{(views) => <views.PicturePager {...props} />}</Loaded>
+  <Loaded query={useLaterCode('dragViews')}>{(views) => <views.PicturePager {...props} />}</Loaded>
 );
 
 const TimeGrid: typeof DragViews.TimeGrid = (props) => (
-  <Loaded query={useDragViews()}>{(views) => <views.TimeGrid {...props} />}</Loaded>
+  <Loaded query={useLaterCode('dragViews')}>{(views) => <views.TimeGrid {...props} />}</Loaded>
 );
 
 /**
@@ -38,7 +25,8 @@ const TimeGrid: typeof DragViews.TimeGrid = (props) => (
  * app's code, so a browser loads those views after the first screen, ahead of their first use.
  */
 export function GestureRoot({ children }: { children: ReactNode }): ReactElement {
-  useDragViews();
+  useLaterCode('screens');
+  useLaterCode('dragViews');
   return (
     <BoardColumnsSlot.Provider value={BoardColumns}>
       <TimeGridSlot.Provider value={TimeGrid}>

@@ -1,5 +1,5 @@
 import { DarkTheme, NavigationContainer, type Theme } from '@react-navigation/native';
-import type { ComponentType, ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useRecovery } from '@/api/recovery';
@@ -8,7 +8,7 @@ import { NotLoaded } from '@/components';
 import { SignInScreen } from '@/features/auth/screens';
 import { DeleteAccountRow, InvitedElsewhere } from '@/features/offboarding';
 import { useInviteLinks, useMe } from '@/features/organization';
-import { JoinScreen } from '@/features/organization/screens';
+import { JoinScreen } from '@/features/organization/screens/JoinScreen';
 import { UnsentAuthor } from '@/hooks/useUnsentText';
 import { inOneLine } from '@/i18n/lines';
 import { withBadge } from '@/platform/badge';
@@ -17,8 +17,9 @@ import { colors } from '@/theme';
 import type { FeatureRoutes, Routes, ScreenProps } from '@/navigation/routes';
 import { Frame } from './Frame';
 import { linking } from './linking';
+import { paths } from './paths';
 import { ScreenLayout } from './ScreenLayout';
-import { featureScreens } from './screens';
+import { screenNamed } from './screenNamed';
 import { SessionEffects } from './SessionEffects';
 import { createStack } from './stack';
 import { Tabs } from './Tabs';
@@ -46,12 +47,8 @@ function NoOrganizationScreen({ route }: ScreenProps<'Join'>): ReactElement {
 const workspace = (
   <>
     <Root.Screen name="Tabs" component={Tabs} />
-    {Object.entries(featureScreens).map(([name, { component }]) => (
-      <Root.Screen
-        key={name}
-        name={name as keyof FeatureRoutes}
-        component={component as ComponentType}
-      />
+    {(Object.keys(paths) as (keyof FeatureRoutes)[]).map((name) => (
+      <Root.Screen key={name} name={name} component={screenNamed(name)} />
     ))}
   </>
 );

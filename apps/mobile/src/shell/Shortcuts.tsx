@@ -7,7 +7,7 @@ import { useShortcut } from '@/navigation/useShortcut';
 import { colors, layout, radius, space } from '@/theme';
 
 const SHORTCUTS = [
-  { job: 'search', keys: ['/'] },
+  { job: 'search', keys: ['/', 'Ctrl+K'] },
   { job: 'create', keys: ['c'] },
   { job: 'next', keys: ['↓', 'j'] },
   { job: 'previous', keys: ['↑', 'k'] },

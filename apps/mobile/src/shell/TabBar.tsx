@@ -6,8 +6,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, Tappable, Text } from '@/components';
 import { colors, radius, size, space } from '@/theme';
 
-import type { TabName } from '@/navigation/screenTable';
-import { tabs } from './screens';
+import type { TabName } from '@/navigation/routes';
+import { tabs } from './paths';
 
 interface TabBarProps {
   current: TabName | undefined;

@@ -5,12 +5,22 @@ import type { ReactElement } from 'react';
 import { useIsWideWindow } from '@/theme';
 
 import type { TabRoutes } from '@/navigation/routes';
+import { tabs } from './paths';
+import { ScheduleTab } from './ScheduleTab';
 import { ScreenLayout } from './ScreenLayout';
-import { tabs } from './screens';
+import { screenNamed } from './screenNamed';
 import { TabBar } from './TabBar';
 import { TopBar } from './TopBar';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
+
+const tabScreens = tabs.map(({ name }) => (
+  <Tab.Screen
+    key={name}
+    name={name}
+    component={name === 'Schedule' ? ScheduleTab : screenNamed(name)}
+  />
+));
 
 export function Tabs(): ReactElement {
   const isWide = useIsWideWindow();
@@ -33,9 +43,7 @@ export function Tabs(): ReactElement {
           )
         }
       >
-        {tabs.map(({ name, component }) => (
-          <Tab.Screen key={name} name={name} component={component} />
-        ))}
+        {tabScreens}
       </Tab.Navigator>
     </>
   );

@@ -7,9 +7,9 @@ import { layoutFaults } from '@/testing/layout';
 import { makeSamples, samplePath } from '@/testing/layout/samples';
 
 import { signIn } from '../../../server/src/testing/company';
-import { featureScreens, tabs } from './screens';
+import { paths, tabs } from './paths';
 
-const SCREENS = [...tabs.map((tab) => [tab.name, tab]), ...Object.entries(featureScreens)];
+const SCREENS = [...tabs.map((tab) => [tab.name, tab]), ...Object.entries(paths)];
 
 let admin, ids;
 

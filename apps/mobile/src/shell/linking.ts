@@ -5,7 +5,7 @@ import { Linking, Platform } from 'react-native';
 import { useSession } from '@/api/session';
 
 import type { Routes } from '@/navigation/routes';
-import { featureScreens, tabs } from './screens';
+import { paths, tabs } from './paths';
 
 /** A link stays in the address bar while it waits for a sign-in, so that a reload keeps it. */
 function keepsAddress(screen: string | undefined): boolean {
@@ -27,7 +27,7 @@ export const linking: LinkingOptions<Routes> = {
       Opening: 'opening',
       Join: 'join',
       Tabs: { screens: Object.fromEntries(tabs.map(({ name, path }) => [name, path])) },
-      ...Object.fromEntries(Object.entries(featureScreens).map(([name, { path }]) => [name, path])),
+      ...Object.fromEntries(Object.entries(paths).map(([name, { path }]) => [name, path])),
     },
   },
 };

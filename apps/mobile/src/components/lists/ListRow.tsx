@@ -78,6 +78,8 @@ export function PersonRow({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', borderRadius: radius.row, backgroundColor: colors.card },
   content: {
+    // So that the open mark goes around the whole row.
+    position: 'static',
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',

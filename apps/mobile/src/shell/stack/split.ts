@@ -1,7 +1,6 @@
 import { getFocusedRouteNameFromRoute, type Route } from '@react-navigation/native';
 
-import type { FeatureRoutes } from '@/navigation/routes';
-import type { TabName } from '@/navigation/screenTable';
+import type { FeatureRoutes, TabName } from '@/navigation/routes';
 
 const SPLIT_FROM = 1100;
 

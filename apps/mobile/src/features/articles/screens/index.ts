@@ -1,5 +1,4 @@
-import type { ArticleRoutes } from '@/navigation/routes';
-import type { ScreenTable } from '@/navigation/screenTable';
+import type { ArticleRoutes, ScreenTable } from '@/navigation/routes';
 
 import { ArticleEditorScreen } from './ArticleEditorScreen';
 import { ArticleScreen } from './ArticleScreen';
@@ -10,14 +9,10 @@ import { TagsScreen } from './TagsScreen';
 export { ArticlesScreen } from './ArticlesScreen';
 
 export const articleScreens: ScreenTable<ArticleRoutes> = {
-  NewArticle: { path: 'articles/new', tab: 'Articles', component: ArticleEditorScreen },
-  Tags: { path: 'articles/tags', tab: 'Articles', component: TagsScreen },
-  Article: { path: 'articles/:id', tab: 'Articles', component: ArticleScreen },
-  EditArticle: { path: 'articles/:id/edit', tab: 'Articles', component: ArticleEditorScreen },
-  Revisions: { path: 'articles/:id/revisions', tab: 'Articles', component: RevisionsScreen },
-  Confirmations: {
-    path: 'articles/:id/confirmations',
-    tab: 'Articles',
-    component: ConfirmationsScreen,
-  },
+  NewArticle: ArticleEditorScreen,
+  Tags: TagsScreen,
+  Article: ArticleScreen,
+  EditArticle: ArticleEditorScreen,
+  Revisions: RevisionsScreen,
+  Confirmations: ConfirmationsScreen,
 };

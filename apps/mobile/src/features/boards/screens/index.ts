@@ -1,5 +1,4 @@
-import type { BoardRoutes } from '@/navigation/routes';
-import type { ScreenTable } from '@/navigation/screenTable';
+import type { BoardRoutes, ScreenTable } from '@/navigation/routes';
 
 import { ArchiveScreen } from './ArchiveScreen';
 import { BoardReportScreen } from './BoardReportScreen';
@@ -11,10 +10,10 @@ import { HistoryScreen } from './HistoryScreen';
 export { BoardsScreen } from './BoardsScreen';
 
 export const boardScreens: ScreenTable<BoardRoutes> = {
-  Board: { path: 'boards/:id', tab: 'Boards', component: BoardScreen },
-  BoardSettings: { path: 'boards/:id/settings', tab: 'Boards', component: BoardSettingsScreen },
-  BoardReport: { path: 'boards/:id/report', tab: 'Boards', component: BoardReportScreen },
-  BoardArchive: { path: 'boards/:id/archive', tab: 'Boards', component: ArchiveScreen },
-  Task: { path: 'tasks/:id', tab: 'Boards', component: BoardTaskScreen },
-  TaskHistory: { path: 'tasks/:id/history', tab: 'Boards', component: HistoryScreen },
+  Board: BoardScreen,
+  BoardSettings: BoardSettingsScreen,
+  BoardReport: BoardReportScreen,
+  BoardArchive: ArchiveScreen,
+  Task: BoardTaskScreen,
+  TaskHistory: HistoryScreen,
 };

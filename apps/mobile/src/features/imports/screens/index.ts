@@ -1,8 +1,7 @@
-import type { ImportRoutes } from '@/navigation/routes';
-import type { ScreenTable } from '@/navigation/screenTable';
+import type { ImportRoutes, ScreenTable } from '@/navigation/routes';
 
 import { ImportPeopleScreen } from './ImportPeopleScreen';
 
 export const importScreens: ScreenTable<ImportRoutes> = {
-  ImportPeople: { path: 'organization/import', tab: 'More', component: ImportPeopleScreen },
+  ImportPeople: ImportPeopleScreen,
 };

@@ -1,8 +1,7 @@
-import type { InboxRoutes } from '@/navigation/routes';
-import type { ScreenTable } from '@/navigation/screenTable';
+import type { InboxRoutes, ScreenTable } from '@/navigation/routes';
 
 import { InboxScreen } from './InboxScreen';
 
 export const inboxScreens: ScreenTable<InboxRoutes> = {
-  Inbox: { path: 'inbox', tab: 'More', component: InboxScreen },
+  Inbox: InboxScreen,
 };

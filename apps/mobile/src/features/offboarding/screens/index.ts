@@ -1,8 +1,7 @@
-import type { OffboardingRoutes } from '@/navigation/routes';
-import type { ScreenTable } from '@/navigation/screenTable';
+import type { OffboardingRoutes, ScreenTable } from '@/navigation/routes';
 
 import { RemoveMemberScreen } from './RemoveMemberScreen';
 
 export const offboardingScreens: ScreenTable<OffboardingRoutes> = {
-  RemoveMember: { path: 'members/:id/remove', tab: 'More', component: RemoveMemberScreen },
+  RemoveMember: RemoveMemberScreen,
 };

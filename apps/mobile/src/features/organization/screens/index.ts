@@ -1,5 +1,4 @@
-import type { OrganizationRoutes } from '@/navigation/routes';
-import type { ScreenTable } from '@/navigation/screenTable';
+import type { OrganizationRoutes, ScreenTable } from '@/navigation/routes';
 
 import { ChangeLogScreen } from './ChangeLogScreen';
 import { DepartmentsScreen } from './DepartmentsScreen';
@@ -12,17 +11,15 @@ import { ProfileEditorScreen } from './ProfileEditorScreen';
 import { RolesScreen } from './RolesScreen';
 import { WelcomeScreen } from './WelcomeScreen';
 
-export { JoinScreen } from './JoinScreen';
-
 export const organizationScreens: ScreenTable<OrganizationRoutes> = {
-  Organization: { path: 'organization', tab: 'More', component: OrganizationScreen },
-  Member: { path: 'members/:id', tab: 'More', component: MemberScreen },
-  EditMyProfile: { path: 'profile', tab: 'More', component: ProfileEditorScreen },
-  Departments: { path: 'organization/departments', tab: 'More', component: DepartmentsScreen },
-  Roles: { path: 'organization/roles', tab: 'More', component: RolesScreen },
-  Invitations: { path: 'organization/invitations', tab: 'More', component: InvitationsScreen },
-  FirstSteps: { path: 'organization/first-steps', tab: 'More', component: FirstStepsScreen },
-  Welcome: { path: 'welcome', tab: 'Schedule', component: WelcomeScreen },
-  FormerMembers: { path: 'organization/former', tab: 'More', component: FormerMembersScreen },
-  ChangeLog: { path: 'organization/log', tab: 'More', component: ChangeLogScreen },
+  Organization: OrganizationScreen,
+  Member: MemberScreen,
+  EditMyProfile: ProfileEditorScreen,
+  Departments: DepartmentsScreen,
+  Roles: RolesScreen,
+  Invitations: InvitationsScreen,
+  FirstSteps: FirstStepsScreen,
+  Welcome: WelcomeScreen,
+  FormerMembers: FormerMembersScreen,
+  ChangeLog: ChangeLogScreen,
 };

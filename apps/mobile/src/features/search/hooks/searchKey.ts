@@ -1,6 +1,8 @@
+import { useShortcut } from '@/navigation/useShortcut';
 import { useCommandKey } from '@/platform/commandKey';
 
-/** Ctrl+K, or ⌘K. */
+/** `/`, or Ctrl+K, which also works while typing. */
 export function useSearchKey(isOn: boolean, action: () => void): void {
+  useShortcut('/', isOn ? action : undefined);
   useCommandKey('k', isOn ? action : undefined);
 }

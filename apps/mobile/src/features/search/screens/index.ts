@@ -1,8 +1,7 @@
-import type { SearchRoutes } from '@/navigation/routes';
-import type { ScreenTable } from '@/navigation/screenTable';
+import type { ScreenTable, SearchRoutes } from '@/navigation/routes';
 
 import { SearchScreen } from './SearchScreen';
 
 export const searchScreens: ScreenTable<SearchRoutes> = {
-  Search: { path: 'search', tab: 'More', component: SearchScreen },
+  Search: SearchScreen,
 };

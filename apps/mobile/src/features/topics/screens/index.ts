@@ -1,5 +1,4 @@
-import type { TopicRoutes } from '@/navigation/routes';
-import type { ScreenTable } from '@/navigation/screenTable';
+import type { ScreenTable, TopicRoutes } from '@/navigation/routes';
 
 import { ConversationScreen } from './ConversationScreen';
 import { NewTopicScreen } from './NewTopicScreen';
@@ -7,8 +6,8 @@ import { TopicScreen } from './TopicScreen';
 import { TopicsScreen } from './TopicsScreen';
 
 export const topicScreens: ScreenTable<TopicRoutes> = {
-  Topics: { path: 'topics', tab: 'More', component: TopicsScreen },
-  NewTopic: { path: 'topics/new', tab: 'More', component: NewTopicScreen },
-  Conversation: { path: 'messages/:with', tab: 'More', component: ConversationScreen },
-  Topic: { path: 'topics/:id', tab: 'More', component: TopicScreen },
+  Topics: TopicsScreen,
+  NewTopic: NewTopicScreen,
+  Conversation: ConversationScreen,
+  Topic: TopicScreen,
 };

@@ -10,20 +10,16 @@ import { searchScreens } from '@/features/search/screens';
 import { MoreScreen, settingsScreens } from '@/features/settings/screens';
 import { topicScreens } from '@/features/topics/screens';
 
-import type { FeatureRoutes } from '@/navigation/routes';
-import type { ScreenTable } from '@/navigation/screenTable';
+import type { FeatureRoutes, ScreenTable, TabRoutes } from '@/navigation/routes';
 
-import { ScheduleTab } from './ScheduleTab';
+export type LaterRoutes = FeatureRoutes & Omit<TabRoutes, 'Schedule'>;
 
-export const tabs = [
-  { name: 'Schedule', path: '', icon: 'calendar', component: ScheduleTab },
-  { name: 'Boards', path: 'boards', icon: 'albums', component: BoardsScreen },
-  { name: 'Activities', path: 'activities', icon: 'ticket', component: ActivitiesScreen },
-  { name: 'Articles', path: 'articles', icon: 'newspaper', component: ArticlesScreen },
-  { name: 'More', path: 'more', icon: 'menu', component: MoreScreen },
-] as const;
-
-export const featureScreens: ScreenTable<FeatureRoutes> = {
+/** Every screen that the app does not start on. */
+export const laterScreens: ScreenTable<LaterRoutes> = {
+  Boards: BoardsScreen,
+  Activities: ActivitiesScreen,
+  Articles: ArticlesScreen,
+  More: MoreScreen,
   ...scheduleScreens,
   ...boardScreens,
   ...activityScreens,

@@ -1,0 +1,32 @@
+import { DAY } from '@office/core/common';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+
+import type * as DragViews from './dragViews';
+import type * as Screens from './laterScreens';
+
+interface LaterCode {
+  screens: typeof Screens;
+  dragViews: typeof DragViews;
+}
+
+const LOADERS: { [Name in keyof LaterCode]: () => Promise<LaterCode[Name]> } = {
+  screens: () => import('./laterScreens'),
+  dragViews: () => import('./dragViews'),
+};
+
+/**
+ * Code that a browser loads after the first screen. Not `lazy`, which holds a view back for 300 ms
+ * even when its code has already arrived.
+ */
+export function useLaterCode<Name extends keyof LaterCode>(
+  name: Name,
+): UseQueryResult<LaterCode[Name]> {
+  return useQuery<LaterCode[Name]>({
+    queryKey: ['code', name],
+    queryFn: LOADERS[name],
+    // Offline, the service worker has the file.
+    networkMode: 'always',
+    staleTime: 'static',
+    gcTime: DAY,
+  });
+}
