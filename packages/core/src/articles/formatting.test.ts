@@ -6,6 +6,7 @@ import {
   continueList,
   removePicture,
   replaceWithLink,
+  replaceWithPasted,
   toggleCode,
   toggleEmphasis,
   toggleLineStyle,
@@ -20,6 +21,8 @@ const TOOLS = {
   numbers: (selection) => toggleLineStyle(selection, 'numbers'),
   link: (selection) => replaceWithLink(selection, 'https://a.test/b (c)', 'see [1]'),
   enter: (selection) => continueList(selection) ?? selection,
+  pasteWords: (selection) => replaceWithPasted(selection, '**new**'),
+  pasteHeading: (selection) => replaceWithPasted(selection, '# New'),
   picture: (selection) => addPicture(selection, ID, 'Plan'),
 };
 
@@ -35,6 +38,8 @@ it.each([
   ['bold', '«**One**\n\n- **two**»', '«One\n\n- two»'],
   ['italic', '**«big»**', '***«big»***'],
   ['italic', '***«big»***', '**«big»**'],
+  ['pasteWords', 'an «old» one', 'an **new**«» one'],
+  ['pasteHeading', 'One «»two', 'One\n\n# New\n\n«»two'],
   ['code', 'run «ls»', 'run `«ls»`'],
   ['code', 'Run:\n«ls\npwd»', 'Run:\n\n```\nls\npwd\n```\n\n«»'],
   ['heading', 'Intro\nPl«»ans\nMore', 'Intro\n## Plans«»\nMore'],

@@ -135,6 +135,12 @@ export function addBlock({ text, end }: Selected, block: string): Selected {
   return replaceWithBlock({ text, start: place, end: place }, block);
 }
 
+/** A few words join the line that they are pasted into. Anything more is set apart. */
+export function replaceWithPasted(selection: Selected, markdown: string): Selected {
+  const isBlock = markdown.includes('\n') || withoutLineStyle(markdown) !== markdown;
+  return isBlock ? replaceWithBlock(selection, markdown) : replace(selection, markdown, '');
+}
+
 /** Several lines become a block of code; less stays within its line. */
 export function toggleCode(selection: Selected, sample: string): Selected {
   const code = selectedText(selection);
@@ -144,7 +150,7 @@ export function toggleCode(selection: Selected, sample: string): Selected {
 }
 
 /** A backslash in the label stays as typed, so a space keeps it from escaping a bracket. */
-function linkTo(address: string, label: string): string {
+export function linkTo(address: string, label: string): string {
   const shown = label
     .replace(/\\(?=[[\]]|$)/g, '\\ ')
     .replace(/[[\]]/g, '\\$&')

@@ -3,6 +3,7 @@ import {
   BODY_LIMIT,
   continueList,
   replaceWithLink,
+  replaceWithPasted,
   selectedText,
   toggleEmphasis,
   type Selected,
@@ -14,6 +15,7 @@ import { useWindowDimensions, type TextInput, type TextInputKeyPressEvent } from
 
 import { Waiting } from '@/components';
 import { chooseLocalPicture, Field, TextBox, useBoundField } from '@/components/form';
+import { usePastedFormatting } from '@/platform/pastedText';
 import type { LocalPicture } from '@/platform/picturePicker';
 import { shortcutOf, typeInto, useIncomingPictures } from '@/platform/textEditing';
 import { useIsWide } from '@/theme';
@@ -69,6 +71,7 @@ export function BodyField({ form, uploads }: BodyFieldProps): ReactElement {
     await uploads.add(id, picture);
   }
   useIncomingPictures(box, insertPicture);
+  usePastedFormatting(box, (markdown) => apply((at) => replaceWithPasted(at, markdown)));
 
   function onKeyPress(event: TextInputKeyPressEvent): void {
     caretAtKey.current = range.current.end;
