@@ -5,7 +5,11 @@ import { clearDeletedBoards } from './features/boards';
 import { clearUnusedFiles } from './features/files';
 import { clearOldNotices, mailMornings, mailUnreadNotices } from './features/inbox';
 import { mailInvitations } from './features/organization';
-import { applyPendingActivityItems, clearCancelledMeetings } from './features/schedule';
+import {
+  applyPendingActivityItems,
+  clearCancelledMeetings,
+  clearDeletedImports,
+} from './features/schedule';
 import { sweepBlobs } from './features/storage';
 import { loggable } from './http/failures';
 import { clearOldMail } from './mail/queue';
@@ -18,6 +22,7 @@ export const JOBS: Record<string, Job> = {
   clearExpired,
   clearCancelledMeetings,
   clearDeletedBoards,
+  clearDeletedImports,
   clearOldNotices,
   clearOldMail,
   clearUnusedFiles,

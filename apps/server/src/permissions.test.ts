@@ -295,6 +295,10 @@ const TABLE = [
   ['GET /inbox/unread', MEMBERS],
   ['PUT /inbox/read', MEMBERS],
   ['PUT /inbox/{privateNotice}/read', PRIVATE],
+  ['POST /imports/board', { ...only([], 400), outsider: 400 }],
+  ['POST /imports/calendar', { ...only([], 400), outsider: 400 }],
+  ['GET /imports/calendar', MEMBERS],
+  ['DELETE /imports/calendar/{owner}', only([], 404)],
   ['GET /settings', MEMBERS],
   ['PATCH /settings', MEMBERS, { reminders: false }],
 ];

@@ -83,7 +83,11 @@ export type OrganizationRoutes = {
 
 export type OffboardingRoutes = { RemoveMember: { id: string } };
 
-export type ImportRoutes = { ImportPeople: undefined };
+export type ImportRoutes = {
+  ImportPeople: undefined;
+  ImportCalendar: undefined;
+  ImportBoard: undefined;
+};
 
 export type InboxRoutes = { Inbox: undefined };
 

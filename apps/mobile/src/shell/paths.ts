@@ -64,6 +64,8 @@ export const paths: Record<keyof FeatureRoutes, Place> = {
 
   RemoveMember: { path: 'members/:id/remove', tab: 'More' },
   ImportPeople: { path: 'organization/import', tab: 'More' },
+  ImportCalendar: { path: 'schedule/import', tab: 'Schedule' },
+  ImportBoard: { path: 'boards/import', tab: 'Boards' },
   Search: { path: 'search', tab: 'More' },
   Inbox: { path: 'inbox', tab: 'More' },
   Settings: { path: 'settings', tab: 'More' },

@@ -24,6 +24,12 @@ export const CARD_LIMIT = 5000;
 export const COPY_LIMIT = { tasks: 1000, steps: 5000 };
 const SHARE_LIMIT = 1000;
 
+export const FIRST_COLUMNS = [
+  { name: 'To do', isDone: false },
+  { name: 'In progress', isDone: false },
+  { name: 'Done', isDone: true },
+];
+
 export const BoardKind = z.enum(
   ['project', 'team', 'personal'],
   'Choose project, team or personal.',

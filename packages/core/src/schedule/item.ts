@@ -26,7 +26,7 @@ import { durationOf } from './spans';
 
 export const LOCATION_LIMIT = 2000;
 export const PARTICIPANT_LIMIT = 500;
-const REPEATING_LIMIT_DAYS = 31;
+export const REPEATING_LIMIT_DAYS = 31;
 /** By how much two editions of the zone rules may disagree about a time. */
 const ZONE_RULES_SLACK = 2 * HOUR;
 export const REMINDER_OFFSETS = [0, 5, 15, 30, 60, 1440] as const;

@@ -2,6 +2,7 @@ import { taskStrings } from './taskStrings';
 
 export const strings = {
   ...taskStrings,
+  import: 'Import a board',
   views: { boards: 'All boards', tasks: 'My tasks', given: 'Given to others' },
   add: 'Add',
   name: 'Name',

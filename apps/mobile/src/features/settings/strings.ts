@@ -6,6 +6,7 @@ export const strings = {
   topics: 'Topics',
   organization: 'Organization',
   account: 'Account',
+  importCalendar: 'Import a calendar',
   profile: 'Profile',
   signOut: 'Sign out',
   everywhere: {

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { limitedTo } from '@office/core/audiences';
 import {
+  FIRST_COLUMNS,
   isShared,
   type BoardEdit,
   type BoardKind,
@@ -23,12 +24,6 @@ import { assertInUse, assertMayOwn, assertOwner } from './policy';
 import { handOverBoard } from './shares';
 import { boardSubject } from './subject';
 import { boardColumns, boards } from './tables';
-
-const FIRST_COLUMNS = [
-  { name: 'To do', isDone: false },
-  { name: 'In progress', isDone: false },
-  { name: 'Done', isDone: true },
-];
 
 /** Stores a board of the caller's. Gives false if an earlier try of the request already did. */
 export async function insertBoard(

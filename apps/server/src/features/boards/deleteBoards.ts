@@ -1,6 +1,6 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 
-import { and, eq, inArray, isNotNull, notExists, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, lte, notExists, type SQL } from 'drizzle-orm';
 
 import type { Db } from '../../db/database';
 import { isAnyOf } from '../../db/sql';
@@ -44,10 +44,10 @@ export async function deleteBoard(context: MemberContext, id: string): Promise<v
   publishDeletion(context, boardSubject, board);
 }
 
-export const clearDeletedBoards: Job = async ({ database }, stopping) => {
+export const clearDeletedBoards: Job = async ({ database, clock }, stopping) => {
   let remains = true;
   while (remains && !stopping?.aborted) {
-    remains = await database.transaction((db) => deletePart(db, isNotNull(boards.deletedAt)));
+    remains = await database.transaction((db) => deletePart(db, lte(boards.deletedAt, clock())));
     // The embedded database never yields by itself, so requests would not even be read.
     await nextTurn();
   }

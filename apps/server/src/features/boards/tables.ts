@@ -51,7 +51,7 @@ export const boards = pgTable(
     doneCount: integer().notNull().default(0),
     createdAt: instant().notNull(),
     archivedAt: instant(),
-    /** A board that is too large to delete at once is hidden, and a job deletes it in parts. */
+    /** Hides it while it is imported, and once it is deleted. From this time a job deletes it in parts. */
     deletedAt: instant(),
     version: version(),
   },

@@ -3,6 +3,8 @@
  * their own, so they should import neither the database nor another feature.
  */
 export const READERS = {
+  board: async () => (await import('./board/read')).readBoard,
+  calendar: async () => (await import('./calendar/read')).readCalendar,
   people: async () => (await import('./people/read')).readPeople,
 } satisfies Record<string, () => Promise<(bytes: Uint8Array, options: never) => unknown>>;
 

@@ -2,6 +2,8 @@ import { peopleImportApi } from '@office/core/imports';
 
 import type { Route } from '../../http/route';
 import { requirePermission } from '../organization';
+import { boardImportRoutes } from './board/routes';
+import { calendarImportRoutes } from './calendar/routes';
 import { importRoute } from './importRoute';
 import { planPeople } from './people/plan';
 
@@ -12,4 +14,6 @@ export const importRoutes: Route[] = [
     authorize: ({ caller }) => requirePermission(caller, 'manage_org'),
     plan: planPeople,
   }),
+  ...calendarImportRoutes,
+  ...boardImportRoutes,
 ];

@@ -16,7 +16,7 @@ import type { MemberContext, Viewer } from '../../http/context';
 import { assertValid } from '../../http/refusal';
 import { members } from '../organization';
 import { seriesFields } from './getItem';
-import { groupInvitationsOf, involves, mayFallIn, within } from './policy';
+import { groupInvitationsOf, involves, isPresent, mayFallIn, within } from './policy';
 import { scheduleItems as items, scheduleParticipants as participants } from './tables';
 
 interface Search extends Viewer, TimeRange {
@@ -76,7 +76,7 @@ const selectAttended = prepared((db, search: Slots<Search>) => {
           json_object_agg(member_id, skipped_dates) filter (where skipped_dates <> '{}') as skipped_by
         from (${attendances(search)}) as attendance group by item_id
       ) as going join ${items} on ${items.id} = going.item_id
-      where ${items.cancelledAt} is null and ${items.sourceTemplateId} is null
+      where ${isPresent} and ${items.sourceTemplateId} is null
         and (${items.away} or not ${items.allDay}) and not ${isOwnItem(search, search.ignoredId)}
       limit ${sql.raw(String(OCCURRENCE_LIMIT + 1))}`,
   );

@@ -1,4 +1,4 @@
-import './zoneRules';
+import '../../zoneRules';
 
 export {
   activityTasksDoneBy,
@@ -10,6 +10,14 @@ export {
 export type { PlannedItem } from './allotments';
 export { clearCancelledMeetings } from './deleteItem';
 export { itemsIn } from './listItems';
+export {
+  clearDeletedImports,
+  listImports,
+  newEventsAmong,
+  stageEvents,
+  takeBackImport,
+  type ImportedEvent,
+} from './importedItems';
 export { scheduleOffboarding } from './offboarding';
 export { scheduleRebuilds } from './rebuilds';
 export { itemBooker } from './rooms';

@@ -11,6 +11,7 @@ import { deleteBookings } from '../rooms';
 import { audienceFields, ofThisItem } from './getItem';
 import { scheduleItemSubject } from './subject';
 import {
+  scheduleImports as imports,
   scheduleInvitations as invitations,
   scheduleItems as items,
   scheduleParticipants as participants,
@@ -113,5 +114,6 @@ export const scheduleOffboarding: OffboardingStep = {
     );
     await freeRooms(context, isUnseen);
     await deleteSubjects(db, scheduleItemSubject, isUnseen);
+    await db.delete(imports).where(eq(imports.ownerId, memberId));
   },
 };

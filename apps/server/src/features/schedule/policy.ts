@@ -16,6 +16,7 @@ import { jsonObject } from '../../db/sql';
 import type { Caller, Viewer } from '../../http/context';
 import { conflict, forbidden, invalid } from '../../http/refusal';
 import {
+  scheduleImports as imports,
   scheduleInvitations as invitations,
   scheduleItems as items,
   scheduleParticipants as participants,
@@ -64,8 +65,12 @@ export function involves(viewer: Bound<Viewer>, among?: Among): SQL {
     union all ${groupInvitationsOf(viewer, among)})))`;
 }
 
+/** Whether an item was neither cancelled nor is hidden with the import that it came in. */
+export const isPresent = sql`(${items.cancelledAt} is null and (${items.importId} is null
+  or ${items.importId} <> all(array(select ${imports.id} from ${imports} where ${imports.deletedAt} is not null))))`;
+
 export function visibleItem(viewer: Bound<Viewer>, among?: Among): SQL {
-  return sql`(${involves(viewer, among)} and ${items.cancelledAt} is null)`;
+  return sql`(${involves(viewer, among)} and ${isPresent})`;
 }
 
 export function audienceOf({

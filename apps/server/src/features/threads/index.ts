@@ -1,3 +1,4 @@
+export { entryTextColumns } from './computedColumns';
 export { addEntry, assertOwnEntry } from './entries';
 export { entryCountOf, quoteOf, remainingEntries } from './listEntries';
 export { deleteReactions, getReactions, react } from './reactions';

@@ -9,19 +9,14 @@ import type { ImportFlow } from '../hooks/useImport';
 import { FileChoice, PastedRows } from './FileChoice';
 import { Problems } from './Problems';
 
-/** An importer's own words for a number of its things. */
-export type ImportWording = Record<
-  'toAdd' | 'added' | 'unchanged' | 'confirm',
-  (count: number) => string
->;
-
 interface ImportStepsProps<Options, Report> {
   flow: ImportFlow<Options, Report>;
-  /** Says which files it takes, and where to get them. */
-  lead: string;
+  /** Which strings it uses. */
+  kind: 'people' | 'calendar' | 'board';
   /** Offers a box for pasted rows, with this under it. */
   pasteHint?: string;
-  wording: ImportWording;
+  /** Earlier imports, which show until a file is previewed. */
+  history?: ReactNode;
   /** What nobody may confirm without seeing. It stands above the problems. */
   renderWarnings?: (report: Report) => ReactNode;
   /** The rest of the preview, with the controls that call `flow.change`. */
@@ -45,9 +40,9 @@ function Progress({ sentPercent, label }: { sentPercent: number; label: string }
 /** The content of an import's screen, from choosing a file to what came of it. */
 export function ImportSteps<Options, Report extends ImportReport>({
   flow,
-  lead,
+  kind,
   pasteHint,
-  wording,
+  history,
   renderWarnings,
   renderPreview,
   renderDone,
@@ -66,7 +61,7 @@ export function ImportSteps<Options, Report extends ImportReport>({
     return (
       <Scroll>
         <Text variant="label" color="body">
-          {lead}
+          {t(`${kind}.lead`)}
         </Text>
         {refusal}
         <Waiting value={isBusy}>
@@ -75,6 +70,7 @@ export function ImportSteps<Options, Report extends ImportReport>({
           {pasteHint ? (
             <PastedRows hint={pasteHint} text={pasted} onChangeText={setPasted} onChoose={choose} />
           ) : null}
+          {history}
         </Waiting>
       </Scroll>
     );
@@ -87,9 +83,11 @@ export function ImportSteps<Options, Report extends ImportReport>({
         <Waiting value={isBusy}>
           <Card>
             <Text variant="cardTitle" color="accentText" role="heading" aria-level={2}>
-              {added > 0 ? wording[isDone ? 'added' : 'toAdd'](added) : t('nothingNew')}
+              {added > 0
+                ? t(`${kind}.${isDone ? 'added' : 'toAdd'}`, { count: added })
+                : t('nothingNew')}
             </Text>
-            {unchanged > 0 && <Text>{wording.unchanged(unchanged)}</Text>}
+            {unchanged > 0 && <Text>{t(`${kind}.unchanged`, { count: unchanged })}</Text>}
             <Fact icon="document-outline" text={file?.name ?? ''} />
             <Button compact kind="quiet" label={t('startOver')} onPress={() => choose()} />
           </Card>
@@ -106,7 +104,7 @@ export function ImportSteps<Options, Report extends ImportReport>({
         ) : (
           <Button
             writes
-            label={failure ? t('common:retry') : wording.confirm(added)}
+            label={failure ? t('common:retry') : t(`${kind}.confirm`, { count: added })}
             disabled={!failure && added === 0}
             busy={isBusy}
             onPress={failure ? () => flow.change({}) : flow.confirm}

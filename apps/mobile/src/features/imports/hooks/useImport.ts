@@ -17,7 +17,7 @@ interface ImportOptions<Options, Report> {
   initial: Options;
   /** `previewed` is what the person confirmed, and is missing while this is a preview. */
   send: (
-    request: UploadRequest & { query: Options & { preview: boolean } },
+    request: UploadRequest & { file: ChosenFile; query: Options & { preview: boolean } },
     previewed?: Report,
   ) => Promise<Report>;
   changes: ChangePattern[];

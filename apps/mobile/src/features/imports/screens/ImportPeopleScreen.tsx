@@ -21,14 +21,8 @@ function PeopleImport(): ReactElement {
   return (
     <ImportSteps
       flow={flow}
-      lead={t('lead')}
+      kind="people"
       pasteHint={t('pasteHint')}
-      wording={{
-        toAdd: (count) => t('toAdd', { count }),
-        added: (count) => t('added', { count }),
-        unchanged: (count) => t('unchanged', { count }),
-        confirm: (count) => t('confirm', { count }),
-      }}
       renderWarnings={({ added, administrators, sendsMail }) => (
         <>
           {administrators.length > 0 && (

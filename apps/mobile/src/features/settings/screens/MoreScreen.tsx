@@ -49,6 +49,11 @@ export function MoreScreen(): ReactElement {
           onPress={() => navigation.navigate('Member', { id: member.id })}
         />
         <ListRow
+          lead="download-outline"
+          title={t('importCalendar')}
+          onPress={() => navigation.navigate('ImportCalendar')}
+        />
+        <ListRow
           lead="settings-outline"
           title={t('title')}
           onPress={() => navigation.navigate('Settings')}

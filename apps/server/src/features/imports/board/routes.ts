@@ -1,0 +1,15 @@
+import { boardImportApi } from '@office/core/imports';
+
+import { route } from '../../../http/route';
+import { readUpload } from '../readUpload';
+import { importBoard } from './importBoard';
+
+export const boardImportRoutes = [
+  route(boardImportApi.run, ({ caller, now }, { query, upload }) =>
+    Promise.resolve(async (_services, transact) => {
+      const { timeZone = caller.timeZone } = query;
+      const file = await readUpload(upload, 'board', { ...query, timeZone, now });
+      return importBoard(transact, file, query);
+    }),
+  ),
+];

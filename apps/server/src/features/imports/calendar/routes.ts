@@ -1,0 +1,19 @@
+import { calendarImportApi } from '@office/core/imports';
+
+import { route } from '../../../http/route';
+import { listImports, takeBackImport } from '../../schedule';
+import { readUpload } from '../readUpload';
+import { importCalendar } from './importCalendar';
+
+export const calendarImportRoutes = [
+  route(calendarImportApi.run, ({ caller, now }, { query, upload }) =>
+    Promise.resolve(async (_services, transact) => {
+      const { memberId } = caller;
+      const { timeZone = caller.timeZone } = query;
+      const file = await readUpload(upload, 'calendar', { memberId, timeZone, now });
+      return importCalendar(transact, file, query);
+    }),
+  ),
+  route(calendarImportApi.list, (context, { query }) => listImports(context, query)),
+  route(calendarImportApi.takeBack, (context, { params }) => takeBackImport(context, params.id)),
+];
