@@ -114,13 +114,10 @@ export function ItemScreen({ route: { params } }: ScreenProps<'ScheduleItem'>): 
   const successor = successorOf(item, date);
   // What the device kept of the series may point at an item that is gone by now.
   if (successor) return <Redirect {...(query.isFetching ? params : successor)} />;
-  if (!date)
-    return (
-      <ItemDetail item={item} occurrence={nearestOccurrence(item, now)} entry={params.entry} />
-    );
 
-  const occurrence = occurrenceAround(item, date);
-  if (!occurrence) return <CancelledDate item={item} date={date} />;
+  const nearest = nearestOccurrence(item, now);
+  const occurrence = date ? occurrenceAround(item, date) : nearest;
+  if (!occurrence) return <CancelledDate item={item} date={date ?? nearest.date} />;
   const movedFrom = occurrence.date === date || item.repeatRule === 'none' ? undefined : date;
   return (
     <ItemDetail item={item} occurrence={occurrence} movedFrom={movedFrom} entry={params.entry} />
