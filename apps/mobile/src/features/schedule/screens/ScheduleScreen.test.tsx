@@ -1,8 +1,9 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import { fill, foundCompany, openApp, press, standIn } from '@/testing/app';
+import { phone } from '@/testing/phone';
 
 const MONDAY = '?date=2091-03-05';
 const weekly = {
@@ -16,8 +17,13 @@ const weekly = {
 
 async function pickDate(label, date) {
   await press(label);
+  if (Platform.OS === 'android') {
+    await waitFor(() => expect(phone.dialog).toBeTruthy());
+    phone.dialog.shows = date.getTime();
+    return act(async () => phone.dialog.confirm());
+  }
   fireEvent(screen.UNSAFE_getByType(DateTimePicker), 'valueChange', {}, date);
-  if (Platform.OS === 'ios') await press('Done');
+  await press('Done');
 }
 
 it('saves an all-day item on the day chosen in the system’s picker, and shows that day', async () => {
@@ -126,5 +132,6 @@ it('says who is busy at a later repeat, and does not count the series against it
   expect(await screen.findByText('Busy on later dates: Gia Guest (19 Mar 2091)')).toBeVisible();
 
   await fill('Number of times', '2');
-  await waitFor(() => expect(screen.queryAllByText(/later date/)).toHaveLength(0));
+  // By their number, since each failed try would take seconds to print the elements.
+  await waitFor(() => expect(screen.queryAllByText(/later date/).length).toBe(0));
 });
