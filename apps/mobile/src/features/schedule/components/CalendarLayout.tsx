@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { layout, space } from '@/theme';
+import { layout, size, space } from '@/theme';
 
-const SMALLEST_CALENDAR = 140;
+const SMALLEST_CALENDAR = 2 * size.touch;
 
 /** A calendar under its banners and controls. With large text those scroll, and leave it some room. */
 export function CalendarLayout({
