@@ -1,11 +1,14 @@
 import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { index, type IndexBuilder } from 'drizzle-orm/pg-core';
 
+export const LONGEST_RUN = 4;
+
 /**
- * Numbers for the runs of `shortest` to three characters in the words of a folded text. A text that
+ * Numbers for the runs of `shortest` to four characters in the words of a folded text. A text that
  * holds a word has all of that word's keys. The function is in the migrations.
  *
- * Trigrams alone would know nothing of a word of two characters, which most Chinese words are.
+ * Trigrams alone would know nothing of a word of two characters, which most Chinese words are, and a
+ * third of all long texts have every trigram of a name like "peter".
  */
 export function searchKeys(folded: SQLWrapper, shortest: SQLWrapper = sql`1`): SQL {
   return sql`search_keys(${folded}, ${shortest})`;

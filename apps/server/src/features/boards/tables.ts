@@ -33,7 +33,7 @@ export const boards = pgTable(
     orgId: belongsTo(organizations),
     ownerId: belongsTo(members),
     name: text().notNull(),
-    /** The folded name. */
+    /** The name's `searchForm`. */
     sortName: sortableText().notNull(),
     kind: text().$type<BoardKind>().notNull(),
     /** Who works on it, besides its owner, who is never named. */
@@ -125,7 +125,7 @@ export const tasks = pgTable(
     /** A fractional index: there is always room for another key between two. */
     sortKey: sortableText().notNull(),
     title: text().notNull(),
-    /** The folded title. */
+    /** Its `taskSearchText`. */
     searchText: text().notNull(),
     description: text(),
     /** Whatever is written now is Markdown. Older descriptions stay plain until they are edited. */

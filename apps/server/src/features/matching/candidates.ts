@@ -2,7 +2,7 @@ import { lengthOf } from '@office/core/common';
 import { and, sql, type SQL } from 'drizzle-orm';
 
 import { preparedForEach, type Slots } from '../../db/prepared';
-import { searchKeys } from '../../db/searchIndex';
+import { LONGEST_RUN, searchKeys } from '../../db/searchIndex';
 import { jsonObject, onlyRow, patternOf } from '../../db/sql';
 import type { MemberContext } from '../../http/context';
 import type { Search, SearchedText, Searcher, SearchFields } from '../subjects';
@@ -51,8 +51,10 @@ function candidatesIn({ texts, titles }: SearchFields): SQL<Candidates> {
 // `offset 0` has the word's keys computed once, and not again for each text.
 const lookUp = preparedForEach((db, slots: Slots<Lookup>, searches: Search[]) => {
   const each = searches.map((search) => candidatesIn(search(slots)));
+  // Shown the word, PostgreSQL would compute its keys while planning, and so plan every search anew.
+  const keys = searchKeys(sql`(select ${slots.word}::text)`, slots.shortestRun);
   return db.select({ each: sql<Candidates[]>`json_build_array${each}` }).from(
-    sql`(select ${searchKeys(slots.word, slots.shortestRun)}, ${slots.pattern}::text offset 0)
+    sql`(select ${keys}, ${slots.pattern}::text offset 0)
       as word (keys, pattern)`,
   );
 });
@@ -72,7 +74,7 @@ export async function findCandidates(
   const byWord = await Promise.all(
     longest.slice(0, WORDS_LOOKED_UP).map((word) => {
       // Shorter runs say little, but one key alone may be shared with a common run.
-      const shortestRun = lengthOf(word) > 3 ? 3 : 1;
+      const shortestRun = Math.min(Math.max(lengthOf(word) - 1, 1), LONGEST_RUN);
       const lookup = { ...caller, now, word, shortestRun, pattern: patternOf(word) };
       return lookUp(db, lookup, searches).then(onlyRow);
     }),

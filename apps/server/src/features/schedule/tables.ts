@@ -80,7 +80,7 @@ export const scheduleItems = pgTable(
     nextSeriesId: uuid().references((): AnyPgColumn => scheduleItems.id, { onDelete: 'set null' }),
     /** No occurrence ends after this, so a range query can pass over what is past. */
     endsBy: instant().notNull(),
-    /** The folded title and location. */
+    /** The `titledSearchForm` of its title, location and description. */
     searchText: text().notNull(),
     sourceActivityId: uuid(),
     sourceTemplateId: uuid(),

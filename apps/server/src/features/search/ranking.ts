@@ -50,7 +50,9 @@ function firstMatches<Values extends object>(
   return preparedForEach((db, given, { search, parts }: Searchable) => {
     const slots = given as Slots<PageWanted> & Slots<Values>;
     const fields = search(slots);
-    const { table, visible, titles, texts, recency: at = sql`${slots.now}::timestamptz` } = fields;
+    const { table, visible, titles, texts } = fields;
+    // What does not age leads even what is under way.
+    const at = fields.recency ?? sql`${slots.now}::timestamptz + interval '1 second'`;
     const inTitle = holds(table, titles, sql`all(${patternsIn(slots)})`);
     const rank = sql`${inTitle}, date_part('epoch', ${at}), ${table.id}`;
     const isBelow = sql`(${rank}) < (select ${slots.inTitle}::boolean, ${slots.recency}::float8, ${slots.id}::uuid)`;

@@ -102,7 +102,7 @@ it('gives what a file hangs on, by the file’s name, and nothing for one that i
     `/files?kind=topic&id=${topic.id}&entryNumber=1&name=Fähre.pdf`,
     bytes,
   );
-  await ada.post('/files?name=Pending.pdf', bytes);
+  await ada.post('/files/pending?name=Pending.pdf', bytes);
 
   for (const q of ['.pdf', 'faehre']) {
     expect(await find(ada, q)).toMatchObject([
