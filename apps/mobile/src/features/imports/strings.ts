@@ -7,6 +7,7 @@ export const strings = {
   storing: 'Importing…',
   nothingNew: 'Nothing new to add',
   startOver: 'Start over',
+  another: 'Import another file',
   counted: '{{title}} ({{count, number}})',
   showMore: 'Show {{count}} more',
   leftOut: 'Left out',

@@ -31,7 +31,7 @@ export const strings = {
   },
   leaving: {
     open: 'Leave the organization',
-    title: 'Leave the organization?',
+    title: 'Leave {{name}}?',
     lead: 'You lose access at once, and can return only if you are invited again. Your account stays, to join or create another organization.',
     action: 'Leave',
   },

@@ -22,7 +22,7 @@ import {
 } from './policy';
 import { invitations, members, organizations, roles } from './tables';
 
-type InvitingContext = MemberContext & RequestContext;
+export type InvitingContext = MemberContext & RequestContext;
 type Sending = Pick<typeof invitations.$inferSelect, 'senderId' | 'sentAt' | 'awaitsMail'>;
 
 const byAddress = keyset('asc', [invitations.email], z.tuple([text(0, 2000)]));

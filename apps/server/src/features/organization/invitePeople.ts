@@ -11,19 +11,22 @@ import {
 import { and, eq, ne, sql } from 'drizzle-orm';
 
 import { insertRows } from '../../db/insertRows';
-import type { MemberContext, RequestContext } from '../../http/context';
 import { conflict, invalid } from '../../http/refusal';
 import { assertRetry } from '../../http/writes';
 import { accounts, canonicalAddress, isAllowedAddress } from '../auth';
 import { logChanges } from './changeLog';
 import { assertDepartments } from './departments';
 import { queueInvitationMail } from './invitationMail';
-import { deleteInvitations, getInvitation, publishInvitations, sendingBy } from './invitations';
+import {
+  deleteInvitations,
+  getInvitation,
+  publishInvitations,
+  sendingBy,
+  type InvitingContext,
+} from './invitations';
 import { openInvitation, requirePermission } from './policy';
 import { chosenRole } from './roles';
 import { invitations, members } from './tables';
-
-type InvitingContext = MemberContext & RequestContext;
 
 export interface Invitee extends Profile {
   id?: string;

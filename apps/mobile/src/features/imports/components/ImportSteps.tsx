@@ -2,7 +2,7 @@ import type { ImportReport } from '@office/core/imports';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, Button, Card, Fact, ProgressBar, Text, Waiting } from '@/components';
+import { Banner, Button, Card, Fact, Icon, ProgressBar, Text, Waiting } from '@/components';
 import { Footer, Scroll } from '@/components/screen';
 
 import type { ImportFlow } from '../hooks/useImport';
@@ -82,6 +82,7 @@ export function ImportSteps<Options, Report extends ImportReport>({
       <Scroll key={String(isDone)}>
         <Waiting value={isBusy}>
           <Card>
+            {isDone && <Icon name="checkmark-circle" color="done" size={40} />}
             <Text variant="cardTitle" color="accentText" role="heading" aria-level={2}>
               {added > 0
                 ? t(`${kind}.${isDone ? 'added' : 'toAdd'}`, { count: added })
@@ -89,7 +90,12 @@ export function ImportSteps<Options, Report extends ImportReport>({
             </Text>
             {unchanged > 0 && <Text>{t(`${kind}.unchanged`, { count: unchanged })}</Text>}
             <Fact icon="document-outline" text={file?.name ?? ''} />
-            <Button compact kind="quiet" label={t('startOver')} onPress={() => choose()} />
+            <Button
+              compact
+              kind="quiet"
+              label={t(isDone ? 'another' : 'startOver')}
+              onPress={() => choose()}
+            />
           </Card>
           {renderWarnings?.(report)}
           <Problems problems={problems} />

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner, Button, Dialog, Loaded, nameOf, Section, Text } from '@/components';
+import { useMe } from '@/features/organization';
 
 import { useDeleteAccount, useDeparture, useLeave } from '../hooks/offboarding';
 import { Consequence, HandoverCounts, hasAnything } from './Consequences';
@@ -45,13 +46,14 @@ function Outcome({ way, departure }: { way: Way; departure: Departure }): ReactE
 
 export function DepartureDialog({ way, onClose }: { way: Way; onClose: () => void }): ReactElement {
   const { t } = useTranslation(['offboarding', 'common']);
+  const name = useMe().data?.organization?.name ?? '';
   const departure = useDeparture();
   const depart = { leaving: useLeave(), deletion: useDeleteAccount() }[way];
   const isPossible = departure.data && departure.data.outcome !== 'last_administrator';
 
   return (
     <Dialog
-      title={t(`${way}.title`)}
+      title={t(`${way}.title`, { name })}
       onClose={onClose}
       footer={
         <>

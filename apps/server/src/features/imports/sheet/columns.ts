@@ -5,6 +5,7 @@ import { assertFewEnough } from '../file';
 
 /** How far down the headings are looked for, under a title and notes. */
 export const TOP_ROWS = 30;
+const LONGEST_SHOWN = 100;
 
 /** A row that is not empty, with its line in the file or its number in the sheet. */
 export interface Row {
@@ -45,7 +46,7 @@ interface Header<Field extends string> {
 
 /** "E-Mail-Adresse (dienstlich)*" is "emailadresse". */
 function bare(heading: string): string {
-  return fold(heading.slice(0, 100)).replace(/\([^()]*\)|[^\p{L}\p{N}]/gu, '');
+  return fold(heading.slice(0, LONGEST_SHOWN)).replace(/\([^()]*\)|[^\p{L}\p{N}]/gu, '');
 }
 
 function fieldsUnder<Field extends string>(
@@ -125,8 +126,8 @@ export function matchColumns<Field extends string>(
 
   const width = rows.reduce((most, { cells }) => Math.max(most, cells.length), headings.length);
   const columns = Array.from({ length: width }, (_, column): SheetColumn<Field> => ({
-    heading: headings[column] ?? '',
-    sample: rows.find(({ cells }) => cells[column])?.cells[column] ?? '',
+    heading: headings[column]?.slice(0, LONGEST_SHOWN) ?? '',
+    sample: rows.find(({ cells }) => cells[column])?.cells[column]?.slice(0, LONGEST_SHOWN) ?? '',
     field: fields[column] ?? NO_FIELD,
   }));
   const valuesOf = (cells: string[]): SheetRow<Field>['values'] => {
