@@ -23,7 +23,8 @@ it('attaches files to a task, opens them, and removes one', async () => {
   await openApp(admin, `tasks/${id}`);
 
   await choose({ 'Contract.pdf': PDF, 'Site.png': pngOf(40, 30) });
-  await press(/Contract\.pdf.*1 KB · Ada Admin/);
+  await press('Contract.pdf');
+  expect(screen.getAllByText(/^1 KB · Ada Admin · /)).not.toHaveLength(0);
   await waitFor(() =>
     expect(openBrowserAsync).toHaveBeenCalledWith(
       expect.stringMatching(`^${standIn.url}/api/files/.+/link\\?key=`),

@@ -25,6 +25,7 @@ export function PicturePager({ pictures, viewed, onView }: PicturePagerProps): R
           data={pictures}
           initialIndex={index}
           windowSize={3}
+          maxScale={4}
           tapOnEdgeToItem={false}
           keyExtractor={({ id }) => id}
           onIndexChange={(reached) => onView(pictures[reached]?.id)}

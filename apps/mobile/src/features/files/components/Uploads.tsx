@@ -23,7 +23,7 @@ function UploadRow({ upload }: { upload: Upload }): ReactElement {
   const { t } = useTranslation('files');
   const { name } = upload.file;
   return (
-    <Row style={styles.row}>
+    <Row gap="medium" style={styles.row}>
       <Icon name={iconOf(name)} />
       <Stack fill gap="tiny">
         <Text variant="bodyStrong">{name}</Text>

@@ -82,8 +82,8 @@ export function Composer({ ref, thread, entries, closed, jumpTo }: ComposerProps
         <View ref={area}>
           <ScrollView
             keyboardShouldPersistTaps="handled"
-            style={styles.files}
-            contentContainerStyle={files.count > 0 && styles.someFiles}
+            style={[styles.files, files.count > 0 && styles.someFiles]}
+            contentContainerStyle={styles.fileRows}
           >
             <Uploads place={files.key} area={area} receives={!closed} />
           </ScrollView>
@@ -129,7 +129,8 @@ export function Composer({ ref, thread, entries, closed, jumpTo }: ComposerProps
 
 const styles = StyleSheet.create({
   files: { flexGrow: 0, maxHeight: 2 * size.field },
-  someFiles: { gap: space.tiny, paddingBottom: space.small },
+  someFiles: { marginBottom: space.small },
+  fileRows: { gap: space.tiny },
   box: {
     height: Platform.select({ web: size.field }),
     minHeight: size.field,
