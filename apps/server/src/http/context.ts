@@ -1,5 +1,6 @@
 import type { Placed } from '@office/core/audiences';
 import type { Instant } from '@office/core/common';
+import type { Language } from '@office/core/languages';
 import type { Permission } from '@office/core/organization';
 
 import type { Db } from '../db/database';
@@ -43,6 +44,8 @@ export interface RequestContext extends Context {
   config: ApiConfig;
   /** Where the request comes from: an IPv4 address, or an IPv6 network. */
   network: string;
+  /** The asker's, from Accept-Language. */
+  language: Language;
   mailDelivery: Mailer['delivery'];
 }
 

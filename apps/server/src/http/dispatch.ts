@@ -9,6 +9,7 @@ import type { Job, Services } from '../services';
 import type { Context, Identify, Identity, RequestContext } from './context';
 import { checkInput } from './input';
 import { jsonReply } from './jsonReply';
+import { languageOf } from './language';
 import { networkReader } from './network';
 import { origins } from './origin';
 import { createQueue } from './queue';
@@ -52,6 +53,7 @@ export function createDispatcher(
     // Read before a connection is taken, so that a slow sender holds up nobody else.
     const body = endpoint.body ? await http.req.text().catch(refuseCutOff) : '';
     const network = networkOf(http);
+    const language = languageOf(http);
     const writeId = WriteId.safeParse(http.req.header(WRITE_ID_HEADER)).data;
     const lend = endpoint.method === 'get' ? database.connection : database.transaction;
     // The health check goes with the writes, or a monitor would restart a server for being busy.
@@ -67,7 +69,15 @@ export function createDispatcher(
 
       async function asCaller(db: Db): Promise<Result> {
         const mailDelivery = mailer.delivery;
-        const context = { db, now: clock(), config, network, mailDelivery, beforeReplying };
+        const context = {
+          db,
+          now: clock(),
+          config,
+          network,
+          language,
+          mailDelivery,
+          beforeReplying,
+        };
         const identity =
           endpoint.access === 'public' ? null : await admit(context, { endpoint, lock }, http.req);
         if (identity && writeId) origins.set(db, { sessionId: identity.sessionId, writeId });

@@ -1,25 +1,18 @@
-import type { Failure } from '@office/core/common';
 import type { ErrorHandler } from 'hono';
 
 import { DatabaseUnavailable, driverError } from '../db/database';
 import { BUSY, RETRY_AFTER_SECONDS } from './queue';
-import { Refusal } from './refusal';
+import { failureOf, Refusal } from './refusal';
 
 /** PostgreSQL's code, and the system's. */
 const DISK_FULL_CODES = /^(53100|ENOSPC|EDQUOT)$/;
 
-const UNAVAILABLE: Failure = {
-  error: {
-    code: 'unavailable',
-    message: 'The server can’t reach its database. Try again shortly.',
-  },
-};
-const DISK_FULL: Failure = {
-  error: { code: 'disk_full', message: 'The server’s disk is full. Tell whoever runs it.' },
-};
-const INTERNAL: Failure = {
-  error: { code: 'internal', message: 'Something went wrong on the server. Try again.' },
-};
+const UNAVAILABLE = failureOf(
+  'unavailable',
+  'The server can’t reach its database. Try again shortly.',
+);
+const DISK_FULL = failureOf('disk_full', 'The server’s disk is full. Tell whoever runs it.');
+const INTERNAL = failureOf('internal', 'Something went wrong on the server. Try again.');
 
 /** What of an error may be logged. Its message may not, since it can quote what people typed. */
 export function loggable(error: Error): object {

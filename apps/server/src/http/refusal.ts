@@ -1,5 +1,14 @@
 import { isEmpty, type Failure, type FieldErrors } from '@office/core/common';
 
+import { wordingOf } from '../languages';
+
+export function failureOf(code: string, message: string, fields?: FieldErrors): Failure {
+  const fieldKeys =
+    fields &&
+    Object.fromEntries(Object.entries(fields).map(([name, fault]) => [name, wordingOf(fault)]));
+  return { error: { code, message, ...wordingOf(message), fields, fieldKeys } };
+}
+
 /** An answer other than success. Thrown, it rolls the request's transaction back. */
 export class Refusal extends Error {
   constructor(
@@ -12,7 +21,7 @@ export class Refusal extends Error {
   }
 
   toJSON(): Failure {
-    return { error: { code: this.code, message: this.message, fields: this.fields } };
+    return failureOf(this.code, this.message, this.fields);
   }
 }
 

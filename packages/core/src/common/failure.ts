@@ -1,11 +1,17 @@
 import { z } from 'zod';
 
+/** A message for translating: its English sentence with `{{placeholders}}`, and what fills them. */
+export const Wording = z.object({ key: z.string(), values: z.record(z.string(), z.string()) });
+export type Wording = z.infer<typeof Wording>;
+
 export const Failure = z.object({
   error: z.object({
     code: z.string(),
     message: z.string(),
+    ...Wording.partial().shape,
     /** By field name; a nested field is a dotted path, such as `templates.0.title`. */
     fields: z.record(z.string(), z.string()).optional(),
+    fieldKeys: z.record(z.string(), Wording).optional(),
   }),
 });
 export type Failure = z.infer<typeof Failure>;

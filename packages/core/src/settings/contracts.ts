@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import type { Endpoint } from '../common';
+import { Language } from '../languages';
 import { NoticeKind } from '../notices';
 
 const Switch = z.boolean('Use true or false.');
@@ -16,6 +17,8 @@ export const Settings = z.object({
   /** Notices as device notifications. */
   pushOptIn: Switch,
   notices: z.record(NoticeKind, Switch),
+  /** Of the e-mail that I am sent. The app sets it to the language that it is shown in. */
+  language: Language,
   /** `email` is false on a server without SMTP. */
   can: z.object({ email: z.boolean() }),
 });

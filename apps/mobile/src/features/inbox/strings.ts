@@ -1,5 +1,3 @@
-import { NEED_HEADLINES, NOTICE_HEADLINES } from '@office/core/inbox';
-
 export const strings = {
   title: 'Inbox',
   bell: 'Inbox, {{shown}} unread',
@@ -24,7 +22,6 @@ export const strings = {
     count_other: '{{count, number}} things need you',
     more: 'Show more',
     following: '{{count, number}} more will follow as you deal with these.',
-    headlines: NEED_HEADLINES,
     answers: { yes: 'Yes', maybe: 'Maybe', no: 'No' },
     answered: { yes: 'You said yes.', maybe: 'You said maybe.', no: 'You said no.' },
     done: 'Done',
@@ -37,5 +34,4 @@ export const strings = {
     rated: 'Thank you. You can add a comment on its page.',
     undo: 'Undo',
   },
-  headlines: NOTICE_HEADLINES,
 } as const;

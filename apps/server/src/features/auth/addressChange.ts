@@ -5,6 +5,7 @@ import { and, eq, inArray, ne, type SQL } from 'drizzle-orm';
 import type { AccountContext } from '../../http/context';
 import { conflict, invalid, type Refusal } from '../../http/refusal';
 import type { AfterCommit } from '../../http/route';
+import { speakers } from '../../languages';
 import { dropMailTo, queueMail } from '../../mail/queue';
 import { asciiAddress, canonicalAddress } from './addresses';
 import {
@@ -39,12 +40,17 @@ export async function requestAddressChange(
   if (email === account.email) throw invalid({ email: 'This is your address already.' });
   await assertUnderLimit(context, CHANGE_CODES, account.id);
   const attemptId = await countAttempt(context, CHANGE_CODES, account.id);
+  const code = await issueCode(context, email, account.id);
+  const say = speakers[context.language];
   const paragraphs = [
-    `Code to change your address to ${email}: ${await issueCode(context, email, account.id)}`,
-    `It was asked for by ${account.email}, and works once, for ${SIGN_IN_MINUTES} minutes. If that is not you, give it to nobody.`,
+    say('Code to change your address to {{email}}: {{code}}', { email, code }),
+    say(
+      'It was asked for by {{asker}}, and works once, for {{minutes}} minutes. If that is not you, give it to nobody.',
+      { asker: account.email, minutes: SIGN_IN_MINUTES },
+    ),
   ];
   return deliver({
-    mail: { to: email, subject: 'Confirm your new address', text: paragraphs.join('\n\n') },
+    mail: { to: email, subject: say('Confirm your new address'), text: paragraphs.join('\n\n') },
     withdraw: (db) => refundAttempt(db, attemptId),
   });
 }
@@ -77,7 +83,11 @@ export async function changeAddress(
   await endCodesAndLinks(context, account.email);
   await db.update(accounts).set({ email }).where(eq(accounts.id, account.id));
   await dropMailTo(db, account.email);
-  const text = `You now sign in at ${config.publicUrl} as ${email}. If you did not do this, tell an administrator at once.`;
-  await queueMail(context, [{ to: account.email, subject: 'Your address was changed', text }]);
+  const say = speakers[context.language];
+  const text = say(
+    'You now sign in at {{site}} as {{email}}. If you did not do this, tell an administrator at once.',
+    { site: config.publicUrl, email },
+  );
+  await queueMail(context, [{ to: account.email, subject: say('Your address was changed'), text }]);
   return undefined;
 }

@@ -6,6 +6,7 @@ import type { Db } from '../../db/database';
 import type { RequestContext } from '../../http/context';
 import { Refusal, tooMany } from '../../http/refusal';
 import type { AfterCommit } from '../../http/route';
+import { speakers } from '../../languages';
 import type { Mail } from '../../mail/mailer';
 import type { Services } from '../../services';
 import { countAttempt, isAtLimit, lockAddress, refundAttempt } from './attempts';
@@ -28,13 +29,16 @@ async function issueMail(context: RequestContext, email: string): Promise<SignIn
   const attemptId = await countAttempt(context, CODES, email);
   const code = await issueCode(context, email);
   const link = await issueLink(context, email);
+  const say = speakers[context.language];
   const paragraphs = [
-    `Sign-in code for ${email}: ${code}`,
-    `Or sign in with this link:\n${link.url}`,
-    `Either works once, for ${SIGN_IN_MINUTES} minutes. If you did not ask for them, ignore this.`,
+    say('Sign-in code for {{email}}: {{code}}', { email, code }),
+    `${say('Or sign in with this link:')}\n${link.url}`,
+    say('Either works once, for {{minutes}} minutes. If you did not ask for them, ignore this.', {
+      minutes: SIGN_IN_MINUTES,
+    }),
   ];
   return {
-    mail: { to: email, subject: 'Your sign-in code', text: paragraphs.join('\n\n') },
+    mail: { to: email, subject: say('Your sign-in code'), text: paragraphs.join('\n\n') },
     async withdraw(db) {
       await withdrawLink(db, link);
       await refundAttempt(db, attemptId);

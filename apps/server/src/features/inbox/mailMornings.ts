@@ -43,6 +43,7 @@ async function takeNext(
       roleId: members.roleId,
       timeZone: members.timeZone,
       email: accounts.email,
+      language: accounts.language,
     })
     .from(members)
     .innerJoin(accounts, eq(accounts.id, members.userId))

@@ -33,6 +33,7 @@ async function mailFor(
       departmentId: members.departmentId,
       roleId: members.roleId,
       email: accounts.email,
+      language: accounts.language,
     })
     .from(members)
     .innerJoin(accounts, eq(accounts.id, members.userId))
@@ -46,7 +47,7 @@ async function mailFor(
     );
   if (!reader) return undefined;
   const unread = await selectNotices(db, reader, noticeIds.length, isAnyOf(notices.id, noticeIds));
-  return noticeMailOf(reader.email, unread, publicUrl);
+  return noticeMailOf(reader, unread, publicUrl);
 }
 
 /** Takes the due notices of whoever has waited longest. Servers take turns, so only one gets them. */

@@ -1,5 +1,6 @@
 import { instantAt, shiftDate, wallClockAt, type PlainDate } from '@office/core/common';
 import { NEED_HEADLINES, type Need } from '@office/core/inbox';
+import type { Say } from '@office/core/languages';
 import {
   attends,
   byStart,
@@ -14,15 +15,15 @@ import {
 import { subjectPath } from '@office/core/subjects';
 
 import type { Context, Viewer } from '../../http/context';
+import { speakers } from '../../languages';
 import type { Mail } from '../../mail/mailer';
 import { itemsIn } from '../schedule';
 import type { NeedLister } from './listNeeds';
-import { dateInWords, oneLine } from './noticeMail';
+import { dateInWords, headed, oneLine, restInInbox, type Recipient } from './noticeMail';
 
 const MOST_NEEDS = 30;
 
-export interface Reader extends Viewer {
-  email: string;
+export interface Reader extends Viewer, Recipient {
   timeZone: string;
 }
 
@@ -73,11 +74,12 @@ function isAbsence(
 
 function appointmentLines(
   { item, startAt, endAt, date }: Appointment,
-  { timeZone }: Reader,
+  { timeZone, language }: Reader,
   publicUrl: string,
 ): string {
+  const say = speakers[language];
   const when = item.allDay
-    ? 'All day'
+    ? say('All day')
     : [startAt, endAt].map((at) => wallClockAt(at, timeZone).time.slice(0, 5)).join('–');
   const place = placeOf(item);
   const link = `${publicUrl}${subjectPath({ kind: 'scheduleItem', id: item.id })}`;
@@ -85,8 +87,8 @@ function appointmentLines(
   return `${oneLine(`${when} ${item.title}${place ? ` (${place})` : ''}`)}\n${link}${query}`;
 }
 
-function needLines(need: Need, publicUrl: string): string {
-  return `${oneLine(`${NEED_HEADLINES[need.need]}: ${need.title}`)}\n${publicUrl}${subjectPath(need)}`;
+function needLines(need: Need, publicUrl: string, say: Say): string {
+  return `${headed(say(NEED_HEADLINES[need.need]), need.title, say)}\n${publicUrl}${subjectPath(need)}`;
 }
 
 /** Nothing for a reader who is away, or whose day holds nothing. */
@@ -105,22 +107,22 @@ export async function morningMailFor(
 
   const section = (heading: string, lines: string[]): string[] =>
     lines.length > 0 ? [heading, ...lines] : [];
-  const unlisted = needs.count - needs.items.length;
+  const say = speakers[reader.language];
   const paragraphs = [
     ...section(
-      'TODAY',
+      say('TODAY'),
       meetings.map((meeting) => appointmentLines(meeting, reader, publicUrl)),
     ),
     ...section(
-      'NEEDS YOU',
-      needs.items.map((need) => needLines(need, publicUrl)),
+      say('NEEDS YOU'),
+      needs.items.map((need) => needLines(need, publicUrl, say)),
     ),
-    ...(unlisted > 0 ? [`And ${unlisted} more in your inbox:\n${publicUrl}/inbox`] : []),
-    `Switch this e-mail off:\n${publicUrl}/settings`,
+    ...restInInbox(needs.count - needs.items.length, publicUrl, say),
+    `${say('Switch this e-mail off:')}\n${publicUrl}/settings`,
   ];
   return {
     to: reader.email,
-    subject: `Your day, ${dateInWords(day.date)}`,
+    subject: say('Your day, {{date}}', { date: dateInWords(day.date, reader.language) }),
     text: paragraphs.join('\n\n'),
   };
 }

@@ -1,38 +1,63 @@
 import { NOTICE_HEADLINES, noticePath, noticeTitle, type Notice } from '@office/core/inbox';
+import { LANGUAGES, translateFormerMembers, type Language, type Say } from '@office/core/languages';
 
+import { speakers } from '../../languages';
 import type { Mail } from '../../mail/mailer';
 
 const MOST_LISTED = 50;
+
+export interface Recipient {
+  email: string;
+  language: Language;
+}
 
 export function oneLine(words: string): string {
   return words.replace(/\s+/g, ' ');
 }
 
-export function dateInWords(date: string): string {
-  return new Date(date).toLocaleDateString('en-GB', { dateStyle: 'long', timeZone: 'UTC' });
+export function dateInWords(date: string, language: Language): string {
+  const { locale } = LANGUAGES[language];
+  return new Date(date).toLocaleDateString(locale, { dateStyle: 'long', timeZone: 'UTC' });
 }
 
-function sentenceOf(notice: Notice): string {
-  const { kind, actor } = notice;
-  const headline = NOTICE_HEADLINES[kind].replace('{{actor}}', () => actor.displayName);
-  return oneLine(`${headline}: ${noticeTitle(notice, dateInWords)}`);
+export function headed(headline: string, title: string, say: Say): string {
+  return oneLine(say('{{headline}}: {{title}}', { headline, title }));
+}
+
+/** The paragraph for what a mail has no room for, if there is any. */
+export function restInInbox(count: number, publicUrl: string, say: Say): string[] {
+  if (count <= 0) return [];
+  return [`${say('And {{count}} more in your inbox:', { count })}\n${publicUrl}/inbox`];
+}
+
+function sentenceOf(notice: Notice, language: Language): string {
+  const say = speakers[language];
+  const actor = translateFormerMembers(notice.actor.displayName, say);
+  const title = noticeTitle(notice, (date) => dateInWords(date, language), say);
+  return headed(say(NOTICE_HEADLINES[notice.kind], { actor }), title, say);
 }
 
 /** One plain e-mail for a member's notices. Nothing when there are none. */
-export function noticeMailOf(to: string, unread: Notice[], publicUrl: string): Mail | undefined {
+export function noticeMailOf(
+  { email, language }: Recipient,
+  unread: Notice[],
+  publicUrl: string,
+): Mail | undefined {
   const [newest] = unread;
   if (!newest) return undefined;
-  const unlisted = unread.length - MOST_LISTED;
+  const say = speakers[language];
+  const count = unread.length;
   const paragraphs = [
     ...unread
       .slice(0, MOST_LISTED)
-      .map((notice) => `${sentenceOf(notice)}\n${publicUrl}${noticePath(notice)}`),
-    ...(unlisted > 0 ? [`And ${unlisted} more in your inbox:\n${publicUrl}/inbox`] : []),
-    `Choose what you are told of, or switch these e-mails off:\n${publicUrl}/settings`,
+      .map((notice) => `${sentenceOf(notice, language)}\n${publicUrl}${noticePath(notice)}`),
+    ...restInInbox(count - MOST_LISTED, publicUrl, say),
+    `${say('Choose what you are told of, or switch these e-mails off:')}\n${publicUrl}/settings`,
   ];
   return {
-    to,
-    subject: unread.length === 1 ? sentenceOf(newest) : `${unread.length} unread notices`,
+    to: email,
+    subject:
+      count === 1 ? sentenceOf(newest, language) : say('{{count}} unread notices', { count }),
     text: paragraphs.join('\n\n'),
   };
 }

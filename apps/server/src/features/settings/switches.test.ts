@@ -11,6 +11,7 @@ const ALL_ON = {
   morningEmails: true,
   pushOptIn: true,
   notices: Object.fromEntries(NoticeKind.options.map((kind) => [kind, true])),
+  language: 'en',
   can: { email: true },
 };
 

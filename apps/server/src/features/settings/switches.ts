@@ -4,6 +4,7 @@ import { eq, sql } from 'drizzle-orm';
 
 import { onlyRow } from '../../db/sql';
 import type { MemberContext, RequestContext } from '../../http/context';
+import { accounts } from '../auth';
 import { publishToMembers } from '../live';
 import { noticePreferences as preferences } from '../notices';
 import { members } from '../organization';
@@ -15,9 +16,10 @@ export async function getSettings({
   caller,
   mailDelivery,
 }: SettingsContext): Promise<Settings> {
-  const { pushOptIn, chosen } = await db
-    .select({ pushOptIn: members.pushOptIn, chosen: preferences })
+  const { pushOptIn, language, chosen } = await db
+    .select({ pushOptIn: members.pushOptIn, language: accounts.language, chosen: preferences })
     .from(members)
+    .innerJoin(accounts, eq(accounts.id, members.userId))
     .leftJoin(preferences, eq(preferences.memberId, members.id))
     .where(eq(members.id, caller.memberId))
     .then(onlyRow);
@@ -28,15 +30,16 @@ export async function getSettings({
     morningEmails: chosen?.morningEmails ?? true,
     pushOptIn,
     notices: Object.fromEntries(kinds) as Settings['notices'],
+    language,
     can: { email: mailDelivery === 'mail' },
   };
 }
 
 export async function editSettings(
   context: SettingsContext,
-  { pushOptIn, notices: kinds = {}, ...switches }: SettingsEdit,
+  { pushOptIn, language, notices: kinds = {}, ...switches }: SettingsEdit,
 ): Promise<Settings> {
-  const { db, caller } = context;
+  const { db, caller, account } = context;
   const { memberId } = caller;
   await db
     .insert(preferences)
@@ -48,6 +51,7 @@ export async function editSettings(
   if (pushOptIn !== undefined) {
     await db.update(members).set({ pushOptIn }).where(eq(members.id, memberId));
   }
+  if (language) await db.update(accounts).set({ language }).where(eq(accounts.id, account.id));
   publishToMembers(db, [memberId], { kind: 'settings', id: memberId });
   return getSettings(context);
 }

@@ -1,10 +1,11 @@
-import type { Need } from '@office/core/inbox';
+import { NEED_HEADLINES, type Need } from '@office/core/inbox';
 import { subjectPath } from '@office/core/subjects';
 import { useLinkTo } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Card, Fact, Section, Tappable, Text } from '@/components';
+import { say } from '@/i18n';
 import { formatDay, formatDayAndTime } from '@/i18n/dates';
 import { inOneLine } from '@/i18n/lines';
 import { subjects } from '@/navigation/subjects';
@@ -16,7 +17,6 @@ import { NEED_ACTIONS } from './needActions';
 const SHOWN_AT_FIRST = 5;
 
 function NeedCard({ need }: { need: Need }): ReactElement {
-  const { t } = useTranslation('inbox');
   const linkTo = useLinkTo();
   const { kind, title, at, dueDate, parentTitle } = need;
   const when = dueDate ? formatDay(dueDate) : at && formatDayAndTime(at);
@@ -26,7 +26,7 @@ function NeedCard({ need }: { need: Need }): ReactElement {
   return (
     <Card>
       <Tappable role="link" onPress={open}>
-        <Text color="muted">{t(`needs.headlines.${need.need}`)}</Text>
+        <Text color="muted">{say(NEED_HEADLINES[need.need])}</Text>
         <Text variant="strong" color="accentText">
           {title}
         </Text>

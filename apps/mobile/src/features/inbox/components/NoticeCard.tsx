@@ -1,10 +1,11 @@
 import type { Instant } from '@office/core/common';
-import { noticeTitle, type NoticeGroup } from '@office/core/inbox';
+import { NOTICE_HEADLINES, noticeTitle, type NoticeGroup } from '@office/core/inbox';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Avatar, Card, Fact, nameOf, Row, Stack, Text } from '@/components';
+import { say } from '@/i18n';
 import { formatAgo, formatDay } from '@/i18n/dates';
 import { subjects } from '@/navigation/subjects';
 import { colors, radius } from '@/theme';
@@ -25,11 +26,11 @@ export function NoticeCard({ notice, now, onPress }: NoticeCardProps): ReactElem
         <Stack fill gap="tiny">
           {notice.happenings.map(({ kind, actor, otherActorCount: count }) => (
             <Text key={kind} color={isUnread ? 'body' : 'muted'}>
-              {t(`headlines.${kind}`, { actor: t('actors', { name: nameOf(actor), count }) })}
+              {say(NOTICE_HEADLINES[kind], { actor: t('actors', { name: nameOf(actor), count }) })}
             </Text>
           ))}
           <Text variant={isUnread ? 'strong' : 'label'} color={isUnread ? 'accentText' : 'body'}>
-            {noticeTitle(notice, formatDay)}
+            {noticeTitle(notice, formatDay, say)}
           </Text>
           <Fact icon={subjects[notice.subjectKind].icon} text={formatAgo(notice.createdAt, now)} />
         </Stack>

@@ -1,9 +1,9 @@
 import type { Instant } from '@office/core/common';
-import { noticePath, noticeTitle } from '@office/core/inbox';
+import { NOTICE_HEADLINES, noticePath, noticeTitle } from '@office/core/inbox';
 
 import { queryClient } from '@/api/queryClient';
 import { nameOf } from '@/components';
-import { i18n } from '@/i18n';
+import { say } from '@/i18n';
 import { formatDay } from '@/i18n/dates';
 import { storageArea } from '@/platform/storage';
 
@@ -33,8 +33,8 @@ export async function announceNotices({ bellInSight }: { bellInSight: boolean })
     ...announced.reverse().map((notice) =>
       notifier.show({
         key: `notice/${notice.id}`,
-        title: i18n.t(`inbox:headlines.${notice.kind}`, { actor: nameOf(notice.actor) }),
-        body: noticeTitle(notice, formatDay),
+        title: say(NOTICE_HEADLINES[notice.kind], { actor: nameOf(notice.actor) }),
+        body: noticeTitle(notice, formatDay, say),
         path: noticePath(notice),
       }),
     ),
