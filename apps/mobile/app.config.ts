@@ -48,6 +48,14 @@ const config: ExpoConfig = {
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 200, backgroundColor: PAGE }],
     ['expo-notifications', { icon: './assets/notification.png', color: ACCENT }],
     'expo-background-task',
+    // iOS shows its own pickers and menus only in the languages that an app declares.
+    [
+      'expo-localization',
+      {
+        supportedLocales: { ios: ['en', 'de', 'zh-Hans'] },
+        allowDynamicLocaleChangesAndroid: false,
+      },
+    ],
     ['expo-secure-store', { faceIDPermission: 'Sign in with a passkey.' }],
     [
       'expo-image-picker',

@@ -1,5 +1,6 @@
 import './src/platform/escapeKey';
 import './src/platform/noEval';
+import './src/platform/plurals';
 import './src/platform/serviceWorker';
 import './src/platform/timeZones';
 

@@ -2,6 +2,7 @@
 import { clientsClaim } from 'workbox-core';
 import { createHandlerBoundToURL, precacheAndRoute } from 'workbox-precaching';
 import { NavigationRoute, registerRoute } from 'workbox-routing';
+import { CacheFirst } from 'workbox-strategies';
 
 // Holds the app's own files and none of its data. The build supplies their list.
 precacheAndRoute(APP_FILES);
@@ -10,6 +11,8 @@ registerRoute(
     denylist: [/^\/(api|\.well-known)\//],
   }),
 );
+// Translations are not in that list, so that only the one in use is fetched and kept.
+registerRoute(/\/_expo\/static\/js\//, new CacheFirst({ cacheName: 'translations' }));
 clientsClaim();
 
 // Taking over reloads every page, so it waits while any page but the one that asks is in sight.

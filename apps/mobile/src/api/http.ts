@@ -2,6 +2,8 @@ import { onlineManager } from '@tanstack/react-query';
 import { create, isAxiosError, isCancel, type AxiosError, type AxiosResponse } from 'axios';
 import axiosRetry, { retryAfter } from 'axios-retry';
 
+import { i18n } from '@/i18n';
+
 import { RequestFailure } from './failure';
 import { expireSession, useSession } from './session';
 import { backoff } from './waiting';
@@ -17,6 +19,7 @@ http.interceptors.request.use(
   (request) => {
     const { server, token } = useSession.getState();
     request.baseURL ??= `${server}/api`;
+    request.headers.set('Accept-Language', i18n.language);
     // A request that is tried again keeps its token, whoever has signed in since.
     if (token) request.headers.setAuthorization(`Bearer ${token}`, false);
     const bytes = JSON.stringify(request.data ?? '').length;

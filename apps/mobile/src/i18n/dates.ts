@@ -1,36 +1,58 @@
-import { isTimeZone, MINUTE, wallClockAt, type Instant, type PlainDate } from '@office/core/common';
-import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
-import { getLocales } from 'expo-localization';
+import {
+  DAY,
+  HOUR,
+  isTimeZone,
+  MINUTE,
+  wallClockAt,
+  type Instant,
+  type PlainDate,
+} from '@office/core/common';
 
 import { i18n } from '.';
 import { deviceZone, useClock } from './clock';
+import { useLanguage } from './language';
 
 /** An instant is shown in the device's zone; a plain date or a wall time is the same everywhere. */
 type Moment = string;
 
-const [{ languageTag }] = getLocales();
+const AGO_UNITS = [
+  ['years', 365 * DAY],
+  ['months', 30 * DAY],
+  ['days', DAY],
+  ['hours', HOUR],
+  ['minutes', MINUTE],
+] as const;
 
 // The calendar's grid and the date fields are Gregorian, whatever the locale prefers.
 const GREGORIAN = { calendar: 'gregory', numberingSystem: 'latn' };
 
-export { firstDayOfWeek } from '@/platform/weekStart';
 export { deviceZone } from './clock';
+
+/** From 0 for Sunday to 6 for Saturday. Read it where it is used: it follows the language. */
+export let firstDayOfWeek: number = useLanguage.getState().firstDayOfWeek;
+useLanguage.subscribe((state) => (firstDayOfWeek = state.firstDayOfWeek));
+
+/** The days of the week in the order that they are shown, with 0 for Sunday. */
+export function weekInOrder(): number[] {
+  return Array.from({ length: 7 }, (_, offset) => (firstDayOfWeek + offset) % 7);
+}
 
 function isInstant(moment: Moment): boolean {
   return /T.+[Z+-]/.test(moment);
 }
 
-/** Formats in the device's locale. Call it once for a format: Intl's formatters are slow to make. */
+/** Formats in the app's locale. Call it once for a format: Intl's formatters are slow to make. */
 export function formatter(options: Intl.DateTimeFormatOptions): (moment: Moment) => string {
   const made = new Map<string, Intl.DateTimeFormat>();
 
   function formatIn(zone: string, instant: Instant): string {
     const { hourCycle } = useClock.getState();
+    const { locale } = useLanguage.getState();
     const timeZone = isTimeZone(zone) ? zone : undefined;
-    const key = `${zone} ${hourCycle}`;
+    const key = `${locale} ${zone} ${hourCycle}`;
     const intl =
       made.get(key) ??
-      new Intl.DateTimeFormat(languageTag, { hourCycle, timeZone, ...GREGORIAN, ...options });
+      new Intl.DateTimeFormat(locale, { hourCycle, timeZone, ...GREGORIAN, ...options });
     made.set(key, intl);
     return intl.format(Date.parse(instant));
   }
@@ -68,7 +90,7 @@ export const formatDate = withYearIfOther({ day: 'numeric', month: 'short' });
 export const formatDay = withYearIfOther({ weekday: 'short', day: 'numeric', month: 'short' });
 
 export function formatDayAndTime(instant: Instant): string {
-  return `${formatDay(instant)}, ${formatTime(instant)}`;
+  return i18n.t('dayAndTime', { day: formatDay(instant), time: formatTime(instant) });
 }
 
 export function formatSpan(startAt: Instant, endAt: Instant): string {
@@ -81,9 +103,11 @@ export function formatZone(zone: string): string {
 }
 
 export function formatAgo(instant: Instant, now: Instant): string {
-  return Date.parse(now) - Date.parse(instant) < MINUTE
-    ? i18n.t('justNow')
-    : formatDistanceStrict(instant, now, { addSuffix: true, roundingMethod: 'floor' });
+  const passed = Date.parse(now) - Date.parse(instant);
+  for (const [unit, length] of AGO_UNITS) {
+    if (passed >= length) return i18n.t(`ago.${unit}`, { count: Math.floor(passed / length) });
+  }
+  return i18n.t('justNow');
 }
 
 export function localDateOf(instant: Instant): PlainDate {

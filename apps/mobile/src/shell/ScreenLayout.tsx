@@ -3,15 +3,17 @@ import { use, type ReactElement, type ReactNode } from 'react';
 
 import { OnScreen } from '@/api/OnScreen';
 import { useClock } from '@/i18n/clock';
+import { useLanguage } from '@/i18n/language';
 import { BesidePanel, InView } from '@/navigation/panes';
 
 import { ScreenBoundary } from './ScreenBoundary';
 
 /** Goes around every screen and every tab. */
 export function ScreenLayout({ children }: { children: ReactNode }): ReactElement {
-  // Screens keep what they work out from the clock, so a new one starts them afresh. Not the tabs'
-  // navigator, which would forget its tab.
+  // Screens keep what they work out from the clock and the language, so a change starts them afresh.
+  // Not the tabs' navigator, which would forget its tab.
   const clock = useClock(({ timeZone, hourCycle }) => `${timeZone} ${hourCycle}`);
+  const { language, locale } = useLanguage();
   const route = useRoute();
   const isLeftTab = useNavigationState(
     ({ type, routes, index }) => type === 'tab' && routes[index]?.key !== route.key,
@@ -22,7 +24,9 @@ export function ScreenLayout({ children }: { children: ReactNode }): ReactElemen
     <OnScreen shown={inView}>
       <InView value={inView}>
         <BesidePanel value={isBesidePanel}>
-          <ScreenBoundary key={route.name === 'Tabs' ? undefined : clock}>
+          <ScreenBoundary
+            key={route.name === 'Tabs' ? undefined : `${clock} ${language} ${locale}`}
+          >
             {children}
           </ScreenBoundary>
         </BesidePanel>

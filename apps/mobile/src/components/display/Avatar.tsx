@@ -1,9 +1,9 @@
 import { fillPath } from '@office/core/common';
-import { membersApi, type Person } from '@office/core/organization';
+import { FORMER_MEMBER, membersApi, type Person } from '@office/core/organization';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { i18n } from '@/i18n';
+import { say } from '@/i18n';
 import { colors, radius } from '@/theme';
 
 import { Icon } from '../basics/Icon';
@@ -14,7 +14,7 @@ import { Text } from '../basics/Text';
 const SHOWN_IN_A_ROW = 3;
 
 export function nameOf(person: Person): string {
-  return person.status === 'removed' ? i18n.t('formerMember') : person.displayName;
+  return person.status === 'removed' ? say(FORMER_MEMBER) : person.displayName;
 }
 
 /** Emoji and brackets are passed over, unless the name has nothing else. */

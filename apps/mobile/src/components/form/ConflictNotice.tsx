@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Banner, Button, Choice, Dialog, Stack, Text } from '@/components';
+import { inAList } from '@/i18n/lines';
 import { colors, radius, space, tint } from '@/theme';
 
 import { labelAt, wordsAt } from './captions';
@@ -93,7 +94,7 @@ function Notice<Values extends FieldValues>(props: ConflictProps<Values>): React
   const list = conflicts.listFor(useWatch({ control: form.control }) as Values);
   if (list.length === 0) return null;
 
-  const fields = [...new Set(list.map(({ path }) => labelAt(form.captions, path)))].join(', ');
+  const fields = inAList([...new Set(list.map(({ path }) => labelAt(form.captions, path)))]);
   return (
     <>
       <Banner icon="git-compare-outline" message={t('conflict.banner', { fields })}>

@@ -8,7 +8,7 @@ import {
 } from '@office/core/activities';
 
 import { i18n } from '@/i18n';
-import { inOneLine } from '@/i18n/lines';
+import { inAList, inOneLine } from '@/i18n/lines';
 
 const t = i18n.getFixedT(null, 'activities');
 
@@ -18,7 +18,7 @@ export function describeSeatsLeft(activity: Activity): string {
 }
 
 export function formatAverage(average: number): string {
-  return average.toFixed(1);
+  return Number(average.toFixed(1)).toLocaleString(i18n.language, { minimumFractionDigits: 1 });
 }
 
 export function describeRating({ average, count }: Rating, signupCount: number): string {
@@ -31,7 +31,7 @@ export function describeRating({ average, count }: Rating, signupCount: number):
 /** A line for each question that was answered. */
 export function describeAnswers(questions: Question[], answers: Answers | null): string {
   const lines = questions.flatMap(({ id, text }) => {
-    const answer = partsOf(answers?.[id]).join(', ');
+    const answer = inAList(partsOf(answers?.[id]));
     return answer ? i18n.t('activities:answers.line', { text, answer }) : [];
   });
   return lines.join('\n') || i18n.t('activities:answers.none');

@@ -2,22 +2,23 @@ import type { BatchEdit, Board, GroupHeading, TaskChange, TaskEvent } from '@off
 import type { Person, SomePeople } from '@office/core/organization';
 
 import { nameOf } from '@/components';
-import { i18n } from '@/i18n';
+import { i18n, translateName } from '@/i18n';
 import { formatDate } from '@/i18n/dates';
+import { inAList } from '@/i18n/lines';
 
 export function tallyInWords({ doneCount, taskCount }: Board): string {
   return i18n.t('boards:board.tally', { doneCount, count: taskCount });
 }
 
 export function peopleInWords({ count, first }: SomePeople): string {
-  const names = first.map(nameOf).join(', ');
+  const names = inAList(first.map(nameOf));
   return i18n.t('boards:transfer.people', { names, count: count - first.length });
 }
 
 export function groupName(heading: GroupHeading): string {
   switch (heading.by) {
     case 'column':
-      return heading.column.name;
+      return translateName(heading.column.name);
     case 'owner':
       return heading.owner ? nameOf(heading.owner) : i18n.t('boards:task.noOwner');
     case 'label':
@@ -37,6 +38,7 @@ export function batchInWords(edit: BatchEdit, count: number): string {
 function valueInWords(change: TaskChange, value: string | null, person: Person | null): string {
   if (value === null) return '';
   if (person) return nameOf(person);
+  if (change === 'column') return translateName(value);
   if (change === 'dueDate') return formatDate(value);
   return change === 'position' ? String(Number(value) + 1) : value;
 }

@@ -1,7 +1,7 @@
 import { pathTo, type Branch, type Member, type Permission } from '@office/core/organization';
 
 import { i18n } from '@/i18n';
-import { inOneLine } from '@/i18n/lines';
+import { inAList, inOneLine } from '@/i18n/lines';
 
 /** The line under a member's name, which tells namesakes apart. */
 export function placeOf({ secondName, title, departmentName, office }: Member): string {
@@ -19,7 +19,7 @@ export function pathName(tree: Branch[], id: string | null): string {
 }
 
 export function permissionNames(permissions: Permission[]): string {
-  return permissions
-    .map((permission) => i18n.t(`organization:permissions.${permission}.name`))
-    .join(', ');
+  return inAList(
+    permissions.map((permission) => i18n.t(`organization:permissions.${permission}.name`)),
+  );
 }

@@ -14,6 +14,7 @@ import {
 
 import { i18n } from '@/i18n';
 import { formatDay, formatter, localDateOf } from '@/i18n/dates';
+import { inAList } from '@/i18n/lines';
 
 import { cityOf } from './wording';
 
@@ -30,11 +31,13 @@ export function dateOfWeekday(weekday: number, date: PlainDate): PlainDate {
   return shiftDate(date, weekday - isoWeekdayOf(date));
 }
 
+const howOften = (count: number): 'each' | 'every' => (count === 1 ? 'each' : 'every');
+
 function describeWeekly({ repeatEvery: count, repeatWeekdays }: Repeat, start: PlainDate): string {
   const weekdays = repeatWeekdays ?? [isoWeekdayOf(start)];
   if (count === 1 && weekdays.join() === MONDAY_TO_FRIDAY.join()) return t('rule.weekdays');
-  const days = weekdays.map((day) => formatLongWeekday(dateOfWeekday(day, start))).join(', ');
-  return t('rule.weekly', { count, days });
+  const days = inAList(weekdays.map((day) => formatLongWeekday(dateOfWeekday(day, start))));
+  return t(`rule.${howOften(count)}.week`, { count, days });
 }
 
 /** Where in its month a monthly rule falls, as in "the last Friday". */
@@ -50,8 +53,8 @@ export function describeMonthDay(
 function describeMonthly(repeat: Repeat, start: PlainDate, monthDay?: number): string {
   const years = repeat.repeatEvery / MONTHS_IN_A_YEAR;
   return Number.isInteger(years) && !repeat.repeatWeek
-    ? t('rule.yearly', { count: years, date: formatDayOfYear(start) })
-    : t('rule.monthly', {
+    ? t(`rule.${howOften(years)}.year`, { count: years, date: formatDayOfYear(start) })
+    : t(`rule.${howOften(repeat.repeatEvery)}.month`, {
         count: repeat.repeatEvery,
         day: describeMonthDay(repeat, start, monthDay),
       });
@@ -63,7 +66,7 @@ export function describeRepeat(repeat: Repeat, start: PlainDate, monthDay?: numb
     case 'none':
       return t('rule.none');
     case 'daily':
-      return t('rule.daily', { count: repeat.repeatEvery });
+      return t(`rule.${howOften(repeat.repeatEvery)}.day`, { count: repeat.repeatEvery });
     case 'weekly':
       return describeWeekly(repeat, start);
     case 'monthly':

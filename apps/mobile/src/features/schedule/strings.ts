@@ -88,15 +88,20 @@ export const strings = {
   },
   rule: {
     none: 'Does not repeat',
-    daily_one: 'Daily',
-    daily_other: 'Every {{count}} days',
     weekdays: 'Every weekday',
-    weekly_one: 'Weekly on {{days}}',
-    weekly_other: 'Every {{count}} weeks on {{days}}',
-    monthly_one: 'Monthly on {{day}}',
-    monthly_other: 'Every {{count}} months on {{day}}',
-    yearly_one: 'Yearly on {{date}}',
-    yearly_other: 'Every {{count}} years on {{date}}',
+    // Not plural forms, since Chinese has none and still words the two differently.
+    each: {
+      day: 'Daily',
+      week: 'Weekly on {{days}}',
+      month: 'Monthly on {{day}}',
+      year: 'Yearly on {{date}}',
+    },
+    every: {
+      day: 'Every {{count}} days',
+      week: 'Every {{count}} weeks on {{days}}',
+      month: 'Every {{count}} months on {{day}}',
+      year: 'Every {{count}} years on {{date}}',
+    },
     day: 'day {{day}}',
     dayOrLast: 'day {{day}}, or the last day',
     weeks: {

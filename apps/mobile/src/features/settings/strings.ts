@@ -34,6 +34,7 @@ export const strings = {
     quota_spent:
       'The daily allowance of e-mail for notices is used up, so they wait. Sign-in codes still go out.',
   },
+  language: { title: 'Language', device: 'Same as this device' },
   notifications: 'Notifications',
   switches: {
     reminders: 'Reminders',

@@ -74,8 +74,11 @@ export async function refitAnswers(
   const given = [...(await answersOf(context, id, isSignedUp))];
   const losing = given.filter(([, answers]) => losesAnswers(questions, answers)).length;
   if (keepAnswers && losing > 0) {
-    const people = losing === 1 ? '1 person' : `${losing} people`;
-    throw conflict('has_answers', `This change to the questions erases answers of ${people}.`);
+    const message =
+      losing === 1
+        ? 'This change to the questions erases answers of 1 person.'
+        : `This change to the questions erases answers of ${losing} people.`;
+    throw conflict('has_answers', message);
   }
   const fitted = given.map(
     ([memberId, answers]) => [memberId, fittingAnswers(questions, answers)] as const,

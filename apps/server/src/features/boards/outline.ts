@@ -131,6 +131,9 @@ export function assertNameFree(
   noun: 'column' | 'label',
 ): void {
   if (!namesakeIn(others, name)) return;
-  const message = `This board already has a ${noun} called “${name}”.`;
+  const message =
+    noun === 'column'
+      ? `This board already has a column called “${name}”.`
+      : `This board already has a label called “${name}”.`;
   throw conflict('name_taken', message, { name: message });
 }

@@ -1,9 +1,11 @@
 import { DAY, shiftInstant } from '@office/core/common';
+import type { Language } from '@office/core/languages';
 import { INVITATION_DAYS } from '@office/core/organization';
 import { and, desc, eq, sql } from 'drizzle-orm';
 
 import { isAnyOf } from '../../db/sql';
 import type { Context, RequestContext } from '../../http/context';
+import { speakers } from '../../languages';
 import type { Mail } from '../../mail/mailer';
 import { countDueMail, isQueued, queueMail } from '../../mail/queue';
 import type { Job } from '../../services';
@@ -16,18 +18,28 @@ const mailFields = {
   organization: organizations.name,
   sender: members.displayName,
   senderEmail: accounts.email,
+  language: invitations.language,
 };
+
+type MailFields = Record<keyof typeof mailFields, string> & { language: Language };
 
 export const isUnsent = sql`(${invitations.awaitsMail} or ${isQueued(invitations.mailId)})`;
 
 /** It holds no secret: only whoever signs in with the address can accept. */
-function mailOf(invitation: Record<keyof typeof mailFields, string>, publicUrl: string): Mail {
+function mailOf(invitation: MailFields, publicUrl: string): Mail {
   const { to, organization, sender, senderEmail } = invitation;
-  const subject = `${sender} invites you to ${organization}`.replace(/\s+/g, ' ');
+  const say = speakers[invitation.language];
+  const subject = say('{{sender}} invites you to {{organization}}', {
+    sender,
+    organization,
+  }).replace(/\s+/g, ' ');
   const paragraphs = [
-    `${subject}: its schedule, boards, activities and news.`,
-    `To join, sign in as ${to}:\n${publicUrl}/join`,
-    `This invitation is from ${senderEmail} and lasts ${INVITATION_DAYS} days. Nothing happens unless you accept it.`,
+    say('{{subject}}: its schedule, boards, activities and news.', { subject }),
+    `${say('To join, sign in as {{email}}:', { email: to })}\n${publicUrl}/join`,
+    say(
+      'This invitation is from {{email}} and lasts {{days}} days. Nothing happens unless you accept it.',
+      { email: senderEmail, days: INVITATION_DAYS },
+    ),
   ];
   return { to, subject, text: paragraphs.join('\n\n') };
 }

@@ -23,7 +23,10 @@ import {
 import { invitations, members, organizations, roles } from './tables';
 
 export type InvitingContext = MemberContext & RequestContext;
-type Sending = Pick<typeof invitations.$inferSelect, 'senderId' | 'sentAt' | 'awaitsMail'>;
+type Sending = Pick<
+  typeof invitations.$inferSelect,
+  'senderId' | 'sentAt' | 'language' | 'awaitsMail'
+>;
 
 const byAddress = keyset('asc', [invitations.email], z.tuple([text(0, 2000)]));
 
@@ -62,8 +65,8 @@ function selectInvitations(
     .limit(limit);
 }
 
-export function sendingBy({ now, caller, mailDelivery }: InvitingContext): Sending {
-  return { senderId: caller.memberId, sentAt: now, awaitsMail: mailDelivery === 'mail' };
+export function sendingBy({ now, caller, language, mailDelivery }: InvitingContext): Sending {
+  return { senderId: caller.memberId, sentAt: now, language, awaitsMail: mailDelivery === 'mail' };
 }
 
 export function publishInvitations(context: MemberContext): Promise<void> {

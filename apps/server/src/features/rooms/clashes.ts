@@ -127,7 +127,10 @@ export async function findClashes(
 export function roomTaken(dates: PlainDate[], canLeaveOut = false): Refusal {
   const named = dates.slice(0, DATES_NAMED).join(', ');
   const more = dates.length - DATES_NAMED;
-  const message = `This room is taken on ${more > 0 ? `${named} and ${more} more` : named}.`;
+  const message =
+    more > 0
+      ? `This room is taken on ${named} and ${more} more.`
+      : `This room is taken on ${named}.`;
   const offer = canLeaveOut && { leaveOutTaken: 'Set this to leave those dates out.' };
   return conflict('room_taken', message, { roomId: message, ...offer });
 }

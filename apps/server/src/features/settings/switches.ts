@@ -3,19 +3,17 @@ import type { Settings, SettingsEdit } from '@office/core/settings';
 import { eq, sql } from 'drizzle-orm';
 
 import { onlyRow } from '../../db/sql';
-import type { MemberContext, RequestContext } from '../../http/context';
+import type { MemberRequestContext } from '../../http/context';
 import { accounts } from '../auth';
 import { publishToMembers } from '../live';
 import { noticePreferences as preferences } from '../notices';
 import { members } from '../organization';
 
-type SettingsContext = MemberContext & RequestContext;
-
 export async function getSettings({
   db,
   caller,
   mailDelivery,
-}: SettingsContext): Promise<Settings> {
+}: MemberRequestContext): Promise<Settings> {
   const { pushOptIn, language, chosen } = await db
     .select({ pushOptIn: members.pushOptIn, language: accounts.language, chosen: preferences })
     .from(members)
@@ -36,7 +34,7 @@ export async function getSettings({
 }
 
 export async function editSettings(
-  context: SettingsContext,
+  context: MemberRequestContext,
   { pushOptIn, language, notices: kinds = {}, ...switches }: SettingsEdit,
 ): Promise<Settings> {
   const { db, caller, account } = context;

@@ -28,8 +28,7 @@ export async function assertRoomFor(context: MemberRequestContext, size: number)
   if (used + size <= limit) return;
   throw conflict(
     'storage_full',
-    `An organization’s files may take at most ${context.config.storageLimitGb} GB. ` +
-      'Remove some, or ask whoever runs the server for more.',
+    `An organization’s files may take at most ${context.config.storageLimitGb} GB. Remove some, or ask whoever runs the server for more.`,
   );
 }
 

@@ -5,6 +5,7 @@ import auth from './auth.json';
 import boards from './boards.json';
 import common from './common.json';
 import files from './files.json';
+import imports from './imports.json';
 import inbox from './inbox.json';
 import mail from './mail.json';
 import organization from './organization.json';
@@ -19,6 +20,7 @@ export const catalogue: Catalogue = {
   ...boards,
   ...common,
   ...files,
+  ...imports,
   ...inbox,
   ...mail,
   ...organization,

@@ -15,6 +15,7 @@ import { itemsOf } from '@/api/paging';
 import { Button, Choice, PagedList, SearchBox, Sheet, Text } from '@/components';
 import { useSearch } from '@/hooks/useSearch';
 import { translateMessage } from '@/i18n';
+import { inAList } from '@/i18n/lines';
 
 import { useTags } from '../hooks/tags';
 import { ChosenTags, type ChosenTagsProps } from './ChosenTags';
@@ -92,7 +93,7 @@ export function TagSheet({
           compact
           kind="quiet"
           icon="add"
-          label={t('tags.add', { name: typed.data.join(', '), count: typed.data.length })}
+          label={t('tags.add', { name: inAList(typed.data), count: typed.data.length })}
           onPress={addTyped}
         />
       )}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { confirmed, Icon, IconButton, Pill, Row, showSuccess, Text } from '@/components';
+import { translateName } from '@/i18n';
 import { layout, size, space, tones } from '@/theme';
 
 import { useArchiveDone } from '../hooks/archive';
@@ -42,9 +43,11 @@ export function ColumnHeading({
     <Row style={styles.heading}>
       <Icon name={icon} color={tones[tone].fill} size={18} />
       <Text variant="strong" role="heading" aria-level={2} style={layout.fill}>
-        {column.name}
+        {translateName(column.name)}
       </Text>
-      {selection && <SelectAll name={column.name} cards={cards} selection={selection} />}
+      {selection && (
+        <SelectAll name={translateName(column.name)} cards={cards} selection={selection} />
+      )}
       {column.isDone && board.can.work && cards.length > 0 && !selection && (
         <IconButton
           icon="archive-outline"

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ActionMenu, ask, Button, IconButton, ListRow, Section } from '@/components';
 import { FormDialog, SwitchField, TextField, useEditor } from '@/components/form';
+import { translateName } from '@/i18n';
 
 import { fetchBoard } from '../hooks/boards';
 import { useCreateColumn, useDeleteColumn, useEditColumn } from '../hooks/columns';
@@ -16,7 +17,10 @@ interface ColumnDialogProps {
   onClose: () => void;
 }
 
-const valuesOf = ({ name, isDone }: BoardColumn): NewColumn => ({ name, isDone });
+const valuesOf = ({ name, isDone }: BoardColumn): NewColumn => ({
+  name: translateName(name),
+  isDone,
+});
 
 function ColumnDialog({ boardId, stored, onClose }: ColumnDialogProps): ReactElement {
   const { t } = useTranslation('boards');
@@ -54,7 +58,8 @@ function ColumnSetting({
   const [editing, setEditing] = useState(false);
   const editColumn = useEditColumn(board.id);
   const deleteColumn = useDeleteColumn(board.id);
-  const { id, name, position } = column;
+  const { id, position } = column;
+  const name = translateName(column.name);
   const others = board.columns.filter((other) => other !== column);
 
   async function remove(): Promise<void> {
@@ -66,7 +71,7 @@ function ColumnSetting({
       answers:
         count > 0
           ? others.map((other) => ({
-              label: t('columns.moveTo', { name: other.name }),
+              label: t('columns.moveTo', { name: translateName(other.name) }),
               value: { replacementId: other.id },
             }))
           : [{ label: t('columns.delete'), value: {} }],

@@ -7,6 +7,7 @@ import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { useOnline } from '@/api/connection';
 import { OrderedCell } from '@/components';
 import { DragSurface } from '@/components/drag';
+import { translateName } from '@/i18n';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { colors, layout, radius } from '@/theme';
 
@@ -116,7 +117,7 @@ export function ColumnView({
       ref={frame}
       tabIndex={-1}
       role="group"
-      aria-label={column.name}
+      aria-label={translateName(column.name)}
       style={[styles.column, { width }]}
     >
       <ColumnHeading board={board} column={column} cards={cards} selection={selection} />

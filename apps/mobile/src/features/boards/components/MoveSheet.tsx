@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Chip, Choice, Row, Section, Sheet, showSuccess, Text } from '@/components';
+import { translateName } from '@/i18n';
 
 import type { MoveCard } from '../hooks/cards';
 
@@ -38,7 +39,7 @@ export function MoveSheet({
     onClose();
     if (column.id === columnId) return;
     onMove({ id, columnId: column.id, beforeTaskId: null }, () =>
-      showSuccess(t('move.done', { name: column.name })),
+      showSuccess(t('move.done', { name: translateName(column.name) })),
     );
   }
 
@@ -53,7 +54,7 @@ export function MoveSheet({
             key={column.id}
             writes
             role="radio"
-            label={column.name}
+            label={translateName(column.name)}
             checked={column.id === columnId}
             onChange={() => moveTo(column)}
           />

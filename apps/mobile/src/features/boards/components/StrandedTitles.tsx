@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner, Button, Row, Stack, Text } from '@/components';
 import { useLineQueue, useUnsentLines } from '@/components/form';
+import { translateName } from '@/i18n';
 
 import { useAddTask } from '../hooks/tasks';
 import { changeView, useBoardView } from '../hooks/views';
@@ -35,7 +36,12 @@ function Stranded({ deletedId, column }: StrandedProps): ReactElement | null {
         {texts.join('\n')}
       </Text>
       <Row wrap>
-        <Button compact writes label={t('stranded.addTo', column)} onPress={addAll} />
+        <Button
+          compact
+          writes
+          label={t('stranded.addTo', { name: translateName(column.name) })}
+          onPress={addAll}
+        />
         <Button compact kind="secondary" label={t('stranded.discard')} onPress={forget} />
       </Row>
     </Stack>

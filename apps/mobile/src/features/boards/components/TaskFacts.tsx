@@ -7,6 +7,7 @@ import { FactTile, FactTiles, nameOf } from '@/components';
 import { useQuickEdit } from '@/components/form';
 import { AbsenceWarning } from '@/features/organization';
 import { describeRepeat } from '@/features/schedule';
+import { translateName } from '@/i18n';
 import { formatDay } from '@/i18n/dates';
 import { inOneLine } from '@/i18n/lines';
 import { tones } from '@/theme';
@@ -42,7 +43,7 @@ export function TaskFacts({ task, editing }: { task: Task; editing: Editing }): 
         {column && (
           <FactTile
             label={t('task.status')}
-            value={column.name}
+            value={translateName(column.name)}
             color={tones[lookOf(column).tone].text}
             onEdit={ifFree(() => setPicking('column'))}
           />

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner, Button, Loaded, nameOf, Sheet, showSuccess, Text } from '@/components';
+import { inAList } from '@/i18n/lines';
 
 import { useTransferPreview, useTransferTask } from '../hooks/tasks';
 import { peopleInWords } from '../wording';
@@ -10,7 +11,7 @@ import { peopleInWords } from '../wording';
 function Consequences({ task, preview }: { task: Task; preview: TransferPreview }): ReactElement {
   const { t } = useTranslation('boards');
   const { gainSight, loseSight, losesOwner, lostLabels } = preview;
-  const labelNames = lostLabels.map(({ name }) => name).join(', ');
+  const labelNames = inAList(lostLabels.map(({ name }) => name));
 
   return (
     <>

@@ -13,6 +13,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AvatarRow, Fact, Pill, Text, type IconName } from '@/components';
 import { FileCount } from '@/features/files';
+import { translateName } from '@/i18n';
 import { formatDate } from '@/i18n/dates';
 import { labelColors, radius, space, type Tone } from '@/theme';
 
@@ -30,7 +31,7 @@ export function lookOf({ isDone, position }: BoardColumn): { tone: Tone; icon: I
 }
 
 export function ColumnPill({ column }: { column: BoardColumn }): ReactElement {
-  return <Pill label={column.name} {...lookOf(column)} />;
+  return <Pill label={translateName(column.name)} {...lookOf(column)} />;
 }
 
 export function KindPill({ kind }: { kind: BoardKind }): ReactElement {

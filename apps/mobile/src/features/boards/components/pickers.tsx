@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Chip, Choice, OptionSheet, PagedList, Row, SearchBox, Sheet } from '@/components';
 import { useMembership } from '@/features/organization';
 import { useSearch } from '@/hooks/useSearch';
+import { translateName } from '@/i18n';
 
 import { useBoards } from '../hooks/boards';
 import { useToday } from '../hooks/today';
@@ -34,7 +35,7 @@ export function ColumnSheet({
       {...sheet}
       writes
       title={t('move.title')}
-      options={board.columns.map(({ id, name }) => ({ value: id, label: name }))}
+      options={board.columns.map(({ id, name }) => ({ value: id, label: translateName(name) }))}
       value={chosenId ?? undefined}
     />
   );

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { IconButton, ListRow, PagedList, showSuccess } from '@/components';
 import { StackScreen } from '@/components/screen';
+import { translateName } from '@/i18n';
 import { formatDate } from '@/i18n/dates';
 import type { ScreenProps } from '@/navigation/routes';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
@@ -25,14 +26,14 @@ function ArchivedTask({
 
   function onSuccess({ board, columnId }: Task): void {
     const { name } = board.columns.find((each) => each.id === columnId) ?? column;
-    showSuccess(t('archive.restored', { name }));
+    showSuccess(t('archive.restored', { name: translateName(name) }));
   }
 
   return (
     <ListRow
       title={title}
       detail={t('archive.from', {
-        name: column.name,
+        name: translateName(column.name),
         date: archivedAt ? formatDate(archivedAt) : '',
       })}
       onPress={() => navigation.navigate('Task', { id })}

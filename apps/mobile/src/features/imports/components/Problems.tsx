@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Text } from '@/components';
+import { translateMessage } from '@/i18n';
 
 import { ShortList } from './ShortList';
 
@@ -16,8 +17,8 @@ export function Problems({ problems }: Pick<ImportReport, 'problems'>): ReactEle
       items={problems.filter(({ leftOut }) => leftOut === (group === 'leftOut'))}
       renderItem={({ where, message }, index) => (
         <View key={index}>
-          <Text variant="bodyStrong">{where}</Text>
-          <Text>{message}</Text>
+          <Text variant="bodyStrong">{translateMessage(where)}</Text>
+          <Text>{translateMessage(message)}</Text>
         </View>
       )}
     />

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { Choice, Loaded, Segments } from '@/components';
 import { Scroll } from '@/components/screen';
 import { useSearch, type Search } from '@/hooks/useSearch';
+import { translateName } from '@/i18n';
 
 import { useDepartments } from '../hooks/departments';
 import { useMembers } from '../hooks/members';
@@ -43,6 +44,7 @@ function Roles({ search, chosenIds, onToggle }: PartProps): ReactElement {
       {(roles) => (
         <Scroll>
           {roles
+            .map((role) => ({ ...role, name: translateName(role.name) }))
             .filter(({ name }) => matchesSearch(name, search.typed))
             .map(({ id, name, memberCount }) => (
               <Choice

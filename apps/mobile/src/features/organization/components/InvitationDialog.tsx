@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { showSuccess } from '@/components';
 import { FormDialog, NotSent, SelectField, TextField, useCheckedForm } from '@/components/form';
+import { translateName } from '@/i18n';
 
 import { confirmedInvitation } from '../hooks/administrators';
 import { useCreateInvitation, useInvitationSummary } from '../hooks/invitations';
@@ -76,7 +77,7 @@ export function InvitationDialog({ onClose }: { onClose: () => void }): ReactEle
         label={t('profile.role')}
         options={roles.map(({ id, name, permissions, forJoiners }) => ({
           value: forJoiners ? null : id,
-          label: name,
+          label: translateName(name),
           detail: permissionNames(permissions) || t('noPermissions'),
         }))}
       />

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, nameOf, Row, showFailure, Text } from '@/components';
 import { Field, PickerBox, type BoundFieldProps } from '@/components/form';
+import { compareNames } from '@/i18n/lines';
 import { layout } from '@/theme';
 
 import { useStructure } from '../hooks/departments';
@@ -107,7 +108,7 @@ export function MembersField<Values extends FieldValues>({
       <ChosenChips
         chosen={ids
           .map((id) => ({ id, name: nameFor(id) }))
-          .sort((a, b) => a.name.localeCompare(b.name))}
+          .sort((a, b) => compareNames(a.name, b.name))}
         onRemove={remove}
       />
       {open && (

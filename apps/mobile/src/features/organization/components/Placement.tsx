@@ -4,6 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, FactTile, FactTiles, PersonRow, Section } from '@/components';
 import { useQuickEdit } from '@/components/form';
+import { translateName } from '@/i18n';
+import { inAList } from '@/i18n/lines';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 
 import { useAdministrationCheck } from '../hooks/administrators';
@@ -53,10 +55,10 @@ export function Placement({ member }: { member: MemberDetail }): ReactElement {
         />
         <FactTile
           label={t('profile.role')}
-          value={member.roleName}
+          value={translateName(member.roleName)}
           onEdit={can.manage ? () => setChoosing('role') : undefined}
         />
-        {headed.length > 0 && <FactTile label={t('profile.headOf')} value={headed.join(', ')} />}
+        {headed.length > 0 && <FactTile label={t('profile.headOf')} value={inAList(headed)} />}
         {member.office ? <FactTile label={t('profile.office')} value={member.office} /> : null}
       </FactTiles>
       {head && (

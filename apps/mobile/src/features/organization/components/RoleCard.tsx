@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ActionMenu, Card, confirmed, Fact, Pill, Row, Stack, Text } from '@/components';
 import { useQuickEdit } from '@/components/form';
+import { translateName } from '@/i18n';
 
 import { administers, useAdministrationCheck } from '../hooks/administrators';
 import { useDeleteRole, useEditRole } from '../hooks/roles';
@@ -16,7 +17,8 @@ function RoleMenu({ role }: { role: Role }): ReactElement {
   const [dialog, setDialog] = useState<'assign' | 'rename' | 'delete' | null>(null);
   const deleteRole = useDeleteRole();
   const isMeant = useAdministrationCheck();
-  const { id, name, memberCount } = role;
+  const { id, memberCount } = role;
+  const name = translateName(role.name);
   const close = (): void => setDialog(null);
 
   async function remove(): Promise<void> {
@@ -94,7 +96,7 @@ export function RoleCard({ role }: { role: Role }): ReactElement {
       <Row>
         <Stack gap="tiny" fill>
           <Text variant="cardTitle" color="accentText" role="heading" aria-level={2}>
-            {role.name}
+            {translateName(role.name)}
           </Text>
           <Row wrap>
             <Fact icon="people-outline" text={t('people', { count: role.memberCount })} />
@@ -105,7 +107,7 @@ export function RoleCard({ role }: { role: Role }): ReactElement {
       </Row>
       <PermissionSwitches
         writes
-        label={role.name}
+        label={translateName(role.name)}
         value={values.permissions}
         onChange={(permissions) => void save(permissions)}
       />

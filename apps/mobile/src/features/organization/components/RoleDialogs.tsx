@@ -5,13 +5,14 @@ import { View } from 'react-native';
 
 import { Button, Choice, Dialog, Loaded, Text, type ButtonProps } from '@/components';
 import { FormDialog, TextField, useEditor } from '@/components/form';
+import { translateName } from '@/i18n';
 
 import { findRole, useCreateRole, useEditRole, useRoles } from '../hooks/roles';
 import { permissionNames } from '../wording';
 import { PermissionsField } from './PermissionSwitches';
 
 function valuesOf({ name, permissions }: Role): NewRole {
-  return { name, permissions };
+  return { name: translateName(name), permissions };
 }
 
 /** Creates a role, or renames the `stored` one. */
@@ -90,7 +91,7 @@ export function RoleChoiceDialog({
               <Choice
                 key={role.id}
                 role="radio"
-                label={role.name}
+                label={translateName(role.name)}
                 detail={permissionNames(role.permissions) || t('noPermissions')}
                 checked={role === chosen}
                 onChange={() => setChosenId(role.id)}

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { itemsOf } from '@/api/paging';
 import { Button, Icon, ListCell, Loaded, Stack, Tappable, Text } from '@/components';
+import { translateName } from '@/i18n';
 import { inOneLine } from '@/i18n/lines';
 import { colors, layout, radius, size, space } from '@/theme';
 
@@ -62,7 +63,7 @@ function GroupMembers({ id }: { id: string }): ReactElement {
             <MemberRow
               key={member.id}
               member={member}
-              detail={inOneLine(member.secondName, member.title || member.roleName)}
+              detail={inOneLine(member.secondName, member.title || translateName(member.roleName))}
             />
           ))
         }

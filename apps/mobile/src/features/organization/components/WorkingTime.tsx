@@ -17,12 +17,12 @@ import {
 } from '@/components';
 import { Field, MomentField, type CheckedForm } from '@/components/form';
 import { useNow } from '@/hooks/useNow';
-import { firstDayOfWeek, formatTime, formatWeekday, formatZone } from '@/i18n/dates';
+import { formatTime, formatWeekday, formatZone, weekInOrder } from '@/i18n/dates';
+import { inAList } from '@/i18n/lines';
 
 import type { ProfileValues } from '../profileValues';
 
 const A_SUNDAY = '2001-01-14';
-const WEEK = Array.from({ length: 7 }, (_, offset) => (firstDayOfWeek + offset) % 7);
 
 const dayName = (day: number): string => formatWeekday(shiftDate(A_SUNDAY, day));
 const clock = (time: string): string => formatTime(`${A_SUNDAY}T${time}`);
@@ -33,9 +33,11 @@ function hoursInWords({ start, end }: Record<'start' | 'end', string>): string {
 
 /** An unbroken run of days is named by its ends. */
 function daysInWords(days: number[]): string {
-  const names = WEEK.filter((day) => days.includes(day)).map(dayName);
-  const isRun = names.length > 2 && WEEK.map(dayName).join().includes(names.join());
-  return isRun ? `${names[0]} – ${names.at(-1)}` : names.join(', ');
+  const names = weekInOrder()
+    .filter((day) => days.includes(day))
+    .map(dayName);
+  const isRun = names.length > 2 && weekInOrder().map(dayName).join().includes(names.join());
+  return isRun ? `${names[0]} – ${names.at(-1)}` : inAList(names);
 }
 
 export function WorkingTime({ member }: { member: Member }): ReactElement {
@@ -82,7 +84,7 @@ function WorkingDaysField({ form }: ProfileFormProps): ReactElement {
   return (
     <Field label={label} hint={t('profile.workingHint')}>
       <Row wrap gap="tiny" role="group" aria-label={label}>
-        {WEEK.map((day) => (
+        {weekInOrder().map((day) => (
           <Chip
             key={day}
             label={dayName(day)}
@@ -104,7 +106,7 @@ function OtherHoursFields({ form }: ProfileFormProps): ReactElement {
     end,
     otherHours = [],
   } = useWatch({ control: form.control, name: 'workingHours' });
-  const usualDays = WEEK.filter(
+  const usualDays = weekInOrder().filter(
     (day) => days.includes(day) && !otherHours.some((other) => other.day === day),
   );
 

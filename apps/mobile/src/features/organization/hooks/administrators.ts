@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { everyItem } from '@/api/paging';
 import { confirmed, showFailure } from '@/components';
 import { i18n } from '@/i18n';
+import { inAList } from '@/i18n/lines';
 
 import { useMembership } from '../components/MembershipProvider';
 import { membersService, rolesService } from '../services/organization';
@@ -73,10 +74,7 @@ export function useAdministrationCheck(): (shift: Shift) => Promise<boolean> {
     const count = changing.length;
     if (count === 0) return true;
 
-    const named = changing
-      .slice(0, MOST_NAMED)
-      .map(({ displayName }) => displayName)
-      .join(', ');
+    const named = inAList(changing.slice(0, MOST_NAMED).map(({ displayName }) => displayName));
     const names = count > MOST_NAMED ? t('andMore', { named, count: count - MOST_NAMED }) : named;
     const isMine = changing.some(({ id }) => id === me.id);
     const how = administers(shift.after) ? 'gaining' : isMine ? 'steppingDown' : 'losing';

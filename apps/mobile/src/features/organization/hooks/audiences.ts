@@ -11,6 +11,8 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import type { Mutation } from '@/api/queryClient';
+import { translateName } from '@/i18n';
+import { compareNames, inAList } from '@/i18n/lines';
 
 import { audiencesService } from '../services/organization';
 import { useDepartments } from './departments';
@@ -28,7 +30,7 @@ export function useNames(memberIds: string[]): (audience: LimitedAudience) => Na
   const { t } = useTranslation('organization');
   const known = {
     departmentIds: useDepartments().data,
-    roleIds: useRoles().data,
+    roleIds: useRoles().data?.map(({ id, name }) => ({ id, name: translateName(name) })),
     memberIds: useMembersById(memberIds).map(({ id, displayName: name }) => ({
       id,
       name,
@@ -41,7 +43,7 @@ export function useNames(memberIds: string[]): (audience: LimitedAudience) => Na
           const name = known[part]?.find((each) => each.id === id)?.name;
           return { part, id, name: name ?? t(`audience.unnamed.${part}`) };
         })
-        .sort((one, other) => one.name.localeCompare(other.name)),
+        .sort((one, other) => compareNames(one.name, other.name)),
     );
 }
 
@@ -61,9 +63,7 @@ export function useAudienceWords(
     const words = names.slice(0, mostNames);
     if (names.length > mostNames) words.push(t('picker.more', { count: names.length - mostNames }));
     if (counted > 0) words.push(t('people', { count: counted }));
-    return words.length > 0
-      ? t('audience.only', { names: words.join(', ') })
-      : t('audience.private');
+    return words.length > 0 ? t('audience.only', { names: inAList(words) }) : t('audience.private');
   };
 }
 

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Avatar, Card, PagedList, Row, Stack, Text } from '@/components';
+import { translateName, translateTitle } from '@/i18n';
 import { formatDayAndTime } from '@/i18n/dates';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 
@@ -16,6 +17,8 @@ function Entry({ actor, member, change, at }: LogRecord): ReactElement {
   const { id, displayName, status } = member ?? actor;
   const { kind, name = '', from, to, permission, count = 0 } = change;
   const none = t(kind === 'department_moved' ? 'departments.topLevel' : 'noDepartment');
+  const namesRoles = kind.startsWith('role_') || kind === 'invitation_accepted';
+  const shown = (stored: string): string => (namesRoles ? translateName(stored) : stored);
 
   return (
     <Card onPress={status === 'active' ? () => navigation.navigate('Member', { id }) : undefined}>
@@ -24,12 +27,12 @@ function Entry({ actor, member, change, at }: LogRecord): ReactElement {
         <Stack gap="tiny" fill>
           <Text color="text">
             {t(`log.records.${kind}`, {
-              actor: actor.displayName,
-              member: displayName,
-              name,
+              actor: translateTitle(actor.displayName),
+              member: translateTitle(displayName),
+              name: shown(name),
               count,
-              from: from ?? none,
-              to: to ?? none,
+              from: shown(from ?? none),
+              to: shown(to ?? none),
               permission: permission ? t(`permissions.${permission}.name`) : '',
             })}
           </Text>

@@ -19,6 +19,7 @@ import {
   Text,
 } from '@/components';
 import { useSearch } from '@/hooks/useSearch';
+import { translateName } from '@/i18n';
 import { formatDate } from '@/i18n/dates';
 import { inOneLine } from '@/i18n/lines';
 
@@ -79,7 +80,11 @@ function InvitationCard({ invitation, sendsMail }: InvitationCardProps): ReactEl
   const { t } = useTranslation('organization');
   const { id, email, displayName: name, title, departmentId, roleId, sentAt, state } = invitation;
   const role = useRoles().data?.find((each) => each.id === roleId);
-  const place = inOneLine(title, pathName(useDepartments().data ?? [], departmentId), role?.name);
+  const place = inOneLine(
+    title,
+    pathName(useDepartments().data ?? [], departmentId),
+    role && translateName(role.name),
+  );
   const remind = useRemind();
   const withdraw = useWithdraw();
   const verb = sendsMail && state === 'open' ? 'remind' : 'renew';

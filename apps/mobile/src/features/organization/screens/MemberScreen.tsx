@@ -15,6 +15,7 @@ import {
   type IconName,
 } from '@/components';
 import { DetailTitle, LoadedScreen, Scroll, StackScreen } from '@/components/screen';
+import { translateName } from '@/i18n';
 import type { ScreenProps } from '@/navigation/routes';
 import { addressOf } from '@/navigation/subjects';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
@@ -57,7 +58,7 @@ function Grants({ member }: { member: MemberDetail }): ReactElement | null {
   const { grants, roleName, departmentName } = member;
   if (!grants) return null;
 
-  const names = { role: roleName, department: departmentName ?? '' };
+  const names = { role: translateName(roleName), department: departmentName ?? '' };
   const rows = Permission.options.flatMap((permission) => {
     const sources = (['role', 'department'] as const)
       .filter((source) => grants[source].includes(permission))

@@ -7,7 +7,9 @@ import { notifier } from '../services/notifier';
 import { useInForeground } from '@/api/connection';
 import { onSessionEnd } from '@/api/session';
 import { useClock } from '@/i18n/clock';
+import { useLanguage } from '@/i18n/language';
 import { askToNotify, readNotificationAccess, useNotificationAccess } from './access';
+import { useMailLanguage } from './mailLanguage';
 
 import { backgroundSync } from '../services/backgroundSync';
 import { announceNotices, forgetNotices } from '../services/notices';
@@ -28,9 +30,14 @@ export function useNotifications(): void {
   const { access, needed } = useNotificationAccess();
   const inForeground = useInForeground();
   const clock = useClock();
+  const language = useLanguage();
   const linkTo = useLinkTo();
+  useMailLanguage();
 
-  useEffect(() => void rescheduleReminders(), [settingsAt, itemsAt, tasksAt, access, clock]);
+  useEffect(
+    () => void rescheduleReminders(),
+    [settingsAt, itemsAt, tasksAt, access, clock, language],
+  );
   useEffect(() => {
     void announceNotices({ bellInSight: focusManager.isFocused() });
   }, [settingsAt, noticesAt]);

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, ListRow, nameOf, PersonRow, Pill, Section, Text } from '@/components';
 import { useDepartments } from '@/features/organization';
-import { inOneLine } from '@/i18n/lines';
+import { compareNames, inAList, inOneLine } from '@/i18n/lines';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 
 /** Few enough that the notes beneath stay within reach. */
@@ -33,7 +33,7 @@ function InvitedDepartments({ ids }: { ids: string[] }): ReactElement | null {
   return (
     <ListRow
       lead="git-network-outline"
-      title={invited.map(({ name }) => name).join(', ')}
+      title={inAList(invited.map(({ name }) => name))}
       detail={t('people', { count: headCountOf(invited) })}
     />
   );
@@ -57,7 +57,7 @@ export function ItemPeople({
     people: item.participants
       .filter((participant) => replyFor(date, participant) === reply)
       .map(({ member }) => member)
-      .sort((one, other) => nameOf(one).localeCompare(nameOf(other))),
+      .sort((one, other) => compareNames(nameOf(one), nameOf(other))),
   })).filter(({ people }) => people.length > 0);
   const rows = groups.flatMap(({ people, ...pill }) =>
     people.map((person) => ({ person, ...pill })),

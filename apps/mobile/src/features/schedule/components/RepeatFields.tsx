@@ -24,13 +24,13 @@ import {
   useCaption,
   type CheckedForm,
 } from '@/components/form';
-import { firstDayOfWeek, formatWeekday } from '@/i18n/dates';
+import { formatWeekday, weekInOrder } from '@/i18n/dates';
 
 import { dateOfWeekday, describeMonthDay, describeRepeat, usualRepeats } from '../repeatWording';
 
 const REPEAT_FIELDS = Repeat.keyof().options;
 const UNITS = ['daily', 'weekly', 'monthly'] as const;
-const WEEK = Array.from({ length: 7 }, (_, offset) => (firstDayOfWeek + offset) % 7 || 7);
+const isoWeek = (): number[] => weekInOrder().map((day) => day || 7);
 const CUSTOM = -1;
 
 interface PartProps {
@@ -57,7 +57,9 @@ function WeekdaysField({ form, start }: PartProps): ReactElement {
   const chosen = field.value ?? ofStart;
 
   function toggle(day: number): void {
-    const days = WEEK.filter((other) => chosen.includes(other) !== (other === day)).sort();
+    const days = isoWeek()
+      .filter((other) => chosen.includes(other) !== (other === day))
+      .sort();
     // Null, unlike the same weekday by its number, goes along when the start moves.
     field.onChange(isSame(days, ofStart) ? null : days);
   }
@@ -65,7 +67,7 @@ function WeekdaysField({ form, start }: PartProps): ReactElement {
   return (
     <Field label={label} error={fieldState.error?.message}>
       <Row wrap gap="tiny" role="group" aria-label={label}>
-        {WEEK.map((day) => (
+        {isoWeek().map((day) => (
           <Chip
             key={day}
             label={nameOf(day)}

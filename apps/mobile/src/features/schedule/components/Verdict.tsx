@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner, nameOf } from '@/components';
 import { useMembership } from '@/features/organization';
 import { formatDate } from '@/i18n/dates';
+import { inAList } from '@/i18n/lines';
 
 import type { Outlook } from '../hooks/availability';
 
@@ -44,7 +45,7 @@ export function Verdict({ outlook }: { outlook: Outlook }): ReactElement | React
   };
 
   function list(all: string[]): string {
-    const some = all.slice(0, NAMES_SHOWN).join(', ');
+    const some = inAList(all.slice(0, NAMES_SHOWN));
     const count = all.length - NAMES_SHOWN;
     return count > 0 ? t('findTime.andMore', { some, count }) : some;
   }

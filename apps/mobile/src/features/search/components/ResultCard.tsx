@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Card, Icon, MarkedText, Row, Text } from '@/components';
 import { kindInWords } from '@/features/links';
+import { translateTitle } from '@/i18n';
 import { formatDay } from '@/i18n/dates';
 import { inOneLine } from '@/i18n/lines';
 import { subjects } from '@/navigation/subjects';
@@ -21,7 +22,7 @@ export function ResultCard({ result, query, onPress }: ResultCardProps): ReactEl
   return (
     <Card onPress={onPress}>
       <MarkedText query={query} variant="strong" color="accentText">
-        {title}
+        {translateTitle(title)}
       </MarkedText>
       {passage ? (
         <MarkedText query={query} numberOfLines={2}>

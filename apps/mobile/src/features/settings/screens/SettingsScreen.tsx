@@ -8,6 +8,7 @@ import { DeleteAccountRow, LeaveRow } from '@/features/offboarding';
 
 import { ChangeEmailRow } from '../components/ChangeEmailRow';
 import { DeliverySwitches } from '../components/DeliverySwitches';
+import { LanguageRow } from '../components/LanguageRow';
 import { NoticeSwitches } from '../components/NoticeSwitches';
 import { SignOutEverywhereRow, SignOutRow } from '../components/SignOutRows';
 import { useSettings } from '../hooks/settings';
@@ -17,6 +18,7 @@ export function SettingsScreen(): ReactElement {
   return (
     <StackScreen title={t('title')}>
       <Scroll>
+        <LanguageRow />
         <Loaded query={useSettings()}>
           {(settings) => (
             <>

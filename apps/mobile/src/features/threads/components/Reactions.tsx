@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton, nameOf, Row, Sheet, Stack, Tappable, Text } from '@/components';
+import { inAList } from '@/i18n/lines';
 import { colors, radius, size, space, tint } from '@/theme';
 
 const EMOJI: Record<Reaction, string> = {
@@ -89,7 +90,7 @@ export function ReactionPicker({ reactions, onReact }: ReactionsProps): ReactEle
         <Text key={reaction} color="muted">
           {t('reactions.givenBy', {
             emoji: EMOJI[reaction],
-            names: people.map(nameOf).join(', '),
+            names: inAList(people.map(nameOf)),
             count: count - people.length,
           })}
         </Text>

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { AvatarRow, Card, Fact, MarkedText, nameOf, Row, Text } from '@/components';
 import { FileCount } from '@/features/files';
 import { plainTextOf } from '@/features/threads';
+import { translateTitle } from '@/i18n';
 import { formatAgo } from '@/i18n/dates';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 
@@ -37,7 +38,7 @@ export function TopicCard({ topic, query, now }: TopicCardProps): ReactElement {
       }
     >
       <MarkedText query={query} variant="cardTitle" color="accentText">
-        {topic.title}
+        {translateTitle(topic.title)}
       </MarkedText>
       <TopicPills topic={topic} unreadCount={topic.unreadCount} />
       {topic.outcome && <Outcome post={topic.outcome} lines={2} />}

@@ -6,6 +6,7 @@ import { Fact, nameOf, Row, showSuccess } from '@/components';
 import { DetailTitle, LoadedScreen } from '@/components/screen';
 import { Files } from '@/features/files';
 import { ThreadScreen, type Stretch } from '@/features/threads';
+import { translateTitle } from '@/i18n';
 import { formatDate } from '@/i18n/dates';
 import type { ScreenProps } from '@/navigation/routes';
 import { useGoBack } from '@/navigation/useGoBack';
@@ -53,7 +54,7 @@ function Discussion({ topic, provisional, openAt }: DiscussionProps): ReactEleme
 
   return (
     <ThreadScreen
-      title={topic.title}
+      title={translateTitle(topic.title)}
       actions={<TopicActions topic={topic} />}
       kind={topicThread}
       subjectId={topic.id}
@@ -77,7 +78,7 @@ function Discussion({ topic, provisional, openAt }: DiscussionProps): ReactEleme
       ]}
       header={
         <>
-          <DetailTitle>{topic.title}</DetailTitle>
+          <DetailTitle>{translateTitle(topic.title)}</DetailTitle>
           <Row wrap>
             {!topic.conversation && (
               <Fact

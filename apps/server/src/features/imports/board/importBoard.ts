@@ -3,10 +3,12 @@ import { randomUUID } from 'node:crypto';
 import { BATCH_LIMIT } from '@office/core/boards';
 import { DESCRIPTION_LIMIT, fold } from '@office/core/common';
 import type { BoardImportQuery, BoardImportReport } from '@office/core/imports';
+import type { Say } from '@office/core/languages';
 
 import type { Staged } from '../../../db/staging';
-import type { MemberContext } from '../../../http/context';
+import type { MemberContext, MemberRequestContext } from '../../../http/context';
 import type { Transact } from '../../../http/route';
+import { speakers } from '../../../languages';
 import {
   addImportedCards,
   boardsImportedFrom,
@@ -48,11 +50,15 @@ async function findEarlier(
 function withMembers(
   cards: FileCard[],
   people: BoardImportReport['people'],
+  say: Say,
 ): ImportedBoard['cards'] {
   const ids = new Map(people.map(({ name, member }) => [fold(name), member?.id]));
   return cards.map((card) => {
-    const strangers = card.people.filter((name) => !ids.get(fold(name))).join(', ');
-    const description = paragraphs(card.description, strangers && `Was assigned to ${strangers}.`);
+    const names = card.people.filter((name) => !ids.get(fold(name))).join(', ');
+    const description = paragraphs(
+      card.description,
+      names && say('Was assigned to {{names}}.', { names }),
+    );
     return {
       ...card,
       description: cut(description, DESCRIPTION_LIMIT) || null,
@@ -63,7 +69,7 @@ function withMembers(
 
 /** Does all but store a new board's cards, which it leaves staged. */
 async function begin(
-  context: MemberContext,
+  context: MemberRequestContext,
   file: BoardFile,
   query: BoardImportQuery,
 ): Promise<{ report: BoardImportReport; staged?: Staged<MemberContext> }> {
@@ -95,7 +101,7 @@ async function begin(
     columns: file.lists,
     labels: file.labels,
     memberIds: [...memberIds].sort(),
-    cards: withMembers(cards, people),
+    cards: withMembers(cards, people, speakers[context.language]),
   };
   if (board) {
     await addImportedCards(context, board, imported);

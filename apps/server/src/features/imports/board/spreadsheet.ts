@@ -58,11 +58,12 @@ function dueDateOf(cell: string | undefined, order?: DateOrder): PlainDate | nul
   if (!cell) return null;
   const readings = readingsOf(cell);
   const date = readings[order ?? 'dayFirst'];
-  const typed = `The due date “${cut(cell, CELL_SHOWN)}”`;
-  if (!date) throw new BadEntry(`${typed} is not a date. Write it as in 2027-03-24.`);
+  const typed = cut(cell, CELL_SHOWN);
+  if (!date)
+    throw new BadEntry(`The due date “${typed}” is not a date. Write it as in 2027-03-24.`);
   if (!order && date !== readings.monthFirst) {
     throw new BadEntry(
-      `${typed} could be ${date} or ${readings.monthFirst}. Write it in that form, or say whether the day comes first.`,
+      `The due date “${typed}” could be ${date} or ${readings.monthFirst}. Write it in that form, or say whether the day comes first.`,
     );
   }
   return date;

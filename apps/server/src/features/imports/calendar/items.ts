@@ -48,9 +48,13 @@ function reminderOf({ reminders }: CalendarEvent, remark: Remark): ReminderMinut
     Math.abs(offset - wanted) <= Math.abs(best - wanted) ? offset : best,
   );
   if (new Set(reminders).size > 1) remark('It keeps only the last of its reminders.');
-  if (nearest !== wanted) {
-    const lead = nearest * MINUTE === DAY ? 'a day' : `${nearest} minutes`;
-    remark(`Its reminder becomes the nearest on offer: ${nearest ? `${lead} before` : 'on time'}.`);
+  if (nearest === wanted) return nearest;
+  if (nearest === 0) {
+    remark('Its reminder becomes the nearest on offer: on time.');
+  } else if (nearest * MINUTE === DAY) {
+    remark('Its reminder becomes the nearest on offer: a day before.');
+  } else {
+    remark(`Its reminder becomes the nearest on offer: ${nearest} minutes before.`);
   }
   return nearest;
 }

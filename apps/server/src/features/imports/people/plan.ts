@@ -1,7 +1,9 @@
 import { fold } from '@office/core/common';
 import type { PeopleImportQuery, PeopleImportReport } from '@office/core/imports';
+import { STARTING_NAMES } from '@office/core/languages';
 
 import { conflict } from '../../../http/refusal';
+import { speakers } from '../../../languages';
 import { canonicalAddress } from '../../auth';
 import {
   invitePeople,
@@ -28,7 +30,15 @@ export async function planPeople(
     readDepartmentPaths(context),
     listRoles(context),
   ]);
-  const rolesByName = new Map(roles.map((role) => [fold(role.name), role]));
+  const rolesByName = new Map([
+    // A starting role is also known by the names that it is shown under.
+    ...roles
+      .filter(({ name }) => STARTING_NAMES.includes(name))
+      .flatMap((role) =>
+        Object.values(speakers).map((say) => [fold(say(role.name)), role] as const),
+      ),
+    ...roles.map((role) => [fold(role.name), role] as const),
+  ]);
   const firstLines = new Map<string, number>();
   const invitees: Invitee[] = [];
   let unchanged = 0;
