@@ -104,7 +104,7 @@ test('a task is edited in place, and its history tells of it in plain words', as
   await button(page, 'Send').click();
   await expect
     .poll(async () => (await team.sam.get('/inbox')).items.map(({ kind }) => kind))
-    .toEqual(['mention', 'task_assigned']);
+    .toEqual(['mention', ...Array(3).fill('task_rescheduled'), 'task_assigned']);
 
   await button(page, 'Full history').click();
   for (const change of [

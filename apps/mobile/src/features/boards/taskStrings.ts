@@ -42,7 +42,7 @@ export const taskStrings = {
     title: 'Move to another board',
     question: 'Move to “{{name}}”?',
     action: 'Move task',
-    hint: 'Its checklist, comments and history go with it, and its link keeps working.',
+    hint: 'Its checklist, comments, files and history go with it, and its link keeps working.',
     losesOwner: '{{name}} doesn’t work on that board, so the task will have no owner.',
     gain: 'Will see it from then on: {{names}}',
     lose: 'Will no longer see it: {{names}}',
