@@ -64,8 +64,9 @@ export const JoinRequest = JoinByCode.partial({ inviteCode: true, displayName: t
   .extend({ invitationId: Id.optional() })
   .superRefine((request, context) => {
     const issues = request.invitationId ? [] : JoinByCode.safeParse(request).error?.issues;
-    for (const { path, message } of issues ?? [])
+    for (const { path, message } of issues ?? []) {
       context.addIssue({ code: 'custom', path, message });
+    }
   });
 export type JoinRequest = z.infer<typeof JoinRequest>;
 

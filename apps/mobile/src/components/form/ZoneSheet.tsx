@@ -1,7 +1,6 @@
 import { isTimeZone } from '@office/core/common';
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
-import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 

@@ -76,8 +76,9 @@ export async function changeAddress(
   // Locked first, so that an account which is just joining an organization counts as used.
   await db.select({ id: accounts.id }).from(accounts).where(isOther).for('update');
   await db.delete(accounts).where(and(isOther, isUnused));
-  if ((await db.$count(accounts, isOther)) > 0)
+  if ((await db.$count(accounts, isOther)) > 0) {
     throw conflict('address_taken', TAKEN, { code: TAKEN });
+  }
 
   await lockAddress(context, account.email);
   await endCodesAndLinks(context, account.email);

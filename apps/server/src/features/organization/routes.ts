@@ -49,7 +49,9 @@ export const organizationRoutes = (subjects: Subject[]): Route[] => [
   route(membersApi.get, (context, { params }) => getMember(context, params.id)),
   route(membersApi.listFormer, (context, { query }) => listFormerMembers(context, query)),
   route(membersApi.editProfile, (context, { body }) => editProfile(context, body)),
-  route(membersApi.setPhoto, async ({ caller }, { body }) => withPicture(caller, body, setPhoto)),
+  route(membersApi.setPhoto, ({ caller }, { body }) =>
+    Promise.resolve(withPicture(caller, body, setPhoto)),
+  ),
   route(membersApi.removePhoto, (context) => setPhoto(context, null)),
   route(membersApi.photo, (context, { params }) => servePhoto(context, params.id, params.photoId)),
   ...exclusively([

@@ -1,5 +1,5 @@
 import { TITLE_LIMIT } from '@office/core/common';
-import { NAME_LIMIT, NewInvitation } from '@office/core/organization';
+import { NAME_LIMIT, NewInvitation, type Invitation } from '@office/core/organization';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -19,7 +19,7 @@ export function InvitationDialog({ onClose }: { onClose: () => void }): ReactEle
   const roles = useRoles().data ?? [];
   const sendsMail = useInvitationSummary().data?.sendsMail;
   const create = useCreateInvitation();
-  const form = useCheckedForm({
+  const form = useCheckedForm<NewInvitation, Invitation>({
     schema: NewInvitation,
     initial: {
       email: '',
@@ -27,7 +27,7 @@ export function InvitationDialog({ onClose }: { onClose: () => void }): ReactEle
       title: '',
       departmentId: null,
       roleId: null,
-    } as NewInvitation,
+    },
     async send(values) {
       const role = roles.find(({ id }) => id === values.roleId);
       if (!(await confirmedInvitation(values.email, role))) throw new NotSent();

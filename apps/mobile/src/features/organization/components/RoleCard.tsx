@@ -87,8 +87,9 @@ export function RoleCard({ role }: { role: Role }): ReactElement {
   async function save(permissions: Permission[]): Promise<void> {
     const after = { permissions };
     const staysAsItIs = administers(after) === administers(values);
-    if (staysAsItIs || (await isMeant({ affected: { roleId: role.id }, after })))
+    if (staysAsItIs || (await isMeant({ affected: { roleId: role.id }, after }))) {
       await change(after);
+    }
   }
 
   return (

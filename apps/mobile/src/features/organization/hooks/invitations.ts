@@ -36,8 +36,9 @@ export function useCreateInvitation(): Mutation<NewInvitation, Invitation> {
   const last = useRef<{ id: string; values: NewInvitation }>(undefined);
   return useMutation({
     mutationFn(values) {
-      if (!last.current || !isSame(last.current.values, values))
+      if (!last.current || !isSame(last.current.values, values)) {
         last.current = { id: randomUUID(), values };
+      }
       return invitationsService.create({ body: { ...values, id: last.current.id } });
     },
     meta: { changes: ['invite'] },

@@ -43,8 +43,9 @@ function splitText(
     });
     return { rows };
   } catch (error) {
-    if (error instanceof CsvError && error.code === 'CSV_QUOTE_NOT_CLOSED')
+    if (error instanceof CsvError && error.code === 'CSV_QUOTE_NOT_CLOSED') {
       return { rows, endLine };
+    }
     throw error;
   }
 }
