@@ -59,4 +59,17 @@ CREATE INDEX "topics_by_date" ON "topics" USING btree ("org_id","last_post_at","
 CREATE INDEX "topics_title_keys" ON "topics" USING gin (search_keys("search_text", 1)) WITH (gin_pending_list_limit=1024);--> statement-breakpoint
 CREATE INDEX "topics_conversations" ON "topics" USING gin ("audience") WITH (fastupdate=false) WHERE conversation;--> statement-breakpoint
 CREATE UNIQUE INDEX "notices_subject" ON "notices" USING btree ("subject_id","recipient_id","entry_number","subject_kind");--> statement-breakpoint
-ALTER TABLE "articles" DROP COLUMN "signature";
+ALTER TABLE "articles" DROP COLUMN "signature";--> statement-breakpoint
+-- Or ANALYZE would work out the keys of thousands of rows again, and hold up the embedded database.
+ALTER INDEX "activities_keys" ALTER COLUMN 1 SET STATISTICS 0;--> statement-breakpoint
+ALTER INDEX "activities_title_keys" ALTER COLUMN 1 SET STATISTICS 0;--> statement-breakpoint
+ALTER INDEX "activity_comments_keys" ALTER COLUMN 1 SET STATISTICS 0;--> statement-breakpoint
+ALTER INDEX "article_comments_keys" ALTER COLUMN 1 SET STATISTICS 0;--> statement-breakpoint
+ALTER INDEX "article_texts_keys" ALTER COLUMN 1 SET STATISTICS 0;--> statement-breakpoint
+ALTER INDEX "articles_title_keys" ALTER COLUMN 1 SET STATISTICS 0;--> statement-breakpoint
+ALTER INDEX "task_comments_keys" ALTER COLUMN 1 SET STATISTICS 0;--> statement-breakpoint
+ALTER INDEX "members_keys" ALTER COLUMN 1 SET STATISTICS 0;--> statement-breakpoint
+ALTER INDEX "members_title_keys" ALTER COLUMN 1 SET STATISTICS 0;--> statement-breakpoint
+ALTER INDEX "schedule_comments_keys" ALTER COLUMN 1 SET STATISTICS 0;--> statement-breakpoint
+ALTER INDEX "topic_posts_keys" ALTER COLUMN 1 SET STATISTICS 0;--> statement-breakpoint
+ALTER INDEX "topics_title_keys" ALTER COLUMN 1 SET STATISTICS 0;

@@ -57,4 +57,6 @@ CREATE INDEX "files_subject" ON "files" USING btree ("subject_id","entry_number"
 CREATE INDEX "files_organization" ON "files" USING btree ("org_id");--> statement-breakpoint
 CREATE INDEX "files_uploader" ON "files" USING btree ("uploader_id");--> statement-breakpoint
 CREATE INDEX "files_keys" ON "files" USING gin (search_keys("search_text", 1)) WITH (gin_pending_list_limit=1024);--> statement-breakpoint
-ALTER TABLE "pictures" DROP COLUMN "content";
+ALTER TABLE "pictures" DROP COLUMN "content";--> statement-breakpoint
+-- Or ANALYZE would work out the keys of thousands of rows again, and hold up the embedded database.
+ALTER INDEX "files_keys" ALTER COLUMN 1 SET STATISTICS 0;

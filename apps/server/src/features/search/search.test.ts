@@ -1,4 +1,5 @@
 import { DAY, HOUR, shiftInstant } from '@office/core/common';
+import { sql } from 'drizzle-orm';
 import { beforeEach, describe, expect, it } from 'vitest';
 
 import { foundCompany } from '../../testing/company';
@@ -167,4 +168,13 @@ it('takes wildcards, quotes and punctuation as text, at any length that is allow
     const refusal = await ben.refusal('GET', `/search?${bad}`);
     expect(Object.keys(refusal.fields)).toEqual([bad.split('=')[0]]);
   }
+});
+
+it('keeps no statistics on search keys, which would take the database seconds to gather', async () => {
+  const { rows } = await server.services.database.connection((db) =>
+    db.execute(sql`select distinct attstattarget::integer as target
+      from pg_index join pg_attribute on attrelid = indexrelid
+      where pg_get_indexdef(indexrelid) like '%search_keys(%'`),
+  );
+  expect(rows).toEqual([{ target: 0 }]);
 });
