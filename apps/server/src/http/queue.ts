@@ -1,5 +1,6 @@
 import { setImmediate as nextLoop } from 'node:timers/promises';
 
+import { withPriority } from '../priority';
 import { Refusal } from './refusal';
 
 /** Long enough to absorb a burst, and well within the app's own timeout. */
@@ -104,7 +105,7 @@ export function createQueue(connections: number, clock = (): number => performan
       void serve();
     });
     try {
-      return await work();
+      return await withPriority(work());
     } finally {
       line.running -= 1;
       void serve();

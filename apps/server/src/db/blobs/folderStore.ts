@@ -60,13 +60,23 @@ export function folderStore(dataDir: string, spareBytes = SPARE_BYTES): BlobStor
       const file = await open(pathOf(id)).catch((error: NodeJS.ErrnoException) => {
         throw error.code === 'ENOENT' ? missingBytes(id) : error;
       });
+
+      async function pieceAt(position: number): Promise<Buffer> {
+        const buffer = Buffer.allocUnsafe(Math.min(end - position, PIECE_BYTES));
+        const { bytesRead } = await inTurn(() => file.read({ buffer, position }));
+        if (bytesRead === 0) throw missingBytes(id);
+        return buffer.subarray(0, bytesRead);
+      }
+
       try {
-        for (let position = start; position < end;) {
-          const buffer = Buffer.allocUnsafe(Math.min(end - position, PIECE_BYTES));
-          const { bytesRead } = await inTurn(() => file.read({ buffer, position }));
-          if (bytesRead === 0) throw missingBytes(id);
-          position += bytesRead;
-          yield buffer.subarray(0, bytesRead);
+        let next: Promise<Buffer> | undefined = pieceAt(start);
+        for (let position = start; next;) {
+          const piece: Buffer = await next;
+          position += piece.length;
+          // The next piece is read while this one is sent. A client that leaves never asks for it.
+          next = position < end ? pieceAt(position) : undefined;
+          next?.catch(() => undefined);
+          yield piece;
         }
       } finally {
         await file.close();

@@ -1,5 +1,7 @@
 import { Semaphore } from 'async-mutex';
 
+import { giveWayToRequests } from '../../priority';
+
 export type Chunks = AsyncIterable<Uint8Array> | Iterable<Uint8Array>;
 
 /** From `start` up to `end`, which is not included. */
@@ -26,7 +28,7 @@ const turns = new Semaphore(2);
 
 /** Moves one piece. However many transfers run, requests keep most connections and threads. */
 export function inTurn<T>(move: () => Promise<T>): Promise<T> {
-  return turns.runExclusive(move);
+  return turns.runExclusive(() => giveWayToRequests().then(move));
 }
 
 /** The same bytes in pieces of one size. Only the last may be shorter. */
