@@ -14,8 +14,9 @@ function bring(locator, type, files) {
   return locator.evaluate(
     (element, [type, named]) => {
       const transfer = new DataTransfer();
-      for (const [name, bytes] of named)
+      for (const [name, bytes] of named) {
         transfer.items.add(new File([new Uint8Array(bytes)], name));
+      }
       const options = { bubbles: true, cancelable: true };
       element.dispatchEvent(
         type === 'drop'

@@ -30,7 +30,7 @@ async function* nextBytes(parts: AsyncIterator<Part, void>, size: number): Async
 
 /** Puts a snapshot's blobs in a store as they come. Each heading is passed on once it is stored. */
 export async function* storingBlobs(snapshot: Snapshot, store: BlobStore): Snapshot {
-  const parts: AsyncIterator<Part, void> = snapshot[Symbol.asyncIterator]();
+  const parts = snapshot[Symbol.asyncIterator]() as AsyncIterator<Part, void>;
   for await (const part of { [Symbol.asyncIterator]: () => parts }) {
     if ('blob' in part) await store.write(part.blob, nextBytes(parts, part.size));
     yield part;

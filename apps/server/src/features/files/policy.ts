@@ -78,8 +78,9 @@ export async function getFile(
 ): Promise<{ file: FileRow; host?: Host }> {
   const file = found(await selectFile(context.db, { id }));
   const { subjectKind: kind, subjectId, uploaderId } = file;
-  if (kind && subjectId)
+  if (kind && subjectId) {
     return { file, host: await open(context, subjects, { kind, id: subjectId }) };
+  }
   if (uploaderId !== context.caller.memberId) throw notFound();
   return { file };
 }

@@ -22,9 +22,11 @@ export function fileRoutes(hosts: Hosts): Route[] {
     route(filesApi.attach, (context, { query, body }) =>
       attachFiles(context, hosts, query, body.fileIds),
     ),
-    route(filesApi.limit, async ({ config }) => ({
-      size: Math.floor(config.fileLimitMb * MEGABYTE),
-    })),
+    route(filesApi.limit, ({ config }) =>
+      Promise.resolve({
+        size: Math.floor(config.fileLimitMb * MEGABYTE),
+      }),
+    ),
     route(filesApi.content, (context, { params, range }) =>
       serveFile(context, subjects, params.id, range),
     ),

@@ -2,7 +2,7 @@ import { ReadableStream } from 'node:stream/web';
 
 import { eq } from 'drizzle-orm';
 
-import { blobs, blobStoreOf, type ByteRange } from '../../db/blobs';
+import { blobs, blobStoreOf, type BlobStore, type ByteRange } from '../../db/blobs';
 import type { Db } from '../../db/database';
 import { prepared, type Slots } from '../../db/prepared';
 import { found, Refusal } from '../../http/refusal';
@@ -38,7 +38,7 @@ export async function serveBlob(
   const range = rangeIn(rangeHeader, size);
   const { start, end } = range ?? { start: 0, end: size };
 
-  return async ({ database }) => {
+  function replyFrom(store: BlobStore): Response {
     if (start >= end) {
       const refusal = new Refusal(416, 'bad_range', `This file has ${size} bytes.`);
       return Response.json(refusal, {
@@ -46,7 +46,7 @@ export async function serveBlob(
         headers: { 'content-range': `bytes */${size}` },
       });
     }
-    return new Response(ReadableStream.from(blobStoreOf(database).read(id, { start, end })), {
+    return new Response(ReadableStream.from(store.read(id, { start, end })), {
       status: range ? 206 : 200,
       headers: {
         ...SAFE_HEADERS,
@@ -55,5 +55,6 @@ export async function serveBlob(
         'content-length': String(end - start),
       },
     });
-  };
+  }
+  return ({ database }) => Promise.resolve(replyFrom(blobStoreOf(database)));
 }

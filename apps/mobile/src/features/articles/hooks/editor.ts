@@ -87,8 +87,9 @@ export function useArticleEditor(stored: Article | undefined): ArticleEditor {
   const files = usePendingFiles();
   // A draft has no Save for its files to wait for.
   useEffect(() => {
-    if (files.count > 0 && stored?.status === 'draft')
+    if (files.count > 0 && stored?.status === 'draft') {
       files.attachTo({ kind: 'article', id: stored.id });
+    }
   }, [files, stored]);
 
   function noteFailure(failure: unknown): never {
