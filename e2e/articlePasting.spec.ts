@@ -32,7 +32,7 @@ const FROM_DOCS = fromDocs(
 );
 
 const FROM_A_PAGE = `<table role="presentation"><tr><td><h3>News</h3></td></tr><tr><td>
-<p>2 * 3 <img src="x" onerror="document.title='ran'"><a href="javascript:alert(1)">here</a></p>
+<p>2 * 3 <img src="/tracker.png"><a href="javascript:alert(1)">here</a></p>
 <script>document.title='ran'</script><pre><code>a_b</code></pre></td></tr></table>`;
 
 test('pasted text keeps its headings, lists, tables, links and bold', async ({ open, company }) => {
@@ -71,6 +71,8 @@ test('pasted text keeps its headings, lists, tables, links and bold', async ({ o
     'Intro\n\n## Plan\n\nWe **must** ship.\n\n- Design\n  - Logo\n- Build\n\n',
   );
 
+  const requested = [];
+  page.on('request', (request) => requested.push(request.url()));
   await paste(FROM_A_PAGE);
   await expect(body).toHaveValue('### News\n\n2 \\* 3 here\n\n```\na_b\n```\n\n');
   expect(await page.title()).not.toBe('ran');
@@ -90,4 +92,5 @@ test('pasted text keeps its headings, lists, tables, links and bold', async ({ o
   await expect(heading(page, 'Travel')).toBeVisible();
   await expect(page.getByRole('link', { name: 'the portal' })).toBeVisible();
   await expect(page.getByRole('cell', { name: '120|140' })).toBeVisible();
+  expect(requested.join()).not.toContain('tracker');
 });

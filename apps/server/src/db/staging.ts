@@ -17,23 +17,25 @@ export interface Staged<Context> {
 }
 
 const ROWS_AT_ONCE = 1000;
-/** Indexing this many characters for search takes as long as writing a row. */
-const CHARACTERS_PER_ROW = 100;
+/** So much searched text takes as long as a row does. Text that has an index costs far more. */
+const CHARACTERS_PER_ROW = { plain: 150, indexed: 15 };
+
+type TextKind = keyof typeof CHARACTERS_PER_ROW;
 
 /** What is being staged counts as deleted from a time to come, so a job clears it if it is cut short. */
 export function stagingDeadline(now: Instant): Instant {
   return shiftInstant(now, HOUR);
 }
 
-function weightOf(row: object): number {
-  const { searchText = '', description } = row as { searchText?: string; description?: string };
-  return 1 + (searchText.length + (description?.length ?? 0) / 10) / CHARACTERS_PER_ROW;
+function weightOf({ searchText = '' }: { searchText?: string }, text: TextKind): number {
+  return 1 + searchText.length / CHARACTERS_PER_ROW[text];
 }
 
 /** It takes rows only as they are needed, so making them holds up no request for long either. */
 export function* inParts<Table extends PgTable>(
   table: Table,
   rows: Iterable<Table['$inferInsert']>,
+  text: TextKind = 'plain',
 ): Iterable<Part> {
   const insert =
     (part: Table['$inferInsert'][]): Part =>
@@ -43,7 +45,7 @@ export function* inParts<Table extends PgTable>(
   let weight = 0;
   for (const row of rows) {
     gathered.push(row);
-    weight += weightOf(row);
+    weight += weightOf(row, text);
     if (weight < ROWS_AT_ONCE) continue;
     yield insert(gathered.splice(0));
     weight = 0;

@@ -117,5 +117,6 @@ export function* partsOf(
         createdAt,
       })),
     ),
+    'indexed',
   );
 }

@@ -16,7 +16,7 @@ export function lockImports({ db, caller }: MemberContext): void {
 
 /**
  * Stores the parts and shows them. Gives false, and shows nothing, if another import of the member
- * has brought some of the same meanwhile, as when a file is sent twice.
+ * may have brought some of the same meanwhile, as when a file is sent twice.
  */
 export async function storeStaged(
   transact: Transact,

@@ -49,6 +49,14 @@ export async function newEventsAmong<Event extends ImportedEvent>(
   return events.filter(({ key }) => !known.has(key));
 }
 
+export async function finishedImportIds({ db, caller }: MemberContext): Promise<string[]> {
+  const rows = await db
+    .select({ id: imports.id })
+    .from(imports)
+    .where(and(eq(imports.ownerId, caller.memberId), isNull(imports.deletedAt)));
+  return rows.map(({ id }) => id);
+}
+
 /** One live event stands for all of an import's items. */
 function publishImport({ db, caller }: MemberContext, id: string): void {
   publishToMembers(db, [caller.memberId], { kind: 'scheduleItem', id });

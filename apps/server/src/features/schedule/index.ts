@@ -12,6 +12,7 @@ export { clearCancelledMeetings } from './deleteItem';
 export { itemsIn } from './listItems';
 export {
   clearDeletedImports,
+  finishedImportIds,
   listImports,
   newEventsAmong,
   stageEvents,

@@ -1,6 +1,7 @@
 import type { CalendarImport } from '@office/core/imports';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { itemsOf } from '@/api/paging';
 import { Button, confirmed, ListRow, Section, showSuccess } from '@/components';
@@ -41,14 +42,16 @@ export function ImportedCalendars(): ReactElement | null {
             formatDayAndTime(calendar.createdAt),
           )}
         >
-          <Button
-            writes
-            compact
-            kind="quiet"
-            label={t('takeBack.action')}
-            busy={takeBack.isPending && takeBack.variables === calendar.id}
-            onPress={() => void askToTakeBack(calendar)}
-          />
+          <View>
+            <Button
+              writes
+              compact
+              kind="quiet"
+              label={t('takeBack.action')}
+              busy={takeBack.isPending && takeBack.variables === calendar.id}
+              onPress={() => void askToTakeBack(calendar)}
+            />
+          </View>
         </ListRow>
       ))}
       {query.hasNextPage && (

@@ -10,11 +10,14 @@ export type BoardChoices = Omit<BoardImportQuery, 'preview' | 'fileName' | 'time
 export function useBoardImport(): ImportFlow<BoardChoices, BoardImportReport> {
   return useImport<BoardChoices, BoardImportReport>({
     initial: {},
-    send: ({ query, ...request }) =>
-      boardImportService.run({
+    send({ query, ...request }) {
+      const isPasted = typeof request.file.content === 'string';
+      const fileName = isPasted ? undefined : request.file.name;
+      return boardImportService.run({
         ...request,
-        query: { ...query, fileName: request.file.name, timeZone: deviceZone },
-      }),
+        query: { ...query, fileName, timeZone: deviceZone },
+      });
+    },
     changes: ['board'],
   });
 }

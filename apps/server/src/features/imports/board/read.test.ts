@@ -95,6 +95,7 @@ describe('Trello’s export', () => {
 describe('a spreadsheet', () => {
   it.each([
     'Title,Status,Owner,Due date,Labels\nShip,Done,Ann,2027-03-04,"a, b"\nPlan,Open\nTest,open',
+    '```csv\nTask|List|Owner|Due|Tags\nShip|Done|Ann|4 Mar 2027|a;b\nPlan|Open\nTest|Open\n```',
     '\ufeffUnser Plan\r\n\r\nAUFGABE; Status ;Zuständig;Fällig am;Tags\r\n Ship ;Done;Ann;04.03.2027;a,b\r\n;;\r\nPlan;Open\r\nTest;OPEN',
     '任务\t状态\t负责人\t截止日期\t标签\rShip\tDone\tAnn\t2027年3月4日\ta、b\rPlan\tOpen\rTest\tOpen',
   ])('is read alike however it is saved: %j', async (file) => {

@@ -52,6 +52,8 @@ const headings: Record<CardField, string[]> = {
 
 const LAYOUT: Layout<CardField> = { headings, key: 'title' };
 const YES = /^(true|yes|y|x|1|wahr|ja|是)$/i;
+/** It stands around rows that are copied from a chat or a wiki. */
+const CODE_FENCE = '```';
 const CELL_SHOWN = 40;
 
 function dueDateOf(cell: string | undefined, order?: DateOrder): PlainDate | null {
@@ -87,6 +89,7 @@ export async function readSpreadsheet(
   const namesakes = new Map<string, number>();
 
   const cards = rows.flatMap(({ line, values }) => {
+    if (values.title?.startsWith(CODE_FENCE)) return [];
     const where = placeOf(`Line ${line}`, values.title);
     // A row has no id, so it is known again by its title and by how many above it have the same.
     const title = fold(oneLine(values.title ?? ''));

@@ -60,7 +60,8 @@ function monthDayOf({ parts }: ICAL.Recur, first: PlainDate, every: number): num
   // "The last of 28, 29 and 30" is how Outlook writes what the schedule does.
   if (positions) return positions.join() === '-1' && days.length === day - 27 ? day : undefined;
   if (days.length > 1) return undefined;
-  if (day === -1) return 31;
+  if (day < 1) return day === -1 ? 31 : undefined;
+  if (day <= 28) return day;
   const months = Array.from({ length: 48 }, (_, cycle) => shiftMonths(first, cycle * every, day));
   return months.every((date) => dayOfMonth(date) === day) ? day : undefined;
 }
