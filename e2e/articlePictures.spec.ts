@@ -34,7 +34,7 @@ function bring(page, how, { mimeType, buffer }) {
     (area, [how, type, bytes]) => {
       const data = new DataTransfer();
       data.items.add(new File([new Uint8Array(bytes)], 'picture', { type }));
-      const init = { clipboardData: data, dataTransfer: data, cancelable: true };
+      const init = { clipboardData: data, dataTransfer: data, bubbles: true, cancelable: true };
       area.dispatchEvent(new (how === 'paste' ? ClipboardEvent : DragEvent)(how, init));
     },
     [how, mimeType, [...buffer]],
@@ -65,6 +65,8 @@ test('a picture that is chosen, pasted or dropped stays clear, and a tall one wi
   }
 
   await bring(page, 'drop', { mimeType: 'application/pdf', buffer: Buffer.from('%PDF') });
+  await expect(button(page, 'Remove picture')).toBeVisible();
+  await bring(page, 'drop', { mimeType: 'image/png', buffer: Buffer.from('damaged') });
   await expect(page.getByText('This picture can’t be used')).toBeVisible();
   await expect(field(page, 'Text')).toHaveValue(/^Above\n\n(!\[Picture\]\S+\n\n){3}Below$/);
 });
