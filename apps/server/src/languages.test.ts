@@ -2,6 +2,7 @@ import { MINUTE } from '@office/core/common';
 import { expect, it } from 'vitest';
 
 import { mailMornings, mailUnreadNotices } from './features/inbox';
+import { mailInvitations } from './features/organization';
 import { subjects } from './subjects';
 import { clientFor } from './testing/client';
 import { foundCompany } from './testing/company';
@@ -87,6 +88,17 @@ it('writes the morning e-mail in its reader’s language', async () => {
   const texts = await textsAfter(mailMornings(subjects));
 
   expect(texts[admin.email]).toMatch(/^HEUTE\n\nGanztägig Messe\n/);
+});
+
+it('invites in the sender’s language, and knows a starting role by the name that they see', async () => {
+  const { admin, roleId } = await foundCompany(server);
+  const file = Buffer.from('邮箱,角色\nwei@acme.test,编辑');
+
+  await asking('zh', admin.token).post('/imports/people', file);
+  const texts = await textsAfter(mailInvitations);
+
+  expect(texts['wei@acme.test']).toMatch(/^Ada Admin 邀请你加入 Acme Ops/);
+  expect((await admin.get('/invitations')).items).toMatchObject([{ roleId: roleId('Editor') }]);
 });
 
 it('refuses a language that is not offered', async () => {

@@ -109,6 +109,7 @@ export const strings = {
     place: 'Place in a department',
     remove: 'Remove from the organization',
     correct: 'Correct profile',
+    name: 'Name',
     secondName: 'Second name',
     secondNameHint: 'A nickname, or the name in another script. Search finds it too.',
     jobTitle: 'Title',

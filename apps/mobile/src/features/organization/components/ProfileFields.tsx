@@ -25,7 +25,7 @@ export function ProfileFields<Values extends Profile>({
     <>
       <TextField
         {...bind('displayName')}
-        label={t('name')}
+        label={t('profile.name')}
         limit={NAME_LIMIT}
         autoComplete={isOwn ? 'name' : 'off'}
       />

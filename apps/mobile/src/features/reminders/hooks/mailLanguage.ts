@@ -15,8 +15,8 @@ const service = serviceFor({ edit: settingsApi.edit });
  */
 export function useMailLanguage(): void {
   const shown = useLanguage(({ language }) => language);
-  const { data: settings, dataUpdatedAt } = useQuery(sources.settings);
-  const mailed = settings?.language;
+  const { data: settings, dataUpdatedAt, isFetchedAfterMount } = useQuery(sources.settings);
+  const mailed = isFetchedAfterMount && settings?.language;
   const told = useRef<string>(undefined);
 
   useEffect(() => {

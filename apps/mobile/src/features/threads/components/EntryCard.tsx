@@ -134,7 +134,8 @@ const styles = StyleSheet.create({
   card: { paddingTop: 0, paddingBottom: 10 },
   // Its buttons are taller than its text, and leave room enough below.
   heading: { marginBottom: -12 },
-  byline: { rowGap: 0 },
+  // The same room, when a long name or date takes a second line.
+  byline: { rowGap: 0, paddingVertical: 12 },
   marked: { boxShadow: `inset 0 0 0 2px ${colors.accent}` },
   actions: { flexDirection: 'row', minHeight: size.touch, marginRight: -space.small },
   removed: { padding: space.medium, borderRadius: radius.card, backgroundColor: colors.bar },
