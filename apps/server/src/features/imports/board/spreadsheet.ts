@@ -61,8 +61,9 @@ function dueDateOf(cell: string | undefined, order?: DateOrder): PlainDate | nul
   const readings = readingsOf(cell);
   const date = readings[order ?? 'dayFirst'];
   const typed = cut(cell, CELL_SHOWN);
-  if (!date)
+  if (!date) {
     throw new BadEntry(`The due date “${typed}” is not a date. Write it as in 2027-03-24.`);
+  }
   if (!order && date !== readings.monthFirst) {
     throw new BadEntry(
       `The due date “${typed}” could be ${date} or ${readings.monthFirst}. Write it in that form, or say whether the day comes first.`,
