@@ -9,6 +9,7 @@ export default defineConfig({
     projects: [
       { extends: true, test: { name: 'rules', include: ['packages/core/src/**/*.test.ts'] } },
       { extends: true, test: { name: 'native', include: ['apps/mobile/*.test.ts'] } },
+      { extends: true, test: { name: 'translations', include: ['scripts/translations.test.ts'] } },
       // Files share a worker, so that each compiles PGlite once. They share no database.
       {
         extends: true,
