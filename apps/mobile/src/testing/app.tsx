@@ -46,7 +46,9 @@ export async function openApp(person, path = '', { server = url, linkDelay = 0 }
   const link = () => pause(linkDelay).then(() => `officecollab://${path}`);
   jest.spyOn(Linking, 'getInitialURL').mockImplementation(link);
   render(<App />);
-  await (person?.id ? screen.findByLabelText('My profile') : screen.findAllByRole('heading'));
+  // A tab has the first, and any other screen the second.
+  if (person?.id) await screen.findAllByLabelText(/^(My profile|Back)$/);
+  else await screen.findAllByRole('heading');
 }
 
 /** As when the system ends the app: its memory is lost, and what it stored stays. */
