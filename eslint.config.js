@@ -161,6 +161,7 @@ export default defineConfig(
       'max-lines': ['error', 300],
     },
   },
+  { files: ['**/*[sS]trings.ts'], rules: { 'max-lines': 'off' } },
   { files: TESTS, rules: { '@typescript-eslint/no-require-imports': 'off' } },
   {
     files: ['packages/core/src/**'],

@@ -85,7 +85,7 @@ export const strings = {
     confirmation_reminder: 'I am reminded to confirm one',
     announcement_revised: 'I am asked to confirm one again',
     article_handed_over: 'An article is handed over to me',
-    comment: 'A comment on my article, or on a task that I watch',
+    comment: 'A comment on my article, meeting or activity, or on a task that I watch',
     topic_post: 'A post in a topic that I follow',
     message: 'A message to me',
     reply: 'A reply to me',

@@ -46,8 +46,9 @@ export async function giveAnswers(
   const { db, now, caller } = context;
   const activity = await lockActivity(context, id);
   if (activity.standing === null) throw conflict('not_signed_up', 'Sign up first.');
-  if (!mayAnswer(activity, now))
+  if (!mayAnswer(activity, now)) {
     throw conflict('closed', 'Answers can be changed only until the sign-up deadline.');
+  }
   const answers = checkedAnswers(activity, given);
   await db
     .update(signups)
