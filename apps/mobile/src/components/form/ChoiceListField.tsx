@@ -1,10 +1,8 @@
 import { TITLE_LIMIT } from '@office/core/common';
 import type { ReactElement } from 'react';
 import {
-  get,
   useFormState,
   useWatch,
-  type FieldError,
   type FieldValues,
   type Path,
   type PathValue,
@@ -33,9 +31,9 @@ export function ChoiceListField<Values extends FieldValues>({
   const { t } = useTranslation();
   const { control } = form;
   const choices: string[] = useWatch({ control, name }) ?? [];
-  const refusal = get(useFormState({ control }).errors, name) as FieldError | undefined;
+  const refusal = form.getFieldState(name, useFormState({ control })).error;
   const error = refusal?.root?.message ?? refusal?.message;
-  const nameAt = (index: number): Path<Values> => `${name as string}.${index}` as Path<Values>;
+  const nameAt = (index: number): Path<Values> => `${name}.${index}` as Path<Values>;
 
   return (
     <>
