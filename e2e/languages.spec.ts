@@ -59,3 +59,18 @@ test('the app opens in English when its language can’t be fetched', async ({ o
 
   await expect(tab(page, 'Schedule')).toBeVisible();
 });
+
+test('the browser keeps the language in use, and no other', async ({ open, company }) => {
+  const page = await open(company.admin, '/', { locale: 'de-DE' });
+  await page.waitForFunction(() => navigator.serviceWorker.controller);
+  await page.reload();
+  await expect(tab(page, 'Kalender')).toBeVisible();
+
+  const kept = () =>
+    page.evaluate(async () => {
+      const stores = await Promise.all((await caches.keys()).map((name) => caches.open(name)));
+      const files = (await Promise.all(stores.map((store) => store.keys()))).flat();
+      return files.flatMap(({ url }) => /\/(de|zh)-/.exec(url)?.[1] ?? []);
+    });
+  await expect.poll(kept).toEqual(['de']);
+});
