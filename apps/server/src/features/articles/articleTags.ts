@@ -2,7 +2,6 @@ import { tagKey } from '@office/core/articles';
 import { searchWords } from '@office/core/common';
 import { and, eq, inArray, not, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 
-import type { Db } from '../../db/database';
 import { prepared, type Slots } from '../../db/prepared';
 import { idArray, isAnyOf, jsonList, subquery } from '../../db/sql';
 import type { MemberContext, Viewer } from '../../http/context';

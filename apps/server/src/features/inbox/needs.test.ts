@@ -46,8 +46,9 @@ describe('what needs me', () => {
       questions: [{ text: 'Level', kind: 'text' }],
     });
     const talk = await ada.post('/activities', { title: 'Talk', ...hour(1, 10) });
-    for (const { id } of [course, talk])
+    for (const { id } of [course, talk]) {
       await ada.post(`/activities/${id}/participants`, { memberIds: [gia.id] });
+    }
     const rules = await ada.post('/articles', {
       title: 'Rules',
       type: 'announcement',

@@ -29,8 +29,9 @@ function react(person, path, reaction, given?) {
 it('counts each person’s reaction once, with no notice and nothing unread', async () => {
   const topic = await start();
   const post = `/posts/${topic.id}`;
-  for (const reaction of ['celebrate', 'celebrate', 'like', 'love'])
+  for (const reaction of ['celebrate', 'celebrate', 'like', 'love']) {
     await react(gia, post, reaction);
+  }
   await react(ada, post, 'like');
   await react(gia, post, 'love', false);
 

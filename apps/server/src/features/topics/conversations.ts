@@ -19,8 +19,9 @@ export async function openConversation(
 ): Promise<Topic> {
   const { db, now, caller } = context;
   const audience = limitedTo({ memberIds: [...memberIds, caller.memberId] });
-  if (audience.memberIds.length < 2)
+  if (audience.memberIds.length < 2) {
     throw invalid({ memberIds: 'Choose someone besides yourself.' });
+  }
   await assertActiveMembers(context, memberIds, 'memberIds');
 
   await db

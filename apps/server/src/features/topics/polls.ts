@@ -23,8 +23,9 @@ import { topicSubject } from './subject';
 import { topics, topicVotes as votes, type StoredPoll } from './tables';
 
 function assertEndsLater({ endsAt }: PollSettings, now: Instant): void {
-  if (endsAt && endsAt <= now)
+  if (endsAt && endsAt <= now) {
     throw invalid({ 'poll.endsAt': 'Choose a time that is still to come.' });
+  }
 }
 
 function assertInCharge({ can }: Topic): void {

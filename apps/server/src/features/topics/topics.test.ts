@@ -154,8 +154,9 @@ describe('reading', () => {
     const topic = await start('Lunch');
     const path = `/topics/${topic.id}`;
     await gia.put(`${path}/attention`, { attention: 'following' });
-    for (const text of [`<@${gia.id}>`, 'Three', `<@${gia.id}>`, 'Five'])
+    for (const text of [`<@${gia.id}>`, 'Three', `<@${gia.id}>`, 'Five']) {
       await say(olu, topic, text);
+    }
     const unreadNotices = async () =>
       (await gia.get('/inbox?unread=true')).items.map(({ entryNumber }) => entryNumber);
 

@@ -84,8 +84,9 @@ export async function markOutcome(
 ): Promise<Topic> {
   const { db } = context;
   const topic = await lockTopic(context, id);
-  if (!topic.can.markOutcome)
+  if (!topic.can.markOutcome) {
     throw forbidden('Only its author or a moderator can mark a topic’s outcome.');
+  }
   if (
     postId &&
     !(await db.$count(topicPosts, and(remainingEntries(topicPosts, id), eq(topicPosts.id, postId))))

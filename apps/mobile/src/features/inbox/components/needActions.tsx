@@ -99,12 +99,13 @@ function Confirm({ need: { id, body, revision }, onOpen }: ActionProps): ReactEl
   const { t } = useTranslation('inbox');
   const confirm = useConfirmArticle();
   const withdraw = useWithdrawConfirmation(id);
-  if (body === null || revision === null)
+  if (body === null || revision === null) {
     return (
       <Row>
         <Chip label={t('needs.read')} onPress={onOpen} />
       </Row>
     );
+  }
   return (
     <>
       <ArticleBody articleId={id} body={body} />
