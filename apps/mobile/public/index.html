@@ -44,6 +44,10 @@
         display: flex !important;
         visibility: hidden;
       }
+      /* A tab that was left lies behind the present one, where the Tab key would still reach it. */
+      main [style*='z-index: -1'] > [aria-hidden='true'] {
+        visibility: hidden;
+      }
       /* Keeps the caret above the character count. */
       textarea {
         scroll-padding-bottom: 24px;
