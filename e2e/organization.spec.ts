@@ -291,7 +291,7 @@ test('the rail leads straight to the tree, and Back from my profile to the colle
   await expect(heading(page, 'Mo Member')).toBeVisible();
 
   await button(page, 'My profile').click();
-  await button(page, 'Back').click();
+  await button(page, 'Back').last().click();
 
   await expect(heading(page, 'Ada Admin')).toBeVisible();
 });

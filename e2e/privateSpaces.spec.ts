@@ -46,7 +46,7 @@ test('a team talks among itself, and is told when more people are let in', async
   ).toBeVisible();
   await button(olu, 'Show it to them').click();
   await button(olu, 'Save').click();
-  await expect(text(sam, 'Only Sales, Administrator')).toBeVisible();
+  await expect(text(sam, 'Only Sales, Administrator').last()).toBeVisible();
   expect((await seller.get('/inbox')).items).toMatchObject([{ kind: 'audience_widened' }]);
 });
 
@@ -152,7 +152,7 @@ test('a poll runs through to its outcome', async ({ open, company }) => {
   await expect(text(ada, '🎉 2')).toBeVisible();
   await button(ada, 'Post by Gia Guest').click();
   await button(ada, 'Mark as the outcome').click();
-  await expect(text(gia, 'Outcome, from Gia Guest')).toBeVisible();
-  await button(gia, 'Back').click();
+  await expect(text(gia, 'Outcome, from Gia Guest')).toHaveCount(2);
+  await button(gia, 'Close the panel').click();
   await expect(card(gia, 'Summer outing')).toContainText('Outcome, from Gia GuestThe hills, then');
 });

@@ -187,7 +187,7 @@ test('a wide month fills the window, shows the times and titles that fit a day, 
 
   await text(page, '11:00 Interview 11').click();
   await expect(page.getByRole('heading', { name: 'Interview 11' })).toBeVisible();
-  await button(page, 'Back').click();
+  await button(page, 'Close the panel').click();
   await expect(page).toHaveURL(MONDAY);
 
   await text(page, '+4 more').click();
