@@ -9,6 +9,8 @@ import { makeSamples, samplePath } from '@/testing/layout/samples';
 import { signIn } from '../../../server/src/testing/company';
 import { paths, tabs } from './paths';
 
+import { waitFor } from '@testing-library/react-native';
+
 const SCREENS = [...tabs.map((tab) => [tab.name, tab]), ...Object.entries(paths)];
 
 let admin, ids;
@@ -19,12 +21,16 @@ beforeAll(async () => {
 
 it.each(SCREENS)('%s fits a phone', async (_name, { path }) => {
   await openApp(admin, samplePath(path, ids));
+  await waitFor(() => {
+    if (screen.UNSAFE_queryAllByType(NotLoaded).length > 0) {
+      throw new Error(
+        `“${path}” did not load: give it what it needs in testing/layout/samples.ts.`,
+      );
+    }
+  });
 
   expect(await layoutFaults()).toEqual([]);
   expect(screen.queryByText(i18n.t('broken.title'))).toBeNull();
-  if (screen.UNSAFE_queryAllByType(NotLoaded).length > 0) {
-    throw new Error(`“${path}” did not load: give it what it needs in testing/layout/samples.ts.`);
-  }
 });
 
 it('SignIn fits a phone', async () => {
