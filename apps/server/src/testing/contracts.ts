@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { json } from 'node:stream/consumers';
 
 import { Failure } from '@office/core/common';
 import { Hono } from 'hono';
@@ -10,7 +11,9 @@ const nameOf = ({ method, path }) => `${method.toUpperCase()} /api${path}`;
 /** Parsing drops unknown fields, fills defaults and tidies values, so it must change nothing. */
 async function assertFits(schema, response) {
   assert.match(response.headers.get('content-type') ?? '', /^application\/json/);
-  const sent = await response.clone().json();
+  const { body, headers } = response.clone();
+  const encoding = headers.get('content-encoding');
+  const sent = await json(encoding ? body.pipeThrough(new DecompressionStream(encoding)) : body);
   const { data, error } = schema.safeParse(sent);
   if (error) assert.fail(z.prettifyError(error));
   assert.deepEqual(sent, data);

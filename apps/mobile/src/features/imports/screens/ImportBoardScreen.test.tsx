@@ -16,7 +16,7 @@ it('asks how a date is meant, who is who and what counts as done, and makes the 
 
   await press('Live', 'checkbox');
   await screen.findByRole('checkbox', { name: 'Live', checked: true });
-  await press(/Sammy/);
+  await press(/Not matched/);
   await press(/Sam Sales/, 'radio');
   await screen.findByText(/shared with the colleague matched below/);
   expect(await layoutFaults()).toEqual([]);
