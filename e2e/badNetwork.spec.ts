@@ -179,3 +179,17 @@ test('a network that answers with a page of its own counts as offline', async ({
   await page.context().unrouteAll();
   await expect(text(page, 'Offline')).toBeHidden();
 });
+
+test('a new draft whose reply was lost keeps the caret while it is found', async ({
+  open,
+  company: { admin },
+}) => {
+  const page = await open(admin, '/articles/new');
+  await field(page, 'Title').click();
+  await loseReply(page, '/articles');
+  await field(page, 'Text').fill('Use level ');
+
+  await expect(button(page, 'Delete draft')).toBeVisible();
+  await page.keyboard.type('two.');
+  await expect(field(page, 'Text')).toHaveValue('Use level two.');
+});

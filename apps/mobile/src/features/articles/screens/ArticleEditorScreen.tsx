@@ -13,12 +13,13 @@ import { useArticle } from '../hooks/articles';
 export function ArticleEditorScreen({ route }: ScreenProps<'NewArticle'>): ReactElement {
   const id = route.params?.id;
   const query = useArticle(id);
+  const [beganBlank] = useState(id === undefined);
   const [stored, setStored] = useState(query.data);
   if (query.data && query.data !== stored) setStored(query.data);
 
   return (
     <ForEditors>
-      {id && !stored ? (
+      {!beganBlank && !stored ? (
         <StackScreen>
           <NotLoaded query={query} />
         </StackScreen>
