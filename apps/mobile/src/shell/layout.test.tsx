@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { NotLoaded } from '@/components';
 import { i18n } from '@/i18n';
@@ -8,8 +8,6 @@ import { makeSamples, samplePath } from '@/testing/layout/samples';
 
 import { signIn } from '../../../server/src/testing/company';
 import { paths, tabs } from './paths';
-
-import { waitFor } from '@testing-library/react-native';
 
 const SCREENS = [...tabs.map((tab) => [tab.name, tab]), ...Object.entries(paths)];
 
