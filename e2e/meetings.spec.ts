@@ -75,9 +75,9 @@ test('the team’s week hides titles, and a gap starts a meeting for a departmen
 
   const phone = await open(sam, MONDAY);
   await named(phone, /^Kick-off.*meet\.test/).click();
-  await phone.evaluate(() => (window.open = (url) => void (document.title = String(url))));
+  await phone.evaluate(() => (window.open = (url) => void (window.opened = String(url))));
   await button(phone, 'Join').click();
-  await expect(phone).toHaveTitle(link);
+  await expect.poll(() => phone.evaluate(() => window.opened)).toBe(link);
   await phone.getByRole('textbox').fill('Agenda: prices');
   await button(phone, 'Send').click();
   await expectAccessible(phone);

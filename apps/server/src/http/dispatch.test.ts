@@ -28,7 +28,12 @@ async function refusalOf(init) {
 it('compresses a long reply for a client that accepts that', async () => {
   const { admin } = await foundCompany(server);
   const body = 'Größe und 尺寸. '.repeat(1000).trim();
-  const { id } = await admin.post('/articles', { type: 'article', title: 'Sizes', body });
+  const { id } = await admin.post('/articles', {
+    type: 'article',
+    title: 'Sizes',
+    body,
+    status: 'draft',
+  });
   const read = (encoding) =>
     server.send(`/api/articles/${id}`, {
       headers: { authorization: `Bearer ${admin.token}`, 'accept-encoding': encoding },
