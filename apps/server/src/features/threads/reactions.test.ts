@@ -4,6 +4,7 @@ import { MINUTE } from '@office/core/common';
 import { beforeEach, expect, it } from 'vitest';
 
 import { foundCompany } from '../../testing/company';
+import { SECRET_THINGS } from '../../testing/secrets';
 import { serveForTests } from '../../testing/server';
 import { countStatements } from '../../testing/statements';
 
@@ -41,6 +42,23 @@ it('counts each person’s reaction once, with no notice and nothing unread', as
   ]);
   expect(await server.noticesTo(ada, topic.id)).toEqual([]);
   expect(await ada.get(`/topics/${topic.id}`)).toEqual(topic);
+});
+
+it.each([
+  ['scheduleItem', '/schedule', '/schedule-comments'],
+  ['task', '/tasks', '/task-comments'],
+])('on a %s, outlast a comment’s edit and go with its removal', async (kind, things, comments) => {
+  const [id] = await SECRET_THINGS[kind](ada, gia);
+  const thread = `${things}/${id}/comments`;
+  const path = `${comments}/${(await ada.post(thread, { text: 'Soon' })).id}`;
+  await react(gia, path, 'thanks');
+
+  expect(await ada.patch(path, { text: 'Today' })).toMatchObject({
+    text: 'Today',
+    reactions: [{ reaction: 'thanks', count: 1 }],
+  });
+  await ada.delete(path);
+  expect((await gia.get(thread)).items.at(-1)).toMatchObject({ deleted: true, reactions: [] });
 });
 
 it('keeps an article’s reactions apart from those of its comments', async () => {
