@@ -9,8 +9,8 @@ import type { Search, SearchedText, Searcher, SearchFields } from '../subjects';
 
 /** A word in more texts than this is so common that reading things in order soon fills a page. */
 export const CANDIDATE_LIMIT = 500;
-/** The longest words of a search are looked up. The rest are checked in the texts. */
-const WORDS_LOOKED_UP = 4;
+/** Further words are looked up only while those so far leave too many candidates. */
+const WORDS_AT_ONCE = 4;
 
 /**
  * The things that may hold the words of a search, whoever sees them: all that do, and few others.
@@ -70,17 +70,22 @@ export async function findCandidates(
   searches: Search[],
   words: string[],
 ): Promise<Candidates[]> {
-  const longest = words.toSorted((one, other) => other.length - one.length);
-  const byWord = await Promise.all(
-    longest.slice(0, WORDS_LOOKED_UP).map((word) => {
-      // Shorter runs say little, but one key alone may be shared with a common run.
-      const shortestRun = Math.min(Math.max(lengthOf(word) - 1, 1), LONGEST_RUN);
-      const lookup = { ...caller, now, word, shortestRun, pattern: patternOf(word) };
-      return lookUp(db, lookup, searches).then(onlyRow);
-    }),
-  );
-  return searches.map((_search, index) => ({
-    anywhere: inAll(byWord.map(({ each }) => each[index]?.anywhere)),
-    inTitle: inAll(byWord.map(({ each }) => each[index]?.inTitle)),
-  }));
+  function lookUpWord(word: string): Promise<{ each: Candidates[] }> {
+    // Shorter runs say little, but one key alone may be shared with a common run.
+    const shortestRun = Math.min(Math.max(lengthOf(word) - 1, 1), LONGEST_RUN);
+    const lookup = { ...caller, now, word, shortestRun, pattern: patternOf(word) };
+    return lookUp(db, lookup, searches).then(onlyRow);
+  }
+
+  const longestFirst = words.toSorted((one, other) => other.length - one.length);
+  const byWord: { each: Candidates[] }[] = [];
+  let candidates: Candidates[];
+  do {
+    byWord.push(...(await Promise.all(longestFirst.splice(0, WORDS_AT_ONCE).map(lookUpWord))));
+    candidates = searches.map((_search, index) => ({
+      anywhere: inAll(byWord.map(({ each }) => each[index]?.anywhere)),
+      inTitle: inAll(byWord.map(({ each }) => each[index]?.inTitle)),
+    }));
+  } while (longestFirst.length > 0 && candidates.some(({ anywhere }) => anywhere === null));
+  return candidates;
 }
