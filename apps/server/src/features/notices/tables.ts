@@ -54,6 +54,14 @@ export const notices = pgTable(
   ],
 );
 
+/** Notices for a crowd that are yet to be written. Each row is as many as one transaction writes. */
+export const pendingNotices = pgTable('pending_notices', {
+  id: primaryId(),
+  recipientIds: uuid().array().notNull(),
+  subjectIds: uuid().array().notNull(),
+  draft: jsonb().notNull(),
+});
+
 /** What a member wants to be told. One who has changed no switch has no row. */
 export const noticePreferences = pgTable('notice_preferences', {
   memberId: uuid()

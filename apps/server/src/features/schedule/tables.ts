@@ -99,7 +99,7 @@ export const scheduleItems = pgTable(
       .on(table.sourceActivityId, table.ownerId)
       .where(sql`source_activity_id is not null`),
     index('schedule_items_series')
-      .on(table.seriesId)
+      .on(table.seriesId, table.endsBy, table.startAt)
       .where(sql`series_id is not null`),
     index('schedule_items_next_series')
       .on(table.nextSeriesId)
@@ -140,6 +140,8 @@ export const scheduleParticipants = pgTable(
     reminderMinutes: integer().$type<ReminderMinutes>(),
     /** For someone who was taken off the item: its title at that moment, which their notice shows. */
     lastTitle: text(),
+    /** Whether the item has dates that were edited alone, which may lie outside its own range. */
+    hasSingles: boolean().notNull().default(false),
   },
   (table) => [
     primaryKey({ columns: [table.itemId, table.memberId] }),
@@ -151,6 +153,9 @@ export const scheduleParticipants = pgTable(
       .onUpdate('cascade')
       .onDelete('cascade'),
     index('schedule_participants_range').on(table.memberId, table.endsBy, table.startAt),
+    index('schedule_participants_with_singles')
+      .on(table.memberId)
+      .where(sql`has_singles`),
   ],
 );
 
