@@ -17,7 +17,10 @@ try {
   console.log('Making up a company. It is thrown away when the demo stops.');
   const database = await openDatabase(settings);
   await upgrade(database);
-  await seedCompany(database, { timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone });
+  await seedCompany(database, {
+    timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
+    publicUrl: settings.api.publicUrl,
+  });
   await database.close();
 
   console.log('\nSign in as:');

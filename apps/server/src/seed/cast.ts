@@ -76,6 +76,9 @@ export const CAST = {
 };
 export type Name = keyof typeof CAST;
 
-export function emailOf(name: Name): string {
+/** Works here for a while, and is then removed. */
+export const LEAVER = 'Rex';
+
+export function emailOf(name: Name | typeof LEAVER): string {
   return `${name.toLowerCase()}@acme.example`;
 }

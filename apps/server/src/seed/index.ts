@@ -8,6 +8,7 @@ import { openStage } from './stage';
 import { stageActivities } from './story/activities';
 import { stageArticles } from './story/articles';
 import { stageBoards } from './story/boards';
+import { stageImports } from './story/imports';
 import { stageOrganization } from './story/organization';
 import { stageSchedule } from './story/schedule';
 import { stageTopics } from './story/topics';
@@ -23,6 +24,8 @@ export const SIGN_INS = ONE_OF_EACH_ROLE.map((name) => ({
 interface SeedOptions {
   now?: Instant;
   timeZone?: string;
+  /** What the links in its texts start with. */
+  publicUrl?: string;
   /** Grows the company past its cast, with years of content in proportion. */
   volume?: Volume;
 }
@@ -33,13 +36,19 @@ interface SeedOptions {
  */
 export async function seedCompany(
   database: Database,
-  { now = new Date().toISOString(), timeZone = 'UTC', volume }: SeedOptions = {},
+  {
+    now = new Date().toISOString(),
+    timeZone = 'UTC',
+    publicUrl = 'http://localhost:3000',
+    volume,
+  }: SeedOptions = {},
 ): Promise<void> {
   const today = wallClockAt(now, timeZone).date;
   const stage = await openStage(database, {
     now,
     today,
     timeZone,
+    publicUrl,
     headCount: volume?.members ?? Infinity,
   });
   for (const scene of [
@@ -49,6 +58,7 @@ export async function seedCompany(
     stageActivities,
     stageArticles,
     stageTopics,
+    stageImports,
   ]) {
     await scene(stage);
   }

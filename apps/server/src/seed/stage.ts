@@ -10,7 +10,7 @@ import { accounts, sessions, startSession } from '../features/auth';
 import { notices } from '../features/notices';
 import { consoleMailer } from '../mail/console';
 import { actorOn, type Actor } from './actor';
-import { CAST, emailOf, type DepartmentName, type Name } from './cast';
+import { CAST, emailOf, LEAVER, type DepartmentName, type Name } from './cast';
 
 const UNREAD_DAYS = 2;
 
@@ -19,12 +19,13 @@ interface Setting {
   today: PlainDate;
   timeZone: string;
   headCount: number;
+  publicUrl: string;
 }
 
 /** The real app, with a clock that the story sets. Days count from today. */
 export interface Stage extends Setting {
   names: Name[];
-  as: Record<Name, Actor>;
+  as: Record<Name | typeof LEAVER, Actor>;
   /** Filled in as people join and departments are made. */
   ids: Record<Name | DepartmentName, string>;
   day: (days: number) => PlainDate;
@@ -50,7 +51,7 @@ export async function openStage(database: Database, setting: Setting): Promise<S
   const names = (Object.keys(CAST) as Name[]).slice(0, headCount);
   const actors = {} as Stage['as'];
   await database.transaction(async (db) => {
-    for (const name of names) {
+    for (const name of [...names, LEAVER] as const) {
       const account = await db
         .insert(accounts)
         .values({ email: emailOf(name), createdAt: now })

@@ -1,5 +1,6 @@
 import { base, en, Faker } from '@faker-js/faker';
 import { DAY, MINUTE, shiftInstant, type Instant } from '@office/core/common';
+import { eq } from 'drizzle-orm';
 import type { PgTable } from 'drizzle-orm/pg-core';
 
 import { insertRows } from '../../db/insertRows';
@@ -31,6 +32,7 @@ export async function openBulk({ db, now }: Context, seed: number): Promise<Bulk
   const people = await db
     .select({ id: members.id, orgId: members.orgId, departmentId: members.departmentId })
     .from(members)
+    .where(eq(members.status, 'active'))
     .orderBy(members.joinedAt, members.sortName);
 
   return {

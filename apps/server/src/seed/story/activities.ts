@@ -1,7 +1,10 @@
-import { activitiesApi, type NewActivity } from '@office/core/activities';
+import { activitiesApi, activityThread, type NewActivity } from '@office/core/activities';
+import { roomsApi } from '@office/core/rooms';
+import { scheduleApi } from '@office/core/schedule';
 
 import type { Name } from '../cast';
 import type { Stage } from '../stage';
+import { converse } from './conversation';
 import { attach, dinnerPhotos } from './files';
 
 interface Outing extends Pick<
@@ -89,7 +92,7 @@ const OUTINGS: Outing[] = [
   },
 ];
 
-export async function stageActivities({ as, at, ids, names, travelTo }: Stage): Promise<void> {
+async function stageOutings({ as, at, ids, names, travelTo }: Stage): Promise<void> {
   for (const {
     when: [day, from, to],
     guests,
@@ -125,4 +128,78 @@ export async function stageActivities({ as, at, ids, names, travelTo }: Stage): 
       }
     }
   }
+}
+
+/** People are enrolled in it, and some have yet to answer its question and to prepare. */
+async function stageTraining(stage: Stage): Promise<void> {
+  const { as, at, ids, travelTo } = stage;
+  travelTo(-5);
+  const { items: rooms } = await as.Chloe(roomsApi.list, {});
+  const { id, questions } = await as.Chloe(activitiesApi.create, {
+    body: {
+      title: 'Data protection training',
+      description: 'Required once a year of everyone who handles customers’ data.',
+      roomId: rooms.find(({ name }) => name === 'Boardroom')?.id,
+      // Before any meeting in that room, whichever weekday this is.
+      startAt: at(3, '08:00'),
+      endAt: at(3, '09:15'),
+      audience: { departmentIds: [ids.Management, ids.Engineering, ids.Design, ids.Support] },
+      templates: [{ title: 'Read the privacy notice', daysBefore: 3 }],
+      questions: [
+        {
+          text: 'Which data do you work with?',
+          kind: 'several',
+          choices: ['Orders', 'Payments', 'Support tickets'],
+          required: true,
+        },
+      ],
+    },
+  });
+  const params = { id };
+  await as.Chloe(activitiesApi.enrol, {
+    params,
+    body: { memberIds: [ids.Ada, ids.Ben, ids.Emma, ids.Hiro, ids.Ines] },
+  });
+  for (const [index, name] of (['Ben', 'Hiro', 'Ines'] as const).entries()) {
+    const chosen = questions.map(({ id, choices }) => [id, choices.slice(index)] as const);
+    const { myTasks } = await as[name](activitiesApi.answer, {
+      params,
+      body: { answers: Object.fromEntries(chosen) },
+    });
+    for (const task of myTasks) {
+      await as[name](scheduleApi.edit, {
+        params: { id: task.itemId },
+        query: {},
+        body: { done: true },
+      });
+    }
+  }
+  await converse(stage, activityThread, id, [
+    ['Hiro', 'Is there a test at the end?'],
+    ['Chloe', 'Ten questions, and you may try again.', 'quoting'],
+  ]);
+  travelTo(-1);
+  await as.Chloe(activitiesApi.postUpdate, { params, body: { text: 'Please bring your laptop.' } });
+}
+
+async function stageCancellation({ as, at, travelTo }: Stage): Promise<void> {
+  travelTo(-25);
+  const { id } = await as.Chloe(activitiesApi.create, {
+    body: {
+      title: 'Football against Northwind',
+      place: 'Riverside pitch',
+      startAt: at(-16, '18:00'),
+      endAt: at(-16, '19:30'),
+    },
+  });
+  await as.Chloe(activitiesApi.edit, {
+    params: { id },
+    body: { status: 'cancelled', cancelReason: 'The pitch is under water.' },
+  });
+}
+
+export async function stageActivities(stage: Stage): Promise<void> {
+  await stageOutings(stage);
+  await stageTraining(stage);
+  await stageCancellation(stage);
 }

@@ -1,14 +1,24 @@
 import { articlesApi, articleThread, type NewArticle } from '@office/core/articles';
+import { pictureAddress } from '@office/core/pictures';
+import type { Reaction } from '@office/core/threads';
 
 import type { Stage } from '../stage';
 import { converse, type Line } from './conversation';
+import { attach, floorPlan, spreadsheet, type Files } from './files';
 
 interface Piece extends Omit<NewArticle, 'status'> {
   daysAgo: number;
   comments?: Line[];
+  files?: Files;
+  /** One from each of the first of the cast. */
+  reactions?: Reaction[];
 }
 
+const FLOOR_PLAN_ID = crypto.randomUUID();
+
 const MOVE = `We move to **12 Harbour Street** at the end of next month. The new floor has daylight on three sides, six meeting rooms and a proper kitchen.
+
+![The new floor, with the meeting rooms in orange](${pictureAddress(FLOOR_PLAN_ID)})
 
 ## What you need to do
 
@@ -79,6 +89,7 @@ const PIECES: Piece[] = [
     title: 'Travel and expenses, in one page',
     tags: ['Finance', 'How to'],
     body: EXPENSES,
+    files: spreadsheet('Expense claim', 'Date,What for,Amount'),
     comments: [
       ['Li', 'Does the hotel limit hold during trade fairs too?'],
       ['Grace', 'Fairs are the exception. Just tell me beforehand.', 'quoting'],
@@ -91,6 +102,7 @@ const PIECES: Piece[] = [
     tags: ['Customers'],
     body: 'A year ago a customer waited nine hours for a first answer. Last month it was **one hour and fifty minutes**. Thank you, Ines and team.',
     comments: [['Ada', 'Customers mention this on every call. Well done, @Ines!']],
+    reactions: ['celebrate', 'celebrate', 'thanks', 'celebrate', 'love'],
   },
   {
     daysAgo: 5,
@@ -158,10 +170,19 @@ export async function stageArticles(stage: Stage): Promise<void> {
   const { as, names, travelTo } = stage;
   await stageHandbook(stage);
   await stageLimitedArticle(stage);
-  for (const { daysAgo, comments = [], ...fields } of PIECES) {
+  for (const { daysAgo, comments = [], files = {}, reactions = [], ...fields } of PIECES) {
     travelTo(-daysAgo);
     const { id } = await as.Diego(articlesApi.create, { body: { ...fields, status: 'published' } });
+    if (fields.body === MOVE) {
+      const body = { id: FLOOR_PLAN_ID, ...(await floorPlan()) };
+      await as.Diego(articlesApi.addPicture, { params: { id }, body });
+    }
+    await attach(as.Diego, { kind: 'article', id }, files);
     await converse(stage, articleThread, id, comments);
+    for (const [index, name] of names.entries()) {
+      const reaction = reactions[index];
+      if (reaction) await as[name](articlesApi.react, { params: { id }, body: { reaction } });
+    }
     for (const name of daysAgo > 7 ? names : names.slice(5, 28)) {
       await as[name](fields.mustRead ? articlesApi.confirm : articlesApi.markRead, {
         params: { id },

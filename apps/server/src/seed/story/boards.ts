@@ -1,4 +1,5 @@
 import {
+  archiveApi,
   batchApi,
   boardsApi,
   checklistApi,
@@ -30,6 +31,8 @@ interface Project {
 
 const DISCUSSED = 'Redesign the checkout flow';
 const MONTHLY = 'Hand in travel expenses';
+const ARCHIVED = 'Agree on the scope';
+const WELCOME_PLAN = ['Order a laptop and a badge', 'Name a buddy', 'Talk after the first week'];
 
 const PROJECTS: Project[] = [
   {
@@ -52,7 +55,7 @@ const PROJECTS: Project[] = [
       'Blocks the launch': /Load-test|accounts|terms/,
     },
     work: [
-      ['Agree on the scope', 'Kavya', -35, 100],
+      [ARCHIVED, 'Kavya', -35, 100],
       ['Interview eight customers', 'Emma', -27, 100],
       ['Build the invoice list', 'Hiro', -13, 100],
       ['Set up the staging servers', 'Jonas', -11, 100],
@@ -100,7 +103,7 @@ const PROJECTS: Project[] = [
     owner: 'Emma',
     sharedWith: [],
     work: [
-      ['Hand in travel expenses', 'Emma', -2, 0],
+      [MONTHLY, 'Emma', -2, 0],
       ['Tidy the icon library', 'Emma', null, 20],
       ['Book the typography course', 'Emma', -8, 100],
     ],
@@ -126,6 +129,7 @@ async function discuss(stage: Stage, id: string): Promise<void> {
     await as.Emma(checklistApi.add, { params: { id }, body: { id: stepId, text } });
     await as.Emma(checklistApi.edit, { params: { id, stepId }, body: { done: index < 2 } });
   }
+  await as.Ada(tasksApi.watch, { params: { id }, body: { watching: true } });
   await attach(as.Emma, { kind: 'task', id }, await checkoutFiles());
   await converse(stage, taskThread, id, [
     ['Hiro', '@Emma can the address be filled in from the account?'],
@@ -143,8 +147,29 @@ async function addLabels(as: Actor, id: string, labels: Record<string, RegExp>):
   }
 }
 
+/** A plan that was worked through and archived, and its copy for the next time. */
+async function stageCopiedPlan({ as, ids, day, travelTo }: Stage): Promise<void> {
+  travelTo(-90);
+  const { id } = await as.Ada(boardsApi.create, { body: { name: 'Welcome Hiro', kind: 'team' } });
+  const params = { id };
+  const taskIds: string[] = [];
+  for (const [index, title] of WELCOME_PLAN.entries()) {
+    const body = { title, assigneeId: ids.Ada, dueDate: day(-88 + index * 7) };
+    taskIds.push((await as.Ada(tasksApi.create, { params, body })).id);
+  }
+  travelTo(-70);
+  await as.Ada(batchApi.edit, { params, body: { taskIds, done: true } });
+  travelTo(-4);
+  await as.Ada(boardsApi.copy, {
+    params,
+    body: { name: 'Welcome Otto', kind: 'team', withTasks: true, startDate: day(10) },
+  });
+  await as.Ada(boardsApi.edit, { params, body: { archived: true } });
+}
+
 export async function stageBoards(stage: Stage): Promise<void> {
   const { as, ids, day, travelTo } = stage;
+  await stageCopiedPlan(stage);
   for (const { name, kind, owner, sharedWith, viewedBy = [], labels = {}, work } of PROJECTS) {
     travelTo(-45);
     const { id: boardId } = await as[owner](boardsApi.create, { body: { name, kind } });
@@ -179,6 +204,7 @@ export async function stageBoards(stage: Stage): Promise<void> {
         await as[assignee ?? owner](tasksApi.edit, { params: { id }, body });
       }
       if (title === DISCUSSED) await discuss(stage, id);
+      if (title === ARCHIVED) await as[owner](archiveApi.archive, { params: { id } });
     }
     travelTo(-1, '16:30');
     await addLabels(as[owner], boardId, labels);

@@ -6,10 +6,11 @@ import {
   type Answer,
   type NewScheduleItem,
 } from '@office/core/schedule';
-import { threadApi } from '@office/core/threads';
 
 import type { Name } from '../cast';
 import type { Stage } from '../stage';
+import { converse } from './conversation';
+import { attach, spreadsheet } from './files';
 
 /** Its day counts from this week's Monday. */
 type Meeting = [
@@ -30,24 +31,26 @@ const ROOMS: NewRoom[] = [
   { name: 'Studio', seats: 10 },
   { name: 'Pool car', note: 'The key is at reception' },
 ];
+const DISCUSSED = 'Portal launch: go or no go';
+const REARRANGED = 'Product planning';
 const WEEKLY = { repeatRule: 'weekly' } as const;
 const ANSWERS: (Answer | undefined)[] = ['yes', 'yes', 'maybe', 'yes', undefined, 'no'];
 
 // prettier-ignore
 const MEETINGS: Meeting[] = [
   ['Ada', -56, '09:30', 60, 'Leadership check-in', 'Boardroom', ['Ben', 'Farid', 'Grace', 'Kavya'], WEEKLY],
-  ['Kavya', -55, '10:00', 45, 'Product planning', 'Room Birch', ['Emma', 'Ben', 'Hiro', 'Jonas'], WEEKLY],
+  ['Kavya', -55, '10:00', 45, REARRANGED, 'Room Birch', ['Emma', 'Ben', 'Hiro', 'Jonas'], WEEKLY],
   ['Emma', -53, '14:00', 60, 'Design critique', 'Studio', ['Kavya', 'Diego', 'Hiro'], WEEKLY],
   ['Farid', -54, '11:00', 30, 'Pipeline review', 'https://meet.acme.example/sales', ['Li', 'Ada', 'Diego'], WEEKLY],
   ['Chloe', -52, '16:00', 45, 'Friday demos', 'Kitchen', ['Ada', 'Ben', 'Diego', 'Emma', 'Hiro', 'Ines'], WEEKLY],
   ['Grace', -60, '13:00', 90, 'Monthly numbers', 'Boardroom', ['Ada', 'Farid'], { repeatRule: 'monthly', repeatWeek: -1 }],
-  ['Ben', 0, '13:00', 30, 'One-to-one with Hiro', 'Room Alder', ['Hiro']],
+  ['Ben', 0, '13:00', 30, 'One-to-one with Hiro', 'Room Alder', ['Hiro'], { ...WEEKLY, repeatEvery: 2, repeatCount: 6 }],
   ['Emma', 0, '11:00', 120, 'Focus: checkout flow', '', []],
   ['Ada', 1, '14:00', 60, 'Interview: support engineer', 'Room Alder', ['Ines', 'Chloe']],
   ['Diego', 1, '14:30', 60, 'Launch story workshop', 'Studio', ['Emma', 'Kavya', 'Ada']],
   ['Ines', 2, '09:00', 45, 'What customers asked this month', 'Room Birch', ['Kavya', 'Emma', 'Ben']],
   ['Ada', 2, '12:30', 60, 'Lunch with new colleagues', 'Café Luna', ['Chloe', 'Emma']],
-  ['Kavya', 3, '10:00', 90, 'Portal launch: go or no go', 'Boardroom', ['Ada', 'Ben', 'Diego', 'Emma', 'Ines', 'Farid'], { description: 'We go through the launch board and decide on the date.', reminderMinutes: 15 }],
+  ['Kavya', 3, '10:00', 90, DISCUSSED, 'Boardroom', ['Ada', 'Ben', 'Diego', 'Emma', 'Ines', 'Farid'], { description: 'We go through the launch board and decide on the date.', reminderMinutes: 15 }],
   ['Grace', 3, '15:00', 60, 'Budget review', 'Room Alder', ['Ada', 'Ben', 'Chloe']],
   ['Jonas', 4, '10:30', 60, 'Restore rehearsal', 'Room Birch', ['Ben', 'Hiro']],
   ['Chloe', 4, '09:00', 60, 'Walk through the new floor', '12 Harbour Street', ['Ada', 'Grace']],
@@ -56,7 +59,32 @@ const MEETINGS: Meeting[] = [
   ['Ada', 16, '10:00', 120, 'Quarterly planning', 'Boardroom', ['Ben', 'Chloe', 'Diego', 'Emma', 'Farid']],
 ];
 
-async function stageMeetings({ as, ids, at, travelTo }: Stage, monday: number): Promise<void> {
+async function discuss(stage: Stage, id: string): Promise<void> {
+  const risks = spreadsheet('Open risks', 'Risk,Owner', 'Slow order history,Jonas', 'Terms,Ada');
+  await attach(stage.as.Kavya, { kind: 'scheduleItem', id }, risks);
+  await converse(stage, meetingThread, id, [
+    ['Kavya', 'Agenda: open risks, support cover, and the date.'],
+    ['Ines', 'Support can cover the first weekend.'],
+  ]);
+}
+
+/** Of the next three Tuesdays, one is moved, one skipped by a participant, and one cancelled. */
+async function rearrange({ as, at, day }: Stage, id: string, monday: number): Promise<void> {
+  const params = { id };
+  await as.Kavya(scheduleApi.edit, {
+    params,
+    query: { occurrence: day(monday + 8) },
+    body: { startAt: at(monday + 8, '15:00'), endAt: at(monday + 8, '15:45') },
+  });
+  await as.Emma(scheduleApi.participate, {
+    params,
+    body: { occurrence: { date: day(monday + 15), skipped: true } },
+  });
+  await as.Kavya(scheduleApi.remove, { params, query: { occurrence: day(monday + 22) } });
+}
+
+async function stageMeetings(stage: Stage, monday: number): Promise<void> {
+  const { as, ids, at, travelTo } = stage;
   const roomIds = new Map<string, string>();
   for (const body of ROOMS) roomIds.set(body.name, (await as.Ada(roomsApi.create, { body })).id);
 
@@ -77,10 +105,8 @@ async function stageMeetings({ as, ids, at, travelTo }: Stage, monday: number): 
       const answer = ANSWERS[index];
       if (answer) await as[guest](scheduleApi.participate, { params: { id }, body: { answer } });
     }
-    if (more?.description) {
-      const text = 'Agenda: open risks, support cover, and the date.';
-      await as[owner](threadApi(meetingThread).add, { params: { id }, body: { text } });
-    }
+    if (title === DISCUSSED) await discuss(stage, id);
+    if (title === REARRANGED) await rearrange(stage, id, monday);
   }
 }
 

@@ -1,16 +1,20 @@
 import { boardsApi, tasksApi } from '@office/core/boards';
+import { subjectPath } from '@office/core/subjects';
 import { threadApi } from '@office/core/threads';
 import { topicsApi, topicThread } from '@office/core/topics';
 
 import type { Stage } from '../stage';
 import { converse, type Line } from './conversation';
+import { attach, spreadsheet } from './files';
 
 type Discussion = [daysAgo: number, title: string, opening: Line, ...replies: Line[]];
+
+const PINNED = 'Say hello 👋';
 
 const DISCUSSIONS: Discussion[] = [
   [
     20,
-    'Say hello 👋',
+    PINNED,
     ['Chloe', 'New here? Tell us what you do and what you had for breakfast.'],
     ['Li', '大家好! I look after our customers in East Asia. Congee.'],
     ['Jonas', 'I keep the servers up. Coffee, twice.'],
@@ -26,10 +30,14 @@ const DISCUSSIONS: Discussion[] = [
   [3, 'Who has a spare monitor arm?', ['Grace', 'Mine gave up this morning.']],
 ];
 
+async function movingBoardId({ as }: Stage): Promise<string> {
+  const [board] = (await as.Kavya(boardsApi.list, { query: { q: 'Harbour' } })).items;
+  return board?.id ?? '';
+}
+
 async function makeTaskFrom(stage: Stage, id: string, entryNumber: number): Promise<void> {
-  const [board] = (await stage.as.Kavya(boardsApi.list, { query: { q: 'Harbour' } })).items;
   await stage.as.Kavya(tasksApi.create, {
-    params: { id: board?.id ?? '' },
+    params: { id: await movingBoardId(stage) },
     body: {
       title: 'Move our internal meetings off Wednesdays',
       assigneeId: stage.ids.Kavya,
@@ -76,6 +84,30 @@ async function stageDecision(stage: Stage): Promise<void> {
   }
 }
 
+async function stageSecretPoll(stage: Stage): Promise<void> {
+  const { as, at, names, publicUrl, travelTo } = stage;
+  travelTo(-14);
+  const { id } = await as.Chloe(topicsApi.create, {
+    body: {
+      title: 'What should the new floor have?',
+      text: 'There is money for two of these. Tick all that you would use.',
+      poll: {
+        choices: ['Standing desks', 'A quiet room', 'Table tennis'],
+        several: true,
+        secret: true,
+        endsAt: at(-11, '17:00'),
+      },
+    },
+  });
+  for (const [index, name] of names.slice(0, 11).entries()) {
+    await as[name](topicsApi.vote, { params: { id }, body: { choices: [index % 2, index % 3] } });
+  }
+  travelTo(-10);
+  const link = publicUrl + subjectPath({ kind: 'board', id: await movingBoardId(stage) });
+  await converse(stage, topicThread, id, [['Chloe', `Thank you all. It goes on in ${link}`]]);
+  await as.Ines(topicsApi.edit, { params: { id }, body: { locked: true } });
+}
+
 async function stagePrivateTalk(stage: Stage): Promise<void> {
   const { as, ids } = stage;
   stage.travelTo(-2, '15:05');
@@ -89,6 +121,8 @@ async function stagePrivateTalk(stage: Stage): Promise<void> {
   await converse(stage, topicThread, limited.id, [
     ['Farid', 'Two places on the negotiation course.'],
   ]);
+  const prices = spreadsheet('Course prices', 'Course,Each', 'Negotiation,900');
+  await attach(as.Farid, { kind: 'topic', id: limited.id, entryNumber: 2 }, prices);
   const { id } = await as.Jonas(topicsApi.openConversation, { body: { memberIds: [ids.Ada] } });
   await converse(stage, topicThread, id, [
     ['Jonas', 'May I take the servers down for ten minutes on Saturday?'],
@@ -101,7 +135,11 @@ export async function stageTopics(stage: Stage): Promise<void> {
     stage.travelTo(-daysAgo, '11:20');
     const { id } = await stage.as[author](topicsApi.create, { body: { title, text } });
     await converse(stage, topicThread, id, replies);
+    if (title === PINNED) {
+      await stage.as.Ines(topicsApi.edit, { params: { id }, body: { pinned: true } });
+    }
   }
+  await stageSecretPoll(stage);
   await stagePrivateTalk(stage);
   await stageDecision(stage);
 }
