@@ -2,7 +2,7 @@ import { spawnSync } from 'node:child_process';
 
 import { startCluster } from '../e2e/support/postgres';
 
-const cluster = await startCluster();
+const cluster = await startCluster({ isDurable: false });
 // Ctrl-C ends the tests, and this process stays to remove the cluster.
 process.on('SIGINT', () => undefined);
 const { status } = spawnSync('vitest', ['run', '--project=api', ...process.argv.slice(2)], {

@@ -3,11 +3,13 @@ import { delimiter, join } from 'node:path';
 
 import type { LaunchOptions } from '@playwright/test';
 
-function findChromium(): string {
+function onPath(...names: string[]): string | undefined {
   const folders = (process.env.PATH ?? '').split(delimiter);
-  const found = ['chromium', 'chromium-browser', 'google-chrome']
-    .flatMap((name) => folders.map((folder) => join(folder, name)))
-    .find(existsSync);
+  return names.flatMap((name) => folders.map((folder) => join(folder, name))).find(existsSync);
+}
+
+function findChromium(): string {
+  const found = onPath('chromium', 'chromium-browser', 'google-chrome');
   if (!found) throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH.');
   return found;
 }
@@ -33,4 +35,10 @@ const DISABLED_FEATURES = [
 export const launchOptions: LaunchOptions = {
   executablePath: process.env.CHROMIUM_PATH ?? findChromium(),
   args: ['--disable-gpu', '--disable-quic', `--disable-features=${DISABLED_FEATURES.join()}`],
+};
+
+/** Chromium's build without windows, where it is installed. It opens a page at half the cost. */
+export const lightLaunchOptions: LaunchOptions = {
+  ...launchOptions,
+  executablePath: onPath('chromium-headless-shell') ?? launchOptions.executablePath,
 };

@@ -1,20 +1,19 @@
 import { test as base, expect } from '@playwright/test';
 
 import { foundCompany } from '../../apps/server/src/testing/company';
-import { BUILT, startProduct } from './product';
+import { BRIEFLY, startProduct } from './product';
 
 export { expect };
 
 export const WIDE = { viewport: { width: 1280, height: 800 } };
 
-// The browser itself logs every refused or dropped request, which tests cause on purpose.
-const NETWORK_NOISE = /^Failed to load resource/;
+// The browser itself logs each refused request and blocked worker, which tests cause on purpose.
+const EXPECTED = /^(Failed to load resource|Service Worker registration blocked)/;
 
 export const test = base.extend({
   product: [
     async ({}, provide) => {
-      // Optimising the database's WebAssembly costs more than these few queries would gain.
-      const product = await startProduct({}, BUILT.toSpliced(1, 0, '--liftoff-only'));
+      const product = await startProduct({}, BRIEFLY);
       await provide(product);
       await product.dispose();
     },
@@ -41,7 +40,7 @@ export const test = base.extend({
       contexts.push(context);
       context.on('weberror', (failure) => complaints.push(failure.error().stack));
       context.on('console', (message) => {
-        if (['error', 'warning'].includes(message.type()) && !NETWORK_NOISE.test(message.text())) {
+        if (['error', 'warning'].includes(message.type()) && !EXPECTED.test(message.text())) {
           complaints.push(message.text());
         }
       });

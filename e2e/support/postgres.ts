@@ -25,6 +25,8 @@ export interface ClusterOptions {
   tls?: { key: string; cert: string };
   /** Starts as a copy of this cluster, and follows it. */
   standbyOf?: Cluster;
+  /** Tests make a database for each file, and need not wait for the disk. */
+  isDurable?: boolean;
 }
 
 /** PostgreSQL refuses to run as root. */
@@ -38,7 +40,11 @@ async function clusterOwner(): Promise<{ uid: number; gid: number }> {
 }
 
 /** A throw-away PostgreSQL cluster on loopback, from the installation that `pg_config` names. */
-export async function startCluster({ tls, standbyOf }: ClusterOptions = {}): Promise<Cluster> {
+export async function startCluster({
+  tls,
+  standbyOf,
+  isDurable = true,
+}: ClusterOptions = {}): Promise<Cluster> {
   const programs = await outputOf('pg_config', '--bindir');
   const owner = await clusterOwner();
   const folder = await mkdtemp(join(tmpdir(), 'office-postgres-'));
@@ -65,7 +71,8 @@ export async function startCluster({ tls, standbyOf }: ClusterOptions = {}): Pro
       return new URL(`/${name}`, url).href;
     },
     async start() {
-      await tool('pg_ctl', 'start', '--log=log', `--options=-h 127.0.0.1 -p ${port} -k ''`);
+      const options = `-h 127.0.0.1 -p ${port} -k '' -c fsync=${isDurable}`;
+      await tool('pg_ctl', 'start', '--log=log', `--options=${options}`);
       isRunning = true;
     },
     async stop() {

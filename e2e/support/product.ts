@@ -22,6 +22,8 @@ type Command = [file: string, ...args: string[]];
 
 /** What runs the product. A caller may put a wrapper before it, or name an installed copy. */
 export const BUILT: Command = [process.execPath, PROGRAM];
+/** For a run that is too short to repay optimising the embedded database's WebAssembly. */
+export const BRIEFLY: Command = [process.execPath, '--liftoff-only', PROGRAM];
 
 export interface Product {
   url: string;
@@ -45,7 +47,7 @@ export async function runCommand(
   args: string[],
   settings: Settings = {},
 ): Promise<{ status: number | null; stdout: string; stderr: string }> {
-  const child = launch([...BUILT, ...args], settings);
+  const child = launch([...BRIEFLY, ...args], settings);
   const [stdout, stderr] = await Promise.all([
     text(child.stdout),
     text(child.stderr),
