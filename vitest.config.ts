@@ -19,6 +19,7 @@ export default defineConfig({
           // These use no other database, so a run on PostgreSQL would only repeat them.
           exclude: process.env.TEST_DATABASE_URL ? ['**/db/embedded/**'] : [],
           isolate: false,
+          globalSetup: 'scripts/buildServer.ts',
         },
       },
     ],

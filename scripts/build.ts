@@ -1,64 +1,14 @@
 import { execFileSync } from 'node:child_process';
-import { createHash } from 'node:crypto';
-import { existsSync, readdirSync, readFileSync, statSync } from 'node:fs';
-import { readFile, rm, writeFile } from 'node:fs/promises';
-import { join } from 'node:path';
+import { readFile, writeFile } from 'node:fs/promises';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
 
-import { build } from 'esbuild';
-
-import { dependencies } from '../package.json';
+import buildServer from './buildServer';
 import { writeFonts } from './fonts';
+import { filesIn, refresh } from './refresh';
 import { writeServiceWorker } from './serviceWorker';
 
-const SHARED_SOURCES = ['package.json', 'package-lock.json', 'scripts', 'packages/core'];
-const NOT_SOURCE =
-  /\/(node_modules|dist|testing|ios|android|\.expo|public\/fonts)$|\.(test\.tsx?|tsbuildinfo)$/;
 const COMPRESSIBLE = /\.(html|js|css|json|ttf|svg)$/;
-
-function filesIn(path: string, skipped?: RegExp): string[] {
-  if (skipped?.test(path)) return [];
-  if (!statSync(path).isDirectory()) return [path];
-  return readdirSync(path).flatMap((name) => filesIn(join(path, name), skipped));
-}
-
-function digestOf(sources: string[]): string {
-  const hash = createHash('sha256');
-  for (const file of sources.flatMap((source) => filesIn(source, NOT_SOURCE))) {
-    hash.update(file).update(readFileSync(file));
-  }
-  return hash.digest('hex');
-}
-
-/** Makes an app's `dist`, unless it was made from the sources as they are now. */
-async function refresh(app: string, make: (output: string) => Promise<void>): Promise<void> {
-  const output = join(app, 'dist');
-  const stamp = join(output, '.sources');
-  const digest = digestOf([app, ...SHARED_SOURCES]);
-  if (existsSync(stamp) && readFileSync(stamp, 'utf8') === digest) return;
-
-  console.error(`Building ${app}…`);
-  await rm(output, { recursive: true, force: true });
-  await make(output);
-  await writeFile(stamp, digest);
-}
-
-async function bundleServer(outdir: string): Promise<void> {
-  await build({
-    entryPoints: {
-      'office-collab': 'apps/server/src/cli/main.ts',
-      importReader: 'apps/server/src/importReader.ts',
-    },
-    outdir,
-    bundle: true,
-    splitting: true,
-    format: 'esm',
-    platform: 'node',
-    target: 'node20',
-    external: Object.keys(dependencies),
-  });
-}
 
 async function compress(file: string): Promise<void> {
   const content = await readFile(file);
@@ -86,5 +36,5 @@ async function exportWeb(output: string): Promise<void> {
   await Promise.all(files.map(compress));
 }
 
-await refresh('apps/server', bundleServer);
+await buildServer();
 await refresh('apps/mobile', exportWeb);

@@ -1,8 +1,9 @@
 import { spawn } from 'node:child_process';
 
+import buildServer from './buildServer';
 import { writeFonts } from './fonts';
 
-await writeFonts();
+await Promise.all([buildServer(), writeFonts()]);
 
 // Expo serves the app, and passes `/api` on to the server: see apps/mobile/metro.config.js.
 const { PORT = '3000', EXPO_PORT = '8081' } = process.env;

@@ -25,10 +25,7 @@ const reading = new Semaphore(2);
 // A process and not a thread, because a thread that runs out of memory can take the server along.
 function readApart(request: ReadRequest): Promise<ReadReply> {
   const reader = fork(IMPORT_READER, {
-    execArgv: [
-      `--max-old-space-size=${HEAP_LIMIT_MB}`,
-      ...(IMPORT_READER.endsWith('.ts') ? ['--import', 'tsx'] : []),
-    ],
+    execArgv: [`--max-old-space-size=${HEAP_LIMIT_MB}`],
     serialization: 'advanced',
     stdio: ['ignore', 'ignore', 'ignore', 'ipc'],
     timeout: TIME_LIMIT_MS,
