@@ -1,4 +1,5 @@
 import { expect, it } from 'vitest';
+import { z } from 'zod';
 
 import { clearableText, idList, Instant, PlainDate, text } from './fields';
 import { TimeRange } from './range';
@@ -18,6 +19,17 @@ it.each([
   ['\ud83c', 'Remove the character that can’t be stored.'],
 ])('refuses the text %j', (value, complaint) => {
   expect(complaintOf(text(1, 3), value)).toBe(complaint);
+});
+
+it.each([
+  ['Fill this in.', z.boolean(), undefined],
+  ['Give a value of the type “boolean”.', z.boolean(), 'yes'],
+  ['Use one of these: team, project.', z.enum(['team', 'project']), 'club'],
+  ['Choose at most 1.', z.array(z.int()).max(1), [1, 2]],
+  ['Enter a number of at least 1.', z.int().min(1), 0],
+  ['This input is not valid.', z.string().regex(/a/), 'b'],
+])('says “%s” for a check that has no message of its own', (complaint, schema, value) => {
+  expect(complaintOf(schema, value)).toBe(complaint);
 });
 
 it('clears a text that is blank', () => {

@@ -12,6 +12,29 @@ const UNSTORABLE = /[\0\p{Surrogate}]/u;
 const SUPPORTED_YEAR = /^(19|2\d)\d\d-/;
 const UNSUPPORTED_YEAR = { error: 'Choose a year from 1900 to 2999.', abort: true };
 
+/** For a check that has no message of its own. Zod's are for programmers, and only in English. */
+function complaintAbout(issue: z.core.$ZodRawIssue): string {
+  if (issue.input == null || issue.input === '') return REQUIRED;
+  switch (issue.code) {
+    case 'too_big':
+      if (issue.origin === 'string') return `Use at most ${issue.maximum} characters.`;
+      if (issue.origin === 'array') return `Choose at most ${issue.maximum}.`;
+      return `Enter a number of at most ${issue.maximum}.`;
+    case 'too_small':
+      if (issue.origin === 'string') return `Use at least ${issue.minimum} characters.`;
+      if (issue.origin === 'array') return `Choose at least ${issue.minimum}.`;
+      return `Enter a number of at least ${issue.minimum}.`;
+    case 'invalid_value':
+      return `Use one of these: ${issue.values.join(', ')}.`;
+    case 'invalid_type':
+      return `Give a value of the type “${issue.expected}”.`;
+    default:
+      return 'This input is not valid.';
+  }
+}
+
+z.config({ customError: complaintAbout });
+
 /** Counts code points, so that an emoji is one character. */
 export function lengthOf(value: string): number {
   return Array.from(value).length;
