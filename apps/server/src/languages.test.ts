@@ -1,6 +1,7 @@
 import { MINUTE } from '@office/core/common';
 import { expect, it } from 'vitest';
 
+import { icsOf, trelloOf } from './features/imports/testing/files';
 import { mailMornings, mailUnreadNotices } from './features/inbox';
 import { mailInvitations } from './features/organization';
 import { subjects } from './subjects';
@@ -99,6 +100,32 @@ it('invites in the sender’s language, and knows a starting role by the name th
 
   expect(texts['wei@acme.test']).toMatch(/^Ada Admin 邀请你加入 Acme Ops/);
   expect((await admin.get('/invitations')).items).toMatchObject([{ roleId: roleId('Editor') }]);
+});
+
+it('names what an imported file leaves unnamed in the importer’s language', async () => {
+  const { admin } = await foundCompany(server);
+  const german = asking('de', admin.token);
+  const card = { name: '', idLabels: ['blue'], attachments: [{ url: 'https://acme.test/a' }] };
+  const board = trelloOf([card], {
+    name: '',
+    lists: [{ id: 'todo', name: '' }],
+    labels: [{ id: 'blue', color: 'blue_dark' }],
+  });
+
+  const { boardId } = await german.post('/imports/board', board);
+  await german.post('/imports/calendar', icsOf(['DTSTART:20910305T120000']));
+
+  const { name, columns, labels, tasks } = await admin.get(`/boards/${boardId}`);
+  expect([name, columns[0].name, labels[0].name]).toEqual([
+    'Importiertes Board',
+    'Ohne Titel',
+    'Dunkelblau',
+  ]);
+  expect(await admin.get(`/tasks/${tasks[0].id}`)).toMatchObject({
+    title: 'Ohne Titel',
+    description: expect.stringMatching(/^Anhänge:/),
+  });
+  expect((await admin.get('/schedule/search')).items).toMatchObject([{ title: 'Ohne Titel' }]);
 });
 
 it('refuses a language that is not offered', async () => {

@@ -1,4 +1,5 @@
 import { DESCRIPTION_LIMIT, tidy, TITLE_LIMIT } from '@office/core/common';
+import type { Say } from '@office/core/languages';
 
 /** Tells the importer that something came in with a change. */
 export type Remark = (message: string) => void;
@@ -26,8 +27,9 @@ export function paragraphs(...texts: (string | null | false)[]): string {
 export function titleAndDescription(
   given: { title: string; description: string },
   remark: Remark,
+  say: Say,
 ): { title: string; description: string | null } {
-  const wholeTitle = oneLine(given.title) || 'Untitled';
+  const wholeTitle = oneLine(given.title) || say('Untitled');
   const title = cut(wholeTitle, TITLE_LIMIT);
   const isCut = title !== wholeTitle;
   const whole = paragraphs(isCut && storable(given.title), storable(given.description));

@@ -8,6 +8,7 @@ import {
   type NewLabel,
 } from '@office/core/boards';
 import { fold, tidy, type Instant } from '@office/core/common';
+import type { Say } from '@office/core/languages';
 import { replaceMentions } from '@office/core/threads';
 
 import { digest } from '../../../secrets';
@@ -55,6 +56,7 @@ export function fitCard(
   labels: Map<string, NewLabel>,
   now: Instant,
   remark: Remark,
+  say: Say,
 ): FittedCard {
   const given = card.steps
     .map(({ text, done }) => ({ text: oneLine(text), done }))
@@ -72,7 +74,7 @@ export function fitCard(
 
   return {
     key: digest(card.id),
-    ...titleAndDescription({ title: card.title, description }, remark),
+    ...titleAndDescription({ title: card.title, description }, remark, say),
     labels: labelsOf(card, labels, remark),
     people: card.people,
     dueDate: card.dueDate,

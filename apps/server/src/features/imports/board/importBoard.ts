@@ -74,6 +74,7 @@ async function begin(
   query: BoardImportQuery,
 ): Promise<{ report: BoardImportReport; staged?: Staged<MemberContext> }> {
   const { caller } = context;
+  const say = speakers[context.language];
   lockImports(context);
   const earlier = await findEarlier(context, file, query);
   const board = earlier && (await lockBoard(context, earlier.boardId));
@@ -84,7 +85,7 @@ async function begin(
     unchanged: file.cards.length - cards.length,
     problems: [...file.problems, ...adjustmentsTo(cards)],
     boardId: board?.id ?? null,
-    name: board?.name ?? (nameOf(file.name, query.fileName) || 'Imported board'),
+    name: board?.name ?? (nameOf(file.name, query.fileName) || say('Imported board')),
     kind: board?.kind ?? importedKind(caller),
     lists: file.lists,
     people,
@@ -101,7 +102,7 @@ async function begin(
     columns: file.lists,
     labels: file.labels,
     memberIds: [...memberIds].sort(),
-    cards: withMembers(cards, people, speakers[context.language]),
+    cards: withMembers(cards, people, say),
   };
   if (board) {
     await addImportedCards(context, board, imported);

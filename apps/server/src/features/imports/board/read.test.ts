@@ -3,7 +3,12 @@ import { describe, expect, it } from 'vitest';
 import { commentOn, trelloOf } from '../testing/files';
 import { readBoard } from './read';
 
-const OPTIONS = { preview: false, timeZone: 'Asia/Tokyo', now: '2027-01-01T00:00:00.000Z' };
+const OPTIONS = {
+  preview: false,
+  timeZone: 'Asia/Tokyo',
+  language: 'en',
+  now: '2027-01-01T00:00:00.000Z',
+};
 const read = (file, options = {}) => readBoard(Buffer.from(file), { ...OPTIONS, ...options });
 const times = (length, make) => Array.from({ length }, (_, index) => make(index));
 

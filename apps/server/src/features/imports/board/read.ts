@@ -13,8 +13,10 @@ import {
   type BoardImportReport,
   type ImportProblem,
 } from '@office/core/imports';
+import type { Language, Say } from '@office/core/languages';
 import { NAME_LIMIT } from '@office/core/organization';
 
+import { speakers } from '../../../languages';
 import { refuseFile, textOf } from '../file';
 import { grouped } from '../grouped';
 import { withRemarks, type Remarked } from '../problems';
@@ -40,7 +42,7 @@ function isJson(bytes: Uint8Array): boolean {
 }
 
 /** A column for each list that is not archived. Lists may share a name, and columns may not. */
-function columnsFor(lists: SourceList[], doneLists?: string): Map<SourceList, Column> {
+function columnsFor(lists: SourceList[], say: Say, doneLists?: string): Map<SourceList, Column> {
   const open = lists.filter(({ isArchived }) => !isArchived);
   if (open.length > COLUMN_LIMIT) {
     refuseFile(
@@ -51,7 +53,7 @@ function columnsFor(lists: SourceList[], doneLists?: string): Map<SourceList, Co
   const taken = new Set<string>();
   return new Map(
     (open.length > 0 ? open : usual).map((list, position) => {
-      const given = oneLine(list.name) || 'Untitled';
+      const given = oneLine(list.name) || say('Untitled');
       let name = cut(given, NAME_LIMIT);
       for (let count = 2; taken.has(fold(name)); count += 1) {
         name = `${cut(given, NAME_LIMIT - 5)} (${count})`;
@@ -89,13 +91,18 @@ function archiveSurplus(cards: FileCard[], columns: Column[]): void {
 
 export async function readBoard(
   bytes: Uint8Array,
-  options: BoardImportQuery & { timeZone: string; now: Instant },
+  options: BoardImportQuery & { timeZone: string; language: Language; now: Instant },
 ): Promise<BoardFile> {
+  const say = speakers[options.language];
   const problems: ImportProblem[] = [];
   const source = isJson(bytes)
-    ? { ...readTrello(textOf(bytes), options.timeZone, problems), columns: [], ambiguousDate: null }
+    ? {
+        ...readTrello(textOf(bytes), options.timeZone, say, problems),
+        columns: [],
+        ambiguousDate: null,
+      }
     : await readSpreadsheet(bytes, options, problems);
-  const columns = columnsFor(source.lists, options.doneLists);
+  const columns = columnsFor(source.lists, say, options.doneLists);
   const lists = [...columns.values()];
   const labels = labelsFor(source);
 
@@ -104,7 +111,7 @@ export async function readBoard(
     const column =
       columns.get(card.list) ?? lists.find(({ isDone }) => isDone === soundsDone(card.list));
     return withRemarks(card.where, (remark) => ({
-      ...fitCard(card, labels, options.now, remark),
+      ...fitCard(card, labels, options.now, remark, say),
       column: column?.name ?? '',
     }));
   });

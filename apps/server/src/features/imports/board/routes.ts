@@ -5,10 +5,10 @@ import { readUpload } from '../readUpload';
 import { importBoard } from './importBoard';
 
 export const boardImportRoutes = [
-  route(boardImportApi.run, ({ caller, now }, { query, upload }) =>
+  route(boardImportApi.run, ({ caller, language, now }, { query, upload }) =>
     Promise.resolve(async (_services, transact) => {
       const { timeZone = caller.timeZone } = query;
-      const file = await readUpload(upload, 'board', { ...query, timeZone, now });
+      const file = await readUpload(upload, 'board', { ...query, timeZone, language, now });
       return importBoard(transact, file, query);
     }),
   ),

@@ -2,6 +2,7 @@ import { linkTo } from '@office/core/articles';
 import { LabelColor, type NewLabel } from '@office/core/boards';
 import { Instant, wallClockAt } from '@office/core/common';
 import type { ImportProblem } from '@office/core/imports';
+import type { Say } from '@office/core/languages';
 import { z } from 'zod';
 
 import { assertFewEnough, refuseFile } from '../file';
@@ -60,6 +61,7 @@ const Export = z.object({
 });
 
 const ACTIONS_EXPORTED = 1000;
+const HUES = ['green', 'yellow', 'orange', 'red', 'purple', 'blue', 'sky', 'lime', 'pink', 'black'];
 const OTHER_COLORS: Record<string, LabelColor> = { sky: 'teal', lime: 'green', black: 'grey' };
 
 function parse(text: string): z.infer<typeof Export> {
@@ -78,12 +80,18 @@ function nameOf({ fullName, username }: z.infer<typeof Member>): string {
   return oneLine(fullName) || oneLine(username);
 }
 
+function colorName(hue: string, shade: string, say: Say): string {
+  const color = HUES.includes(hue) ? say(hue) : hue;
+  if (shade === 'dark') return say('Dark {{color}}', { color });
+  if (shade === 'light') return say('Light {{color}}', { color });
+  return color.replace(/^./, (letter) => letter.toUpperCase());
+}
+
 /** A label that is only a colour, such as `blue_dark`, is named after it: "Dark blue". */
-function labelOf({ name, color }: z.infer<typeof Label>): NewLabel {
+function labelOf({ name, color }: z.infer<typeof Label>, say: Say): NewLabel {
   const [hue = '', shade = ''] = color.split('_');
-  const colorName = `${shade} ${hue}`.trim().replace(/^./, (letter) => letter.toUpperCase());
   return {
-    name: oneLine(name) || colorName,
+    name: oneLine(name) || colorName(hue, shade, say),
     color: LabelColor.catch('grey').parse(OTHER_COLORS[hue] ?? hue),
   };
 }
@@ -99,18 +107,23 @@ function stepsOf(checklists: z.infer<typeof Checklist>[] = []): SourceCard['step
 }
 
 /** The export holds no files, only where Trello keeps them. */
-function descriptionOf({ desc, attachments }: z.infer<typeof Card>): string {
+function descriptionOf({ desc, attachments }: z.infer<typeof Card>, say: Say): string {
   const links = attachments.map(({ name, url }) => `- ${linkTo(url, name || url)}`);
-  return paragraphs(desc, links.length > 0 && 'Attachments:', links.join('\n'));
+  return paragraphs(desc, links.length > 0 && say('Attachments:'), links.join('\n'));
 }
 
-export function readTrello(text: string, timeZone: string, problems: ImportProblem[]): SourceBoard {
+export function readTrello(
+  text: string,
+  timeZone: string,
+  say: Say,
+  problems: ImportProblem[],
+): SourceBoard {
   const board = parse(text);
   assertFewEnough(board.cards.length, 'cards');
   const lists = new Map(
     inOrder(board.lists).map(({ id, name, closed }) => [id, { name, isArchived: closed }]),
   );
-  const labels = new Map(board.labels.map((label) => [label.id, labelOf(label)]));
+  const labels = new Map(board.labels.map((label) => [label.id, labelOf(label, say)]));
   const people = new Map(board.members.map((member) => [member.id, nameOf(member)]));
   const checklists = grouped(board.checklists, ({ idCard }) => idCard);
   const comments = grouped(
@@ -134,7 +147,7 @@ export function readTrello(text: string, timeZone: string, problems: ImportProbl
         pos: card.pos,
         id: card.id,
         title: card.name,
-        description: descriptionOf(card),
+        description: descriptionOf(card, say),
         list,
         labels: card.idLabels.flatMap((id) => labels.get(id)?.name ?? []),
         people: card.idMembers.flatMap((id) => people.get(id) ?? []),

@@ -1,4 +1,5 @@
 import type { CalendarImportQuery, ImportReport } from '@office/core/imports';
+import type { Say } from '@office/core/languages';
 
 import type { Transact } from '../../../http/route';
 import { finishedImportIds, newEventsAmong, stageEvents } from '../../schedule';
@@ -13,6 +14,7 @@ export async function importCalendar(
   transact: Transact,
   file: CalendarFile,
   query: CalendarImportQuery,
+  say: Say,
 ): Promise<ImportReport> {
   const earlierIds = await transact(finishedImportIds);
   const events: CalendarFile['events'] = [];
@@ -27,11 +29,11 @@ export async function importCalendar(
   };
   if (query.preview || events.length === 0) return report;
 
-  const name = nameOf(file.name, query.fileName) || 'Calendar';
+  const name = nameOf(file.name, query.fileName) || say('Calendar');
   const isStored = await storeStaged(
     transact,
     await transact((context) => stageEvents(context, name, events)),
     async (context) => (await finishedImportIds(context)).some((id) => !earlierIds.includes(id)),
   );
-  return isStored ? report : importCalendar(transact, file, query);
+  return isStored ? report : importCalendar(transact, file, query, say);
 }

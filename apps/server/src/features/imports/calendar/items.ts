@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { DAY, Instant, MINUTE, shiftDate, wallClockAt } from '@office/core/common';
+import type { Language } from '@office/core/languages';
 import {
   hasDates,
   LOCATION_LIMIT,
@@ -16,6 +17,7 @@ import {
   type StoredItem,
 } from '@office/core/schedule';
 
+import { speakers } from '../../../languages';
 import { BadEntry } from '../problems';
 import { cut, storable, titleAndDescription, type Remark } from '../texts';
 import { momentAt, wholeDay, type CalendarEvent, type Moment } from './events';
@@ -26,6 +28,7 @@ import { UTC } from './zones';
 export interface Importer {
   memberId: string;
   timeZone: string;
+  language: Language;
   now: Instant;
 }
 
@@ -67,7 +70,7 @@ function locationOf(event: CalendarEvent, remark: Remark): string | null {
 }
 
 function itemOf(event: CalendarEvent, conversion: Conversion, repeat?: Repeat): StoredItem {
-  const { memberId, timeZone, remark } = conversion;
+  const { memberId, timeZone, language, remark } = conversion;
   const { zone, time, instant, isDate } = event.start;
   const span = spanFrom(instant, lengthOf(event, remark));
   if (![span.startAt, span.endAt].every((edge) => Instant.safeParse(edge).success)) {
@@ -76,7 +79,7 @@ function itemOf(event: CalendarEvent, conversion: Conversion, repeat?: Repeat): 
   // Programs write single events in UTC wherever they take place. A series must keep its zone.
   const ownZone = isDate || (zone === UTC && !repeat) ? null : zone.name;
   return newItem(randomUUID(), memberId, {
-    ...titleAndDescription(event, remark),
+    ...titleAndDescription(event, remark, speakers[language]),
     location: locationOf(event, remark),
     reminderMinutes: reminderOf(event, remark),
     ...span,

@@ -6,7 +6,12 @@ import { describe, expect, it } from 'vitest';
 import { eventOn, icsOf } from '../testing/files';
 import { readCalendar } from './read';
 
-const IMPORTER = { memberId: 'me', timeZone: 'Europe/Berlin', now: '2027-01-01T00:00:00.000Z' };
+const IMPORTER = {
+  memberId: 'me',
+  timeZone: 'Europe/Berlin',
+  language: 'en',
+  now: '2027-01-01T00:00:00.000Z',
+};
 const YEAR = { from: IMPORTER.now, to: '2028-01-01T00:00:00.000Z' };
 
 const read = (...events) => readCalendar(icsOf(...events), IMPORTER);

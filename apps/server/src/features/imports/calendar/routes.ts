@@ -1,17 +1,18 @@
 import { calendarImportApi } from '@office/core/imports';
 
 import { route } from '../../../http/route';
+import { speakers } from '../../../languages';
 import { listImports, takeBackImport } from '../../schedule';
 import { readUpload } from '../readUpload';
 import { importCalendar } from './importCalendar';
 
 export const calendarImportRoutes = [
-  route(calendarImportApi.run, ({ caller, now }, { query, upload }) =>
+  route(calendarImportApi.run, ({ caller, language, now }, { query, upload }) =>
     Promise.resolve(async (_services, transact) => {
       const { memberId } = caller;
       const { timeZone = caller.timeZone } = query;
-      const file = await readUpload(upload, 'calendar', { memberId, timeZone, now });
-      return importCalendar(transact, file, query);
+      const file = await readUpload(upload, 'calendar', { memberId, timeZone, language, now });
+      return importCalendar(transact, file, query, speakers[language]);
     }),
   ),
   route(calendarImportApi.list, (context, { query }) => listImports(context, query)),
