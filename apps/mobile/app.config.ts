@@ -14,6 +14,25 @@ if (server && !server.startsWith('https://')) {
 }
 const passkeyDomain = server ? new URL(server).hostname : undefined;
 
+/** What iOS says as it asks for a permission, in each of the app's languages. */
+const PROMPTS = {
+  en: {
+    NSFaceIDUsageDescription: 'Sign in with a passkey.',
+    NSPhotoLibraryUsageDescription: 'Choose pictures to attach, or one for your profile.',
+    NSCameraUsageDescription: 'Take a photo to attach.',
+  },
+  de: {
+    NSFaceIDUsageDescription: 'Melden Sie sich mit einem Passkey an.',
+    NSPhotoLibraryUsageDescription: 'Wählen Sie Bilder zum Anhängen oder eines für Ihr Profil.',
+    NSCameraUsageDescription: 'Nehmen Sie ein Foto zum Anhängen auf.',
+  },
+  'zh-Hans': {
+    NSFaceIDUsageDescription: '用于通过通行密钥登录。',
+    NSPhotoLibraryUsageDescription: '用于选择图片作为附件或头像。',
+    NSCameraUsageDescription: '用于拍摄照片作为附件。',
+  },
+};
+
 const config: ExpoConfig = {
   name: 'Company Office',
   slug: 'office-collab',
@@ -26,6 +45,7 @@ const config: ExpoConfig = {
     bundleIdentifier: appId,
     supportsTablet: true,
     associatedDomains: passkeyDomain ? [`webcredentials:${passkeyDomain}`] : undefined,
+    infoPlist: { ...PROMPTS.en },
     config: { usesNonExemptEncryption: false },
   },
   android: {
@@ -42,6 +62,7 @@ const config: ExpoConfig = {
     blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
   },
   web: { output: 'single', favicon: './assets/favicon.png' },
+  locales: Object.fromEntries(Object.entries(PROMPTS).map(([locale, ios]) => [locale, { ios }])),
   plugins: [
     // iOS ends an app at launch that was built with Xcode 27 and has no scene life cycle.
     ['expo-build-properties', { ios: { enableSceneSupport: true } }],
@@ -52,19 +73,12 @@ const config: ExpoConfig = {
     [
       'expo-localization',
       {
-        supportedLocales: { ios: ['en', 'de', 'zh-Hans'] },
+        supportedLocales: { ios: Object.keys(PROMPTS) },
         allowDynamicLocaleChangesAndroid: false,
       },
     ],
-    ['expo-secure-store', { faceIDPermission: 'Sign in with a passkey.' }],
-    [
-      'expo-image-picker',
-      {
-        photosPermission: 'Choose pictures to attach, or one for your profile.',
-        cameraPermission: 'Take a photo to attach.',
-        microphonePermission: false,
-      },
-    ],
+    'expo-secure-store',
+    ['expo-image-picker', { microphonePermission: false }],
   ],
   extra: { passkeyDomain },
 };

@@ -58,6 +58,19 @@ describe('the iOS project', () => {
     ]);
   });
 
+  it('asks for each permission in each language', async () => {
+    const info = await plist('Info.plist');
+    const asked = Object.keys(info).filter((key) => key.endsWith('UsageDescription'));
+    expect(info.CFBundleLocalizations).toEqual(['en', 'de', 'zh-Hans']);
+    for (const locale of info.CFBundleLocalizations) {
+      const prompts = await read(`ios/CompanyOffice/Supporting/${locale}.lproj/InfoPlist.strings`);
+      for (const key of asked) {
+        expect(prompts).toContain(`${key} = "`);
+        expect(prompts.includes(info[key])).toBe(locale === 'en');
+      }
+    }
+  });
+
   it('is entitled to the passkeys of the server’s domain', async () => {
     expect(await plist('CompanyOffice.entitlements')).toEqual({
       'aps-environment': 'development',
