@@ -1,9 +1,16 @@
 import { Language } from '@office/core/languages';
+import regions from '@vvo/tzdb/raw-time-zones.json';
+import zoneNames from '@vvo/tzdb/time-zones-names.json';
 import { describe, expect, it } from 'vitest';
 
 import * as german from '../apps/mobile/src/i18n/translations/de';
 import { faultsInCatalogue } from './testing/sentences';
 import { englishStrings, faultsInStrings, textWithoutKey, unusedKeys } from './testing/strings';
+
+const PLACES = [
+  ...zoneNames.flatMap((zone) => zone.replaceAll('_', ' ').split('/')),
+  ...regions.map(({ countryName }) => countryName),
+];
 
 it('finds no text in a screen without a key', () => {
   expect(textWithoutKey()).toEqual([]);
@@ -14,9 +21,12 @@ it('finds every English string used and well formed', () => {
 });
 
 it.each(Language.exclude(['en']).options)('finds %s whole, with nothing to spare', async (code) => {
-  const { strings, catalogue } = await import(`../apps/mobile/src/i18n/translations/${code}.ts`);
+  const { strings, catalogue, places } = await import(
+    `../apps/mobile/src/i18n/translations/${code}.ts`
+  );
 
   expect([...faultsInStrings(strings, code), ...faultsInCatalogue(catalogue)]).toEqual([]);
+  expect(PLACES.filter((place) => !places[place])).toEqual([]);
 });
 
 describe('a spoilt translation', () => {

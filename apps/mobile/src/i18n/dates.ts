@@ -99,7 +99,8 @@ export function formatSpan(startAt: Instant, endAt: Instant): string {
 }
 
 export function formatZone(zone: string): string {
-  return zone.replaceAll('_', ' ');
+  const { places } = useLanguage.getState();
+  return zone.replaceAll('_', ' ').replace(/[^/]+/g, (place) => places?.[place] ?? place);
 }
 
 export function formatAgo(instant: Instant, now: Instant): string {

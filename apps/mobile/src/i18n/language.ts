@@ -9,9 +9,13 @@ import { firstDayOfWeek } from '@/platform/weekStart';
 
 import { i18n, setCatalogue } from '.';
 
+/** The names of time zones' continents, countries and cities, by their English ones. */
+type Places = Partial<Record<string, string>>;
+
 interface Translation {
   strings: ResourceLanguage;
   catalogue: Catalogue;
+  places?: Places;
 }
 
 interface LanguageState {
@@ -22,6 +26,8 @@ interface LanguageState {
   locale: string;
   /** From 0 for Sunday to 6 for Saturday. */
   firstDayOfWeek: number;
+  /** English needs none. */
+  places?: Places;
 }
 
 // English is always there. A browser fetches another language only when it is shown.
@@ -59,13 +65,13 @@ export const useLanguage = create<LanguageState>(() => stateFor('en'));
 async function show(choice: Language | null): Promise<void> {
   const state = stateFor(choice);
   const { language } = state;
-  const { strings, catalogue } = await TRANSLATIONS[language]();
+  const { strings, catalogue, places } = await TRANSLATIONS[language]();
   for (const [feature, words] of Object.entries(strings)) {
     i18n.addResourceBundle(language, feature, words);
   }
   setCatalogue(catalogue);
   void i18n.changeLanguage(language);
-  useLanguage.setState(state);
+  useLanguage.setState({ ...state, places });
   // Screen readers take their voice from it, and browsers the shapes of Chinese characters.
   if (Platform.OS === 'web') document.documentElement.lang = language;
 }

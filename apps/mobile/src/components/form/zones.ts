@@ -2,28 +2,38 @@ import { fold, matchesSearch, searchWords } from '@office/core/common';
 import regions from '@vvo/tzdb/raw-time-zones.json';
 import zoneNames from '@vvo/tzdb/time-zones-names.json';
 
-import { inOneLine } from '@/i18n/lines';
+import { formatZone } from '@/i18n/dates';
+import { useLanguage } from '@/i18n/language';
+import { inAList, inOneLine } from '@/i18n/lines';
 
 /** By its main zone: the part of a country whose clocks agree. */
 const regionByZone = new Map(regions.map((region) => [region.name, region]));
 
-/** The country and the largest cities that a zone is known by. */
-export function placesIn(zone: string): string {
+function englishPlacesIn(zone: string): string[] {
   const region = regionByZone.get(zone);
-  return inOneLine(region?.countryName, region?.mainCities.join(', '));
+  return region ? [region.countryName, ...region.mainCities] : [];
 }
 
+/** The country and the largest cities that a zone is known by, as far as the language names them. */
+export function placesIn(zone: string): string {
+  const { places } = useLanguage.getState();
+  const english = englishPlacesIn(zone);
+  const [country, ...cities] = places ? english.flatMap((name) => places[name] ?? []) : english;
+  return inOneLine(country, inAList(cities));
+}
+
+/** A zone is found by its English names too. */
 function namesOf(zone: string): string {
-  return inOneLine(zone, placesIn(zone), regionByZone.get(zone)?.alternativeName);
+  return inOneLine(zone, ...englishPlacesIn(zone), formatZone(zone), placesIn(zone));
 }
 
 /** A place's whole name comes first, so that India stands above Indiana. Otherwise `first` leads. */
 export function findZones(query: string, first: string[]): string[] {
   const found = [...new Set([...first, ...zoneNames])].filter((zone) =>
-    matchesSearch(namesOf(zone), query),
+    matchesSearch(inOneLine(namesOf(zone), regionByZone.get(zone)?.alternativeName), query),
   );
   const exact = found.filter((zone) => {
-    const words = fold(`${zone} ${placesIn(zone)}`).split(/[\s/_,]+/);
+    const words = fold(namesOf(zone)).split(/[\s/_,、]+/);
     return searchWords(query).every((word) => words.includes(word));
   });
   return [...new Set([...exact, ...found])];

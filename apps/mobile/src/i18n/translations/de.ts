@@ -17,6 +17,7 @@ import threads from './de/threads.json';
 import topics from './de/topics.json';
 
 export { catalogue } from '@office/core/languages/de';
+export { default as places } from './de/places.json';
 
 export const strings = {
   activities,

@@ -17,6 +17,7 @@ import threads from './zh/threads.json';
 import topics from './zh/topics.json';
 
 export { catalogue } from '@office/core/languages/zh';
+export { default as places } from './zh/places.json';
 
 export const strings = {
   activities,
