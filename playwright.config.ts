@@ -7,6 +7,7 @@ const NEED_A_WHOLE_BROWSER = '{files,languages,offline,reminders,session,startUp
 
 export default defineConfig({
   testDir: 'e2e',
+  testIgnore: 'e2e/firefox/*',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
   // CI's summary lists a test that needed its second try as flaky.

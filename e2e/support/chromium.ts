@@ -1,18 +1,6 @@
-import { existsSync } from 'node:fs';
-import { delimiter, join } from 'node:path';
-
 import type { LaunchOptions } from '@playwright/test';
 
-function onPath(...names: string[]): string | undefined {
-  const folders = (process.env.PATH ?? '').split(delimiter);
-  return names.flatMap((name) => folders.map((folder) => join(folder, name))).find(existsSync);
-}
-
-function findChromium(): string {
-  const found = onPath('chromium', 'chromium-browser', 'google-chrome');
-  if (!found) throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH.');
-  return found;
-}
+import { findBrowser, onPath } from './findBrowser';
 
 const DISABLED_FEATURES = [
   // Two hidden pages for each window's address bar, which cost more than opening the window.
@@ -33,7 +21,7 @@ const DISABLED_FEATURES = [
 ];
 
 export const launchOptions: LaunchOptions = {
-  executablePath: process.env.CHROMIUM_PATH ?? findChromium(),
+  executablePath: findBrowser('CHROMIUM_PATH', ['chromium', 'chromium-browser', 'google-chrome']),
   args: ['--disable-gpu', '--disable-quic', `--disable-features=${DISABLED_FEATURES.join()}`],
 };
 
