@@ -1,7 +1,9 @@
+import { lengthOf } from '@office/core/common';
 import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { index, type IndexBuilder } from 'drizzle-orm/pg-core';
 
-export const LONGEST_RUN = 4;
+/** Two characters of Chinese, Japanese or Korean say as much as four letters, so runs end there. */
+const HAS_SHORT_RUNS = /[\u2e80-\uffff]/;
 
 /**
  * Numbers for the runs of `shortest` to four characters in the words of a folded text. A text that
@@ -12,6 +14,11 @@ export const LONGEST_RUN = 4;
  */
 export function searchKeys(folded: SQLWrapper, shortest: SQLWrapper = sql`1`): SQL {
   return sql`search_keys(${folded}, ${shortest})`;
+}
+
+/** Where a word's keys begin. Shorter runs say little, but one key alone may be a common run's too. */
+export function shortestRunOf(word: string): number {
+  return Math.min(Math.max(lengthOf(word) - 1, 1), HAS_SHORT_RUNS.test(word) ? 2 : 4);
 }
 
 /** The database keeps it with the text itself, so no write can forget it. */

@@ -134,6 +134,18 @@ export const articleTags = pgTable(
   ],
 );
 
+/** How many published articles have a tag and an audience, so that counting them reads no article. */
+export const tagTallies = pgTable(
+  'tag_tallies',
+  {
+    id: primaryId(),
+    tagId: belongsTo(tags),
+    audience: audience(),
+    articleCount: integer().notNull(),
+  },
+  (table) => [index('tag_tallies_tag').on(table.tagId)],
+);
+
 /** A row says that the member has opened the article. */
 export const articleReads = pgTable(
   'article_reads',

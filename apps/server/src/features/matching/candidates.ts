@@ -1,8 +1,7 @@
-import { lengthOf } from '@office/core/common';
 import { and, sql, type SQL } from 'drizzle-orm';
 
 import { preparedForEach, type Slots } from '../../db/prepared';
-import { LONGEST_RUN, searchKeys } from '../../db/searchIndex';
+import { searchKeys, shortestRunOf } from '../../db/searchIndex';
 import { jsonObject, onlyRow, patternOf } from '../../db/sql';
 import type { MemberContext } from '../../http/context';
 import type { Search, SearchedText, Searcher, SearchFields } from '../subjects';
@@ -71,8 +70,7 @@ export async function findCandidates(
   words: string[],
 ): Promise<Candidates[]> {
   function lookUpWord(word: string): Promise<{ each: Candidates[] }> {
-    // Shorter runs say little, but one key alone may be shared with a common run.
-    const shortestRun = Math.min(Math.max(lengthOf(word) - 1, 1), LONGEST_RUN);
+    const shortestRun = shortestRunOf(word);
     const lookup = { ...caller, now, word, shortestRun, pattern: patternOf(word) };
     return lookUp(db, lookup, searches).then(onlyRow);
   }
