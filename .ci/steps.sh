@@ -5,6 +5,10 @@ touch "$logs/results"
 trap 'wait; rm -r "$logs"' EXIT
 at_once=$(nproc)
 
+# What the summary repeats from Vitest, Jest and Playwright: totals, and the names of failed tests.
+totals='^ *(Test Files |Tests |Test Suites:|Tests:|[0-9]+ (passed|failed|flaky|skipped))'
+failed_tests='^( FAIL |  ● |    (\[[a-z]+\] › )?e2e/.* › )'
+
 # Runs a command and waits for it.
 step() {
   local log began=$SECONDS result=passed
@@ -15,9 +19,7 @@ step() {
     printf '\n== %s (%s, at %d s)\n' "$*" "$result" "$SECONDS"
     cat "$log"
     printf '%s in %3d s: %s\n' "$result" $((SECONDS - began)) "$*" >&9
-    # The totals of Vitest, Jest and Playwright.
-    grep -E '^ *(Test Files |Tests |Test Suites:|Tests:|[0-9]+ (passed|failed|flaky|skipped))' \
-      "$log" >>"$logs/totals" || true
+    grep -E "$totals|$failed_tests" "$log" >>"$logs/totals" || true
   } 9>>"$logs/results"
   [[ $result == passed ]]
 }
