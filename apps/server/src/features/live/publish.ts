@@ -69,13 +69,11 @@ export function publishToMembers(db: Db, memberIds: string[], change: Change): v
   send(db, messagesFor(addressesOf({ memberIds }), change));
 }
 
-/** Tells each member of a change of their own, in one statement. */
-export function publishToEach(db: Db, events: { memberId: string; change: Change }[]): void {
+/** Tells of many changes, each to its own members, in one statement. */
+export function publishToEach(db: Db, events: { memberIds: string[]; change: Change }[]): void {
   send(
     db,
-    events.flatMap(({ memberId, change }) =>
-      messagesFor(addressesOf({ memberIds: [memberId] }), change),
-    ),
+    events.flatMap(({ memberIds, change }) => messagesFor(addressesOf({ memberIds }), change)),
   );
 }
 

@@ -119,7 +119,7 @@ export function publishToOwners(
   publishToEach(
     db,
     touched.map(({ id, ownerId, isDropped }) => ({
-      memberId: ownerId,
+      memberIds: [ownerId],
       change: { kind: 'scheduleItem', id, accessChanged: isDropped || undefined },
     })),
   );
