@@ -2,7 +2,7 @@ import type { PlainDate } from '../common';
 import type { ItemFields } from './item';
 import { occurrenceAt, timesOf } from './repeats';
 import { movedDate, splitSeries, timingKey } from './series';
-import { askedAgain, namedIds, withSkip } from './shares';
+import { askedAgain, inheritedShare, namedIds, withSkip } from './shares';
 import { DETAILS, withFields, type OwnField, type StoredItem } from './storedItem';
 
 /** A date that was edited alone. It is an item of its own, and its series hides that date. */
@@ -21,10 +21,8 @@ export function singleOn(series: StoredItem, date: PlainDate, id: string): Singl
     seriesDate: date,
     nextSeriesId: null,
     shares: series.shares.map((share) => ({
-      ...share,
+      ...inheritedShare(share),
       ownAnswer: share.skippedDates.includes(date) ? 'no' : null,
-      formerAnswer: null,
-      skippedDates: [],
     })),
   };
 }

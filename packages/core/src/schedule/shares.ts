@@ -15,6 +15,8 @@ export interface Share {
   /** Until they choose a reminder, or none, the item's applies. */
   hasOwnReminder: boolean;
   reminderMinutes: ReminderMinutes | null;
+  /** For someone who was taken off the item: its title at that moment, which their notice shows. */
+  lastTitle: string | null;
 }
 
 export function newShare(memberId: string, named: boolean): Share {
@@ -27,7 +29,13 @@ export function newShare(memberId: string, named: boolean): Share {
     skippedDates: [],
     hasOwnReminder: false,
     reminderMinutes: null,
+    lastTitle: null,
   };
+}
+
+/** What a share in a series amounts to in one of its dates. */
+export function inheritedShare(inSeries: Share): Share {
+  return { ...inSeries, ownAnswer: null, formerAnswer: null, skippedDates: [], lastTitle: null };
 }
 
 export function namedIds(shares: Share[]): string[] {

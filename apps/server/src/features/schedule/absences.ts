@@ -8,8 +8,9 @@ import { jsonList, jsonObject } from '../../db/sql';
 import type { MemberContext, Viewer } from '../../http/context';
 import { wholePage } from '../../http/paging';
 import { activeColleague, members, personOf } from '../organization';
-import { ofThisItem, seriesFields } from './getItem';
+import { seriesFields } from './getItem';
 import { mayFallIn } from './policy';
+import { sharesInThisItem } from './shares';
 import { scheduleItems as items, scheduleParticipants as participants } from './tables';
 
 /** How far ahead one absence is looked for that carries on from another. */
@@ -30,8 +31,8 @@ const selectAwayItems = prepared((db, slots: Slots<Viewer & TimeRange>) => {
       sql`${items} cross join lateral (
           select ${items.ownerId} as member_id, '{}'::date[] as skipped_dates
           union all
-          select ${participants.memberId}, ${participants.skippedDates} ${ofThisItem}
-            and ${participants.named} and ${participants.answer} is distinct from 'no'
+          select ${participants.memberId}, ${participants.skippedDates} from ${sharesInThisItem}
+            where ${participants.named} and ${participants.answer} is distinct from 'no'
         ) as going join ${members} on ${members.id} = going.member_id`,
     )
     .where(

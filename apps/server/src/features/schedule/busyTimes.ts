@@ -17,6 +17,7 @@ import { assertValid } from '../../http/refusal';
 import { members } from '../organization';
 import { seriesFields } from './getItem';
 import { groupInvitationsOf, involves, isPresent, mayFallIn, within } from './policy';
+import { sharesWhere } from './shares';
 import { scheduleItems as items, scheduleParticipants as participants } from './tables';
 
 interface Search extends Viewer, TimeRange {
@@ -25,9 +26,10 @@ interface Search extends Viewer, TimeRange {
   withTitles: boolean;
 }
 
-/** An item, and who of those asked about goes to it. */
+/** An item, who of those asked about has it, and what they said. */
 interface Attended extends Series {
   memberIds: string[];
+  declinedBy: string[] | null;
   skippedBy: Record<string, PlainDate[]> | null;
   /** Null unless titles are asked for, and the caller sees the item. */
   seen: { id: string; title: string } | null;
@@ -45,21 +47,19 @@ export function isOwnItem(viewer: Bound<Viewer>, id: SQLWrapper | string | null)
   return sql`coalesce(${items.id} = ${id} and ${items.ownerId} = ${viewer.memberId}, false)`;
 }
 
-/** Pairs each member with the items that they own, or are invited to and have not declined. */
+/** Pairs members with the items that they own, are invited to or have answered. A pair may recur. */
 function attendances(search: Slots<Search>): SQL {
   const { memberId, itemId, named, answer, skippedDates } = participants;
   return sql`
-    select ${items.ownerId} as member_id, ${items.id} as item_id, null::date[] as skipped_dates
+    select ${memberId}, ${itemId}, ${named} as is_invited, ${answer}, ${skippedDates}
+    from ${sharesWhere(isAnyOf(memberId, search.memberIds), within(search))}
+    union all
+    select ${items.ownerId}, ${items.id}, true, null, null
     from ${items} where ${isAnyOf(items.ownerId, search.memberIds)} and ${mayFallIn(items, search)}
     union all
-    select ${memberId}, ${itemId}, ${skippedDates} from ${participants}
-    where ${isAnyOf(memberId, search.memberIds)} and ${mayFallIn(participants, search)}
-      and ${named} and ${answer} is distinct from 'no'
-    union all
-    select ${members.id}, invited.item_id, ${skippedDates}
+    select ${members.id}, invited.item_id, true, null, null
     from ${members} cross join lateral (${groupInvitationsOf(members, within(search))}) as invited
-    left join ${participants} on ${itemId} = invited.item_id and ${memberId} = ${members.id}
-    where ${isAnyOf(members.id, search.memberIds)} and ${answer} is distinct from 'no'`;
+    where ${isAnyOf(members.id, search.memberIds)}`;
 }
 
 const selectAttended = prepared((db, search: Slots<Search>) => {
@@ -68,13 +68,15 @@ const selectAttended = prepared((db, search: Slots<Search>) => {
     {
       ...seriesFields,
       memberIds: sql`going.member_ids`,
+      declinedBy: sql`going.declined_by`,
       skippedBy: sql`going.skipped_by`,
       seen: sql`case when ${isSeen} then ${jsonObject({ id: items.id, title: items.title })} end`,
     },
     sql`from (
-        select item_id, array_agg(member_id) as member_ids,
+        select item_id, array_agg(member_id) filter (where is_invited) as member_ids,
+          array_agg(member_id) filter (where answer = 'no') as declined_by,
           json_object_agg(member_id, skipped_dates) filter (where skipped_dates <> '{}') as skipped_by
-        from (${attendances(search)}) as attendance group by item_id
+        from (${attendances(search)}) as attendance group by item_id having bool_or(is_invited)
       ) as going join ${items} on ${items.id} = going.item_id
       where ${isPresent} and ${items.sourceTemplateId} is null
         and (${items.away} or not ${items.allDay}) and not ${isOwnItem(search, search.ignoredId)}
@@ -117,7 +119,9 @@ export async function busyTimesOf(
   for (const item of attended) {
     const byZone = new Map<string, DatedTime[]>();
     // Someone who is named, or who owns it, may be in an invited department as well.
-    for (const memberId of new Set(item.memberIds)) {
+    const going = new Set(item.memberIds);
+    for (const memberId of item.declinedBy ?? []) going.delete(memberId);
+    for (const memberId of going) {
       const zone = (item.allDay && zones.get(memberId)) || 'UTC';
       const times = byZone.get(zone) ?? timesOf(item, range, zone);
       counts.expanded += byZone.has(zone) ? 0 : times.length;

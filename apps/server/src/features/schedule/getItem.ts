@@ -10,6 +10,7 @@ import { fileCountOf } from '../files';
 import { activeColleague, members, personOf } from '../organization';
 import { roomNameOf } from '../rooms';
 import { abilitiesOf, groupInvitationsOf, only, visibleItem } from './policy';
+import { sharesInThisItem } from './shares';
 import {
   scheduleComments as comments,
   scheduleInvitations as invitations,
@@ -20,7 +21,6 @@ import {
 /** Of a meeting for thousands, the detail lists everyone who is named, and this many in all. */
 const PARTICIPANTS_LISTED = 1000;
 
-export const ofThisItem = sql`from ${participants} where ${participants.itemId} = ${items.id}`;
 const invitedToThisItem = sql`from ${invitations} where ${invitations.itemId} = ${items.id}`;
 
 export const seriesFields = {
@@ -44,7 +44,7 @@ export const audienceFields = {
   id: items.id,
   ownerId: items.ownerId,
   participantIds: subquery<string[]>(
-    sql`to_json(array(select ${participants.memberId} ${ofThisItem} and ${participants.named} order by 1))`,
+    sql`to_json(array(select ${participants.memberId} from ${sharesInThisItem} where ${participants.named} order by 1))`,
   ),
   departmentIds: subquery<string[]>(sql`to_json(array(select ${invitations.departmentId}
     ${invitedToThisItem} and ${invitations.departmentId} is not null order by 1))`),
@@ -70,7 +70,7 @@ export const commonFields = {
 export function itemFields(viewer: Bound<Viewer>): Record<keyof ScheduleItem, SQLWrapper> {
   const asParticipant = (column: PgColumn): SQL =>
     sql`case when ${items.ownerId} <> ${viewer.memberId} then
-      (select ${column} ${ofThisItem} and ${participants.memberId} = ${viewer.memberId}) end`;
+      (select ${column} from ${sharesInThisItem} where ${participants.memberId} = ${viewer.memberId}) end`;
 
   return {
     ...commonFields,
@@ -102,7 +102,7 @@ function participantsOf(viewer: Bound<Viewer>): SQL<Participant[]> {
     from ${members} where ${members.id} = ${memberId} and ${activeColleague(viewer)})`;
   return jsonRows<Participant>(
     { member: personOf(memberId), answer, skippedDates },
-    sql`${ofThisItem} and (${named} or ((${answer} is not null or ${skippedDates} <> '{}') and ${isInGroup}))
+    sql`from ${sharesInThisItem} where (${named} or ((${answer} is not null or ${skippedDates} <> '{}') and ${isInGroup}))
       order by ${named} desc, ${memberId} limit ${sql.raw(String(PARTICIPANTS_LISTED))}`,
   );
 }

@@ -5,7 +5,8 @@ import type { Db } from '../../db/database';
 import { prepared, type Slots } from '../../db/prepared';
 import { jsonObject, jsonRows } from '../../db/sql';
 import type { MemberContext } from '../../http/context';
-import { commonFields, getItem, ofThisItem } from './getItem';
+import { commonFields, getItem } from './getItem';
+import { withInheritedShares } from './shares';
 import { scheduleItems as items, scheduleParticipants as participants } from './tables';
 
 function inFamilyOf(itemId: SQLWrapper): SQL {
@@ -45,8 +46,10 @@ const selectFamily = prepared((db, slots: Slots<{ id: string; memberId: string |
             skippedDates: participants.skippedDates,
             hasOwnReminder: participants.hasOwnReminder,
             reminderMinutes: participants.reminderMinutes,
+            lastTitle: participants.lastTitle,
           },
-          sql`${ofThisItem} and coalesce(${participants.memberId} = ${slots.memberId}, true)`,
+          sql`from ${participants} where ${participants.itemId} = ${items.id}
+            and coalesce(${participants.memberId} = ${slots.memberId}, true)`,
         ),
       }),
     })
@@ -64,7 +67,8 @@ export async function lockFamily(
     lockRows(db, { id }),
     selectFamily(db, { id, memberId }),
   ]);
-  const family = rows.map(({ item }) => item);
+  const stored = rows.map(({ item }) => item);
+  const family = stored.map((item) => withInheritedShares(item, stored));
   // While this waited, a split may have passed the item to another series.
   const isLocked = family.length === 0 || family.some((item) => item.id === locked?.id);
   return isLocked ? family : lockFamily(db, id, memberId);

@@ -3,6 +3,7 @@ import { alias } from 'drizzle-orm/pg-core';
 
 import type { Bound } from '../../db/prepared';
 import type { NeedRows, ViewerToday } from '../subjects';
+import { sharesWhere, type Among } from './shares';
 import {
   scheduleInvitations as invitations,
   scheduleItems as items,
@@ -13,11 +14,12 @@ const event = alias(items, 'activity_event');
 
 /** What goes to everyone, such as a public holiday, asks for no answer. */
 function awaitsAnswer({ memberId, departmentId, now }: Bound<ViewerToday>): SQL | undefined {
-  const mine = (which: SQL): SQL => sql`select ${participants.itemId} from ${participants}
-    where ${and(eq(participants.memberId, memberId), gt(participants.endsBy, now), which)}`;
+  const isComing: Among = ({ endsBy }) => gt(endsBy, now);
+  const mine = (which: SQL): SQL => sql`select ${participants.itemId}
+    from ${sharesWhere(and(eq(participants.memberId, memberId), which), isComing)}`;
   const unanswered = sql`array(${mine(sql`${participants.named}`)}
     union select ${invitations.itemId} from ${invitations}
-      where ${invitations.departmentId} = ${departmentId} and ${gt(invitations.endsBy, now)}
+      where ${invitations.departmentId} = ${departmentId} and ${isComing(invitations)}
     except ${mine(isNotNull(participants.answer))})`;
   return and(
     sql`${items.id} = any(${unanswered})`,

@@ -3,12 +3,15 @@ import { alias } from 'drizzle-orm/pg-core';
 
 import { isAnyOf, subquery } from '../../db/sql';
 import type { MemberContext } from '../../http/context';
+import { nextVersion } from '../../http/writes';
 import { deleteSubjects } from '../deletion';
 import { publishChange } from '../live';
 import { notifyEach } from '../notices';
 import { activeColleague, members, type OffboardingStep } from '../organization';
 import { deleteBookings } from '../rooms';
-import { audienceFields, ofThisItem } from './getItem';
+import { audienceFields } from './getItem';
+import { sharesInThisItem } from './shares';
+import { takeOutOfSeries } from './storeParticipants';
 import { scheduleItemSubject } from './subject';
 import {
   scheduleImports as imports,
@@ -18,10 +21,12 @@ import {
 } from './tables';
 
 const series = alias(items, 'series');
+const seriesOwnerId = sql`(
+  select ${series.ownerId} from ${items} as ${series} where ${series.id} = ${items.seriesId})`;
 
 function remainingParticipants({ caller }: MemberContext): SQL {
   return sql`from ${members} where ${activeColleague(caller)} and ${members.id} = any(array(
-    select ${participants.memberId} ${ofThisItem} and ${participants.named}
+    select ${participants.memberId} from ${sharesInThisItem} where ${participants.named}
     union all
     select ${members.id} from ${invitations} join ${members} on ${members.orgId} = ${invitations.orgId}
       and (${invitations.departmentId} is null or ${members.departmentId} = ${invitations.departmentId})
@@ -46,21 +51,30 @@ async function passOnMeetings(
   const { db } = context;
   const heir = subquery<string>(sql`select ${members.id} ${remainingParticipants(context)}
     order by ${members.id} = ${successorId} desc, ${members.joinedAt}, ${members.id} limit 1`);
-  const passed = await db
-    .update(items)
-    .set({ ownerId: heir, standInId: null, version: sql`${items.version} + 1` })
-    .where(comingMeetingsOf(context, memberId))
-    .returning({ id: items.id });
-  const ids = passed.map(({ id }) => id);
+  const passOn = (ownerId: SQL, which: SQL | undefined): Promise<{ id: string }[]> =>
+    db
+      .update(items)
+      .set({ ownerId, standInId: null, version: nextVersion(items) })
+      .where(which)
+      .returning({ id: items.id });
+  const coming = await passOn(heir, comingMeetingsOf(context, memberId));
+  // A series passes on with its past dates, and so with those of them that were edited alone.
+  const past = await passOn(
+    seriesOwnerId,
+    sql`${items.ownerId} = ${memberId} and ${items.seriesId} is not null and ${items.cancelledAt} is null
+      and exists (select ${remainingParticipants(context)} and ${members.id} = ${seriesOwnerId})`,
+  );
+  const ids = [...coming, ...past].map(({ id }) => id);
 
+  // Deleting a series must not take along an occurrence that is now somebody else's.
+  await takeOutOfSeries(
+    db,
+    sql`(${isAnyOf(items.id, ids)} or ${isAnyOf(items.seriesId, ids)})
+      and ${items.ownerId} <> ${seriesOwnerId} and ${items.cancelledAt} is null`,
+  );
   await db.execute(sql`delete from ${participants} using ${items}
     where ${isAnyOf(items.id, ids)}
       and ${participants.itemId} = ${items.id} and ${participants.memberId} = ${items.ownerId}`);
-  // Deleting a series must not take along an occurrence that is now somebody else's.
-  await db.execute(sql`update ${items} set series_id = null, series_date = null
-    from ${items} as ${series}
-    where ${series.id} = ${items.seriesId} and ${series.ownerId} <> ${items.ownerId}
-      and (${isAnyOf(items.id, ids)} or ${isAnyOf(items.seriesId, ids)})`);
 
   const heirs = await db
     .select({ recipientId: items.ownerId, subjectId: items.id })
@@ -89,9 +103,11 @@ export const scheduleOffboarding: OffboardingStep = {
   async handOver(context, memberId, successorId) {
     const { db, now } = context;
     const passedIds = await passOnMeetings(context, memberId, successorId);
+    const isComing = sql`(${participants.endsBy} > ${now} or exists (
+      select from ${items} where ${items.seriesId} = ${participants.itemId} and ${items.endsBy} > ${now}))`;
     const left = await db
       .delete(participants)
-      .where(and(eq(participants.memberId, memberId), gt(participants.endsBy, now)))
+      .where(and(eq(participants.memberId, memberId), isComing))
       .returning({ id: participants.itemId });
     const uncovered = await db
       .update(items)

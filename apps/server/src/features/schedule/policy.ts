@@ -15,6 +15,7 @@ import type { Bound } from '../../db/prepared';
 import { jsonObject } from '../../db/sql';
 import type { Caller, Viewer } from '../../http/context';
 import { conflict, forbidden, invalid } from '../../http/refusal';
+import { sharesWhere, type Among } from './shares';
 import {
   scheduleImports as imports,
   scheduleInvitations as invitations,
@@ -26,9 +27,6 @@ export type Invitees = Pick<
   ScheduleItem,
   'ownerId' | 'participantIds' | 'departmentIds' | 'everyone'
 >;
-
-/** Spares reading a member's invitations to items that the query leaves out anyway. */
-type Among = (table: typeof participants | typeof invitations) => SQL;
 
 /** Whether an item, or an invitation to one, can fall in a range. */
 export function mayFallIn(
@@ -61,7 +59,7 @@ export function involves(viewer: Bound<Viewer>, among?: Among): SQL {
   const isNamed = and(eq(participants.memberId, viewer.memberId), participants.named);
   // `any(array(…))` lets both halves use an index, where `in (…)` would scan the table.
   return sql`(${items.ownerId} = ${viewer.memberId} or ${items.id} = any(array(
-    select ${participants.itemId} from ${participants} where ${and(isNamed, among?.(participants))}
+    select ${participants.itemId} from ${sharesWhere(isNamed, among)}
     union all ${groupInvitationsOf(viewer, among)})))`;
 }
 

@@ -7,8 +7,9 @@ import { holdsEveryWord, jsonObject } from '../../db/sql';
 import type { MemberContext } from '../../http/context';
 import { keyset, toPage, wholePage } from '../../http/paging';
 import { activeColleague, matchingNames, members } from '../organization';
-import { itemFields, ofThisItem } from './getItem';
+import { itemFields } from './getItem';
 import { visibleItem } from './policy';
+import { sharesInThisItem } from './shares';
 import { scheduleItems as items, scheduleParticipants as participants } from './tables';
 
 const LOCATIONS_OFFERED = 100;
@@ -26,7 +27,7 @@ async function inTextsOrNames(context: MemberContext, word: string): Promise<SQL
   return or(
     holdsEveryWord(items.searchText, word),
     sql`exists (${named}) and (${items.ownerId} in (${named})
-      or (select bool_or(${participants.memberId} in (${named})) ${ofThisItem} and ${participants.named}))`,
+      or (select bool_or(${participants.memberId} in (${named})) from ${sharesInThisItem} where ${participants.named}))`,
   );
 }
 

@@ -38,8 +38,14 @@ function answerTo({ series, alone, skips }, guest) {
 
 async function editAlone(entry, fields) {
   const { id } = await owner.patch(pathOf(entry), fields);
-  entry.alone ??= { id, answers: entry.skips.map((skips) => (skips ? 'no' : null)) };
+  const answers = entry.skips.map((skips) => (skips ? 'no' : null));
+  entry.alone ??= { id, answers, invited: entry.series.invited };
 }
+
+const toggled = ({ invited }, guest) => invited.with(guest, !invited[guest]);
+const inviting = (invited) => ({
+  participantIds: guests.filter((_, guest) => invited[guest]).map(({ id }) => id),
+});
 
 /** Each does one thing to an entry, on the server and in the list. `fresh` values were never used before. */
 const STEPS = {
@@ -93,6 +99,24 @@ const STEPS = {
     entry.alone.title = title;
   },
 
+  async inviteOrDropInSeries(list, { series }, { guest }) {
+    series.invited = toggled(series, guest);
+    await owner.patch(`/schedule/${series.id}`, inviting(series.invited));
+    const isInvited = series.invited[guest];
+    series.answers[guest] = null;
+    for (const { alone, skips } of list.filter((entry) => entry.series === series)) {
+      skips[guest] &&= isInvited;
+      if (alone) alone.invited = alone.invited.with(guest, isInvited);
+      if (alone && !isInvited) alone.answers[guest] = null;
+    }
+  },
+
+  async inviteOrDropInOne(_list, entry, { guest }) {
+    const invited = toggled(entry.alone ?? entry.series, guest);
+    await editAlone(entry, inviting(invited));
+    Object.assign(entry.alone, { invited }).answers[guest] = null;
+  },
+
   async deleteOne(_list, entry) {
     await owner.delete(pathOf(entry));
     Object.assign(entry, { isDeleted: true, alone: undefined });
@@ -105,6 +129,7 @@ const STEPS = {
   },
 
   async answerSeries(list, { series }, { guest, answer }) {
+    if (!series.invited[guest]) return;
     await guests[guest].patch(`/schedule/${series.id}/participation`, { answer });
     series.answers[guest] = answer;
     for (const { alone } of list.filter((entry) => entry.series === series && entry.alone)) {
@@ -114,6 +139,7 @@ const STEPS = {
 
   async answerOne(_list, entry, { guest, answer }) {
     const { alone, series, skips } = entry;
+    if (!(alone ?? series).invited[guest]) return;
     const occurrence = { date: startOf(entry).slice(0, 10), skipped: answer === 'no' };
     await guests[guest].patch(
       `/schedule/${(alone ?? series).id}/participation`,
@@ -142,7 +168,8 @@ async function expectCalendarsToMatch(entries) {
         [startAt, item.title, item.skippedDates.includes(date) ? 'no' : item.answer].join(),
       ),
     );
-    const listed = entries.map((entry) =>
+    const theirs = entries.filter(({ alone, series }) => (alone ?? series).invited[guest]);
+    const listed = theirs.map((entry) =>
       [
         entry.alone?.startAt ?? startOf(entry),
         entry.alone?.title ?? entry.series.title,
@@ -164,7 +191,7 @@ const anyStep = fc.record({
 it('keeps each participant’s calendar equal to a plain list, through random changes to a series', async () => {
   async function play(steps) {
     for (const { id } of await itemsOf(owner)) await owner.request('DELETE', `/schedule/${id}`);
-    const series = { title: 'Weekly', offset: DAY, answers: [] };
+    const series = { title: 'Weekly', offset: DAY, answers: [], invited: [true, true] };
     let list = Array.from({ length: WEEKS }, (_, week) => ({
       week,
       series,
@@ -177,7 +204,7 @@ it('keeps each participant’s calendar equal to a plain list, through random ch
       ...lasting(startOf(list[0])),
       repeatRule: 'weekly',
       repeatCount: WEEKS,
-      participantIds: guests.map((guest) => guest.id),
+      ...inviting(series.invited),
     });
     Object.assign(series, { id });
 
@@ -194,7 +221,7 @@ it('keeps each participant’s calendar equal to a plain list, through random ch
     }
   }
 
-  await fc.assert(fc.asyncProperty(fc.array(anyStep, { minLength: 14, maxLength: 14 }), play), {
+  await fc.assert(fc.asyncProperty(fc.array(anyStep, { minLength: 16, maxLength: 16 }), play), {
     seed: 2027,
     numRuns: 25,
     endOnFailure: true,

@@ -54,7 +54,7 @@ async function deleteRows({ db, now }: MemberContext, gone: StoredItem[]): Promi
   const erased = { description: null, location: null, roomId: null, searchText: '' };
   await db
     .update(items)
-    .set({ ...erased, cancelledAt: now, seriesId: null })
+    .set({ ...erased, cancelledAt: now })
     .where(isAnyOf(items.id, meetingIds));
   await db.delete(comments).where(isAnyOf(comments.subjectId, meetingIds));
   await deleteFiles(db, 'scheduleItem', meetingIds);

@@ -1,26 +1,27 @@
 import { invitesGroups, type Share, type StoredItem } from '@office/core/schedule';
 import { dequal } from 'dequal/lite';
-import { sql, type SQLWrapper } from 'drizzle-orm';
+import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 
 import type { Db } from '../../db/database';
 import { idArray, isAnyOf } from '../../db/sql';
 import type { MemberContext } from '../../http/context';
 import { computedColumns } from './computedColumns';
+import { ownSharesOf, sharesInThisItem } from './shares';
 import {
   scheduleInvitations as invitations,
   scheduleItems as items,
   scheduleParticipants as participants,
 } from './tables';
 
-type Row = Share & { itemId: string };
+type Row = Share & { itemId: string; hasSingles: boolean };
 
 function rowsOf(family: StoredItem[]): Map<string, Row> {
-  return new Map(
-    family.flatMap(({ id: itemId, shares }) =>
-      shares.map((share) => [itemId + share.memberId, { ...share, itemId }] as const),
-    ),
-  );
+  const rows = family.flatMap((item) => {
+    const hasSingles = family.some(({ seriesId }) => seriesId === item.id);
+    return ownSharesOf(item, family).map((share) => ({ ...share, itemId: item.id, hasSingles }));
+  });
+  return new Map(rows.map((row) => [row.itemId + row.memberId, row]));
 }
 
 /** The rows travel as one JSON value, since a large series has more than fit in parameters. */
@@ -47,19 +48,33 @@ export async function storeShares(
   after: StoredItem[],
 ): Promise<void> {
   const [stored, wanted] = [rowsOf(before), rowsOf(after)];
-  const remaining = new Set(after.map(({ id }) => id));
   const changed = [...wanted].flatMap(([key, row]) => (dequal(row, stored.get(key)) ? [] : row));
-  const dropped = [...stored].flatMap(([key, row]) =>
-    remaining.has(row.itemId) && !wanted.has(key) ? row : [],
-  );
-
+  const dropped = [...stored].flatMap(([key, row]) => (wanted.has(key) ? [] : row));
   await upsertRows(db, changed);
-  if (dropped.length === 0) return;
-  const itemIds = idArray(dropped.map(({ itemId }) => itemId));
-  const memberIds = idArray(dropped.map(({ memberId }) => memberId));
-  await db
-    .delete(participants)
-    .where(sql`(item_id, member_id) in (select * from unnest(${itemIds}, ${memberIds}))`);
+
+  // A date may hold a row that says no more than its series' did. `stored` lacks such a row.
+  const touched = [...dropped, ...changed.filter(({ hasSingles }) => hasSingles)];
+  const memberIds = new Set(touched.map(({ memberId }) => memberId));
+  if (memberIds.size === 0) return;
+  const kept = [...wanted.values()].filter(({ memberId }) => memberIds.has(memberId));
+  const keptItemIds = idArray(kept.map(({ itemId }) => itemId));
+  const keptMemberIds = idArray(kept.map(({ memberId }) => memberId));
+  const itemIds = after.map(({ id }) => id);
+  await db.delete(participants).where(sql`(item_id, member_id) in (
+    select item_id, member_id from ${participants}
+    where ${isAnyOf(participants.itemId, itemIds)} and ${isAnyOf(participants.memberId, [...memberIds])}
+    except select * from unnest(${keptItemIds}, ${keptMemberIds}))`);
+}
+
+/** Makes dates that were edited alone into items of their own, with all the shares that they had. */
+export async function takeOutOfSeries(db: Db, which: SQL): Promise<void> {
+  await db.execute(sql`
+    insert into ${participants}
+      (item_id, start_at, ends_by, member_id, named, answer, has_own_reminder, reminder_minutes)
+    select item_id, start_at, ends_by, member_id, named, answer, has_own_reminder, ${participants.reminderMinutes}
+    from ${items}, lateral ${sharesInThisItem} where ${which}
+    on conflict do nothing`);
+  await db.update(items).set({ seriesId: null, seriesDate: null }).where(which);
 }
 
 /** Null stands for everyone. */

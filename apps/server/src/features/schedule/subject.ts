@@ -1,23 +1,28 @@
 import { meetingThread, type ScheduleItemDetail } from '@office/core/schedule';
-import { sql, type SQL } from 'drizzle-orm';
+import { isNotNull, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 
 import type { Bound } from '../../db/prepared';
 import type { Viewer } from '../../http/context';
 import { forbidden } from '../../http/refusal';
 import type { Identified } from '../subjects';
 import type { ThreadedSubject } from '../threads';
-import { getItem, ofThisItem } from './getItem';
+import { getItem } from './getItem';
 import { itemNeeds } from './needs';
 import { audienceOf, involves, only, visibleItem, type Invitees } from './policy';
 import { itemSearch } from './search';
+import { sharesInThisItem } from './shares';
 import {
   scheduleComments as comments,
   scheduleItems as items,
   scheduleParticipants as participants,
 } from './tables';
 
-function lastTitleFor({ memberId }: Bound<Viewer>): SQL {
-  return sql`(select ${participants.lastTitle} ${ofThisItem} and ${participants.memberId} = ${memberId})`;
+/** The notices that a meeting was cancelled, or that someone was taken off it, need its title. */
+function titleKnownTo(viewer: Bound<Viewer>, id: SQLWrapper): SQL {
+  const { memberId, named, lastTitle } = participants;
+  return sql`case when ${involves(viewer, only(id))} then ${items.title} else (
+    select case when ${named} then ${items.title} else ${lastTitle} end
+    from ${sharesInThisItem} where ${memberId} = ${viewer.memberId}) end`;
 }
 
 /** The owner, those who wrote, and those who come. Of a department, that is who said so. */
@@ -32,12 +37,9 @@ function followersOf({ id, ownerId }: Pick<ScheduleItemDetail, 'id' | 'ownerId'>
 export const scheduleItemSubject = {
   kind: 'scheduleItem',
   table: items,
-  title: (viewer) => sql`case when ${involves(viewer, only(items.id))}
-    then ${items.title} else ${lastTitleFor(viewer)} end`,
+  title: (viewer) => titleKnownTo(viewer, items.id),
   visibleTo: (viewer, id) => visibleItem(viewer, only(id)),
-  // The notices that a meeting was cancelled, or that someone was taken off it, need its title.
-  knownTo: (viewer, id) =>
-    sql`(${involves(viewer, only(id))} or ${lastTitleFor(viewer)} is not null)`,
+  knownTo: (viewer, id) => isNotNull(titleKnownTo(viewer, id)),
   search: itemSearch,
   get: getItem,
   audienceOf: (item: Invitees & Identified) => audienceOf(item),

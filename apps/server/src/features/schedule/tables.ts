@@ -122,7 +122,10 @@ export const scheduleItems = pgTable(
   ],
 );
 
-/** A member's `Share` in an item. Those in an invited department have a row once they answer. */
+/**
+ * A member's `Share` in an item. Those in an invited department have a row once they answer. A date
+ * edited alone has rows only where it differs from its series, so read them through `shares.ts`.
+ */
 export const scheduleParticipants = pgTable(
   'schedule_participants',
   {
@@ -138,7 +141,6 @@ export const scheduleParticipants = pgTable(
     skippedDates: date().array().notNull().default([]),
     hasOwnReminder: boolean().notNull().default(false),
     reminderMinutes: integer().$type<ReminderMinutes>(),
-    /** For someone who was taken off the item: its title at that moment, which their notice shows. */
     lastTitle: text(),
     /** Whether the item has dates that were edited alone, which may lie outside its own range. */
     hasSingles: boolean().notNull().default(false),
