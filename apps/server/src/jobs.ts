@@ -4,6 +4,7 @@ import { clearExpired } from './features/auth';
 import { clearDeletedBoards } from './features/boards';
 import { clearUnusedFiles } from './features/files';
 import { clearOldNotices, mailMornings, mailUnreadNotices } from './features/inbox';
+import { writePendingNotices } from './features/notices';
 import { mailInvitations } from './features/organization';
 import {
   applyPendingActivityItems,
@@ -19,6 +20,7 @@ import { subjects } from './subjects';
 
 export const JOBS: Record<string, Job> = {
   applyPendingActivityItems,
+  writePendingNotices,
   clearExpired,
   clearCancelledMeetings,
   clearDeletedBoards,

@@ -29,10 +29,9 @@ export interface Identity {
 export interface Context {
   db: Db;
   now: Instant;
-  /**
-   * Runs a job between the commit and the reply. It is given only on the embedded database, where
-   * nobody else is answered during a transaction, so that a huge write can go on in short ones.
-   */
+  /** The embedded database answers nobody else during a transaction. */
+  isEmbedded?: boolean;
+  /** Runs a job between a request's commit and its reply, to finish a huge write in short transactions. */
   beforeReplying?: (job: Job) => void;
 }
 

@@ -64,8 +64,6 @@ export function createDispatcher(
       lock = route.lock,
     ): Promise<Result> {
       const jobs = new Set<Job>();
-      const beforeReplying =
-        database.connections === 1 ? (job: Job) => void jobs.add(job) : undefined;
 
       async function asCaller(db: Db): Promise<Result> {
         const mailDelivery = mailer.delivery;
@@ -76,7 +74,8 @@ export function createDispatcher(
           network,
           language,
           mailDelivery,
-          beforeReplying,
+          isEmbedded: database.connections === 1,
+          beforeReplying: (job: Job) => void jobs.add(job),
         };
         const identity =
           endpoint.access === 'public' ? null : await admit(context, { endpoint, lock }, http.req);

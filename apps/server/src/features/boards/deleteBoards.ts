@@ -1,8 +1,7 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
-
 import { and, eq, inArray, lte, notExists, type SQL } from 'drizzle-orm';
 
 import type { Db } from '../../db/database';
+import { inShortTransactions } from '../../db/shortTransactions';
 import { isAnyOf } from '../../db/sql';
 import type { Context, MemberContext } from '../../http/context';
 import type { Job } from '../../services';
@@ -44,11 +43,5 @@ export async function deleteBoard(context: MemberContext, id: string): Promise<v
   publishDeletion(context, boardSubject, board);
 }
 
-export const clearDeletedBoards: Job = async ({ database, clock }, stopping) => {
-  let remains = true;
-  while (remains && !stopping?.aborted) {
-    remains = await database.transaction((db) => deletePart(db, lte(boards.deletedAt, clock())));
-    // The embedded database never yields by itself, so requests would not even be read.
-    await nextTurn();
-  }
-};
+export const clearDeletedBoards: Job = ({ database, clock }, stopping) =>
+  inShortTransactions(database, (db) => deletePart(db, lte(boards.deletedAt, clock())), stopping);

@@ -1,13 +1,11 @@
 import { setTimeout as pause } from 'node:timers/promises';
 
 import { lockRow } from '../../db/locks';
+import { PAUSE_BETWEEN_PARTS_MS } from '../../db/shortTransactions';
 import type { Staged } from '../../db/staging';
 import type { MemberContext } from '../../http/context';
 import type { Transact } from '../../http/route';
 import { members } from '../organization';
-
-/** For the requests that have waited meanwhile. */
-const PAUSE_BETWEEN_PARTS_MS = 20;
 
 /** Makes the imports of one member take turns, until the transaction ends. */
 export function lockImports({ db, caller }: MemberContext): void {

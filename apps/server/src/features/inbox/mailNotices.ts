@@ -1,18 +1,19 @@
 import { shiftInstant } from '@office/core/common';
 import { and, eq, isNotNull, lte, sql } from 'drizzle-orm';
 
+import { inShortTransactions } from '../../db/shortTransactions';
 import { isAnyOf } from '../../db/sql';
 import type { Context } from '../../http/context';
 import type { Mail } from '../../mail/mailer';
 import { countDueMail, queueMail } from '../../mail/queue';
-import type { ApiConfig, Job, Services } from '../../services';
+import type { ApiConfig, Job } from '../../services';
 import { accounts } from '../auth';
 import { MAIL_DELAY_MS, noticePreferences as preferences, notices, unreadOf } from '../notices';
 import { members } from '../organization';
 import type { Subject } from '../subjects';
 import { inboxOf, type Inbox } from './listNotices';
 import { noticeMailOf } from './noticeMail';
-import { batchOf } from './retention';
+import { leaveNoticesUnmailed } from './retention';
 
 interface DueNotices {
   recipientId: string;
@@ -97,26 +98,16 @@ async function queueNext(
   return true;
 }
 
-async function mailDue(services: Services, inbox: Inbox, stopping?: AbortSignal): Promise<void> {
-  const { config, database, mailer, clock } = services;
-  if (mailer.delivery !== 'mail') {
-    // Otherwise they would all go out on the day that SMTP is set.
-    await database.connection((db) =>
-      db
-        .update(notices)
-        .set({ mailAt: null })
-        .where(batchOf(db, lte(notices.mailAt, clock()))),
-    );
-    return;
-  }
-  let more = true;
-  while (more && !stopping?.aborted) {
-    more = await database.transaction((db) => queueNext({ db, now: clock() }, inbox, config));
-  }
-}
-
 /** Queues for each member one e-mail of the notices that they have left unread. */
 export function mailUnreadNotices(subjects: Subject[]): Job {
   const inbox = inboxOf(subjects);
-  return (services, stopping) => mailDue(services, inbox, stopping);
+  return (services, stopping) => {
+    const { config, database, mailer, clock } = services;
+    if (mailer.delivery !== 'mail') return leaveNoticesUnmailed(services, stopping);
+    return inShortTransactions(
+      database,
+      (db) => queueNext({ db, now: clock() }, inbox, config),
+      stopping,
+    );
+  };
 }

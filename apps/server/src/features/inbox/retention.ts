@@ -1,26 +1,43 @@
 import { DAY, shiftInstant } from '@office/core/common';
-import { inArray, lt, type SQL } from 'drizzle-orm';
+import { inArray, lt, lte, type SQL } from 'drizzle-orm';
 
 import type { Db } from '../../db/database';
+import { inShortTransactions } from '../../db/shortTransactions';
 import type { Job } from '../../services';
-import { notices } from '../notices';
+import { notices, NOTICES_AT_ONCE } from '../notices';
 
 const KEPT_MS = 90 * DAY;
-/** Keeps a run short: the embedded database answers nobody else meanwhile. */
-const MOST_IN_A_RUN = 5000;
 
-/** One run's worth of the notices that meet a condition. Any that are in use wait for the next. */
-export function batchOf(db: Db, which: SQL): SQL {
-  const batch = db
+/** One transaction's worth of the notices that meet a condition. Any that are in use are left. */
+function partOf(db: Db, which: SQL): SQL {
+  const part = db
     .select({ id: notices.id })
     .from(notices)
     .where(which)
-    .limit(MOST_IN_A_RUN)
+    .limit(NOTICES_AT_ONCE)
     .for('update', { skipLocked: true });
-  return inArray(notices.id, batch);
+  return inArray(notices.id, part);
 }
 
-export const clearOldNotices: Job = async ({ database, clock }) => {
+function wasFull({ rowCount }: { rowCount: number | null }): boolean {
+  return rowCount === NOTICES_AT_ONCE;
+}
+
+export const clearOldNotices: Job = ({ database, clock }, stopping) => {
   const isOld = lt(notices.createdAt, shiftInstant(clock(), -KEPT_MS));
-  await database.connection((db) => db.delete(notices).where(batchOf(db, isOld)));
+  return inShortTransactions(
+    database,
+    (db) => db.delete(notices).where(partOf(db, isOld)).then(wasFull),
+    stopping,
+  );
+};
+
+/** For a server that sends no mail. Otherwise they would all go out on the day that SMTP is set. */
+export const leaveNoticesUnmailed: Job = ({ database, clock }, stopping) => {
+  const isDue = lte(notices.mailAt, clock());
+  return inShortTransactions(
+    database,
+    (db) => db.update(notices).set({ mailAt: null }).where(partOf(db, isDue)).then(wasFull),
+    stopping,
+  );
 };

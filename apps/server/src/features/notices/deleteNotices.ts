@@ -1,21 +1,33 @@
 import type { SubjectKind } from '@office/core/subjects';
-import { and, eq, inArray, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
 
 import type { Db } from '../../db/database';
-import { isAnyOf } from '../../db/sql';
+import { isAnyOf, onlyRow } from '../../db/sql';
 import type { Context } from '../../http/context';
 import { publishToMembers } from '../live';
-import { about, type NoticeEntry } from './markRead';
+import type { NoticeEntry } from './markRead';
 import type { Recipients } from './notify';
+import { writePendingParts } from './pendingNotices';
 import { noticePreferences, notices } from './tables';
 
-async function deleteNotices(db: Db, which: SQL | undefined): Promise<void> {
-  const deleted = await db
-    .delete(notices)
-    .where(which)
-    .returning({ recipientId: notices.recipientId, subjectId: notices.subjectId });
-  const recipientIds = deleted.map(({ recipientId }) => recipientId);
-  if (deleted[0]) publishToMembers(db, recipientIds, { kind: 'notice', id: deleted[0].subjectId });
+/** Those about some subjects that meet a condition. */
+async function deleteNotices(db: Db, subjectIds: string[], which: SQL | undefined): Promise<void> {
+  await writePendingParts(db, 'subjects', subjectIds);
+  const deleted = db.$with('deleted').as(
+    db
+      .delete(notices)
+      .where(and(isAnyOf(notices.subjectId, subjectIds), which))
+      .returning({ recipientId: notices.recipientId, subjectId: notices.subjectId }),
+  );
+  const { memberIds, id } = await db
+    .with(deleted)
+    .select({
+      memberIds: sql<string[] | null>`json_agg(distinct ${deleted.recipientId})`,
+      id: sql<string>`(array_agg(${deleted.subjectId}))[1]`,
+    })
+    .from(deleted)
+    .then(onlyRow);
+  if (memberIds) publishToMembers(db, memberIds, { kind: 'notice', id });
 }
 
 /** Those to some members, or all. */
@@ -27,11 +39,8 @@ export function deleteNoticesAbout(
 ): Promise<void> {
   return deleteNotices(
     db,
-    and(
-      eq(notices.subjectKind, kind),
-      isAnyOf(notices.subjectId, ids),
-      recipients && inArray(notices.recipientId, recipients),
-    ),
+    ids,
+    and(eq(notices.subjectKind, kind), recipients && inArray(notices.recipientId, recipients)),
   );
 }
 
@@ -43,8 +52,9 @@ export function withdrawNotices(
 ): Promise<void> {
   return deleteNotices(
     db,
+    [entry.subjectId],
     and(
-      about(entry),
+      eq(notices.subjectKind, entry.subjectKind),
       eq(notices.entryNumber, entry.entryNumber),
       recipientIds && isAnyOf(notices.recipientId, recipientIds),
     ),
@@ -53,6 +63,7 @@ export function withdrawNotices(
 
 /** Erases a member's notices and switches, when their account is deleted. */
 export async function eraseNotices({ db }: Context, memberId: string): Promise<void> {
+  await writePendingParts(db, 'recipients', [memberId]);
   await db.delete(notices).where(eq(notices.recipientId, memberId));
   await db.delete(noticePreferences).where(eq(noticePreferences.memberId, memberId));
 }

@@ -4,13 +4,14 @@ import type { Db } from '../../db/database';
 import type { MemberContext } from '../../http/context';
 import { publishToMembers } from '../live';
 import type { NoticeSubject } from './notify';
+import { writePendingParts } from './pendingNotices';
 import { notices } from './tables';
 
 export interface NoticeEntry extends NoticeSubject {
   entryNumber: number;
 }
 
-export function about({ subjectKind, subjectId }: NoticeSubject): SQL | undefined {
+function about({ subjectKind, subjectId }: NoticeSubject): SQL | undefined {
   return and(eq(notices.subjectId, subjectId), eq(notices.subjectKind, subjectKind));
 }
 
@@ -30,6 +31,7 @@ export async function markNoticesRead(
   { db, now, caller }: MemberContext,
   which?: SQL,
 ): Promise<void> {
+  await writePendingParts(db, 'recipients', [caller.memberId]);
   const [marked] = await db
     .update(notices)
     .set({ readAt: now, mailAt: null })

@@ -1,9 +1,8 @@
-import { setTimeout as pause } from 'node:timers/promises';
-
 import { TEMPLATE_LIMIT, type ActivityTask } from '@office/core/activities';
 import { and, eq, inArray, isNotNull, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 
 import type { Db } from '../../db/database';
+import { inShortTransactions } from '../../db/shortTransactions';
 import { countOf, isAnyOf, jsonList, jsonObject, subquery } from '../../db/sql';
 import type { MemberContext } from '../../http/context';
 import type { Job } from '../../services';
@@ -15,16 +14,14 @@ import { scheduleItems as items, pendingActivityItems as pending } from './table
 /** 500 people with five tasks each. More would hold up the embedded database for too long. */
 const ITEMS_AT_ONCE = 3000;
 const ITEMS_IN_A_PART = 1000;
-/** For the requests that have waited meanwhile. */
-const PAUSE_BETWEEN_PARTS_MS = 50;
-
 /** Gives as much of an allotment as can be applied at once, and stores the rest as pending. */
 async function firstPartOf(
-  { db, caller, beforeReplying }: MemberContext,
+  { db, caller, isEmbedded, beforeReplying }: MemberContext,
   whole: Allotment,
 ): Promise<Allotment> {
   const { activityId, ownerIds, plan } = whole;
-  if (!beforeReplying || ownerIds.length * (TEMPLATE_LIMIT + 1) <= ITEMS_AT_ONCE) return whole;
+  if (!isEmbedded || !beforeReplying) return whole;
+  if (ownerIds.length * (TEMPLATE_LIMIT + 1) <= ITEMS_AT_ONCE) return whole;
   const stored = await db.$count(items, eq(items.sourceActivityId, activityId));
   const itemsEach = Math.max(plan.length, stored / ownerIds.length);
   if (itemsEach * ownerIds.length <= ITEMS_AT_ONCE) return whole;
@@ -72,10 +69,8 @@ async function applyPendingPart(db: Db): Promise<boolean> {
 }
 
 /** A request runs this before it replies. As a job, it finishes what a crash cut short. */
-export const applyPendingActivityItems: Job = async ({ database }, stopping) => {
-  do await pause(PAUSE_BETWEEN_PARTS_MS);
-  while (!stopping?.aborted && (await database.transaction(applyPendingPart)));
-};
+export const applyPendingActivityItems: Job = ({ database }, stopping) =>
+  inShortTransactions(database, applyPendingPart, stopping);
 
 /** Participants' items only show the room. It is the activity that books it. */
 export async function takeRoomFromActivityItems(

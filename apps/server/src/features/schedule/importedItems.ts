@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { setImmediate as nextTurn } from 'node:timers/promises';
 
 import { Id, Instant, type Page, type PageQuery } from '@office/core/common';
 import type { CalendarImport } from '@office/core/imports';
@@ -8,6 +7,7 @@ import { and, eq, gt, inArray, isNull, lte, notExists, or, sql } from 'drizzle-o
 import { z } from 'zod';
 
 import type { Db } from '../../db/database';
+import { inShortTransactions } from '../../db/shortTransactions';
 import { isAnyOf } from '../../db/sql';
 import { inParts, stagingDeadline, type Staged } from '../../db/staging';
 import type { MemberContext } from '../../http/context';
@@ -157,8 +157,5 @@ async function deletePart(db: Db, now: Instant): Promise<boolean> {
 }
 
 /** Deletes the items of imports that were taken back or cut short. */
-export const clearDeletedImports: Job = async ({ database, clock }, stopping) => {
-  while (!stopping?.aborted && (await database.transaction((db) => deletePart(db, clock())))) {
-    await nextTurn();
-  }
-};
+export const clearDeletedImports: Job = ({ database, clock }, stopping) =>
+  inShortTransactions(database, (db) => deletePart(db, clock()), stopping);
