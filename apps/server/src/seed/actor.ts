@@ -1,3 +1,5 @@
+import { stringify } from 'node:querystring';
+
 import { fillPath, type Endpoint, type ReplyOf, type RequestOf } from '@office/core/common';
 
 type Send = (path: string, init: RequestInit) => Response | Promise<Response>;
@@ -11,7 +13,7 @@ export type Actor = <E extends Endpoint>(
 
 interface AnyRequest {
   params?: Record<string, string>;
-  query?: Record<string, string>;
+  query?: Record<string, string | string[]>;
   body?: unknown;
 }
 
@@ -30,7 +32,7 @@ export function httpRequestOf<E extends Endpoint>(
   const { params, query, body } = request as AnyRequest;
   return {
     method: endpoint.method.toUpperCase(),
-    path: `/api${fillPath(endpoint.path, (name) => params?.[name] ?? '')}?${new URLSearchParams(query).toString()}`,
+    path: `/api${fillPath(endpoint.path, (name) => params?.[name] ?? '')}?${stringify(query)}`,
     headers: { authorization: `Bearer ${token}`, 'content-type': 'application/json' },
     body: JSON.stringify(body),
   };
