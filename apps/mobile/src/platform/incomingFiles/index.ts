@@ -1,3 +1,4 @@
-import type { UseIncomingFiles } from './types';
+import type { UseIncomingFiles, UseIncomingPictures } from './types';
 
 export const useIncomingFiles: UseIncomingFiles = () => false;
+export const useIncomingPictures: UseIncomingPictures = () => undefined;

@@ -1,39 +1,49 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useState, type RefObject } from 'react';
 
-import { isText } from './isText';
-import type { FileReceiver, UseIncomingFiles } from './types';
+import type { UseIncomingFiles, UseIncomingPictures } from './types';
 
-interface Receiver extends FileReceiver {
-  setAimedAt: (isAimedAt: boolean) => void;
+interface Receiver {
+  area?: RefObject<unknown>;
+  /** It takes nothing but pictures, and none that land outside its area. */
+  picturesOnly?: boolean;
+  onFiles: (files: File[]) => void;
 }
 
-const receivers = new Set<Receiver>();
+/** Each with the function that tells it whether files are about to land on it. */
+const receivers = new Map<Receiver, (isAimedAt: boolean) => void>();
 
-function receiverOf({ target }: Event): Receiver | undefined {
-  const newestFirst = [...receivers].reverse();
-  return (
-    newestFirst.find(({ area }) => (area?.current as Node | null)?.contains(target as Node)) ??
-    newestFirst.find(({ area }) => !area) ??
-    newestFirst[0]
+function receiverOf({ target }: Event, transfer: DataTransfer | null): Receiver | undefined {
+  if (!transfer?.types.includes('Files')) return undefined;
+  const arePictures = [...transfer.items].every(
+    ({ kind, type }) => kind !== 'file' || type.startsWith('image/'),
   );
+  const isHit = ({ area }: Receiver): boolean | undefined =>
+    (area?.current as Node | null)?.contains(target as Node);
+  const newestFirst = [...receivers.keys()]
+    .filter((receiver) => !receiver.picturesOnly || (arePictures && isHit(receiver)))
+    .reverse();
+  return newestFirst.find(isHit) ?? newestFirst.find(({ area }) => !area) ?? newestFirst[0];
 }
 
 function aimAt(chosen?: Receiver): void {
-  for (const receiver of receivers) receiver.setAimedAt(receiver === chosen);
+  for (const [receiver, setAimedAt] of receivers) setAimedAt(receiver === chosen);
 }
 
 function deliver(event: Event, transfer: DataTransfer | null): void {
-  const receiver = receiverOf(event);
-  const files = [...(transfer?.files ?? [])];
+  const receiver = receiverOf(event, transfer);
   aimAt();
-  // An article's text takes pictures itself.
-  if (!receiver || files.length === 0 || event.defaultPrevented) return;
+  if (!receiver) return;
   event.preventDefault();
-  receiver.onFiles(files.map((file) => ({ name: file.name, size: file.size, content: file })));
+  receiver.onFiles([...(transfer?.files ?? [])]);
+}
+
+/** Word and Excel copy a picture of the text beside the text itself. */
+function isText({ clipboardData }: ClipboardEvent): boolean {
+  return ['text/plain', 'text/html'].every((type) => clipboardData?.types.includes(type));
 }
 
 document.addEventListener('dragover', (event) => {
-  const receiver = event.dataTransfer?.types.includes('Files') ? receiverOf(event) : undefined;
+  const receiver = receiverOf(event, event.dataTransfer);
   if (receiver) event.preventDefault();
   aimAt(receiver);
 });
@@ -41,15 +51,29 @@ document.addEventListener('dragleave', ({ relatedTarget }) => relatedTarget ?? a
 document.addEventListener('drop', (event) => deliver(event, event.dataTransfer));
 document.addEventListener('paste', (event) => isText(event) || deliver(event, event.clipboardData));
 
-export const useIncomingFiles: UseIncomingFiles = ({ enabled, area, onFiles }) => {
+function useReceiver({ area, picturesOnly, onFiles }: Receiver, enabled = true): boolean {
   const [isAimedAt, setAimedAt] = useState(false);
   const take = useEffectEvent(onFiles);
 
   useEffect(() => {
     if (!enabled) return;
-    const receiver: Receiver = { area, setAimedAt, onFiles: (files) => take(files) };
-    receivers.add(receiver);
+    const receiver: Receiver = { area, picturesOnly, onFiles: (files) => take(files) };
+    receivers.set(receiver, setAimedAt);
     return () => void receivers.delete(receiver);
-  }, [enabled, area]);
+  }, [enabled, area, picturesOnly]);
   return enabled && isAimedAt;
+}
+
+export const useIncomingFiles: UseIncomingFiles = ({ enabled, area, onFiles }) => {
+  const asDocuments = (files: File[]): void =>
+    onFiles(files.map((file) => ({ name: file.name, size: file.size, content: file })));
+  return useReceiver({ area, onFiles: asDocuments }, enabled);
+};
+
+export const useIncomingPictures: UseIncomingPictures = (box, onPicture) => {
+  function take(file: File): void {
+    const uri = URL.createObjectURL(file);
+    void onPicture({ uri, mimeType: file.type }).finally(() => URL.revokeObjectURL(uri));
+  }
+  useReceiver({ area: box, picturesOnly: true, onFiles: (files) => files.forEach(take) });
 };

@@ -1,7 +1,8 @@
 import type { RefObject } from 'react';
-import type { View } from 'react-native';
+import type { TextInput, View } from 'react-native';
 
 import type { LocalDocument } from '../documentPicker';
+import type { LocalPicture } from '../picturePicker';
 
 export interface FileReceiver {
   onFiles: (files: LocalDocument[]) => void;
@@ -11,3 +12,9 @@ export interface FileReceiver {
 
 /** Receives the files that are dropped or pasted. Gives whether some are about to land on it. */
 export type UseIncomingFiles = (receiver: FileReceiver & { enabled: boolean }) => boolean;
+
+/** Reports each picture that is pasted into a box or dropped on it. Other files go to the page. */
+export type UseIncomingPictures = (
+  box: RefObject<TextInput | null>,
+  onPicture: (picture: LocalPicture) => Promise<unknown>,
+) => void;

@@ -1,6 +1,5 @@
-import type { ShortcutOf, TypeInto, UseIncomingPictures } from './types';
+import type { ShortcutOf, TypeInto } from './types';
 
-// React Native's text box reports no modifier keys, and takes neither typing from code nor pictures.
+// React Native's text box reports no modifier keys, and takes no typing from code.
 export const shortcutOf: ShortcutOf = () => '';
 export const typeInto: TypeInto = () => false;
-export const useIncomingPictures: UseIncomingPictures = () => undefined;

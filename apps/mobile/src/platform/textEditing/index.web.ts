@@ -1,7 +1,4 @@
-import { useEffect, useEffectEvent } from 'react';
-
-import { isText } from '../incomingFiles/isText';
-import type { ShortcutOf, TypeInto, UseIncomingPictures } from './types';
+import type { ShortcutOf, TypeInto } from './types';
 
 export const shortcutOf: ShortcutOf = ({ nativeEvent }) => {
   const { key, code, ctrlKey, metaKey, altKey, shiftKey } = nativeEvent as KeyboardEvent;
@@ -24,35 +21,4 @@ export const typeInto: TypeInto = (box, text) => {
   area.setSelectionRange(offsetOf(head), offsetOf(old.length - tail));
   // It is deprecated, but nothing else keeps the browser's own history of edits.
   return document.execCommand('insertText', false, next.slice(head, next.length - tail).join(''));
-};
-
-function welcomeFiles(event: DragEvent): void {
-  if (event.dataTransfer?.types.includes('Files')) event.preventDefault();
-}
-
-export const useIncomingPictures: UseIncomingPictures = (box, onPicture) => {
-  const take = useEffectEvent((event: Event, transfer: DataTransfer | null) => {
-    const files = [...(transfer?.files ?? [])];
-    // Other files are left for the page to attach.
-    if (!files.every(({ type }) => type.startsWith('image/'))) return;
-    for (const file of files) {
-      event.preventDefault();
-      const uri = URL.createObjectURL(file);
-      void onPicture({ uri, mimeType: file.type }).finally(() => URL.revokeObjectURL(uri));
-    }
-  });
-
-  useEffect(() => {
-    const area = box.current as unknown as HTMLTextAreaElement;
-    const listening = new AbortController();
-    const options = { signal: listening.signal };
-    area.addEventListener(
-      'paste',
-      (event) => isText(event) || take(event, event.clipboardData),
-      options,
-    );
-    area.addEventListener('dragover', welcomeFiles, options);
-    area.addEventListener('drop', (event) => take(event, event.dataTransfer), options);
-    return () => listening.abort();
-  }, [box]);
 };

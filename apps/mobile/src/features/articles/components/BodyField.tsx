@@ -15,9 +15,10 @@ import { useWindowDimensions, type TextInput, type TextInputKeyPressEvent } from
 
 import { Waiting } from '@/components';
 import { chooseLocalPicture, Field, TextBox, useBoundField } from '@/components/form';
+import { useIncomingPictures } from '@/platform/incomingFiles';
 import { usePastedFormatting } from '@/platform/pastedText';
 import type { LocalPicture } from '@/platform/picturePicker';
-import { shortcutOf, typeInto, useIncomingPictures } from '@/platform/textEditing';
+import { shortcutOf, typeInto } from '@/platform/textEditing';
 import { useIsWide } from '@/theme';
 
 import type { ArticleEditor } from '../hooks/editor';
