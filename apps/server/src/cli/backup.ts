@@ -1,26 +1,37 @@
 import { createWriteStream, lstatSync } from 'node:fs';
 import { resolve } from 'node:path';
+import { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
-import { constants, createGzip } from 'node:zlib';
-
-import { MEGABYTE } from '@office/core/files';
+import { promisify } from 'node:util';
+import { constants, gzip } from 'node:zlib';
 
 import type { Database } from '../db/database';
 import { FolderInUse, holdsDatabase } from '../db/embedded/folder';
 import { withLiveCopy } from '../db/embedded/liveCopy';
 import { openDatabase, type DatabaseLocation } from '../db/open';
-import { takeSnapshot, toLines, type Snapshot } from '../db/snapshot';
+import { isBlobPiece, takeSnapshot, toLines, type Snapshot } from '../db/snapshot';
 import { makeAtomically } from '../files';
 import { assertNotMoved } from './movedAway';
 import { withProgress } from './progress';
 import { describeLocation } from './settings';
 
+/** Leaves the other cores to the server. */
+const THREADS = 2;
+
+/** Gzipped parts that follow one another are one gzip file. */
+function compress(line: string): Promise<Buffer> {
+  // Most files are compressed already. Huffman coding alone wins back what base64 added to them.
+  const strategy = isBlobPiece(line) ? constants.Z_HUFFMAN_ONLY : constants.Z_DEFAULT_STRATEGY;
+  const chunkSize = Math.max(line.length, constants.Z_MIN_CHUNK);
+  return promisify(gzip)(line, { level: constants.Z_BEST_SPEED, strategy, chunkSize });
+}
+
 function save(path: string, snapshot: Snapshot): Promise<void> {
   return makeAtomically(path, (draft) =>
     pipeline(
-      toLines(withProgress('Saving', snapshot)),
-      // Most files are compressed already, so a higher level would only take longer.
-      createGzip({ level: constants.Z_BEST_SPEED, chunkSize: MEGABYTE }),
+      Readable.from(toLines(withProgress('Saving', snapshot))).map(compress, {
+        concurrency: THREADS,
+      }),
       createWriteStream(draft, { flags: 'wx', mode: 0o600 }),
     ),
   );

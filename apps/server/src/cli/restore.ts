@@ -2,6 +2,8 @@ import { open } from 'node:fs/promises';
 import { pipeline } from 'node:stream';
 import { createGunzip } from 'node:zlib';
 
+import { MEGABYTE } from '@office/core/files';
+
 import { openDatabase, type DatabaseLocation } from '../db/open';
 import { fromLines, loadSnapshot, planLoad, type Snapshot } from '../db/snapshot';
 import { rebuildsFor } from '../upgrade';
@@ -9,9 +11,9 @@ import { withProgress } from './progress';
 import { describeLocation } from './settings';
 
 async function* read(file: string): Snapshot {
-  const source = (await open(file)).createReadStream();
+  const source = (await open(file)).createReadStream({ highWaterMark: MEGABYTE });
   // An error reaches the reader through the last stream.
-  yield* fromLines(pipeline(source, createGunzip(), () => undefined));
+  yield* fromLines(pipeline(source, createGunzip({ chunkSize: MEGABYTE }), () => undefined));
 }
 
 export async function restore(location: DatabaseLocation, file: string): Promise<void> {

@@ -1,9 +1,11 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 
+import type { SQL } from 'drizzle-orm';
 import { drizzle } from 'drizzle-orm/node-postgres';
 import type pg from 'pg';
 
 import { driverError, type Database, type Db, type Listener } from './database';
+import { selectBytesOn } from './selectBytes';
 
 export type Connection = Pick<Database, 'connection' | 'transaction'>;
 
@@ -66,6 +68,10 @@ export function connectionOver(client: pg.Client): Connection {
 
   const db = Object.assign(drizzle(client, { casing: 'snake_case', logger: { logQuery } }), {
     enqueue,
+    selectBytes(select: SQL) {
+      logQuery();
+      return selectBytesOn(client, select);
+    },
   });
   return {
     connection: (work) => work(db).finally(settle),

@@ -1,4 +1,4 @@
-import { DrizzleQueryError } from 'drizzle-orm';
+import { DrizzleQueryError, type SQL } from 'drizzle-orm';
 import type { NodePgDatabase } from 'drizzle-orm/node-postgres';
 
 import type { BlobStore } from './blobs/store';
@@ -10,6 +10,8 @@ export interface Db extends Omit<NodePgDatabase, 'transaction'> {
    * or with the commit. Later statements see what it wrote, and the work fails if it does.
    */
   enqueue(statement: Promise<unknown>): void;
+  /** Reads one large `bytea`, from a query for at most one row. */
+  selectBytes(select: SQL): Promise<Buffer | undefined>;
 }
 
 export interface Listener {

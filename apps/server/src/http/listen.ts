@@ -1,9 +1,10 @@
 import { once } from 'node:events';
-import { createServer, type IncomingMessage } from 'node:http';
+import { createServer, ServerResponse, type IncomingMessage } from 'node:http';
 
 import { getRequestListener } from '@hono/node-server';
 import type { Hono } from 'hono';
 
+import { handBack, isBorrowed } from '../spareBuffers';
 import { LONGEST_UPLOAD_MS } from './upload';
 
 // Longer than proxies keep an idle connection, so that they are always the ones to close it.
@@ -21,14 +22,27 @@ function discardUnread(request: IncomingMessage): void {
   if (!request.readableEnded) request.removeAllListeners('data').resume();
 }
 
+/** Hands back each borrowed buffer once the system has taken its bytes. */
+class RecyclingResponse extends ServerResponse {
+  override write(chunk: unknown, ...rest: unknown[]): boolean {
+    return isBorrowed(chunk) && rest.length === 0
+      ? super.write(chunk, (error) => error ?? handBack(chunk))
+      : super.write(chunk, ...(rest as []));
+  }
+}
+
 /** Returns the function that stops listening, once the requests in flight are answered. */
 export async function listen(
   site: Hono,
   { host, port, stallMs = STALL_MS }: { host: string; port: number; stallMs?: number },
 ): Promise<() => Promise<void>> {
   const answer = getRequestListener(site.fetch, { autoCleanupIncoming: false });
-  const timeouts = { keepAliveTimeout: KEEP_ALIVE_MS, requestTimeout: LONGEST_UPLOAD_MS };
-  const server = createServer(timeouts, (request, response) => {
+  const options = {
+    keepAliveTimeout: KEEP_ALIVE_MS,
+    requestTimeout: LONGEST_UPLOAD_MS,
+    ServerResponse: RecyclingResponse,
+  };
+  const server = createServer(options, (request, response) => {
     if (!server.listening) response.setHeader('connection', 'close');
     response.once('finish', () => discardUnread(request));
     void answer(request, response);

@@ -1,5 +1,7 @@
 import { crc32, deflateSync } from 'node:zlib';
 
+import sharp from 'sharp';
+
 function chunk(type, data) {
   const named = Buffer.concat([Buffer.from(type), data]);
   const framed = Buffer.alloc(named.length + 8);
@@ -22,4 +24,14 @@ export function pngOf(width, height) {
     chunk('IDAT', deflateSync(Buffer.alloc(row.length * height, row))),
     chunk('IEND', Buffer.alloc(0)),
   ]);
+}
+
+/** As a camera stores it: with the place where it was taken, and a quarter turn from upright. */
+export function photoOf(width, height) {
+  return sharp(pngOf(250, 200))
+    .resize(width, height, { fit: 'fill' })
+    .withExif({ IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '51/1 30/1 0/1' } })
+    .withMetadata({ orientation: 6 })
+    .jpeg()
+    .toBuffer();
 }

@@ -4,10 +4,10 @@ import { dirname, join } from 'node:path';
 import { MEGABYTE } from '@office/core/files';
 
 import { sync } from '../../files';
+import { borrowBuffer, BUFFER_BYTES } from '../../spareBuffers';
 import { isHeldOff } from '../embedded/holds';
 import { inPieces, inTurn, missingBytes, type BlobStore, type Chunks } from './store';
 
-const PIECE_BYTES = MEGABYTE;
 /** Files leave this much of the disk to the database, which stops when it can't write its log. */
 const SPARE_BYTES = 64 * MEGABYTE;
 
@@ -30,7 +30,7 @@ async function assertRoom(path: string, spareBytes: number): Promise<void> {
 async function writeSynced(path: string, chunks: Chunks, spareBytes: number): Promise<void> {
   const file = await open(path, 'w', 0o600);
   try {
-    for await (const piece of inPieces(chunks, PIECE_BYTES)) {
+    for await (const piece of inPieces(chunks, BUFFER_BYTES)) {
       await inTurn(() => assertRoom(path, spareBytes).then(() => file.writeFile(piece)));
     }
     await file.sync();
@@ -62,10 +62,10 @@ export function folderStore(dataDir: string, spareBytes = SPARE_BYTES): BlobStor
       });
 
       async function pieceAt(position: number): Promise<Buffer> {
-        const buffer = Buffer.allocUnsafe(Math.min(end - position, PIECE_BYTES));
+        const buffer = borrowBuffer(Math.min(end - position, BUFFER_BYTES));
         const { bytesRead } = await inTurn(() => file.read({ buffer, position }));
-        if (bytesRead === 0) throw missingBytes(id);
-        return buffer.subarray(0, bytesRead);
+        if (bytesRead < buffer.length) throw missingBytes(id);
+        return buffer;
       }
 
       try {

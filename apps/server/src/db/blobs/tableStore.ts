@@ -1,6 +1,6 @@
-import { and, eq } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 
-import type { Database } from '../database';
+import type { Database, Db } from '../database';
 import { prepared, type Slots } from '../prepared';
 import { isAnyOf } from '../sql';
 import { inPieces, inTurn, missingBytes, type BlobStore } from './store';
@@ -15,12 +15,10 @@ const insertPiece = prepared((db, { blobId, number, content }: Slots<Piece>) =>
   db.insert(pieces).values({ blobId, number, content }),
 );
 
-const selectPiece = prepared((db, { blobId, number }: Slots<Omit<Piece, 'content'>>) =>
-  db
-    .select({ content: pieces.content })
-    .from(pieces)
-    .where(and(eq(pieces.blobId, blobId), eq(pieces.number, number))),
-);
+function selectPiece(db: Db, blobId: string, number: number): Promise<Buffer | undefined> {
+  return db.selectBytes(sql`select ${pieces.content} from ${pieces}
+    where ${pieces.blobId} = ${blobId} and ${pieces.number} = ${number}`);
+}
 
 /** Blobs in the database. It borrows a connection for each piece, so none waits for a client. */
 export function tableStore(connection: Database['connection']): BlobStore {
@@ -47,11 +45,11 @@ export function tableStore(connection: Database['connection']): BlobStore {
 
     async *read(blobId, { start, end }) {
       for (let number = Math.floor(start / PIECE_BYTES); number * PIECE_BYTES < end; number += 1) {
-        const [piece] = await inTurn(() => connection((db) => selectPiece(db, { blobId, number })));
+        const piece = await inTurn(() => connection((db) => selectPiece(db, blobId, number)));
         const offset = number * PIECE_BYTES;
         const needed = Math.min(end - offset, PIECE_BYTES);
-        if (!piece || piece.content.length < needed) throw missingBytes(blobId);
-        yield piece.content.subarray(Math.max(start - offset, 0), needed);
+        if (!piece || piece.length < needed) throw missingBytes(blobId);
+        yield piece.subarray(Math.max(start - offset, 0), needed);
       }
     },
   };

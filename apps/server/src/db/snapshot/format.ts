@@ -11,6 +11,7 @@ export const FORMAT = 'office-collab/1';
 /** Stands among the tables' counts for the number of blobs. */
 export const BLOB_COUNT = 'stored files';
 const BYTE_COUNT = 'stored bytes';
+const PIECE_START = '{"bytes":"';
 
 const Header = z.object({ migration: AppliedMigration, format: z.literal(FORMAT) });
 const Batch = z.object({
@@ -32,7 +33,14 @@ function damaged(): Error {
 }
 
 export async function* toLines(snapshot: Snapshot): AsyncGenerator<string> {
-  for await (const part of snapshot) yield `${JSON.stringify(part)}\n`;
+  for await (const part of snapshot) {
+    // Base64 has nothing to escape, and looking for it would double the time of a backup.
+    yield 'bytes' in part ? `${PIECE_START}${part.bytes}"}\n` : `${JSON.stringify(part)}\n`;
+  }
+}
+
+export function isBlobPiece(line: string): boolean {
+  return line.startsWith(PIECE_START);
 }
 
 // Not `readline`, which buffers a thousand lines ahead: one line can hold megabytes.

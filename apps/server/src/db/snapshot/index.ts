@@ -1,3 +1,3 @@
-export { fromLines, toLines, type Snapshot } from './format';
+export { fromLines, isBlobPiece, toLines, type Snapshot } from './format';
 export { loadSnapshot, planLoad } from './load';
 export { takeSnapshot } from './take';

@@ -13,7 +13,7 @@ import { listen } from '../../http/listen';
 import { createSite } from '../../http/site';
 import { attach, download, filesPath, PDF } from '../../testing/files';
 import { folderForTests } from '../../testing/folder';
-import { pngOf } from '../../testing/pictures';
+import { photoOf, pngOf } from '../../testing/pictures';
 import { serveForTests } from '../../testing/server';
 import { foundOffice } from './testing/office';
 
@@ -80,6 +80,20 @@ describe('a download', () => {
     }
   });
 
+  it('keeps its own bytes beside others', async () => {
+    const contents = [randomBytes(2 * MEGABYTE), randomBytes(2 * MEGABYTE)];
+    const paths = [];
+    for (const content of contents) {
+      paths.push(`/files/${(await attach(mia, task, 'Large.bin', content)).id}/content`);
+    }
+    const turns = Array.from({ length: 12 }, (_, turn) => turn % 2);
+    const replies = await Promise.all(turns.map((which) => download(site, mia, paths[which])));
+
+    expect(replies.map(({ bytes }) => contents.findIndex((each) => each.equals(bytes)))).toEqual(
+      turns,
+    );
+  });
+
   it('treats a name as text', async () => {
     for (const [name, savedAs = name] of [
       ['../../x', '.._.._x'],
@@ -117,12 +131,7 @@ describe('a download', () => {
 describe('a thumbnail', () => {
   it('is small and upright, and says nothing of where it was taken', async () => {
     // Dark on the left as it is stored, which a quarter turn brings to the top.
-    const photo = await sharp(pngOf(250, 200))
-      .resize(1500)
-      .withExif({ IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '51/1 30/1 0/1' } })
-      .withMetadata({ orientation: 6 })
-      .jpeg()
-      .toBuffer();
+    const photo = await photoOf(1500, 1200);
     const thumbnail = sharp((await served('Site.jpg', photo, 'thumbnail')).bytes);
     const { width, height, exif } = await thumbnail.metadata();
     const pixels = await thumbnail.greyscale().raw().toBuffer();
