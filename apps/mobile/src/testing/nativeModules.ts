@@ -22,6 +22,9 @@ jest.mock('expo-web-browser', () => ({
   openBrowserAsync: jest.fn(async () => ({ type: 'opened' })),
 }));
 jest.mock('expo-document-picker', () => require('./phone/files').documentPicker);
+jest.mock('expo-file-system', () => require('./phone/files').fileSystem);
+jest.mock('expo-image-picker', () => require('./phone/photos').imagePicker);
+jest.mock('expo-image-manipulator', () => require('./phone/photos').imageManipulator);
 jest.mock('expo-localization', () => require('./phone/localization').localization);
 jest.mock('expo-secure-store', () => require('./phone/secureStore').secureStore);
 jest.mock('expo-notifications', () => require('./phone/notifications').notifications);

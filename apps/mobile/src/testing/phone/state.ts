@@ -17,6 +17,9 @@ export const untouched = () => ({
   dialog: null,
   /** What the member will choose in the document picker: each file's content, by its name. */
   documents: {},
+  /** The same for the photo picker and the camera. */
+  photos: {},
+  allowsCamera: true,
 });
 
 export const state = untouched();

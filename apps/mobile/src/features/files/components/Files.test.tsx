@@ -1,12 +1,14 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { openBrowserAsync } from 'expo-web-browser';
+import sharp from 'sharp';
 
+import { http } from '@/api/http';
 import { fill, foundCompany, openApp, press, standIn } from '@/testing/app';
 import { layoutFaults } from '@/testing/layout';
 import { phone } from '@/testing/phone';
 
 import { filesPath, PDF } from '../../../../../server/src/testing/files';
-import { pngOf } from '../../../../../server/src/testing/pictures';
+import { photoOf, pngOf } from '../../../../../server/src/testing/pictures';
 
 const namesOf = (files) => files.map(({ name }) => name).sort();
 
@@ -16,11 +18,17 @@ async function choose(documents, button = 'Attach files') {
   await press('Choose files');
 }
 
-it('attaches files to a task, opens them, and removes one', async () => {
+/** Gives the function that lists its files. */
+async function openTask() {
   const { admin } = await foundCompany();
   const board = await admin.post('/boards', { name: 'Plan', kind: 'team' });
   const { id } = await admin.post(`/boards/${board.id}/tasks`, { title: 'Sign' });
   await openApp(admin, `tasks/${id}`);
+  return async () => (await admin.get(filesPath({ kind: 'task', id }))).items;
+}
+
+it('attaches files to a task, opens them, and removes one', async () => {
+  const stored = await openTask();
 
   await choose({ 'Contract.pdf': PDF, 'Site.png': pngOf(40, 30) });
   await press('Contract.pdf');
@@ -39,9 +47,37 @@ it('attaches files to a task, opens them, and removes one', async () => {
   await press('Remove Site.png');
   await press('Remove');
   await screen.findByText(/removed the file “Site\.png”/);
-  expect(namesOf((await admin.get(filesPath({ kind: 'task', id }))).items)).toEqual([
-    'Contract.pdf',
-  ]);
+  expect(namesOf(await stored())).toEqual(['Contract.pdf']);
+});
+
+it('sends photos shrunk, upright and without the place where they were taken', async () => {
+  const stored = await openTask();
+  async function send(source, photos) {
+    phone.photos = photos;
+    await press('Attach files');
+    await press(source);
+  }
+
+  phone.allowsCamera = false;
+  await send('Take a photo', {});
+  await screen.findByText(/^Allow the camera/);
+  phone.allowsCamera = true;
+  await send('Take a photo', { shot: await photoOf(3300, 2200) });
+  await screen.findByRole('button', { name: 'Photo.jpeg' });
+  await send('Choose photos', { 'Door.JPG': await photoOf(40, 30), 'Plan.png': pngOf(40, 30) });
+  for (const name of ['Door.jpeg', 'Plan.png']) await screen.findByRole('button', { name });
+
+  const arrived = {};
+  for (const { id, name } of await stored()) {
+    const { data } = await http.get(`/files/${id}/content`, { responseType: 'arraybuffer' });
+    const { format, width, height, exif } = await sharp(data).metadata();
+    arrived[name] = { format, width, height, exif };
+  }
+  expect(arrived).toEqual({
+    'Photo.jpeg': { format: 'jpeg', width: 2000, height: 3000, exif: undefined },
+    'Door.jpeg': { format: 'jpeg', width: 30, height: 40, exif: undefined },
+    'Plan.png': { format: 'png', width: 40, height: 30, exif: undefined },
+  });
 });
 
 it('takes files for a topic that is not saved yet, with Retry and Cancel, and for a reply', async () => {
