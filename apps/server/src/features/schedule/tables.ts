@@ -198,3 +198,8 @@ export const pendingActivityItems = pgTable('pending_activity_items', {
   ownerIds: uuid().array().notNull(),
   plan: jsonb().notNull(),
 });
+
+/** Deleted accounts that had more items than are erased in one go. */
+export const pendingErasures = pgTable('pending_erasures', {
+  memberId: belongsTo(members).primaryKey(),
+});
