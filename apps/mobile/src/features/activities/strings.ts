@@ -186,7 +186,7 @@ export const strings = {
     score: 'Score',
     comment: 'Comment (optional)',
     readers:
-      'All organizers can read your comment, without your name, score or time. They see scores once {{needed}} people have answered. In a small group they may still guess who said what.',
+      'All organizers can read your comment, and see scores once {{needed}} people have answered. Your name is not shown, but they may work out who wrote what, and with which score.',
     send: 'Send feedback',
     update: 'Update feedback',
     saved: 'Thank you. Your feedback is saved.',

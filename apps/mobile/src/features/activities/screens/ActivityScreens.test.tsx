@@ -67,6 +67,7 @@ it('keeps feedback that was refused, and shows it to organizers once it is sent'
   await openApp(admin, path);
   await press('4 stars', 'radio');
   await fill('Comment (optional)', 'More clay');
+  expect(screen.getByText(/may work out who wrote what, and with which score/)).toBeVisible();
 
   await standIn.switchTo(admin, 409);
   await press('Send feedback');
@@ -79,12 +80,15 @@ it('keeps feedback that was refused, and shows it to organizers once it is sent'
   expect(await screen.findByText('More clay')).toBeVisible();
 });
 
-it.each(['edit', 'copy'])('opens the %s form only for those who may use it', async (form) => {
-  const { ann, path } = await fullActivity();
-  await openApp(ann, `${path}/${form}`);
+it.each(['new', 'edit', 'copy'])(
+  'opens the %s form only for those who may use it',
+  async (form) => {
+    const { ann, path } = await fullActivity();
+    await openApp(ann, form === 'new' ? 'activities/new' : `${path}/${form}`);
 
-  expect(await screen.findByText('For organizers only')).toBeOnTheScreen();
-});
+    expect(await screen.findByText('For organizers only')).toBeOnTheScreen();
+  },
+);
 
 it('compares a title that a colleague changed too, and saves the one that is chosen', async () => {
   const { admin, path } = await fullActivity();
