@@ -8,6 +8,7 @@ import { plainTextOf } from './plainText';
 it('gives the words of a text without its formatting, and HTML as text', () => {
   const source = [
     '# Plans &amp; *ideas*',
+    '**注意：**请按时提交',
     '- one\n- [two](https://a.test) ![Chart](picture:1)',
     '| Name | Room |\n| - | - |\n| Ada | 4 |',
     '```\nlet a = 1;\n```',
@@ -15,7 +16,7 @@ it('gives the words of a text without its formatting, and HTML as text', () => {
   ].join('\n\n');
 
   expect(plainTextOf(source)).toBe(
-    'Plans & ideas\none\ntwo\nName Room\nAda 4\nlet a = 1;\n<script>alert(1)</script>',
+    'Plans & ideas\n注意：请按时提交\none\ntwo\nName Room\nAda 4\nlet a = 1;\n<script>alert(1)</script>',
   );
 });
 

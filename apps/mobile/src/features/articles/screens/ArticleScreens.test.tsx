@@ -54,6 +54,19 @@ it('formats an announcement, opens its links and takes my confirmation', async (
   expect(await screen.findByText('All have confirmed')).toBeOnTheScreen();
 });
 
+it('counts every announcement that waits, though the list holds only a page of them', async () => {
+  const { admin, hire } = await foundCompany();
+  const reader = await hire('Rea Reader');
+  const announcement = { type: 'announcement', status: 'published', mustRead: true, body: 'Read.' };
+  for (let number = 1; number <= 31; number += 1) {
+    await admin.post('/articles', { ...announcement, title: `Rule ${number}` });
+  }
+
+  await openApp(reader, 'articles');
+
+  expect(await screen.findByText(/announcements to confirm/)).toHaveTextContent(/^31 /);
+});
+
 it('publishes a text with a shrunk photo, which the phone holds only in memory', async () => {
   const { admin } = await foundCompany();
   const editing = offerPhoto();

@@ -5,16 +5,31 @@ import { closeApp, fill, foundCompany, openApp, press, standIn } from '@/testing
 
 import { signInService } from '../services/signIn';
 
+async function askForCode({ email }) {
+  await fill('E-mail address', email);
+  await press('Send me a code');
+  await screen.findByText('Enter your code');
+}
+
 it('is still on the code step when the system has ended the app meanwhile', async () => {
   const { admin } = await foundCompany();
   await openApp(null);
-  await fill('E-mail address', admin.email);
-  await press('Send me a code');
-  await screen.findByText('Enter your code');
+  await askForCode(admin);
 
   await closeApp();
   await openApp(null);
   await fill('Code', await standIn.codeFor(admin.email));
+
+  expect(await screen.findByLabelText('My profile')).toBeOnTheScreen();
+});
+
+it('takes a code in full-width digits', async () => {
+  const { admin } = await foundCompany();
+  await openApp(null);
+  await askForCode(admin);
+
+  const code = await standIn.codeFor(admin.email);
+  await fill('Code', Array.from(code, (digit) => '０１２３４５６７８９'[digit]).join(''));
 
   expect(await screen.findByLabelText('My profile')).toBeOnTheScreen();
 });

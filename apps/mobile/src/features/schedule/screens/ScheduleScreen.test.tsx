@@ -2,7 +2,9 @@ import DateTimePicker from '@react-native-community/datetimepicker';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
+import { http } from '@/api/http';
 import { fill, foundCompany, openApp, press, standIn } from '@/testing/app';
+import { layoutFaults } from '@/testing/layout';
 import { phone } from '@/testing/phone';
 
 const MONDAY = '?date=2091-03-05';
@@ -41,6 +43,37 @@ it('saves an all-day item on the day chosen in the system’s picker, and shows 
   expect((await admin.get('/schedule/search')).items).toMatchObject([
     { allDay: true, startAt: '2091-03-07T00:00:00.000Z', endAt: '2091-03-09T00:00:00.000Z' },
   ]);
+});
+
+it('sends a series’ time of day and number of times as they were entered', async () => {
+  const { admin } = await foundCompany();
+  const sent = jest.spyOn(http, 'request');
+  await openApp(admin, `schedule/new${MONDAY}&time=09:00`);
+  await fill('Title', 'Stand-up');
+  await press(/^Repeat:/);
+  await press(/Weekly/, 'radio');
+  await fill('Number of times', '4');
+
+  await press('Save');
+
+  // The server's zone rules may differ from the device's, so an instant alone would not do.
+  const data = expect.objectContaining({ localTime: '09:00', repeatCount: 4, repeatUntil: null });
+  await screen.findByText('Stand-up');
+  expect(sent).toHaveBeenCalledWith(expect.objectContaining({ url: '/schedule', data }));
+  sent.mockRestore();
+});
+
+it('suggests a long link by a chip that fits, and enters all of it', async () => {
+  const { admin } = await foundCompany();
+  const location = `https://meet.test/${'x'.repeat(332)}`;
+  await admin.post('/schedule', { ...weekly, location });
+  await openApp(admin, 'schedule/new');
+
+  expect(await screen.findByText(/meet\.test/)).toHaveTextContent(/^meet\.test\/x{1,30}…$/);
+  expect(await layoutFaults()).toEqual([]);
+  await press(/^Use the location/);
+
+  expect(await screen.findByDisplayValue(location)).toBeOnTheScreen();
 });
 
 it('keeps the form filled when a save is refused', async () => {
