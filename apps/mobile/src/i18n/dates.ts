@@ -85,6 +85,10 @@ export function momentOfClockTime(time: string): Moment {
   return `2001-01-15T${time}`;
 }
 
+export function formatClockTime(time: string): string {
+  return formatTime(momentOfClockTime(time));
+}
+
 export const formatWeekday = formatter({ weekday: 'short' });
 export const formatDate = withYearIfOther({ day: 'numeric', month: 'short' });
 export const formatDay = withYearIfOther({ weekday: 'short', day: 'numeric', month: 'short' });

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
 
 import { Button, Sheet } from '@/components';
-import { deviceZone, formatDay, formatTime, momentOfClockTime } from '@/i18n/dates';
+import { deviceZone, formatClockTime, formatDay } from '@/i18n/dates';
 import { colors } from '@/theme';
 
 import type { MomentBoxProps } from './MomentBox.types';
@@ -80,14 +80,13 @@ export function MomentBox({ mode, label, value, onChange, invalid }: MomentBoxPr
     onChange(mode === 'date' ? date : time.slice(0, 5));
   }
 
-  const shown = (): string =>
-    mode === 'date' ? formatDay(value) : formatTime(momentOfClockTime(value));
+  const format = mode === 'date' ? formatDay : formatClockTime;
 
   return (
     <>
       <PickerBox
         label={label}
-        value={value ? shown() : undefined}
+        value={value ? format(value) : undefined}
         icon={MODES[mode].icon}
         invalid={invalid}
         onPress={open}

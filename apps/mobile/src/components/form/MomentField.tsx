@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { IconButton, Row } from '@/components';
-import { formatDay, formatTime, momentOfClockTime } from '@/i18n/dates';
+import { formatClockTime, formatDay } from '@/i18n/dates';
 import { layout } from '@/theme';
 
 import { Field, type BoundFieldProps } from './Field';
@@ -18,7 +18,7 @@ interface MomentFieldProps<Values extends FieldValues> extends BoundFieldProps<V
 }
 
 function inWords(mode: MomentBoxProps['mode'], moment: string): string {
-  return mode === 'date' ? formatDay(moment) : formatTime(momentOfClockTime(moment));
+  return mode === 'date' ? formatDay(moment) : formatClockTime(moment);
 }
 
 /** A plain date or a time on the clock. The form holds null if it is empty, a blank if mistyped. */

@@ -17,7 +17,7 @@ import {
 } from '@/components';
 import { Field, MomentField, type CheckedForm } from '@/components/form';
 import { useNow } from '@/hooks/useNow';
-import { formatTime, formatWeekday, formatZone, weekInOrder } from '@/i18n/dates';
+import { formatClockTime, formatWeekday, formatZone, weekInOrder } from '@/i18n/dates';
 import { inAList } from '@/i18n/lines';
 
 import type { ProfileValues } from '../profileValues';
@@ -25,10 +25,9 @@ import type { ProfileValues } from '../profileValues';
 const A_SUNDAY = '2001-01-14';
 
 const dayName = (day: number): string => formatWeekday(shiftDate(A_SUNDAY, day));
-const clock = (time: string): string => formatTime(`${A_SUNDAY}T${time}`);
 
 function hoursInWords({ start, end }: Record<'start' | 'end', string>): string {
-  return `${clock(start)} – ${clock(end)}`;
+  return `${formatClockTime(start)} – ${formatClockTime(end)}`;
 }
 
 /** An unbroken run of days is named by its ends. */
@@ -50,7 +49,7 @@ export function WorkingTime({ member }: { member: Member }): ReactElement {
     <FactTiles>
       <FactTile
         label={t('profile.localTime')}
-        value={clock(wallClockAt(useNow(), timeZone).time)}
+        value={formatClockTime(wallClockAt(useNow(), timeZone).time)}
         detail={formatZone(timeZone)}
       />
       <FactTile

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Tappable, Text } from '@/components';
-import { deviceZone, formatDay, formatTime, localDateOf, momentOfClockTime } from '@/i18n/dates';
+import { deviceZone, formatClockTime, formatDay, localDateOf } from '@/i18n/dates';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { colors, layout, radius, space, useIsWide } from '@/theme';
 
@@ -24,10 +24,6 @@ const KEPT_ABOVE_NOW = 4 * HOUR_HEIGHT;
 
 const HOURS = Array.from({ length: 24 }, (_, hour) => `${String(hour).padStart(2, '0')}:00`);
 
-function formatHour(time: string): string {
-  return formatTime(momentOfClockTime(time));
-}
-
 function isDayLong(event: CalendarEvent): boolean {
   return durationOf(event) >= DAY;
 }
@@ -43,7 +39,7 @@ const EmptySlots = memo(function EmptySlots({ date }: { date: PlainDate }): Reac
         <Tappable
           key={time}
           tabIndex={-1}
-          aria-label={t('newItemAt', { day, time: formatHour(time) })}
+          aria-label={t('newItemAt', { day, time: formatClockTime(time) })}
           style={styles.slot}
           onPress={() => navigation.navigate('NewScheduleItem', { date, time })}
         />
@@ -108,7 +104,7 @@ export function TimeGrid({
             <View aria-hidden style={styles.hours}>
               {HOURS.slice(1).map((time) => (
                 <Text key={time} variant="meta" allowFontScaling={false} style={styles.hour}>
-                  {formatHour(time)}
+                  {formatClockTime(time)}
                 </Text>
               ))}
             </View>

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { Tappable, Text } from '@/components';
-import { formatDay, formatSpan, formatTime, momentOfClockTime } from '@/i18n/dates';
+import { formatClockTime, formatDay, formatSpan } from '@/i18n/dates';
 import { colors, tint } from '@/theme';
 
 import { clockTimeOf, cutEvery, gapsBetween, stretchesOn, type TimelineEntry } from '../timeline';
@@ -63,7 +63,7 @@ export function TimelineDay({ entry, date, scale, onGap }: TimelineDayProps): Re
           aria-label={t('team.meetAt', {
             name,
             day,
-            time: formatTime(momentOfClockTime(clockTimeOf(gap.start))),
+            time: formatClockTime(clockTimeOf(gap.start)),
           })}
           onPress={() => onGap(entry, date, gap)}
           style={[styles.piece, styles.gap, placeOn(scale, gap)]}
