@@ -59,7 +59,7 @@ export const Activity = z.object({
   signupCount: z.int(),
   fileCount: z.int(),
   status: ActivityStatus,
-  /** The caller's own. */
+  /** Whether the caller holds a seat or waits for one. */
   standing: Standing.nullable(),
   /** The caller's place on the waiting list, from 1. */
   waitingPlace: z.int().nullable(),

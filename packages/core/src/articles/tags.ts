@@ -50,7 +50,7 @@ export function sameTags(some: string[], others: string[]): boolean {
   return dequal(some.map(tagKey).sort(), others.map(tagKey).sort());
 }
 
-/** `one, two` is two names. What holds none stays as it is, to be refused. */
+/** `one, two` is two names. Text without a name gives a blank one, which is then refused. */
 function splitAtCommas(typed: string): string[] {
   const names = typed.split(COMMA).filter((name) => tidy(name) !== '');
   return names.length > 0 ? names : [''];

@@ -3,7 +3,7 @@ import { dayOfMonth, patternFrom, type Repeat } from '../schedule';
 
 /** A task's rule as it is stored. */
 export interface TaskRepeat extends Repeat {
-  /** The day of the month that a due date stands for, which a short month can't tell. */
+  /** Remembers that a due date such as 28 February stands for the 31st of each month. */
   anchor?: { dueDate: PlainDate; monthDay: number };
 }
 

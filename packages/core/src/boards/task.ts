@@ -29,7 +29,7 @@ export const Task = BoardCard.extend({
   boardId: Id,
   creatorId: Id,
   description: z.string().nullable(),
-  /** A description from before they were Markdown stays plain until it is edited. */
+  /** Release 0.1.0 had no Markdown here, so its descriptions stay plain until they are edited. */
   descriptionFormat: DescriptionFormat,
   /** The progress that it has outside a done column. */
   ownProgress: z.int(),

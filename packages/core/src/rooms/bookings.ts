@@ -98,8 +98,8 @@ function placesIn(zone: string, { series, times }: Claim): number[] {
 }
 
 /**
- * A quick test for the series that never come near a claim in the week, as most in a room don't, so
- * that they need not be expanded. It allows an hour for a clock change.
+ * A quick test of whether a series can meet a claim, by weekday and time. Most can't, and so need
+ * not be expanded. It allows an hour for a clock change.
  */
 function nearnessTo(claim: Claim): (other: Series) => boolean {
   const byZone = new Map<string, number[]>();

@@ -9,6 +9,7 @@ import { invitesGroups, withFields, type StoredItem } from './storedItem';
 /** A series with its dates that were edited alone, or else one item. */
 export type Family = StoredItem[];
 
+/** A part of a series: one date, or that date and all that follow. */
 export interface Cut {
   date: PlainDate;
   extent: Extent;

@@ -30,7 +30,7 @@ type StoredFields =
 
 /** An item with what everybody said to it, where a reply shows it as one member sees it. */
 export interface StoredItem extends Series, Pick<ScheduleItemDetail, StoredFields> {
-  /** Of a date edited alone: what it changed, remembered in case its series comes to agree. */
+  /** What a date edited alone changed. These stay its own if its series takes the same values. */
   ownFields: OwnField[];
   shares: Share[];
 }

@@ -67,7 +67,7 @@ function LineBox({
     void form.submit();
   }
 
-  /** A phone doesn't empty a box in which a key was pressed meanwhile: the old line is still there. */
+  /** A phone won't empty a box if a key is pressed meanwhile, so the old line is cut off here. */
   function change(shown: string): void {
     const last = leaving.current;
     const isStale =

@@ -6,7 +6,7 @@ import { i18n } from '@/i18n';
 
 import type { CheckedForm } from './useCheckedForm';
 
-export async function confirmedDiscard(form: { forget: () => void }): Promise<boolean> {
+async function confirmedDiscard(form: { forget: () => void }): Promise<boolean> {
   const discard = await confirmed({
     title: i18n.t('discard.title'),
     message: i18n.t('discard.message'),

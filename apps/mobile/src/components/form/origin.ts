@@ -10,15 +10,15 @@ import type { FieldValues } from 'react-hook-form';
 
 import { deviceZone as zone } from '@/i18n/dates';
 
-/** What an editor's values are measured against. The device keeps it with them. */
+/** What an editor's changes are counted from. The device keeps it with the unsent values. */
 export interface Origin<Values> {
-  /** Of the thing, or the one that its unanswered tries were sent with. */
+  /** The thing's id. For a new thing, the one that every try at creating it sends. */
   id?: string;
   version?: number;
   values: Values;
   /** Tries that got no answer. Any one of them may have been stored. */
   unanswered: Values[];
-  /** What is stored in the fields that are in conflict. There, `values` stays behind. */
+  /** A colleague's values in the fields that conflict. There, `values` is what both began from. */
   theirs?: Partial<Values>;
 }
 

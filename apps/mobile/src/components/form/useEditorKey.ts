@@ -8,8 +8,9 @@ import { useUnsentKeys } from '@/hooks/useUnsentText';
 import type { Stored } from './useNewerVersion';
 
 /**
- * Names an editor's unsent values: by its screen, its fields and its thing, or for a new thing, what
- * it goes into. Values that were kept before the form gained fields stay under their own name.
+ * The key under which the device keeps an editor's unsent values. It names the screen, the form's
+ * fields, and the thing being edited or the parent of a new one. If an earlier release kept values
+ * for the same form with fewer fields, their key is used, so that they are not lost.
  */
 export function useEditorKey(stored: Stored | undefined, initial: FieldValues): string {
   const route = use(NavigationRouteContext);
@@ -27,7 +28,7 @@ export function useEditorKey(stored: Stored | undefined, initial: FieldValues): 
   return key;
 }
 
-/** A form that names itself has a key of another shape. */
+/** The fields that a key names. A form's own `unsentKey` names none. */
 function fieldsIn(key: string): string[] {
   return key.startsWith('[') ? (JSON.parse(key) as [unknown, string[]])[1] : [];
 }

@@ -10,7 +10,7 @@ import { i18n } from '@/i18n';
 export interface UnsentOptions<Values, Companion = unknown> {
   /** Names the form and its subject. With it, values outlive a reload and an expired session. */
   unsentKey?: string;
-  /** State that is kept with the values, and says whether they need keeping. */
+  /** More state to keep and restore along with the values, such as an editor's `Origin`. */
   keptWith?: {
     store: StoreApi<Companion>;
     restore: (companion: Companion) => void;

@@ -6,7 +6,7 @@ import { formatZone } from '@/i18n/dates';
 import { useLanguage } from '@/i18n/language';
 import { inAList, inOneLine } from '@/i18n/lines';
 
-/** By its main zone: the part of a country whose clocks agree. */
+/** A region is the part of a country whose clocks agree. It is named by its main zone. */
 const regionByZone = new Map(regions.map((region) => [region.name, region]));
 
 function englishPlacesIn(zone: string): string[] {
@@ -27,7 +27,7 @@ function namesOf(zone: string): string {
   return inOneLine(zone, ...englishPlacesIn(zone), formatZone(zone), placesIn(zone));
 }
 
-/** A place's whole name comes first, so that India stands above Indiana. Otherwise `first` leads. */
+/** Whole words match first, so that India stands above Indiana. Then come the zones in `first`. */
 export function findZones(query: string, first: string[]): string[] {
   const found = [...new Set([...first, ...zoneNames])].filter((zone) =>
     matchesSearch(inOneLine(namesOf(zone), regionByZone.get(zone)?.alternativeName), query),

@@ -94,7 +94,7 @@ export function BodyField({ form, uploads }: BodyFieldProps): ReactElement {
     onChange(text);
     if (brokenAt === undefined) return;
     const continued = continueList({ text, start: brokenAt + 1, end: brokenAt + 1 });
-    // A browser takes no typing while it is still reporting the last.
+    // A browser ignores text that is inserted during its own input event.
     if (continued) queueMicrotask(() => show(continued));
   }
 

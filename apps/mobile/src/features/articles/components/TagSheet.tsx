@@ -51,7 +51,7 @@ export function TagSheet({
 
   function toggle(name: string): void {
     onChange(toggleTag(names, name));
-    // What was typed has found its tag, and must not become another.
+    // Otherwise Done would make a new tag of the letters that were typed to find this one.
     if (creates) search.setTyped('');
   }
 

@@ -16,7 +16,7 @@ import type { SentCode } from '../services/sentCode';
 const LEADS = { member: 'lead', server: 'expired', removal: 'removed' } as const;
 
 interface AddressStepProps {
-  /** Not one that was come back to, so a passkey may be asked for at once. */
+  /** False once the person has come back from a later step. Until then, a passkey is tried at once. */
   isFirst: boolean;
   onSent: (sent: SentCode) => void;
   onLimit: OnLimit;

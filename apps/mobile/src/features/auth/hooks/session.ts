@@ -10,7 +10,7 @@ import { finishSignIn, requestCode, signInService } from '../services/signIn';
 import { signOut } from '../services/signOut';
 import { useOfferPasskey } from './passkeys';
 
-/** Called when an address may ask for or try no more codes, which leaves its link. */
+/** Called when an address has used up its codes or tries. The link in its e-mail still works. */
 export type OnLimit = (email: string) => void;
 
 function noticingLimit(onLimit?: OnLimit): (error: Error, request: EmailCodeRequest) => void {

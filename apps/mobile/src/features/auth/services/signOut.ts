@@ -6,7 +6,7 @@ import { storageArea } from '@/platform/storage';
 
 import { signInService } from './signIn';
 
-/** The sessions that their server still has to end, by their token's hash, which can do no more. */
+/** Sign-outs that the server has yet to hear of. A token's hash can end a session, but not use it. */
 const untold = storageArea('signed-out');
 
 async function tellServer(): Promise<void> {

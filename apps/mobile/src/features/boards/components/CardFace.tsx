@@ -15,7 +15,7 @@ import { SelectionMark } from './ticks';
 interface CardFaceProps {
   card: ShownCard;
   today: PlainDate;
-  /** Without it, the card is in the air. */
+  /** Left out for the card that is being dragged. */
   onOpen?: (id: string) => void;
   onAskMove?: (id: string) => void;
   /** Both are given while cards are being selected, and a tap then selects. */

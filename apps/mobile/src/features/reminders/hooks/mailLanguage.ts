@@ -10,8 +10,8 @@ import { sources } from '../services/sources';
 const service = serviceFor({ edit: settingsApi.edit });
 
 /**
- * Has e-mail written in the language that the app shows. It says so once for each start and each
- * choice, so that two open devices in different languages don't take turns for ever.
+ * Has e-mail written in the language that the app shows. The server is told once for each start
+ * and each choice, so that two open devices in different languages don't take turns for ever.
  */
 export function useMailLanguage(): void {
   const shown = useLanguage(({ language }) => language);
@@ -23,7 +23,7 @@ export function useMailLanguage(): void {
     if (!mailed || told.current === shown) return;
     const isNews = (told.current ?? mailed) !== shown;
     told.current = shown;
-    // After a failure it is said again when the settings are next loaded.
+    // After a failure it is sent again when the settings are next loaded.
     if (isNews) service.edit({ body: { language: shown } }).catch(() => (told.current = undefined));
   }, [shown, mailed, dataUpdatedAt]);
 }

@@ -37,7 +37,7 @@ export const sources = {
       const now = new Date().toISOString();
       const { month, year } = reminderRanges(now);
       const last = client.getQueryData<ScheduleItem[]>(queryKey);
-      // A calendar that was sparse most likely still is, and then needs the year anyway.
+      // If a month held too few reminders last time, ask for the whole year at once.
       if (last && !isFullMonth(last, now, deviceZone)) return loadItems(year);
       const items = await loadItems(month);
       return isFullMonth(items, now, deviceZone) ? items : loadItems(year);

@@ -21,7 +21,7 @@ interface MoreEventsProps {
   place: { top: number; height: number; to: number };
 }
 
-/** Marks the time of the events that a column has no room for, and lists them with their rivals. */
+/** Marks the time of the events that a column has no room for, and lists all events at that time. */
 export function MoreEvents({
   date,
   count,

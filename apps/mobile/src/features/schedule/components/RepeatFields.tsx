@@ -60,7 +60,7 @@ function WeekdaysField({ form, start }: PartProps): ReactElement {
     const days = isoWeek()
       .filter((other) => chosen.includes(other) !== (other === day))
       .sort();
-    // Null, unlike the same weekday by its number, goes along when the start moves.
+    // Null means the start's weekday, and so follows the start when that moves.
     field.onChange(isSame(days, ofStart) ? null : days);
   }
 

@@ -70,7 +70,7 @@ function NewItem({ params, about }: NewItemProps): ReactElement {
       ? soon
       : instantAt({ date, time: time ?? member.workingHours.start }, deviceZone);
   const guestIds = idList(PARTICIPANT_LIMIT).safeParse(params.participantId?.split(',')).data ?? [];
-  // A draft that was kept belongs to what was tapped for it, and must not replace another choice.
+  // Each day or hour that is tapped keeps its own draft, so an old draft can't override a new choice.
   const tapped = { ...params, date: !time && date === localDateOf(now) ? undefined : date };
 
   return (
@@ -132,7 +132,7 @@ function ItemEditor({ item, ...params }: ItemProps): ReactElement {
   const extent = Extent.safeParse(params.extent).data;
   const occurrence = namedOccurrence(item, params.occurrence);
   const current = extent ? occurrence && splitSeries(item, occurrence, extent).part : item;
-  // A part leaves its series as it is saved, even if the answer to that save never arrives.
+  // Saving takes the part out of its series. If the reply is lost, the form must still stay open.
   const [opened] = useState(current);
   const stored = current ?? opened;
 

@@ -97,7 +97,7 @@ export function ItemScreen({ route: { params } }: ScreenProps<'ScheduleItem'>): 
   if (item && item !== lastSeen) setLastSeen(item);
 
   if (!item) {
-    // A date edited alone is gone when it was reverted, too. Its series knows which it is.
+    // A date edited alone is gone if it was deleted or reverted. Its series shows which.
     const { seriesId, seriesDate } =
       (isGone(query) && lastSeen?.id === params.id && lastSeen) || {};
     if (seriesId && seriesDate) return <Redirect id={seriesId} occurrence={seriesDate} />;

@@ -12,7 +12,7 @@ function mentionLabel(person: Person | undefined): string {
   return `@${person ? nameOf(person) : ''}`;
 }
 
-/** With names for its mentions. */
+/** An entry's text, with names in place of the ids that it mentions. */
 export function wordsOf({ text, mentions }: Said): string {
   return replaceMentions(text, (memberId) =>
     mentionLabel(mentions.find(({ id }) => id === memberId)),

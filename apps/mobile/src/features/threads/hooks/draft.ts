@@ -82,7 +82,7 @@ export function useDraft(
 
   function send(): void {
     if (add.isPending) return;
-    // Quotes, previews and notices all show an entry by its text.
+    // An entry of files alone is given words, since quotes, previews and notices show its text.
     const words =
       tidy(text) || files.count === 0 ? text : i18n.t('threads:onlyFiles', { count: files.count });
     const checked = entryText(thread.kind.limit).safeParse(words);
@@ -97,7 +97,7 @@ export function useDraft(
           setError(failure instanceof RequestFailure ? failure.fields.text : undefined),
       },
     );
-    // Also when the screen has been left by then.
+    // Not in `onSuccess`, which does not run once the screen has been left.
     adding.then(attachFiles, () => undefined);
   }
 
