@@ -7,7 +7,6 @@ const NEED_A_WHOLE_BROWSER = '{files,languages,offline,reminders,session,startUp
 
 export default defineConfig({
   testDir: 'e2e',
-  testIgnore: 'e2e/firefox/*',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
   // CI's summary lists a test that needed its second try as flaky.
@@ -27,7 +26,7 @@ export default defineConfig({
     { name: 'whole', testMatch: NEED_A_WHOLE_BROWSER, use: { launchOptions } },
     {
       name: 'light',
-      testIgnore: NEED_A_WHOLE_BROWSER,
+      testIgnore: [NEED_A_WHOLE_BROWSER, 'firefox/*'],
       use: { launchOptions: lightLaunchOptions, serviceWorkers: 'block' },
     },
   ],

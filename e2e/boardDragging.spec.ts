@@ -13,31 +13,9 @@ import {
 import { expect, WIDE } from './support/fixtures';
 import { button, expectAccessible, field, pressByKeyboard, tab, text } from './support/page';
 import { fingerOf, mouseOf, pointOn } from './support/pointers';
+import { watchRedraws } from './support/redraws';
 
 const numbered = (count) => Array.from({ length: count }, (_, index) => `Card ${index + 1}`);
-
-/** Gives a function that lists which of the cards now on the page have been drawn again since. */
-async function watchRedraws(page) {
-  const watcher = await page.evaluateHandle(() => ({
-    drawn: new Map(),
-    // React hands an element new props each time that it draws it.
-    propsOf: (element) => element[Object.keys(element).find((key) => /^__reactProps/.test(key))],
-  }));
-  const titles = cardsIn(page).locator('> :first-child');
-  await titles.evaluateAll((all, { drawn, propsOf }) => {
-    for (const title of all) drawn.set(title.textContent, propsOf(title));
-  }, watcher);
-
-  return () =>
-    titles.evaluateAll(
-      (all, { drawn, propsOf }) =>
-        all
-          .filter(({ textContent }) => drawn.has(textContent))
-          .filter((title) => drawn.get(title.textContent) !== propsOf(title))
-          .map(({ textContent }) => textContent),
-      watcher,
-    );
-}
 
 test('check 5: dragging one of four tasks into Done sets it to 100 and the board to 25%', async ({
   open,
@@ -75,7 +53,7 @@ test('dragging a card draws no other card again', async ({ open, team }) => {
   const mouse = mouseOf(page);
   await expect(card(page, 'Card 5')).toBeVisible();
   await expect(card(page, 'Ship')).toBeVisible();
-  const redrawn = await watchRedraws(page);
+  const redrawn = await watchRedraws(cardsIn(page).locator('> :first-child'));
 
   await lift(mouse, 'Card 2');
   await mouse.moveTo(await pointOn(card(page, 'Card 4'), 0.8));

@@ -1,6 +1,8 @@
-import { card, test } from './support/boards';
+import { card, column, test } from './support/boards';
 import { expect } from './support/fixtures';
-import { button, expectAccessible, field, text } from './support/page';
+import { button, expectAccessible, field, pressByKeyboard, tab, text } from './support/page';
+import { watchRedraws } from './support/redraws';
+import { at, MONDAY, named } from './support/schedule';
 
 const DESK = { viewport: { width: 1440, height: 900 } };
 
@@ -37,6 +39,96 @@ test('a task opens beside its board, which stays live, and reload and Back keep 
 
   await button(page, 'Back').click();
   await expect(page).toHaveURL('/boards');
+});
+
+test('a panel opens, changes and closes without drawing the rows beside it again', async ({
+  open,
+  team,
+}) => {
+  const { lead, sam } = team;
+  const titles = ['Alpha', 'Beta', 'Gamma'];
+  const board = await team.boardWith(titles);
+  for (const [index, title] of titles.entries()) {
+    await lead.post('/schedule', { title, ...at(`0${5 + index}`, '09:00', '10:00') });
+    await lead.post('/topics', { title, text: `<@${sam.id}>` });
+    await team.hire(title);
+  }
+
+  for (const [person, path, view] of [
+    [lead, board.path],
+    [lead, MONDAY],
+    [lead, MONDAY, 'Week'],
+    [lead, '/topics'],
+    [team.admin, '/organization'],
+    [sam, '/inbox'],
+  ]) {
+    const page = await open(person, path, DESK);
+    if (view) await tab(page, view).click();
+    const row = (title) => page.getByText(title).first();
+    await expect(row('Gamma')).toBeVisible();
+    const redrawn = await watchRedraws(row('Gamma'));
+
+    for (const title of ['Alpha', 'Beta']) {
+      await row(title).click();
+      await expect(heading(page, title)).toBeVisible();
+    }
+    await button(page, 'Close the panel').click();
+    await expect(heading(page, 'Beta')).toBeHidden();
+
+    expect.soft(await redrawn(), `${path} ${view ?? ''}`).toEqual([]);
+    await page.close();
+  }
+});
+
+test('a card is added, discussed and moved by the keyboard alone', async ({ open, team }) => {
+  const board = await team.boardWith([]);
+  const page = await open(team.lead, board.path, DESK);
+  const { keyboard } = page;
+  await expect(column(page, 'To do')).toBeVisible();
+
+  await keyboard.press('c');
+  await expect(field(page, 'New task')).toBeFocused();
+  await keyboard.type('Brief\n');
+  await expect(card(column(page, 'To do'), 'Brief')).toBeVisible();
+  await keyboard.press('Escape');
+
+  await keyboard.press('j');
+  await keyboard.press('Enter');
+  await pressByKeyboard(field(page, 'Write a comment'));
+  await keyboard.type('On it.');
+  await pressByKeyboard(button(page, 'Send'));
+  await expect(page.getByRole('article')).toContainText('On it.');
+  // Once to leave the field, and once to close the panel.
+  await keyboard.press('Escape');
+  await keyboard.press('Escape');
+  await expect(card(page, 'Brief')).toBeFocused();
+
+  await pressByKeyboard(button(page, 'Move “Brief” to…'));
+  await pressByKeyboard(page.getByRole('radio', { name: 'Done' }));
+  await expect(card(column(page, 'Done'), 'Brief')).toBeVisible();
+});
+
+test('a row shows its buttons under the mouse or the focus, and always to a finger', async ({
+  open,
+  company,
+}) => {
+  await company.department('Sales');
+  const page = await open(company.admin, '/organization/departments', DESK);
+  const [row, menu] = [named(page, /^Sales/), button(page, 'Actions for Sales')];
+
+  await expect(menu).toHaveCSS('opacity', '0');
+  expect((await row.boundingBox()).height).toBeLessThan(45);
+  await row.hover();
+  await expect(menu).toHaveCSS('opacity', '1');
+  await menu.hover();
+  await expect(menu).toHaveAttribute('title', 'Actions for Sales');
+  await page.mouse.move(0, 0);
+  await expect(menu).toHaveCSS('opacity', '0');
+  await page.keyboard.press('j');
+  await expect(menu).toHaveCSS('opacity', '1');
+
+  const tablet = await open(company.admin, page.url(), { ...DESK, hasTouch: true });
+  await expect(button(tablet, 'Actions for Sales')).toHaveCSS('opacity', '1');
 });
 
 test('topics are read by the keyboard alone, and the list keeps its place', async ({

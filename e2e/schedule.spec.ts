@@ -265,7 +265,7 @@ test('the calendar gathers tasks and activities, and finds, copies and jumps to 
   await expect(day(page, 5)).toHaveAccessibleName(/1 item$/);
   await expect(text(page, 'Bake')).toBeHidden();
 
-  await button(page, 'Search the schedule').click();
+  await button(page, 'All my items').click();
   await page.getByRole('searchbox').fill('cellar');
   await expect(text(page, 'Nothing found')).toBeVisible();
   await page.getByRole('searchbox').fill('roof');

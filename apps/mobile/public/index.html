@@ -57,6 +57,13 @@
           filter: brightness(1.1);
         }
       }
+      /* See platform/hover. Not with a touch screen, where nothing would reveal them. */
+      @media (width >= 900px) and (hover: hover) and (not (any-pointer: coarse)) {
+        [data-reveals-actions]:not(:hover, :focus-within)
+          button:is([data-row-actions], [data-row-actions] *) {
+          opacity: 0;
+        }
+      }
       :focus-visible {
         outline: 2px solid #a9d6c6;
         outline-offset: 1px;

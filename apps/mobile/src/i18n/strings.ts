@@ -36,6 +36,7 @@ export const strings = {
     open: 'Open the row',
     close: 'Close the panel or dialog',
     list: 'Show this list',
+    controlK: 'Ctrl+K',
   },
   choose: 'Choose',
   loading: 'Loading',

@@ -6,25 +6,28 @@ import { Dialog, Row, Text } from '@/components';
 import { useShortcut } from '@/navigation/useShortcut';
 import { colors, layout, radius, space } from '@/theme';
 
-const SHORTCUTS = [
-  { job: 'search', keys: ['/', 'Ctrl+K'] },
-  { job: 'create', keys: ['c'] },
-  { job: 'next', keys: ['↓', 'j'] },
-  { job: 'previous', keys: ['↑', 'k'] },
-  { job: 'open', keys: ['Enter'] },
-  { job: 'close', keys: ['Esc'] },
-  { job: 'list', keys: ['?'] },
-] as const;
-
 /** The list of keys, which `?` opens. */
 export function Shortcuts(): ReactNode {
   const { t } = useTranslation();
   const [open, setOpen] = useState(false);
   useShortcut('?', () => setOpen(true));
   if (!open) return null;
+
+  const shortcuts = [
+    {
+      job: 'search',
+      keys: ['/', /Mac|iPad/.test(navigator.userAgent) ? '⌘K' : t('shortcuts.controlK')],
+    },
+    { job: 'create', keys: ['c'] },
+    { job: 'next', keys: ['↓', 'j'] },
+    { job: 'previous', keys: ['↑', 'k'] },
+    { job: 'open', keys: ['Enter'] },
+    { job: 'close', keys: ['Esc'] },
+    { job: 'list', keys: ['?'] },
+  ] as const;
   return (
     <Dialog title={t('shortcuts.title')} onClose={() => setOpen(false)}>
-      {SHORTCUTS.map(({ job, keys }) => (
+      {shortcuts.map(({ job, keys }) => (
         <Row key={job}>
           <Text variant="label" style={layout.fill}>
             {t(`shortcuts.${job}`)}

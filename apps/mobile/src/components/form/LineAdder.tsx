@@ -6,6 +6,7 @@ import { ActivityIndicator, Platform, StyleSheet, type TextInputKeyPressEvent } 
 import { z } from 'zod';
 
 import { Banner, Button, IconButton, Row, Stack, Text, Waiting } from '@/components';
+import { useShortcut } from '@/navigation/useShortcut';
 import { colors, layout, size } from '@/theme';
 
 import { InPlaceForm } from './InPlaceForm';
@@ -21,6 +22,8 @@ interface LineBoxProps {
   placeId: string;
   fieldLabel: string;
   limit: number;
+  /** It is its screen's way to make a new thing, so `c` leads to it. */
+  isMain?: boolean;
 }
 
 function linesUpTo(limit: number): z.ZodType<unknown, { line: string }> {
@@ -40,6 +43,7 @@ function LineBox({
   placeId,
   fieldLabel,
   limit,
+  isMain,
   onEnter,
   onClose,
 }: LineBoxProps & { onEnter: (line: string) => void; onClose: () => void }): ReactElement {
@@ -59,6 +63,7 @@ function LineBox({
     },
   });
   const count = Math.max(1, typedLines(useWatch({ control: form.control, name: 'line' })).length);
+  useShortcut('c', isMain ? () => form.setFocus('line') : undefined);
 
   /** In a browser, Enter would start a new line. */
   function addOnEnter(event: TextInputKeyPressEvent): void {
@@ -119,6 +124,7 @@ export function LineAdder({ label, compact, add, isListed, ...box }: LineAdderPr
   const [open, setOpen] = useState(false);
   const { lines, isSending, push, remove, retry } = useLineQueue(box.placeId, add);
   const waiting = lines.filter(({ id }) => !isListed?.(id));
+  useShortcut('c', box.isMain && !open ? () => setOpen(true) : undefined);
 
   return (
     <Stack gap="small">

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
+import { revealsActions } from '@/platform/hover';
 import { rowProps } from '@/platform/keys';
 import { colors, radius, space, useIsCompact } from '@/theme';
 
@@ -28,7 +29,9 @@ export function Card({ children, onPress, opens, style }: CardProps): ReactEleme
       {opens && <OpenMark id={opens} borderRadius={radius.card} />}
     </Tappable>
   ) : (
-    <View style={[styles.card, style]}>{children}</View>
+    <View {...revealsActions} style={[styles.card, style]}>
+      {children}
+    </View>
   );
 }
 

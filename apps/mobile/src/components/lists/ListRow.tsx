@@ -2,6 +2,7 @@ import type { Person } from '@office/core/organization';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { revealsActions, rowActions } from '@/platform/hover';
 import { rowProps } from '@/platform/keys';
 import { colors, layout, radius, size, space, tint, tones, useIsCompact, type Tone } from '@/theme';
 
@@ -11,6 +12,9 @@ import { Tappable, type ActionProps } from '../basics/Tappable';
 import { Text } from '../basics/Text';
 import { Avatar, nameOf } from '../display/Avatar';
 import { OpenMark } from './OpenMark';
+
+const VARIANTS = { title: 'strong', afterIcon: 'label', detail: 'body' } as const;
+const COMPACT_VARIANTS = { title: 'bodyStrong', afterIcon: 'body', detail: 'meta' } as const;
 
 interface ListRowProps extends Partial<ActionProps> {
   title: string;
@@ -35,20 +39,26 @@ export function ListRow({
   ...action
 }: ListRowProps): ReactElement {
   const ink = tone ? tones[tone].text : 'text';
-  const contentStyle = [styles.content, useIsCompact() && styles.compact];
+  const isCompact = useIsCompact();
+  const variants = isCompact ? COMPACT_VARIANTS : VARIANTS;
+  const contentStyle = [styles.content, isCompact && styles.compact];
   const content = (
     <>
       {typeof lead === 'string' ? <Icon name={lead} color={ink} /> : lead}
       <View style={layout.fill}>
-        <Text variant={typeof lead === 'string' ? 'label' : 'strong'} color={ink}>
+        <Text variant={typeof lead === 'string' ? variants.afterIcon : variants.title} color={ink}>
           {title}
         </Text>
-        {detail ? <Text color={tone ? 'body' : 'muted'}>{detail}</Text> : null}
+        {detail ? (
+          <Text variant={variants.detail} color={tone ? 'body' : 'muted'}>
+            {detail}
+          </Text>
+        ) : null}
       </View>
     </>
   );
   return (
-    <View style={[styles.row, tone && { backgroundColor: tint(tone) }]}>
+    <View {...revealsActions} style={[styles.row, tone && { backgroundColor: tint(tone) }]}>
       {onPress ? (
         <Tappable {...action} {...rowProps} onPress={onPress} style={contentStyle}>
           {content}
@@ -59,7 +69,7 @@ export function ListRow({
         <View style={contentStyle}>{content}</View>
       )}
       {children ? (
-        <Row gap="tiny" style={styles.end}>
+        <Row {...rowActions} gap="tiny" style={styles.end}>
           {children}
         </Row>
       ) : null}
@@ -67,12 +77,22 @@ export function ListRow({
   );
 }
 
+export function RowAvatar({ person }: { person: Person }): ReactElement {
+  return <Avatar person={person} size={useIsCompact() ? 32 : 45} />;
+}
+
 export function PersonRow({
   person,
   ...row
 }: Omit<ListRowProps, 'title' | 'lead'> & { person: Person }): ReactElement {
-  const avatar = <Avatar person={person} size={useIsCompact() ? 32 : 45} />;
-  return <ListRow {...row} title={nameOf(person)} opens={person.id} lead={avatar} />;
+  return (
+    <ListRow
+      {...row}
+      title={nameOf(person)}
+      opens={person.id}
+      lead={<RowAvatar person={person} />}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -34,6 +34,7 @@ export function PagedList<Item extends { id: string }>({
   return (
     <FlashList
       data={items}
+      tabIndex={0}
       CellRendererComponent={ListCell}
       keyExtractor={({ id }) => id}
       renderItem={({ item, index }) => (

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { ASTNode } from 'react-native-markdown-display';
 
 import { IconButton } from '@/components';
+import { revealsActions, rowActions } from '@/platform/hover';
 import { layout, space } from '@/theme';
 
 import { HeadingsContext } from './headings';
@@ -26,18 +27,18 @@ export function MarkdownHeading({
   }
 
   return (
-    <View ref={register} collapsable={false} style={styles.row}>
+    <View {...revealsActions} ref={register} collapsable={false} style={styles.row}>
       <View
         accessible
         role="heading"
-        // The screen's title is the first level, so the text's own headings start at the second.
-        aria-level={Math.min(Number(node.type.slice(-1)) + 1, 6)}
+        // The screen's title is the first level, so `#` counts as the editor's own `##` does.
+        aria-level={Math.max(Number(node.type.slice(-1)), 2)}
         style={layout.fill}
       >
         {children}
       </View>
       {copyLinkTo && (
-        <View style={styles.link}>
+        <View {...rowActions} style={styles.link}>
           <IconButton
             icon="link-outline"
             color="outline"

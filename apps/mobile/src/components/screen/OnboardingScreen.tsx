@@ -21,7 +21,7 @@ export function OnboardingScreen({ title, lead, children }: OnboardingScreenProp
       <Stack style={styles.column}>
         <Stack style={styles.heading}>
           <Mark size={72} />
-          <Text variant="screenTitle" role="heading" centered>
+          <Text variant="screenTitle" role="heading" aria-level={1} centered>
             {title}
           </Text>
           <Text variant="label" color="body" centered>

@@ -1,6 +1,6 @@
 import { use, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button, IconButton, PlaceAdd, Row, Text, type AddAction } from '@/components';
@@ -18,9 +18,9 @@ interface ScreenProps {
   children: ReactNode;
 }
 
-function AddButton(add: AddAction): ReactElement {
+function AddButton({ style, ...add }: AddAction & { style?: ViewStyle }): ReactElement {
   return (
-    <View style={styles.add}>
+    <View style={[styles.add, style]}>
       <Button compact icon="add" {...add} />
     </View>
   );
@@ -38,7 +38,7 @@ export function TabScreen({
   return (
     <View style={layout.fill}>
       <Row wrap gap="tiny" style={[styles.top, layout.gutter, !fullWidth && layout.readable]}>
-        <Text variant="screenTitle" role="heading" style={styles.tabTitle}>
+        <Text variant="screenTitle" role="heading" aria-level={1} style={styles.tabTitle}>
           {title}
         </Text>
         <Row gap="tiny">
@@ -88,7 +88,7 @@ export function StackScreen({
         <IconButton icon={icon} label={label} onPress={goBack} />
         <View style={layout.fill}>
           {title ? (
-            <Text variant="dialogTitle" role="heading" numberOfLines={2}>
+            <Text variant="dialogTitle" role="heading" aria-level={1} numberOfLines={2}>
               {title}
             </Text>
           ) : null}
@@ -99,7 +99,7 @@ export function StackScreen({
           ) : null}
         </View>
         {actions}
-        {add && <AddButton {...add} />}
+        {add && <AddButton {...add} style={styles.stackAdd} />}
       </Row>
       <PlaceAdd value={placeAdd}>{children}</PlaceAdd>
     </View>
@@ -109,7 +109,7 @@ export function StackScreen({
 export function DetailTitle({ children }: { children: string }): ReactElement {
   usePageTitle(children);
   return (
-    <Text variant="detailTitle" color="accentText" role="heading" selectable>
+    <Text variant="detailTitle" color="accentText" role="heading" aria-level={1} selectable>
       {children}
     </Text>
   );
@@ -127,4 +127,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.bar,
   },
   add: { marginLeft: space.small },
+  stackAdd: { marginRight: space.medium - space.tiny },
 });

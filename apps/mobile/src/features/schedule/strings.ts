@@ -22,8 +22,7 @@ export const strings = {
   pastHorizon: 'Repeats without an end are not shown from {{date}} on.',
   empty: { title: 'No schedule items', hint: 'Tap + to plan something for this day.' },
   search: {
-    open: 'Search the schedule',
-    title: 'Search',
+    title: 'All my items',
     label: 'Title, location or participant',
     none: 'Nothing found',
     noneHint: 'Try fewer or shorter words.',

@@ -3,7 +3,7 @@ import { percentOf } from '@office/core/common';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Avatar, Choice, nameOf, PagedList, ProgressBar, SearchBox, Text } from '@/components';
+import { Choice, nameOf, PagedList, ProgressBar, RowAvatar, SearchBox, Text } from '@/components';
 import { LoadedScreen, StackScreen } from '@/components/screen';
 import { useSearch } from '@/hooks/useSearch';
 import type { ScreenProps } from '@/navigation/routes';
@@ -17,7 +17,7 @@ function CheckInRow({ activityId, signup }: { activityId: string; signup: Signup
     <Choice
       writes
       role="checkbox"
-      lead={<Avatar person={signup.member} size={45} />}
+      lead={<RowAvatar person={signup.member} />}
       label={nameOf(signup.member)}
       detail={signup.departmentName ?? undefined}
       checked={checkIn.isPending ? checkIn.variables : signup.checkedIn}

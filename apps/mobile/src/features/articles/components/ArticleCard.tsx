@@ -8,7 +8,7 @@ import { FileCount } from '@/features/files';
 import { AudienceLine } from '@/features/organization';
 import { formatDate } from '@/i18n/dates';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
-import { layout } from '@/theme';
+import { layout, space } from '@/theme';
 
 import { ArticlePills, TagLine } from './ArticleLabels';
 import { useIsEditor } from './ForEditors';
@@ -47,13 +47,13 @@ export const ArticleCard = memo(function ArticleCard({
       ) : null}
       <AudienceLine audience={article.audience} on="card" />
       <TagLine tags={tags} />
-      <Row gap="medium">
+      <Row wrap gap="medium" style={styles.foot}>
         {date && <Fact icon="calendar-outline" text={formatDate(date)} />}
         {status === 'published' && (
           <Fact icon="chatbubble-outline" text={t('comments', { count: commentCount })} />
         )}
         <FileCount count={article.fileCount} />
-        <Row fill style={styles.author}>
+        <Row style={[layout.shrink, styles.author]}>
           <Text variant="meta" numberOfLines={1} style={layout.shrink}>
             {nameOf(author)}
           </Text>
@@ -66,5 +66,6 @@ export const ArticleCard = memo(function ArticleCard({
 
 const styles = StyleSheet.create({
   head: { alignItems: 'flex-start' },
-  author: { justifyContent: 'flex-end' },
+  foot: { rowGap: space.tiny },
+  author: { marginLeft: 'auto' },
 });

@@ -25,6 +25,7 @@ export function CardAdder({ board, column, onAdded }: CardAdderProps): ReactElem
         label={t('task.add')}
         fieldLabel={t('task.new')}
         limit={TITLE_LIMIT}
+        isMain={column.id === board.columns[0]?.id}
         add={async ({ id, text }) => {
           await addTask.mutateAsync({ id, title: text, boardId: board.id, columnId: column.id });
           onAdded(id);

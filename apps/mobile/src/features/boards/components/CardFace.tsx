@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon, OpenMark, Row, Tappable, Text } from '@/components';
+import { revealsActions, rowActions } from '@/platform/hover';
 import { rowProps } from '@/platform/keys';
 import { colors, layout, radius, size, space, tint } from '@/theme';
 
@@ -52,7 +53,7 @@ function Face({ card, today, onOpen, onAskMove, selected, onSelect }: CardFacePr
   );
 
   return (
-    <View style={styles.place}>
+    <View {...revealsActions} style={styles.place}>
       {onOpen ? (
         <Tappable
           {...rowProps}
@@ -71,6 +72,7 @@ function Face({ card, today, onOpen, onAskMove, selected, onSelect }: CardFacePr
         <Tappable
           // The list reuses cards, and the focus must not come back to another card's button.
           key={id}
+          {...rowActions}
           writes
           aria-label={t('move.ask', { title })}
           onPress={() => onAskMove(id)}

@@ -3,8 +3,9 @@ import type { PlainDate } from '@office/core/common';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Row, Stack, Tappable, Text } from '@/components';
+import { OpenMark, Row, Stack, Tappable, Text } from '@/components';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { rowProps } from '@/platform/keys';
 import { colors, layout, radius, size, space, useIsWide } from '@/theme';
 
 import type { Selection } from '../hooks/selection';
@@ -87,6 +88,7 @@ export function CardRow({
     <View style={[styles.row, selected && styles.selected]}>
       {hasTick && <DoneTick task={{ ...card, boardId }} />}
       <Tappable
+        {...rowProps}
         role={selection ? 'checkbox' : 'button'}
         aria-checked={selected}
         onPress={() =>
@@ -99,6 +101,7 @@ export function CardRow({
         <View style={styles.owner}>
           <OwnerMark card={card} />
         </View>
+        <OpenMark id={id} borderRadius={radius.row} />
       </Tappable>
     </View>
   );
@@ -115,6 +118,8 @@ const styles = StyleSheet.create({
   },
   selected: { borderColor: colors.accent },
   content: {
+    // So that the open mark goes around the whole row.
+    position: 'static',
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',

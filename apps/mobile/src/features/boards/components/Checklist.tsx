@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { ActionMenu, Banner, Choice, Row, Section, showSuccess, Text } from '@/components';
 import { InPlaceForm, LineAdder, TextField, useEditor, type CheckedForm } from '@/components/form';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { revealsActions, rowActions } from '@/platform/hover';
 import { layout } from '@/theme';
 
 import { useAddStep, useEditStep, useMakeTask, useRemoveStep } from '../hooks/checklist';
@@ -101,7 +102,7 @@ function StepRow(props: StepProps & { onReword: () => void }): ReactElement {
   const { task, step } = props;
   const tick = useEditStep(task.id);
   return (
-    <Row>
+    <Row {...revealsActions}>
       <View style={layout.fill}>
         <Choice
           writes
@@ -112,7 +113,11 @@ function StepRow(props: StepProps & { onReword: () => void }): ReactElement {
           onChange={(done) => tick.mutate({ id: step.id, done })}
         />
       </View>
-      {task.can.edit && <StepMenu {...props} />}
+      {task.can.edit && (
+        <View {...rowActions}>
+          <StepMenu {...props} />
+        </View>
+      )}
     </Row>
   );
 }

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Avatar, Card, Fact, nameOf, Row, Stack, Text } from '@/components';
+import { Card, Fact, nameOf, Row, RowAvatar, Stack, Text } from '@/components';
 import { say } from '@/i18n';
 import { formatAgo, formatDay } from '@/i18n/dates';
 import { subjects } from '@/navigation/subjects';
@@ -22,7 +22,7 @@ export function NoticeCard({ notice, now, onPress }: NoticeCardProps): ReactElem
   return (
     <Card opens={notice.subjectId} onPress={onPress}>
       <Row gap="medium">
-        <Avatar person={notice.actor} size={45} />
+        <RowAvatar person={notice.actor} />
         <Stack fill gap="tiny">
           {notice.happenings.map(({ kind, actor, otherActorCount: count }) => (
             <Text key={kind} color={isUnread ? 'body' : 'muted'}>

@@ -7,7 +7,8 @@ import { itemsOf } from '@/api/paging';
 import { Button, Icon, ListCell, Loaded, Stack, Tappable, Text } from '@/components';
 import { translateName } from '@/i18n';
 import { inOneLine } from '@/i18n/lines';
-import { colors, layout, radius, size, space } from '@/theme';
+import { rowProps } from '@/platform/keys';
+import { colors, layout, radius, size, space, useIsCompact } from '@/theme';
 
 import type { Structure } from '../hooks/departments';
 import { UNPLACED, useMembers } from '../hooks/members';
@@ -30,12 +31,14 @@ function GroupHeading({ group, open, onToggle }: GroupHeadingProps): ReactElemen
   const { t } = useTranslation('organization');
   const people = t('people', { count: group.headCount });
   const head = headLine(group);
+  const isCompact = useIsCompact();
   return (
     <Tappable
+      {...rowProps}
       aria-label={[group.name, people, head].filter(Boolean).join(', ')}
       aria-expanded={open}
       onPress={onToggle}
-      style={styles.heading}
+      style={[styles.heading, isCompact && styles.compact]}
     >
       <Icon name={open ? 'chevron-down' : 'chevron-forward'} color="accent" size={18} />
       <View style={layout.fill}>
@@ -152,4 +155,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.row,
     backgroundColor: colors.bar,
   },
+  compact: { minHeight: size.compactRow, paddingVertical: space.tiny },
 });

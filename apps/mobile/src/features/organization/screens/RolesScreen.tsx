@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { IconButton, Loaded, Text } from '@/components';
 import { Scroll } from '@/components/screen';
+import { useShortcut } from '@/navigation/useShortcut';
 
 import { AdministrationScreen } from '../components/AdministrationScreen';
 import { InviteButton } from '../components/InviteButton';
@@ -13,6 +14,8 @@ import { useRoles } from '../hooks/roles';
 export function RolesScreen(): ReactElement {
   const { t } = useTranslation('organization');
   const [creating, setCreating] = useState(false);
+  const create = (): void => setCreating(true);
+  useShortcut('c', create);
   return (
     <AdministrationScreen
       title={t('roles.title')}
@@ -20,7 +23,7 @@ export function RolesScreen(): ReactElement {
       actions={
         <>
           <InviteButton />
-          <IconButton icon="add-circle" label={t('roles.new')} onPress={() => setCreating(true)} />
+          <IconButton icon="add-circle" label={t('roles.new')} onPress={create} />
         </>
       }
     >

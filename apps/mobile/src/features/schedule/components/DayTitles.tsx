@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, Text } from 'react-native';
 
+import { OpenMark } from '@/components';
 import { formatTime } from '@/i18n/dates';
 import { colors, space, typography } from '@/theme';
 
@@ -42,6 +43,7 @@ export function DayTitles({ date, events, height, onOpen }: DayTitlesProps): Rea
           {event.allDay || event.firstDate !== date
             ? event.title
             : `${formatTime(event.startAt)} ${event.title}`}
+          <OpenMark id={event.id} borderRadius={space.tiny} />
         </Text>
       ))}
       {shown !== events && (

@@ -40,7 +40,8 @@ export function WhenAndWhere({ item, event }: FactsProps<ScheduleItem>): ReactEl
           <FactTile
             label={t('where')}
             value={first ?? t('link.online')}
-            detail={inOneLine(...more, host)}
+            // A long host may then break before a dot, and need not inside a word.
+            detail={inOneLine(...more, host?.replaceAll('.', '\u200b.'))}
           />
         ) : null}
       </FactTiles>

@@ -53,9 +53,9 @@ export function ScheduleScreen({ lead }: { lead?: ReactNode }): ReactElement {
             onPress={() => navigation.navigate('TeamSchedule', { date })}
           />
           <IconButton
-            icon="search"
+            icon="list"
             color="text"
-            label={t('search.open')}
+            label={t('search.title')}
             onPress={() => navigation.navigate('ScheduleSearch')}
           />
           <KindFilter />

@@ -22,7 +22,7 @@ export function MoreScreen(): ReactElement {
     <Scroll>
       <Stack gap="tiny" style={styles.me}>
         <Avatar person={member} size={96} />
-        <Text variant="dialogTitle" role="heading" centered style={styles.words}>
+        <Text variant="dialogTitle" role="heading" aria-level={1} centered style={styles.words}>
           {member.displayName}
         </Text>
         <Text color="muted" centered style={styles.words}>

@@ -17,6 +17,7 @@ import {
 } from '@/components';
 import { FileList, Uploads } from '@/features/files';
 import { formatDayAndTime } from '@/i18n/dates';
+import { rowActions } from '@/platform/hover';
 import { colors, radius, size, space } from '@/theme';
 
 import { EntryText, plainTextOf } from './EntryText';
@@ -70,7 +71,7 @@ export function EntryCard({
           <Text variant="bodyStrong">{name}</Text>
           <Text variant="meta">{entry.editedAt ? t('edited', { when }) : when}</Text>
         </Row>
-        <View style={styles.actions}>
+        <View {...rowActions} style={styles.actions}>
           {reply && (
             <IconButton
               icon="arrow-undo-outline"
