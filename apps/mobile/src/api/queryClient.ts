@@ -17,6 +17,11 @@ export type Mutation<Input = void, Reply = void> = UseMutationResult<Reply, Erro
 /** How long data that nobody looks at is kept for use offline. */
 export const KEPT_MS = 21 * DAY;
 
+const AFTER_FAILED_REFETCH_MS = 15_000;
+
+const mayPass = (error: unknown): boolean =>
+  failedWith(error, 'unreachable', 'unavailable', 'busy');
+
 const answeredAt = new WeakMap<object, Moment>();
 
 export const queryClient: QueryClient = new QueryClient({
@@ -27,8 +32,10 @@ export const queryClient: QueryClient = new QueryClient({
       // Live updates catch up on both occasions, at a pace that the server sets.
       refetchOnReconnect: ({ meta }) => meta?.urgent === true,
       refetchOnWindowFocus: ({ meta }) => meta?.urgent === true,
-      retry: (failures, error) =>
-        failures < 2 && failedWith(error, 'unreachable', 'unavailable', 'busy'),
+      retry: (failures, error) => failures < 2 && mayPass(error),
+      // No event will tell again of the change that a failed refetch was for.
+      refetchInterval: ({ state: { data, error } }) =>
+        data !== undefined && mayPass(error) && AFTER_FAILED_REFETCH_MS,
     },
     // A save fails in plain sight; it is never queued to happen later.
     mutations: { networkMode: 'always', gcTime: 0 },

@@ -53,18 +53,18 @@ const ignore = (): undefined => undefined;
 
 async function reloadWhileBehind(query: Query): Promise<void> {
   do {
-    await rests.get(query);
+    // A slow server is never asked twice at once.
+    await Promise.all([query.promise?.catch(ignore), rests.get(query)]);
     if (!query.isActive() || !isBehind(query)) return;
     rests.set(query, pause(BURST_MS));
-    // This joins a fetch that is under way, so a slow server is never asked twice at once.
     await query.fetch().catch(ignore);
   } while (isBehind(query));
 }
 
-/** Loads those of the stale queries that are on screen. */
+/** Loads those of the stale queries that are on screen, now or when their earlier answer comes. */
 export async function reload(stale: Query[]): Promise<void> {
   for (const query of stale) {
-    if (reloads.has(query) || !query.isActive()) continue;
+    if (reloads.has(query)) continue;
     reloads.set(
       query,
       reloadWhileBehind(query).finally(() => reloads.delete(query)),
