@@ -9,15 +9,19 @@ import { OnScreen } from '@/api/OnScreen';
 import { queryClient } from '@/api/queryClient';
 import { useRecovery } from '@/api/recovery';
 import { useSession } from '@/api/session';
-import { useUnreadCount } from '@/features/inbox/hooks/notices';
+import { useReadOnOpening, useUnreadCount } from '@/features/inbox/hooks/notices';
 import { useMe } from '@/features/organization/hooks/membership';
 import { useNotifications } from '@/features/reminders/hooks/notifications';
+import { splitOf } from '@/shell/stack/split';
 
 import { OnView, screens } from './screens';
 import type { HeadlessApp, Launch, ScreenName, View } from './types';
 
 // The app with all of its queries and live updates, and nothing drawn, so that the drills can run
 // thousands in one process. `bench/crowd/launcher.ts` gives each its own copy of these modules.
+
+/** At a desk some lists stay in view beside their detail, which makes more requests than a phone. */
+const WINDOW_WIDTH = 1280;
 
 interface OpenScreen {
   name: ScreenName;
@@ -29,13 +33,16 @@ const useStack = create<{ stack: OpenScreen[] }>(() => ({ stack: [] }));
 
 function Workspace(): ReactNode {
   const { stack } = useStack();
+  const routes = stack.map(({ name, id }) => ({ key: name, name, params: { id } }));
+  const inView = [stack.length - 1, splitOf(routes, WINDOW_WIDTH)?.listIndex];
   useLiveUpdates();
   useUnreadCount();
+  useReadOnOpening(routes.at(-1));
   useNotifications();
   return stack.map(({ name, id, onView }, depth) => {
     const Screen = screens[name];
     return (
-      <OnScreen key={depth} shown={depth === stack.length - 1}>
+      <OnScreen key={depth} shown={inView.includes(depth)}>
         <OnView value={onView}>
           <Screen id={id} />
         </OnView>

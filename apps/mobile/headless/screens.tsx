@@ -1,6 +1,5 @@
 import { activityThread, type ActivityDetail } from '@office/core/activities';
 import { articleThread, type Article } from '@office/core/articles';
-import { rangeOf } from '@office/core/schedule';
 import type { ThreadKind } from '@office/core/threads';
 import { topicThread, type Topic } from '@office/core/topics';
 import { randomUUID } from 'expo-crypto';
@@ -17,8 +16,9 @@ import {
 import { useConfirmations } from '@/features/articles/hooks/confirmations';
 import { useReactions } from '@/features/articles/hooks/reactions';
 import { useTags } from '@/features/articles/hooks/tags';
-import { useBoard } from '@/features/boards/hooks/boards';
+import { useBoard, useBoards } from '@/features/boards/hooks/boards';
 import { useAddTask } from '@/features/boards/hooks/tasks';
+import { useNeeds } from '@/features/inbox/hooks/needs';
 import { useEventsAround } from '@/features/schedule/hooks/calendarEvents';
 import { useClashingItems } from '@/features/schedule/hooks/clashes';
 import { useAddEntry, type ThreadRef } from '@/features/threads/hooks/entries';
@@ -48,7 +48,7 @@ function useThread(kind: ThreadKind, subjectId: string): ThreadRef {
 function ActivityShown({ activity }: { activity: ActivityDetail }): ReactNode {
   const { mutateAsync } = useSignupStep(activity.id);
   usePlace(useThread(activityThread, activity.id), {});
-  useClashingItems(rangeOf(activity));
+  useClashingItems(activity);
   return useView(activity, () => mutateAsync('signUp'));
 }
 
@@ -84,6 +84,7 @@ function TopicShown({ topic }: { topic: Topic }): ReactNode {
 export const screens: Record<ScreenName, (props: { id: string }) => ReactNode> = {
   Schedule() {
     const [now] = useState(() => new Date().toISOString());
+    useNeeds();
     return useView(useEventsAround(now.slice(0, 10), now).query.data);
   },
   Activities() {
@@ -103,6 +104,7 @@ export const screens: Record<ScreenName, (props: { id: string }) => ReactNode> =
     const { data } = useArticle(id);
     return data && <ArticleShown article={data} />;
   },
+  Boards: () => useView(useBoards({ archived: false }).data),
   Board({ id }) {
     const { mutateAsync } = useAddTask();
     return useView(useBoard(id).data, (title) =>

@@ -1,5 +1,13 @@
 export type ScreenName =
-  'Schedule' | 'Activities' | 'Activity' | 'Articles' | 'Article' | 'Board' | 'Topics' | 'Topic';
+  | 'Schedule'
+  | 'Activities'
+  | 'Activity'
+  | 'Articles'
+  | 'Article'
+  | 'Boards'
+  | 'Board'
+  | 'Topics'
+  | 'Topic';
 
 /** What the screen in front has loaded, and its main action. */
 export interface View {
