@@ -6,7 +6,7 @@ import { fileRoutes } from './features/files';
 import { healthRoutes } from './features/health';
 import { importRoutes } from './features/imports';
 import { inboxRoutes } from './features/inbox';
-import { linkRoutes } from './features/links';
+import { linkRoutes, listMade } from './features/links';
 import { offboardingRoutes } from './features/offboarding';
 import { organizationRoutes } from './features/organization';
 import { roomRoutes } from './features/rooms';
@@ -29,7 +29,7 @@ export const featureRoutes: Route[] = [
   ...activityRoutes,
   ...articleRoutes,
   ...topicRoutes,
-  ...threadRoutes(subjects),
+  ...threadRoutes(subjects, (context, from) => listMade(context, subjects, from)),
   ...fileRoutes({ subjects, assertOwnEntry }),
   ...sharingRoutes(subjects),
   ...linkRoutes(subjects),

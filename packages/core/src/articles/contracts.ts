@@ -93,12 +93,6 @@ export const articlesApi = {
     summary: 'Get a picture of an article',
     ...pictureReply,
   },
-  reactions: {
-    method: 'get',
-    path: '/articles/:id/reactions',
-    summary: 'Count an article’s reactions',
-    reply: Reactions,
-  },
   react: {
     method: 'put',
     path: '/articles/:id/reactions',

@@ -76,8 +76,9 @@ export const inboxApi = {
   markSubjectRead: {
     method: 'put',
     path: '/inbox/subjects/:id/read',
-    summary: 'Mark my notices about one subject as read',
+    summary: 'Mark my notices about one subject as read, and count those that are left',
     body: SubjectReading,
+    reply: Unread,
   },
   needs: {
     method: 'get',

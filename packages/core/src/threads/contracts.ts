@@ -63,6 +63,10 @@ export const EntryPage = pageOf(Entry).extend({
   lastNumber: z.int(),
   /** Why the thread takes no entries, or null while it does. */
   closed: z.string().nullable(),
+  /** Those given to the subject itself. */
+  reactions: Reactions.shape.reactions,
+  /** How many of the things that the caller sees were made from the subject or its entries. */
+  madeCount: z.int(),
 });
 export type EntryPage = z.infer<typeof EntryPage>;
 

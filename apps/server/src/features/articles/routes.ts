@@ -1,7 +1,7 @@
 import { articlesApi, tagsApi } from '@office/core/articles';
 
 import { route, type Route } from '../../http/route';
-import { getReactions, lockThread, openThread, react } from '../threads';
+import { lockThread, react } from '../threads';
 import { getConfirmations, listReaders, remind } from './confirmationReport';
 import { confirm, markRead } from './confirmations';
 import { createArticle } from './createArticle';
@@ -31,9 +31,6 @@ export const articleRoutes: Route[] = [
   ),
   route(articlesApi.picture, (context, { params }) =>
     getArticlePicture(context, params.id, params.pictureId),
-  ),
-  route(articlesApi.reactions, async (context, { params }) =>
-    getReactions(context, await openThread(context, articleSubject, params.id)),
   ),
   route(articlesApi.react, async (context, { params, body }) =>
     react(context, await lockThread(context, articleSubject, params.id), body),

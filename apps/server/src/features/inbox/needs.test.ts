@@ -187,6 +187,7 @@ it('folds the notices about one subject into one item, which opening the subject
   ]);
 
   await gia.put(`/inbox/subjects/${meeting.id}/read`);
-  await gia.put(`/inbox/subjects/${id}/read`, { keepEntries: true });
+  const left = await gia.put(`/inbox/subjects/${id}/read`, { keepEntries: true });
+  expect(left).toEqual({ ...(await gia.get('/inbox/unread')), count: 4 });
   expect((await groups()).map(({ unreadCount }) => unreadCount)).toEqual([4, 0]);
 });

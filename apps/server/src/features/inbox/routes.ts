@@ -14,9 +14,10 @@ export function inboxRoutes(subjects: Subject[]): Route[] {
   return [
     route(inboxApi.needs, (context, { query }) => listNeeds(context, context.caller, query)),
     route(inboxApi.groups, (context, { query }) => listGroups(context, query)),
-    route(inboxApi.markSubjectRead, (context, { params, body }) =>
-      markSubjectRead(context, params.id, body),
-    ),
+    route(inboxApi.markSubjectRead, async (context, { params, body }) => {
+      await markSubjectRead(context, params.id, body);
+      return countUnread(context, inbox);
+    }),
     route(inboxApi.list, (context, { query }) => listNotices(context, inbox, query)),
     route(inboxApi.unread, (context) => countUnread(context, inbox)),
     route(inboxApi.markAllRead, (context) => markNoticesRead(context)),

@@ -1,3 +1,3 @@
 export { recordDeletion } from './deletions';
-export { recordOrigin } from './origins';
+export { listMade, recordOrigin } from './origins';
 export { linkRoutes } from './routes';

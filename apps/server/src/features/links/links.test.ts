@@ -72,6 +72,8 @@ describe('a task that is made from a post', () => {
     });
     expect(await originsOf(ben, 'topic', topic)).toEqual({ origin: null, made: [] });
     expect(await originsOf(cy, 'task', task)).toEqual({ origin: null, made: [] });
+    expect((await ada.get(`/topics/${topic.id}/posts`)).madeCount).toBe(1);
+    expect((await ben.get(`/topics/${topic.id}/posts`)).madeCount).toBe(0);
 
     const last = await ada.post('/topics', { title: 'Open', text: 'To all' });
     const [toBen, toCy] = streams.map(

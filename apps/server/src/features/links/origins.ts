@@ -100,16 +100,23 @@ async function visibleAmong(
   });
 }
 
+export async function listMade(
+  context: MemberContext,
+  subjects: Subject[],
+  from: SubjectRef,
+): Promise<OriginLink[]> {
+  return visibleAmong(context, subjects, await selectMade(context.db, from));
+}
+
 export async function getOrigins(
   context: MemberContext,
   subjects: Subject[],
   { kind, id }: SubjectRef,
 ): Promise<Origins> {
-  const named = (ends: OtherEnd[]): Promise<OriginLink[]> => visibleAmong(context, subjects, ends);
   const [own, [origin = null], made] = await Promise.all([
     visibleLinks(context, subjectOf(subjects, kind), [id]),
-    selectOrigin(context.db, { kind, id }).then(named),
-    selectMade(context.db, { kind, id }).then(named),
+    selectOrigin(context.db, { kind, id }).then((ends) => visibleAmong(context, subjects, ends)),
+    listMade(context, subjects, { kind, id }),
   ]);
   found(own);
   return { origin, made };

@@ -1,7 +1,7 @@
 export { entryTextColumns } from './computedColumns';
 export { addEntry, assertOwnEntry } from './entries';
 export { entryCountOf, quoteOf, remainingEntries } from './listEntries';
-export { deleteReactions, getReactions, react } from './reactions';
+export { deleteReactions, react } from './reactions';
 export { entriesRebuild } from './rebuilds';
 export { threadRoutes } from './routes';
 export { searchedEntries } from './search';

@@ -16,7 +16,7 @@ import { found } from '../../http/refusal';
 import { filesOn, presentFile } from '../files';
 import { peopleOf, personOf } from '../organization';
 import { abilitiesOn } from './policy';
-import { reactionsTo } from './reactions';
+import { getReactions, reactionsTo } from './reactions';
 import type { EntriesTable } from './tables';
 import type { Thread } from './thread';
 
@@ -133,15 +133,17 @@ export async function listEntries(
   context: MemberContext,
   thread: Thread,
   { from, cursor, limit }: EntryQuery,
-): Promise<EntryPage> {
+): Promise<Omit<EntryPage, 'madeCount'>> {
   const first = cursor ? readCursor(cursor, EntryNumber) + 1 : from;
-  const [rows, lastNumber] = await Promise.all([
+  const [rows, lastNumber, { reactions }] = await Promise.all([
     readBetween(context, thread, { first, last: first + limit }),
     lastNumberIn(context, thread),
+    getReactions(context, thread),
   ]);
   return {
     ...toPage(rows, limit, (entry) => entry.number),
     lastNumber,
     closed: thread.closed?.message ?? null,
+    reactions,
   };
 }

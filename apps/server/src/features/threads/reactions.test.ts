@@ -72,9 +72,10 @@ it('keeps an article’s reactions apart from those of its comments', async () =
   await react(gia, `/articles/${id}`, 'thanks');
   await react(gia, `/comments/${comment.id}`, 'seen');
 
-  expect((await ada.get(`/articles/${id}/reactions`)).reactions).toMatchObject([
-    { reaction: 'thanks' },
-  ]);
+  expect(await ada.get(`/articles/${id}/comments`)).toMatchObject({
+    reactions: [{ reaction: 'thanks' }],
+    items: [{ reactions: [{ reaction: 'seen' }] }],
+  });
 });
 
 it('goes with a removed post or a deleted topic, and is refused in a locked one', async () => {

@@ -1,5 +1,7 @@
+import type { SubjectRef } from '@office/core/subjects';
 import { threadApi } from '@office/core/threads';
 
+import type { MemberContext } from '../../http/context';
 import { route, type Route } from '../../http/route';
 import { listMembers } from '../organization';
 import type { Subject } from '../subjects';
@@ -8,12 +10,20 @@ import { listEntries } from './listEntries';
 import { seesThread } from './policy';
 import { hasThread, openThread, type ThreadedSubject } from './thread';
 
-function routesOf(subject: ThreadedSubject): Route[] {
+/** Lists the things that were made from a subject, of those that the caller sees. */
+type ListMade = (context: MemberContext, from: SubjectRef) => Promise<unknown[]>;
+
+function routesOf(subject: ThreadedSubject, listMade: ListMade): Route[] {
   const api = threadApi(subject.thread.kind);
   return [
-    route(api.list, async (context, { params, query }) =>
-      listEntries(context, await openThread(context, subject, params.id), query),
-    ),
+    route(api.list, async (context, { params: { id }, query }) => {
+      const thread = await openThread(context, subject, id);
+      const [page, made] = await Promise.all([
+        listEntries(context, thread, query),
+        listMade(context, { kind: subject.kind, id }),
+      ]);
+      return { ...page, madeCount: made.length };
+    }),
     route(api.mentionable, async (context, { params, query }) =>
       listMembers(
         context,
@@ -30,6 +40,6 @@ function routesOf(subject: ThreadedSubject): Route[] {
   ];
 }
 
-export function threadRoutes(subjects: Subject[]): Route[] {
-  return subjects.filter(hasThread).flatMap(routesOf);
+export function threadRoutes(subjects: Subject[], listMade: ListMade): Route[] {
+  return subjects.filter(hasThread).flatMap((subject) => routesOf(subject, listMade));
 }

@@ -13,6 +13,7 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import type { PagedQuery } from '@/api/paging';
 import type { Mutation } from '@/api/queryClient';
 import { PEOPLE_SHOWN } from '@/api/watches';
+import { clashesKey } from '@/features/schedule';
 import { usePagedList } from '@/hooks/usePagedList';
 import { useSave } from '@/hooks/useSave';
 
@@ -48,7 +49,10 @@ function useActivityWrite<Input>(
   send: (input: Input) => Promise<ActivityDetail>,
   { countsOnly = false } = {},
 ): Mutation<Input, ActivityDetail> {
-  return useSave(activityKey, [{ kind: 'activity', countsOnly }, 'scheduleItem'], send);
+  return useSave(activityKey, [{ kind: 'activity', countsOnly }, 'scheduleItem'], send, {
+    // Only the activity's own schedule items change, and those don't clash with it.
+    spare: clashesKey,
+  });
 }
 
 export function useCreateActivity(): Mutation<NewActivity, ActivityDetail> {

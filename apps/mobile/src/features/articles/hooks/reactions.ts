@@ -1,18 +1,14 @@
+import { articleThread } from '@office/core/articles';
 import type { ReactionChange, ReactionCount, Reactions } from '@office/core/threads';
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 
 import type { Mutation } from '@/api/queryClient';
-import { PEOPLE_SHOWN } from '@/api/watches';
+import { useSubjectReactions } from '@/features/threads';
 
 import { articlesService } from '../services/articles';
 
 export function useReactions(id: string): ReactionCount[] {
-  const { data } = useQuery({
-    queryKey: ['articles', 'reactions', id],
-    queryFn: () => articlesService.reactions({ params: { id } }),
-    meta: { watches: [{ kind: 'reaction', id }, PEOPLE_SHOWN] },
-  });
-  return data?.reactions ?? [];
+  return useSubjectReactions({ kind: articleThread, subjectId: id });
 }
 
 export function useReact(id: string): Mutation<ReactionChange, Reactions> {

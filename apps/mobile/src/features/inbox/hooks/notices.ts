@@ -9,6 +9,7 @@ import { queryClient, type Mutation } from '@/api/queryClient';
 import { SUBJECTS_SHOWN, type ChangePattern } from '@/api/watches';
 import { markNoticesSeen } from '@/features/reminders';
 import { usePagedList } from '@/hooks/usePagedList';
+import { useSave } from '@/hooks/useSave';
 import { subjectOn, subjects as subjectViews, type SubjectView } from '@/navigation/subjects';
 
 import { inboxService } from '../services/inbox';
@@ -45,11 +46,12 @@ export function useUnreadCount(): number {
   return data?.count ?? 0;
 }
 
-export function useMarkSubjectRead(): Mutation<SubjectReading & { id: string }> {
-  return useMutation({
-    mutationFn: ({ id, ...body }) => inboxService.markSubjectRead({ params: { id }, body }),
-    meta: { changes: ['notice'] },
-  });
+export function useMarkSubjectRead(): Mutation<SubjectReading & { id: string }, Unread> {
+  return useSave(
+    () => UNREAD_KEY,
+    ['notice'],
+    ({ id, ...body }) => inboxService.markSubjectRead({ params: { id }, body }),
+  );
 }
 
 /** Marks the notices about the subject on screen as read, however it was reached. */

@@ -15,6 +15,8 @@ import { fetchLink, linksService, type LinkState } from '../services/links';
 
 /** A task comes into sight with its board. */
 const SHARED_BOARDS: ChangePattern = { kind: 'board', accessChanged: true };
+/** After these, a member may see more of what was made from a subject. */
+export const NEW_ORIGINS: ChangePattern[] = ['origin', SHARED_BOARDS];
 
 function linkQuery({ kind, id }: SubjectRef): UseQueryOptions<LinkState> {
   return {
@@ -37,13 +39,14 @@ export function useLinks(subjects: SubjectRef[]): Link[] | undefined {
 
 const NO_ORIGINS: Origins = { origin: null, made: [] };
 
-export function useOrigins({ kind, id }: SubjectRef): Origins {
+export function useOrigins({ kind, id }: SubjectRef, enabled = true): Origins {
   const query = useQuery({
     queryKey: ['links', 'origins', kind, id],
     queryFn: () => linksService.origins({ query: { kind, id } }),
-    meta: { watches: ['origin', SHARED_BOARDS, ...SUBJECTS_SHOWN] },
+    enabled,
+    meta: { watches: [...NEW_ORIGINS, ...SUBJECTS_SHOWN] },
   });
-  return query.data ?? NO_ORIGINS;
+  return enabled && query.data ? query.data : NO_ORIGINS;
 }
 
 export function useNewReaders(from?: SubjectRef, to?: SubjectRef): UseQueryResult<SomePeople> {

@@ -1,4 +1,4 @@
-import { rangeOf, type Span } from '@office/core/schedule';
+import type { Span } from '@office/core/schedule';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -9,9 +9,7 @@ import { useClashingItems } from '../hooks/clashes';
 /** Names what else the member has at the time of an item or an activity. */
 export function ClashWarning({ event }: { event: Span & { id: string } }): ReactElement | null {
   const { t } = useTranslation('schedule');
-  const [first, ...others] = useClashingItems(rangeOf(event)).filter(
-    ({ id, sourceActivityId }) => (sourceActivityId ?? id) !== event.id,
-  );
+  const [first, ...others] = useClashingItems(event);
   if (!first) return null;
   return (
     <Banner

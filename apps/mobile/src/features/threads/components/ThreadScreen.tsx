@@ -52,13 +52,13 @@ function Thread({
   const linked = EntryNumber.safeParse(openAt).data;
   const place = usePlace(thread, { number: linked ?? resumeAt, marked: linked !== undefined });
   const { query, entries, inView, jumpTo } = place;
-  const closed = query.data?.pages[0]?.closed ?? null;
+  const { closed = null, madeCount = 0 } = query.data?.pages[0] ?? {};
   const composer = useRef<ComposerHandle>(null);
   const [editing, setEditing] = useState<Entry>();
   const reactToEntry = useReactToEntry(thread);
   const deleteEntry = useDeleteEntry(thread);
   const subject = { kind: kind.subjectKind, id: subjectId };
-  const { made } = useOrigins(subject);
+  const { made } = useOrigins(subject, madeCount > 0);
   const makeTask = useMakeTask();
   useEffect(() => onView?.(inView), [onView, inView]);
 

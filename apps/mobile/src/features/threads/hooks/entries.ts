@@ -4,6 +4,7 @@ import type {
   EntryEdit,
   EntryPage,
   ReactionChange,
+  ReactionCount,
   Reactions,
   ThreadKind,
 } from '@office/core/threads';
@@ -18,6 +19,7 @@ import {
 import { itemsOf } from '@/api/paging';
 import { queryClient, type Mutation } from '@/api/queryClient';
 import { PEOPLE_SHOWN, type ChangePattern } from '@/api/watches';
+import { NEW_ORIGINS } from '@/features/links';
 
 import { threadService } from '../services/threads';
 
@@ -92,10 +94,16 @@ export function useEntries(thread: ThreadRef, enabled: boolean): EntriesQuery {
         { kind: thread.kind.subjectKind, id: thread.subjectId, countsOnly: false },
         { kind: 'reaction', id: thread.subjectId },
         { kind: 'file', parentId: thread.subjectId },
+        ...NEW_ORIGINS,
         PEOPLE_SHOWN,
       ],
     },
   });
+}
+
+/** They come with the entries, which the thread's screen loads. */
+export function useSubjectReactions(thread: ThreadRef): ReactionCount[] {
+  return useEntries(thread, false).data?.pages[0]?.reactions ?? [];
 }
 
 export function isLoadedFromStart(thread: ThreadRef): boolean {

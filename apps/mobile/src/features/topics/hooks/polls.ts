@@ -19,7 +19,7 @@ export function useVote(id: string): Mutation<number[], Topic> {
     [{ kind: 'topic', id }],
     (choices) => topicsService.vote({ params: { id }, body: { choices } }),
     // Votes tapped in quick succession must reach the server in that order.
-    { id: `vote ${id}` },
+    { scope: { id: `vote ${id}` } },
   );
 }
 

@@ -1,3 +1,4 @@
+import type { Page } from '@office/core/common';
 import {
   topicThread,
   type Attention,
@@ -8,7 +9,13 @@ import {
   type TopicEdit,
   type TopicQuery,
 } from '@office/core/topics';
-import { useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import {
+  useMutation,
+  useQuery,
+  type InfiniteData,
+  type QueryKey,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 
 import type { PagedQuery } from '@/api/paging';
 import { queryClient, type Mutation } from '@/api/queryClient';
@@ -19,13 +26,14 @@ import { useSave } from '@/hooks/useSave';
 
 import { topicsService } from '../services/topics';
 
+const LISTS_KEY = ['topics', 'list'];
 export const topicKey = (id: string): string[] => ['topics', 'one', id];
 
 export function useTopics(
   filter: Pick<TopicQuery, 'q' | 'view' | 'forMyDepartment'>,
 ): PagedQuery<ListedTopic> {
   return usePagedList({
-    key: ['topics', 'list'],
+    key: LISTS_KEY,
     filter,
     fetchPage: (query) => topicsService.list({ query }),
     watches: [{ kind: 'topic', countsOnly: false }, 'post', 'topicReading', PEOPLE_SHOWN],
@@ -100,9 +108,26 @@ export function useAttend(id: string): Mutation<Attention, Topic> {
   );
 }
 
+/** A wide window shows the list beside the topic, and each read mark would reload it. */
+function showUnreadCount({ id, unreadCount }: Topic): QueryKey {
+  const queryKey = [...LISTS_KEY, { view: 'all' }];
+  const updated = (page: Page<ListedTopic>): Page<ListedTopic> => ({
+    ...page,
+    items: page.items.map((row) => (row.id === id ? { ...row, unreadCount } : row)),
+  });
+  queryClient.setQueriesData<InfiniteData<Page<ListedTopic>>>(
+    { queryKey },
+    (list) => list && { ...list, pages: list.pages.map(updated) },
+  );
+  return queryKey;
+}
+
 export function useMarkRead(id: string): Mutation<ReadPosts, Topic> {
-  return useSave(topicKey, [{ kind: 'topicReading', id }], (body) =>
-    topicsService.markRead({ params: { id }, body }),
+  return useSave(
+    topicKey,
+    [{ kind: 'topicReading', id }],
+    (body) => topicsService.markRead({ params: { id }, body }),
+    { spare: showUnreadCount },
   );
 }
 
