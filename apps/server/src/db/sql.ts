@@ -1,8 +1,6 @@
 import { searchWords, type Instant } from '@office/core/common';
 import { and, like, sql, type Column, type SQL, type SQLWrapper } from 'drizzle-orm';
 
-import type { KeyedTable } from './columns';
-
 /**
  * A subquery as a selected field. Nesting it keeps Drizzle from dropping table names, which it
  * does in a select on one table and which would break the reference to the outer row.
@@ -68,14 +66,4 @@ export function holdsEveryWord(folded: Column | SQL, query = ''): SQL | undefine
 export function onlyRow<Row>([row]: Row[]): Row {
   if (row === undefined) throw new Error('The statement gave no row');
   return row;
-}
-
-/**
- * A hash that changes whenever one of these rows is added, updated or deleted. `xmin` is the
- * transaction that last wrote a row, so no write can forget to change it.
- */
-export function fingerprintOf(table: KeyedTable, which: SQL): SQL<string> {
-  return subquery(sql`
-    select coalesce(bit_xor(uuid_hash_extended(${table.id}, ${table}.xmin::text::bigint)), 0)::text
-    from ${table} where ${which}`);
 }

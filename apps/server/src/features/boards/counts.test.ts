@@ -102,6 +102,14 @@ async function expectRecountOf(board, rows) {
   );
   expect([stored[0].card_count, board.tasks.length]).toEqual([cards.length, cards.length]);
   expect(new Set(cards.map((row) => row.column_id + row.sort_key)).size).toBe(cards.length);
+  const inOrder = cards.toSorted((one, other) => (one.sort_key < other.sort_key ? -1 : 1));
+  expect(board.tasks.map(({ id, position }) => [id, position])).toEqual(
+    board.columns.flatMap((column) =>
+      inOrder
+        .filter((row) => row.column_id === column.id)
+        .map(({ id }, position) => [id, position]),
+    ),
+  );
 
   for (const row of cards) {
     const { isDone } = board.columns.find(({ id }) => id === row.column_id);

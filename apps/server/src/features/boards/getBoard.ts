@@ -1,19 +1,27 @@
-import type { Assignee, Board, BoardCard } from '@office/core/boards';
+import type { Assignee, Board } from '@office/core/boards';
 import { percentOf } from '@office/core/common';
 import { and, eq, sql } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
 
 import { prepared, type Slots } from '../../db/prepared';
-import { fingerprintOf, jsonList, jsonRows, subquery } from '../../db/sql';
+import { jsonList, subquery } from '../../db/sql';
 import type { Caller, MemberContext, Viewer } from '../../http/context';
 import { JsonText } from '../../http/jsonReply';
 import { found } from '../../http/refusal';
 import { peopleOf, personOf } from '../organization';
-import { cardFields, cardsIn, cardsOn } from './getTask';
+import {
+  differencesFrom,
+  NONE_BUILT,
+  rebuild,
+  stamp,
+  type BuiltCards,
+  type Difference,
+} from './builtCards';
+import { cardsOn } from './getTask';
 import { assigneeOf } from './members';
 import { identityFields, outlineFields } from './outline';
 import { abilitiesOnBoard, visibleBoard, worksOn } from './policy';
-import { boardColumns, boards, tasks } from './tables';
+import { boards, tasks } from './tables';
 
 type Computed = Pick<Board, 'progress' | 'can'>;
 
@@ -40,61 +48,44 @@ export function present<Row extends Omit<Board, keyof Computed>>(
   };
 }
 
-const cardsInOrder = jsonRows<BoardCard>(
-  {
-    ...cardFields,
-    position: sql`row_number() over (
-      partition by ${boardColumns.position} order by ${tasks.sortKey} rows unbounded preceding) - 1`,
-  },
-  sql`from ${boardColumns} join ${tasks} on ${cardsIn(boardColumns.id)}
-    where ${boardColumns.boardId} = ${boards.id}
-    order by ${boardColumns.position}, ${tasks.sortKey}`,
-);
+/** One pass over a board's cards gives their owners, and a fingerprint that any change alters. */
+const survey = sql`lateral (
+  select coalesce(bit_xor(stamps), 0)::text as fingerprint, array_agg(assignee_id) as assignee_ids
+  from (select ${tasks.assigneeId}, bit_xor(${stamp}) as stamps from ${tasks}
+    where ${cardsOn(boards.id)} group by ${tasks.assigneeId}) as by_assignee) as survey`;
 
-/** The fingerprint of all that a board's cards are built from. `offset` has it worked out once. */
-const sources = sql`lateral (select ${fingerprintOf(tasks, cardsOn(boards.id))} || ' ' ||
-  ${fingerprintOf(boardColumns, eq(boardColumns.boardId, boards.id))} as fingerprint offset 0) as sources`;
-
-interface BuiltCards {
-  json: string;
-  fingerprint: string;
-}
-
-/** By board id. Building the cards takes most of a read, and many people read between two changes. */
-const builtCards = new LRUCache<string, BuiltCards>({
-  max: 1000,
-  maxSize: 8_000_000,
-  sizeCalculation: ({ json }) => json.length,
+const kept = new LRUCache<string, { fingerprint: string; built: BuiltCards }>({
+  maxSize: 30_000,
+  sizeCalculation: ({ built }) => built.cards.length + 1,
 });
 
-const selectBoard = prepared((db, slots: Slots<Viewer & { id: string; known: string }>) =>
+type Reading = Viewer & Record<'id' | 'fingerprint' | 'stamps', string>;
+
+const selectBoard = prepared((db, slots: Slots<Reading>) =>
   db
     .select({
       ...boardFields,
       ...outlineFields,
       namedMembers: peopleOf(outlineFields.memberIds),
       assignees: subquery<Assignee[]>(sql`
-        select ${jsonList(assigneeOf(sql`assignee.id`), sql`assignee.id`)} from (
-          select distinct ${tasks.assigneeId} as id from ${tasks}
-          where ${cardsOn(boards.id)}) as assignee
-        where assignee.id is not null`),
-      fingerprint: sql<string>`sources.fingerprint`,
-      cards: sql<
-        string | null
-      >`case when sources.fingerprint <> ${slots.known} then ${cardsInOrder}::text end`,
+        select ${jsonList(assigneeOf(sql`assignee.id`), sql`assignee.id`)}
+        from unnest(survey.assignee_ids) as assignee (id) where assignee.id is not null`),
+      fingerprint: sql<string>`survey.fingerprint`,
+      differences: sql<Difference[] | null>`
+        case when survey.fingerprint <> ${slots.fingerprint} then ${differencesFrom(slots.stamps)} end`,
     })
     .from(boards)
-    .crossJoin(sources)
+    .crossJoin(survey)
     .where(and(eq(boards.id, slots.id), visibleBoard(slots))),
 );
 
-/** A `BoardDetail`, in one statement. Its cards pass through as text, unparsed. */
+/** A `BoardDetail`, in one statement, which also checks that the caller sees the board. */
 export async function getBoard({ db, caller }: MemberContext, id: string): Promise<JsonText> {
-  const built = builtCards.get(id);
-  const { cards, fingerprint, ...board } = found(
-    await selectBoard(db, { ...caller, id, known: built?.fingerprint ?? '' }),
-  );
-  if (cards) builtCards.set(id, { json: cards, fingerprint });
+  const known = kept.get(id) ?? { fingerprint: '', built: NONE_BUILT };
+  const reading = { ...caller, id, fingerprint: known.fingerprint, stamps: known.built.stamps };
+  const { differences, fingerprint, ...board } = found(await selectBoard(db, reading));
+  const built = rebuild(known.built, differences, board.columns);
+  kept.set(id, { fingerprint, built });
   const head = JSON.stringify(present(board, worksOn(board, caller), caller)).slice(0, -1);
-  return new JsonText(`${head},"tasks":${cards ?? built?.json}}`);
+  return new JsonText(`${head},"tasks":${built.json}}`);
 }
