@@ -8,12 +8,18 @@ import { rowsOf } from '../testing/migrations';
 import { DatabaseUnavailable } from './database';
 import { openPostgres } from './postgres';
 
+const TLS_REQUEST = Buffer.from('0000000804d2162f', 'hex');
+
 /** The test database, behind a relay that stands for the network. */
-async function openBehindRelay({ options = '', onlyReads = false } = {}) {
+async function openBehindRelay({ options = '', onlyReads = false, host = '127.0.0.1' } = {}) {
   const url = new URL(process.env.TEST_DATABASE_URL);
   const target = { host: url.hostname, port: Number(url.port || 5432) };
   const sockets = [];
-  const network = { isSilent: false, cut: () => sockets.forEach((socket) => socket.destroy()) };
+  const network = {
+    isSilent: false,
+    tlsRequests: 0,
+    cut: () => sockets.forEach((socket) => socket.destroy()),
+  };
   const pass = (from, to) => {
     sockets.push(from);
     from.on('data', (data) => network.isSilent || to.write(data));
@@ -21,12 +27,13 @@ async function openBehindRelay({ options = '', onlyReads = false } = {}) {
   };
   const relay = createServer((client) => {
     const server = connect(target);
+    client.once('data', (first) => (network.tlsRequests += Number(first.equals(TLS_REQUEST))));
     pass(client, server);
     pass(server, client);
   });
   await once(relay.listen(0, '127.0.0.1'), 'listening');
 
-  url.host = `127.0.0.1:${relay.address().port}`;
+  url.host = `${host}:${relay.address().port}`;
   if (options) url.search = `options=${encodeURIComponent(options)}`;
   const database = openPostgres(url.href, { onlyReads });
   onTestFinished(() => database.close().then(() => void relay.close()));
@@ -82,6 +89,22 @@ describe.runIf(onPostgres)('PostgreSQL', () => {
 
     await expect(write()).rejects.toBeInstanceOf(DatabaseUnavailable);
     await expect(write()).resolves.toMatchObject({ command: 'CREATE' });
+  });
+
+  it('is asked for TLS by each new connection from another machine, and used without it', async () => {
+    // Spelled so, loopback passes for another machine.
+    const { database, network, openSockets } = await openBehindRelay({ host: '127.1' });
+
+    for (const tlsRequests of [1, 2]) {
+      const lost = database.connection((db) =>
+        db.execute('select pg_terminate_backend(pg_backend_pid())'),
+      );
+      await expect(lost).rejects.toThrow('terminating connection');
+      expect(network).toMatchObject({ tlsRequests });
+      await expect.poll(openSockets).toEqual([]);
+    }
+    const many = Array.from({ length: 25 }, () => rowsOf(database, 'select 1 as one'));
+    expect((await Promise.all(many)).flat()).toHaveLength(25);
   });
 
   it('keeps no connection on which listening failed', async () => {

@@ -33,7 +33,8 @@ const ignore = (): undefined => undefined;
 
 /** As psql does, uses TLS where another machine offers it. An `sslmode` in the URL overrules this. */
 function preferredTls(connectionString: string): pg.ClientConfig['ssl'] {
-  const isSettled = Boolean(process.env.PGSSLMODE) || isLoopback(new URL(connectionString));
+  const url = new URL(connectionString);
+  const isSettled = Boolean(process.env.PGSSLMODE) || /[?&]ssl/.test(url.search) || isLoopback(url);
   return isSettled ? undefined : { rejectUnauthorized: false };
 }
 
@@ -55,9 +56,10 @@ export function connectorTo(connectionString: string, { onlyReads }: ConnectorOp
     if (!onlyReads) await assertWritable(query);
   }
 
+  const preferred = preferredTls(connectionString);
   const pool = new pg.Pool({
     ...settings,
-    ssl: preferredTls(connectionString),
+    ssl: preferred,
     idleTimeoutMillis: 0,
     // oxlint-disable-next-line typescript/no-misused-promises -- the pool awaits it
     onConnect: setUp,
@@ -70,11 +72,12 @@ export function connectorTo(connectionString: string, { onlyReads }: ConnectorOp
     return client.on('error', () => void client.end());
   }
 
+  /** Each new connection asks for TLS again, since the address may lead to another server by then. */
   function negotiating<T>(connect: () => Promise<T>): Promise<T> {
     return connect().catch((error: Error) => {
-      if (error.message !== OFFERS_NO_TLS) throw error;
-      pool.options.ssl &&= false;
-      return connect();
+      if (!preferred || error.message !== OFFERS_NO_TLS) throw error;
+      pool.options.ssl = false;
+      return negotiating(connect).finally(() => (pool.options.ssl = preferred));
     });
   }
 
