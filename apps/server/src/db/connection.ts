@@ -5,7 +5,7 @@ import { drizzle } from 'drizzle-orm/node-postgres';
 import type pg from 'pg';
 
 import { driverError, type Database, type Db, type Listener } from './database';
-import { selectBytesOn } from './selectBytes';
+import { selectBytesOn, type TakeBytes } from './selectBytes';
 
 export type Connection = Pick<Database, 'connection' | 'transaction'>;
 
@@ -68,9 +68,9 @@ export function connectionOver(client: pg.Client): Connection {
 
   const db = Object.assign(drizzle(client, { casing: 'snake_case', logger: { logQuery } }), {
     enqueue,
-    selectBytes(select: SQL) {
+    selectBytes(select: SQL, take: TakeBytes) {
       logQuery();
-      return selectBytesOn(client, select);
+      return selectBytesOn(client, select, take);
     },
   });
   return {

@@ -2,6 +2,7 @@ import { DrizzleQueryError, type SQL } from 'drizzle-orm';
 import type { NodePgDatabase } from 'drizzle-orm/node-postgres';
 
 import type { BlobStore } from './blobs/store';
+import type { TakeBytes } from './selectBytes';
 
 /** One connection. It is the same object each time it is lent, so statements stay prepared on it. */
 export interface Db extends Omit<NodePgDatabase, 'transaction'> {
@@ -10,8 +11,8 @@ export interface Db extends Omit<NodePgDatabase, 'transaction'> {
    * or with the commit. Later statements see what it wrote, and the work fails if it does.
    */
   enqueue(statement: Promise<unknown>): void;
-  /** Reads one large `bytea`, from a query for at most one row. */
-  selectBytes(select: SQL): Promise<Buffer | undefined>;
+  /** Runs a query for one column of large `bytea`s, and hands over each row's as it arrives. */
+  selectBytes(select: SQL, take: TakeBytes): Promise<void>;
 }
 
 export interface Listener {

@@ -92,9 +92,7 @@ export function createDispatcher(
       return result;
     }
 
-    const result = await run((context) =>
-      route.handle(context, checkInput(endpoint, http.req, body)),
-    );
+    const result = await run((context) => route.handle(context, checkInput(endpoint, http, body)));
     const outcome =
       typeof result === 'function'
         ? await (result as AfterCommit<unknown>)(services, run as Transact)

@@ -1,5 +1,5 @@
 import { Id, type Endpoint, type FieldErrors } from '@office/core/common';
-import type { HonoRequest } from 'hono';
+import type { Context, HonoRequest } from 'hono';
 import { z } from 'zod';
 
 import { invalid, notFound } from './refusal';
@@ -33,14 +33,15 @@ function queryOf(request: HonoRequest): Record<string, unknown> {
   );
 }
 
-export function checkInput(endpoint: Endpoint, request: HonoRequest, body: string): unknown {
+export function checkInput(endpoint: Endpoint, http: Context, body: string): unknown {
+  const { req: request } = http;
   const params = Params.safeParse(request.param());
   if (!params.success) throw notFound();
   return {
     params: params.data,
     query: endpoint.query && check(endpoint.query, queryOf(request)),
     body: endpoint.body && check(endpoint.body, parseJson(body)),
-    upload: endpoint.upload && uploadOf(request),
+    upload: endpoint.upload && uploadOf(http),
     range: endpoint.replyType && request.header('range'),
   };
 }

@@ -1,7 +1,9 @@
+import type { HttpBindings } from '@hono/node-server';
 import { HOUR } from '@office/core/common';
 import { MEGABYTE } from '@office/core/files';
-import type { HonoRequest } from 'hono';
+import type { Context } from 'hono';
 
+import { giveWayToRequests } from '../priority';
 import { invalid, Refusal } from './refusal';
 
 export const LONGEST_UPLOAD_MS = 2 * HOUR;
@@ -24,19 +26,29 @@ export function assertWithinLimit(size: number, limitMb: number): void {
   }
 }
 
-export function uploadOf(request: HonoRequest): Upload {
-  const declared = request.header('content-length');
+/** Node's own stream takes a third less time. A request that is made within this process has none. */
+async function* bodyOf({ env, req }: Context): AsyncGenerator<Uint8Array> {
+  const incoming = (env as HttpBindings | undefined)?.incoming;
+  try {
+    // The connection stays open after a refusal, so that the sender hears it.
+    yield* incoming?.iterator({ destroyOnReturn: false }) ?? req.raw.body ?? [];
+  } catch {
+    refuseCutOff();
+  }
+}
+
+export function uploadOf(http: Context): Upload {
+  const declared = http.req.header('content-length');
   const length = declared ? Number(declared) : undefined;
   return {
     length,
     async *chunks(limitMb) {
       assertWithinLimit(length ?? 0, limitMb);
-      const reader = (request.raw.body as ReadableStream<Uint8Array> | null)?.getReader();
-      for (let size = 0; reader;) {
-        const { value } = await reader.read().catch(refuseCutOff);
-        if (!value) return;
-        assertWithinLimit((size += value.length), limitMb);
-        yield value;
+      let size = 0;
+      for await (const chunk of bodyOf(http)) {
+        assertWithinLimit((size += chunk.length), limitMb);
+        yield chunk;
+        await giveWayToRequests();
       }
     },
   };

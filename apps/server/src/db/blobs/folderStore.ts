@@ -4,9 +4,9 @@ import { dirname, join } from 'node:path';
 import { MEGABYTE } from '@office/core/files';
 
 import { sync } from '../../files';
-import { borrowBuffer, BUFFER_BYTES } from '../../spareBuffers';
+import { BUFFER_BYTES } from '../../spareBuffers';
 import { isHeldOff } from '../embedded/holds';
-import { inPieces, inTurn, missingBytes, type BlobStore, type Chunks } from './store';
+import { inPieces, inTurn, missingBytes, readAhead, type BlobStore, type Chunks } from './store';
 
 /** Files leave this much of the disk to the database, which stops when it can't write its log. */
 const SPARE_BYTES = 64 * MEGABYTE;
@@ -56,28 +56,16 @@ export function folderStore(dataDir: string, spareBytes = SPARE_BYTES): BlobStor
       }
     },
 
-    async *read(id, { start, end }) {
+    async *read(id, range) {
       const file = await open(pathOf(id)).catch((error: NodeJS.ErrnoException) => {
         throw error.code === 'ENOENT' ? missingBytes(id) : error;
       });
-
-      async function pieceAt(position: number): Promise<Buffer> {
-        const buffer = borrowBuffer(Math.min(end - position, BUFFER_BYTES));
-        const { bytesRead } = await inTurn(() => file.read({ buffer, position }));
-        if (bytesRead < buffer.length) throw missingBytes(id);
-        return buffer;
-      }
-
       try {
-        let next: Promise<Buffer> | undefined = pieceAt(start);
-        for (let position = start; next;) {
-          const piece: Buffer = await next;
-          position += piece.length;
-          // The next piece is read while this one is sent. A client that leaves never asks for it.
-          next = position < end ? pieceAt(position) : undefined;
-          next?.catch(() => undefined);
-          yield piece;
-        }
+        yield* readAhead(
+          id,
+          range,
+          async (buffer, position) => (await file.read({ buffer, position })).bytesRead,
+        );
       } finally {
         await file.close();
       }

@@ -67,9 +67,8 @@ describe.each([
         yield CONTENT.subarray(at, at + 300_000);
       }
     }
-    for await (const piece of store.read(await stored(store, slowly()), WHOLE)) {
-      lentWhileWaiting.add(piece && lent);
-    }
+    const reading = store.read(await stored(store, slowly()), WHOLE)[Symbol.asyncIterator]();
+    while (!(await reading.next()).done) await expect.poll(() => lent).toBe(0);
 
     expect([...lentWhileWaiting]).toEqual([0]);
   });

@@ -1,6 +1,7 @@
 import { Semaphore } from 'async-mutex';
 
 import { giveWayToRequests } from '../../priority';
+import { borrowBuffer, BUFFER_BYTES } from '../../spareBuffers';
 
 export type Chunks = AsyncIterable<Uint8Array> | Iterable<Uint8Array>;
 
@@ -29,6 +30,32 @@ const turns = new Semaphore(2);
 /** Moves one piece. However many transfers run, requests keep most connections and threads. */
 export function inTurn<T>(move: () => Promise<T>): Promise<T> {
   return turns.runExclusive(() => giveWayToRequests().then(move));
+}
+
+/** Fills a buffer with a blob's bytes from a position on, and gives how many there were. */
+type Fill = (buffer: Buffer, position: number) => Promise<number>;
+
+/** Reads each buffer while the one before it is sent. */
+export async function* readAhead(
+  id: string,
+  { start, end }: ByteRange,
+  fill: Fill,
+): AsyncGenerator<Buffer> {
+  async function bufferAt(position: number): Promise<Buffer> {
+    const buffer = borrowBuffer(Math.min(end - position, BUFFER_BYTES));
+    if ((await inTurn(() => fill(buffer, position))) < buffer.length) throw missingBytes(id);
+    return buffer;
+  }
+
+  let next: Promise<Buffer> | undefined = bufferAt(start);
+  for (let position = start; next;) {
+    const buffer: Buffer = await next;
+    position += buffer.length;
+    next = position < end ? bufferAt(position) : undefined;
+    // A client that leaves never asks for it.
+    next?.catch(() => undefined);
+    yield buffer;
+  }
 }
 
 /** The same bytes in pieces of one size. Only the last may be shorter. */

@@ -3,7 +3,7 @@ import { sql } from 'drizzle-orm';
 import type { Database, Db } from '../database';
 import { prepared, type Slots } from '../prepared';
 import { isAnyOf } from '../sql';
-import { inPieces, inTurn, missingBytes, type BlobStore } from './store';
+import { inPieces, inTurn, readAhead, type BlobStore } from './store';
 import { blobPieces as pieces } from './tables';
 
 /** Stored pieces have this size, so changing it needs a migration. */
@@ -15,12 +15,20 @@ const insertPiece = prepared((db, { blobId, number, content }: Slots<Piece>) =>
   db.insert(pieces).values({ blobId, number, content }),
 );
 
-function selectPiece(db: Db, blobId: string, number: number): Promise<Buffer | undefined> {
-  return db.selectBytes(sql`select ${pieces.content} from ${pieces}
-    where ${pieces.blobId} = ${blobId} and ${pieces.number} = ${number}`);
+async function fill(db: Db, blobId: string, buffer: Buffer, position: number): Promise<number> {
+  const first = Math.floor(position / PIECE_BYTES);
+  const last = Math.floor((position + buffer.length - 1) / PIECE_BYTES);
+  let filled = 0;
+  await db.selectBytes(
+    sql`select ${pieces.content} from ${pieces}
+      where ${pieces.blobId} = ${blobId} and ${pieces.number} between ${first} and ${last}
+      order by ${pieces.number}`,
+    (piece) => (filled += piece.subarray(filled ? 0 : position % PIECE_BYTES).copy(buffer, filled)),
+  );
+  return filled;
 }
 
-/** Blobs in the database. It borrows a connection for each piece, so none waits for a client. */
+/** Blobs in the database. It borrows a connection only while bytes move, so none waits for a client. */
 export function tableStore(connection: Database['connection']): BlobStore {
   async function remove(ids: string[]): Promise<boolean> {
     await connection(async (db) => db.delete(pieces).where(isAnyOf(pieces.blobId, ids)));
@@ -43,14 +51,9 @@ export function tableStore(connection: Database['connection']): BlobStore {
       }
     },
 
-    async *read(blobId, { start, end }) {
-      for (let number = Math.floor(start / PIECE_BYTES); number * PIECE_BYTES < end; number += 1) {
-        const piece = await inTurn(() => connection((db) => selectPiece(db, blobId, number)));
-        const offset = number * PIECE_BYTES;
-        const needed = Math.min(end - offset, PIECE_BYTES);
-        if (!piece || piece.length < needed) throw missingBytes(blobId);
-        yield piece.subarray(Math.max(start - offset, 0), needed);
-      }
-    },
+    read: (blobId, range) =>
+      readAhead(blobId, range, (buffer, position) =>
+        connection((db) => fill(db, blobId, buffer, position)),
+      ),
   };
 }
