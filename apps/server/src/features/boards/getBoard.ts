@@ -50,9 +50,9 @@ export function present<Row extends Omit<Board, keyof Computed>>(
 
 /** One pass over a board's cards gives their owners, and a fingerprint that any change alters. */
 const survey = sql`lateral (
-  select coalesce(bit_xor(stamps), 0)::text as fingerprint, array_agg(assignee_id) as assignee_ids
-  from (select ${tasks.assigneeId}, bit_xor(${stamp}) as stamps from ${tasks}
-    where ${cardsOn(boards.id)} group by ${tasks.assigneeId}) as by_assignee) as survey`;
+  select coalesce(bit_xor(${stamp}), 0)::text as fingerprint,
+    array_agg(${tasks.assigneeId}) as assignee_ids
+  from ${tasks} where ${cardsOn(boards.id)}) as survey`;
 
 const kept = new LRUCache<string, { fingerprint: string; built: BuiltCards }>({
   maxSize: 30_000,
@@ -69,7 +69,8 @@ const selectBoard = prepared((db, slots: Slots<Reading>) =>
       namedMembers: peopleOf(outlineFields.memberIds),
       assignees: subquery<Assignee[]>(sql`
         select ${jsonList(assigneeOf(sql`assignee.id`), sql`assignee.id`)}
-        from unnest(survey.assignee_ids) as assignee (id) where assignee.id is not null`),
+        from (select distinct unnest(survey.assignee_ids)) as assignee (id)
+        where assignee.id is not null`),
       fingerprint: sql<string>`survey.fingerprint`,
       differences: sql<Difference[] | null>`
         case when survey.fingerprint <> ${slots.fingerprint} then ${differencesFrom(slots.stamps)} end`,

@@ -27,7 +27,10 @@ interface Changed {
 /** Each watcher who sees the board, with the indexes of the first and the last task that they watch. */
 const selectWatchers = prepared((db, { boardId, taskIds, ownerIds }: Slots<Changed>) =>
   db
-    .select({ recipientId: members.id, indexes: sql<number[]>`watched.indexes` })
+    .select({
+      recipientId: sql<string>`watched.watcher_id`,
+      indexes: sql<number[]>`watched.indexes`,
+    })
     .from(
       sql`(select watcher_id, array[min(place)::int - 1, max(place)::int - 1] as indexes
         from unnest(${idArray(taskIds)}, ${idArray(ownerIds)})
@@ -36,8 +39,9 @@ const selectWatchers = prepared((db, { boardId, taskIds, ownerIds }: Slots<Chang
         lateral ${watchersOf(sql`changed.owner_id`)} as watchers
         group by watcher_id) as watched`,
     )
-    .innerJoin(members, eq(members.id, sql`watched.watcher_id`))
-    .innerJoin(boards, and(eq(boards.id, boardId), seesBoard)),
+    .innerJoin(boards, eq(boards.id, boardId))
+    // For a join, PostgreSQL would read every member.
+    .where(sql`(select ${seesBoard} from ${members} where ${members.id} = watched.watcher_id)`),
 );
 
 /** Of several things that happen to a task at once, its watchers are told the weightiest. */
