@@ -1,95 +1,96 @@
-import { heading } from '../support/articles';
-import { card, column, expectLayout, gap, lift, test } from '../support/boards';
+import { layoutOf } from '../../apps/server/src/features/boards/testing/team';
 import { expect } from '../support/fixtures';
-import { button, field, tab, text } from '../support/page';
-import { mouseOf, pointOn } from '../support/pointers';
-import { at, MONDAY, named } from '../support/schedule';
+import { mouseOf } from '../support/pointers';
+import { at, MONDAY } from '../support/schedule';
+import { locatorsOf, test } from './firefox';
+
+const middleOf = async (locator) => (await locator.waitHandle()).clickablePoint();
 
 test('in Firefox, an administrator signs in and does one job of each module', async ({
-  open,
+  firefox: page,
   product,
-  team,
+  team: { admin, sam },
 }) => {
-  const { admin } = team;
-  const board = await admin.post('/boards', { name: 'Move', kind: 'team' });
-  await admin.post('/activities', {
-    title: 'Pottery',
-    place: 'Studio',
-    ...at('09', '17:00', '18:00'),
-  });
-  const page = await open(null, MONDAY);
+  const { button, column, field, heading, tab, text } = locatorsOf(page);
+  async function type(label, keys) {
+    await field(label).click();
+    await page.keyboard.type(keys);
+  }
 
   await test.step('sign in', async () => {
-    await field(page, 'E-mail address').fill(admin.email);
-    await button(page, 'Send me a code').click();
-    await field(page, 'Code').fill(await product.codeFor(admin.email));
-    await expect(text(page, 'March 2091')).toBeVisible();
+    await page.goto(product.url + MONDAY);
+    await type('E-mail address', `${admin.email}\n`);
+    await type('Code', await product.codeFor(admin.email));
+    await text('March 2091').wait();
   });
 
-  await test.step('plan an item', async () => {
-    await button(page, 'New item').click();
-    await field(page, 'Title').fill('Budget review');
-    await field(page, 'Start time').fill('14:00');
-    await button(page, 'Save').click();
-    await named(page, /^Budget review.*14:00 – 15:00/)
-      .first()
-      .click();
-    await expect(heading(page, 'Budget review')).toBeVisible();
+  await test.step('plan an item, and open it beside the month', async () => {
+    await button('New item').click();
+    await type('Title', 'Budget');
+    await button('Save').click();
+    await text('9:00 Budget').click();
+    await heading('Budget').wait();
+    expect((await admin.get('/schedule/search')).items).toMatchObject([at('05', '09:00', '10:00')]);
   });
 
-  await test.step('add a task and drag it to Done', async () => {
-    await tab(page, 'Boards').click();
-    await named(page, 'Move').click();
-    await button(column(page, 'To do'), 'Add a task').click();
-    await field(page, 'New task').fill('Pack');
-    await page.keyboard.press('Enter');
-    await expect(card(page, 'Pack')).toBeVisible();
+  await test.step('add a task, and drag it to Done', async () => {
+    const { id } = await admin.post('/boards', { name: 'Move', kind: 'team' });
+    await tab('Boards').click();
+    await button('Move').click();
+    await button('Add a task').click();
+    await type('New task', 'Pack\n');
 
     const mouse = mouseOf(page);
-    await lift(mouse, 'Pack');
-    await mouse.moveTo(await pointOn(column(page, 'Done')));
-    await expect(gap(column(page, 'Done'))).toBeVisible();
+    await mouse.press(await middleOf(button('Pack')));
+    await mouse.moveTo(await middleOf(column('Done')));
+    await page.waitForSelector('[aria-label="Done"] [aria-label="The card will land here"]');
     await mouse.release();
-    await expectLayout(page, admin, { path: `/boards/${board.id}` }, [[], [], ['Pack']]);
+    await expect.poll(() => layoutOf(admin, { path: `/boards/${id}` })).toEqual([[], [], ['Pack']]);
   });
 
   await test.step('sign up for an activity', async () => {
-    await tab(page, 'Activities').click();
-    await named(page, 'Pottery').click();
-    await button(page, 'Sign up').click();
-    await expect(button(page, 'Cancel sign-up')).toBeVisible();
+    await admin.post('/activities', {
+      title: 'Pottery',
+      place: 'Studio',
+      ...at('09', '17:00', '18:00'),
+    });
+    await tab('Activities').click();
+    await button('Pottery').click();
+    await button('Sign up').click();
+    await button('Cancel sign-up').wait();
   });
 
   await test.step('publish an article', async () => {
-    await tab(page, 'Articles').click();
-    await button(page, 'Create article').click();
-    await field(page, 'Title').fill('Hello');
-    await field(page, 'Text').fill('First words');
-    await page.keyboard.press('ControlOrMeta+a');
-    await page.keyboard.press('ControlOrMeta+b');
-    await expect(field(page, 'Text')).toHaveValue('**First words**');
-    await button(page, 'Publish').click();
-    await expect(field(page, 'Write a comment')).toBeVisible();
+    await tab('Articles').click();
+    await button('Create article').click();
+    await type('Title', 'Hello');
+    await type('Text', 'News');
+    await button('Heading').click();
+    await page.waitForSelector('h2 ::-p-text(News)');
+    await button('Publish').click();
+    await field('Write a comment').wait();
+    expect((await sam.get('/articles')).items).toMatchObject([{ title: 'Hello' }]);
   });
 
   await test.step('start a topic, and get a reply live', async () => {
-    await button(page, 'Topics').click();
-    await button(page, 'New topic').click();
-    await field(page, 'Title').fill('Team lunch');
-    await field(page, 'First post').fill('Where to?');
-    await button(page, 'Start topic').click();
-    await expect(heading(page, 'Team lunch')).toBeVisible();
-    await team.sam.post(`${new URL(page.url()).pathname}/posts`, { text: 'The canteen.' });
-    await expect(page.getByRole('article').last()).toContainText('The canteen.');
+    await button('Topics').click();
+    await button('New topic').click();
+    await type('Title', 'Lunch');
+    await type('First post', 'Where?');
+    await button('Start topic').click();
+    await heading('Lunch').wait();
+    const [{ id }] = (await sam.get('/topics')).items;
+    await sam.post(`/topics/${id}/posts`, { text: 'Canteen' });
+    await page.waitForSelector('article ::-p-text(Canteen)');
   });
 
   await test.step('look up a colleague, and reload', async () => {
-    await button(page, 'Organization').click();
-    await expect(heading(page, 'Organization')).toBeVisible();
-    await page.getByRole('searchbox').fill('sam');
-    await named(page, 'Sam Sales').click();
-    await expect(page).toHaveURL(`/members/${team.sam.id}`);
+    await button('Organization').click();
+    await button('Sales').click();
+    await button('Sam Sales').click();
+    await heading('Sam Sales').wait();
     await page.reload();
-    await expect(heading(page, 'Sam Sales')).toBeVisible();
+    await heading('Sam Sales').wait();
+    await heading('Organization').wait();
   });
 });
