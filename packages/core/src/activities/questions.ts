@@ -68,8 +68,8 @@ export const AnswerTotal = z.object({
 export type AnswerTotal = z.infer<typeof AnswerTotal>;
 
 /** An answer of any kind as a list, which is empty if there is none. */
-export function partsOf(answer: Answers[string] | undefined): string[] {
-  return [answer ?? []].flat().filter(Boolean);
+export function partsOf(answer: Answers[string] = []): string[] {
+  return (Array.isArray(answer) ? answer : [answer]).filter(Boolean);
 }
 
 function errorOf({ kind, choices, required }: Question, parts: string[]): string | undefined {
@@ -101,11 +101,9 @@ export function fittingAnswers(questions: Question[], answers: Answers): Answers
 
 export function losesAnswers(questions: Question[], answers: Answers): boolean {
   const kept = fittingAnswers(questions, answers);
-  const inWords = (answer: Answers[string] | undefined): string =>
-    partsOf(answer).sort().join(', ');
-  return Object.entries(answers).some(
-    ([id, answer]) => inWords(kept[id]).length < inWords(answer).length,
-  );
+  const lengthOf = (answer: Answers[string] | undefined): number =>
+    partsOf(answer).reduce((sum, part) => sum + part.length, 0);
+  return Object.entries(answers).some(([id, answer]) => lengthOf(kept[id]) < lengthOf(answer));
 }
 
 /** Someone who was enrolled has not seen the questions yet, and has no answers at all. */

@@ -13,29 +13,35 @@ import type { Page } from '@office/core/common';
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 
 import type { Context, MemberContext } from '../../http/context';
+import { wholePage } from '../../http/paging';
 import { assertValid, conflict } from '../../http/refusal';
 import { publishToOrganizers } from './access';
 import { getActivity, lockActivity } from './getActivity';
 import { assertReviewable } from './policy';
+import { answersFrom, storedAnswers, type StoredAnswers } from './storedAnswers';
 import { signups } from './tables';
 import { isSeated, isSignedUp } from './waitingList';
 
 /** Refuses each answer that is missing or wrong, at its question. */
-export function checkedAnswers({ questions }: ActivityDetail, given: Answers): Answers {
+export function checkedAnswers({ questions }: ActivityDetail, given: Answers): StoredAnswers {
   assertValid(answerErrors(questions, given));
-  return fittingAnswers(questions, given);
+  return storedAnswers(questions, fittingAnswers(questions, given));
 }
 
 async function answersOf(
   { db }: Context,
-  activityId: string,
+  { id, questions }: ActivityDetail,
   who: SQL,
 ): Promise<Map<string, Answers>> {
   const rows = await db
     .select({ memberId: signups.memberId, answers: signups.answers })
     .from(signups)
-    .where(and(eq(signups.activityId, activityId), who));
-  return new Map(rows.flatMap(({ memberId, answers }) => (answers ? [[memberId, answers]] : [])));
+    .where(and(eq(signups.activityId, id), who));
+  return new Map(
+    rows.flatMap(({ memberId, answers }) =>
+      answers ? [[memberId, answersFrom(questions, answers)]] : [],
+    ),
+  );
 }
 
 export async function giveAnswers(
@@ -55,24 +61,24 @@ export async function giveAnswers(
     .set({ answers })
     .where(and(eq(signups.activityId, id), eq(signups.memberId, caller.memberId)));
   await publishToOrganizers(context, activity);
-  return { ...activity, myAnswers: answers };
+  return { ...activity, myAnswers: answersFrom(activity.questions, answers) };
 }
 
 export async function countAnswers(context: MemberContext, id: string): Promise<Page<AnswerTotal>> {
   const activity = await getActivity(context, id);
   assertReviewable(activity);
-  const given = await answersOf(context, id, isSeated);
-  return { items: totalsOf(activity.questions, [...given.values()]), nextCursor: null };
+  const given = await answersOf(context, activity, isSeated);
+  return wholePage(totalsOf(activity.questions, [...given.values()]));
 }
 
 /** Erases what changed questions have no place for. */
 export async function refitAnswers(
   context: Context,
-  id: string,
+  activity: ActivityDetail,
   questions: Question[],
   { keepAnswers }: { keepAnswers: boolean },
 ): Promise<void> {
-  const given = [...(await answersOf(context, id, isSignedUp))];
+  const given = [...(await answersOf(context, activity, isSignedUp))];
   const losing = given.filter(([, answers]) => losesAnswers(questions, answers)).length;
   if (keepAnswers && losing > 0) {
     const message =
@@ -82,12 +88,13 @@ export async function refitAnswers(
     throw conflict('has_answers', message);
   }
   const fitted = given.map(
-    ([memberId, answers]) => [memberId, fittingAnswers(questions, answers)] as const,
+    ([memberId, answers]) =>
+      [memberId, storedAnswers(questions, fittingAnswers(questions, answers))] as const,
   );
   await context.db
     .update(signups)
     .set({
       answers: sql`(select ${JSON.stringify(Object.fromEntries(fitted))}::text::jsonb) -> ${signups.memberId}::text`,
     })
-    .where(eq(signups.activityId, id));
+    .where(eq(signups.activityId, activity.id));
 }

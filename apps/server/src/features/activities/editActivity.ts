@@ -139,7 +139,7 @@ export async function editActivity(
   if (isEmpty(changes)) return stored;
   await assertAllowed(context, stored, changes);
   await assertAudience(context, changes.audience, 'audience', stored.audience);
-  if (changes.questions) await refitAnswers(context, id, changes.questions, { keepAnswers });
+  if (changes.questions) await refitAnswers(context, stored, changes.questions, { keepAnswers });
   const formerAccess = await accessTo(context, stored);
   await bookRoom(context, { ...stored, ...changes }, stored);
 

@@ -3,7 +3,6 @@ import {
   statusAt,
   type Activity,
   type ActivityDetail,
-  type Answers,
   type Feedback,
   type Standing,
   type Template,
@@ -20,6 +19,7 @@ import { personOf } from '../organization';
 import { roomNameOf } from '../rooms';
 import { activityTasksOf } from '../schedule';
 import { abilitiesOn, isOrganizer, visibleActivity } from './policy';
+import { answersFrom, type StoredAnswers } from './storedAnswers';
 import { activities, activityTemplates as templates, feedback, signups } from './tables';
 import { isSignedUp, isWaiting, waitingPlace } from './waitingList';
 
@@ -88,7 +88,7 @@ const selectActivities = prepared(
         templates: subquery<Template[]>(sql`select ${jsonList(template, templates.position)}
         from ${templates} where ${templates.activityId} = ${activities.id}`),
         questions: activities.questions,
-        myAnswers: subquery<Answers | null>(sql`select ${signups.answers} ${fromMySignup}`),
+        myAnswers: subquery<StoredAnswers | null>(sql`select ${signups.answers} ${fromMySignup}`),
         checkedInCount: countOf(
           signups,
           and(eq(signups.activityId, activities.id), isNotNull(signups.checkedInAt)),
@@ -116,7 +116,8 @@ async function readActivities(
     const activity = present(context, row);
     const can = abilitiesOn(activity, caller);
     const checkedInCount = can.seeParticipants ? details.checkedInCount : null;
-    return { ...activity, ...details, checkedInCount, can };
+    const myAnswers = details.myAnswers && answersFrom(details.questions, details.myAnswers);
+    return { ...activity, ...details, myAnswers, checkedInCount, can };
   });
 }
 

@@ -19,6 +19,7 @@ import {
   assertSeesParticipants,
 } from './policy';
 import { withdraw } from './seats';
+import { answersFrom } from './storedAnswers';
 import { signups } from './tables';
 import { isSeated, waitingPlace } from './waitingList';
 
@@ -66,7 +67,12 @@ export async function listParticipants(
   const page = toPage(rows, limit, (row) =>
     order === 'name' ? [row.sortName, row.id] : [row.turn],
   );
-  return { ...page, items: page.items.map((row) => ({ ...row, sortName: undefined })) };
+  const items = page.items.map(({ answers, ...row }) => ({
+    ...row,
+    answers: answers && answersFrom(activity.questions, answers),
+    sortName: undefined,
+  }));
+  return { ...page, items };
 }
 
 export async function removeParticipant(

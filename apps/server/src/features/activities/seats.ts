@@ -1,4 +1,4 @@
-import { seatsLeft, signupState, type ActivityDetail, type Answers } from '@office/core/activities';
+import { seatsLeft, signupState, type ActivityDetail } from '@office/core/activities';
 import type { Instant } from '@office/core/common';
 import type { NoticeKind } from '@office/core/notices';
 import { and, sql } from 'drizzle-orm';
@@ -10,6 +10,7 @@ import { reconcileActivityItems } from '../schedule';
 import { loadActivities } from './getActivity';
 import { notifyOfActivities } from './notices';
 import { planOf } from './schedulePlan';
+import type { StoredAnswers } from './storedAnswers';
 import { activities, signups } from './tables';
 import { isSeated, isWaiting } from './waitingList';
 
@@ -21,7 +22,10 @@ interface Seat {
 }
 
 export const joinWaitingList = prepared(
-  (db, { activityId, memberId, answers, now }: Slots<Seat & { answers: Answers; now: Instant }>) =>
+  (
+    db,
+    { activityId, memberId, answers, now }: Slots<Seat & { answers: StoredAnswers; now: Instant }>,
+  ) =>
     db
       .insert(signups)
       .values({

@@ -1,4 +1,4 @@
-import type { ActivityStatus, Answers, Question, Standing } from '@office/core/activities';
+import type { ActivityStatus, Question, Standing } from '@office/core/activities';
 import { sql } from 'drizzle-orm';
 import {
   check,
@@ -17,6 +17,7 @@ import { searchIndex, titleLine } from '../../db/searchIndex';
 import { members, organizations } from '../organization/tables';
 import { rooms } from '../rooms/tables';
 import { entriesTable } from '../threads/tables';
+import type { StoredAnswers } from './storedAnswers';
 
 export const activities = pgTable(
   'activities',
@@ -84,7 +85,7 @@ export const signups = pgTable(
     /** The order of the line. The clock can't give it: two people may sign up in one millisecond. */
     turn: integer().notNull(),
     /** Null for someone who was enrolled, until they answer. */
-    answers: jsonb().$type<Answers>(),
+    answers: jsonb().$type<StoredAnswers>(),
     checkedInAt: instant(),
   },
   (table) => [
