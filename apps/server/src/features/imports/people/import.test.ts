@@ -94,6 +94,12 @@ it.each([
       '<worksheet><sheetData><row r="1048576"><c r="XFD1048576"><v>1</v></c></row></sheetData></worksheet>',
     ),
     400,
+    'as far as cell XFD1048576',
+  ],
+  [
+    'small, but whose empty rows would fill the memory',
+    workbookOf('<worksheet><sheetData><row r="900000000"></row></sheetData></worksheet>'),
+    400,
     'too much memory',
   ],
 ])('refuses a file that is %s', async (_how, file, status, words) => {

@@ -19,6 +19,8 @@ import type { ListedPerson, PeopleList } from './read';
 
 /** Every member's device loads the whole tree. */
 const NEW_DEPARTMENT_LIMIT = 5000;
+/** They are invited in one transaction, during which the embedded database answers nobody else. */
+export const EMBEDDED_INVITEE_LIMIT = 8000;
 
 export async function planPeople(
   context: ImportContext,
@@ -76,6 +78,12 @@ export async function planPeople(
       );
     }
   }
+  if (context.isEmbedded && invitees.length > EMBEDDED_INVITEE_LIMIT) {
+    refuseFile(
+      'On this server, a file may invite at most 8,000 people. Split it into smaller ones.',
+    );
+  }
+
   const administrators = invitees
     .filter(({ role }) => role?.permissions.includes('manage_org'))
     .map(({ email }) => email);
