@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { Id, PlainDate, shiftDate } from '../common';
+import { Id, PlainDate, repeatable, shiftDate } from '../common';
 import { Person } from '../organization';
 import type { DateSpan } from './spans';
 
@@ -10,13 +10,23 @@ export const DECLINE_LIMIT = 50;
 /** All that colleagues learn of an Away item. */
 export const Absence = z.object({
   memberId: Id,
+  /** The date that was asked about. */
+  date: PlainDate,
   /** The last day on which they are away. */
   lastDate: PlainDate,
   standIn: Person.nullable(),
 });
 export type Absence = z.infer<typeof Absence>;
 
-export const AbsenceQuery = z.object({ date: PlainDate });
+export const ABSENCE_DATE_LIMIT = 100;
+
+export const AbsenceQuery = z
+  .object({ date: repeatable(PlainDate, ABSENCE_DATE_LIMIT), memberId: Id.optional() })
+  .refine(({ date, memberId }) => date.length === 1 || memberId !== undefined, {
+    path: ['memberId'],
+    error: 'Name a member to ask about several dates.',
+  });
+export type AbsenceQuery = z.infer<typeof AbsenceQuery>;
 
 export const Declines = z.object({
   /** With a date, that occurrence is skipped. Without one, the whole item is declined. */

@@ -122,7 +122,7 @@ export const availabilityApi = {
   absences: {
     method: 'get',
     path: '/absences',
-    summary: 'List who is away on a date, until when, and who stands in',
+    summary: 'List who is away on a date, or one member’s absences on several, and who stands in',
     query: AbsenceQuery,
     reply: pageOf(Absence),
   },

@@ -17,6 +17,8 @@ import { isAnyOf } from '../../db/sql';
 import type { MemberContext } from '../../http/context';
 import { wholePage } from '../../http/paging';
 import { conflict, invalid, type Refusal } from '../../http/refusal';
+import type { AfterCommit } from '../../http/route';
+import { flatMapInSlices } from '../../priority';
 import { differingUses, type RoomUse } from './bookings';
 import { visibleRoom } from './policy';
 import { listRooms } from './rooms';
@@ -138,19 +140,19 @@ export function roomTaken(dates: PlainDate[], canLeaveOut = false): Refusal {
 export async function checkRooms(
   context: MemberContext,
   { seriesExceptions = [], exceptIds = [], ...timing }: WantedTimes,
-): Promise<Page<TakenRoom>> {
+): Promise<AfterCommit<Page<TakenRoom>>> {
   const { db, now, caller } = context;
   const series = newSeries({ allDay: false, timeZone: caller.timeZone, ...timing });
   const claim = claimOf({ ...series, seriesExceptions }, now);
   const roomIds = (await listRooms(context)).items.map(({ id }) => id);
   const rivals = await rivalsOf(db, claim, roomIds);
-  return wholePage(
-    roomIds.flatMap((roomId) => {
-      const taken = takenTimes(
-        claim,
-        rivals.filter((rival) => rival.roomId === roomId && !exceptIds.includes(rival.subjectId)),
-      );
-      return taken[0] ? { roomId, firstDate: taken[0].date, dateCount: taken.length } : [];
-    }),
-  );
+
+  function clashIn(roomId: string): TakenRoom | [] {
+    const taken = takenTimes(
+      claim,
+      rivals.filter((rival) => rival.roomId === roomId && !exceptIds.includes(rival.subjectId)),
+    );
+    return taken[0] ? { roomId, firstDate: taken[0].date, dateCount: taken.length } : [];
+  }
+  return async () => wholePage(await flatMapInSlices(roomIds, clashIn));
 }

@@ -31,6 +31,7 @@ it('tells colleagues until when and whom to ask, and gives the stand-in no acces
   expect(await absentOn('03-08')).toEqual([
     {
       memberId: traveller.id,
+      date: '2027-03-08',
       lastDate: '2027-03-12',
       standIn: expect.objectContaining({ id: ben.id }),
     },
@@ -48,6 +49,17 @@ it('knows an absence that repeats', async () => {
 
   expect(await absentOn('04-02')).toMatchObject([{ lastDate: '2027-04-02' }]);
   expect(await absentOn('04-01')).toEqual([]);
+});
+
+it('tells on which of several dates one member is away', async () => {
+  await traveller.post('/schedule', away('09-06', '09-11'));
+  await ben.post('/schedule', away('03-08', '03-11'));
+  const path = '/absences?date=2027-09-07&date=2027-03-08&date=2027-09-11';
+
+  expect((await admin.get(`${path}&memberId=${traveller.id}`)).items).toMatchObject([
+    { date: '2027-09-07', lastDate: '2027-09-10' },
+  ]);
+  expect(await admin.refusal('GET', path)).toHaveProperty('fields.memberId');
 });
 
 it('refuses oneself or an outsider as the stand-in, and stores nothing', async () => {

@@ -1,12 +1,30 @@
-import { DAY, shiftInstant, type Page, type PlainDate, type TimeRange } from '@office/core/common';
+import {
+  DAY,
+  shiftInstant,
+  type Instant,
+  type Page,
+  type PlainDate,
+  type TimeRange,
+} from '@office/core/common';
 import type { Person } from '@office/core/organization';
-import { datesOf, occurrencesIn, spellOn, type Absence, type Series } from '@office/core/schedule';
+import {
+  datesOf,
+  occurrencesIn,
+  rangeOf,
+  spanFrom,
+  spellOn,
+  type Absence,
+  type AbsenceQuery,
+  type Series,
+} from '@office/core/schedule';
 import { sql } from 'drizzle-orm';
 
 import { prepared, type Slots } from '../../db/prepared';
 import { jsonList, jsonObject } from '../../db/sql';
 import type { MemberContext, Viewer } from '../../http/context';
 import { wholePage } from '../../http/paging';
+import type { AfterCommit } from '../../http/route';
+import { flatMapInSlices } from '../../priority';
 import { activeColleague, members, personOf } from '../organization';
 import { seriesFields } from './getItem';
 import { mayFallIn } from './policy';
@@ -18,8 +36,13 @@ const FOLLOWED_FOR = 90 * DAY;
 
 type AwayItem = Series & { standIn: Person | null; skippedDates: PlainDate[] };
 
+interface Search extends Viewer, TimeRange {
+  latestStart: Instant;
+  absenteeId: string | null;
+}
+
 // A holiday for a department or for everyone is nobody's own absence, so only the named count.
-const selectAwayItems = prepared((db, slots: Slots<Viewer & TimeRange>) => {
+const selectAwayItems = prepared((db, slots: Slots<Search>) => {
   const item = jsonObject<AwayItem>({
     ...seriesFields,
     standIn: sql`case ${items.ownerId} when ${members.id} then ${personOf(items.standInId)} end`,
@@ -37,27 +60,40 @@ const selectAwayItems = prepared((db, slots: Slots<Viewer & TimeRange>) => {
     )
     .where(
       sql`${items.away} and ${items.allDay} and ${items.cancelledAt} is null
-        and ${mayFallIn(items, slots)} and ${activeColleague(slots)}`,
+        and ${mayFallIn(items, slots)} and ${activeColleague(slots)}
+        and coalesce(going.member_id = ${slots.absenteeId}, true)`,
     )
     .groupBy(sql`going.member_id`)
-    .having(sql`min(${items.startAt}) <= ${slots.from}`);
+    .having(sql`min(${items.startAt}) <= ${slots.latestStart}`);
 });
+
+function absenceOn(date: PlainDate, memberId: string, away: AwayItem[]): Absence | [] {
+  const range = rangeOf(spanFrom(shiftInstant(date, 0), FOLLOWED_FOR));
+  const spells = away.flatMap(({ standIn, skippedDates, ...series }) =>
+    occurrencesIn(series, range)
+      .filter((occurrence) => !skippedDates.includes(occurrence.date))
+      .map((occurrence) => ({ ...datesOf(occurrence, 'UTC'), standIn })),
+  );
+  const spell = spellOn(spells, date);
+  return spell ? { memberId, date, lastDate: spell.lastDate, standIn: spell.standIn } : [];
+}
 
 export async function listAbsences(
   { db, caller }: MemberContext,
-  date: PlainDate,
-): Promise<Page<Absence>> {
-  const range = { from: shiftInstant(date, 0), to: shiftInstant(date, FOLLOWED_FOR) };
-  const rows = await selectAwayItems(db, { ...caller, ...range });
-  return wholePage(
-    rows.flatMap(({ memberId, away }) => {
-      const spells = away.flatMap(({ standIn, skippedDates, ...series }) =>
-        occurrencesIn(series, range)
-          .filter((occurrence) => !skippedDates.includes(occurrence.date))
-          .map((occurrence) => ({ ...datesOf(occurrence, 'UTC'), standIn })),
-      );
-      const spell = spellOn(spells, date);
-      return spell ? { memberId, lastDate: spell.lastDate, standIn: spell.standIn } : [];
-    }),
-  );
+  query: AbsenceQuery,
+): Promise<AfterCommit<Page<Absence>>> {
+  const dates = [...new Set(query.date)].sort();
+  const [first = '', last = first] = [dates[0], dates.at(-1)];
+  const rows = await selectAwayItems(db, {
+    ...caller,
+    from: shiftInstant(first, 0),
+    latestStart: shiftInstant(last, 0),
+    to: shiftInstant(last, FOLLOWED_FOR),
+    absenteeId: query.memberId ?? null,
+  });
+  const asked = rows.flatMap((row) => dates.map((date) => ({ ...row, date })));
+  return async () =>
+    wholePage(
+      await flatMapInSlices(asked, ({ date, memberId, away }) => absenceOn(date, memberId, away)),
+    );
 }

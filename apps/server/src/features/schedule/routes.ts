@@ -29,6 +29,6 @@ export const scheduleRoutes: Route[] = [
   route(scheduleApi.decline, (context, { body }) => declineMeetings(context, body)),
   route(availabilityApi.list, (context, { query }) => listAvailability(context, query)),
   route(availabilityApi.team, (context, { query }) => listTeam(context, query)),
-  route(availabilityApi.absences, (context, { query }) => listAbsences(context, query.date)),
+  route(availabilityApi.absences, (context, { query }) => listAbsences(context, query)),
   route(availabilityApi.check, (context, { body }) => checkTime(context, body)),
 ];
