@@ -10,6 +10,7 @@ import {
   applyPendingActivityItems,
   clearCancelledMeetings,
   clearDeletedImports,
+  erasePendingItems,
 } from './features/schedule';
 import { sweepBlobs } from './features/storage';
 import { loggable } from './http/failures';
@@ -21,6 +22,7 @@ import { subjects } from './subjects';
 export const JOBS: Record<string, Job> = {
   applyPendingActivityItems,
   writePendingNotices,
+  erasePendingItems,
   clearExpired,
   clearCancelledMeetings,
   clearDeletedBoards,

@@ -3,10 +3,12 @@ import { randomUUID } from 'node:crypto';
 import { and, eq, isNull } from 'drizzle-orm';
 import { beforeAll, describe, expect, it, onTestFinished, vi } from 'vitest';
 
+import { insertRows } from '../../db/insertRows';
 import { JOBS } from '../../jobs';
 import { foundCompany } from '../../testing/company';
 import { addCrowd, cutShort } from '../../testing/crowd';
 import { serveForTests } from '../../testing/server';
+import { UPDATED_AT_ONCE } from './markRead';
 import { NOTICES_AT_ONCE } from './pendingNotices';
 import { notices } from './tables';
 
@@ -42,6 +44,17 @@ it.each([
   expect(transactions).toHaveBeenCalledTimes(4);
   expect(await countUnread(id)).toBe(COLLEAGUES);
   await expect.poll(() => stream.changes).toContainEqual({ kind: 'notice', id });
+});
+
+it('marks more notices as read than one transaction takes', async () => {
+  const subjectId = randomUUID();
+  const notice = { recipientId: ann.id, actorId: admin.id, kind: 'comment', createdAt: server.now };
+  const rows = Array(2 * UPDATED_AT_ONCE + 1).fill({ ...notice, subjectKind: 'topic', subjectId });
+  await server.services.database.connection((db) => insertRows(db, notices, rows));
+
+  await ann.put('/inbox/read');
+
+  expect(await countUnread(subjectId)).toBe(0);
 });
 
 describe('when a crash leaves notices unwritten', () => {

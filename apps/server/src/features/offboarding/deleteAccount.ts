@@ -26,10 +26,10 @@ async function leave(context: MemberContext): Promise<void> {
 
 /** Also erases what the account left in organizations that it was part of earlier. */
 export async function deleteAccount(context: AccountContext): Promise<void> {
-  const { db, now, account } = context;
+  const { db, account } = context;
   for (const caller of await lockMemberships(context)) {
     const isCurrent = caller.memberId === context.caller?.memberId;
-    await (isCurrent ? leave : eraseMember)({ db, now, caller });
+    await (isCurrent ? leave : eraseMember)({ ...context, caller });
   }
   await endSessions(db, account.id);
   await db.delete(accounts).where(eq(accounts.id, account.id));

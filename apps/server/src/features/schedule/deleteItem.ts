@@ -12,18 +12,18 @@ import {
 } from '@office/core/schedule';
 import { lt } from 'drizzle-orm';
 
+import { inShortTransactions } from '../../db/shortTransactions';
 import type { MemberContext } from '../../http/context';
 import { conflict } from '../../http/refusal';
 import type { Job } from '../../services';
-import { deleteSubjects } from '../deletion';
 import { deleteNoticesAbout } from '../notices';
+import { deleteSomeItems } from './eraseItems';
 import { getItem } from './getItem';
 import { lockItem } from './lockFamily';
 import { notifyOfChange, revisionOf } from './notices';
 import { assertEditable, partOf } from './policy';
 import { withRoomsFree } from './rooms';
 import { storeItems } from './storeItems';
-import { scheduleItemSubject } from './subject';
 import { scheduleItems as items } from './tables';
 
 const CANCELLED_KEPT_FOR = 90 * DAY;
@@ -83,7 +83,7 @@ export async function revertOccurrence(
   return getItem(context, series.id);
 }
 
-export const clearCancelledMeetings: Job = async ({ database, clock }) => {
+export const clearCancelledMeetings: Job = ({ database, clock }, stopping) => {
   const isOld = lt(items.cancelledAt, shiftInstant(clock(), -CANCELLED_KEPT_FOR));
-  await database.connection((db) => deleteSubjects(db, scheduleItemSubject, isOld));
+  return inShortTransactions(database, (db) => deleteSomeItems(db, isOld), stopping);
 };

@@ -8,18 +8,16 @@ import { z } from 'zod';
 
 import type { Db } from '../../db/database';
 import { inShortTransactions } from '../../db/shortTransactions';
-import { isAnyOf } from '../../db/sql';
 import { inParts, stagingDeadline, type Staged } from '../../db/staging';
 import type { MemberContext } from '../../http/context';
 import { keyset, toPage } from '../../http/paging';
 import { found } from '../../http/refusal';
 import type { Job } from '../../services';
-import { deleteSubjects } from '../deletion';
 import { files } from '../files';
 import { publishToMembers } from '../live';
 import { isPresent } from './policy';
+import { deleteSomeItems } from './eraseItems';
 import { rowOf } from './storeItems';
-import { scheduleItemSubject } from './subject';
 import {
   scheduleComments as comments,
   scheduleImports as imports,
@@ -31,8 +29,6 @@ export interface ImportedEvent {
   key: string;
   items: StoredItem[];
 }
-
-const ITEMS_DELETED_AT_ONCE = 500;
 
 /** The events of which the caller's schedule holds no item yet. */
 export async function newEventsAmong<Event extends ImportedEvent>(
@@ -141,19 +137,16 @@ export async function takeBackImport(
 /** Gives whether any items may remain. A cancelled meeting's row stays, for its notice. */
 async function deletePart(db: Db, now: Instant): Promise<boolean> {
   const isDue = lte(imports.deletedAt, now);
-  const isLeft = and(eq(items.importId, imports.id), isNull(items.cancelledAt));
-  const part = await db
+  const dueIds = db.select({ id: imports.id }).from(imports).where(isDue);
+  const isLeft = isNull(items.cancelledAt);
+  const remains = await deleteSomeItems(db, and(inArray(items.importId, dueIds), isLeft));
+
+  const rest = db
     .select({ id: items.id })
-    .from(imports)
-    .innerJoin(items, isLeft)
-    .where(isDue)
-    .limit(ITEMS_DELETED_AT_ONCE)
-    .for('update', { of: items, skipLocked: true });
-  const ids = part.map(({ id }) => id);
-  await deleteSubjects(db, scheduleItemSubject, isAnyOf(items.id, ids));
-  const rest = db.select({ id: items.id }).from(items).where(isLeft);
+    .from(items)
+    .where(and(eq(items.importId, imports.id), isLeft));
   await db.delete(imports).where(and(isDue, notExists(rest)));
-  return ids.length === ITEMS_DELETED_AT_ONCE;
+  return remains;
 }
 
 /** Deletes the items of imports that were taken back or cut short. */

@@ -9,6 +9,7 @@ export {
 } from './activityItems';
 export type { PlannedItem } from './allotments';
 export { clearCancelledMeetings } from './deleteItem';
+export { erasePendingItems } from './eraseItems';
 export { itemsIn } from './listItems';
 export {
   clearDeletedImports,

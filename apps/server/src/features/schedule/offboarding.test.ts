@@ -1,8 +1,14 @@
+import { randomUUID } from 'node:crypto';
+
 import { eq } from 'drizzle-orm';
 import { beforeAll, expect, it } from 'vitest';
 
+import { insertRows } from '../../db/insertRows';
+import { JOBS } from '../../jobs';
 import { foundCompany } from '../../testing/company';
+import { cutShort } from '../../testing/crowd';
 import { serveForTests } from '../../testing/server';
+import { ITEMS_DELETED_AT_ONCE } from './eraseItems';
 import { scheduleItems } from './tables';
 
 const server = serveForTests();
@@ -69,3 +75,30 @@ it('erases with an account the items that nobody else sees', async () => {
   );
   expect(left).toMatchObject([{ title: 'Shared' }]);
 });
+
+it.each(['before the reply', 'after a crash'])(
+  'erases a large schedule in parts, %s',
+  async (when) => {
+    const leaver = await company.hire('Lee Leaver');
+    const { database } = server.services;
+    const isTheirs = eq(scheduleItems.ownerId, leaver.id);
+    await plan(leaver, 'Dentist', []);
+    await database.connection(async (db) => {
+      const [model] = await db.select().from(scheduleItems).where(isTheirs);
+      const length = 2 * ITEMS_DELETED_AT_ONCE;
+      await insertRows(
+        db,
+        scheduleItems,
+        Array.from({ length }, () => ({ ...model, id: randomUUID() })),
+      );
+    });
+
+    if (when === 'before the reply') await leaver.delete('/me');
+    else
+      await cutShort(server, leaver, 'DELETE', '/me').then(() =>
+        JOBS.erasePendingItems(server.services),
+      );
+
+    expect(await database.connection((db) => db.$count(scheduleItems, isTheirs))).toBe(0);
+  },
+);

@@ -7,38 +7,25 @@ import { nextVersion } from '../../http/writes';
 import { deleteSubjects } from '../deletion';
 import { publishChange } from '../live';
 import { notifyEach } from '../notices';
-import { activeColleague, members, type OffboardingStep } from '../organization';
+import { members, type OffboardingStep } from '../organization';
 import { deleteBookings } from '../rooms';
+import { eraseItems, unseenItemOf } from './eraseItems';
 import { audienceFields } from './getItem';
-import { sharesInThisItem } from './shares';
+import { remainingParticipants } from './policy';
 import { takeOutOfSeries } from './storeParticipants';
 import { scheduleItemSubject } from './subject';
-import {
-  scheduleImports as imports,
-  scheduleInvitations as invitations,
-  scheduleItems as items,
-  scheduleParticipants as participants,
-} from './tables';
+import { scheduleItems as items, scheduleParticipants as participants } from './tables';
 
 const series = alias(items, 'series');
 const seriesOwnerId = sql`(
   select ${series.ownerId} from ${items} as ${series} where ${series.id} = ${items.seriesId})`;
-
-function remainingParticipants({ caller }: MemberContext): SQL {
-  return sql`from ${members} where ${activeColleague(caller)} and ${members.id} = any(array(
-    select ${participants.memberId} from ${sharesInThisItem} where ${participants.named}
-    union all
-    select ${members.id} from ${invitations} join ${members} on ${members.orgId} = ${invitations.orgId}
-      and (${invitations.departmentId} is null or ${members.departmentId} = ${invitations.departmentId})
-    where ${invitations.itemId} = ${items.id}))`;
-}
 
 function comingMeetingsOf(context: MemberContext, memberId: string): SQL | undefined {
   return and(
     eq(items.ownerId, memberId),
     gt(items.endsBy, context.now),
     isNull(items.cancelledAt),
-    sql`exists (select ${remainingParticipants(context)})`,
+    sql`exists (select ${remainingParticipants})`,
   );
 }
 
@@ -49,7 +36,7 @@ async function passOnMeetings(
   successorId: string,
 ): Promise<string[]> {
   const { db } = context;
-  const heir = subquery<string>(sql`select ${members.id} ${remainingParticipants(context)}
+  const heir = subquery<string>(sql`select ${members.id} ${remainingParticipants}
     order by ${members.id} = ${successorId} desc, ${members.joinedAt}, ${members.id} limit 1`);
   const passOn = (ownerId: SQL, which: SQL | undefined): Promise<{ id: string }[]> =>
     db
@@ -62,7 +49,7 @@ async function passOnMeetings(
   const past = await passOn(
     seriesOwnerId,
     sql`${items.ownerId} = ${memberId} and ${items.seriesId} is not null and ${items.cancelledAt} is null
-      and exists (select ${remainingParticipants(context)} and ${members.id} = ${seriesOwnerId})`,
+      and exists (select ${remainingParticipants} and ${members.id} = ${seriesOwnerId})`,
   );
   const ids = [...coming, ...past].map(({ id }) => id);
 
@@ -123,13 +110,7 @@ export const scheduleOffboarding: OffboardingStep = {
   },
 
   async erase(context, memberId) {
-    const { db } = context;
-    const isUnseen = and(
-      eq(items.ownerId, memberId),
-      sql`not exists (select ${remainingParticipants(context)})`,
-    );
-    await freeRooms(context, isUnseen);
-    await deleteSubjects(db, scheduleItemSubject, isUnseen);
-    await db.delete(imports).where(eq(imports.ownerId, memberId));
+    await freeRooms(context, unseenItemOf(memberId));
+    await eraseItems(context, memberId);
   },
 };

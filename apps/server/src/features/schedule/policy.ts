@@ -15,7 +15,8 @@ import type { Bound } from '../../db/prepared';
 import { jsonObject } from '../../db/sql';
 import type { Caller, Viewer } from '../../http/context';
 import { conflict, forbidden, invalid } from '../../http/refusal';
-import { sharesWhere, type Among } from './shares';
+import { members } from '../organization';
+import { sharesInThisItem, sharesWhere, type Among } from './shares';
 import {
   scheduleImports as imports,
   scheduleInvitations as invitations,
@@ -70,6 +71,14 @@ export const isPresent = sql`(${items.cancelledAt} is null and (${items.importId
 export function visibleItem(viewer: Bound<Viewer>, among?: Among): SQL {
   return sql`(${involves(viewer, among)} and ${isPresent})`;
 }
+
+/** From `members`, those besides its owner who see the item of an outer query, and are still there. */
+export const remainingParticipants = sql`from ${members} where ${members.status} = 'active' and ${members.id} = any(array(
+  select ${participants.memberId} from ${sharesInThisItem} where ${participants.named}
+  union all
+  select ${members.id} from ${invitations} join ${members} on ${members.orgId} = ${invitations.orgId}
+    and (${invitations.departmentId} is null or ${members.departmentId} = ${invitations.departmentId})
+  where ${invitations.itemId} = ${items.id}))`;
 
 export function audienceOf({
   ownerId,
