@@ -39,7 +39,10 @@ export function inheritedShare(inSeries: Share): Share {
 }
 
 export function namedIds(shares: Share[]): string[] {
-  return shares.flatMap(({ memberId, named }) => (named ? memberId : [])).sort();
+  return shares
+    .filter(({ named }) => named)
+    .map(({ memberId }) => memberId)
+    .sort();
 }
 
 /** Those who stay keep their answers, and so does anyone who may still be in an invited group. */

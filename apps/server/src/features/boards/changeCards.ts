@@ -1,6 +1,5 @@
-import { isDeepStrictEqual } from 'node:util';
-
 import type { BoardOutline } from '@office/core/boards';
+import { dequal } from 'dequal/lite';
 
 import type { MemberContext } from '../../http/context';
 import { publishChange, publishToMembers } from '../live';
@@ -17,9 +16,7 @@ type Field = keyof StoredCard;
 const EDITED: Field[] = ['assigneeId', 'dueDate', 'labelIds'];
 
 export function fieldsChanged({ before, after }: CardChange<StoredCard>): Field[] {
-  return (Object.keys(after) as Field[]).filter(
-    (field) => !isDeepStrictEqual(before[field], after[field]),
-  );
+  return (Object.keys(after) as Field[]).filter((field) => !dequal(before[field], after[field]));
 }
 
 export function valuesOf(card: StoredCard, fields: Field[]): Partial<StoredCard> {

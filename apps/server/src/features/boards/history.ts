@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import {
   labelsAmong,
   progressOf,
@@ -29,18 +31,20 @@ export interface NewTaskEvent {
 const insertEvents = prepared(
   (db, { rows, actorId, now }: Slots<Record<'rows' | 'actorId' | 'now', string>>) =>
     db.insert(events).select(sql`
-    select gen_random_uuid(), "taskId",
+    select id, "taskId",
       coalesce((select max(${events.number}) from ${events} where ${events.taskId} = "taskId"), 0)
         + row_number() over (partition by "taskId" order by ordinality),
       ${actorId}, change, "from", "to", ${now}
     from rows from (json_to_recordset(${rows}::text::json)
-      as ("taskId" uuid, change text, "from" text, "to" text)) with ordinality`),
+      as (id uuid, "taskId" uuid, change text, "from" text, "to" text)) with ordinality`),
 );
 
 /** Adds to the history of any number of tasks. The caller holds their board's lock. */
 export function recordHistory({ db, now, caller }: MemberContext, added: NewTaskEvent[]): void {
   if (added.length === 0) return;
-  db.enqueue(insertEvents(db, { rows: JSON.stringify(added), actorId: caller.memberId, now }));
+  // The embedded database is slow to make ids.
+  const rows = JSON.stringify(added.map((event) => ({ ...event, id: randomUUID() })));
+  db.enqueue(insertEvents(db, { rows, actorId: caller.memberId, now }));
 }
 
 export function namesOf(labels: Label[]): string {

@@ -1,5 +1,5 @@
 import { EVERYONE } from '@office/core/audiences';
-import { isEmpty } from '@office/core/common';
+import { changedFields, isEmpty } from '@office/core/common';
 import type { Assignment, Member, MemberDetail, MemberEdit } from '@office/core/organization';
 
 import { isAnyOf } from '../../db/sql';
@@ -52,25 +52,26 @@ export async function assignMembers(
   if (departmentId !== undefined) {
     for (const subject of subjects) await subject.beforeDepartmentChange?.(db, memberIds);
   }
-  const isChosen = isAnyOf(members.id, memberIds);
-  const before = await db.select(placementFields).from(members).where(isChosen);
+  const chosen = await db
+    .select(placementFields)
+    .from(members)
+    .where(isAnyOf(members.id, memberIds));
+  const moving = chosen.filter(
+    (before) => !isEmpty(changedFields(before, { roleId, departmentId })),
+  );
+  const movedIds = moving.map(({ id }) => id);
+  if (movedIds.length === 0) return;
   const updated = await db
     .update(members)
-    .set({ roleId, departmentId })
-    .where(isChosen)
+    .set({ roleId, departmentId, version: nextVersion(members) })
+    .where(isAnyOf(members.id, movedIds))
     .returning(placementFields);
   const after = new Map(updated.map((placement) => [placement.id, placement]));
-  const moves = before.flatMap((placement) => movesBetween(placement, after.get(placement.id)));
-  if (!moves[0]) return;
+  const moves = moving.flatMap((before) => movesBetween(before, after.get(before.id)));
 
   await requireAdministrator(context);
   for (const subject of subjects) await subject.afterPlacementChange?.(context);
   await logChanges(context, ...moves);
-  const movedIds = moves.map(({ memberId }) => memberId);
-  await db
-    .update(members)
-    .set({ version: nextVersion(members) })
-    .where(isAnyOf(members.id, movedIds));
   publishEach(
     context,
     movedIds.map((id) => ({ audience: EVERYONE, change: { kind: 'member', id } })),

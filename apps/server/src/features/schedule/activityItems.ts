@@ -1,5 +1,15 @@
 import { TEMPLATE_LIMIT, type ActivityTask } from '@office/core/activities';
-import { and, eq, inArray, isNotNull, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import {
+  and,
+  eq,
+  inArray,
+  isNotNull,
+  isNull,
+  or,
+  sql,
+  type SQL,
+  type SQLWrapper,
+} from 'drizzle-orm';
 
 import type { Db } from '../../db/database';
 import { inShortTransactions } from '../../db/shortTransactions';
@@ -14,19 +24,39 @@ import { scheduleItems as items, pendingActivityItems as pending } from './table
 /** 500 people with five tasks each. More would hold up the embedded database for too long. */
 const ITEMS_AT_ONCE = 3000;
 const ITEMS_IN_A_PART = 1000;
+/** So long a description takes as long to write as another item does. */
+const CHARACTERS_PER_ITEM = 1500;
+
+/** How many items an allotment may write or delete. */
+async function workOf(db: Db, { activityId, ownerIds, plan }: Allotment): Promise<number> {
+  const templateIds = plan.flatMap(({ sourceTemplateId }) => sourceTemplateId ?? []);
+  const isPlanned = or(
+    isNull(items.sourceTemplateId),
+    isAnyOf(items.sourceTemplateId, templateIds),
+  );
+  const dropped = await db.$count(
+    items,
+    and(
+      eq(items.sourceActivityId, activityId),
+      plan.length > 0 ? sql`not ${isPlanned}` : undefined,
+    ),
+  );
+  const longest = Math.max(0, ...plan.map(({ description }) => description?.length ?? 0));
+  const writtenEach = plan.length + Math.floor(longest / CHARACTERS_PER_ITEM);
+  return ownerIds.length * writtenEach + Math.min(dropped, ownerIds.length * (TEMPLATE_LIMIT + 1));
+}
+
 /** Gives as much of an allotment as can be applied at once, and stores the rest as pending. */
 async function firstPartOf(
   { db, caller, isEmbedded, beforeReplying }: MemberContext,
   whole: Allotment,
 ): Promise<Allotment> {
-  const { activityId, ownerIds, plan } = whole;
   if (!isEmbedded || !beforeReplying) return whole;
-  if (ownerIds.length * (TEMPLATE_LIMIT + 1) <= ITEMS_AT_ONCE) return whole;
-  const stored = await db.$count(items, eq(items.sourceActivityId, activityId));
-  const itemsEach = Math.max(plan.length, stored / ownerIds.length);
-  if (itemsEach * ownerIds.length <= ITEMS_AT_ONCE) return whole;
-  const size = Math.ceil(ITEMS_IN_A_PART / Math.min(itemsEach, TEMPLATE_LIMIT + 1));
+  const { ownerIds } = whole;
+  const work = ownerIds.length > 1 ? await workOf(db, whole) : 0;
+  if (work <= ITEMS_AT_ONCE) return whole;
 
+  const size = Math.ceil((ITEMS_IN_A_PART * ownerIds.length) / work);
   // The caller comes first, since the reply shows their own tasks.
   const line = ownerIds.toSorted(
     (one, other) => Number(other === caller.memberId) - Number(one === caller.memberId),

@@ -1,9 +1,13 @@
-import { limitedTo } from '@office/core/audiences';
+import { isInAudience, limitedTo } from '@office/core/audiences';
 import {
   applyChange,
+  itemIn,
+  withParticipantIds,
   type Declines,
   type ParticipationEdit,
+  type ScheduleItem,
   type ScheduleItemDetail,
+  type StoredItem,
 } from '@office/core/schedule';
 import { sql } from 'drizzle-orm';
 
@@ -11,17 +15,17 @@ import { isAnyOf } from '../../db/sql';
 import type { MemberContext } from '../../http/context';
 import { invalid } from '../../http/refusal';
 import { publishEach } from '../live';
-import { getItem } from './getItem';
-import { lockItem } from './lockFamily';
+import { getItem, getListedItem } from './getItem';
+import { lockFamily } from './lockFamily';
 import { notifyOfItem } from './notices';
-import { assertParticipant, requireOccurrence, visibleItem } from './policy';
+import { assertParticipant, audienceOf, requireOccurrence, visibleItem } from './policy';
 import { storeShares } from './storeParticipants';
 import { scheduleItems as items } from './tables';
 
 /** The owner hears once of a No, and once of any number of dates that are skipped together. */
 async function notifyOwner(
   context: MemberContext,
-  item: ScheduleItemDetail,
+  item: StoredItem & ScheduleItem,
   edits: ParticipationEdit[],
 ): Promise<void> {
   const declines = edits.some(({ answer }) => answer === 'no');
@@ -41,7 +45,9 @@ async function storeAnswers(
   edits: ParticipationEdit[],
 ): Promise<void> {
   const { memberId } = context.caller;
-  const { item, family: before } = await lockItem(context, itemId, memberId);
+  const before = await lockFamily(context.db, itemId, memberId);
+  const listed = await getListedItem(context, itemId);
+  const item = { ...itemIn(before, itemId), ...listed };
   assertParticipant(item);
   for (const { occurrence } of edits) {
     if (occurrence?.skipped) requireOccurrence(item, occurrence.date);
@@ -55,10 +61,14 @@ async function storeAnswers(
   await notifyOwner(context, item, edits);
   // Not to whole departments, where each of hundreds of answers would reload hundreds of calendars.
   const audience = limitedTo({ memberIds: [item.ownerId, memberId, ...item.participantIds] });
-  const ids = [itemId, ...item.editedDates.map((edited) => edited.itemId)];
+  const singles = before.filter(
+    (other) =>
+      other.seriesId === itemId &&
+      isInAudience(audienceOf(withParticipantIds(other)), context.caller),
+  );
   publishEach(
     context,
-    ids.map((id) => ({
+    [item, ...singles].map(({ id }) => ({
       audience: id === itemId ? audience : limitedTo({ memberIds: [item.ownerId, memberId] }),
       change: { kind: 'scheduleItem', id },
     })),

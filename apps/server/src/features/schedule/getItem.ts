@@ -141,3 +141,18 @@ export async function getItem(
 ): Promise<ScheduleItemDetail> {
   return found(await selectItem(db, { ...caller, id })).item;
 }
+
+const selectListedItem = prepared((db, slots: Slots<Viewer & { id: string }>) =>
+  db
+    .select({ item: jsonObject<ScheduleItem>(itemFields(slots)) })
+    .from(items)
+    .where(and(eq(items.id, slots.id), visibleItem(slots, only(slots.id)))),
+);
+
+/** As a calendar lists it, which spares looking up hundreds of names. */
+export async function getListedItem(
+  { db, caller }: MemberContext,
+  id: string,
+): Promise<ScheduleItem> {
+  return found(await selectListedItem(db, { ...caller, id })).item;
+}

@@ -49,7 +49,8 @@ const selectFamily = prepared((db, slots: Slots<{ id: string; memberId: string |
             lastTitle: participants.lastTitle,
           },
           sql`from ${participants} where ${participants.itemId} = ${items.id}
-            and coalesce(${participants.memberId} = ${slots.memberId}, true)`,
+            and coalesce(${participants.memberId} = ${slots.memberId}, true)
+            order by ${participants.memberId}`,
         ),
       }),
     })
@@ -78,8 +79,7 @@ export async function lockFamily(
 export async function lockItem(
   context: MemberContext,
   id: string,
-  memberId?: string,
 ): Promise<{ item: ScheduleItemDetail; family: Family }> {
-  const family = await lockFamily(context.db, id, memberId);
+  const family = await lockFamily(context.db, id);
   return { item: await getItem(context, id), family };
 }

@@ -1,4 +1,4 @@
-import type { Audience } from '@office/core/audiences';
+import { addressesOf, EVERYONE, type Audience } from '@office/core/audiences';
 import type { PlainDate } from '@office/core/common';
 import type { NoticeKind } from '@office/core/notices';
 import {
@@ -51,6 +51,17 @@ export function datesOfCut({ date, extent }: Cut): Dates {
 
 function audienceOfStored(item: StoredItem): Audience {
   return audienceOf(withParticipantIds(item));
+}
+
+/** Gives a test of whether everyone who sees an item is sure to see one of these too. */
+function coveredBy(items: StoredItem[]): (item: StoredItem) => boolean {
+  const audiences = items.map(audienceOfStored);
+  if (audiences.includes(EVERYONE)) return () => true;
+  const addresses = new Set(audiences.flatMap((audience) => addressesOf(audience ?? {})));
+  return (item) => {
+    const audience = audienceOfStored(item);
+    return audience !== EVERYONE && addressesOf(audience).every((each) => addresses.has(each));
+  };
 }
 
 /** Whoever sees each of some items, and none of some others. */
@@ -135,9 +146,22 @@ export async function notifyOfChange(
 
   const told = [aimedAt.was, aimedAt.is ?? aimedAt.was];
   const singles = before.filter(({ id, seriesId }) => seriesId && id !== aimedAt.was.id);
+  const haveAllHeard = coveredBy(told);
+  const goneIds: string[] = [];
   for (const revision of singles.map((single) => revisionOf(single, after))) {
-    const audiences = revision.is && [revision.was, revision.is].map(audienceOfStored);
-    if (dequal(audiences, told.map(audienceOfStored))) continue;
-    await notifyOfRevision(context, revision, remains(revision), told);
+    const { was, is = was } = revision;
+    if (![was, is].every(haveAllHeard)) {
+      await notifyOfRevision(context, revision, remains(revision), told);
+    } else if (!remains(revision)) {
+      goneIds.push(was.id);
+    }
+  }
+  if (goneIds.length > 0) {
+    await deleteNoticesAbout(
+      context.db,
+      'scheduleItem',
+      goneIds,
+      whoSees(context, [aimedAt.was], []),
+    );
   }
 }
