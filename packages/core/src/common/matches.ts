@@ -1,4 +1,4 @@
-import { fold, otherSpellings, searchWords } from './search';
+import { fold, isAscii, otherSpellings, searchWords } from './search';
 
 const EXCERPT_LENGTH = 180;
 /** How much of an excerpt comes before a match: little enough that a phone's card shows both. */
@@ -19,6 +19,7 @@ interface TextPiece {
  * grows and a loose accent vanishes), so a place in the folded text has to be searched for.
  */
 function unfoldedLength(text: string, foldedLength: number): number {
+  if (isAscii(text.slice(0, foldedLength + 1))) return Math.min(text.length, foldedLength);
   if (text.length > STRIDE) {
     const stride = text.slice(0, boundaryAt(text, STRIDE));
     const left = foldedLength - fold(stride).length;

@@ -32,9 +32,14 @@ const BEYOND_ASCII = /[\u0080-\uffff]/;
 const RESPELLED: Record<string, string> = { ä: 'ae', ö: 'oe', ü: 'ue', å: 'aa', ø: 'oe' };
 const RESPELLED_LETTERS = new RegExp(`[${Object.keys(RESPELLED).join('')}]`, 'g');
 
+/** Such text folds letter for letter, and has no other spellings. */
+export function isAscii(value: string): boolean {
+  return !BEYOND_ASCII.test(value);
+}
+
 /** The form in which text is compared: without case, accents or anything invisible. */
 export function fold(value: string): string {
-  if (!BEYOND_ASCII.test(value)) return value.toLowerCase();
+  if (isAscii(value)) return value.toLowerCase();
   return plainForm(value)
     .normalize('NFD')
     .toLowerCase()
@@ -45,6 +50,7 @@ export function fold(value: string): string {
 
 /** The words of a text that are also typed another way: `mueller` leads to `muller`, for Müller. */
 export function otherSpellings(value: string): Map<string, string> {
+  if (isAscii(value)) return new Map();
   const written = value.normalize('NFC').toLowerCase();
   const isRespelled = (part: string): boolean => part.search(RESPELLED_LETTERS) >= 0;
   const words = isRespelled(written) ? written.split(/\s+/).filter(isRespelled) : [];

@@ -5,13 +5,13 @@ import type { KeyedTable } from '../../db/columns';
 import type { Bound } from '../../db/prepared';
 import { isAnyOf, patternOf } from '../../db/sql';
 import type { MemberContext } from '../../http/context';
-import type { Search, SearchedText, Searcher } from '../subjects';
-import { findCandidates } from './candidates';
+import type { Search, SearchedText, Searcher, SearchFields } from '../subjects';
+import { candidateFinder } from './candidates';
 
-export function withTexts(search: Search, more: SearchedText[]): Search {
+export function titlesOf(search: Search): Search {
   return (searcher) => {
     const fields = search(searcher);
-    return { ...fields, texts: [...fields.texts, ...more] };
+    return { ...fields, texts: fields.titles };
   };
 }
 
@@ -35,7 +35,26 @@ export function holds(table: KeyedTable, texts: SearchedText[], pattern: SQL): S
       : // Given `exists`, the planner may read the texts of every row first.
         sql`(select true ${fromTextsOf(table, text, pattern)} limit 1)`,
   );
-  return sql`coalesce(${or(...each)}, false)`;
+  return sql`coalesce(${or(...each) ?? sql`null`}, false)`;
+}
+
+/** Selects each `pattern` that a row's own texts lack. They are fetched once for all the patterns. */
+export function missingFrom({ table, texts }: SearchFields, patterns: SQL): SQL {
+  const own = texts.map(({ subjectId, folded }) =>
+    subjectId.table === table
+      ? folded
+      : sql`(select ${folded} from ${subjectId.table} where ${subjectId} = ${table.id})`,
+  );
+  return sql`select pattern from (
+      select folded, unnest(${patterns}) as pattern
+      from (select concat_ws(' ', ${sql.join(own, sql`, `)}) offset 0) as own (folded)) as compared
+    where folded not like pattern`;
+}
+
+/** Whether each pattern that `missing` selects is in one of a row's parts, such as its comments. */
+export function areInParts(table: KeyedTable, parts: SearchedText[], missing: SQL): SQL {
+  return sql`not exists (select from (${missing}) as wanted (pattern)
+    where not ${holds(table, parts, sql`pattern`)})`;
 }
 
 /** A value from the first of a row's texts that has every pattern, or else the first that has any. */
@@ -50,7 +69,7 @@ export function firstHolding<Value>(
 }
 
 /** A row matches when it meets both. The first costs little, and the second reads its texts. */
-type Conditions = [mayMatch?: SQL, matches?: SQL];
+export type Conditions = [mayMatch?: SQL, matches?: SQL];
 
 type Matching = (
   context: MemberContext,
@@ -60,21 +79,27 @@ type Matching = (
 ) => Promise<Conditions>;
 
 /** The search box of a list that has an order of its own. */
-export function matching(search: Search): Matching {
-  const searches = [search];
-  return async (context, query = '', elsewhere = () => undefined) => {
+export function matching(search: Search, parts: SearchedText[] = []): Matching {
+  const findCandidates = candidateFinder((searcher) => [[...search(searcher).texts, ...parts]]);
+
+  return async ({ db, now, caller }, query = '', elsewhere = () => undefined) => {
     const words = searchWords(query);
     if (words.length === 0) return [];
-    const { table, texts } = search({ ...context.caller, now: context.now });
+    const searcher = { ...caller, now };
+    const fields = search(searcher);
     const inTextsAlone = words.filter((word) => !elsewhere(word));
     const looked = inTextsAlone.length > 0 ? inTextsAlone : words;
-    const [candidates] = await findCandidates(context, searches, looked);
-    const ids = candidates?.anywhere;
+    const [ids] = await findCandidates(db, searcher, looked);
+
+    // A word that a row has elsewhere leaves a null, which no text lacks.
+    const patterns = words.map(
+      (word) =>
+        sql`case when (${elsewhere(word) ?? sql`false`}) is not true then ${patternOf(word)} end`,
+    );
+    const missing = missingFrom(fields, sql`array[${sql.join(patterns, sql`, `)}]`);
     return [
-      ids ? or(isAnyOf(table.id, ids), ...looked.map(elsewhere)) : undefined,
-      and(
-        ...words.map((word) => or(elsewhere(word), holds(table, texts, sql`${patternOf(word)}`))),
-      ),
+      ids ? or(isAnyOf(fields.table.id, ids), ...looked.map(elsewhere)) : undefined,
+      areInParts(fields.table, parts, missing),
     ];
   };
 }

@@ -1,2 +1,11 @@
-export { findCandidates, type Candidates } from './candidates';
-export { firstHolding, holds, matching, nearness, withTexts } from './conditions';
+export { candidateFinder, type CandidateFinder, type Candidates } from './candidates';
+export {
+  areInParts,
+  firstHolding,
+  holds,
+  matching,
+  missingFrom,
+  nearness,
+  titlesOf,
+  type Conditions,
+} from './conditions';

@@ -2,7 +2,7 @@ import { eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 
 import { titleLine } from '../../db/searchIndex';
-import { matching } from '../matching';
+import { matching, titlesOf } from '../matching';
 import type { Search } from '../subjects';
 import { activeColleague } from './policy';
 import { departments, members } from './tables';
@@ -24,10 +24,7 @@ export const memberSearch: Search = (searcher) => ({
   place: departmentName(members.departmentId),
 });
 
-export const matchingNames = matching((searcher) => {
-  const fields = memberSearch(searcher);
-  return { ...fields, texts: fields.titles };
-});
+export const matchingNames = matching(titlesOf(memberSearch));
 
 export const departmentSearch: Search = ({ orgId }) => {
   const visible = eq(departments.orgId, orgId);

@@ -7,35 +7,43 @@ import { and, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { Db } from '../../db/database';
 import { preparedForEach, type Slots } from '../../db/prepared';
 import { isAnyOf, subquery } from '../../db/sql';
-import { firstHolding } from '../matching';
-import { missingFrom, patternsIn, type Match, type Question } from './ranking';
+import { areInParts, firstHolding, missingFrom } from '../matching';
+import { highestFirst, patternsIn, rankOf, type Question, type Rank } from './rank';
 import type { FoundPart, Searchable } from './searchables';
+
+interface RankedResult {
+  rank: Rank;
+  result: SearchResult;
+}
 
 const valueOf = <Value>(field: SQLWrapper = sql`null`): SQL<Value> => subquery(sql`${field}`);
 
 const selectShown = preparedForEach(
   (db, slots: Slots<Question & { ids: string[] }>, searchable: Searchable) => {
     const fields = searchable.search(slots);
-    const { table, visible, texts } = fields;
+    const { table, visible } = fields;
+    const { inTitle, at, isBelow } = rankOf(fields, slots);
+    const missing = missingFrom(fields, patternsIn(slots));
+    // Its parts are read only for the words that its own texts lack.
+    const matches = areInParts(table, searchable.parts, sql`select unnest(missing.patterns)`);
     const parts = searchable.parts.map((part) => firstHolding(table, part, sql`missing.patterns`));
     return db
       .select({
         id: valueOf<string>(table.id),
+        inTitle: valueOf<boolean>(inTitle),
+        recency: valueOf<number>(sql`date_part('epoch', ${at})`),
         title: valueOf<string>(searchable.title(slots)),
         status: valueOf<SearchResult['status']>(searchable.status),
         place: valueOf<string | null>(fields.place),
         date: valueOf<string | null>(fields.date),
         body: valueOf<string | null>(fields.body),
         isMarkdown: valueOf<boolean | null>(fields.isMarkdown),
-        // Its parts are read only for the words that its own texts lack.
-        parts: subquery<(FoundPart | null)[] | null>(sql`
-          select json_build_array(${sql.join(parts, sql`, `)})
-          from (select array(${missingFrom(fields, texts, patternsIn(slots))}) offset 0)
-            as missing (patterns)
-          where missing.patterns <> '{}'`),
+        parts: valueOf<(FoundPart | null)[] | null>(
+          sql`case when missing.patterns <> '{}' then json_build_array(${sql.join(parts, sql`, `)}) end`,
+        ),
       })
-      .from(table)
-      .where(and(isAnyOf(table.id, slots.ids), visible));
+      .from(sql`${table}, lateral (select array(${missing}) offset 0) as missing (patterns)`)
+      .where(and(isAnyOf(table.id, slots.ids), visible, isBelow, matches));
   },
 );
 
@@ -50,43 +58,42 @@ async function resultsOfKind(
   db: Db,
   searchable: Searchable,
   wanted: Question & { ids: string[] },
-  query: string,
-): Promise<SearchResult[]> {
+): Promise<RankedResult[]> {
+  const query = wanted.words.join(' ');
   const rows = await selectShown(db, wanted, searchable);
-  return rows.map(({ body, isMarkdown, parts, place, ...shown }) => {
-    const found =
-      parts?.[
-        bestMatchAmong(
-          parts.map((part) => part?.text ?? ''),
-          query,
-        )
-      ];
-    const ownText = isMarkdown ? plainTextOf(body ?? '') : (body ?? '');
-    return {
-      ...shown,
-      kind: searchable.kind,
-      passage: passageOf(found ? withNames(found) : ownText, query),
-      part: found?.part ?? null,
-      entryNumber: found?.entryNumber ?? null,
-      place: place || null,
-    };
-  });
+  return rows.map(
+    ({ id, inTitle, recency, title, status, place, date, body, isMarkdown, parts }) => {
+      const partTexts = parts?.map((part) => part?.text ?? '');
+      const found = partTexts && parts?.[bestMatchAmong(partTexts, query)];
+      const ownText = (): string => (isMarkdown ? plainTextOf(body ?? '') : (body ?? ''));
+      return {
+        rank: { inTitle, recency, id },
+        result: {
+          kind: searchable.kind,
+          id,
+          title,
+          passage: passageOf(found ? withNames(found) : ownText(), query),
+          part: found?.part ?? null,
+          entryNumber: found?.entryNumber ?? null,
+          place: place || null,
+          date,
+          status,
+        },
+      };
+    },
+  );
 }
 
-/** What is shown of each match, in their order. One that has just gone out of sight is left out. */
-export async function resultsOf(
+/** What is shown of those among a few things that answer a question, in order. */
+export async function resultsAmong(
   db: Db,
-  matches: Match[],
   question: Question,
-  query: string,
+  things: { searchable: Searchable; id: string }[],
 ): Promise<SearchResult[]> {
-  const ofEachKind = [...new Set(matches.map(({ searchable }) => searchable))].map((searchable) => {
-    const ids = matches.filter((match) => match.searchable === searchable).map(({ id }) => id);
-    return resultsOfKind(db, searchable, { ...question, ids }, query);
+  const ofEachKind = [...new Set(things.map(({ searchable }) => searchable))].map((searchable) => {
+    const ids = things.filter((thing) => thing.searchable === searchable).map(({ id }) => id);
+    return resultsOfKind(db, searchable, { ...question, ids });
   });
-  const results = (await Promise.all(ofEachKind)).flat();
-  return matches.flatMap(
-    (match) =>
-      results.find(({ kind, id }) => id === match.id && kind === match.searchable.kind) ?? [],
-  );
+  const ranked = (await Promise.all(ofEachKind)).flat();
+  return ranked.sort(highestFirst).map(({ result }) => result);
 }

@@ -2,41 +2,58 @@ import { Id, Instant, searchWords, type Page } from '@office/core/common';
 import type { SearchQuery, SearchResult } from '@office/core/search';
 import { z } from 'zod';
 
+import type { Db } from '../../db/database';
 import { patternOf } from '../../db/sql';
 import type { MemberContext } from '../../http/context';
 import { readCursor, toPage, wholePage } from '../../http/paging';
-import { findCandidates, withTexts } from '../matching';
-import { inOrderOfRank, matchesOf, type Rank } from './ranking';
-import { resultsOf } from './results';
+import { candidateFinder, type Candidates } from '../matching';
+import { bestMatches } from './matches';
+import { TOP, type Question } from './rank';
+import { resultsAmong } from './results';
 import type { Searchable } from './searchables';
 
 /** Ranks change with the time, so later pages keep that of the first. */
 const Cursor = z.object({ now: Instant, inTitle: z.boolean(), recency: z.number(), id: Id });
 
-const TOP: Rank = { inTitle: true, recency: Infinity, id: '00000000-0000-0000-0000-000000000000' };
-
 type Finder = (context: MemberContext, query: SearchQuery) => Promise<Page<SearchResult>>;
 
-/** Looks up the candidates, ranks those of each kind, and reads what is shown of the best. */
-export function searchAmong(searchables: Searchable[]): Finder {
-  const searches = searchables.map(({ search, parts }) => withTexts(search, parts));
+/** The things that a page may show. Candidates that all fit on it need no ranking beforehand. */
+async function shortlist(
+  db: Db,
+  question: Question,
+  candidates: Map<Searchable, Candidates>,
+): Promise<Page<{ searchable: Searchable; id: string }>> {
+  const limit = question.count - 1;
+  const total = [...candidates.values()].reduce((sum, ids) => sum + (ids?.length ?? Infinity), 0);
+  if (total <= limit) {
+    return wholePage(
+      [...candidates].flatMap(([searchable, ids]) => ids?.map((id) => ({ searchable, id })) ?? []),
+    );
+  }
+  const matches = await bestMatches(db, question, candidates);
+  const page = toPage(matches, limit, ({ rank }) => ({ ...rank, now: question.now }));
+  return {
+    ...page,
+    items: page.items.map(({ searchable, rank }) => ({ searchable, id: rank.id })),
+  };
+}
 
-  return async (context, { q = '', cursor, limit }) => {
-    const { db, caller } = context;
-    const after = cursor ? readCursor(cursor, Cursor) : { ...TOP, now: context.now };
+/** Looks up the candidates, picks the best of them, and reads what is shown of those. */
+export function searchAmong(searchables: Searchable[]): Finder {
+  const findCandidates = candidateFinder((searcher) =>
+    searchables.map(({ search, parts }) => [...search(searcher).texts, ...parts]),
+  );
+
+  return async ({ db, now, caller }, { q = '', cursor, limit }) => {
+    const after = cursor ? readCursor(cursor, Cursor) : { ...TOP, now };
     const words = searchWords(q);
     if (words.length === 0) return wholePage([]);
 
-    const wanted = { ...caller, ...after, patterns: words.map(patternOf), count: limit + 1 };
-    const candidates = await findCandidates(context, searches, words);
-    const matches = await Promise.all(
-      searchables.map((searchable, index) =>
-        matchesOf(db, searchable, { ...candidates[index] }, wanted),
-      ),
-    );
-    const page = toPage(inOrderOfRank(matches.flat()), limit, (last) =>
-      Cursor.parse({ ...last, now: after.now }),
-    );
-    return { ...page, items: await resultsOf(db, page.items, wanted, q) };
+    const patterns = words.map(patternOf);
+    const question = { ...caller, ...after, words, patterns, count: limit + 1 };
+    const ids = await findCandidates(db, question, words);
+    const candidates = new Map(searchables.map((kind, index) => [kind, ids[index] ?? null]));
+    const page = await shortlist(db, question, candidates);
+    return { ...page, items: await resultsAmong(db, question, page.items) };
   };
 }

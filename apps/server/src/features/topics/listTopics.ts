@@ -8,7 +8,7 @@ import { preparedList, type PreparedList, type Slots } from '../../db/prepared';
 import { patternOf } from '../../db/sql';
 import type { MemberContext, Viewer } from '../../http/context';
 import { keyset, toPage } from '../../http/paging';
-import { firstHolding, matching, withTexts } from '../matching';
+import { firstHolding, matching } from '../matching';
 import { audienceFilter } from '../organization';
 import { quoteOf, searchedEntries } from '../threads';
 import { attention, ofLastPost, readBy, summaryFields, unreadCount } from './getTopic';
@@ -31,7 +31,7 @@ const byLatestPost = keyset(
 );
 
 const searchedPosts = { ...searchedEntries(posts), value: sql`${posts.id}` };
-const matchingTopics = matching(withTexts(topicSearch, [searchedPosts]));
+const matchingTopics = matching(topicSearch, [searchedPosts]);
 
 function bestMatch(words: string[]): SQL<Quote | null> {
   if (words.length === 0) return sql`null`;
