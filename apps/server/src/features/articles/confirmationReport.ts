@@ -2,7 +2,7 @@ import type { Confirmations, ReaderQuery } from '@office/core/articles';
 import { HOUR, shiftInstant, type Page } from '@office/core/common';
 import type { NoticeKind } from '@office/core/notices';
 import type { Member } from '@office/core/organization';
-import { and, count, eq, isNotNull, isNull, sql, type SQL } from 'drizzle-orm';
+import { and, count, eq, isNotNull, isNull, or, sql, type SQL } from 'drizzle-orm';
 
 import type { MemberContext } from '../../http/context';
 import { conflict } from '../../http/refusal';
@@ -14,16 +14,25 @@ import {
   eachMember,
   listMembers,
   members,
+  membersIn,
   requirePermission,
 } from '../organization';
-import { getArticleState, lockAsEditor } from './getArticle';
+import { getArticleState, lockAsEditor, type ArticleState } from './getArticle';
 import { confirmedAt, isAskedToConfirm } from './policy';
 import { editorsOf } from './readers';
-import { articleConfirmations as confirmations, articles } from './tables';
+import { articleConfirmations as confirmations, articles, movedReaders } from './tables';
+
+/** All who can have been asked to confirm, in a form that spares reading the rest of the company. */
+function mayBeAsked({ caller }: MemberContext, article: ArticleState): SQL | undefined {
+  const hasMoved = sql`${members.id} = any(array(
+    select ${movedReaders.memberId} from ${movedReaders} where ${movedReaders.articleId} = ${article.id}))`;
+  const isTold = membersIn(article.announcedTo, caller);
+  return and(membersIn(article.audience, caller), or(isTold, hasMoved));
+}
 
 export async function getConfirmations(context: MemberContext, id: string): Promise<Confirmations> {
   const { db, caller } = context;
-  const { remindedAt } = await getArticleState(context, id);
+  const article = await getArticleState(context, id);
   requirePermission(caller, 'publish_article');
   const latest = db
     .select({
@@ -49,7 +58,7 @@ export async function getConfirmations(context: MemberContext, id: string): Prom
       sql`${latest.memberId} = ${members.id} and ${latest.revision} >= ${articles.askedRevision}`,
     )
     .leftJoin(departments, eq(departments.id, members.departmentId))
-    .where(activeColleague(caller))
+    .where(mayBeAsked(context, article))
     .groupBy(departments.id)
     .orderBy(departments.name, departments.id);
   const total = (field: 'asked' | 'confirmed' | 'outdated'): number =>
@@ -58,7 +67,7 @@ export async function getConfirmations(context: MemberContext, id: string): Prom
     asked: total('asked'),
     confirmed: total('confirmed'),
     outdated: total('outdated'),
-    remindedAt,
+    remindedAt: article.remindedAt,
     departments: rows.map(({ id, name, asked, confirmed }) => ({ id, name, asked, confirmed })),
   };
 }
@@ -75,9 +84,13 @@ export async function listReaders(
   id: string,
   { confirmed, ...query }: ReaderQuery,
 ): Promise<Page<Member>> {
-  await getArticleState(context, id);
+  const article = await getArticleState(context, id);
   requirePermission(context.caller, 'publish_article');
-  return listMembers(context, query, askedMembers(id, confirmed));
+  return listMembers(
+    context,
+    query,
+    and(mayBeAsked(context, article), askedMembers(id, confirmed)),
+  );
 }
 
 export function notifyUnconfirmed(

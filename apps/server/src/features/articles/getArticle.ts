@@ -50,6 +50,7 @@ const selectState = prepared((db, slots: OneArticle) =>
       status: articles.status,
       audience: articles.audience,
       publishedTo: articles.publishedTo,
+      announcedTo: articles.announcedTo,
       remindedAt: articles.remindedAt,
     })
     .from(articles)
