@@ -22,14 +22,16 @@ function linksToAny(viewer: Viewer, names: string[]): SQL {
   return sql`${articleTags.tagId} in (select ${tags.id} from ${tags} where ${tagsNamed(viewer, names)})`;
 }
 
-export function hasAnyTag(viewer: Viewer, names: string[]): SQL {
-  return sql`exists (select from ${articleTags}
-    where ${articleTags.articleId} = ${articles.id} and ${linksToAny(viewer, names)})`;
-}
-
 export function hasTagAmong(articleId: SQLWrapper, tagIds: string[]): SQL {
   return sql`exists (select from ${articleTags}
     where ${articleTags.articleId} = ${articleId} and ${isAnyOf(articleTags.tagId, tagIds)})`;
+}
+
+/** Shown the tags' ids, the planner can tell a rare tag from a common one. */
+export async function hasAnyTag({ db, caller }: MemberContext, names: string[]): Promise<SQL> {
+  const named = await db.select({ id: tags.id }).from(tags).where(tagsNamed(caller, names));
+  const tagIds = named.map(({ id }) => id);
+  return hasTagAmong(articles.id, tagIds);
 }
 
 /** From `from` on, a query for the articles that have the outer query's tag and that a member sees. */

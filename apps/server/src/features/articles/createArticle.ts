@@ -14,6 +14,7 @@ import { announcedTo } from './policy';
 import { addRevision } from './revisions';
 import { articleSubject } from './subject';
 import { articles, articleTexts } from './tables';
+import { keepingTallies } from './tagTallies';
 
 export async function createArticle(
   context: MemberContext,
@@ -41,7 +42,7 @@ export async function createArticle(
   if (!isNew) return getArticle(context, id);
 
   await db.insert(articleTexts).values({ ...computed.texts, articleId: id });
-  if (tags.length > 0) await replaceTags(context, id, tags);
+  if (tags.length > 0) await keepingTallies(db, [id], () => replaceTags(context, id, tags));
   const article = await getArticle(context, id);
   if (isPublished) await addRevision(context, article);
   await announce(context, article);

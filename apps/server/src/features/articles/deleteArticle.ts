@@ -9,13 +9,14 @@ import { lockTags, untag } from './articleTags';
 import { lockArticle } from './getArticle';
 import { articleSubject } from './subject';
 import { articles } from './tables';
+import { keepingTallies } from './tagTallies';
 
 /** Erases articles with all that belongs to them. */
 export async function eraseArticles(context: MemberContext, which: SQL | undefined): Promise<void> {
   const { db } = context;
   const rows = await db.select({ id: articles.id }).from(articles).where(which);
   const ids = rows.map(({ id }) => id);
-  await untag(context, ids);
+  await keepingTallies(db, ids, () => untag(context, ids));
   await deleteSubjects(db, articleSubject, isAnyOf(articles.id, ids));
 }
 

@@ -19,6 +19,7 @@ import { announcedTo, audienceOf } from './policy';
 import { keepRevision } from './revisions';
 import { articleSubject } from './subject';
 import { articles, articleTexts } from './tables';
+import { keepingTallies } from './tagTallies';
 
 type Columns = Partial<typeof articles.$inferInsert>;
 
@@ -107,13 +108,16 @@ export async function editArticle(
   edit: ArticleEdit,
 ): Promise<Article> {
   const { tags, askAgain, ...fields } = edit;
-  if (tags) await lockTags(context);
+  const movesTallies = [tags, edit.status, edit.audience].some((field) => field !== undefined);
+  if (movesTallies) await lockTags(context);
   const stored = await lockArticle(context, id);
   assertMayEdit(stored, edit, context.caller);
 
   const newTags = tags && !sameTags(tags, stored.tags) ? tags : undefined;
   const changes = freshChanges(stored, { ...fields, tags: newTags });
-  const article = isEmpty(changes) ? stored : await change(context, stored, changes);
+  const apply = async (): Promise<Article> =>
+    isEmpty(changes) ? stored : change(context, stored, changes);
+  const article = await (movesTallies ? keepingTallies(context.db, [id], apply) : apply());
   if (askAgain) await askToConfirmAgain(context, article);
 
   // The edit may have shut the caller out, by the new audience or by a colleague's drafts.

@@ -15,7 +15,7 @@ import { preparedList, type Bound, type PreparedList, type Slots } from '../../d
 import { holdsEveryWord } from '../../db/sql';
 import type { MemberContext, Viewer } from '../../http/context';
 import { keyset, toPage, type Keyset } from '../../http/paging';
-import { matching } from '../matching';
+import { matching, titlesOf, type Conditions } from '../matching';
 import { audienceFilter } from '../organization';
 import { hasAnyTag, inTagNames } from './articleTags';
 import { personalFields, summaryFields } from './cardFields';
@@ -65,33 +65,35 @@ function summaryList(
 
 const LISTS = { published: summaryList('published'), draft: summaryList('draft') };
 
-function narrowingOf(viewer: Viewer, query: ArticleQuery): SQL | undefined {
+async function narrowingOf(context: MemberContext, query: ArticleQuery): Promise<SQL | undefined> {
   const { type, tag, toConfirm, cursor } = query;
   return and(
     type && eq(articles.type, type),
-    tag && hasAnyTag(viewer, tag),
-    audienceFilter(articles.audience, query, viewer),
-    toConfirm ? awaitsConfirmation(viewer) : undefined,
+    tag && (await hasAnyTag(context, tag)),
+    audienceFilter(articles.audience, query, context.caller),
+    toConfirm ? awaitsConfirmation(context.caller) : undefined,
     orderOf(query).after(cursor),
   );
 }
 
 const matchingArticles = matching(articleSearch);
+const matchingTitles = matching(titlesOf(articleSearch));
 
-/**
- * Sorts the articles, and only then reads their texts, until it has enough.
- * `offset 0` keeps the planner from reading the texts first.
- */
+/** A page's worth of the articles that match by their titles, and as many that match in any way. */
 async function firstMatches(context: MemberContext, query: ArticleQuery, q: string): Promise<SQL> {
-  const { caller } = context;
-  const [mayMatch, matches] = await matchingArticles(context, q, await inTagNames(context, q));
-  const candidates = and(listedAs(caller, query.status), narrowingOf(caller, query), mayMatch);
-  return sql`${articles.id} = any(array(
+  const { status, limit } = query;
+  const [narrowing, inTitle, anywhere] = await Promise.all([
+    narrowingOf(context, query),
+    matchingTitles(context, q),
+    inTagNames(context, q).then((inTags) => matchingArticles(context, q, inTags)),
+  ]);
+  // `offset 0` has the articles put in order first, and their texts read only until there are enough.
+  const firstOf = ([mayMatch, matches]: Conditions): SQL => sql`array(
     select id from (
-      select ${articles.id} from ${articles} where ${candidates}
-      order by ${sql.join(orderOf(query).order, sql`, `)} offset 0) as ${articles}
-    where ${matches}
-    limit ${query.limit + 1}))`;
+      select * from ${articles} where ${and(listedAs(context.caller, status), narrowing, mayMatch)}
+      order by ${sql.join(orderOf({ status }).order, sql`, `)} offset 0) as ${articles}
+    where ${matches} limit ${limit + 1})`;
+  return sql`${articles.id} = any(${firstOf(inTitle)} || ${firstOf(anywhere)})`;
 }
 
 async function searchArticles(
@@ -113,6 +115,6 @@ export async function listArticles(
   const { db, caller } = context;
   const { q = '', status = 'published', limit } = query;
   if (searchWords(q).length > 0) return searchArticles(context, query, q);
-  const rows = await LISTS[status](db, caller, limit + 1, narrowingOf(caller, query));
+  const rows = await LISTS[status](db, caller, limit + 1, await narrowingOf(context, query));
   return toPage(rows, limit, placeOf);
 }

@@ -8,6 +8,7 @@ import { entriesRebuild } from '../threads';
 import { articleTextColumns } from './computedColumns';
 import { articleComments, articles, articleTags, articleTexts, tags } from './tables';
 import { absorb } from './tags';
+import { tallyTags } from './tagTallies';
 
 /** Tags that now have the same key become one, spelled like the most used of them. */
 async function rekeyTags(db: Db, orgId: string): Promise<void> {
@@ -48,10 +49,13 @@ export const articleRebuilds: Rebuild[] = [
   entriesRebuild(articleComments),
   {
     name: 'tags',
-    version: 2,
+    version: 3,
     async run(db) {
       const owners = await db.selectDistinct({ orgId: tags.orgId }).from(tags);
-      for (const { orgId } of owners) await rekeyTags(db, orgId);
+      for (const { orgId } of owners) {
+        await rekeyTags(db, orgId);
+        await tallyTags(db, orgId);
+      }
     },
   },
 ];

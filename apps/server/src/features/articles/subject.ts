@@ -8,7 +8,7 @@ import { rememberWhoWasAsked } from './movedReaders';
 import { articleNeeds } from './needs';
 import { audienceOf, visibleArticle } from './policy';
 import { articleSearch } from './search';
-import { articleComments, articleRevisions, articles } from './tables';
+import { articleComments, articleRevisions, articles, tagTallies } from './tables';
 
 export const articleSubject = {
   kind: 'article',
@@ -18,7 +18,12 @@ export const articleSubject = {
   search: articleSearch,
   get: getArticleState,
   audienceOf,
-  audienceColumns: [articles.audience, articles.publishedTo, articleRevisions.audience],
+  audienceColumns: [
+    articles.audience,
+    articles.publishedTo,
+    articleRevisions.audience,
+    tagTallies.audience,
+  ],
   beforeDepartmentChange: rememberWhoWasAsked,
   refusalToAdd: ({ status }) =>
     status === 'draft' ? conflict('draft', 'Comments open once this is published.') : undefined,

@@ -1,9 +1,10 @@
 import { eq } from 'drizzle-orm';
+import fc from 'fast-check';
 import { expect, it } from 'vitest';
 
 import { serveForTests } from '../../testing/server';
 import { articleRebuilds } from './rebuilds';
-import { tags } from './tables';
+import { tags, tagTallies } from './tables';
 import { foundNewsroom, titlesSeenBy } from './testing/newsroom';
 
 const server = serveForTests();
@@ -28,6 +29,48 @@ it('makes one tag of every spelling, and counts only what the caller sees', asyn
   expect((await editor.get(`/tags?q=OFF&cursor=${nextCursor}`)).items).toMatchObject([
     { name: 'Layoffs' },
   ]);
+});
+
+it('counts as many articles as a tag lists, after any changes and after a rebuild', async () => {
+  const { admin, department, editor, reader, write } = await foundNewsroom(server);
+  const gone = await department('Gone');
+  const fields = fc.record(
+    {
+      tags: fc.subarray(['HR', 'Office', 'Sales']),
+      status: fc.constantFrom('published', 'published', 'draft'),
+      audience: fc.constantFrom(null, { memberIds: [] }, { memberIds: [reader.id] }),
+    },
+    { requiredKeys: [] },
+  );
+  async function expectTrueCounts() {
+    for (const person of [editor, reader]) {
+      for (const { name, articleCount } of (await person.get('/tags?counted=true')).items) {
+        const published = await titlesSeenBy(person, `tag=${name}`);
+        const drafts = await titlesSeenBy(person, `tag=${name}&status=draft`);
+        expect(articleCount).toBe(published.length + drafts.length);
+      }
+    }
+  }
+
+  const audience = { departmentIds: [gone.id], memberIds: [reader.id] };
+  const ids = [(await write({ tags: ['HR', 'Sales'], audience })).id];
+  await write({ tags: ['HR', 'Office'] });
+  await admin.delete(`/departments/${gone.id}`);
+  for (const [turn, drawn] of fc.sample(fields, { seed: 25, numRuns: 16 }).entries()) {
+    if (turn % 3 === 0) ids.push((await write(drawn)).id);
+    else if (turn % 10 === 0) await editor.delete(`/articles/${ids.shift()}`);
+    else await editor.patch(`/articles/${ids[turn % ids.length]}`, drawn);
+    await expectTrueCounts();
+  }
+  const { HR, Office } = await tagsSeenBy(editor);
+  await editor.post(`/tags/${HR.id}/merge`, { intoId: Office.id });
+  await expectTrueCounts();
+
+  await server.services.database.transaction(async (db) => {
+    await db.delete(tagTallies);
+    await articleRebuilds.find(({ name }) => name === 'tags').run(db);
+  });
+  await expectTrueCounts();
 });
 
 it('forgets a tag’s spelling once no article has it', async () => {

@@ -3,7 +3,7 @@ import { isEmpty, text, type Page } from '@office/core/common';
 import { and, eq, inArray, ne, not, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 
-import { holdsEveryWord, subquery } from '../../db/sql';
+import { holdsEveryWord } from '../../db/sql';
 import type { MemberContext } from '../../http/context';
 import { keyset, toPage } from '../../http/paging';
 import { conflict, found, invalid } from '../../http/refusal';
@@ -13,6 +13,7 @@ import { inAudience, requirePermission } from '../organization';
 import { addTags, hasTagAmong, lockTags, tagsNamed, usesSeenBy } from './articleTags';
 import { audienceOf, visibleArticle } from './policy';
 import { articles, articleTags, tags } from './tables';
+import { articleCountFor, tallyTags } from './tagTallies';
 
 const byKey = keyset('asc', [tags.key], z.tuple([text(0, 1000)]));
 
@@ -22,17 +23,16 @@ function selectTags(
   which: SQL | undefined,
   { rows = 1, counted = false } = {},
 ): Promise<Tag[]> {
-  const uses = usesSeenBy(caller);
-  const articleCount = subquery<number>(sql`select count(*)::int ${uses}`);
+  const isSeen = sql`(select true ${usesSeenBy(caller)} limit 1)`;
   return db
     .select({
       id: tags.id,
       name: tags.name,
       version: tags.version,
-      ...(counted && { articleCount }),
+      ...(counted && { articleCount: articleCountFor(caller) }),
     })
     .from(tags)
-    .where(and(eq(tags.orgId, caller.orgId), which, sql`(select true ${uses} limit 1)`))
+    .where(and(eq(tags.orgId, caller.orgId), which, isSeen))
     .orderBy(...byKey.order)
     .limit(rows);
 }
@@ -77,6 +77,7 @@ async function changeTag(
     .returning({ id, status, audience, authorId, holderId });
   await change();
   await addTags(context, unseenIds, [tag.name]);
+  await tallyTags(context.db, context.caller.orgId);
   publishEach(
     context,
     edited.map((article) => ({

@@ -9,6 +9,7 @@ import {
   articleTexts,
   tags,
 } from '../../features/articles/tables';
+import { tallyTags } from '../../features/articles/tagTallies';
 import { times, type Bulk } from './bulk';
 
 const BODY_LENGTH = 3000;
@@ -80,4 +81,5 @@ export async function addArticles(
     articleTags,
     pieces.map(({ id }) => ({ articleId: id, tagId: faker.helpers.arrayElement(knownTags).id })),
   );
+  await tallyTags(db, orgId);
 }
