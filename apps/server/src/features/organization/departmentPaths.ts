@@ -8,7 +8,7 @@ import { insertRows } from '../../db/insertRows';
 import type { MemberContext } from '../../http/context';
 import { publish } from '../live';
 import { logChanges } from './changeLog';
-import { listDepartments } from './departments';
+import { getDepartments } from './getDepartments';
 import { departments } from './tables';
 
 export interface DepartmentPaths {
@@ -46,7 +46,7 @@ export async function readDepartmentPaths(context: MemberContext): Promise<Depar
     return path;
   }
 
-  for (const { id, parentId, name } of departmentTree((await listDepartments(context)).items)) {
+  for (const { id, parentId, name } of departmentTree(await getDepartments(context))) {
     register(id, parentId, name);
     idsByName.set(keyOf([name]), [...(idsByName.get(keyOf([name])) ?? []), id]);
   }

@@ -8,54 +8,29 @@ import {
   nestingFault,
   type Department,
   type DepartmentEdit,
-  type DepartmentList,
   type NewDepartment,
 } from '@office/core/organization';
-import { and, count, eq, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 
 import type { Db } from '../../db/database';
-import { prepared, type Slots } from '../../db/prepared';
 import { idArray, isAnyOf } from '../../db/sql';
-import type { MemberContext, Viewer } from '../../http/context';
-import { wholePage } from '../../http/paging';
-import { conflict, found, invalid } from '../../http/refusal';
+import type { MemberContext } from '../../http/context';
+import { conflict, invalid } from '../../http/refusal';
 import { createOnce, freshChanges } from '../../http/writes';
 import { closeStreams, publish } from '../live';
 import { dropFromAudiences, type Subject } from '../subjects';
 import { logChanges, recordsOfEdit, type NewLogRecord } from './changeLog';
-import { assertActiveMembers, personOf } from './people';
-import { activeColleague, requirePermission } from './policy';
-import { departments, members } from './tables';
+import { branchesAround, getDepartment, siblingsOf } from './getDepartments';
+import { assertActiveMembers } from './people';
+import { requirePermission } from './policy';
+import { departments } from './tables';
 
 const NOT_OURS = 'Choose from the departments of your organization.';
 const NAME_TAKEN = 'Another department in this place has this name. Choose a different one.';
 const UNDER_ITSELF =
   'A department can’t sit under itself or one of its own sub-departments. Choose another place.';
 
-const selectDepartments = prepared((db, { orgId }: Slots<Viewer>) =>
-  db
-    .select({
-      id: departments.id,
-      parentId: departments.parentId,
-      name: departments.name,
-      headId: departments.headId,
-      head: personOf<Department['head']>(departments.headId),
-      sortOrder: departments.sortOrder,
-      permissions: departments.permissions,
-      version: departments.version,
-    })
-    .from(departments)
-    .where(eq(departments.orgId, orgId))
-    .orderBy(departments.sortOrder, departments.id),
-);
-
-const selectMemberCounts = prepared((db, viewer: Slots<Viewer>) =>
-  db
-    .select({ id: members.departmentId, total: count() })
-    .from(members)
-    .where(activeColleague(viewer))
-    .groupBy(members.departmentId),
-);
+type Sibling = Pick<Department, 'id' | 'name'>;
 
 /** Refuses, at `field`, any id that is not a department of the caller's organization. */
 export async function assertDepartments(
@@ -71,30 +46,14 @@ export async function assertDepartments(
   if (known < new Set(ids).size) throw invalid({ [field]: NOT_OURS });
 }
 
-export async function listDepartments({ db, caller }: MemberContext): Promise<DepartmentList> {
-  const [rows, counts] = await Promise.all([
-    selectDepartments(db, caller),
-    selectMemberCounts(db, caller),
-  ]);
-  const totals = new Map(counts.map(({ id, total }) => [id, total]));
-  return {
-    ...wholePage(rows.map((row) => ({ ...row, memberCount: totals.get(row.id) ?? 0 }))),
-    unplacedCount: totals.get(null) ?? 0,
-  };
-}
-
-function pick({ items }: DepartmentList, id: string): Department {
-  return found(items.filter((department) => department.id === id));
-}
-
 /** The department that `id` is to sit under, if it may. Null at the top level. */
-function checkedParent(
-  { items }: DepartmentList,
+async function checkedParent(
+  context: MemberContext,
   id: string,
   parentId: string | null,
-): Department | null {
+): Promise<Department | null> {
   if (parentId === null) return null;
-  const tree = departmentTree(items);
+  const tree = departmentTree(await branchesAround(context, id, parentId));
   const parent = tree.find((branch) => branch.id === parentId);
   if (!parent) throw invalid({ parentId: NOT_OURS });
 
@@ -108,22 +67,8 @@ function checkedParent(
   return parent;
 }
 
-function siblingIds(
-  { items }: DepartmentList,
-  { id, parentId }: Pick<Department, 'id' | 'parentId'>,
-): string[] {
-  return items
-    .filter((other) => other.parentId === parentId && other.id !== id)
-    .map((sibling) => sibling.id);
-}
-
-function assertNameFree(
-  { items }: DepartmentList,
-  { id, parentId, name }: Pick<Department, 'id' | 'parentId' | 'name'>,
-): void {
-  const isTaken = items.some(
-    (other) => other.parentId === parentId && other.id !== id && fold(other.name) === fold(name),
-  );
+function assertNameFree(siblings: Sibling[], name: string): void {
+  const isTaken = siblings.some((other) => fold(other.name) === fold(name));
   if (isTaken) throw conflict('name_taken', NAME_TAKEN, { name: NAME_TAKEN });
 }
 
@@ -138,7 +83,8 @@ async function recordOfHead(
 }
 
 /** Keeps siblings numbered without gaps, so that a `sortOrder` is a place. */
-async function renumber(db: Db, ids: string[]): Promise<void> {
+async function renumber(db: Db, siblings: Sibling[]): Promise<void> {
+  const ids = siblings.map(({ id }) => id);
   await db
     .update(departments)
     .set({ sortOrder: sql`array_position(${idArray(ids)}, ${departments.id}) - 1` })
@@ -152,8 +98,8 @@ export async function createDepartment(
   const { db, caller } = context;
   const { orgId, memberId: creatorId } = caller;
   requirePermission(caller, 'manage_org');
-  const existing = await listDepartments(context);
-  checkedParent(existing, id, parentId);
+  await checkedParent(context, id, parentId);
+  const siblings = await siblingsOf(context, { id, parentId });
   const headed = headId ? [await recordOfHead(context, { name, headId })] : [];
 
   const isNew = await createOnce(db, departments, ['creatorId'], {
@@ -165,15 +111,15 @@ export async function createDepartment(
     permissions,
     creatorId,
     searchText: searchForm(name),
-    sortOrder: siblingIds(existing, { id, parentId }).length,
+    sortOrder: siblings.length,
   });
   if (isNew) {
-    assertNameFree(existing, { id, parentId, name });
+    assertNameFree(siblings, name);
     const granted = recordsOfEdit('department', { name, permissions: [] }, { name, permissions });
     await logChanges(context, { kind: 'department_created', name }, ...granted, ...headed);
     publish(context, EVERYONE, { kind: 'department', id });
   }
-  return pick(await listDepartments(context), id);
+  return getDepartment(context, id);
 }
 
 export async function editDepartment(
@@ -182,8 +128,7 @@ export async function editDepartment(
   { sortOrder, ...edit }: DepartmentEdit,
 ): Promise<Department> {
   const { db, caller } = context;
-  const existing = await listDepartments(context);
-  const stored = pick(existing, id);
+  const stored = await getDepartment(context, id);
   requirePermission(caller, 'manage_org');
   const edited = freshChanges(stored, edit);
   const changes = { ...edited, ...changedFields(stored, { sortOrder }) };
@@ -191,12 +136,13 @@ export async function editDepartment(
 
   const department = { ...stored, ...changes };
   const records = recordsOfEdit('department', stored, department);
-  if ('name' in changes || 'parentId' in changes) assertNameFree(existing, department);
+  const siblings = await siblingsOf(context, department);
+  if ('name' in changes || 'parentId' in changes) assertNameFree(siblings, department.name);
   if ('headId' in changes) records.push(await recordOfHead(context, department));
   if ('parentId' in changes) {
-    const parent = checkedParent(existing, id, department.parentId);
+    const parent = await checkedParent(context, id, department.parentId);
     records.push({ kind: 'department_moved', name: department.name, to: parent?.name ?? null });
-    await renumber(db, siblingIds(existing, stored));
+    await renumber(db, await siblingsOf(context, stored));
   }
   // A move among its siblings is not an edit.
   const version = stored.version + (isEmpty(edited) ? 0 : 1);
@@ -205,12 +151,12 @@ export async function editDepartment(
     .set({ ...changes, version, searchText: searchForm(department.name) })
     .where(eq(departments.id, id));
   if ('parentId' in changes || 'sortOrder' in changes) {
-    await renumber(db, siblingIds(existing, department).toSpliced(sortOrder ?? Infinity, 0, id));
+    await renumber(db, siblings.toSpliced(sortOrder ?? Infinity, 0, department));
   }
   await logChanges(context, ...records);
   publish(context, EVERYONE, { kind: 'department', id });
   if (changes.permissions) closeStreams(db, { departmentIds: [id] });
-  return pick(await listDepartments(context), id);
+  return getDepartment(context, id);
 }
 
 export async function deleteDepartment(
@@ -219,8 +165,7 @@ export async function deleteDepartment(
   id: string,
 ): Promise<void> {
   const { db, caller } = context;
-  const existing = await listDepartments(context);
-  const department = pick(existing, id);
+  const department = await getDepartment(context, id);
   requirePermission(caller, 'manage_org');
   if (department.memberCount > 0) {
     throw conflict(
@@ -228,7 +173,7 @@ export async function deleteDepartment(
       'This department still has members. Move them to another one first.',
     );
   }
-  if (existing.items.some(({ parentId }) => parentId === id)) {
+  if ((await db.$count(departments, eq(departments.parentId, id))) > 0) {
     throw conflict(
       'has_sub_departments',
       'This department still has sub-departments. Move or delete them first.',
@@ -236,7 +181,7 @@ export async function deleteDepartment(
   }
   await db.delete(departments).where(eq(departments.id, id));
   await dropFromAudiences(db, subjects, 'departmentIds', id);
-  await renumber(db, siblingIds(existing, department));
+  await renumber(db, await siblingsOf(context, department));
   await logChanges(context, { kind: 'department_deleted', name: department.name });
   publish(context, EVERYONE, { kind: 'department', id });
 }

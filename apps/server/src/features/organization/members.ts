@@ -10,6 +10,7 @@ import { keyset, toPage } from '../../http/paging';
 import { found } from '../../http/refusal';
 import { accounts } from '../auth';
 import { matching } from '../matching';
+import { subtreeIds } from './getDepartments';
 import { pinyinOf } from './pinyin';
 import { abilitiesOn, activeColleague, holds } from './policy';
 import { memberSearch } from './search';
@@ -84,12 +85,7 @@ function inDepartment({ departmentId: id, nested }: MemberQuery): SQL | undefine
   if (!id) return undefined;
   if (id === 'none') return isNull(members.departmentId);
   if (!nested) return eq(members.departmentId, id);
-  return sql`${members.departmentId} = any(array(
-    with recursive subtree (id) as (
-      select ${id}::uuid
-      union all
-      select ${departments.id} from ${departments} join subtree on ${departments.parentId} = subtree.id)
-    select id from subtree))`;
+  return sql`${members.departmentId} = any(${subtreeIds(id)})`;
 }
 
 const matchingMembers = matching(memberSearch);

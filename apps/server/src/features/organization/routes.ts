@@ -13,7 +13,8 @@ import { requestAddressChange } from '../auth';
 import { withPicture } from '../pictures';
 import type { Subject } from '../subjects';
 import { listLog } from './changeLog';
-import { createDepartment, deleteDepartment, editDepartment, listDepartments } from './departments';
+import { createDepartment, deleteDepartment, editDepartment } from './departments';
+import { listDepartments } from './getDepartments';
 import { listFormerMembers, reinstateMember } from './formerMembers';
 import {
   listInvitations,
