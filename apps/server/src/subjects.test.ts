@@ -169,12 +169,18 @@ describe.each(subjects.filter(({ kind }) => SECRET_THINGS[kind]))('a limited $ki
       expect(changes.filter(({ id }) => id !== open.id)).toEqual([]);
     }
 
+    // The next morning's e-mail goes out whichever weekday that is.
+    const workingHours = { days: [0, 1, 2, 3, 4, 5, 6], start: '09:00', end: '17:00' };
+    for (const person of [insider, ...outsiders]) await person.patch('/me', { workingHours });
     server.advance(DAY);
     for (const job of Object.values(JOBS)) await job(server.services);
     await mail.mailer().sendQueued();
-    const told = mail.smtp.mails.filter(({ text }) => text.includes(SECRET)).map(({ to }) => to);
+    const telling = mail.smtp.mails.filter(({ text }) => text.includes(SECRET));
+    const told = telling.map(({ to }) => to);
     for (const { email } of outsiders) expect(told).not.toContain(email);
     if (hasThread(subject)) expect(told).toContain(insider.email);
+    const mornings = telling.filter(({ text }) => text.includes('NEEDS YOU'));
+    if (subject.needsOf) expect(mornings.map(({ to }) => to)).toContain(insider.email);
   });
 });
 

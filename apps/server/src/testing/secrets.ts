@@ -39,7 +39,7 @@ export const SECRET_THINGS = {
 
   async activity(owner, insider) {
     const audience = { memberIds: [insider.id] };
-    const templates = [{ title, daysBefore: 1 }];
+    const templates = [{ title, daysBefore: 9 }];
     const { id } = await owner.post('/activities', {
       title,
       ...hour,
