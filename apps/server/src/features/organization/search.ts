@@ -1,8 +1,10 @@
-import { eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { and, eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 
 import { titleLine } from '../../db/searchIndex';
-import { matching, titlesOf } from '../matching';
+import { isAnyOf, onlyRow, patternOf } from '../../db/sql';
+import type { MemberContext } from '../../http/context';
+import { candidateFinder, type Candidates } from '../matching';
 import type { Search } from '../subjects';
 import { activeColleague } from './policy';
 import { departments, members } from './tables';
@@ -24,7 +26,30 @@ export const memberSearch: Search = (searcher) => ({
   place: departmentName(members.departmentId),
 });
 
-export const matchingNames = matching(titlesOf(memberSearch));
+const findByName = candidateFinder((searcher) => [memberSearch(searcher).titles]);
+
+interface NameMatches {
+  /** Those of the words that may be in some colleague's names. */
+  words: string[];
+  /** Selects each such colleague's id, with the pattern of each word that their names hold. */
+  pairs: SQL;
+}
+
+export async function matchingNames(
+  { db, now, caller }: MemberContext,
+  searched: string[],
+): Promise<NameMatches> {
+  const lookUp = (word: string): Promise<Candidates> =>
+    findByName(db, { ...caller, now }, [word]).then(onlyRow);
+  const ofEachWord = await Promise.all(searched.map(lookUp));
+  const words = searched.filter((_word, index) => ofEachWord[index]?.length !== 0);
+  const areListed = ofEachWord.every((ids) => ids !== null);
+  const mayMatch = areListed ? isAnyOf(members.id, [...new Set(ofEachWord.flat())]) : undefined;
+  const pairs = sql`select ${members.id}, part
+    from ${members}, unnest(${sql.param(words.map(patternOf))}::text[]) as part
+    where ${and(activeColleague(caller), mayMatch)} and ${searchedNames} like part`;
+  return { words, pairs };
+}
 
 export const departmentSearch: Search = ({ orgId }) => {
   const visible = eq(departments.orgId, orgId);

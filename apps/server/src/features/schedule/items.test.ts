@@ -201,6 +201,8 @@ describe('searching', () => {
     ['room', ['Budget', 'Übergabe']],
     ['gia room', ['Budget']],
     ['olu', ['Lunch']],
+    ['olu gia', []],
+    ['seeker', []],
     ['%', ['100% 年会']],
     ['secret', []],
   ])('finds my items by “%s”', async (q, titles) => {

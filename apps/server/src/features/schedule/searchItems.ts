@@ -1,14 +1,16 @@
 import { Id, searchWords, type Page } from '@office/core/common';
 import type { ItemSearch, ScheduleItem } from '@office/core/schedule';
-import { and, count, desc, gt, isNotNull, max, ne, or, sql, type SQL } from 'drizzle-orm';
+import { and, count, desc, gt, isNotNull, max, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 
-import { holdsEveryWord, jsonObject } from '../../db/sql';
+import { holdsEveryWord, jsonObject, patternOf } from '../../db/sql';
 import type { MemberContext } from '../../http/context';
 import { keyset, toPage, wholePage } from '../../http/paging';
-import { activeColleague, matchingNames, members } from '../organization';
+import { missingFrom } from '../matching';
+import { matchingNames } from '../organization';
 import { itemFields } from './getItem';
 import { visibleItem } from './policy';
+import { itemSearch } from './search';
 import { sharesInThisItem } from './shares';
 import { scheduleItems as items, scheduleParticipants as participants } from './tables';
 
@@ -16,19 +18,22 @@ const LOCATIONS_OFFERED = 100;
 const SearchKey = z.tuple([z.boolean(), z.number(), Id]);
 
 /** A word may be in an item's own texts, or in the name of anyone else in it. */
-async function inTextsOrNames(context: MemberContext, word: string): Promise<SQL | undefined> {
-  const { caller } = context;
-  const isNamed = and(
-    activeColleague(caller),
-    ne(members.id, caller.memberId),
-    ...(await matchingNames(context, word)),
-  );
-  const named = sql`select ${members.id} from ${members} where ${isNamed}`;
-  return or(
-    holdsEveryWord(items.searchText, word),
-    sql`exists (${named}) and (${items.ownerId} in (${named})
-      or (select bool_or(${participants.memberId} in (${named})) from ${sharesInThisItem} where ${participants.named}))`,
-  );
+async function inTextsOrNames(context: MemberContext, q: string): Promise<SQL | undefined> {
+  const { now, caller } = context;
+  const { words, pairs } = await matchingNames(context, searchWords(q));
+  const nobodys = searchWords(q).filter((word) => !words.includes(word));
+  const inTexts = holdsEveryWord(items.searchText, nobodys.join(' '));
+  if (words.length === 0) return inTexts;
+
+  const patterns = sql`${sql.param(words.map(patternOf))}::text[]`;
+  const people = sql`select ${items.ownerId}
+    union all select ${participants.memberId} from ${sharesInThisItem} where ${participants.named}`;
+  // `is true` has the pairs hashed once, where a join would find them again for each item.
+  const inNames = sql`not exists (
+    select from (${missingFrom(itemSearch({ ...caller, now }), patterns)}) as wanted
+    where not exists (select from (${people} offset 0) as person (id)
+      where person.id <> ${caller.memberId} and ((person.id, pattern) in (${pairs})) is true))`;
+  return and(inTexts, inNames);
 }
 
 export async function searchItems(
@@ -36,7 +41,7 @@ export async function searchItems(
   { q = '', cursor, limit }: ItemSearch,
 ): Promise<Page<ScheduleItem>> {
   const { db, now, caller } = context;
-  const matches = await Promise.all(searchWords(q).map((word) => inTextsOrNames(context, word)));
+  const matches = await inTextsOrNames(context, q);
   const isPast = sql<boolean>`(${items.endsBy} <= ${now})`;
   const remoteness = sql<number>`(case when ${isPast}
     then -date_part('epoch', ${items.endsBy}) else date_part('epoch', ${items.startAt}) end)`;
@@ -49,7 +54,7 @@ export async function searchItems(
       and(
         visibleItem(caller),
         gt(items.endsBy, items.startAt),
-        ...matches,
+        matches,
         nearestFirst.after(cursor),
       ),
     )
