@@ -1,4 +1,6 @@
+import { HOUR } from '@office/core/common';
 import { and, sql, type SQL } from 'drizzle-orm';
+import { LRUCache } from 'lru-cache';
 
 import type { Db } from '../../db/database';
 import { prepared, type Bound, type Slots } from '../../db/prepared';
@@ -29,6 +31,8 @@ interface Lookup extends Searcher {
   word: string;
   pattern: string;
   shortestRun: number;
+  /** For each kind, whether the word is already known to have too many candidates. */
+  isCommon: boolean[];
 }
 
 function mayHoldWord({ folded, among }: SearchedText): SQL {
@@ -59,20 +63,31 @@ export function candidateFinder(
   textsOfEach: (searcher: Bound<Searcher>) => SearchedText[][],
   limit = CANDIDATE_LIMIT,
 ): CandidateFinder {
+  // Finding that a word is common costs the most, and taking it for common never changes a result.
+  const commonWords = new LRUCache<string, boolean[]>({ max: 1000, ttl: HOUR });
+
   // `offset 0` has the word's keys computed once, and not again for each text.
   const lookUp = prepared((db, slots: Slots<Lookup>) => {
     // Shown the word, PostgreSQL would compute its keys while planning, and so plan every search anew.
     const keys = searchKeys(sql`(select ${slots.word}::text)`, slots.shortestRun);
-    const each = textsOfEach(slots).map((texts) => candidatesIn(texts, limit));
-    return db
-      .select({ each: sql<Candidates[]>`json_build_array${each}` })
-      .from(sql`(select ${keys}, ${slots.pattern}::text offset 0) as word (keys, pattern)`);
+    const each = textsOfEach(slots).map((texts, kind) => {
+      const isCommon = sql.raw(`word.is_common[${kind + 1}]`);
+      return sql`case when ${isCommon} then null else ${candidatesIn(texts, limit)} end`;
+    });
+    return db.select({ each: sql<Candidates[]>`json_build_array${each}` }).from(sql`
+      (select ${keys}, ${slots.pattern}::text, ${slots.isCommon}::boolean[] offset 0)
+      as word (keys, pattern, is_common)`);
   });
 
   return async (db, searcher, words) => {
     async function lookUpWord(word: string): Promise<Candidates[]> {
-      const lookup = { word, shortestRun: shortestRunOf(word), pattern: patternOf(word) };
-      return onlyRow(await lookUp(db, { ...searcher, ...lookup })).each;
+      const isCommon = commonWords.get(word) ?? [false];
+      if (isCommon.every(Boolean)) return isCommon.map(() => null);
+      const lookup = { word, isCommon, shortestRun: shortestRunOf(word), pattern: patternOf(word) };
+      const { each } = onlyRow(await lookUp(db, { ...searcher, ...lookup }));
+      const found = each.map((ids) => ids === null);
+      if (found.includes(true)) commonWords.set(word, found, { noUpdateTTL: true });
+      return each;
     }
     const longestFirst = words.toSorted((one, other) => other.length - one.length);
     const byWord = await Promise.all(longestFirst.slice(0, WORDS_LOOKED_UP).map(lookUpWord));

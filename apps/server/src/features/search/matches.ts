@@ -5,7 +5,7 @@ import type { Db } from '../../db/database';
 import { preparedForEach, type Slots } from '../../db/prepared';
 import { isAnyOf } from '../../db/sql';
 import { areInParts, missingFrom, type Candidates } from '../matching';
-import { highestFirst, patternsIn, rankOf, type Question, type Rank } from './rank';
+import { highestFirst, isBelow, patternsIn, rankOf, type Question, type Rank } from './rank';
 import type { Searchable } from './searchables';
 
 export interface Match {
@@ -25,7 +25,7 @@ function firstMatches<Values extends object>(
     const slots = given as Slots<Question> & Slots<Values>;
     const fields = searchable.search(slots);
     const { table, visible } = fields;
-    const { inTitle, at, isBelow } = rankOf(fields, slots);
+    const { inTitle, at } = rankOf(fields, slots);
     return db.select({
       inTitle: sql<boolean>`in_title`,
       recency: sql<number>`recency`,
@@ -34,7 +34,7 @@ function firstMatches<Values extends object>(
         select in_title, date_part('epoch', ranked_at) as recency, id
         from (
           select ${table}.*, ${inTitle} as in_title, ${at} as ranked_at from ${table}
-          where ${and(which(table, inTitle, slots), visible, isBelow)}
+          where ${and(which(table, inTitle, slots), visible, isBelow(slots, inTitle, at, table.id))}
           order by ${order} offset 0) as ${table}
         where in_title or ${areInParts(table, searchable.parts, missingFrom(fields, patternsIn(slots)))}
         limit (select ${slots.count}::int)) as found`);

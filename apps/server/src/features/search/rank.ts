@@ -1,4 +1,4 @@
-import { sql, type SQL } from 'drizzle-orm';
+import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 
 import type { Slots } from '../../db/prepared';
 import { holds } from '../matching';
@@ -30,17 +30,22 @@ export function patternsIn({ patterns }: Slots<Question>): SQL {
   return sql`(select ${patterns}::text[])::text[]`;
 }
 
-/** A row's rank, and whether that is below the question's. `at` is its recency as an instant. */
+/** What a row is ranked by. `at` is its recency as an instant. */
 export function rankOf(
   { table, titles, recency }: SearchFields,
   slots: Slots<Question>,
-): Record<'inTitle' | 'at' | 'isBelow', SQL> {
-  // What does not age leads even what is under way.
-  const at = sql`${recency ?? sql`${slots.now}::timestamptz + interval '1 second'`}`;
-  const inTitle = holds(table, titles, sql`all(${patternsIn(slots)})`);
-  const isBelow = sql`(${inTitle}, date_part('epoch', ${at}), ${table.id})
+): Record<'inTitle' | 'at', SQL> {
+  return {
+    inTitle: holds(table, titles, sql`all(${patternsIn(slots)})`),
+    // What does not age leads even what is under way.
+    at: sql`${recency ?? sql`${slots.now}::timestamptz + interval '1 second'`}`,
+  };
+}
+
+/** Whether a row's rank is below the question's. */
+export function isBelow(slots: Slots<Question>, inTitle: SQL, at: SQL, id: SQLWrapper): SQL {
+  return sql`(${inTitle}, date_part('epoch', ${at}), ${id})
     < (select ${slots.inTitle}::boolean, ${slots.recency}::float8, ${slots.id}::uuid)`;
-  return { inTitle, at, isBelow };
 }
 
 export function highestFirst(

@@ -8,7 +8,7 @@ import type { Db } from '../../db/database';
 import { preparedForEach, type Slots } from '../../db/prepared';
 import { isAnyOf, subquery } from '../../db/sql';
 import { areInParts, firstHolding, missingFrom } from '../matching';
-import { highestFirst, patternsIn, rankOf, type Question, type Rank } from './rank';
+import { highestFirst, isBelow, patternsIn, rankOf, type Question, type Rank } from './rank';
 import type { FoundPart, Searchable } from './searchables';
 
 interface RankedResult {
@@ -22,15 +22,15 @@ const selectShown = preparedForEach(
   (db, slots: Slots<Question & { ids: string[] }>, searchable: Searchable) => {
     const fields = searchable.search(slots);
     const { table, visible } = fields;
-    const { inTitle, at, isBelow } = rankOf(fields, slots);
-    const missing = missingFrom(fields, patternsIn(slots));
+    const { inTitle, at } = rankOf(fields, slots);
+    const missing = sql`case when in_title then '{}' else array(${missingFrom(fields, patternsIn(slots))}) end`;
     // Its parts are read only for the words that its own texts lack.
     const matches = areInParts(table, searchable.parts, sql`select unnest(missing.patterns)`);
     const parts = searchable.parts.map((part) => firstHolding(table, part, sql`missing.patterns`));
     return db
       .select({
         id: valueOf<string>(table.id),
-        inTitle: valueOf<boolean>(inTitle),
+        inTitle: sql<boolean>`in_title`,
         recency: valueOf<number>(sql`date_part('epoch', ${at})`),
         title: valueOf<string>(searchable.title(slots)),
         status: valueOf<SearchResult['status']>(searchable.status),
@@ -42,8 +42,19 @@ const selectShown = preparedForEach(
           sql`case when missing.patterns <> '{}' then json_build_array(${sql.join(parts, sql`, `)}) end`,
         ),
       })
-      .from(sql`${table}, lateral (select array(${missing}) offset 0) as missing (patterns)`)
-      .where(and(isAnyOf(table.id, slots.ids), visible, isBelow, matches));
+      .from(
+        sql`${table}, lateral (
+        select in_title, ${missing} from (select ${inTitle} offset 0) as title (in_title)
+        offset 0) as missing (in_title, patterns)`,
+      )
+      .where(
+        and(
+          isAnyOf(table.id, slots.ids),
+          visible,
+          isBelow(slots, sql`in_title`, at, table.id),
+          matches,
+        ),
+      );
   },
 );
 

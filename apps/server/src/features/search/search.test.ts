@@ -114,6 +114,14 @@ it('gives what a file hangs on, by the file’s name, and nothing for one that i
   expect(await find(ada, '.pdf')).toEqual([]);
 });
 
+it('needs every word, also those that are too many to be looked up', async () => {
+  const words = 'planning meeting budget review spring office';
+  await publish('With', `${words} 42`);
+  await publish('Without', words);
+
+  expect(await titles(ada, `42 ${words}`)).toEqual(['With']);
+});
+
 it('keeps a draft to its author, and another company’s things to it', async () => {
   await publish('Layoffs', 'Not yet', { status: 'draft' });
   await publish('Canteen', 'Open');
