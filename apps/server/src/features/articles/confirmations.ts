@@ -1,11 +1,12 @@
 import type { Article, NewConfirmation } from '@office/core/articles';
-import { and, eq, isNull, lt } from 'drizzle-orm';
+import { and, eq, lt } from 'drizzle-orm';
 
 import { keepRow } from '../../db/locks';
+import { prepared, type Slots } from '../../db/prepared';
 import type { MemberContext } from '../../http/context';
 import { conflict } from '../../http/refusal';
 import { publish, publishChange, publishToMembers } from '../live';
-import { markNoticesRead, notices } from '../notices';
+import { markSubjectNoticesRead } from '../notices';
 import { notifyUnconfirmed } from './confirmationReport';
 import { getArticle } from './getArticle';
 import { asksForConfirmation } from './policy';
@@ -14,12 +15,23 @@ import { isConfirmable } from './revisions';
 import { articleSubject } from './subject';
 import { articleConfirmations as confirmations, articleReads as reads, articles } from './tables';
 
+const insertRead = prepared((db, { articleId, memberId }: Slots<typeof reads.$inferInsert>) =>
+  db.insert(reads).values({ articleId, memberId }).onConflictDoNothing(),
+);
+
+const insertConfirmation = prepared(
+  (db, { articleId, memberId, revision, confirmedAt }: Slots<typeof confirmations.$inferInsert>) =>
+    db
+      .insert(confirmations)
+      .values({ articleId, memberId, revision, confirmedAt })
+      .onConflictDoNothing(),
+);
+
 /** Notices of its comments stay unread: those may be far down the page. */
 async function recordReading(context: MemberContext, id: string): Promise<void> {
   const { db, caller } = context;
-  const about = and(eq(notices.subjectKind, 'article'), eq(notices.subjectId, id));
-  await db.insert(reads).values({ articleId: id, memberId: caller.memberId }).onConflictDoNothing();
-  await markNoticesRead(context, and(about, isNull(notices.entryNumber)));
+  db.enqueue(insertRead(db, { articleId: id, memberId: caller.memberId }));
+  await markSubjectNoticesRead(context, { subjectId: id, keepEntries: true });
 }
 
 export async function markRead(context: MemberContext, id: string): Promise<Article> {
@@ -47,10 +59,14 @@ export async function confirm(
   if (revision !== article.revision && !(await isConfirmable(context, id, revision))) {
     throw conflict('revised', 'This has changed since you opened it. Read it again, then confirm.');
   }
-  await db
-    .insert(confirmations)
-    .values({ articleId: id, memberId: caller.memberId, revision, confirmedAt: now })
-    .onConflictDoNothing();
+  db.enqueue(
+    insertConfirmation(db, {
+      articleId: id,
+      memberId: caller.memberId,
+      revision,
+      confirmedAt: now,
+    }),
+  );
   await recordReading(context, id);
   publish(context, await editorsOf(context, article), { kind: 'article', id, countsOnly: true });
   publishToMembers(db, [caller.memberId], { kind: 'articleReading', id });

@@ -8,7 +8,7 @@ import { prepared, preparedList, type PreparedList, type Slots } from '../../db/
 import type { MemberContext, Viewer } from '../../http/context';
 import { keyset, toPage } from '../../http/paging';
 import { found } from '../../http/refusal';
-import { markNoticesRead, notices } from '../notices';
+import { markOneNoticeRead, notices } from '../notices';
 import { personOf } from '../organization';
 import type { Subject } from '../subjects';
 import { subjectTitle, visibleNotice } from './policy';
@@ -89,7 +89,6 @@ export async function markNoticeRead(
   { selectNotices }: Inbox,
   id: string,
 ): Promise<void> {
-  const which = eq(notices.id, id);
-  found(await selectNotices(context.db, context.caller, 1, which));
-  await markNoticesRead(context, which);
+  found(await selectNotices(context.db, context.caller, 1, eq(notices.id, id)));
+  await markOneNoticeRead(context, { id });
 }

@@ -1,13 +1,13 @@
 import type { Page } from '@office/core/common';
-import type { NoticeGroup, NoticeGroupQuery, SubjectReading } from '@office/core/inbox';
-import { and, eq, isNull, sql, type SQL } from 'drizzle-orm';
+import type { NoticeGroup, NoticeGroupQuery } from '@office/core/inbox';
+import { and, isNull, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 
 import { preparedList, type Slots } from '../../db/prepared';
 import { jsonList, jsonObject, subquery } from '../../db/sql';
 import type { MemberContext, Viewer } from '../../http/context';
 import { toPage } from '../../http/paging';
-import { markNoticesRead, notices } from '../notices';
+import { notices } from '../notices';
 import { personOf } from '../organization';
 import type { Subject } from '../subjects';
 import { newestFirst, noticeFields } from './listNotices';
@@ -64,15 +64,4 @@ export function groupListerOf(subjects: Subject[]): GroupLister {
     const rows = await select(db, { ...caller, mentions }, limit + 1, newestFirst.after(cursor));
     return toPage(rows, limit, ({ createdAt, id }) => [createdAt, id]);
   };
-}
-
-export function markSubjectRead(
-  context: MemberContext,
-  id: string,
-  { keepEntries }: SubjectReading,
-): Promise<void> {
-  return markNoticesRead(
-    context,
-    and(eq(notices.subjectId, id), keepEntries ? isNull(notices.entryNumber) : undefined),
-  );
 }

@@ -9,17 +9,9 @@ import {
   type Placed,
 } from '@office/core/audiences';
 import type { Permission, SomePeople } from '@office/core/organization';
-import {
-  and,
-  arrayContains,
-  eq,
-  not,
-  sql,
-  type Column,
-  type SQL,
-  type SQLWrapper,
-} from 'drizzle-orm';
+import { and, eq, not, sql, type Column, type SQL, type SQLWrapper } from 'drizzle-orm';
 
+import { preparedForEach, type Slots } from '../../db/prepared';
 import { isAnyOf, subquery } from '../../db/sql';
 import type { MemberContext, Viewer } from '../../http/context';
 import { invalid } from '../../http/refusal';
@@ -125,6 +117,18 @@ export async function assertAudience(
   await assertActiveMembers(context, added.memberIds, field);
 }
 
+const selectGranting = preparedForEach(
+  (
+    db,
+    { orgId, permission }: Slots<{ orgId: string; permission: Permission }>,
+    table: typeof roles | typeof departments,
+  ) =>
+    db
+      .select({ id: table.id })
+      .from(table)
+      .where(and(eq(table.orgId, orgId), sql`${permission} = any(${table.permissions})`)),
+);
+
 /** Everyone who holds a permission, by role or by department. */
 export async function holdersOf(
   { db, caller }: MemberContext,
@@ -132,11 +136,9 @@ export async function holdersOf(
 ): Promise<LimitedAudience> {
   const [roleIds, departmentIds] = await Promise.all(
     [roles, departments].map((table) =>
-      db
-        .select({ id: table.id })
-        .from(table)
-        .where(and(eq(table.orgId, caller.orgId), arrayContains(table.permissions, [permission])))
-        .then((rows) => rows.map(({ id }) => id)),
+      selectGranting(db, { orgId: caller.orgId, permission }, table).then((rows) =>
+        rows.map(({ id }) => id),
+      ),
     ),
   );
   return limitedTo({ roleIds, departmentIds });

@@ -45,11 +45,13 @@ async function storeReading(
     db.enqueue(raiseReadMark(db, { topicId, memberId: caller.memberId, readNumber: number }));
     publishReading(context, topicId);
   }
-  await markEntryNoticesRead(
-    context,
-    { subjectKind: 'topic', subjectId: topicId },
-    { from, to: number, caughtUp: !keepPlace },
-  );
+  await markEntryNoticesRead(context, {
+    subjectKind: 'topic',
+    subjectId: topicId,
+    from,
+    to: number,
+    caughtUp: !keepPlace,
+  });
 }
 
 export async function markRead(
