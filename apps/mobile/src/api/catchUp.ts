@@ -1,18 +1,19 @@
 import { affectedBy, markStale, reload, thisMoment } from './refresh';
 import { holdReads } from './service';
 
-/** A stream that a proxy keeps back must not keep back the screens. */
+/** A proxy may buffer the stream so that it never opens. Screens wait for it only this long. */
 const LONGEST_HOLD_MS = 1000;
 
 interface CatchUp {
   /** For when the stream has answered. After a restart, the server gives each app its own wait. */
   finish: (waitMs: number) => void;
+  /** For when the stream has ended. The next one catches up anew. */
   abandon: () => void;
 }
 
 /**
- * The server keeps no log, so what was read before a stream opened is read again, which also
- * discovers an ended session. Reads that begin while it opens wait for it, and so are made once.
+ * The server does not replay missed changes, so all that was read before a stream opened is read
+ * again. Reads that begin while it is opening wait for it, so that they are made only once.
  */
 export function beginCatchUp(): CatchUp {
   const heldFrom = thisMoment();

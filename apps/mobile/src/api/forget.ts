@@ -1,7 +1,7 @@
 import { Id } from '@office/core/common';
 import type { Query } from '@tanstack/react-query';
 
-import { mentions, withoutRowsThatMention } from './mentions';
+import { containsAny, withoutRowsContaining } from './containedIds';
 import { queryCache } from './queryCache';
 import { affectedBy, markStale, reload } from './refresh';
 import { pause } from './waiting';
@@ -10,7 +10,7 @@ import { pause } from './waiting';
 const PATIENCE_MS = 500;
 
 function holds({ queryKey, state: { data } }: Query, ids: Set<string>): boolean {
-  return data !== undefined && mentions([queryKey, data], ids);
+  return data !== undefined && containsAny([queryKey, data], ids);
 }
 
 function drop(query: Query): void {
@@ -22,8 +22,8 @@ function drop(query: Query): void {
 /** A list loses just its rows, so that it keeps its place, and the rest can be read offline. */
 function erase(query: Query, ids: Set<string>): void {
   const { data, dataUpdatedAt } = query.state;
-  const rest = withoutRowsThatMention(data, ids);
-  if (mentions([query.queryKey, rest], ids)) {
+  const rest = withoutRowsContaining(data, ids);
+  if (containsAny([query.queryKey, rest], ids)) {
     drop(query);
   } else {
     query.setData(rest, { manual: true, updatedAt: dataUpdatedAt });
@@ -31,7 +31,7 @@ function erase(query: Query, ids: Set<string>): void {
   }
 }
 
-/** What is on screen is asked for first: a removed post, for one, leaves a line in its place. */
+/** What is on screen is refetched rather than erased, since a line such as "Post removed" may follow. */
 async function reloadOrErase(query: Query, ids: Set<string>): Promise<void> {
   if (!holds(query, ids)) return;
   markStale([query]);

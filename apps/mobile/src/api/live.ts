@@ -17,8 +17,8 @@ const NOTICE_POLL_MS = MINUTE;
 const FULL_POLL_MS = 5 * MINUTE;
 const FIRST_RETRY_MS = 200;
 const LONGEST_RETRY_MS = 15_000;
-/** A stream that lasted this long was sound, and its end does not count as a failure. */
-const SOUND_MS = 2000;
+/** The end of a stream that lasted this long does not count as a failure. */
+const HEALTHY_MS = 2000;
 
 function apply(changes: Change[], moment?: Moment): void {
   forget(changes.filter(({ accessChanged }) => accessChanged).map(({ id }) => id));
@@ -42,7 +42,7 @@ async function follow(stop: AbortSignal): Promise<void> {
     await readChanges({ onAnswer: finish, onEvents }, stop)
       .finally(abandon)
       .catch(() => stop.aborted || checkConnection());
-    if (Date.now() - startedAt > SOUND_MS) failures = 0;
+    if (Date.now() - startedAt > HEALTHY_MS) failures = 0;
     if (!stop.aborted) await pause(backoff(failures++, FIRST_RETRY_MS, LONGEST_RETRY_MS));
   }
 }

@@ -10,9 +10,9 @@ const REMEMBERED = 100;
 const answers = new Map<string, Promise<Moment | undefined>>();
 
 async function answerTo(reply: Promise<unknown>): Promise<Moment | undefined> {
-  // A write that got no answer may be carried out at any time.
+  // A write that failed has no such moment, since the server may still carry it out.
   const moment = await reply.then(thisMoment, () => undefined);
-  // The mutation goes first: it shows the reply, or leaves the screen of what it deleted.
+  // Lets the mutation's callbacks run first: they show the reply, or leave a deleted thing's screen.
   await pause(0);
   return moment;
 }

@@ -29,7 +29,7 @@ export const queryClient: QueryClient = new QueryClient({
     queries: {
       staleTime: MINUTE,
       gcTime: KEPT_MS,
-      // Live updates catch up on both occasions, at a pace that the server sets.
+      // The other queries are left to `catchUp`, which goes at a pace that the server sets.
       refetchOnReconnect: ({ meta }) => meta?.urgent === true,
       refetchOnWindowFocus: ({ meta }) => meta?.urgent === true,
       retry: (failures, error) => failures < 2 && mayPass(error),
@@ -58,7 +58,7 @@ export function onWriteFailure(listener: (error: Error) => void): void {
   queryClient.getMutationCache().config.onError = listener;
 }
 
-// As a session begins too, since a save of the last one may have been answered after it ended.
+// It is cleared at sign-in as well as at sign-out, since a late reply may have filled it between.
 useSession.subscribe(({ token }, before) => {
   if (token !== before.token) queryClient.clear();
 });

@@ -4,10 +4,13 @@ import { queryCache } from './queryCache';
 import { pause } from './waiting';
 import { isAffected, type ChangePattern } from './watches';
 
+// A query is behind when a change that it watches is later than its last request. It is then
+// refetched if it is on screen, and otherwise when it is next shown.
+
 /** A lone change is fetched at once. Those that follow within this time are fetched together. */
 const BURST_MS = 120;
 
-/** A place in the order of things. Unlike a time, no two are equal. */
+/** A counter that orders requests and changes. Unlike a clock, it never gives two the same value. */
 export type Moment = number;
 
 let lastMoment: Moment = 0;
@@ -16,6 +19,7 @@ export const thisMoment = (): Moment => ++lastMoment;
 /** A query's data, or the answer that it is waiting for, holds every change up to this moment. */
 const askedAt = new WeakMap<Query, Moment>();
 const changedAt = new WeakMap<Query, Moment>();
+/** The refetching that is under way, and the pause that must pass before a query's next request. */
 const reloads = new WeakMap<Query, Promise<void>>();
 const rests = new WeakMap<Query, Promise<void>>();
 
@@ -73,7 +77,7 @@ export async function reload(stale: Query[]): Promise<void> {
   await Promise.all(stale.flatMap((query) => reloads.get(query) ?? []));
 }
 
-/** For a colleague's changes. Queries that were asked for after `moment` hold them already. */
+/** For changes that the server tells of. Queries that were asked for after `moment` hold them already. */
 export function refreshLive(changes: ChangePattern[], moment?: Moment): Promise<void> {
   return reload(markStale(affectedBy(changes), moment));
 }
@@ -84,7 +88,7 @@ export async function refresh(changes: ChangePattern[], moment?: Moment): Promis
   await Promise.all(
     shown.map((query) => query.fetch(undefined, { cancelRefetch: true }).catch(ignore)),
   );
-  // A first load is not started again, and its answer may be from before the change.
+  // TanStack Query never cancels a first load, so its answer may be from before the change.
   await reload(shown.filter(isBehind));
 }
 

@@ -2,7 +2,7 @@ import type { Change, ChangeKind } from '@office/core/live';
 import { SubjectKind } from '@office/core/subjects';
 import type { Query } from '@tanstack/react-query';
 
-import { mentions } from './mentions';
+import { containsAny } from './containedIds';
 
 /** A field that is left out matches anything. */
 interface Pattern extends Partial<Change> {
@@ -49,7 +49,7 @@ function agree<Value>(one: Value | undefined, other: Value | undefined): boolean
 
 /** An answer that is still on its way may show anything. */
 function mayShow({ state }: Query, id: string | undefined): boolean {
-  return !id || state.fetchStatus !== 'idle' || mentions(state.data, new Set([id]));
+  return !id || state.fetchStatus !== 'idle' || containsAny(state.data, new Set([id]));
 }
 
 function matches(query: Query, watch: Pattern, change: Pattern): boolean {

@@ -5,7 +5,7 @@ import { Refusal } from './refusal';
 
 /** Long enough to absorb a burst, and well within the app's own timeout. */
 const LONGEST_WAIT_MS = 5000;
-/** Once the longest wait has run out, this bound holds until the line is empty. */
+/** Once a request has been refused, the rest wait only this long, until nobody is waiting. */
 const SHORT_WAIT_MS = 500;
 /** Writes go first, but never so many in a row that nobody can open a screen. */
 const WRITES_PER_READ = 4;
@@ -29,11 +29,12 @@ interface Line {
   /** Oldest first. */
   waiters: Waiter[];
   running: number;
+  /** A request has been refused since the line was last empty. */
   isOverloaded: boolean;
 }
 
 /** Runs a request's work when a connection is free. Past the bound, it refuses without running it. */
-export type Queue = <T>(kind: Kind, client: Waiter['client'], work: () => Promise<T>) => Promise<T>;
+type Queue = <T>(kind: Kind, client: Waiter['client'], work: () => Promise<T>) => Promise<T>;
 
 function refuseOverdue(line: Line, now: number): void {
   const bound = (): number => (line.isOverloaded ? SHORT_WAIT_MS : LONGEST_WAIT_MS);
@@ -72,8 +73,8 @@ export function createQueue(connections: number, clock = (): number => performan
   }
 
   /**
-   * The embedded database works on this thread, and Node accepts one connection in each loop.
-   * Requests left in the system's own queue would wait without a bound, so they are let in first.
+   * Turns the event loop until no more requests arrive. Node accepts one connection in a turn, and
+   * the embedded database blocks this thread, so they would otherwise wait unseen and unbounded.
    */
   async function takeInArrivals(): Promise<void> {
     for (let loop = 0, seen = -1; seen < arrivals && loop < MOST_LOOPS_BETWEEN_TURNS; loop += 1) {

@@ -6,7 +6,7 @@ export interface SmtpError extends Error {
   responseCode?: number;
 }
 
-/** `deferred` and `refused` are about one mail, for now and for good. `unavailable` would meet any. */
+/** One mail is `deferred` for now or `refused` for good. An `unavailable` server takes none. */
 type FailureKind = 'deferred' | 'refused' | 'unavailable';
 
 const CLOSING = 421;

@@ -13,7 +13,7 @@ type Attempt = typeof mailAttempts.$inferSelect;
 export const LONGEST_ATTEMPT_MS = MINUTE;
 /** The queue stops at this share of each limit, and leaves the rest to sign-in mail. */
 const QUEUE_SHARE = 2 / 3;
-/** The queue's pause after one, two or more failures in a row that any mail would meet. */
+/** The queue's pause after the mail server was unavailable once, twice or more times in a row. */
 const OUTAGE_PAUSES_MS = [0.5, 1, 2, 5].map((minutes) => minutes * MINUTE);
 /** Fewer refusals in a row are more likely mistyped addresses than a fault. */
 const REFUSALS_OF_A_FAULT = 3;
@@ -54,7 +54,7 @@ async function isDaySpent(context: Context, { perDay }: MailLimits): Promise<boo
   return (await countSince(context, since, ['sending', 'sent'])) >= shareOf(perDay);
 }
 
-/** Servers take turns from here to the end of the transaction, so that only one takes the last. */
+/** It locks out other servers until the transaction ends, so that two can't take the last connection. */
 export async function hasFreeConnection(context: Context, connections: number): Promise<boolean> {
   await context.db.execute(sql`select pg_advisory_xact_lock(hashtextextended('mail pace', 0))`);
   return (await countSince(context, context.now, ['sending'])) < connections;

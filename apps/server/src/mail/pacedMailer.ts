@@ -17,7 +17,7 @@ const CONNECTION_POLL_MS = 100;
 const RETRY_PAUSES_MS = [1, 2, 5, 15, 40, 60, 120].map((seconds) => seconds * 1000);
 const LONGEST_WAIT_MS = 4 * MINUTE;
 
-export interface PacedMailer extends Mailer {
+interface PacedMailer extends Mailer {
   /** Sends from the queue until nothing is due, or the pace allows no more. */
   sendQueued(): Promise<void>;
   /** Starts no more attempts, and waits for the sign-in mail that is on its way. */
@@ -30,7 +30,7 @@ export function pacedMailer(
   { config: { mailLimits }, database, clock, log }: Omit<Services, 'mailer'>,
 ): PacedMailer {
   const { connections } = mailLimits;
-  // The database counts connections. This only keeps a crowd from asking it over and over.
+  // The limit on connections is kept in the database. This spares it a crowd that polls for one.
   const turns = withTimeout(new Semaphore(connections), LONGEST_WAIT_MS);
   let isStopped = false;
 

@@ -6,7 +6,7 @@ import type { Origin } from '../../http/origin';
 
 export const CHANNEL = 'changes';
 
-/** Without a change, it closes the streams at its addresses. */
+/** A change for the streams at some addresses. A message without one closes those streams. */
 export interface Message {
   to: string[];
   change?: Change;

@@ -3,19 +3,15 @@ import type { Change, LiveEvent } from '@office/core/live';
 import type { Origin } from '../../http/origin';
 import { sessionAddress } from './addresses';
 import { merge, type Merged } from './merging';
-import { spread, type Pacer } from './pacing';
+import { LOAD, spread, type Pacer } from './pacing';
 
-/** After a change to the organization an app reloads all that it shows, not just a query or two. */
-export const RELOAD_WEIGHT = 10;
-/** Nobody needs a count to the second, so counts begin to wait sooner than other changes. */
-const COUNT_WEIGHT = 5;
 /** A team of ten with two devices each. However fast they work, only their counts wait. */
 const TEAM_STREAMS = 20;
 
 export interface Subscriber {
   addresses: string[];
   send(events: LiveEvent[]): void;
-  /** If events about this thing are waiting already, it leaves with them. */
+  /** If events about this thing are waiting already, it is sent with them, whatever `waitMs` is. */
   sendLater(thing: string, event: LiveEvent, waitMs: number): void;
   close(): void;
 }
@@ -27,16 +23,16 @@ export interface Delivery {
 }
 
 /**
- * A topic's posts and notices are paced with the topic, and a board's tasks with the board. Counts
- * go by themselves, so that a rush of sign-ups does not hold back word of a cancellation.
+ * The thing with which a change is paced: a post with its topic, and a task with its board. Counts
+ * are paced apart, so that a rush of sign-ups does not hold back word of a cancellation.
  */
 function thingOf({ id, parentId = id, countsOnly }: Change): string {
   return countsOnly ? `counts ${parentId}` : parentId;
 }
 
-function weightOf({ kind, countsOnly }: Change): number {
-  if (kind === 'organization') return RELOAD_WEIGHT;
-  return countsOnly ? COUNT_WEIGHT : 1;
+function loadOf({ kind, countsOnly }: Change): number {
+  if (kind === 'organization') return LOAD.reload;
+  return countsOnly ? LOAD.count : LOAD.change;
 }
 
 function eventsBySubscriber(deliveries: Delivery[]): Map<Subscriber, LiveEvent[]> {
@@ -53,15 +49,15 @@ function eventsBySubscriber(deliveries: Delivery[]): Map<Subscriber, LiveEvent[]
   return new Map([...merged].map(([subscriber, events]) => [subscriber, [...events.values()]]));
 }
 
-/** A stream counts once for a thing, however many events about it one write has caused. */
+/** Each thing's wait. An app refetches once for many events about a thing, so it counts once. */
 function waitsFor(pace: Pacer, streams: Iterable<LiveEvent[]>): Map<string, number> {
-  const counts = new Map<string, number>();
+  const loads = new Map<string, number>();
   for (const events of streams) {
     for (const [thing, event] of new Map(events.map((each) => [thingOf(each), each]))) {
-      counts.set(thing, (counts.get(thing) ?? 0) + weightOf(event));
+      loads.set(thing, (loads.get(thing) ?? 0) + loadOf(event));
     }
   }
-  return new Map([...counts].map(([thing, count]) => [thing, pace(thing, count)]));
+  return new Map([...loads].map(([thing, load]) => [thing, pace(thing, load)]));
 }
 
 /** Hands over changes that arrived together. Loss of access and one's own write never wait. */

@@ -3,8 +3,8 @@ import { addressesOf } from '@office/core/audiences';
 import { DatabaseUnavailable } from '../../db/database';
 import type { Services } from '../../services';
 import { CHANNEL, type Payload } from './addresses';
-import { deliver, RELOAD_WEIGHT, type Delivery, type Subscriber } from './delivery';
-import { createPacer, spread } from './pacing';
+import { deliver, type Delivery, type Subscriber } from './delivery';
+import { createPacer, LOAD, spread } from './pacing';
 
 const RELISTEN_MS = 1000;
 
@@ -41,6 +41,7 @@ export async function startHub({ database, log }: Services): Promise<Hub> {
       if (change) {
         deliveries.push({ to: subscribersAt(to), change, origin });
       } else {
+        // What came before is still sent, since it may tell of lost access.
         deliver(pace, deliveries.splice(0));
         for (const subscriber of subscribersAt(to)) subscriber.close();
       }
@@ -82,7 +83,7 @@ export async function startHub({ database, log }: Services): Promise<Hub> {
       };
     },
     countOf: (memberId) => subscribersAt(addressesOf({ memberIds: [memberId] })).size,
-    catchUpWait: (orgId) => spread(pace(`opening ${orgId}`, 2 * RELOAD_WEIGHT)),
+    catchUpWait: (orgId) => spread(pace(`opening ${orgId}`, LOAD.catchUp)),
     stop() {
       state = 'stopped';
       closeAll();

@@ -1,37 +1,47 @@
-/** So many recent deliveries about one thing cost no wait. */
-const FREE_DELIVERIES = 100;
-const MS_PER_DELIVERY = 2;
+// An app answers an event with a refetch. So the more apps have lately been told of a thing, because
+// it changes often or many see it, the longer its events wait, and the more of them merge meanwhile.
+
+/** What telling one app adds to a thing's load. */
+export const LOAD = {
+  change: 1,
+  /** Nobody needs a count to the second, so counts begin to wait sooner than other changes. */
+  count: 5,
+  /** The app reloads all that it shows, not just a query or two. */
+  reload: 10,
+  /** An app whose stream has opened again reloads too, from a server that may have just started. */
+  catchUp: 20,
+};
+
+/** Up to this load, nothing waits. */
+const FREE_LOAD = 100;
+const WAIT_MS_PER_LOAD = 2;
 const LONGEST_WAIT_MS = 120_000;
-/** After this long, a delivery counts for about a third. */
+/** In this time, a load fades to about a third. */
 const FADING_MS = 10_000;
 const FORGOTTEN_MS = 6 * FADING_MS;
 
-/** Counts some deliveries about one thing, and says how many milliseconds they may wait. */
-export type Pacer = (thing: string, deliveries: number) => number;
+/** Adds to a thing's load, and says how many milliseconds its events may now wait. */
+export type Pacer = (thing: string, load: number) => number;
 
-/**
- * Each delivery can bring a request back. So the more a thing has caused of late, by changing often
- * or by having many listeners, the longer its events wait, and the more of them merge meanwhile.
- */
 export function createPacer(clock: () => number = () => performance.now()): Pacer {
   /** The least recently changed come first. */
-  const recent = new Map<string, { deliveries: number; at: number }>();
+  const recent = new Map<string, { load: number; at: number }>();
 
   return (thing, added) => {
     const now = clock();
     const last = recent.get(thing);
-    const deliveries = added + (last ? last.deliveries * Math.exp((last.at - now) / FADING_MS) : 0);
+    const load = added + (last ? last.load * Math.exp((last.at - now) / FADING_MS) : 0);
     recent.delete(thing);
-    recent.set(thing, { deliveries, at: now });
+    recent.set(thing, { load, at: now });
     for (const [oldest, { at }] of recent) {
       if (now - at < FORGOTTEN_MS) break;
       recent.delete(oldest);
     }
-    return Math.min(Math.max(0, deliveries - FREE_DELIVERIES) * MS_PER_DELIVERY, LONGEST_WAIT_MS);
+    return Math.min(Math.max(0, load - FREE_LOAD) * WAIT_MS_PER_LOAD, LONGEST_WAIT_MS);
   };
 }
 
-/** One listener's part of a wait. It is random, so that their requests do not come back together. */
+/** From half of a wait to all of it, at random, so that the apps' requests do not come together. */
 export function spread(waitMs: number): number {
   return Math.round((waitMs * (1 + Math.random())) / 2);
 }

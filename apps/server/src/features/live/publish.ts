@@ -66,7 +66,7 @@ export function publishEach(
 }
 
 export function publishToMembers(db: Db, memberIds: string[], change: Change): void {
-  send(db, messagesFor(addressesOf({ memberIds }), change));
+  publishToEach(db, [{ memberIds, change }]);
 }
 
 /** Tells of many changes, each to its own members, in one statement. */
@@ -114,7 +114,7 @@ export function publishChange<Thing extends Identified>(
     toAll.push(...messagesFor(addresses, isSame ? change : { ...change, accessChanged: true }));
     if (!isSame) toThoseStaying.push(...messagesFor(staying, { ...change, accessChanged: false }));
   }
-  // A stream that gets both merges them, and the later one counts.
+  // Whoever keeps their access gets both messages, and the second takes back `accessChanged`.
   send(db, [...toAll, ...toThoseStaying]);
 }
 

@@ -25,7 +25,7 @@ export function liveRoutes(hub: Hub, identify: Identify): Route[] {
       }
       const stream = openStream(hub, streamAddresses(caller, sessionId));
       try {
-        // Access that changed just before the stream subscribed would never close it.
+        // A change of access closes a member's streams, but may have come just too early for this one.
         const latest = await identify(context, sessionId);
         if (!isDeepStrictEqual(latest?.caller, caller)) {
           throw conflict('access_changed', 'Your access has just changed. Connect again.');

@@ -8,6 +8,7 @@ const BACKLOG_BYTES = 100_000;
 const COMMENT = ':\n\n';
 
 function textOf(event: LiveEvent): string {
+  // `false` served only to undo a `true` when events were merged.
   const accessChanged = event.accessChanged || undefined;
   return `data: ${JSON.stringify({ ...event, accessChanged })}\n\n`;
 }
