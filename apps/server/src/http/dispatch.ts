@@ -11,7 +11,7 @@ import { checkInput } from './input';
 import { jsonReply } from './jsonReply';
 import { languageOf } from './language';
 import { networkReader } from './network';
-import { origins } from './origin';
+import { namedWrites } from './namedWrites';
 import { createQueue } from './queue';
 import { Refusal, tooMany, unauthenticated } from './refusal';
 import type { AfterCommit, Route, Transact } from './route';
@@ -79,11 +79,11 @@ export function createDispatcher(
         };
         const identity =
           endpoint.access === 'public' ? null : await admit(context, { endpoint, lock }, http.req);
-        if (identity && writeId) origins.set(db, { sessionId: identity.sessionId, writeId });
+        if (identity && writeId) namedWrites.set(db, { sessionId: identity.sessionId, writeId });
         try {
           return await work({ ...context, ...identity });
         } finally {
-          origins.delete(db);
+          namedWrites.delete(db);
         }
       }
 

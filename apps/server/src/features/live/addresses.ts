@@ -2,7 +2,7 @@ import { addressesOf, groupsOf, type Audience } from '@office/core/audiences';
 import type { Change } from '@office/core/live';
 
 import type { Viewer } from '../../http/context';
-import type { Origin } from '../../http/origin';
+import type { NamedWrite } from '../../http/namedWrites';
 
 export const CHANNEL = 'changes';
 
@@ -14,7 +14,7 @@ export interface Message {
 
 /** What travels through NOTIFY. */
 export interface Payload {
-  origin: Origin | null;
+  cause: NamedWrite | null;
   messages: Message[];
 }
 

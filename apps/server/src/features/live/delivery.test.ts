@@ -29,8 +29,8 @@ function audienceOf(size) {
     return pieces;
   });
 
-  async function hear(change, { origin = null, thenMs = 0 } = {}) {
-    deliver(pace, [{ to, change, origin }]);
+  async function hear(change, { cause = null, thenMs = 0 } = {}) {
+    deliver(pace, [{ to, change, cause }]);
     await vi.advanceTimersByTimeAsync(thenMs);
   }
   return { streams, hear };
@@ -97,7 +97,7 @@ describe('live events', () => {
   it('bring a write’s id back at once, to its own session alone', async () => {
     const { streams, hear } = await inARush();
     const writeId = randomUUID();
-    await hear(activity, { origin: { sessionId: '0', writeId } });
+    await hear(activity, { cause: { sessionId: '0', writeId } });
     expect(streams[0].at(-1).events).toEqual([{ ...activity, writeId }]);
 
     await vi.advanceTimersByTimeAsync(120_000);

@@ -1,6 +1,6 @@
 import type { Change, LiveEvent } from '@office/core/live';
 
-import type { Origin } from '../../http/origin';
+import type { NamedWrite } from '../../http/namedWrites';
 import { sessionAddress } from './addresses';
 import { merge, type Merged } from './merging';
 import { LOAD, spread, type Pacer } from './pacing';
@@ -19,7 +19,7 @@ export interface Subscriber {
 export interface Delivery {
   to: Set<Subscriber>;
   change: Change;
-  origin: Origin | null;
+  cause: NamedWrite | null;
 }
 
 /**
@@ -37,12 +37,12 @@ function loadOf({ kind, countsOnly }: Change): number {
 
 function eventsBySubscriber(deliveries: Delivery[]): Map<Subscriber, LiveEvent[]> {
   const merged = new Map<Subscriber, Merged>();
-  for (const { to, change, origin } of deliveries) {
-    const sender = origin && sessionAddress(origin.sessionId);
+  for (const { to, change, cause } of deliveries) {
+    const sender = cause && sessionAddress(cause.sessionId);
     for (const subscriber of to) {
       const events = merged.get(subscriber) ?? new Map<string, LiveEvent>();
       const isOwn = sender && subscriber.addresses.includes(sender);
-      merge(events, isOwn ? { ...change, writeId: origin.writeId } : change);
+      merge(events, isOwn ? { ...change, writeId: cause.writeId } : change);
       merged.set(subscriber, events);
     }
   }

@@ -35,11 +35,11 @@ export async function startHub({ database, log }: Services): Promise<Hub> {
   function handOver(): void {
     const messages = arrived
       .splice(0)
-      .flatMap(({ origin, messages }) => messages.map((message) => ({ ...message, origin })));
+      .flatMap(({ cause, messages }) => messages.map((message) => ({ ...message, cause })));
     const deliveries: Delivery[] = [];
-    for (const { to, change, origin } of messages) {
+    for (const { to, change, cause } of messages) {
       if (change) {
-        deliveries.push({ to: subscribersAt(to), change, origin });
+        deliveries.push({ to: subscribersAt(to), change, cause });
       } else {
         // What came before is still sent, since it may tell of lost access.
         deliver(pace, deliveries.splice(0));

@@ -13,7 +13,7 @@ import { sql } from 'drizzle-orm';
 import type { Db } from '../../db/database';
 import { prepared, type Slots } from '../../db/prepared';
 import type { MemberContext } from '../../http/context';
-import { origins } from '../../http/origin';
+import { namedWrites } from '../../http/namedWrites';
 import type { Identified, Subject } from '../subjects';
 import { audienceAddresses, CHANNEL, sessionAddress, type Message } from './addresses';
 
@@ -44,8 +44,8 @@ function send(db: Db, messages: string[]): void {
     const fits = (lists.at(-1)?.length ?? Infinity) + message.length < MESSAGES_LIMIT;
     lists.push(fits ? `${lists.pop()},${message}` : message);
   }
-  const origin = JSON.stringify(origins.get(db) ?? null);
-  const payloads = lists.map((list) => `{"origin":${origin},"messages":[${list}]}`);
+  const cause = JSON.stringify(namedWrites.get(db) ?? null);
+  const payloads = lists.map((list) => `{"cause":${cause},"messages":[${list}]}`);
   if (payloads.length > 0) db.enqueue(sendPayloads(db, { payloads }));
 }
 

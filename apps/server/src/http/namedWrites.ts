@@ -1,10 +1,10 @@
 import type { Db } from '../db/database';
 
 /** A write that its sender has named, so as to recognize the live events that it causes. */
-export interface Origin {
+export interface NamedWrite {
   sessionId: string;
   writeId: string;
 }
 
 /** The write that each lent connection is carrying out. */
-export const origins = new WeakMap<Db, Origin>();
+export const namedWrites = new WeakMap<Db, NamedWrite>();
