@@ -223,7 +223,7 @@ const TABLE = [
   ['GET /articles/{article}/pictures/{picture}', MEMBERS],
   ['GET /articles/{article}/pictures/{privatePicture}', only([], 404)],
   ['GET /articles/{privateArticle}/pictures/{privatePicture}', PRIVATE],
-  ['PUT /articles/{privateArticle}/reactions', PRIVATE, { reaction: 'like' }],
+  ['GET /articles/{privateArticle}/comments', PRIVATE],
   ['PUT /articles/{article}/reactions', MEMBERS, { reaction: 'like' }],
   ['PUT /articles/{article}/read', MEMBERS],
   ['PUT /articles/{article}/confirmation', { ...MEMBERS, owner: 409 }],
