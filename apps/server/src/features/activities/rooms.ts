@@ -1,9 +1,10 @@
 import type { Activity } from '@office/core/activities';
 import { newSeries } from '@office/core/schedule';
-import { eq, sql } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 
 import type { MemberContext } from '../../http/context';
 import { found } from '../../http/refusal';
+import { nextVersion } from '../../http/writes';
 import {
   deleteBookings,
   findClashes,
@@ -52,7 +53,7 @@ export const activityBooker: Booker = {
     const activity = found(
       await context.db
         .update(activities)
-        .set({ roomId: null, version: sql`${activities.version} + 1` })
+        .set({ roomId: null, version: nextVersion(activities) })
         .where(eq(activities.id, id))
         .returning(),
     );

@@ -1,6 +1,7 @@
 import { and, eq, isNull, ne, sql, type SQL } from 'drizzle-orm';
 
 import { subquery } from '../../db/sql';
+import { nextVersion } from '../../http/writes';
 import { publishChange } from '../live';
 import { notifyEach } from '../notices';
 import { members, type OffboardingStep } from '../organization';
@@ -36,7 +37,7 @@ export const boardsOffboarding: OffboardingStep = {
       .update(boards)
       .set({
         ownerId: sql`coalesce(${heirOf(memberId, successorId)}, ${successorId})`,
-        version: sql`${boards.version} + 1`,
+        version: nextVersion(boards),
       })
       .where(passesOnFrom(memberId))
       .returning({ ...identityFields, ...shareFields });

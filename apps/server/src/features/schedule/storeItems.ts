@@ -2,11 +2,12 @@ import { EVERYONE } from '@office/core/audiences';
 import { changedFields, isEmpty } from '@office/core/common';
 import { isMeeting, namedIds, withParticipantIds, type StoredItem } from '@office/core/schedule';
 import { dequal } from 'dequal/lite';
-import { eq, sql } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 
 import type { Db } from '../../db/database';
 import { isAnyOf } from '../../db/sql';
 import type { MemberContext } from '../../http/context';
+import { nextVersion } from '../../http/writes';
 import { deleteSubjects } from '../deletion';
 import { deleteFiles } from '../files';
 import { recordDeletion } from '../links';
@@ -39,7 +40,7 @@ async function updateRow(db: Db, before: StoredItem, after: StoredItem): Promise
   if (!isRevised && isEmpty(changes)) return;
   await db
     .update(items)
-    .set({ ...changes, ...(isRevised && { version: sql`${items.version} + 1` }) })
+    .set({ ...changes, ...(isRevised && { version: nextVersion(items) }) })
     .where(eq(items.id, after.id));
 }
 

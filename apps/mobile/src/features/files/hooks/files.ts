@@ -1,10 +1,10 @@
-import { PAGE_LIMIT } from '@office/core/common';
 import type { StorageUse, StoredFile } from '@office/core/files';
 import type { SubjectRef } from '@office/core/subjects';
 import { useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { RequestFailure } from '@/api/failure';
+import { everyItem } from '@/api/paging';
 import { useSession } from '@/api/session';
 import { PEOPLE_SHOWN } from '@/api/watches';
 import { confirmed, showFailure } from '@/components';
@@ -13,17 +13,11 @@ import { openFile } from '@/platform/fileOpener';
 
 import { filesService } from '../services/files';
 
-async function fetchFiles(subject: SubjectRef, cursor?: string): Promise<StoredFile[]> {
-  const query = { ...subject, cursor, limit: PAGE_LIMIT };
-  const { items, nextCursor } = await filesService.list({ query });
-  return nextCursor ? [...items, ...(await fetchFiles(subject, nextCursor))] : items;
-}
-
 /** All of a subject's own files. Most subjects have none, and say so, which spares the request. */
 export function useFiles(subject: SubjectRef, mayHaveSome: boolean): StoredFile[] {
   const { data = [] } = useQuery({
     queryKey: ['files', subject.kind, subject.id],
-    queryFn: () => fetchFiles(subject),
+    queryFn: () => everyItem((page) => filesService.list({ query: { ...subject, ...page } })),
     enabled: mayHaveSome,
     meta: {
       watches: [
