@@ -33,7 +33,10 @@ export const standIn = {
   },
   codeFor: async (email) =>
     (await axios.get(`${url}/stand-in/code`, { params: { email } })).data.code,
-  /** Answers a person's requests with 401, 403, 409 or 'timeout', until switched to null. */
+  /**
+   * Answers a person's requests with 401, 403, 409 or 'timeout', until switched to null. With
+   * 'lost', their next write is stored and its reply is dropped.
+   */
   switchTo: (person, fault) => axios.put(`${url}/stand-in/fault`, { token: person.token, fault }),
 };
 

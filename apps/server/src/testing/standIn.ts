@@ -24,8 +24,15 @@ const standIn = new Hono()
     return http.body(null, 204);
   })
   .all('/api/*', async (http) => {
-    const fault = faults.get(http.req.header('authorization'));
-    if (!fault) return app.http.fetch(http.req.raw, http.env);
+    const session = http.req.header('authorization');
+    const fault = faults.get(session);
+    const pass = () => app.http.fetch(http.req.raw, http.env);
+    if (!fault || (fault === 'lost' && http.req.method === 'GET')) return pass();
+    if (fault === 'lost') {
+      faults.delete(session);
+      await pass();
+      return http.body(null, 502);
+    }
     if (fault !== 'timeout') return http.json(REFUSALS[fault].toJSON(), fault);
     await once(http.req.raw.signal, 'abort');
     return http.body(null, 504);
