@@ -42,6 +42,8 @@ export const Vote = z.object({
     .array(ChoiceIndex)
     .max(CHOICE_LIMIT)
     .overwrite((chosen) => [...new Set(chosen)].sort((one, other) => one - other)),
+  /** The poll as the voter saw it. The vote is refused if its author has changed it since. */
+  seen: Poll.pick({ choices: true, secret: true }).optional(),
 });
 export type Vote = z.infer<typeof Vote>;
 

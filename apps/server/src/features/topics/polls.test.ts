@@ -65,6 +65,19 @@ describe('a poll', () => {
     });
   });
 
+  it('refuses a vote for other choices or more secrecy than it has by then', async () => {
+    const seen = { choices: CHOICES, secret: true };
+    const path = await startPoll(seen);
+    const voteAsSeen = () => gia.put(`${path}/vote`, { choices: [0], seen });
+
+    for (const change of [{ choices: ['Curry', ...CHOICES] }, { secret: false }]) {
+      await olu.patch(path, { poll: { ...seen, ...change } });
+      await expect(voteAsSeen()).rejects.toThrow('poll_changed');
+    }
+    await olu.patch(path, { title: 'Lunch on Friday', poll: seen });
+    expect((await voteAsSeen()).poll.myChoices).toEqual([0]);
+  });
+
   it('is fixed by its first vote, except for its end', async () => {
     const path = await startPoll();
     const poll = { choices: ['Tea', 'Coffee'], secret: true };

@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 
-import type { Instant, Page } from '@office/core/common';
+import { changedFields, isEmpty, type Instant, type Page } from '@office/core/common';
 import type { Member } from '@office/core/organization';
 import {
   settingsOf,
@@ -103,13 +103,20 @@ function recounted(poll: StoredPoll, before: number[], after: number[]): StoredP
   };
 }
 
-export async function vote(context: MemberContext, id: string, { choices }: Vote): Promise<Topic> {
+export async function vote(
+  context: MemberContext,
+  id: string,
+  { choices, seen }: Vote,
+): Promise<Topic> {
   const { db, caller } = context;
   const topic = await lockTopic(context, id);
   const poll = pollOf(topic);
   assertRunning(poll);
   const refusal = lockRefusal(topic);
   if (refusal) throw refusal;
+  if (seen && !isEmpty(changedFields(poll, seen))) {
+    throw conflict('poll_changed', 'The poll has just been changed. Look at it, and vote again.');
+  }
   if (choices.some((choice) => choice >= poll.choices.length)) {
     throw invalid({ choices: 'The poll has no such choice.' });
   }
