@@ -37,3 +37,11 @@ export function failedWith(error: unknown, ...codes: string[]): boolean {
 export function isUnanswered(error: unknown): boolean {
   return failedWith(error, 'unreachable', 'unreadable', 'unavailable', 'internal');
 }
+
+/** For a write that is safe to repeat. Asking again is how the app learns what became of it. */
+export function onceMoreIfUnanswered<Reply>(send: () => Promise<Reply>): Promise<Reply> {
+  return send().catch((error: unknown) => {
+    if (isUnanswered(error)) return send();
+    throw error;
+  });
+}

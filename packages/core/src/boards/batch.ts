@@ -16,6 +16,8 @@ export const BatchEdit = z
     addLabelIds: idList(TASK_LABEL_LIMIT),
     removeLabelIds: idList(LABEL_LIMIT),
     archived: z.literal(true, 'Restore archived tasks one by one.'),
+    /** The id that will undo it. Sent again with the same one, it gives its first result. */
+    changeId: Id,
   })
   .partial()
   .extend({

@@ -148,6 +148,16 @@ describe('undoing it', () => {
     ]);
   });
 
+  it('is still on offer when the change is sent again after a lost reply', async () => {
+    const board = await team.boardWith([...'AB']);
+    const changeId = randomUUID();
+    const archive = () => sam.patch(...batchOf(board, 'AB', { archived: true, changeId }));
+    await archive();
+
+    expect(await archive()).toEqual({ count: 2, changeId });
+    expect(await undo(sam, board, { changeId })).toEqual({ count: 2 });
+  });
+
   it('works once, on the caller’s own last change', async () => {
     const board = await team.boardWith([...'AB']);
     const first = await sam.patch(...batchOf(board, 'A', { done: true }));

@@ -17,7 +17,7 @@ import { assertLabels, chosenColumn, lockBoard } from './outline';
 import { assertWorkable } from './policy';
 import { selectCards, type CardChange, type StoredCard } from './storedCards';
 import { tasks } from './tables';
-import { keepUndo } from './undo';
+import { findResult, keepUndo } from './undo';
 
 async function chosenCards(
   context: MemberContext,
@@ -30,10 +30,11 @@ async function chosenCards(
   const strayId = taskIds.find((id) => !foundIds.has(id));
   if (strayId) throw invalid({ taskIds: `The task ${strayId} is not on this board.` });
 
-  const archivedId = cards.find(({ archivedAt }) => archivedAt)?.id;
-  if (archivedId && !archived) {
-    const message = `The task ${archivedId} is archived. Restore it first.`;
-    throw conflict('task_archived', message, { taskIds: message });
+  const gone = cards.find(({ archivedAt }) => archivedAt);
+  if (gone && !archived) {
+    throw conflict('task_archived', 'One of these tasks has been archived, so none was changed.', {
+      taskIds: `The task ${gone.id} is archived. Restore it first.`,
+    });
   }
   return cards.filter(({ archivedAt }) => !archivedAt);
 }
@@ -100,6 +101,9 @@ export async function editBatch(
 ): Promise<BatchResult> {
   const board = await lockBoard(context, boardId);
   assertWorkable(board, context.caller);
+  const earlier = edit.changeId && (await findResult(context, boardId, edit.changeId));
+  if (earlier) return earlier;
+
   const cards = await chosenCards(context, board, edit);
   assertLabels(board, edit.addLabelIds, 'addLabelIds');
   assertLabels(board, edit.removeLabelIds, 'removeLabelIds');
@@ -114,6 +118,7 @@ export async function editBatch(
     board,
     cards.map((before) => ({ before, after: edited(context, moved.get(before) ?? before, edit) })),
   );
-  const changeId = changes.length > 0 ? await keepUndo(context, boardId, changes) : null;
+  const changeId =
+    changes.length > 0 ? await keepUndo(context, boardId, changes, edit.changeId) : null;
   return { count: changes.length, changeId };
 }

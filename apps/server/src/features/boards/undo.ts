@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
-import type { BoardOutline, TaskCount } from '@office/core/boards';
+import type { BatchResult, BoardOutline, TaskCount } from '@office/core/boards';
 import { changedFields, isEmpty, type Instant } from '@office/core/common';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, type SQL } from 'drizzle-orm';
 
 import { isAnyOf } from '../../db/sql';
 import type { MemberContext } from '../../http/context';
@@ -23,8 +23,8 @@ export async function keepUndo(
   { db, caller }: MemberContext,
   boardId: string,
   changes: CardChange<StoredCard>[],
+  changeId: string = randomUUID(),
 ): Promise<string> {
-  const changeId = randomUUID();
   const cards: Undo = {};
   for (const { before, after } of changes) {
     const fields = fieldsChanged({ before, after });
@@ -37,6 +37,27 @@ export async function keepUndo(
     .values({ boardId, memberId: caller.memberId, changeId, cards })
     .onConflictDoUpdate({ target: [undos.boardId, undos.memberId], set: { changeId, cards } });
   return changeId;
+}
+
+function isKept({ caller }: MemberContext, boardId: string, changeId: string): SQL | undefined {
+  return and(
+    eq(undos.boardId, boardId),
+    eq(undos.memberId, caller.memberId),
+    eq(undos.changeId, changeId),
+  );
+}
+
+/** What an earlier try of the caller's last change gave. */
+export async function findResult(
+  context: MemberContext,
+  boardId: string,
+  changeId: string,
+): Promise<BatchResult | undefined> {
+  const [kept] = await context.db
+    .select({ cards: undos.cards })
+    .from(undos)
+    .where(isKept(context, boardId, changeId));
+  return kept && { count: Object.keys(kept.cards as Undo).length, changeId };
 }
 
 /** The card as it was, unless the same fields have changed again or its column has gone. */
@@ -61,10 +82,9 @@ export async function undoBatch(
   const { db, now, caller } = context;
   const board = await lockBoard(context, boardId);
   assertWorkable(board, caller);
-  const isMine = and(eq(undos.boardId, boardId), eq(undos.memberId, caller.memberId));
   const [kept] = await db
     .delete(undos)
-    .where(and(isMine, eq(undos.changeId, changeId)))
+    .where(isKept(context, boardId, changeId))
     .returning({ cards: undos.cards });
   if (!kept) throw conflict('cannot_undo', 'This change can no longer be undone.');
 

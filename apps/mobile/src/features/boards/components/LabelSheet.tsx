@@ -21,10 +21,15 @@ export function LabelSheet({ board, tasks, onChange, onClose }: LabelSheetProps)
   const { t } = useTranslation(['boards', 'common']);
   const [ticks, setTicks] = useState<Record<string, boolean>>({});
   const [creating, setCreating] = useState(false);
+  const [seenIds, setSeenIds] = useState<string[]>([]);
+  const presentIds = board.labels.map(({ id }) => id);
+  const unseenIds = presentIds.filter((id) => !seenIds.includes(id));
+  if (unseenIds.length > 0) setSeenIds([...seenIds, ...unseenIds]);
   const tick = (id: string, isOn: boolean): void => setTicks((last) => ({ ...last, [id]: isOn }));
 
   function finish(): void {
-    const ids = Object.keys(ticks);
+    // One that has left the list was deleted meanwhile. One that was just made may not be in it yet.
+    const ids = Object.keys(ticks).filter((id) => presentIds.includes(id) || !seenIds.includes(id));
     onClose();
     if (ids.length === 0) return;
     onChange({

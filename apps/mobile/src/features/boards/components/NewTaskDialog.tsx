@@ -78,7 +78,7 @@ function OwnerField({
   boardId,
 }: {
   form: CheckedForm<TaskValues>;
-  boardId?: string;
+  boardId: string;
 }): ReactElement {
   const { t } = useTranslation('boards');
   const { member } = useMembership();
@@ -88,13 +88,8 @@ function OwnerField({
   const owner = field.value ?? member;
   return (
     <Field label={label}>
-      <PickerBox
-        label={label}
-        value={owner.displayName}
-        disabled={!boardId}
-        onPress={() => setOpen(true)}
-      />
-      {open && boardId ? (
+      <PickerBox label={label} value={owner.displayName} onPress={() => setOpen(true)} />
+      {open && (
         <BoardMemberSheet
           working
           boardId={boardId}
@@ -106,7 +101,7 @@ function OwnerField({
           }}
           onClose={() => setOpen(false)}
         />
-      ) : null}
+      )}
     </Field>
   );
 }
@@ -181,7 +176,7 @@ export function NewTaskDialog({ source, onClose }: MakeTaskProps): ReactElement 
           message={t('links:newReaders', { names: peopleInWords(newReaders.data) })}
         />
       )}
-      {origin && <OwnerField form={form} boardId={board?.id} />}
+      {origin && board && <OwnerField form={form} boardId={board.id} />}
       <MomentField form={form} name="dueDate" mode="date" clearable label={t('task.dueDate')} />
       <UsualDates onChoose={(date) => form.setValue('dueDate', date, { shouldDirty: true })} />
       {origin && (

@@ -1,7 +1,9 @@
 import type { BatchEdit, BatchResult } from '@office/core/boards';
 import { useMutation } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
 import { useTranslation } from 'react-i18next';
 
+import { onceMoreIfUnanswered } from '@/api/failure';
 import type { Mutation } from '@/api/queryClient';
 import { showSuccess } from '@/components';
 
@@ -26,7 +28,10 @@ export function useEditTasks(boardId: string): Mutation<BatchEdit, BatchResult> 
   });
   return useMutation({
     ...onTheBoard,
-    mutationFn: (body) => batchService.edit({ params, body }),
+    mutationFn(edit) {
+      const body = { ...edit, changeId: randomUUID() };
+      return onceMoreIfUnanswered(() => batchService.edit({ params, body }));
+    },
     onSuccess({ count, changeId }, edit) {
       if (!changeId) return showSuccess(t('batch.idle'));
       showSuccess(batchInWords(edit, count), {
