@@ -18,6 +18,7 @@ test('a label shows on its card, and the filter and the view are remembered', as
   await card(page, 'Plan').click();
   await button(page, 'Add a label').click();
   await button(page, 'New label').click();
+  await expect(field(page, 'Name')).toBeFocused();
   await field(page, 'Name').fill('Urgent');
   await page.getByRole('radio', { name: 'Red' }).click();
   await expectAccessible(page);

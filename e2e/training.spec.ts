@@ -29,9 +29,11 @@ test('a training runs from enrolment through check-in to its results', async ({
 
   await button(ada, 'Edit activity').click();
   await button(ada, 'Add a question').click();
-  await field(ada, 'Question 1').fill('Lunch');
-  await field(ada, 'Choice 1').fill('Soup');
-  await field(ada, 'Choice 2').fill('Salad');
+  await field(ada, 'Choice 1').click();
+  await ada.keyboard.type('Soup\nFish\nSalad');
+  await expect(field(ada, 'Choice 3')).toHaveValue('Salad');
+  // Enter saves no activity, or the form would be gone before its next step.
+  await field(ada, 'Question 1').pressSequentially('Lunch\n');
   await ada.getByRole('switch', { name: 'Required' }).click();
   await button(ada, 'Save').click();
   await button(ada, 'Activity actions').click();

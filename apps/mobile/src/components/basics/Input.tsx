@@ -2,6 +2,7 @@ import { useLayoutEffect, useState, type ReactElement, type Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 
 import { isComposing } from '@/platform/inputMethod';
+import { autoFocusProps } from '@/platform/modalLayer';
 
 export interface InputProps extends TextInputProps {
   ref?: Ref<TextInput>;
@@ -20,6 +21,7 @@ export function Input({ value, onChangeText, onKeyPress, ...input }: InputProps)
   return (
     <TextInput
       {...input}
+      {...(input.autoFocus && autoFocusProps)}
       value={justTyped ?? value}
       onChangeText={(typed) => {
         setJustTyped(typed);

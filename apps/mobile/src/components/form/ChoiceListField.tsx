@@ -1,5 +1,5 @@
 import { TITLE_LIMIT } from '@office/core/common';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import {
   useFormState,
   useWatch,
@@ -34,17 +34,29 @@ export function ChoiceListField<Values extends FieldValues>({
   const refusal = form.getFieldState(name, useFormState({ control })).error;
   const error = refusal?.root?.message ?? refusal?.message;
   const nameAt = (index: number): Path<Values> => `${name}.${index}` as Path<Values>;
+  const [addedIndex, setAddedIndex] = useState<number>();
+
+  function add(): void {
+    if (choices.length >= limit) return;
+    setAddedIndex(choices.length);
+    form.setValue(name, [...choices, ''] as PathValue<Values, Path<Values>>, { shouldDirty: true });
+  }
 
   return (
     <>
-      {choices.map((_choice, index) => (
+      {choices.map((choice, index) => (
         <TextField
           key={index}
           form={form}
           name={nameAt(index)}
           label={t('choices.numbered', { number: index + 1 })}
           limit={TITLE_LIMIT}
-          onSubmitEditing={() => form.setFocus(nameAt(index + 1))}
+          autoFocus={index === addedIndex}
+          enterKeyHint="next"
+          onSubmitEditing={() => {
+            if (index + 1 < choices.length) form.setFocus(nameAt(index + 1));
+            else if (choice) add();
+          }}
         />
       ))}
       {error ? (
@@ -57,11 +69,7 @@ export function ChoiceListField<Values extends FieldValues>({
         icon="add"
         label={t('choices.add')}
         disabled={choices.length >= limit}
-        onPress={() =>
-          form.setValue(name, [...choices, ''] as PathValue<Values, Path<Values>>, {
-            shouldDirty: true,
-          })
-        }
+        onPress={add}
       />
     </>
   );

@@ -35,7 +35,7 @@ export function TextField<Values extends FieldValues>({
         value={String(value ?? '')}
         onChangeText={(typed) => onChange(numeric ? toNumber(typed) : typed)}
         onBlur={onBlur}
-        onSubmitEditing={box.multiline ? undefined : () => void form.submit()}
+        onSubmitEditing={box.multiline || !form.savesOnEnter ? undefined : () => void form.submit()}
         inputMode={numeric ? 'numeric' : undefined}
         invalid={fieldState.invalid}
         {...box}

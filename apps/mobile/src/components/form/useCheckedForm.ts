@@ -44,6 +44,7 @@ export interface CheckedForm<Values extends FieldValues> extends UseFormReturn<V
   forget: () => void;
   /** By field name. */
   captions: Map<string, Caption>;
+  savesOnEnter: boolean;
   conflicts?: Conflicts<Values>;
 }
 
@@ -57,6 +58,8 @@ export interface CheckedFormOptions<
   initial: Values;
   /** A mutation's `mutateAsync`, which shows the toast when it fails. */
   send: (values: Values) => Promise<Result>;
+  /** False where a save tells many people, so that a stray Enter must not make one. */
+  savesOnEnter?: boolean;
   /** Runs only while the form is in view, so a late reply never closes another screen. */
   onDone?: (result: Result) => void;
   /** Runs in place of `onDone` if the form was closed before the reply came. */
@@ -68,6 +71,7 @@ export function useCheckedForm<Values extends FieldValues, Result, Companion = u
   schema,
   initial,
   send,
+  savesOnEnter = true,
   onDone,
   onDoneLate,
   ...unsent
@@ -104,5 +108,5 @@ export function useCheckedForm<Values extends FieldValues, Result, Companion = u
     return sending.current;
   }
 
-  return { ...form, submit, forget, captions };
+  return { ...form, submit, forget, captions, savesOnEnter };
 }

@@ -26,7 +26,7 @@ interface Named extends Stored {
 
 interface EditorOptions<Values extends FieldValues, Thing extends Named> extends Pick<
   CheckedFormOptions<Values, Thing>,
-  'schema' | 'initial' | 'unsentKey' | 'onDone'
+  'schema' | 'initial' | 'unsentKey' | 'savesOnEnter' | 'onDone'
 > {
   /** The thing being edited, as its query has it now. Leave it out to create one. */
   stored?: Thing;

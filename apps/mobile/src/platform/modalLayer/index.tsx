@@ -36,3 +36,6 @@ export function ModalLayer({ onClose, covered, children }: ModalLayerProps): Rea
 export function announceHeading(heading: Text | null): void {
   if (heading) AccessibilityInfo.sendAccessibilityEvent(heading, 'focus');
 }
+
+/** Marks the field with `autoFocus`, where its layer has to find it. */
+export const autoFocusProps = {};

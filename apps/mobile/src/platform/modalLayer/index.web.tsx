@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { Modal } from 'react-native';
 
 import type { ModalLayerProps } from './types';
@@ -13,8 +13,23 @@ export function ModalLayer({ title, onClose, covered, children }: ModalLayerProp
     [opener],
   );
 
+  // Until this layer is shown, one that lies under it takes the focus back.
+  const content = useRef<Modal>(null);
+  const [isShown, setShown] = useState(false);
+  useEffect(() => {
+    const element = content.current as HTMLElement | null;
+    if (isShown) element?.querySelector<HTMLElement>('[data-autofocus]')?.focus();
+  }, [isShown]);
+
   return (
-    <Modal transparent aria-label={title} aria-hidden={covered} onRequestClose={onClose}>
+    <Modal
+      ref={content}
+      transparent
+      aria-label={title}
+      aria-hidden={covered}
+      onShow={() => setShown(true)}
+      onRequestClose={onClose}
+    >
       {children}
     </Modal>
   );
@@ -22,3 +37,5 @@ export function ModalLayer({ title, onClose, covered, children }: ModalLayerProp
 
 /** A browser announces a dialog by itself. */
 export function announceHeading(): void {}
+
+export const autoFocusProps = { dataSet: { autofocus: '' } };

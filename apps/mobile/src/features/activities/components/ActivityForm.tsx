@@ -142,6 +142,7 @@ function Editor({ title, initial, stored }: ActivityFormProps): ReactElement {
     initial,
     stored,
     valuesOf: valuesOfActivity,
+    savesOnEnter: false,
     create: (values) => askIfPast(values).then(() => createActivity.mutateAsync(values)),
     find: (id) => activitiesService.get({ params: { id } }),
     edit: (changes) => askIfPast(changes).then(() => saveChanges(changes)),

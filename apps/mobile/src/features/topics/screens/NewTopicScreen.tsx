@@ -59,7 +59,15 @@ export function NewTopicScreen(): ReactElement {
       submitLabel={t('start')}
       holdsMore={files.count > 0}
     >
-      <TextField form={form} name="title" label={t('fields.title')} limit={TITLE_LIMIT} autoFocus />
+      <TextField
+        form={form}
+        name="title"
+        label={t('fields.title')}
+        limit={TITLE_LIMIT}
+        autoFocus
+        enterKeyHint="next"
+        onSubmitEditing={() => form.setFocus('text')}
+      />
       <WritingField
         form={form}
         label={t('fields.text')}
