@@ -1,9 +1,11 @@
 import {
   ANSWER_LIMIT,
   answerErrors,
+  fittingAnswers,
   partsOf,
   SignupAnswers,
   type ActivityDetail,
+  type Answers,
   type Question,
 } from '@office/core/activities';
 import { refineWith } from '@office/core/common';
@@ -32,7 +34,7 @@ interface AnswerFieldProps {
 function ChoicesField({ form, question, label }: AnswerFieldProps): ReactElement {
   const { field, fieldState } = useBoundField({ form, name: `answers.${question.id}`, label });
   const several = question.kind === 'several';
-  const chosen = partsOf(field.value);
+  const chosen = partsOf(field.value).filter((part) => question.choices.includes(part));
 
   function toggle(choice: string): void {
     if (chosen.includes(choice)) field.onChange(chosen.filter((other) => other !== choice));
@@ -66,13 +68,16 @@ export function AnswersDialog({ activity, step, onClose }: AnswersDialogProps): 
   const { t } = useTranslation('activities');
   const { id, questions, myAnswers } = activity;
   const blanks = Object.fromEntries(questions.map((question) => [question.id, '']));
-  const form = useCheckedForm({
+  const { mutateAsync } = useAnsweringStep(id, step);
+  // The organizer may change the questions while they are being answered.
+  const fitted = ({ answers }: SignupAnswers): Answers => fittingAnswers(questions, answers);
+  const form = useCheckedForm<SignupAnswers, ActivityDetail>({
     schema: SignupAnswers.superRefine(
-      refineWith(({ answers }: SignupAnswers) => answerErrors(questions, answers)),
+      refineWith((values: SignupAnswers) => answerErrors(questions, fitted(values))),
     ),
     initial: { answers: { ...blanks, ...myAnswers } },
     unsentKey: `answers:${id}`,
-    send: useAnsweringStep(id, step).mutateAsync,
+    send: (values) => mutateAsync({ answers: fitted(values) }),
     onDone({ standing }) {
       onClose();
       if (step !== 'answer' && standing === 'seated') showSuccess(t('signup.done'));

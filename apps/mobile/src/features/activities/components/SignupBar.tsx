@@ -61,6 +61,7 @@ export function SignupBar({ activity, now }: Timed<ActivityDetail>): ReactElemen
   const action = useSignupAction({ activity, now }, () => setAnswering(true));
   const { standing, waitingPlace: place } = activity;
   const state = signupState(activity, now);
+  const entry = state === 'full' ? 'joinWaitingList' : 'signUp';
   const isShutOut = standing !== 'seated' && state !== 'open';
   if (isOver(activity, now) || !(action || isShutOut)) return null;
 
@@ -91,7 +92,8 @@ export function SignupBar({ activity, now }: Timed<ActivityDetail>): ReactElemen
       {answering && (
         <AnswersDialog
           activity={activity}
-          step={state === 'full' ? 'joinWaitingList' : 'signUp'}
+          // After a lost reply the member is in already, and signing up again would change nothing.
+          step={standing ? 'answer' : entry}
           onClose={() => setAnswering(false)}
         />
       )}

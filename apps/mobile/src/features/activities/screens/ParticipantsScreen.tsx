@@ -1,13 +1,14 @@
-import { Standing, type ActivityDetail } from '@office/core/activities';
+import { isOver, Standing, type ActivityDetail } from '@office/core/activities';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PagedList, SearchBox, Segments, Text } from '@/components';
+import { FloatingAdd, PagedList, SearchBox, Segments, Text } from '@/components';
 import { LoadedScreen, StackScreen } from '@/components/screen';
 import { useSearch } from '@/hooks/useSearch';
 import type { ScreenProps } from '@/navigation/routes';
 
 import { AnswerTotals } from '../components/AnswerTotals';
+import { EnrolDialog } from '../components/EnrolDialog';
 import { ParticipantRow } from '../components/ParticipantRow';
 import { useActivity } from '../hooks/activities';
 import { useActivityClock } from '../hooks/clock';
@@ -17,6 +18,7 @@ function Participants({ activity }: { activity: ActivityDetail }): ReactElement 
   const { t } = useTranslation('activities');
   const now = useActivityClock(activity);
   const [standing, setStanding] = useState<Standing>('seated');
+  const [enrolling, setEnrolling] = useState(false);
   const search = useSearch();
   const participants = useParticipants(activity.id, standing, search.query);
   const { signupCount, waitingCount } = activity;
@@ -51,6 +53,10 @@ function Participants({ activity }: { activity: ActivityDetail }): ReactElement 
         }}
         renderItem={(signup) => <ParticipantRow activity={activity} now={now} signup={signup} />}
       />
+      {activity.can.edit && !isOver(activity, now) && (
+        <FloatingAdd label={t('enrolling.title')} onPress={() => setEnrolling(true)} />
+      )}
+      {enrolling && <EnrolDialog activity={activity} onClose={() => setEnrolling(false)} />}
     </StackScreen>
   );
 }
