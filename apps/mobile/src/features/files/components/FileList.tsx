@@ -7,6 +7,7 @@ import { Button, IconButton, ListRow, Picture, Row, Stack, Tappable } from '@/co
 import { colors, radius } from '@/theme';
 
 import { openStoredFile, useRemoveFile } from '../hooks/files';
+import { useFinishUploads } from '../hooks/uploads';
 import { describeFile, iconOf } from '../wording';
 import { PictureViewer } from './PictureViewer';
 
@@ -18,6 +19,7 @@ const SHOWN = { atFirst: 12, eachTime: 48 };
 export function FileList({ files }: { files: StoredFile[] }): ReactElement {
   const { t } = useTranslation('files');
   const remove = useRemoveFile();
+  useFinishUploads(files);
   const [shown, setShown] = useState(SHOWN.atFirst);
   const [viewedId, setViewedId] = useState<string>();
   const pictures = files.filter(({ hasThumbnail }) => hasThumbnail);

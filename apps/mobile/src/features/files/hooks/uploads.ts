@@ -1,8 +1,14 @@
-import type { FileTarget } from '@office/core/files';
+import type { FileTarget, StoredFile } from '@office/core/files';
 import { useEffect, useId } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
-import { cancelUpload, handOverUploads, useUploadStore, type Upload } from '../services/uploads';
+import {
+  cancelUpload,
+  finishUpload,
+  handOverUploads,
+  useUploadStore,
+  type Upload,
+} from '../services/uploads';
 
 /** The files that were added to something that is not saved yet. */
 export interface PendingFiles {
@@ -22,6 +28,16 @@ function uploadsIn(uploads: Upload[], place: Upload['place']): Upload[] {
 
 export function useUploads(place: Upload['place']): Upload[] {
   return useUploadStore(useShallow((uploads) => uploadsIn(uploads, place)));
+}
+
+/** Ends the failed uploads that are among these files. Cancelling one would erase its file. */
+export function useFinishUploads(files: StoredFile[]): void {
+  const arrived = useUploadStore(
+    useShallow((uploads) =>
+      uploads.filter(({ id, error }) => error && files.some((file) => file.id === id)),
+    ),
+  );
+  useEffect(() => arrived.forEach(finishUpload), [arrived]);
 }
 
 /** They go when their form closes. Under a `keptAs` key, they wait for the member to come back. */

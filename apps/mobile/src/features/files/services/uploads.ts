@@ -7,7 +7,7 @@ import { failedWith } from '@/api/failure';
 import { queryClient } from '@/api/queryClient';
 import { refresh } from '@/api/refresh';
 import { onSessionEnd } from '@/api/session';
-import { showFailure } from '@/components';
+import { hideFailure, showFailure } from '@/components';
 import { i18n } from '@/i18n';
 import type { LocalDocument } from '@/platform/documentPicker';
 
@@ -111,6 +111,12 @@ export function handOverUploads(key: string, place: FileTarget): void {
 
 export function retryUpload({ id }: Upload): void {
   edit(id, { error: undefined, percent: 0 });
+}
+
+/** For one that seemed to fail, and whose file has then turned up: only its reply was lost. */
+export function finishUpload({ id }: Upload): void {
+  drop(id);
+  hideFailure();
 }
 
 export function cancelUpload({ id, request, isStored, percent }: Upload): void {
