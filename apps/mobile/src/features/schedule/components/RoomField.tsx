@@ -1,9 +1,9 @@
 import type { Room, WantedTimes } from '@office/core/rooms';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Chip, OptionSheet, Row } from '@/components';
+import { Chip, hideFailure, OptionSheet, Row } from '@/components';
 import { Field, PickerBox, useBoundField, type BoundFieldProps } from '@/components/form';
 import { formatDay } from '@/i18n/dates';
 import { inOneLine } from '@/i18n/lines';
@@ -38,6 +38,13 @@ export function RoomField<Values extends FieldValues>({
   const chosen = roomWith(field.value);
   const rooms = all.filter((room) => !room.retired || room === chosen);
   const { data: taken } = useTakenRooms(rooms.length > 0 ? wanted : undefined);
+  const error = fieldState.error?.message;
+
+  // The field says it, with its dates in words. A refusal holds only for the times that were sent.
+  useEffect(() => void (error && hideFailure()), [error]);
+  const times = JSON.stringify(wanted);
+  const forgetRefusal = useEffectEvent(() => error && form.clearErrors(name));
+  useEffect(() => void forgetRefusal(), [times]);
   if (rooms.length === 0) return null;
 
   function obstacleOf({ id, seats }: Room): string | undefined {
@@ -58,7 +65,6 @@ export function RoomField<Values extends FieldValues>({
 
   const free = taken ? roomsFor(rooms, headCount).filter((room) => !obstacleOf(room)) : [];
   const lack = taken && free.length === 0 ? t('rooms.noneFree') : undefined;
-  const error = fieldState.error?.message;
 
   return (
     <Field

@@ -1,3 +1,4 @@
+import type { ListedTask } from '@office/core/boards';
 import type { Instant } from '@office/core/common';
 import {
   busyTimes,
@@ -10,8 +11,11 @@ import {
   type Span,
 } from '@office/core/schedule';
 import { useMutation } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
 
+import { onceMoreIfUnanswered, RequestFailure } from '@/api/failure';
 import type { Mutation } from '@/api/queryClient';
+import type { ChangePattern } from '@/api/watches';
 
 import { scheduleService, sourcesService } from '../services/schedule';
 
@@ -39,26 +43,74 @@ export function meetingsIn(
 
 interface Clearance {
   meetings: MissedMeeting[];
-  taskIds: string[];
+  tasks: ListedTask[];
   assigneeId?: string;
 }
 
-/** Gives how many tasks stayed, as those do whose board the colleague can't work on. */
-async function clear({ meetings, taskIds, assigneeId }: Clearance): Promise<number> {
-  const declined = meetings.flatMap<Declines['meetings'][number]>(({ item, occurrences }) =>
-    item.repeatRule === 'none'
-      ? { itemId: item.id }
-      : occurrences.map(({ date }) => ({ itemId: item.id, date })),
-  );
-  while (declined.length > 0) {
-    await scheduleService.decline({ body: { meetings: declined.splice(0, DECLINE_LIMIT) } });
-  }
-  const handovers = await Promise.allSettled(
-    taskIds.map((id) => sourcesService.editTask({ params: { id }, body: { assigneeId } })),
-  );
-  return handovers.filter(({ status }) => status === 'rejected').length;
+/** What the tasks of one board were handed over by. */
+interface Handover {
+  boardId: string;
+  changeId: string;
 }
 
-export function useClearAbsence(): Mutation<Clearance, number> {
-  return useMutation({ mutationFn: clear, meta: { changes: ['scheduleItem', 'task'] } });
+export interface Cleared {
+  meetings: MissedMeeting[];
+  handovers: Handover[];
+  /** How many tasks stayed, because the colleague does not work on their board. */
+  keptCount: number;
+}
+
+/** A single meeting is declined, and a series is skipped date by date. */
+function declinesOf({ item, occurrences }: MissedMeeting): Declines['meetings'] {
+  return item.repeatRule === 'none'
+    ? [{ itemId: item.id }]
+    : occurrences.map(({ date }) => ({ itemId: item.id, date }));
+}
+
+async function clear({ meetings, tasks, assigneeId }: Clearance): Promise<Cleared> {
+  const declined = meetings.flatMap(declinesOf);
+  while (declined.length > 0) {
+    const body = { meetings: declined.splice(0, DECLINE_LIMIT) };
+    await onceMoreIfUnanswered(() => scheduleService.decline({ body }));
+  }
+
+  const cleared: Cleared = { meetings, handovers: [], keptCount: 0 };
+  for (const boardId of new Set(tasks.map((task) => task.boardId))) {
+    const taskIds = tasks.filter((task) => task.boardId === boardId).map(({ id }) => id);
+    const request = {
+      params: { id: boardId },
+      body: { taskIds, assigneeId, changeId: randomUUID() },
+    };
+    try {
+      const { changeId } = await onceMoreIfUnanswered(() => sourcesService.editTasks(request));
+      if (changeId) cleared.handovers.push({ boardId, changeId });
+    } catch (error) {
+      if (!(error instanceof RequestFailure && error.fields.assigneeId)) throw error;
+      cleared.keptCount += taskIds.length;
+    }
+  }
+  return cleared;
+}
+
+async function undo({ meetings, handovers }: Cleared): Promise<void> {
+  for (const { boardId, ...body } of handovers) {
+    await sourcesService.undoTasks({ params: { id: boardId }, body });
+  }
+  for (const meeting of meetings) {
+    const { id, answer } = meeting.item;
+    for (const { date } of declinesOf(meeting)) {
+      const body = date ? { occurrence: { date, skipped: false } } : { answer };
+      await scheduleService.participate({ params: { id }, body });
+    }
+  }
+}
+
+const CHANGES: ChangePattern[] = ['scheduleItem', 'task'];
+
+export function useClearAbsence(): Mutation<Clearance, Cleared> {
+  return useMutation({ mutationFn: clear, meta: { changes: CHANGES } });
+}
+
+export function useUndoClearing(): Mutation<Cleared> {
+  return useMutation({ mutationFn: undo, meta: { changes: CHANGES } });
 }

@@ -31,9 +31,16 @@ import { deviceZone, formatDay, formatDayAndTime } from '@/i18n/dates';
 import { inOneLine } from '@/i18n/lines';
 import type { ScreenProps } from '@/navigation/routes';
 import { useGoBack } from '@/navigation/useGoBack';
+import { useWhenInView } from '@/navigation/useWhenInView';
 
 import { eventOfItem } from '../calendarEvents';
-import { meetingsIn, useClearAbsence, type MissedMeeting } from '../hooks/absence';
+import {
+  meetingsIn,
+  useClearAbsence,
+  useUndoClearing,
+  type Cleared,
+  type MissedMeeting,
+} from '../hooks/absence';
 import { useOpenEvent } from '../hooks/calendarEvents';
 import { itemsIn, useItem } from '../hooks/items';
 import { tasksDueIn } from '../hooks/sources';
@@ -81,17 +88,19 @@ function Commitments({ meetings, tasks, standIn }: CommitmentsProps): ReactEleme
   const { t } = useTranslation('schedule');
   const goBack = useGoBack();
   const open = useOpenEvent();
+  const whenInView = useWhenInView();
   const clear = useClearAbsence();
+  const undo = useUndoClearing();
   const [heir, setHeir] = useState(standIn);
   const [keptIds, setKeptIds] = useState<string[]>([]);
 
   const invitations = meetings.filter(({ item }) => item.can.answer);
   const own = meetings.filter(({ item }) => !item.can.answer);
   const declined = invitations.filter(({ item }) => !keptIds.includes(item.id));
-  const taskIds = tasks.map(({ id }) => id).filter((id) => heir && !keptIds.includes(id));
+  const handedOver = tasks.filter(({ id }) => heir && !keptIds.includes(id));
   const action = inOneLine(
     declined.length > 0 && t('absence.decline', { count: declined.length }),
-    taskIds.length > 0 && t('absence.handOver', { count: taskIds.length }),
+    handedOver.length > 0 && t('absence.handOver', { count: handedOver.length }),
   );
 
   const whenOf = ({ occurrences }: MissedMeeting): string =>
@@ -111,12 +120,16 @@ function Commitments({ meetings, tasks, standIn }: CommitmentsProps): ReactEleme
     />
   );
 
-  function onSuccess(count: number): void {
+  function onSuccess(cleared: Cleared): void {
+    const count = cleared.keptCount;
     if (count > 0) {
       return showFailure(t('absence.notHandedOver', { count, name: heir ? nameOf(heir) : '' }));
     }
-    showSuccess(t('absence.cleared'));
-    goBack();
+    showSuccess(t('absence.cleared'), {
+      label: t('moving.undo'),
+      onPress: () => undo.mutate(cleared),
+    });
+    whenInView(goBack);
   }
 
   return (
@@ -166,7 +179,10 @@ function Commitments({ meetings, tasks, standIn }: CommitmentsProps): ReactEleme
             label={action}
             busy={clear.isPending}
             onPress={() =>
-              clear.mutate({ meetings: declined, taskIds, assigneeId: heir?.id }, { onSuccess })
+              clear.mutate(
+                { meetings: declined, tasks: handedOver, assigneeId: heir?.id },
+                { onSuccess },
+              )
             }
           />
         ) : (

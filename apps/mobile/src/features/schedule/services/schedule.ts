@@ -1,5 +1,5 @@
 import { activitiesApi } from '@office/core/activities';
-import { tasksApi } from '@office/core/boards';
+import { batchApi, tasksApi } from '@office/core/boards';
 import { roomsApi } from '@office/core/rooms';
 import { availabilityApi, scheduleApi } from '@office/core/schedule';
 
@@ -12,7 +12,8 @@ export const roomsService = serviceFor(roomsApi);
 /** What the calendar gathers from boards and activities. */
 export const sourcesService = serviceFor({
   dueTasks: tasksApi.mine,
-  editTask: tasksApi.edit,
+  editTasks: batchApi.edit,
+  undoTasks: batchApi.undo,
   activities: activitiesApi.list,
   activity: activitiesApi.get,
   cancelSignup: activitiesApi.cancelSignup,
