@@ -51,7 +51,7 @@ export type ActivityRoutes = {
 
 export type ArticleRoutes = {
   /** It gains an `id` when the draft is first saved, so that a reload finds it. */
-  NewArticle: { id?: string } | undefined;
+  NewArticle: { id?: string; as?: 'mustRead' } | undefined;
   /** `heading` is the anchor of a heading to open at, and `match` a search to open at. */
   Article: { id: string; entry?: string; heading?: string; match?: string };
   EditArticle: { id: string };

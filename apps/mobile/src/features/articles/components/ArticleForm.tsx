@@ -15,7 +15,7 @@ import { colors, layout, space, useIsWide } from '@/theme';
 
 import { useDeletion } from '../hooks/deletion';
 import { useDraft } from '../hooks/draft';
-import { useArticleEditor } from '../hooks/editor';
+import { useArticleEditor, type ArticleValues } from '../hooks/editor';
 import { useUploads } from '../hooks/uploads';
 import { ArticlePreview } from './ArticlePreview';
 import { ArticleSettings, AskAgainSwitch } from './ArticleSettings';
@@ -26,12 +26,14 @@ const PANES = ['write', 'preview'] as const;
 
 interface ArticleFormProps {
   stored?: Article;
+  /** What a new article starts with. */
+  preset?: Partial<ArticleValues>;
   /** The server no longer shows the article to this member. */
   isGone: boolean;
 }
 
 /** The fields and the preview: side by side when there is room, and otherwise one at a time. */
-export function ArticleForm({ stored, isGone }: ArticleFormProps): ReactElement {
+export function ArticleForm({ stored, preset, isGone }: ArticleFormProps): ReactElement {
   const { t } = useTranslation('articles');
   const navigation = useAppNavigation();
   const goBack = useGoBack();
@@ -42,7 +44,7 @@ export function ArticleForm({ stored, isGone }: ArticleFormProps): ReactElement 
   const [hasStatusChanged, setStatusChanged] = useState(false);
   if (status !== openedAs && !hasStatusChanged) setStatusChanged(true);
   const [savingAs, setSavingAs] = useState<ArticleStatus>();
-  const editor = useArticleEditor(stored);
+  const editor = useArticleEditor(stored, preset);
   const { form, files } = editor;
   const deletion = useDeletion(() => {
     form.forget();

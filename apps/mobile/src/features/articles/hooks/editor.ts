@@ -78,7 +78,10 @@ const FormValues = z.preprocess(
 );
 
 /** The form stays open on a draft, and gives way to the article once that is published. */
-export function useArticleEditor(stored: Article | undefined): ArticleEditor {
+export function useArticleEditor(
+  stored: Article | undefined,
+  preset?: Partial<ArticleValues>,
+): ArticleEditor {
   const navigation = useAppNavigation();
   const createArticle = useCreateArticle();
   const editArticle = useEditArticle();
@@ -99,7 +102,7 @@ export function useArticleEditor(stored: Article | undefined): ArticleEditor {
 
   const form = useEditor({
     schema: FormValues,
-    initial: stored ? valuesOf(stored) : BLANK,
+    initial: stored ? valuesOf(stored) : { ...BLANK, ...preset },
     unsentKey: `article:${stored?.id ?? 'new'}`,
     stored,
     valuesOf,

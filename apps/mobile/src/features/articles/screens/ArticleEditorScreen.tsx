@@ -9,6 +9,8 @@ import { ArticleForm } from '../components/ArticleForm';
 import { ForEditors } from '../components/ForEditors';
 import { useArticle } from '../hooks/articles';
 
+const MUST_READ = { type: 'announcement', mustRead: true } as const;
+
 /** One form stays on screen as a new article is first saved, and also if the article goes away. */
 export function ArticleEditorScreen({ route }: ScreenProps<'NewArticle'>): ReactElement {
   const id = route.params?.id;
@@ -24,7 +26,11 @@ export function ArticleEditorScreen({ route }: ScreenProps<'NewArticle'>): React
           <NotLoaded query={query} />
         </StackScreen>
       ) : (
-        <ArticleForm stored={stored} isGone={failedWith(query.error, 'not_found')} />
+        <ArticleForm
+          stored={stored}
+          preset={route.params?.as === 'mustRead' ? MUST_READ : undefined}
+          isGone={failedWith(query.error, 'not_found')}
+        />
       )}
     </ForEditors>
   );

@@ -25,7 +25,7 @@ function Steps(): ReactElement {
     ['departments', () => navigation.navigate('Departments')],
     ['place', () => navigation.navigate('Member', { id })],
     ['board', () => navigation.popTo('Tabs', { screen: 'Boards' })],
-    ['article', () => navigation.navigate('NewArticle')],
+    ['article', () => navigation.navigate('NewArticle', { as: 'mustRead' })],
   ];
 
   return (
