@@ -15,6 +15,7 @@ export const CARD_FIELDS = [
   'description',
   'owner',
   'dueDate',
+  'progress',
   'labels',
   'checklist',
   'archived',

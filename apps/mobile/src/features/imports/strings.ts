@@ -103,7 +103,7 @@ export const strings = {
     },
     people: {
       title: 'Who is who?',
-      hint: 'Matched colleagues own their tasks. Anyone else is named in the description.',
+      hint: 'Matched colleagues own their tasks. Anyone else is only named in the description, so let invited people join first.',
       personalHint: 'This is a personal board. Tap your own name to keep your tasks.',
       matched: 'Matched to {{name}}',
       unmatched: 'Not matched',
@@ -116,6 +116,7 @@ export const strings = {
       description: 'Description',
       owner: 'Owner',
       dueDate: 'Due date',
+      progress: 'Progress',
       labels: 'Labels',
       checklist: 'Checklist',
       archived: 'Archived',

@@ -63,7 +63,14 @@ export function useImport<Options extends object, Report extends ImportReport>({
 
   const preview = useMutation({ mutationFn: (attempt: Attempt) => upload(attempt) });
   const store = useMutation({
-    mutationFn: (attempt: Attempt) => upload(attempt, preview.data),
+    async mutationFn(attempt: Attempt) {
+      const confirmed = preview.data;
+      const report = await upload(attempt, confirmed);
+      if (report.added > 0 || !confirmed) return report;
+      // An earlier try has added it all, and its reply was lost.
+      const { added, unchanged, problems } = confirmed;
+      return { ...report, added, unchanged, problems };
+    },
     meta: { changes },
   });
   const attempt = preview.variables;

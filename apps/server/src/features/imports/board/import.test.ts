@@ -4,6 +4,7 @@ import { beforeEach, expect, it } from 'vitest';
 
 import { foundCompany } from '../../../testing/company';
 import { serveForTests } from '../../../testing/server';
+import { workbookOf } from '../../../testing/workbook';
 import { clearDeletedBoards } from '../../boards';
 import { tasks } from '../../boards/tables';
 import { foundTeam, historyOf, layoutOf } from '../../boards/testing/team';
@@ -152,6 +153,28 @@ it('adds only the new cards of a later export, and shares the board with nobody 
 
   expect(await lead.post(`${PATH}?asNew=true`, later)).toMatchObject({ added: 2 });
   expect(await boardsOf(lead)).toHaveLength(2);
+});
+
+it('reads a workbook’s progress, and puts its lists in the order of the work', async () => {
+  const rows = [
+    ['Task', 'Status', '% complete'],
+    ['Book', 'Completed', 1],
+    ['Design', 'In Progress', 0.5],
+    ['Order', 'Not Started', 0],
+  ];
+  const { boardId } = await lead.post(PATH, workbookOf(rows));
+
+  expect(await layout(lead, boardId)).toEqual([['Order'], ['Design'], ['Book']]);
+  const { tasks } = await lead.get(`/boards/${boardId}`);
+  expect(tasks.find(({ title }) => title === 'Design').progress).toBe(50);
+});
+
+it('reads progress that is typed as a percentage, a number or a word', async () => {
+  const file = Buffer.from('Task,Progress\nA,40 %\nB,1\nC,Completed\nD,Not started\nE,250');
+  const { boardId } = await lead.post(PATH, file);
+
+  const { tasks } = await lead.get(`/boards/${boardId}`);
+  expect(tasks.map(({ progress }) => progress)).toEqual([40, 1, 100, 0, 100]);
 });
 
 it('adds the mended rows of a spreadsheet to its board, and keeps another spreadsheet apart', async () => {

@@ -37,6 +37,13 @@ export interface SourceBoard {
 const DONE =
   /^\P{L}*(done|completed?|finished|closed|resolved|shipped|erledigt|fertig|abgeschlossen|已?完成|已关闭)(?![a-z])/u;
 
-export function soundsDone({ name }: SourceList): boolean {
+const UNSTARTED =
+  /^\P{L}*(backlog|to.?do|not started|open|new|offen|neu|zu erledigen|nicht begonnen|待办|未开始)(?![a-z])/u;
+
+export function soundsDone({ name }: Pick<SourceList, 'name'>): boolean {
   return DONE.test(fold(name));
+}
+
+export function soundsUnstarted({ name }: SourceList): boolean {
+  return UNSTARTED.test(fold(name));
 }

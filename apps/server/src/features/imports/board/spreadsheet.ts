@@ -12,7 +12,13 @@ import { attempt, BadEntry, placeOf } from '../problems';
 import { matchColumns, readRows, type Layout } from '../sheet';
 import { cut, oneLine } from '../texts';
 import { readingsOf } from './dates';
-import { soundsDone, type SourceBoard, type SourceCard, type SourceList } from './source';
+import {
+  soundsDone,
+  soundsUnstarted,
+  type SourceBoard,
+  type SourceCard,
+  type SourceList,
+} from './source';
 
 type Options = Pick<BoardImportQuery, 'columns' | 'dateOrder' | 'preview'>;
 
@@ -40,6 +46,7 @@ const headings: Record<CardField, string[]> = {
     'Due date', 'Due', 'Due on', 'Deadline', 'Fällig', 'Fällig am', 'Fälligkeit', 'Fälligkeitsdatum',
     'Frist', 'Termin', '截止日期', '截止时间', '到期日', '期限', 'End date', 'Enddatum',
   ],
+  progress: ['Progress', '% complete', 'Percent complete', 'Fortschritt', '进度', '完成度', '進度'],
   labels: [
     'Labels', 'Label', 'Tags', 'Tag', 'Category', 'Schlagwörter', 'Etiketten', 'Kategorie', '标签',
     '分类', '標籤',
@@ -72,6 +79,21 @@ function dueDateOf(cell: string | undefined, order?: DateOrder): PlainDate | nul
   return date;
 }
 
+/** A workbook holds 50% as 0.5, so a column with no number above 1 is read as shares. */
+function progressOf(cell: string, isShare: boolean): number {
+  if (soundsDone({ name: cell })) return 100;
+  const percent = numberIn(cell) * (isShare && !cell.includes('%') ? 100 : 1);
+  return Math.min(100, Math.max(0, Math.round(percent)));
+}
+
+function numberIn(cell = ''): number {
+  return parseFloat(cell.replace(',', '.')) || 0;
+}
+
+/** A spreadsheet's lists have no order, and a board's first column is where work starts. */
+const rankOf = (list: SourceList): number =>
+  Number(soundsDone(list)) - Number(soundsUnstarted(list));
+
 function partsOf(cell: string | undefined, separator: RegExp): string[] {
   return cell?.split(separator).map(oneLine).filter(Boolean) ?? [];
 }
@@ -87,6 +109,7 @@ export async function readSpreadsheet(
     refuseFile('No column holds the cards’ titles. Put the heading “Title” above them.');
   }
   const lists = new Map<string, SourceList>();
+  const isShare = rows.every(({ values }) => numberIn(values.progress) <= 1);
   const namesakes = new Map<string, number>();
 
   const cards = rows.flatMap(({ line, values }) => {
@@ -112,7 +135,7 @@ export async function readSpreadsheet(
         labels: partsOf(values.labels, /[,;|\n，；、]/),
         people: partsOf(values.owner, /[,;|\n，；、]/),
         dueDate,
-        progress: 0,
+        progress: progressOf(values.progress ?? '', isShare),
         steps: partsOf(values.checklist, /[;\n；]/).map((text) => ({ text, done: false })),
         comments: [],
         isArchived: YES.test(values.archived ?? ''),
@@ -125,12 +148,10 @@ export async function readSpreadsheet(
     return readings && readings.dayFirst !== readings.monthFirst;
   });
   const hasLists = rows.some(({ values }) => values.list);
-  const doneLast = (one: SourceList, other: SourceList): number =>
-    Number(soundsDone(one)) - Number(soundsDone(other));
   return {
     sourceId: null,
     name: '',
-    lists: hasLists ? [...lists.values()].sort(doneLast) : [],
+    lists: hasLists ? [...lists.values()].sort((one, other) => rankOf(one) - rankOf(other)) : [],
     labels: [...new Set(cards.flatMap(({ labels }) => labels))].map((name) => ({ name })),
     people: cards.flatMap(({ people }) => people),
     cards,
