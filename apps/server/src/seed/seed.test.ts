@@ -6,6 +6,11 @@ import { serveForTests, START } from '../testing/server';
 
 const server = serveForTests();
 
+const ALSO_FOR = {
+  Administrator: ['/imports/calendar', '/invitations?q=otto', '/former-members'],
+  'Team lead': ['/boards?q=backlog'],
+};
+
 it('makes a company in which each role finds something in every module', async () => {
   await seedCompany(server.services.database, {
     now: START,
@@ -24,6 +29,7 @@ it('makes a company in which each role finds something in every module', async (
       '/articles?q=年会',
       '/topics',
       '/inbox',
+      ...(ALSO_FOR[role] ?? []),
     ]) {
       expect((await person.get(list)).items, list).not.toEqual([]);
     }
