@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { BoardKind } from '../boards';
-import { Id, QueryFlag, repeatable, TimeZone, type Endpoint } from '../common';
+import { Id, repeatable, TimeZone, type Endpoint } from '../common';
 import { Person } from '../organization';
 import { columnChoice, sheetColumns } from './columns';
 import { ImportQuery, ImportReport } from './report';
@@ -43,8 +43,8 @@ export const BoardImportQuery = ImportQuery.extend({
     z.string().regex(/^\d+:([\da-f-]{36})?$/, 'Give a position, a colon and a member’s id.'),
     IMPORTED_PEOPLE_LIMIT,
   ).optional(),
-  /** Makes a new board even of one that was imported before. */
-  asNew: QueryFlag.optional(),
+  /** The board of an earlier import, to make a new one in its place. Sent again, it finds that. */
+  insteadOf: Id.optional(),
 });
 export type BoardImportQuery = z.infer<typeof BoardImportQuery>;
 

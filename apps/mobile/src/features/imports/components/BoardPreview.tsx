@@ -26,6 +26,7 @@ export function BoardDestination({ report, choices, onChange }: BoardPreviewProp
   const colleagueIds = new Set(people.flatMap(({ member }) => member?.id ?? []));
   colleagueIds.delete(useMembership().member.id);
   const count = colleagueIds.size;
+  const isNew = choices.insteadOf !== undefined;
   const ofNew = count > 0 ? t('shared', { name, count }) : t('unshared', { name });
 
   return (
@@ -37,13 +38,15 @@ export function BoardDestination({ report, choices, onChange }: BoardPreviewProp
           message={boardId ? t('earlier', { name }) : ofNew}
         />
       )}
-      {(boardId !== null || choices.asNew) && (
+      {(boardId !== null || isNew) && (
         <Choice
           writes
           role="switch"
           label={t('asNew')}
-          checked={choices.asNew ?? false}
-          onChange={(asNew) => onChange({ asNew, ...AS_SUGGESTED })}
+          checked={isNew}
+          onChange={() =>
+            onChange({ insteadOf: isNew ? undefined : (boardId ?? undefined), ...AS_SUGGESTED })
+          }
         />
       )}
       {ambiguousDate !== null && (

@@ -151,7 +151,9 @@ it('adds only the new cards of a later export, and shares the board with nobody 
   expect(await boardsOf(lead)).toMatchObject([{ taskCount: 2 }]);
   expect(await boardsOf(sam)).toEqual([]);
 
-  expect(await lead.post(`${PATH}?asNew=true`, later)).toMatchObject({ added: 2 });
+  server.advance(HOUR);
+  expect(await lead.post(`${PATH}?insteadOf=${boardId}`, later)).toMatchObject({ added: 2 });
+  expect(await lead.post(`${PATH}?insteadOf=${boardId}`, later)).toMatchObject({ added: 0 });
   expect(await boardsOf(lead)).toHaveLength(2);
 });
 

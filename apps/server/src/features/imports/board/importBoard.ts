@@ -33,9 +33,10 @@ const CHARACTERS_ADDED_AT_ONCE = 500_000;
 async function findEarlier(
   context: MemberContext,
   { sourceId, cards: all }: BoardFile,
-  { asNew }: BoardImportQuery,
+  { insteadOf }: BoardImportQuery,
 ): Promise<{ boardId: string; cards: FileCard[] } | undefined> {
-  for (const { boardId, cardKeys } of asNew ? [] : await boardsImportedFrom(context, sourceId)) {
+  for (const { boardId, cardKeys } of await boardsImportedFrom(context, sourceId)) {
+    if (boardId === insteadOf) break;
     const known = new Set(cardKeys);
     const cards = all.filter(({ key }) => !known.has(key));
     const isSame = sourceId || 2 * (all.length - cards.length) > Math.min(all.length, known.size);
