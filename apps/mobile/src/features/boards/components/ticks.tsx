@@ -1,4 +1,5 @@
-import { useState, type ReactElement } from 'react';
+import type { BatchResult } from '@office/core/boards';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -6,7 +7,7 @@ import { queryClient } from '@/api/queryClient';
 import { Icon, Tappable } from '@/components';
 import { radius, size } from '@/theme';
 
-import { useEditTasks } from '../hooks/batch';
+import { useEditTasks, useUndoTasks } from '../hooks/batch';
 import type { Selection } from '../hooks/selection';
 
 interface DoneTickProps {
@@ -16,15 +17,29 @@ interface DoneTickProps {
 function Tick({ task: { id, boardId, title, done } }: DoneTickProps): ReactElement {
   const { t } = useTranslation('boards');
   const { mutateAsync: edit } = useEditTasks(boardId);
+  const { mutateAsync: undo } = useUndoTasks(boardId);
+  const lastTap = useRef<Promise<BatchResult | undefined>>(undefined);
   const [wanted, setWanted] = useState<boolean>();
   const checked = wanted ?? done;
 
+  /** A tap that follows an unfinished one undoes it. Reopening would cost the task its place. */
+  async function send(before: BatchResult | undefined): Promise<BatchResult | undefined> {
+    if (!before?.changeId) return edit({ taskIds: [id], done: !checked });
+    await undo({ ...before, changeId: before.changeId });
+    return undefined;
+  }
+
   async function toggle(): Promise<void> {
     setWanted(!checked);
-    await edit({ taskIds: [id], done: !checked })
-      // Waits for the list's own refetch, or the tick would flicker back until that arrives.
-      .then(() => queryClient.refetchQueries({ fetchStatus: 'fetching' }, { cancelRefetch: false }))
+    const tap = Promise.resolve(lastTap.current)
+      .then(send)
       .catch(() => undefined);
+    lastTap.current = tap;
+    await tap;
+    // Waits for the list's own refetch, or the tick would flicker back until that arrives.
+    await queryClient.refetchQueries({ fetchStatus: 'fetching' }, { cancelRefetch: false });
+    if (lastTap.current !== tap) return;
+    lastTap.current = undefined;
     setWanted(undefined);
   }
 
