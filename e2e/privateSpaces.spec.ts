@@ -114,7 +114,7 @@ test('Message leads two colleagues to one conversation, and a few to another', a
   await tick(gia, 'Sam Seller');
   await button(gia, 'Write').click();
   await expect(gia.getByRole('heading', { name: 'Ada Admin, Sam Seller' })).toBeVisible();
-  await expect(text(gia, 'No posts yet')).toBeVisible();
+  await expect(text(gia, 'No messages yet')).toBeVisible();
 });
 
 test('a poll runs through to its outcome', async ({ open, company }) => {

@@ -27,7 +27,7 @@ export const strings = {
     done: 'Done',
     prepared: 'Ticked off.',
     answer: 'Answer',
-    read: 'Read it',
+    read: 'Open to read',
     confirm: 'I have read this',
     confirmed: 'Confirmed.',
     score: 'Your score for {{title}}',

@@ -172,6 +172,7 @@ export const strings = {
     people_one: 'Me and 1 other',
     people_other: 'Me and {{count}} others',
     busy: 'Busy',
+    off: 'Not working',
     meetAt: '{{name}} is free on {{day}} at {{time}}: new meeting',
     nobody: 'Nobody is in this department',
     nobodyHint: 'Choose another one above.',

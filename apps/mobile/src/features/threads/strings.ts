@@ -14,7 +14,8 @@ export const strings = {
   },
   post: {
     heading: 'Posts',
-    none: 'No posts yet',
+    // A topic starts with a post, so only a conversation can be empty.
+    none: 'No messages yet',
     box: 'Write a reply',
     text: 'Post',
     by: 'Post by {{name}}',

@@ -37,6 +37,7 @@ export function ActivityCard({ activity }: { activity: Activity }): ReactElement
   const { id, title, excerpt, roomName, signupCount, rating } = activity;
   const place = placeOf({ roomName, location: activity.place });
   const takesSignups = signupState(activity, now) !== 'closed';
+  const closesEarly = activity.signupDeadline < activity.startAt;
   const seats = inOneLine(
     t('seats.taken', { signupCount }),
     takesSignups && describeSeatsLeft(activity),
@@ -65,7 +66,7 @@ export function ActivityCard({ activity }: { activity: Activity }): ReactElement
           <Fact icon="people-outline" text={seats} />
           <FileCount count={activity.fileCount} />
           <AudienceLine audience={activity.audience} on="card" />
-          {takesSignups && (
+          {takesSignups && closesEarly && !activity.standing && (
             <Fact
               icon="timer-outline"
               text={t('signUpBy', { deadline: formatDayAndTime(activity.signupDeadline) })}

@@ -41,7 +41,7 @@ export function ChangesSinceConfirming({ article }: { article: Article }): React
   );
 }
 
-/** For a reader who is asked to confirm. It stands under the text, where they finish reading. */
+/** For a reader who is asked to confirm. It stands where they finish reading. */
 export function ConfirmationPanel({ article }: { article: Article }): ReactElement | null {
   const { t } = useTranslation('articles');
   const confirm = useConfirmArticle();

@@ -1,6 +1,6 @@
 import { articleThread, type Article } from '@office/core/articles';
 import { SearchText } from '@office/core/common';
-import { useMemo, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -60,6 +60,10 @@ type ArticleDetailProps = { article: Article } & Omit<ArticleRoutes['Article'], 
 function ArticleDetail({ article, entry, heading, match }: ArticleDetailProps): ReactElement {
   const { id, title, body, tags, can } = article;
   const handbook = useHandbook(id, heading, SearchText.safeParse(match).data);
+  const isAskedAgain = article.awaitsConfirmation && article.confirmedRevision !== null;
+  // Such a reader confirms right under the changes, and sees there that it is done.
+  const [wasAskedAgain, setWasAskedAgain] = useState(false);
+  if (isAskedAgain && !wasAskedAgain) setWasAskedAgain(true);
   useMarkRead(article);
   return (
     <ThreadScreen
@@ -75,13 +79,12 @@ function ArticleDetail({ article, entry, heading, match }: ArticleDetailProps): 
           <Byline article={article} />
           <AudienceLine audience={article.audience} on="page" />
           {can.seeConfirmations && <ConfirmationsRow id={id} />}
-          {article.awaitsConfirmation && article.confirmedRevision !== null && (
-            <ChangesSinceConfirming article={article} />
-          )}
+          {isAskedAgain && <ChangesSinceConfirming article={article} />}
+          {wasAskedAgain && <ConfirmationPanel article={article} />}
           <ArticleBody articleId={id} body={body} handbook={handbook} />
           <Files kind="article" thing={article} canAdd={can.edit} />
           <TagLine tags={tags} />
-          <ConfirmationPanel article={article} />
+          {!wasAskedAgain && <ConfirmationPanel article={article} />}
           {article.status === 'published' && <ArticleReactions id={id} />}
         </>
       }

@@ -53,6 +53,11 @@ export function TimelineDay({ entry, date, scale, onGap }: TimelineDayProps): Re
 
   return (
     <View style={[styles.day, { width }]}>
+      {shifts.length + blocks.length === 0 && (
+        <Text variant="meta" numberOfLines={2} style={styles.label}>
+          {t('team.off')}
+        </Text>
+      )}
       {shifts.map((shift) => (
         <View key={shift.start} style={[styles.piece, styles.atWork, placeOn(scale, shift)]} />
       ))}
@@ -98,7 +103,7 @@ export function TimelineDay({ entry, date, scale, onGap }: TimelineDayProps): Re
 }
 
 const styles = StyleSheet.create({
-  day: { alignSelf: 'stretch', backgroundColor: colors.page },
+  day: { alignSelf: 'stretch', justifyContent: 'center', backgroundColor: colors.page },
   piece: { position: 'absolute', top: 0, height: '100%' },
   atWork: { backgroundColor: colors.card },
   gap: { borderLeftWidth: 1, borderColor: colors.bar },

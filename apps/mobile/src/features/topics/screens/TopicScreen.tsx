@@ -58,6 +58,7 @@ function Discussion({ topic, provisional, openAt }: DiscussionProps): ReactEleme
       actions={<TopicActions topic={topic} />}
       kind={topicThread}
       subjectId={topic.id}
+      heading={topic.conversation ? t('views.messages') : undefined}
       openAt={openAt}
       resumeAt={firstUnreadNumber ?? (leadMatters ? 1 : Math.max(lastNumber, 1))}
       unreadFrom={readNumber > 0 ? firstUnreadNumber : null}
@@ -81,15 +82,17 @@ function Discussion({ topic, provisional, openAt }: DiscussionProps): ReactEleme
           <DetailTitle>{translateTitle(topic.title)}</DetailTitle>
           <Row wrap>
             {!topic.conversation && (
-              <Fact
-                icon="person-outline"
-                text={t('startedBy', {
-                  name: nameOf(topic.author),
-                  date: formatDate(topic.createdAt),
-                })}
-              />
+              <>
+                <Fact
+                  icon="person-outline"
+                  text={t('startedBy', {
+                    name: nameOf(topic.author),
+                    date: formatDate(topic.createdAt),
+                  })}
+                />
+                <Fact icon="chatbubbles-outline" text={t('posts', { count: topic.postCount })} />
+              </>
             )}
-            <Fact icon="chatbubbles-outline" text={t('posts', { count: topic.postCount })} />
             <TopicAudience topic={topic} on="page" />
           </Row>
           <TopicPills topic={topic} />
