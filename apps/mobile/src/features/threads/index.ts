@@ -5,3 +5,4 @@ export { WritingField } from './components/WritingField';
 export { useEditEntry, useSubjectReactions } from './hooks/entries';
 export type { Stretch } from './hooks/place';
 export { threadService } from './services/threads';
+export { useSendReaction, useShownReactions } from './hooks/reactions';

@@ -44,7 +44,7 @@ function Byline({ article }: { article: Article }): ReactElement {
 }
 
 function ArticleReactions({ id }: { id: string }): ReactElement {
-  return <SubjectReactions reactions={useReactions(id)} onReact={useReact(id).mutate} />;
+  return <SubjectReactions reactions={useReactions(id)} onReact={useReact(id)} />;
 }
 
 function useHandbook(id: string, openAt?: string, match?: string): Handbook {

@@ -20,6 +20,7 @@ import { formatDayAndTime } from '@/i18n/dates';
 import { rowActions } from '@/platform/hover';
 import { colors, radius, size, space } from '@/theme';
 
+import { useShownReactions } from '../hooks/reactions';
 import { EntryText, plainTextOf } from './EntryText';
 import { QuoteBlock } from './QuoteBlock';
 import { ReactionBar, ReactionPicker } from './Reactions';
@@ -51,7 +52,8 @@ export function EntryCard({
   actions,
 }: EntryCardProps): ReactElement {
   const { t } = useTranslation('threads');
-  const { author, quote, reactions, can } = entry;
+  const { author, quote, can } = entry;
+  const reactions = useShownReactions(entry.id, entry.reactions);
   const { reply, react, edit, remove, show, more } = actions;
   if (entry.deleted) {
     return (

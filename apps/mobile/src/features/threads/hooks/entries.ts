@@ -3,7 +3,6 @@ import type {
   Entry,
   EntryEdit,
   EntryPage,
-  ReactionChange,
   ReactionCount,
   Reactions,
   ThreadKind,
@@ -22,6 +21,7 @@ import { PEOPLE_SHOWN, type ChangePattern } from '@/api/watches';
 import { NEW_ORIGINS } from '@/features/links';
 
 import { threadService } from '../services/threads';
+import { useSendReaction, type ReactionTap } from './reactions';
 
 const PAGE_SIZE = 30;
 const PAGES_IN_A_REQUEST = Math.floor(PAGE_LIMIT / PAGE_SIZE);
@@ -178,14 +178,8 @@ export function useEditEntry(kind: ThreadKind): Mutation<EntryEdit & { id: strin
   });
 }
 
-export function useReactToEntry({
-  kind,
-  subjectId,
-}: ThreadRef): Mutation<ReactionChange & { id: string }, Reactions> {
-  return useMutation({
-    mutationFn: ({ id, ...body }) => threadService(kind).react({ params: { id }, body }),
-    meta: { changes: [{ kind: 'reaction', id: subjectId }] },
-  });
+export function useReactToEntry({ kind, subjectId }: ThreadRef): Mutation<ReactionTap, Reactions> {
+  return useSendReaction(subjectId, threadService(kind).react);
 }
 
 export function useDeleteEntry(thread: ThreadRef): Mutation<string> {
