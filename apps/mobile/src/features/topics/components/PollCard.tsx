@@ -18,9 +18,9 @@ interface PollCardProps {
 
 function PollChoices({ topic, poll }: PollCardProps): ReactElement[] {
   const { t } = useTranslation('topics');
-  const { choices, several, counts, voterCount, ended } = poll;
+  const { choices, several, secret, counts, voterCount, ended } = poll;
   const vote = useVote(topic.id);
-  const myChoices = vote.isPending ? vote.variables : poll.myChoices;
+  const myChoices = vote.isPending ? vote.variables.choices : poll.myChoices;
 
   return choices.map((choice, index) => {
     const count = counts?.[index];
@@ -40,7 +40,12 @@ function PollChoices({ topic, poll }: PollCardProps): ReactElement[] {
             label={choice}
             detail={votes}
             checked={isMine}
-            onChange={() => vote.mutate(voteAfterTap({ several, myChoices }, index))}
+            onChange={() =>
+              vote.mutate({
+                choices: voteAfterTap({ several, myChoices }, index),
+                seen: { choices, secret },
+              })
+            }
           />
         )}
         {count !== undefined && (

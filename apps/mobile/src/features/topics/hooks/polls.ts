@@ -1,6 +1,6 @@
 import { MINUTE } from '@office/core/common';
 import type { Member } from '@office/core/organization';
-import type { Poll, Topic } from '@office/core/topics';
+import type { Poll, Topic, Vote } from '@office/core/topics';
 import { useEffect } from 'react';
 
 import type { PagedQuery } from '@/api/paging';
@@ -13,11 +13,11 @@ import { useSave } from '@/hooks/useSave';
 import { topicsService } from '../services/topics';
 import { topicKey } from './topics';
 
-export function useVote(id: string): Mutation<number[], Topic> {
+export function useVote(id: string): Mutation<Vote, Topic> {
   return useSave(
     topicKey,
     [{ kind: 'topic', id }],
-    (choices) => topicsService.vote({ params: { id }, body: { choices } }),
+    (body) => topicsService.vote({ params: { id }, body }),
     // Votes tapped in quick succession must reach the server in that order.
     { scope: { id: `vote ${id}` } },
   );
