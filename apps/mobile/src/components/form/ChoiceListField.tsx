@@ -1,5 +1,5 @@
 import { TITLE_LIMIT } from '@office/core/common';
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import {
   useFormState,
   useWatch,
@@ -8,6 +8,7 @@ import {
   type PathValue,
 } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
 
 import { Button, Text } from '@/components';
 import { translateMessage } from '@/i18n';
@@ -33,7 +34,8 @@ export function ChoiceListField<Values extends FieldValues>({
   const choices: string[] = useWatch({ control, name }) ?? [];
   const refusal = form.getFieldState(name, useFormState({ control })).error;
   const error = refusal?.root?.message ?? refusal?.message;
-  const nameAt = (index: number): Path<Values> => `${name}.${index}` as Path<Values>;
+  // The form's own `setFocus` waits a moment, in which fast typing would go into the old box.
+  const inputs = useRef<(TextInput | null)[]>([]);
   const [addedIndex, setAddedIndex] = useState<number>();
 
   function add(): void {
@@ -47,14 +49,16 @@ export function ChoiceListField<Values extends FieldValues>({
       {choices.map((choice, index) => (
         <TextField
           key={index}
+          ref={(input) => void (inputs.current[index] = input)}
           form={form}
-          name={nameAt(index)}
+          name={`${name}.${index}` as Path<Values>}
           label={t('choices.numbered', { number: index + 1 })}
           limit={TITLE_LIMIT}
           autoFocus={index === addedIndex}
           enterKeyHint="next"
+          blurOnSubmit={false}
           onSubmitEditing={() => {
-            if (index + 1 < choices.length) form.setFocus(nameAt(index + 1));
+            if (index + 1 < choices.length) inputs.current[index + 1]?.focus();
             else if (choice) add();
           }}
         />
