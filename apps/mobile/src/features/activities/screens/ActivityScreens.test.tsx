@@ -108,3 +108,29 @@ it('compares a title that a colleague changed too, and saves the one that is cho
     capacity: 8,
   });
 });
+
+it('takes answers after a choice was renamed under the form, and after a lost reply', async () => {
+  const { admin, hire } = await foundCompany();
+  const ann = await hire('Ann Archer');
+  const { id, questions } = await admin.post('/activities', {
+    ...inDays(1),
+    title: 'Outing',
+    questions: [{ text: 'Lunch', kind: 'several', choices: ['Fish', 'Soup'], required: true }],
+  });
+  const [question] = questions;
+  await openApp(ann, `activities/${id}`);
+  await press('Sign up');
+  await press('Fish', 'checkbox');
+
+  await admin.patch(`/activities/${id}`, {
+    questions: [{ ...question, choices: ['Trout', 'Soup'] }],
+  });
+  await press('Trout', 'checkbox');
+  await standIn.switchTo(ann, 'lost');
+  await press('Sign up');
+  await screen.findByRole('button', { name: 'Save', disabled: false });
+  await press('Soup', 'checkbox');
+  await press('Save');
+
+  expect(await screen.findByText(/Trout.*Soup/)).toBeVisible();
+});

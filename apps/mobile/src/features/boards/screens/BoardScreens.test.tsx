@@ -118,3 +118,36 @@ it('labels the tasks that are selected in a list, which fits a phone', async () 
   expect(await column('Launch').findByText('Waiting for the customer')).toBeOnTheScreen();
   expect(await layoutFaults()).toEqual([]);
 });
+
+it('labels a task although a ticked label is deleted and the reply is lost, with Undo', async () => {
+  const { admin, board, task } = await boardWithPlan();
+  const labels = `/boards/${board.id}/labels`;
+  const print = await admin.post(labels, { name: 'Print' });
+  const urgent = await admin.post(labels, { name: 'Urgent' });
+  await openApp(admin, `tasks/${task.id}`);
+  await press('Add a label');
+  await press('Print', 'checkbox');
+  await press('Urgent', 'checkbox');
+
+  await admin.delete(`${labels}/${print.id}`);
+  await waitFor(() => expect(screen.queryByText('Print')).not.toBeOnTheScreen());
+  await standIn.switchTo(admin, 'lost');
+  await press('Done');
+
+  await screen.findByRole('button', { name: 'Undo' });
+  expect((await admin.get(`/tasks/${task.id}`)).labelIds).toEqual([urgent.id]);
+});
+
+it('leaves a task where it was when its tick is taken back at once', async () => {
+  const { admin, board, task } = await boardWithPlan();
+  const [, doing] = (await admin.get(`/boards/${board.id}`)).columns;
+  await admin.patch(`/tasks/${task.id}`, { columnId: doing.id });
+  await openApp(admin, 'boards');
+  await press('My tasks', 'tab');
+
+  await press('Done: Plan', 'checkbox');
+  fireEvent.press(screen.getByRole('checkbox', { name: 'Done: Plan' }));
+
+  await screen.findByText('Undone');
+  expect((await admin.get(`/tasks/${task.id}`)).columnId).toBe(doing.id);
+});

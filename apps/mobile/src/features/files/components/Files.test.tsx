@@ -110,3 +110,17 @@ it('takes files for a topic that is not saved yet, with Retry and Cancel, and fo
     ['Sent a file.', 'Notes.txt'],
   ]);
 });
+
+it('shows a file once when only the reply to its upload is lost', async () => {
+  const { admin } = await foundCompany();
+  const board = await admin.post('/boards', { name: 'Plan', kind: 'team' });
+  const { id } = await admin.post(`/boards/${board.id}/tasks`, { title: 'Sign' });
+  await openApp(admin, `tasks/${id}`);
+  await screen.findByText('Attach files');
+
+  await standIn.switchTo(admin, 'lost');
+  await choose({ 'Contract.pdf': PDF });
+
+  await screen.findByRole('button', { name: 'Remove Contract.pdf' });
+  await waitFor(() => expect(screen.queryByLabelText('Cancel Contract.pdf')).not.toBeOnTheScreen());
+});

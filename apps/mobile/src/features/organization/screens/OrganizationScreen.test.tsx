@@ -178,3 +178,12 @@ it('changes my e-mail address with a code sent to the new one', async () => {
 
   expect(await screen.findByText(email)).toBeVisible();
 });
+
+it('starts the welcome of the first steps as a must-read announcement', async () => {
+  const { admin } = await foundCompany();
+  await openApp(admin, 'organization/first-steps');
+
+  await press(/Publish a welcome/);
+
+  expect(await screen.findByRole('switch', { name: /Ask them to confirm/ })).toBeChecked();
+});

@@ -1,3 +1,4 @@
+import { DAY, shiftDate, shiftInstant } from '@office/core/common';
 import DateTimePicker from '@react-native-community/datetimepicker';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
@@ -167,4 +168,72 @@ it('says who is busy at a later repeat, and does not count the series against it
   await fill('Number of times', '2');
   // By their number, since each failed try would take seconds to print the elements.
   await waitFor(() => expect(screen.queryAllByText(/later date/).length).toBe(0));
+});
+
+it('declines and hands over what falls in an absence in spite of a lost reply, and undoes it', async () => {
+  const { admin, hire } = await foundCompany();
+  const mia = await hire('Mia Member');
+  const day = (days) => shiftDate(new Date().toISOString().slice(0, 10), days);
+  const meeting = {
+    startAt: `${day(4)}T12:00:00Z`,
+    endAt: `${day(4)}T12:30:00Z`,
+    participantIds: [mia.id],
+  };
+  const review = await admin.post('/schedule', { ...meeting, title: 'Review' });
+  const daily = await admin.post('/schedule', { ...meeting, title: 'Daily', repeatRule: 'daily' });
+  await mia.patch(`/schedule/${review.id}/participation`, { answer: 'yes' });
+  const board = await admin.post('/boards', { name: 'Fair', kind: 'team' });
+  await admin.put(`/boards/${board.id}/shares`, { departmentIds: [], memberIds: [mia.id] });
+  const task = await mia.post(`/boards/${board.id}/tasks`, {
+    title: 'Print',
+    assigneeId: mia.id,
+    dueDate: day(4),
+  });
+  const { id } = await mia.post('/schedule', {
+    title: 'Holiday',
+    allDay: true,
+    startAt: `${day(3)}T00:00:00Z`,
+    endAt: `${day(7)}T00:00:00Z`,
+    away: true,
+    standInId: admin.id,
+  });
+  const stored = async () => ({
+    answer: (await mia.get(`/schedule/${review.id}`)).answer,
+    skips: (await mia.get(`/schedule/${daily.id}`)).skippedDates.length > 0,
+    ownerId: (await mia.get(`/tasks/${task.id}`)).assigneeId,
+  });
+  await openApp(mia, `schedule/${id}/absence`);
+  await screen.findByText('Print');
+
+  await standIn.switchTo(mia, 'lost');
+  await press('Decline 2 meetings · Hand over 1 task');
+  await screen.findByText('Your colleagues are told');
+  expect(await stored()).toEqual({ answer: 'no', skips: true, ownerId: admin.id });
+
+  await press('Undo');
+  await waitFor(async () =>
+    expect(await stored()).toEqual({ answer: 'yes', skips: false, ownerId: mia.id }),
+  );
+});
+
+it('says once that a room was taken meanwhile, and no longer at another time', async () => {
+  const { admin } = await foundCompany();
+  const room = await admin.post('/rooms', { name: 'Fjord' });
+  await openApp(admin, 'schedule/new');
+  await fill('Title', 'Vendor');
+  await press(/Fjord/);
+  const startAt = new Date().toISOString();
+  await admin.post('/schedule', {
+    title: 'Audit',
+    startAt,
+    endAt: shiftInstant(startAt, 2 * DAY),
+    roomId: room.id,
+  });
+
+  await press('Save');
+  await waitFor(() =>
+    expect(screen.getByText(/^This room is taken on/)).not.toHaveTextContent(/-/),
+  );
+  await press('All day', 'switch');
+  await waitFor(() => expect(screen.queryByText(/^This room is taken on/)).not.toBeOnTheScreen());
 });

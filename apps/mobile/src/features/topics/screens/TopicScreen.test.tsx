@@ -44,3 +44,20 @@ it('completes a mention at the caret, and keeps the reply until it is stored', a
     { text: `Ask <@${gia.id}> to book`, quotedId: id },
   ]);
 });
+
+it('shows a reaction before its reply, so that a second tap takes it back', async () => {
+  const { admin, hire } = await foundCompany();
+  const gia = await hire('Gia Guest');
+  const { id } = await gia.post('/topics', { title: 'Team lunch', text: 'Where to?' });
+  await gia.put(`/posts/${id}/reactions`, { reaction: 'like' });
+  await openApp(admin, `topics/${id}`);
+  await screen.findByText('👍 1');
+
+  await standIn.switchTo(admin, 'timeout');
+  await press(/^Like/, 'checkbox');
+  await screen.findByText('👍 2');
+  await press(/^Like/, 'checkbox');
+
+  await screen.findByText('👍 1');
+  expect(screen.queryByText(/can’t be reached/)).toBeNull();
+});
