@@ -30,8 +30,8 @@ test('a training runs from enrolment through check-in to its results', async ({
   await button(ada, 'Edit activity').click();
   await button(ada, 'Add a question').click();
   await field(ada, 'Choice 1').click();
-  await ada.keyboard.type('Soup\nFish\nSalad');
-  await expect(field(ada, 'Choice 3')).toHaveValue('Salad');
+  await ada.keyboard.type('Soup\nSalad\nFish');
+  await expect(field(ada, 'Choice 3')).toHaveValue('Fish');
   // Enter saves no activity, or the form would be gone before its next step.
   await field(ada, 'Question 1').pressSequentially('Lunch\n');
   await ada.getByRole('switch', { name: 'Required' }).click();
