@@ -2,6 +2,7 @@ import { topicThread, type Topic } from '@office/core/topics';
 import { eq, sql } from 'drizzle-orm';
 
 import { prepared, type Slots } from '../../db/prepared';
+import { publishCount } from '../live';
 import type { ThreadedSubject } from '../threads';
 import { getTopic, ofLastPost } from './getTopic';
 import { audienceOf, lockRefusal, visibleTopic } from './policy';
@@ -51,6 +52,7 @@ export const topicSubject: ThreadedSubject<Topic> = {
       async onCountChange(by, postNumber) {
         const { db } = context;
         db.enqueue(recount(db, { id: topic.id, by, postNumber }));
+        publishCount(context, audienceOf(topic), { kind: 'topic', id: topic.id });
         if (by > 0) await joinIn(context, topic, postNumber);
       },
     }),

@@ -46,11 +46,13 @@ export function useTopic(id: string): UseQueryResult<Topic> {
   return useQuery({
     queryKey: topicKey(id),
     queryFn: () => fetchTopic(id),
+    // To this query a new post is a mere count, which may be told late. It decides where a topic opens.
+    refetchOnMount: 'always',
     meta: {
       watches: [
         { kind: 'topic', id },
         { kind: 'topicReading', id },
-        { kind: 'post', parentId: id },
+        { kind: 'post', parentId: id, ifShown: true },
         PEOPLE_SHOWN,
       ],
     },
