@@ -1,5 +1,5 @@
 import { onlineManager, QueryClientProvider } from '@tanstack/react-query';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { create as createRoot } from 'react-test-renderer';
 import { create } from 'zustand';
 
@@ -31,6 +31,17 @@ interface OpenScreen {
 
 const useStack = create<{ stack: OpenScreen[] }>(() => ({ stack: [] }));
 
+const Layer = memo(function Layer({ name, id, onView, shown }: OpenScreen & { shown: boolean }) {
+  const Screen = screens[name];
+  return (
+    <OnScreen shown={shown}>
+      <OnView value={onView}>
+        <Screen id={id} />
+      </OnView>
+    </OnScreen>
+  );
+});
+
 function Workspace(): ReactNode {
   const { stack } = useStack();
   const routes = stack.map(({ name, id }) => ({ key: name, name, params: { id } }));
@@ -39,16 +50,9 @@ function Workspace(): ReactNode {
   useUnreadCount();
   useReadOnOpening(routes.at(-1));
   useNotifications();
-  return stack.map(({ name, id, onView }, depth) => {
-    const Screen = screens[name];
-    return (
-      <OnScreen key={depth} shown={inView.includes(depth)}>
-        <OnView value={onView}>
-          <Screen id={id} />
-        </OnView>
-      </OnScreen>
-    );
-  });
+  return stack.map((screen, depth) => (
+    <Layer key={depth} {...screen} shown={inView.includes(depth)} />
+  ));
 }
 
 function App(): ReactNode {
