@@ -9,6 +9,8 @@ interface Pattern extends Partial<Change> {
   kind: ChangeKind;
   /** Only changes to a thing whose id is in the query's data. */
   ifShown?: boolean;
+  /** Only changes under a parent whose id is in the query's data. */
+  ifParentShown?: boolean;
 }
 
 /** Changes of one kind: all of them, or those to one thing or under one parent. */
@@ -59,7 +61,8 @@ function matches(query: Query, watch: Pattern, change: Pattern): boolean {
     agree(watch.parentId, change.parentId) &&
     agree(watch.countsOnly, change.countsOnly ?? false) &&
     agree(watch.accessChanged, change.accessChanged ?? false) &&
-    (!watch.ifShown || mayShow(query, change.id))
+    (!watch.ifShown || mayShow(query, change.id)) &&
+    (!watch.ifParentShown || mayShow(query, change.parentId))
   );
 }
 

@@ -25,7 +25,12 @@ export function useArticles(filter: ArticleFilter): PagedQuery<ArticleSummary> {
     key: ['articles', 'list'],
     filter,
     fetchPage: (query) => articlesService.list({ query }),
-    watches: [{ kind: 'article', countsOnly: false }, 'articleReading', 'tag', 'comment'],
+    watches: [
+      { kind: 'article', countsOnly: false },
+      'articleReading',
+      'tag',
+      { kind: 'comment', ifParentShown: true },
+    ],
   });
 }
 

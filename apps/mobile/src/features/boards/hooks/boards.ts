@@ -36,7 +36,7 @@ export function useBoards(filter: BoardFilter): PagedQuery<Board> {
     key: ['boards', 'list'],
     filter,
     fetchPage: (query) => boardsService.list({ query }),
-    watches: ['board', 'task', PEOPLE_SHOWN],
+    watches: ['board', { kind: 'task', countsOnly: false }, PEOPLE_SHOWN],
   });
 }
 
