@@ -8,6 +8,8 @@ const LONGEST_CUT_WORD = 15;
 const STRIDE = 1000;
 /** A heading or a list item, which has no full stop to part it from the next line. */
 const OPEN_LINE_END = /([^\s.,:;!?…。，：；！？])\n+(?=.)/g;
+/** Any white space but a single space. */
+const ODD_SPACING = /\s{2,}|[^\S ]/g;
 
 interface TextPiece {
   text: string;
@@ -41,9 +43,9 @@ function boundaryAt(text: string, index: number): number {
 }
 
 /** Each word of a search, with the folded words of a text that it finds by their other spelling. */
-function wordsFoundBy(query: string, text: string): string[][] {
+function wordsFoundBy(words: string[], text: string): string[][] {
   const spellings = [...otherSpellings(text)];
-  return searchWords(query).map((word) => [
+  return words.map((word) => [
     word,
     ...spellings
       .filter(([typed, folded]) => typed.includes(word) && !folded.includes(word))
@@ -55,7 +57,7 @@ function wordsFoundBy(query: string, text: string): string[][] {
 export function markMatches(text: string, query: string): TextPiece[] {
   const folded = fold(text);
   const isMatched = new Array<boolean>(folded.length).fill(false);
-  for (const word of wordsFoundBy(query, text).flat()) {
+  for (const word of wordsFoundBy(searchWords(query), text).flat()) {
     for (let at = folded.indexOf(word); at >= 0; at = folded.indexOf(word, at + 1)) {
       isMatched.fill(true, at, at + word.length);
     }
@@ -76,7 +78,7 @@ export function markMatches(text: string, query: string): TextPiece[] {
 /** An excerpt's worth of text from `start`, on one line, and cut between words where there are any. */
 function clip(text: string, start: number): string {
   const end = boundaryAt(text, start + EXCERPT_LENGTH);
-  const clipped = text.slice(start, end).replace(OPEN_LINE_END, '$1 · ').replace(/\s+/g, ' ');
+  const clipped = text.slice(start, end).replace(OPEN_LINE_END, '$1 · ').replace(ODD_SPACING, ' ');
   if (end >= text.length) return clipped.trim();
   const lastSpace = clipped.lastIndexOf(' ');
   const isCutInWord = lastSpace >= 0 && clipped.length - lastSpace <= LONGEST_CUT_WORD;
@@ -89,12 +91,12 @@ export function excerptOf(plainText: string): string {
 
 /** An excerpt from the first of the lines that hold the most words of a search. */
 export function passageOf(plainText: string, query: string): string {
-  const words = wordsFoundBy(query, plainText);
+  const words = searchWords(query);
   let best = { line: '', lineStart: 0, places: [] as number[] };
   let lineStart = 0;
   for (const line of plainText.split('\n')) {
     const folded = fold(line);
-    const places = words.flatMap(
+    const places = wordsFoundBy(words, line).flatMap(
       (forms) => forms.map((form) => folded.indexOf(form)).find((place) => place >= 0) ?? [],
     );
     if (places.length > best.places.length) best = { line, lineStart, places };
