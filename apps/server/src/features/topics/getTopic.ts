@@ -25,7 +25,10 @@ const readNumber = sql<number>`coalesce(${readers.readNumber}, 0)`;
 export const attention = sql<Attention>`coalesce(${readers.attention}, 'normal')`;
 const pastReadMark = sql`${inThisTopic} and ${posts.number} > ${readNumber}`;
 // Numbers have no gaps, so only the removed posts need counting, however long the topic is.
-export const unreadCount = sql<number>`(${topics.lastNumber} - ${readNumber} - ${countOf(posts, and(pastReadMark, posts.deleted))})`;
+const unreadCount = sql<number>`(${topics.lastNumber} - ${readNumber} - ${countOf(posts, and(pastReadMark, posts.deleted))})`;
+
+// Said with `<>`, which the planner takes to hold for most topics, so it reads them in order.
+export const hasUnread = sql`(${topics.lastNumber} <> ${readNumber} and greatest(${unreadCount}, 0) <> 0)`;
 
 export const summaryFields = {
   id: topics.id,

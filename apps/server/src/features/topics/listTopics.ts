@@ -11,7 +11,7 @@ import { keyset, toPage } from '../../http/paging';
 import { firstHolding, matching } from '../matching';
 import { audienceFilter } from '../organization';
 import { quoteOf, searchedEntries } from '../threads';
-import { attention, ofLastPost, readBy, summaryFields, unreadCount } from './getTopic';
+import { attention, hasUnread, ofLastPost, readBy, summaryFields } from './getTopic';
 import { visibleTopic } from './policy';
 import { hasBegun, topicSearch } from './search';
 import { topicPosts as posts, topicReaders as readers, topics } from './tables';
@@ -19,7 +19,7 @@ import { otherPeople, shownTitle } from './titles';
 
 const VIEWS: Record<TopicView, SQL | undefined> = {
   all: undefined,
-  unread: sql`${attention} <> 'muted' and ${unreadCount} > 0`,
+  unread: sql`${attention} <> 'muted' and ${hasUnread}`,
   following: eq(readers.attention, 'following'),
   messages: sql`${topics.conversation}`,
 };
