@@ -59,7 +59,7 @@ describe('what is stored changes only with its version', () => {
       'a tag’s key',
       versionOf('tags'),
       tagKey(' #Café  how-to_2, C++ & 年会! '),
-      { 1: 'ad7019ac', 2: 'fa5f4860' },
+      { 1: 'ad7019ac', 2: 'fa5f4860', 3: 'fa5f4860' },
     ],
   ])('%s, at version %i', (_name, version, value, digests) => {
     expect(digestOf(value)).toBe(digests[version]);

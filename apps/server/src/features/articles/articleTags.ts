@@ -35,7 +35,7 @@ export async function hasAnyTag({ db, caller }: MemberContext, names: string[]):
 }
 
 /** From `from` on, a query for the articles that have the outer query's tag and that a member sees. */
-export function usesSeenBy(viewer: Viewer): SQL {
+function usesSeenBy(viewer: Viewer): SQL {
   return sql`from ${articleTags} join ${articles} on ${articles.id} = ${articleTags.articleId}
     where ${articleTags.tagId} = ${tags.id} and ${visibleArticle(viewer)}`;
 }

@@ -10,10 +10,10 @@ import { conflict, found, invalid } from '../../http/refusal';
 import { freshChanges } from '../../http/writes';
 import { publishEach } from '../live';
 import { inAudience, requirePermission } from '../organization';
-import { addTags, hasTagAmong, lockTags, tagsNamed, usesSeenBy } from './articleTags';
+import { addTags, hasTagAmong, lockTags, tagsNamed } from './articleTags';
 import { audienceOf, visibleArticle } from './policy';
 import { articles, articleTags, tags } from './tables';
-import { articleCountFor, tallyTags } from './tagTallies';
+import { articleCountFor, tallyTags, visibleTag } from './tagTallies';
 
 const byKey = keyset('asc', [tags.key], z.tuple([text(0, 1000)]));
 
@@ -23,7 +23,6 @@ function selectTags(
   which: SQL | undefined,
   { rows = 1, counted = false } = {},
 ): Promise<Tag[]> {
-  const isSeen = sql`(select true ${usesSeenBy(caller)} limit 1)`;
   return db
     .select({
       id: tags.id,
@@ -32,7 +31,7 @@ function selectTags(
       ...(counted && { articleCount: articleCountFor(caller) }),
     })
     .from(tags)
-    .where(and(eq(tags.orgId, caller.orgId), which, isSeen))
+    .where(and(eq(tags.orgId, caller.orgId), which, visibleTag(caller)))
     .orderBy(...byKey.order)
     .limit(rows);
 }
