@@ -1,9 +1,12 @@
-import { createWriteStream, lstatSync } from 'node:fs';
+import { constants as fileFlags, lstatSync } from 'node:fs';
+import { open } from 'node:fs/promises';
 import { resolve } from 'node:path';
 import { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import { promisify } from 'node:util';
 import { constants, gzip } from 'node:zlib';
+
+import { MEGABYTE } from '@office/core/files';
 
 import type { Database } from '../db/database';
 import { FolderInUse, holdsDatabase } from '../db/embedded/folder';
@@ -17,6 +20,9 @@ import { describeLocation } from './settings';
 
 /** Leaves the other cores to the server. */
 const THREADS = 2;
+/** Syncing gigabytes at the end would hold up the database's commits on the same disk. */
+const NEW_AND_SYNCED =
+  fileFlags.O_WRONLY | fileFlags.O_CREAT | fileFlags.O_EXCL | fileFlags.O_DSYNC;
 
 /** Gzipped parts that follow one another are one gzip file. */
 function compress(line: string): Promise<Buffer> {
@@ -27,14 +33,14 @@ function compress(line: string): Promise<Buffer> {
 }
 
 function save(path: string, snapshot: Snapshot): Promise<void> {
-  return makeAtomically(path, (draft) =>
-    pipeline(
-      Readable.from(toLines(withProgress('Saving', snapshot))).map(compress, {
-        concurrency: THREADS,
-      }),
-      createWriteStream(draft, { flags: 'wx', mode: 0o600 }),
-    ),
-  );
+  return makeAtomically(path, async (draft) => {
+    const file = await open(draft, NEW_AND_SYNCED, 0o600);
+    const lines = Readable.from(toLines(withProgress('Saving', snapshot)));
+    await pipeline(
+      lines.map(compress, { concurrency: THREADS }),
+      file.createWriteStream({ highWaterMark: 8 * MEGABYTE }),
+    );
+  });
 }
 
 function assertCurrent(dataDir: string): void {
