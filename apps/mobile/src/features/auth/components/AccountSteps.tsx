@@ -3,7 +3,7 @@ import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 
 import { useAddressFragment } from '@/platform/addressFragment';
 
-import { forgetSentCode, readSentCode, type SentCode } from '../services/sentCode';
+import { lastSentCode, type SentCode } from '../services/sentCode';
 import { AddressStep } from './AddressStep';
 import { CodeStep } from './CodeStep';
 import { OpenedLinkStep } from './OpenedLinkStep';
@@ -21,13 +21,13 @@ export function AccountSteps({ children }: { children: ReactNode }): ReactElemen
   const proof = proofInLink(fragment);
 
   useEffect(() => {
-    void readSentCode().then((sent) =>
-      setStep(sent ? { name: 'code', sent } : { name: 'address', isFirst: true }),
-    );
+    void lastSentCode
+      .read()
+      .then((sent) => setStep(sent ? { name: 'code', sent } : { name: 'address', isFirst: true }));
   }, []);
 
   function startOver(): void {
-    void forgetSentCode();
+    void lastSentCode.remove();
     clearFragment();
     setStep({ name: 'address', isFirst: false });
   }

@@ -3,17 +3,17 @@ import { authApi, Email, type EmailCodeRequest, type Session } from '@office/cor
 import { serviceFor } from '@/api/service';
 import { beginSession } from '@/api/session';
 
-import { forgetSentCode, keepSentCode, type SentCode } from './sentCode';
+import { lastSentCode, type SentCode } from './sentCode';
 
 export const signInService = serviceFor(authApi);
 
 export async function requestCode(body: EmailCodeRequest): Promise<SentCode> {
   const sent = { ...(await signInService.requestCode({ body })), email: Email.parse(body.email) };
-  await keepSentCode(sent);
+  await lastSentCode.write(sent);
   return sent;
 }
 
 export async function finishSignIn({ token }: Session): Promise<void> {
-  await forgetSentCode();
+  await lastSentCode.remove();
   await beginSession(token);
 }

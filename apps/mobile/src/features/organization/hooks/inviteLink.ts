@@ -5,37 +5,30 @@ import { useEffect } from 'react';
 import { Linking } from 'react-native';
 import { create } from 'zustand';
 
-import { deviceStorage } from '@/api/session';
+import { expiringValue } from '@/api/expiringValue';
 
 import { inviteService } from '../services/organization';
 
-// The device keeps an invite link for a while, since whoever opened it may first have to sign out,
-// or may sign in from their e-mail, in another tab.
-
-interface OpenedLink {
-  /** Blank for the link in an invitation's e-mail. */
-  code: string;
-  expiresAt: number;
-}
-
-const KEY = 'invite-link';
 const JOIN_LINK = /\/join\/?(?:(\?.*\bcode=.*)|\?.*)?$/;
 
-export const useOpenedLink = create<{ link?: OpenedLink }>(() => ({}));
+/** Whoever opens a link may first have to sign out, or may sign in from their e-mail in another tab. */
+const keptCode = expiringValue<string>('invite-link', HOUR);
+
+/** The code of the invite link that was opened. The link in an invitation's e-mail has a blank one. */
+export const useOpenedLink = create<{ code?: string }>(() => ({}));
 
 export function forgetInviteLink(): void {
-  useOpenedLink.setState({ link: undefined });
-  void deviceStorage.remove(KEY);
+  useOpenedLink.setState({ code: undefined });
+  void keptCode.remove();
 }
 
 async function noteLink(url: string | null): Promise<void> {
-  const stored = JSON.parse((await deviceStorage.read(KEY)) ?? 'null') as OpenedLink | null;
-  const kept = stored && stored.expiresAt > Date.now() ? stored : undefined;
-  const [isJoinLink, query = kept?.code ?? ''] = JOIN_LINK.exec(url ?? '') ?? [];
-  const link = isJoinLink ? { code: inviteCodeIn(query), expiresAt: Date.now() + HOUR } : kept;
-  if (!link) return forgetInviteLink();
-  useOpenedLink.setState({ link });
-  await deviceStorage.write(KEY, JSON.stringify(link));
+  const kept = await keptCode.read();
+  const [isJoinLink, query = kept ?? ''] = JOIN_LINK.exec(url ?? '') ?? [];
+  if (!isJoinLink) return useOpenedLink.setState({ code: kept });
+  const code = inviteCodeIn(query);
+  useOpenedLink.setState({ code });
+  await keptCode.write(code);
 }
 
 export function useInviteLinks(): void {
@@ -49,7 +42,7 @@ export function useInviteLinks(): void {
 /** The name of the organization whose link a member has opened, unless it is their own. */
 export function useOtherInviter({ organization, invitations }: Me): string | undefined {
   const ownId = organization?.id;
-  const code = useOpenedLink(({ link }) => link?.code);
+  const { code } = useOpenedLink();
   const { mutate: check, data: inviter } = useMutation({
     mutationFn: (inviteCode: string) => inviteService.check({ body: { inviteCode } }),
     onSuccess: ({ id }) => id === ownId && forgetInviteLink(),

@@ -17,7 +17,7 @@ export function JoinScreen({
   footer,
 }: ScreenProps<'Join'> & { footer: ReactElement }): ReactElement {
   const { t } = useTranslation('organization');
-  const keptCode = useOpenedLink(({ link }) => link?.code);
+  const keptCode = useOpenedLink(({ code }) => code);
   const code = route.params?.code ?? keptCode ?? '';
   const { account, invitations = [] } = useMe().data ?? {};
   const [wantsForm, setWantsForm] = useState(false);
