@@ -1,3 +1,5 @@
+import { setTimeout as pause } from 'node:timers/promises';
+
 import { DAY, HOUR, MINUTE } from '@office/core/common';
 import { describe, expect, it } from 'vitest';
 
@@ -55,6 +57,8 @@ describe('the queue', () => {
 
     await mail.mailer().send(to('signing-in'));
     expect(await arrivedAfter(MINUTE - 1)).toBe(1);
+    // A mail server that scans a message may take this long to accept it.
+    await pause(9000);
     release();
     expect([await working, await arrivedAfter(HOUR)]).toEqual([4, 4]);
   });

@@ -121,6 +121,7 @@ describe('a profile', () => {
 
   it.each([
     ['displayName', { displayName: 'a\0b' }],
+    ['displayName', { displayName: '\u200b' }],
     ['workPhone', { workPhone: 'ask reception' }],
     ['timeZone', { timeZone: 'Mars/Olympus' }],
     ['workingHours.end', { workingHours: { days: [1], start: '09:00', end: '09:00' } }],

@@ -38,7 +38,7 @@ it.each(['Former member', ' former  MEMBER.', 'Ｆormer\u200b-member'])(
       await newcomer.refusal('POST', '/organization', { name: 'Mine', displayName }),
     ];
 
-    for (const { fields } of refusals) expect(fields).toHaveProperty('displayName');
+    for (const refusal of refusals) expect(refusal).toHaveProperty('fields.displayName');
   },
 );
 

@@ -76,6 +76,16 @@ it('holds a No for a date that was edited alone, and after that date is reverted
   expect(await calendarOf(guest)).toContain('03-09 09 -A');
 });
 
+it('holds a No that was given to a date edited alone, after that date is reverted', async () => {
+  await answer('yes');
+  const single = await editAlone('03-09', { title: 'B' });
+  await answer('no', single);
+
+  await owner.post(`${single}/revert`);
+
+  expect(await calendarOf(guest)).toContain('03-09 09 -A');
+});
+
 it('drops a date edited alone when the series is shortened to end before it, and says from when', async () => {
   await editAlone('03-23', { title: 'B' });
   await owner.patch(path, { repeatUntil: '2027-03-12' });
