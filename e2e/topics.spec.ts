@@ -35,7 +35,8 @@ test('two people talk live in a topic', async ({ open, company }) => {
 
   await button(ada, 'Topics').click();
   await button(ada, 'New topic').click();
-  await field(ada, 'Title').fill('Team lunch');
+  await field(ada, 'Title').pressSequentially('Team lunch\n');
+  await expect(field(ada, 'First post')).toBeFocused();
   await button(ada, 'Start topic').click();
   await expect(text(ada, 'Fill this in.')).toBeVisible();
   await field(ada, 'First post').fill('<b>Where to?</b> See https://menu.example/today');

@@ -1,5 +1,5 @@
 import type { Writing } from '@office/core/threads';
-import { useRef, type ReactElement } from 'react';
+import { useImperativeHandle, useRef, type ReactElement } from 'react';
 import { useController, type Path } from 'react-hook-form';
 import { StyleSheet, type TextInput } from 'react-native';
 
@@ -27,6 +27,8 @@ export function WritingField<Values extends Writing>({
   const { control } = form;
   const { field: text, fieldState } = useBoundField({ form, name: 'text' as Path<Values>, label });
   const { field: labels } = useController({ control, name: 'labels' as Path<Values> });
+  const { ref, value, onChange } = text;
+  useImperativeHandle(ref, () => inputRef.current);
 
   return (
     <Field label={label} hint={hint} error={fieldState.error?.message}>
@@ -36,10 +38,10 @@ export function WritingField<Values extends Writing>({
         inputRef={inputRef}
         suggestions="below"
         box={{ label, autoFocus, invalid: fieldState.invalid, style: styles.box }}
-        value={{ text: text.value, labels: labels.value } as Writing}
+        value={{ text: value, labels: labels.value } as Writing}
         onChange={(writing) => {
           labels.onChange(writing.labels);
-          text.onChange(writing.text);
+          onChange(writing.text);
         }}
         onSubmit={form.submit}
       />
