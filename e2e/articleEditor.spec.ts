@@ -1,5 +1,6 @@
 import { card, heading, publish } from './support/articles';
 import { expect, test, WIDE } from './support/fixtures';
+import { openWithoutLiveUpdates } from './support/network';
 import { button, expectAccessible, field, keepVersion, tab, text } from './support/page';
 
 const UNAVAILABLE = {
@@ -101,10 +102,7 @@ test('an open editor undoes nothing that was done elsewhere, and says what was',
   const path = `/articles/${id}`;
   const other = await open(colleague, `${path}/edit`);
   await field(other, 'Text').fill('Not for keeps');
-  // Without live events, the editor learns of each change only as it saves.
-  const page = await open(admin, 'about:blank');
-  await page.context().route('**/api/events*', () => undefined);
-  await page.goto(`${path}/edit`);
+  const page = await openWithoutLiveUpdates(open, admin, `${path}/edit`);
 
   await page.getByRole('button', { name: 'Tags:' }).click();
   await field(page, 'Find or add a tag').fill('#Pay, Rules');

@@ -1,15 +1,8 @@
 import { layoutOf } from '../apps/server/src/features/boards/testing/team';
 import { card, checkbox, column, expectLayout, test, tile } from './support/boards';
 import { expect, WIDE } from './support/fixtures';
+import { openWithoutLiveUpdates } from './support/network';
 import { button, expectAccessible, field, text } from './support/page';
-
-/** Opens a page that hears of no colleague's change, so that what it shows goes stale. */
-async function openDeaf(open, person, path) {
-  const page = await open(person, '/api/health');
-  await page.route('**/api/events*', () => undefined);
-  await page.goto(path);
-  return page;
-}
 
 test('titles typed without waiting each become one card, with late replies and a lost one', async ({
   open,
@@ -65,12 +58,13 @@ test('two people’s changes to a task are both kept, and only the same field as
   const { lead, sam } = team;
   const { path } = (await team.boardWith(['Plan'])).cards.Plan;
   const step = await lead.post(`${path}/checklist`, { text: 'Draft' });
-  const page = await openDeaf(open, sam, path);
+  const page = await openWithoutLiveUpdates(open, sam, path);
 
   await button(page, 'Edit the title').click();
   await field(page, 'Title').fill('Plan it');
   await lead.patch(path, { description: 'Why' });
   await button(page, 'Save').click();
+  await expect(field(page, 'Title')).toBeHidden();
   await tile(page, 'Owner').click();
   await lead.patch(path, { progress: 40 });
   await button(page, 'Assign to me').click();
@@ -95,7 +89,7 @@ test('a share form that was left open lets nobody back in, and can add a viewer'
   const { lead, admin, sales, finance } = team;
   const board = await team.boardWith(['Plan']);
   await lead.put(`${board.path}/shares`, { departmentIds: [sales.id, finance.id] });
-  const page = await openDeaf(open, lead, `${board.path}/settings`);
+  const page = await openWithoutLiveUpdates(open, lead, `${board.path}/settings`);
 
   await button(page, 'Share').click();
   await page.getByRole('button', { name: 'Who views it:' }).click();

@@ -1,5 +1,3 @@
-import { shiftDate } from '@office/core/common';
-
 import {
   card,
   checkbox,
@@ -70,14 +68,10 @@ test('a task is edited in place, and its history tells of it in plain words', as
   await expectAccessible(page);
   await page.getByRole('radio', { name: 'Sam Sales' }).click();
   await tile(page, 'Due date').click();
-  // Midnight may pass meanwhile.
-  const inAWeek = new RegExp(
-    `${inDays(7)}|${shiftDate(new Date(Date.now() + 60_000).toISOString(), 7)}`,
-  );
   await button(page, 'In a week').click();
   await expect
     .poll(async () => (await team.lead.get(board.cards.Plan.path)).dueDate)
-    .toEqual(expect.stringMatching(inAWeek));
+    .toBe(inDays(7));
   await tile(page, 'Due date').click();
   await button(page, 'Clear Due date').click();
   await button(page, 'Save').click();

@@ -1,6 +1,6 @@
 import { test } from './support/boards';
 import { expect } from './support/fixtures';
-import { silenceLiveUpdates } from './support/network';
+import { openWithoutLiveUpdates } from './support/network';
 import { button, expectAccessible, field, keepVersion, text } from './support/page';
 
 const YOGA = {
@@ -10,19 +10,12 @@ const YOGA = {
   templates: [{ title: 'Bring a mat', daysBefore: 1 }],
 };
 
-async function openUnaware(open, person, path) {
-  const page = await open(person, 'about:blank');
-  await silenceLiveUpdates(page);
-  await page.goto(path);
-  return page;
-}
-
 test('renaming a department does not grant again what a colleague took away', async ({
   open,
   company: { admin },
 }) => {
   const { id } = await admin.post('/departments', { name: 'Sales', permissions: ['moderate'] });
-  const page = await openUnaware(open, admin, '/organization/departments');
+  const page = await openWithoutLiveUpdates(open, admin, '/organization/departments');
   await text(page, 'Sales').click();
   await field(page, 'Name').fill('Field sales');
   await page.getByRole('switch', { name: /Create boards/ }).click();
@@ -82,6 +75,7 @@ test('a refused date is brought into view, and a past one is asked about', async
   await field(page, 'Title').fill('Yoga');
   await field(page, 'End time').fill('08:00');
   await field(page, 'Capacity').fill('１２');
+  await expect(field(page, 'Capacity')).toHaveValue('12');
   await button(page, 'Add a task').scrollIntoViewIfNeeded();
   await expect(field(page, 'End time')).not.toBeInViewport();
   await button(page, 'Save').click();
@@ -95,6 +89,28 @@ test('a refused date is brought into view, and a past one is asked about', async
   await button(page, 'Save').click();
 
   await expect(text(page, '0 of 12 taken')).toBeVisible();
+});
+
+test('a deadline that is offered is still to come, and keeps its hour over a clock change', async ({
+  open,
+  company: { admin },
+}) => {
+  const page = await open(admin, 'about:blank', { timezoneId: 'Europe/Berlin' });
+  await page.clock.setFixedTime('2091-03-19T08:00:00+01:00');
+  await page.goto('/activities/new');
+  await field(page, 'Start date').fill('2091-03-19');
+  await field(page, 'Start time').fill('15:00');
+
+  await page.getByRole('switch', { name: 'Close sign-up before the start' }).click();
+  const [date, time] = ['date', 'time'].map((part) => field(page, `Sign-up deadline ${part}`));
+  await expect(date).toHaveValue('2091-03-19');
+  await expect(time).toHaveValue('14:00');
+
+  // The clocks go forward on the 25th.
+  await date.fill('2091-03-16');
+  await field(page, 'Start date').fill('2091-03-26');
+  await expect(date).toHaveValue('2091-03-23');
+  await expect(time).toHaveValue('14:00');
 });
 
 test('30 February is an error at the field, and erases no due date', async ({ open, team }) => {

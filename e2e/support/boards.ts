@@ -1,11 +1,24 @@
-import { shiftDate } from '@office/core/common';
+import { setTimeout } from 'node:timers/promises';
+
+import { DAY, shiftDate } from '@office/core/common';
 
 import { foundTeam, layoutOf } from '../../apps/server/src/features/boards/testing/team';
 import { expect, test as base } from './fixtures';
 import { pointOn } from './pointers';
 
+/** Due dates count from today, so a test must begin and end on the same day. */
+async function waitIfMidnightIsNear(testInfo) {
+  const untilMidnight = DAY - (Date.now() % DAY);
+  if (untilMidnight > testInfo.timeout) return;
+  testInfo.setTimeout(testInfo.timeout + untilMidnight);
+  await setTimeout(untilMidnight);
+}
+
 export const test = base.extend({
-  team: async ({ company }, provide) => provide(await foundTeam(company)),
+  team: async ({ company }, provide, testInfo) => {
+    await waitIfMidnightIsNear(testInfo);
+    await provide(await foundTeam(company));
+  },
 });
 
 export const inDays = (days) => shiftDate(new Date().toISOString(), days);

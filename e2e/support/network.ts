@@ -34,7 +34,10 @@ export async function loseReply(page, path) {
   void held.then(({ lose }) => lose());
 }
 
-/** From the next page load on, so that a form learns of a colleague's edit only as it is saved. */
-export function silenceLiveUpdates(page) {
-  return page.context().route('**/api/events*', ignore);
+/** A page whose forms learn of a colleague's edit only as they are saved. */
+export async function openWithoutLiveUpdates(open, person, path) {
+  const page = await open(person, 'about:blank');
+  await page.context().route('**/api/events*', ignore);
+  await page.goto(path);
+  return page;
 }
