@@ -16,6 +16,11 @@ function passToServer(incoming, outgoing) {
 
 const config = getDefaultConfig(__dirname);
 
+// A module runs when it is first used. Those that can't wait are listed in `src/shell/atStart.ts`.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
+
 // In development as in production, the app finds the API at the address that it was loaded from.
 config.server.enhanceMiddleware = (metro) => (incoming, outgoing, next) =>
   incoming.url.startsWith('/api/')

@@ -1,4 +1,4 @@
-import '@/shell/strings';
+import '@/shell/atStart';
 
 import { QueryClientProvider } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';

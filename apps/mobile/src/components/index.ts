@@ -1,39 +1,47 @@
-export * from './basics/Icon';
-export * from './basics/Input';
-export * from './basics/LinkedText';
-export * from './basics/Mark';
-export * from './basics/MarkedText';
-export * from './basics/Picture';
-export * from './basics/Stack';
-export * from './basics/Tappable';
-export * from './basics/Text';
-export * from './controls/Button';
-export * from './controls/Chip';
-export * from './controls/Choice';
-export * from './controls/FloatingAdd';
-export * from './controls/IconButton';
-export * from './controls/SearchBox';
-export * from './controls/Segments';
-export * from './display/Avatar';
-export * from './display/Banner';
-export * from './display/Facts';
-export * from './display/Pill';
-export * from './display/ProgressBar';
-export * from './layout/Card';
-export * from './layout/Loaded';
-export * from './layout/NothingHere';
-export * from './layout/Scroller';
-export * from './layout/Section';
-export * from './layout/slots';
-export * from './lists/ListCell';
-export * from './lists/ListRow';
-export * from './lists/OpenMark';
-export * from './lists/OrderedCell';
-export * from './lists/PagedList';
-export * from './overlays/ActionMenu';
-export * from './overlays/Dialog';
-export * from './overlays/FullScreen';
-export * from './overlays/OptionSheet';
-export * from './overlays/OverlayHost';
-export * from './overlays/questions';
-export * from './overlays/toasts';
+// By name, since `export *` would run every one of these modules at the start.
+export { Icon, type IconName } from './basics/Icon';
+export { Input, type InputProps } from './basics/Input';
+export {
+  isSafeLink,
+  LinkedText,
+  linkStyles,
+  OutsideLink,
+  TextLinkSlot,
+  type TextLinkProps,
+} from './basics/LinkedText';
+export { Mark } from './basics/Mark';
+export { MarkedText } from './basics/MarkedText';
+export { Picture } from './basics/Picture';
+export { Row, Stack } from './basics/Stack';
+export { Tappable, Waiting, type ActionProps } from './basics/Tappable';
+export { Text } from './basics/Text';
+export { Button, type ButtonProps } from './controls/Button';
+export { Chip } from './controls/Chip';
+export { Choice, type Option } from './controls/Choice';
+export { FloatingAdd, PlaceAdd, type AddAction } from './controls/FloatingAdd';
+export { IconButton } from './controls/IconButton';
+export { FilterToggle, SearchBox } from './controls/SearchBox';
+export { Segments } from './controls/Segments';
+export { Avatar, AvatarRow, nameOf } from './display/Avatar';
+export { Banner } from './display/Banner';
+export { Fact, FactTile, FactTiles } from './display/Facts';
+export { Pill } from './display/Pill';
+export { ProgressBar } from './display/ProgressBar';
+export { Card } from './layout/Card';
+export { isGone, Loaded, NotLoaded, Spinner, type LoadedProps } from './layout/Loaded';
+export { NothingHere } from './layout/NothingHere';
+export { Reveal, Scroller } from './layout/Scroller';
+export { Section } from './layout/Section';
+export { createSlot } from './layout/slots';
+export { ListCell } from './lists/ListCell';
+export { ListRow, PersonRow, RowAvatar } from './lists/ListRow';
+export { OpenMark } from './lists/OpenMark';
+export { OrderedCell } from './lists/OrderedCell';
+export { PagedList } from './lists/PagedList';
+export { ActionMenu, type MenuAction } from './overlays/ActionMenu';
+export { Dialog, Sheet } from './overlays/Dialog';
+export { FullScreen } from './overlays/FullScreen';
+export { OptionSheet } from './overlays/OptionSheet';
+export { OverlayHost } from './overlays/OverlayHost';
+export { ask, confirmed, useQuestion } from './overlays/questions';
+export { hideFailure, hideToast, showFailure, showSuccess, useToast } from './overlays/toasts';
