@@ -2,4 +2,5 @@ export * from './colors';
 export * from './fonts';
 export * from './metrics';
 export * from './room';
+export * from './styleFor';
 export * from './typography';

@@ -1,7 +1,8 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import type { ComponentProps, ReactElement } from 'react';
+import { memo, type ComponentProps, type ReactElement } from 'react';
+import { Text } from 'react-native';
 
-import { colors, type ColorName } from '@/theme';
+import { styleFor, textColor, type ColorName } from '@/theme';
 
 export type IconName = ComponentProps<typeof Ionicons>['name'];
 
@@ -11,7 +12,23 @@ interface IconProps {
   size?: number;
 }
 
-/** Decoration only: whatever holds it carries the label. */
-export function Icon({ name, color = 'muted', size = 22 }: IconProps): ReactElement {
-  return <Ionicons aria-hidden name={name} color={colors[color]} size={size} />;
-}
+const glyphOfSize = styleFor((fontSize: number) => ({
+  fontFamily: Ionicons.getFontFamily(),
+  fontSize,
+  fontStyle: 'normal',
+  fontWeight: 'normal',
+  userSelect: 'none',
+}));
+
+/** Decoration only: whatever holds it carries the label. `theme/fonts` loads its font. */
+export const Icon = memo(function Icon({
+  name,
+  color = 'muted',
+  size = 22,
+}: IconProps): ReactElement {
+  return (
+    <Text aria-hidden allowFontScaling={false} style={[glyphOfSize(size), textColor(color)]}>
+      {String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
+    </Text>
+  );
+});

@@ -11,6 +11,9 @@ import { Text, type TextProps } from './Text';
 /** No space need follow these, so they end an address themselves. */
 const PUNCTUATION = /([、。，．：；！？（）［］「」『』【】〈〉《》“”…،؛؟])/;
 
+/** Most short texts hold no address, and the tokenizer is slow to start. */
+const MAY_HOLD_ADDRESS = /\S[.:@]\S/;
+
 export function isSafeLink(url: string): boolean {
   return /^(https?|mailto|tel):/i.test(url);
 }
@@ -44,6 +47,13 @@ export const TextLinkSlot = createSlot(OutsideLink);
 
 /** Plain text in which addresses open. */
 export function LinkedText({ children, ...rest }: TextProps & { children: string }): ReactElement {
+  if (!MAY_HOLD_ADDRESS.test(children)) {
+    return (
+      <Text selectable {...rest}>
+        {children}
+      </Text>
+    );
+  }
   const tokens = children.split(PUNCTUATION).flatMap((part) => tokenize(part));
   return (
     <Text selectable {...rest}>

@@ -1,24 +1,32 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
-import { layout, space } from '@/theme';
+import { layout, space, styleFor } from '@/theme';
 
 interface StackProps extends ViewProps {
   gap?: keyof typeof space;
   fill?: boolean;
 }
 
+const gapOf = styleFor((name: keyof typeof space) => ({ gap: space[name] }));
+
 export function Stack({ gap = 'medium', fill, style, ...rest }: StackProps): ReactElement {
-  return <View style={[{ gap: space[gap] }, fill && layout.fill, style]} {...rest} />;
+  return <View style={[gapOf(gap), fill && layout.fill, style]} {...rest} />;
 }
 
 export function Row({
   gap = 'small',
+  fill,
   wrap,
   style,
   ...rest
 }: StackProps & { wrap?: boolean }): ReactElement {
-  return <Stack gap={gap} style={[styles.row, wrap && styles.wrap, style]} {...rest} />;
+  return (
+    <View
+      style={[styles.row, gapOf(gap), fill && layout.fill, wrap && styles.wrap, style]}
+      {...rest}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -1,7 +1,7 @@
 import type { ReactElement, Ref } from 'react';
 import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
-import { colors, typography, type ColorName, type TextVariant } from '@/theme';
+import { textColor, typography, type ColorName, type TextVariant } from '@/theme';
 
 export interface TextProps extends NativeTextProps {
   ref?: Ref<NativeText>;
@@ -25,7 +25,7 @@ export function Text({
 }: TextProps): ReactElement {
   return (
     <NativeText
-      style={[typography[variant], { color: colors[color] }, centered && styles.centered, style]}
+      style={[typography[variant], textColor(color), centered && styles.centered, style]}
       {...rest}
     />
   );

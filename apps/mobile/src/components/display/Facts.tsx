@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, layout, radius, space, type ColorName } from '@/theme';
@@ -16,7 +16,7 @@ interface FactProps {
 }
 
 /** A small icon and a few words, for the foot of a card. */
-export function Fact({ icon, text, color = 'muted' }: FactProps): ReactElement {
+export const Fact = memo(function Fact({ icon, text, color = 'muted' }: FactProps): ReactElement {
   return (
     <Row gap="tiny" style={layout.shrink}>
       <Icon name={icon} color={color} size={15} />
@@ -25,7 +25,7 @@ export function Fact({ icon, text, color = 'muted' }: FactProps): ReactElement {
       </Text>
     </Row>
   );
-}
+});
 
 export function FactTiles({ children }: { children: ReactNode }): ReactElement {
   return <View style={styles.tiles}>{children}</View>;

@@ -1,7 +1,7 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { layout, radius, space, tint, tones, type Tone } from '@/theme';
+import { background, layout, radius, space, tint, tones, type Tone } from '@/theme';
 
 import { Icon, type IconName } from '../basics/Icon';
 import { Row } from '../basics/Stack';
@@ -13,16 +13,16 @@ interface PillProps {
   icon?: IconName;
 }
 
-export function Pill({ label, tone = 'neutral', icon }: PillProps): ReactElement {
+export const Pill = memo(function Pill({ label, tone = 'neutral', icon }: PillProps): ReactElement {
   return (
-    <Row gap="tiny" style={[styles.pill, { backgroundColor: tint(tone) }]}>
+    <Row gap="tiny" style={[styles.pill, background(tint(tone))]}>
       {icon && <Icon name={icon} color={tones[tone].text} size={13} />}
       <Text variant="metaStrong" color={tones[tone].text} style={layout.shrink}>
         {label}
       </Text>
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({
   pill: {

@@ -8,8 +8,6 @@ import { phone } from '@/testing/phone';
 
 import { MomentBox } from './MomentBox';
 
-jest.mock('@expo/vector-icons/Ionicons', () => () => null);
-
 const box = (onChange) => (
   <MomentBox mode="date" label="Due" value="2031-05-06" onChange={onChange} />
 );

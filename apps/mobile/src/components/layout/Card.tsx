@@ -12,17 +12,20 @@ interface CardProps {
   children: ReactNode;
   /** Makes the card one button, named by all its text. */
   onPress?: () => void;
+  /** For starting to load what it opens. The touch may yet turn into a scroll. */
+  onPressIn?: () => void;
   /** The id of what it opens, so that it is marked while that is open beside it. */
   opens?: string;
   style?: StyleProp<ViewStyle>;
 }
 
-export function Card({ children, onPress, opens, style }: CardProps): ReactElement {
+export function Card({ children, onPress, onPressIn, opens, style }: CardProps): ReactElement {
   const isCompact = useIsCompact();
   return onPress ? (
     <Tappable
       {...rowProps}
       onPress={onPress}
+      onPressIn={onPressIn}
       style={[styles.card, isCompact && styles.compact, style]}
     >
       {children}

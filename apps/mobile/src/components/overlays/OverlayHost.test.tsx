@@ -6,8 +6,6 @@ import '@/shell/strings';
 import { confirmed, Dialog, Input, OverlayHost, Sheet, Text } from '@/components';
 import { phone } from '@/testing/phone';
 
-jest.mock('@expo/vector-icons/Ionicons', () => () => null);
-
 const show = (children) => render(children, { wrapper: OverlayHost });
 const headings = () => screen.queryAllByRole('heading').map(({ props }) => props.children);
 

@@ -11,19 +11,19 @@ import type { CalendarEvent } from '../calendarEvents';
 import { describeHours, formatLongDay } from '../wording';
 import { EventCard } from './EventCard';
 
-const A_SCREENFUL = 6;
-
 interface AgendaProps {
   date: PlainDate;
   now: Instant;
   events: CalendarEvent[];
   action?: ReactNode;
+  /** About how many cards are in view without scrolling. */
+  screenful?: number;
 }
 
 /** On a new day, the cards below the first screenful wait until that is painted. */
-export function Agenda({ date, now, events, action }: AgendaProps): ReactElement {
+export function Agenda({ date, now, events, action, screenful = 6 }: AgendaProps): ReactElement {
   const { t } = useTranslation('schedule');
-  const shown = useDeferredValue(date) === date ? events : events.slice(0, A_SCREENFUL);
+  const shown = useDeferredValue(date, '') === date ? events : events.slice(0, screenful);
 
   const cards = shown.map((event, row) => (
     <EventCard key={row} event={event} now={now} when={describeHours(event)} />

@@ -1,6 +1,6 @@
 import type { Instant } from '@office/core/common';
 import { isMeeting } from '@office/core/schedule';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Card, Fact, Text } from '@/components';
@@ -20,7 +20,11 @@ interface EventCardProps {
   when: string;
 }
 
-export function EventCard({ event, now, when }: EventCardProps): ReactElement {
+export const EventCard = memo(function EventCard({
+  event,
+  now,
+  when,
+}: EventCardProps): ReactElement {
   const open = useOpenEvent();
   const { item, task, place } = event;
   const isShort = useIsShort();
@@ -61,7 +65,7 @@ export function EventCard({ event, now, when }: EventCardProps): ReactElement {
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   low: { gap: 2, paddingVertical: space.small },

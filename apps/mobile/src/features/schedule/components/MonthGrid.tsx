@@ -1,11 +1,21 @@
 import type { PlainDate } from '@office/core/common';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Tappable, Text } from '@/components';
 import { formatWeekday } from '@/i18n/dates';
-import { colors, layout, radius, size, space, tones, useIsShort } from '@/theme';
+import {
+  background,
+  colors,
+  layout,
+  radius,
+  size,
+  space,
+  tones,
+  useIsShort,
+  type ColorName,
+} from '@/theme';
 
 import { eventsOn, isDimmed, KIND_LOOKS, type CalendarEvent } from '../calendarEvents';
 import { useOpenEvent } from '../hooks/calendarEvents';
@@ -17,13 +27,19 @@ import { DayTitles } from './DayTitles';
 const DOTS_SHOWN = 4;
 const TITLES_TOP = DAY_NUMBER_SIZE + space.tiny;
 
+const Dot = memo(function Dot({ fill }: { fill: ColorName }): ReactElement {
+  return <View style={[styles.dot, background(colors[fill])]} />;
+});
+
 function Dots({ events }: { events: CalendarEvent[] }): ReactElement {
   return (
     <View style={styles.dots}>
-      {events.slice(0, DOTS_SHOWN).map((event) => {
-        const fill = isDimmed(event) ? 'outline' : tones[KIND_LOOKS[event.kind].tone].fill;
-        return <View key={event.key} style={[styles.dot, { backgroundColor: colors[fill] }]} />;
-      })}
+      {events.slice(0, DOTS_SHOWN).map((event, place) => (
+        <Dot
+          key={place}
+          fill={isDimmed(event) ? 'outline' : tones[KIND_LOOKS[event.kind].tone].fill}
+        />
+      ))}
     </View>
   );
 }
@@ -38,7 +54,13 @@ interface MonthGridProps {
 }
 
 /** Cells are keyed by their place, so that paging updates them instead of making them anew. */
-export function MonthGrid({ dates, chosen, today, events, roomy }: MonthGridProps): ReactElement {
+export const MonthGrid = memo(function MonthGrid({
+  dates,
+  chosen,
+  today,
+  events,
+  roomy,
+}: MonthGridProps): ReactElement {
   const { t } = useTranslation('schedule');
   const showDate = useShowDate();
   const open = useOpenEvent();
@@ -106,7 +128,7 @@ export function MonthGrid({ dates, chosen, today, events, roomy }: MonthGridProp
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   frame: { flex: 1, borderRightWidth: 1, borderBottomWidth: 1, borderColor: colors.control },

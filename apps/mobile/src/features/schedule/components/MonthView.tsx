@@ -15,6 +15,8 @@ import { MonthGrid } from './MonthGrid';
 import { MonthSwipe } from './MonthSwipe';
 import type { OnPage } from './Swipe';
 
+const CARDS_UNDER_THE_GRID = 3;
+
 export interface CalendarViewProps {
   dates: PlainDate[];
   chosen: PlainDate;
@@ -73,6 +75,7 @@ export function MonthView({
                 date={chosen}
                 now={now}
                 events={eventsOn(events, chosen)}
+                screenful={isWide ? undefined : CARDS_UNDER_THE_GRID}
                 action={
                   isClosable && (
                     <IconButton

@@ -1,7 +1,7 @@
 import { PlainDate } from '@office/core/common';
 import { eachDate, isEndless, repeatHorizon } from '@office/core/schedule';
 import { useRoute, type RouteProp } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner, FloatingAdd, IconButton, NotLoaded } from '@/components';
@@ -34,10 +34,12 @@ export function ScheduleScreen({ lead }: { lead?: ReactNode }): ReactElement {
   const date = PlainDate.safeParse(params?.date).data ?? localDateOf(now);
   const { events, query } = useEventsAround(date, now);
 
-  const period = PERIODS[view].around(date);
+  const { firstDate, lastDate } = PERIODS[view].around(date);
+  const dates = useMemo(() => eachDate({ firstDate, lastDate }), [firstDate, lastDate]);
+  const shown = useMemo(() => eventsOn(events, firstDate, lastDate), [events, firstDate, lastDate]);
   const page: OnPage = (pages) => showDate(PERIODS[view].step(date, pages));
   const horizon = repeatHorizon(now);
-  const hidesRepeats = period.lastDate >= horizon && query.data?.some(isEndless);
+  const hidesRepeats = lastDate >= horizon && query.data?.some(isEndless);
   const Calendar = view === 'month' ? MonthView : TimeGridSlot.View;
 
   return (
@@ -81,10 +83,10 @@ export function ScheduleScreen({ lead }: { lead?: ReactNode }): ReactElement {
         }
       >
         <Calendar
-          dates={eachDate(period)}
+          dates={dates}
           chosen={date}
           now={now}
-          events={eventsOn(events, period.firstDate, period.lastDate)}
+          events={shown}
           notLoaded={query.data ? undefined : <NotLoaded query={query} />}
           onPage={page}
         />
