@@ -12,6 +12,7 @@ import { useSession } from '@/api/session';
 import { useReadOnOpening, useUnreadCount } from '@/features/inbox/hooks/notices';
 import { useMe } from '@/features/organization/hooks/membership';
 import { useNotifications } from '@/features/reminders/hooks/notifications';
+import { DRAWN_AHEAD } from '@/shell/paths';
 import { splitOf } from '@/shell/stack/split';
 
 import { OnView, screens } from './screens';
@@ -55,9 +56,25 @@ function Workspace(): ReactNode {
   ));
 }
 
+const tabsAhead = DRAWN_AHEAD.map((name) => {
+  const Screen = screens[name];
+  return (
+    <OnScreen key={name} shown={false} ahead>
+      <Screen id="" />
+    </OnScreen>
+  );
+});
+
 function App(): ReactNode {
   useRecovery();
-  return useMe().data && <Workspace />;
+  return (
+    useMe().data && (
+      <>
+        <Workspace />
+        {tabsAhead}
+      </>
+    )
+  );
 }
 
 export function launch({ server, token, onRequest }: Launch): HeadlessApp {

@@ -3,21 +3,32 @@ import type { ReactElement, ReactNode } from 'react';
 
 import { queryClient } from './queryClient';
 
-/** Over the same caches. It disables a hook's query, as if the hook had said `enabled: false`. */
-class OffScreenClient extends QueryClient {
-  // A hook's observer passes its options through again, also after its screen has been shown.
-  override defaultQueryOptions: QueryClient['defaultQueryOptions'] = (options) =>
-    queryClient.defaultQueryOptions(options.queryHash ? options : { ...options, enabled: false });
+/** Over the same caches. It sets `enabled` for each hook's query, as if the hook had said so. */
+function clientThatFetches(mayFetch: (data: unknown) => boolean): QueryClient {
+  const client = new QueryClient({
+    queryCache: queryClient.getQueryCache(),
+    mutationCache: queryClient.getMutationCache(),
+    defaultOptions: queryClient.getDefaultOptions(),
+  });
+  client.defaultQueryOptions = (options) => {
+    const { enabled = true } = options;
+    // A hook's observer passes its options through again, also after its screen has been shown.
+    return queryClient.defaultQueryOptions(
+      options.queryHash
+        ? options
+        : { ...options, enabled: ({ state }) => enabled === true && mayFetch(state.data) },
+    );
+  };
+  return client;
 }
 
-const offScreenClient = new OffScreenClient({
-  queryCache: queryClient.getQueryCache(),
-  mutationCache: queryClient.getMutationCache(),
-  defaultOptions: queryClient.getDefaultOptions(),
-});
+const offScreenClient = clientThatFetches(() => false);
+const aheadClient = clientThatFetches((data) => data === undefined);
 
 interface OnScreenProps {
   shown: boolean;
+  /** It is drawn before its first visit, and loads what the device does not have at all. */
+  ahead?: boolean;
   children: ReactNode;
 }
 
@@ -25,10 +36,9 @@ interface OnScreenProps {
  * A tab that was left, and a screen under another, stay mounted. Their queries follow the cache but
  * fetch nothing, and those that have gone stale load when they are shown again.
  */
-export function OnScreen({ shown, children }: OnScreenProps): ReactElement {
+export function OnScreen({ shown, ahead, children }: OnScreenProps): ReactElement {
+  const hiddenClient = ahead ? aheadClient : offScreenClient;
   return (
-    <QueryClientContext value={shown ? queryClient : offScreenClient}>
-      {children}
-    </QueryClientContext>
+    <QueryClientContext value={shown ? queryClient : hiddenClient}>{children}</QueryClientContext>
   );
 }

@@ -7,6 +7,7 @@ import { TimeGridSlot } from '@/features/schedule/components/TimeGridSlot';
 
 import type * as DragViews from './dragViews';
 import { useLaterCode } from './useLaterCode';
+import { useSpareTime } from './useSpareTime';
 
 const BoardColumns: typeof DragViews.BoardColumns = (props) => (
   <Loaded query={useLaterCode('dragViews')}>{(views) => <views.BoardColumns {...props} />}</Loaded>
@@ -25,8 +26,7 @@ const TimeGrid: typeof DragViews.TimeGrid = (props) => (
  * app's code, so a browser loads those views after the first screen, ahead of their first use.
  */
 export function GestureRoot({ children }: { children: ReactNode }): ReactElement {
-  useLaterCode('screens');
-  useLaterCode('dragViews');
+  useLaterCode('dragViews', useSpareTime(1) > 0);
   return (
     <BoardColumnsSlot.Provider value={BoardColumns}>
       <TimeGridSlot.Provider value={TimeGrid}>

@@ -1,5 +1,5 @@
 import { useIsFocused, useNavigationState, useRoute } from '@react-navigation/native';
-import { use, type ReactElement, type ReactNode } from 'react';
+import { use, useState, type ReactElement, type ReactNode } from 'react';
 
 import { OnScreen } from '@/api/OnScreen';
 import { useClock } from '@/i18n/clock';
@@ -20,8 +20,10 @@ export function ScreenLayout({ children }: { children: ReactNode }): ReactElemen
   );
   const isBesidePanel = use(BesidePanel) && !isLeftTab;
   const inView = useIsFocused() || isBesidePanel;
+  const [isUnvisited, setIsUnvisited] = useState(isLeftTab);
+  if (isUnvisited && !isLeftTab) setIsUnvisited(false);
   return (
-    <OnScreen shown={inView}>
+    <OnScreen shown={inView} ahead={isUnvisited}>
       <InView value={inView}>
         <BesidePanel value={isBesidePanel}>
           <ScreenBoundary

@@ -5,12 +5,13 @@ import type { ReactElement } from 'react';
 import { useIsWideWindow } from '@/theme';
 
 import type { TabRoutes } from '@/navigation/routes';
-import { tabs } from './paths';
+import { DRAWN_AHEAD, tabs } from './paths';
 import { ScheduleTab } from './ScheduleTab';
 import { ScreenLayout } from './ScreenLayout';
 import { screenNamed } from './screenNamed';
 import { TabBar } from './TabBar';
 import { TopBar } from './TopBar';
+import { useSpareTime } from './useSpareTime';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
@@ -25,6 +26,7 @@ const tabScreens = tabs.map(({ name }) => (
 export function Tabs(): ReactElement {
   const isWide = useIsWideWindow();
   const root = useNavigation();
+  const drawn = DRAWN_AHEAD.slice(0, useSpareTime(DRAWN_AHEAD.length));
   return (
     <>
       {!isWide && (
@@ -32,7 +34,10 @@ export function Tabs(): ReactElement {
       )}
       <Tab.Navigator
         backBehavior="history"
-        screenOptions={{ headerShown: false }}
+        screenOptions={({ route }) => ({
+          headerShown: false,
+          lazy: !drawn.some((name) => name === route.name),
+        })}
         screenLayout={({ children }) => <ScreenLayout>{children}</ScreenLayout>}
         tabBar={({ state, navigation }) =>
           !isWide && (

@@ -70,3 +70,6 @@ export const paths: Record<keyof FeatureRoutes, Place> = {
   Inbox: { path: 'inbox', tab: 'More' },
   Settings: { path: 'settings', tab: 'More' },
 };
+
+/** These tabs are drawn in spare time, in this order, so that a first tap only has to show them. */
+export const DRAWN_AHEAD = ['Boards', 'Activities', 'Articles'] as const;

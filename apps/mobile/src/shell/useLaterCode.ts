@@ -20,10 +20,12 @@ const LOADERS: { [Name in keyof LaterCode]: () => Promise<LaterCode[Name]> } = {
  */
 export function useLaterCode<Name extends keyof LaterCode>(
   name: Name,
+  enabled = true,
 ): UseQueryResult<LaterCode[Name]> {
   return useQuery<LaterCode[Name]>({
     queryKey: ['code', name],
     queryFn: LOADERS[name],
+    enabled,
     // Offline, the service worker has the file.
     networkMode: 'always',
     staleTime: 'static',

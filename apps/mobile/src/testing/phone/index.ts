@@ -19,9 +19,13 @@ export const phone = Object.assign(state, {
   runBackgroundTasks,
   setDisplay,
   pressBack: () => DeviceEventEmitter.emit('hardwareBackPress'),
+  /** Until a test says so, the phone has no time to spare. */
+  becomeIdle: () => state.idleCallbacks.splice(0).forEach((callback) => callback()),
   leaveApp: () => moveApp('background'),
   returnToApp: () => moveApp('active'),
 });
+
+globalThis.requestIdleCallback = (callback) => state.idleCallbacks.push(callback);
 
 // React Native's own mock never calls a listener.
 AppState.addEventListener = (type, listener) =>

@@ -9,6 +9,7 @@ export const untouched = () => ({
   shown: [],
   lastTap: null,
   tasks: new Set(),
+  idleCallbacks: [],
   locked: false,
   biometrics: true,
   timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
