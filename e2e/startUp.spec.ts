@@ -37,3 +37,15 @@ test('the month needs none of the dragging code, and the week offers to fetch it
   await button(page, 'Retry').click();
   await expect(text(page, '12:00')).toBeVisible();
 });
+
+test('a board starts to load while it is still being pressed', async ({ open, company }) => {
+  const { id } = await company.admin.post('/boards', { name: 'Launch', kind: 'team' });
+  const page = await open(company.admin, '/boards');
+  await text(page, 'Launch').hover();
+
+  await Promise.all([page.waitForResponse(`**/api/boards/${id}`), page.mouse.down()]);
+
+  await page.context().route(`**/api/boards/${id}`, () => undefined);
+  await page.mouse.up();
+  await expect(text(page, 'To do')).toBeVisible();
+});

@@ -1,11 +1,11 @@
 import type { BoardDetail, ShownCard } from '@office/core/boards';
 import type { PlainDate } from '@office/core/common';
-import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { useDeferredValue, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 
 import type { Point } from '@/components/drag';
-import { space } from '@/theme';
+import { space, useIsWideWindow } from '@/theme';
 
 import { CardDragger, type Lifted } from '../dragging/CardDragger';
 import { COLUMN_GAP, columnWidthFor } from '../dragging/geometry';
@@ -60,7 +60,9 @@ export function BoardColumns({
 }: BoardColumnsProps): ReactElement {
   const { columns } = board;
   const scroller = useRef<ScrollView>(null);
-  const [width, setWidth] = useState(0);
+  // On a phone it fills the window, so it need not wait to be measured.
+  const windowWidth = useWindowDimensions().width;
+  const [width, setWidth] = useState(useIsWideWindow() ? 0 : windowWidth);
   const [lifted, setLifted] = useState<Lifted>();
   const [dragger] = useState(() => new CardDragger(setLifted));
   const columnWidth = columnWidthFor(width, columns.length);
@@ -72,6 +74,8 @@ export function BoardColumns({
       })),
     [columns, cards],
   );
+  // The columns that are wholly in view are painted first.
+  const drawn = useDeferredValue(true, false) ? filled : filled.slice(0, width / columnWidth);
 
   useEffect(() => {
     const columnIds = columns.map(({ id }) => id);
@@ -95,7 +99,7 @@ export function BoardColumns({
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}
       >
         {width > 0 &&
-          filled.map((content) => (
+          drawn.map((content) => (
             <ColumnView
               {...content}
               key={content.column.id}

@@ -1,5 +1,5 @@
 import { isViewOnly, type Board } from '@office/core/boards';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -19,16 +19,20 @@ import { useSearch } from '@/hooks/useSearch';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { layout } from '@/theme';
 
-import { useBoards } from '../hooks/boards';
+import { prefetchBoard, useBoards } from '../hooks/boards';
 import { tallyInWords } from '../wording';
 import { BoardDialog } from './BoardDialog';
 import { BoardFilterDialog, EVERY_BOARD } from './FilterDialogs';
 import { KindPill } from './marks';
 
-function BoardSummary({ board, onPress }: { board: Board; onPress: () => void }): ReactElement {
+const BoardSummary = memo(function BoardSummary({ board }: { board: Board }): ReactElement {
+  const navigation = useAppNavigation();
   const { t } = useTranslation('boards');
   return (
-    <Card onPress={onPress}>
+    <Card
+      onPressIn={() => prefetchBoard(board.id)}
+      onPress={() => navigation.navigate('Board', { id: board.id })}
+    >
       <Text variant="cardTitle" color="accentText">
         {board.name}
       </Text>
@@ -44,7 +48,7 @@ function BoardSummary({ board, onPress }: { board: Board; onPress: () => void })
       </Row>
     </Card>
   );
-}
+});
 
 export function BoardList(): ReactElement {
   const { t } = useTranslation('boards');
@@ -73,7 +77,7 @@ export function BoardList(): ReactElement {
           </>
         }
         empty={{ icon: 'albums-outline', title: t(`${empty}.title`), hint: t(`${empty}.hint`) }}
-        renderItem={(board) => <BoardSummary board={board} onPress={() => open(board)} />}
+        renderItem={(board) => <BoardSummary board={board} />}
       />
       <FloatingAdd label={t('board.new')} onPress={() => setDialog('new')} />
       {dialog === 'filter' && (

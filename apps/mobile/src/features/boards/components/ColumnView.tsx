@@ -1,7 +1,7 @@
 import type { BoardColumn, BoardDetail, CardMove, ShownCard } from '@office/core/boards';
 import type { PlainDate } from '@office/core/common';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { memo, useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 
 import { useOnline } from '@/api/connection';
@@ -42,7 +42,7 @@ function rowsOf(cards: ShownCard[], columnId: string, { move, height }: Lifted):
   return rows;
 }
 
-export function ColumnView({
+export const ColumnView = memo(function ColumnView({
   board,
   column,
   cards,
@@ -154,7 +154,7 @@ export function ColumnView({
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   column: { borderRadius: radius.card, backgroundColor: colors.bar },

@@ -8,14 +8,16 @@ import {
 } from '@office/core/boards';
 import type { PlainDate } from '@office/core/common';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AvatarRow, Fact, Pill, Text, type IconName } from '@/components';
 import { FileCount } from '@/features/files';
-import { translateName } from '@/i18n';
+import { i18n, translateName } from '@/i18n';
 import { formatDate } from '@/i18n/dates';
 import { labelColors, radius, space, type Tone } from '@/theme';
+
+// A card has five of these marks, and `useTranslation` is slow to mount.
+const t = i18n.getFixedT(null, 'boards');
 
 const KIND_ICONS = {
   project: 'flag-outline',
@@ -35,7 +37,6 @@ export function ColumnPill({ column }: { column: BoardColumn }): ReactElement {
 }
 
 export function KindPill({ kind }: { kind: BoardKind }): ReactElement {
-  const { t } = useTranslation('boards');
   return (
     <Pill
       label={t(`kinds.${kind}`)}
@@ -51,7 +52,6 @@ interface DueMarkProps {
 }
 
 export function DueMark({ task, today }: DueMarkProps): ReactElement | null {
-  const { t } = useTranslation('boards');
   if (task.dueDate === null) return null;
   const date = formatDate(task.dueDate);
   switch (urgencyOf(task, today)) {
@@ -71,12 +71,11 @@ export function DueMark({ task, today }: DueMarkProps): ReactElement | null {
 }
 
 export function ProgressMark({ card: { done, progress } }: { card: ShownCard }): ReactElement {
-  const { t } = useTranslation();
   return (
     <Fact
       icon={done ? 'checkmark-circle' : 'speedometer-outline'}
       color={done ? 'doneText' : 'muted'}
-      text={t('percent', { percent: progress })}
+      text={i18n.t('percent', { percent: progress })}
     />
   );
 }
@@ -86,7 +85,6 @@ export function OwnerMark({ card }: { card: ShownCard }): ReactElement | null {
 }
 
 export function NeedsOwnerMark({ card }: { card: ShownCard }): ReactElement | null {
-  const { t } = useTranslation('boards');
   if (!needsOwner(card)) return null;
   return <Pill tone="overdue" icon="person-remove" label={t('task.needsOwner')} />;
 }
@@ -96,7 +94,6 @@ interface CountMarksProps {
 }
 
 export function CountMarks({ card }: CountMarksProps): ReactElement {
-  const { t } = useTranslation('boards');
   const { stepCount: count, doneStepCount: doneCount, commentCount } = card;
   return (
     <>

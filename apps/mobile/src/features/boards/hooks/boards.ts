@@ -9,10 +9,15 @@ import type {
   NewBoard,
 } from '@office/core/boards';
 import type { Member } from '@office/core/organization';
-import { useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import {
+  useMutation,
+  useQuery,
+  type UseQueryOptions,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 
 import type { PagedQuery } from '@/api/paging';
-import type { Mutation } from '@/api/queryClient';
+import { queryClient, type Mutation } from '@/api/queryClient';
 import { PEOPLE_SHOWN, type ChangePattern } from '@/api/watches';
 import { usePagedList } from '@/hooks/usePagedList';
 import { useSave } from '@/hooks/useSave';
@@ -22,7 +27,9 @@ import { boardsService } from '../services/boards';
 
 export type BoardFilter = Pick<BoardQuery, 'q' | 'kind' | 'archived'>;
 
-export const boardKey = (id: string): string[] => ['boards', 'board', id];
+const OPENED_BOARDS = ['boards', 'board'];
+
+export const boardKey = (id: string): string[] => [...OPENED_BOARDS, id];
 
 export function changesOn(id: string): ChangePattern[] {
   return [
@@ -44,12 +51,28 @@ export function fetchBoard(id: string): Promise<BoardDetail> {
   return boardsService.get({ params: { id } });
 }
 
-export function useBoard(id: string): UseQueryResult<BoardDetail> {
-  return useQuery({
+function boardQuery(id: string): UseQueryOptions<BoardDetail> {
+  return {
     queryKey: boardKey(id),
     queryFn: () => fetchBoard(id),
     meta: { watches: [...changesOn(id), PEOPLE_SHOWN, 'department'] },
-  });
+  };
+}
+
+export function useBoard(id: string): UseQueryResult<BoardDetail> {
+  return useQuery(boardQuery(id));
+}
+
+export function prefetchBoard(id: string): void {
+  void queryClient.prefetchQuery(boardQuery(id));
+}
+
+/** A board that is on the device already, and holds this task. */
+export function loadedBoardWith(taskId: string): BoardDetail | undefined {
+  return queryClient
+    .getQueriesData<BoardDetail>({ queryKey: OPENED_BOARDS })
+    .map(([, board]) => board)
+    .find((board) => board?.tasks.some(({ id }) => id === taskId));
 }
 
 export function useBoardMembers(id: string, q = '', working = false): PagedQuery<Member> {

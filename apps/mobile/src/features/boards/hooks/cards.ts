@@ -59,5 +59,9 @@ export function useFilteredCards(
     () => filterCards(cards, { ...choices, text, exemptIds: added.ids }, today),
     [cards, choices, text, added.ids, today],
   );
-  return [shown, (id) => setAdded((last) => ({ ...last, ids: [...last.ids, id] }))];
+  const keepShown = useCallback(
+    (id: string) => setAdded((last) => ({ ...last, ids: [...last.ids, id] })),
+    [],
+  );
+  return [shown, keepShown];
 }

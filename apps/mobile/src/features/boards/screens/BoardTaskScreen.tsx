@@ -1,10 +1,10 @@
-import { taskThread, type Task } from '@office/core/boards';
+import { shownCards, taskThread, type BoardDetail, type Task } from '@office/core/boards';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Button, Icon, Row, Stack, Tappable, Text } from '@/components';
-import { LoadedScreen } from '@/components/screen';
+import { Button, Icon, Row, Spinner, Stack, Tappable, Text } from '@/components';
+import { DetailTitle, LoadedScreen, StackScreen } from '@/components/screen';
 import { Files } from '@/features/files';
 import { MadeFrom } from '@/features/links';
 import { ThreadScreen } from '@/features/threads';
@@ -20,8 +20,10 @@ import { TaskActions } from '../components/TaskActions';
 import { TaskFacts } from '../components/TaskFacts';
 import { TaskLabels } from '../components/TaskLabels';
 import { TaskText } from '../components/TaskText';
+import { TaskTiles } from '../components/TaskTiles';
 import { useRestoreTask } from '../hooks/archive';
 import { useEditTasks } from '../hooks/batch';
+import { loadedBoardWith } from '../hooks/boards';
 import { useTask } from '../hooks/tasks';
 
 function BoardLink({ board: { id, name } }: Pick<Task, 'board'>): ReactElement {
@@ -101,10 +103,32 @@ function TaskBody({ task, edit }: { task: Task; edit?: string }): ReactElement {
   );
 }
 
+/** What its card says of a task, while the rest is on its way. */
+function TaskAsOnBoard({ board, id }: { board: BoardDetail; id: string }): ReactElement {
+  const cards = shownCards({ ...board, tasks: board.tasks.filter((card) => card.id === id) });
+  return (
+    <StackScreen>
+      {cards.map((card) => (
+        <Stack key={id} style={[layout.readable, layout.gutter]}>
+          <Stack gap="tiny">
+            <BoardLink board={board} />
+            <DetailTitle>{card.title}</DetailTitle>
+          </Stack>
+          <Spinner />
+          <TaskTiles card={card} columns={board.columns} />
+        </Stack>
+      ))}
+    </StackScreen>
+  );
+}
+
 export function BoardTaskScreen({ route }: ScreenProps<'Task'>): ReactElement {
   const { id, entry, edit } = route.params;
+  const query = useTask(id);
+  const board = query.isLoading && loadedBoardWith(id);
+  if (board) return <TaskAsOnBoard board={board} id={id} />;
   return (
-    <LoadedScreen query={useTask(id)}>
+    <LoadedScreen query={query}>
       {(task) => (
         <ThreadScreen
           title={task.title}
