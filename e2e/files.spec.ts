@@ -1,5 +1,7 @@
 import { buffer } from 'node:stream/consumers';
 
+import sharp from 'sharp';
+
 import { download, filesPath, PDF } from '../apps/server/src/testing/files';
 import { pngOf } from '../apps/server/src/testing/pictures';
 import { expect, test, WIDE } from './support/fixtures';
@@ -28,6 +30,14 @@ function bring(locator, type, files) {
   );
 }
 
+async function showsGreen(page) {
+  const pixels = await sharp(await page.screenshot())
+    .removeAlpha()
+    .raw()
+    .toBuffer();
+  return pixels.includes(Buffer.from('00ff00'.repeat(50), 'hex'));
+}
+
 test('a colleague gets the files that are dropped on a task, until they lose the board', async ({
   company,
   product,
@@ -49,8 +59,11 @@ test('a colleague gets the files that are dropped on a task, until they lose the
   await expect(button(theirs, 'Site.png').locator('img')).toHaveJSProperty('naturalWidth', 400);
   expect(asked.filter((path) => path.endsWith('/content'))).toEqual([]);
 
+  const opening = theirs.context().waitForEvent('page');
   await theirs.getByRole('button', { name: /^租约 2027\.pdf/ }).click();
-  await expect.poll(() => asked.some((path) => path.includes('?key='))).toBe(true);
+  const viewer = await opening;
+  await viewer.waitForURL(/\?key=/, { waitUntil: 'commit' });
+  await expect.poll(() => showsGreen(viewer), { timeout: 60_000 }).toBe(true);
   await theirs.bringToFront();
   await expectAccessible(theirs);
 

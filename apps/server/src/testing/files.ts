@@ -1,6 +1,13 @@
-export const PDF = Buffer.from(
-  '%PDF-1.4\n1 0 obj<</Type/Catalog>>endobj\ntrailer<</Root 1 0 R>>\n',
-);
+/** One page, all green. */
+export const PDF = Buffer.from(`%PDF-1.4
+1 0 obj<</Type/Catalog/Pages 2 0 R>>endobj
+2 0 obj<</Type/Pages/Kids[3 0 R]/Count 1>>endobj
+3 0 obj<</Type/Page/Parent 2 0 R/MediaBox[0 0 200 200]/Contents 4 0 R>>endobj
+4 0 obj<</Length 26>>stream
+0 1 0 rg 0 0 200 200 re f
+endstream endobj
+trailer<</Root 1 0 R>>
+`);
 
 export const filesPath = (query) => `/files?${new URLSearchParams(query)}`;
 
