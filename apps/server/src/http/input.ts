@@ -1,5 +1,5 @@
 import { Id, type Endpoint, type FieldErrors } from '@office/core/common';
-import type { Context, HonoRequest } from 'hono';
+import type { Context, Env, HonoRequest } from 'hono';
 import { z } from 'zod';
 
 import { invalid, notFound } from './refusal';
@@ -33,7 +33,7 @@ function queryOf(request: HonoRequest): Record<string, unknown> {
   );
 }
 
-export function checkInput(endpoint: Endpoint, http: Context, body: string): unknown {
+export function checkInput(endpoint: Endpoint, http: Context<Env, '/'>, body: string): unknown {
   const { req: request } = http;
   const params = Params.safeParse(request.param());
   if (!params.success) throw notFound();

@@ -1,6 +1,6 @@
 import type { BoardOutline } from '@office/core/boards';
 import type { NoticeKind } from '@office/core/notices';
-import { and, eq, sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 
 import { prepared, type Slots } from '../../db/prepared';
 import { idArray } from '../../db/sql';
