@@ -4,6 +4,9 @@ import { test as base } from '../support/boards';
 import { findBrowser } from '../support/findBrowser';
 import { expect } from '../support/fixtures';
 
+/** A pointer that is fine and hovers. Without a window, Firefox reports none. */
+const MOUSE = 2 | 4;
+
 // Puppeteer drives it, since Playwright needs either its own build or a newer Firefox than the ESR.
 export const test = base.extend({
   /** A page in the installed Firefox. An unclean console fails the test. */
@@ -14,10 +17,12 @@ export const test = base.extend({
       defaultViewport: { width: 1440, height: 900 },
       env: { ...process.env, TZ: 'UTC' },
       timeout: 0,
-      // Puppeteer's profile has updates and telemetry off. With these, only localhost is reached.
       extraPrefsFirefox: {
-        'dom.push.connection.enabled': false,
         'intl.accept_languages': 'en-GB',
+        'ui.allPointerCapabilities': MOUSE,
+        'ui.primaryPointerCapabilities': MOUSE,
+        // Puppeteer's profile has updates and telemetry off. With these, only localhost is reached.
+        'dom.push.connection.enabled': false,
         'network.captive-portal-service.enabled': false,
         'network.connectivity-service.enabled': false,
         'network.dns.disabled': true,

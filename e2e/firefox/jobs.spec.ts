@@ -21,7 +21,8 @@ test('in Firefox, an administrator signs in and does one job of each module', as
     await page.goto(product.url + MONDAY);
     await type('E-mail address', `${admin.email}\n`);
     await type('Code', await product.codeFor(admin.email));
-    await text('March 2091').wait();
+    // A British week starts on Monday, whatever the language of Firefox's own menus.
+    await page.waitForSelector('button:first-child[aria-label*=" 5 March"]');
   });
 
   await test.step('plan an item, and open it beside the month', async () => {
@@ -82,6 +83,7 @@ test('in Firefox, an administrator signs in and does one job of each module', as
     const [{ id }] = (await sam.get('/topics')).items;
     await sam.post(`/topics/${id}/posts`, { text: 'Canteen' });
     await page.waitForSelector('article ::-p-text(Canteen)');
+    await expect.poll(() => admin.get(`/topics/${id}`)).toMatchObject({ unreadCount: 0 });
   });
 
   await test.step('look up a colleague, and reload', async () => {

@@ -1,6 +1,6 @@
 // expo-localization reads a property that browsers have dropped, and counts its days differently.
 const locale: Intl.Locale & { getWeekInfo?: () => { firstDay: number } } = new Intl.Locale(
-  Intl.DateTimeFormat().resolvedOptions().locale,
+  navigator.language,
 );
 
 /** From 0 for Sunday to 6 for Saturday. Monday in a browser that can't tell. */
