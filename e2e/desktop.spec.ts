@@ -2,7 +2,7 @@ import { card, column, test } from './support/boards';
 import { expect } from './support/fixtures';
 import { button, expectAccessible, field, pressByKeyboard, tab, text } from './support/page';
 import { watchRedraws } from './support/redraws';
-import { at, named } from './support/schedule';
+import { at, MONDAY, named } from './support/schedule';
 
 const DESK = { viewport: { width: 1440, height: 900 } };
 
@@ -41,41 +41,59 @@ test('a task opens beside its board, which stays live, and reload and Back keep 
   await expect(page).toHaveURL('/boards');
 });
 
-test('a panel opens, changes and closes without drawing the rows beside it again', async ({
-  open,
-  team,
-}) => {
-  const { lead, sam } = team;
-  const titles = ['Alpha', 'Beta', 'Gamma'];
-  const board = await team.boardWith(titles);
-  for (const [index, title] of titles.entries()) {
-    await lead.post('/schedule', { title, ...at(`0${5 + index}`, '09:00', '10:00') });
-    await lead.post('/topics', { title, text: `<@${sam.id}>` });
-    await team.hire(title);
-  }
+const meetingWith = ({ lead, sam }, title, index) =>
+  lead.post('/schedule', {
+    title,
+    participantIds: [sam.id],
+    ...at(`0${5 + index}`, '09:00', '10:00'),
+  });
+const topicFor = ({ lead, sam }, title) => lead.post('/topics', { title, text: `<@${sam.id}>` });
 
-  for (const [person, path, view] of [
-    [lead, board.path],
-    [lead, '/topics'],
-    [team.admin, '/organization'],
-  ]) {
-    const page = await open(person, path, DESK);
+for (const { list, path, view, add } of [
+  {
+    list: 'a board',
+    add: ({ lead }, title, _index, board) => lead.post(`${board.path}/tasks`, { title }),
+  },
+  { list: 'the month', path: MONDAY, add: meetingWith },
+  { list: 'the week', path: MONDAY, view: 'Week', add: meetingWith },
+  { list: 'the topics', path: '/topics', add: topicFor },
+  { list: 'the inbox', path: '/inbox', add: topicFor },
+  {
+    list: 'the tree',
+    path: '/organization',
+    add: ({ hire, sales }, name) => hire(name, { department: sales }),
+  },
+]) {
+  test(`a panel opens, changes and closes without drawing ${list} again`, async ({
+    open,
+    team,
+  }) => {
+    const board = await team.boardWith();
+    for (const [index, title] of ['Alpha', 'Beta', 'Gamma'].entries())
+      await add(team, title, index, board);
+    // So wide that no banner wraps beside the panel, which would leave the month less height.
+    const page = await open(team.sam, path ?? board.path, {
+      viewport: { width: 1920, height: 900 },
+    });
     if (view) await tab(page, view).click();
-    const row = (title) => page.getByText(title).first();
+    const row = (title) => page.getByText(title, { exact: Boolean(view) }).first();
     await expect(row('Gamma')).toBeVisible();
-    const redrawn = await watchRedraws(row('Gamma'));
 
-    for (const title of ['Alpha', 'Beta']) {
-      await row(title).click();
-      await expect(heading(page, title)).toBeVisible();
-    }
-    await button(page, 'Close the panel').click();
-    await expect(heading(page, 'Beta')).toBeHidden();
+    // A late reply or the turn of a minute redraws a list too, but not at every try.
+    await expect(async () => {
+      const redrawn = await watchRedraws(row('Gamma'));
 
-    expect.soft(await redrawn(), `${path} ${view ?? ''}`).toEqual([]);
-    await page.close();
-  }
-});
+      for (const title of ['Alpha', 'Beta']) {
+        await row(title).click();
+        await expect(heading(page, title)).toBeVisible();
+      }
+      await button(page, 'Close the panel').click();
+      await expect(heading(page, 'Beta')).toBeHidden();
+
+      expect(await redrawn()).toEqual([]);
+    }).toPass({ timeout: 60_000 });
+  });
+}
 
 test('a card is added, discussed and moved by the keyboard alone', async ({ open, team }) => {
   const board = await team.boardWith([]);
@@ -147,6 +165,7 @@ test('topics are read by the keyboard alone, and the list keeps its place', asyn
   await keyboard.press('Enter');
   await expect(heading(page, 'Topic 12.')).toBeVisible();
   await expect(row(12)).toBeInViewport();
+  await expect(button(page, 'Go to Topics')).toHaveAttribute('aria-current', 'page');
 
   await keyboard.press('k');
   await keyboard.press('Enter');

@@ -24,11 +24,12 @@ import { paths } from './paths';
 import { RailLinks } from './RailLinks';
 import { Shortcuts } from './Shortcuts';
 import { Slots } from './Slots';
+import { useListBesidePanel } from './stack';
 import { TabBar } from './TabBar';
 import { TopBar } from './TopBar';
 
 interface FrameProps {
-  route: Route<string> | undefined;
+  routes: Route<string>[];
   dispatch: (action: NavigationAction) => void;
   children: ReactNode;
 }
@@ -40,11 +41,13 @@ function tabOf(route: Route<string> | undefined): TabName {
 }
 
 /** What stays around every screen: the offline bar and, when wide, the header and the rail. */
-export function Frame({ route, dispatch, children }: FrameProps): ReactElement {
+export function Frame({ routes, dispatch, children }: FrameProps): ReactElement {
   const membership = useMembershipIfAny();
   const isWide = useIsWideWindow();
   const online = useOnline();
-  const tab = tabOf(route);
+  const route = routes.at(-1);
+  const place = useListBesidePanel(routes) ?? route;
+  const tab = tabOf(place);
   useRememberOpened(subjectOn(route));
   useSearchKey(Boolean(membership) && route?.name !== 'Search', () => open('Search'));
 
@@ -69,7 +72,7 @@ export function Frame({ route, dispatch, children }: FrameProps): ReactElement {
               current={tab}
               onChoose={(screen) => dispatch(StackActions.popTo('Tabs', { screen }))}
             >
-              <RailLinks current={route?.name} onChoose={open} />
+              <RailLinks current={place?.name} onChoose={open} />
             </TabBar>
           )}
           <View role="main" style={layout.fill}>

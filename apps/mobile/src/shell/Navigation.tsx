@@ -83,10 +83,7 @@ export function Navigation(): ReactElement {
         screenOptions={{ headerShown: false }}
         screenLayout={({ children }) => <ScreenLayout>{children}</ScreenLayout>}
         layout={({ state, navigation, children }) => (
-          <Frame
-            route={state.routes[state.index]}
-            dispatch={(action) => navigation.dispatch(action)}
-          >
+          <Frame routes={state.routes} dispatch={(action) => navigation.dispatch(action)}>
             <UnsentAuthor value={me?.account.id}>{children}</UnsentAuthor>
             {me?.member && <InvitedElsewhere />}
           </Frame>

@@ -21,6 +21,7 @@ export function RailLinks({ current, onChoose }: RailLinksProps): ReactElement {
         <Tappable
           key={name}
           aria-label={t('goTo', { place: t(`tabs.${name}`) })}
+          aria-current={name === current ? 'page' : undefined}
           onPress={() => onChoose(name)}
           style={styles.link}
         >

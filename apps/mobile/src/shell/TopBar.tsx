@@ -6,7 +6,7 @@ import { Avatar, Mark, Row, Tappable, Text } from '@/components';
 import { Bell } from '@/features/inbox';
 import { useMembership } from '@/features/organization';
 import { SearchButton } from '@/features/search';
-import { colors, layout, radius, size, space } from '@/theme';
+import { colors, layout, radius, size, space, useIsWideWindow } from '@/theme';
 
 export function TopBar({
   open,
@@ -15,8 +15,10 @@ export function TopBar({
 }): ReactElement {
   const { t } = useTranslation();
   const { organization, member } = useMembership();
+  // On a phone it is part of the main content, which can hold no banner.
+  const role = useIsWideWindow() ? 'banner' : undefined;
   return (
-    <Row role="banner" style={styles.bar}>
+    <Row role={role} style={styles.bar}>
       <Mark size={32} />
       <Text variant="cardTitle" numberOfLines={2} style={layout.fill}>
         {organization.name}

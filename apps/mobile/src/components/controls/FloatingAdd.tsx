@@ -2,7 +2,7 @@ import { createContext, use, useLayoutEffect, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useShortcut } from '@/navigation/useShortcut';
-import { colors, radius, size, space, useIsWide } from '@/theme';
+import { colors, radius, size, space, useIsWideWindow } from '@/theme';
 
 import { Icon } from '../basics/Icon';
 import { Tappable } from '../basics/Tappable';
@@ -15,10 +15,10 @@ export interface AddAction {
 /** Puts the action beside the screen's title. */
 export const PlaceAdd = createContext<(add: AddAction | undefined) => void>(() => undefined);
 
-/** A screen's way to make a new thing: a round button on a phone, and a labelled one when wide. */
+/** A screen's way to make a new thing: a round button on a phone, and one beside the title when wide. */
 export function FloatingAdd({ label, onPress }: AddAction): ReactNode {
   const place = use(PlaceAdd);
-  const isWide = useIsWide();
+  const isWide = useIsWideWindow();
   useShortcut('c', onPress);
   useLayoutEffect(() => {
     if (!isWide) return undefined;

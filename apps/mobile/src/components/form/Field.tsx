@@ -60,7 +60,12 @@ export const fieldStyles = StyleSheet.create({
     borderRadius: radius.field,
     backgroundColor: colors.input,
   },
-  button: { flexDirection: 'row', alignItems: 'center', gap: space.small },
+  button: {
+    paddingVertical: space.tiny,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.small,
+  },
   waiting: { opacity: 0.5 },
   invalid: { borderColor: colors.overdue, boxShadow: `0 0 0 1px ${colors.overdue}` },
 });

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, IconButton, PlaceAdd, Row, Text, type AddAction } from '@/components';
 import { ClosesPanel } from '@/navigation/panes';
 import { useGoBack } from '@/navigation/useGoBack';
-import { colors, layout, size, space, useIsWideWindow } from '@/theme';
+import { colors, layout, size, space, useIsWide, useIsWideWindow } from '@/theme';
 
 import { usePageTitle } from './usePageTitle';
 
@@ -19,6 +19,7 @@ interface ScreenProps {
 }
 
 function AddButton({ style, ...add }: AddAction & { style?: ViewStyle }): ReactElement {
+  if (!useIsWide()) return <IconButton icon="add-circle" {...add} />;
   return (
     <View style={[styles.add, style]}>
       <Button compact icon="add" {...add} />

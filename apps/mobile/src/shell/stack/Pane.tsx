@@ -43,7 +43,8 @@ export function Pane({ index, isTop, split, openId, children }: PaneProps): Reac
       style={[
         styles.pane,
         width ? { width } : layout.fill,
-        isPanel && styles.panel,
+        // Inline, to outweigh the page's focus ring.
+        isPanel && [styles.panel, { outlineWidth: 0 }],
         // Inline, since the page's stylesheet looks for it there.
         !shown && [StyleSheet.absoluteFill, { display: 'none' }],
       ]}
@@ -60,6 +61,6 @@ export function Pane({ index, isTop, split, openId, children }: PaneProps): Reac
 }
 
 const styles = StyleSheet.create({
-  pane: { overflow: 'hidden', backgroundColor: colors.page, outlineWidth: 0 },
+  pane: { overflow: 'hidden', backgroundColor: colors.page },
   panel: { borderLeftWidth: 1, borderColor: colors.control },
 });

@@ -2,6 +2,7 @@ import {
   createNavigatorFactory,
   useNavigationBuilder,
   type ParamListBase,
+  type Route,
   type StackActionHelpers,
   type StackRouterOptions,
 } from '@react-navigation/native';
@@ -59,5 +60,10 @@ function SplitNavigator(props: NativeStackNavigatorProps): ReactNode {
 }
 
 export const createStack = createNavigatorFactory(SplitNavigator);
+
+export function useListBesidePanel(routes: Route<string>[]): Route<string> | undefined {
+  const split = splitOf(routes, useWindowDimensions().width);
+  return split && routes[split.listIndex];
+}
 
 const styles = StyleSheet.create({ panes: { flex: 1, flexDirection: 'row' } });

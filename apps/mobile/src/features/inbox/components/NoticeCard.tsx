@@ -1,6 +1,6 @@
 import type { Instant } from '@office/core/common';
 import { NOTICE_HEADLINES, noticeTitle, type NoticeGroup } from '@office/core/inbox';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -13,14 +13,18 @@ import { colors, radius } from '@/theme';
 interface NoticeCardProps {
   notice: NoticeGroup;
   now: Instant;
-  onPress: () => void;
+  onOpen: (notice: NoticeGroup) => void;
 }
 
-export function NoticeCard({ notice, now, onPress }: NoticeCardProps): ReactElement {
+export const NoticeCard = memo(function NoticeCard({
+  notice,
+  now,
+  onOpen,
+}: NoticeCardProps): ReactElement {
   const { t } = useTranslation('inbox');
   const isUnread = notice.unreadCount > 0;
   return (
-    <Card opens={notice.subjectId} onPress={onPress}>
+    <Card opens={notice.subjectId} onPress={() => onOpen(notice)}>
       <Row gap="medium">
         <RowAvatar person={notice.actor} />
         <Stack fill gap="tiny">
@@ -38,7 +42,7 @@ export function NoticeCard({ notice, now, onPress }: NoticeCardProps): ReactElem
       </Row>
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   dot: { width: 10, height: 10, borderRadius: radius.round, backgroundColor: colors.accent },

@@ -1,6 +1,6 @@
 import { noticePath, type NoticeGroup } from '@office/core/inbox';
 import { useLinkTo } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -46,12 +46,15 @@ export function InboxScreen(): ReactElement {
   const notices = useNoticeGroups(mentions);
   const empty = mentions ? 'noMentions' : 'empty';
   const unreadCount = useUnreadCount();
-  const markRead = useMarkSubjectRead();
+  const { mutate: markRead } = useMarkSubjectRead();
 
-  function open(notice: NoticeGroup): void {
-    if (online && notice.unreadCount > 0) markRead.mutate({ id: notice.subjectId });
-    linkTo(noticePath({ ...notice, entryNumber: notice.firstEntryNumber }));
-  }
+  const open = useCallback(
+    (notice: NoticeGroup) => {
+      if (online && notice.unreadCount > 0) markRead({ id: notice.subjectId });
+      linkTo(noticePath({ ...notice, entryNumber: notice.firstEntryNumber }));
+    },
+    [online, markRead, linkTo],
+  );
 
   return (
     <StackScreen title={t('title')} actions={unreadCount > 0 && <MarkAllRead />}>
@@ -76,9 +79,7 @@ export function InboxScreen(): ReactElement {
           title: t(`${empty}.title`),
           hint: t(`${empty}.hint`),
         }}
-        renderItem={(notice) => (
-          <NoticeCard notice={notice} now={now} onPress={() => open(notice)} />
-        )}
+        renderItem={(notice) => <NoticeCard notice={notice} now={now} onOpen={open} />}
       />
     </StackScreen>
   );

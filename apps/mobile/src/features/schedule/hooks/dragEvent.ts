@@ -74,17 +74,17 @@ function shifted({ event, changes, column }: Lifted, shift: Shift, columns: numb
 /** Drags events over columns of days. It renders only as the pointer passes a step. */
 export function useEventDrag({ columns, holdAt, onDrop }: DragOptions): EventDrag {
   const travel = useSharedValue({ x: 0, y: 0 });
-  const [width, setWidth] = useState(1);
+  // Not state, or a panel that opens beside the grid would draw every event again.
+  const width = useSharedValue(1);
   const [held, setHeld] = useState<CalendarEvent>();
   const lifted = useRef<Lifted>(undefined);
-  const columnWidth = width / columns;
 
   function follow(shift: Shift): void {
     if (lifted.current) setHeld(shifted(lifted.current, shift, columns));
   }
 
   useAnimatedReaction(
-    () => snap(travel.get(), columnWidth),
+    () => snap(travel.get(), width.get() / columns),
     (shift, before) => {
       if (shift.days !== before?.days || shift.minutes !== before.minutes) {
         scheduleOnRN(follow, shift);
@@ -93,8 +93,9 @@ export function useEventDrag({ columns, holdAt, onDrop }: DragOptions): EventDra
   );
 
   function lift({ x, y }: Point): boolean {
-    const hold = held ? undefined : holdAt({ x: x / columnWidth, y });
-    lifted.current = hold && { ...hold, column: Math.floor(x / columnWidth) };
+    const column = (x * columns) / width.get();
+    const hold = held ? undefined : holdAt({ x: column, y });
+    lifted.current = hold && { ...hold, column: Math.floor(column) };
     follow(NO_SHIFT);
     return hold !== undefined;
   }
@@ -103,7 +104,8 @@ export function useEventDrag({ columns, holdAt, onDrop }: DragOptions): EventDra
     const hold = lifted.current;
     if (!hold) return;
     lifted.current = undefined;
-    if (dropped) await onDrop(hold.event, shifted(hold, snap(travel.get(), columnWidth), columns));
+    const shift = snap(travel.get(), width.get() / columns);
+    if (dropped) await onDrop(hold.event, shifted(hold, shift, columns));
     setHeld(undefined);
   }
 
@@ -115,7 +117,7 @@ export function useEventDrag({ columns, holdAt, onDrop }: DragOptions): EventDra
       onLift: lift,
       onRelease: (dropped) => void release(dropped),
       // A screen that is covered by another measures 0 on the web.
-      onLayout: ({ nativeEvent }) => setWidth(nativeEvent.layout.width || 1),
+      onLayout: ({ nativeEvent }) => width.set(nativeEvent.layout.width || 1),
     },
   };
 }
