@@ -15,3 +15,4 @@ import '@/features/reminders/services/backgroundSync';
 import '@/features/reminders/services/notifier';
 import '@/features/schedule/hooks/calendarState';
 import '@/features/search/hooks/openedLast';
+import '@/platform/hover';

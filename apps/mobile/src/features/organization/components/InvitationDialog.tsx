@@ -60,7 +60,7 @@ export function InvitationDialog({ onClose }: { onClose: () => void }): ReactEle
       <TextField
         form={form}
         name="displayName"
-        label={t('name')}
+        label={t('profile.name')}
         limit={NAME_LIMIT}
         autoComplete="off"
       />
