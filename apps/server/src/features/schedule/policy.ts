@@ -76,9 +76,11 @@ export function visibleItem(viewer: Bound<Viewer>, among?: Among): SQL {
 export const remainingParticipants = sql`from ${members} where ${members.status} = 'active' and ${members.id} = any(array(
   select ${participants.memberId} from ${sharesInThisItem} where ${participants.named}
   union all
+  select ${members.id} from ${invitations} join ${members} on ${members.departmentId} = ${invitations.departmentId}
+  where ${invitations.itemId} = ${items.id}
+  union all
   select ${members.id} from ${invitations} join ${members} on ${members.orgId} = ${invitations.orgId}
-    and (${invitations.departmentId} is null or ${members.departmentId} = ${invitations.departmentId})
-  where ${invitations.itemId} = ${items.id}))`;
+  where ${invitations.itemId} = ${items.id} and ${invitations.departmentId} is null))`;
 
 export function audienceOf({
   ownerId,
