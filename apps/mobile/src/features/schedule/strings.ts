@@ -237,6 +237,7 @@ export const strings = {
   clash_other: 'This clashes with “{{title}}” and {{count}} more items in your schedule.',
   answering: {
     single: 'Will you be there?',
+    past: 'Your answer',
     series: 'Will you take part in this series?',
     skip: 'Skip this one',
   },

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Card, Choice, Icon, Row, Tappable, Text } from '@/components';
+import { useNow } from '@/hooks/useNow';
 import { formatDay } from '@/i18n/dates';
 import { colors, radius, size, space } from '@/theme';
 
@@ -20,7 +21,8 @@ export function AnswerCard({
 }): ReactElement {
   const { t } = useTranslation('schedule');
   const { mutate } = useParticipate();
-  const question = t(item.repeatRule === 'none' ? 'answering.single' : 'answering.series');
+  const aboutOne = event.endAt > useNow() ? 'answering.single' : 'answering.past';
+  const question = t(item.repeatRule === 'none' ? aboutOne : 'answering.series');
 
   return (
     <Card>
