@@ -100,6 +100,9 @@ export const strings = {
     until: 'Away until {{until}}',
     ask: 'Away until {{until}}, ask {{name}}',
     whenDue: '{{name}} is away when this is due. {{note}}.',
+    whenSomeDue_one: '{{name}} is away when one of these tasks is due. {{note}}.',
+    whenSomeDue_other: '{{name}} is away when {{count}} of these tasks are due. {{note}}.',
+    severalWhenDue: 'Away when their tasks are due: {{names}}.',
   },
   rooms: 'Rooms',
   profile: {

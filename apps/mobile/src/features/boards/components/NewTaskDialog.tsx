@@ -21,7 +21,7 @@ import {
   type CheckedForm,
 } from '@/components/form';
 import { useNewReaders, type MakeTaskProps } from '@/features/links';
-import { useMembership } from '@/features/organization';
+import { AbsenceWarning, useMembership } from '@/features/organization';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 
 import { useBoards, useCreateBoard } from '../hooks/boards';
@@ -151,7 +151,10 @@ export function NewTaskDialog({ source, onClose }: MakeTaskProps): ReactElement 
       if (origin) showSuccess(t('links:taskMade', { name }), open);
     },
   });
-  const board = useWatch({ control: form.control, name: 'board' });
+  const [board, owner, dueDate] = useWatch({
+    control: form.control,
+    name: ['board', 'owner', 'dueDate'],
+  });
   const newReaders = useNewReaders(origin, board ? { kind: 'board', id: board.id } : undefined);
 
   return (
@@ -179,6 +182,7 @@ export function NewTaskDialog({ source, onClose }: MakeTaskProps): ReactElement 
       {origin && board && <OwnerField form={form} boardId={board.id} />}
       <MomentField form={form} name="dueDate" mode="date" clearable label={t('task.dueDate')} />
       <UsualDates onChoose={(date) => form.setValue('dueDate', date, { shouldDirty: true })} />
+      <AbsenceWarning tasks={[{ owner: owner ?? member, dueDate }]} />
       {origin && (
         <TextField
           form={form}

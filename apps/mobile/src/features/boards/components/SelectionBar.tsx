@@ -12,6 +12,7 @@ import { StyleSheet } from 'react-native';
 
 import { Icon, IconButton, Row, Tappable, Text } from '@/components';
 import { FormDialog, MomentField, useCheckedForm } from '@/components/form';
+import { AbsenceWarning } from '@/features/organization';
 import { colors, layout, radius, size, space } from '@/theme';
 
 import { useEditTasks } from '../hooks/batch';
@@ -74,50 +75,61 @@ export function SelectionBar({ board, cards, onClose }: SelectionBarProps): Reac
   const isTooMany = cards.length > BATCH_LIMIT;
   const change = (edit: Edit): void => editTasks.mutate({ ...edit, taskIds });
   const sheet = { board, onClose: () => setOpen(undefined) };
+  const { assigneeId, dueDate } = editTasks.variables ?? {};
+  const justGiven = cards.flatMap(({ assignee, done, ...card }) =>
+    assignee && !done && (assignee.member.id === assigneeId || card.dueDate === dueDate)
+      ? [{ owner: assignee.member, dueDate: card.dueDate }]
+      : [],
+  );
 
   return (
-    <Row wrap gap="tiny" role="toolbar" aria-label={t('batch.bar')} style={styles.bar}>
-      <Row gap="tiny" style={styles.count}>
-        <IconButton icon="close" color="text" label={t('batch.stop')} onPress={onClose} />
-        <Text
-          variant="strong"
-          color={isTooMany ? 'overdueText' : 'text'}
-          aria-live="polite"
-          style={layout.fill}
-        >
-          {isTooMany
-            ? t('batch.tooMany', { limit: BATCH_LIMIT })
-            : t('batch.selected', { count: cards.length })}
-        </Text>
-      </Row>
-      <Row gap="tiny" style={styles.actions}>
-        {ACTIONS.map(({ name, icon }) => (
-          <Tappable
-            key={name}
-            writes
-            disabled={cards.length === 0 || isTooMany || editTasks.isPending}
-            onPress={() => (name === 'archive' ? change({ archived: true }) : setOpen(name))}
-            style={styles.action}
+    <>
+      <AbsenceWarning tasks={justGiven} />
+      <Row wrap gap="tiny" role="toolbar" aria-label={t('batch.bar')} style={styles.bar}>
+        <Row gap="tiny" style={styles.count}>
+          <IconButton icon="close" color="text" label={t('batch.stop')} onPress={onClose} />
+          <Text
+            variant="strong"
+            color={isTooMany ? 'overdueText' : 'text'}
+            aria-live="polite"
+            style={layout.fill}
           >
-            <Icon name={icon} color="accent" />
-            <Text variant="meta" color="body" centered>
-              {t(`batch.actions.${name}`)}
-            </Text>
-          </Tappable>
-        ))}
+            {isTooMany
+              ? t('batch.tooMany', { limit: BATCH_LIMIT })
+              : t('batch.selected', { count: cards.length })}
+          </Text>
+        </Row>
+        <Row gap="tiny" style={styles.actions}>
+          {ACTIONS.map(({ name, icon }) => (
+            <Tappable
+              key={name}
+              writes
+              disabled={cards.length === 0 || isTooMany || editTasks.isPending}
+              onPress={() => (name === 'archive' ? change({ archived: true }) : setOpen(name))}
+              style={styles.action}
+            >
+              <Icon name={icon} color="accent" />
+              <Text variant="meta" color="body" centered>
+                {t(`batch.actions.${name}`)}
+              </Text>
+            </Tappable>
+          ))}
+        </Row>
+        {open === 'move' && (
+          <ColumnSheet {...sheet} onChoose={(columnId) => change({ columnId })} />
+        )}
+        {open === 'assign' && (
+          <OwnerSheet {...sheet} onChoose={(assigneeId) => change({ assigneeId })} />
+        )}
+        {open === 'label' && <LabelSheet {...sheet} tasks={cards} onChange={change} />}
+        {open === 'date' && (
+          <DueDateDialog
+            send={(edit) => editTasks.mutateAsync({ ...edit, taskIds })}
+            onClose={sheet.onClose}
+          />
+        )}
       </Row>
-      {open === 'move' && <ColumnSheet {...sheet} onChoose={(columnId) => change({ columnId })} />}
-      {open === 'assign' && (
-        <OwnerSheet {...sheet} onChoose={(assigneeId) => change({ assigneeId })} />
-      )}
-      {open === 'label' && <LabelSheet {...sheet} tasks={cards} onChange={change} />}
-      {open === 'date' && (
-        <DueDateDialog
-          send={(edit) => editTasks.mutateAsync({ ...edit, taskIds })}
-          onClose={sheet.onClose}
-        />
-      )}
-    </Row>
+    </>
   );
 }
 

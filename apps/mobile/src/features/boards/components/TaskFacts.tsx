@@ -37,7 +37,7 @@ export function TaskFacts({ task, editing }: { task: Task; editing: Editing }): 
         onEdit={isFree ? edit : undefined}
       />
       {task.assignee && !state.done && (
-        <AbsenceWarning member={task.assignee.member} dueDate={task.dueDate} />
+        <AbsenceWarning tasks={[{ owner: task.assignee.member, dueDate: task.dueDate }]} />
       )}
       {editing.field === 'dueDate' && <DueDateEditor task={task} onClose={editing.close} />}
       {editing.field === 'progress' && (

@@ -25,7 +25,7 @@ import {
 } from '@/components';
 import { Field, PickerBox } from '@/components/form';
 import { Footer, LoadedScreen, Scroll, StackScreen } from '@/components/screen';
-import { ColleagueSheet, useMembership } from '@/features/organization';
+import { AbsenceWarning, ColleagueSheet, useMembership } from '@/features/organization';
 import { useNow } from '@/hooks/useNow';
 import { deviceZone, formatDay, formatDayAndTime } from '@/i18n/dates';
 import { inOneLine } from '@/i18n/lines';
@@ -152,6 +152,7 @@ function Commitments({ meetings, tasks, standIn }: CommitmentsProps): ReactEleme
         {tasks.length > 0 && (
           <Section title={t('absence.tasks')}>
             <HeirField heir={heir} onChoose={setHeir} />
+            <AbsenceWarning tasks={handedOver.map(({ dueDate }) => ({ owner: heir, dueDate }))} />
             {tasks.map(({ id, title, boardName, dueDate }) =>
               choice(id, title, inOneLine(dueDate && formatDay(dueDate), boardName), !heir),
             )}
