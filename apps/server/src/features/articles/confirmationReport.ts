@@ -2,7 +2,7 @@ import type { Confirmations, ReaderQuery } from '@office/core/articles';
 import { HOUR, shiftInstant, type Page } from '@office/core/common';
 import type { NoticeKind } from '@office/core/notices';
 import type { Member } from '@office/core/organization';
-import { and, count, eq, isNotNull, isNull, or, sql, type SQL } from 'drizzle-orm';
+import { and, count, eq, isNotNull, isNull, notInArray, or, sql, type SQL } from 'drizzle-orm';
 
 import type { MemberContext } from '../../http/context';
 import { conflict } from '../../http/refusal';
@@ -98,10 +98,16 @@ export function notifyUnconfirmed(
   id: string,
   kind: NoticeKind,
 ): Promise<void> {
+  const confirmed = context.db
+    .select({ id: confirmations.memberId })
+    .from(confirmations)
+    .innerJoin(articles, eq(articles.id, confirmations.articleId))
+    .where(sql`${articles.id} = ${id} and ${confirmations.revision} >= ${articles.askedRevision}`);
   const unconfirmed = context.db
     .select({ id: members.id })
     .from(members)
-    .where(and(activeColleague(context.caller), askedMembers(id, false)));
+    .innerJoin(articles, and(eq(articles.id, id), isAskedToConfirm(eachMember)))
+    .where(and(activeColleague(context.caller), notInArray(members.id, confirmed)));
   return notify(context, unconfirmed, { kind, subjectKind: 'article', subjectId: id });
 }
 

@@ -4,10 +4,10 @@ import type { SubjectKind } from '@office/core/subjects';
 import { sql, type SQLWrapper } from 'drizzle-orm';
 
 import type { Db } from '../../db/database';
-import { onlyRow } from '../../db/sql';
+import { idArray } from '../../db/sql';
 import type { MemberContext } from '../../http/context';
-import { writeOrDefer } from './pendingNotices';
-import type { Draft } from './writeNotices';
+import { deferNotices, NOTICES_AT_ONCE } from './pendingNotices';
+import { writeNotices, type Draft, type Pairs } from './writeNotices';
 
 /** How long a notice stays unread before it goes out by e-mail. */
 export const MAIL_DELAY_MS = 5 * MINUTE;
@@ -42,12 +42,19 @@ function draftOf({ now, caller }: MemberContext, cause: Omit<Cause, 'subjectId'>
   };
 }
 
-async function idsOf(db: Db, recipients: Recipients): Promise<string[]> {
-  if (Array.isArray(recipients)) return recipients;
-  const { rows } = await db.execute<{ ids: string[] | null }>(
-    sql`select json_agg(id) as ids from (${recipients}) as named (id)`,
+/** All of them, or of a crowd just enough to know that it is one. */
+async function firstOf(db: Db, recipients: SQLWrapper): Promise<string[]> {
+  const { rows } = await db.execute<{ id: string }>(
+    sql`select id from (${recipients}) as named (id) limit ${NOTICES_AT_ONCE + 1}`,
   );
-  return onlyRow(rows).ids ?? [];
+  return rows.map(({ id }) => id);
+}
+
+function notifyPairs(context: MemberContext, draft: Draft, pairs: Pairs): Promise<void> {
+  const { recipientIds, subjectIds } = pairs;
+  if (recipientIds.length <= NOTICES_AT_ONCE) return writeNotices(context.db, draft, pairs);
+  const listed = sql`select * from unnest(${idArray(recipientIds)}, ${idArray(subjectIds)})`;
+  return deferNotices(context, draft, listed);
 }
 
 /** Tells members what the caller did. Never the caller, nor anyone who switched the kind off. */
@@ -56,9 +63,15 @@ export async function notify(
   recipients: Recipients,
   { subjectId, ...cause }: Cause,
 ): Promise<void> {
-  const recipientIds = await idsOf(context.db, recipients);
+  const draft = draftOf(context, cause);
+  const isListed = Array.isArray(recipients);
+  const recipientIds = isListed ? recipients : await firstOf(context.db, recipients);
+  if (!isListed && recipientIds.length > NOTICES_AT_ONCE) {
+    const pairs = sql`select id, ${subjectId}::uuid from (${recipients}) as named (id)`;
+    return deferNotices(context, draft, pairs);
+  }
   const subjectIds = recipientIds.map(() => subjectId);
-  await writeOrDefer(context, draftOf(context, cause), { recipientIds, subjectIds });
+  return notifyPairs(context, draft, { recipientIds, subjectIds });
 }
 
 /** As `notify`, for many subjects at once, each with its own recipient. */
@@ -70,7 +83,7 @@ export function notifyEach(
 ): Promise<void> {
   const recipientIds = pairs.map(({ recipientId }) => recipientId);
   const subjectIds = pairs.map(({ subjectId }) => subjectId);
-  return writeOrDefer(context, draftOf(context, { kind, subjectKind }), {
+  return notifyPairs(context, draftOf(context, { kind, subjectKind }), {
     recipientIds,
     subjectIds,
   });

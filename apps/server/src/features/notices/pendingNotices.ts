@@ -1,6 +1,4 @@
-import { randomUUID } from 'node:crypto';
-
-import { sql } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 
 import type { Db } from '../../db/database';
 import { preparedForEach, type Slots } from '../../db/prepared';
@@ -9,7 +7,7 @@ import { idArray } from '../../db/sql';
 import type { Context } from '../../http/context';
 import type { Job } from '../../services';
 import { pendingNotices as pending } from './tables';
-import { writeNotices, type Draft, type Pairs } from './writeNotices';
+import { writeNotices, type Draft } from './writeNotices';
 
 // Notices for a whole company would hold up everyone else. So the transaction that causes them only
 // stores who is to be told, and they are written in short ones before its reply.
@@ -46,21 +44,21 @@ function writing(parts: { id: string }[]): Job {
   return ({ database }, stopping) => inShortTransactions(database, writeNext, stopping);
 }
 
-export async function writeOrDefer(
+/** `pairs` selects a recipient's id and a subject's. */
+export async function deferNotices(
   { db, beforeReplying }: Context,
   draft: Draft,
-  pairs: Pairs,
+  pairs: SQL,
 ): Promise<void> {
-  const length = Math.ceil(pairs.recipientIds.length / NOTICES_AT_ONCE);
-  if (length <= 1 || !beforeReplying) return writeNotices(db, draft, pairs);
-
-  const parts = Array.from({ length }, (_, index) => {
-    const range = [index * NOTICES_AT_ONCE, (index + 1) * NOTICES_AT_ONCE];
-    const recipientIds = pairs.recipientIds.slice(...range);
-    return { id: randomUUID(), draft, recipientIds, subjectIds: pairs.subjectIds.slice(...range) };
-  });
-  await db.insert(pending).values(parts);
-  beforeReplying(writing(parts));
+  const { rows: parts } = await db.execute<{ id: string }>(sql`
+    insert into ${pending} (recipient_ids, subject_ids, draft)
+    select array_agg(recipient_id), array_agg(subject_id), ${JSON.stringify(draft)}::text::jsonb
+    from (
+      select *, (row_number() over () - 1) / ${NOTICES_AT_ONCE}::int as part
+      from (${pairs}) as pair (recipient_id, subject_id)) as numbered
+    group by part
+    returning id`);
+  beforeReplying?.(writing(parts));
 }
 
 /** Finishes what a crash cut short. */

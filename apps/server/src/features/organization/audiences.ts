@@ -42,7 +42,9 @@ export function inAudience(audience: Column, { memberId, departmentId, roleId }:
     ${prefixOf('roleIds')} || ${roleId}::text,
     ${prefixOf('memberIds')} || ${memberId}::text])`;
   // Null is everyone. A column that can't be null keeps the bare comparison, which its index serves.
-  return audience.notNull ? isNamed : sql`coalesce(${isNamed}, true)`;
+  return audience.notNull
+    ? isNamed
+    : sql`(case when ${audience} is null then true else ${isNamed} end)`;
 }
 
 /** The condition of an `AudienceFilter`. Nothing is addressed to a member without a department. */
