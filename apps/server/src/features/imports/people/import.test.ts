@@ -2,8 +2,10 @@ import { departmentTree } from '@office/core/organization';
 import { beforeEach, expect, it } from 'vitest';
 
 import { foundCompany, freshEmail, signIn } from '../../../testing/company';
+import { onPostgres } from '../../../testing/database';
 import { serveForTests } from '../../../testing/server';
 import { workbookOf } from '../../../testing/workbook';
+import { EMBEDDED_INVITEE_LIMIT } from './importPeople';
 
 const server = serveForTests({ allowedEmailDomains: ['acme.test'] });
 const PATH = '/imports/people';
@@ -108,3 +110,16 @@ it.each([
     message: expect.stringContaining(words),
   });
 });
+
+it.skipIf(onPostgres)(
+  'refuses more people than the embedded database invites at once',
+  async () => {
+    const rows = Array.from({ length: EMBEDDED_INVITEE_LIMIT + 1 }, (_, at) => `${at}@acme.test`);
+    const { message } = await admin.refusal(
+      'POST',
+      PATH,
+      Buffer.from(`E-mail\n${rows.join('\n')}`),
+    );
+    expect(message).toContain('at most 8,000 people');
+  },
+);

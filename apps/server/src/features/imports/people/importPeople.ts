@@ -2,6 +2,7 @@ import { fold } from '@office/core/common';
 import type { PeopleImportQuery, PeopleImportReport } from '@office/core/imports';
 import { STARTING_NAMES } from '@office/core/languages';
 
+import type { MemberRequestContext } from '../../../http/context';
 import { conflict } from '../../../http/refusal';
 import { speakers } from '../../../languages';
 import { canonicalAddress } from '../../auth';
@@ -11,10 +12,10 @@ import {
   OBSTACLES,
   readDepartmentPaths,
   readObstacles,
+  requirePermission,
   type Invitee,
 } from '../../organization';
 import { refuseFile } from '../file';
-import type { ImportContext, ImportPlan } from '../importRoute';
 import type { ListedPerson, PeopleList } from './read';
 
 /** Every member's device loads the whole tree. */
@@ -22,11 +23,12 @@ const NEW_DEPARTMENT_LIMIT = 5000;
 /** They are invited in one transaction, during which the embedded database answers nobody else. */
 export const EMBEDDED_INVITEE_LIMIT = 8000;
 
-export async function planPeople(
-  context: ImportContext,
+export async function importPeople(
+  context: MemberRequestContext,
   list: PeopleList,
   query: PeopleImportQuery,
-): Promise<ImportPlan<PeopleImportReport>> {
+): Promise<PeopleImportReport> {
+  requirePermission(context.caller, 'manage_org');
   const [obstacleTo, departments, { items: roles }] = await Promise.all([
     readObstacles(context),
     readDepartmentPaths(context),
@@ -88,27 +90,26 @@ export async function planPeople(
     .filter(({ role }) => role?.permissions.includes('manage_org'))
     .map(({ email }) => email);
 
-  return {
-    report: {
-      added: invitees.length,
-      unchanged,
-      problems: [...problems.values()]
-        .sort((one, other) => one.line - other.line)
-        .map(({ line, ...problem }) => ({ where: `Line ${line}`, ...problem })),
-      columns: list.columns,
-      newDepartments: departments.missing.map((path) => path.join(' / ')),
-      administrators,
-      sendsMail: context.mailDelivery === 'mail',
-    },
-    async store() {
-      if (administrators.length > (query.administrators ?? Infinity)) {
-        throw conflict(
-          'preview_outdated',
-          'This would now make more administrators. Check the preview again.',
-        );
-      }
-      await departments.createMissing();
-      await invitePeople(context, invitees);
-    },
+  const report = {
+    added: invitees.length,
+    unchanged,
+    problems: [...problems.values()]
+      .sort((one, other) => one.line - other.line)
+      .map(({ line, ...problem }) => ({ where: `Line ${line}`, ...problem })),
+    columns: list.columns,
+    newDepartments: departments.missing.map((path) => path.join(' / ')),
+    administrators,
+    sendsMail: context.mailDelivery === 'mail',
   };
+  if (query.preview) return report;
+
+  if (administrators.length > (query.administrators ?? Infinity)) {
+    throw conflict(
+      'preview_outdated',
+      'This would now make more administrators. Check the preview again.',
+    );
+  }
+  await departments.createMissing();
+  await invitePeople(context, invitees);
+  return report;
 }
