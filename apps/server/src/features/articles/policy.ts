@@ -18,7 +18,7 @@ export type Access = Pick<Article, 'id' | 'status' | 'audience' | 'authorId' | '
 
 // Literals, so that prepared statements are planned for these very values.
 export const isPublished = sql`${articles.status} = 'published'`;
-export const isDraft = sql`${articles.status} = 'draft'`;
+const isDraft = sql`${articles.status} = 'draft'`;
 
 export function draftOf({ memberId }: Bound<Pick<Viewer, 'memberId'>>): SQL {
   return sql`(${isDraft} and (${articles.authorId} = ${memberId} or ${articles.holderId} = ${memberId}))`;

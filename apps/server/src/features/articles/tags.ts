@@ -7,7 +7,7 @@ import { holdsEveryWord } from '../../db/sql';
 import type { MemberContext } from '../../http/context';
 import { keyset, toPage } from '../../http/paging';
 import { conflict, found, invalid } from '../../http/refusal';
-import { freshChanges } from '../../http/writes';
+import { freshChanges, nextVersion } from '../../http/writes';
 import { publishEach } from '../live';
 import { inAudience, requirePermission } from '../organization';
 import { addTags, hasTagAmong, lockTags, tagsNamed } from './articleTags';
@@ -71,7 +71,7 @@ async function changeTag(
   const { id, status, audience, authorId, holderId } = articles;
   const edited = await context.db
     .update(articles)
-    .set({ version: sql`${articles.version} + 1` })
+    .set({ version: nextVersion(articles) })
     .where(hasTagAmong(articles.id, [tag.id]))
     .returning({ id, status, audience, authorId, holderId });
   await change();

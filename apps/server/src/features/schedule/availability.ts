@@ -24,6 +24,7 @@ import { sql } from 'drizzle-orm';
 import type { MemberContext } from '../../http/context';
 import { wholePage } from '../../http/paging';
 import { invalid } from '../../http/refusal';
+import type { AfterCommit } from '../../http/route';
 import {
   assertActiveMembers,
   assertDepartments,
@@ -33,7 +34,7 @@ import {
   personOf,
 } from '../organization';
 import { takenTimesOf } from '../rooms';
-import { busyTimesOf, isOwnItem } from './busyTimes';
+import { readBusyTimes, isOwnItem } from './busyTimes';
 import { scheduleItems as items } from './tables';
 
 /** A check sends no busy times, so it can afford more of them than a list can. */
@@ -42,7 +43,7 @@ const CHECKED_TIMES_LIMIT = 5 * OCCURRENCE_LIMIT;
 export async function listAvailability(
   context: MemberContext,
   { memberIds, ...range }: AvailabilityQuery,
-): Promise<Page<Availability>> {
+): Promise<AfterCommit<Page<Availability>>> {
   const { db, caller } = context;
   const [colleagues] = await Promise.all([
     db
@@ -51,31 +52,40 @@ export async function listAvailability(
       .where(membersIn(limitedTo({ memberIds }), caller)),
     assertActiveMembers(context, memberIds, 'memberIds'),
   ]);
-  const busyOf = await busyTimesOf(context, colleagues, range);
-  return wholePage(
-    memberIds.map((memberId) => ({
-      memberId,
-      busy: busyOf.get(memberId)?.map(({ startAt, endAt }) => ({ startAt, endAt })) ?? [],
-    })),
-  );
+  const expand = await readBusyTimes(context, colleagues, range);
+  return async () => {
+    const busyOf = await expand();
+    return wholePage(
+      memberIds.map((memberId) => ({
+        memberId,
+        busy: busyOf.get(memberId)?.map(({ startAt, endAt }) => ({ startAt, endAt })) ?? [],
+      })),
+    );
+  };
 }
 
 export async function listTeam(
   context: MemberContext,
   { from, to, ...query }: TeamQuery,
-): Promise<Page<TeamRow>> {
+): Promise<AfterCommit<Page<TeamRow>>> {
   const page = await listMembers(context, query);
-  const busyOf = await busyTimesOf(context, page.items, { from, to }, { withTitles: true });
-  const rows = page.items.map(({ id, displayName, photoId, status, timeZone, workingHours }) => ({
-    member: { id, displayName, photoId, status },
-    timeZone,
-    workingHours,
-    busy: busyOf.get(id) ?? [],
-  }));
-  return { ...page, items: rows };
+  const expand = await readBusyTimes(context, page.items, { from, to }, { withTitles: true });
+  return async () => {
+    const busyOf = await expand();
+    const rows = page.items.map(({ id, displayName, photoId, status, timeZone, workingHours }) => ({
+      member: { id, displayName, photoId, status },
+      timeZone,
+      workingHours,
+      busy: busyOf.get(id) ?? [],
+    }));
+    return { ...page, items: rows };
+  };
 }
 
-export async function checkTime(context: MemberContext, wish: ProposedTime): Promise<TimeCheck> {
+export async function checkTime(
+  context: MemberContext,
+  wish: ProposedTime,
+): Promise<AfterCommit<TimeCheck>> {
   const { db, now, caller } = context;
   const { participantIds, departmentIds = [], roomIds, weekdays, itemId, from, to } = wish;
   const invited = limitedTo({ memberIds: [caller.memberId, ...participantIds], departmentIds });
@@ -98,25 +108,29 @@ export async function checkTime(context: MemberContext, wish: ProposedTime): Pro
   const later = spanFrom(shiftInstant(from > now ? from : now, MINUTE), SLOT_SEARCH_DAYS * DAY);
   const options = { ignoredId: itemId, limit: CHECKED_TIMES_LIMIT };
   const ownItem = sql`select ${items.id} from ${items} where ${items.id} = ${itemId ?? null} and ${isOwnItem(caller, items.id)}`;
-  const [busyThen, busyLater, rooms] = await Promise.all([
-    busyTimesOf(context, people, { from, to }, options),
-    busyTimesOf(context, people, rangeOf(later), options),
+  const [expandThen, expandLater, rooms] = await Promise.all([
+    readBusyTimes(context, people, { from, to }, options),
+    readBusyTimes(context, people, rangeOf(later), options),
     roomIds && takenTimesOf(context, roomIds, rangeOf(later), (id) => sql`${id} in (${ownItem})`),
   ]);
 
   const freeRoomAt = (slot: Span): string | undefined =>
     rooms?.find(({ taken }) => !taken.some((span) => overlaps(span, slot)))?.roomId;
-  const diaries = people.map((person) => ({ ...person, busy: busyLater.get(person.id) ?? [] }));
   const isOnWeekday = ({ startAt }: Span): boolean =>
     !weekdays || weekdays.days.includes(isoWeekdayOf(wallClockAt(startAt, weekdays.timeZone).date));
   const suits = (slot: Span): boolean => isOnWeekday(slot) && (!rooms || !!freeRoomAt(slot));
-  const slots = freeSlots(diaries, later, durationOf(proposed), suits);
-  return {
-    people: people.map((person) => ({
-      member: person.member,
-      timeZone: person.timeZone,
-      presence: presenceAt({ ...person, busy: busyThen.get(person.id) ?? [] }, proposed),
-    })),
-    slots: slots.map((slot) => ({ ...slot, roomId: freeRoomAt(slot) })),
+
+  return async () => {
+    const [busyThen, busyLater] = [await expandThen(), await expandLater()];
+    const diaries = people.map((person) => ({ ...person, busy: busyLater.get(person.id) ?? [] }));
+    const slots = freeSlots(diaries, later, durationOf(proposed), suits);
+    return {
+      people: people.map((person) => ({
+        member: person.member,
+        timeZone: person.timeZone,
+        presence: presenceAt({ ...person, busy: busyThen.get(person.id) ?? [] }, proposed),
+      })),
+      slots: slots.map((slot) => ({ ...slot, roomId: freeRoomAt(slot) })),
+    };
   };
 }

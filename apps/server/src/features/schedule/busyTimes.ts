@@ -14,6 +14,7 @@ import { prepared, type Bound, type Slots } from '../../db/prepared';
 import { isAnyOf, jsonObject, jsonRows, onlyRow } from '../../db/sql';
 import type { MemberContext, Viewer } from '../../http/context';
 import { assertValid } from '../../http/refusal';
+import { flatMapInSlices } from '../../priority';
 import { members } from '../organization';
 import { seriesFields } from './getItem';
 import { groupInvitationsOf, involves, isPresent, mayFallIn, within } from './policy';
@@ -100,13 +101,16 @@ function timesOf(item: Attended, range: TimeRange, zone: string): DatedTime[] {
   });
 }
 
-/** When colleagues are busy, by their ids. An item that several of them share is expanded once. */
-export async function busyTimesOf(
+/**
+ * Reads when colleagues are busy. Gives the function that works it out, by their ids, which may take
+ * long and so is for after the commit. An item that several of them share is expanded once.
+ */
+export async function readBusyTimes(
   { db, caller }: MemberContext,
   colleagues: { id: string; timeZone: string }[],
   range: TimeRange,
   { ignoredId, withTitles = false, limit }: Options = {},
-): Promise<Map<string, BusyTime[]>> {
+): Promise<() => Promise<Map<string, BusyTime[]>>> {
   const zones = new Map(colleagues.map(({ id, timeZone }) => [id, timeZone]));
   const search = { memberIds: [...zones.keys()], ignoredId: ignoredId ?? null, withTitles };
   const { attended } = onlyRow(
@@ -116,7 +120,8 @@ export async function busyTimesOf(
 
   const counts = { expanded: 0, listed: 0 };
   const busy = new Map(colleagues.map(({ id }) => [id, [] as BusyTime[]]));
-  for (const item of attended) {
+
+  function expand(item: Attended): void {
     const byZone = new Map<string, DatedTime[]>();
     // Someone who is named, or who owns it, may be in an invited department as well.
     const going = new Set(item.memberIds);
@@ -137,6 +142,10 @@ export async function busyTimesOf(
       ...occurrenceErrors(counts.expanded),
     });
   }
-  for (const times of busy.values()) times.sort(byStart);
-  return busy;
+
+  return async () => {
+    await flatMapInSlices(attended, expand);
+    for (const times of busy.values()) times.sort(byStart);
+    return busy;
+  };
 }

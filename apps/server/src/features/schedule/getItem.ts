@@ -39,13 +39,19 @@ export const seriesFields = {
   monthDay: items.monthDay,
 } satisfies Record<keyof Series, SQLWrapper>;
 
+function namedIds(shares: SQL, which?: SQL): SQL {
+  return sql`to_json(array(
+    select ${participants.memberId} from ${shares} where ${and(participants.named, which)} order by 1))`;
+}
+
 /** What decides who sees an item. */
 export const audienceFields = {
   id: items.id,
   ownerId: items.ownerId,
-  participantIds: subquery<string[]>(
-    sql`to_json(array(select ${participants.memberId} from ${sharesInThisItem} where ${participants.named} order by 1))`,
-  ),
+  // Most items have no series to inherit from, and a month lists hundreds.
+  participantIds: subquery<string[]>(sql`case when ${items.seriesId} is null
+    then ${namedIds(sql`${participants}`, eq(participants.itemId, items.id))}
+    else ${namedIds(sharesInThisItem)} end`),
   departmentIds: subquery<string[]>(sql`to_json(array(select ${invitations.departmentId}
     ${invitedToThisItem} and ${invitations.departmentId} is not null order by 1))`),
   everyone: subquery<boolean>(

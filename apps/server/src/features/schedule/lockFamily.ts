@@ -68,8 +68,7 @@ export async function lockFamily(
     lockRows(db, { id }),
     selectFamily(db, { id, memberId }),
   ]);
-  const stored = rows.map(({ item }) => item);
-  const family = stored.map((item) => withInheritedShares(item, stored));
+  const family = withInheritedShares(rows.map(({ item }) => item));
   // While this waited, a split may have passed the item to another series.
   const isLocked = family.length === 0 || family.some((item) => item.id === locked?.id);
   return isLocked ? family : lockFamily(db, id, memberId);

@@ -4,7 +4,6 @@ import { alias } from 'drizzle-orm/pg-core';
 import { isAnyOf, subquery } from '../../db/sql';
 import type { MemberContext } from '../../http/context';
 import { nextVersion } from '../../http/writes';
-import { deleteSubjects } from '../deletion';
 import { publishChange } from '../live';
 import { notifyEach } from '../notices';
 import { members, type OffboardingStep } from '../organization';

@@ -1,4 +1,10 @@
-import { inheritedShare, newShare, type Share, type StoredItem } from '@office/core/schedule';
+import {
+  inheritedShare,
+  newShare,
+  type Family,
+  type Share,
+  type StoredItem,
+} from '@office/core/schedule';
 import { dequal } from 'dequal/lite';
 import { and, eq, isNotNull, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
@@ -45,24 +51,51 @@ export function sharesWhere(which: SQL | undefined, among?: Among): SQL {
   ) as ${participants}`;
 }
 
-function sharesInheritedBy(item: StoredItem, family: StoredItem[]): Map<string, Share> {
-  const shares = family.find(({ id }) => id === item.seriesId)?.shares ?? [];
-  return new Map(shares.map((share) => [share.memberId, inheritedShare(share)]));
+/** By member. */
+type Shares = Map<string, Share>;
+
+/** What the dates of each series in a family inherit, by that series' id. */
+function inheritedIn(family: Family): Map<string | null, Shares> {
+  const inheritedFrom = ({ shares }: StoredItem): Shares =>
+    new Map(shares.map((share) => [share.memberId, inheritedShare(share)]));
+  const seriesIds = new Set(family.map(({ seriesId }) => seriesId));
+  return new Map(
+    family
+      .filter(({ id }) => seriesIds.has(id))
+      .map((series) => [series.id, inheritedFrom(series)]),
+  );
 }
 
-/** Completes an item that was read with only its own rows. */
-export function withInheritedShares(item: StoredItem, family: StoredItem[]): StoredItem {
-  const shares = sharesInheritedBy(item, family);
-  for (const share of item.shares) shares.set(share.memberId, share);
-  return { ...item, shares: [...shares.values()] };
+/** Completes a family that was read with only each item's own rows. */
+export function withInheritedShares(family: Family): Family {
+  const inherited = inheritedIn(family);
+  return family.map((item) => {
+    const shares: Shares = new Map(inherited.get(item.seriesId));
+    for (const share of item.shares) shares.set(share.memberId, share);
+    return { ...item, shares: [...shares.values()] };
+  });
 }
 
-/** The shares that need a row. Someone who is in the series and not in this date has an empty one. */
-export function ownSharesOf(item: StoredItem, family: StoredItem[]): Share[] {
-  const inherited = sharesInheritedBy(item, family);
+/** Someone who is in the series and not in this date needs an empty share that says so. */
+function ownShares({ shares }: StoredItem, inherited: Shares = new Map()): Share[] {
   const absentIds = new Set(inherited.keys());
-  for (const share of item.shares) absentIds.delete(share.memberId);
-  return [...item.shares, ...[...absentIds].map((id) => newShare(id, false))].filter(
+  for (const share of shares) absentIds.delete(share.memberId);
+  return [...shares, ...[...absentIds].map((id) => newShare(id, false))].filter(
     (share) => !dequal(share, inherited.get(share.memberId)),
   );
+}
+
+export type ShareRow = Share & { itemId: string; hasSingles: boolean };
+
+/** The rows that a family's shares need, by item and member. */
+export function shareRowsOf(family: Family): Map<string, ShareRow> {
+  const inherited = inheritedIn(family);
+  const rows = family.flatMap((item) =>
+    ownShares(item, inherited.get(item.seriesId)).map((share) => ({
+      ...share,
+      itemId: item.id,
+      hasSingles: inherited.has(item.id),
+    })),
+  );
+  return new Map(rows.map((row) => [row.itemId + row.memberId, row]));
 }

@@ -14,6 +14,7 @@ import { recordDeletion } from '../links';
 import { publishChange, publishDeletion, publishEach } from '../live';
 import { storeBookings } from '../rooms';
 import { computedColumns } from './computedColumns';
+import type { Invitees } from './policy';
 import { storeInvitations, storeShares } from './storeParticipants';
 import { scheduleItemSubject } from './subject';
 import { scheduleComments as comments, scheduleItems as items } from './tables';
@@ -63,16 +64,22 @@ async function deleteRows({ db, now }: MemberContext, gone: StoredItem[]): Promi
   await deleteSubjects(db, scheduleItemSubject, isAnyOf(items.id, otherIds));
 }
 
+function inviteesOf({ ownerId, participantIds, departmentIds, everyone }: Invitees): Invitees {
+  return { ownerId, participantIds, departmentIds, everyone };
+}
+
 function publishItems(context: MemberContext, before: StoredItem[], after: StoredItem[]): void {
-  const touched = [...differing(before, after), ...differing(after, before)].map(
-    withParticipantIds,
+  const was = differing(before, after).map(withParticipantIds);
+  const is = differing(after, before).map(withParticipantIds);
+  const kept = new Map(is.map((item) => [item.id, inviteesOf(item)]));
+  const reinvited = was.filter(
+    (item) => kept.has(item.id) && !dequal(inviteesOf(item), kept.get(item.id)),
   );
-  const kept = new Set(after.map(({ id }) => id));
-  publishChange(context, scheduleItemSubject, ...touched.filter(({ id }) => kept.has(id)));
-  publishDeletion(context, scheduleItemSubject, ...touched.filter(({ id }) => !kept.has(id)));
+  publishChange(context, scheduleItemSubject, ...reinvited, ...is);
+  publishDeletion(context, scheduleItemSubject, ...was.filter(({ id }) => !kept.has(id)));
   publishEach(
     context,
-    touched
+    [...was, ...is]
       .filter(({ away }) => away)
       .map(({ ownerId: id }) => ({ audience: EVERYONE, change: { kind: 'absence', id } })),
   );
@@ -97,10 +104,7 @@ export async function storeRelations(
   publishItems(context, before, after);
 }
 
-/**
- * Writes the difference between locked items and what they are to become. With nothing before, it
- * adds up to a thousand items in a few statements. It checks nothing, and notifies nobody.
- */
+/** Writes the difference between locked items and what they are to become. It checks and notifies nothing. */
 export async function storeItems(
   context: MemberContext,
   before: StoredItem[],

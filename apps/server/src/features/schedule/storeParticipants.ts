@@ -1,4 +1,4 @@
-import { invitesGroups, type Share, type StoredItem } from '@office/core/schedule';
+import { invitesGroups, type StoredItem } from '@office/core/schedule';
 import { dequal } from 'dequal/lite';
 import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
@@ -7,25 +7,15 @@ import type { Db } from '../../db/database';
 import { idArray, isAnyOf } from '../../db/sql';
 import type { MemberContext } from '../../http/context';
 import { computedColumns } from './computedColumns';
-import { ownSharesOf, sharesInThisItem } from './shares';
+import { shareRowsOf, sharesInThisItem, type ShareRow } from './shares';
 import {
   scheduleInvitations as invitations,
   scheduleItems as items,
   scheduleParticipants as participants,
 } from './tables';
 
-type Row = Share & { itemId: string; hasSingles: boolean };
-
-function rowsOf(family: StoredItem[]): Map<string, Row> {
-  const rows = family.flatMap((item) => {
-    const hasSingles = family.some(({ seriesId }) => seriesId === item.id);
-    return ownSharesOf(item, family).map((share) => ({ ...share, itemId: item.id, hasSingles }));
-  });
-  return new Map(rows.map((row) => [row.itemId + row.memberId, row]));
-}
-
 /** The rows travel as one JSON value, since a large series has more than fit in parameters. */
-async function upsertRows(db: Db, rows: Row[]): Promise<void> {
+async function upsertRows(db: Db, rows: ShareRow[]): Promise<void> {
   if (!rows[0]) return;
   const columns = Object.keys(rows[0]).map(toSnakeCase);
   const listed = (prefix: string): SQLWrapper =>
@@ -47,7 +37,7 @@ export async function storeShares(
   before: StoredItem[],
   after: StoredItem[],
 ): Promise<void> {
-  const [stored, wanted] = [rowsOf(before), rowsOf(after)];
+  const [stored, wanted] = [shareRowsOf(before), shareRowsOf(after)];
   const changed = [...wanted].flatMap(([key, row]) => (dequal(row, stored.get(key)) ? [] : row));
   const dropped = [...stored].flatMap(([key, row]) => (wanted.has(key) ? [] : row));
   await upsertRows(db, changed);
