@@ -52,6 +52,7 @@ test('a search result keeps my place, and the end is one tap away', async ({ ope
   await field(page, 'Search titles and posts').fill('number 70');
   await card(page, 'Number 70.').click();
   await page.waitForResponse('**/read');
+  expect(await gia.get(`/topics/${id}`)).toMatchObject({ unreadCount: 73 });
   await button(page, 'Back').click();
   await field(page, 'Search titles and posts').fill('');
   await expect(card(page, 'Number 74.')).toContainText('73 unread');
