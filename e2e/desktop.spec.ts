@@ -69,8 +69,9 @@ for (const { list, path, view, add } of [
     team,
   }) => {
     const board = await team.boardWith();
-    for (const [index, title] of ['Alpha', 'Beta', 'Gamma'].entries())
+    for (const [index, title] of ['Alpha', 'Beta', 'Gamma'].entries()) {
       await add(team, title, index, board);
+    }
     // So wide that no banner wraps beside the panel, which would leave the month less height.
     const page = await open(team.sam, path ?? board.path, {
       viewport: { width: 1920, height: 900 },
