@@ -93,11 +93,12 @@ it.each(['before the reply', 'after a crash'])(
       );
     });
 
-    if (when === 'before the reply') await leaver.delete('/me');
-    else
-      await cutShort(server, leaver, 'DELETE', '/me').then(() =>
-        JOBS.erasePendingItems(server.services),
-      );
+    if (when === 'before the reply') {
+      await leaver.delete('/me');
+    } else {
+      await cutShort(server, leaver, 'DELETE', '/me');
+      await JOBS.erasePendingItems(server.services);
+    }
 
     expect(await database.connection((db) => db.$count(scheduleItems, isTheirs))).toBe(0);
   },
