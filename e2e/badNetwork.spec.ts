@@ -37,7 +37,8 @@ for (const [trouble, spoil] of [
       const page = await open(admin, '/activities/new');
       await field(page, 'Title').click();
       await spoil(page, '/activities');
-      await page.keyboard.type('Yoga\n');
+      await page.keyboard.type('Yoga');
+      await button(page, 'Save').click();
 
       await expect(heading(page, 'Yoga')).toBeVisible();
       expect(await titlesOf(admin, '/activities')).toEqual(['Yoga']);
@@ -108,7 +109,8 @@ test('fields wait during a slow save, whose reply closes no other screen', async
   const page = await open(company.admin, '/activities');
   const { held } = await holdReply(page, '/activities');
   await button(page, 'Create activity').click();
-  await field(page, 'Title').pressSequentially('Yoga\n');
+  await field(page, 'Title').pressSequentially('Yoga');
+  await button(page, 'Save').click();
   await expect(field(page, 'Title')).not.toBeEditable();
 
   await button(page, 'Back').click();
@@ -128,14 +130,16 @@ test('a form whose reply never came says that it was saved, and opens empty', as
 }) => {
   const page = await open(admin, '/activities/new');
   const { held } = await holdReply(page, '/activities');
-  await field(page, 'Title').pressSequentially('Yoga\n');
+  await field(page, 'Title').pressSequentially('Yoga');
+  await button(page, 'Save').click();
   await held;
 
   await page.goto('/activities');
   await button(page, 'Create activity').click();
   await expect(text(page, '“Yoga” was saved')).toBeVisible();
   await expect(field(page, 'Title')).toHaveValue('');
-  await field(page, 'Title').pressSequentially('Wine tasting\n');
+  await field(page, 'Title').pressSequentially('Wine tasting');
+  await button(page, 'Save').click();
 
   await expect(heading(page, 'Wine tasting')).toBeVisible();
   expect((await titlesOf(admin, '/activities')).sort()).toEqual(['Wine tasting', 'Yoga']);

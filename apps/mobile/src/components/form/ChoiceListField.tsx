@@ -1,5 +1,5 @@
 import { TITLE_LIMIT } from '@office/core/common';
-import { useRef, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import {
   useFormState,
   useWatch,
@@ -8,7 +8,6 @@ import {
   type PathValue,
 } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import type { TextInput } from 'react-native';
 
 import { Button, Text } from '@/components';
 import { translateMessage } from '@/i18n';
@@ -34,8 +33,7 @@ export function ChoiceListField<Values extends FieldValues>({
   const choices: string[] = useWatch({ control, name }) ?? [];
   const refusal = form.getFieldState(name, useFormState({ control })).error;
   const error = refusal?.root?.message ?? refusal?.message;
-  // The form's own `setFocus` waits a moment, in which fast typing would go into the old box.
-  const inputs = useRef<(TextInput | null)[]>([]);
+  const nameAt = (index: number): Path<Values> => `${name}.${index}` as Path<Values>;
   const [addedIndex, setAddedIndex] = useState<number>();
 
   function add(): void {
@@ -49,16 +47,15 @@ export function ChoiceListField<Values extends FieldValues>({
       {choices.map((choice, index) => (
         <TextField
           key={index}
-          ref={(input) => void (inputs.current[index] = input)}
           form={form}
-          name={`${name}.${index}` as Path<Values>}
+          name={nameAt(index)}
           label={t('choices.numbered', { number: index + 1 })}
           limit={TITLE_LIMIT}
           autoFocus={index === addedIndex}
           enterKeyHint="next"
           blurOnSubmit={false}
           onSubmitEditing={() => {
-            if (index + 1 < choices.length) inputs.current[index + 1]?.focus();
+            if (index + 1 < choices.length) form.setFocus(nameAt(index + 1));
             else if (choice) add();
           }}
         />

@@ -5,6 +5,7 @@ import {
   type PathValue,
   type UseControllerReturn,
 } from 'react-hook-form';
+import type { TextInput } from 'react-native';
 
 import { useCaption } from './captions';
 import type { CheckedForm } from './useCheckedForm';
@@ -15,5 +16,12 @@ export function useBoundField<Values extends FieldValues, Name extends Path<Valu
   describe?: (value: PathValue<Values, Name>) => string | undefined,
 ): UseControllerReturn<Values, Name> {
   useCaption(form, name, { label, describe });
-  return useController({ control: form.control, name });
+  const controller = useController({ control: form.control, name });
+
+  function ref(input: TextInput | null): void {
+    controller.field.ref(input);
+    form.inputs.set(name, input);
+  }
+
+  return { ...controller, field: { ...controller.field, ref } };
 }

@@ -8,6 +8,7 @@ import {
   type Path,
   type UseFormReturn,
 } from 'react-hook-form';
+import type { TextInput } from 'react-native';
 import type { z } from 'zod';
 
 import { RequestFailure } from '@/api/failure';
@@ -44,6 +45,7 @@ export interface CheckedForm<Values extends FieldValues> extends UseFormReturn<V
   forget: () => void;
   /** By field name. */
   captions: Map<string, Caption>;
+  inputs: Map<string, Pick<TextInput, 'focus'> | null>;
   savesOnEnter: boolean;
   conflicts?: Conflicts<Values>;
 }
@@ -78,6 +80,7 @@ export function useCheckedForm<Values extends FieldValues, Result, Companion = u
 }: CheckedFormOptions<Values, Result, Companion>): CheckedForm<Values> {
   const sending = useRef<Promise<void>>(undefined);
   const [captions] = useState(() => new Map<string, Caption>());
+  const [inputs] = useState<CheckedForm<Values>['inputs']>(() => new Map());
   const whenInView = useWhenInView();
   const form = useForm<Values>({
     defaultValues: initial as DefaultValues<Values>,
@@ -108,5 +111,8 @@ export function useCheckedForm<Values extends FieldValues, Result, Companion = u
     return sending.current;
   }
 
-  return { ...form, submit, forget, captions, savesOnEnter };
+  // The library's own waits a moment, in which fast typing would go into the old field.
+  const setFocus = (name: string): void => inputs.get(name)?.focus();
+
+  return { ...form, setFocus, submit, forget, captions, inputs, savesOnEnter };
 }
