@@ -79,6 +79,8 @@ beforeEach(() => void (globalThis.IS_REACT_ACT_ENVIRONMENT = false));
 
 afterEach(async () => {
   await cleanupAsync();
+  // A write that ended after its file would find the modules gone.
+  while (queryClient.isMutating() > 0) await pause(10);
   await endSession();
   queryClient.clear();
   onlineManager.setOnline(true);
