@@ -125,10 +125,12 @@ export async function takeBackImport(
     .select({ familyId })
     .from(items)
     .where(and(isImported, or(gt(items.version, 1), hasComments, hasFiles)));
+  // As a join, it would be read anew for each item while the statistics know nothing of the import.
+  const isWorkedOn = sql`(${inArray(familyId, workedOn)}) is true`;
   const kept = await db
     .update(items)
     .set({ importId: null })
-    .where(and(isImported, inArray(familyId, workedOn), isNull(items.cancelledAt)))
+    .where(and(isImported, isWorkedOn, isNull(items.cancelledAt)))
     .returning({ seriesId: items.seriesId });
   publishImport(context, id);
   return { kept: kept.filter(({ seriesId }) => !seriesId).length };
