@@ -326,6 +326,8 @@ beforeAll(async () => {
       database: forgetful(services.database),
     }),
   );
+  // It is this app's successes that `operationsReporter` should count.
+  server.operations = app.operations;
   return () => app.stop();
 });
 

@@ -47,6 +47,7 @@ it('counts each person’s reaction once, with no notice and nothing unread', as
 it.each([
   ['scheduleItem', '/schedule', '/schedule-comments'],
   ['task', '/tasks', '/task-comments'],
+  ['activity', '/activities', '/activity-comments'],
 ])('on a %s, outlast a comment’s edit and go with its removal', async (kind, things, comments) => {
   const [id] = await SECRET_THINGS[kind](ada, gia);
   const thread = `${things}/${id}/comments`;
