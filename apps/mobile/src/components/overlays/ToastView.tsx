@@ -58,7 +58,8 @@ export function ToastView(): ReactElement | null {
 const styles = StyleSheet.create({
   place: {
     position: 'absolute',
-    left: space.medium,
+    // Clear of the back arrow, which is often the next tap.
+    left: size.touch + space.small,
     right: space.medium,
     alignItems: 'center',
     pointerEvents: 'box-none',
