@@ -87,8 +87,9 @@ test('offline, an item that was never opened still shows when and where it is', 
   company: { admin },
 }) => {
   await admin.post('/schedule', { ...weekly, repeatCount: 2, location: 'Roof' });
-  const page = await open(admin, MONDAY);
+  const page = await open(admin, MONDAY, { serviceWorkers: 'allow' });
   await expect(text(page, 'Sync')).toBeVisible();
+  await page.waitForFunction(() => navigator.serviceWorker.controller);
   await page.context().setOffline(true);
   await text(page, 'Sync').click();
 
