@@ -1,8 +1,9 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
+import { setTimeout as pause } from 'node:timers/promises';
 
 import { sql } from 'drizzle-orm';
 
 import type { Database, Db } from '../database';
+import { PAUSE_BETWEEN_PARTS_MS } from '../shortTransactions';
 
 const CHECKPOINT_BYTES = 32 * 1024 * 1024;
 
@@ -11,7 +12,7 @@ async function dueChores(db: Db): Promise<string[]> {
   await db.execute(sql`set default_statistics_target = 20`);
   await db.execute(sql`select pg_stat_force_next_flush()`);
   const { rows } = await db.execute<{ chore: string }>(sql`
-    select format('vacuum analyze %I', relname) as chore
+    select unnest(array['vacuum ', 'analyze ']) || quote_ident(relname) as chore
     from pg_stat_user_tables
     where greatest(n_dead_tup, n_mod_since_analyze) > 50 + n_live_tup / 10
     union all
@@ -26,6 +27,6 @@ export async function tidyUp(database: Database, mustWait = (): boolean => false
   for (const chore of await database.connection(dueChores)) {
     if (mustWait()) return;
     await database.connection((db) => db.execute(sql.raw(chore)));
-    await nextTurn();
+    await pause(PAUSE_BETWEEN_PARTS_MS);
   }
 }
