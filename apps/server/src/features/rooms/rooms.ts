@@ -15,7 +15,8 @@ import { assertKeepsRooms, visibleRoom } from './policy';
 import { rooms } from './tables';
 
 export function roomNameOf(roomId: SQLWrapper): SQL<string | null> {
-  return subquery(sql`select ${rooms.name} from ${rooms} where ${rooms.id} = ${roomId}`);
+  return subquery(sql`case when ${roomId} is not null
+    then (select ${rooms.name} from ${rooms} where ${rooms.id} = ${roomId}) end`);
 }
 
 export async function listRooms({ db, caller }: MemberContext): Promise<Page<Room>> {

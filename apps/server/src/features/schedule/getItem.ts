@@ -39,10 +39,19 @@ export const seriesFields = {
   monthDay: items.monthDay,
 } satisfies Record<keyof Series, SQLWrapper>;
 
-function namedIds(shares: SQL, which?: SQL): SQL {
-  return sql`to_json(array(
-    select ${participants.memberId} from ${shares} where ${and(participants.named, which)} order by 1))`;
+/** A limit that it can't see has the planner read an index in order, and not sort for each item. */
+function sortedIds(select: SQL): SQL<string[]> {
+  return subquery(sql`to_json(array(${select} order by 1 limit (select null::int)))`);
 }
+
+function namedIds(shares: SQL, which?: SQL): SQL {
+  return sortedIds(
+    sql`select ${participants.memberId} from ${shares} where ${and(participants.named, which)}`,
+  );
+}
+
+const invitedDepartmentIds = sortedIds(sql`select ${invitations.departmentId}
+  ${invitedToThisItem} and ${invitations.departmentId} is not null`);
 
 /** What decides who sees an item. */
 export const audienceFields = {
@@ -52,8 +61,8 @@ export const audienceFields = {
   participantIds: subquery<string[]>(sql`case when ${items.seriesId} is null
     then ${namedIds(sql`${participants}`, eq(participants.itemId, items.id))}
     else ${namedIds(sharesInThisItem)} end`),
-  departmentIds: subquery<string[]>(sql`to_json(array(select ${invitations.departmentId}
-    ${invitedToThisItem} and ${invitations.departmentId} is not null order by 1))`),
+  departmentIds: subquery<string[]>(sql`case when (select true ${invitedToThisItem} limit 1)
+    then ${invitedDepartmentIds} else '[]' end`),
   everyone: subquery<boolean>(
     sql`coalesce((select true ${invitedToThisItem} and ${invitations.departmentId} is null), false)`,
   ),

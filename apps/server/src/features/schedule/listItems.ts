@@ -18,7 +18,7 @@ import { JsonText } from '../../http/jsonReply';
 import { wholePage } from '../../http/paging';
 import { assertValid } from '../../http/refusal';
 import { itemFields } from './getItem';
-import { mayFallIn, visibleItem, within } from './policy';
+import { visibleItem, within } from './policy';
 import { scheduleItems as items } from './tables';
 
 const selectRange = prepared((db, slots: Slots<Viewer & TimeRange>) =>
@@ -26,7 +26,7 @@ const selectRange = prepared((db, slots: Slots<Viewer & TimeRange>) =>
     sql`${jsonRows<ScheduleItem>(
       itemFields(slots),
       sql`from ${items}
-        where ${visibleItem(slots, within(slots))} and ${mayFallIn(items, slots)}
+        where ${visibleItem(slots, within(slots))}
         order by ${items.startAt}, ${items.id}`,
     )} as found (list)`,
   ),

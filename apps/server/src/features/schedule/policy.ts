@@ -58,8 +58,10 @@ export function groupInvitationsOf(
 
 export function involves(viewer: Bound<Viewer>, among?: Among): SQL {
   const isNamed = and(eq(participants.memberId, viewer.memberId), participants.named);
+  const { id: itemId, ownerId, startAt, endsBy } = items;
+  const isOwn = and(eq(ownerId, viewer.memberId), among?.({ itemId, startAt, endsBy }));
   // `any(array(…))` lets both halves use an index, where `in (…)` would scan the table.
-  return sql`(${items.ownerId} = ${viewer.memberId} or ${items.id} = any(array(
+  return sql`(${isOwn} or ${items.id} = any(array(
     select ${participants.itemId} from ${sharesWhere(isNamed, among)}
     union all ${groupInvitationsOf(viewer, among)})))`;
 }
