@@ -33,8 +33,11 @@ test('the month needs none of the dragging code, and the week offers to fetch it
 
   await tab(page, 'Week').click();
   await expect(text(page, 'This could not be loaded')).toBeVisible();
+  // The network returns only during the press, or the app might try again by itself first.
+  await button(page, 'Retry').hover();
+  await page.mouse.down();
   await page.context().unrouteAll();
-  await button(page, 'Retry').click();
+  await page.mouse.up();
   await expect(text(page, '12:00')).toBeVisible();
 });
 

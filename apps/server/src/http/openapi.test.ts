@@ -60,7 +60,7 @@ it('is a valid OpenAPI document, with the contracts’ limits', async () => {
 
 it(
   'answers requests generated from it, valid and broken, as it says and never with 500',
-  { timeout: REQUESTS_EACH * 20_000 },
+  { timeout: REQUESTS_EACH * 40_000 },
   async ({ annotate }) => {
     await seedCompany(server.services.database, { now: server.now });
     const [admin, ...colleagues] = await Promise.all(

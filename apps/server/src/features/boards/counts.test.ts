@@ -210,4 +210,4 @@ it('keeps every count, progress and report figure true through random changes', 
   );
   await fc.assert(property, { seed: 21, numRuns: 6, endOnFailure: true });
   expect(kinds.filter((kind) => !succeeded.has(kind))).toEqual([]);
-}, 120_000);
+});

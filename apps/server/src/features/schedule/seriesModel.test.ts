@@ -226,4 +226,4 @@ it('keeps each participant’s calendar equal to a plain list, through random ch
     numRuns: 25,
     endOnFailure: true,
   });
-}, 120_000);
+});
