@@ -48,6 +48,8 @@ test('a search result keeps my place, and the end is one tap away', async ({ ope
   await addNumbered(admin, `/topics/${id}/posts`, 2, 30);
   await admin.post(`/topics/${id}/posts`, { text: `Over to <@${gia.id}>` });
   await addNumbered(admin, `/topics/${id}/posts`, 32, 74);
+  // A list that lags behind could show post 70 as the latest, and be taken for the result.
+  await expect(card(page, 'Number 74.')).toBeVisible();
 
   await field(page, 'Search titles and posts').fill('number 70');
   await card(page, 'Number 70.').click();
