@@ -1,3 +1,4 @@
+import { singleSpaced } from '@office/core/common';
 import { randomUUID } from 'node:crypto';
 
 import { Email } from '@office/core/auth';
@@ -14,6 +15,6 @@ export async function sendTestMail({ smtp }: Settings, address: string): Promise
   const { host } = new URL(smtp.url);
   const text = `${smtp.publicUrl} can send you sign-in codes and notices.`;
   const failure = await smtpTransport(smtp)({ to, subject: 'A test message', text }, randomUUID());
-  if (failure) throw new Error(`${host} took no mail: ${failure.message.replace(/\s+/g, ' ')}`);
+  if (failure) throw new Error(`${host} took no mail: ${singleSpaced(failure.message)}`);
   console.log(`${host} accepted a test message for ${to}.`);
 }

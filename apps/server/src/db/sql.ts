@@ -62,6 +62,9 @@ export function holdsEveryWord(folded: Column | SQL, query = ''): SQL | undefine
   return and(...searchWords(query).map((word) => like(folded, patternOf(word))));
 }
 
+/** What to select from, for fields that need no table. */
+export const noTable = sql`(select) as no_table`;
+
 /** The row of a statement that always gives exactly one. */
 export function onlyRow<Row>([row]: Row[]): Row {
   if (row === undefined) throw new Error('The statement gave no row');

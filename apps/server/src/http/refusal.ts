@@ -51,6 +51,11 @@ export function conflict(code: string, message: string, fields?: FieldErrors): R
   return new Refusal(409, code, message, fields);
 }
 
+/** A conflict that a form shows at one of its fields. */
+export function conflictAt(field: string, code: string, message: string): Refusal {
+  return conflict(code, message, { [field]: message });
+}
+
 export function tooMany(message: string): Refusal {
   return new Refusal(429, 'too_many', message);
 }

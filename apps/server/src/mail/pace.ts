@@ -2,6 +2,7 @@ import { DAY, MINUTE, shiftInstant, type Instant } from '@office/core/common';
 import type { MailHealth } from '@office/core/health';
 import { and, desc, eq, gt, inArray, sql } from 'drizzle-orm';
 
+import { lockByName } from '../db/locks';
 import { onlyRow } from '../db/sql';
 import type { Context } from '../http/context';
 import type { MailFailure } from './failure';
@@ -56,7 +57,7 @@ async function isDaySpent(context: Context, { perDay }: MailLimits): Promise<boo
 
 /** It locks out other servers until the transaction ends, so that two can't take the last connection. */
 export async function hasFreeConnection(context: Context, connections: number): Promise<boolean> {
-  await context.db.execute(sql`select pg_advisory_xact_lock(hashtextextended('mail pace', 0))`);
+  await lockByName(context.db, 'mail pace');
   return (await countSince(context, context.now, ['sending'])) < connections;
 }
 

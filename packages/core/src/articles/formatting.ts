@@ -1,3 +1,4 @@
+import { singleSpaced } from '../common';
 import { pictureAddress } from '../pictures';
 
 /** A text being written, and what is selected in it. */
@@ -151,10 +152,9 @@ export function toggleCode(selection: Selected, sample: string): Selected {
 
 /** A backslash in the label stays as typed, so a space keeps it from escaping a bracket. */
 export function linkTo(address: string, label: string): string {
-  const shown = label
+  const shown = singleSpaced(label)
     .replace(/\\(?=[[\]]|$)/g, '\\ ')
-    .replace(/[[\]]/g, '\\$&')
-    .replace(/\s+/g, ' ');
+    .replace(/[[\]]/g, '\\$&');
   return `[${shown}](${address.replace(/[()]/g, '\\$&').replace(/\s/g, '%20')})`;
 }
 

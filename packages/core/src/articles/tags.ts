@@ -4,10 +4,11 @@ import { z } from 'zod';
 import {
   fold,
   Id,
-  PageQuery,
   pageOf,
+  PageQuery,
   QueryFlag,
   SearchText,
+  singleSpaced,
   text,
   tidy,
   Version,
@@ -22,7 +23,7 @@ const LEADING_HASHES = /^[#＃]+(?=[^#＃])/;
 
 /** A name as it is stored. The app puts a `#` before it, so one that was typed is dropped. */
 export function tagSpelling(name: string): string {
-  return tidy(tidy(name).replace(LEADING_HASHES, '')).replace(/\s+/g, ' ');
+  return singleSpaced(tidy(tidy(name).replace(LEADING_HASHES, '')));
 }
 
 /** Names with the same key are one tag. */

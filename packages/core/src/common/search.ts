@@ -48,6 +48,14 @@ export function fold(value: string): string {
     .normalize('NFC');
 }
 
+/** The one that has a name, without regard to case or accents. */
+export function namesakeIn<Named extends { name: string }>(
+  named: Named[],
+  name: string,
+): Named | undefined {
+  return named.find((other) => fold(other.name) === fold(name));
+}
+
 /** The words of a text that are also typed another way: `mueller` leads to `muller`, for Müller. */
 export function otherSpellings(value: string): Map<string, string> {
   if (isAscii(value)) return new Map();

@@ -16,6 +16,11 @@ export function tidy(typed: string): string {
   return typed.slice(start, end);
 }
 
+/** Each run of white space, line breaks included, becomes one space. */
+export function singleSpaced(text: string): string {
+  return text.replace(/\s+/g, ' ');
+}
+
 /** Unicode lists the digits of every script in a row, from 0 to 9. */
 function asciiDigit(digit: string): string {
   const codePoint = digit.codePointAt(0) ?? 0;

@@ -89,3 +89,8 @@ export function instantAt({ date, time }: WallClock, timeZone: string): Instant 
   const offset = before === after || fits(before) || !fits(after) ? before : after;
   return new Date(shown - offset).toISOString();
 }
+
+/** When a day begins in a zone. */
+export function midnightOf(date: PlainDate, timeZone: string): Instant {
+  return instantAt({ date, time: '00:00' }, timeZone);
+}

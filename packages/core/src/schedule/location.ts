@@ -1,3 +1,4 @@
+import { singleSpaced } from '../common';
 import type { ScheduleItem } from './item';
 
 // It ends before punctuation that belongs to the sentence around it.
@@ -7,7 +8,7 @@ const LINK = /https?:\/\/(?:[^\s/?#@]*@)?([^\s/?#]*[^\s/?#.,;)])(?:[!-~]*[^\s.,;
 export function splitLocation(location: string): { words: string; link?: string; host?: string } {
   const [link, host] = LINK.exec(location) ?? [];
   if (!link) return { words: location };
-  const words = location.replace(link, '').replace('()', '').replace(/\s+/g, ' ');
+  const words = singleSpaced(location.replace(link, '').replace('()', ''));
   return { words: words.replace(/^[ :,;.]{1,3}|[ :,;.]{1,3}$/g, ''), link, host };
 }
 

@@ -1,5 +1,5 @@
 import {
-  instantAt,
+  midnightOf,
   shiftDate,
   shiftInstant,
   wallClockAt,
@@ -60,7 +60,7 @@ export function datesOf(span: Span & { allDay?: boolean }, viewerZone: string): 
 /** From midnight to midnight in a zone. An all-day item is stored as its dates in UTC. */
 export function wholeDays({ firstDate, lastDate }: DateSpan, zone = 'UTC'): Span {
   return {
-    startAt: instantAt({ date: firstDate, time: '00:00' }, zone),
-    endAt: instantAt({ date: shiftDate(lastDate, 1), time: '00:00' }, zone),
+    startAt: midnightOf(firstDate, zone),
+    endAt: midnightOf(shiftDate(lastDate, 1), zone),
   };
 }

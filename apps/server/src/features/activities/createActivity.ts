@@ -5,7 +5,7 @@ import { EVERYONE } from '@office/core/audiences';
 
 import type { MemberContext } from '../../http/context';
 import { createOnce } from '../../http/writes';
-import { assertAudience, members, membersIn, requirePermission } from '../organization';
+import { assertAudience, membersIn, membersWhere, requirePermission } from '../organization';
 import { publishActivities } from './access';
 import { searchTextOf } from './computedColumns';
 import { getActivity } from './getActivity';
@@ -44,7 +44,7 @@ export async function createActivity(
   if (isNew) {
     await bookRoom(context, { ...activity, id, roomId });
     await replaceTemplates(db, id, withIds(templates, [], 'title'));
-    const invited = db.select({ id: members.id }).from(members).where(membersIn(audience, caller));
+    const invited = membersWhere(membersIn(audience, caller));
     if (activity.endAt > now) await notifyOfActivity(context, invited, 'activity_created', id);
     await publishActivities(context, [id]);
   }

@@ -10,7 +10,7 @@ import { isEmpty, type Instant } from '@office/core/common';
 import { and, eq, isNotNull, not, type SQL } from 'drizzle-orm';
 
 import type { MemberContext } from '../../http/context';
-import { assertValid, conflict, invalid } from '../../http/refusal';
+import { assertValid, conflictAt, invalid } from '../../http/refusal';
 import { freshChanges } from '../../http/writes';
 import { activeColleague, assertAudience, members } from '../organization';
 import { reconcileActivityItems } from '../schedule';
@@ -68,13 +68,19 @@ async function assertAllowed(
   }
   if (changes.status) assertNotEnded({ ...stored, endAt: changes.endAt ?? stored.endAt }, now);
   if (changes.capacity && changes.capacity < stored.signupCount) {
-    const message = `${stored.signupCount} seats are taken. Take people off first, or allow that many.`;
-    throw conflict('seats_taken', message, { capacity: message });
+    throw conflictAt(
+      'capacity',
+      'seats_taken',
+      `${stored.signupCount} seats are taken. Take people off first, or allow that many.`,
+    );
   }
   const endsLater = changes.endAt !== undefined && changes.endAt > now;
   if (endsLater && (await db.$count(feedback, eq(feedback.activityId, stored.id))) > 0) {
-    const message = 'This activity has ended and has feedback. Copy it to hold it again.';
-    throw conflict('ended', message, { endAt: message });
+    throw conflictAt(
+      'endAt',
+      'ended',
+      'This activity has ended and has feedback. Copy it to hold it again.',
+    );
   }
 }
 

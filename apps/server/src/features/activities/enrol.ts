@@ -4,7 +4,7 @@ import { and, eq, max, sql } from 'drizzle-orm';
 
 import { isAnyOf, onlyRow } from '../../db/sql';
 import type { MemberContext } from '../../http/context';
-import { conflict, invalid } from '../../http/refusal';
+import { conflictAt, invalid } from '../../http/refusal';
 import { assertActiveMembers, members, membersIn } from '../organization';
 import { publishActivities } from './access';
 import { lockActivity, reloadActivity } from './getActivity';
@@ -31,8 +31,11 @@ async function assertInAudience(
 function assertRoomFor(count: number, activity: ActivityDetail): void {
   const left = seatsLeft(activity) ?? count;
   if (count <= left) return;
-  const message = `Only ${left} of these ${count} would fit, so nobody was enrolled.`;
-  throw conflict('full', message, { memberIds: message });
+  throw conflictAt(
+    'memberIds',
+    'full',
+    `Only ${left} of these ${count} would fit, so nobody was enrolled.`,
+  );
 }
 
 /** Seats all of them or none, whether or not sign-up is open. Whoever has a seat keeps it. */

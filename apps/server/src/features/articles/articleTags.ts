@@ -2,6 +2,7 @@ import { tagKey } from '@office/core/articles';
 import { searchWords } from '@office/core/common';
 import { and, eq, inArray, not, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 
+import { lockByName } from '../../db/locks';
 import { prepared, type Slots } from '../../db/prepared';
 import { idArray, isAnyOf, jsonList, subquery } from '../../db/sql';
 import type { MemberContext, Viewer } from '../../http/context';
@@ -66,8 +67,8 @@ export async function inTagNames(
  * Without it, one write could drop a tag as unused while another puts it on an article. Take it
  * before an article's own lock, since a change to a tag goes on to lock the articles that have it.
  */
-export async function lockTags({ db, caller }: MemberContext): Promise<void> {
-  await db.execute(sql`select pg_advisory_xact_lock(hashtext('tags'), hashtext(${caller.orgId}))`);
+export function lockTags({ db, caller }: MemberContext): Promise<void> {
+  return lockByName(db, `tags ${caller.orgId}`);
 }
 
 /** Takes all but the `kept` tags off articles, and drops those that no article has then. */

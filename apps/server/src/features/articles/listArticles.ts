@@ -102,8 +102,8 @@ async function searchArticles(
   q: string,
 ): Promise<Page<ArticleSummary>> {
   const { status, limit } = query;
-  const found = await firstMatches(context, query, q);
-  const rows = await summaryList(status, q)(context.db, context.caller, limit + 1, found);
+  const isFirstMatch = await firstMatches(context, query, q);
+  const rows = await summaryList(status, q)(context.db, context.caller, limit + 1, isFirstMatch);
   const matches = rows.map((row) => ({ ...row, excerpt: passageOf(row.excerpt, q) }));
   return toPage(matches, limit, (last) => [matchesSearch(last.title, q), ...placeOf(last)]);
 }

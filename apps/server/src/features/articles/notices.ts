@@ -5,7 +5,7 @@ import { and, not, type SQL } from 'drizzle-orm';
 import type { MemberContext } from '../../http/context';
 import { publish } from '../live';
 import { notify } from '../notices';
-import { members, membersIn } from '../organization';
+import { membersIn, membersWhere } from '../organization';
 import { notifyOfWidening } from '../sharing';
 import { announcedTo, audienceOf } from './policy';
 import { articleSubject } from './subject';
@@ -30,11 +30,7 @@ export async function announce(
   }
   // Being asked to confirm is news also to those who were told.
   const told = before && (before.mustRead || !article.mustRead) ? addressees(before) : undefined;
-  const recipients = context.db
-    .select({ id: members.id })
-    .from(members)
-    .where(and(addressed, told && not(told)));
-  await notify(context, recipients, {
+  await notify(context, membersWhere(and(addressed, told && not(told))), {
     kind: 'announcement',
     subjectKind: 'article',
     subjectId: article.id,

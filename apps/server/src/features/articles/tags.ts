@@ -6,7 +6,7 @@ import { z } from 'zod';
 import { holdsEveryWord } from '../../db/sql';
 import type { MemberContext } from '../../http/context';
 import { keyset, toPage } from '../../http/paging';
-import { conflict, found, invalid } from '../../http/refusal';
+import { conflictAt, found, invalid } from '../../http/refusal';
 import { freshChanges, nextVersion } from '../../http/writes';
 import { publishEach } from '../live';
 import { inAudience, requirePermission } from '../organization';
@@ -119,8 +119,7 @@ export async function renameTag(context: MemberContext, id: string, edit: TagEdi
   const tag = { id, name: edit.name, version: stored.version + 1 };
   const namesake = and(tagsNamed(caller, [tag.name]), ne(tags.id, id));
   if ((await selectTags(context, namesake)).length > 0) {
-    const message = 'Another tag has this name. Merge the two instead.';
-    throw conflict('name_taken', message, { name: message });
+    throw conflictAt('name', 'name_taken', 'Another tag has this name. Merge the two instead.');
   }
   await changeTag(context, stored, async () => {
     // A namesake that the caller does not see is taken in, since a refusal would give it away.

@@ -3,7 +3,7 @@ import { HOUR } from '@office/core/common';
 import { and, eq, inArray, ne, type SQL } from 'drizzle-orm';
 
 import type { AccountContext } from '../../http/context';
-import { conflict, invalid, type Refusal } from '../../http/refusal';
+import { conflictAt, invalid, type Refusal } from '../../http/refusal';
 import type { AfterCommit } from '../../http/route';
 import { speakers } from '../../languages';
 import { dropMailTo, queueMail } from '../../mail/queue';
@@ -77,7 +77,7 @@ export async function changeAddress(
   await db.select({ id: accounts.id }).from(accounts).where(isOther).for('update');
   await db.delete(accounts).where(and(isOther, isUnused));
   if ((await db.$count(accounts, isOther)) > 0) {
-    throw conflict('address_taken', TAKEN, { code: TAKEN });
+    throw conflictAt('code', 'address_taken', TAKEN);
   }
 
   await lockAddress(context, account.email);

@@ -1,7 +1,8 @@
 import { shiftInstant } from '@office/core/common';
-import { and, eq, gt, sql } from 'drizzle-orm';
+import { and, eq, gt } from 'drizzle-orm';
 
 import type { Db } from '../../db/database';
+import { lockByName } from '../../db/locks';
 import { onlyRow } from '../../db/sql';
 import type { Context } from '../../http/context';
 import { tooMany } from '../../http/refusal';
@@ -19,13 +20,9 @@ function keyOf(limit: AttemptLimit, subject: string): string {
   return digest(`${limit.name} ${subject}`);
 }
 
-async function lock(db: Db, key: string): Promise<void> {
-  await db.execute(sql`select pg_advisory_xact_lock(hashtextextended(${key}, 0))`);
-}
-
 /** Makes whatever issues or spends an address's codes and links take turns. */
 export function lockAddress({ db }: Context, email: string): Promise<void> {
-  return lock(db, digest(email));
+  return lockByName(db, digest(email));
 }
 
 /** Holds a lock until the transaction ends, so that tries made at once are counted one by one. */
@@ -35,7 +32,7 @@ export async function isAtLimit(
   subject: string,
 ): Promise<boolean> {
   const key = keyOf(limit, subject);
-  await lock(db, key);
+  await lockByName(db, key);
   const made = await db.$count(attempts, and(eq(attempts.key, key), gt(attempts.expiresAt, now)));
   return made >= limit.most;
 }

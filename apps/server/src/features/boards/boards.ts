@@ -15,7 +15,7 @@ import { eq } from 'drizzle-orm';
 
 import type { Caller, MemberContext } from '../../http/context';
 import type { JsonText } from '../../http/jsonReply';
-import { conflict } from '../../http/refusal';
+import { conflictAt } from '../../http/refusal';
 import { createOnce, freshChanges } from '../../http/writes';
 import { publishChange } from '../live';
 import { getBoard } from './getBoard';
@@ -55,8 +55,11 @@ export async function createBoard(
 function assertKindChange(board: BoardOutline, kind: BoardKind, caller: Caller): void {
   if (board.kind === 'personal') assertMayOwn(kind, caller);
   if (kind === 'personal' && isShared(board)) {
-    const message = 'Stop sharing this board before you make it personal.';
-    throw conflict('personal_board', message, { kind: message });
+    throw conflictAt(
+      'kind',
+      'personal_board',
+      'Stop sharing this board before you make it personal.',
+    );
   }
 }
 

@@ -4,7 +4,7 @@ import { repeatFrom } from '@office/core/schedule';
 import { eq } from 'drizzle-orm';
 
 import type { MemberContext } from '../../http/context';
-import { conflict } from '../../http/refusal';
+import { conflictAt } from '../../http/refusal';
 import { freshChanges } from '../../http/writes';
 import { findGap } from './cardOrder';
 import { followUp } from './changeCards';
@@ -35,8 +35,11 @@ async function reviseTask(context: MemberContext, stored: Task, revision: Revisi
 
   const { title, description, assigneeId, dueDate, labelIds, progress } = changes;
   if (progress !== undefined && stored.doneAt) {
-    const message = 'A task in a done column is at 100%. Move it to change its progress.';
-    throw conflict('task_done', message, { progress: message });
+    throw conflictAt(
+      'progress',
+      'task_done',
+      'A task in a done column is at 100%. Move it to change its progress.',
+    );
   }
   assertLabels(stored.board, labelIds, 'labelIds');
   await chosenAssignee(context, stored.board, assigneeId);

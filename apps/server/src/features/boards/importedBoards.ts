@@ -1,3 +1,4 @@
+import { namesakeIn } from '@office/core/common';
 import { randomUUID } from 'node:crypto';
 
 import { limitedTo } from '@office/core/audiences';
@@ -20,7 +21,7 @@ import { activeColleague, assertActiveMembers, holds, members, membersIn } from 
 import { insertBoard } from './boards';
 import { adjustCounts } from './counts';
 import { partsOf, placeCards, type ImportedCard } from './importedCards';
-import { getOutline, namesakeIn } from './outline';
+import { getOutline } from './outline';
 import { workersOf } from './policy';
 import { boardSubject } from './subject';
 import { boardColumns, boardImports, boardLabels, boards } from './tables';

@@ -1,12 +1,12 @@
 import type { BoardColumn, BoardOutline, Label, SharedWith } from '@office/core/boards';
-import { fold } from '@office/core/common';
+import { namesakeIn } from '@office/core/common';
 import { and, eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 
 import { lockRow } from '../../db/locks';
 import { prepared, type Slots } from '../../db/prepared';
 import { jsonList, jsonObject, subquery } from '../../db/sql';
 import type { MemberContext, Viewer } from '../../http/context';
-import { conflict, found, invalid } from '../../http/refusal';
+import { conflictAt, found, invalid } from '../../http/refusal';
 import { idsIn } from '../organization';
 import { visibleBoard } from './policy';
 import { boardColumns, boardLabels, boards } from './tables';
@@ -117,14 +117,6 @@ export function withKnownLabels<Card extends { labelIds: string[] }>(
   return { ...card, labelIds };
 }
 
-/** The column or label of a name, without regard to case or accents. */
-export function namesakeIn<Named extends { name: string }>(
-  named: Named[],
-  name: string,
-): Named | undefined {
-  return named.find((other) => fold(other.name) === fold(name));
-}
-
 export function assertNameFree(
   others: { name: string }[],
   name: string,
@@ -135,5 +127,5 @@ export function assertNameFree(
     noun === 'column'
       ? `This board already has a column called “${name}”.`
       : `This board already has a label called “${name}”.`;
-  throw conflict('name_taken', message, { name: message });
+  throw conflictAt('name', 'name_taken', message);
 }

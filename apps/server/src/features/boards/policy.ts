@@ -7,6 +7,7 @@ import { conflict, forbidden, type Refusal } from '../../http/refusal';
 import {
   eachMember,
   inAudience,
+  isActive,
   members,
   requirePermission,
   type AnyMember,
@@ -31,7 +32,7 @@ export function visibleBoard(member: AnyMember): SQL {
     and ${boards.deletedAt} is null)`;
 }
 
-const isColleague = sql`${members.orgId} = ${boards.orgId} and ${members.status} = 'active'`;
+const isColleague = sql`${members.orgId} = ${boards.orgId} and ${isActive}`;
 
 // Whether a row of `members` sees, or works on, a row of `boards`.
 export const seesBoard = sql`(${isColleague} and ${visibleBoard(eachMember)})`;

@@ -1,5 +1,5 @@
 import type { DoneInWeek, WeeksQuery } from '@office/core/boards';
-import { instantAt, shiftDate, wallClockAt, type Page } from '@office/core/common';
+import { midnightOf, shiftDate, wallClockAt, type Page } from '@office/core/common';
 import { weekAround } from '@office/core/schedule';
 import { and, eq, isNotNull, sql } from 'drizzle-orm';
 
@@ -21,7 +21,7 @@ export async function countDoneByWeek(
   const startDates = Array.from({ length: WEEKS_SHOWN }, (_, index) =>
     shiftDate(thisWeek, 7 * (index + 1 - WEEKS_SHOWN)),
   );
-  const starts = startDates.map((date) => instantAt({ date, time: '00:00' }, timeZone));
+  const starts = startDates.map((date) => midnightOf(date, timeZone));
 
   const counts = await context.db
     .select({

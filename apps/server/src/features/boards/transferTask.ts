@@ -6,6 +6,7 @@ import {
   type Task,
   type TransferPreview,
 } from '@office/core/boards';
+import { namesakeIn } from '@office/core/common';
 import { eq } from 'drizzle-orm';
 
 import { lockRow } from '../../db/locks';
@@ -19,7 +20,7 @@ import { adjustCounts } from './counts';
 import { getTask, lockTask } from './getTask';
 import { namesOf, recordHistory } from './history';
 import { findWorker } from './members';
-import { chosenColumn, findOutline, namesakeIn } from './outline';
+import { chosenColumn, findOutline } from './outline';
 import { assertEditable, assertOwner, assertWorkable, audienceOf } from './policy';
 import { selectCards } from './storedCards';
 import { taskSubject } from './subject';

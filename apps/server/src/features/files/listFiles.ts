@@ -13,6 +13,7 @@ import type { Subject } from '../subjects';
 import { abilitiesOn, openHost, type Host } from './policy';
 import { files } from './tables';
 
+/** The entry number that stands for no comment or post, but for their subject. */
 export const SUBJECT_ITSELF = 0;
 
 type ListedFile = Omit<StoredFile, 'can'>;

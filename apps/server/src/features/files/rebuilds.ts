@@ -1,6 +1,8 @@
 import { searchForm } from '@office/core/common';
 
-import { rebuildOf } from '../../db/rebuild';
+import { rebuildOf, type Rebuild } from '../../db/rebuild';
 import { files } from './tables';
 
-export const fileRebuilds = [rebuildOf(files, 2, ({ name }) => ({ searchText: searchForm(name) }))];
+export const fileRebuilds: Rebuild[] = [
+  rebuildOf(files, 2, ({ name }) => ({ searchText: searchForm(name) })),
+];

@@ -1,4 +1,4 @@
-import { DESCRIPTION_LIMIT, tidy, TITLE_LIMIT } from '@office/core/common';
+import { DESCRIPTION_LIMIT, singleSpaced, tidy, TITLE_LIMIT } from '@office/core/common';
 import type { Say } from '@office/core/languages';
 
 /** Tells the importer that something came in with a change. */
@@ -10,7 +10,7 @@ export function storable(text: string): string {
 }
 
 export function oneLine(text: string): string {
-  return storable(text).replace(/\s+/g, ' ');
+  return singleSpaced(storable(text));
 }
 
 export function cut(text: string, limit: number): string {

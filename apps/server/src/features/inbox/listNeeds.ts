@@ -1,5 +1,5 @@
 import {
-  instantAt,
+  midnightOf,
   shiftDate,
   wallClockAt,
   wholeNumber,
@@ -60,7 +60,7 @@ export function needListerOf(subjects: Subject[]): NeedLister {
 
   return async ({ db, now }, member, { cursor, limit }) => {
     const { date: today } = wallClockAt(now, member.timeZone);
-    const endOfToday = instantAt({ date: shiftDate(today, 1), time: '00:00' }, member.timeZone);
+    const endOfToday = midnightOf(shiftDate(today, 1), member.timeZone);
     const skipped = cursor ? readCursor(cursor, wholeNumber(0, 1_000_000)) : 0;
     const rows = await select(db, { ...member, now, today, endOfToday, skipped, most: limit + 1 });
     const page = toPage(

@@ -1,25 +1,23 @@
 import { HOUR, shiftDate, shiftInstant, wallClockAt, type Instant } from '@office/core/common';
 import type { Member } from '@office/core/organization';
 import { shiftOn } from '@office/core/schedule';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, not, sql } from 'drizzle-orm';
 
+import { lockByName } from '../../db/locks';
 import type { Context } from '../../http/context';
 import { countDueMail, queueMail } from '../../mail/queue';
 import type { Job } from '../../services';
-import { accounts } from '../auth';
-import { noticePreferences as preferences } from '../notices';
-import { members } from '../organization';
+import { isActive, members } from '../organization';
 import type { Subject } from '../subjects';
 import { needListerOf } from './listNeeds';
-import { morningMailFor, type Reader, type WorkingDay } from './morningMail';
+import { findMailReader, type MailReader } from './mailReaders';
+import { morningMailFor, type WorkingDay } from './morningMail';
 import { morningMails } from './tables';
 
 /** Time enough for a large company's mails to go out at a provider's pace. */
 const LEAD_MS = 2 * HOUR;
 
 type Timetable = Pick<Member, 'timeZone' | 'workingHours'>;
-
-const isActive = eq(members.status, 'active');
 
 function dayAboutToStart(timetable: Timetable, now: Instant): WorkingDay | undefined {
   const { date: today } = wallClockAt(now, timetable.timeZone);
@@ -33,32 +31,19 @@ async function takeNext(
   { db }: Context,
   timetable: Timetable,
   { date: day }: WorkingDay,
-): Promise<Reader | undefined> {
-  await db.execute(sql`select pg_advisory_xact_lock(hashtextextended('morning mail', 0))`);
-  const [reader] = await db
-    .select({
-      memberId: members.id,
-      orgId: members.orgId,
-      departmentId: members.departmentId,
-      roleId: members.roleId,
-      timeZone: members.timeZone,
-      email: accounts.email,
-      language: accounts.language,
-    })
-    .from(members)
-    .innerJoin(accounts, eq(accounts.id, members.userId))
-    .leftJoin(preferences, eq(preferences.memberId, members.id))
-    .leftJoin(morningMails, eq(morningMails.memberId, members.id))
-    .where(
-      and(
-        isActive,
-        eq(members.timeZone, timetable.timeZone),
-        eq(members.workingHours, timetable.workingHours),
-        sql`${preferences.morningEmails} is not false`,
-        sql`(${morningMails.day} >= ${day}) is not true`,
-      ),
-    )
-    .limit(1);
+): Promise<MailReader | undefined> {
+  await lockByName(db, 'morning mail');
+  const isDealtWith = sql`exists (select from ${morningMails}
+    where ${morningMails.memberId} = ${members.id} and ${morningMails.day} >= ${day})`;
+  const reader = await findMailReader(
+    db,
+    'morningEmails',
+    and(
+      eq(members.timeZone, timetable.timeZone),
+      eq(members.workingHours, timetable.workingHours),
+      not(isDealtWith),
+    ),
+  );
   if (!reader) return undefined;
   await db
     .insert(morningMails)

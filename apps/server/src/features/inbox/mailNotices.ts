@@ -1,17 +1,18 @@
 import { shiftInstant } from '@office/core/common';
-import { and, eq, isNotNull, lte, sql } from 'drizzle-orm';
+import { eq, isNotNull, lte, sql } from 'drizzle-orm';
 
+import { lockByName } from '../../db/locks';
 import { inShortTransactions } from '../../db/shortTransactions';
 import { isAnyOf } from '../../db/sql';
 import type { Context } from '../../http/context';
 import type { Mail } from '../../mail/mailer';
 import { countDueMail, queueMail } from '../../mail/queue';
 import type { ApiConfig, Job } from '../../services';
-import { accounts } from '../auth';
-import { MAIL_DELAY_MS, noticePreferences as preferences, notices, unreadOf } from '../notices';
+import { MAIL_DELAY_MS, notices, unreadOf } from '../notices';
 import { members } from '../organization';
 import type { Subject } from '../subjects';
 import { inboxOf, type Inbox } from './listNotices';
+import { findMailReader } from './mailReaders';
 import { noticeMailOf } from './noticeMail';
 import { leaveNoticesUnmailed } from './retention';
 
@@ -27,25 +28,7 @@ async function mailFor(
   { recipientId, noticeIds }: DueNotices,
   publicUrl: string,
 ): Promise<Mail | undefined> {
-  const [reader] = await db
-    .select({
-      memberId: members.id,
-      orgId: members.orgId,
-      departmentId: members.departmentId,
-      roleId: members.roleId,
-      email: accounts.email,
-      language: accounts.language,
-    })
-    .from(members)
-    .innerJoin(accounts, eq(accounts.id, members.userId))
-    .leftJoin(preferences, eq(preferences.memberId, members.id))
-    .where(
-      and(
-        eq(members.id, recipientId),
-        eq(members.status, 'active'),
-        sql`${preferences.noticeEmails} is not false`,
-      ),
-    );
+  const reader = await findMailReader(db, 'noticeEmails', eq(members.id, recipientId));
   if (!reader) return undefined;
   const unread = await selectNotices(db, reader, noticeIds.length, isAnyOf(notices.id, noticeIds));
   return noticeMailOf(reader, unread, publicUrl);
@@ -54,7 +37,7 @@ async function mailFor(
 /** Takes the due notices of whoever has waited longest. Servers take turns, so only one gets them. */
 async function takeNext({ db, now }: Context): Promise<DueNotices | undefined> {
   const isDue = lte(notices.mailAt, now);
-  await db.execute(sql`select pg_advisory_xact_lock(hashtextextended('notice mail', 0))`);
+  await lockByName(db, 'notice mail');
   const [next] = await db
     .select({ recipientId: notices.recipientId })
     .from(notices)

@@ -1,4 +1,11 @@
-import { instantAt, shiftDate, wallClockAt, type PlainDate } from '@office/core/common';
+import {
+  midnightOf,
+  shiftDate,
+  singleSpaced,
+  wallClockAt,
+  type Instant,
+  type PlainDate,
+} from '@office/core/common';
 import { NEED_HEADLINES, type Need } from '@office/core/inbox';
 import type { Say } from '@office/core/languages';
 import {
@@ -14,18 +21,15 @@ import {
 } from '@office/core/schedule';
 import { subjectPath } from '@office/core/subjects';
 
-import type { Context, Viewer } from '../../http/context';
+import type { Context } from '../../http/context';
 import { speakers } from '../../languages';
 import type { Mail } from '../../mail/mailer';
 import { itemsIn } from '../schedule';
 import type { NeedLister } from './listNeeds';
-import { dateInWords, headed, oneLine, restInInbox, type Recipient } from './noticeMail';
+import type { MailReader } from './mailReaders';
+import { dateInWords, headed, restInInbox } from './noticeMail';
 
 const MOST_NEEDS = 30;
-
-export interface Reader extends Viewer, Recipient {
-  timeZone: string;
-}
 
 export interface WorkingDay extends Span {
   date: PlainDate;
@@ -38,21 +42,15 @@ interface Appointment extends Occurrence {
 /** From the start of the reader's day to its end, or to the end of a shift that runs past it. */
 async function appointmentsOn(
   { db }: Context,
-  reader: Reader,
+  reader: MailReader,
   day: WorkingDay,
 ): Promise<Appointment[]> {
-  const midnightOf = (date: PlainDate): string =>
-    instantAt({ date, time: '00:00' }, reader.timeZone);
-  const midnight = midnightOf(shiftDate(day.date, 1));
-  const hours = {
-    startAt: midnightOf(day.date),
-    endAt: day.endAt > midnight ? day.endAt : midnight,
-  };
+  const midnightIn = (days: number): Instant =>
+    midnightOf(shiftDate(day.date, days), reader.timeZone);
+  const tonight = midnightIn(1);
+  const hours = { startAt: midnightIn(0), endAt: day.endAt > tonight ? day.endAt : tonight };
   const wholeDay = wholeDays({ firstDate: day.date, lastDate: day.date });
-  const range = {
-    from: midnightOf(shiftDate(day.date, -1)),
-    to: midnightOf(shiftDate(day.date, 2)),
-  };
+  const range = { from: midnightIn(-1), to: midnightIn(2) };
 
   return (await itemsIn(db, reader, range))
     .flatMap((item) => occurrencesIn(item, range).map((occurrence) => ({ ...occurrence, item })))
@@ -65,7 +63,7 @@ async function appointmentsOn(
 
 function isAbsence(
   { item, startAt, endAt }: Appointment,
-  { memberId }: Reader,
+  { memberId }: MailReader,
   day: WorkingDay,
 ): boolean {
   const fillsTheDay = item.allDay || (startAt <= day.startAt && endAt >= day.endAt);
@@ -74,7 +72,7 @@ function isAbsence(
 
 function appointmentLines(
   { item, startAt, endAt, date }: Appointment,
-  { timeZone, language }: Reader,
+  { timeZone, language }: MailReader,
   publicUrl: string,
 ): string {
   const say = speakers[language];
@@ -84,7 +82,7 @@ function appointmentLines(
   const place = placeOf(item);
   const link = `${publicUrl}${subjectPath({ kind: 'scheduleItem', id: item.id })}`;
   const query = item.repeatRule === 'none' ? '' : `?occurrence=${date}`;
-  return `${oneLine(`${when} ${item.title}${place ? ` (${place})` : ''}`)}\n${link}${query}`;
+  return `${singleSpaced(`${when} ${item.title}${place ? ` (${place})` : ''}`)}\n${link}${query}`;
 }
 
 function needLines(need: Need, publicUrl: string, say: Say): string {
@@ -94,7 +92,7 @@ function needLines(need: Need, publicUrl: string, say: Say): string {
 /** Nothing for a reader who is away, or whose day holds nothing. */
 export async function morningMailFor(
   context: Context,
-  reader: Reader,
+  reader: MailReader,
   day: WorkingDay,
   { listNeeds, publicUrl }: { listNeeds: NeedLister; publicUrl: string },
 ): Promise<Mail | undefined> {

@@ -1,19 +1,12 @@
+import { singleSpaced } from '@office/core/common';
 import { NOTICE_HEADLINES, noticePath, noticeTitle, type Notice } from '@office/core/inbox';
 import { LANGUAGES, translateFormerMembers, type Language, type Say } from '@office/core/languages';
 
 import { speakers } from '../../languages';
 import type { Mail } from '../../mail/mailer';
+import type { MailReader } from './mailReaders';
 
 const MOST_LISTED = 50;
-
-export interface Recipient {
-  email: string;
-  language: Language;
-}
-
-export function oneLine(words: string): string {
-  return words.replace(/\s+/g, ' ');
-}
 
 export function dateInWords(date: string, language: Language): string {
   const { locale } = LANGUAGES[language];
@@ -21,7 +14,7 @@ export function dateInWords(date: string, language: Language): string {
 }
 
 export function headed(headline: string, title: string, say: Say): string {
-  return oneLine(say('{{headline}}: {{title}}', { headline, title }));
+  return singleSpaced(say('{{headline}}: {{title}}', { headline, title }));
 }
 
 /** The paragraph for what a mail has no room for, if there is any. */
@@ -39,7 +32,7 @@ function sentenceOf(notice: Notice, language: Language): string {
 
 /** One plain e-mail for a member's notices. Nothing when there are none. */
 export function noticeMailOf(
-  { email, language }: Recipient,
+  { email, language }: MailReader,
   unread: Notice[],
   publicUrl: string,
 ): Mail | undefined {

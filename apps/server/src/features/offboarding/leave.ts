@@ -2,7 +2,7 @@ import type { Session } from '@office/core/auth';
 import type { Departure } from '@office/core/offboarding';
 import { and, ne } from 'drizzle-orm';
 
-import type { AccountContext, MemberContext } from '../../http/context';
+import type { AccountContext, MemberContext, MemberRequestContext } from '../../http/context';
 import { endSessions, startSession } from '../auth';
 import {
   activeColleague,
@@ -37,7 +37,7 @@ export async function previewDeparture({ db, now, caller }: AccountContext): Pro
 }
 
 /** Ends every session, since that is what makes each device forget the organization. */
-export async function leaveOrganization(context: AccountContext & MemberContext): Promise<Session> {
+export async function leaveOrganization(context: MemberRequestContext): Promise<Session> {
   const { db, account, caller } = context;
   if (await isOnlyMember(context)) await deleteOrganization(context);
   else await letGo(context, caller.memberId);

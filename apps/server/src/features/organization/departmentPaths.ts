@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { EVERYONE } from '@office/core/audiences';
-import { fold, searchForm } from '@office/core/common';
+import { fold, searchForm, singleSpaced } from '@office/core/common';
 import { departmentTree } from '@office/core/organization';
 
 import { insertRows } from '../../db/insertRows';
@@ -24,9 +24,7 @@ export interface DepartmentPaths {
 
 /** A slash in a stored name, as in "UX/UI", counts as one between names, so that a path finds it. */
 function keyOf(path: string[]): string {
-  return fold(path.join('/'))
-    .replace(/\s+/g, ' ')
-    .replace(/ ?\/ ?/g, '/');
+  return singleSpaced(fold(path.join('/'))).replace(/ ?\/ ?/g, '/');
 }
 
 export async function readDepartmentPaths(context: MemberContext): Promise<DepartmentPaths> {

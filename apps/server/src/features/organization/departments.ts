@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { EVERYONE } from '@office/core/audiences';
-import { changedFields, fold, isEmpty, searchForm } from '@office/core/common';
+import { changedFields, isEmpty, namesakeIn, searchForm } from '@office/core/common';
 import {
   DEPARTMENT_DEPTH_LIMIT,
   departmentTree,
@@ -15,7 +15,7 @@ import { and, eq, sql } from 'drizzle-orm';
 import type { Db } from '../../db/database';
 import { idArray, isAnyOf } from '../../db/sql';
 import type { MemberContext } from '../../http/context';
-import { conflict, invalid } from '../../http/refusal';
+import { conflict, conflictAt, invalid } from '../../http/refusal';
 import { createOnce, freshChanges } from '../../http/writes';
 import { closeStreams, publish } from '../live';
 import { dropFromAudiences, type Subject } from '../subjects';
@@ -26,9 +26,6 @@ import { requirePermission } from './policy';
 import { departments } from './tables';
 
 const NOT_OURS = 'Choose from the departments of your organization.';
-const NAME_TAKEN = 'Another department in this place has this name. Choose a different one.';
-const UNDER_ITSELF =
-  'A department can’t sit under itself or one of its own sub-departments. Choose another place.';
 
 type Sibling = Pick<Department, 'id' | 'name'>;
 
@@ -58,7 +55,13 @@ async function checkedParent(
   if (!parent) throw invalid({ parentId: NOT_OURS });
 
   const fault = nestingFault(tree, id, parent);
-  if (fault === 'under_itself') throw conflict(fault, UNDER_ITSELF, { parentId: UNDER_ITSELF });
+  if (fault === 'under_itself') {
+    throw conflictAt(
+      'parentId',
+      fault,
+      'A department can’t sit under itself or one of its own sub-departments. Choose another place.',
+    );
+  }
   if (fault === 'too_deep') {
     throw invalid({
       parentId: `Departments can be at most ${DEPARTMENT_DEPTH_LIMIT} deep. Choose a higher place.`,
@@ -68,8 +71,12 @@ async function checkedParent(
 }
 
 function assertNameFree(siblings: Sibling[], name: string): void {
-  const isTaken = siblings.some((other) => fold(other.name) === fold(name));
-  if (isTaken) throw conflict('name_taken', NAME_TAKEN, { name: NAME_TAKEN });
+  if (!namesakeIn(siblings, name)) return;
+  throw conflictAt(
+    'name',
+    'name_taken',
+    'Another department in this place has this name. Choose a different one.',
+  );
 }
 
 /** Checks a department's new head, and gives the record of the change. */

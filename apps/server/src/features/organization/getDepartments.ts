@@ -1,8 +1,9 @@
 import type { Department, DepartmentList } from '@office/core/organization';
-import { and, eq, isNull, ne, sql, type SQL } from 'drizzle-orm';
+import { and, eq, isNull, ne, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
 
 import { prepared, type Bound, type Slots } from '../../db/prepared';
-import { countOf, isAnyOf, jsonObject, jsonRows, onlyRow } from '../../db/sql';
+import { countOf, isAnyOf, jsonObject, jsonRows, noTable, onlyRow, subquery } from '../../db/sql';
 import type { MemberContext, Viewer } from '../../http/context';
 import { JsonText } from '../../http/jsonReply';
 import { found } from '../../http/refusal';
@@ -10,7 +11,12 @@ import { personOf } from './people';
 import { activeColleague } from './policy';
 import { departments, members } from './tables';
 
-const oneRow = sql`(select) as one_row`;
+export function departmentNameOf(id: SQLWrapper): SQL<string | null> {
+  const named = alias(departments, 'named_department');
+  return subquery(
+    sql`select ${named.name} from ${departments} as ${named} where ${named.id} = ${id}`,
+  );
+}
 
 function departmentRows(viewer: Bound<Viewer>, which?: SQL): SQL<Department[]> {
   const { id, parentId, name, headId, sortOrder, permissions, version } = departments;
@@ -31,7 +37,7 @@ const selectList = prepared((db, viewer: Slots<Viewer>) => {
     nextCursor: sql`null`,
     unplacedCount: countOf(members, and(activeColleague(viewer), isNull(members.departmentId))),
   });
-  return db.select({ json: sql<string>`${list}::text` }).from(oneRow);
+  return db.select({ json: sql<string>`${list}::text` }).from(noTable);
 });
 
 export async function listDepartments({ db, caller }: MemberContext): Promise<JsonText> {
@@ -42,7 +48,7 @@ export async function getDepartments(
   { db, caller }: MemberContext,
   which?: SQL,
 ): Promise<Department[]> {
-  return onlyRow(await db.select({ rows: departmentRows(caller, which) }).from(oneRow)).rows;
+  return onlyRow(await db.select({ rows: departmentRows(caller, which) }).from(noTable)).rows;
 }
 
 export async function getDepartment(context: MemberContext, id: string): Promise<Department> {

@@ -17,7 +17,7 @@ export {
 } from './audiences';
 export { readDepartmentPaths } from './departmentPaths';
 export { assertDepartments } from './departments';
-export { identify } from './identify';
+export { callerFields, identify } from './identify';
 export { mailInvitations } from './invitationMail';
 export { invitePeople, OBSTACLES, readObstacles, type Invitee } from './invitePeople';
 export { getMember, listMembers } from './members';
@@ -28,8 +28,8 @@ export {
   lockMemberships,
   type OffboardingStep,
 } from './offboarding';
-export { assertActiveMembers, peopleOf, personOf } from './people';
-export { activeColleague, holds, requirePermission } from './policy';
+export { assertActiveMembers, membersWhere, peopleOf, personOf } from './people';
+export { activeColleague, holds, isActive, requirePermission } from './policy';
 export { organizationRebuilds } from './rebuilds';
 export { listRoles } from './roles';
 export { organizationRoutes } from './routes';

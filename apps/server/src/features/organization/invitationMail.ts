@@ -1,4 +1,4 @@
-import { DAY, shiftInstant } from '@office/core/common';
+import { DAY, shiftInstant, singleSpaced } from '@office/core/common';
 import type { Language } from '@office/core/languages';
 import { INVITATION_DAYS } from '@office/core/organization';
 import { and, desc, eq, sql } from 'drizzle-orm';
@@ -29,10 +29,9 @@ export const isUnsent = sql`(${invitations.awaitsMail} or ${isQueued(invitations
 function mailOf(invitation: MailFields, publicUrl: string): Mail {
   const { to, organization, sender, senderEmail } = invitation;
   const say = speakers[invitation.language];
-  const subject = say('{{sender}} invites you to {{organization}}', {
-    sender,
-    organization,
-  }).replace(/\s+/g, ' ');
+  const subject = singleSpaced(
+    say('{{sender}} invites you to {{organization}}', { sender, organization }),
+  );
   const paragraphs = [
     say('{{subject}}: its schedule, boards, activities and news.', { subject }),
     `${say('To join, sign in as {{email}}:', { email: to })}\n${publicUrl}/join`,

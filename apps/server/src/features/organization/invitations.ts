@@ -5,7 +5,7 @@ import { z } from 'zod';
 
 import { prepared, type Slots } from '../../db/prepared';
 import { holdsEveryWord } from '../../db/sql';
-import type { MemberContext, RequestContext } from '../../http/context';
+import type { MemberContext, MemberRequestContext } from '../../http/context';
 import { keyset, toPage } from '../../http/paging';
 import { conflict, found } from '../../http/refusal';
 import { dropMail } from '../../mail/queue';
@@ -22,7 +22,6 @@ import {
 } from './policy';
 import { invitations, members, organizations, roles } from './tables';
 
-export type InvitingContext = MemberContext & RequestContext;
 type Sending = Pick<
   typeof invitations.$inferSelect,
   'senderId' | 'sentAt' | 'language' | 'awaitsMail'
@@ -65,7 +64,7 @@ function selectInvitations(
     .limit(limit);
 }
 
-export function sendingBy({ now, caller, language, mailDelivery }: InvitingContext): Sending {
+export function sendingBy({ now, caller, language, mailDelivery }: MemberRequestContext): Sending {
   return { senderId: caller.memberId, sentAt: now, language, awaitsMail: mailDelivery === 'mail' };
 }
 
@@ -88,7 +87,9 @@ export async function listInvitations(
   return toPage(await selectInvitations(context, which, limit + 1), limit, ({ email }) => [email]);
 }
 
-export async function summarizeInvitations(context: InvitingContext): Promise<InvitationSummary> {
+export async function summarizeInvitations(
+  context: MemberRequestContext,
+): Promise<InvitationSummary> {
   const { db, now, caller, mailDelivery } = context;
   requirePermission(caller, 'manage_org');
   const [total, unsent] = await Promise.all([
@@ -99,7 +100,7 @@ export async function summarizeInvitations(context: InvitingContext): Promise<In
 }
 
 /** Gives how many. One that is open is left alone while its last e-mail is on its way, or fresh. */
-async function renew(context: InvitingContext, which: SQL): Promise<number> {
+async function renew(context: MemberRequestContext, which: SQL): Promise<number> {
   const { db, now } = context;
   const isDue = or(
     not(openInvitation(now)),
@@ -114,7 +115,10 @@ async function renew(context: InvitingContext, which: SQL): Promise<number> {
   return rowCount ?? 0;
 }
 
-export async function remindInvitee(context: InvitingContext, id: string): Promise<Invitation> {
+export async function remindInvitee(
+  context: MemberRequestContext,
+  id: string,
+): Promise<Invitation> {
   await getInvitation(context, id);
   if ((await renew(context, eq(invitations.id, id))) === 0) {
     throw conflict('too_soon', 'This invitation is on its way, or was sent within the last hour.');
@@ -123,7 +127,7 @@ export async function remindInvitee(context: InvitingContext, id: string): Promi
 }
 
 /** A former administrator's invitation makes a new one only if it is renewed by itself, in plain sight. */
-export async function remindInvitees(context: InvitingContext): Promise<{ count: number }> {
+export async function remindInvitees(context: MemberRequestContext): Promise<{ count: number }> {
   requirePermission(context.caller, 'manage_org');
   const makesAdministrator = sql`exists (
     select from ${roles} where ${roles.id} = ${invitations.roleId} and ${isAdministering})`;

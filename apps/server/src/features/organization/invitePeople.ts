@@ -11,19 +11,14 @@ import {
 import { and, eq, ne, sql } from 'drizzle-orm';
 
 import { insertRows } from '../../db/insertRows';
-import { conflict, invalid } from '../../http/refusal';
+import type { MemberRequestContext } from '../../http/context';
+import { conflictAt, invalid } from '../../http/refusal';
 import { assertRetry } from '../../http/writes';
 import { accounts, canonicalAddress, isAllowedAddress } from '../auth';
 import { logChanges } from './changeLog';
 import { assertDepartments } from './departments';
 import { queueInvitationMail } from './invitationMail';
-import {
-  deleteInvitations,
-  getInvitation,
-  publishInvitations,
-  sendingBy,
-  type InvitingContext,
-} from './invitations';
+import { deleteInvitations, getInvitation, publishInvitations, sendingBy } from './invitations';
 import { openInvitation, requirePermission } from './policy';
 import { chosenRole } from './roles';
 import { invitations, members } from './tables';
@@ -56,7 +51,7 @@ export async function readObstacles({
   now,
   config,
   caller: { orgId },
-}: InvitingContext): Promise<(email: string) => Obstacle | undefined> {
+}: MemberRequestContext): Promise<(email: string) => Obstacle | undefined> {
   const [invited, known] = await Promise.all([
     db
       .select({ email: invitations.email })
@@ -79,7 +74,10 @@ export async function readObstacles({
 }
 
 /** For addresses without an obstacle. An expired or held invitation gives way to the new one. */
-export async function invitePeople(context: InvitingContext, invitees: Invitee[]): Promise<void> {
+export async function invitePeople(
+  context: MemberRequestContext,
+  invitees: Invitee[],
+): Promise<void> {
   const { db, caller } = context;
   if (invitees.length === 0) return;
   const emails = sql.param(invitees.map(({ email }) => email));
@@ -102,7 +100,7 @@ export async function invitePeople(context: InvitingContext, invitees: Invitee[]
 }
 
 export async function createInvitation(
-  context: InvitingContext,
+  context: MemberRequestContext,
   { id = randomUUID(), departmentId = null, roleId, displayName, ...input }: NewInvitation,
 ): Promise<Invitation> {
   const { db, caller } = context;
@@ -116,8 +114,10 @@ export async function createInvitation(
   const role = roleId ? await chosenRole(context, roleId, 'roleId') : undefined;
   const obstacle = (await readObstacles(context))(email);
   if (obstacle) {
-    const fields = { email: OBSTACLES[obstacle] };
-    throw obstacle === 'domain' ? invalid(fields) : conflict(obstacle, fields.email, fields);
+    const message = OBSTACLES[obstacle];
+    throw obstacle === 'domain'
+      ? invalid({ email: message })
+      : conflictAt('email', obstacle, message);
   }
 
   const blank = { secondName: '', title: '', office: '', workPhone: null };

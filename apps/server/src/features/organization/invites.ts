@@ -2,7 +2,7 @@ import { DAY, shiftInstant, type Instant } from '@office/core/common';
 import { INVITE_CODE_LENGTH, type Invite } from '@office/core/organization';
 import { and, eq, gt } from 'drizzle-orm';
 
-import type { MemberContext, RequestContext } from '../../http/context';
+import type { MemberContext, MemberRequestContext } from '../../http/context';
 import { randomCode } from '../../secrets';
 import { logChanges } from './changeLog';
 import { publishInvitations } from './invitations';
@@ -12,8 +12,6 @@ import { organizations } from './tables';
 // No 0, O, 1, I or L: people copy these codes by eye.
 const INVITE_ALPHABET = 'ABCDEFGHJKMNPQRSTUVWXYZ23456789';
 const INVITE_MS = 14 * DAY;
-
-type InviteContext = MemberContext & RequestContext;
 
 interface Code {
   inviteCode: string;
@@ -27,7 +25,11 @@ function freshCode(now: Instant): Code {
   };
 }
 
-function inviteOf({ config }: InviteContext, inviteCode: string, expiresAt: Instant): Invite {
+function inviteOf(
+  { config }: MemberRequestContext,
+  inviteCode: string,
+  expiresAt: Instant,
+): Invite {
   return { inviteCode, expiresAt, link: `${config.publicUrl}/join?code=${inviteCode}` };
 }
 
@@ -42,7 +44,7 @@ async function storeCode(context: MemberContext, code: Code | null): Promise<voi
   await publishInvitations(context);
 }
 
-export async function getInvite(context: InviteContext): Promise<{ invite: Invite | null }> {
+export async function getInvite(context: MemberRequestContext): Promise<{ invite: Invite | null }> {
   const { db, now, caller } = context;
   requirePermission(caller, 'manage_org');
   const [live] = await db
@@ -54,13 +56,13 @@ export async function getInvite(context: InviteContext): Promise<{ invite: Invit
   };
 }
 
-export async function createInvite(context: InviteContext): Promise<Invite> {
+export async function createInvite(context: MemberRequestContext): Promise<Invite> {
   const code = freshCode(context.now);
   await storeCode(context, code);
   return inviteOf(context, code.inviteCode, code.inviteExpiresAt);
 }
 
-export async function endInvite(context: InviteContext): Promise<void> {
+export async function endInvite(context: MemberRequestContext): Promise<void> {
   if ((await getInvite(context)).invite) await storeCode(context, null);
 }
 

@@ -15,8 +15,8 @@ import { logChanges } from './changeLog';
 import { deleteInvitations } from './invitations';
 import { organizationLock } from './lock';
 import {
+  addMember,
   answerRetry,
-  enrol,
   lockMembership,
   organizationFields,
   selectOrganizationOf,
@@ -129,7 +129,7 @@ export async function joinOrganization(
     .leftJoin(roles, eq(roles.id, invitations.roleId))
     .where(invitationTo(context, eq(invitations.orgId, orgId)));
   const role = invited?.role ?? (await roleForJoiners(db, orgId));
-  const asJoiner = await enrol(context, {
+  const asJoiner = await addMember(context, {
     departmentId: null,
     ...invited?.profile,
     displayName: displayName ?? invited?.profile.displayName ?? nameFromAddress(account.email),

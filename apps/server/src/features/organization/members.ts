@@ -10,7 +10,7 @@ import { keyset, toPage } from '../../http/paging';
 import { found } from '../../http/refusal';
 import { accounts } from '../auth';
 import { matching } from '../matching';
-import { subtreeIds } from './getDepartments';
+import { departmentNameOf, subtreeIds } from './getDepartments';
 import { pinyinOf } from './pinyin';
 import { abilitiesOn, activeColleague, holds } from './policy';
 import { memberSearch } from './search';
@@ -19,9 +19,7 @@ import { departments, members, roles } from './tables';
 export const placementFields = {
   id: members.id,
   departmentId: members.departmentId,
-  departmentName: subquery<string | null>(
-    sql`select ${departments.name} from ${departments} where ${departments.id} = ${members.departmentId}`,
-  ),
+  departmentName: departmentNameOf(members.departmentId),
   roleId: members.roleId,
   roleName: subquery<string>(
     sql`select ${roles.name} from ${roles} where ${roles.id} = ${members.roleId}`,

@@ -12,7 +12,12 @@ import { and, eq } from 'drizzle-orm';
 
 import { prepared, type Slots } from '../../db/prepared';
 import { onlyRow } from '../../db/sql';
-import type { AccountContext, Caller, MemberContext } from '../../http/context';
+import type {
+  AccountContext,
+  Caller,
+  MemberContext,
+  MemberRequestContext,
+} from '../../http/context';
 import { conflict, unauthenticated } from '../../http/refusal';
 import { freshChanges, idTaken, nextVersion } from '../../http/writes';
 import { publish } from '../live';
@@ -66,7 +71,7 @@ type Place = Pick<Caller, 'orgId' | 'roleId'> & Partial<Pick<Caller, 'department
  * Gives the context in which the rest of the request acts as the new member. Somebody who left
  * this organization is the same member again.
  */
-export async function enrol(
+export async function addMember(
   { db, now, account }: AccountContext,
   newcomer: Newcomer & Place & Partial<Profile>,
 ): Promise<MemberContext> {
@@ -134,13 +139,13 @@ export async function foundOrganization(
   const { id, name } = organization;
   const { displayName, timeZone } = input;
   const roleId = await createStartingRoles(db, id);
-  const asFounder = await enrol(context, { orgId: id, roleId, displayName, timeZone });
+  const asFounder = await addMember(context, { orgId: id, roleId, displayName, timeZone });
   await logChanges(asFounder, { kind: 'organization_created', name });
   return organization;
 }
 
 export async function editOrganization(
-  context: AccountContext & MemberContext,
+  context: MemberRequestContext,
   edit: OrganizationEdit,
 ): Promise<Organization> {
   const { db, account, caller } = context;

@@ -46,6 +46,11 @@ export function peopleOf(memberIds: SQLWrapper): SQL<Person[]> {
   return subquery(sql`select ${jsonList(personOf(id), id)} from unnest(${memberIds}) as ${id}`);
 }
 
+/** A select of the ids of the members who meet a condition, as `notify` takes its recipients. */
+export function membersWhere(which: SQL | undefined): SQL {
+  return sql`(select ${members.id} from ${members} where ${which})`;
+}
+
 /** Refuses, at `field`, any id that is not an active colleague's. */
 export async function assertActiveMembers(
   { db, caller }: MemberContext,

@@ -5,7 +5,7 @@ import type { MemberDetail, Profile, ProfileEdit } from '@office/core/organizati
 import { eq, ne, sql } from 'drizzle-orm';
 
 import { lockRow } from '../../db/locks';
-import type { AccountContext, MemberContext } from '../../http/context';
+import type { MemberContext, MemberRequestContext } from '../../http/context';
 import type { Refusal } from '../../http/refusal';
 import type { AfterCommit } from '../../http/route';
 import { freshChanges } from '../../http/writes';
@@ -53,7 +53,7 @@ export async function correctProfile(
 }
 
 export async function changeEmail(
-  context: AccountContext & MemberContext,
+  context: MemberRequestContext,
   proof: EmailCodeProof,
 ): Promise<Refusal | void> {
   const { memberId } = context.caller;

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { EVERYONE } from '@office/core/audiences';
-import { fold, isEmpty, type Page } from '@office/core/common';
+import { fold, isEmpty, namesakeIn, type Page } from '@office/core/common';
 import { Permission, type NewRole, type Role, type RoleEdit } from '@office/core/organization';
 import { and, eq, ne, sql } from 'drizzle-orm';
 
@@ -9,7 +9,7 @@ import type { Db } from '../../db/database';
 import { countOf } from '../../db/sql';
 import type { MemberContext } from '../../http/context';
 import { wholePage } from '../../http/paging';
-import { conflict, found, invalid } from '../../http/refusal';
+import { conflict, conflictAt, found, invalid } from '../../http/refusal';
 import { createOnce, freshChanges, nextVersion } from '../../http/writes';
 import { closeStreams, publish } from '../live';
 import { dropFromAudiences, type Subject } from '../subjects';
@@ -21,7 +21,6 @@ import { members, roles } from './tables';
 type RoleName = Pick<Role, 'id' | 'name'>;
 
 const JOINER_ROLE = { name: 'Member', permissions: [], forJoiners: true };
-const NAME_TAKEN = 'Another role has this name. Choose a different one.';
 
 // An invite code alone must never make an administrator.
 const isForJoiners = sql<boolean>`(${roles.forJoiners} and 'manage_org' <> all(${roles.permissions}))`;
@@ -90,8 +89,8 @@ async function assertNameFree(
     .select({ name: roles.name })
     .from(roles)
     .where(and(eq(roles.orgId, caller.orgId), ne(roles.id, id)));
-  if (others.some((other) => fold(other.name) === fold(name))) {
-    throw conflict('name_taken', NAME_TAKEN, { name: NAME_TAKEN });
+  if (namesakeIn(others, name)) {
+    throw conflictAt('name', 'name_taken', 'Another role has this name. Choose a different one.');
   }
 }
 

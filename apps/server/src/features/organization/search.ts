@@ -1,21 +1,16 @@
-import { and, eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
-import { alias } from 'drizzle-orm/pg-core';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
 
 import { titleLine } from '../../db/searchIndex';
 import { isAnyOf, onlyRow, patternOf } from '../../db/sql';
 import type { MemberContext } from '../../http/context';
 import { candidateFinder, type Candidates } from '../matching';
 import type { Search } from '../subjects';
+import { departmentNameOf } from './getDepartments';
 import { activeColleague } from './policy';
 import { departments, members } from './tables';
 
 /** Every spelling of a member's names, for `like`. */
 export const searchedNames = titleLine(members.searchText);
-
-function departmentName(id: SQLWrapper): SQL {
-  const named = alias(departments, 'named_department');
-  return sql`(select ${named.name} from ${departments} as ${named} where ${named.id} = ${id})`;
-}
 
 export const memberSearch: Search = (searcher) => ({
   table: members,
@@ -23,7 +18,7 @@ export const memberSearch: Search = (searcher) => ({
   titles: [{ subjectId: members.id, folded: searchedNames }],
   texts: [{ subjectId: members.id, folded: members.searchText }],
   body: members.title,
-  place: departmentName(members.departmentId),
+  place: departmentNameOf(members.departmentId),
 });
 
 const findByName = candidateFinder((searcher) => [memberSearch(searcher).titles]);
@@ -59,6 +54,6 @@ export const departmentSearch: Search = ({ orgId }) => {
     visible,
     titles: names,
     texts: names,
-    place: departmentName(departments.parentId),
+    place: departmentNameOf(departments.parentId),
   };
 };

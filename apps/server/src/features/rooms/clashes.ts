@@ -102,7 +102,7 @@ export async function findClashes(
   const locked = await lockRooms(db, { ...caller, ids: changed.map(({ roomId }) => roomId) });
   const ownIds = new Set(before.map(({ id }) => id));
 
-  const found = changed.map(async (use) => {
+  const clashes = changed.map(async (use) => {
     const { id, roomId } = use;
     const claim = claimOf(use, now);
     const inRoom = (uses: RoomUse[]): RoomUse[] => uses.filter((other) => other.roomId === roomId);
@@ -123,7 +123,7 @@ export async function findClashes(
     const forever = dates.length > 0 && isEndless(use) && takenTimes(claim, endless).length > 0;
     return { id, dates, forever };
   });
-  return (await Promise.all(found)).filter(({ dates }) => dates.length > 0);
+  return (await Promise.all(clashes)).filter(({ dates }) => dates.length > 0);
 }
 
 export function roomTaken(dates: PlainDate[], canLeaveOut = false): Refusal {

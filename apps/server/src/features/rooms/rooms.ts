@@ -1,14 +1,14 @@
 import { randomUUID } from 'node:crypto';
 
 import { EVERYONE } from '@office/core/audiences';
-import { fold, isEmpty, type Page } from '@office/core/common';
+import { fold, isEmpty, namesakeIn, type Page } from '@office/core/common';
 import { ROOM_LIMIT, type NewRoom, type Room, type RoomEdit } from '@office/core/rooms';
 import { eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 
 import { subquery } from '../../db/sql';
 import type { MemberContext } from '../../http/context';
 import { wholePage } from '../../http/paging';
-import { conflict, found } from '../../http/refusal';
+import { conflict, conflictAt, found } from '../../http/refusal';
 import { createOnce, freshChanges } from '../../http/writes';
 import { publish } from '../live';
 import { assertKeepsRooms, visibleRoom } from './policy';
@@ -37,9 +37,8 @@ async function getRoom(context: MemberContext, id: string): Promise<Room> {
 
 async function assertFits(context: MemberContext, id: string, name: string): Promise<void> {
   const others = (await listRooms(context)).items.filter((room) => room.id !== id);
-  if (others.some((room) => fold(room.name) === fold(name))) {
-    const message = 'Another room has this name.';
-    throw conflict('name_taken', message, { name: message });
+  if (namesakeIn(others, name)) {
+    throw conflictAt('name', 'name_taken', 'Another room has this name.');
   }
   if (others.length >= ROOM_LIMIT) {
     throw conflict('too_many_rooms', `An organization can have at most ${ROOM_LIMIT} rooms.`);

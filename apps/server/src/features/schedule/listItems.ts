@@ -50,8 +50,8 @@ export async function listOccurrences(
   context: MemberContext,
   range: TimeRange,
 ): Promise<Page<ListedOccurrence>> {
-  const found = await itemsIn(context.db, context.caller, range);
-  const occurrences = expandUpToLimit(found, (item) =>
+  const listed = await itemsIn(context.db, context.caller, range);
+  const occurrences = expandUpToLimit(listed, (item) =>
     occurrencesIn(item, range).map((occurrence) => ({
       itemId: item.id,
       title: item.title,

@@ -16,7 +16,7 @@ import { and, not, type SQL, type SQLWrapper } from 'drizzle-orm';
 
 import type { MemberContext } from '../../http/context';
 import { deleteNoticesAbout, notify, type Recipients } from '../notices';
-import { members, membersIn } from '../organization';
+import { membersIn, membersWhere } from '../organization';
 import { audienceOf } from './policy';
 import { keepTitleFor } from './storeParticipants';
 
@@ -65,16 +65,9 @@ function coveredBy(items: StoredItem[]): (item: StoredItem) => boolean {
 }
 
 /** Whoever sees each of some items, and none of some others. */
-function whoSees(
-  { db, caller }: MemberContext,
-  each: StoredItem[],
-  none: StoredItem[],
-): SQLWrapper {
+function whoSees({ caller }: MemberContext, each: StoredItem[], none: StoredItem[]): SQLWrapper {
   const sees = (item: StoredItem): SQL => membersIn(audienceOfStored(item), caller);
-  return db
-    .select({ id: members.id })
-    .from(members)
-    .where(and(...each.map(sees), ...none.map((item) => not(sees(item)))));
+  return membersWhere(and(...each.map(sees), ...none.map((item) => not(sees(item)))));
 }
 
 export function notifyOfNewItem(context: MemberContext, item: StoredItem): Promise<void> {

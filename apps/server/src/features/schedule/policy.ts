@@ -15,7 +15,7 @@ import type { Bound } from '../../db/prepared';
 import { jsonObject } from '../../db/sql';
 import type { Caller, Viewer } from '../../http/context';
 import { conflict, forbidden, invalid } from '../../http/refusal';
-import { members } from '../organization';
+import { isActive, members } from '../organization';
 import { sharesInThisItem, sharesWhere, type Among } from './shares';
 import {
   scheduleImports as imports,
@@ -75,7 +75,7 @@ export function visibleItem(viewer: Bound<Viewer>, among?: Among): SQL {
 }
 
 /** From `members`, those besides its owner who see the item of an outer query, and are still there. */
-export const remainingParticipants = sql`from ${members} where ${members.status} = 'active' and ${members.id} = any(array(
+export const remainingParticipants = sql`from ${members} where ${isActive} and ${members.id} = any(array(
   select ${participants.memberId} from ${sharesInThisItem} where ${participants.named}
   union all
   select ${members.id} from ${invitations} join ${members} on ${members.departmentId} = ${invitations.departmentId}

@@ -14,7 +14,10 @@ import { scheduleItems as items, scheduleParticipants as participants } from './
 // A date edited alone inherits each share of its series for which it has no row of its own.
 // Otherwise moving a meeting of 500 with an agenda for each of 50 dates would write 25,000 rows.
 
-/** Spares reading a member's shares in, and invitations to, items that a query leaves out anyway. */
+/**
+ * Which items a query is about, such as those in a range. Shares and invitations repeat their item's
+ * id and times, so the condition is put on each of the three tables, and uses the index of each.
+ */
 export type Among = (item: Record<'itemId' | 'startAt' | 'endsBy', SQLWrapper>) => SQL;
 
 const single = alias(items, 'single');

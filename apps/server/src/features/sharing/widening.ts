@@ -4,12 +4,12 @@ import {
   type AudiencePreview,
   type AudienceProposal,
 } from '@office/core/audiences';
-import { and, exists, inArray, not, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { and, exists, inArray, not, type SQL } from 'drizzle-orm';
 
 import type { Caller, MemberContext } from '../../http/context';
 import { files, filesOf } from '../files';
 import { notify } from '../notices';
-import { members, membersIn } from '../organization';
+import { members, membersIn, membersWhere } from '../organization';
 import { subjectOf, type Identified, type Subject } from '../subjects';
 import { hasThread, remainingEntries } from '../threads';
 
@@ -55,17 +55,16 @@ export async function notifyOfWidening<Thing extends Identified>(
   if (!before || !hasThread(subject)) return;
 
   const { entries } = subject.thread;
-  const select = (which: SQL | undefined): SQLWrapper =>
-    db.select({ id: members.id }).from(members).where(which);
+
   const writers = db
     .select({ id: entries.authorId })
     .from(entries)
     .where(remainingEntries(entries, is.id))
     .union(db.select({ id: files.uploaderId }).from(files).where(filesOf(subject.kind, is.id)));
-  const isWider = exists(select(newReaders(before, after, caller)));
+  const isWider = exists(membersWhere(newReaders(before, after, caller)));
   await notify(
     context,
-    select(and(inArray(members.id, writers), membersIn(after, caller), isWider)),
+    membersWhere(and(inArray(members.id, writers), membersIn(after, caller), isWider)),
     {
       kind: 'audience_widened',
       subjectKind: subject.kind,

@@ -1,11 +1,11 @@
 import type { Change } from '@office/core/live';
 import type { Entry } from '@office/core/threads';
-import { and, inArray, notInArray, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { and, inArray, notInArray, type SQL } from 'drizzle-orm';
 
 import type { MemberContext } from '../../http/context';
 import { publish } from '../live';
 import { notify, withdrawNotices, type NoticeEntry, type Recipients } from '../notices';
-import { members } from '../organization';
+import { members, membersWhere } from '../organization';
 import { seesThread } from './policy';
 import type { Thread } from './thread';
 
@@ -24,11 +24,8 @@ export async function notifyOfNewEntry(
   entry: Entry,
 ): Promise<void> {
   const cause = causeOf(thread, entry);
-  const stillSeeing = (named: Recipients, condition?: SQL): SQLWrapper =>
-    context.db
-      .select({ id: members.id })
-      .from(members)
-      .where(and(inArray(members.id, named), seesThread(thread, context.caller), condition));
+  const stillSeeing = (named: Recipients, condition?: SQL): SQL =>
+    membersWhere(and(inArray(members.id, named), seesThread(thread, context.caller), condition));
 
   await notify(
     context,

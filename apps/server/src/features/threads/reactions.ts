@@ -9,14 +9,13 @@ import { and, eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 
 import type { Db } from '../../db/database';
 import { prepared, type Slots } from '../../db/prepared';
-import { isAnyOf, jsonList, jsonObject, onlyRow, subquery } from '../../db/sql';
+import { isAnyOf, jsonList, jsonObject, noTable, onlyRow, subquery } from '../../db/sql';
 import type { MemberContext } from '../../http/context';
+import { SUBJECT_ITSELF } from '../files';
 import { publishCount } from '../live';
 import { peopleOf } from '../organization';
 import { reactions } from './tables';
 import type { Thread } from './thread';
-
-const SUBJECT_ITSELF = 0;
 
 /** What is reacted to: an entry of a subject's thread, or the subject itself. */
 interface Target {
@@ -52,7 +51,7 @@ export function reactionsTo(target: AnyTarget, viewerId: SQLWrapper): SQL<Reacti
 }
 
 const selectReactions = prepared((db, slots: Slots<Target & { memberId: string }>) =>
-  db.select({ reactions: reactionsTo(slots, slots.memberId) }).from(sql`(select) as once`),
+  db.select({ reactions: reactionsTo(slots, slots.memberId) }).from(noTable),
 );
 
 export function getReactions(

@@ -4,7 +4,7 @@ import { sql, type SQL } from 'drizzle-orm';
 
 import type { Bound } from '../../db/prepared';
 import type { Caller, Viewer } from '../../http/context';
-import { conflict, forbidden, type Refusal } from '../../http/refusal';
+import { conflict, conflictAt, forbidden, type Refusal } from '../../http/refusal';
 import { holds, inAudience, requirePermission } from '../organization';
 import { topics } from './tables';
 
@@ -50,7 +50,10 @@ export function assertMayEdit(topic: Topic, edit: TopicEdit, caller: Caller): vo
     throw forbidden('Only its author can change who sees a topic.');
   }
   if (audience === EVERYONE && topic.audience) {
-    const message = 'People wrote here for a limited audience, so it can’t be opened to everyone.';
-    throw conflict('limited', message, { audience: message });
+    throw conflictAt(
+      'audience',
+      'limited',
+      'People wrote here for a limited audience, so it can’t be opened to everyone.',
+    );
   }
 }

@@ -1,4 +1,4 @@
-import { isDeepStrictEqual } from 'node:util';
+import { dequal } from 'dequal/lite';
 
 import { changedFields, isEmpty, type Instant, type Page } from '@office/core/common';
 import type { Member } from '@office/core/organization';
@@ -14,7 +14,7 @@ import { and, arrayContains, eq, inArray } from 'drizzle-orm';
 
 import type { Db } from '../../db/database';
 import type { MemberContext } from '../../http/context';
-import { conflict, forbidden, invalid } from '../../http/refusal';
+import { conflict, conflictAt, forbidden, invalid } from '../../http/refusal';
 import { publishChange, publishCount, publishToMembers } from '../live';
 import { listMembers, members } from '../organization';
 import { getTopic, lockTopic } from './getTopic';
@@ -76,9 +76,12 @@ export async function changePoll(
       .where(eq(topics.id, id));
     return;
   }
-  if (!settings || !isDeepStrictEqual(settings, settingsOf({ ...poll, endsAt: settings.endsAt }))) {
-    const message = 'People have voted, so only the poll’s end can still be changed.';
-    throw conflict('has_votes', message, { 'poll.choices': message });
+  if (!settings || !dequal(settings, settingsOf({ ...poll, endsAt: settings.endsAt }))) {
+    throw conflictAt(
+      'poll.choices',
+      'has_votes',
+      'People have voted, so only the poll’s end can still be changed.',
+    );
   }
   assertEndsLater(settings, now);
   await updatePoll(db, id, (stored) => ({ ...stored, endsAt: settings.endsAt }));
@@ -121,7 +124,7 @@ export async function vote(
     throw invalid({ choices: 'The poll has no such choice.' });
   }
   if (choices.length > 1 && !poll.several) throw invalid({ choices: 'Choose only one.' });
-  if (isDeepStrictEqual(choices, poll.myChoices)) return topic;
+  if (dequal(choices, poll.myChoices)) return topic;
 
   await db
     .insert(votes)

@@ -1,3 +1,4 @@
+import { singleSpaced } from '@office/core/common';
 import type { Person } from '@office/core/organization';
 import { partsOf, replaceMentions, type Quote } from '@office/core/threads';
 import { useLinkProps } from '@react-navigation/native';
@@ -21,7 +22,7 @@ export function wordsOf({ text, mentions }: Said): string {
 
 /** On one line, for a quote or a preview. */
 export function plainTextOf(said: Said): string {
-  return wordsOf(said).replace(/\s+/g, ' ');
+  return singleSpaced(wordsOf(said));
 }
 
 function MentionLink({ person }: { person: Person }): ReactElement {

@@ -1,10 +1,10 @@
 import { boardImportApi } from '@office/core/imports';
 
-import { route } from '../../../http/route';
+import { route, type Route } from '../../../http/route';
 import { readUpload } from '../readUpload';
 import { importBoard } from './importBoard';
 
-export const boardImportRoutes = [
+export const boardImportRoutes: Route[] = [
   route(boardImportApi.run, ({ caller, language, now }, { query, upload }) =>
     Promise.resolve(async (_services, transact) => {
       const { timeZone = caller.timeZone } = query;

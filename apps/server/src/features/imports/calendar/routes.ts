@@ -1,12 +1,12 @@
 import { calendarImportApi } from '@office/core/imports';
 
-import { route } from '../../../http/route';
+import { route, type Route } from '../../../http/route';
 import { speakers } from '../../../languages';
 import { listImports, takeBackImport } from '../../schedule';
 import { readUpload } from '../readUpload';
 import { importCalendar } from './importCalendar';
 
-export const calendarImportRoutes = [
+export const calendarImportRoutes: Route[] = [
   route(calendarImportApi.run, ({ caller, language, now }, { query, upload }) =>
     Promise.resolve(async (_services, transact) => {
       const { memberId } = caller;

@@ -1,5 +1,5 @@
 import { Email } from '@office/core/auth';
-import { lengthOf, searchWords, text, tidy, TITLE_LIMIT } from '@office/core/common';
+import { lengthOf, searchWords, singleSpaced, text, tidy, TITLE_LIMIT } from '@office/core/common';
 import type { PeopleImportQuery, PersonField, SheetColumn } from '@office/core/imports';
 import {
   DEPARTMENT_DEPTH_LIMIT,
@@ -44,7 +44,7 @@ const FIELD_NAMES: Record<string, string> = {
   workPhone: 'phone number',
 };
 
-const oneLine = (cell = ''): string => cell.replace(/\s+/g, ' ');
+const cellText = (cell = ''): string => singleSpaced(cell);
 
 /** A mail program's list of recipients has no headings, and many people on one line. */
 function onePersonEach(rows: Row[]): Row[] {
@@ -72,17 +72,17 @@ function typedPerson(values: Values): z.input<typeof ListedPerson> {
   const { email = values.email ?? '', name } = addressIn(values.email ?? '') ?? {};
   return {
     email,
-    displayName: oneLine(fullName(values) || name) || nameFromAddress(email),
-    secondName: oneLine(values.secondName),
-    title: Array.from(oneLine(values.title)).slice(0, TITLE_LIMIT).join(''),
-    office: oneLine(values.office),
+    displayName: cellText(fullName(values) || name) || nameFromAddress(email),
+    secondName: cellText(values.secondName),
+    title: Array.from(cellText(values.title)).slice(0, TITLE_LIMIT).join(''),
+    office: cellText(values.office),
     // A spreadsheet's way to keep a leading + from starting a formula.
-    workPhone: oneLine(values.workPhone).replace(/^'/, ''),
-    department: oneLine(values.department)
+    workPhone: cellText(values.workPhone).replace(/^'/, ''),
+    department: cellText(values.department)
       .split(/[/／>›\\]/)
       .map(tidy)
       .filter(Boolean),
-    role: oneLine(values.role),
+    role: cellText(values.role),
   };
 }
 
@@ -117,7 +117,7 @@ export async function readPeople(
     if (person) list.people.push({ ...person, line });
     if (error?.issues[0]) {
       list.problems.push({ line, message: faultOf(values, error.issues[0]), leftOut: true });
-    } else if (lengthOf(oneLine(values.title)) > TITLE_LIMIT) {
+    } else if (lengthOf(cellText(values.title)) > TITLE_LIMIT) {
       const message = `The title is cut to ${TITLE_LIMIT} characters.`;
       list.problems.push({ line, message, leftOut: false });
     }

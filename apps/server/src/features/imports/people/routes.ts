@@ -1,11 +1,11 @@
 import { peopleImportApi } from '@office/core/imports';
 
-import { route } from '../../../http/route';
+import { route, type Route } from '../../../http/route';
 import { requirePermission } from '../../organization';
 import { readUpload } from '../readUpload';
 import { importPeople } from './importPeople';
 
-export const peopleImportRoutes = [
+export const peopleImportRoutes: Route[] = [
   route(peopleImportApi.run, ({ caller }, { query, upload }) => {
     requirePermission(caller, 'manage_org');
     return Promise.resolve(async (_services, transact) => {
