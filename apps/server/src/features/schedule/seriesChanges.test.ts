@@ -109,6 +109,16 @@ it('is gone once every date is deleted, and refuses an edit that leaves none', a
 });
 
 describe('a notice', () => {
+  it('of a comment on a date edited alone reaches those who come to its series', async () => {
+    const single = await editAlone('03-09', { title: 'B' });
+    await owner.post(`${single}/comments`, { text: 'The agenda' });
+    expect(await inboxOf(guest)).toEqual(['comment B', 'meeting_added A']);
+
+    await answer('no');
+    await owner.post(`${single}/comments`, { text: 'The minutes' });
+    expect(await inboxOf(guest)).toEqual(['comment B', 'meeting_added A']);
+  });
+
   it('names the one date that is cancelled or skipped', async () => {
     await owner.delete(one('03-09'));
     await guest.patch(`${path}/participation`, {

@@ -27,11 +27,11 @@ function titleKnownTo(viewer: Bound<Viewer>, id: SQLWrapper): SQL {
 
 /** The owner, those who wrote, and those who come. Of a department, that is who said so. */
 function followersOf({ id, ownerId }: Pick<ScheduleItemDetail, 'id' | 'ownerId'>): SQL {
-  const { itemId, memberId, named, answer } = participants;
+  const { memberId, named, answer } = participants;
   return sql`(select ${ownerId}::uuid
     union select ${comments.authorId} from ${comments} where ${comments.subjectId} = ${id}
-    union select ${memberId} from ${participants}
-      where ${itemId} = ${id} and coalesce(${answer} <> 'no', ${named}))`;
+    union select ${memberId} from ${items}, lateral ${sharesInThisItem}
+      where ${items.id} = ${id} and coalesce(${answer} <> 'no', ${named}))`;
 }
 
 export const scheduleItemSubject = {
