@@ -30,6 +30,8 @@ export const organizations = pgTable('organizations', {
   createdAt: instant().notNull(),
   /** From its founding until an administrator puts the list away. */
   showsFirstSteps: boolean().notNull().default(false),
+  /** Set when its last member leaves. Nobody can join it from then on, and it is erased in parts. */
+  deletedAt: instant(),
   version: version(),
 });
 
