@@ -1,5 +1,9 @@
 import { setTimeout as pause } from 'node:timers/promises';
 
+import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import type { PgTable } from 'drizzle-orm/pg-core';
+
+import type { Job } from '../services';
 import type { Database, Db } from './database';
 
 /** For the requests that have waited meanwhile. */
@@ -21,4 +25,31 @@ export async function inShortTransactions(
     remains = await database.transaction(part);
     tookMs = performance.now() - began;
   }
+}
+
+/** A condition that picks one part's worth of a table's rows. It leaves any that are in use. */
+export function someRowsOf(table: SQLWrapper, which: SQL, most: number): SQL {
+  return sql`ctid = any(array(
+    select ctid from ${table} where ${which} limit ${most} for update skip locked))`;
+}
+
+/**
+ * The job for a table in which a huge write leaves the parts that it has yet to do. Each is taken
+ * out and done in one transaction. The request runs this before it replies, and as one of the
+ * server's jobs it finishes what a crash cut short.
+ */
+export function doingPendingParts<Table extends PgTable>(
+  table: Table,
+  doPart: (db: Db, part: Table['$inferSelect']) => Promise<unknown>,
+  which = sql`true`,
+): Job {
+  async function doNext(db: Db): Promise<boolean> {
+    const [part] = await db
+      .delete(table)
+      .where(someRowsOf(table, which, 1))
+      .returning();
+    if (part) await doPart(db, part);
+    return part !== undefined;
+  }
+  return ({ database }, stopping) => inShortTransactions(database, doNext, stopping);
 }

@@ -41,7 +41,8 @@ it.each([
 
   const { id } = await admin.post(path, body);
 
-  expect(transactions).toHaveBeenCalledTimes(4);
+  // The request's own, three parts, and one that finds no more.
+  expect(transactions).toHaveBeenCalledTimes(5);
   expect(await countUnread(id)).toBe(COLLEAGUES);
   await expect.poll(() => stream.changes).toContainEqual({ kind: 'notice', id });
 });

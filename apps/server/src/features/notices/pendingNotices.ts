@@ -2,8 +2,8 @@ import { sql, type SQL } from 'drizzle-orm';
 
 import type { Db } from '../../db/database';
 import { preparedForEach, type Slots } from '../../db/prepared';
-import { inShortTransactions } from '../../db/shortTransactions';
-import { idArray } from '../../db/sql';
+import { doingPendingParts } from '../../db/shortTransactions';
+import { idArray, isAnyOf } from '../../db/sql';
 import type { Context } from '../../http/context';
 import type { Job } from '../../services';
 import { pendingNotices as pending } from './tables';
@@ -14,11 +14,7 @@ import { writeNotices, type Draft } from './writeNotices';
 
 export const NOTICES_AT_ONCE = 250;
 
-const IDS_OF_A_PART = {
-  own: sql`array[${pending.id}]`,
-  recipients: pending.recipientIds,
-  subjects: pending.subjectIds,
-};
+const IDS_OF_A_PART = { recipients: pending.recipientIds, subjects: pending.subjectIds };
 type Key = keyof typeof IDS_OF_A_PART;
 
 const takeParts = preparedForEach((db, { ids }: Slots<{ ids: string[] }>, key: Key) =>
@@ -28,20 +24,13 @@ const takeParts = preparedForEach((db, { ids }: Slots<{ ids: string[] }>, key: K
     .returning(),
 );
 
-/** Call it before notices are read or taken back, or a pending one would turn up afterwards. */
-export async function writePendingParts(db: Db, key: Key, ids: string[]): Promise<void> {
-  for (const { draft, ...pairs } of await takeParts(db, { ids }, key)) {
-    await writeNotices(db, draft as Draft, pairs);
-  }
+function writePart(db: Db, { draft, ...pairs }: typeof pending.$inferSelect): Promise<void> {
+  return writeNotices(db, draft as Draft, pairs);
 }
 
-function writing(parts: { id: string }[]): Job {
-  const ids = parts.map(({ id }) => id);
-  async function writeNext(db: Db): Promise<boolean> {
-    await writePendingParts(db, 'own', ids.splice(0, 1));
-    return ids.length > 0;
-  }
-  return ({ database }, stopping) => inShortTransactions(database, writeNext, stopping);
+/** Call it before notices are read or taken back, or a pending one would turn up afterwards. */
+export async function writePendingParts(db: Db, key: Key, ids: string[]): Promise<void> {
+  for (const part of await takeParts(db, { ids }, key)) await writePart(db, part);
 }
 
 /** `pairs` selects a recipient's id and a subject's. */
@@ -58,13 +47,8 @@ export async function deferNotices(
       from (${pairs}) as pair (recipient_id, subject_id)) as numbered
     group by part
     returning id`);
-  beforeReplying?.(writing(parts));
+  const ids = parts.map(({ id }) => id);
+  beforeReplying?.(doingPendingParts(pending, writePart, isAnyOf(pending.id, ids)));
 }
 
-/** Finishes what a crash cut short. */
-export const writePendingNotices: Job = async (services, stopping) => {
-  const parts = await services.database.connection((db) =>
-    db.select({ id: pending.id }).from(pending),
-  );
-  if (parts.length > 0) await writing(parts)(services, stopping);
-};
+export const writePendingNotices: Job = doingPendingParts(pending, writePart);

@@ -1,18 +1,8 @@
 import { TEMPLATE_LIMIT, type ActivityTask } from '@office/core/activities';
-import {
-  and,
-  eq,
-  inArray,
-  isNotNull,
-  isNull,
-  or,
-  sql,
-  type SQL,
-  type SQLWrapper,
-} from 'drizzle-orm';
+import { and, eq, isNotNull, isNull, or, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 
 import type { Db } from '../../db/database';
-import { inShortTransactions } from '../../db/shortTransactions';
+import { doingPendingParts } from '../../db/shortTransactions';
 import { countOf, isAnyOf, jsonList, jsonObject, subquery } from '../../db/sql';
 import type { MemberContext } from '../../http/context';
 import type { Job } from '../../services';
@@ -83,11 +73,7 @@ export async function reconcileActivityItems(
   await applyAllotments(context.db, firstParts);
 }
 
-/** Gives whether there was one. */
-async function applyPendingPart(db: Db): Promise<boolean> {
-  const next = db.select({ id: pending.id }).from(pending).limit(1);
-  const [part] = await db.delete(pending).where(inArray(pending.id, next)).returning();
-  if (!part) return false;
+async function applyPendingPart(db: Db, part: typeof pending.$inferSelect): Promise<void> {
   // The items of a deleted account were erased, and must not come back.
   const owners = await db
     .select({ id: members.id })
@@ -95,12 +81,9 @@ async function applyPendingPart(db: Db): Promise<boolean> {
     .where(and(isAnyOf(members.id, part.ownerIds), isNotNull(members.userId)));
   const ownerIds = owners.map(({ id }) => id);
   await applyAllotments(db, [{ ...part, ownerIds, plan: part.plan as PlannedItem[] }]);
-  return true;
 }
 
-/** A request runs this before it replies. As a job, it finishes what a crash cut short. */
-export const applyPendingActivityItems: Job = ({ database }, stopping) =>
-  inShortTransactions(database, applyPendingPart, stopping);
+export const applyPendingActivityItems: Job = doingPendingParts(pending, applyPendingPart);
 
 /** Participants' items only show the room. It is the activity that books it. */
 export async function takeRoomFromActivityItems(

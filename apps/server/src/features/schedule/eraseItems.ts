@@ -1,7 +1,7 @@
 import { eq, sql, type SQL } from 'drizzle-orm';
 
 import type { Db } from '../../db/database';
-import { inShortTransactions } from '../../db/shortTransactions';
+import { doingPendingParts } from '../../db/shortTransactions';
 import { isAnyOf } from '../../db/sql';
 import type { Context } from '../../http/context';
 import type { Job } from '../../services';
@@ -41,16 +41,9 @@ async function erasePart(db: Db, memberId: string): Promise<boolean> {
   return remains;
 }
 
-async function erasePendingPart(db: Db): Promise<boolean> {
-  const next = db.select().from(pending).limit(1);
-  const [taken] = await db.delete(pending).where(eq(pending.memberId, next)).returning();
-  if (taken) await erasePart(db, taken.memberId);
-  return taken !== undefined;
-}
-
-/** A request runs this before it replies. As a job, it finishes what a crash cut short. */
-export const erasePendingItems: Job = ({ database }, stopping) =>
-  inShortTransactions(database, erasePendingPart, stopping);
+export const erasePendingItems: Job = doingPendingParts(pending, (db, { memberId }) =>
+  erasePart(db, memberId),
+);
 
 /** Erases the items of a deleted account that nobody else sees. */
 export async function eraseItems({ db, beforeReplying }: Context, memberId: string): Promise<void> {
