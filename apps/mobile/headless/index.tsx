@@ -6,6 +6,7 @@ import { create } from 'zustand';
 import { http } from '@/api/http';
 import { useLiveUpdates } from '@/api/live';
 import { OnScreen } from '@/api/OnScreen';
+import { queryCache } from '@/api/queryCache';
 import { queryClient } from '@/api/queryClient';
 import { useRecovery } from '@/api/recovery';
 import { useSession } from '@/api/session';
@@ -106,6 +107,7 @@ export function launch({ server, token, onRequest }: Launch): HeadlessApp {
     open,
     view: () => views.at(-1),
     isIdle: () => queryClient.isFetching() + queryClient.isMutating() === 0,
+    isBehind: () => queryCache.findAll({ type: 'active' }).some(({ state }) => state.isInvalidated),
     isOnline: () => onlineManager.isOnline(),
     close() {
       root.unmount();

@@ -20,6 +20,8 @@ export interface HeadlessApp {
   open: (screen: ScreenName, id?: string) => void;
   view: () => View | undefined;
   isIdle: () => boolean;
+  /** It knows that something in view is out of date, and has yet to reload it. */
+  isBehind: () => boolean;
   isOnline: () => boolean;
   close: () => void;
 }
@@ -28,4 +30,5 @@ export interface Launch {
   server: string;
   token: string;
   onRequest: (method: string, path: string) => void;
+  onStreamOpen: () => void;
 }
