@@ -5,7 +5,7 @@ import { clearDeletedBoards } from './features/boards';
 import { clearUnusedFiles } from './features/files';
 import { clearOldNotices, mailMornings, mailUnreadNotices } from './features/inbox';
 import { writePendingNotices } from './features/notices';
-import { mailInvitations } from './features/organization';
+import { clearDeletedOrganizations, mailInvitations } from './features/organization';
 import {
   applyPendingActivityItems,
   clearCancelledMeetings,
@@ -27,6 +27,7 @@ export const JOBS: Record<string, Job> = {
   clearCancelledMeetings,
   clearDeletedBoards,
   clearDeletedImports,
+  clearDeletedOrganizations,
   clearOldNotices,
   clearOldMail,
   clearUnusedFiles,

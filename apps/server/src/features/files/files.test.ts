@@ -4,6 +4,7 @@ import { DAY, HOUR, MINUTE } from '@office/core/common';
 import { subjectPath } from '@office/core/subjects';
 import { beforeEach, describe, expect, it } from 'vitest';
 
+import { JOBS } from '../../jobs';
 import { attach, download, filesPath, PDF } from '../../testing/files';
 import { pngOf } from '../../testing/pictures';
 import { serveForTests } from '../../testing/server';
@@ -203,6 +204,7 @@ it('erases the files of a deleted board, and all of a deleted organization', asy
   expect(await office.blobCount()).toBe(2);
 
   for (const person of [owner, mia, vic, admin]) await person.delete('/me');
+  await JOBS.clearDeletedOrganizations(server.services);
   await office.sweep();
   expect(await office.blobCount()).toBe(0);
 });

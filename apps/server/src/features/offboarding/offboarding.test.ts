@@ -2,6 +2,7 @@ import { DAY, MINUTE } from '@office/core/common';
 import { sql } from 'drizzle-orm';
 import { beforeEach, describe, expect, it } from 'vitest';
 
+import { JOBS } from '../../jobs';
 import { clientFor } from '../../testing/client';
 import { foundCompany, signIn } from '../../testing/company';
 import { pngOf } from '../../testing/pictures';
@@ -316,6 +317,7 @@ describe('leaving', () => {
 
     const founder = (await foundCompany(server, 'Numbat')).admin;
     expect(await (await leave(founder)).get('/me')).toMatchObject({ organization: null });
+    await JOBS.clearDeletedOrganizations(server.services);
     expect(await tablesHolding('Numbat')).toEqual([]);
   });
 
@@ -392,6 +394,7 @@ describe('deleting an account', () => {
     expect(await admin.get('/me/departure')).toEqual({ outcome: 'only_member' });
 
     await admin.delete('/me');
+    await JOBS.clearDeletedOrganizations(server.services);
 
     const ids = [organization, admin, leaver, sales, ...Object.values(work)].map(({ id }) => id);
     expect(await tablesHolding(...ids, admin.email)).toEqual([]);

@@ -15,19 +15,14 @@ export {
   peopleOnlyIn,
   type AnyMember,
 } from './audiences';
+export { clearDeletedOrganizations, deleteOrganization } from './deleteOrganization';
 export { readDepartmentPaths } from './departmentPaths';
 export { assertDepartments } from './departments';
 export { callerFields, identify } from './identify';
 export { mailInvitations } from './invitationMail';
 export { invitePeople, OBSTACLES, readObstacles, type Invitee } from './invitePeople';
 export { getMember, listMembers } from './members';
-export {
-  deleteOrganization,
-  endMembership,
-  eraseProfile,
-  lockMemberships,
-  type OffboardingStep,
-} from './offboarding';
+export { endMembership, eraseProfile, lockMemberships, type OffboardingStep } from './offboarding';
 export { assertActiveMembers, membersWhere, peopleOf, personOf } from './people';
 export { activeColleague, holds, isActive, requirePermission } from './policy';
 export { organizationRebuilds } from './rebuilds';

@@ -8,13 +8,12 @@ import { nextVersion } from '../../http/writes';
 import { shutOut } from '../auth';
 import { publish } from '../live';
 import { erasePictures } from '../pictures';
-import { discardEveryBlob } from '../storage';
 import { logChanges } from './changeLog';
 import { callerFields } from './identify';
 import { replaceLiveInvite } from './invites';
 import { lockAccount, organizationLock } from './lock';
 import { foldedNames } from './members';
-import { departments, members, organizations } from './tables';
+import { departments, members } from './tables';
 
 /** A feature's part when a member leaves. It runs under the organization's exclusive lock. */
 export interface OffboardingStep {
@@ -84,9 +83,4 @@ export async function eraseProfile({ db, caller }: MemberContext): Promise<void>
     })
     .where(eq(members.id, caller.memberId));
   await erasePictures(db, 'member', [caller.memberId]);
-}
-
-export async function deleteOrganization({ db, caller }: MemberContext): Promise<void> {
-  await discardEveryBlob(db, caller.orgId);
-  await db.delete(organizations).where(eq(organizations.id, caller.orgId));
 }

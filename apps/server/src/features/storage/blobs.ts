@@ -2,10 +2,11 @@ import { randomUUID } from 'node:crypto';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 
 import { MINUTE, shiftInstant } from '@office/core/common';
-import { and, eq, isNotNull, lte, type SQL } from 'drizzle-orm';
+import { and, eq, isNotNull, isNull, lte, sql, type SQL } from 'drizzle-orm';
 
 import { blobs, blobStoreOf, type Chunks } from '../../db/blobs';
 import type { Database, Db } from '../../db/database';
+import { someRowsOf } from '../../db/shortTransactions';
 import { isAnyOf, onlyRow } from '../../db/sql';
 import type { MemberRequestContext } from '../../http/context';
 import { LONGEST_UPLOAD_MS } from '../../http/upload';
@@ -18,6 +19,7 @@ import { addToTotal, takeFromTotal } from './totals';
 const UNKEPT_FOR_MS = LONGEST_UPLOAD_MS + 10 * MINUTE;
 const AT_ONCE = new Date(0).toISOString();
 const SWEPT_TOGETHER = 20;
+const DISCARDED_TOGETHER = 1000;
 
 export interface StoredBlob {
   id: string;
@@ -98,14 +100,17 @@ export async function keepBlobs(context: MemberRequestContext, kept: StoredBlob[
   await addToTotal(context, sizeOf(kept));
 }
 
-async function discard(db: Db, which: SQL): Promise<void> {
-  await db.update(blobs).set({ discardAt: AT_ONCE }).where(which);
+/** Gives how many. */
+async function discard(db: Db, which: SQL): Promise<number | null> {
+  return (await db.update(blobs).set({ discardAt: AT_ONCE }).where(which)).rowCount;
 }
 
 export async function discardBlobs(db: Db, ids: string[]): Promise<void> {
   if (ids.length > 0) await discard(db, isAnyOf(blobs.id, ids));
 }
 
-export function discardEveryBlob(db: Db, orgId: string): Promise<void> {
-  return discard(db, eq(blobs.orgId, orgId));
+/** Discards one transaction's worth of an organization's blobs. Gives whether any may remain. */
+export async function discardSomeBlobsOf(db: Db, orgId: string): Promise<boolean> {
+  const isKept = sql`${eq(blobs.orgId, orgId)} and ${isNull(blobs.discardAt)}`;
+  return (await discard(db, someRowsOf(blobs, isKept, DISCARDED_TOGETHER))) === DISCARDED_TOGETHER;
 }

@@ -1,6 +1,6 @@
 export {
   discardBlobs,
-  discardEveryBlob,
+  discardSomeBlobsOf,
   keepBlobs,
   sweepBlobs,
   withNewBlobs,
