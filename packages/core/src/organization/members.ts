@@ -113,6 +113,8 @@ export const MemberQuery = MemberSearch.extend({
   /** Takes in the department's sub-departments. */
   nested: QueryFlag.optional(),
   roleId: Id.optional(),
+  /** Looks for `q` in names alone, and not in titles, offices or departments. */
+  namesOnly: QueryFlag.optional(),
 });
 export type MemberQuery = z.infer<typeof MemberQuery>;
 

@@ -96,6 +96,7 @@ export const ScheduleItemDetail = ScheduleItem.extend({
   nextSeriesId: Id.nullable(),
   /** The series that it was split or taken from, if the member sees it and it has comments or files. */
   originId: Id.nullable(),
+  commentCount: z.int(),
   owner: Person,
   standIn: Person.nullable(),
   /** Those who are invited by name, and those others who have answered. */

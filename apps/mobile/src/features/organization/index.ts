@@ -23,3 +23,4 @@ export { useDepartments, useStructure } from './hooks/departments';
 export { forgetInviteLink, useInviteLinks, useOtherInviter } from './hooks/inviteLink';
 export { useMember, useMembersById } from './hooks/members';
 export { useLandingOnWelcome, useMe, useMembershipIfAny } from './hooks/membership';
+export { membersService } from './services/organization';

@@ -4,7 +4,7 @@ import { and, eq, isNull, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 
 import { prepared, type Slots } from '../../db/prepared';
-import { isAnyOf, patternOf, subquery } from '../../db/sql';
+import { holdsEveryWord, isAnyOf, patternOf, subquery } from '../../db/sql';
 import type { Caller, MemberContext, Viewer } from '../../http/context';
 import { keyset, toPage } from '../../http/paging';
 import { found } from '../../http/refusal';
@@ -13,7 +13,7 @@ import { matching } from '../matching';
 import { departmentNameOf, subtreeIds } from './getDepartments';
 import { pinyinOf } from './pinyin';
 import { abilitiesOn, activeColleague, holds } from './policy';
-import { memberSearch } from './search';
+import { memberSearch, searchedNames } from './search';
 import { departments, members, roles } from './tables';
 
 export const placementFields = {
@@ -123,6 +123,7 @@ export async function listMembers(
         roleId ? eq(members.roleId, roleId) : undefined,
         inDepartment(query),
         q ? await matches(context, q) : undefined,
+        query.namesOnly ? holdsEveryWord(searchedNames, q) : undefined,
         byName.after(cursor),
       ),
     )

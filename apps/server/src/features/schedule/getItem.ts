@@ -9,6 +9,7 @@ import { found } from '../../http/refusal';
 import { fileCountOf } from '../files';
 import { activeColleague, members, personOf } from '../organization';
 import { roomNameOf } from '../rooms';
+import { entryCountOf } from '../threads';
 import { abilitiesOf, groupInvitationsOf, only, visibleItem } from './policy';
 import { sharesInThisItem } from './shares';
 import {
@@ -141,6 +142,7 @@ const selectItem = prepared((db, slots: Slots<Viewer & { id: string }>) => {
         nextSeriesId: idOf(items.id, items.nextSeriesId),
         originId: sql`coalesce(${idOf(items.id, items.seriesId, hasNotes)},
           ${idOf(items.nextSeriesId, items.id, hasNotes)})`,
+        commentCount: entryCountOf(comments, items.id),
         owner: personOf(items.ownerId),
         standIn: personOf(items.standInId),
         participants: participantsOf(slots),

@@ -74,7 +74,7 @@ function Detail({ activity, entry }: { activity: ActivityDetail; entry?: string 
           {coming && !isSeated && activity.templates.length > 0 && (
             <PreparationPreview activity={activity} />
           )}
-          {activity.can.review && <OrganizerLinks activity={activity} now={now} />}
+          {activity.can.seeParticipants && <OrganizerLinks activity={activity} now={now} />}
           <Section title={t('facts.organizer')}>
             <PersonRow
               person={organizer}

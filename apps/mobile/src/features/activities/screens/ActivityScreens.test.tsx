@@ -134,3 +134,14 @@ it('takes answers after a choice was renamed under the form, and after a lost re
 
   expect(await screen.findByText(/Trout.*Soup/)).toBeVisible();
 });
+
+it('leads whoever is in charge to the participants, also without being an organizer', async () => {
+  const { admin, path } = await fullActivity();
+  const { member } = await admin.get('/me');
+  await admin.patch(`/roles/${member.roleId}`, { permissions: ['manage_org'] });
+  await openApp(admin, path);
+
+  await press(/^Participants/);
+
+  expect(await screen.findByText('Ann Archer')).toBeVisible();
+});

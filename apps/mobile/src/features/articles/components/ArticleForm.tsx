@@ -11,6 +11,7 @@ import { Footer, Scroll, StackScreen } from '@/components/screen';
 import { Files } from '@/features/files';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { useGoBack } from '@/navigation/useGoBack';
+import { useWhenInView } from '@/navigation/useWhenInView';
 import { colors, layout, space, useIsWide } from '@/theme';
 
 import { useDeletion } from '../hooks/deletion';
@@ -37,6 +38,7 @@ export function ArticleForm({ stored, preset, isGone }: ArticleFormProps): React
   const { t } = useTranslation('articles');
   const navigation = useAppNavigation();
   const goBack = useGoBack();
+  const whenInView = useWhenInView();
   const isWide = useIsWide();
   const status = stored?.status ?? 'draft';
   const isDraft = status === 'draft';
@@ -48,7 +50,7 @@ export function ArticleForm({ stored, preset, isGone }: ArticleFormProps): React
   const { form, files } = editor;
   const deletion = useDeletion(() => {
     form.forget();
-    navigation.popTo('Tabs', { screen: 'Articles' });
+    whenInView(() => navigation.popTo('Tabs', { screen: 'Articles' }));
   });
   const draft = useDraft(editor, isDraft && !deletion.hasBegun);
   const uploads = useUploads(editor, async () => stored ?? draft.save('draft'));

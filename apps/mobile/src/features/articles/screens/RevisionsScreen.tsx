@@ -9,6 +9,7 @@ import { DetailTitle, Footer, LoadedScreen, Scroll, StackScreen } from '@/compon
 import type { ScreenProps } from '@/navigation/routes';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 
+import { useWhenInView } from '@/navigation/useWhenInView';
 import { ArticleBody } from '../components/ArticleBody';
 import { ForEditors } from '../components/ForEditors';
 import { RevisionField } from '../components/RevisionField';
@@ -26,6 +27,7 @@ function RestoreButton({
 }): ReactElement {
   const { t } = useTranslation('articles');
   const navigation = useAppNavigation();
+  const whenInView = useWhenInView();
   const editArticle = useEditArticle();
   const { id, version, can } = article;
   const { number, title, body } = revision;
@@ -40,7 +42,7 @@ function RestoreButton({
       ],
     });
     const onSuccess = (): void => {
-      navigation.popTo('Article', { id });
+      whenInView(() => navigation.popTo('Article', { id }));
       showSuccess(t('restoring.done', { number }));
     };
     if (askAgain === undefined) return;

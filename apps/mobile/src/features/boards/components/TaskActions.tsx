@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { ActionMenu, confirmed, IconButton, showSuccess } from '@/components';
 import { copyLinkAction, useMeetingAction } from '@/features/links';
 import { useGoBack } from '@/navigation/useGoBack';
-import { useWhenInView } from '@/navigation/useWhenInView';
 
 import { useEditTasks } from '../hooks/batch';
 import { useDeleteTask, useSetWatching } from '../hooks/tasks';
@@ -31,13 +30,12 @@ function WatchButton({ task: { id, watching } }: { task: Task }): ReactElement {
 export function TaskActions({ task }: { task: Task }): ReactElement {
   const { t } = useTranslation('boards');
   const goBack = useGoBack();
-  const whenInView = useWhenInView();
   const editTasks = useEditTasks(task.boardId);
   const deleteTask = useDeleteTask(task);
   const meet = useMeetingAction({ kind: 'task', id: task.id });
   const [picking, setPicking] = useState(false);
   const [target, setTarget] = useState<Board>();
-  const leaving = { onSuccess: () => void whenInView(goBack) };
+  const leaving = { onSuccess: goBack };
 
   async function remove(): Promise<void> {
     const question = {

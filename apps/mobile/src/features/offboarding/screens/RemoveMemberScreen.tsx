@@ -14,6 +14,7 @@ import {
 import type { ScreenProps } from '@/navigation/routes';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 
+import { useWhenInView } from '@/navigation/useWhenInView';
 import { Consequence, HandoverCounts, hasAnything } from '../components/Consequences';
 import { useHandover, useRemoveMember } from '../hooks/offboarding';
 
@@ -100,13 +101,14 @@ export function RemoveMemberScreen({ route }: ScreenProps<'RemoveMember'>): Reac
   const { id } = route.params;
   const { t } = useTranslation('offboarding');
   const navigation = useAppNavigation();
+  const whenInView = useWhenInView();
   const removeMember = useRemoveMember(id);
 
   function remove({ displayName: name }: Person, successor: Person): void {
     removeMember.mutate(successor.id, {
       onSuccess() {
         showSuccess(t('removal.done', { name }));
-        navigation.popTo('Organization');
+        whenInView(() => navigation.popTo('Organization'));
       },
     });
   }

@@ -7,12 +7,14 @@ import { useSearch } from '@/hooks/useSearch';
 import { formatDate } from '@/i18n/dates';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 
+import { useWhenInView } from '@/navigation/useWhenInView';
 import { AdministrationScreen } from '../components/AdministrationScreen';
 import { useFormerMembers, useReinstateMember } from '../hooks/members';
 
 function FormerMembers(): ReactElement {
   const { t } = useTranslation('organization');
   const navigation = useAppNavigation();
+  const whenInView = useWhenInView();
   const search = useSearch();
   const reinstateMember = useReinstateMember();
 
@@ -23,7 +25,9 @@ function FormerMembers(): ReactElement {
       action: t('former.action'),
     };
     if (!(await confirmed(question))) return;
-    reinstateMember.mutate(id, { onSuccess: () => navigation.navigate('Member', { id }) });
+    reinstateMember.mutate(id, {
+      onSuccess: () => whenInView(() => navigation.navigate('Member', { id })),
+    });
   }
 
   return (

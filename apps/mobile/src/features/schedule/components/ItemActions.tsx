@@ -52,11 +52,8 @@ export function ItemActions({ item, occurrence }: ItemActionsProps): ReactElemen
       answers: occurrence ? extentsFrom(occurrence) : [{ label: t('deleting.action'), value: {} }],
     });
     if (!chosen) return;
-    // The live event may come first and replace these buttons, which would drop an `onSuccess`.
-    await deleteItem.mutateAsync({ id, ...(chosen.extent && { occurrence, ...chosen }) }).then(
-      () => navigation.isFocused() && goBack(),
-      () => undefined,
-    );
+    const part = chosen.extent && { occurrence, ...chosen };
+    deleteItem.mutate({ id, ...part }, { onSuccess: goBack });
   }
 
   return (

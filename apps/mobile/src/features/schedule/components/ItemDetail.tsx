@@ -100,7 +100,8 @@ export function ItemDetail({ item, occurrence, movedFrom, entry }: ItemDetailPro
     </>
   );
 
-  return isMeeting(item) ? (
+  // Its notes outlast the last of its participants.
+  return isMeeting(item) || item.commentCount > 0 ? (
     <ThreadScreen
       title={title}
       actions={actions}

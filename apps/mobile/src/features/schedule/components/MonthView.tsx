@@ -56,7 +56,7 @@ export function MonthView({
 
   function reload(): void {
     setPulled(true);
-    void refresh(['scheduleItem', 'task', 'activity']).finally(() => setPulled(false));
+    void refresh(['scheduleItem', 'myTask', 'activity']).finally(() => setPulled(false));
   }
 
   return (

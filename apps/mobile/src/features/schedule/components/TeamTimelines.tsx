@@ -12,7 +12,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { itemsOf } from '@/api/paging';
-import { ask, NothingHere, NotLoaded } from '@/components';
+import { ask, nameOf, NothingHere, NotLoaded } from '@/components';
 import { useIsAdministrator } from '@/features/organization';
 import { deviceZone, formatSpan } from '@/i18n/dates';
 import type { Routes } from '@/navigation/routes';
@@ -108,7 +108,7 @@ function useBookingQuestion(): (booked: BookedTime) => Promise<void> {
       },
     ];
     const act = await ask({
-      title: t('rooms.bookedBy', { name: owner.displayName }),
+      title: t('rooms.bookedBy', { name: nameOf(owner) }),
       message: formatSpan(booked.startAt, booked.endAt),
       answers: answers.filter((answer) => !!answer),
       cancelLabel: t('common:close'),
@@ -135,7 +135,7 @@ export function RoomTimeline({ period, onOpenDay }: PeriodProps): ReactElement {
       off: room.retired ? [wholeDays(period, deviceZone)] : [],
       blocks: own.map((booked) => ({
         ...booked,
-        label: booked.subject?.title ?? booked.owner.displayName,
+        label: booked.subject?.title ?? nameOf(booked.owner),
         kind: booked.subject ? 'seen' : 'busy',
         onPress: () => void askAbout(booked),
       })),

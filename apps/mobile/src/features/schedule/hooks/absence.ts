@@ -105,7 +105,7 @@ async function undo({ meetings, handovers }: Cleared): Promise<void> {
   }
 }
 
-const CHANGES: ChangePattern[] = ['scheduleItem', 'task'];
+const CHANGES: ChangePattern[] = ['scheduleItem', 'task', 'myTask'];
 
 export function useClearAbsence(): Mutation<Clearance, Cleared> {
   return useMutation({ mutationFn: clear, meta: { changes: CHANGES } });

@@ -31,7 +31,6 @@ import { deviceZone, formatDay, formatDayAndTime } from '@/i18n/dates';
 import { inOneLine } from '@/i18n/lines';
 import type { ScreenProps } from '@/navigation/routes';
 import { useGoBack } from '@/navigation/useGoBack';
-import { useWhenInView } from '@/navigation/useWhenInView';
 
 import { eventOfItem } from '../calendarEvents';
 import {
@@ -88,7 +87,6 @@ function Commitments({ meetings, tasks, standIn }: CommitmentsProps): ReactEleme
   const { t } = useTranslation('schedule');
   const goBack = useGoBack();
   const open = useOpenEvent();
-  const whenInView = useWhenInView();
   const clear = useClearAbsence();
   const undo = useUndoClearing();
   const [heir, setHeir] = useState(standIn);
@@ -129,7 +127,7 @@ function Commitments({ meetings, tasks, standIn }: CommitmentsProps): ReactEleme
       label: t('moving.undo'),
       onPress: () => undo.mutate(cleared),
     });
-    whenInView(goBack);
+    goBack();
   }
 
   return (

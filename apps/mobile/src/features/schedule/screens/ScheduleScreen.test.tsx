@@ -237,3 +237,15 @@ it('says once that a room was taken meanwhile, and no longer at another time', a
   await press('All day', 'switch');
   await waitFor(() => expect(screen.queryByText(/^This room is taken on/)).not.toBeOnTheScreen());
 });
+
+it('keeps showing a meeting’s notes once its last participant has gone', async () => {
+  const { admin, hire } = await foundCompany();
+  const gia = await hire('Gia Guest');
+  const { id } = await admin.post('/schedule', { ...weekly, participantIds: [gia.id] });
+  await admin.post(`/schedule/${id}/comments`, { text: 'Agreed: ship in May' });
+  await admin.delete(`/members/${gia.id}`);
+
+  await openApp(admin, `schedule/${id}`);
+
+  expect(await screen.findByText('Agreed: ship in May')).toBeVisible();
+});

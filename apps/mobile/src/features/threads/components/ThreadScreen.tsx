@@ -115,7 +115,11 @@ function Thread({
       />
       {makeTask.dialog}
       {editing && (
-        <EditEntryDialog thread={thread} entry={editing} onClose={() => setEditing(undefined)} />
+        <EditEntryDialog
+          thread={thread}
+          entry={entries?.find(({ id }) => id === editing.id) ?? editing}
+          onClose={() => setEditing(undefined)}
+        />
       )}
     </>
   );

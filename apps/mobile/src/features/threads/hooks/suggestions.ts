@@ -2,19 +2,20 @@ import { matchesSearch, MINUTE } from '@office/core/common';
 import type { Member } from '@office/core/organization';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 
-import { useMembership } from '@/features/organization';
+import { membersService, useMembership } from '@/features/organization';
 import { useIsWide } from '@/theme';
 
-import { colleaguesService, threadService } from '../services/threads';
+import { threadService } from '../services/threads';
 import type { ThreadRef } from './entries';
 
 // A phone has room for few between its header and its keyboard.
 const SHOWN = { narrow: 3, wide: 6 };
 
 async function findMentionable(thread: ThreadRef | undefined, q: string): Promise<Member[]> {
+  const query = { q, namesOnly: true };
   const { items } = await (thread
-    ? threadService(thread.kind).mentionable({ params: { id: thread.subjectId }, query: { q } })
-    : colleaguesService.list({ query: { q } }));
+    ? threadService(thread.kind).mentionable({ params: { id: thread.subjectId }, query })
+    : membersService.list({ query }));
   return items;
 }
 
@@ -22,7 +23,7 @@ async function findMentionable(thread: ThreadRef | undefined, q: string): Promis
 export function useSuggestions(thread: ThreadRef | undefined, name: string | null): Member[] {
   const { member: me } = useMembership();
   const shown = SHOWN[useIsWide() ? 'wide' : 'narrow'];
-  const { data = [] } = useQuery({
+  const { data = [], isPlaceholderData } = useQuery({
     queryKey: ['mentionable', thread?.subjectId, name],
     queryFn: () => findMentionable(thread, name ?? ''),
     enabled: name !== null,
@@ -31,8 +32,8 @@ export function useSuggestions(thread: ThreadRef | undefined, name: string | nul
     meta: { watches: ['member', 'board'] },
   });
   if (name === null) return [];
-  // The answer to an earlier keystroke shows meanwhile, so it is narrowed here as well.
-  return data
-    .filter(({ id, displayName }) => id !== me.id && matchesSearch(displayName, name))
-    .slice(0, shown);
+  // The answer to an earlier keystroke shows meanwhile, as far as it still fits.
+  const fits = ({ displayName, secondName }: Member): boolean =>
+    !isPlaceholderData || matchesSearch(`${displayName} ${secondName}`, name);
+  return data.filter((member) => member.id !== me.id && fits(member)).slice(0, shown);
 }

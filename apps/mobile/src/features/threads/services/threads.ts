@@ -1,4 +1,3 @@
-import { membersApi } from '@office/core/organization';
 import { threadApi, type ThreadApi, type ThreadKind } from '@office/core/threads';
 
 import { serviceFor, type Service } from '@/api/service';
@@ -6,5 +5,3 @@ import { serviceFor, type Service } from '@/api/service';
 export function threadService(kind: ThreadKind): Service<ThreadApi> {
   return serviceFor(threadApi(kind));
 }
-
-export const colleaguesService = serviceFor({ list: membersApi.list });

@@ -6,6 +6,7 @@ import { ActionMenu, confirmed, IconButton, showSuccess } from '@/components';
 import { copyLinkAction, useMeetingAction } from '@/features/links';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 
+import { useWhenInView } from '@/navigation/useWhenInView';
 import { useAttend, useDeleteTopic, useEditTopic } from '../hooks/topics';
 import { AudienceDialog } from './AudienceDialog';
 import { PollDialog } from './PollDialog';
@@ -17,6 +18,7 @@ export function TopicActions({ topic }: { topic: Topic }): ReactElement {
   const { t } = useTranslation('topics');
   const { id, title, pinned, locked, attention, can } = topic;
   const navigation = useAppNavigation();
+  const whenInView = useWhenInView();
   const attend = useAttend(id);
   const editTopic = useEditTopic();
   const deleteTopic = useDeleteTopic(id);
@@ -33,7 +35,9 @@ export function TopicActions({ topic }: { topic: Topic }): ReactElement {
   async function remove(): Promise<void> {
     const question = { title: t('deleting.title', { title }), message: t('deleting.message') };
     if (await confirmed({ ...question, action: t('deleting.action'), destructive: true })) {
-      deleteTopic.mutate(undefined, { onSuccess: () => navigation.popTo('Topics') });
+      deleteTopic.mutate(undefined, {
+        onSuccess: () => whenInView(() => navigation.popTo('Topics')),
+      });
     }
   }
 

@@ -1,7 +1,9 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { openURL } from 'expo-linking';
 
+import { queryClient } from '@/api/queryClient';
 import { fill, foundCompany, openApp, press, standIn } from '@/testing/app';
+import { topicsService } from '../services/topics';
 
 it('starts a topic, whose links open outside the app', async () => {
   const { admin } = await foundCompany();
@@ -60,4 +62,51 @@ it('shows a reaction before its reply, so that a second tap takes it back', asyn
 
   await screen.findByText('👍 1');
   expect(screen.queryByText(/can’t be reached/)).toBeNull();
+});
+
+it('suggests a colleague by any of their names, and nobody by their title', async () => {
+  const { admin, hire } = await foundCompany();
+  const [wei, ann] = [await hire('张伟'), await hire('Ann Archer')];
+  await admin.patch(`/members/${wei.id}`, { secondName: 'Mark' });
+  await admin.patch(`/members/${ann.id}`, { title: 'Marketing' });
+  const { id } = await admin.post('/topics', { title: 'Team lunch', text: 'Where to?' });
+  await openApp(admin, `topics/${id}`);
+
+  await fill('Write a reply', '@mark');
+
+  await screen.findByLabelText('Mention 张伟');
+  expect(screen.queryByLabelText('Mention Ann Archer')).toBeNull();
+});
+
+it('finds out that a post’s edit was stored, although its reply was lost', async () => {
+  const { admin } = await foundCompany();
+  const { id } = await admin.post('/topics', { title: 'Team lunch', text: 'Where to?' });
+  await openApp(admin, `topics/${id}`);
+  await press(/^Post by/);
+  await press('Edit');
+  const box = await screen.findByDisplayValue('Where to?');
+  fireEvent.changeText(box, 'Where to, and when?');
+
+  await standIn.switchTo(admin, 'lost');
+  await press('Save');
+
+  expect(await screen.findByText('Saved.')).toBeVisible();
+});
+
+it('closes no other screen when a deletion is answered late', async () => {
+  const { admin } = await foundCompany();
+  const { id } = await admin.post('/topics', { title: 'Lunch', text: `Ask <@${admin.id}>` });
+  await openApp(admin, `topics/${id}`);
+  const remove = jest.spyOn(topicsService, 'remove');
+  remove.mockImplementationOnce(() => screen.findByText('Edit profile'));
+  await press('Topic options');
+  await press('Delete topic');
+  await press('Delete');
+  await waitFor(() => expect(remove).toHaveBeenCalled());
+
+  await press('@Ada Admin', 'link');
+  await waitFor(() => expect(queryClient.isMutating()).toBe(0));
+
+  await press('Edit profile');
+  expect(await screen.findByDisplayValue('Ada Admin')).toBeVisible();
 });
