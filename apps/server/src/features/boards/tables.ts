@@ -21,6 +21,7 @@ import {
 } from 'drizzle-orm/pg-core';
 
 import { audience, belongsTo, instant, primaryId, sortableText, version } from '../../db/columns';
+import type { Caller } from '../../http/context';
 import { members, organizations } from '../organization/tables';
 import { entriesTable } from '../threads/tables';
 
@@ -83,6 +84,15 @@ export const boardColumns = pgTable(
   },
   (table) => [index('board_columns_board').on(table.boardId, table.position)],
 );
+
+/** Columns that have started or stopped counting as done, and whose many cards have yet to follow. */
+export const pendingColumns = pgTable('pending_columns', {
+  id: primaryId(),
+  columnId: belongsTo(boardColumns),
+  /** Who changed it and when, for the cards' history. */
+  caller: jsonb().$type<Caller>().notNull(),
+  at: instant().notNull(),
+});
 
 export const boardLabels = pgTable(
   'board_labels',
