@@ -44,6 +44,8 @@ export const roles = pgTable(
     permissions: text().array().$type<Permission[]>().notNull(),
     /** Whoever joins is given it. */
     forJoiners: boolean().notNull().default(false),
+    /** Its active members, kept by `recountRoles`, so that a list of roles reads no member. */
+    memberCount: integer().notNull().default(0),
     /** Tells a retried create from somebody else's id. */
     creatorId: uuid(),
     version: version(),
