@@ -23,4 +23,14 @@ BEGIN
       SELECT unnest(letters), unnest(letters[2:]), unnest(letters[3:]), unnest(letters[4:])
     ) AS runs (a, b, c, d)
     WHERE a IS NOT NULL), '{}');
-END $$;
+END $$;--> statement-breakpoint
+CREATE TABLE "pending_columns" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"column_id" uuid NOT NULL,
+	"caller" jsonb NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "roles" ADD COLUMN "member_count" integer DEFAULT 0 NOT NULL;--> statement-breakpoint
+ALTER TABLE "pending_columns" ADD CONSTRAINT "pending_columns_column_id_board_columns_id_fk" FOREIGN KEY ("column_id") REFERENCES "public"."board_columns"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+UPDATE "roles" SET "member_count" = (SELECT count(*) FROM "members" WHERE "role_id" = "roles"."id" AND "status" = 'active');
