@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 
 import { blankForTest, rowsOf } from '../testing/migrations';
 import { driverError } from './database';
@@ -28,6 +28,27 @@ it('stores nothing of a failed transaction, not even of a branch that runs on', 
   ).rejects.toThrow('refused');
   await expect(writing).rejects.toThrow('already ended');
   expect(await stored()).toEqual([]);
+});
+
+it('sends the notifications of committed work in order, and of no other', async () => {
+  const { database } = await notebook();
+  const heard = [];
+  await database.listen('notes', { onMessage: (text) => heard.push(text), onDrop() {} });
+  const notifying = (payloads, id) => async (db) => {
+    for (const payload of payloads) db.notify('notes', payload);
+    db.enqueue(insert(db, id));
+  };
+
+  await database.transaction(notifying(["it's", '\\"; commit'], 1));
+  await expect(database.transaction(notifying(['failed'], 1))).rejects.toThrow('Failed query');
+  const refused = database.transaction(async (db) => {
+    db.notify('notes', 'refused');
+    throw new Error('refused');
+  });
+  await expect(refused).rejects.toThrow('refused');
+  await database.connection(notifying(['last'], 2));
+
+  await vi.waitFor(() => expect(heard).toEqual(["it's", '\\"; commit', 'last']));
 });
 
 describe('a statement that is enqueued', () => {

@@ -28,6 +28,7 @@ function gatherWrites({ connection: { stream } }: pg.Client): void {
 export function connectionOver(client: pg.Client): Connection {
   const enqueued: Promise<unknown>[] = [];
   const failures: unknown[] = [];
+  const notifications: string[] = [];
   let isEnding = false;
 
   // When one branch of a `Promise.all` fails, the others run on, and their later statements
@@ -41,7 +42,36 @@ export function connectionOver(client: pg.Client): Connection {
     enqueued.push(statement.catch((error: unknown) => failures.push(error)));
   }
 
+  function notify(channel: string, payload: string): void {
+    if (isEnding) return;
+    notifications.push(
+      `notify ${client.escapeIdentifier(channel)}, ${client.escapeLiteral(payload)}`,
+    );
+  }
+
+  /** The database would hold them until the commit anyway, so they are sent last, all in one. */
+  function sendNotifications(): void {
+    if (notifications.length > 0) enqueue(client.query(notifications.splice(0).join(';')));
+  }
+
+  async function commit(): Promise<void> {
+    const { stream } = client.connection;
+    // Holds back the last statements, so that they leave in one write with the commit.
+    stream.cork();
+    try {
+      // After a failed statement the database refuses to commit, unless the statement never left.
+      await nextTick();
+      if (failures.length > 0) throw failures[0];
+      isEnding = true;
+      sendNotifications();
+      enqueue(client.query('commit'));
+    } finally {
+      stream.uncork();
+    }
+  }
+
   async function settle(): Promise<void> {
+    sendNotifications();
     await Promise.all(enqueued.splice(0));
     isEnding = false;
     if (failures.length > 0) throw causeAmong(failures.splice(0));
@@ -52,14 +82,11 @@ export function connectionOver(client: pg.Client): Connection {
       gatherWrites(client);
       enqueue(client.query('begin'));
       const result = await work(db);
-      // After a failed statement the database refuses to commit, unless the statement never left.
-      await nextTick();
-      if (failures.length > 0) throw failures[0];
-      isEnding = true;
-      enqueue(client.query('commit'));
+      await commit();
       return result;
     } catch (error) {
       failures.push(error);
+      notifications.length = 0;
       isEnding = true;
       await client.query('rollback').finally(nextTurn);
       throw error;
@@ -68,6 +95,7 @@ export function connectionOver(client: pg.Client): Connection {
 
   const db = Object.assign(drizzle(client, { casing: 'snake_case', logger: { logQuery } }), {
     enqueue,
+    notify,
     selectBytes(select: SQL, take: TakeBytes) {
       logQuery();
       return selectBytesOn(client, select, take);

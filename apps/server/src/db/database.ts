@@ -11,6 +11,8 @@ export interface Db extends Omit<NodePgDatabase, 'transaction'> {
    * or with the commit. Later statements see what it wrote, and the work fails if it does.
    */
   enqueue(statement: Promise<unknown>): void;
+  /** Tells a channel's listeners, in every process, once the work is committed. */
+  notify(channel: string, payload: string): void;
   /** Runs a query for one column of large `bytea`s, and hands over each row's as it arrives. */
   selectBytes(select: SQL, take: TakeBytes): Promise<void>;
 }

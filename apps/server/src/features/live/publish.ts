@@ -8,10 +8,8 @@ import {
   type LimitedAudience,
 } from '@office/core/audiences';
 import type { Change } from '@office/core/live';
-import { sql } from 'drizzle-orm';
 
 import type { Db } from '../../db/database';
-import { prepared, type Slots } from '../../db/prepared';
 import type { MemberContext } from '../../http/context';
 import { namedWrites } from '../../http/namedWrites';
 import type { Identified, Subject } from '../subjects';
@@ -20,12 +18,6 @@ import { audienceAddresses, CHANNEL, sessionAddress, type Message } from './addr
 // Both keep a payload under NOTIFY's 8,000 bytes.
 const MESSAGES_LIMIT = 7700;
 const ADDRESSES_PER_MESSAGE = 150;
-
-const sendPayloads = prepared((db, { payloads }: Slots<{ payloads: string[] }>) =>
-  db
-    .select({ sent: sql`pg_notify(${CHANNEL}, payload)` })
-    .from(sql`unnest(${payloads}::text[]) as payload`),
-);
 
 function messagesFor(to: string[], change?: Change): string[] {
   const addresses = [...new Set(to)];
@@ -45,8 +37,7 @@ function send(db: Db, messages: string[]): void {
     lists.push(fits ? `${lists.pop()},${message}` : message);
   }
   const cause = JSON.stringify(namedWrites.get(db) ?? null);
-  const payloads = lists.map((list) => `{"cause":${cause},"messages":[${list}]}`);
-  if (payloads.length > 0) db.enqueue(sendPayloads(db, { payloads }));
+  for (const list of lists) db.notify(CHANNEL, `{"cause":${cause},"messages":[${list}]}`);
 }
 
 /** Tells an audience of a change, once the transaction commits. */
