@@ -5,7 +5,7 @@ import { liveRoutes, startHub } from './features/live';
 import { identify } from './features/organization';
 import { createDispatcher } from './http/dispatch';
 import { answerFailure } from './http/failures';
-import { forbidCaching, limitBody } from './http/guards';
+import { limitBody } from './http/limitBody';
 import { logRequests } from './http/logging';
 import { describeApi } from './http/openapi';
 import { notFound } from './http/refusal';
@@ -28,7 +28,7 @@ export async function createApp(services: Services): Promise<App> {
   const dispatch = createDispatcher(services, identify);
   const api = new Hono().basePath('/api').onError(answerFailure);
 
-  api.use(logRequests(services.log), forbidCaching);
+  api.use(logRequests(services.log));
   for (const route of routes) {
     const { method, path, upload } = route.endpoint;
     // An upload has a limit of its own.

@@ -1,19 +1,18 @@
 import { Id } from '@office/core/common';
 import { WRITE_ID_HEADER } from '@office/core/live';
-import type { Env, Handler, HonoRequest } from 'hono';
-import { RateLimiterMemory } from 'rate-limiter-flexible';
+import type { Env, Handler } from 'hono';
 
 import type { Db } from '../db/database';
-import { digest } from '../secrets';
 import type { Job, Services } from '../services';
-import type { Context, Identify, Identity, RequestContext } from './context';
+import { createAdmission } from './admission';
+import type { Identify, RequestContext } from './context';
 import { checkInput } from './input';
 import { jsonReply } from './jsonReply';
 import { languageOf } from './language';
 import { networkReader } from './network';
 import { namedWrites } from './namedWrites';
 import { createQueue } from './queue';
-import { Refusal, tooMany, unauthenticated } from './refusal';
+import { Refusal } from './refusal';
 import type { AfterCommit, Route, Transact } from './route';
 import { refuseCutOff } from './upload';
 
@@ -25,33 +24,15 @@ export function createDispatcher(
   identify: Identify,
 ): (route: Route) => Handler<Env, '/'> {
   const { config, database, mailer, clock } = services;
-  const requests = new RateLimiterMemory({ points: config.rateLimitPerMinute, duration: 60 });
+  const admit = createAdmission(identify, config.rateLimitPerMinute);
   const inTurn = createQueue(database.connections);
   const networkOf = networkReader(config.trustedProxies);
-
-  async function admit(
-    context: Context,
-    { endpoint, lock }: Pick<Route, 'endpoint' | 'lock'>,
-    request: HonoRequest,
-  ): Promise<Identity> {
-    const token = /^Bearer +(\S+)$/i.exec(request.header('authorization') ?? '')?.[1];
-    const identity =
-      token &&
-      (await identify(context, digest(token), endpoint.method === 'get' ? undefined : lock));
-    if (!identity) throw unauthenticated();
-    await requests.consume(identity.account.id).catch(() => {
-      throw tooMany('Too many requests. Try again in a minute.');
-    });
-    if (endpoint.access !== 'account' && !identity.caller) {
-      throw new Refusal(403, 'no_organization', 'Create or join an organization first.');
-    }
-    return identity;
-  }
 
   return (route) => async (http) => {
     const { endpoint } = route;
     // Read before a connection is taken, so that a slow sender holds up nobody else.
     const body = endpoint.body ? await http.req.text().catch(refuseCutOff) : '';
+    const authorization = http.req.header('authorization');
     const network = networkOf(http);
     const language = languageOf(http);
     const writeId = WriteId.safeParse(http.req.header(WRITE_ID_HEADER)).data;
@@ -77,14 +58,16 @@ export function createDispatcher(
           isEmbedded: database.connections === 1,
           beforeReplying: (job: Job) => void jobs.add(job),
         };
-        const identity =
-          endpoint.access === 'public' ? null : await admit(context, { endpoint, lock }, http.req);
-        if (identity && writeId) namedWrites.set(db, { sessionId: identity.sessionId, writeId });
-        try {
-          return await work({ ...context, ...identity });
-        } finally {
-          namedWrites.delete(db);
-        }
+        return endpoint.access === 'public'
+          ? work(context)
+          : admit(context, { endpoint, lock, authorization }, async (identity) => {
+              if (writeId) namedWrites.set(db, { sessionId: identity.sessionId, writeId });
+              try {
+                return await work({ ...context, ...identity });
+              } finally {
+                namedWrites.delete(db);
+              }
+            });
       }
 
       const result = await inTurn(kind, http.req.raw, () => lend(asCaller));

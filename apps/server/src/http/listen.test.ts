@@ -38,6 +38,19 @@ describe('the server', () => {
     );
   });
 
+  it.each(['/api/health', '/api/me'])('keeps %s out of caches and frames', async (path) => {
+    const { port } = await listenTo(server.http);
+    const { headers } = await fetch(`http://${host}:${port}${path}`);
+
+    expect(Object.fromEntries(headers)).toMatchObject({
+      'cache-control': 'no-store',
+      'content-security-policy': expect.stringMatching(
+        /^default-src 'self'.*frame-ancestors 'none'/,
+      ),
+      'x-content-type-options': 'nosniff',
+    });
+  });
+
   it('finishes the requests in flight when it stops, and takes no more', async () => {
     const { port, stop, post } = await listenTo(server.http);
     const path = '/api/auth/email-code';

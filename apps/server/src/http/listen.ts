@@ -5,6 +5,7 @@ import { getRequestListener } from '@hono/node-server';
 import type { Hono } from 'hono';
 
 import { handBack, isBorrowed } from '../spareBuffers';
+import { DEFAULT_HEADERS } from './defaultHeaders';
 import { LONGEST_UPLOAD_MS } from './upload';
 
 // Longer than proxies keep an idle connection, so that they are always the ones to close it.
@@ -43,6 +44,7 @@ export async function listen(
     ServerResponse: RecyclingResponse,
   };
   const server = createServer(options, (request, response) => {
+    response.setHeaders(DEFAULT_HEADERS);
     if (!server.listening) response.setHeader('connection', 'close');
     response.once('finish', () => discardUnread(request));
     void answer(request, response);

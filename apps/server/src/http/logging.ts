@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import type { HttpBindings } from '@hono/node-server';
 import type { MiddlewareHandler } from 'hono';
 import { routePath } from 'hono/route';
 import type { Level, Logger } from 'pino';
@@ -18,11 +19,11 @@ export function logRequests(log: Logger): MiddlewareHandler {
     await next();
 
     const { method } = http.req;
-    const { status, headers } = http.res;
+    const { status } = http.res;
     const requestId = randomUUID();
     const ms = Math.round(performance.now() - startedAt);
     const error = http.error && loggable(http.error);
-    headers.set('x-request-id', requestId);
+    (http.env as HttpBindings | undefined)?.outgoing.setHeader('x-request-id', requestId);
     log[levelOf(method, status)](
       { requestId, method, route: routePath(http), status, ms, error },
       'request',

@@ -1,3 +1,5 @@
+import { isIPv4 } from 'node:net';
+
 import type { HttpBindings } from '@hono/node-server';
 import type { Context } from 'hono';
 import ipaddr from 'ipaddr.js';
@@ -10,6 +12,7 @@ function withoutPort(address = ''): string {
 
 /** One IPv6 subscriber holds a whole /64, so that counts as one address. */
 function networkOf(address: string): string {
+  if (isIPv4(address)) return address;
   if (!ipaddr.isValid(address)) return 'unknown';
   return ipaddr.process(address).toByteArray().slice(0, 8).join('.');
 }

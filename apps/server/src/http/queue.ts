@@ -53,8 +53,11 @@ export function createQueue(connections: number, clock = (): number => performan
   let isServing = false;
   let overdueCheck: NodeJS.Timeout | undefined;
 
+  const waiting = (): number => reads.waiters.length + writes.waiters.length;
+  const running = (): number => reads.running + writes.running;
+
   function nextLine(): Line | undefined {
-    if (reads.running + writes.running >= connections) return undefined;
+    if (running() >= connections) return undefined;
     const mayWrite = writes.waiters.length > 0 && writes.running < connections * WRITES_SHARE;
     if (reads.waiters.length === 0) return mayWrite ? writes : undefined;
     return mayWrite && writesInARow < WRITES_PER_READ ? writes : reads;
@@ -86,25 +89,29 @@ export function createQueue(connections: number, clock = (): number => performan
   async function serve(): Promise<void> {
     if (isServing) return;
     isServing = true;
-    await takeInArrivals();
+    if (waiting() > 0) await takeInArrivals();
     isServing = false;
 
     const now = clock();
     for (const line of [reads, writes]) refuseOverdue(line, now);
     for (let line = nextLine(); line; line = nextLine()) startOne(line, now);
     clearTimeout(overdueCheck);
-    if (reads.waiters.length + writes.waiters.length > 0) {
-      overdueCheck = setTimeout(() => void serve(), SHORT_WAIT_MS);
-    }
+    if (waiting() > 0) overdueCheck = setTimeout(() => void serve(), SHORT_WAIT_MS);
   }
 
-  return async (kind, client, work) => {
-    const line = kind === 'read' ? reads : writes;
-    await new Promise<void>((start, refuse) => {
+  function waitIn(line: Line, client: Waiter['client']): Promise<void> {
+    return new Promise((start, refuse) => {
       line.waiters.push({ since: clock(), client, start, refuse });
       arrivals += 1;
       void serve();
     });
+  }
+
+  return async (kind, client, work) => {
+    const line = kind === 'read' ? reads : writes;
+    // A lone request starts at once, except on the embedded database: see `takeInArrivals`.
+    if (connections > 1 && waiting() + running() === 0) line.running += 1;
+    else await waitIn(line, client);
     try {
       return await withPriority(work());
     } finally {

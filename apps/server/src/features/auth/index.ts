@@ -5,5 +5,5 @@ export { clearExpired } from './expiry';
 export { assertAllowedAddress, isAllowedAddress } from './policy';
 export { assertNotRemoved, shutOut } from './removal';
 export { authRoutes } from './routes';
-export { endSessions, extendSession, startSession } from './sessions';
+export { endSessions, extendSession, isDueForExtension, startSession } from './sessions';
 export { accounts, sessions } from './tables';

@@ -1,6 +1,6 @@
 import type { Session } from '@office/core/auth';
-import { DAY, MINUTE, shiftInstant, type Instant } from '@office/core/common';
-import { eq, lte, type SQL } from 'drizzle-orm';
+import { DAY, MINUTE, shiftInstant } from '@office/core/common';
+import { eq, lte, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 
 import type { Db } from '../../db/database';
 import type { Context } from '../../http/context';
@@ -17,14 +17,15 @@ export async function startSession({ db, now }: Context, accountId: string): Pro
   return { token, expiresAt };
 }
 
-/** Counts a session's life from this use. To the minute, so that reads seldom write. */
-export async function extendSession(
-  { db, now }: Context,
-  id: string,
-  storedExpiry: Instant,
-): Promise<void> {
+/** Whether a row of `sessions` was last extended a minute ago or more. So reads seldom write. */
+export function isDueForExtension(now: SQLWrapper): SQL<boolean> {
+  const life = sql.raw(`interval '${(SESSION_MS - MINUTE) / MINUTE} minutes'`);
+  return sql`${sessions.expiresAt} <= ${now}::timestamptz + ${life}`;
+}
+
+/** Counts a session's life from this use. */
+export async function extendSession({ db, now }: Context, id: string): Promise<void> {
   const expiresAt = shiftInstant(now, SESSION_MS);
-  if (expiresAt < shiftInstant(storedExpiry, MINUTE)) return;
   await db.update(sessions).set({ expiresAt }).where(eq(sessions.id, id));
 }
 

@@ -1,10 +1,11 @@
 import type { Instant } from '@office/core/common';
-import { and, eq, gt } from 'drizzle-orm';
+import type { Permission } from '@office/core/organization';
+import { and, eq, gt, sql } from 'drizzle-orm';
 
 import type { Db } from '../../db/database';
 import { prepared, type Slots } from '../../db/prepared';
 import type { Identify, OrganizationLock } from '../../http/context';
-import { accounts, assertNotRemoved, extendSession, sessions } from '../auth';
+import { accounts, assertNotRemoved, extendSession, isDueForExtension, sessions } from '../auth';
 import { organizationLock } from './lock';
 import { isActive } from './policy';
 import { departments, members, roles } from './tables';
@@ -35,11 +36,12 @@ const takeLock = { shared: lockBySession('shared'), exclusive: lockBySession('ex
 const selectSession = prepared((db, { id, now }: Slots<{ id: string; now: Instant }>) =>
   db
     .select({
-      expiresAt: sessions.expiresAt,
+      isDue: isDueForExtension(now),
       account: { id: accounts.id, email: accounts.email },
       member: callerFields,
-      fromRole: roles.permissions,
-      fromDepartment: departments.permissions,
+      granted: sql<
+        Permission[] | null
+      >`to_json(${roles.permissions} || ${departments.permissions})`,
     })
     .from(sessions)
     .innerJoin(accounts, eq(accounts.id, sessions.accountId))
@@ -61,8 +63,8 @@ export const identify: Identify = async (context, id, lock) => {
     return null;
   }
 
-  const { account, member, fromRole, fromDepartment, expiresAt } = session;
-  await extendSession(context, id, expiresAt);
-  const permissions = [...new Set([...(fromRole ?? []), ...(fromDepartment ?? [])])];
+  const { account, member, granted, isDue } = session;
+  if (isDue) await extendSession(context, id);
+  const permissions = [...new Set(granted)];
   return { account, sessionId: id, caller: member && { ...member, permissions } };
 };
