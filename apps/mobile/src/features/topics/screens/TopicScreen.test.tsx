@@ -90,7 +90,7 @@ it('finds out that a post’s edit was stored, although its reply was lost', asy
   await standIn.switchTo(admin, 'lost');
   await press('Save');
 
-  expect(await screen.findByText('Saved.')).toBeVisible();
+  await waitFor(() => expect(screen.getByText('Saved.')).toBeVisible());
 });
 
 it('closes no other screen when a deletion is answered late', async () => {
