@@ -1,19 +1,27 @@
+import type { QueryKey } from '@tanstack/react-query';
 import type { z } from 'zod';
 
 import { queryCache } from './queryCache';
 
-function* objectsWithId(data: unknown, id: string): Generator<object> {
-  if (typeof data !== 'object' || data === null) return;
-  if ('id' in data && data.id === id) yield data;
-  else for (const part of Object.values(data)) yield* objectsWithId(part, id);
+function findIn<Row>(data: unknown, schema: z.ZodType<Row>, id: string): Row | undefined {
+  if (typeof data !== 'object' || data === null) return undefined;
+  if ('id' in data && data.id === id) return schema.safeParse(data).data;
+  for (const part of Object.values(data)) {
+    const row = findIn(part, schema, id);
+    if (row) return row;
+  }
+  return undefined;
 }
 
-/** What any list on the device says of a thing, from the one that was loaded last. */
-export function findInCache<Row>(schema: z.ZodType<Row>, id: string): Row | undefined {
-  return queryCache
-    .getAll()
+/** What the latest list says of a thing: of all on the device, or of those under a key. */
+export function findInCache<Row>(
+  schema: z.ZodType<Row>,
+  id: string,
+  queryKey?: QueryKey,
+): Row | undefined {
+  const replies = queryCache
+    .findAll({ queryKey })
     .sort((one, other) => other.state.dataUpdatedAt - one.state.dataUpdatedAt)
-    .flatMap(({ state }) => [...objectsWithId(state.data, id)])
-    .map((row) => schema.safeParse(row).data)
-    .find(Boolean);
+    .map(({ state }) => state.data);
+  return findIn(replies, schema, id);
 }

@@ -26,6 +26,9 @@ export const SUBJECTS_SHOWN: ChangePattern[] = SubjectKind.options.map((kind) =>
   countsOnly: false,
 }));
 
+/** For a query that names tasks, which come into sight and go out of it with their board. */
+export const BOARD_ACCESS: ChangePattern = { kind: 'board', accessChanged: true };
+
 declare module '@tanstack/react-query' {
   interface Register {
     queryMeta: {

@@ -14,3 +14,8 @@ export function changedFields<Edit extends object>(
 export function isEmpty(fields: object): boolean {
   return Object.keys(fields).length === 0;
 }
+
+/** The list without an item that it has, or with one that it lacks. */
+export function toggled<Item>(list: Item[], item: Item): Item[] {
+  return list.includes(item) ? list.filter((other) => other !== item) : [...list, item];
+}

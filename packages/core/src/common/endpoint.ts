@@ -57,3 +57,11 @@ export function paramNames(path: string): string[] {
 export function fillPath(path: string, valueOf: (name: string) => string): string {
   return path.replace(PARAM, (_param, name: string) => valueOf(name));
 }
+
+/** Where an endpoint is, under `/api`, for these ids. */
+export function endpointPath<Path extends string>(
+  { path }: { path: Path },
+  ids: Record<ParamNames<Path>, string>,
+): string {
+  return fillPath(path, (name) => ids[name as ParamNames<Path>]);
+}

@@ -1,4 +1,4 @@
-import { fillPath } from '@office/core/common';
+import { endpointPath } from '@office/core/common';
 import { FORMER_MEMBER, membersApi, type Person } from '@office/core/organization';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -24,10 +24,6 @@ function initialsOf(name: string): string {
   return `${first}${others.at(-1) ?? ''}`.toUpperCase();
 }
 
-function photoPath(id: string, photoId: string): string {
-  return fillPath(membersApi.photo.path, (name) => (name === 'id' ? id : photoId));
-}
-
 function Initials({ person, size }: { person: Person; size: number }): ReactElement {
   if (person.status === 'removed') return <Icon name="person" color="body" size={size / 2} />;
   return (
@@ -51,7 +47,7 @@ export function Avatar({ person, size = 32 }: { person: Person; size?: number })
       {photoId !== loadedId && <Initials person={person} size={size} />}
       {photoId ? (
         <Picture
-          path={photoPath(id, photoId)}
+          path={endpointPath(membersApi.photo, { id, photoId })}
           style={StyleSheet.absoluteFill}
           onLoad={() => setLoadedId(photoId)}
         />

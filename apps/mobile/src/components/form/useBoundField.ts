@@ -1,3 +1,4 @@
+import { useCallback } from 'react';
 import {
   useController,
   type FieldValues,
@@ -18,10 +19,15 @@ export function useBoundField<Values extends FieldValues, Name extends Path<Valu
   useCaption(form, name, { label, describe });
   const controller = useController({ control: form.control, name });
 
-  function ref(input: TextInput | null): void {
-    controller.field.ref(input);
-    form.inputs.set(name, input);
-  }
+  const { inputs } = form;
+  const { ref: register } = controller.field;
+  const ref = useCallback(
+    (input: TextInput | null) => {
+      register(input);
+      inputs.set(name, input);
+    },
+    [register, inputs, name],
+  );
 
   return { ...controller, field: { ...controller.field, ref } };
 }

@@ -1,18 +1,16 @@
-import { useId, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { announceHeading, ModalLayer } from '@/platform/modalLayer';
+import { announceHeading } from '@/platform/modalLayer';
 import { colors, layout, radius, size, space, useIsWideWindow } from '@/theme';
 
 import { Row, Stack } from '../basics/Stack';
 import { Text } from '../basics/Text';
 import { IconButton } from '../controls/IconButton';
 import { Scroller } from '../layout/Scroller';
-import { useIsCovered } from './layers';
-import { Portal } from './Portal';
-import { ToastView } from './ToastView';
+import { Layer } from './Layer';
 
 /** A tall panel's share of the window. Above a keyboard, it takes all the room that is left. */
 const TALL_SHARE = 0.85;
@@ -36,57 +34,51 @@ function Overlay({
   docked,
 }: DialogProps & { docked?: boolean }): ReactElement {
   const { t } = useTranslation();
-  const id = useId();
-  const covered = useIsCovered(id);
   const { height } = useWindowDimensions();
   const { top, bottom, left, right } = useSafeAreaInsets();
   const safeArea = { paddingTop: top, paddingLeft: left, paddingRight: right };
 
   return (
-    <Portal id={id}>
-      <ModalLayer title={title} onClose={onClose} covered={covered}>
-        <View style={[styles.scrim, safeArea, docked ? styles.dock : { paddingBottom: bottom }]}>
-          <View
-            aria-hidden
-            style={StyleSheet.absoluteFill}
-            onStartShouldSetResponder={() => true}
-            onResponderRelease={onClose}
-          />
-          <View
-            style={[
-              styles.panel,
-              tall ? [layout.shrink, { height: TALL_SHARE * height }] : styles.fitted,
-              docked && [styles.sheet, { paddingBottom: bottom }],
-            ]}
-          >
-            <Row style={[styles.head, tall && styles.tallHead]}>
-              <Text
-                ref={announceHeading}
-                variant="dialogTitle"
-                role="heading"
-                aria-level={2}
-                style={layout.fill}
-              >
-                {title}
-              </Text>
-              <IconButton icon="close" color="text" label={t('close')} onPress={onClose} />
-            </Row>
-            {tall ? (
-              <View style={layout.fill}>{children}</View>
-            ) : (
-              <Scroller contentContainerStyle={styles.content}>{children}</Scroller>
-            )}
-            {footer ? (
-              <Stack gap="small" style={tall ? styles.tallFooter : styles.footer}>
-                {footer}
-              </Stack>
-            ) : null}
-          </View>
+    <Layer title={title} onClose={onClose}>
+      <View style={[styles.scrim, safeArea, docked ? styles.dock : { paddingBottom: bottom }]}>
+        <View
+          aria-hidden
+          style={StyleSheet.absoluteFill}
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={onClose}
+        />
+        <View
+          style={[
+            styles.panel,
+            tall ? [layout.shrink, { height: TALL_SHARE * height }] : styles.fitted,
+            docked && [styles.sheet, { paddingBottom: bottom }],
+          ]}
+        >
+          <Row style={[styles.head, tall && styles.tallHead]}>
+            <Text
+              ref={announceHeading}
+              variant="dialogTitle"
+              role="heading"
+              aria-level={2}
+              style={layout.fill}
+            >
+              {title}
+            </Text>
+            <IconButton icon="close" color="text" label={t('close')} onPress={onClose} />
+          </Row>
+          {tall ? (
+            <View style={layout.fill}>{children}</View>
+          ) : (
+            <Scroller contentContainerStyle={styles.content}>{children}</Scroller>
+          )}
+          {footer ? (
+            <Stack gap="small" style={tall ? styles.tallFooter : styles.footer}>
+              {footer}
+            </Stack>
+          ) : null}
         </View>
-        {/* Outside the top layer, the Tab key and screen readers could not reach it. */}
-        {!covered && <ToastView />}
-      </ModalLayer>
-    </Portal>
+      </View>
+    </Layer>
   );
 }
 

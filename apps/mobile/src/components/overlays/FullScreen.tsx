@@ -1,17 +1,15 @@
-import { useId, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { announceHeading, ModalLayer } from '@/platform/modalLayer';
+import { announceHeading } from '@/platform/modalLayer';
 import { colors, layout, space } from '@/theme';
 
 import { Row } from '../basics/Stack';
 import { Text } from '../basics/Text';
 import { IconButton } from '../controls/IconButton';
-import { useIsCovered } from './layers';
-import { Portal } from './Portal';
-import { ToastView } from './ToastView';
+import { Layer } from './Layer';
 
 interface FullScreenProps {
   title: string;
@@ -24,8 +22,6 @@ interface FullScreenProps {
 /** A dialog that takes the whole window. Open for as long as it is mounted. */
 export function FullScreen({ title, actions, onClose, children }: FullScreenProps): ReactElement {
   const { t } = useTranslation();
-  const id = useId();
-  const covered = useIsCovered(id);
   const { top, bottom, left, right } = useSafeAreaInsets();
   const safeArea = {
     paddingTop: top,
@@ -35,28 +31,25 @@ export function FullScreen({ title, actions, onClose, children }: FullScreenProp
   };
 
   return (
-    <Portal id={id}>
-      <ModalLayer title={title} onClose={onClose} covered={covered}>
-        <View style={[styles.page, safeArea]}>
-          <Row gap="tiny" style={styles.head}>
-            <IconButton icon="close" color="text" label={t('close')} onPress={onClose} />
-            <Text
-              ref={announceHeading}
-              variant="strong"
-              role="heading"
-              aria-level={2}
-              numberOfLines={2}
-              style={layout.fill}
-            >
-              {title}
-            </Text>
-            {actions}
-          </Row>
-          {children}
-        </View>
-        {!covered && <ToastView />}
-      </ModalLayer>
-    </Portal>
+    <Layer title={title} onClose={onClose}>
+      <View style={[styles.page, safeArea]}>
+        <Row gap="tiny" style={styles.head}>
+          <IconButton icon="close" color="text" label={t('close')} onPress={onClose} />
+          <Text
+            ref={announceHeading}
+            variant="strong"
+            role="heading"
+            aria-level={2}
+            numberOfLines={2}
+            style={layout.fill}
+          >
+            {title}
+          </Text>
+          {actions}
+        </Row>
+        {children}
+      </View>
+    </Layer>
   );
 }
 

@@ -32,7 +32,7 @@ export function describeRating({ average, count }: Rating, signupCount: number):
 export function describeAnswers(questions: Question[], answers: Answers | null): string {
   const lines = questions.flatMap(({ id, text }) => {
     const answer = inAList(partsOf(answers?.[id]));
-    return answer ? i18n.t('activities:answers.line', { text, answer }) : [];
+    return answer ? t('answers.line', { text, answer }) : [];
   });
-  return lines.join('\n') || i18n.t('activities:answers.none');
+  return lines.join('\n') || t('answers.none');
 }

@@ -6,7 +6,7 @@ import { i18n, translateName } from '@/i18n';
 import { formatDate } from '@/i18n/dates';
 import { inAList } from '@/i18n/lines';
 
-export function tallyInWords({ doneCount, taskCount }: Board): string {
+export function describeTally({ doneCount, taskCount }: Board): string {
   return i18n.t('boards:board.tally', { doneCount, count: taskCount });
 }
 
@@ -28,14 +28,14 @@ export function groupName(heading: GroupHeading): string {
   }
 }
 
-export function batchInWords(edit: BatchEdit, count: number): string {
+export function describeBatch(edit: BatchEdit, count: number): string {
   const t = i18n.getFixedT(null, 'boards', 'batch.made');
   if (edit.archived) return t('archived', { count });
   if (edit.done !== undefined) return t(edit.done ? 'done' : 'reopened', { count });
   return t(edit.columnId ? 'moved' : 'changed', { count });
 }
 
-function valueInWords(change: TaskChange, value: string | null, person: Person | null): string {
+function describeValue(change: TaskChange, value: string | null, person: Person | null): string {
   if (value === null) return '';
   if (person) return nameOf(person);
   if (change === 'column') return translateName(value);
@@ -43,11 +43,18 @@ function valueInWords(change: TaskChange, value: string | null, person: Person |
   return change === 'position' ? String(Number(value) + 1) : value;
 }
 
-export function eventInWords({ actor, change, from, to, fromPerson, toPerson }: TaskEvent): string {
+export function describeTaskEvent({
+  actor,
+  change,
+  from,
+  to,
+  fromPerson,
+  toPerson,
+}: TaskEvent): string {
   const values = {
     who: nameOf(actor),
-    from: valueInWords(change, from, fromPerson),
-    to: valueInWords(change, to, toPerson),
+    from: describeValue(change, from, fromPerson),
+    to: describeValue(change, to, toPerson),
   };
   if (
     change !== 'description' &&

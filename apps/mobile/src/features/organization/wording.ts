@@ -4,7 +4,7 @@ import { i18n } from '@/i18n';
 import { inAList, inOneLine } from '@/i18n/lines';
 
 /** The line under a member's name, which tells namesakes apart. */
-export function placeOf({ secondName, title, departmentName, office }: Member): string {
+export function describeMember({ secondName, title, departmentName, office }: Member): string {
   return inOneLine(secondName, title, departmentName, office);
 }
 

@@ -6,7 +6,7 @@ import { deviceZone } from '@/i18n/dates';
 const OFFICE_HOURS: Stretch = { start: 8 * 60, end: 18 * 60 };
 const SHORTEST_GAP = 15;
 
-export interface TimelineBlock extends Span {
+interface TimelineBlock extends Span {
   label: string;
   /** `seen` is for what the viewer may open. */
   kind: 'busy' | 'seen' | 'away';

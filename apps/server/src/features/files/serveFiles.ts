@@ -1,4 +1,4 @@
-import { fillPath, MINUTE, shiftInstant } from '@office/core/common';
+import { endpointPath, MINUTE, shiftInstant } from '@office/core/common';
 import { DOWNLOAD_TYPE, filesApi, type FileLink } from '@office/core/files';
 import contentDisposition from 'content-disposition';
 import { and, eq, gt } from 'drizzle-orm';
@@ -62,7 +62,8 @@ export async function makeLink(
   await getFile(context, subjects, fileId);
   const [key, expiresAt] = [randomToken(), shiftInstant(now, LINK_LASTS_MS)];
   await db.insert(links).values({ keyHash: digest(key), fileId, sessionId, expiresAt });
-  return { path: `/api${fillPath(filesApi.followLink.path, () => fileId)}?key=${key}`, expiresAt };
+  const path = endpointPath(filesApi.followLink, { id: fileId });
+  return { path: `/api${path}?key=${key}`, expiresAt };
 }
 
 /** Whoever made a link, as they stand now: it dies with their session, or with their access. */

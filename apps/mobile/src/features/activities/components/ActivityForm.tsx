@@ -109,12 +109,12 @@ function Editor({ title, initial, stored }: ActivityFormProps): ReactElement {
   /** A mistyped year would end the activity at once. */
   async function askIfPast({ endAt }: Partial<NewActivity>): Promise<void> {
     if (!endAt || Date.parse(endAt) > Date.now()) return;
-    const isMeant = await confirmed({
+    const isSure = await confirmed({
       title: t('editor.past.title'),
       message: t('editor.past.message', { when: formatDayAndTime(endAt) }),
       action: t('editor.past.action'),
     });
-    if (!isMeant) throw new NotSent();
+    if (!isSure) throw new NotSent();
   }
 
   /** Only the server knows of an answer that has just come in, so it says when to ask. */
@@ -126,13 +126,13 @@ function Editor({ title, initial, stored }: ActivityFormProps): ReactElement {
     } catch (error) {
       if (!failedWith(error, 'has_answers')) throw error;
       hideFailure();
-      const isMeant = await confirmed({
+      const isSure = await confirmed({
         title: t('questions.erasing.title'),
         message: (error as Error).message,
         action: t('questions.erasing.action'),
         destructive: true,
       });
-      if (!isMeant) throw new NotSent();
+      if (!isSure) throw new NotSent();
       return editActivity.mutateAsync(changes);
     }
   }

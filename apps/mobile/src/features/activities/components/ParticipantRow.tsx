@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { confirmed, IconButton, nameOf, PersonRow } from '@/components';
 import { inOneLine } from '@/i18n/lines';
-import { useAppNavigation } from '@/navigation/useAppNavigation';
 
+import { useProfileOpener } from '@/navigation/useProfileOpener';
 import type { Timed } from '../hooks/clock';
 import { useRemoveParticipant } from '../hooks/participants';
 import { describeAnswers } from '../wording';
@@ -16,7 +16,7 @@ export function ParticipantRow({
   signup,
 }: Timed<ActivityDetail> & { signup: Signup }): ReactElement {
   const { t } = useTranslation('activities');
-  const navigation = useAppNavigation();
+  const openerOf = useProfileOpener();
   const removeParticipant = useRemoveParticipant(activity.id);
   const { id, member, departmentName, waitingPlace: place, tasksDone: done } = signup;
   const total = activity.templates.length;
@@ -32,21 +32,17 @@ export function ParticipantRow({
   ];
 
   async function remove(): Promise<void> {
-    const sure = await confirmed({
+    const isSure = await confirmed({
       title: t('participants.removing.title', { name }),
       message: t('participants.removing.message'),
       action: t('participants.removing.action'),
       destructive: true,
     });
-    if (sure) removeParticipant.mutate(id);
+    if (isSure) removeParticipant.mutate(id);
   }
 
   return (
-    <PersonRow
-      person={member}
-      detail={lines.filter(Boolean).join('\n')}
-      onPress={member.status === 'active' ? () => navigation.navigate('Member', { id }) : undefined}
-    >
+    <PersonRow person={member} detail={lines.filter(Boolean).join('\n')} onPress={openerOf(member)}>
       {activity.can.edit && !isOver(activity, now) && (
         <IconButton
           writes

@@ -7,7 +7,7 @@ import {
 } from '@office/core/activities';
 import { randomUUID } from 'expo-crypto';
 import type { ReactElement } from 'react';
-import { useFieldArray, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Card, Section, Text } from '@/components';
@@ -18,6 +18,7 @@ import {
   TextField,
   type CheckedForm,
 } from '@/components/form';
+import { useRows } from '../hooks/rows';
 
 interface QuestionCardProps {
   form: CheckedForm<NewActivity>;
@@ -70,7 +71,7 @@ function QuestionCard({ form, index, onRemove }: QuestionCardProps): ReactElemen
 
 export function QuestionFields({ form }: { form: CheckedForm<NewActivity> }): ReactElement {
   const { t } = useTranslation('activities');
-  const { fields, append, remove } = useFieldArray({ control: form.control, name: 'questions' });
+  const { fields, append, remove } = useRows(form, 'questions', t('questions.title'));
   return (
     <Section title={t('questions.title')}>
       <Text color="muted">{t('questions.hint')}</Text>

@@ -33,14 +33,14 @@ function useSignupAction(
   }
 
   async function leave(held: Standing): Promise<void> {
-    const sure = await confirmed({
+    const isSure = await confirmed({
       title: t(`leaving.${held}.title`),
       message: t(`leaving.${held}.message`),
       action: t(`leaving.${held}.action`),
       cancelLabel: t(`leaving.${held}.keep`),
       destructive: true,
     });
-    if (sure) mutate('cancelSignup');
+    if (isSure) mutate('cancelSignup');
   }
 
   if (standing && !hasStarted(activity, now)) {

@@ -2,22 +2,16 @@ import { TEMPLATE_LIMIT, type NewActivity } from '@office/core/activities';
 import { TITLE_LIMIT } from '@office/core/common';
 import { randomUUID } from 'expo-crypto';
 import type { ReactElement } from 'react';
-import { useFieldArray } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Button, Card, IconButton, Row, Section, Stack, Text } from '@/components';
-import { TextField, useCaption, type CheckedForm } from '@/components/form';
+import { TextField, type CheckedForm } from '@/components/form';
+import { useRows } from '../hooks/rows';
 
 export function TemplateFields({ form }: { form: CheckedForm<NewActivity> }): ReactElement {
   const { t } = useTranslation('activities');
-  const { fields, append, remove } = useFieldArray({
-    control: form.control,
-    name: 'templates',
-    // Rows keep their own ids as keys, so a colleague's change does not take the focus from one.
-    keyName: 'key',
-  });
-  useCaption(form, 'templates', { label: t('tasks.title') });
+  const { fields, append, remove } = useRows(form, 'templates', t('tasks.title'));
 
   return (
     <Section title={t('tasks.title')}>

@@ -1,15 +1,16 @@
-import type {
+import {
   Activity,
-  ActivityDetail,
-  ActivityEdit,
-  ActivityQuery,
-  ActivityView,
-  Enrolment,
-  NewActivity,
-  SignupAnswers,
+  type ActivityDetail,
+  type ActivityEdit,
+  type ActivityQuery,
+  type ActivityView,
+  type Enrolment,
+  type NewActivity,
+  type SignupAnswers,
 } from '@office/core/activities';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
+import { findInCache } from '@/api/findInCache';
 import type { PagedQuery } from '@/api/paging';
 import type { Mutation } from '@/api/queryClient';
 import { PEOPLE_SHOWN } from '@/api/watches';
@@ -35,6 +36,11 @@ export function useActivities(
       PEOPLE_SHOWN,
     ],
   });
+}
+
+/** An activity as a list last loaded it, which is enough to say when and where it is. */
+export function listedActivity(id: string): Activity | undefined {
+  return findInCache(Activity, id);
 }
 
 export function useActivity(id: string): UseQueryResult<ActivityDetail> {

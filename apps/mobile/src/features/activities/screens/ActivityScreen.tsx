@@ -1,15 +1,14 @@
 import {
-  Activity,
   activityThread,
   isComing,
   mayAttach,
   statusAt,
+  type Activity,
   type ActivityDetail,
 } from '@office/core/activities';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { findInCache } from '@/api/findInCache';
 import { Banner, LinkedText, PersonRow, Section, Text } from '@/components';
 import { DetailTitle, LoadedScreen, Scroll, StackScreen } from '@/components/screen';
 import { Files } from '@/features/files';
@@ -17,8 +16,8 @@ import { AudienceLine } from '@/features/organization';
 import { ClashWarning } from '@/features/schedule';
 import { ThreadScreen } from '@/features/threads';
 import type { ScreenProps } from '@/navigation/routes';
-import { useAppNavigation } from '@/navigation/useAppNavigation';
 
+import { useProfileOpener } from '@/navigation/useProfileOpener';
 import { ActivityFacts } from '../components/ActivityFacts';
 import { ActivityPills } from '../components/ActivityPills';
 import { FeedbackForm } from '../components/FeedbackForm';
@@ -27,18 +26,17 @@ import { OrganizerActions } from '../components/OrganizerActions';
 import { OrganizerLinks } from '../components/OrganizerLinks';
 import { MyPreparation, PreparationPreview } from '../components/Preparation';
 import { SignupBar } from '../components/SignupBar';
-import { useActivity } from '../hooks/activities';
+import { listedActivity, useActivity } from '../hooks/activities';
 import { useActivityClock } from '../hooks/clock';
 
 function Detail({ activity, entry }: { activity: ActivityDetail; entry?: string }): ReactElement {
   const { t } = useTranslation('activities');
-  const navigation = useAppNavigation();
+  const openerOf = useProfileOpener();
   const now = useActivityClock(activity);
   const { organizer, cancelReason: reason } = activity;
   const status = statusAt(activity, now);
   const coming = isComing(activity, now);
   const isSeated = activity.standing === 'seated';
-  const openOrganizer = (): void => navigation.navigate('Member', { id: organizer.id });
 
   return (
     <ThreadScreen
@@ -76,10 +74,7 @@ function Detail({ activity, entry }: { activity: ActivityDetail; entry?: string 
           )}
           {activity.can.seeParticipants && <OrganizerLinks activity={activity} now={now} />}
           <Section title={t('facts.organizer')}>
-            <PersonRow
-              person={organizer}
-              onPress={organizer.status === 'active' ? openOrganizer : undefined}
-            />
+            <PersonRow person={organizer} onPress={openerOf(organizer)} />
           </Section>
         </>
       }
@@ -106,7 +101,7 @@ function Outline({ activity }: { activity: Activity }): ReactElement {
 export function ActivityScreen({ route }: ScreenProps<'Activity'>): ReactElement {
   const { id, entry } = route.params;
   const query = useActivity(id);
-  const listed = query.isPaused && !query.data && findInCache(Activity, id);
+  const listed = query.isPaused && !query.data && listedActivity(id);
   if (listed) return <Outline activity={listed} />;
   return (
     <LoadedScreen query={query}>

@@ -17,7 +17,7 @@ import { colors, layout, space, useIsWide } from '@/theme';
 import { useDeletion } from '../hooks/deletion';
 import { useDraft } from '../hooks/draft';
 import { useArticleEditor, type ArticleValues } from '../hooks/editor';
-import { useUploads } from '../hooks/uploads';
+import { usePictureUploads } from '../hooks/uploads';
 import { ArticlePreview } from './ArticlePreview';
 import { ArticleSettings, AskAgainSwitch } from './ArticleSettings';
 import { BodyField } from './BodyField';
@@ -53,7 +53,7 @@ export function ArticleForm({ stored, preset, isGone }: ArticleFormProps): React
     whenInView(() => navigation.popTo('Tabs', { screen: 'Articles' }));
   });
   const draft = useDraft(editor, isDraft && !deletion.hasBegun);
-  const uploads = useUploads(editor, async () => stored ?? draft.save('draft'));
+  const uploads = usePictureUploads(editor, async () => stored ?? draft.save('draft'));
   const { errors } = useFormState({ control: form.control });
   const [chosenPane, setPane] = useState<(typeof PANES)[number]>('write');
   const pane = errors.title || errors.body ? 'write' : chosenPane;

@@ -22,14 +22,14 @@ import { shortcutOf, typeInto } from '@/platform/textEditing';
 import { useIsWide } from '@/theme';
 
 import type { ArticleEditor } from '../hooks/editor';
-import type { Uploads } from '../hooks/uploads';
+import type { PictureUploads } from '../hooks/uploads';
 import { LinkDialog } from './LinkDialog';
 import { Toolbar, type Formatting } from './Toolbar';
 
 type Range = Omit<Selected, 'text'>;
 
 interface BodyFieldProps extends Pick<ArticleEditor, 'form'> {
-  uploads: Uploads;
+  uploads: PictureUploads;
 }
 
 export function BodyField({ form, uploads }: BodyFieldProps): ReactElement {

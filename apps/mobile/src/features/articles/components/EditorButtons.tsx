@@ -8,7 +8,7 @@ import { useDiscardGuard } from '@/components/form';
 import type { Draft } from '../hooks/draft';
 import type { ArticleEditor } from '../hooks/editor';
 import { useSaveOnLeaving } from '../hooks/leaving';
-import type { Uploads } from '../hooks/uploads';
+import type { PictureUploads } from '../hooks/uploads';
 
 interface ButtonsProps {
   /** The status that the save under way is giving the article. */
@@ -37,7 +37,7 @@ export function SaveButton({
 
 interface DraftButtonsProps extends ButtonsProps {
   draft: Draft;
-  uploads: Uploads;
+  uploads: PictureUploads;
   isStored: boolean;
 }
 

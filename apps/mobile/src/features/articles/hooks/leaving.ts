@@ -5,10 +5,14 @@ import { confirmed, showSuccess } from '@/components';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 
 import type { Draft } from './draft';
-import type { Uploads } from './uploads';
+import type { PictureUploads } from './uploads';
 
 /** Saves a draft as its screen is left. If the server can't take it, it stays on the device. */
-export function useSaveOnLeaving(draft: Draft, uploads: Uploads, isPublishing: boolean): void {
+export function useSaveOnLeaving(
+  draft: Draft,
+  uploads: PictureUploads,
+  isPublishing: boolean,
+): void {
   const { t } = useTranslation('articles');
   const navigation = useAppNavigation();
   const isUploading = uploads.pendingIds.length > 0;

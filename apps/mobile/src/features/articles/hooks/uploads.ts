@@ -9,7 +9,7 @@ import type { ArticleEditor } from './editor';
 
 const PICTURE_SHAPE = { width: 1600 };
 
-export interface Uploads {
+export interface PictureUploads {
   /** The pictures that the text names and the server does not have yet. */
   pendingIds: string[];
   /** Sends a picture under the id that the text names. If that fails, the text loses it again. */
@@ -21,10 +21,10 @@ export interface Uploads {
 }
 
 /** `storeArticle` gives the article, saving it first if it is new: a picture needs one to belong to. */
-export function useUploads(
+export function usePictureUploads(
   { form }: ArticleEditor,
   storeArticle: () => Promise<Article | undefined>,
-): Uploads {
+): PictureUploads {
   const { mutateAsync } = useAddPicture();
   const underWay = useRef(new Map<string, Promise<boolean>>());
   const [pendingIds, setPendingIds] = useState<string[]>([]);

@@ -57,7 +57,12 @@ export function TagsScreen(): ReactElement {
           header={<SearchBox label={t('tags.search')} search={search} />}
           renderItem={(tag) => (
             <ListRow title={tag.name} detail={t('tags.articles', { count: tag.articleCount ?? 0 })}>
-              <ActionMenu label={t('tags.actions', { name: tag.name })} actions={actionsOn(tag)} />
+              <ActionMenu
+                // The list reuses rows, and an open menu must not pass to another tag.
+                key={tag.id}
+                label={t('tags.actions', { name: tag.name })}
+                actions={actionsOn(tag)}
+              />
             </ListRow>
           )}
           empty={{ icon: 'pricetags-outline', title: t('tags.none'), hint: t('tags.noneHint') }}

@@ -1,5 +1,5 @@
 import { articlesApi, tagsApi } from '@office/core/articles';
-import { fillPath } from '@office/core/common';
+import { endpointPath } from '@office/core/common';
 
 import { serviceFor } from '@/api/service';
 
@@ -7,5 +7,5 @@ export const articlesService = serviceFor(articlesApi);
 export const tagsService = serviceFor(tagsApi);
 
 export function picturePath(articleId: string, pictureId: string): string {
-  return fillPath(articlesApi.picture.path, (name) => (name === 'id' ? articleId : pictureId));
+  return endpointPath(articlesApi.picture, { id: articleId, pictureId });
 }

@@ -14,13 +14,13 @@ function PasskeyRow({ id, name, createdAt, lastUsedAt }: Passkey): ReactElement 
   const added = formatDate(createdAt);
 
   async function remove(): Promise<void> {
-    const sure = await confirmed({
+    const isSure = await confirmed({
       title: t('passkey.removeTitle'),
       message: t('passkey.removeMessage', { name }),
       action: t('passkey.remove'),
       destructive: true,
     });
-    if (sure) removal.mutate(id);
+    if (isSure) removal.mutate(id);
   }
 
   return (

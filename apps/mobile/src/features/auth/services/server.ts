@@ -15,9 +15,11 @@ export const ServerAddress = z.object({
     .string()
     .trim()
     .overwrite((typed) => (HAS_SCHEME.test(typed) ? typed : `https://${typed}`))
-    .pipe(z.url({ protocol: /^https?$/, error: i18n.t('auth:server.malformed') }))
+    .pipe(z.url({ protocol: /^https?$/, error: () => i18n.t('auth:server.malformed') }))
     .transform((url) => new URL(url).origin)
-    .refine((origin) => __DEV__ || origin.startsWith('https:'), i18n.t('auth:server.insecure')),
+    .refine((origin) => __DEV__ || origin.startsWith('https:'), {
+      error: () => i18n.t('auth:server.insecure'),
+    }),
 });
 
 // Not the app's own client, which would take a mistyped address for being offline.

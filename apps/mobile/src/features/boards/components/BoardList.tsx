@@ -20,7 +20,7 @@ import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { layout } from '@/theme';
 
 import { prefetchBoard, useBoards } from '../hooks/boards';
-import { tallyInWords } from '../wording';
+import { describeTally } from '../wording';
 import { BoardDialog } from './BoardDialog';
 import { BoardFilterDialog, EVERY_BOARD } from './FilterDialogs';
 import { KindPill } from './marks';
@@ -42,7 +42,7 @@ const BoardSummary = memo(function BoardSummary({ board }: { board: Board }): Re
           <KindPill kind={board.kind} />
           {board.archivedAt ? <Pill icon="archive-outline" label={t('archive.mark')} /> : null}
           {isViewOnly(board) && <Pill icon="eye-outline" label={t('sharing.viewOnly')} />}
-          <Fact icon="checkbox-outline" text={tallyInWords(board)} />
+          <Fact icon="checkbox-outline" text={describeTally(board)} />
         </Row>
         <AvatarRow people={[board.owner]} />
       </Row>

@@ -9,7 +9,7 @@ import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { revealsActions, rowActions } from '@/platform/hover';
 import { layout } from '@/theme';
 
-import { useAddStep, useEditStep, useMakeTask, useRemoveStep } from '../hooks/checklist';
+import { useAddStep, useEditStep, useMakeTaskOfStep, useRemoveStep } from '../hooks/checklist';
 
 interface StepProps {
   task: Task;
@@ -60,7 +60,7 @@ function StepMenu({ task, step, onReword }: StepProps & { onReword: () => void }
   const removeStep = useRemoveStep(task.id);
   const { id, text } = step;
   const open = { label: t('checklist.open'), onPress: () => navigation.push('Task', { id }) };
-  const makeTask = useMakeTask(task, () => showSuccess(t('checklist.madeTask'), open));
+  const makeTask = useMakeTaskOfStep(task, () => showSuccess(t('checklist.madeTask'), open));
   const index = task.checklist.indexOf(step);
 
   return (

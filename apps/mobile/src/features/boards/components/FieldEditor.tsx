@@ -16,7 +16,7 @@ import {
 import { useEditTask } from '../hooks/tasks';
 
 export const TYPED_FIELDS = ['title', 'description', 'dueDate', 'progress'] as const;
-export type TypedField = (typeof TYPED_FIELDS)[number];
+type TypedField = (typeof TYPED_FIELDS)[number];
 
 /** A tile has no room for a form, so its field opens in a dialog. */
 export function isTiled(field: TypedField | undefined): field is 'dueDate' | 'progress' {

@@ -5,6 +5,7 @@ import {
   type BoardDetail,
   type Grouping,
 } from '@office/core/boards';
+import { toggled } from '@office/core/common';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -61,8 +62,6 @@ function Chips<Value extends string>({
   chosen,
   onChange,
 }: ChipsProps<Value>): ReactElement {
-  const toggled = (value: Value): Value[] =>
-    chosen.includes(value) ? chosen.filter((other) => other !== value) : [...chosen, value];
   return (
     <Section title={title}>
       <Row wrap gap="tiny">
@@ -71,7 +70,7 @@ function Chips<Value extends string>({
             key={value}
             label={label}
             selected={chosen.includes(value)}
-            onPress={() => onChange(toggled(value))}
+            onPress={() => onChange(toggled(chosen, value))}
           />
         ))}
       </Row>

@@ -10,7 +10,7 @@ import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { colors, radius, space } from '@/theme';
 
 import { useHistory } from '../hooks/tasks';
-import { eventInWords } from '../wording';
+import { describeTaskEvent } from '../wording';
 
 const LATEST_SHOWN = 3;
 
@@ -28,7 +28,7 @@ export function HistoryRow({
     <Row gap="medium" style={styles.row}>
       <Avatar person={event.actor} />
       <Stack fill gap="tiny">
-        <Text>{eventInWords(event)}</Text>
+        <Text>{describeTaskEvent(event)}</Text>
         {sides
           .filter((side) => event[side])
           .map((side) => (

@@ -16,13 +16,13 @@ function LabelSetting({ board, label }: { board: BoardDetail; label: Label }): R
 
   async function remove(): Promise<void> {
     const count = board.tasks.filter(({ labelIds }) => labelIds.includes(id)).length;
-    const sure = await confirmed({
+    const isSure = await confirmed({
       title: t('deleteQuestion', { name }),
       message: t('labels.deleteHint', { count }),
       action: t('deleteForGood'),
       destructive: true,
     });
-    if (sure) deleteLabel.mutate();
+    if (isSure) deleteLabel.mutate();
   }
 
   return (

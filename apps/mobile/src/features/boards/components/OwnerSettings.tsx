@@ -42,13 +42,13 @@ export function OwnerSettings({ board }: { board: BoardDetail }): ReactElement {
   }
 
   async function remove(): Promise<void> {
-    const sure = await confirmed({
+    const isSure = await confirmed({
       title: t('deleteQuestion', { name }),
       message: t('board.deleteHint', { count: board.tasks.length + board.archivedCount }),
       action: t('deleteForGood'),
       destructive: true,
     });
-    if (sure) deleteBoard.mutate(undefined, { onSuccess: leave });
+    if (isSure) deleteBoard.mutate(undefined, { onSuccess: leave });
   }
 
   return (

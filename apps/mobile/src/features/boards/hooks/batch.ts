@@ -8,7 +8,7 @@ import type { Mutation } from '@/api/queryClient';
 import { showSuccess, useToast } from '@/components';
 
 import { batchService } from '../services/boards';
-import { batchInWords } from '../wording';
+import { describeBatch } from '../wording';
 import { taskChanges } from './tasks';
 
 interface Change {
@@ -41,7 +41,7 @@ export function useEditTasks(boardId: string): Mutation<BatchEdit, BatchResult> 
     },
     onSuccess({ count, changeId }, edit) {
       if (changeId) {
-        showSuccess(batchInWords(edit, count), {
+        showSuccess(describeBatch(edit, count), {
           label: t('undo'),
           onPress: () => undo.mutate({ changeId, count }),
         });

@@ -39,7 +39,10 @@ export function useRemoveStep(taskId: string): Mutation<string> {
 }
 
 /** The step's row is gone by the time of the reply, so `onSuccess` can't be given to `mutate`. */
-export function useMakeTask({ id, boardId }: Task, onSuccess: () => void): Mutation<string, Task> {
+export function useMakeTaskOfStep(
+  { id, boardId }: Task,
+  onSuccess: () => void,
+): Mutation<string, Task> {
   return useMutation({
     mutationFn: (stepId) => checklistService.makeTask({ params: { id, stepId } }),
     onSuccess,

@@ -18,7 +18,7 @@ export type CardChoices = Pick<CardFilter, 'ownerKeys' | 'labelKeys' | 'dueGroup
 type FilterParams = Omit<BoardRoutes['Board'], 'id'>;
 
 /** How this device shows one board. */
-export interface BoardView {
+interface BoardView {
   layout: 'columns' | 'list';
   groupBy: Grouping;
   sortBy: Sorting;

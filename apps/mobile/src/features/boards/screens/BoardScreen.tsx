@@ -21,7 +21,7 @@ import { useCards, useFilteredCards } from '../hooks/cards';
 import { useSelection } from '../hooks/selection';
 import { useToday } from '../hooks/today';
 import { changeView, useBoardView, useCardFilter } from '../hooks/views';
-import { tallyInWords } from '../wording';
+import { describeTally } from '../wording';
 
 function WhyReadOnly({ board }: { board: BoardDetail }): ReactElement {
   const { t } = useTranslation('boards');
@@ -69,7 +69,7 @@ function OpenBoard({ board, params }: OpenBoardProps): ReactElement {
                 <Text variant="meta" aria-live="polite">
                   {shown.length < cards.length
                     ? t('filter.showing', { shown: shown.length, count: cards.length })
-                    : tallyInWords(board)}
+                    : describeTally(board)}
                 </Text>
                 <ProgressBar percent={board.progress} label={t('board.progress')} />
               </View>

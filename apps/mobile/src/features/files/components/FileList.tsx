@@ -1,4 +1,5 @@
-import { DOWNLOAD_TYPE, type StoredFile } from '@office/core/files';
+import { endpointPath } from '@office/core/common';
+import { DOWNLOAD_TYPE, filesApi, type StoredFile } from '@office/core/files';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -33,7 +34,7 @@ export function FileList({ files }: { files: StoredFile[] }): ReactElement {
         <Row wrap>
           {pictures.slice(0, shown).map(({ id, name }) => (
             <Tappable key={id} aria-label={name} onPress={() => setViewedId(id)}>
-              <Picture path={`/files/${id}/thumbnail`} style={styles.thumbnail} />
+              <Picture path={endpointPath(filesApi.thumbnail, { id })} style={styles.thumbnail} />
             </Tappable>
           ))}
         </Row>

@@ -1,3 +1,5 @@
+import { endpointPath } from '@office/core/common';
+import { filesApi } from '@office/core/files';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View, type LayoutRectangle } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -32,7 +34,7 @@ export function PicturePager({ pictures, viewed, onView }: PicturePagerProps): R
           renderItem={({ id, name }) => (
             <View style={{ width: frame.width, height: frame.height }}>
               <Picture
-                path={`/files/${id}/content`}
+                path={endpointPath(filesApi.content, { id })}
                 label={name}
                 contentFit="contain"
                 style={StyleSheet.absoluteFill}

@@ -46,13 +46,13 @@ export function useRemoveFile(): (file: StoredFile) => Promise<void> {
     meta: { changes: ['file'] },
   });
   return async ({ id, name }) => {
-    const isMeant = await confirmed({
+    const isSure = await confirmed({
       title: t('removing.title', { name }),
       message: t('removing.message'),
       action: t('removing.action'),
       destructive: true,
     });
-    if (isMeant) mutate(id);
+    if (isSure) mutate(id);
   };
 }
 

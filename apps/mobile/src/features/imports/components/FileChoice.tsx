@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Button } from '@/components';
+import { Button, showFailure } from '@/components';
 import { Field, TextBox } from '@/components/form';
 import { pickDocument } from '@/platform/documentPicker';
 
@@ -13,10 +13,10 @@ interface FileChoiceProps {
 }
 
 export function FileChoice({ onChoose }: FileChoiceProps): ReactElement {
-  const { t } = useTranslation('imports');
+  const { t } = useTranslation(['imports', 'files']);
 
   async function pick(): Promise<void> {
-    const document = await pickDocument();
+    const document = await pickDocument().catch(() => showFailure(t('files:unreadable')));
     if (document) onChoose(document);
   }
 

@@ -18,13 +18,13 @@ export function ImportedCalendars(): ReactElement | null {
   if (imports.length === 0) return null;
 
   async function askToTakeBack({ id, name }: CalendarImport): Promise<void> {
-    const isWanted = await confirmed({
+    const isSure = await confirmed({
       title: t('takeBack.question', { name }),
       message: t('takeBack.consequence'),
       action: t('takeBack.action'),
       destructive: true,
     });
-    if (!isWanted) return;
+    if (!isSure) return;
     takeBack.mutate(id, {
       onSuccess: ({ kept }) =>
         showSuccess(kept > 0 ? t('takeBack.kept', { count: kept }) : t('takeBack.done')),

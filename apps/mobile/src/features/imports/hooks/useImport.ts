@@ -1,3 +1,4 @@
+import { MEGABYTE } from '@office/core/files';
 import { IMPORT_LIMIT_MB, type ImportReport } from '@office/core/imports';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
@@ -80,7 +81,7 @@ export function useImport<Options extends object, Report extends ImportReport>({
     preview.mutate(next, { onSuccess: setPreviewed, onError: hideFailure });
 
   function choose(file?: ChosenFile): void {
-    if (file && file.size > IMPORT_LIMIT_MB * 1024 * 1024) {
+    if (file && file.size > IMPORT_LIMIT_MB * MEGABYTE) {
       return showFailure(t('tooLarge', { limit: IMPORT_LIMIT_MB }));
     }
     setPreviewed(undefined);

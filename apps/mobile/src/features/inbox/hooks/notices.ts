@@ -6,7 +6,7 @@ import { useEffect } from 'react';
 import { useInForeground, useOnline } from '@/api/connection';
 import type { PagedQuery } from '@/api/paging';
 import { queryClient, type Mutation } from '@/api/queryClient';
-import { SUBJECTS_SHOWN, type ChangePattern } from '@/api/watches';
+import { BOARD_ACCESS, SUBJECTS_SHOWN } from '@/api/watches';
 import { markNoticesSeen } from '@/features/reminders';
 import { usePagedList } from '@/hooks/usePagedList';
 import { useSave } from '@/hooks/useSave';
@@ -15,21 +15,19 @@ import { subjectOn, subjects as subjectViews, type SubjectView } from '@/navigat
 import { inboxService } from '../services/inbox';
 
 const UNREAD_KEY = ['inbox', 'unread'];
-/** A task goes out of sight with its board, which no notice names. */
-const LOST_BOARDS: ChangePattern = { kind: 'board', accessChanged: true };
 
 export function useNoticeGroups(mentions: boolean): PagedQuery<NoticeGroup> {
   return usePagedList({
     key: ['inbox', 'groups', mentions],
     fetchPage: (query) => inboxService.groups({ query: { ...query, mentions } }),
-    watches: ['notice', ...SUBJECTS_SHOWN, LOST_BOARDS],
+    watches: ['notice', ...SUBJECTS_SHOWN, BOARD_ACCESS],
   });
 }
 
 /** Every app always has this query, so it moves only for my notices, and when I lose their subject. */
 function useUnread(): Unread | undefined {
   const subjects = queryClient.getQueryData<Unread>(UNREAD_KEY)?.subjects ?? [];
-  const boards = subjects.some(({ kind }) => kind === 'task') ? [LOST_BOARDS] : [];
+  const boards = subjects.some(({ kind }) => kind === 'task') ? [BOARD_ACCESS] : [];
   return useQuery({
     queryKey: UNREAD_KEY,
     queryFn: () => inboxService.unread(),

@@ -9,20 +9,18 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
-import { SUBJECTS_SHOWN, type ChangePattern } from '@/api/watches';
+import { BOARD_ACCESS, SUBJECTS_SHOWN, type ChangePattern } from '@/api/watches';
 
 import { fetchLink, linksService, type LinkState } from '../services/links';
 
-/** A task comes into sight with its board. */
-const SHARED_BOARDS: ChangePattern = { kind: 'board', accessChanged: true };
 /** After these, a member may see more of what was made from a subject. */
-export const NEW_ORIGINS: ChangePattern[] = ['origin', SHARED_BOARDS];
+export const NEW_ORIGINS: ChangePattern[] = ['origin', BOARD_ACCESS];
 
 function linkQuery({ kind, id }: SubjectRef): UseQueryOptions<LinkState> {
   return {
     queryKey: ['links', 'link', kind, id],
     queryFn: () => fetchLink({ kind, id }),
-    meta: { watches: [{ kind, id, countsOnly: false }, SHARED_BOARDS, ...SUBJECTS_SHOWN] },
+    meta: { watches: [{ kind, id, countsOnly: false }, BOARD_ACCESS, ...SUBJECTS_SHOWN] },
   };
 }
 

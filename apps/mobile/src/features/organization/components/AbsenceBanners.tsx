@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components';
 import { inAList, inOneLine } from '@/i18n/lines';
 
-import { absenceInWords, useAbsenceNotes, useAbsencesAmong } from '../hooks/absences';
+import { describeAbsence, useAbsenceNotes, useAbsencesAmong } from '../hooks/absences';
 
 export function AbsenceBanner({ member }: { member: Person }): ReactElement | null {
   const note = useAbsenceNotes()(member.id);
@@ -32,7 +32,7 @@ export function AbsenceWarning({ tasks }: { tasks: GivenTask[] }): ReactElement 
   if (!first) return null;
 
   const names = [...new Map(clashes.map(({ memberId, name }) => [memberId, name])).values()];
-  const note = inOneLine(...new Set(clashes.map(absenceInWords)));
+  const note = inOneLine(...new Set(clashes.map(describeAbsence)));
   const ofOneOwner =
     tasks.length === 1
       ? t('away.whenDue', { name: first.name, note })

@@ -6,7 +6,7 @@ import type { PagedQuery } from '@/api/paging';
 import { Avatar, Choice, PagedList } from '@/components';
 
 import { useAbsenceNotes } from '../hooks/absences';
-import { placeOf } from '../wording';
+import { describeMember } from '../wording';
 
 export interface MemberChoicesProps {
   /** Those on offer: all colleagues, or only those who see a board, say. */
@@ -34,7 +34,7 @@ export function MemberChoices({
           role={multiple ? 'checkbox' : 'radio'}
           lead={<Avatar person={member} size={40} />}
           label={member.displayName}
-          detail={[placeOf(member), awayNoteOf(member.id)].filter(Boolean).join('\n')}
+          detail={[describeMember(member), awayNoteOf(member.id)].filter(Boolean).join('\n')}
           checked={chosenIds.includes(member.id)}
           onChange={() => onChoose(member)}
         />

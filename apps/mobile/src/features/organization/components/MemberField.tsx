@@ -25,7 +25,7 @@ export function MemberField<Values extends FieldValues>({
   without,
 }: MemberFieldProps<Values>): ReactElement {
   const { t } = useTranslation();
-  const [isOpen, setOpen] = useState(false);
+  const [open, setOpen] = useState(false);
   const chosenId: string | null = useWatch({ control: form.control, name });
   const chosenIds = chosenId ? [chosenId] : [];
   const known = useMembersById(storedId ? [...chosenIds, storedId] : chosenIds);
@@ -54,7 +54,7 @@ export function MemberField<Values extends FieldValues>({
           />
         ) : null}
       </Row>
-      {isOpen && (
+      {open && (
         <ColleagueSheet
           title={label}
           without={without}

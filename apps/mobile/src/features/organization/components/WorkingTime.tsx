@@ -1,4 +1,4 @@
-import { shiftDate, wallClockAt } from '@office/core/common';
+import { shiftDate, toggled, wallClockAt } from '@office/core/common';
 import type { Member } from '@office/core/organization';
 import { useState, type ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
@@ -26,12 +26,12 @@ const A_SUNDAY = '2001-01-14';
 
 const dayName = (day: number): string => formatWeekday(shiftDate(A_SUNDAY, day));
 
-function hoursInWords({ start, end }: Record<'start' | 'end', string>): string {
+function describeHours({ start, end }: Record<'start' | 'end', string>): string {
   return `${formatClockTime(start)} – ${formatClockTime(end)}`;
 }
 
 /** An unbroken run of days is named by its ends. */
-function daysInWords(days: number[]): string {
+function describeDays(days: number[]): string {
   const names = weekInOrder()
     .filter((day) => days.includes(day))
     .map(dayName);
@@ -54,10 +54,10 @@ export function WorkingTime({ member }: { member: Member }): ReactElement {
       />
       <FactTile
         label={t('profile.workingHours')}
-        value={days.length > 0 ? hoursInWords(usual) : t('profile.noWorkingDays')}
+        value={days.length > 0 ? describeHours(usual) : t('profile.noWorkingDays')}
         detail={[
-          daysInWords(usualDays),
-          ...differing.map((other) => `${dayName(other.day)} ${hoursInWords(other)}`),
+          describeDays(usualDays),
+          ...differing.map((other) => `${dayName(other.day)} ${describeHours(other)}`),
         ].join('\n')}
       />
     </FactTiles>
@@ -74,12 +74,6 @@ function WorkingDaysField({ form }: ProfileFormProps): ReactElement {
   const days = field.value;
   const label = t('profile.workingDays');
 
-  function toggle(day: number): void {
-    field.onChange(
-      days.includes(day) ? days.filter((other) => other !== day) : [...days, day].sort(),
-    );
-  }
-
   return (
     <Field label={label} hint={t('profile.workingHint')}>
       <Row wrap gap="tiny" role="group" aria-label={label}>
@@ -88,7 +82,7 @@ function WorkingDaysField({ form }: ProfileFormProps): ReactElement {
             key={day}
             label={dayName(day)}
             selected={days.includes(day)}
-            onPress={() => toggle(day)}
+            onPress={() => field.onChange(toggled(days, day).sort())}
           />
         ))}
       </Row>

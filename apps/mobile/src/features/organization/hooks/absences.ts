@@ -21,7 +21,7 @@ function absencesQuery(query: AbsenceQuery): UseQueryOptions<Absence[]> {
 }
 
 /** "Away until 12 Mar, ask Ben". */
-export function absenceInWords({ lastDate, standIn }: Absence): string {
+export function describeAbsence({ lastDate, standIn }: Absence): string {
   const until = formatDate(lastDate);
   return standIn
     ? i18n.t('organization:away.ask', { until, name: nameOf(standIn) })
@@ -33,7 +33,7 @@ export function useAbsenceNotes(): (memberId: string) => string | undefined {
   const { data: absences } = useQuery(absencesQuery({ date: [localDateOf(useNow())] }));
   return (memberId) => {
     const absence = absences?.find((other) => other.memberId === memberId);
-    return absence && absenceInWords(absence);
+    return absence && describeAbsence(absence);
   };
 }
 

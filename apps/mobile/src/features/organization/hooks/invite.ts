@@ -1,8 +1,9 @@
 import type { Invite } from '@office/core/organization';
 import { useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import { queryClient, type Mutation } from '@/api/queryClient';
+import type { Mutation } from '@/api/queryClient';
 
+import { useSave } from '@/hooks/useSave';
 import { inviteService } from '../services/organization';
 
 const inviteKey = ['invite'];
@@ -16,11 +17,11 @@ export function useInvite(): UseQueryResult<Invite | null> {
 }
 
 export function useCreateInvite(): Mutation<void, Invite> {
-  return useMutation({
-    mutationFn: () => inviteService.create(),
-    onSuccess: (invite) => queryClient.setQueryData(inviteKey, invite),
-    meta: { changes: ['invite'] },
-  });
+  return useSave(
+    () => inviteKey,
+    ['invite'],
+    () => inviteService.create(),
+  );
 }
 
 export function useEndInvite(): Mutation {

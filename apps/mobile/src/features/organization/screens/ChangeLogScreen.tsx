@@ -5,30 +5,30 @@ import { useTranslation } from 'react-i18next';
 import { Avatar, Card, PagedList, Row, Stack, Text } from '@/components';
 import { translateName, translateTitle } from '@/i18n';
 import { formatDayAndTime } from '@/i18n/dates';
-import { useAppNavigation } from '@/navigation/useAppNavigation';
 
+import { useProfileOpener } from '@/navigation/useProfileOpener';
 import { AdministrationScreen } from '../components/AdministrationScreen';
 import { useLog } from '../hooks/changeLog';
 
 /** Opens the profile of whoever the record is about, or else of who did it. */
 function Entry({ actor, member, change, at }: LogRecord): ReactElement {
   const { t } = useTranslation('organization');
-  const navigation = useAppNavigation();
-  const { id, displayName, status } = member ?? actor;
+  const openerOf = useProfileOpener();
+  const concerned = member ?? actor;
   const { kind, name = '', from, to, permission, count = 0 } = change;
   const none = t(kind === 'department_moved' ? 'departments.topLevel' : 'noDepartment');
   const namesRoles = kind.startsWith('role_') || kind === 'invitation_accepted';
   const shown = (stored: string): string => (namesRoles ? translateName(stored) : stored);
 
   return (
-    <Card onPress={status === 'active' ? () => navigation.navigate('Member', { id }) : undefined}>
+    <Card onPress={openerOf(concerned)}>
       <Row gap="medium">
         <Avatar person={actor} />
         <Stack gap="tiny" fill>
           <Text color="text">
             {t(`log.records.${kind}`, {
               actor: translateTitle(actor.displayName),
-              member: translateTitle(displayName),
+              member: translateTitle(concerned.displayName),
               name: shown(name),
               count,
               from: shown(from ?? none),

@@ -1,3 +1,4 @@
+import { percentOf } from '@office/core/common';
 import type { Invitation } from '@office/core/organization';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -161,10 +162,7 @@ function Invitations(): ReactElement {
               {unsent > 0 && (
                 <Card>
                   <Text>{progress}</Text>
-                  <ProgressBar
-                    percent={Math.floor((100 * (total - unsent)) / total)}
-                    label={progress}
-                  />
+                  <ProgressBar percent={percentOf(total - unsent, total)} label={progress} />
                 </Card>
               )}
               <SearchBox label={t('search', { count: total })} search={search} />

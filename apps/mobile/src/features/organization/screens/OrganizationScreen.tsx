@@ -13,7 +13,7 @@ import { MemberRow } from '../components/MemberRow';
 import { Tree } from '../components/Tree';
 import { useStructure } from '../hooks/departments';
 import { useMembers } from '../hooks/members';
-import { placeOf } from '../wording';
+import { describeMember } from '../wording';
 
 function Matches({ q }: { q: string }): ReactElement {
   const { t } = useTranslation('organization');
@@ -22,7 +22,7 @@ function Matches({ q }: { q: string }): ReactElement {
       query={useMembers({ q })}
       gap="small"
       empty={{ icon: 'people-outline', title: t('search.none'), hint: t('search.noneHint') }}
-      renderItem={(member) => <MemberRow member={member} detail={placeOf(member)} />}
+      renderItem={(member) => <MemberRow member={member} detail={describeMember(member)} />}
     />
   );
 }

@@ -9,7 +9,7 @@ import { layout, radius, size, space } from '@/theme';
 
 import { useShowDate, type CalendarView } from '../hooks/calendarState';
 import { PERIODS } from '../periods';
-import type { OnPage } from './Swipe';
+import type { OnPage } from './swiping';
 
 function JumpDialog({ date, onClose }: { date: PlainDate; onClose: () => void }): ReactElement {
   const { t } = useTranslation('schedule');

@@ -31,13 +31,13 @@ function EditedAlone({ item }: { item: ScheduleItemDetail }): ReactElement {
   const revertItem = useRevertItem();
 
   async function revert(): Promise<void> {
-    const isWanted = await confirmed({
+    const isSure = await confirmed({
       title: t('reverting.title'),
       message: t(isMeeting(item) ? 'reverting.meetingMessage' : 'reverting.message'),
       action: t('reverting.confirm'),
       destructive: true,
     });
-    if (isWanted) revertItem.mutate(item.id);
+    if (isSure) revertItem.mutate(item.id);
   }
 
   return (

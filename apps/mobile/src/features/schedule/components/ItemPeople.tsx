@@ -1,5 +1,5 @@
 import type { PlainDate } from '@office/core/common';
-import { headCountOf, type Person } from '@office/core/organization';
+import { headCountOf } from '@office/core/organization';
 import type { Participant, ScheduleItemDetail } from '@office/core/schedule';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, ListRow, nameOf, PersonRow, Pill, Section, Text } from '@/components';
 import { useDepartments } from '@/features/organization';
 import { compareNames, inAList, inOneLine } from '@/i18n/lines';
-import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { useProfileOpener } from '@/navigation/useProfileOpener';
 
 /** Few enough that the notes beneath stay within reach. */
 const SHOWN_AT_FIRST = 3;
@@ -48,7 +48,7 @@ export function ItemPeople({
   date: PlainDate;
 }): ReactElement {
   const { t } = useTranslation('schedule');
-  const navigation = useAppNavigation();
+  const openerOf = useProfileOpener();
   const [limit, setLimit] = useState(SHOWN_AT_FIRST);
 
   const groups = REPLIES.map(({ reply, tone }) => ({
@@ -62,8 +62,6 @@ export function ItemPeople({
   const rows = groups.flatMap(({ people, ...pill }) =>
     people.map((person) => ({ person, ...pill })),
   );
-  const opener = ({ id, status }: Person): (() => void) | undefined =>
-    status === 'active' ? () => navigation.navigate('Member', { id }) : undefined;
 
   return (
     <Section title={t('fields.participants')}>
@@ -74,13 +72,13 @@ export function ItemPeople({
           )}
         </Text>
       )}
-      <PersonRow person={item.owner} onPress={opener(item.owner)}>
+      <PersonRow person={item.owner} onPress={openerOf(item.owner)}>
         <Pill label={t('owner')} tone="accent" />
       </PersonRow>
       {item.everyone && <ListRow lead="business-outline" title={t('groups.everyone')} />}
       {item.departmentIds.length > 0 && <InvitedDepartments ids={item.departmentIds} />}
       {rows.slice(0, limit).map(({ person, answer, tone }) => (
-        <PersonRow key={person.id} person={person} onPress={opener(person)}>
+        <PersonRow key={person.id} person={person} onPress={openerOf(person)}>
           <Pill label={answer} tone={tone} />
         </PersonRow>
       ))}

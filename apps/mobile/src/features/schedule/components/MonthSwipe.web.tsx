@@ -2,8 +2,8 @@ import { useRef } from 'react';
 import { View, type ViewStyle } from 'react-native';
 
 import type { Swipe } from './Swipe';
+import { pageAfterSwipe } from './swiping';
 
-const PAGING_DISTANCE = 60;
 // The browser takes an upright touch for scrolling, and then sends no `pointerup`.
 const SWIPEABLE = { touchAction: 'pan-y', userSelect: 'none' } as ViewStyle;
 
@@ -16,10 +16,9 @@ export const MonthSwipe: typeof Swipe = ({ onPage, style, ...view }) => {
       style={[style, SWIPEABLE]}
       onPointerDown={({ nativeEvent }) => (startX.current = nativeEvent.pageX)}
       onPointerLeave={() => (startX.current = null)}
-      onPointerUp={({ nativeEvent: { pageX } }) => {
-        const distance = pageX - (startX.current ?? pageX);
-        if (Math.abs(distance) > PAGING_DISTANCE) onPage(distance < 0 ? 1 : -1);
-      }}
+      onPointerUp={({ nativeEvent: { pageX } }) =>
+        pageAfterSwipe(pageX - (startX.current ?? pageX), onPage)
+      }
     />
   );
 };

@@ -13,7 +13,7 @@ import { showAgenda, useCalendarChoices } from '../hooks/calendarState';
 import { Agenda } from './Agenda';
 import { MonthGrid } from './MonthGrid';
 import { MonthSwipe } from './MonthSwipe';
-import type { OnPage } from './Swipe';
+import type { OnPage } from './swiping';
 
 const CARDS_UNDER_THE_GRID = 3;
 

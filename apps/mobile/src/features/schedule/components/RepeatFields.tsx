@@ -156,7 +156,7 @@ export function RepeatFields<Values extends Repeat>({
   const { t } = useTranslation('schedule');
   // A form's type is invariant in its values, though this touches only the six that it knows.
   const form = props.form as unknown as CheckedForm<Repeat>;
-  const [isOpen, setOpen] = useState(false);
+  const [open, setOpen] = useState(false);
   const [wantsCustom, setWantsCustom] = useState(false);
   const label = t('fields.repeat');
   useWatch({ control: form.control, name: REPEAT_FIELDS });
@@ -189,7 +189,7 @@ export function RepeatFields<Values extends Repeat>({
           onPress={() => setOpen(true)}
         />
       </Field>
-      {isOpen && (
+      {open && (
         <OptionSheet
           title={label}
           options={[

@@ -30,7 +30,7 @@ export function RoomField<Values extends FieldValues>({
   headCount,
 }: RoomFieldProps<Values>): ReactElement | null {
   const { t } = useTranslation('schedule');
-  const [isOpen, setOpen] = useState(false);
+  const [open, setOpen] = useState(false);
   const label = t('rooms.field');
   const { data: all = [] } = useRooms();
   const roomWith = (id: unknown): Room | undefined => all.find((room) => room.id === id);
@@ -92,7 +92,7 @@ export function RoomField<Values extends FieldValues>({
           <Chip label={t('rooms.all')} icon="chevron-down" onPress={() => setOpen(true)} />
         </Row>
       )}
-      {isOpen && (
+      {open && (
         <OptionSheet
           title={label}
           options={[

@@ -28,14 +28,14 @@ export function SignupActions({ item, activityId, now }: SignupActionsProps): Re
   const hasBegun = activity !== undefined && activity.startAt <= now;
 
   async function cancel(): Promise<void> {
-    const isWanted = await confirmed({
+    const isSure = await confirmed({
       title: leaving('title'),
       message: leaving('message'),
       action: leaving('action'),
       cancelLabel: leaving('keep'),
       destructive: true,
     });
-    if (isWanted) giveUpSeat.mutate(activityId, { onSuccess: goBack });
+    if (isSure) giveUpSeat.mutate(activityId, { onSuccess: goBack });
   }
 
   return (

@@ -3,10 +3,9 @@ import { View, type ViewProps } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 
-const SLACK = 20;
-const PAGING_DISTANCE = 60;
+import { pageAfterSwipe, type OnPage } from './swiping';
 
-export type OnPage = (pages: 1 | -1) => void;
+const SLACK = 20;
 
 /** Turns the page at a sideways swipe. Put it inside a scroll view, or a browser takes the touch. */
 export function Swipe({ onPage, ...view }: ViewProps & { onPage: OnPage }): ReactElement {
@@ -18,8 +17,7 @@ export function Swipe({ onPage, ...view }: ViewProps & { onPage: OnPage }): Reac
     .failOffsetY([-SLACK, SLACK])
     .onBegin(({ absoluteX }) => startX.set(absoluteX))
     .onEnd(({ absoluteX }, finished) => {
-      const distance = absoluteX - startX.get();
-      if (finished && Math.abs(distance) > PAGING_DISTANCE) onPage(distance < 0 ? 1 : -1);
+      if (finished) pageAfterSwipe(absoluteX - startX.get(), onPage);
     });
 
   return (

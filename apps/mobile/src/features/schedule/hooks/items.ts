@@ -1,9 +1,9 @@
 import type { TimeRange } from '@office/core/common';
 import {
   comingFirst,
+  ScheduleItem,
   type NewScheduleItem,
   type ParticipationEdit,
-  type ScheduleItem,
   type ScheduleItemDetail,
   type ScheduleItemEdit,
   type SeriesPart,
@@ -15,8 +15,9 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
+import { findInCache } from '@/api/findInCache';
 import type { PagedQuery } from '@/api/paging';
-import { queryClient, type Mutation } from '@/api/queryClient';
+import type { Mutation } from '@/api/queryClient';
 import { PEOPLE_SHOWN } from '@/api/watches';
 import { usePagedList } from '@/hooks/usePagedList';
 import { useSave } from '@/hooks/useSave';
@@ -39,12 +40,7 @@ export function itemsIn(range: TimeRange): UseQueryOptions<ScheduleItem[]> {
 
 /** An item as the calendar last loaded it, which is enough to say when and where it is. */
 export function listedItem(id: string): ScheduleItem | undefined {
-  return queryClient
-    .getQueryCache()
-    .findAll({ queryKey: ['schedule', 'range'] })
-    .sort((one, other) => other.state.dataUpdatedAt - one.state.dataUpdatedAt)
-    .flatMap(({ state }) => (state.data ?? []) as ScheduleItem[])
-    .find((item) => item.id === id);
+  return findInCache(ScheduleItem, id, ['schedule']);
 }
 
 export function useItem(id: string): UseQueryResult<ScheduleItemDetail> {

@@ -26,14 +26,14 @@ export function useMoveEvent(): (before: CalendarEvent, after: CalendarEvent) =>
     const { id, item, occurrence, title, startAt, endAt } = after;
     if (!item || (startAt === before.startAt && endAt === before.endAt)) return;
     const when = describeWhen(after);
-    const isWanted =
+    const isSure =
       !isMeeting(item) ||
       (await confirmed({
         title: t('moving.title', { title }),
         message: t('moving.message', { when }),
         action: t('moving.action'),
       }));
-    if (!isWanted) return;
+    if (!isSure) return;
 
     const moved = await new Promise<ScheduleItemDetail | undefined>((onSettled) =>
       edit.mutate({ id, occurrence, version: item.version, startAt, endAt }, { onSettled }),

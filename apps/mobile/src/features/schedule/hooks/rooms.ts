@@ -7,7 +7,13 @@ import {
   type RoomEdit,
   type TakenRoom,
 } from '@office/core/rooms';
-import { skipToken, useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import {
+  keepPreviousData,
+  skipToken,
+  useMutation,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 
 import type { Mutation } from '@/api/queryClient';
 import { PEOPLE_SHOWN } from '@/api/watches';
@@ -39,7 +45,7 @@ export function useTakenRooms(wanted: WantedTimes | undefined): UseQueryResult<T
   return useQuery({
     queryKey: ['rooms', 'taken', body],
     queryFn: body ? async () => (await roomsService.check({ body })).items : skipToken,
-    placeholderData: (shown) => shown,
+    placeholderData: keepPreviousData,
     gcTime: 0,
     meta: { watches: ['roomBookings'] },
   });

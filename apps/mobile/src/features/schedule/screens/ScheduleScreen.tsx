@@ -17,7 +17,7 @@ import { CalendarBar } from '../components/CalendarBar';
 import { CalendarLayout } from '../components/CalendarLayout';
 import { KindFilter } from '../components/KindFilter';
 import { MonthView } from '../components/MonthView';
-import type { OnPage } from '../components/Swipe';
+import type { OnPage } from '../components/swiping';
 import { TimeGridSlot } from '../components/TimeGridSlot';
 import { useEventsAround } from '../hooks/calendarEvents';
 import { CALENDAR_VIEWS, showView, useCalendarChoices, useShowDate } from '../hooks/calendarState';

@@ -1,4 +1,4 @@
-import { PAGE_LIMIT, PlainDate } from '@office/core/common';
+import { PAGE_LIMIT, PlainDate, toggled } from '@office/core/common';
 import { useNavigation, type NavigationProp } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -57,10 +57,8 @@ export function TeamScreen({ route: { params } }: ScreenProps<'TeamSchedule'>): 
   }
 
   function toggle(id: string): void {
-    const others = memberIds.filter((other) => other !== id);
-    chooseForTeam({
-      memberIds: memberIds.includes(id) ? others : [...others, id].slice(0, PAGE_LIMIT - 1),
-    });
+    // The member's own row takes the last place on the page.
+    chooseForTeam({ memberIds: toggled(memberIds, id).slice(0, PAGE_LIMIT - 1) });
   }
 
   return (

@@ -4,9 +4,10 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, ListRow, showSuccess } from '@/components';
 import { CodeField, FormDialog, TextField, useCheckedForm } from '@/components/form';
+import type { SentCode } from '@/features/auth';
 import { useMembership } from '@/features/organization';
 
-import { useChangeEmail, useRequestEmailChange, type SentCode } from '../hooks/email';
+import { useChangeEmail, useRequestEmailChange } from '../hooks/email';
 
 interface AddressDialogProps {
   email: string;

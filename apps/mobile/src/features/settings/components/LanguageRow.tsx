@@ -8,7 +8,7 @@ import { chooseLanguage, useLanguage } from '@/i18n/language';
 export function LanguageRow(): ReactElement {
   const { t } = useTranslation(['settings', 'common']);
   const { choice, language } = useLanguage();
-  const [isOpen, setOpen] = useState(false);
+  const [open, setOpen] = useState(false);
   const title = t('language.title');
   const options = [
     { value: null, label: t('language.device') },
@@ -27,7 +27,7 @@ export function LanguageRow(): ReactElement {
         detail={LANGUAGES[language].name}
         onPress={() => setOpen(true)}
       />
-      {isOpen && (
+      {open && (
         <OptionSheet
           title={title}
           options={options}

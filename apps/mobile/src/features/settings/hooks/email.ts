@@ -1,11 +1,10 @@
-import type { CodeDelivery, EmailCodeProof, EmailCodeRequest } from '@office/core/auth';
+import type { EmailCodeProof, EmailCodeRequest } from '@office/core/auth';
 import { useMutation } from '@tanstack/react-query';
 
 import type { Mutation } from '@/api/queryClient';
 
+import type { SentCode } from '@/features/auth';
 import { emailService } from '../services/settings';
-
-export type SentCode = EmailCodeRequest & CodeDelivery;
 
 export function useRequestEmailChange(): Mutation<EmailCodeRequest, SentCode> {
   return useMutation({

@@ -1,8 +1,9 @@
 import type { Settings, SettingsEdit } from '@office/core/settings';
-import { useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import { queryClient, type Mutation } from '@/api/queryClient';
+import type { Mutation } from '@/api/queryClient';
 
+import { useSave } from '@/hooks/useSave';
 import { settingsService } from '../services/settings';
 
 const SETTINGS_KEY = ['settings'];
@@ -16,11 +17,11 @@ export function useSettings(): UseQueryResult<Settings> {
 }
 
 export function useEditSettings(): Mutation<SettingsEdit, Settings> {
-  return useMutation({
-    mutationFn: (body) => settingsService.edit({ body }),
-    onSuccess: (settings) => queryClient.setQueryData(SETTINGS_KEY, settings),
+  return useSave(
+    () => SETTINGS_KEY,
+    ['settings'],
+    (body) => settingsService.edit({ body }),
     // One at a time, so that quick taps are stored in their order.
-    scope: { id: 'settings' },
-    meta: { changes: ['settings'] },
-  });
+    { scope: { id: 'settings' } },
+  );
 }

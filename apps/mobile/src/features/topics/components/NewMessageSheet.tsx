@@ -1,3 +1,4 @@
+import { toggled } from '@office/core/common';
 import { CONVERSATION_LIMIT } from '@office/core/topics';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,8 +15,8 @@ export function NewMessageSheet({ onClose }: { onClose: () => void }): ReactElem
   const [ids, setIds] = useState<string[]>([]);
 
   function toggle(id: string): void {
-    if (ids.includes(id)) setIds(ids.filter((other) => other !== id));
-    else if (ids.length < CONVERSATION_LIMIT) setIds([...ids, id].sort());
+    const chosen = toggled(ids, id).sort();
+    if (chosen.length <= CONVERSATION_LIMIT) setIds(chosen);
     else showFailure(t('message.tooMany', { limit: CONVERSATION_LIMIT }));
   }
 

@@ -8,9 +8,7 @@ import { useAppNavigation } from '@/navigation/useAppNavigation';
 
 import { useWhenInView } from '@/navigation/useWhenInView';
 import { useAttend, useDeleteTopic, useEditTopic } from '../hooks/topics';
-import { AudienceDialog } from './AudienceDialog';
-import { PollDialog } from './PollDialog';
-import { RenameDialog } from './RenameDialog';
+import { AudienceDialog, PollDialog, RenameDialog } from './TopicDialogs';
 
 const DIALOGS = { rename: RenameDialog, audience: AudienceDialog, poll: PollDialog };
 

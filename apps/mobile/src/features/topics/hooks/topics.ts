@@ -40,7 +40,7 @@ export function useTopics(
   });
 }
 
-export const fetchTopic = (id: string): Promise<Topic> => topicsService.get({ params: { id } });
+const fetchTopic = (id: string): Promise<Topic> => topicsService.get({ params: { id } });
 
 export function useTopic(id: string): UseQueryResult<Topic> {
   return useQuery({
