@@ -12,6 +12,8 @@ export const ChangeKind = z.enum([
   // A task that is or was mine. My schedule and reminders need not hear of a whole board's.
   'myTask',
   'activity',
+  // An activity wants my answers or my feedback again.
+  'myActivity',
   'preparation',
   'article',
   'articleReading',

@@ -24,6 +24,7 @@ export const strings = {
     following: '{{count, number}} more will follow as you deal with these.',
     answers: { yes: 'Yes', maybe: 'Maybe', no: 'No' },
     answered: { yes: 'You said yes.', maybe: 'You said maybe.', no: 'You said no.' },
+    overdue: 'Overdue',
     done: 'Done',
     prepared: 'Ticked off.',
     answer: 'Answer',

@@ -12,6 +12,7 @@ import { and, eq, isNotNull, not, type SQL } from 'drizzle-orm';
 import type { MemberContext } from '../../http/context';
 import { assertValid, conflictAt, invalid } from '../../http/refusal';
 import { freshChanges } from '../../http/writes';
+import { publishToMembers } from '../live';
 import { activeColleague, assertAudience, members } from '../organization';
 import { reconcileActivityItems } from '../schedule';
 import { notifyOfWidening } from '../sharing';
@@ -163,6 +164,9 @@ export async function editActivity(
     await updateParticipants(context, activity);
   }
   await reseat(context, stored, activity);
+  if (changes.questions) {
+    publishToMembers(db, await membersWho(context, id, isSeated), { kind: 'myActivity', id });
+  }
   if ('audience' in changes) {
     await notifyOfWidening(
       context,

@@ -81,6 +81,7 @@ export async function withdrawFeedback(context: MemberContext, id: string): Prom
     .returning({ score: feedback.score });
   if (!withdrawn) throw conflict('too_late', 'Feedback can be changed, but no longer taken back.');
   await adjustTallies(db, id, -1, -withdrawn.score);
+  publishToMembers(db, [caller.memberId], { kind: 'myActivity', id });
   await publishToOrganizers(context, activity);
 }
 

@@ -23,6 +23,6 @@ export function useGiveFeedback(id: string): Mutation<NewFeedback, Feedback> {
 export function useWithdrawFeedback(id: string): Mutation {
   return useMutation({
     mutationFn: () => activitiesService.withdrawFeedback({ params: { id } }),
-    meta: { changes: [{ kind: 'activity', id }] },
+    meta: { changes: [{ kind: 'activity', id }, 'myActivity'] },
   });
 }

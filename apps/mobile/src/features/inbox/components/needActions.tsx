@@ -17,6 +17,8 @@ import { useEditTasks } from '@/features/boards';
 import { useParticipate, useTickItem } from '@/features/schedule';
 import { i18n } from '@/i18n';
 
+import { useMarkSubjectRead } from '../hooks/notices';
+
 interface ActionProps {
   need: Need;
   onOpen: () => void;
@@ -32,13 +34,23 @@ function offerUndo(saving: Promise<unknown>, message: string, undo: () => void):
   );
 }
 
+/** The notice that asked for something is no news once that is dealt with. Comments stay unread. */
+function useClearNotices(id: string): () => void {
+  const { mutate } = useMarkSubjectRead();
+  return () => mutate({ id, keepEntries: true });
+}
+
 function AnswerInvitation({ need: { id } }: ActionProps): ReactElement {
   const { t } = useTranslation('inbox');
   const { mutate, mutateAsync, isPending } = useParticipate();
-  const say = (answer: Answer): void =>
+  const clearNotices = useClearNotices(id);
+
+  function say(answer: Answer): void {
     offerUndo(mutateAsync({ id, answer }), t(`needs.answered.${answer}`), () =>
       mutate({ id, answer: null }),
     );
+    clearNotices();
+  }
   return (
     <Row wrap>
       {Answer.options.map((answer) => (
@@ -65,7 +77,14 @@ function DoneChip(action: { disabled: boolean; onPress: () => void }): ReactElem
 
 function FinishTask({ need: { id, parentId } }: ActionProps): ReactElement {
   const { mutate, isPending } = useEditTasks(parentId ?? '');
-  return <DoneChip disabled={isPending} onPress={() => mutate({ taskIds: [id], done: true })} />;
+  const clearNotices = useClearNotices(id);
+
+  function finish(): void {
+    mutate({ taskIds: [id], done: true });
+    clearNotices();
+  }
+
+  return <DoneChip disabled={isPending} onPress={finish} />;
 }
 
 function FinishPreparation({ need: { id } }: ActionProps): ReactElement {

@@ -10,6 +10,7 @@ import { inboxService } from '../services/inbox';
 const WATCHED: ChangePattern[] = [
   'scheduleItem',
   'myTask',
+  'myActivity',
   'board',
   'articleReading',
   { kind: 'article', ifShown: true, countsOnly: false },
