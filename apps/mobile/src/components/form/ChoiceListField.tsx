@@ -9,8 +9,7 @@ import {
 } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Text } from '@/components';
-import { translateMessage } from '@/i18n';
+import { Button } from '@/components';
 
 import type { BoundFieldProps } from './Field';
 import { TextField } from './TextField';
@@ -20,6 +19,7 @@ interface ChoiceListFieldProps<Values extends FieldValues> extends Pick<
   'form' | 'name'
 > {
   limit: number;
+  autoFocus?: boolean;
 }
 
 /** The choices that a poll or a question offers. Its schema drops those that are left blank. */
@@ -27,14 +27,17 @@ export function ChoiceListField<Values extends FieldValues>({
   form,
   name,
   limit,
+  autoFocus,
 }: ChoiceListFieldProps<Values>): ReactElement {
   const { t } = useTranslation();
   const { control } = form;
   const choices: string[] = useWatch({ control, name }) ?? [];
   const refusal = form.getFieldState(name, useFormState({ control })).error;
   const error = refusal?.root?.message ?? refusal?.message;
+  // The list's error stands where it is likely mended: at a blank choice, or else at the last.
+  const faultyIndex = choices.includes('') ? choices.indexOf('') : choices.length - 1;
   const nameAt = (index: number): Path<Values> => `${name}.${index}` as Path<Values>;
-  const [addedIndex, setAddedIndex] = useState<number>();
+  const [addedIndex, setAddedIndex] = useState(autoFocus ? 0 : undefined);
 
   function add(): void {
     if (choices.length >= limit) return;
@@ -51,6 +54,7 @@ export function ChoiceListField<Values extends FieldValues>({
           name={nameAt(index)}
           label={t('choices.numbered', { number: index + 1 })}
           limit={TITLE_LIMIT}
+          listError={index === faultyIndex ? error : undefined}
           autoFocus={index === addedIndex}
           enterKeyHint="next"
           blurOnSubmit={false}
@@ -60,11 +64,6 @@ export function ChoiceListField<Values extends FieldValues>({
           }}
         />
       ))}
-      {error ? (
-        <Text role="alert" color="overdueText">
-          {translateMessage(error)}
-        </Text>
-      ) : null}
       <Button
         kind="secondary"
         icon="add"

@@ -9,6 +9,8 @@ import { useBoundField } from './useBoundField';
 interface TextFieldProps<Values extends FieldValues> extends BoundFieldProps<Values>, TextBoxProps {
   /** The form holds a whole number, or null while the field is blank. */
   numeric?: boolean;
+  /** An error of the list that this field is part of. */
+  listError?: string;
 }
 
 /** Anything else stays as it was typed, for the schema to refuse. */
@@ -23,13 +25,15 @@ export function TextField<Values extends FieldValues>({
   name,
   hint,
   numeric,
+  listError,
   ...box
 }: TextFieldProps<Values>): ReactElement {
   const { field, fieldState } = useBoundField({ form, name, label: box.label });
   const { ref, value, onChange, onBlur } = field;
+  const error = fieldState.error?.message ?? listError;
 
   return (
-    <Field label={box.label} hint={hint} error={fieldState.error?.message}>
+    <Field label={box.label} hint={hint} error={error}>
       <TextBox
         ref={ref}
         value={String(value ?? '')}
@@ -37,7 +41,7 @@ export function TextField<Values extends FieldValues>({
         onBlur={onBlur}
         onSubmitEditing={box.multiline || !form.savesOnEnter ? undefined : () => void form.submit()}
         inputMode={numeric ? 'numeric' : undefined}
-        invalid={fieldState.invalid}
+        invalid={error !== undefined}
         {...box}
       />
     </Field>

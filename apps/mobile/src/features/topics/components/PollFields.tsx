@@ -56,7 +56,12 @@ export function PollFields<Values extends PollValues>(props: {
           onPress={() => field.onChange(null)}
         />
       </Row>
-      <ChoiceListField form={form} name="poll.choices" limit={CHOICE_LIMIT} />
+      <ChoiceListField
+        form={form}
+        name="poll.choices"
+        limit={CHOICE_LIMIT}
+        autoFocus={poll.choices[0] === ''}
+      />
       <SwitchField form={form} name="poll.several" label={t('poll.several')} />
       <SwitchField
         form={form}
