@@ -39,7 +39,7 @@ test('the offer to allow notifications can be hidden, and Settings keeps it', as
   const page = await open(company.admin, '/schedule/new');
   await field(page, 'Title').fill('Budget review');
   await button(page, 'Save').click();
-  await button(page, 'Hide this offer').click();
+  await button(page, 'Hide this banner').click();
   await expect(button(page, 'Allow')).toBeHidden();
 
   await page.goto('/settings');

@@ -43,7 +43,7 @@ describe('a fresh install', () => {
     await expectPendingAt('09:00');
   });
 
-  it('takes one refusal for an answer', async () => {
+  it('takes one refusal for an answer, and lets its banner be put away', async () => {
     Object.assign(phone, { permission: 'undetermined', answer: 'denied' });
     await admin.post('/schedule', REVIEW);
     await openApp(admin);
@@ -53,6 +53,10 @@ describe('a fresh install', () => {
 
     await screen.findByText(/^Notifications are turned off/);
     expect(phone.questions).toBe(1);
+
+    await press('Hide this banner');
+    await whileAway(() => admin.post('/schedule', { ...REVIEW, title: 'A third' }));
+    expect(screen.queryByText(/^Notifications are turned off/)).toBeNull();
   });
 });
 

@@ -6,7 +6,7 @@ export const strings = {
   unsupported: 'This browser has no notifications, so reminders show only on this page.',
   unasked: 'Allow notifications to get your reminders.',
   allow: 'Allow',
-  decline: 'Hide this offer',
+  hide: 'Hide this banner',
   deniedOnPhone: 'Notifications are turned off, so reminders can’t reach you.',
   turnOn: 'Turn on',
   deniedInBrowser:
