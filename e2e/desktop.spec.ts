@@ -45,6 +45,8 @@ const meetingWith = ({ lead, sam }, title, index) =>
   lead.post('/schedule', {
     title,
     participantIds: [sam.id],
+    repeatRule: 'weekly',
+    repeatCount: 2,
     ...at(`0${5 + index}`, '09:00', '10:00'),
   });
 const topicFor = ({ lead, sam }, title) => lead.post('/topics', { title, text: `<@${sam.id}>` });
@@ -87,6 +89,7 @@ for (const { list, path, view, add } of [
       for (const title of ['Alpha', 'Beta']) {
         await row(title).click();
         await expect(heading(page, title)).toBeVisible();
+        await expect(page.locator('[aria-current=true]')).toHaveCount(1);
       }
       await button(page, 'Close the panel').click();
       await expect(heading(page, 'Beta')).toBeHidden();

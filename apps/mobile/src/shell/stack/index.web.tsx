@@ -14,7 +14,7 @@ import type {
 import { useEffect, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { idOf } from '@/navigation/routes';
+import { rowIdOf } from '@/navigation/panes';
 import { useShortcut } from '@/navigation/useShortcut';
 
 import { Pane } from './Pane';
@@ -50,7 +50,7 @@ function SplitNavigator(props: NativeStackNavigatorProps): ReactNode {
           index={index}
           isTop={index === state.index}
           split={split}
-          openId={idOf(inPanel[0])}
+          openId={rowIdOf(inPanel[0]?.params)}
         >
           {descriptors[key]?.render()}
         </Pane>

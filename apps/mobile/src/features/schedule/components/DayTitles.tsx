@@ -5,6 +5,7 @@ import { StyleSheet, Text } from 'react-native';
 
 import { OpenMark } from '@/components';
 import { formatTime } from '@/i18n/dates';
+import { rowIdOf } from '@/navigation/panes';
 import { colors, space, typography } from '@/theme';
 
 import type { CalendarEvent } from '../calendarEvents';
@@ -43,7 +44,7 @@ export function DayTitles({ date, events, height, onOpen }: DayTitlesProps): Rea
           {event.allDay || event.firstDate !== date
             ? event.title
             : `${formatTime(event.startAt)} ${event.title}`}
-          <OpenMark id={event.id} borderRadius={space.tiny} />
+          <OpenMark id={rowIdOf(event)} borderRadius={space.tiny} />
         </Text>
       ))}
       {shown !== events && (

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { OpenMark, Tappable, Text } from '@/components';
+import { rowIdOf } from '@/navigation/panes';
 import { rowProps } from '@/platform/keys';
 import { colors, layout, space, typography } from '@/theme';
 
@@ -100,7 +101,7 @@ export function EventBlock({
       {resizable && Platform.OS === 'web' && (
         <View style={[styles.edge, RESIZE_CURSOR, { height: resizeEdgeOf(height) }]} />
       )}
-      <OpenMark id={event.id} borderRadius={styles.target.borderRadius} />
+      <OpenMark id={rowIdOf(event)} borderRadius={styles.target.borderRadius} />
     </Tappable>
   );
 }

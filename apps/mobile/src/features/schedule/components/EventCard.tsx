@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card, Fact, Text } from '@/components';
 import { FileCount } from '@/features/files';
+import { rowIdOf } from '@/navigation/panes';
 import { colors, size, space, useIsShort } from '@/theme';
 
 import { isDimmed, type CalendarEvent } from '../calendarEvents';
@@ -33,7 +34,7 @@ export const EventCard = memo(function EventCard({
   return (
     <View>
       <Card
-        opens={event.id}
+        opens={rowIdOf(event)}
         onPress={() => open(event)}
         style={[isShort && styles.low, dimmed && styles.dimmed, task && styles.besideTick]}
       >
