@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
 
 import { SubjectKind } from '../subjects';
-import { linkPath, subjectAt } from './addresses';
+import { linkPath, replaceAddresses, subjectAt } from './addresses';
 
 const SERVER = 'https://office.acme.test';
 const id = '0b9d3c1e-5a47-4f0e-9d55-7c1f6a2b8e34';
@@ -22,4 +22,13 @@ it.each([
   `${SERVER}/nothing/${id}`,
 ])('finds no subject at %s', (address) => {
   expect(subjectAt(address, SERVER)).toBeUndefined();
+});
+
+it.each([
+  [`See ${SERVER}/tasks/${id}.`, 'See <task>.'],
+  [`${SERVER}/topics/${id}?entry=2，${SERVER}/boards/${id}?`, '<topic>，<board>?'],
+  [`In ${SERVER}/activities/0b9d…`, 'In <activity>…'],
+  [`https://other.test/tasks/${id}`, `https://other.test/tasks/${id}`],
+])('puts words in place of the addresses in %s', (text, expected) => {
+  expect(replaceAddresses(text, SERVER, (kind) => `<${kind}>`)).toBe(expected);
 });

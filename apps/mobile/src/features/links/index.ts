@@ -9,4 +9,4 @@ export {
   useNewReaders,
   useOrigins,
 } from './hooks/links';
-export { kindInWords } from './wording';
+export { kindInWords, withShortLinks } from './wording';

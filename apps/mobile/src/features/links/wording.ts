@@ -1,6 +1,8 @@
+import { replaceAddresses } from '@office/core/links';
 import type { SearchKind } from '@office/core/search';
 import type { SubjectStatus } from '@office/core/subjects';
 
+import { useSession } from '@/api/session';
 import { i18n, translateName } from '@/i18n';
 import { inOneLine } from '@/i18n/lines';
 
@@ -11,4 +13,10 @@ export function kindInWords(kind: SearchKind, status?: SubjectStatus | null): st
     status?.done ? i18n.t('links:done') : status && translateName(status.name),
     status?.archived && i18n.t('links:archived'),
   );
+}
+
+/** A preview of two lines has no room for an address, so it says "[Task]". */
+export function withShortLinks(text: string): string {
+  const { server } = useSession.getState();
+  return server ? replaceAddresses(text, server, (kind) => `[${kindInWords(kind)}]`) : text;
 }

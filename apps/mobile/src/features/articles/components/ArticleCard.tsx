@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Avatar, Card, Fact, MarkedText, nameOf, Pill, Row, Text } from '@/components';
 import { FileCount } from '@/features/files';
+import { withShortLinks } from '@/features/links';
 import { AudienceLine } from '@/features/organization';
 import { formatDate } from '@/i18n/dates';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
@@ -42,7 +43,7 @@ export const ArticleCard = memo(function ArticleCard({
       </MarkedText>
       {excerpt ? (
         <MarkedText query={query} numberOfLines={query ? 3 : 2}>
-          {excerpt}
+          {withShortLinks(excerpt)}
         </MarkedText>
       ) : null}
       <AudienceLine audience={article.audience} on="card" />

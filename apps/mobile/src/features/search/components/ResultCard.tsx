@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card, Icon, MarkedText, Row, Text } from '@/components';
-import { kindInWords } from '@/features/links';
+import { kindInWords, withShortLinks } from '@/features/links';
 import { translateTitle } from '@/i18n';
 import { formatDay } from '@/i18n/dates';
 import { inOneLine } from '@/i18n/lines';
@@ -26,7 +26,7 @@ export function ResultCard({ result, query, onPress }: ResultCardProps): ReactEl
       </MarkedText>
       {passage ? (
         <MarkedText query={query} numberOfLines={2}>
-          {passage}
+          {withShortLinks(passage)}
         </MarkedText>
       ) : null}
       <Row gap="tiny">

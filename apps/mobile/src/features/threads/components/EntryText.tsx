@@ -5,6 +5,7 @@ import { useLinkProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { LinkedText, nameOf, Text } from '@/components';
+import { withShortLinks } from '@/features/links';
 import type { Routes } from '@/navigation/routes';
 
 type Said = Pick<Quote, 'text' | 'mentions'>;
@@ -22,7 +23,7 @@ export function wordsOf({ text, mentions }: Said): string {
 
 /** On one line, for a quote or a preview. */
 export function plainTextOf(said: Said): string {
-  return singleSpaced(wordsOf(said));
+  return withShortLinks(singleSpaced(wordsOf(said)));
 }
 
 function MentionLink({ person }: { person: Person }): ReactElement {
