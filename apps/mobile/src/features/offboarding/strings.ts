@@ -15,8 +15,7 @@ export const strings = {
     access: 'They are signed out at once, and lose their seats in coming activities.',
     content: 'What they wrote stays, under the name “Former member”.',
     undo: 'You can reinstate them later, from Former members.',
-    invite:
-      'The invite code changes, unless it is switched off. Codes and links that you have sent stop working.',
+    invite: 'The invite code changes, so the present one and its link stop working.',
     successor: 'Hand over to',
     action: 'Remove member',
     done: '{{name}} was removed',

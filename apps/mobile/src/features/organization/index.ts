@@ -20,6 +20,7 @@ export { MyDepartmentChip } from './components/MyDepartmentChip';
 export { NoMailBanner } from './components/NoMailBanner';
 export { UnplacedBanner } from './components/UnplacedBanner';
 export { useDepartments, useStructure } from './hooks/departments';
+export { useInvite } from './hooks/invite';
 export { forgetInviteLink, useInviteLinks, useOtherInviter } from './hooks/inviteLink';
 export { useMember, useMembersById } from './hooks/members';
 export { useLandingOnWelcome, useMe, useMembershipIfAny } from './hooks/membership';

@@ -8,6 +8,7 @@ import { DetailTitle, Footer, Scroll } from '@/components/screen';
 import {
   AdministrationScreen,
   ColleagueSheet,
+  useInvite,
   useMember,
   useMembership,
 } from '@/features/organization';
@@ -54,6 +55,7 @@ function Removal({ leaver, busy, onRemove }: RemovalProps): ReactElement {
   const { t } = useTranslation('offboarding');
   const [successor, setSuccessor] = useState<Person>(useMembership().member);
   const { id, displayName: name } = leaver;
+  const { data: invite } = useInvite();
   const handover = useHandover(id);
 
   return (
@@ -65,7 +67,7 @@ function Removal({ leaver, busy, onRemove }: RemovalProps): ReactElement {
           <Consequence icon="chatbubbles-outline" text={t('removal.content')} />
           <Consequence icon="arrow-undo-outline" text={t('removal.undo')} />
         </Card>
-        <Banner icon="key-outline" message={t('removal.invite')} />
+        {invite && <Banner icon="key-outline" message={t('removal.invite')} />}
         <Section title={t('handover.title')}>
           <Loaded query={handover}>
             {(counts) =>
