@@ -117,7 +117,7 @@ export function DetailTitle({ children }: { children: string }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  top: { minHeight: size.header, paddingVertical: 6 },
+  top: { minHeight: size.header, paddingVertical: 6, alignContent: 'center' },
   // With large text the actions move to a line of their own, and the title stays in one piece.
   tabTitle: { flexGrow: 1, flexShrink: 1 },
   stackTop: { paddingHorizontal: space.tiny },

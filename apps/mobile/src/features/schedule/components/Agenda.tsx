@@ -1,11 +1,11 @@
 import type { Instant, PlainDate } from '@office/core/common';
 import { useDeferredValue, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { NothingHere, Section, Stack } from '@/components';
 import { FirstSteps } from '@/features/organization';
-import { layout, useIsShort } from '@/theme';
+import { layout, size, space, useIsShort } from '@/theme';
 
 import type { CalendarEvent } from '../calendarEvents';
 import { describeHours, formatLongDay } from '../wording';
@@ -44,10 +44,20 @@ export function Agenda({ date, now, events, action, screenful = 6 }: AgendaProps
         {events.length === 0 && (
           <>
             <FirstSteps />
-            <NothingHere icon="calendar-outline" title={t('empty.title')} hint={t('empty.hint')} />
+            <View style={styles.clearOfAdd}>
+              <NothingHere
+                icon="calendar-outline"
+                title={t('empty.title')}
+                hint={t('empty.hint')}
+              />
+            </View>
           </>
         )}
       </Section>
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  clearOfAdd: { paddingHorizontal: size.floating - space.small },
+});
