@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type TextInput } from 'react-native';
 
 import type { Search } from '@/hooks/useSearch';
-import { colors, radius, size, space, tint, typography } from '@/theme';
+import { colors, radius, size, space, tint, typography, useIsWideWindow } from '@/theme';
 
 import { Icon } from '../basics/Icon';
 import { Input } from '../basics/Input';
@@ -42,7 +42,8 @@ interface SearchBoxProps {
   label: string;
   search: Search;
   filter?: FilterToggleProps;
-  autoFocus?: boolean;
+  /** A picker takes `whenWide`, since a phone's keyboard would cover its list. */
+  autoFocus?: boolean | 'whenWide';
   onSubmit?: () => void;
 }
 
@@ -55,6 +56,7 @@ export function SearchBox({
   onSubmit,
 }: SearchBoxProps): ReactElement {
   const { t } = useTranslation();
+  const isWide = useIsWideWindow();
   return (
     <Row>
       <View style={styles.box}>
@@ -69,7 +71,7 @@ export function SearchBox({
           onSubmitEditing={onSubmit}
           blurOnSubmit={!onSubmit}
           maxLength={SEARCH_LIMIT}
-          autoFocus={autoFocus}
+          autoFocus={autoFocus === 'whenWide' ? isWide : autoFocus}
           autoCapitalize="none"
           autoCorrect={false}
           enterKeyHint="search"

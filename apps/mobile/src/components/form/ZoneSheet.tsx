@@ -47,7 +47,9 @@ export default function ZoneSheet({
             }}
           />
         )}
-        ListHeaderComponent={<SearchBox label={t('zones.search')} search={search} />}
+        ListHeaderComponent={
+          <SearchBox label={t('zones.search')} search={search} autoFocus="whenWide" />
+        }
         ListHeaderComponentStyle={styles.header}
         ListEmptyComponent={
           <NothingHere icon="globe-outline" title={t('zones.none')} hint={t('zones.noneHint')} />

@@ -35,6 +35,7 @@ export const strings = {
   message: {
     new: 'New message',
     write: 'Write',
+    box: 'Write a message',
     private: 'Private conversation',
     tooMany: 'A conversation takes up to {{limit}} colleagues. Start a limited topic for more.',
   },

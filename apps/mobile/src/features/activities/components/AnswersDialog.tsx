@@ -91,7 +91,7 @@ export function AnswersDialog({ activity, step, onClose }: AnswersDialogProps): 
       submitLabel={t(`answers.submit.${step}`)}
       onClose={onClose}
     >
-      {questions.map((question) => {
+      {questions.map((question, index) => {
         const label = question.required
           ? question.text
           : t('answers.optional', { text: question.text });
@@ -102,6 +102,7 @@ export function AnswersDialog({ activity, step, onClose }: AnswersDialogProps): 
             name={`answers.${question.id}`}
             label={label}
             limit={ANSWER_LIMIT}
+            autoFocus={index === 0}
           />
         ) : (
           <ChoicesField key={question.id} form={form} question={question} label={label} />

@@ -52,7 +52,7 @@ export function MergeTagSheet({ tag, onClose }: TagDialogProps): ReactElement {
       <PagedList
         query={tags}
         gap="tiny"
-        header={<SearchBox label={t('tags.search')} search={search} />}
+        header={<SearchBox label={t('tags.search')} search={search} autoFocus="whenWide" />}
         renderItem={(into) => (
           <Choice
             writes

@@ -78,7 +78,7 @@ export function TagSheet({
       <SearchBox
         label={t(creates ? 'tags.findOrAdd' : 'tags.search')}
         search={search}
-        autoFocus={creates}
+        autoFocus={creates || 'whenWide'}
         onSubmit={creates ? addTyped : undefined}
       />
       <ChosenTags names={names} onChange={onChange} />

@@ -23,6 +23,7 @@ import {
 import { useNewReaders, type MakeTaskProps } from '@/features/links';
 import { AbsenceWarning, useMembership } from '@/features/organization';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { useIsWideWindow } from '@/theme';
 
 import { useBoards, useCreateBoard } from '../hooks/boards';
 import { fetchTask, useAddTask, useEditTask } from '../hooks/tasks';
@@ -110,6 +111,7 @@ function OwnerField({
 export function NewTaskDialog({ source, onClose }: MakeTaskProps): ReactElement {
   const { t } = useTranslation(['boards', 'links']);
   const navigation = useAppNavigation();
+  const isWide = useIsWideWindow();
   const { member } = useMembership();
   const origin = source?.origin;
   const personalBoards = useBoards({ kind: 'personal', archived: false });
@@ -169,7 +171,8 @@ export function NewTaskDialog({ source, onClose }: MakeTaskProps): ReactElement 
         name="title"
         label={t('task.title')}
         limit={TITLE_LIMIT}
-        autoFocus={!origin}
+        // A phone's keyboard would cover what is left to choose.
+        autoFocus={isWide || !origin}
       />
       <BoardField form={form} personalName={(itemsOf(personalBoards.data)[0] ?? unmade).name} />
       {newReaders.isLoadingError && <NotLoaded query={newReaders} />}

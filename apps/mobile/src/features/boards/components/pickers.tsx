@@ -81,7 +81,7 @@ export function BoardSheet({ chosenId, onChoose, onClose }: PickerProps<Board>):
       <PagedList
         query={useBoards({ archived: false, q: search.query })}
         gap="tiny"
-        header={<SearchBox label={t('board.search')} search={search} />}
+        header={<SearchBox label={t('board.search')} search={search} autoFocus="whenWide" />}
         empty={{ icon: 'albums-outline', title: t('noMatch.title'), hint: t('noMatch.hint') }}
         renderItem={(board) => (
           <Choice

@@ -1,7 +1,11 @@
-import type { ReactElement, ReactNode } from 'react';
+import { tidy } from '@office/core/common';
+import type { Member } from '@office/core/organization';
+import { useEffect, useEffectEvent, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { itemsOf } from '@/api/paging';
 import { useSearch, type Search } from '@/hooks/useSearch';
+import { useIsWideWindow } from '@/theme';
 
 import { useMembers } from '../hooks/members';
 import { MemberChoices, type MemberChoicesProps } from './MemberChoices';
@@ -23,16 +27,41 @@ export function MemberSheet({
 }: MemberSheetProps): ReactElement {
   const { t } = useTranslation('organization');
   const { multiple, onClose } = picker;
+  const isWide = useIsWideWindow();
+  // Enter may come before the answer to what was typed.
+  const [entered, setEntered] = useState<string>();
+  const isAnswered = entered === search.query && !members.isFetching && !members.isPlaceholderData;
+
+  function choose(member: Member): void {
+    if (!multiple) onClose();
+    onChoose(member);
+  }
+
+  const chooseOnlyMatch = useEffectEvent(() => {
+    const [match, another] = itemsOf(members.data);
+    setEntered(undefined);
+    if (!match || another) return;
+    if (!multiple || !chosenIds.includes(match.id)) choose(match);
+    // The next name may be begun already.
+    search.setTyped(tidy(search.typed).replace(search.query, ''));
+  });
+  useEffect(() => {
+    if (isAnswered) chooseOnlyMatch();
+  }, [isAnswered]);
   return (
-    <PickerSheet {...picker} search={search} searchLabel={t('search.label')} underSearch={children}>
+    <PickerSheet
+      {...picker}
+      search={search}
+      searchLabel={t('search.label')}
+      underSearch={children}
+      // On a phone that key only puts the keyboard away.
+      onSubmit={isWide ? () => setEntered(tidy(search.typed)) : undefined}
+    >
       <MemberChoices
         members={members}
         multiple={multiple}
         chosenIds={chosenIds}
-        onChoose={(member) => {
-          if (!multiple) onClose();
-          onChoose(member);
-        }}
+        onChoose={choose}
       />
     </PickerSheet>
   );

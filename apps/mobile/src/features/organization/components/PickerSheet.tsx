@@ -1,10 +1,10 @@
-import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, type TextInput } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Button, SearchBox, Sheet, Stack, type ButtonProps } from '@/components';
 import type { Search } from '@/hooks/useSearch';
-import { layout, space, useIsWideWindow } from '@/theme';
+import { layout, space } from '@/theme';
 
 export interface PickerProps {
   title: string;
@@ -19,6 +19,7 @@ interface PickerSheetProps extends PickerProps {
   search: Search;
   searchLabel: string;
   underSearch?: ReactNode;
+  onSubmit?: () => void;
   children: ReactNode;
 }
 
@@ -31,19 +32,10 @@ export function PickerSheet({
   search,
   searchLabel,
   underSearch,
+  onSubmit,
   children,
 }: PickerSheetProps): ReactElement {
   const { t } = useTranslation();
-  const isWide = useIsWideWindow();
-  const searchBox = useRef<TextInput>(null);
-
-  useEffect(() => {
-    // On a phone, the keyboard would cover the list.
-    if (!isWide) return;
-    // `autoFocus` comes too soon: a dialog underneath would take the focus back.
-    const timer = setTimeout(() => searchBox.current?.focus());
-    return () => clearTimeout(timer);
-  }, [isWide]);
 
   return (
     <Sheet
@@ -53,7 +45,7 @@ export function PickerSheet({
       footer={multiple && <Button label={t('done')} onPress={onClose} {...done} />}
     >
       <Stack gap="tiny" style={[layout.gutter, styles.search]}>
-        <SearchBox ref={searchBox} label={searchLabel} search={search} />
+        <SearchBox label={searchLabel} search={search} autoFocus="whenWide" onSubmit={onSubmit} />
         {underSearch}
       </Stack>
       {children}

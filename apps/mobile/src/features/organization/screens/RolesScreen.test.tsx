@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
-import { foundCompany, openApp, press } from '@/testing/app';
+import { fill, foundCompany, openApp, press } from '@/testing/app';
+import { setDisplay } from '@/testing/phone/display';
 
 const isAdministrator = async (person) =>
   (await person.get('/me')).permissions.includes('manage_org');
@@ -55,4 +56,22 @@ it('refuses the last administrator without asking first', async () => {
   fireEvent.press(switches.getByText('Manage the organization'));
 
   expect(await screen.findByText(/^This would leave nobody to manage/)).toBeVisible();
+});
+
+it('takes the only match on Enter in a wide window, also before the answer has come', async () => {
+  const company = await foundCompany();
+  await company.hire('Ann Lee');
+  await company.hire('Ann Ray');
+  setDisplay({ width: 1200, height: 800, fontScale: 1, insets: {}, keyboard: 0 });
+  await openApp(company.admin, 'organization/roles');
+  await press('Actions for Editor');
+  await press('Assign people');
+  await press(/^People:/);
+
+  await fill('Search people', 'ann r');
+  await fireEvent(screen.getByLabelText('Search people'), 'submitEditing');
+
+  await screen.findByRole('checkbox', { name: /Ann Ray/, checked: true });
+  expect(screen.getByText('1 chosen')).toBeVisible();
+  expect(screen.getByLabelText('Search people')).toHaveDisplayValue('');
 });

@@ -22,18 +22,30 @@ export interface ComposerHandle {
   replyTo(entry: Entry): void;
 }
 
-interface ComposerProps {
+export interface ComposerProps {
   ref: Ref<ComposerHandle>;
   thread: ThreadRef;
   entries: Entry[];
   /** Why the thread takes no entries. What is already typed stays in view. */
   closed: string | null;
+  /** Names the box, in place of the words of the thread's kind. */
+  label?: string;
+  autoFocus?: boolean;
   jumpTo: (jump: Jump) => void;
 }
 
-export function Composer({ ref, thread, entries, closed, jumpTo }: ComposerProps): ReactElement {
+export function Composer({
+  ref,
+  thread,
+  entries,
+  closed,
+  label,
+  autoFocus,
+  jumpTo,
+}: ComposerProps): ReactElement {
   const { t } = useTranslation('threads');
   const { entryKind, limit } = thread.kind;
+  const prompt = label ?? t(`${entryKind}.box`);
   const inputRef = useRef<TextInput>(null);
   const area = useRef<View>(null);
   const [textHeight, setTextHeight] = useState(0);
@@ -93,8 +105,9 @@ export function Composer({ ref, thread, entries, closed, jumpTo }: ComposerProps
             inputRef={inputRef}
             suggestions="above"
             box={{
-              label: t(`${entryKind}.box`),
-              placeholder: t(`${entryKind}.box`),
+              label: prompt,
+              placeholder: prompt,
+              autoFocus,
               invalid: error !== undefined,
               style: [styles.box, grown],
               onContentSizeChange: ({ nativeEvent }) =>

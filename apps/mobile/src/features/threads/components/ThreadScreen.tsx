@@ -10,7 +10,7 @@ import { layout } from '@/theme';
 
 import { useDeleteEntry, useReactToEntry, type ThreadRef } from '../hooks/entries';
 import { usePlace, type Stretch } from '../hooks/place';
-import { Composer, type ComposerHandle } from './Composer';
+import { Composer, type ComposerHandle, type ComposerProps } from './Composer';
 import { EditEntryDialog } from './EditEntryDialog';
 import type { EntryActions } from './EntryCard';
 import { EntryList } from './EntryList';
@@ -22,6 +22,7 @@ interface ThreadProps extends ThreadRef {
   header: ReactNode;
   /** Stands over the entries, in place of the name of their kind. */
   heading?: string;
+  box?: Pick<ComposerProps, 'label' | 'autoFocus'>;
   /** The number of an entry to open at and outline, as a link gives it. */
   openAt?: string;
   /** The entry to open at without such a link. */
@@ -39,6 +40,7 @@ function Thread({
   subjectId,
   header,
   heading,
+  box,
   openAt,
   resumeAt,
   unreadFrom,
@@ -107,6 +109,7 @@ function Thread({
         {entries && <JumpButtons place={place} entryKind={entryKind} />}
       </View>
       <Composer
+        {...box}
         ref={composer}
         thread={thread}
         entries={entries ?? []}

@@ -59,6 +59,9 @@ function Discussion({ topic, provisional, openAt }: DiscussionProps): ReactEleme
       kind={topicThread}
       subjectId={topic.id}
       heading={topic.conversation ? t('views.messages') : undefined}
+      box={
+        topic.conversation ? { label: t('message.box'), autoFocus: lastNumber === 0 } : undefined
+      }
       openAt={openAt}
       resumeAt={firstUnreadNumber ?? (leadMatters ? 1 : Math.max(lastNumber, 1))}
       unreadFrom={readNumber > 0 ? firstUnreadNumber : null}
