@@ -27,7 +27,7 @@ END $$;--> statement-breakpoint
 CREATE TABLE "pending_columns" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"column_id" uuid NOT NULL,
-	"caller" jsonb NOT NULL,
+	"actor_id" uuid NOT NULL,
 	"at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint

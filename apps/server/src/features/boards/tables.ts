@@ -21,7 +21,6 @@ import {
 } from 'drizzle-orm/pg-core';
 
 import { audience, belongsTo, instant, primaryId, sortableText, version } from '../../db/columns';
-import type { Caller } from '../../http/context';
 import { members, organizations } from '../organization/tables';
 import { entriesTable } from '../threads/tables';
 
@@ -90,7 +89,7 @@ export const pendingColumns = pgTable('pending_columns', {
   id: primaryId(),
   columnId: belongsTo(boardColumns),
   /** Who changed it and when, for the cards' history. */
-  caller: jsonb().$type<Caller>().notNull(),
+  actorId: uuid().notNull(),
   at: instant().notNull(),
 });
 
