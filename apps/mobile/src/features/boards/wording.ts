@@ -10,7 +10,7 @@ export function describeTally({ doneCount, taskCount }: Board): string {
   return i18n.t('boards:board.tally', { doneCount, count: taskCount });
 }
 
-export function peopleInWords({ count, first }: SomePeople): string {
+export function describePeople({ count, first }: SomePeople): string {
   const names = inAList(first.map(nameOf));
   return i18n.t('boards:transfer.people', { names, count: count - first.length });
 }

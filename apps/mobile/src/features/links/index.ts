@@ -9,4 +9,4 @@ export {
   useNewReaders,
   useOrigins,
 } from './hooks/links';
-export { kindInWords, withShortLinks } from './wording';
+export { describeKind, withShortLinks } from './wording';

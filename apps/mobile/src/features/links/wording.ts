@@ -7,7 +7,7 @@ import { i18n, translateName } from '@/i18n';
 import { inOneLine } from '@/i18n/lines';
 
 /** Such as "Article", or "Task · In progress". */
-export function kindInWords(kind: SearchKind, status?: SubjectStatus | null): string {
+export function describeKind(kind: SearchKind, status?: SubjectStatus | null): string {
   return inOneLine(
     i18n.t(`links:kinds.${kind}`),
     status?.done ? i18n.t('links:done') : status && translateName(status.name),
@@ -18,5 +18,5 @@ export function kindInWords(kind: SearchKind, status?: SubjectStatus | null): st
 /** A preview of two lines has no room for an address, so it says "[Task]". */
 export function withShortLinks(text: string): string {
   const { server } = useSession.getState();
-  return server ? replaceAddresses(text, server, (kind) => `[${kindInWords(kind)}]`) : text;
+  return server ? replaceAddresses(text, server, (kind) => `[${describeKind(kind)}]`) : text;
 }

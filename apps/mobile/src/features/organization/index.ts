@@ -5,6 +5,7 @@ export { AdministrationScreen } from './components/AdministrationScreen';
 export { AudienceField } from './components/AudienceField';
 export { AudienceLine } from './components/AudienceLine';
 export { ChosenChips } from './components/ChosenChips';
+export { ColleaguePicker } from './components/ColleaguePicker';
 export { DepartmentsField } from './components/DepartmentsField';
 export { DepartmentSheet } from './components/DepartmentSheet';
 export { FirstSteps } from './components/FirstSteps';
@@ -13,6 +14,7 @@ export { MembersField } from './components/MembersField';
 export { ColleagueSheet, MemberSheet } from './components/MemberSheet';
 export {
   MembershipProvider,
+  useHolds,
   useIsAdministrator,
   useMembership,
 } from './components/MembershipProvider';
@@ -22,6 +24,6 @@ export { UnplacedBanner } from './components/UnplacedBanner';
 export { useDepartments, useStructure } from './hooks/departments';
 export { useInvite } from './hooks/invite';
 export { forgetInviteLink, useInviteLinks, useOtherInviter } from './hooks/inviteLink';
-export { useMember, useMembersById } from './hooks/members';
+export { UNPLACED, useMember } from './hooks/members';
 export { useLandingOnWelcome, useMe, useMembershipIfAny } from './hooks/membership';
 export { membersService } from './services/organization';

@@ -1,4 +1,4 @@
-export { plainTextOf } from './components/EntryText';
+export { previewOf } from './components/EntryText';
 export { SubjectReactions } from './components/Reactions';
 export { ThreadScreen } from './components/ThreadScreen';
 export { WritingField } from './components/WritingField';

@@ -22,7 +22,7 @@ import {
 } from '@/components/form';
 import { StackScreen } from '@/components/screen';
 import { Files, usePendingFiles } from '@/features/files';
-import { AudienceField, useMembership } from '@/features/organization';
+import { AudienceField, useHolds } from '@/features/organization';
 import {
   DescriptionField,
   LocationField,
@@ -187,9 +187,9 @@ function Editor({ title, initial, stored }: ActivityFormProps): ReactElement {
 /** Whoever reaches the form by its URL, and may not use it, is told why. */
 export function ActivityForm(props: ActivityFormProps): ReactElement {
   const { t } = useTranslation('activities');
-  const { permissions } = useMembership();
+  const isOrganizer = useHolds('organize_activity');
   const { stored } = props;
-  if (stored ? stored.can.edit : permissions.includes('organize_activity')) {
+  if (stored ? stored.can.edit : isOrganizer) {
     return <Editor {...props} />;
   }
   return (

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { itemsOf } from '@/api/paging';
 import { FloatingAdd, PagedList, SearchBox, Segments } from '@/components';
 import { TabScreen } from '@/components/screen';
-import { MyDepartmentChip, useMembership } from '@/features/organization';
+import { MyDepartmentChip, useHolds } from '@/features/organization';
 import { useSearch } from '@/hooks/useSearch';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 
@@ -18,7 +18,7 @@ const VIEWS = ['upcoming', 'mine', 'past'] as const;
 export function ActivitiesScreen(): ReactElement {
   const { t } = useTranslation('activities');
   const navigation = useAppNavigation();
-  const isOrganizer = useMembership().permissions.includes('organize_activity');
+  const isOrganizer = useHolds('organize_activity');
   const [view, setView] = useState<(typeof VIEWS)[number]>('upcoming');
   const search = useSearch();
   const [forMyDepartment, setForMyDepartment] = useState(false);

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { NothingHere } from '@/components';
 import { StackScreen } from '@/components/screen';
-import { useMembership } from '@/features/organization';
+import { useHolds } from '@/features/organization';
 
 export function useIsEditor(): boolean {
-  return useMembership().permissions.includes('publish_article');
+  return useHolds('publish_article');
 }
 
 /** A screen that others reach only by its URL, and are then told why it is not for them. */

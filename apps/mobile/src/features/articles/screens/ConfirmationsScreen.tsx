@@ -19,6 +19,7 @@ import {
 } from '@/components';
 import { ProgressRing } from '@/components/charts';
 import { Scroll, StackScreen } from '@/components/screen';
+import { UNPLACED } from '@/features/organization';
 import { formatDayAndTime } from '@/i18n/dates';
 import type { ScreenProps } from '@/navigation/routes';
 import { layout } from '@/theme';
@@ -107,7 +108,7 @@ function ByDepartment({ confirmations, onOpen }: TallyProps): ReactElement {
     <Section title={t('confirmations.byDepartment')}>
       {confirmations.departments.map(({ id, name, asked, confirmed }) => {
         const title = name ?? t('confirmations.noDepartment');
-        const departmentId = id ?? 'none';
+        const departmentId = id ?? UNPLACED;
         return (
           <Card key={departmentId} onPress={() => onOpen({ title, departmentId })}>
             <Row>

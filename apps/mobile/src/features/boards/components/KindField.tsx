@@ -4,10 +4,10 @@ import { useWatch, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { SelectField, type BoundFieldProps } from '@/components/form';
-import { useMembership } from '@/features/organization';
+import { useHolds } from '@/features/organization';
 
 export function useMayShareBoards(): boolean {
-  return useMembership().permissions.includes('create_board');
+  return useHolds('create_board');
 }
 
 interface KindFieldProps<Values extends FieldValues> extends Omit<

@@ -27,7 +27,7 @@ import { useIsWideWindow } from '@/theme';
 
 import { useBoards, useCreateBoard } from '../hooks/boards';
 import { fetchTask, useAddTask, useEditTask } from '../hooks/tasks';
-import { peopleInWords } from '../wording';
+import { describePeople } from '../wording';
 import { BoardMemberSheet } from './BoardMemberSheet';
 import { BoardSheet, UsualDates } from './pickers';
 
@@ -179,7 +179,7 @@ export function NewTaskDialog({ source, onClose }: MakeTaskProps): ReactElement 
       {newReaders.data && newReaders.data.count > 0 && (
         <Banner
           icon="eye-outline"
-          message={t('links:newReaders', { names: peopleInWords(newReaders.data) })}
+          message={t('links:newReaders', { names: describePeople(newReaders.data) })}
         />
       )}
       {origin && board && <OwnerField form={form} boardId={board.id} />}

@@ -6,7 +6,7 @@ import { Banner, Button, Loaded, nameOf, Sheet, showSuccess, Text } from '@/comp
 import { inAList } from '@/i18n/lines';
 
 import { useTransferPreview, useTransferTask } from '../hooks/tasks';
-import { peopleInWords } from '../wording';
+import { describePeople } from '../wording';
 
 function Consequences({ task, preview }: { task: Task; preview: TransferPreview }): ReactElement {
   const { t } = useTranslation('boards');
@@ -25,14 +25,14 @@ function Consequences({ task, preview }: { task: Task; preview: TransferPreview 
         <Banner
           tone="info"
           icon="eye-outline"
-          message={t('transfer.gain', { names: peopleInWords(gainSight) })}
+          message={t('transfer.gain', { names: describePeople(gainSight) })}
         />
       )}
       {loseSight.count > 0 && (
         <Banner
           tone="info"
           icon="eye-off-outline"
-          message={t('transfer.lose', { names: peopleInWords(loseSight) })}
+          message={t('transfer.lose', { names: describePeople(loseSight) })}
         />
       )}
       {gainSight.count + loseSight.count === 0 && <Text>{t('transfer.samePeople')}</Text>}

@@ -19,7 +19,7 @@ import { i18n } from '@/i18n';
 
 import { useMarkSubjectRead } from '../hooks/notices';
 
-interface ActionProps {
+interface NeedActionProps {
   need: Need;
   onOpen: () => void;
 }
@@ -40,12 +40,12 @@ function useClearNotices(id: string): () => void {
   return () => mutate({ id, keepEntries: true });
 }
 
-function AnswerInvitation({ need: { id } }: ActionProps): ReactElement {
+function AnswerInvitation({ need: { id } }: NeedActionProps): ReactElement {
   const { t } = useTranslation('inbox');
   const { mutate, mutateAsync, isPending } = useParticipate();
   const clearNotices = useClearNotices(id);
 
-  function say(answer: Answer): void {
+  function give(answer: Answer): void {
     offerUndo(mutateAsync({ id, answer }), t(`needs.answered.${answer}`), () =>
       mutate({ id, answer: null }),
     );
@@ -59,7 +59,7 @@ function AnswerInvitation({ need: { id } }: ActionProps): ReactElement {
           writes
           disabled={isPending}
           label={t(`needs.answers.${answer}`)}
-          onPress={() => say(answer)}
+          onPress={() => give(answer)}
         />
       ))}
     </Row>
@@ -75,7 +75,7 @@ function DoneChip(action: { disabled: boolean; onPress: () => void }): ReactElem
   );
 }
 
-function FinishTask({ need: { id, parentId } }: ActionProps): ReactElement {
+function FinishTask({ need: { id, parentId } }: NeedActionProps): ReactElement {
   const { mutate, isPending } = useEditTasks(parentId ?? '');
   const clearNotices = useClearNotices(id);
 
@@ -87,7 +87,7 @@ function FinishTask({ need: { id, parentId } }: ActionProps): ReactElement {
   return <DoneChip disabled={isPending} onPress={finish} />;
 }
 
-function FinishPreparation({ need: { id } }: ActionProps): ReactElement {
+function FinishPreparation({ need: { id } }: NeedActionProps): ReactElement {
   const { t } = useTranslation('inbox');
   const { mutate, mutateAsync, isPending } = useTickItem();
   const finish = (): void =>
@@ -102,7 +102,7 @@ function Questions({ id, onClose }: { id: string; onClose: () => void }): ReactE
   return activity && <AnswersDialog activity={activity} step="answer" onClose={onClose} />;
 }
 
-function AnswerQuestions({ need: { id } }: ActionProps): ReactElement {
+function AnswerQuestions({ need: { id } }: NeedActionProps): ReactElement {
   const { t } = useTranslation('inbox');
   const [open, setOpen] = useState(false);
   return (
@@ -114,7 +114,7 @@ function AnswerQuestions({ need: { id } }: ActionProps): ReactElement {
 }
 
 /** Nobody confirms a text that they have not been shown, so a long one is opened first. */
-function Confirm({ need: { id, body, revision }, onOpen }: ActionProps): ReactElement {
+function Confirm({ need: { id, body, revision }, onOpen }: NeedActionProps): ReactElement {
   const { t } = useTranslation('inbox');
   const confirm = useConfirmArticle();
   const withdraw = useWithdrawConfirmation(id);
@@ -143,7 +143,7 @@ function Confirm({ need: { id, body, revision }, onOpen }: ActionProps): ReactEl
   );
 }
 
-function Rate({ need: { id, title } }: ActionProps): ReactElement {
+function Rate({ need: { id, title } }: NeedActionProps): ReactElement {
   const { t } = useTranslation('inbox');
   const give = useGiveFeedback(id);
   const withdraw = useWithdrawFeedback(id);
@@ -159,7 +159,7 @@ function Rate({ need: { id, title } }: ActionProps): ReactElement {
   );
 }
 
-export const NEED_ACTIONS: Record<NeedKind, ComponentType<ActionProps>> = {
+export const NEED_ACTIONS: Record<NeedKind, ComponentType<NeedActionProps>> = {
   invitation: AnswerInvitation,
   task: FinishTask,
   preparation: FinishPreparation,

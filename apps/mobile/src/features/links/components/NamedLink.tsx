@@ -11,7 +11,7 @@ import { subjects } from '@/navigation/subjects';
 import { colors } from '@/theme';
 
 import { useLink } from '../hooks/links';
-import { kindInWords } from '../wording';
+import { describeKind } from '../wording';
 
 function SubjectLink({ url, bare, children, kind, id }: TextLinkProps & SubjectRef): ReactElement {
   const { t } = useTranslation('links');
@@ -25,7 +25,7 @@ function SubjectLink({ url, bare, children, kind, id }: TextLinkProps & SubjectR
   if (link === 'deleted') {
     return (
       <Span style={styles.aside}>
-        {bare ? kindInWords(kind) : children} ({t('deleted')})
+        {bare ? describeKind(kind) : children} ({t('deleted')})
       </Span>
     );
   }
@@ -37,7 +37,7 @@ function SubjectLink({ url, bare, children, kind, id }: TextLinkProps & SubjectR
       </Span>
       {isNamed && (
         <Span style={link.status?.done ? styles.done : styles.aside}>
-          {` (${kindInWords(kind, link.status)})`}
+          {` (${describeKind(kind, link.status)})`}
         </Span>
       )}
     </>

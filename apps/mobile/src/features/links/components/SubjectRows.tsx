@@ -8,7 +8,7 @@ import { subjects } from '@/navigation/subjects';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 
 import { useOrigins } from '../hooks/links';
-import { kindInWords } from '../wording';
+import { describeKind } from '../wording';
 
 interface SubjectRowProps {
   link: Link;
@@ -25,7 +25,7 @@ export function SubjectRow({ link, entryNumber }: SubjectRowProps): ReactElement
     <ListRow
       lead={status?.done === false ? 'square-outline' : icon}
       title={title}
-      detail={kindInWords(kind, status)}
+      detail={describeKind(kind, status)}
       onPress={() => navigation.push(route, place)}
     />
   );

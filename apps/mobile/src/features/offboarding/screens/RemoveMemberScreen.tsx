@@ -3,11 +3,10 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner, Button, Card, Loaded, Section, showSuccess, Text } from '@/components';
-import { Field, PickerBox } from '@/components/form';
 import { DetailTitle, Footer, Scroll } from '@/components/screen';
 import {
   AdministrationScreen,
-  ColleagueSheet,
+  ColleaguePicker,
   useInvite,
   useMember,
   useMembership,
@@ -18,32 +17,6 @@ import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { useWhenInView } from '@/navigation/useWhenInView';
 import { Consequence, HandoverCounts, hasAnything } from '../components/Consequences';
 import { useHandover, useRemoveMember } from '../hooks/offboarding';
-
-interface SuccessorFieldProps {
-  leaverId: string;
-  successor: Person;
-  onChoose: (successor: Person) => void;
-}
-
-function SuccessorField({ leaverId, successor, onChoose }: SuccessorFieldProps): ReactElement {
-  const { t } = useTranslation('offboarding');
-  const [open, setOpen] = useState(false);
-  const label = t('removal.successor');
-  return (
-    <Field label={label} hint={t('handover.rule', { name: successor.displayName })}>
-      <PickerBox label={label} value={successor.displayName} onPress={() => setOpen(true)} />
-      {open && (
-        <ColleagueSheet
-          title={label}
-          without={[leaverId]}
-          chosenIds={[successor.id]}
-          onChoose={onChoose}
-          onClose={() => setOpen(false)}
-        />
-      )}
-    </Field>
-  );
-}
 
 interface RemovalProps {
   leaver: Person;
@@ -76,7 +49,13 @@ function Removal({ leaver, busy, onRemove }: RemovalProps): ReactElement {
                   <Card>
                     <HandoverCounts handover={counts} />
                   </Card>
-                  <SuccessorField leaverId={id} successor={successor} onChoose={setSuccessor} />
+                  <ColleaguePicker
+                    label={t('removal.successor')}
+                    hint={t('handover.rule', { name: successor.displayName })}
+                    chosen={successor}
+                    without={[id]}
+                    onChoose={setSuccessor}
+                  />
                 </>
               ) : (
                 <Text color="muted">{t('handover.nothing')}</Text>

@@ -1,3 +1,4 @@
+import type { Permission } from '@office/core/organization';
 import { createContext, use, useState, type ReactElement, type ReactNode } from 'react';
 
 import type { Membership } from '../hooks/membership';
@@ -24,6 +25,10 @@ export function useMembership(): Membership {
   return membership;
 }
 
+export function useHolds(permission: Permission): boolean {
+  return useMembership().permissions.includes(permission);
+}
+
 export function useIsAdministrator(): boolean {
-  return useMembership().permissions.includes('manage_org');
+  return useHolds('manage_org');
 }

@@ -23,9 +23,8 @@ import {
   showSuccess,
   Text,
 } from '@/components';
-import { Field, PickerBox } from '@/components/form';
 import { Footer, LoadedScreen, Scroll, StackScreen } from '@/components/screen';
-import { AbsenceWarning, ColleagueSheet, useMembership } from '@/features/organization';
+import { AbsenceWarning, ColleaguePicker, useMembership } from '@/features/organization';
 import { useNow } from '@/hooks/useNow';
 import { deviceZone, formatDay, formatDayAndTime } from '@/i18n/dates';
 import { inOneLine } from '@/i18n/lines';
@@ -45,38 +44,6 @@ import { itemsIn, useItem } from '../hooks/items';
 import { tasksDueIn } from '../hooks/sources';
 import { namedOccurrence } from './occurrenceParam';
 
-function HeirField({
-  heir,
-  onChoose,
-}: {
-  heir: Person | null;
-  onChoose: (heir: Person) => void;
-}): ReactElement {
-  const { t } = useTranslation('schedule');
-  const { member: me } = useMembership();
-  const [isOpen, setOpen] = useState(false);
-  const label = t('absence.heir');
-  return (
-    <Field label={label}>
-      <PickerBox
-        label={label}
-        value={heir ? nameOf(heir) : undefined}
-        icon="person-outline"
-        onPress={() => setOpen(true)}
-      />
-      {isOpen && (
-        <ColleagueSheet
-          title={label}
-          without={[me.id]}
-          chosenIds={heir ? [heir.id] : []}
-          onChoose={onChoose}
-          onClose={() => setOpen(false)}
-        />
-      )}
-    </Field>
-  );
-}
-
 interface CommitmentsProps {
   meetings: MissedMeeting[];
   tasks: ListedTask[];
@@ -85,6 +52,7 @@ interface CommitmentsProps {
 
 function Commitments({ meetings, tasks, standIn }: CommitmentsProps): ReactElement {
   const { t } = useTranslation('schedule');
+  const { member: me } = useMembership();
   const goBack = useGoBack();
   const open = useOpenEvent();
   const clear = useClearAbsence();
@@ -149,7 +117,12 @@ function Commitments({ meetings, tasks, standIn }: CommitmentsProps): ReactEleme
         )}
         {tasks.length > 0 && (
           <Section title={t('absence.tasks')}>
-            <HeirField heir={heir} onChoose={setHeir} />
+            <ColleaguePicker
+              label={t('absence.heir')}
+              chosen={heir}
+              without={[me.id]}
+              onChoose={setHeir}
+            />
             <AbsenceWarning tasks={handedOver.map(({ dueDate }) => ({ owner: heir, dueDate }))} />
             {tasks.map(({ id, title, boardName, dueDate }) =>
               choice(id, title, inOneLine(dueDate && formatDay(dueDate), boardName), !heir),

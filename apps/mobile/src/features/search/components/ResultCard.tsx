@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card, Icon, MarkedText, Row, Text } from '@/components';
-import { kindInWords, withShortLinks } from '@/features/links';
+import { describeKind, withShortLinks } from '@/features/links';
 import { translateTitle } from '@/i18n';
 import { formatDay } from '@/i18n/dates';
 import { inOneLine } from '@/i18n/lines';
@@ -33,7 +33,7 @@ export function ResultCard({ result, query, onPress }: ResultCardProps): ReactEl
         <Icon name={kind === 'department' ? 'people-outline' : subjects[kind].icon} size={15} />
         <Text variant="meta" numberOfLines={2} style={layout.fill}>
           {inOneLine(
-            kindInWords(kind, status),
+            describeKind(kind, status),
             part && t(`parts.${part}`),
             date && formatDay(date),
             place,

@@ -12,7 +12,7 @@ import { layout, size, space } from '@/theme';
 import { useDraft } from '../hooks/draft';
 import type { ThreadRef } from '../hooks/entries';
 import type { Jump } from '../hooks/place';
-import { plainTextOf } from './EntryText';
+import { previewOf } from './EntryText';
 import { QuoteBlock } from './QuoteBlock';
 import { WritingBox } from './WritingBox';
 
@@ -78,7 +78,7 @@ export function Composer({
                   ? nameOf(quote.author)
                   : t(`${entryKind}.numbered`, { number: quoted.number }),
               })}
-              text={quote && plainTextOf(quote)}
+              text={quote && previewOf(quote)}
               onPress={() => jumpTo({ number: quoted.number, marked: true })}
             />
           </View>

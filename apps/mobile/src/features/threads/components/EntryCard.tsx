@@ -21,7 +21,7 @@ import { rowActions } from '@/platform/hover';
 import { colors, radius, size, space } from '@/theme';
 
 import { useShownReactions } from '../hooks/reactions';
-import { EntryText, plainTextOf } from './EntryText';
+import { EntryText, previewOf } from './EntryText';
 import { QuoteBlock } from './QuoteBlock';
 import { ReactionBar, ReactionPicker } from './Reactions';
 
@@ -119,7 +119,7 @@ export function EntryCard({
       {quote && (
         <QuoteBlock
           heading={quote.deleted ? t(`${entryKind}.removed`) : nameOf(quote.author)}
-          text={plainTextOf(quote)}
+          text={previewOf(quote)}
           onPress={() => show(quote)}
         />
       )}

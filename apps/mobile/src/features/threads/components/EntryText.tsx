@@ -22,7 +22,7 @@ export function wordsOf({ text, mentions }: Said): string {
 }
 
 /** On one line, for a quote or a preview. */
-export function plainTextOf(said: Said): string {
+export function previewOf(said: Said): string {
   return withShortLinks(singleSpaced(wordsOf(said)));
 }
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Fact, nameOf, Stack, Text } from '@/components';
-import { plainTextOf } from '@/features/threads';
+import { previewOf } from '@/features/threads';
 import { radius, space, tint, tones } from '@/theme';
 
 /** A topic's answer or decision, cut to some `lines` where they are given. */
@@ -18,7 +18,7 @@ export function Outcome({ post, lines }: { post: Quote; lines?: number }): React
         text={t('outcome.by', { name: nameOf(post.author) })}
       />
       <Text color="text" numberOfLines={lines}>
-        {plainTextOf(post)}
+        {previewOf(post)}
       </Text>
     </Stack>
   );

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AvatarRow, Card, Fact, MarkedText, nameOf, Row, Text } from '@/components';
 import { FileCount } from '@/features/files';
-import { plainTextOf } from '@/features/threads';
+import { previewOf } from '@/features/threads';
 import { translateTitle } from '@/i18n';
 import { formatAgo } from '@/i18n/dates';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
@@ -45,7 +45,7 @@ export function TopicCard({ topic, query, now }: TopicCardProps): ReactElement {
       {shown && (
         <Text numberOfLines={2}>
           <Text variant="bodyStrong">{t('said', { name: nameOf(shown.author) })}</Text>
-          <MarkedText query={query}>{passageOf(plainTextOf(shown), query)}</MarkedText>
+          <MarkedText query={query}>{passageOf(previewOf(shown), query)}</MarkedText>
         </Text>
       )}
       <Row>
