@@ -92,13 +92,21 @@ const OUTINGS: Outing[] = [
   },
 ];
 
-async function stageOutings({ as, at, ids, names, travelTo }: Stage): Promise<void> {
+/** The same number of days from today, or further off if that is at a weekend. */
+function onAWeekday(stage: Stage, days: number): number {
+  const isWeekend = [0, 6].includes(new Date(stage.day(days)).getUTCDay());
+  return isWeekend ? onAWeekday(stage, days + Math.sign(days)) : days;
+}
+
+async function stageOutings(stage: Stage): Promise<void> {
+  const { as, at, ids, names, travelTo } = stage;
   for (const {
-    when: [day, from, to],
+    when: [days, from, to],
     guests,
     feedback = [],
     ...fields
   } of OUTINGS) {
+    const day = onAWeekday(stage, days);
     travelTo(Math.min(day - 21, -1));
     const { id, questions } = await as.Chloe(activitiesApi.create, {
       body: { ...fields, startAt: at(day, from), endAt: at(day, to) },
@@ -133,6 +141,7 @@ async function stageOutings({ as, at, ids, names, travelTo }: Stage): Promise<vo
 /** People are enrolled in it, and some have yet to answer its question and to prepare. */
 async function stageTraining(stage: Stage): Promise<void> {
   const { as, at, ids, travelTo } = stage;
+  const day = onAWeekday(stage, 3);
   travelTo(-5);
   const { items: rooms } = await as.Chloe(roomsApi.list, {});
   const { id, questions } = await as.Chloe(activitiesApi.create, {
@@ -141,10 +150,10 @@ async function stageTraining(stage: Stage): Promise<void> {
       description: 'Required once a year of everyone who handles customers’ data.',
       roomId: rooms.find(({ name }) => name === 'Boardroom')?.id,
       // Before any meeting in that room, whichever weekday this is.
-      startAt: at(3, '08:00'),
-      endAt: at(3, '09:15'),
+      startAt: at(day, '08:00'),
+      endAt: at(day, '09:15'),
       audience: { departmentIds: [ids.Management, ids.Engineering, ids.Design, ids.Support] },
-      templates: [{ title: 'Read the privacy notice', daysBefore: 3 }],
+      templates: [{ title: 'Read the privacy notice', daysBefore: day }],
       questions: [
         {
           text: 'Which data do you work with?',

@@ -108,6 +108,8 @@ async function stageMeetings(stage: Stage, monday: number): Promise<void> {
     if (title === DISCUSSED) await discuss(stage, id);
     if (title === REARRANGED) await rearrange(stage, id, monday);
   }
+  const { id } = await as.Ada(roomsApi.create, { body: { name: 'Basement', seats: 8 } });
+  await as.Ada(roomsApi.edit, { params: { id }, body: { retired: true } });
 }
 
 export async function stageSchedule(stage: Stage): Promise<void> {

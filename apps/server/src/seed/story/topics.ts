@@ -27,7 +27,6 @@ const DISCUSSIONS: Discussion[] = [
     ['Farid', 'Café Luna, if you bring a customer.'],
     ['Emma', 'There is a food market on Thursdays.'],
   ],
-  [3, 'Who has a spare monitor arm?', ['Grace', 'Mine gave up this morning.']],
 ];
 
 async function movingBoardId({ as }: Stage): Promise<string> {
@@ -108,6 +107,25 @@ async function stageSecretPoll(stage: Stage): Promise<void> {
   await as.Ines(topicsApi.edit, { params: { id }, body: { locked: true } });
 }
 
+/** One post is corrected, a moderator removes another, and someone mutes the topic. */
+async function stageTidying(stage: Stage): Promise<void> {
+  const { as, travelTo } = stage;
+  const posts = threadApi(topicThread);
+  travelTo(-3, '11:20');
+  const { id } = await as.Grace(topicsApi.create, {
+    body: { title: 'Who has a spare monitor arm?', text: 'Mine gave up this morning.' },
+  });
+  const params = { id };
+  const advert = await as.Farid(posts.add, { params, body: { text: 'Who wants my old sofa?' } });
+  const offer = await as.Hiro(posts.add, { params, body: { text: 'I have one.' } });
+  await as.Hiro(posts.edit, {
+    params: { id: offer.id },
+    body: { text: 'I have one. It is on your desk now.' },
+  });
+  await as.Ines(posts.remove, { params: { id: advert.id } });
+  await as.Emma(topicsApi.attend, { params, body: { attention: 'muted' } });
+}
+
 async function stagePrivateTalk(stage: Stage): Promise<void> {
   const { as, ids } = stage;
   stage.travelTo(-2, '15:05');
@@ -140,6 +158,7 @@ export async function stageTopics(stage: Stage): Promise<void> {
     }
   }
   await stageSecretPoll(stage);
+  await stageTidying(stage);
   await stagePrivateTalk(stage);
   await stageDecision(stage);
 }
