@@ -42,9 +42,10 @@ export function present<Row extends Omit<Board, keyof Computed>>(
   caller: Caller,
 ): Row & Computed {
   return {
-    ...row,
     progress: percentOf(row.doneCount, row.taskCount),
     can: abilitiesOnBoard(row, works, caller),
+    // Last, since Node 20 is slow to add fields after a spread, and a list does this for each row.
+    ...row,
   };
 }
 

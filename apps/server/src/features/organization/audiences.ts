@@ -9,7 +9,16 @@ import {
   type Placed,
 } from '@office/core/audiences';
 import type { Permission, SomePeople } from '@office/core/organization';
-import { and, eq, not, sql, type Column, type SQL, type SQLWrapper } from 'drizzle-orm';
+import {
+  and,
+  eq,
+  not,
+  Placeholder,
+  sql,
+  type Column,
+  type SQL,
+  type SQLWrapper,
+} from 'drizzle-orm';
 
 import { preparedForEach, type Slots } from '../../db/prepared';
 import { isAnyOf, subquery } from '../../db/sql';
@@ -37,10 +46,12 @@ function prefixOf(part: AudiencePart): SQL {
 
 /** Whether a member is in the audience that a column holds. */
 export function inAudience(audience: Column, { memberId, departmentId, roleId }: AnyMember): SQL {
-  const isNamed = sql`(${audience} && array[
+  const addresses = sql`array[
     ${prefixOf('departmentIds')} || ${departmentId}::text,
     ${prefixOf('roleIds')} || ${roleId}::text,
-    ${prefixOf('memberIds')} || ${memberId}::text])`;
+    ${prefixOf('memberIds')} || ${memberId}::text]`;
+  // A prepared statement would put one member's addresses together anew for every row.
+  const isNamed = sql`(${audience} && ${memberId instanceof Placeholder ? sql`(select ${addresses})` : addresses})`;
   // Null is everyone. A column that can't be null keeps the bare comparison, which its index serves.
   return audience.notNull
     ? isNamed
