@@ -15,6 +15,7 @@ import { logChanges } from './changeLog';
 import { lockAccount } from './lock';
 import { byName, getMember, nameKey } from './members';
 import { isActive, requirePermission } from './policy';
+import { recountRoles } from './recountRoles';
 import { roleForJoiners } from './roles';
 import { changeLog, members } from './tables';
 
@@ -81,6 +82,7 @@ export async function reinstateMember(context: MemberContext, id: string): Promi
     .update(members)
     .set({ status: 'active', removedAt: null, roleId: role.id, version: nextVersion(members) })
     .where(eq(members.id, id));
+  await recountRoles(db, orgId);
   await logChanges(context, { kind: 'member_reinstated', memberId: id });
   publish(context, EVERYONE, { kind: 'organization', id: orgId });
   return getMember(context, id);

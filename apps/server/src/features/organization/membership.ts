@@ -28,6 +28,7 @@ import { selectReceivedInvitations } from './invitations';
 import { lockAccount } from './lock';
 import { foldedNames, getMember } from './members';
 import { isActive, requirePermission } from './policy';
+import { recountRoles } from './recountRoles';
 import { createStartingRoles } from './roles';
 import { members, organizations } from './tables';
 
@@ -101,6 +102,7 @@ export async function addMember(
     })
     .returning(callerFields)
     .then(onlyRow);
+  await recountRoles(db, member.orgId);
   const context = { db, now, caller: { ...member, permissions: [] } };
   publish(context, EVERYONE, { kind: 'member', id: member.memberId });
   if (former) {

@@ -13,6 +13,7 @@ import { callerFields } from './identify';
 import { replaceLiveInvite } from './invites';
 import { lockAccount, organizationLock } from './lock';
 import { foldedNames } from './members';
+import { recountRoles } from './recountRoles';
 import { departments, members } from './tables';
 
 /** A feature's part when a member leaves. It runs under the organization's exclusive lock. */
@@ -41,6 +42,7 @@ export async function endMembership(context: MemberContext, memberId: string): P
     .update(departments)
     .set({ headId: null, version: nextVersion(departments) })
     .where(eq(departments.headId, memberId));
+  await recountRoles(db, orgId);
   await replaceLiveInvite(context);
   await logChanges(context, { kind: hasLeft ? 'member_left' : 'member_removed', memberId });
   publish(context, EVERYONE, { kind: 'member', id: memberId });

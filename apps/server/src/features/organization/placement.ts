@@ -14,6 +14,7 @@ import { getMember, placementFields } from './members';
 import { assertActiveMembers } from './people';
 import { requirePermission } from './policy';
 import { correctProfile } from './profile';
+import { recountRoles } from './recountRoles';
 import { chosenRole } from './roles';
 import { members } from './tables';
 
@@ -69,6 +70,7 @@ export async function assignMembers(
   const after = new Map(updated.map((placement) => [placement.id, placement]));
   const moves = moving.flatMap((before) => movesBetween(before, after.get(before.id)));
 
+  if (roleId) await recountRoles(db, caller.orgId);
   await requireAdministrator(context);
   for (const subject of subjects) await subject.afterPlacementChange?.(context);
   await logChanges(context, ...moves);

@@ -36,6 +36,28 @@ describe('roles', () => {
       .toEqual(['role', 'department', 'role']);
   });
 
+  it('count their members as those come, change role and go', async () => {
+    async function counts() {
+      const { items } = await admin.get('/roles');
+      return items.flatMap(({ name, memberCount }) =>
+        memberCount ? `${name} ${memberCount}` : [],
+      );
+    }
+    const [mo, ed] = [await company.hire('Mo'), await company.hire('Ed')];
+    expect(await counts()).toEqual(['Administrator 1', 'Member 2']);
+
+    await admin.patch(`/members/${ed.id}`, { roleId: company.roleId('Editor') });
+    expect(await counts()).toEqual(['Administrator 1', 'Editor 1', 'Member 1']);
+    await admin.delete(`/members/${mo.id}`);
+    expect(await counts()).toEqual(['Administrator 1', 'Editor 1']);
+    await admin.post(`/members/${mo.id}/reinstate`);
+    expect(await counts()).toEqual(['Administrator 1', 'Editor 1', 'Member 1']);
+    await admin.delete(rolePath('Editor'));
+    expect(await counts()).toEqual(['Administrator 1', 'Member 2']);
+    await ed.post('/me/departure');
+    expect(await counts()).toEqual(['Administrator 1', 'Member 1']);
+  });
+
   it('have names of their own, whatever the case', async () => {
     const body = { id: randomUUID(), name: 'Coach', permissions: ['moderate'] };
     const [first, retried] = await Promise.all([

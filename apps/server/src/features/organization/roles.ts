@@ -6,7 +6,7 @@ import { Permission, type NewRole, type Role, type RoleEdit } from '@office/core
 import { and, eq, ne, sql } from 'drizzle-orm';
 
 import type { Db } from '../../db/database';
-import { countOf } from '../../db/sql';
+import { prepared, type Slots } from '../../db/prepared';
 import type { MemberContext } from '../../http/context';
 import { wholePage } from '../../http/paging';
 import { conflict, conflictAt, found, invalid } from '../../http/refusal';
@@ -16,6 +16,7 @@ import { dropFromAudiences, type Subject } from '../subjects';
 import { requireAdministrator } from './administrators';
 import { logChanges, recordsOfEdit } from './changeLog';
 import { isActive, requirePermission } from './policy';
+import { recountRoles } from './recountRoles';
 import { members, roles } from './tables';
 
 type RoleName = Pick<Role, 'id' | 'name'>;
@@ -30,7 +31,7 @@ const roleFields = {
   name: roles.name,
   permissions: roles.permissions,
   forJoiners: isForJoiners,
-  memberCount: countOf(members, and(eq(members.roleId, roles.id), isActive)),
+  memberCount: roles.memberCount,
   version: roles.version,
 };
 
@@ -94,13 +95,12 @@ async function assertNameFree(
   }
 }
 
+const selectRoles = prepared((db, { orgId }: Slots<{ orgId: string }>) =>
+  db.select(roleFields).from(roles).where(eq(roles.orgId, orgId)).orderBy(roles.name),
+);
+
 export function listRoles({ db, caller }: MemberContext): Promise<Page<Role>> {
-  return db
-    .select(roleFields)
-    .from(roles)
-    .where(eq(roles.orgId, caller.orgId))
-    .orderBy(roles.name)
-    .then(wholePage);
+  return selectRoles(db, caller).then(wholePage);
 }
 
 export async function createRole(
@@ -147,9 +147,10 @@ async function replacementFor(
   role: Role,
   chosenId: string | undefined,
 ): Promise<RoleName | null> {
+  const { db, caller } = context;
   const chosen = chosenId ? await chosenRole(context, chosenId, 'replacementId') : undefined;
-  if (role.memberCount === 0) return null;
-  const replacement = chosen ?? (await roleForJoiners(context.db, context.caller.orgId));
+  if ((await db.$count(members, and(eq(members.roleId, role.id), isActive))) === 0) return null;
+  const replacement = chosen ?? (await roleForJoiners(db, caller.orgId));
   if (replacement.id === role.id) {
     throw conflict('role_in_use', 'This role still has members. Choose another role for them.');
   }
@@ -173,6 +174,7 @@ export async function deleteRole(
     .set({ roleId: replacement?.id ?? caller.roleId, version: nextVersion(members) })
     .where(eq(members.roleId, id));
   await db.delete(roles).where(eq(roles.id, id));
+  await recountRoles(db, caller.orgId);
   await dropFromAudiences(db, subjects, 'roleIds', id);
   for (const subject of subjects) await subject.afterPlacementChange?.(context);
   await requireAdministrator(context);

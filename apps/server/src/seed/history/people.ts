@@ -4,6 +4,7 @@ import { eq } from 'drizzle-orm';
 import { onlyRow } from '../../db/sql';
 import { accounts } from '../../features/auth';
 import { foldedNames } from '../../features/organization/members';
+import { recountRoles } from '../../features/organization/recountRoles';
 import { departments, members, roles } from '../../features/organization/tables';
 import { times, type Bulk } from './bulk';
 
@@ -54,5 +55,6 @@ export async function addPeople(
   });
   await insert(accounts, users);
   await insert(members, joiners);
+  await recountRoles(db, orgId);
   people.push(...joiners);
 }
