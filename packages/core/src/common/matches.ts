@@ -1,6 +1,6 @@
 import { fold, isAscii, otherSpellings, searchWords } from './search';
 
-const EXCERPT_LENGTH = 180;
+export const EXCERPT_LENGTH = 180;
 /** How much of an excerpt comes before a match: little enough that a phone's card shows both. */
 const LEAD_IN = 30;
 const LONGEST_CUT_WORD = 15;

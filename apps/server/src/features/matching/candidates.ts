@@ -43,12 +43,12 @@ function mayHoldWord({ folded, among }: SearchedText): SQL {
     and ${searchKeys(folded)} @> word.keys`;
 }
 
-function candidatesIn(texts: SearchedText[], most: number): SQL<Candidates> {
+function candidatesIn(texts: SearchedText[]): SQL<Candidates> {
   const selects = texts.map((text) => {
     const { subjectId, only } = text;
     return sql`select ${subjectId} from ${subjectId.table} where ${and(only, mayHoldWord(text))}`;
   });
-  const limit = sql.raw(String(most));
+  const limit = sql.raw(String(CANDIDATE_LIMIT));
   return sql`(select case when count(*) < ${limit} then coalesce(array_agg(id), '{}') end
     from (${sql.join(selects, sql` union all `)} limit ${limit}) as candidate (id))`;
 }
@@ -61,7 +61,6 @@ function inAll(lists: Candidates[]): Candidates {
 /** Takes the texts of each of several kinds, and finds each kind's candidates in one round trip. */
 export function candidateFinder(
   textsOfEach: (searcher: Bound<Searcher>) => SearchedText[][],
-  limit = CANDIDATE_LIMIT,
 ): CandidateFinder {
   // Finding that a word is common costs the most, and taking it for common never changes a result.
   const commonWords = new LRUCache<string, boolean[]>({ max: 1000, ttl: HOUR });
@@ -72,7 +71,7 @@ export function candidateFinder(
     const keys = searchKeys(sql`(select ${slots.word}::text)`, slots.shortestRun);
     const each = textsOfEach(slots).map((texts, kind) => {
       const isCommon = sql.raw(`word.is_common[${kind + 1}]`);
-      return sql`case when ${isCommon} then null else ${candidatesIn(texts, limit)} end`;
+      return sql`case when ${isCommon} then null else ${candidatesIn(texts)} end`;
     });
     return db.select({ each: sql<Candidates[]>`json_build_array${each}` }).from(sql`
       (select ${keys}, ${slots.pattern}::text, ${slots.isCommon}::boolean[] offset 0)

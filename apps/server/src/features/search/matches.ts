@@ -7,6 +7,7 @@ import { isAnyOf } from '../../db/sql';
 import { areInParts, missingFrom, type Candidates } from '../matching';
 import { highestFirst, isBelow, patternsIn, rankOf, type Question, type Rank } from './rank';
 import type { Searchable } from './searchables';
+import { rankByTitle } from './titles';
 
 export interface Match {
   searchable: Searchable;
@@ -51,6 +52,17 @@ const readNewestFirst = firstMatches<{ byTitle: boolean }>(
   (_table, inTitle, { byTitle }) => sql`${inTitle} = (select ${byTitle}::boolean)`,
 );
 
+/**
+ * The kinds, in the order in which they are asked. What does not age leads the results, so where
+ * very many members match, those kinds go first and may spare asking the others.
+ */
+function roundsOf(question: Question, candidates: Map<Searchable, Candidates>): Searchable[][] {
+  const kinds = [...candidates.keys()];
+  if (!kinds.some((one) => one.kind === 'member' && !candidates.get(one))) return [kinds];
+  const ageless = kinds.filter(({ search }) => !search(question).recency);
+  return [ageless, kinds.filter((kind) => !ageless.includes(kind))];
+}
+
 /** The best matches of all kinds, in order: as many as the question asks for, or more. */
 export async function bestMatches(
   db: Db,
@@ -77,18 +89,23 @@ export async function bestMatches(
 
   async function byTitle(kind: Searchable): Promise<Rank[]> {
     if (!question.inTitle) return [];
-    const [ids] = await kind.findByTitle(db, question, question.words);
-    return ids ? amongListed(kind, ids) : readNewestFirst(db, { ...question, byTitle: true }, kind);
+    const ranks = await rankByTitle(db, question, kind);
+    return ranks ?? readNewestFirst(db, { ...question, byTitle: true }, kind);
   }
 
-  const kinds = [...candidates.keys()];
-  await gather(kinds, (kind) => {
-    const ids = candidates.get(kind);
-    return ids ? amongListed(kind, ids) : byTitle(kind);
-  });
+  const titlesFillPage = (): boolean =>
+    [...matches.values()].filter(({ rank }) => rank.inTitle).length >= question.count;
+
   // Titles often fill the page, as they do for the first letters that are typed.
-  if ([...matches.values()].filter(({ rank }) => rank.inTitle).length < question.count) {
-    const unlisted = kinds.filter((kind) => !candidates.get(kind));
+  for (const kinds of roundsOf(question, candidates)) {
+    if (titlesFillPage()) break;
+    await gather(kinds, (kind) => {
+      const ids = candidates.get(kind);
+      return ids ? amongListed(kind, ids) : byTitle(kind);
+    });
+  }
+  if (!titlesFillPage()) {
+    const unlisted = [...candidates.keys()].filter((kind) => !candidates.get(kind));
     await gather(unlisted, (kind) => readNewestFirst(db, { ...question, byTitle: false }, kind));
   }
   return [...matches.values()].sort(highestFirst);

@@ -1,9 +1,12 @@
-import { DAY, HOUR, shiftInstant } from '@office/core/common';
+import { DAY, HOUR, passageOf, shiftInstant } from '@office/core/common';
+import { plainTextOf } from '@office/core/markdown';
 import { sql } from 'drizzle-orm';
 import { beforeEach, describe, expect, it } from 'vitest';
 
 import { foundCompany } from '../../testing/company';
+import { addCrowd } from '../../testing/crowd';
 import { serveForTests, START } from '../../testing/server';
+import { CANDIDATE_LIMIT } from '../matching/candidates';
 
 const server = serveForTests();
 
@@ -68,6 +71,32 @@ it('ranks titles above bodies, and what is near today above what is far', async 
     'Budget next year',
     'Latest',
   ]);
+});
+
+it('shows the same passage of a long text as if it had read all of it', async () => {
+  const filler = 'Nothing of note is here. '.repeat(40);
+  const body = `${filler}Kiln, kiln. ${filler}\n\n${filler}The kiln and the glaze. ${filler}Fin`;
+  await publish('Pottery', body);
+
+  for (const q of ['pottery', 'kiln', 'glaze', 'kiln glaze', 'fin']) {
+    expect(await find(ben, q)).toMatchObject([{ passage: passageOf(plainTextOf(body), q) }]);
+  }
+});
+
+it('pages from a crowd of members on to the other kinds', async () => {
+  await addCrowd(server, ben, CANDIDATE_LIMIT);
+  await company.department('Okafor’s team');
+  await publish('Okafor moves', 'To Lagos.');
+  await publish('Moves', 'Okafor goes to Lagos.');
+
+  const found = [];
+  for (let cursor = ''; cursor !== null;) {
+    const page = await ada.get(`/search?q=okafor&limit=100&cursor=${cursor}`);
+    found.push(...page.items);
+    cursor = page.nextCursor;
+  }
+  expect(new Set(found.map(({ id }) => id)).size).toBe(CANDIDATE_LIMIT + 4);
+  expect(found.slice(-2).map(({ title }) => title)).toEqual(['Okafor moves', 'Moves']);
 });
 
 it('follows every edit of a task, and shows its description without the Markdown', async () => {

@@ -4,13 +4,9 @@ import { eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 
 import { jsonObject } from '../../db/sql';
 import { files } from '../files';
-import { candidateFinder, type CandidateFinder } from '../matching';
 import { departments, departmentSearch, peopleOf } from '../organization';
 import type { SearchedText, Subject } from '../subjects';
 import { hasThread, searchedEntries, type ThreadedSubject } from '../threads';
-
-/** Titles are quick to read, so reading them in order pays sooner than it does for whole texts. */
-const TITLE_CANDIDATE_LIMIT = 250;
 
 export interface FoundPart extends Pick<SearchResult, 'part' | 'entryNumber'> {
   text: string;
@@ -26,7 +22,6 @@ interface Part extends SearchedText {
 export interface Searchable extends Pick<Subject, 'title' | 'status' | 'search'> {
   kind: SearchKind;
   parts: Part[];
-  findByTitle: CandidateFinder;
 }
 
 function entriesOf({ thread: { kind, entries } }: ThreadedSubject): Part {
@@ -57,7 +52,7 @@ function filesOf({ kind }: Subject): Part {
 }
 
 export function searchablesOf(subjects: Subject[]): Searchable[] {
-  const described: Omit<Searchable, 'findByTitle'>[] = [
+  return [
     ...subjects.map((subject) => ({
       ...subject,
       parts: [
@@ -67,11 +62,4 @@ export function searchablesOf(subjects: Subject[]): Searchable[] {
     })),
     { kind: 'department', title: () => departments.name, search: departmentSearch, parts: [] },
   ];
-  return described.map((one) => ({
-    ...one,
-    findByTitle: candidateFinder(
-      (searcher) => [one.search(searcher).titles],
-      TITLE_CANDIDATE_LIMIT,
-    ),
-  }));
 }
