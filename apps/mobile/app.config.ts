@@ -61,7 +61,7 @@ const config: ExpoConfig = {
     permissions: ['android.permission.SCHEDULE_EXACT_ALARM', 'android.permission.USE_EXACT_ALARM'],
     blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
   },
-  web: { output: 'single', favicon: './assets/favicon.png' },
+  web: { output: 'single' },
   locales: Object.fromEntries(Object.entries(PROMPTS).map(([locale, ios]) => [locale, { ios }])),
   plugins: [
     // iOS ends an app at launch that was built with Xcode 27 and has no scene life cycle.

@@ -10,9 +10,10 @@
     <meta name="theme-color" content="#232323" />
     <meta name="apple-mobile-web-app-status-bar-style" content="black" />
     <link rel="manifest" href="/manifest.json" />
+    <link rel="icon" href="/icons/favicon.png" />
     <link rel="apple-touch-icon" href="/icons/icon-180.png" />
     <link rel="stylesheet" href="/fonts/inter.css" />
-    <title>%WEB_TITLE%</title>
+    <title>Company Office</title>
     <style>
       html,
       body,
@@ -39,14 +40,19 @@
         scrollbar-width: thin;
         scrollbar-color: #555555 transparent;
       }
-      /* A covered screen keeps its layout, or its lists would measure nothing and lose their place. */
-      main [aria-hidden='true'][style*='display: none'] {
-        display: flex !important;
-        visibility: hidden;
+      [data-screen] {
+        contain: strict;
       }
-      /* A tab that was left lies behind the present one, where the Tab key would still reach it. */
-      main [style*='z-index: -1'] > [aria-hidden='true'] {
-        visibility: hidden;
+      /* A covered screen keeps its layout: its lists hold their place, and it returns at no cost. */
+      [data-screen][aria-hidden='true'] {
+        z-index: -1;
+        content-visibility: hidden;
+      }
+      /* Before Safari 18, the Tab key would still reach it. */
+      @supports not (content-visibility: hidden) {
+        [data-screen][aria-hidden='true'] {
+          visibility: hidden;
+        }
       }
       /* Keeps the caret above the character count. */
       textarea {

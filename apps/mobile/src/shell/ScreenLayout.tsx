@@ -1,5 +1,5 @@
 import { useIsFocused, useNavigationState, useRoute } from '@react-navigation/native';
-import { use, useState, type ReactElement, type ReactNode } from 'react';
+import { use, useDeferredValue, useState, type ReactElement, type ReactNode } from 'react';
 
 import { OnScreen } from '@/api/OnScreen';
 import { useClock } from '@/i18n/clock';
@@ -20,10 +20,12 @@ export function ScreenLayout({ children }: { children: ReactNode }): ReactElemen
   );
   const isBesidePanel = use(BesidePanel) && !isLeftTab;
   const inView = useIsFocused() || isBesidePanel;
+  // Whatever has a query is drawn again when this changes, which can wait until after the paint.
+  const fetches = useDeferredValue(inView);
   const [isUnvisited, setIsUnvisited] = useState(isLeftTab);
-  if (isUnvisited && !isLeftTab) setIsUnvisited(false);
+  if (isUnvisited && fetches) setIsUnvisited(false);
   return (
-    <OnScreen shown={inView} ahead={isUnvisited}>
+    <OnScreen shown={fetches} ahead={isUnvisited}>
       <InView value={inView}>
         <BesidePanel value={isBesidePanel}>
           <ScreenBoundary

@@ -1,10 +1,10 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { useIsWideWindow } from '@/theme';
 
 import type { TabRoutes } from '@/navigation/routes';
+import { createTabs } from './createTabs';
 import { DRAWN_AHEAD, tabs } from './paths';
 import { ScheduleTab } from './ScheduleTab';
 import { ScreenLayout } from './ScreenLayout';
@@ -13,7 +13,7 @@ import { TabBar } from './TabBar';
 import { TopBar } from './TopBar';
 import { useSpareTime } from './useSpareTime';
 
-const Tab = createBottomTabNavigator<TabRoutes>();
+const Tab = createTabs<TabRoutes>();
 
 const tabScreens = tabs.map(({ name }) => (
   <Tab.Screen

@@ -1,9 +1,10 @@
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, type View } from 'react-native';
 
 import { BesidePanel, ClosesPanel, OpenInPanel } from '@/navigation/panes';
 import { colors, layout, NarrowPane, WIDE_FROM } from '@/theme';
 
+import { ScreenBox } from '../ScreenBox';
 import type { Split } from './split';
 
 interface PaneProps {
@@ -36,17 +37,15 @@ export function Pane({ index, isTop, split, openId, children }: PaneProps): Reac
   useEffect(() => (isPanel && view.current ? borrowFocus(view.current) : undefined), [isPanel]);
 
   return (
-    <View
+    <ScreenBox
       ref={view}
-      aria-hidden={!shown}
+      shown={shown}
       tabIndex={isPanel ? -1 : undefined}
       style={[
-        styles.pane,
         width ? { width } : layout.fill,
         // Inline, to outweigh the page's focus ring.
         isPanel && [styles.panel, { outlineWidth: 0 }],
-        // Inline, since the page's stylesheet looks for it there.
-        !shown && [StyleSheet.absoluteFill, { display: 'none' }],
+        !(shown && split) && StyleSheet.absoluteFill,
       ]}
     >
       <NarrowPane value={width !== undefined || windowWidth - otherWidth < WIDE_FROM}>
@@ -56,11 +55,10 @@ export function Pane({ index, isTop, split, openId, children }: PaneProps): Reac
           </OpenInPanel>
         </BesidePanel>
       </NarrowPane>
-    </View>
+    </ScreenBox>
   );
 }
 
 const styles = StyleSheet.create({
-  pane: { overflow: 'hidden', backgroundColor: colors.page },
   panel: { borderLeftWidth: 1, borderColor: colors.control },
 });
