@@ -1,9 +1,9 @@
-import { execFileSync } from 'node:child_process';
 import { readFile, writeFile } from 'node:fs/promises';
 import { promisify } from 'node:util';
 import { brotliCompress, gzip } from 'node:zlib';
 
 import buildServer from './buildServer';
+import { buildWeb } from './buildWeb';
 import { writeFonts } from './fonts';
 import { filesIn, refresh } from './refresh';
 import { writeServiceWorker } from './serviceWorker';
@@ -18,18 +18,7 @@ async function compress(file: string): Promise<void> {
 
 async function exportWeb(output: string): Promise<void> {
   await writeFonts();
-  execFileSync('npx', ['expo', 'export', '--platform', 'web'], {
-    cwd: 'apps/mobile',
-    stdio: ['ignore', 'ignore', 'inherit'],
-    env: {
-      ...process.env,
-      EXPO_OFFLINE: '1',
-      EXPO_NO_TELEMETRY: '1',
-      // The web app talks to the server that serves it, whatever is set for phone builds.
-      EXPO_NO_DOTENV: '1',
-      EXPO_PUBLIC_SERVER_URL: undefined,
-    },
-  });
+  await buildWeb(output);
   await writeServiceWorker(output);
   const files = filesIn(output).filter((file) => COMPRESSIBLE.test(file));
   await Promise.all(files.map(compress));

@@ -7,7 +7,7 @@ import { build } from 'esbuild';
 
 const APP_FILE = /\.(html|js|css|ttf|woff2|png|svg|ico)$|^manifest\.json$/;
 const TRANSLATION = new RegExp(`^(${Language.options.join('|')})-`);
-const NAMED_BY_CONTENT = /[\da-f]{32}/;
+const NAMED_BY_CONTENT = /[\da-f]{16}/;
 
 /** Adds the service worker to a finished web build. It changes whenever one of the files does. */
 export async function writeServiceWorker(webRoot: string): Promise<void> {

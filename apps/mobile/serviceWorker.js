@@ -12,7 +12,7 @@ registerRoute(
   }),
 );
 // Translations are not in that list, so that only the one in use is fetched and kept.
-registerRoute(/\/_expo\/static\/js\//, new CacheFirst({ cacheName: 'translations' }));
+registerRoute(/\/assets\/.+\.js$/, new CacheFirst({ cacheName: 'translations' }));
 clientsClaim();
 
 // Taking over reloads every page, so it waits while any page but the one that asks is in sight.

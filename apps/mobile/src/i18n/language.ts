@@ -33,8 +33,8 @@ interface LanguageState {
 // English is always there. A browser fetches another language only when it is shown.
 const TRANSLATIONS: Record<Language, () => Promise<Translation>> = {
   en: () => Promise.resolve({ strings: {}, catalogue: {} }),
-  de: () => import('./translations/de'),
-  zh: () => import('./translations/zh'),
+  de: () => import(/* webpackChunkName: 'de' */ './translations/de'),
+  zh: () => import(/* webpackChunkName: 'zh' */ './translations/zh'),
 };
 
 const stored = storageArea('language');

@@ -1,25 +1,16 @@
 import type { ReactElement, ReactNode } from 'react';
 
-import { Loaded } from '@/components';
 import { BoardColumnsSlot } from '@/features/boards/components/BoardColumnsSlot';
 import { PicturePagerSlot } from '@/features/files/components/PicturePagerSlot';
 import { TimeGridSlot } from '@/features/schedule/components/TimeGridSlot';
 
-import type * as DragViews from './dragViews';
+import { later } from './later';
 import { useLaterCode } from './useLaterCode';
 import { useSpareTime } from './useSpareTime';
 
-const BoardColumns: typeof DragViews.BoardColumns = (props) => (
-  <Loaded query={useLaterCode('dragViews')}>{(views) => <views.BoardColumns {...props} />}</Loaded>
-);
-
-const PicturePager: typeof DragViews.PicturePager = (props) => (
-  <Loaded query={useLaterCode('dragViews')}>{(views) => <views.PicturePager {...props} />}</Loaded>
-);
-
-const TimeGrid: typeof DragViews.TimeGrid = (props) => (
-  <Loaded query={useLaterCode('dragViews')}>{(views) => <views.TimeGrid {...props} />}</Loaded>
-);
+const BoardColumns = later('dragViews', (code) => code.BoardColumns);
+const PicturePager = later('dragViews', (code) => code.PicturePager);
+const TimeGrid = later('dragViews', (code) => code.TimeGrid);
 
 /**
  * Gives the screens their views that drag. Gesture Handler and Reanimated are a quarter of the

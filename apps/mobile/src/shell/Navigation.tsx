@@ -5,17 +5,15 @@ import { useTranslation } from 'react-i18next';
 import { useRecovery } from '@/api/recovery';
 import { useSession } from '@/api/session';
 import { NotLoaded } from '@/components';
-import { SignInScreen } from '@/features/auth/screens';
-import { DeleteAccountRow, InvitedElsewhere } from '@/features/offboarding';
 import { useInviteLinks, useMe } from '@/features/organization';
-import { JoinScreen } from '@/features/organization/screens/JoinScreen';
 import { UnsentAuthor } from '@/hooks/useUnsentText';
 import { inOneLine } from '@/i18n/lines';
 import { withBadge } from '@/platform/badge';
 import { colors } from '@/theme';
 
-import type { FeatureRoutes, Routes, ScreenProps } from '@/navigation/routes';
+import type { FeatureRoutes, Routes } from '@/navigation/routes';
 import { Frame } from './Frame';
+import { later } from './later';
 import { linking } from './linking';
 import { paths } from './paths';
 import { ScreenLayout } from './ScreenLayout';
@@ -40,9 +38,9 @@ function OpeningScreen(): ReactElement {
   return <NotLoaded query={useMe()} />;
 }
 
-function NoOrganizationScreen({ route }: ScreenProps<'Join'>): ReactElement {
-  return <JoinScreen route={route} footer={<DeleteAccountRow asLink />} />;
-}
+const SignInScreen = later('entrance', (code) => code.SignInScreen);
+const NoOrganizationScreen = later('entrance', (code) => code.NoOrganizationScreen);
+const InvitedElsewhere = later('entrance', (code) => code.InvitedElsewhere);
 
 const workspace = (
   <>
@@ -67,7 +65,7 @@ export function Navigation(): ReactElement {
   const screens = useScreens();
   const { data: me } = useMe();
   useRecovery();
-  useInviteLinks();
+  const hasInviteLink = useInviteLinks();
 
   return (
     <NavigationContainer
@@ -85,7 +83,7 @@ export function Navigation(): ReactElement {
         layout={({ state, navigation, children }) => (
           <Frame routes={state.routes} dispatch={(action) => navigation.dispatch(action)}>
             <UnsentAuthor value={me?.account.id}>{children}</UnsentAuthor>
-            {me?.member && <InvitedElsewhere />}
+            {me?.member && hasInviteLink && <InvitedElsewhere />}
           </Frame>
         )}
       >

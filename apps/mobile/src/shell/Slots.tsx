@@ -1,10 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
 
 import { TextLinkSlot } from '@/components';
-import { NewTaskDialog } from '@/features/boards/components/NewTaskDialog';
 import { DoneTick } from '@/features/boards/components/ticks';
 import { MakeTaskSlot, NamedLink } from '@/features/links';
 import { TaskTickSlot } from '@/features/schedule/components/TaskTickSlot';
+
+import { later } from './later';
+
+const NewTaskDialog = later('screens', (code) => code.NewTaskDialog);
 
 /** Gives the lower layers the components of higher ones, which they may not import. */
 export function Slots({ children }: { children: ReactNode }): ReactElement {

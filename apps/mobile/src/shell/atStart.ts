@@ -1,4 +1,4 @@
-// Metro runs a module only when something of it is first used. These must run from the start:
+// A module runs only if, or when, something of it is used. These must run from the start:
 // they listen for the end of a session, read the device's storage, or answer the system.
 import './strings';
 

@@ -12,6 +12,8 @@ import { topicScreens } from '@/features/topics/screens';
 
 import type { FeatureRoutes, ScreenTable, TabRoutes } from '@/navigation/routes';
 
+export { NewTaskDialog } from '@/features/boards/components/NewTaskDialog';
+
 export type LaterRoutes = FeatureRoutes & Omit<TabRoutes, 'Schedule'>;
 
 /** Every screen that the app does not start on. */

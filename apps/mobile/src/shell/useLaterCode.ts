@@ -2,16 +2,19 @@ import { DAY } from '@office/core/common';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import type * as DragViews from './dragViews';
+import type * as Entrance from './entrance';
 import type * as Screens from './laterScreens';
 
-interface LaterCode {
+export interface LaterCode {
+  entrance: typeof Entrance;
   screens: typeof Screens;
   dragViews: typeof DragViews;
 }
 
 const LOADERS: { [Name in keyof LaterCode]: () => Promise<LaterCode[Name]> } = {
-  screens: () => import('./laterScreens'),
-  dragViews: () => import('./dragViews'),
+  entrance: () => import(/* webpackChunkName: 'entrance' */ './entrance'),
+  screens: () => import(/* webpackChunkName: 'screens' */ './laterScreens'),
+  dragViews: () => import(/* webpackChunkName: 'dragViews' */ './dragViews'),
 };
 
 /**

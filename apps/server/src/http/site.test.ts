@@ -7,7 +7,7 @@ import { beforeAll, describe, expect, it } from 'vitest';
 import { folderForTests } from '../testing/folder';
 import { createSite } from './site';
 
-const SCRIPT = '/_expo/static/js/index-0123.js';
+const SCRIPT = '/assets/app-0123.js';
 const folder = folderForTests();
 const phoneApps = {
   iosAppId: 'ABCDE12345.test.acme.office',
@@ -52,7 +52,7 @@ describe('the web app', () => {
     });
   });
 
-  it.each(['/_expo/static/js/index-old.js', '/assets/gone', '/gone.png', '/..%2Fprivate.txt'])(
+  it.each(['/assets/app-old.js', '/assets/gone', '/gone.png', '/..%2Fprivate.txt'])(
     'has no %s, and lets no cache keep that for good',
     async (path) => {
       const reply = await get(path);

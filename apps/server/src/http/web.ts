@@ -3,7 +3,7 @@ import { Hono, type Context } from 'hono';
 import { except } from 'hono/combine';
 
 /** The build names these files after their content. */
-const HASHED = /^\/(_expo\/static|assets)\/|\.woff2$/;
+const HASHED = /^\/assets\/|\.woff2$/;
 
 function setCaching(_file: string, http: Context): void {
   const isHashed = HASHED.test(http.req.path);

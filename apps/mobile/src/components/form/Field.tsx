@@ -1,4 +1,12 @@
-import { use, useEffect, useEffectEvent, useRef, type ReactElement, type ReactNode } from 'react';
+import {
+  createContext,
+  use,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import type { FieldValues, Path } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
@@ -6,8 +14,10 @@ import { Reveal, Text } from '@/components';
 import { translateMessage } from '@/i18n';
 import { colors, radius, size, space } from '@/theme';
 
-import { SubmitCount } from './Fields';
 import type { CheckedForm } from './useCheckedForm';
+
+/** How often the form around a field has been submitted. */
+export const SubmitCount = createContext(0);
 
 /** What every field that is bound to a form takes. */
 export interface BoundFieldProps<Values extends FieldValues> {

@@ -1,12 +1,10 @@
-import { createContext, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useFormState, type FieldValues } from 'react-hook-form';
 
 import { Waiting } from '@/components';
 
+import { SubmitCount } from './Field';
 import type { CheckedForm } from './useCheckedForm';
-
-/** How often the form around a field has been submitted. */
-export const SubmitCount = createContext(0);
 
 /** The fields of a form that closes once saved. They wait meanwhile, so no late typing is lost. */
 export function Fields<Values extends FieldValues>({

@@ -1,14 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, Rect } from 'react-native-svg';
 
-import { colors, size, space } from '@/theme';
+import { colors, radius, size, space } from '@/theme';
 
 import { Icon, type IconName } from '../basics/Icon';
 import { Stack } from '../basics/Stack';
 import { Text } from '../basics/Text';
-
-const BACK_TILE = { y: 22, width: 60, height: 60, rx: 14, fill: colors.bar };
 
 export interface NothingHereProps {
   icon: IconName;
@@ -22,16 +19,13 @@ export function NothingHere({ icon, title, hint, children }: NothingHereProps): 
   return (
     <Stack gap="small" style={styles.block}>
       <View aria-hidden style={styles.picture}>
-        <Svg viewBox="0 0 140 96" style={StyleSheet.absoluteFill}>
-          <Rect x={16} {...BACK_TILE} transform="rotate(-12 46 52)" />
-          <Rect x={64} {...BACK_TILE} transform="rotate(12 94 52)" />
-          <Rect x={34} y={12} width={72} height={72} rx={16} fill={colors.control} />
-          <Circle cx={118} cy={10} r={4} fill={colors.accent} />
-          <Circle cx={14} cy={18} r={2.5} fill={colors.link} />
-        </Svg>
-        <View>
+        <View style={[styles.backTile, styles.left]} />
+        <View style={[styles.backTile, styles.right]} />
+        <View style={styles.frontTile}>
           <Icon name={icon} color="accent" size={36} />
         </View>
+        <View style={[styles.dot, styles.largeDot]} />
+        <View style={[styles.dot, styles.smallDot]} />
       </View>
       <Text variant="cardTitle" centered>
         {title}
@@ -53,4 +47,25 @@ const styles = StyleSheet.create({
     padding: space.large,
   },
   picture: { width: 140, height: 96, alignItems: 'center', justifyContent: 'center' },
+  frontTile: {
+    width: 72,
+    height: 72,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: 16,
+    backgroundColor: colors.control,
+  },
+  backTile: {
+    position: 'absolute',
+    top: 22,
+    width: 60,
+    height: 60,
+    borderRadius: 14,
+    backgroundColor: colors.bar,
+  },
+  left: { left: 16, transform: [{ rotate: '-12deg' }] },
+  right: { right: 16, transform: [{ rotate: '12deg' }] },
+  dot: { position: 'absolute', aspectRatio: 1, borderRadius: radius.round },
+  largeDot: { top: 6, right: 18, width: 8, backgroundColor: colors.accent },
+  smallDot: { top: 15, left: 12, width: 5, backgroundColor: colors.link },
 });

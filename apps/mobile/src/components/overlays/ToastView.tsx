@@ -1,6 +1,6 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Animated, Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, layout, radius, size, space } from '@/theme';
@@ -9,26 +9,15 @@ import { Icon } from '../basics/Icon';
 import { Tappable } from '../basics/Tappable';
 import { Text } from '../basics/Text';
 import { IconButton } from '../controls/IconButton';
+import { SlideIn } from './SlideIn';
 import { hideToast, useToast, type Toast } from './toasts';
-
-const SLIDE_MS = 200;
 
 function SlidingToast({ kind, message, action }: Toast): ReactElement {
   const { t } = useTranslation();
   const { top } = useSafeAreaInsets();
-  const [translateY] = useState(() => new Animated.Value(-top - size.header));
-
-  useEffect(() => {
-    const useNativeDriver = Platform.OS !== 'web';
-    Animated.timing(translateY, { toValue: 0, duration: SLIDE_MS, useNativeDriver }).start();
-  }, [translateY]);
-
   return (
     <View style={[styles.place, { top: top + space.small }]}>
-      <Animated.View
-        role="alert"
-        style={[styles.toast, styles[kind], { transform: [{ translateY }] }]}
-      >
+      <SlideIn role="alert" style={[styles.toast, styles[kind]]}>
         <Icon name={kind === 'success' ? 'checkmark-circle' : 'alert-circle'} color="text" />
         <Text variant="bodyStrong" style={layout.fill}>
           {message}
@@ -45,7 +34,7 @@ function SlidingToast({ kind, message, action }: Toast): ReactElement {
           </Tappable>
         )}
         <IconButton icon="close" label={t('close')} color="text" onPress={hideToast} />
-      </Animated.View>
+      </SlideIn>
     </View>
   );
 }

@@ -3,6 +3,7 @@ import { create } from 'zustand';
 
 import { queryClient } from '@/api/queryClient';
 
+export const SLIDE_MS = 200;
 const GLANCE_MS = 1500;
 const BRIEF_MS = 3000;
 const LONG_MS = 8000;

@@ -31,12 +31,14 @@ async function noteLink(url: string | null): Promise<void> {
   await keptCode.write(code);
 }
 
-export function useInviteLinks(): void {
+/** Takes note of the invite links that open the app, and says whether one waits for an answer. */
+export function useInviteLinks(): boolean {
   useEffect(() => {
     void Linking.getInitialURL().then(noteLink);
     const opening = Linking.addEventListener('url', ({ url }) => void noteLink(url));
     return () => opening.remove();
   }, []);
+  return useOpenedLink(({ code }) => code !== undefined);
 }
 
 /** The name of the organization whose link a member has opened, unless it is their own. */

@@ -1,31 +1,13 @@
-import { memo, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, layout, radius, space, type ColorName } from '@/theme';
 
-import { Icon, type IconName } from '../basics/Icon';
+import { Icon } from '../basics/Icon';
 import { LinkedText } from '../basics/LinkedText';
 import { Row } from '../basics/Stack';
 import { Tappable } from '../basics/Tappable';
 import { Text } from '../basics/Text';
-
-interface FactProps {
-  icon: IconName;
-  text: string;
-  color?: ColorName;
-}
-
-/** A small icon and a few words, for the foot of a card. */
-export const Fact = memo(function Fact({ icon, text, color = 'muted' }: FactProps): ReactElement {
-  return (
-    <Row gap="tiny" style={layout.shrink}>
-      <Icon name={icon} color={color} size={15} />
-      <Text variant="meta" color={color} style={layout.shrink}>
-        {text}
-      </Text>
-    </Row>
-  );
-});
 
 export function FactTiles({ children }: { children: ReactNode }): ReactElement {
   return <View style={styles.tiles}>{children}</View>;
