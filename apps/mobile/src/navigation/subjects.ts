@@ -6,7 +6,7 @@ import type { Route } from '@react-navigation/native';
 
 import { useSession } from '@/api/session';
 
-import type { FeatureRoutes } from './routes';
+import { idOf, type FeatureRoutes } from './routes';
 
 export interface SubjectView {
   icon: keyof typeof Ionicons.glyphMap;
@@ -28,9 +28,8 @@ export const subjects = {
 
 /** The subject whose own screen this is. */
 export function subjectOn(route: Route<string> | undefined): Partial<SubjectRef> {
-  const params: { id?: string } = { ...route?.params };
   const kind = SubjectKind.options.find((each) => subjects[each].route === route?.name);
-  return kind ? { kind, id: Id.safeParse(params.id).data } : {};
+  return kind ? { kind, id: Id.safeParse(idOf(route)).data } : {};
 }
 
 /** The address that opens a subject, for anyone who sees it. */

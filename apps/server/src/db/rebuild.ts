@@ -24,7 +24,7 @@ export interface Rebuild {
 }
 
 /** Visits every row of a table, holding one batch at a time. */
-export async function forEachRow<Table extends KeyedTable>(
+async function forEachRow<Table extends KeyedTable>(
   db: Db,
   table: Table,
   visit: (row: Table['$inferSelect']) => Promise<void>,

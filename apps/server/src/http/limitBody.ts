@@ -1,9 +1,10 @@
+import { MEGABYTE } from '@office/core/files';
 import type { MiddlewareHandler } from 'hono';
 import { bodyLimit } from 'hono/body-limit';
 
 import { Refusal } from './refusal';
 
-const BODY_LIMIT_BYTES = 1024 * 1024;
+const BODY_LIMIT_BYTES = MEGABYTE;
 
 const measureBody = bodyLimit({
   maxSize: BODY_LIMIT_BYTES,

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { Audience, ChosenAudience } from '../audiences';
 import {
-  clearableText,
+  blankableText,
   DESCRIPTION_LIMIT,
   Id,
   Instant,
@@ -110,10 +110,6 @@ export type Signup = z.infer<typeof Signup>;
 function hasNoRepeatedId(things: { id?: string }[]): boolean {
   const ids = things.flatMap(({ id }) => id ?? []);
   return new Set(ids).size === ids.length;
-}
-
-function blankableText(max: number): z.ZodType<string, string | null> {
-  return clearableText(max).transform((value) => value ?? '');
 }
 
 const ActivityFields = z.object({

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { AudienceFilter } from '../audiences';
-import { Id, idList, Instant, pageOf, PageQuery, SearchText, type Endpoint } from '../common';
+import { Id, Instant, pageOf, PageQuery, SearchText, somePeople, type Endpoint } from '../common';
 import { Entry, entryText, type ThreadKind } from '../threads';
 import { Activity, ActivityDetail, ActivityEdit, NewActivity, Signup } from './activity';
 import { Feedback, FeedbackReport, NewFeedback } from './feedback';
@@ -44,7 +44,7 @@ export const SignupQuery = PageQuery.extend({
 export type SignupQuery = z.infer<typeof SignupQuery>;
 
 export const Enrolment = z.object({
-  memberIds: idList(ENROLMENT_LIMIT).refine((ids) => ids.length > 0, 'Choose at least one person.'),
+  memberIds: somePeople(ENROLMENT_LIMIT),
 });
 export type Enrolment = z.infer<typeof Enrolment>;
 

@@ -7,7 +7,7 @@ export interface TaskRepeat extends Repeat {
   anchor?: { dueDate: PlainDate; monthDay: number };
 }
 
-export interface RepeatingTask {
+interface RepeatingTask {
   dueDate: PlainDate;
   repeat: TaskRepeat;
 }

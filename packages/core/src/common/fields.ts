@@ -61,6 +61,11 @@ export function clearableText(max: number): z.ZodType<string | null, string | nu
     .transform((value) => (value === '' ? null : value));
 }
 
+/** As `clearableText`, but both come out blank. */
+export function blankableText(max: number): z.ZodType<string, string | null> {
+  return clearableText(max).transform((value) => value ?? '');
+}
+
 export function wholeNumber(min: number, max: number): z.ZodInt {
   return z.int(`Enter a whole number from ${min} to ${max}.`).min(min).max(max);
 }
@@ -73,6 +78,11 @@ export function idList(max: number): z.ZodType<string[], string[]> {
     .array(Id)
     .max(max, `Choose at most ${max}.`)
     .transform((ids) => [...new Set(ids)].sort());
+}
+
+/** The ids of 1 to `max` members. */
+export function somePeople(max: number): z.ZodType<string[], string[]> {
+  return idList(max).refine((ids) => ids.length > 0, 'Choose at least one person.');
 }
 
 /** Always in the form of `toISOString`, so instants compare and sort as plain strings. */

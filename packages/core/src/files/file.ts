@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { Id, Instant } from '../common';
 import { Person } from '../organization';
-import { SubjectRef } from '../subjects';
+import { EntryNumber, SubjectRef } from '../subjects';
 
 export const MEGABYTE = 1024 * 1024;
 export const GIGABYTE = 1024 * MEGABYTE;
@@ -30,12 +30,5 @@ export const StoredFile = z.object({
 export type StoredFile = z.infer<typeof StoredFile>;
 
 /** What a file hangs on: a subject or, with `entryNumber`, one of its comments or posts. */
-export const FileTarget = SubjectRef.extend({
-  entryNumber: z.coerce
-    .number<number>('Enter the number of an entry.')
-    .int()
-    .min(1)
-    .max(2_000_000_000)
-    .optional(),
-});
+export const FileTarget = SubjectRef.extend({ entryNumber: EntryNumber.optional() });
 export type FileTarget = z.infer<typeof FileTarget>;

@@ -1,3 +1,4 @@
+import { linkPath } from '../links';
 import type { NoticeKind } from '../notices';
 import { subjectPath } from '../subjects';
 import type { Notice } from './contracts';
@@ -48,7 +49,7 @@ export function noticePath(notice: Notice): string {
   const { kind, subjectKind, subjectId, entryNumber, firstDate } = notice;
   if (kind === 'meeting_cancelled' || kind === 'meeting_removed') return '/';
   if (kind === 'member_left' || kind === 'account_deleted') return '/organization/log';
-  const path = subjectPath({ kind: subjectKind, id: subjectId });
-  if (firstDate) return `${path}?occurrence=${firstDate}`;
-  return entryNumber ? `${path}?entry=${entryNumber}` : path;
+  const subject = { kind: subjectKind, id: subjectId };
+  if (firstDate) return `${subjectPath(subject)}?occurrence=${firstDate}`;
+  return linkPath({ ...subject, entryNumber });
 }

@@ -2,8 +2,7 @@ import { z } from 'zod';
 
 import { Id, PAGE_LIMIT, pageOf, repeatable, type Endpoint } from '../common';
 import { Person, SomePeople } from '../organization';
-import { SubjectKind, SubjectRef, SubjectStatus } from '../subjects';
-import { EntryNumber } from '../threads';
+import { EntryNumber, SubjectKind, SubjectRef, SubjectStatus } from '../subjects';
 
 /** A subject, or one of the comments or posts under it. */
 export const LinkTarget = SubjectRef.extend({ entryNumber: EntryNumber.nullish() });

@@ -1,18 +1,18 @@
 import { z } from 'zod';
 
 import {
-  clearableText,
+  blankableText,
   ClockTime,
   fold,
   Id,
-  idList,
   Instant,
   PAGE_LIMIT,
-  PageQuery,
   pageOf,
+  PageQuery,
   QueryFlag,
   repeatable,
   SearchText,
+  somePeople,
   text,
   TimeZone,
   TITLE_LIMIT,
@@ -135,16 +135,12 @@ export function nameFromAddress(email: string): string {
   return (DisplayName.safeParse(name).data ?? email).slice(0, NAME_LIMIT);
 }
 
-function optionalText(max: number): z.ZodType<string, string | null> {
-  return clearableText(max).transform((value) => value ?? '');
-}
-
 /** What the company knows of a person. Administrators write it too. */
 export const Profile = z.object({
   displayName: DisplayName,
-  secondName: optionalText(NAME_LIMIT),
-  title: optionalText(TITLE_LIMIT),
-  office: optionalText(TITLE_LIMIT),
+  secondName: blankableText(NAME_LIMIT),
+  title: blankableText(TITLE_LIMIT),
+  office: blankableText(TITLE_LIMIT),
   workPhone: WorkPhone,
 });
 export type Profile = z.infer<typeof Profile>;
@@ -155,10 +151,7 @@ export const MemberEdit = Placement.extend({ ...Profile.shape, version: Version 
 export type MemberEdit = z.infer<typeof MemberEdit>;
 
 export const Assignment = Placement.extend({
-  memberIds: idList(ASSIGNMENT_LIMIT).refine(
-    (ids) => ids.length > 0,
-    'Choose at least one person.',
-  ),
+  memberIds: somePeople(ASSIGNMENT_LIMIT),
 });
 export type Assignment = z.infer<typeof Assignment>;
 

@@ -101,10 +101,10 @@ export const TimeCheck = z.object({
 });
 export type TimeCheck = z.infer<typeof TimeCheck>;
 
-export type Commitment = Series &
+type Commitment = Series &
   Pick<ScheduleItem, 'away' | 'answer' | 'skippedDates' | 'sourceTemplateId'>;
 
-export interface Diary extends Pick<Member, 'timeZone' | 'workingHours'> {
+interface Diary extends Pick<Member, 'timeZone' | 'workingHours'> {
   busy: Span[];
 }
 

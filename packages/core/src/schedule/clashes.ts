@@ -3,7 +3,7 @@ import { busyTimes, type Availability } from './availability';
 import type { ScheduleItemDetail } from './item';
 import { occurrencesIn, type Occurrence, type Series } from './repeats';
 import { nearestOccurrence } from './series';
-import { overlaps, rangeOf, spanFrom, type Span } from './spans';
+import { overlaps, rangeOf, spanFrom, spanKey, type Span } from './spans';
 import { invitesGroups } from './storedItem';
 
 const MOST_DAYS = 365;
@@ -37,9 +37,8 @@ export function withoutItem(
 ): Availability {
   const share = item.participants.find(({ member }) => member.id === memberId);
   if (!share && memberId !== item.ownerId && !invitesGroups(item)) return { memberId, busy };
-  const keyOf = ({ startAt, endAt }: Span): string => startAt + endAt;
-  const own = new Set(busyTimes({ ...item, ...share }, range, item.timeZone).map(keyOf));
-  return { memberId, busy: busy.filter((span) => !own.delete(keyOf(span))) };
+  const own = new Set(busyTimes({ ...item, ...share }, range, item.timeZone).map(spanKey));
+  return { memberId, busy: busy.filter((span) => !own.delete(spanKey(span))) };
 }
 
 /** The occurrences that meet a busy time. Both lists are in order, so one pass over each is enough. */

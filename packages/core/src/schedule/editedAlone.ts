@@ -6,7 +6,7 @@ import { askedAgain, inheritedShare, namedIds, withSkip } from './shares';
 import { DETAILS, withFields, type OwnField, type StoredItem } from './storedItem';
 
 /** A date that was edited alone. It is an item of its own, and its series hides that date. */
-export type Single = StoredItem & { seriesId: string; seriesDate: PlainDate };
+type Single = StoredItem & { seriesId: string; seriesDate: PlainDate };
 
 export function isSingleOf(item: StoredItem, series: StoredItem): item is Single {
   return item.seriesId === series.id && item.seriesDate !== null;

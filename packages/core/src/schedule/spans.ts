@@ -64,3 +64,8 @@ export function wholeDays({ firstDate, lastDate }: DateSpan, zone = 'UTC'): Span
     endAt: midnightOf(shiftDate(lastDate, 1), zone),
   };
 }
+
+/** Equal spans have equal keys, so that a set can hold them. */
+export function spanKey({ startAt, endAt }: Span): string {
+  return startAt + endAt;
+}

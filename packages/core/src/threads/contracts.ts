@@ -3,12 +3,11 @@ import { z } from 'zod';
 import { Id, Instant, pageOf, PageQuery, text, Version, type Endpoint } from '../common';
 import { StoredFile } from '../files';
 import { Member, MemberQuery, Person } from '../organization';
-import type { SubjectKind } from '../subjects';
+import { EntryNumber, type SubjectKind } from '../subjects';
 import { entryLength, mentionsIn } from './mentions';
 import { ReactionChange, Reactions } from './reactions';
 
 const MENTION_LIMIT = 50;
-const MOST_ENTRIES = 2_000_000_000;
 
 /** How one feature mounts the thread. */
 export interface ThreadKind {
@@ -19,13 +18,6 @@ export interface ThreadKind {
   /** The most characters in an entry. */
   limit: number;
 }
-
-/** An entry's place in its thread: from 1 and without gaps, since a removed entry keeps its own. */
-export const EntryNumber = z.coerce
-  .number<number>('Enter the number of an entry.')
-  .int()
-  .min(1)
-  .max(MOST_ENTRIES);
 
 /** What an entry says and who said it, as a quote or a preview shows it. */
 export const Quote = z.object({
@@ -39,7 +31,7 @@ export const Quote = z.object({
 });
 export type Quote = z.infer<typeof Quote>;
 
-/** A comment or a post. It has one of `articleId`, `scheduleItemId`, `taskId` and `topicId`. */
+/** A comment or a post. Of the five optional ids, it has that of its subject. */
 export const Entry = Quote.extend({
   activityId: Id.optional(),
   articleId: Id.optional(),

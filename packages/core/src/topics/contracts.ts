@@ -3,18 +3,19 @@ import { z } from 'zod';
 import { Audience, AudienceFilter, ChosenAudience } from '../audiences';
 import {
   Id,
-  idList,
   Instant,
   pageOf,
   PageQuery,
   SearchText,
+  somePeople,
   text,
   TITLE_LIMIT,
   Version,
   type Endpoint,
 } from '../common';
 import { Member, Person } from '../organization';
-import { EntryNumber, entryText, Quote, type ThreadKind } from '../threads';
+import { EntryNumber } from '../subjects';
+import { entryText, Quote, type ThreadKind } from '../threads';
 import { Poll, PollSettings, Vote, VoterQuery } from './poll';
 
 export const topicThread: ThreadKind = {
@@ -113,10 +114,7 @@ export const NewTopic = z.object({
 export type NewTopic = z.infer<typeof NewTopic>;
 
 export const ConversationPeople = z.object({
-  memberIds: idList(CONVERSATION_LIMIT).refine(
-    (ids) => ids.length > 0,
-    'Choose at least one person.',
-  ),
+  memberIds: somePeople(CONVERSATION_LIMIT),
 });
 export type ConversationPeople = z.infer<typeof ConversationPeople>;
 

@@ -17,7 +17,7 @@ import { signInLinks } from './tables';
 
 // A link's secret is too long to guess, so it needs no limit that somebody else could use up.
 
-export interface SignInLink {
+interface SignInLink {
   url: string;
   secretHash: string;
 }

@@ -10,7 +10,7 @@ import { asTable, type TaskValues } from './storedCards';
 import { tasks, taskSteps as steps } from './tables';
 
 /** A task to make from `sourceId`, with the values in which it differs. */
-export type TaskCopy = TaskValues & { sourceId: string; stepCount: number; doneAt: Instant | null };
+type TaskCopy = TaskValues & { sourceId: string; stepCount: number; doneAt: Instant | null };
 
 const NOT_BEGUN = {
   ownProgress: 0,

@@ -11,7 +11,7 @@ import { logChanges } from './changeLog';
 import { getDepartments } from './getDepartments';
 import { departments } from './tables';
 
-export interface DepartmentPaths {
+interface DepartmentPaths {
   /**
    * The id of the department at a path of names, which is planned if it is missing. A lone name also
    * finds a sub-department, and gives nothing if several have it.

@@ -143,7 +143,7 @@ export const invitations = pgTable(
     departmentId: uuid().references(() => departments.id, { onDelete: 'set null' }),
     /** Null stands for the role for joiners. */
     roleId: uuid().references(() => roles.id, { onDelete: 'set null' }),
-    /** The folded address, names, title and office. */
+    /** The folded address and names. */
     searchText: text().notNull(),
     /** Whoever sent or renewed it last. */
     senderId: uuid().notNull(),

@@ -8,7 +8,7 @@ import {
   type TakenRoom,
   type WantedTimes,
 } from '@office/core/rooms';
-import { isEndless, NEVER, newSeries, timesIn, type Span } from '@office/core/schedule';
+import { isEndless, NEVER, newSeries, spanKey, timesIn } from '@office/core/schedule';
 import { and, gt, isNotNull, lt, or, sql } from 'drizzle-orm';
 
 import type { Db } from '../../db/database';
@@ -82,9 +82,8 @@ const lockRooms = prepared((db, slots: Slots<{ orgId: string; ids: string[] }>) 
 
 /** As when a series is split: its new half asks only for what the whole one had. */
 function isHeldAlready({ times, range }: Claim, held: RoomUse[]): boolean {
-  const keyOf = ({ startAt, endAt }: Span): string => startAt + endAt;
-  const keys = new Set(held.flatMap((use) => timesIn(use, range)).map(keyOf));
-  return held.length > 0 && times.every((time) => keys.has(keyOf(time)));
+  const keys = new Set(held.flatMap((use) => timesIn(use, range)).map(spanKey));
+  return held.length > 0 && times.every((time) => keys.has(spanKey(time)));
 }
 
 /**

@@ -5,4 +5,4 @@ export { deleteReactions, react } from './reactions';
 export { entriesRebuild } from './rebuilds';
 export { threadRoutes } from './routes';
 export { searchedEntries } from './search';
-export { hasThread, lockThread, openThread, type ThreadedSubject } from './thread';
+export { hasThread, lockThread, type ThreadedSubject } from './thread';

@@ -1,10 +1,5 @@
-import {
-  EntryNumber,
-  type Entry,
-  type EntryPage,
-  type EntryQuery,
-  type Quote,
-} from '@office/core/threads';
+import { EntryNumber } from '@office/core/subjects';
+import type { Entry, EntryPage, EntryQuery, Quote } from '@office/core/threads';
 import { and, between, eq, max, not, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 

@@ -20,7 +20,7 @@ import {
 } from './tables';
 import { otherPeople, shownTitle } from './titles';
 
-export const inThisTopic = eq(posts.subjectId, topics.id);
+const inThisTopic = eq(posts.subjectId, topics.id);
 const readNumber = sql<number>`coalesce(${readers.readNumber}, 0)`;
 export const attention = sql<Attention>`coalesce(${readers.attention}, 'normal')`;
 const pastReadMark = sql`${inThisTopic} and ${posts.number} > ${readNumber}`;

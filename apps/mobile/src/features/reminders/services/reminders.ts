@@ -1,4 +1,5 @@
 import { upcomingReminders, type Reminder } from '@office/core/schedule';
+import { subjectPath } from '@office/core/subjects';
 
 import { useNotificationAccess } from '../hooks/access';
 import { queryClient } from '@/api/queryClient';
@@ -12,11 +13,10 @@ import { sources } from './sources';
 
 function notificationOf(reminder: Reminder): TimedNotification {
   const { key, at, title, opens, startAt, allDay, location } = reminder;
-  if (opens.kind === 'task') {
-    return { key, at, title, body: i18n.t('reminders:due'), path: `/tasks/${opens.id}` };
-  }
+  const path = subjectPath(opens);
+  if (opens.kind === 'task') return { key, at, title, body: i18n.t('reminders:due'), path };
   const body = inOneLine((allDay ? formatDay : formatDayAndTime)(startAt), location);
-  return { key, at, title, body, path: `/schedule/${opens.id}?occurrence=${opens.occurrence}` };
+  return { key, at, title, body, path: `${path}?occurrence=${opens.occurrence}` };
 }
 
 /** Makes the device's pending reminders match the last-loaded data. */

@@ -1,4 +1,5 @@
-import { EntryNumber, type Entry } from '@office/core/threads';
+import { EntryNumber } from '@office/core/subjects';
+import type { Entry } from '@office/core/threads';
 import { useEffect, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';

@@ -12,7 +12,7 @@ import { z } from 'zod';
 import { matchColumns, readRows, type Row, type SheetRow } from '../sheet';
 import { addressIn, PEOPLE_LAYOUT } from './layout';
 
-export interface LineProblem {
+interface LineProblem {
   line: number;
   message: string;
   leftOut: boolean;

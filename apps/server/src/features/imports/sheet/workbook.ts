@@ -1,3 +1,4 @@
+import { MEGABYTE } from '@office/core/files';
 import { strFromU8, unzipSync, zipSync } from 'fflate';
 import readXlsxFile, { type CellValue } from 'read-excel-file/universal';
 
@@ -30,7 +31,7 @@ function unpacked(bytes: Uint8Array): Uint8Array {
   const parts = unzipSync(bytes, {
     filter(part) {
       size += Math.max(part.size, part.originalSize);
-      if (size > UNPACKED_LIMIT_MB * 1024 * 1024) {
+      if (size > UNPACKED_LIMIT_MB * MEGABYTE) {
         refuseFile(
           `A workbook may unpack to at most ${UNPACKED_LIMIT_MB} MB. Save the one sheet by itself.`,
         );
