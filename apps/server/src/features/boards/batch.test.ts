@@ -148,6 +148,18 @@ describe('undoing it', () => {
     ]);
   });
 
+  it('spares the due date of a task that has since begun to repeat', async () => {
+    const board = await team.boardWith([...'AB']);
+    const result = await sam.patch(...batchOf(board, 'AB', { dueDate: '2027-06-01' }));
+    await lead.patch(board.cards.A.path, { repeatRule: 'weekly' });
+
+    expect(await undo(sam, board, result)).toEqual({ count: 1 });
+    expect((await sam.get(board.path)).tasks).toMatchObject([
+      { dueDate: '2027-06-01' },
+      { dueDate: null },
+    ]);
+  });
+
   it('is still on offer when the change is sent again after a lost reply', async () => {
     const board = await team.boardWith([...'AB']);
     const changeId = randomUUID();

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import type { BatchResult, BoardOutline, TaskCount } from '@office/core/boards';
 import { changedFields, isEmpty, type Instant } from '@office/core/common';
-import { and, eq, type SQL } from 'drizzle-orm';
+import { and, eq, isNull, or, type SQL } from 'drizzle-orm';
 
 import { isAnyOf } from '../../db/sql';
 import type { MemberContext } from '../../http/context';
@@ -74,6 +74,13 @@ function reverted(
   return column && inColumn(former, column, now);
 }
 
+/** A task that has since begun to repeat can't go back to having no due date. */
+function isUndoable(undo: Undo): SQL | undefined {
+  const ids = Object.keys(undo);
+  const keepingDate = ids.filter((id) => undo[id]?.before.dueDate !== null);
+  return and(isAnyOf(tasks.id, ids), or(isNull(tasks.repeat), isAnyOf(tasks.id, keepingDate)));
+}
+
 export async function undoBatch(
   context: MemberContext,
   boardId: string,
@@ -89,7 +96,7 @@ export async function undoBatch(
   if (!kept) throw conflict('cannot_undo', 'This change can no longer be undone.');
 
   const undo = kept.cards as Undo;
-  const which = and(eq(tasks.boardId, boardId), isAnyOf(tasks.id, Object.keys(undo)));
+  const which = and(eq(tasks.boardId, boardId), isUndoable(undo));
   const wanted = (await selectCards(context, which)).flatMap((before) => {
     const after = reverted(board, before, undo, now);
     return after ? [{ before, after }] : [];
