@@ -6,7 +6,7 @@ import { expect, it } from 'vitest';
 const SOURCE = join(import.meta.dirname, 'src');
 const read = (path) => readFileSync(join(SOURCE, path), 'utf8');
 
-/** At the top level of a module. Jest runs every module at once, so no screen test would notice. */
+/** At the top level of a module. A screen test would notice only if it were the first of its file. */
 const CANNOT_WAIT =
   /^(onSessionEnd|(useSession|onlineManager|queryCache)\.subscribe)\(|^\S.*= (createRemembered|defineBackgroundTask)\b/m;
 

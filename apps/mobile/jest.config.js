@@ -15,6 +15,14 @@ function project(platform) {
       // There is no XMLHttpRequest here, so axios reaches the stand-in through Node.
       '^axios$': require.resolve('axios'),
     },
+    // Globals are slow to reach from Jest's sandbox.
+    sandboxInjectedGlobals: ['Array', 'Error', 'Math', 'Object'],
+    transform: {
+      '\\.[jt]sx?$': [
+        '<rootDir>/src/testing/transform.js',
+        { caller: { name: 'metro', bundler: 'jest', platform } },
+      ],
+    },
     transformIgnorePatterns: [
       '/node_modules/(?!(@?react-native|@?expo|@react-navigation|standard-navigation|@shopify|@formatjs|yoga-layout|fractional-indexing|markdown-it-cjk-friendly|get-east-asian-width))',
       '/node_modules/(react-native-reanimated/plugin|@react-native/babel-preset)/',

@@ -1,5 +1,8 @@
-import { AxeBuilder } from '@axe-core/playwright';
+import { readFileSync } from 'node:fs';
+
 import { expect } from '@playwright/test';
+
+const AXE = readFileSync(new URL(import.meta.resolve('axe-core/axe.min.js')), 'utf8');
 
 // Screens further down the stack stay in the page, hidden, so these look only at what shows.
 export const button = (page, name) => page.getByRole('button', { name, exact: true });
@@ -16,9 +19,11 @@ export async function choose(page, label, option) {
 }
 
 export async function expectAccessible(page) {
-  // By default axe describes all that passes too, and opens a page to merge frames. The app has none.
-  const axe = new AxeBuilder({ page }).options({ resultTypes: ['violations'] }).setLegacyMode();
-  const { violations } = await axe.analyze();
+  if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(AXE);
+  // By default axe describes all that passes too.
+  const violations = await page.evaluate(
+    async () => (await window.axe.run({ resultTypes: ['violations'] })).violations,
+  );
   const serious = violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));

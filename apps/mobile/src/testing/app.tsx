@@ -16,6 +16,7 @@ import { foundCompany as foundCompanyOn } from '../../../server/src/testing/comp
 import { phone } from './phone';
 
 const url = process.env.STAND_IN_URL;
+const silenced = [];
 
 /** The real server on an in-memory database, behind a switch. */
 export const standIn = {
@@ -37,7 +38,10 @@ export const standIn = {
    * Answers a person's requests with 401, 403, 409 or 'timeout', until switched to null. With
    * 'lost', their next write is stored and its reply is dropped.
    */
-  switchTo: (person, fault) => axios.put(`${url}/stand-in/fault`, { token: person.token, fault }),
+  switchTo(person, fault) {
+    if (fault === 'timeout') silenced.push(person);
+    return axios.put(`${url}/stand-in/fault`, { token: person.token, fault });
+  },
 };
 
 export const foundCompany = (name?) => foundCompanyOn(standIn, name);
@@ -79,7 +83,11 @@ beforeEach(() => void (globalThis.IS_REACT_ACT_ENVIRONMENT = false));
 
 afterEach(async () => {
   await cleanupAsync();
-  // A write that ended after its file would find the modules gone.
+  // A request that ended after its file would find the modules gone. A refusal ends the held ones.
+  for (const person of silenced.splice(0)) {
+    await standIn.switchTo(person, 403);
+    await standIn.switchTo(person, null);
+  }
   while (queryClient.isMutating() > 0) await pause(10);
   await endSession();
   queryClient.clear();

@@ -1,4 +1,4 @@
-import { once } from 'node:events';
+import { EventEmitter, once } from 'node:events';
 
 import { serve } from '@hono/node-server';
 import { Hono } from 'hono';
@@ -15,12 +15,15 @@ const REFUSALS = {
 
 const app = await startTestApp();
 const faults = new Map();
+const refusals = new EventEmitter().setMaxListeners(0);
 
 const standIn = new Hono()
   .get('/stand-in/code', (http) => http.json({ code: app.codeFor(http.req.query('email')) }))
   .put('/stand-in/fault', async (http) => {
     const { token, fault } = await http.req.json();
-    faults.set(`Bearer ${token}`, fault);
+    const session = `Bearer ${token}`;
+    faults.set(session, fault);
+    if (fault in REFUSALS) refusals.emit(session, fault);
     return http.body(null, 204);
   })
   .all('/api/*', async (http) => {
@@ -33,9 +36,8 @@ const standIn = new Hono()
       await pass();
       return http.body(null, 502);
     }
-    if (fault !== 'timeout') return http.json(REFUSALS[fault].toJSON(), fault);
-    await once(http.req.raw.signal, 'abort');
-    return http.body(null, 504);
+    const [status] = fault === 'timeout' ? await once(refusals, session) : [fault];
+    return http.json(REFUSALS[status].toJSON(), status);
   });
 
 // Idle connections stay open: Jest, busy loading a file, would miss their closing and reuse them.

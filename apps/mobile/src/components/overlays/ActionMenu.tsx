@@ -46,8 +46,8 @@ export function ActionMenu({ label, actions, header }: ActionMenuProps): ReactEl
           <View>
             {offered.map(({ icon, label: name, destructive, onPress, ...action }) => (
               <Tappable
-                {...action}
                 key={name}
+                {...action}
                 style={styles.action}
                 onPress={() => {
                   chosen.current = onPress;

@@ -69,8 +69,8 @@ export function Toolbar({ onFormat, onLink, onPicture, isUploading }: ToolbarPro
     <View role="toolbar" aria-label={t('editor.toolbar')} style={styles.bar}>
       {tools.map(({ name, face, ...action }) => (
         <Tappable
-          {...action}
           key={name}
+          {...action}
           aria-label={t(`tools.${name}`)}
           style={[styles.tool, !isWide && styles.fiveInARow]}
         >
