@@ -131,22 +131,19 @@ const phoneLimits = {
   },
 };
 
+/** `tsc` checks imports, and Oxlint runs React Compiler's rules, both far faster. */
+const CHECKED_ELSEWHERE = /^import\/(?!first|no-duplicates)|^react-hooks\/(?!rules-of|exhaustive)/;
+
 export default defineConfig(
   globalIgnores(['**/dist/', '**/.expo/', 'data/', 'test-results/', 'apps/mobile/{ios,android}/']),
   {
     files: ['apps/mobile/**'],
     extends: [expo],
-    // The compiler checks imports, and far faster.
     rules: Object.fromEntries(
-      [
-        'namespace',
-        'named',
-        'default',
-        'export',
-        'no-unresolved',
-        'no-named-as-default',
-        'no-named-as-default-member',
-      ].map((rule) => [`import/${rule}`, 'off']),
+      expo
+        .flatMap(({ rules = {} }) => Object.keys(rules))
+        .filter((rule) => CHECKED_ELSEWHERE.test(rule))
+        .map((rule) => [rule, 'off']),
     ),
   },
   { rules: { curly: ['error', 'multi-line'] } },
