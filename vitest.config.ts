@@ -7,7 +7,10 @@ export default defineConfig({
     expect: { poll: { timeout: 30_000, interval: 10 } },
     reporters: ['default', './apps/server/src/testing/operationsReporter.ts'],
     projects: [
-      { extends: true, test: { name: 'rules', include: ['packages/core/src/**/*.test.ts'] } },
+      {
+        extends: true,
+        test: { name: 'rules', include: ['packages/core/src/**/*.test.ts'], isolate: false },
+      },
       { extends: true, test: { name: 'native', include: ['apps/mobile/*.test.ts'] } },
       { extends: true, test: { name: 'translations', include: ['scripts/translations.test.ts'] } },
       // Files share a worker, so that each compiles PGlite once. They share no database.

@@ -3,16 +3,19 @@ import { foundCompany, freshEmail } from '../apps/server/src/testing/company';
 import { refuse, startSmtp } from '../apps/server/src/testing/smtp';
 import { expect, test } from './support/fixtures';
 import { button, expectAccessible, field, tab, text } from './support/page';
-import { startProduct } from './support/product';
+import { BRIEFLY, startProduct } from './support/product';
 
 let smtp, product;
 test.beforeAll(async () => {
   smtp = await startSmtp();
-  product = await startProduct({
-    SMTP_URL: smtp.url,
-    MAIL_FROM: 'Acme Office <office@acme.test>',
-    ALLOWED_EMAIL_DOMAINS: 'acme.test',
-  });
+  product = await startProduct(
+    {
+      SMTP_URL: smtp.url,
+      MAIL_FROM: 'Acme Office <office@acme.test>',
+      ALLOWED_EMAIL_DOMAINS: 'acme.test',
+    },
+    BRIEFLY,
+  );
 });
 test.afterAll(() => Promise.all([product.dispose(), smtp.stop()]));
 test.beforeEach(() => Object.assign(smtp, { mails: [], admit: async () => undefined }));

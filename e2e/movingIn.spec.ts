@@ -2,7 +2,7 @@ import { startSmtp } from '../apps/server/src/testing/smtp';
 import { workbookOf } from '../apps/server/src/testing/workbook';
 import { expect, test } from './support/fixtures';
 import { button, expectAccessible, field, tab, text } from './support/page';
-import { startProduct } from './support/product';
+import { BRIEFLY, startProduct } from './support/product';
 
 const STAFF = Array.from({ length: 250 }, (_, index) => [
   `person${index}@acme.test`,
@@ -14,13 +14,16 @@ const STAFF = Array.from({ length: 250 }, (_, index) => [
 let smtp, product;
 test.beforeAll(async () => {
   smtp = await startSmtp();
-  product = await startProduct({
-    SMTP_URL: smtp.url,
-    MAIL_FROM: 'office@acme.test',
-    ALLOWED_EMAIL_DOMAINS: 'acme.test',
-    MAIL_CONNECTIONS: '15',
-    MAIL_PER_MINUTE: '600',
-  });
+  product = await startProduct(
+    {
+      SMTP_URL: smtp.url,
+      MAIL_FROM: 'office@acme.test',
+      ALLOWED_EMAIL_DOMAINS: 'acme.test',
+      MAIL_CONNECTIONS: '15',
+      MAIL_PER_MINUTE: '600',
+    },
+    BRIEFLY,
+  );
 });
 test.afterAll(() => Promise.all([product.dispose(), smtp.stop()]));
 

@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { gunzipSync } from 'node:zlib';
 
-import { sql } from 'drizzle-orm';
 import { pino } from 'pino';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 
@@ -10,6 +9,7 @@ import { createApp } from '../app';
 import { DatabaseUnavailable } from '../db/database';
 import { clientFor } from '../testing/client';
 import { foundCompany, signIn } from '../testing/company';
+import { rowsOf } from '../testing/migrations';
 import { serveForTests } from '../testing/server';
 import { listen } from './listen';
 
@@ -144,9 +144,9 @@ describe('the log', () => {
   it('holds no token, address, query string or text, even of a failed statement', async () => {
     const logged = await serveLogged();
     const { admin } = await foundCompany(logged);
-    await server.services.database.connection((db) =>
-      db.execute(sql`alter table departments add constraint fault check (name !~ 'Secret')`),
-    );
+    const alter = (how) => rowsOf(server.services.database, `alter table departments ${how}`);
+    await alter(`add constraint fault check (name !~ 'Secret')`);
+    onTestFinished(() => alter('drop constraint fault'));
     await admin.get('/members?q=Secret');
     await admin.request('GET', '/Secret');
     const refusal = await admin.refusal('POST', '/departments', { name: 'Secret\n    at Secret' });

@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { json } from 'node:stream/consumers';
+import { unzipSync } from 'node:zlib';
 
 import { Failure } from '@office/core/common';
 import { Hono } from 'hono';
@@ -9,21 +9,24 @@ import { z } from 'zod';
 const nameOf = ({ method, path }) => `${method.toUpperCase()} /api${path}`;
 
 /** Parsing drops unknown fields, fills defaults and tidies values, so it must change nothing. */
-async function assertFits(schema, response) {
-  assert.match(response.headers.get('content-type') ?? '', /^application\/json/);
-  const { body, headers } = response.clone();
-  const encoding = headers.get('content-encoding');
-  const sent = await json(encoding ? body.pipeThrough(new DecompressionStream(encoding)) : body);
+async function assertFits(schema, http) {
+  const { status, headers } = http.res;
+  assert.match(headers.get('content-type') ?? '', /^application\/json/);
+  // Cloning a reply costs more than most requests do.
+  const bytes = Buffer.from(await http.res.arrayBuffer());
+  http.res = undefined;
+  http.res = new Response(bytes, { status, headers });
+  const sent = JSON.parse(headers.has('content-encoding') ? unzipSync(bytes) : bytes);
   const { data, error } = schema.safeParse(sent);
   if (error) assert.fail(z.prettifyError(error));
   assert.deepEqual(sent, data);
 }
 
-async function assertKept(endpoint, response) {
-  if (response.status >= 400) return assertFits(Failure, response);
+async function assertKept(endpoint, http) {
+  if (http.res.status >= 400) return assertFits(Failure, http);
   if (!endpoint || endpoint.replyType) return;
-  assert.equal(response.status, endpoint.reply ? 200 : 204);
-  if (endpoint.reply) await assertFits(endpoint.reply, response);
+  assert.equal(http.res.status, endpoint.reply ? 200 : 204);
+  if (endpoint.reply) await assertFits(endpoint.reply, http);
 }
 
 /**
@@ -39,7 +42,7 @@ export function heldToContracts(app) {
     await next();
     const name = `${http.req.method} ${routePath(http)}`;
     try {
-      await assertKept(endpoints.get(name), http.res);
+      await assertKept(endpoints.get(name), http);
       if (http.res.ok && endpoints.has(name)) operations[name] = true;
     } catch (error) {
       const message = `${name} broke its contract: ${error.message}`;

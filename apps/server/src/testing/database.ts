@@ -10,8 +10,8 @@ import pg from 'pg';
 
 import { dependencies, version } from '../../../../package.json';
 import { folderStore, prepareFolderStore } from '../db/blobs/folderStore';
-import { migrate, readMigrations } from '../db/migrate';
-import { databaseOver, openPglite } from '../db/pglite';
+import { migrate, MIGRATIONS_TABLE, readMigrations } from '../db/migrate';
+import { databaseOver } from '../db/pglite';
 import { openPostgres } from '../db/postgres';
 
 // Setting a database up takes seconds, so each test's database is a copy of a template.
@@ -63,11 +63,32 @@ async function makePgliteTemplate(file, template) {
   await Promise.all([rename(draft, file), database.close()]);
 }
 
-async function copyInMemory(template) {
+async function startEngine(template) {
   const file = join(CACHE, `pglite-${dependencies['@electric-sql/pglite']}-${template}.tar`);
   if (!existsSync(file)) await makePgliteTemplate(file, template);
   // Read at once, since another worker may replace the file.
-  const database = await openPglite({ loadDataDir: new Blob([await readFile(file)]) });
+  return PGlite.create({ loadDataDir: new Blob([await readFile(file)]), extensions: { pg_trgm } });
+}
+
+/** Emptying an engine takes a tenth of the time that starting one does. */
+const spareEngines = { [BLANK]: [], [MIGRATED]: [] };
+const EMPTYING = {
+  [BLANK]: 'drop schema public cascade; create schema public',
+  [MIGRATED]: `do $$ begin execute (
+    select 'truncate ' || string_agg(quote_ident(tablename), ', ') || ' restart identity'
+    from pg_tables where schemaname = 'public' and tablename <> '${MIGRATIONS_TABLE}'); end $$`,
+};
+
+async function copyInMemory(template) {
+  const engine = spareEngines[template].pop() ?? (await startEngine(template));
+  const database = await databaseOver({
+    execProtocolRawStream: (...given) => engine.execProtocolRawStream(...given),
+    async close() {
+      await engine.exec('discard all');
+      await engine.exec(EMPTYING[template]);
+      spareEngines[template].push(engine);
+    },
+  });
   const dataDir = await mkdtemp(join(tmpdir(), 'office-test-'));
   await prepareFolderStore(dataDir);
   return {
@@ -97,5 +118,5 @@ async function openCopyOf(template) {
 /** A throw-away database with no tables yet. */
 export const openBlankDatabase = () => openCopyOf(BLANK);
 
-/** A throw-away database with every table, and no rows. */
+/** A throw-away database with every table, and no rows. A test that alters a table must undo that. */
 export const openTestDatabase = () => openCopyOf(MIGRATED);
