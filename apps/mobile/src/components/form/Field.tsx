@@ -11,9 +11,9 @@ import type { FieldValues, Path } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import { Reveal, Text } from '@/components';
-import { translateMessage } from '@/i18n';
 import { colors, radius, size, space } from '@/theme';
 
+import { ErrorText } from './ErrorText';
 import type { CheckedForm } from './useCheckedForm';
 
 /** How often the form around a field has been submitted. */
@@ -49,11 +49,7 @@ export function Field({ label, hint, error, children }: FieldProps): ReactElemen
     <View ref={view} collapsable={false} style={styles.field}>
       <Text variant="label">{label}</Text>
       {children}
-      {error ? (
-        <Text role="alert" color="overdueText">
-          {translateMessage(error)}
-        </Text>
-      ) : null}
+      <ErrorText message={error} />
       {hint && !error ? <Text color="muted">{hint}</Text> : null}
     </View>
   );

@@ -5,6 +5,7 @@ export { chooseLocalPicture, choosePicture, preparePicture } from './choosePictu
 export { CodeField } from './CodeField';
 export { ConflictNotice } from './ConflictNotice';
 export { useDiscardGuard } from './discard';
+export { ErrorText } from './ErrorText';
 export { Field, type BoundFieldProps } from './Field';
 export { FormDialog } from './FormDialog';
 export { FormScreen } from './FormScreen';

@@ -14,10 +14,7 @@ import {
 } from '../organization';
 import { boards, tasks } from './tables';
 
-export type SharedBoard = Pick<
-  BoardOutline,
-  'id' | 'ownerId' | 'departmentIds' | 'memberIds' | 'viewers'
->;
+type SharedBoard = Pick<BoardOutline, 'id' | 'ownerId' | 'departmentIds' | 'memberIds' | 'viewers'>;
 
 type Governed = Pick<BoardOutline, 'ownerId' | 'archivedAt'>;
 

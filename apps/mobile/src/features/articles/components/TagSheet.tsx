@@ -13,8 +13,8 @@ import { useTranslation } from 'react-i18next';
 
 import { itemsOf } from '@/api/paging';
 import { Button, Choice, PagedList, SearchBox, Sheet, Text } from '@/components';
+import { ErrorText } from '@/components/form';
 import { useSearch } from '@/hooks/useSearch';
-import { translateMessage } from '@/i18n';
 import { inAList } from '@/i18n/lines';
 
 import { useTags } from '../hooks/tags';
@@ -84,9 +84,7 @@ export function TagSheet({
       <ChosenTags names={names} onChange={onChange} />
       {isFull && <Text color="muted">{t('tags.full', { count: TAG_LIMIT })}</Text>}
       {typed?.error?.issues.map(({ message }) => (
-        <Text key={message} role="alert" color="overdueText">
-          {translateMessage(message)}
-        </Text>
+        <ErrorText key={message} message={message} />
       ))}
       {typed?.success && !listedAs(search.typed) && !isFull && (
         <Button

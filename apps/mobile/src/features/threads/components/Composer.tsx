@@ -3,7 +3,8 @@ import { useImperativeHandle, useRef, useState, type ReactElement, type Ref } fr
 import { useTranslation } from 'react-i18next';
 import { Platform, ScrollView, StyleSheet, View, type TextInput } from 'react-native';
 
-import { Banner, IconButton, nameOf, Row, Text } from '@/components';
+import { Banner, IconButton, nameOf, Row } from '@/components';
+import { ErrorText } from '@/components/form';
 import { Footer } from '@/components/screen';
 import { AttachButton, Uploads } from '@/features/files';
 import { translateMessage } from '@/i18n';
@@ -131,11 +132,7 @@ export function Composer({
           </WritingBox>
         </View>
       )}
-      {error ? (
-        <Text role="alert" color="overdueText">
-          {translateMessage(error)}
-        </Text>
-      ) : null}
+      <ErrorText message={error} />
     </Footer>
   );
 }
