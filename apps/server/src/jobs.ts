@@ -1,7 +1,7 @@
 import { MINUTE } from '@office/core/common';
 
 import { clearExpired } from './features/auth';
-import { clearDeletedBoards } from './features/boards';
+import { clearDeletedBoards, followPendingColumns } from './features/boards';
 import { clearUnusedFiles } from './features/files';
 import { clearOldNotices, mailMornings, mailUnreadNotices } from './features/inbox';
 import { writePendingNotices } from './features/notices';
@@ -21,6 +21,7 @@ import { subjects } from './subjects';
 
 export const JOBS: Record<string, Job> = {
   applyPendingActivityItems,
+  followPendingColumns,
   writePendingNotices,
   erasePendingItems,
   clearExpired,

@@ -1,5 +1,5 @@
 import type { BoardOutline, Task, TaskCount } from '@office/core/boards';
-import { eq, type SQL } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 
 import type { MemberContext } from '../../http/context';
 import { conflict } from '../../http/refusal';
@@ -7,30 +7,29 @@ import { movedToEnd } from './cardOrder';
 import { changeCards } from './changeCards';
 import { columnToRestoreTo, lockColumn, type ColumnPath } from './columns';
 import { cardsIn, getTask, lockTask } from './getTask';
+import { carryOn, selectPart } from './manyCards';
 import { withKnownLabels } from './outline';
 import { assertWorkable } from './policy';
-import { selectCards } from './storedCards';
+import { selectCards, type StoredCard } from './storedCards';
 import { tasks } from './tables';
 
 async function archiveCards(
   context: MemberContext,
   board: BoardOutline,
-  which: SQL,
-): Promise<TaskCount> {
-  const cards = await selectCards(context, which);
+  cards: StoredCard[],
+): Promise<void> {
   await changeCards(
     context,
     board,
     cards.map((before) => ({ before, after: { ...before, archivedAt: context.now } })),
   );
-  return { count: cards.length };
 }
 
 export async function archiveTask(context: MemberContext, id: string): Promise<Task> {
   const task = await lockTask(context, id);
   assertWorkable(task.board, context.caller);
   if (task.archivedAt) return task;
-  await archiveCards(context, task.board, eq(tasks.id, id));
+  await archiveCards(context, task.board, await selectCards(context, eq(tasks.id, id)));
   return getTask(context, id);
 }
 
@@ -40,7 +39,11 @@ export async function archiveDone(context: MemberContext, path: ColumnPath): Pro
   if (!column.isDone) {
     throw conflict('not_done', 'Only a column that counts as done can be archived whole.');
   }
-  return archiveCards(context, board, cardsIn(column.id));
+  const count = await context.db.$count(tasks, cardsIn(column.id));
+  const { cards, moreRemain } = await selectPart(context, cardsIn(column.id));
+  await archiveCards(context, board, cards);
+  if (moreRemain) carryOn(context, (next) => archiveDone(next, path));
+  return { count };
 }
 
 export async function restoreTask(context: MemberContext, id: string): Promise<Task> {

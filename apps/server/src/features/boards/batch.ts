@@ -19,6 +19,7 @@ import { selectCards, type CardChange, type StoredCard } from './storedCards';
 import { tasks } from './tables';
 import { findResult, keepUndo } from './undo';
 
+/** In the order of their board. */
 async function chosenCards(
   context: MemberContext,
   board: BoardOutline,
@@ -36,7 +37,9 @@ async function chosenCards(
       taskIds: `The task ${gone.id} is archived. Restore it first.`,
     });
   }
-  return cards.filter(({ archivedAt }) => !archivedAt);
+  return board.columns.flatMap(({ id }) =>
+    cards.filter(({ columnId, archivedAt }) => columnId === id && !archivedAt),
+  );
 }
 
 async function assertNoneRepeats({ db }: MemberContext, taskIds: string[]): Promise<void> {

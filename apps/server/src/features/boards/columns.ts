@@ -16,13 +16,13 @@ import type { MemberContext } from '../../http/context';
 import { conflict, found, invalid } from '../../http/refusal';
 import { createOnce, freshChanges, idTaken } from '../../http/writes';
 import { publishChange } from '../live';
-import { inColumn, movedToEnd } from './cardOrder';
+import { movedToEnd } from './cardOrder';
 import { changeCards } from './changeCards';
 import { cardsIn } from './getTask';
+import { carryOn, followColumn, selectPart } from './manyCards';
 import { assertNameFree, chosenColumn, columnFields, lockBoard } from './outline';
 import { assertManageable } from './policy';
 import { reordered, storePositions } from './positions';
-import { selectCards } from './storedCards';
 import { boardSubject } from './subject';
 import { boardColumns, tasks } from './tables';
 
@@ -70,7 +70,7 @@ export async function editColumn(
   path: ColumnPath,
   { position, ...edit }: ColumnEdit,
 ): Promise<BoardColumn> {
-  const { db, now, caller } = context;
+  const { db, caller } = context;
   const { board, column: stored } = await lockColumn(context, path);
   assertManageable(board, caller);
   const changes = freshChanges(stored, edit);
@@ -85,12 +85,8 @@ export async function editColumn(
   await db.update(boardColumns).set(column).where(eq(boardColumns.id, column.id));
   await storePositions(db, boardColumns, reordered(board.columns, stored, column.position));
   if ('isDone' in changes) {
-    const cards = await selectCards(context, cardsIn(column.id));
-    await changeCards(
-      context,
-      { ...board, columns: board.columns.map((other) => (other === stored ? column : other)) },
-      cards.map((before) => ({ before, after: inColumn(before, column, now) })),
-    );
+    const columns = board.columns.map((other) => (other === stored ? column : other));
+    await followColumn(context, { ...board, columns }, column);
   }
   publishChange(context, boardSubject, board);
   return column;
@@ -106,12 +102,16 @@ export async function deleteColumn(
   assertManageable(board, caller);
   const others = board.columns.filter((other) => other !== column);
   if (others.length === 0) throw conflict('last_column', 'A board needs at least one column.');
-  const cards = await selectCards(context, cardsIn(column.id));
+  const { cards, moreRemain } = await selectPart(context, cardsIn(column.id));
   if (cards.length > 0 && !replacementId) {
     throw invalid({ replacementId: 'Choose the column that its cards go to.' });
   }
 
   const replacement = chosenColumn(others, replacementId ?? others[0]?.id, 'replacementId');
+  // Shown as done, so that the next of a repeating task is not put into it.
+  const columns = [...others, { ...column, isDone: true }];
+  await changeCards(context, { ...board, columns }, await movedToEnd(context, cards, replacement));
+  if (moreRemain) return carryOn(context, (next) => deleteColumn(next, path, replacementId));
   const isIt = eq(boardColumns.id, column.id);
   const ledToIt = eq(boardColumns.replacementId, column.id);
   await db
@@ -119,7 +119,6 @@ export async function deleteColumn(
     .set({ replacementId: replacement.id })
     .where(and(eq(boardColumns.boardId, board.id), or(isIt, ledToIt)));
   await storePositions(db, boardColumns, others);
-  await changeCards(context, board, await movedToEnd(context, cards, replacement));
   const archived = db.select({ id: tasks.id }).from(tasks).where(eq(tasks.columnId, column.id));
   await db.delete(boardColumns).where(and(isIt, notExists(archived)));
   publishChange(context, boardSubject, board);

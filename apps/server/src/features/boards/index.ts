@@ -8,6 +8,7 @@ export {
   type ImportedBoard,
 } from './importedBoards';
 export type { ImportedCard } from './importedCards';
+export { followPendingColumns } from './manyCards';
 export { boardsOffboarding } from './offboarding';
 export { lockBoard } from './outline';
 export { boardRebuilds } from './rebuilds';

@@ -17,9 +17,9 @@ import { createOnce, freshChanges } from '../../http/writes';
 import { publishChange } from '../live';
 import { changeCards } from './changeCards';
 import { cardsOn } from './getTask';
+import { carryOn, selectPart } from './manyCards';
 import { assertNameFree, lockBoard } from './outline';
 import { assertManageable, assertWorkable } from './policy';
-import { selectCards } from './storedCards';
 import { boardSubject } from './subject';
 import { boardLabels, tasks } from './tables';
 
@@ -81,7 +81,7 @@ export async function deleteLabel(
   assertManageable(board, context.caller);
 
   const hasIt = arrayContains(tasks.labelIds, [label.id]);
-  const cards = await selectCards(context, and(cardsOn(id), hasIt));
+  const { cards, moreRemain } = await selectPart(context, and(cardsOn(id), hasIt));
   await changeCards(
     context,
     board,
@@ -90,6 +90,7 @@ export async function deleteLabel(
       after: { ...before, labelIds: before.labelIds.filter((other) => other !== label.id) },
     })),
   );
+  if (moreRemain) return carryOn(context, (next) => deleteLabel(next, { id, labelId }));
   await context.db.delete(boardLabels).where(eq(boardLabels.id, label.id));
   publishChange(context, boardSubject, board);
 }

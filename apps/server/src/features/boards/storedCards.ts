@@ -1,10 +1,10 @@
-import type { Task } from '@office/core/boards';
+import { CARD_LIMIT, type Task } from '@office/core/boards';
 import type { Instant } from '@office/core/common';
 import { eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 
 import { instantText, jsonRows, onlyRow } from '../../db/sql';
 import type { Context } from '../../http/context';
-import { boardColumns, tasks } from './tables';
+import { tasks } from './tables';
 
 /** What the history, the counts and the notices of a task follow from. */
 export type CardState = Pick<
@@ -50,12 +50,15 @@ const storedFields = {
   version: tasks.version,
 };
 
-/** In the order of their board. */
-export async function selectCards({ db }: Context, which: SQL | undefined): Promise<StoredCard[]> {
+/** Those of one column come in its order. */
+export async function selectCards(
+  { db }: Context,
+  which: SQL | undefined,
+  most = CARD_LIMIT,
+): Promise<StoredCard[]> {
   const cards = jsonRows<StoredCard>(
     storedFields,
-    sql`from ${tasks} join ${boardColumns} on ${boardColumns.id} = ${tasks.columnId}
-      where ${which} order by ${boardColumns.position}, ${tasks.sortKey}`,
+    sql`from ${tasks} where ${which} order by ${tasks.columnId}, ${tasks.sortKey} limit ${most}`,
   );
   const { rows } = await db.execute<{ cards: StoredCard[] }>(sql`select ${cards} as cards`);
   return onlyRow(rows).cards;

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { successorOf, type BoardColumn, type BoardOutline } from '@office/core/boards';
+import { successorOf, type BoardOutline } from '@office/core/boards';
 import { and, eq, gt, isNotNull, isNull, notExists } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { generateNKeysBetween } from 'fractional-indexing';
@@ -13,10 +13,11 @@ import { publishChange } from '../live';
 import { findEnd } from './cardOrder';
 import { copyTasks } from './copyTasks';
 import { adjustCounts } from './counts';
-import { getOutline } from './outline';
 import { updateTasks, type CardChange } from './storedCards';
 import { boardSubject, taskSubject } from './subject';
 import { taskEvents as events, tasks } from './tables';
+
+export const repeatsWhenDone = and(isNotNull(tasks.repeat), isNull(tasks.successorId));
 
 const selectRepeating = prepared((db, { ids }: Slots<{ ids: string[] }>) =>
   db
@@ -27,7 +28,7 @@ const selectRepeating = prepared((db, { ids }: Slots<{ ids: string[] }>) =>
       stepCount: tasks.stepCount,
     })
     .from(tasks)
-    .where(and(isAnyOf(tasks.id, ids), isNotNull(tasks.repeat), isNull(tasks.successorId)))
+    .where(and(isAnyOf(tasks.id, ids), repeatsWhenDone))
     .orderBy(tasks.sortKey),
 );
 
@@ -35,14 +36,6 @@ function idsThatBecome(done: boolean, changes: CardChange[]): string[] {
   return changes
     .filter(({ before, after }) => !before.doneAt === done && !after.doneAt !== done)
     .map(({ after }) => after.id);
-}
-
-/** Read anew, since tasks are also finished by the deletion of their column. */
-async function firstOpenColumn(
-  context: MemberContext,
-  boardId: string,
-): Promise<BoardColumn | undefined> {
-  return (await getOutline(context, boardId)).columns.find(({ isDone }) => !isDone);
 }
 
 /** Makes the next of each repeating task that these changes finish for the first time. */
@@ -53,7 +46,7 @@ export async function makeSuccessors(
 ): Promise<void> {
   const ids = idsThatBecome(true, changes);
   const finished = ids.length > 0 ? await selectRepeating(context.db, { ids }) : [];
-  const column = finished.length > 0 && (await firstOpenColumn(context, board.id));
+  const column = board.columns.find(({ isDone }) => !isDone);
   if (!column) return;
   const successors = finished.flatMap((task) => {
     const { dueDate, repeat } = task;
