@@ -1,5 +1,6 @@
 import { setTimeout as pause } from 'node:timers/promises';
 
+import { Mutex } from 'async-mutex';
 import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { PgTable } from 'drizzle-orm/pg-core';
 
@@ -9,21 +10,35 @@ import type { Database, Db } from './database';
 /** For the requests that have waited meanwhile. */
 export const PAUSE_BETWEEN_PARTS_MS = 20;
 
+const turns = new Mutex();
+
 /**
- * Does long work part by part, until `part` says that none is left. The embedded database answers
- * nobody during a transaction, and never yields by itself, so there each is preceded by a pause.
+ * For a piece of long work on the embedded database, which answers nobody meanwhile and never yields
+ * by itself. A pause comes before each piece, however many such works are under way.
  */
+export function afterOthers<T>(
+  piece: () => Promise<T>,
+  pauseMs = PAUSE_BETWEEN_PARTS_MS,
+): Promise<T> {
+  return turns.runExclusive(() => pause(pauseMs).then(piece));
+}
+
+/** Does long work part by part, until `part` says that none is left. */
 export async function inShortTransactions(
   database: Database,
   part: (db: Db) => Promise<boolean>,
   stopping?: AbortSignal,
 ): Promise<void> {
-  let tookMs = Infinity;
-  for (let remains = true; remains && !stopping?.aborted;) {
-    if (database.connections === 1) await pause(Math.min(tookMs, PAUSE_BETWEEN_PARTS_MS));
+  let pauseMs = PAUSE_BETWEEN_PARTS_MS;
+  async function doPart(): Promise<boolean> {
     const began = performance.now();
-    remains = await database.transaction(part);
-    tookMs = performance.now() - began;
+    const remains = await database.transaction(part);
+    pauseMs = Math.min(performance.now() - began, PAUSE_BETWEEN_PARTS_MS);
+    return remains;
+  }
+
+  for (let remains = true; remains && !stopping?.aborted;) {
+    remains = await (database.connections === 1 ? afterOthers(doPart, pauseMs) : doPart());
   }
 }
 

@@ -2,22 +2,18 @@ import { constants } from 'node:fs';
 import { copyFile, mkdir, readdir, readFile, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 
+import { ignoreIfGone } from '../../files';
 import { folderStore } from '../blobs/folderStore';
 import type { Database } from '../database';
+import { CONTROL_FILE } from './checkpoint';
 import { clusterIn } from './folder';
 import { holdingOff } from './holds';
 import { openEmbedded } from './open';
 
 const LOG = 'pg_wal';
-/** It names the last checkpoint. */
-const CONTROL_FILE = 'global/pg_control';
 const ATTEMPTS = 3;
 
 /** A file that goes during the copy was temporary, or its removal is in the log. */
-function ignoreIfGone(error: NodeJS.ErrnoException): void {
-  if (error.code !== 'ENOENT') throw error;
-}
-
 async function copyFolder(from: string, to: string): Promise<void> {
   await mkdir(to, { recursive: true, mode: 0o700 });
   for (const entry of await readdir(from, { withFileTypes: true })) {

@@ -7,6 +7,7 @@ import { beforeAll, expect, it, onTestFinished, vi } from 'vitest';
 import { folderForTests } from '../../testing/folder';
 import { migration, rowsOf } from '../../testing/migrations';
 import { migrate } from '../migrate';
+import { prepareCheckpoint } from './checkpoint';
 import { FolderInUse } from './folder';
 import { withLiveCopy } from './liveCopy';
 import { openEmbedded } from './open';
@@ -78,7 +79,7 @@ it('can’t be opened twice at once', async () => {
 });
 
 it('stops growing when the same rows are written again and again', async () => {
-  const { database } = await open();
+  const { dataDir, database } = await open();
   await rowsOf(
     database,
     `insert into notes select repeat('a', 1000) from generate_series(1, 5000)`,
@@ -86,7 +87,7 @@ it('stops growing when the same rows are written again and again', async () => {
   async function sizesAfter(rounds) {
     for (let round = 0; round < rounds; round += 1) {
       await rowsOf(database, 'update notes set body = body');
-      await tidyUp(database);
+      await tidyUp(database, dataDir);
     }
     const [sizes] = await rowsOf(
       database,
@@ -99,6 +100,20 @@ it('stops growing when the same rows are written again and again', async () => {
   const [early, late] = [await sizesAfter(1), await sizesAfter(12)];
   expect(late.table).toBeLessThan(early.table * 1.5);
   expect(late.log).toBeLessThan(40e6);
+});
+
+it('writes changed pages out before a checkpoint, which would hold up every request for them', async () => {
+  const { dataDir, database } = await open();
+  const cluster = join(dataDir, 'database');
+  const [{ table }] = await rowsOf(database, `select pg_relation_filepath('notes') as table`);
+  const isInFile = () => fs.readFileSync(join(cluster, table)).includes('a marked note');
+  await rowsOf(database, `insert into notes values ('a marked note')`);
+  expect(isInFile()).toBe(false);
+
+  const syncedOnThisThread = await syncedBy(dataDir, () => prepareCheckpoint(database, cluster));
+
+  expect(isInFile()).toBe(true);
+  expect(syncedOnThisThread).not.toContain(table);
 });
 
 it('keeps a copy that opens, from before a migration', async () => {

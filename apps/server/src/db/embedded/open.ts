@@ -10,7 +10,7 @@ import { convertToThisEngine } from './convert';
 import { durableOptions, halt } from './durability';
 import { initialise } from './engine';
 import { claimFolder, clusterIn, holdsDatabase } from './folder';
-import { isHeldOff, prepareHolds } from './holds';
+import { prepareHolds } from './holds';
 import { tidyUp } from './upkeep';
 
 const UPKEEP_MS = 10_000;
@@ -44,7 +44,7 @@ export async function openEmbedded(dataDir: string): Promise<Database> {
     throw error;
   });
   const stopUpkeep = repeat(UPKEEP_MS, () =>
-    tidyUp(database, () => isHeldOff(dataDir, 'checkpoints')).catch((error: unknown) =>
+    tidyUp(database, dataDir).catch((error: unknown) =>
       console.error(`The embedded database’s upkeep failed: ${driverError(error).message}`),
     ),
   );
