@@ -6,10 +6,10 @@ import type { NamedWrite } from '../../http/namedWrites';
 
 export const CHANNEL = 'changes';
 
-/** A change for the streams at some addresses. A message without one closes those streams. */
+/** Changes for the streams at some addresses. A message without any closes those streams. */
 export interface Message {
   to: string[];
-  change?: Change;
+  changes: Change[];
 }
 
 /** What travels through NOTIFY. */

@@ -37,13 +37,14 @@ export async function startHub({ database, log }: Services): Promise<Hub> {
       .splice(0)
       .flatMap(({ cause, messages }) => messages.map((message) => ({ ...message, cause })));
     const deliveries: Delivery[] = [];
-    for (const { to, change, cause } of messages) {
-      if (change) {
-        deliveries.push({ to: subscribersAt(to), change, cause });
+    for (const { to: addresses, changes, cause } of messages) {
+      const to = subscribersAt(addresses);
+      if (changes.length > 0) {
+        deliveries.push(...changes.map((change) => ({ to, change, cause })));
       } else {
         // What came before is still sent, since it may tell of lost access.
         deliver(pace, deliveries.splice(0));
-        for (const subscriber of subscribersAt(to)) subscriber.close();
+        for (const subscriber of to) subscriber.close();
       }
     }
     deliver(pace, deliveries);

@@ -158,6 +158,23 @@ describe('a stream', () => {
     await expect.poll(() => stream.closed).toBe(true);
   });
 
+  it('carries many changes to one large audience, in their order', async () => {
+    const stream = await server.follow(seller);
+    const memberIds = [...Array.from({ length: 499 }, () => randomUUID()), seller.id];
+    const changes = Array.from({ length: 20 }, () => ({
+      kind: 'scheduleItem',
+      id: randomUUID(),
+      parentId: randomUUID(),
+      accessChanged: true,
+      countsOnly: true,
+    }));
+    const events = changes.map((change) => ({ audience: { memberIds }, change }));
+
+    await commit((db) => publishEach({ db, caller: { orgId } }, events));
+
+    await expect.poll(() => stream.changes).toEqual(changes);
+  });
+
   it('closes when its reader falls far behind', async () => {
     const unread = await connect(outsider);
     const audience = { memberIds: [outsider.id] };

@@ -1,5 +1,3 @@
-import { isDeepStrictEqual } from 'node:util';
-
 import {
   addressesOf,
   EVERYONE,
@@ -11,34 +9,9 @@ import type { Change } from '@office/core/live';
 
 import type { Db } from '../../db/database';
 import type { MemberContext } from '../../http/context';
-import { namedWrites } from '../../http/namedWrites';
 import type { Identified, Subject } from '../subjects';
-import { audienceAddresses, CHANNEL, sessionAddress, type Message } from './addresses';
-
-// Both keep a payload under NOTIFY's 8,000 bytes.
-const MESSAGES_LIMIT = 7700;
-const ADDRESSES_PER_MESSAGE = 150;
-
-function messagesFor(to: string[], change?: Change): string[] {
-  const addresses = [...new Set(to)];
-  const messages: string[] = [];
-  while (addresses.length > 0) {
-    const message: Message = { to: addresses.splice(0, ADDRESSES_PER_MESSAGE), change };
-    messages.push(JSON.stringify(message));
-  }
-  return messages;
-}
-
-/** Each payload holds as many messages as fit. */
-function send(db: Db, messages: string[]): void {
-  const lists: string[] = [];
-  for (const message of new Set(messages)) {
-    const fits = (lists.at(-1)?.length ?? Infinity) + message.length < MESSAGES_LIMIT;
-    lists.push(fits ? `${lists.pop()},${message}` : message);
-  }
-  const cause = JSON.stringify(namedWrites.get(db) ?? null);
-  for (const list of lists) db.notify(CHANNEL, `{"cause":${cause},"messages":[${list}]}`);
-}
+import { audienceAddresses, sessionAddress, type Message } from './addresses';
+import { send } from './send';
 
 /** Tells an audience of a change, once the transaction commits. */
 export function publish(context: MemberContext, audience: Audience, change: Change): void {
@@ -50,9 +23,10 @@ export function publishEach(
   { db, caller }: MemberContext,
   events: { audience: Audience; change: Change }[],
 ): void {
-  const messages = events.flatMap(({ audience, change }) =>
-    messagesFor(audienceAddresses(audience, caller.orgId), change),
-  );
+  const messages = events.map(({ audience, change }) => ({
+    to: audienceAddresses(audience, caller.orgId),
+    changes: [change],
+  }));
   send(db, messages);
 }
 
@@ -64,7 +38,7 @@ export function publishToMembers(db: Db, memberIds: string[], change: Change): v
 export function publishToEach(db: Db, events: { memberIds: string[]; change: Change }[]): void {
   send(
     db,
-    events.flatMap(({ memberIds, change }) => messagesFor(addressesOf({ memberIds }), change)),
+    events.map(({ memberIds, change }) => ({ to: addressesOf({ memberIds }), changes: [change] })),
   );
 }
 
@@ -83,6 +57,11 @@ function sharedAddresses(audiences: Audience[], orgId: string): string[] {
   );
 }
 
+function includesAll(addresses: string[], others: string[]): boolean {
+  const known = new Set(addresses);
+  return others.every((address) => known.has(address));
+}
+
 /**
  * Tells whoever sees these things that they were made or changed. When an audience changes, pass
  * the thing as it was and as it is, in either order: those who lose it then erase it at once.
@@ -92,21 +71,34 @@ export function publishChange<Thing extends Identified>(
   subject: Published<Thing>,
   ...things: NoInfer<Thing>[]
 ): void {
-  const audiences = new Map<string, Audience[]>(things.map(({ id }) => [id, []]));
-  for (const thing of things) audiences.get(thing.id)?.push(subject.audienceOf(thing));
+  const versions = new Map<string, Thing[]>(things.map(({ id }) => [id, []]));
+  for (const thing of things) versions.get(thing.id)?.push(thing);
 
-  const toAll: string[] = [];
-  const toThoseStaying: string[] = [];
-  for (const thing of things) {
-    const change = changeOf(subject, thing);
-    const addresses = audienceAddresses(subject.audienceOf(thing), orgId);
-    const staying = sharedAddresses(audiences.get(thing.id) ?? [], orgId);
-    const isSame = isDeepStrictEqual(new Set(addresses), new Set(staying));
-    toAll.push(...messagesFor(addresses, isSame ? change : { ...change, accessChanged: true }));
-    if (!isSame) toThoseStaying.push(...messagesFor(staying, { ...change, accessChanged: false }));
+  // By version, so that things with the same audience stay neighbours and travel together.
+  const toAll: Message[][] = [];
+  const toThoseStaying: Message[] = [];
+  for (const same of versions.values()) {
+    const seen = same.map((thing) => ({
+      audience: subject.audienceOf(thing),
+      change: changeOf(subject, thing),
+    }));
+    const staying = sharedAddresses(
+      seen.map(({ audience }) => audience),
+      orgId,
+    );
+    for (const [version, { audience, change }] of seen.entries()) {
+      const to = audienceAddresses(audience, orgId);
+      const isSame = seen.length === 1 || includesAll(staying, to);
+      (toAll[version] ??= []).push({
+        to,
+        changes: [isSame ? change : { ...change, accessChanged: true }],
+      });
+      if (!isSame)
+        toThoseStaying.push({ to: staying, changes: [{ ...change, accessChanged: false }] });
+    }
   }
   // Whoever keeps their access gets both messages, and the second takes back `accessChanged`.
-  send(db, [...toAll, ...toThoseStaying]);
+  send(db, [...toAll.flat(), ...toThoseStaying]);
 }
 
 /** Tells whoever saw these things that they are gone, so that their devices erase them at once. */
@@ -134,9 +126,9 @@ export function publishCount(context: MemberContext, audience: Audience, change:
 
 /** For people whose access changed: their apps reconnect as who they now are, and refetch. */
 export function closeStreams(db: Db, audience: Partial<LimitedAudience>): void {
-  send(db, messagesFor(addressesOf(audience)));
+  send(db, [{ to: addressesOf(audience), changes: [] }]);
 }
 
 export function closeSessionStreams(db: Db, sessionIds: string[]): void {
-  send(db, messagesFor(sessionIds.map(sessionAddress)));
+  send(db, [{ to: sessionIds.map(sessionAddress), changes: [] }]);
 }
