@@ -2,10 +2,22 @@ import type { Confirmations, ReaderQuery } from '@office/core/articles';
 import { HOUR, shiftInstant, type Page } from '@office/core/common';
 import type { NoticeKind } from '@office/core/notices';
 import type { Member } from '@office/core/organization';
-import { and, count, eq, isNotNull, isNull, notInArray, or, sql, type SQL } from 'drizzle-orm';
+import {
+  and,
+  count,
+  eq,
+  isNotNull,
+  isNull,
+  notInArray,
+  or,
+  sql,
+  type SQL,
+  type SQLWrapper,
+} from 'drizzle-orm';
 
 import type { MemberContext } from '../../http/context';
 import { conflict } from '../../http/refusal';
+import type { AfterCommit } from '../../http/route';
 import { publish } from '../live';
 import { notify } from '../notices';
 import {
@@ -93,35 +105,47 @@ export async function listReaders(
   );
 }
 
-export function notifyUnconfirmed(
-  context: MemberContext,
-  id: string,
-  kind: NoticeKind,
-): Promise<void> {
+/** A select of the members who have yet to confirm. */
+function unconfirmedIds(context: MemberContext, id: string): SQLWrapper {
   const confirmed = context.db
     .select({ id: confirmations.memberId })
     .from(confirmations)
     .innerJoin(articles, eq(articles.id, confirmations.articleId))
     .where(sql`${articles.id} = ${id} and ${confirmations.revision} >= ${articles.askedRevision}`);
-  const unconfirmed = context.db
+  return context.db
     .select({ id: members.id })
     .from(members)
     .innerJoin(articles, and(eq(articles.id, id), isAskedToConfirm(eachMember)))
     .where(and(activeColleague(context.caller), notInArray(members.id, confirmed)));
-  return notify(context, unconfirmed, { kind, subjectKind: 'article', subjectId: id });
 }
 
-export async function remind(context: MemberContext, id: string): Promise<Confirmations> {
+export function notifyUnconfirmed(
+  context: MemberContext,
+  id: string,
+  kind: NoticeKind,
+): Promise<void> {
+  return notify(context, unconfirmedIds(context, id), {
+    kind,
+    subjectKind: 'article',
+    subjectId: id,
+  });
+}
+
+export async function remind(
+  context: MemberContext,
+  id: string,
+): Promise<AfterCommit<Confirmations>> {
   const { db, now } = context;
   const article = await lockAsEditor(context, id);
-  const report = await getConfirmations(context, id);
-  const { asked, confirmed, remindedAt } = report;
-  if (confirmed === asked) throw conflict('nobody_to_remind', 'There is nobody left to remind.');
+  const { remindedAt } = await getArticleState(context, id);
+  const { rowCount } = await db.execute(sql`select where exists ${unconfirmedIds(context, id)}`);
+  if (rowCount === 0) throw conflict('nobody_to_remind', 'There is nobody left to remind.');
   if (remindedAt && now < shiftInstant(remindedAt, HOUR)) {
     throw conflict('just_reminded', 'They were reminded less than an hour ago.');
   }
   await notifyUnconfirmed(context, id, 'confirmation_reminder');
   await db.update(articles).set({ remindedAt: now }).where(eq(articles.id, id));
   publish(context, await editorsOf(context, article), { kind: 'article', id });
-  return { ...report, remindedAt: now };
+  // Counting a large company takes as long as all the above, so others get a turn in between.
+  return (_services, transact) => transact((later) => getConfirmations(later, id));
 }

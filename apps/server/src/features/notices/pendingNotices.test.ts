@@ -7,6 +7,7 @@ import { insertRows } from '../../db/insertRows';
 import { JOBS } from '../../jobs';
 import { foundCompany } from '../../testing/company';
 import { addCrowd, cutShort } from '../../testing/crowd';
+import { onPostgres } from '../../testing/database';
 import { serveForTests } from '../../testing/server';
 import { UPDATED_AT_ONCE } from './markRead';
 import { NOTICES_AT_ONCE } from './pendingNotices';
@@ -41,8 +42,8 @@ it.each([
 
   const { id } = await admin.post(path, body);
 
-  // The request's own, three parts, and one that finds no more.
-  expect(transactions).toHaveBeenCalledTimes(5);
+  // The request's own, one for each part, and one that finds no more.
+  expect(transactions).toHaveBeenCalledTimes(2 + (onPostgres ? 3 : 6));
   expect(await countUnread(id)).toBe(COLLEAGUES);
   await expect.poll(() => stream.changes).toContainEqual({ kind: 'notice', id });
 });

@@ -13,6 +13,8 @@ import { writeNotices, type Draft } from './writeNotices';
 // stores who is to be told, and they are written in short ones before its reply.
 
 export const NOTICES_AT_ONCE = 250;
+/** Everyone waits for each part there, and a large company has a hundred of them. */
+const EMBEDDED_PART_SIZE = 100;
 
 const IDS_OF_A_PART = { recipients: pending.recipientIds, subjects: pending.subjectIds };
 type Key = keyof typeof IDS_OF_A_PART;
@@ -35,17 +37,19 @@ export async function writePendingParts(db: Db, key: Key, ids: string[]): Promis
 
 /** `pairs` selects a recipient's id and a subject's. */
 export async function deferNotices(
-  { db, beforeReplying }: Context,
+  { db, isEmbedded, beforeReplying }: Context,
   draft: Draft,
   pairs: SQL,
 ): Promise<void> {
+  const size = isEmbedded ? EMBEDDED_PART_SIZE : NOTICES_AT_ONCE;
+  const slice = sql`[first:first + ${size}::int - 1]`;
   const { rows: parts } = await db.execute<{ id: string }>(sql`
     insert into ${pending} (recipient_ids, subject_ids, draft)
-    select array_agg(recipient_id), array_agg(subject_id), ${JSON.stringify(draft)}::text::jsonb
+    select recipient_ids${slice}, subject_ids${slice}, ${JSON.stringify(draft)}::text::jsonb
     from (
-      select *, (row_number() over () - 1) / ${NOTICES_AT_ONCE}::int as part
-      from (${pairs}) as pair (recipient_id, subject_id)) as numbered
-    group by part
+      select array_agg(recipient_id), array_agg(subject_id)
+      from (${pairs}) as pair (recipient_id, subject_id)) as whole (recipient_ids, subject_ids),
+      generate_series(1, cardinality(recipient_ids), ${size}::int) as first
     returning id`);
   const ids = parts.map(({ id }) => id);
   beforeReplying?.(doingPendingParts(pending, writePart, isAnyOf(pending.id, ids)));
