@@ -87,6 +87,8 @@ export async function invitePeople(
     invitations,
     invitees.map((invitee) => ({
       ...invitee,
+      // The embedded database is slow to make ids.
+      id: invitee.id ?? randomUUID(),
       ...sendingBy(context),
       orgId: caller.orgId,
       // Left open, so that they become no administrator should that role come to be one.

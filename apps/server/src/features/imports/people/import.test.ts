@@ -120,6 +120,6 @@ it.skipIf(onPostgres)(
       PATH,
       Buffer.from(`E-mail\n${rows.join('\n')}`),
     );
-    expect(message).toContain('at most 8,000 people');
+    expect(message).toContain('at most 5,000 people');
   },
 );
