@@ -36,8 +36,8 @@ const countItems = ({ id }, condition?) =>
   );
 const isMoved = gt(items.startAt, '2027-04-01');
 
-it('moves an activity of a whole company in as many statements as one of 60, notices aside', async () => {
-  const headcount = onPostgres ? 1000 : 500;
+it('moves an activity of a crowd in as many statements as one of 60, notices aside', async () => {
+  const headcount = onPostgres ? 1000 : 160;
   const [small, large] = [await attendedBy(60), await attendedBy(headcount)];
   const move = ({ path }) => countStatements(() => office.organizer.patch(path, inApril));
 
@@ -48,7 +48,7 @@ it('moves an activity of a whole company in as many statements as one of 60, not
   expect(await countItems(large, isMoved)).toBe(6 * headcount);
 });
 
-describe.skipIf(onPostgres)('on the embedded database, a change to over 3,000 items', () => {
+describe.skipIf(onPostgres)('on the embedded database, a change to over 1,000 items', () => {
   it('goes on in short transactions, and is whole by the time of the reply', async () => {
     const activity = await attendedBy(510);
     expect(await countItems(activity)).toBe(3060);

@@ -11,9 +11,8 @@ import { holdersOf, members } from '../organization';
 import { applyAllotments, publishToOwners, type Allotment, type PlannedItem } from './allotments';
 import { scheduleItems as items, pendingActivityItems as pending } from './tables';
 
-/** 500 people with five tasks each. More would hold up the embedded database for too long. */
-const ITEMS_AT_ONCE = 3000;
-const ITEMS_IN_A_PART = 1000;
+/** More would hold up the embedded database for too long. */
+const ITEMS_AT_ONCE = 1000;
 /** So long a description takes as long to write as another item does. */
 const CHARACTERS_PER_ITEM = 1500;
 
@@ -46,7 +45,7 @@ async function firstPartOf(
   const work = ownerIds.length > 1 ? await workOf(db, whole) : 0;
   if (work <= ITEMS_AT_ONCE) return whole;
 
-  const size = Math.ceil((ITEMS_IN_A_PART * ownerIds.length) / work);
+  const size = Math.ceil((ITEMS_AT_ONCE * ownerIds.length) / work);
   // The caller comes first, since the reply shows their own tasks.
   const line = ownerIds.toSorted(
     (one, other) => Number(other === caller.memberId) - Number(one === caller.memberId),

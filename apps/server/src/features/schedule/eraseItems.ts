@@ -33,19 +33,16 @@ export function unseenItemOf(memberId: string): SQL {
   return sql`(${items.ownerId} = ${memberId} and not exists (select ${remainingParticipants}))`;
 }
 
-/** Gives whether any may remain, in which case they are pending. */
-async function erasePart(db: Db, memberId: string): Promise<boolean> {
-  const remains = await deleteSomeItems(db, unseenItemOf(memberId));
-  if (remains) await db.insert(pending).values({ memberId });
+async function erasePart(db: Db, { memberId }: typeof pending.$inferSelect): Promise<void> {
+  if (await deleteSomeItems(db, unseenItemOf(memberId)))
+    await db.insert(pending).values({ memberId });
   else await db.delete(imports).where(eq(imports.ownerId, memberId));
-  return remains;
 }
 
-export const erasePendingItems: Job = doingPendingParts(pending, (db, { memberId }) =>
-  erasePart(db, memberId),
-);
+export const erasePendingItems: Job = doingPendingParts(pending, erasePart);
 
 /** Erases the items of a deleted account that nobody else sees. */
 export async function eraseItems({ db, beforeReplying }: Context, memberId: string): Promise<void> {
-  if (await erasePart(db, memberId)) beforeReplying?.(erasePendingItems);
+  await db.insert(pending).values({ memberId });
+  beforeReplying?.(erasePendingItems);
 }

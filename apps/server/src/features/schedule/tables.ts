@@ -199,7 +199,7 @@ export const pendingActivityItems = pgTable('pending_activity_items', {
   plan: jsonb().notNull(),
 });
 
-/** Deleted accounts that had more items than are erased in one go. */
+/** Deleted accounts whose items are still being erased. */
 export const pendingErasures = pgTable('pending_erasures', {
   memberId: belongsTo(members).primaryKey(),
 });
