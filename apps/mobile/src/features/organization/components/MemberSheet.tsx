@@ -1,10 +1,10 @@
 import { tidy } from '@office/core/common';
 import type { Member } from '@office/core/organization';
-import { useEffect, useEffectEvent, useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { itemsOf } from '@/api/paging';
 import { useSearch, type Search } from '@/hooks/useSearch';
+import { useWhenAnswered } from '@/hooks/useWhenAnswered';
 import { useIsWideWindow } from '@/theme';
 
 import { useMembers } from '../hooks/members';
@@ -30,24 +30,20 @@ export function MemberSheet({
   const isWide = useIsWideWindow();
   // Enter may come before the answer to what was typed.
   const [entered, setEntered] = useState<string>();
-  const isAnswered = entered === search.query && !members.isFetching && !members.isPlaceholderData;
 
   function choose(member: Member): void {
     if (!multiple) onClose();
     onChoose(member);
   }
 
-  const chooseOnlyMatch = useEffectEvent(() => {
-    const [match, another] = itemsOf(members.data);
+  useWhenAnswered(members, entered === search.query, ([match, another]) => {
     setEntered(undefined);
     if (!match || another) return;
     if (!multiple || !chosenIds.includes(match.id)) choose(match);
     // The next name may be begun already.
     search.setTyped(tidy(search.typed).replace(search.query, ''));
   });
-  useEffect(() => {
-    if (isAnswered) chooseOnlyMatch();
-  }, [isAnswered]);
+
   return (
     <PickerSheet
       {...picker}

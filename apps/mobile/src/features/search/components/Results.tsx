@@ -1,9 +1,9 @@
 import type { SearchKind, SearchResult } from '@office/core/search';
-import { useEffect, useEffectEvent, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { itemsOf } from '@/api/paging';
 import { PagedList } from '@/components';
+import { useWhenAnswered } from '@/hooks/useWhenAnswered';
 
 import { useResults } from '../hooks/results';
 import { ResultCard } from './ResultCard';
@@ -19,11 +19,7 @@ interface ResultsProps {
 export function Results({ q, kind, opensFirst, onOpen }: ResultsProps): ReactElement {
   const { t } = useTranslation('search');
   const query = useResults(q, kind);
-  const isAnswered = !query.isFetching && !query.isPlaceholderData;
-  const openFirst = useEffectEvent(() => onOpen(itemsOf(query.data)[0]));
-  useEffect(() => {
-    if (opensFirst && isAnswered) openFirst();
-  }, [opensFirst, isAnswered]);
+  useWhenAnswered(query, opensFirst, ([first]) => onOpen(first));
 
   return (
     <PagedList
