@@ -9,8 +9,8 @@ import type { Identify, RequestContext } from './context';
 import { checkInput } from './input';
 import { jsonReply } from './jsonReply';
 import { languageOf } from './language';
+import { underName } from './namedWrites';
 import { networkReader } from './network';
-import { namedWrites } from './namedWrites';
 import { createQueue } from './queue';
 import { Refusal } from './refusal';
 import type { AfterCommit, Route, Transact } from './route';
@@ -58,16 +58,11 @@ export function createDispatcher(
           isEmbedded: database.connections === 1,
           beforeReplying: (job: Job) => void jobs.add(job),
         };
-        return endpoint.access === 'public'
-          ? work(context)
-          : admit(context, { endpoint, lock, authorization }, async (identity) => {
-              if (writeId) namedWrites.set(db, { sessionId: identity.sessionId, writeId });
-              try {
-                return await work({ ...context, ...identity });
-              } finally {
-                namedWrites.delete(db);
-              }
-            });
+        if (endpoint.access === 'public') return work(context);
+        return admit(context, { endpoint, lock, authorization }, (identity) => {
+          const name = writeId ? { sessionId: identity.sessionId, writeId } : undefined;
+          return underName(db, name, () => work({ ...context, ...identity }));
+        });
       }
 
       const result = await inTurn(kind, http.req.raw, () => lend(asCaller));

@@ -23,6 +23,7 @@ export function logRequests(log: Logger): MiddlewareHandler {
     const requestId = randomUUID();
     const ms = Math.round(performance.now() - startedAt);
     const error = http.error && loggable(http.error);
+    // Set as `DEFAULT_HEADERS` are. A request that is made within this process has no such response.
     (http.env as HttpBindings | undefined)?.outgoing.setHeader('x-request-id', requestId);
     log[levelOf(method, status)](
       { requestId, method, route: routePath(http), status, ms, error },

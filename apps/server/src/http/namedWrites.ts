@@ -8,3 +8,16 @@ export interface NamedWrite {
 
 /** The write that each lent connection is carrying out. */
 export const namedWrites = new WeakMap<Db, NamedWrite>();
+
+export async function underName<Result>(
+  db: Db,
+  name: NamedWrite | undefined,
+  write: () => Promise<Result>,
+): Promise<Result> {
+  if (name) namedWrites.set(db, name);
+  try {
+    return await write();
+  } finally {
+    namedWrites.delete(db);
+  }
+}

@@ -16,6 +16,7 @@ const selectRanks = preparedForEach(
     const fields = searchable.search(slots);
     const { table, titles, visible } = fields;
     const { at } = rankOf(fields, slots);
+    // The subqueries have the keys computed once, and not while planning.
     const keys = sql`(select ${searchKeys(sql`(select ${slots.query}::text)`, slots.shortestRun)})`;
     const isWanted = and(visible, isBelow(slots, sql`true`, at, table.id));
     const matches = titles.map(
@@ -23,7 +24,7 @@ const selectRanks = preparedForEach(
         select ${table.id}, date_part('epoch', ${at}), (${isWanted}) is true from ${table}
         where ${among} and ${folded} like all(${patternsIn(slots)})`,
     );
-    // What the searcher may not see is counted too, since the limit is on what is read.
+    // `total` counts what is not wanted too, since the limit is on the rows that are read.
     return db.select({
       id: sql<string>`id`,
       recency: sql<number>`recency`,
