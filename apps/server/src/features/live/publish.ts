@@ -18,7 +18,7 @@ export function publish(context: MemberContext, audience: Audience, change: Chan
   publishEach(context, [{ audience, change }]);
 }
 
-/** Tells of many changes, each to its own audience, in one statement. */
+/** Tells of many changes, each to its own audience. */
 export function publishEach(
   { db, caller }: MemberContext,
   events: { audience: Audience; change: Change }[],
@@ -34,7 +34,7 @@ export function publishToMembers(db: Db, memberIds: string[], change: Change): v
   publishToEach(db, [{ memberIds, change }]);
 }
 
-/** Tells of many changes, each to its own members, in one statement. */
+/** Tells of many changes, each to its own members. */
 export function publishToEach(db: Db, events: { memberIds: string[]; change: Change }[]): void {
   send(
     db,
@@ -93,8 +93,9 @@ export function publishChange<Thing extends Identified>(
         to,
         changes: [isSame ? change : { ...change, accessChanged: true }],
       });
-      if (!isSame)
+      if (!isSame) {
         toThoseStaying.push({ to: staying, changes: [{ ...change, accessChanged: false }] });
+      }
     }
   }
   // Whoever keeps their access gets both messages, and the second takes back `accessChanged`.

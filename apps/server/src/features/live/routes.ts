@@ -1,4 +1,4 @@
-import { isDeepStrictEqual } from 'node:util';
+import { dequal } from 'dequal/lite';
 
 import { CATCH_UP_HEADER, liveApi } from '@office/core/live';
 
@@ -27,7 +27,7 @@ export function liveRoutes(hub: Hub, identify: Identify): Route[] {
       try {
         // A change of access closes a member's streams, but may have come just too early for this one.
         const latest = await identify(context, sessionId);
-        if (!isDeepStrictEqual(latest?.caller, caller)) {
+        if (!dequal(latest?.caller, caller)) {
           throw conflict('access_changed', 'Your access has just changed. Connect again.');
         }
       } catch (error) {

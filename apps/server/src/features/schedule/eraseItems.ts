@@ -34,9 +34,9 @@ export function unseenItemOf(memberId: string): SQL {
 }
 
 async function erasePart(db: Db, { memberId }: typeof pending.$inferSelect): Promise<void> {
-  if (await deleteSomeItems(db, unseenItemOf(memberId)))
+  if (await deleteSomeItems(db, unseenItemOf(memberId))) {
     await db.insert(pending).values({ memberId });
-  else await db.delete(imports).where(eq(imports.ownerId, memberId));
+  } else await db.delete(imports).where(eq(imports.ownerId, memberId));
 }
 
 export const erasePendingItems: Job = doingPendingParts(pending, erasePart);
