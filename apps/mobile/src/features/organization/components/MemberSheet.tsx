@@ -1,6 +1,6 @@
 import { tidy } from '@office/core/common';
 import type { Member } from '@office/core/organization';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useSearch, type Search } from '@/hooks/useSearch';
@@ -28,20 +28,27 @@ export function MemberSheet({
   const { t } = useTranslation('organization');
   const { multiple, onClose } = picker;
   const isWide = useIsWideWindow();
-  // Enter may come before the answer to what was typed.
-  const [entered, setEntered] = useState<string>();
+  const { typed, setTyped, entered, setEntered } = search;
 
   function choose(member: Member): void {
     if (!multiple) onClose();
     onChoose(member);
   }
 
-  useWhenAnswered(members, entered === search.query, ([match, another]) => {
-    setEntered(undefined);
-    if (!match || another) return;
+  /** Frees the box at once, since the next name may be typed before this one's answer comes. */
+  function enter(): void {
+    if (!tidy(typed)) return;
+    setEntered([...entered, tidy(typed)]);
+    setTyped('');
+  }
+
+  useWhenAnswered(members, entered.length, ([match, another]) => {
+    if (!match || another) {
+      setTyped([...entered, typed].join(' ').trimEnd());
+      return setEntered([]);
+    }
+    setEntered(entered.slice(1));
     if (!multiple || !chosenIds.includes(match.id)) choose(match);
-    // The next name may be begun already.
-    search.setTyped(tidy(search.typed).replace(search.query, ''));
   });
 
   return (
@@ -51,7 +58,7 @@ export function MemberSheet({
       searchLabel={t('search.label')}
       underSearch={children}
       // On a phone that key only puts the keyboard away.
-      onSubmit={isWide ? () => setEntered(tidy(search.typed)) : undefined}
+      onSubmit={isWide ? enter : undefined}
     >
       <MemberChoices
         members={members}

@@ -68,10 +68,12 @@ it('takes the only match on Enter in a wide window, also before the answer has c
   await press('Assign people');
   await press(/^People:/);
 
-  await fill('Search people', 'ann r');
-  await fireEvent(screen.getByLabelText('Search people'), 'submitEditing');
+  for (const name of ['ada', 'ann r']) {
+    fireEvent.changeText(screen.getByLabelText('Search people'), name);
+    fireEvent(screen.getByLabelText('Search people'), 'submitEditing');
+  }
 
   await screen.findByRole('checkbox', { name: /Ann Ray/, checked: true });
-  expect(screen.getByText('1 chosen')).toBeVisible();
+  expect(screen.getByText('2 chosen')).toBeVisible();
   expect(screen.getByLabelText('Search people')).toHaveDisplayValue('');
 });

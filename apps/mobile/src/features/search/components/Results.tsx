@@ -19,7 +19,7 @@ interface ResultsProps {
 export function Results({ q, kind, opensFirst, onOpen }: ResultsProps): ReactElement {
   const { t } = useTranslation('search');
   const query = useResults(q, kind);
-  useWhenAnswered(query, opensFirst, ([first]) => onOpen(first));
+  useWhenAnswered(query, opensFirst ? 1 : 0, ([first]) => onOpen(first));
 
   return (
     <PagedList
