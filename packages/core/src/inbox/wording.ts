@@ -14,7 +14,7 @@ export const NOTICE_HEADLINES = {
   meeting_handed_over: '{{actor}} handed a meeting over to you',
   room_released: '{{actor}} released the room that you booked',
   task_assigned: '{{actor}} assigned you a task',
-  tasks_assigned: '{{actor}} assigned you several tasks on a board',
+  tasks_assigned: '{{actor}} assigned you work on a board',
   task_done: '{{actor}} finished a task',
   task_reopened: '{{actor}} reopened a task',
   task_reassigned: '{{actor}} changed the owner of a task',
