@@ -8,7 +8,9 @@ import {
   taskThread,
   type BoardKind,
 } from '@office/core/boards';
+import { scheduleApi } from '@office/core/schedule';
 
+import { onlyRow } from '../../db/sql';
 import type { Actor } from '../actor';
 import { DEPARTMENTS, type DepartmentName, type Name } from '../cast';
 import type { Stage } from '../stage';
@@ -103,7 +105,7 @@ const PROJECTS: Project[] = [
     owner: 'Emma',
     sharedWith: [],
     work: [
-      [MONTHLY, 'Emma', -2, 0],
+      [MONTHLY, 'Emma', -33, 100],
       ['Tidy the icon library', 'Emma', null, 20],
       ['Book the typography course', 'Emma', -8, 100],
     ],
@@ -167,6 +169,20 @@ async function stageCopiedPlan({ as, ids, day, travelTo }: Stage): Promise<void>
   await as.Ada(boardsApi.edit, { params, body: { archived: true } });
 }
 
+async function makeTaskFromMeeting({ as, ids, day }: Stage): Promise<void> {
+  const meetings = await as.Kavya(scheduleApi.search, { query: { q: 'go or no go' } });
+  const boards = await as.Kavya(boardsApi.list, { query: { q: 'portal launch' } });
+  await as.Kavya(tasksApi.create, {
+    params: { id: onlyRow(boards.items).id },
+    body: {
+      title: 'Bring the list of risks up to date',
+      assigneeId: ids.Kavya,
+      dueDate: day(2),
+      origin: { kind: 'scheduleItem', id: onlyRow(meetings.items).id },
+    },
+  });
+}
+
 export async function stageBoards(stage: Stage): Promise<void> {
   const { as, ids, day, travelTo } = stage;
   await stageCopiedPlan(stage);
@@ -209,4 +225,5 @@ export async function stageBoards(stage: Stage): Promise<void> {
     travelTo(-1, '16:30');
     await addLabels(as[owner], boardId, labels);
   }
+  await makeTaskFromMeeting(stage);
 }

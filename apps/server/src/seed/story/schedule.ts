@@ -68,7 +68,10 @@ async function discuss(stage: Stage, id: string): Promise<void> {
   ]);
 }
 
-/** Of the next three Tuesdays, one is moved, one skipped by a participant, and one cancelled. */
+/**
+ * Of the next three Tuesdays, one is moved, one skipped by a participant, and one cancelled. All
+ * those after them start an hour later.
+ */
 async function rearrange({ as, at, day }: Stage, id: string, monday: number): Promise<void> {
   const params = { id };
   await as.Kavya(scheduleApi.edit, {
@@ -81,6 +84,11 @@ async function rearrange({ as, at, day }: Stage, id: string, monday: number): Pr
     body: { occurrence: { date: day(monday + 15), skipped: true } },
   });
   await as.Kavya(scheduleApi.remove, { params, query: { occurrence: day(monday + 22) } });
+  await as.Kavya(scheduleApi.edit, {
+    params,
+    query: { occurrence: day(monday + 29), extent: 'following' },
+    body: { startAt: at(monday + 29, '11:00'), endAt: at(monday + 29, '11:45') },
+  });
 }
 
 async function stageMeetings(stage: Stage, monday: number): Promise<void> {
