@@ -31,7 +31,9 @@ async function meetEverything({ open, company }) {
   const task = await admin.post(`/boards/${board.id}/tasks`, { title: 'Book' });
 
   const page = await open(member);
+  const fetchedAhead = page.waitForResponse(`**/api/boards/${board.id}`);
   await openTab(page, 'Boards', 'Launch');
+  await fetchedAhead;
   await openTab(page, 'Activities', 'Party');
   await openTab(page, 'Articles', 'Rules');
   await openTab(page, 'More', 'Topics');

@@ -1,7 +1,7 @@
 import { gzipSync } from 'node:zlib';
 
 import { expect, test } from './support/fixtures';
-import { button, tab, text } from './support/page';
+import { button, expectAccessible, tab, text } from './support/page';
 import { fingerOf, pointOn } from './support/pointers';
 
 const SCRIPT_BUDGET = 380_000;
@@ -41,14 +41,46 @@ test('the month needs none of the dragging code, and the week offers to fetch it
   await expect(text(page, '12:00')).toBeVisible();
 });
 
-test('a board starts to load while it is still being pressed', async ({ open, company }) => {
-  const { id } = await company.admin.post('/boards', { name: 'Launch', kind: 'team' });
-  const page = await open(company.admin, '/boards');
-  await text(page, 'Launch').hover();
+test('the first three boards load ahead, and another while it is still being pressed', async ({
+  open,
+  company: { admin },
+}) => {
+  for (const name of ['Audit', 'Budget', 'Launch', 'Move']) {
+    await admin.post('/boards', { name, kind: 'team' });
+  }
+  const { items } = await admin.get('/boards?archived=false');
+  const { id, name } = items[3];
+  const page = await open(admin, 'about:blank');
+  const asked = [];
+  page.on('request', (request) =>
+    asked.push(...(/(?<=api\/boards\/).+/.exec(request.url()) ?? [])),
+  );
+  await page.goto('/boards');
+  await expect.poll(() => asked).toEqual(items.slice(0, 3).map((board) => board.id));
 
+  await text(page, name).hover();
   await Promise.all([page.waitForResponse(`**/api/boards/${id}`), page.mouse.down()]);
 
   await page.context().route(`**/api/boards/${id}`, () => undefined);
   await page.mouse.up();
   await expect(text(page, 'To do')).toBeVisible();
+});
+
+test('a month that is drawn ahead is out of reach until it is shown, and then whole and current', async ({
+  open,
+  company: { admin },
+}) => {
+  const times = { startAt: '2091-04-05T11:00:00Z', endAt: '2091-04-05T12:00:00Z', timeZone: 'UTC' };
+  const add = (title) => admin.post('/schedule', { title, ...times });
+  for (const number of [1, 2, 3, 4]) await add(`Call ${number}`);
+  const page = await open(admin, '/?date=2091-03-05');
+  const calls = page.getByText(/^Call \d/);
+  await expect(calls).toHaveCount(3);
+  await expect(calls.first()).toBeHidden();
+  await expectAccessible(page);
+
+  await add('Call 5');
+  await button(page, 'Next month').click();
+
+  await expect(calls.filter({ visible: true })).toHaveCount(5);
 });

@@ -65,7 +65,7 @@ const config = (path: string): Configuration => ({
     splitChunks: {
       cacheGroups: {
         libraries: { name: 'libraries', test: /node_modules/, chunks: 'initial', priority: 1 },
-        app: { name: 'app', chunks: 'initial', enforce: true },
+        app: { name: 'app', test: /src/, chunks: 'initial', enforce: true },
       },
     },
   },

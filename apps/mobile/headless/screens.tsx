@@ -19,7 +19,7 @@ import { useTags } from '@/features/articles/hooks/tags';
 import { useBoard, useBoards } from '@/features/boards/hooks/boards';
 import { useAddTask } from '@/features/boards/hooks/tasks';
 import { useNeeds } from '@/features/inbox/hooks/needs';
-import { useEventsAround } from '@/features/schedule/hooks/calendarEvents';
+import { useMonthLoading } from '@/features/schedule/hooks/calendarEvents';
 import { useClashingItems } from '@/features/schedule/hooks/clashes';
 import { useAddEntry, type ThreadRef } from '@/features/threads/hooks/entries';
 import { usePlace } from '@/features/threads/hooks/place';
@@ -85,7 +85,7 @@ export const screens: Record<ScreenName, (props: { id: string }) => ReactNode> =
   Schedule() {
     const [now] = useState(() => new Date().toISOString());
     useNeeds();
-    return useView(useEventsAround(now.slice(0, 10), now).query.data);
+    return useView(useMonthLoading(now.slice(0, 10), now).data);
   },
   Activities() {
     useActivities('unrated');

@@ -40,17 +40,17 @@
         scrollbar-width: thin;
         scrollbar-color: #555555 transparent;
       }
-      [data-screen] {
+      [data-page] {
         contain: strict;
       }
-      /* A covered screen keeps its layout: its lists hold their place, and it returns at no cost. */
-      [data-screen][aria-hidden='true'] {
+      /* A hidden Page keeps its layout: its lists hold their place, and it returns at no cost. */
+      [data-page][aria-hidden='true'] {
         z-index: -1;
         content-visibility: hidden;
       }
       /* Before Safari 18, the Tab key would still reach it. */
       @supports not (content-visibility: hidden) {
-        [data-screen][aria-hidden='true'] {
+        [data-page][aria-hidden='true'] {
           visibility: hidden;
         }
       }

@@ -31,6 +31,7 @@ export { ProgressBar } from './display/ProgressBar';
 export { Card } from './layout/Card';
 export { isGone, Loaded, NotLoaded, Spinner, type LoadedProps } from './layout/Loaded';
 export { NothingHere } from './layout/NothingHere';
+export { Page } from './layout/Page';
 export { Reveal, Scroller } from './layout/Scroller';
 export { Section } from './layout/Section';
 export { createSlot } from './layout/slots';

@@ -3,10 +3,10 @@ import type { ReactElement, ReactNode } from 'react';
 import { BoardColumnsSlot } from '@/features/boards/components/BoardColumnsSlot';
 import { PicturePagerSlot } from '@/features/files/components/PicturePagerSlot';
 import { TimeGridSlot } from '@/features/schedule/components/TimeGridSlot';
+import { useSpareTime } from '@/hooks/useSpareTime';
 
 import { later } from './later';
 import { useLaterCode } from './useLaterCode';
-import { useSpareTime } from './useSpareTime';
 
 const BoardColumns = later('dragViews', (code) => code.BoardColumns);
 const PicturePager = later('dragViews', (code) => code.PicturePager);
@@ -17,7 +17,7 @@ const TimeGrid = later('dragViews', (code) => code.TimeGrid);
  * app's code, so a browser loads those views after the first screen, ahead of their first use.
  */
 export function GestureRoot({ children }: { children: ReactNode }): ReactElement {
-  useLaterCode('dragViews', useSpareTime(1) > 0);
+  useLaterCode('dragViews', useSpareTime(2) === 2);
   return (
     <BoardColumnsSlot.Provider value={BoardColumns}>
       <TimeGridSlot.Provider value={TimeGrid}>

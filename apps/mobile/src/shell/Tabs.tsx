@@ -1,6 +1,7 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
+import { useSpareTime } from '@/hooks/useSpareTime';
 import { useIsWideWindow } from '@/theme';
 
 import type { TabRoutes } from '@/navigation/routes';
@@ -11,7 +12,6 @@ import { ScreenLayout } from './ScreenLayout';
 import { screenNamed } from './screenNamed';
 import { TabBar } from './TabBar';
 import { TopBar } from './TopBar';
-import { useSpareTime } from './useSpareTime';
 
 const Tab = createTabs<TabRoutes>();
 

@@ -16,9 +16,8 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { Page } from '@/components';
 import { layout } from '@/theme';
-
-import { ScreenBox } from './ScreenBox';
 
 /** Bottom tabs without the library's headers and animations, which are slow to load and unused. */
 function TabNavigator({ tabBar, ...props }: BottomTabNavigatorProps): ReactNode {
@@ -39,9 +38,9 @@ function TabNavigator({ tabBar, ...props }: BottomTabNavigatorProps): ReactNode 
         {state.routes.map(
           ({ key }, index) =>
             (visited.includes(index) || descriptors[key]?.options.lazy === false) && (
-              <ScreenBox key={key} shown={index === state.index} style={StyleSheet.absoluteFill}>
+              <Page key={key} shown={index === state.index} style={StyleSheet.absoluteFill}>
                 {descriptors[key]?.render()}
-              </ScreenBox>
+              </Page>
             ),
         )}
       </View>

@@ -13,7 +13,8 @@ export function isTimeZone(name: string): boolean {
   if (knownZones.has(name.toLowerCase())) return true;
   if (!/^[a-z][\w/+-]*$/i.test(name)) return false;
   try {
-    new Intl.DateTimeFormat('en', { timeZone: name });
+    // The locale in which offsets are looked up, since each other one is slow to load.
+    new Intl.DateTimeFormat('en-US', { timeZone: name });
     knownZones.add(name.toLowerCase());
     return true;
   } catch {
@@ -46,7 +47,7 @@ let newerRules: ZoneRules | undefined;
 
 export function preferZoneRules(rules: ZoneRules): void {
   newerRules = rules;
-  offsetsByDay.clear();
+  offsetsByZone.clear();
 }
 
 function lookUpOffset(epoch: number, timeZone: string): number {
@@ -55,16 +56,16 @@ function lookUpOffset(epoch: number, timeZone: string): number {
 }
 
 const REMEMBERED_OFFSETS = 20_000;
-const offsetsByDay = new Map<string, number>();
+const offsetsByZone = new Map<string, Map<number, number>>();
+let lookUps = 0;
 
 function offsetAsDayBegins(day: number, timeZone: string): number {
-  const key = `${day} ${timeZone}`;
-  let offset = offsetsByDay.get(key);
-  if (offset === undefined) {
-    if (offsetsByDay.size === REMEMBERED_OFFSETS) offsetsByDay.clear();
-    offset = lookUpOffset(day * DAY, timeZone);
-    offsetsByDay.set(key, offset);
-  }
+  const known = offsetsByZone.get(timeZone)?.get(day);
+  if (known !== undefined) return known;
+  if (++lookUps % REMEMBERED_OFFSETS === 0) offsetsByZone.clear();
+  const offset = lookUpOffset(day * DAY, timeZone);
+  const offsetsByDay = offsetsByZone.get(timeZone) ?? new Map<number, number>();
+  offsetsByZone.set(timeZone, offsetsByDay.set(day, offset));
   return offset;
 }
 
@@ -75,8 +76,16 @@ function offsetAt(epoch: number, timeZone: string): number {
   return offset === offsetAsDayBegins(day + 1, timeZone) ? offset : lookUpOffset(epoch, timeZone);
 }
 
+function shownAt(epoch: number, timeZone: string): string {
+  return new Date(epoch + offsetAt(epoch, timeZone)).toISOString();
+}
+
+export function dateAt(epoch: number, timeZone: string): PlainDate {
+  return shownAt(epoch, timeZone).slice(0, 10);
+}
+
 export function wallClockAt(instant: Instant, timeZone: string): WallClock {
-  const shown = shiftInstant(instant, offsetAt(Date.parse(instant), timeZone));
+  const shown = shownAt(Date.parse(instant), timeZone);
   return { date: shown.slice(0, 10), time: shown.slice(11, -1) };
 }
 

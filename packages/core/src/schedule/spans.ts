@@ -1,8 +1,8 @@
 import {
+  dateAt,
   midnightOf,
   shiftDate,
   shiftInstant,
-  wallClockAt,
   type Instant,
   type PlainDate,
   type TimeRange,
@@ -52,8 +52,8 @@ export function roundUp(instant: Instant, step: number): Instant {
 export function datesOf(span: Span & { allDay?: boolean }, viewerZone: string): DateSpan {
   const zone = span.allDay ? 'UTC' : viewerZone;
   return {
-    firstDate: wallClockAt(span.startAt, zone).date,
-    lastDate: wallClockAt(shiftInstant(span.endAt, -1), zone).date,
+    firstDate: dateAt(Date.parse(span.startAt), zone),
+    lastDate: dateAt(Date.parse(span.endAt) - 1, zone),
   };
 }
 

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { startTransition, useEffect } from 'react';
 
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 
@@ -6,6 +6,7 @@ import { useAppNavigation } from '@/navigation/useAppNavigation';
 export function usePageTitle(title: string | undefined): void {
   const navigation = useAppNavigation();
   useEffect(() => {
-    if (title) navigation.setOptions({ title });
+    // It draws the navigator again, which can wait until the screen is painted.
+    if (title) startTransition(() => navigation.setOptions({ title }));
   }, [navigation, title]);
 }

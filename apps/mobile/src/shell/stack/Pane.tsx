@@ -1,10 +1,10 @@
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, type View } from 'react-native';
 
+import { Page } from '@/components';
 import { BesidePanel, ClosesPanel, OpenInPanel } from '@/navigation/panes';
 import { colors, layout, NarrowPane, WIDE_FROM } from '@/theme';
 
-import { ScreenBox } from '../ScreenBox';
 import type { Split } from './split';
 
 interface PaneProps {
@@ -37,7 +37,7 @@ export function Pane({ index, isTop, split, openId, children }: PaneProps): Reac
   useEffect(() => (isPanel && view.current ? borrowFocus(view.current) : undefined), [isPanel]);
 
   return (
-    <ScreenBox
+    <Page
       ref={view}
       shown={shown}
       tabIndex={isPanel ? -1 : undefined}
@@ -55,7 +55,7 @@ export function Pane({ index, isTop, split, openId, children }: PaneProps): Reac
           </OpenInPanel>
         </BesidePanel>
       </NarrowPane>
-    </ScreenBox>
+    </Page>
   );
 }
 

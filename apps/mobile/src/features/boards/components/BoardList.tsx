@@ -19,7 +19,7 @@ import { useSearch } from '@/hooks/useSearch';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { layout } from '@/theme';
 
-import { prefetchBoard, useBoards } from '../hooks/boards';
+import { prefetchBoard, useBoards, useFirstBoardsAhead } from '../hooks/boards';
 import { describeTally } from '../wording';
 import { BoardDialog } from './BoardDialog';
 import { BoardFilterDialog, EVERY_BOARD } from './FilterDialogs';
@@ -57,6 +57,7 @@ export function BoardList(): ReactElement {
   const [filter, setFilter] = useState(EVERY_BOARD);
   const [dialog, setDialog] = useState<'filter' | 'new'>();
   const boards = useBoards({ ...filter, q: search.query });
+  useFirstBoardsAhead(boards);
   const filterCount = [filter.kind, filter.archived].filter(Boolean).length;
   const empty = filterCount > 0 || search.query ? 'noMatch' : 'noBoards';
   const open = ({ id }: Board): void => navigation.navigate('Board', { id });

@@ -20,6 +20,10 @@ import { CardFace, CardGap } from './CardFace';
 import { ColumnHeading } from './ColumnHeading';
 import { MoveSheet } from './MoveSheet';
 
+// FlashList measures after each batch, and by default draws two cards at a time.
+const FIRST_DRAWING = { initialDrawBatchSize: 6 };
+const DRAWN_BEYOND_VIEW = 250;
+
 interface ColumnViewProps {
   board: BoardDetail;
   column: BoardColumn;
@@ -139,6 +143,8 @@ export const ColumnView = memo(function ColumnView({
             maintainVisibleContentPosition={{ disabled: true }}
             keyboardShouldPersistTaps="handled"
             nestedScrollEnabled
+            drawDistance={DRAWN_BEYOND_VIEW}
+            overrideProps={FIRST_DRAWING}
           />
         </DragSurface>
       </View>

@@ -15,18 +15,23 @@ import {
   type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { use, useEffect } from 'react';
 
 import type { PagedQuery } from '@/api/paging';
+import { itemsOf } from '@/api/paging';
 import { queryClient, type Mutation } from '@/api/queryClient';
 import { PEOPLE_SHOWN, type ChangePattern } from '@/api/watches';
 import { usePagedList } from '@/hooks/usePagedList';
 import { useSave } from '@/hooks/useSave';
+import { untilNothingLoads } from '@/hooks/useSpareTime';
 import { deviceZone, firstDayOfWeek } from '@/i18n/dates';
+import { InView } from '@/navigation/panes';
 
 import { boardsService } from '../services/boards';
 
 export type BoardFilter = Pick<BoardQuery, 'q' | 'kind' | 'archived'>;
 
+const FETCHED_AHEAD = 3;
 const OPENED_BOARDS = ['boards', 'board'];
 
 export const boardKey = (id: string): string[] => [...OPENED_BOARDS, id];
@@ -65,6 +70,21 @@ export function useBoard(id: string): UseQueryResult<BoardDetail> {
 
 export function prefetchBoard(id: string): void {
   void queryClient.prefetchQuery(boardQuery(id));
+}
+
+/** While a list is in view, spare time goes to those of its first boards that the device lacks. */
+export function useFirstBoardsAhead({ data, isFetching }: PagedQuery<Board>): void {
+  const inView = use(InView);
+  useEffect(() => {
+    if (!inView || isFetching) return undefined;
+    let ids = itemsOf(data)
+      .slice(0, FETCHED_AHEAD)
+      .map(({ id }) => id);
+    void untilNothingLoads().then(() => {
+      for (const id of ids) if (!queryClient.getQueryState(boardKey(id))) prefetchBoard(id);
+    });
+    return () => void (ids = []);
+  }, [data, isFetching, inView]);
 }
 
 /** A board that is on the device already, and holds this task. */

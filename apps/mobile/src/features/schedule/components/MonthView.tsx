@@ -8,7 +8,8 @@ import { IconButton } from '@/components';
 import { localDateOf } from '@/i18n/dates';
 import { layout, space, useIsWide } from '@/theme';
 
-import { eventsOn, type CalendarEvent } from '../calendarEvents';
+import { eventsOn } from '../calendarEvents';
+import type { Period } from '../hooks/calendarEvents';
 import { showAgenda, useCalendarChoices } from '../hooks/calendarState';
 import { Agenda } from './Agenda';
 import { MonthGrid } from './MonthGrid';
@@ -17,14 +18,14 @@ import type { OnPage } from './swiping';
 
 const CARDS_UNDER_THE_GRID = 3;
 
-export interface CalendarViewProps {
-  dates: PlainDate[];
+export interface CalendarViewProps extends Period {
   chosen: PlainDate;
   now: Instant;
-  events: CalendarEvent[];
   /** Says why there are no events yet. */
   notLoaded?: ReactElement;
   onPage: OnPage;
+  /** It is drawn before it is shown, so only what will be in view at first. */
+  isAhead?: boolean;
 }
 
 /** The month with the chosen day's agenda: beneath it on a phone, beside a wide one once a day is tapped. */
@@ -35,6 +36,7 @@ export function MonthView({
   events,
   notLoaded,
   onPage,
+  isAhead,
 }: CalendarViewProps): ReactElement {
   const { t } = useTranslation('schedule');
   const isWide = useIsWide();
@@ -74,7 +76,10 @@ export function MonthView({
               <Agenda
                 date={chosen}
                 now={now}
-                events={eventsOn(events, chosen)}
+                events={eventsOn(events, chosen).slice(
+                  0,
+                  isAhead ? CARDS_UNDER_THE_GRID : undefined,
+                )}
                 screenful={isWide ? undefined : CARDS_UNDER_THE_GRID}
                 action={
                   isClosable && (

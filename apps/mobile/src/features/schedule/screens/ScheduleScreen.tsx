@@ -1,7 +1,7 @@
 import { PlainDate } from '@office/core/common';
-import { eachDate, isEndless, repeatHorizon } from '@office/core/schedule';
+import { isEndless, repeatHorizon } from '@office/core/schedule';
 import { useRoute, type RouteProp } from '@react-navigation/native';
-import { useMemo, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner, FloatingAdd, IconButton, NotLoaded } from '@/components';
@@ -12,14 +12,12 @@ import { formatDate, localDateOf } from '@/i18n/dates';
 import type { TabRoutes } from '@/navigation/routes';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 
-import { eventsOn } from '../calendarEvents';
+import { Calendar } from '../components/Calendar';
 import { CalendarBar } from '../components/CalendarBar';
 import { CalendarLayout } from '../components/CalendarLayout';
 import { KindFilter } from '../components/KindFilter';
-import { MonthView } from '../components/MonthView';
 import type { OnPage } from '../components/swiping';
-import { TimeGridSlot } from '../components/TimeGridSlot';
-import { useEventsAround } from '../hooks/calendarEvents';
+import { useMonthLoading } from '../hooks/calendarEvents';
 import { CALENDAR_VIEWS, showView, useCalendarChoices, useShowDate } from '../hooks/calendarState';
 import { PERIODS } from '../periods';
 
@@ -32,15 +30,12 @@ export function ScheduleScreen({ lead }: { lead?: ReactNode }): ReactElement {
   const now = useNow();
   const view = useCalendarChoices((choices) => choices.view);
   const date = PlainDate.safeParse(params?.date).data ?? localDateOf(now);
-  const { events, query } = useEventsAround(date, now);
+  const query = useMonthLoading(date, now);
 
-  const { firstDate, lastDate } = PERIODS[view].around(date);
-  const dates = useMemo(() => eachDate({ firstDate, lastDate }), [firstDate, lastDate]);
-  const shown = useMemo(() => eventsOn(events, firstDate, lastDate), [events, firstDate, lastDate]);
+  const { lastDate } = PERIODS[view].around(date);
   const page: OnPage = (pages) => showDate(PERIODS[view].step(date, pages));
   const horizon = repeatHorizon(now);
   const hidesRepeats = lastDate >= horizon && query.data?.some(isEndless);
-  const Calendar = view === 'month' ? MonthView : TimeGridSlot.View;
 
   return (
     <TabScreen
@@ -83,10 +78,9 @@ export function ScheduleScreen({ lead }: { lead?: ReactNode }): ReactElement {
         }
       >
         <Calendar
-          dates={dates}
+          view={view}
           chosen={date}
           now={now}
-          events={shown}
           notLoaded={query.data ? undefined : <NotLoaded query={query} />}
           onPage={page}
         />

@@ -1,12 +1,14 @@
-import { useEffect, useState } from 'react';
+import { startTransition, useEffect, useState } from 'react';
 
 import { queryClient } from '@/api/queryClient';
 import { pause } from '@/api/waiting';
 import { untilIdle } from '@/platform/idle';
 
 const RECHECK_MS = 100;
+/** A step can hold up a tap, so the app rests for longer than it works. */
+const REST_MS = 1000;
 
-async function untilNothingLoads(): Promise<void> {
+export async function untilNothingLoads(): Promise<void> {
   do {
     await pause(RECHECK_MS);
     await untilIdle();
@@ -17,7 +19,12 @@ async function untilNothingLoads(): Promise<void> {
 export function useSpareTime(steps: number): number {
   const [step, setStep] = useState(0);
   useEffect(() => {
-    if (step < steps) void untilNothingLoads().then(() => setStep(step + 1));
+    // As a transition, so that a tap interrupts what it draws.
+    const advance = (): void => startTransition(() => setStep(step + 1));
+    if (step < steps)
+      void pause(step > 0 ? REST_MS : 0)
+        .then(untilNothingLoads)
+        .then(advance);
   }, [step, steps]);
   return step;
 }
