@@ -61,9 +61,10 @@ const config = (path: string): Configuration => ({
     assetModuleFilename: 'assets/[name]-[contenthash][ext]',
   },
   optimization: {
-    // A browser compiles these two side by side, and keeps the first when only the app changes.
     splitChunks: {
       cacheGroups: {
+        defaultVendors: false,
+        // A browser compiles these two side by side, and keeps the first when only the app changes.
         libraries: { name: 'libraries', test: /node_modules/, chunks: 'initial', priority: 1 },
         app: { name: 'app', test: /src/, chunks: 'initial', enforce: true },
       },

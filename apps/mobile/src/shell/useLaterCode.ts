@@ -1,6 +1,8 @@
 import { DAY } from '@office/core/common';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
+import { i18n } from '@/i18n';
+
 import type * as DragViews from './dragViews';
 import type * as Entrance from './entrance';
 import type * as Screens from './laterScreens';
@@ -13,7 +15,12 @@ export interface LaterCode {
 
 const LOADERS: { [Name in keyof LaterCode]: () => Promise<LaterCode[Name]> } = {
   entrance: () => import(/* webpackChunkName: 'entrance' */ './entrance'),
-  screens: () => import(/* webpackChunkName: 'screens' */ './laterScreens'),
+  async screens() {
+    const screens = import(/* webpackChunkName: 'screens' */ './laterScreens');
+    // Signing out works offline, and leads to the entrance.
+    await Promise.all([screens, LOADERS.entrance()]);
+    return screens;
+  },
   dragViews: () => import(/* webpackChunkName: 'dragViews' */ './dragViews'),
 };
 
@@ -27,7 +34,10 @@ export function useLaterCode<Name extends keyof LaterCode>(
 ): UseQueryResult<LaterCode[Name]> {
   return useQuery<LaterCode[Name]>({
     queryKey: ['code', name],
-    queryFn: LOADERS[name],
+    queryFn: () =>
+      LOADERS[name]().catch((cause: unknown) => {
+        throw new Error(i18n.t('offline.failure'), { cause });
+      }),
     enabled,
     // Offline, the service worker has the file.
     networkMode: 'always',

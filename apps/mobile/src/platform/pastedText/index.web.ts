@@ -26,7 +26,7 @@ export const usePastedFormatting: UsePastedFormatting = (box, onMarkdown) => {
       area.addEventListener('paste', onPaste, { signal: listening.signal });
     }
     // Until the converter has loaded, and if it can't, the browser pastes the plain text.
-    import('./markdownOf').then(listen, () => undefined);
+    import(/* webpackChunkName: 'markdownOf' */ './markdownOf').then(listen, () => undefined);
     return () => listening.abort();
   }, [box]);
 };
