@@ -13,5 +13,7 @@ export function subjectTitle(subjects: Subject[], viewer: Bound<Viewer>): SQL<st
 /** A notice shows to its recipient for as long as they see its subject. */
 export function visibleNotice(subjects: Subject[], viewer: Bound<Viewer>): SQL {
   const title = subjectTitle(subjects, viewer);
-  return sql`(${notices.recipientId} = ${viewer.memberId} and ${title} is not null)`;
+  // Shown a member with few notices, PostgreSQL would plan these large statements anew each time.
+  const memberId = sql`(select ${viewer.memberId}::uuid)`;
+  return sql`(${notices.recipientId} = ${memberId} and ${title} is not null)`;
 }
