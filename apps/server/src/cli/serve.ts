@@ -4,12 +4,14 @@ import { pino } from 'pino';
 
 import { createApp } from '../app';
 import { openDatabase } from '../db/open';
+import { warmUpSearch } from '../features/search';
 import { listen } from '../http/listen';
 import { createSite } from '../http/site';
 import { startJobs } from '../jobs';
 import { startMail } from '../mail/start';
 import { WEB_FOLDER } from '../paths';
 import type { Services } from '../services';
+import { subjects } from '../subjects';
 import { upgrade } from '../upgrade';
 import { recordMove } from './movedAway';
 import { describeLocation, type Settings } from './settings';
@@ -47,6 +49,7 @@ export async function serve(settings: Settings): Promise<void> {
   const { mailer, stop: stopMail } = await startMail(settings.smtp, opened);
   const services = { ...opened, mailer };
   const app = await createApp(services);
+  if (database.connections === 1) await warmUpSearch(services, subjects);
   const stopHttp = await listen(createSite(app.http, WEB_FOLDER, settings.phoneApps), settings);
   const stopJobs = startJobs(services);
   const stopped = stopSignal();
