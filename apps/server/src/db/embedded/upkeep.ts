@@ -11,6 +11,8 @@ const CHECKPOINT_BYTES = 32 * 1024 * 1024;
 async function dueChores(db: Db): Promise<string[]> {
   // Analysing holds up every request, so it samples 3,000 rows of a table and not 30,000.
   await db.execute(sql`set default_statistics_target = 10`);
+  // With its usual few buffers, a vacuum syncs the log each time that it has filled them.
+  await db.execute(sql`set vacuum_buffer_usage_limit = 0`);
   await db.execute(sql`select pg_stat_force_next_flush()`);
   const { rows } = await db.execute<{ chore: string }>(sql`
     select unnest(array['vacuum ', 'analyze ']) || quote_ident(relname) as chore

@@ -12,7 +12,7 @@ import { applyAllotments, publishToOwners, type Allotment, type PlannedItem } fr
 import { scheduleItems as items, pendingActivityItems as pending } from './tables';
 
 /** More would hold up the embedded database for too long. */
-const ITEMS_AT_ONCE = 1000;
+const ITEMS_AT_ONCE = 500;
 /** So long a description takes as long to write as another item does. */
 const CHARACTERS_PER_ITEM = 1500;
 
