@@ -48,7 +48,7 @@ export const test = base.extend({
 /** Finds what shows. Screens further down the stack stay in the page, hidden. */
 export function locatorsOf(page) {
   const shown = (path) =>
-    page.locator(`xpath///${path}[not(ancestor::*[@aria-hidden="true"]//h1)]`);
+    page.locator(`xpath///${path}[not(ancestor::*[@data-page][@aria-hidden="true"])]`);
   const named = (name) => `[@aria-label="${name}" or .//text()="${name}"]`;
   return {
     button: (name) => shown(`button${named(name)}`),

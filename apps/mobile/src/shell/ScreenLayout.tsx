@@ -1,5 +1,5 @@
 import { useIsFocused, useNavigationState, useRoute } from '@react-navigation/native';
-import { use, useDeferredValue, useState, type ReactElement, type ReactNode } from 'react';
+import { use, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 
 import { OnScreen } from '@/api/OnScreen';
 import { useClock } from '@/i18n/clock';
@@ -7,6 +7,16 @@ import { useLanguage } from '@/i18n/language';
 import { BesidePanel, InView } from '@/navigation/panes';
 
 import { ScreenBoundary } from './ScreenBoundary';
+
+/** Not `useDeferredValue`, which waits for as long as more urgent drawing goes on. */
+function useAMomentLate(value: boolean): boolean {
+  const [late, setLate] = useState(value);
+  useEffect(() => {
+    const timer = value === late ? undefined : setTimeout(() => setLate(value));
+    return () => clearTimeout(timer);
+  }, [value, late]);
+  return late;
+}
 
 /** Goes around every screen and every tab. */
 export function ScreenLayout({ children }: { children: ReactNode }): ReactElement {
@@ -21,7 +31,7 @@ export function ScreenLayout({ children }: { children: ReactNode }): ReactElemen
   const isBesidePanel = use(BesidePanel) && !isLeftTab;
   const inView = useIsFocused() || isBesidePanel;
   // Whatever has a query is drawn again when this changes, which can wait until after the paint.
-  const fetches = useDeferredValue(inView);
+  const fetches = useAMomentLate(inView);
   const [isUnvisited, setIsUnvisited] = useState(isLeftTab);
   if (isUnvisited && fetches) setIsUnvisited(false);
   return (
