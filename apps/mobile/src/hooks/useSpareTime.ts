@@ -5,8 +5,8 @@ import { pause } from '@/api/waiting';
 import { untilIdle } from '@/platform/idle';
 
 const RECHECK_MS = 100;
-/** A step can hold up a tap, so the app rests for longer than it works. */
-const REST_MS = 1000;
+/** A step can hold up a tap, so all but the first wait until the opening taps are over. */
+const REST_MS = 4000;
 
 export async function untilNothingLoads(): Promise<void> {
   do {
@@ -22,7 +22,7 @@ export function useSpareTime(steps: number): number {
     // As a transition, so that a tap interrupts what it draws.
     const advance = (): void => startTransition(() => setStep(step + 1));
     if (step < steps)
-      void pause(step > 0 ? REST_MS : 0)
+      void pause(step === 1 ? REST_MS : 0)
         .then(untilNothingLoads)
         .then(advance);
   }, [step, steps]);
