@@ -13,7 +13,7 @@ import { halt } from './durability';
 
 /** It names the last checkpoint. */
 export const CONTROL_FILE = 'global/pg_control';
-const PAGES_AT_ONCE = 750;
+const PAGES_AT_ONCE = 500;
 
 /** Evicting a page is the only way to have it written. Gives whether many more may have changed. */
 async function writeSomePages(db: Db): Promise<boolean> {

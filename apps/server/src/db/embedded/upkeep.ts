@@ -6,7 +6,8 @@ import { prepareCheckpoint } from './checkpoint';
 import { clusterIn } from './folder';
 import { isHeldOff } from './holds';
 
-const CHECKPOINT_BYTES = 32 * 1024 * 1024;
+/** After a checkpoint each changed page is logged whole, so with much less, one would bring on the next. */
+export const CHECKPOINT_BYTES = 128 * 1024 * 1024;
 
 async function dueChores(db: Db): Promise<string[]> {
   // Analysing holds up every request, so it samples 3,000 rows of a table and not 30,000.
