@@ -19,12 +19,11 @@ export async function untilNothingLoads(): Promise<void> {
 export function useSpareTime(steps: number): number {
   const [step, setStep] = useState(0);
   useEffect(() => {
-    // As a transition, so that a tap interrupts what it draws.
-    const advance = (): void => startTransition(() => setStep(step + 1));
-    if (step < steps)
-      void pause(step === 1 ? REST_MS : 0)
-        .then(untilNothingLoads)
-        .then(advance);
+    if (step >= steps) return;
+    void pause(step === 1 ? REST_MS : 0)
+      .then(untilNothingLoads)
+      // As a transition, so that a tap interrupts what it draws.
+      .then(() => startTransition(() => setStep(step + 1)));
   }, [step, steps]);
   return step;
 }

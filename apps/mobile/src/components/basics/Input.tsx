@@ -15,7 +15,7 @@ export interface InputProps extends TextInputProps {
  */
 export function Input({ value, onChangeText, onKeyPress, ...input }: InputProps): ReactElement {
   const [justTyped, setJustTyped] = useState<string>();
-  // eslint-disable-next-line react-hooks/set-state-in-effect -- the extra commit is the point
+  // oxlint-disable-next-line react/set-state-in-effect -- the extra commit is the point
   useLayoutEffect(() => setJustTyped(undefined), [justTyped]);
 
   return (

@@ -36,7 +36,7 @@ export function Portal({ id, children }: { id: string; children: ReactNode }): R
 
   const content = (
     <ErrorRelay key={id} onError={setError}>
-      {/* eslint-disable-next-line react-hooks/static-components -- the hook gives the same one each time */}
+      {/* oxlint-disable-next-line react/static-components -- the hook gives the same one each time */}
       <ContextBridge>{children}</ContextBridge>
     </ErrorRelay>
   );

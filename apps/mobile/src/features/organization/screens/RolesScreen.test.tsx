@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
-import { fill, foundCompany, openApp, press } from '@/testing/app';
+import { foundCompany, openApp, press } from '@/testing/app';
 import { setDisplay } from '@/testing/phone/display';
 
 const isAdministrator = async (person) =>
