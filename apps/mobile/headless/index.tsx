@@ -14,6 +14,7 @@ import { useReadOnOpening, useUnreadCount } from '@/features/inbox/hooks/notices
 import { useMe } from '@/features/organization/hooks/membership';
 import { useNotifications } from '@/features/reminders/hooks/notifications';
 import { DRAWN_AHEAD } from '@/shell/paths';
+import { InView } from '@/navigation/panes';
 import { splitOf } from '@/shell/stack/split';
 
 import { OnView, screens } from './screens';
@@ -37,9 +38,11 @@ const Layer = memo(function Layer({ name, id, onView, shown }: OpenScreen & { sh
   const Screen = screens[name];
   return (
     <OnScreen shown={shown}>
-      <OnView value={onView}>
-        <Screen id={id} />
-      </OnView>
+      <InView value={shown}>
+        <OnView value={onView}>
+          <Screen id={id} />
+        </OnView>
+      </InView>
     </OnScreen>
   );
 });
@@ -61,7 +64,9 @@ const tabsAhead = DRAWN_AHEAD.map((name) => {
   const Screen = screens[name];
   return (
     <OnScreen key={name} shown={false} ahead>
-      <Screen id="" />
+      <InView value={false}>
+        <Screen id="" />
+      </InView>
     </OnScreen>
   );
 });

@@ -16,7 +16,7 @@ import {
 import { useConfirmations } from '@/features/articles/hooks/confirmations';
 import { useReactions } from '@/features/articles/hooks/reactions';
 import { useTags } from '@/features/articles/hooks/tags';
-import { useBoard, useBoards } from '@/features/boards/hooks/boards';
+import { useBoard, useBoards, useFirstBoardsAhead } from '@/features/boards/hooks/boards';
 import { useAddTask } from '@/features/boards/hooks/tasks';
 import { useNeeds } from '@/features/inbox/hooks/needs';
 import { useMonthLoading } from '@/features/schedule/hooks/calendarEvents';
@@ -104,7 +104,11 @@ export const screens: Record<ScreenName, (props: { id: string }) => ReactNode> =
     const { data } = useArticle(id);
     return data && <ArticleShown article={data} />;
   },
-  Boards: () => useView(useBoards({ archived: false }).data),
+  Boards() {
+    const boards = useBoards({ archived: false });
+    useFirstBoardsAhead(boards);
+    return useView(boards.data);
+  },
   Board({ id }) {
     const { mutateAsync } = useAddTask();
     return useView(useBoard(id).data, (title) =>
