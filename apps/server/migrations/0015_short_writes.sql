@@ -33,4 +33,11 @@ CREATE TABLE "pending_columns" (
 --> statement-breakpoint
 ALTER TABLE "roles" ADD COLUMN "member_count" integer DEFAULT 0 NOT NULL;--> statement-breakpoint
 ALTER TABLE "pending_columns" ADD CONSTRAINT "pending_columns_column_id_board_columns_id_fk" FOREIGN KEY ("column_id") REFERENCES "public"."board_columns"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-UPDATE "roles" SET "member_count" = (SELECT count(*) FROM "members" WHERE "role_id" = "roles"."id" AND "status" = 'active');
+UPDATE "roles" SET "member_count" = (SELECT count(*) FROM "members" WHERE "role_id" = "roles"."id" AND "status" = 'active');--> statement-breakpoint
+CREATE TABLE "pending_invitations" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"org_id" uuid NOT NULL,
+	"rows" json NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "pending_invitations" ADD CONSTRAINT "pending_invitations_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE cascade ON UPDATE no action;

@@ -5,7 +5,11 @@ import { clearDeletedBoards, followPendingColumns } from './features/boards';
 import { clearUnusedFiles } from './features/files';
 import { clearOldNotices, mailMornings, mailUnreadNotices } from './features/inbox';
 import { writePendingNotices } from './features/notices';
-import { clearDeletedOrganizations, mailInvitations } from './features/organization';
+import {
+  clearDeletedOrganizations,
+  mailInvitations,
+  storePendingInvitations,
+} from './features/organization';
 import {
   applyPendingActivityItems,
   clearCancelledMeetings,
@@ -22,6 +26,7 @@ import { subjects } from './subjects';
 export const JOBS: Record<string, Job> = {
   applyPendingActivityItems,
   followPendingColumns,
+  storePendingInvitations,
   writePendingNotices,
   erasePendingItems,
   clearExpired,

@@ -21,12 +21,14 @@ export function addCrowd(server, model, length) {
 }
 
 /** Sends a request, of which the server gets no further than its first transaction. */
-export async function cutShort(server, person, ...request) {
+export async function cutShort(server, person, method, path, body?) {
   const { database } = server.services;
   const { transaction } = database;
-  const crashing = vi
-    .spyOn(database, 'transaction')
-    .mockImplementationOnce(transaction)
-    .mockRejectedValueOnce(new DatabaseUnavailable('crashed'));
-  await person.refusal(...request).finally(() => crashing.mockRestore());
+  // An upload is admitted in one transaction, and stored in another.
+  let left = ArrayBuffer.isView(body) ? 2 : 1;
+  const crashing = vi.spyOn(database, 'transaction').mockImplementation(async (work) => {
+    if (left-- === 0) throw new DatabaseUnavailable('crashed');
+    return transaction(work);
+  });
+  await person.refusal(method, path, body).finally(() => crashing.mockRestore());
 }

@@ -3,7 +3,8 @@ import type { NoticeKind } from '@office/core/notices';
 import type { Person } from '@office/core/organization';
 import { and, ne } from 'drizzle-orm';
 
-import type { MemberContext } from '../../http/context';
+import type { Db } from '../../db/database';
+import type { Caller, MemberContext } from '../../http/context';
 import { conflict } from '../../http/refusal';
 import { publishToMembers } from '../live';
 import { deleteNoticesAbout, notify } from '../notices';
@@ -34,7 +35,7 @@ export async function requireAdministrator(context: MemberContext): Promise<Pers
   );
 }
 
-async function administratorIds({ db, caller }: MemberContext): Promise<string[]> {
+export async function administratorIds(db: Db, caller: Pick<Caller, 'orgId'>): Promise<string[]> {
   const rows = await db.select({ id: members.id }).from(members).where(activeAdministrator(caller));
   return rows.map(({ id }) => id);
 }
@@ -43,7 +44,7 @@ export async function publishToAdministrators(
   context: MemberContext,
   change: Change,
 ): Promise<void> {
-  publishToMembers(context.db, await administratorIds(context), change);
+  publishToMembers(context.db, await administratorIds(context.db, context.caller), change);
 }
 
 /** Tells them that the caller has come or gone, in place of what they were told before. */
@@ -53,7 +54,7 @@ export async function notifyAdministrators(
 ): Promise<void> {
   const { memberId } = context.caller;
   await deleteNoticesAbout(context.db, 'member', [memberId]);
-  await notify(context, await administratorIds(context), {
+  await notify(context, await administratorIds(context.db, context.caller), {
     kind,
     subjectKind: 'member',
     subjectId: memberId,

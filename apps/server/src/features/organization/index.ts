@@ -23,6 +23,7 @@ export { mailInvitations } from './invitationMail';
 export { invitePeople, OBSTACLES, readObstacles, type Invitee } from './invitePeople';
 export { getMember, listMembers } from './members';
 export { endMembership, eraseProfile, lockMemberships, type OffboardingStep } from './offboarding';
+export { INVITED_AT_ONCE, storePendingInvitations } from './pendingInvitations';
 export { assertActiveMembers, membersWhere, peopleOf, personOf } from './people';
 export { activeColleague, holds, isActive, requirePermission } from './policy';
 export { organizationRebuilds } from './rebuilds';

@@ -10,7 +10,6 @@ import {
 } from '@office/core/organization';
 import { and, eq, ne, sql } from 'drizzle-orm';
 
-import { insertRows } from '../../db/insertRows';
 import type { MemberRequestContext } from '../../http/context';
 import { conflictAt, invalid } from '../../http/refusal';
 import { assertRetry } from '../../http/writes';
@@ -19,6 +18,7 @@ import { logChanges } from './changeLog';
 import { assertDepartments } from './departments';
 import { queueInvitationMail } from './invitationMail';
 import { deleteInvitations, getInvitation, publishInvitations, sendingBy } from './invitations';
+import { storeInvitations } from './pendingInvitations';
 import { openInvitation, requirePermission } from './policy';
 import { chosenRole } from './roles';
 import { invitations, members } from './tables';
@@ -78,19 +78,17 @@ export async function invitePeople(
   context: MemberRequestContext,
   invitees: Invitee[],
 ): Promise<void> {
-  const { db, caller } = context;
   if (invitees.length === 0) return;
   const emails = sql.param(invitees.map(({ email }) => email));
   await deleteInvitations(context, sql`${invitations.email} = any(${emails}::text[])`);
-  await insertRows(
-    db,
-    invitations,
+  await storeInvitations(
+    context,
     invitees.map((invitee) => ({
       ...invitee,
       // The embedded database is slow to make ids.
       id: invitee.id ?? randomUUID(),
       ...sendingBy(context),
-      orgId: caller.orgId,
+      orgId: context.caller.orgId,
       // Left open, so that they become no administrator should that role come to be one.
       roleId: invitee.role?.forJoiners === false ? invitee.role.id : null,
       searchText: invitationSearchText(invitee),

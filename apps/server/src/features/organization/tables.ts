@@ -10,6 +10,7 @@ import {
   boolean,
   index,
   integer,
+  json,
   jsonb,
   pgTable,
   text,
@@ -165,6 +166,13 @@ export const invitations = pgTable(
       .where(sql`awaits_mail`),
   ],
 );
+
+/** Parts of a long list of invitations, which have yet to be stored one by one. */
+export const pendingInvitations = pgTable('pending_invitations', {
+  id: primaryId(),
+  orgId: belongsTo(organizations),
+  rows: json().$type<(typeof invitations.$inferInsert)[]>().notNull(),
+});
 
 export const changeLog = pgTable(
   'organization_log',

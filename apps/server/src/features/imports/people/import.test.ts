@@ -1,10 +1,13 @@
 import { departmentTree } from '@office/core/organization';
 import { beforeEach, expect, it } from 'vitest';
 
+import { JOBS } from '../../../jobs';
 import { foundCompany, freshEmail, signIn } from '../../../testing/company';
+import { cutShort } from '../../../testing/crowd';
 import { onPostgres } from '../../../testing/database';
 import { serveForTests } from '../../../testing/server';
 import { workbookOf } from '../../../testing/workbook';
+import { INVITED_AT_ONCE } from '../../organization';
 import { EMBEDDED_INVITEE_LIMIT } from './importPeople';
 
 const server = serveForTests({ allowedEmailDomains: ['acme.test'] });
@@ -120,6 +123,28 @@ it.skipIf(onPostgres)(
       PATH,
       Buffer.from(`E-mail\n${rows.join('\n')}`),
     );
-    expect(message).toContain('at most 5,000 people');
+    expect(message).toContain('at most 8,000 people');
+  },
+);
+
+it.skipIf(onPostgres)(
+  'invites the rest of a long list after a crash, whatever has changed',
+  async () => {
+    const sales = await company.department('Sales');
+    const first = Array.from({ length: INVITED_AT_ONCE }, (_, at) => `${at}@acme.test`);
+    const file = fileOf(...first, 'late.a@acme.test,Sales,Editor', 'late.b@acme.test,,Editor');
+    await cutShort(server, admin, 'POST', PATH, file);
+    const late = async () => (await admin.get('/invitations?q=late')).items;
+    expect((await admin.get('/invitations?q=999')).items).toHaveLength(1);
+  expect(await late()).toEqual([]);
+
+    await admin.delete(`/departments/${sales.id}`);
+    await admin.post('/invitations', { email: 'late.b@acme.test', displayName: 'Bea' });
+    await JOBS.storePendingInvitations(server.services);
+
+    expect(await late()).toMatchObject([
+      { email: 'late.a@acme.test', departmentId: null, roleId: company.roleId('Editor') },
+      { email: 'late.b@acme.test', displayName: 'Bea' },
+    ]);
   },
 );

@@ -20,8 +20,8 @@ import type { ListedPerson, PeopleList } from './read';
 
 /** Every member's device loads the whole tree. */
 const NEW_DEPARTMENT_LIMIT = 5000;
-/** They are invited in one transaction, during which the embedded database answers nobody else. */
-export const EMBEDDED_INVITEE_LIMIT = 5000;
+/** They are checked in one transaction, during which the embedded database answers nobody else. */
+export const EMBEDDED_INVITEE_LIMIT = 8000;
 
 export async function importPeople(
   context: MemberRequestContext,
@@ -82,7 +82,7 @@ export async function importPeople(
   }
   if (context.isEmbedded && invitees.length > EMBEDDED_INVITEE_LIMIT) {
     refuseFile(
-      'On this server, a file may invite at most 5,000 people. Split it into smaller ones.',
+      'On this server, a file may invite at most 8,000 people. Split it into smaller ones.',
     );
   }
 
