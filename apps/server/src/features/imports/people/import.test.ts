@@ -136,7 +136,7 @@ it.skipIf(onPostgres)(
     await cutShort(server, admin, 'POST', PATH, file);
     const late = async () => (await admin.get('/invitations?q=late')).items;
     expect((await admin.get('/invitations?q=999')).items).toHaveLength(1);
-  expect(await late()).toEqual([]);
+    expect(await late()).toEqual([]);
 
     await admin.delete(`/departments/${sales.id}`);
     await admin.post('/invitations', { email: 'late.b@acme.test', displayName: 'Bea' });
