@@ -100,7 +100,8 @@ const selectActivities = prepared(
       .where(
         and(
           isAnyOf(activities.id, slots.ids),
-          sql`(${slots.evenUnseen} or ${visibleActivity(slots)})`,
+          // Shown the flag, PostgreSQL would plan anew for each request in a large company.
+          sql`((select ${slots.evenUnseen}::boolean) or ${visibleActivity(slots)})`,
         ),
       ),
 );
